@@ -1,0 +1,1 @@
+"""The caller's own account: profile, avatar, data export and deletion."""

@@ -1,0 +1,1 @@
+"""A learner's saved lesson addresses."""

@@ -1,0 +1,1 @@
+"""Staff look-up of users and bookings, suspension, and queue sizes."""

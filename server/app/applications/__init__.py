@@ -1,0 +1,1 @@
+"""Teacher applications, their documents and their review by staff."""

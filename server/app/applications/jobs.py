@@ -1,0 +1,3 @@
+from app.jobs import PeriodicJob
+
+APPLICATION_JOBS: list[PeriodicJob] = []

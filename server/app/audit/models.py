@@ -1,0 +1,38 @@
+from enum import StrEnum
+
+from sqlalchemy import Index
+from sqlmodel import Field
+
+from app.database import (
+    ID_LENGTH,
+    TABLE_OPTIONS,
+    Entity,
+    OptionalTextColumn,
+    TimestampColumn,
+    create_enum_type,
+)
+
+
+class StaffActionKind(StrEnum):
+    APPROVE_APPLICATION = "approve_application"
+    REJECT_APPLICATION = "reject_application"
+    APPROVE_WITHDRAWAL = "approve_withdrawal"
+    REJECT_WITHDRAWAL = "reject_withdrawal"
+    CONFIRM_PAYMENT = "confirm_payment"
+    RESOLVE_REPORT = "resolve_report"
+    HIDE_REVIEW = "hide_review"
+    SUSPEND_USER = "suspend_user"
+    RESTORE_USER = "restore_user"
+
+
+class StaffAction(Entity, table=True):
+    __tablename__ = "staff_actions"
+    __table_args__ = (Index(None, "affected_user_id", "created_at"), TABLE_OPTIONS)
+
+    actor_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH, index=True)
+    affected_user_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH)
+    kind: StaffActionKind = Field(sa_type=create_enum_type(StaffActionKind))
+    # The id of the application, withdrawal, payment, report, review or user; `kind` says which.
+    target_id: str = Field(max_length=ID_LENGTH)
+    reason: OptionalTextColumn = None
+    created_at: TimestampColumn

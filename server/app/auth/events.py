@@ -1,0 +1,7 @@
+from typing import Literal
+
+from app.realtime.schemas import ServerEvent
+
+
+class SessionRevokedEvent(ServerEvent):
+    type: Literal["session.revoked"] = "session.revoked"

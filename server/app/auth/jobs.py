@@ -1,0 +1,3 @@
+from app.jobs import PeriodicJob
+
+AUTH_JOBS: list[PeriodicJob] = []

@@ -1,0 +1,61 @@
+"""Issues, verifies and revokes session tokens."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+
+import jwt
+from sqlmodel import select
+
+from app.auth.events import SessionRevokedEvent
+from app.auth.models import AuthSession
+from app.errors import UnauthenticatedError
+from app.realtime.bus import get_revocation_topic
+from app.runtime import Transaction
+from app.users.models import User
+
+SESSION_LIFETIME = timedelta(days=365)
+TOKEN_ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class Identity:
+    user: User
+    auth_session: AuthSession
+
+
+def issue_token(transaction: Transaction, user_id: str) -> str:
+    auth_session = AuthSession(user_id=user_id, expires_at=transaction.now + SESSION_LIFETIME)
+    transaction.session.add(auth_session)
+    secret_key = transaction.runtime.settings.secret_key.get_secret_value()
+    return jwt.encode({"sid": auth_session.id}, secret_key, TOKEN_ALGORITHM)
+
+
+def authenticate_token(transaction: Transaction, token: str) -> Identity:
+    secret_key = transaction.runtime.settings.secret_key.get_secret_value()
+    try:
+        claims = jwt.decode(token, secret_key, [TOKEN_ALGORITHM], options={"require": ["sid"]})
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError("token is malformed or has an invalid signature") from error
+
+    row = transaction.session.exec(
+        select(AuthSession, User).join(User).where(AuthSession.id == claims["sid"])
+    ).first()
+    if row is None:
+        raise UnauthenticatedError("session is revoked")
+    auth_session, user = row
+    if auth_session.expires_at <= transaction.now:
+        raise UnauthenticatedError(f"session expired at {auth_session.expires_at.isoformat()}")
+    if not user.is_active:
+        raise UnauthenticatedError(f"user_id={user.id} is suspended or deleted")
+    return Identity(user=user, auth_session=auth_session)
+
+
+def revoke_session(transaction: Transaction, auth_session: AuthSession) -> None:
+    transaction.session.delete(auth_session)
+    transaction.publish_to_topic(get_revocation_topic(auth_session.id), SessionRevokedEvent())
+
+
+def revoke_user_sessions(transaction: Transaction, user_id: str) -> None:
+    statement = select(AuthSession).where(AuthSession.user_id == user_id)
+    for auth_session in transaction.session.exec(statement).all():
+        revoke_session(transaction, auth_session)

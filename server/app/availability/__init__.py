@@ -1,0 +1,1 @@
+"""A teacher's weekly windows and date exceptions."""

@@ -1,0 +1,5 @@
+from fastapi import APIRouter
+
+from app.availability import models  # noqa: F401
+
+router = APIRouter(tags=["availability"])

@@ -1,0 +1,1 @@
+"""Blocks between users, which stop messages, calls and new requests both ways."""

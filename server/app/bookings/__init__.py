@@ -1,0 +1,1 @@
+"""Free slots, and the booking process from request to completion."""

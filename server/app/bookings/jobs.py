@@ -1,0 +1,3 @@
+from app.jobs import PeriodicJob
+
+BOOKING_JOBS: list[PeriodicJob] = []

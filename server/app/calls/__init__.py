@@ -1,0 +1,1 @@
+"""Signalling of voice and video calls."""

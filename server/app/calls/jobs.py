@@ -1,0 +1,3 @@
+from app.jobs import PeriodicJob
+
+CALL_JOBS: list[PeriodicJob] = []

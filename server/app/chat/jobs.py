@@ -1,0 +1,3 @@
+from app.jobs import PeriodicJob
+
+CHAT_JOBS: list[PeriodicJob] = []

@@ -1,0 +1,74 @@
+"""The engine, and the column types that every table uses."""
+
+import secrets
+import time
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated
+
+import sqlalchemy
+from sqlalchemy.dialects import mysql
+from sqlmodel import Field, SQLModel, create_engine
+from sqlmodel.sql.sqltypes import UTCDateTime
+
+ID_LENGTH = 32
+
+# MySQL's accent-insensitive collations equate Thai words that differ only in tone marks.
+TABLE_OPTIONS = {"mysql_charset": "utf8mb4", "mysql_collate": "utf8mb4_bin"}
+
+SQLModel.metadata.naming_convention = {
+    "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+    "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+    "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+}
+
+
+class PreciseDateTime(UTCDateTime):
+    """A UTC DATETIME(6). Plain DATETIME rounds 23:59:59.6 into the next day."""
+
+    cache_ok = True
+
+    def load_dialect_impl(self, dialect: sqlalchemy.Dialect) -> mysql.DATETIME:
+        return mysql.DATETIME(fsp=6)
+
+
+TimestampColumn = Annotated[datetime, Field(sa_type=PreciseDateTime)]
+OptionalTimestampColumn = Annotated[datetime | None, Field(sa_type=PreciseDateTime)]
+SatangColumn = Annotated[int, Field(sa_type=sqlalchemy.BigInteger)]
+CoordinateColumn = Annotated[float, Field(sa_type=sqlalchemy.Double)]
+TextColumn = Annotated[str, Field(sa_type=sqlalchemy.Text)]
+OptionalTextColumn = Annotated[str | None, Field(sa_type=sqlalchemy.Text)]
+
+
+def create_enum_type(enum_class: type[StrEnum]) -> sqlalchemy.Enum:
+    """Store the enum's values in a VARCHAR, so that a new member needs no migration."""
+    return sqlalchemy.Enum(
+        enum_class,
+        native_enum=False,
+        length=40,
+        values_callable=lambda members: [member.value for member in members],
+    )
+
+
+def generate_id() -> str:
+    """Return a unique id that sorts by creation order, which keeps index inserts sequential."""
+    return f"{time.time_ns():016x}{secrets.token_hex(8)}"
+
+
+class Entity(SQLModel):
+    """Base class of the tables whose primary key is a generated id."""
+
+    id: str = Field(default_factory=generate_id, primary_key=True, max_length=ID_LENGTH)
+
+
+def create_database_engine(database_url: str, pool_size: int) -> sqlalchemy.Engine:
+    return create_engine(
+        database_url,
+        # Under REPEATABLE READ, a query after a row lock reads the snapshot from before the lock.
+        isolation_level="READ COMMITTED",
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        connect_args={"charset": "utf8mb4"},
+    )

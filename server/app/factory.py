@@ -1,0 +1,49 @@
+"""Builds the application from the settings and integrations that an entry point passes in."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+
+from app.config import Settings
+from app.error_handlers import ErrorResponse, register_error_handlers
+from app.gateway.router import frame_schema_router
+from app.integrations.protocols import Integrations
+from app.jobs import start_scheduler
+from app.logs import RequestLogMiddleware
+from app.registry import PERIODIC_JOBS, ROUTERS
+from app.runtime import Runtime
+
+MAX_JSON_BODY_BYTES = 64 * 1024
+
+
+def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
+    runtime = Runtime(settings, integrations)
+
+    @asynccontextmanager
+    async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+        scheduler = start_scheduler(runtime, PERIODIC_JOBS)
+        yield
+        scheduler.shutdown()
+        await runtime.release_resources()
+
+    app = FastAPI(
+        title="Jangwa",
+        version="1.0.0",
+        lifespan=lifespan,
+        webhooks=frame_schema_router,
+        responses={"4XX": {"model": ErrorResponse}},
+        # The handler's name becomes the name of the app's generated client function.
+        generate_unique_id_function=lambda route: route.name,
+        # Both pages load their scripts from a hosted CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.runtime = runtime
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
+    app.add_middleware(RequestLogMiddleware)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,1 @@
+"""The teachers that a learner has saved."""

@@ -1,0 +1,69 @@
+"""The complete WebSocket protocol: every frame, its handler, and every event."""
+
+from collections.abc import Callable
+from typing import Annotated
+
+from pydantic import Field, RootModel, ValidationError
+
+from app.auth.events import SessionRevokedEvent
+from app.bookings.events import BookingStatusEvent
+from app.calls.events import CallEvent
+from app.calls.frames import CALL_FRAME_HANDLERS, CallFrame
+from app.chat.events import ChatEvent
+from app.chat.frames import CHAT_FRAME_HANDLERS, ChatFrame
+from app.error_handlers import format_validation_errors
+from app.errors import InvalidInputError, PayloadTooLargeError
+from app.gateway.schemas import AuthenticatedEvent, AuthFrame, FrameErrorEvent, PingFrame, PongEvent
+from app.ledger.events import EarningsUpdatedEvent, WalletUpdatedEvent
+from app.notifications.events import NotificationEvent
+from app.realtime.schemas import ClientFrame
+
+MAX_FRAME_BYTES = 64 * 1024
+
+# Each handler is called as handler(transaction, user, frame).
+FRAME_HANDLERS: dict[type[ClientFrame], Callable[..., object]] = {
+    **CHAT_FRAME_HANDLERS,
+    **CALL_FRAME_HANDLERS,
+}
+
+AnyClientFrame = AuthFrame | PingFrame | ChatFrame | CallFrame
+AnyServerEvent = (
+    AuthenticatedEvent
+    | PongEvent
+    | FrameErrorEvent
+    | SessionRevokedEvent
+    | BookingStatusEvent
+    | WalletUpdatedEvent
+    | EarningsUpdatedEvent
+    | NotificationEvent
+    | ChatEvent
+    | CallEvent
+)
+
+
+class SocketFrame(RootModel[Annotated[AnyClientFrame, Field(discriminator="type")]]):
+    """A frame that the app sends on /ws."""
+
+
+class SocketEvent(RootModel[Annotated[AnyServerEvent, Field(discriminator="type")]]):
+    """A frame that the server sends on /ws."""
+
+
+def parse_frame(text: str | None) -> ClientFrame:
+    if text is None:
+        raise InvalidInputError("frame is binary; expected JSON text")
+    frame_bytes = len(text.encode())
+    if frame_bytes > MAX_FRAME_BYTES:
+        raise PayloadTooLargeError(f"{frame_bytes=} exceeds {MAX_FRAME_BYTES=}")
+    try:
+        return SocketFrame.model_validate_json(text).root
+    except ValidationError as error:
+        raise InvalidInputError(format_validation_errors(error.errors())) from error
+
+
+def extract_frame_id(text: str | None) -> str | None:
+    """Return the `frameId` of a refused frame, or None if the frame is not a JSON object."""
+    try:
+        return ClientFrame.model_validate_json(text or "").frame_id
+    except ValidationError:
+        return None

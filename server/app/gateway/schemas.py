@@ -1,0 +1,28 @@
+"""The frames that manage a connection."""
+
+from typing import Literal
+
+from app.error_handlers import ErrorResponse
+from app.realtime.schemas import ClientFrame, ServerEvent
+
+
+class AuthFrame(ClientFrame):
+    type: Literal["auth"]
+    token: str
+
+
+class PingFrame(ClientFrame):
+    type: Literal["ping"]
+
+
+class AuthenticatedEvent(ServerEvent):
+    type: Literal["auth.ok"] = "auth.ok"
+
+
+class PongEvent(ServerEvent):
+    type: Literal["pong"] = "pong"
+
+
+class FrameErrorEvent(ServerEvent, ErrorResponse):
+    type: Literal["error"] = "error"
+    frame_id: str | None

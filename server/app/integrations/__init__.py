@@ -1,0 +1,1 @@
+"""Protocols for external services, and their production implementations."""

@@ -1,0 +1,63 @@
+"""The interfaces to everything outside the server. An entry point supplies the implementations."""
+
+from dataclasses import dataclass
+from typing import Protocol
+
+from app.clock import Clock
+from app.languages import Language
+
+
+class IntegrationError(Exception):
+    """An external service refused a call, timed out or could not be reached."""
+
+
+class EmailSender(Protocol):
+    async def send(self, address: str, subject: str, body: str) -> None: ...
+
+
+class SmsSender(Protocol):
+    async def send(self, phone: str, text: str) -> None: ...
+
+
+class PushSender(Protocol):
+    async def send(self, token: str, title: str, body: str) -> None: ...
+
+
+@dataclass(frozen=True)
+class BankTransfer:
+    bank_reference: str
+    amount_satang: int
+
+
+class PaymentProvider(Protocol):
+    def create_qr(self, reference: str, amount_satang: int) -> str:
+        """Return the QR payload that pays `amount_satang` under `reference`."""
+
+    async def get_status(self, reference: str) -> list[BankTransfer]:
+        """Return every transfer that the provider has seen under `reference`."""
+
+
+@dataclass(frozen=True)
+class Translation:
+    text: str
+    # None when the text is in none of the ten languages.
+    source_language: Language | None
+
+
+class Translator(Protocol):
+    async def translate(
+        self, text: str, target_language: Language, author_language: Language
+    ) -> Translation:
+        """Detect the language of `text`; assume `author_language` only when it is ambiguous."""
+
+
+@dataclass(frozen=True)
+class Integrations:
+    """`None` means that the operator has not configured the service."""
+
+    clock: Clock
+    email_sender: EmailSender
+    sms_sender: SmsSender | None
+    push_sender: PushSender | None
+    payment_provider: PaymentProvider | None
+    translator: Translator | None

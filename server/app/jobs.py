@@ -1,0 +1,27 @@
+"""The scheduler of periodic jobs."""
+
+from collections.abc import Awaitable, Callable, Iterable
+from dataclasses import dataclass
+from datetime import UTC, timedelta
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from app.runtime import Runtime
+
+
+@dataclass(frozen=True)
+class PeriodicJob:
+    """Every instance runs `function`, so it locks and re-checks each row before changing it."""
+
+    function: Callable[[Runtime], Awaitable[None]]
+    interval: timedelta
+
+
+def start_scheduler(runtime: Runtime, jobs: Iterable[PeriodicJob]) -> AsyncIOScheduler:
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job in jobs:
+        scheduler.add_job(
+            job.function, "interval", args=[runtime], seconds=job.interval.total_seconds()
+        )
+    scheduler.start(paused=not runtime.settings.run_periodic_jobs)
+    return scheduler

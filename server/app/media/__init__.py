@@ -1,0 +1,1 @@
+"""Uploaded photos, videos and PDFs."""

@@ -1,0 +1,3 @@
+from app.jobs import PeriodicJob
+
+MEDIA_JOBS: list[PeriodicJob] = []

@@ -1,0 +1,1 @@
+"""A teacher's notes on a lesson."""

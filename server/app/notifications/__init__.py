@@ -1,0 +1,1 @@
+"""The inbox, device tokens and pushes."""

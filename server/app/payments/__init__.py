@@ -1,0 +1,1 @@
+"""PromptPay payments and the bank transfers that settle them."""

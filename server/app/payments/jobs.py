@@ -1,0 +1,3 @@
+from app.jobs import PeriodicJob
+
+PAYMENT_JOBS: list[PeriodicJob] = []

@@ -1,0 +1,1 @@
+"""The event bus and the base classes of socket frames."""

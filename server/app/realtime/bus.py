@@ -1,0 +1,53 @@
+"""Publish and subscribe between transactions and the sockets of one process."""
+
+from collections import defaultdict
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+import anyio
+import structlog
+from anyio.streams.memory import MemoryObjectReceiveStream, MemoryObjectSendStream
+
+logger = structlog.get_logger()
+
+SUBSCRIBER_BUFFER_SIZE = 1000
+
+
+def get_user_topic(user_id: str) -> str:
+    """Return the topic of the events that every socket of the user receives."""
+    return f"user:{user_id}"
+
+
+def get_revocation_topic(auth_session_id: str) -> str:
+    """Return the topic whose first event closes the sockets of the session."""
+    return f"revocation:{auth_session_id}"
+
+
+class EventBus:
+    def __init__(self) -> None:
+        self._subscribers: dict[str, list[MemoryObjectSendStream[str]]] = defaultdict(list)
+
+    async def publish(self, topic: str, payload: str) -> None:
+        for subscriber in list(self._subscribers.get(topic, [])):
+            try:
+                subscriber.send_nowait(payload)
+            except anyio.WouldBlock:
+                # Ending the stream closes the socket. The app reconnects and refetches.
+                logger.warning("subscriber_buffer_full", topic=topic)
+                self._remove_subscriber(topic, subscriber)
+
+    @contextmanager
+    def subscribe(self, topic: str) -> Iterator[MemoryObjectReceiveStream[str]]:
+        subscriber, payloads = anyio.create_memory_object_stream[str](SUBSCRIBER_BUFFER_SIZE)
+        self._subscribers[topic].append(subscriber)
+        with payloads:
+            try:
+                yield payloads
+            finally:
+                self._remove_subscriber(topic, subscriber)
+
+    def _remove_subscriber(self, topic: str, subscriber: MemoryObjectSendStream[str]) -> None:
+        subscriber.close()
+        remaining = [other for other in self._subscribers.pop(topic, []) if other is not subscriber]
+        if remaining:
+            self._subscribers[topic] = remaining

@@ -1,0 +1,17 @@
+"""Base classes of the WebSocket frames. A subclass declares `type` as a `Literal`."""
+
+from pydantic import Field
+
+from app.schemas import ApiModel
+
+
+class ServerEvent(ApiModel):
+    """A frame from the server to the app."""
+
+
+class ClientFrame(ApiModel):
+    """A frame from the app to the server."""
+
+    frame_id: str | None = Field(
+        default=None, max_length=64, description="Echoed in the error event for this frame."
+    )

@@ -1,0 +1,70 @@
+"""The routers and periodic jobs of every domain. Importing this module defines every table."""
+
+from app.account.router import router as account_router
+from app.addresses.router import router as addresses_router
+from app.admin.router import router as admin_router
+from app.applications.jobs import APPLICATION_JOBS
+from app.applications.router import router as applications_router
+from app.auth.jobs import AUTH_JOBS
+from app.auth.router import router as auth_router
+from app.availability.router import router as availability_router
+from app.blocks.router import router as blocks_router
+from app.bookings.jobs import BOOKING_JOBS
+from app.bookings.router import router as bookings_router
+from app.calls.jobs import CALL_JOBS
+from app.calls.router import router as calls_router
+from app.chat.jobs import CHAT_JOBS
+from app.chat.router import router as chat_router
+from app.earnings.router import router as earnings_router
+from app.favourites.router import router as favourites_router
+from app.gateway.router import router as gateway_router
+from app.media.jobs import MEDIA_JOBS
+from app.media.router import router as media_router
+from app.notes.router import router as notes_router
+from app.notifications.router import router as notifications_router
+from app.payments.jobs import PAYMENT_JOBS
+from app.payments.router import router as payments_router
+from app.reports.jobs import REPORT_JOBS
+from app.reports.router import router as reports_router
+from app.reviews.router import router as reviews_router
+from app.search.router import router as search_router
+from app.system.router import router as system_router
+from app.teachers.router import router as teachers_router
+from app.wallet.router import router as wallet_router
+
+ROUTERS = [
+    account_router,
+    addresses_router,
+    admin_router,
+    applications_router,
+    auth_router,
+    availability_router,
+    blocks_router,
+    bookings_router,
+    calls_router,
+    chat_router,
+    earnings_router,
+    favourites_router,
+    gateway_router,
+    media_router,
+    notes_router,
+    notifications_router,
+    payments_router,
+    reports_router,
+    reviews_router,
+    search_router,
+    system_router,
+    teachers_router,
+    wallet_router,
+]
+
+PERIODIC_JOBS = [
+    *APPLICATION_JOBS,
+    *AUTH_JOBS,
+    *BOOKING_JOBS,
+    *CALL_JOBS,
+    *CHAT_JOBS,
+    *MEDIA_JOBS,
+    *PAYMENT_JOBS,
+    *REPORT_JOBS,
+]

@@ -1,0 +1,1 @@
+"""Reports on bookings, users, messages and reviews, and their resolution."""

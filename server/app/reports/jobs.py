@@ -1,0 +1,3 @@
+from app.jobs import PeriodicJob
+
+REPORT_JOBS: list[PeriodicJob] = []

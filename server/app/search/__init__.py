@@ -1,0 +1,1 @@
+"""Teacher search and the public teacher profile."""

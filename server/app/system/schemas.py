@@ -1,0 +1,17 @@
+from typing import Literal
+
+from pydantic import HttpUrl
+
+from app.bookings.models import PaymentMethod
+from app.schemas import ApiModel
+
+
+class Health(ApiModel):
+    status: Literal["ok"] = "ok"
+
+
+class ServerConfig(ApiModel):
+    sign_in_methods: list[Literal["email", "phone"]]
+    payment_methods: list[PaymentMethod]
+    support_email: str | None
+    terms_url: HttpUrl | None

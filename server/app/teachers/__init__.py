@@ -1,0 +1,1 @@
+"""Teacher profiles, subjects and portfolios."""

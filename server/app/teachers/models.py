@@ -1,0 +1,85 @@
+from decimal import Decimal
+from enum import StrEnum
+
+from sqlalchemy import JSON, Index, UniqueConstraint
+from sqlmodel import Field, SQLModel
+
+from app.database import (
+    ID_LENGTH,
+    TABLE_OPTIONS,
+    CoordinateColumn,
+    Entity,
+    OptionalTextColumn,
+    SatangColumn,
+    TextColumn,
+    TimestampColumn,
+    create_enum_type,
+)
+from app.geo import GeoPoint
+from app.languages import Language
+from app.users.models import NAME_MAX_LENGTH
+
+
+class TeacherStatus(StrEnum):
+    PENDING = "pending"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+
+
+class Subject(StrEnum):
+    PIANO = "piano"
+    GUITAR = "guitar"
+    SINGING = "singing"
+    VIOLIN = "violin"
+    DRUMS = "drums"
+    BASS = "bass"
+    UKULELE = "ukulele"
+    CELLO = "cello"
+    SAXOPHONE = "saxophone"
+    FLUTE = "flute"
+    TRUMPET = "trumpet"
+    MUSIC_THEORY = "music_theory"
+    THAI_INSTRUMENTS = "thai_instruments"
+
+
+class TeacherProfile(SQLModel, table=True):
+    __tablename__ = "teacher_profiles"
+    __table_args__ = (
+        Index(None, "status", "lat", "lng"),
+        Index(None, "status", "submitted_at"),
+        TABLE_OPTIONS,
+    )
+
+    user_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH, primary_key=True)
+    status: TeacherStatus = Field(sa_type=create_enum_type(TeacherStatus))
+    reject_reason: OptionalTextColumn = None
+    submitted_at: TimestampColumn
+    # The user's name at approval, which staff compare with a withdrawal's account holder.
+    approved_name: str | None = Field(default=None, max_length=NAME_MAX_LENGTH)
+
+    bio: TextColumn
+    years_teaching: int
+    languages: list[Language] = Field(sa_type=JSON)
+    lat: CoordinateColumn
+    lng: CoordinateColumn
+    radius_km: int
+    accepts_qr: bool
+    accepts_cash: bool
+
+    rating_avg: Decimal = Field(default=Decimal(0), max_digits=3, decimal_places=2)
+    rating_count: int = 0
+    rating_sum: int = 0
+    completed_lesson_count: int = 0
+
+    @property
+    def location(self) -> GeoPoint:
+        return GeoPoint(lat=self.lat, lng=self.lng)
+
+
+class TeacherSubject(Entity, table=True):
+    __tablename__ = "teacher_subjects"
+    __table_args__ = (UniqueConstraint("teacher_id", "subject"), TABLE_OPTIONS)
+
+    teacher_id: str = Field(foreign_key="teacher_profiles.user_id", max_length=ID_LENGTH)
+    subject: Subject = Field(sa_type=create_enum_type(Subject))
+    price_per_hour_satang: SatangColumn

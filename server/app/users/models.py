@@ -1,0 +1,40 @@
+from enum import StrEnum
+
+from sqlmodel import Field
+
+from app.database import (
+    TABLE_OPTIONS,
+    Entity,
+    OptionalTimestampColumn,
+    TimestampColumn,
+    create_enum_type,
+)
+from app.languages import Language
+
+NAME_MAX_LENGTH = 80
+
+
+class Role(StrEnum):
+    LEARNER = "learner"
+    TEACHER = "teacher"
+    ADMIN = "admin"
+
+
+class User(Entity, table=True):
+    __tablename__ = "users"
+    __table_args__ = (TABLE_OPTIONS,)
+
+    role: Role = Field(default=Role.LEARNER, sa_type=create_enum_type(Role))
+    # Empty until the user finishes sign-up, and again after account deletion.
+    name: str = Field(default="", max_length=NAME_MAX_LENGTH, index=True)
+    phone: str | None = Field(default=None, max_length=16, unique=True)
+    email: str | None = Field(default=None, max_length=254, unique=True)
+    language: Language = Field(sa_type=create_enum_type(Language))
+    avatar_url: str | None = None
+    created_at: TimestampColumn
+    suspended_at: OptionalTimestampColumn = None
+    deleted_at: OptionalTimestampColumn = None
+
+    @property
+    def is_active(self) -> bool:
+        return self.suspended_at is None and self.deleted_at is None

@@ -1,0 +1,43 @@
+from collections.abc import Iterable
+
+from sqlmodel import col, select
+
+from app.errors import NotFoundError
+from app.runtime import Transaction
+from app.users.models import User
+from app.users.schemas import UserSummary
+
+
+def get_user(transaction: Transaction, user_id: str) -> User:
+    user = transaction.session.get(User, user_id)
+    if user is None:
+        raise NotFoundError(f"user_id={user_id!r} does not exist")
+    return user
+
+
+def lock_users(transaction: Transaction, *user_ids: str) -> dict[str, User]:
+    """Serialise the mutations that affect these users, until the transaction ends.
+
+    Pass every affected user in the first call: locking in id order prevents deadlocks. Other rows
+    that were loaded before the lock are stale and must be refreshed.
+    """
+    users = transaction.session.exec(
+        select(User)
+        .where(col(User.id).in_(user_ids))
+        .order_by(col(User.id))
+        .with_for_update()
+        .execution_options(populate_existing=True)
+    )
+    return {user.id: user for user in users}
+
+
+def load_user_summaries(
+    transaction: Transaction, user_ids: Iterable[str]
+) -> dict[str, UserSummary]:
+    rows = transaction.session.exec(
+        select(User.id, User.name, User.avatar_url).where(col(User.id).in_(set(user_ids)))
+    )
+    return {
+        user_id: UserSummary(id=user_id, name=name, avatar_url=avatar_url)
+        for user_id, name, avatar_url in rows
+    }

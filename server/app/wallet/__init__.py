@@ -1,0 +1,1 @@
+"""Balances, transaction lists, withdrawals and reconciliation."""

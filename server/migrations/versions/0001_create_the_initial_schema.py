@@ -1,0 +1,322 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import mysql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "users",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("learner", "teacher", "admin", name="role", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("name", sa.String(length=80), nullable=False),
+        sa.Column("phone", sa.String(length=16), nullable=True),
+        sa.Column("email", sa.String(length=254), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum(
+                "th",
+                "en",
+                "zh",
+                "ja",
+                "fr",
+                "es",
+                "ar",
+                "ru",
+                "de",
+                "pt",
+                name="language",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("avatar_url", sa.String(length=255), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("suspended_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("deleted_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_users_name"), "users", ["name"], unique=False)
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "availability_exceptions",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("teacher_id", sa.String(length=32), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("blocked", sa.Boolean(), nullable=False),
+        sa.Column("start_min", sa.Integer(), nullable=True),
+        sa.Column("end_min", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"], ["users.id"], name=op.f("fk_availability_exceptions_teacher_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_availability_exceptions_teacher_id_date"),
+        "availability_exceptions",
+        ["teacher_id", "date"],
+        unique=False,
+    )
+    op.create_table(
+        "availability_rules",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("teacher_id", sa.String(length=32), nullable=False),
+        sa.Column("weekday", sa.Integer(), nullable=False),
+        sa.Column("start_min", sa.Integer(), nullable=False),
+        sa.Column("end_min", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"], ["users.id"], name=op.f("fk_availability_rules_teacher_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_availability_rules_teacher_id"), "availability_rules", ["teacher_id"], unique=False
+    )
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.String(length=32), nullable=False),
+        sa.Column("blocked_id", sa.String(length=32), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_blocks_blocker_id_created_at"),
+        "blocks",
+        ["blocker_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "bookings",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("learner_id", sa.String(length=32), nullable=False),
+        sa.Column("teacher_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "accepted",
+                "paid",
+                "travelling",
+                "arrived",
+                "teaching",
+                "completed",
+                "declined",
+                "cancelled",
+                "expired",
+                name="bookingstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "subject",
+            sa.Enum(
+                "piano",
+                "guitar",
+                "singing",
+                "violin",
+                "drums",
+                "bass",
+                "ukulele",
+                "cello",
+                "saxophone",
+                "flute",
+                "trumpet",
+                "music_theory",
+                "thai_instruments",
+                name="subject",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("price_per_hour_satang", sa.BigInteger(), nullable=False),
+        sa.Column("start_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("learner_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum(
+                "th",
+                "en",
+                "zh",
+                "ja",
+                "fr",
+                "es",
+                "ar",
+                "ru",
+                "de",
+                "pt",
+                name="language",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("media_allowed", sa.Boolean(), nullable=False),
+        sa.Column("address", sa.String(length=300), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("distance_km", sa.Integer(), nullable=False),
+        sa.Column(
+            "payment_method",
+            sa.Enum("qr", "cash", name="paymentmethod", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("total_satang", sa.BigInteger(), nullable=False),
+        sa.Column("wallet_applied_satang", sa.BigInteger(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("accepted_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column(
+            "cancelled_by",
+            sa.Enum("learner", "teacher", name="party", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["learner_id"], ["users.id"], name=op.f("fk_bookings_learner_id")),
+        sa.ForeignKeyConstraint(["teacher_id"], ["users.id"], name=op.f("fk_bookings_teacher_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_bookings_expires_at"), "bookings", ["expires_at"], unique=False)
+    op.create_index(
+        op.f("ix_bookings_learner_id_status_start_at"),
+        "bookings",
+        ["learner_id", "status", "start_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_bookings_learner_id_teacher_id_start_at"),
+        "bookings",
+        ["learner_id", "teacher_id", "start_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_bookings_teacher_id_status_start_at"),
+        "bookings",
+        ["teacher_id", "status", "start_at"],
+        unique=False,
+    )
+    op.create_table(
+        "teacher_profiles",
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                name="teacherstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("submitted_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("approved_name", sa.String(length=80), nullable=True),
+        sa.Column("bio", sa.Text(), nullable=False),
+        sa.Column("years_teaching", sa.Integer(), nullable=False),
+        sa.Column("languages", sa.JSON(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("radius_km", sa.Integer(), nullable=False),
+        sa.Column("accepts_qr", sa.Boolean(), nullable=False),
+        sa.Column("accepts_cash", sa.Boolean(), nullable=False),
+        sa.Column("rating_avg", sa.Numeric(precision=3, scale=2), nullable=False),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column("rating_sum", sa.Integer(), nullable=False),
+        sa.Column("completed_lesson_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_teacher_profiles_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_teacher_profiles_status_lat_lng"),
+        "teacher_profiles",
+        ["status", "lat", "lng"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_teacher_profiles_status_submitted_at"),
+        "teacher_profiles",
+        ["status", "submitted_at"],
+        unique=False,
+    )
+    op.create_table(
+        "teacher_subjects",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("teacher_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "subject",
+            sa.Enum(
+                "piano",
+                "guitar",
+                "singing",
+                "violin",
+                "drums",
+                "bass",
+                "ukulele",
+                "cello",
+                "saxophone",
+                "flute",
+                "trumpet",
+                "music_theory",
+                "thai_instruments",
+                name="subject",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("price_per_hour_satang", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"],
+            ["teacher_profiles.user_id"],
+            name=op.f("fk_teacher_subjects_teacher_id"),
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "teacher_id", "subject", name=op.f("uq_teacher_subjects_teacher_id_subject")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )

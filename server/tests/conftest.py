@@ -1,0 +1,67 @@
+import pytest
+from fastapi.testclient import TestClient
+from hypothesis import settings as hypothesis_settings
+
+from app.factory import create_app
+from tests.database import create_test_database, delete_all_rows
+from tests.factories import create_teacher, create_user
+from tests.fakes import FakeClock, create_fake_integrations
+from tests.helpers import START_TIME
+from tests.settings import create_test_settings
+
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def database_url(worker_id):
+    return create_test_database(worker_id)
+
+
+@pytest.fixture
+def anyio_backend():
+    return "asyncio"
+
+
+@pytest.fixture
+def clock():
+    return FakeClock(START_TIME)
+
+
+@pytest.fixture
+def integrations(clock):
+    return create_fake_integrations(clock)
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return create_test_settings(database_url, tmp_path / "media")
+
+
+@pytest.fixture
+def client(settings, integrations):
+    app = create_app(settings, integrations)
+    delete_all_rows(app.state.runtime.engine)
+    with TestClient(app) as test_client:
+        yield test_client
+
+
+@pytest.fixture
+def learner(client):
+    return create_user(client, name="Hana")
+
+
+@pytest.fixture
+def other_learner(client):
+    return create_user(client, name="Leo")
+
+
+@pytest.fixture
+def teacher(client):
+    """Teaches piano at ฿600 an hour, on Mondays from 10:00 to 14:00."""
+    return create_teacher(client)
+
+
+@pytest.fixture
+def admin(client):
+    return create_user(client, name="Nok", role="admin")
