@@ -1,6 +1,7 @@
 from decimal import Decimal
 from enum import StrEnum
 
+from pydantic import JsonValue
 from sqlalchemy import JSON, Index, UniqueConstraint
 from sqlmodel import Field, SQLModel
 
@@ -10,6 +11,7 @@ from app.database import (
     CoordinateColumn,
     Entity,
     OptionalTextColumn,
+    OptionalTimestampColumn,
     SatangColumn,
     TextColumn,
     TimestampColumn,
@@ -17,7 +19,10 @@ from app.database import (
 )
 from app.geo import GeoPoint
 from app.languages import Language
+from app.media.models import FILE_KEY_LENGTH, MediaKind
 from app.users.models import NAME_MAX_LENGTH
+
+CAPTION_MAX_LENGTH = 200
 
 
 class TeacherStatus(StrEnum):
@@ -54,11 +59,15 @@ class TeacherProfile(SQLModel, table=True):
     status: TeacherStatus = Field(sa_type=create_enum_type(TeacherStatus))
     reject_reason: OptionalTextColumn = None
     submitted_at: TimestampColumn
+    submission_count: int = 1
+    decided_at: OptionalTimestampColumn = None
     # The user's name at approval, which staff compare with a withdrawal's account holder.
     approved_name: str | None = Field(default=None, max_length=NAME_MAX_LENGTH)
 
     bio: TextColumn
     years_teaching: int
+    # Serialised `TeachingHistoryEntry` values, which are only read and written as a whole.
+    teaching_history: list[JsonValue] = Field(default_factory=list, sa_type=JSON)
     languages: list[Language] = Field(sa_type=JSON)
     lat: CoordinateColumn
     lng: CoordinateColumn
@@ -83,3 +92,15 @@ class TeacherSubject(Entity, table=True):
     teacher_id: str = Field(foreign_key="teacher_profiles.user_id", max_length=ID_LENGTH)
     subject: Subject = Field(sa_type=create_enum_type(Subject))
     price_per_hour_satang: SatangColumn
+
+
+class PortfolioItem(Entity, table=True):
+    __tablename__ = "portfolio_items"
+    __table_args__ = (TABLE_OPTIONS,)
+
+    teacher_id: str = Field(
+        foreign_key="teacher_profiles.user_id", max_length=ID_LENGTH, index=True
+    )
+    kind: MediaKind = Field(sa_type=create_enum_type(MediaKind))
+    file_key: str = Field(max_length=FILE_KEY_LENGTH)
+    caption: str = Field(default="", max_length=CAPTION_MAX_LENGTH)

@@ -233,6 +233,47 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "media_files",
+        sa.Column("key", sa.String(length=32), nullable=False),
+        sa.Column("owner_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "avatar",
+                "portfolio",
+                "document",
+                "chat",
+                "lesson_note",
+                name="mediapurpose",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum("photo", "video", "pdf", name="mediakind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("duration_seconds", sa.Double(), nullable=True),
+        sa.Column("file_name", sa.String(length=120), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_files_owner_id")),
+        sa.PrimaryKeyConstraint("key"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_media_files_expires_at"), "media_files", ["expires_at"], unique=False)
+    op.create_index(
+        op.f("ix_media_files_owner_id_purpose"),
+        "media_files",
+        ["owner_id", "purpose"],
+        unique=False,
+    )
+    op.create_table(
         "teacher_profiles",
         sa.Column("user_id", sa.String(length=32), nullable=False),
         sa.Column(
@@ -249,9 +290,12 @@ def upgrade() -> None:
         ),
         sa.Column("reject_reason", sa.Text(), nullable=True),
         sa.Column("submitted_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("submission_count", sa.Integer(), nullable=False),
+        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("approved_name", sa.String(length=80), nullable=True),
         sa.Column("bio", sa.Text(), nullable=False),
         sa.Column("years_teaching", sa.Integer(), nullable=False),
+        sa.Column("teaching_history", sa.JSON(), nullable=False),
         sa.Column("languages", sa.JSON(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
@@ -280,6 +324,37 @@ def upgrade() -> None:
         "teacher_profiles",
         ["status", "submitted_at"],
         unique=False,
+    )
+    op.create_table(
+        "upload_quotas",
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("upload_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_upload_quotas_user_id")),
+        sa.PrimaryKeyConstraint("user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "portfolio_items",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("teacher_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("photo", "video", "pdf", name="mediakind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("file_key", sa.String(length=32), nullable=False),
+        sa.Column("caption", sa.String(length=200), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"], ["teacher_profiles.user_id"], name=op.f("fk_portfolio_items_teacher_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_portfolio_items_teacher_id"), "portfolio_items", ["teacher_id"], unique=False
     )
     op.create_table(
         "teacher_subjects",
