@@ -274,6 +274,83 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "notifications",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("other_user_id", sa.String(length=32), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "booking_requested",
+                "series_requested",
+                "booking_accepted",
+                "booking_payment_due",
+                "booking_declined",
+                "booking_paid",
+                "booking_travelling",
+                "booking_arrived",
+                "booking_teaching",
+                "booking_completed",
+                "booking_cancelled",
+                "booking_expired",
+                "reschedule_proposed",
+                "reschedule_accepted",
+                "reschedule_declined",
+                "reschedule_withdrawn",
+                "reminder_day",
+                "reminder_hour",
+                "message",
+                "missed_call",
+                "lesson_note",
+                "new_review",
+                "wallet_credit",
+                "withdrawal_paid",
+                "withdrawal_rejected",
+                "application_approved",
+                "application_rejected",
+                "booking_report_resolved",
+                "report_resolved",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.String(length=32), nullable=True),
+        sa.Column("title", sa.String(length=255), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["other_user_id"], ["users.id"], name=op.f("fk_notifications_other_user_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_notifications_other_user_id"), "notifications", ["other_user_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at"),
+        "notifications",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_is_read"),
+        "notifications",
+        ["user_id", "is_read"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_target_id_kind"),
+        "notifications",
+        ["user_id", "target_id", "kind"],
+        unique=False,
+    )
+    op.create_table(
         "teacher_profiles",
         sa.Column("user_id", sa.String(length=32), nullable=False),
         sa.Column(
@@ -335,6 +412,31 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
+    op.create_table(
+        "device_tokens",
+        sa.Column("token", sa.String(length=512), nullable=False),
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("auth_session_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_device_tokens_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_device_tokens_user_id")),
+        sa.PrimaryKeyConstraint("token"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_device_tokens_auth_session_id"), "device_tokens", ["auth_session_id"], unique=False
+    )
+    op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
     op.create_table(
         "portfolio_items",
         sa.Column("id", sa.String(length=32), nullable=False),

@@ -1,0 +1,14 @@
+from app.account.schemas import AccountInput
+from app.runtime import Transaction
+from app.users.models import User
+from app.users.schemas import UserAccount
+from app.users.service import lock_users
+
+
+def update_account(transaction: Transaction, user: User, changes: AccountInput) -> UserAccount:
+    lock_users(transaction, user.id)
+    if changes.name is not None:
+        user.name = changes.name
+    if changes.language is not None:
+        user.language = changes.language
+    return UserAccount.model_validate(user)

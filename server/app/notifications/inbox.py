@@ -1,0 +1,89 @@
+"""Lists a user's notifications and marks them as read."""
+
+from sqlalchemy import ColumnElement
+from sqlmodel import col, false, func, select, update
+
+from app.errors import NotFoundError
+from app.notifications.events import NotificationReadEvent
+from app.notifications.kinds import get_target_type
+from app.notifications.models import Notification
+from app.notifications.schemas import MAX_UNREAD_COUNT, NotificationItem, NotificationTarget
+from app.pagination import Page, PageOrder, fetch_page
+from app.runtime import Transaction
+from app.users.schemas import UserSummary
+from app.users.service import load_user_summaries, lock_users
+
+NEWEST_FIRST = PageOrder(col(Notification.created_at), col(Notification.id), descending=True)
+IS_UNREAD = col(Notification.is_read) == false()
+
+
+def build_notification_item(
+    notification: Notification, other_user: UserSummary | None
+) -> NotificationItem:
+    target = NotificationTarget(type=get_target_type(notification.kind), id=notification.target_id)
+    return NotificationItem(
+        id=notification.id,
+        kind=notification.kind,
+        title=notification.title,
+        body=notification.body,
+        target=target,
+        other_user=other_user,
+        is_read=notification.is_read,
+        created_at=notification.created_at,
+    )
+
+
+def list_notifications(
+    transaction: Transaction, user_id: str, cursor: str | None
+) -> Page[NotificationItem]:
+    statement = select(Notification).where(Notification.user_id == user_id)
+    rows, next_cursor = fetch_page(transaction.session, statement, NEWEST_FIRST, cursor)
+    other_user_ids = [row.other_user_id for row in rows if row.other_user_id]
+    users = load_user_summaries(transaction, other_user_ids)
+    items = [
+        build_notification_item(row, users[row.other_user_id] if row.other_user_id else None)
+        for row in rows
+    ]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+def count_unread_notifications(transaction: Transaction, user_id: str) -> int:
+    unread_ids = (
+        select(Notification.id)
+        .where(Notification.user_id == user_id, IS_UNREAD)
+        .limit(MAX_UNREAD_COUNT)
+        .subquery()
+    )
+    return transaction.session.exec(select(func.count()).select_from(unread_ids)).one()
+
+
+def mark_notification_read(transaction: Transaction, user_id: str, notification_id: str) -> None:
+    lock_users(transaction, user_id)
+    notification = transaction.session.get(Notification, notification_id)
+    if notification is None or notification.user_id != user_id:
+        raise NotFoundError(f"notification_id={notification_id!r} is not in the caller's inbox")
+    set_read_flags(transaction, user_id, col(Notification.id) == notification_id)
+
+
+def mark_all_notifications_read(transaction: Transaction, user_id: str) -> None:
+    lock_users(transaction, user_id)
+    set_read_flags(transaction, user_id)
+
+
+def mark_conversation_notifications_read(
+    transaction: Transaction, user_id: str, conversation_id: str
+) -> None:
+    """Mark the conversation's message and missed-call rows. The caller holds the user's lock."""
+    set_read_flags(transaction, user_id, col(Notification.target_id) == conversation_id)
+
+
+def set_read_flags(
+    transaction: Transaction, user_id: str, *conditions: ColumnElement[bool]
+) -> None:
+    result = transaction.session.exec(
+        update(Notification)
+        .where(col(Notification.user_id) == user_id, IS_UNREAD, *conditions)
+        .values(is_read=True)
+    )
+    if result.rowcount > 0:
+        transaction.publish_event(user_id, NotificationReadEvent())

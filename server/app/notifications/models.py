@@ -1,0 +1,55 @@
+from enum import StrEnum
+
+from sqlalchemy import Index
+from sqlmodel import Field, SQLModel
+
+from app.database import (
+    ID_LENGTH,
+    TABLE_OPTIONS,
+    Entity,
+    TextColumn,
+    TimestampColumn,
+    create_enum_type,
+)
+from app.notifications.kinds import NotificationKind
+
+DEVICE_TOKEN_MAX_LENGTH = 512
+
+
+class Notification(Entity, table=True):
+    __tablename__ = "notifications"
+    __table_args__ = (
+        Index(None, "user_id", "created_at"),
+        Index(None, "user_id", "is_read"),
+        Index(None, "user_id", "target_id", "kind"),
+        TABLE_OPTIONS,
+    )
+
+    user_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH)
+    # The user whom the text names.
+    other_user_id: str | None = Field(foreign_key="users.id", max_length=ID_LENGTH, index=True)
+    kind: NotificationKind = Field(sa_type=create_enum_type(NotificationKind))
+    target_id: str | None = Field(max_length=ID_LENGTH)
+    title: str
+    body: TextColumn
+    is_read: bool = False
+    created_at: TimestampColumn
+
+
+class DevicePlatform(StrEnum):
+    IOS = "ios"
+    ANDROID = "android"
+
+
+class DeviceToken(SQLModel, table=True):
+    """The push address of one phone. It is deleted with the session that registered it."""
+
+    __tablename__ = "device_tokens"
+    __table_args__ = (TABLE_OPTIONS,)
+
+    token: str = Field(primary_key=True, max_length=DEVICE_TOKEN_MAX_LENGTH)
+    user_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH, index=True)
+    auth_session_id: str = Field(
+        foreign_key="auth_sessions.id", ondelete="CASCADE", max_length=ID_LENGTH, index=True
+    )
+    platform: DevicePlatform = Field(sa_type=create_enum_type(DevicePlatform))

@@ -1,0 +1,35 @@
+from datetime import datetime
+
+from pydantic import Field
+
+from app.notifications.kinds import NotificationKind, NotificationTargetType
+from app.notifications.models import DEVICE_TOKEN_MAX_LENGTH, DevicePlatform
+from app.schemas import ApiModel
+from app.users.schemas import UserSummary
+
+MAX_UNREAD_COUNT = 100
+
+
+class NotificationTarget(ApiModel):
+    type: NotificationTargetType
+    id: str | None = Field(description="The booking or conversation id; null for other types.")
+
+
+class NotificationItem(ApiModel):
+    id: str
+    kind: NotificationKind
+    title: str
+    body: str
+    target: NotificationTarget
+    other_user: UserSummary | None
+    is_read: bool
+    created_at: datetime
+
+
+class UnreadNotificationCount(ApiModel):
+    unread_count: int = Field(description=f"Counting stops at {MAX_UNREAD_COUNT}.")
+
+
+class DeviceTokenInput(ApiModel):
+    token: str = Field(min_length=1, max_length=DEVICE_TOKEN_MAX_LENGTH)
+    platform: DevicePlatform
