@@ -1,5 +1,20 @@
 from fastapi import APIRouter
 
-from app.availability import models  # noqa: F401
+from app.auth.dependencies import CurrentTeacher
+from app.availability import service
+from app.availability.schemas import Availability, AvailabilityInput
+from app.dependencies import TransactionDep
 
 router = APIRouter(tags=["availability"])
+
+
+@router.get("/me/availability")
+def get_availability(teacher: CurrentTeacher, transaction: TransactionDep) -> Availability:
+    return service.get_availability(transaction, teacher.id)
+
+
+@router.put("/me/availability")
+def replace_availability(
+    teacher: CurrentTeacher, transaction: TransactionDep, body: AvailabilityInput
+) -> Availability:
+    return service.replace_availability(transaction, teacher.id, body)

@@ -459,6 +459,55 @@ def upgrade() -> None:
         op.f("ix_portfolio_items_teacher_id"), "portfolio_items", ["teacher_id"], unique=False
     )
     op.create_table(
+        "reviews",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("booking_id", sa.String(length=32), nullable=False),
+        sa.Column("learner_id", sa.String(length=32), nullable=False),
+        sa.Column("teacher_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "subject",
+            sa.Enum(
+                "piano",
+                "guitar",
+                "singing",
+                "violin",
+                "drums",
+                "bass",
+                "ukulele",
+                "cello",
+                "saxophone",
+                "flute",
+                "trumpet",
+                "music_theory",
+                "thai_instruments",
+                name="subject",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("hidden_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_reviews_booking_id")
+        ),
+        sa.ForeignKeyConstraint(["learner_id"], ["users.id"], name=op.f("fk_reviews_learner_id")),
+        sa.ForeignKeyConstraint(["teacher_id"], ["users.id"], name=op.f("fk_reviews_teacher_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("booking_id", name=op.f("uq_reviews_booking_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_reviews_learner_id"), "reviews", ["learner_id"], unique=False)
+    op.create_index(
+        op.f("ix_reviews_teacher_id_hidden_at_created_at"),
+        "reviews",
+        ["teacher_id", "hidden_at", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "teacher_subjects",
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("teacher_id", sa.String(length=32), nullable=False),

@@ -1,0 +1,102 @@
+from collections.abc import Collection
+from datetime import date
+
+from sqlmodel import col, delete, select
+
+from app.availability.models import AvailabilityException, AvailabilityRule
+from app.availability.schemas import (
+    DAYS_PER_WEEK,
+    Availability,
+    AvailabilityInput,
+    DateException,
+    WeeklyRule,
+)
+from app.availability.windows import WHOLE_DAY, Window, WorkingHours, merge_windows
+from app.clock import get_bangkok_date
+from app.runtime import Transaction
+from app.users.service import lock_users
+
+
+def merge_rules(rules: list[WeeklyRule]) -> list[WeeklyRule]:
+    merged_rules = []
+    for weekday in range(DAYS_PER_WEEK):
+        day_rules = [rule for rule in rules if rule.weekday == weekday]
+        windows = merge_windows(Window(rule.start_min, rule.end_min) for rule in day_rules)
+        for start_min, end_min in windows:
+            merged_rules.append(WeeklyRule(weekday=weekday, start_min=start_min, end_min=end_min))
+    return merged_rules
+
+
+def build_availability(
+    rules: list[WeeklyRule], exceptions: list[DateException], today: date
+) -> Availability:
+    current_exceptions = [exception for exception in exceptions if exception.date >= today]
+    current_exceptions.sort(key=lambda exception: (exception.date, exception.start_min or 0))
+    return Availability(rules=merge_rules(rules), exceptions=current_exceptions)
+
+
+def get_availability(transaction: Transaction, teacher_id: str) -> Availability:
+    session = transaction.session
+    rules = session.exec(select(AvailabilityRule).filter_by(teacher_id=teacher_id))
+    exceptions = session.exec(select(AvailabilityException).filter_by(teacher_id=teacher_id))
+    return build_availability(
+        [WeeklyRule.model_validate(rule) for rule in rules],
+        [DateException.model_validate(exception) for exception in exceptions],
+        today=get_bangkok_date(transaction.now),
+    )
+
+
+def replace_availability(
+    transaction: Transaction, teacher_id: str, availability_input: AvailabilityInput
+) -> Availability:
+    """Replace every rule and exception. Bookings outside the new hours stay as they are."""
+    availability = build_availability(
+        availability_input.rules,
+        availability_input.exceptions,
+        today=get_bangkok_date(transaction.now),
+    )
+    lock_users(transaction, teacher_id)
+    session = transaction.session
+    session.exec(delete(AvailabilityRule).filter_by(teacher_id=teacher_id))
+    session.exec(delete(AvailabilityException).filter_by(teacher_id=teacher_id))
+    for rule in availability.rules:
+        session.add(AvailabilityRule(teacher_id=teacher_id, **dict(rule)))
+    for exception in availability.exceptions:
+        session.add(AvailabilityException(teacher_id=teacher_id, **dict(exception)))
+    return availability
+
+
+def load_working_hours(
+    transaction: Transaction, teacher_ids: Collection[str], first_day: date, last_day: date
+) -> dict[str, WorkingHours]:
+    """Return each teacher's hours, with the exceptions from `first_day` to `last_day` inclusive."""
+    hours_by_teacher = {teacher_id: WorkingHours() for teacher_id in teacher_ids}
+
+    rules = transaction.session.exec(
+        select(
+            AvailabilityRule.teacher_id,
+            AvailabilityRule.weekday,
+            AvailabilityRule.start_min,
+            AvailabilityRule.end_min,
+        ).where(col(AvailabilityRule.teacher_id).in_(teacher_ids))
+    )
+    for teacher_id, weekday, start_min, end_min in rules:
+        hours_by_teacher[teacher_id].weekly[weekday].append(Window(start_min, end_min))
+
+    exceptions = transaction.session.exec(
+        select(AvailabilityException).where(
+            col(AvailabilityException.teacher_id).in_(teacher_ids),
+            col(AvailabilityException.date).between(first_day, last_day),
+        )
+    )
+    for exception in exceptions:
+        hours = hours_by_teacher[exception.teacher_id]
+        windows_by_date = hours.blocked if exception.blocked else hours.added
+        windows_by_date[exception.date].append(get_exception_window(exception))
+    return hours_by_teacher
+
+
+def get_exception_window(exception: AvailabilityException) -> Window:
+    if exception.start_min is None or exception.end_min is None:
+        return WHOLE_DAY
+    return Window(exception.start_min, exception.end_min)

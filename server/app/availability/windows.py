@@ -1,0 +1,66 @@
+"""Arithmetic on the windows of time in which a teacher works."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+from datetime import date, timedelta
+from typing import NamedTuple
+
+GRID_STEP_MIN = 30
+MINUTES_PER_DAY = 24 * 60
+
+
+class Window(NamedTuple):
+    """The half-open interval `[start_min, end_min)`, in minutes after a Bangkok midnight."""
+
+    start_min: int
+    end_min: int
+
+
+WHOLE_DAY = Window(0, MINUTES_PER_DAY)
+
+
+@dataclass
+class WorkingHours:
+    """A teacher's rules by weekday, and exceptions by date."""
+
+    weekly: dict[int, list[Window]] = field(default_factory=lambda: defaultdict(list))
+    added: dict[date, list[Window]] = field(default_factory=lambda: defaultdict(list))
+    blocked: dict[date, list[Window]] = field(default_factory=lambda: defaultdict(list))
+
+
+def merge_windows(windows: Iterable[Window]) -> list[Window]:
+    """Return `windows` in order, with the overlapping and adjacent ones joined."""
+    merged: list[Window] = []
+    for window in sorted(windows):
+        if merged and window.start_min <= merged[-1].end_min:
+            merged[-1] = Window(merged[-1].start_min, max(merged[-1].end_min, window.end_min))
+        else:
+            merged.append(window)
+    return merged
+
+
+def subtract_window(windows: Iterable[Window], removed: Window) -> list[Window]:
+    parts = []
+    for window in windows:
+        parts.append(Window(window.start_min, min(window.end_min, removed.start_min)))
+        parts.append(Window(max(window.start_min, removed.end_min), window.end_min))
+    return [part for part in parts if part.start_min < part.end_min]
+
+
+def list_day_windows(hours: WorkingHours, day: date) -> list[Window]:
+    windows = merge_windows(hours.weekly.get(day.weekday(), []) + hours.added.get(day, []))
+    for blocked_window in hours.blocked.get(day, []):
+        windows = subtract_window(windows, blocked_window)
+    return windows
+
+
+def list_windows_starting_on(hours: WorkingHours, day: date) -> list[Window]:
+    """Return the windows of `day`, the last extended past midnight if the next day adjoins it."""
+    windows = list_day_windows(hours, day)
+    if not windows or windows[-1].end_min < MINUTES_PER_DAY:
+        return windows
+    next_day_windows = list_day_windows(hours, day + timedelta(days=1))
+    if next_day_windows and next_day_windows[0].start_min == 0:
+        windows[-1] = Window(windows[-1].start_min, MINUTES_PER_DAY + next_day_windows[0].end_min)
+    return windows
