@@ -31,13 +31,17 @@ def execute_server_statement(statement: ExecutableDDLElement) -> None:
         ) from None
 
 
+def create_database(database_name: str) -> None:
+    execute_server_statement(CreateSchema(database_name, if_not_exists=True))
+
+
 def drop_database(database_name: str) -> None:
     execute_server_statement(DropSchema(database_name, if_exists=True))
 
 
 def prepare_database(database_name: str) -> str:
     """Create `database_name` if it is missing, migrate it, and return its URL."""
-    execute_server_statement(CreateSchema(database_name, if_not_exists=True))
+    create_database(database_name)
     database_url = build_database_url(database_name)
     config = Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
     command.upgrade(config, "head")

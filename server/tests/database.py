@@ -8,9 +8,13 @@ from sqlmodel import SQLModel
 from dev.database import drop_database, prepare_database
 
 
+def get_test_database_name(suffix):
+    return f"{os.environ.get('TEST_DATABASE_PREFIX', 'jangwa_test')}_{suffix}"
+
+
 def create_test_database(suffix):
     """Migrate a new, empty database and return its URL."""
-    database_name = f"{os.environ.get('TEST_DATABASE_PREFIX', 'jangwa_test')}_{suffix}"
+    database_name = get_test_database_name(suffix)
     drop_database(database_name)
     return prepare_database(database_name)
 

@@ -1,0 +1,61 @@
+"""The routes behind the app's test-login picker."""
+
+from fastapi import APIRouter, Request
+from sqlmodel import col, select
+
+from app.auth.sessions import issue_token
+from app.dependencies import TransactionDep
+from app.errors import NotFoundError
+from app.runtime import Transaction
+from app.schemas import ApiModel
+from app.users.models import Role, User
+from app.users.schemas import UserAccount
+from dev.fakes import CodeLog, SentCode
+from dev.logins import TEST_LOGINS
+
+router = APIRouter(prefix="/dev", include_in_schema=False)
+
+
+class LoginInput(ApiModel):
+    identifier: str
+
+
+class Login(LoginInput):
+    name: str
+    role: Role
+    avatar_url: str | None
+
+
+class LoginSession(ApiModel):
+    token: str
+    user: UserAccount
+
+
+def load_login_users(transaction: Transaction) -> dict[str, User]:
+    """Return the test logins that exist, by identifier, in the order of `TEST_LOGINS`."""
+    statement = select(User).where(col(User.email).in_(TEST_LOGINS))
+    users = {user.email: user for user in transaction.session.exec(statement)}
+    return {identifier: users[identifier] for identifier in TEST_LOGINS if identifier in users}
+
+
+@router.get("/logins")
+def list_logins(transaction: TransactionDep) -> list[Login]:
+    return [
+        Login(identifier=identifier, name=user.name, role=user.role, avatar_url=user.avatar_url)
+        for identifier, user in load_login_users(transaction).items()
+    ]
+
+
+@router.post("/logins")
+def create_login_session(transaction: TransactionDep, body: LoginInput) -> LoginSession:
+    user = load_login_users(transaction).get(body.identifier)
+    if user is None:
+        raise NotFoundError(f"identifier={body.identifier!r} is not a test login")
+    token = issue_token(transaction, user.id)
+    return LoginSession(token=token, user=UserAccount.model_validate(user))
+
+
+@router.get("/last-code")
+def get_last_code(request: Request) -> SentCode | None:
+    code_log: CodeLog = request.app.state.code_log
+    return code_log.last_code

@@ -1,0 +1,21 @@
+"""The settings of the development server."""
+
+from pydantic import HttpUrl, SecretStr
+
+from app.config import Settings
+from dev.database import SERVER_DIRECTORY, build_database_url
+
+DEV_DATABASE_NAME = "jangwa_dev"
+DATA_DIRECTORY = SERVER_DIRECTORY / ".data"
+
+
+def create_dev_settings() -> Settings:
+    return Settings(
+        database_url=SecretStr(build_database_url(DEV_DATABASE_NAME)),
+        secret_key=SecretStr("development-secret-key-0123456789-abcdefghij"),
+        media_directory=DATA_DIRECTORY / "media",
+        smtp_host="127.0.0.1",
+        smtp_from="no-reply@example.com",
+        support_email="help@example.com",
+        terms_url=HttpUrl("https://example.com/terms"),
+    )

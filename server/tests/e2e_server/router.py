@@ -1,0 +1,117 @@
+"""The routes that end-to-end tests use for arrangement."""
+
+from fastapi import APIRouter, Request
+from pydantic import ConfigDict
+from pydantic.alias_generators import to_snake
+from sqlmodel import or_, select
+
+from app.auth.sessions import issue_token
+from app.dependencies import RuntimeDep, TransactionDep
+from app.errors import NotFoundError
+from app.languages import Language
+from app.registry import PERIODIC_JOBS
+from app.schemas import ApiModel, Instant
+from app.teachers.models import Subject
+from app.users.models import Role, User
+from dev.fakes import CodeLog
+from dev.router import LoginInput
+from tests.database import delete_all_rows
+from tests.e2e_server.integrations import create_e2e_integrations
+from tests.e2e_server.storage import clear_media_directory
+from tests.factories import insert_teacher, insert_user
+
+router = APIRouter(prefix="/testing", include_in_schema=False)
+
+
+class ResetInput(ApiModel):
+    seed: bool = False
+
+
+class ClockInput(ApiModel):
+    time: Instant
+
+
+class FactoryInput(ApiModel):
+    """Options of tests/factories.py. Undeclared fields are columns; omitted ones keep defaults."""
+
+    model_config = ConfigDict(extra="allow")
+
+    name: str | None = None
+    language: Language | None = None
+
+    def dump_options(self):
+        fields = self.model_dump(by_alias=False, exclude_unset=True)
+        return {to_snake(name): value for name, value in fields.items()}
+
+
+class UserInput(FactoryInput):
+    role: Role | None = None
+
+
+class RuleInput(ApiModel):
+    weekday: int
+    start_min: int
+    end_min: int
+
+
+class TeacherInput(FactoryInput):
+    prices: dict[Subject, int] | None = None
+    rules: list[RuleInput] | None = None
+
+
+class UserSession(ApiModel):
+    id: str
+    name: str
+    token: str
+
+
+class TeacherSession(UserSession):
+    subject_ids: dict[Subject, str]
+
+
+@router.post("/reset")
+async def reset_state(request: Request, runtime: RuntimeDep, body: ResetInput | None = None):
+    await runtime.wait_for_background_tasks()
+    delete_all_rows(runtime.engine)
+    clear_media_directory(runtime.settings)
+    if body is not None and body.seed:
+        await request.app.state.seed_snapshot.restore_into(runtime)
+    request.app.state.code_log = CodeLog()
+    runtime.integrations = create_e2e_integrations(request.app.state.code_log)
+
+
+@router.post("/clock")
+def set_clock(runtime: RuntimeDep, body: ClockInput):
+    runtime.integrations.clock.set_time(body.time)
+
+
+@router.post("/jobs")
+async def run_jobs(runtime: RuntimeDep):
+    for job in PERIODIC_JOBS:
+        await job.function(runtime)
+    await runtime.wait_for_background_tasks()
+
+
+@router.post("/users", response_model=UserSession)
+def create_user(transaction: TransactionDep, body: UserInput):
+    return insert_user(transaction, **body.dump_options())
+
+
+@router.post("/teachers", response_model=TeacherSession)
+def create_teacher(transaction: TransactionDep, body: TeacherInput):
+    return insert_teacher(transaction, **body.dump_options())
+
+
+@router.post("/tokens")
+def create_token(transaction: TransactionDep, body: LoginInput) -> UserSession:
+    user = transaction.session.exec(
+        select(User).where(or_(User.email == body.identifier, User.phone == body.identifier))
+    ).first()
+    if user is None:
+        raise NotFoundError(f"identifier={body.identifier!r} has no account")
+    return UserSession(id=user.id, name=user.name, token=issue_token(transaction, user.id))
+
+
+@router.get("/pushes")
+def list_pushes(runtime: RuntimeDep):
+    return [push._asdict() for push in runtime.integrations.push_sender.messages]
