@@ -22,6 +22,12 @@ def load_templates(language: Language) -> dict[str, dict[str, str]]:
     return tomllib.loads((LOCALES_DIRECTORY / f"{language}.toml").read_text(encoding="utf-8"))
 
 
+def render_texts(language: Language, section: str, values: dict[str, str]) -> dict[str, str]:
+    """Fill in each template of `section`. A placeholder missing from `values` raises KeyError."""
+    templates = load_templates(language)[section]
+    return {key: template.format_map(values) for key, template in templates.items()}
+
+
 def format_bangkok_date(instant: datetime, language: Language) -> str:
     """Return the weekday, day and month, such as "Mon, Mar 1"."""
     return format_skeleton("MMMEd", instant.astimezone(BANGKOK_TIMEZONE), locale=language.value)

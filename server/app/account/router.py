@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from app.account import service
-from app.account.schemas import AccountInput
+from app.account.schemas import AccountInput, AvatarInput
 from app.auth.dependencies import CurrentUser
 from app.dependencies import TransactionDep
 from app.users.schemas import UserAccount
@@ -17,3 +17,13 @@ def get_me(user: CurrentUser) -> UserAccount:
 @router.patch("/me")
 def update_me(user: CurrentUser, transaction: TransactionDep, changes: AccountInput) -> UserAccount:
     return service.update_account(transaction, user, changes)
+
+
+@router.put("/me/avatar")
+def set_avatar(user: CurrentUser, transaction: TransactionDep, avatar: AvatarInput) -> UserAccount:
+    return service.update_avatar(transaction, user, avatar.file_key)
+
+
+@router.delete("/me/avatar")
+def delete_avatar(user: CurrentUser, transaction: TransactionDep) -> UserAccount:
+    return service.update_avatar(transaction, user, file_key=None)

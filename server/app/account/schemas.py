@@ -4,6 +4,7 @@ from typing import Annotated
 from pydantic import AfterValidator, Field
 
 from app.languages import Language
+from app.media.schemas import FileKey
 from app.schemas import ApiModel
 from app.users.models import NAME_MAX_LENGTH
 
@@ -35,3 +36,7 @@ class AccountInput(ApiModel):
 
     name: UserName | None = None
     language: Language | None = None
+
+
+class AvatarInput(ApiModel):
+    file_key: FileKey

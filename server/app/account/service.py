@@ -1,4 +1,5 @@
 from app.account.schemas import AccountInput
+from app.media.service import replace_avatar
 from app.runtime import Transaction
 from app.users.models import User
 from app.users.schemas import UserAccount
@@ -11,4 +12,10 @@ def update_account(transaction: Transaction, user: User, changes: AccountInput) 
         user.name = changes.name
     if changes.language is not None:
         user.language = changes.language
+    return UserAccount.model_validate(user)
+
+
+def update_avatar(transaction: Transaction, user: User, file_key: str | None) -> UserAccount:
+    lock_users(transaction, user.id)
+    replace_avatar(transaction, user, file_key)
     return UserAccount.model_validate(user)

@@ -1,3 +1,19 @@
-from app.jobs import PeriodicJob
+from datetime import timedelta
 
-AUTH_JOBS: list[PeriodicJob] = []
+from sqlmodel import col, delete
+
+from app.auth.models import AuthSession, CodeRequestLog, SignInCode
+from app.jobs import PeriodicJob
+from app.runtime import Runtime, Transaction
+
+
+def delete_expired_rows(transaction: Transaction) -> None:
+    for model in (SignInCode, CodeRequestLog, AuthSession):
+        transaction.session.exec(delete(model).where(col(model.expires_at) <= transaction.now))
+
+
+async def delete_expired_auth_data(runtime: Runtime) -> None:
+    await runtime.run_transaction(delete_expired_rows)
+
+
+AUTH_JOBS = [PeriodicJob(delete_expired_auth_data, timedelta(minutes=10))]

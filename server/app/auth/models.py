@@ -1,13 +1,40 @@
-from sqlmodel import Field
+from sqlalchemy import JSON, Index
+from sqlmodel import Field, SQLModel
 
 from app.database import ID_LENGTH, TABLE_OPTIONS, Entity, TimestampColumn
+
+DIGEST_LENGTH = 64
 
 
 class AuthSession(Entity, table=True):
     """One signed-in device. Deleting the row revokes its token."""
 
     __tablename__ = "auth_sessions"
-    __table_args__ = (TABLE_OPTIONS,)
+    __table_args__ = (Index(None, "expires_at"), TABLE_OPTIONS)
 
     user_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH, index=True)
+    expires_at: TimestampColumn
+
+
+class SignInCode(SQLModel, table=True):
+    """The one valid code of a phone number or e-mail address."""
+
+    __tablename__ = "sign_in_codes"
+    __table_args__ = (Index(None, "expires_at"), TABLE_OPTIONS)
+
+    identifier_digest: str = Field(primary_key=True, max_length=DIGEST_LENGTH)
+    code_hash: str
+    attempt_count: int
+    expires_at: TimestampColumn
+
+
+class CodeRequestLog(SQLModel, table=True):
+    """The recent code requests of one destination or one client address."""
+
+    __tablename__ = "code_request_logs"
+    __table_args__ = (Index(None, "expires_at"), TABLE_OPTIONS)
+
+    key_digest: str = Field(primary_key=True, max_length=DIGEST_LENGTH)
+    # Unix times, oldest first.
+    timestamps: list[float] = Field(sa_type=JSON)
     expires_at: TimestampColumn

@@ -10,7 +10,7 @@ from app.notifications.kinds import NotificationKind
 from app.notifications.models import Notification
 from app.notifications.push import send_pushes
 from app.runtime import Transaction
-from app.texts import format_baht, format_bangkok_date, format_bangkok_time, load_templates
+from app.texts import format_baht, format_bangkok_date, format_bangkok_time, render_texts
 from app.users.schemas import UserSummary
 from app.users.service import get_user
 
@@ -46,14 +46,14 @@ def notify_user(
     if amount_satang is not None:
         values["amount"] = format_baht(amount_satang, recipient.language)
 
-    templates = load_templates(recipient.language)[kind]
+    texts = render_texts(recipient.language, kind, values)
     notification = Notification(
         user_id=user_id,
         other_user_id=other_user_id,
         kind=kind,
         target_id=target_id,
-        title=templates["title"].format_map(values),
-        body=templates["body"].format_map(values),
+        title=texts["title"],
+        body=texts["body"],
         created_at=transaction.now,
     )
     deliver_notification(transaction, notification, other_user)

@@ -1,0 +1,100 @@
+"""Sign-in and sign-up with a one-time code."""
+
+import structlog
+from sqlmodel import select
+
+from app.auth.codes import CODE_LIFETIME_MINUTES, consume_code, generate_code, store_code
+from app.auth.errors import (
+    AccountSuspendedError,
+    CodeDeliveryError,
+    CodeRateLimitError,
+    IncorrectCodeError,
+    PhoneSignInUnavailableError,
+)
+from app.auth.identifiers import is_email_address, normalize_identifier
+from app.auth.rate_limits import RESEND_INTERVAL, release_code_request, reserve_code_request
+from app.auth.schemas import CodeReceipt, CodeRequestInput, CodeVerificationInput, SignInResult
+from app.auth.sessions import issue_token
+from app.integrations.protocols import IntegrationError, Integrations
+from app.languages import Language
+from app.runtime import Runtime, Transaction
+from app.texts import render_texts
+from app.users.models import User
+from app.users.schemas import UserAccount
+from app.users.service import lock_users
+
+logger = structlog.get_logger()
+
+
+async def request_code(
+    runtime: Runtime, code_request: CodeRequestInput, client_address: str
+) -> CodeReceipt:
+    """Send a code. No account is read, so neither the answer nor its timing reveals one."""
+    identifier = normalize_identifier(code_request.identifier)
+    wait_seconds = await runtime.run_transaction(reserve_code_request, identifier, client_address)
+    if wait_seconds > 0:
+        raise CodeRateLimitError(
+            f"code request limit reached; retry in {wait_seconds} s",
+            retry_after_seconds=wait_seconds,
+        )
+
+    code = generate_code()
+    try:
+        await send_code(runtime.integrations, identifier, code, code_request.language)
+    except IntegrationError as error:
+        logger.error("code_delivery_failed", cause=str(error))
+        await runtime.run_transaction(release_code_request, identifier)
+        raise CodeDeliveryError("code could not be delivered to identifier") from error
+
+    # Stored only after delivery, so that an uncounted request yields no code to guess at.
+    await runtime.run_transaction(store_code, identifier, code)
+    return CodeReceipt(resend_after_seconds=RESEND_INTERVAL.seconds)
+
+
+async def send_code(
+    integrations: Integrations, identifier: str, code: str, language: Language
+) -> None:
+    values = {"code": code, "minutes": str(CODE_LIFETIME_MINUTES)}
+    texts = render_texts(language, "sign_in_code", values)
+    if is_email_address(identifier):
+        await integrations.email_sender.send(
+            identifier, texts["email_subject"], texts["email_body"]
+        )
+    elif integrations.sms_sender is not None:
+        await integrations.sms_sender.send(identifier, texts["sms"])
+    else:
+        raise PhoneSignInUnavailableError("identifier is a phone number, but KANNEL_URL is unset")
+
+
+async def verify_code(runtime: Runtime, verification: CodeVerificationInput) -> SignInResult:
+    # The error is raised after the commit, because a rollback would uncount the attempt.
+    result = await runtime.run_transaction(attempt_sign_in, verification)
+    if result is None:
+        raise IncorrectCodeError("code does not match the last code sent to identifier")
+    return result
+
+
+def attempt_sign_in(
+    transaction: Transaction, verification: CodeVerificationInput
+) -> SignInResult | None:
+    identifier = normalize_identifier(verification.identifier)
+    if not consume_code(transaction, identifier, verification.code):
+        return None
+    user = get_or_create_user(transaction, identifier, verification.language)
+    if user.suspended_at is not None:
+        raise AccountSuspendedError(f"user_id={user.id} is suspended")
+    token = issue_token(transaction, user.id)
+    return SignInResult(token=token, user=UserAccount.model_validate(user))
+
+
+def get_or_create_user(transaction: Transaction, identifier: str, language: Language) -> User:
+    """Return the locked account of a normalised identifier. `language` applies to a new one."""
+    contact = {"email": identifier} if is_email_address(identifier) else {"phone": identifier}
+    user_id = transaction.session.exec(select(User.id).filter_by(**contact)).first()
+    if user_id is not None:
+        return lock_users(transaction, user_id)[user_id]
+
+    user = User(language=language, created_at=transaction.now, **contact)
+    transaction.session.add(user)
+    transaction.session.flush()
+    return user

@@ -1,0 +1,68 @@
+"""Sends e-mail through the operator's SMTP server."""
+
+import smtplib
+import ssl
+from email.message import EmailMessage
+from email.utils import formatdate, make_msgid
+
+import anyio
+from anyio import to_thread
+
+from app.config import Settings
+from app.integrations.protocols import IntegrationError
+
+SEND_TIMEOUT_SECONDS = 10
+MAX_CONNECTION_COUNT = 20
+
+
+class SmtpEmailSender:
+    def __init__(self, settings: Settings) -> None:
+        self._settings = settings
+        # Without an explicit context, smtplib accepts any certificate.
+        self._tls_context = ssl.create_default_context()
+        # A separate limiter keeps a hanging server from taking the threads that serve requests.
+        self._thread_limiter = anyio.CapacityLimiter(MAX_CONNECTION_COUNT)
+
+    async def send(self, address: str, subject: str, body: str) -> None:
+        message = self._build_message(address, subject, body)
+        try:
+            with anyio.fail_after(SEND_TIMEOUT_SECONDS):
+                await to_thread.run_sync(
+                    self._send_message,
+                    address,
+                    message,
+                    abandon_on_cancel=True,
+                    limiter=self._thread_limiter,
+                )
+        # SMTP, TLS and timeout errors are all OSErrors. Their text may quote the recipient.
+        except OSError as error:
+            raise IntegrationError(f"SMTP delivery failed: {type(error).__name__}") from error
+
+    def _build_message(self, address: str, subject: str, body: str) -> EmailMessage:
+        message = EmailMessage()
+        message["From"] = self._settings.smtp_from
+        message["To"] = address
+        message["Subject"] = subject
+        message["Date"] = formatdate(usegmt=True)
+        message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
+        message["Auto-Submitted"] = "auto-generated"
+        message.set_content(body, cte="quoted-printable")
+        return message
+
+    def _open_connection(self) -> smtplib.SMTP:
+        host, port = self._settings.smtp_host, self._settings.smtp_port
+        if self._settings.smtp_security == "tls":
+            return smtplib.SMTP_SSL(
+                host, port, timeout=SEND_TIMEOUT_SECONDS, context=self._tls_context
+            )
+        return smtplib.SMTP(host, port, timeout=SEND_TIMEOUT_SECONDS)
+
+    def _send_message(self, address: str, message: EmailMessage) -> None:
+        settings = self._settings
+        with self._open_connection() as connection:
+            if settings.smtp_security == "starttls":
+                connection.starttls(context=self._tls_context)
+            if settings.smtp_username and settings.smtp_password:
+                connection.login(settings.smtp_username, settings.smtp_password.get_secret_value())
+            # The To header is no safe envelope: its parser decodes "=?utf-8?…?=" in an address.
+            connection.send_message(message, to_addrs=[address])
