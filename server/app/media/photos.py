@@ -1,0 +1,48 @@
+"""Re-encodes a photo as upright JPEGs that hold no metadata."""
+
+import struct
+from pathlib import Path
+from typing import BinaryIO
+
+from PIL import Image, ImageOps
+
+from app.media.errors import CorruptFileError, TooManyPixelsError
+from app.media.formats import MAX_MEGAPIXELS, MediaProperties, validate_pixel_count
+from app.media.models import MediaKind, MediaVariant
+
+FULL_SIZE_BOUNDS = (2560, 2560)
+THUMBNAIL_BOUNDS = (640, 640)
+JPEG_QUALITY = 85
+
+
+def decode_photo(source: BinaryIO) -> Image.Image:
+    """Return the upright RGBA pixels, reduced to fit `FULL_SIZE_BOUNDS`."""
+    image: Image.Image = Image.open(source, formats=["JPEG", "PNG", "WEBP"])
+    validate_pixel_count(image.width, image.height)
+    if image.mode == "I;16":
+        # Pillow's conversion clips 16-bit grey instead of scaling it, which turns a scan white.
+        image = image.point(lambda value: value / 256).convert("L")
+    image.thumbnail(FULL_SIZE_BOUNDS)
+    return ImageOps.exif_transpose(image).convert("RGBA")
+
+
+def write_thumbnail(image: Image.Image, output_directory: Path) -> None:
+    thumbnail = image.copy()
+    thumbnail.thumbnail(THUMBNAIL_BOUNDS)
+    thumbnail.save(output_directory / MediaVariant.THUMBNAIL, "JPEG", quality=JPEG_QUALITY)
+
+
+def process_photo(source: BinaryIO, output_directory: Path) -> MediaProperties:
+    try:
+        decoded_image = decode_photo(source)
+    except Image.DecompressionBombError as error:
+        raise TooManyPixelsError(f"image exceeds {MAX_MEGAPIXELS} megapixels") from error
+    except (OSError, SyntaxError, ValueError, struct.error) as error:
+        raise CorruptFileError("image is corrupt or truncated") from error
+
+    # A new canvas inherits no metadata, and gives transparent areas a background.
+    image = Image.new("RGB", decoded_image.size, "white")
+    image.paste(decoded_image, mask=decoded_image)
+    image.save(output_directory / MediaVariant.FULL, "JPEG", quality=JPEG_QUALITY)
+    write_thumbnail(image, output_directory)
+    return MediaProperties(MediaKind.PHOTO, image.width, image.height)

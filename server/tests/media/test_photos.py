@@ -1,0 +1,56 @@
+import pytest
+from PIL import ExifTags, Image
+
+from tests.helpers import read_json
+from tests.media.helpers import download_image, post_file, upload_photo
+from tests.media.samples import build_image
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+def test_content_decides_the_kind_instead_of_the_name(client, learner, image_format):
+    content = build_image(image_format=image_format)
+
+    view = read_json(post_file(client, learner, "document", content, "id.pdf"))
+
+    assert view["kind"] == "photo"
+
+
+def test_large_photo_is_served_in_two_sizes(client, learner):
+    view = upload_photo(client, learner, "portfolio", size=(4000, 3000))
+
+    assert (view["width"], view["height"]) == (2560, 1920)
+    assert download_image(client, view["url"]).size == (2560, 1920)
+    assert download_image(client, view["thumbnailUrl"]).size == (640, 480)
+
+
+def test_rotated_photo_is_served_upright(client, learner):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+
+    view = upload_photo(client, learner, "chat", size=(80, 60), exif=exif)
+
+    assert download_image(client, view["url"]).size == (60, 80)
+
+
+@pytest.mark.parametrize("url_field", ["url", "thumbnailUrl"])
+def test_photo_is_served_without_metadata(client, learner, url_field):
+    exif = Image.Exif()
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (13.0, 44.0, 42.0)}
+
+    view = upload_photo(client, learner, "avatar", exif=exif, comment="Home", xmp=b"<gps/>")
+
+    assert (
+        download_image(client, view[url_field]).info.keys().isdisjoint({"exif", "comment", "xmp"})
+    )
+
+
+def test_transparent_area_becomes_white(client, learner):
+    view = upload_photo(client, learner, "chat", image_format="PNG", mode="RGBA", color="#0000")
+
+    assert download_image(client, view["url"]).getpixel((0, 0)) == (255, 255, 255)
+
+
+def test_16_bit_scan_keeps_its_brightness(client, learner):
+    view = upload_photo(client, learner, "document", image_format="PNG", mode="I;16", color=32768)
+
+    assert download_image(client, view["url"]).getpixel((0, 0)) == (128, 128, 128)
