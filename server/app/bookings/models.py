@@ -1,8 +1,8 @@
 from datetime import datetime, timedelta
 from enum import StrEnum
 
-from sqlalchemy import Index
-from sqlmodel import Field
+from sqlalchemy import Index, UniqueConstraint
+from sqlmodel import Field, SQLModel
 
 from app.database import (
     ID_LENGTH,
@@ -13,11 +13,15 @@ from app.database import (
     SatangColumn,
     TimestampColumn,
     create_enum_type,
+    generate_id,
 )
+from app.dependencies import IDEMPOTENCY_KEY_MAX_LENGTH
 from app.languages import Language
 from app.teachers.models import Subject
 
 ADDRESS_MAX_LENGTH = 300
+ADDRESS_LABEL_MAX_LENGTH = 80
+SHA256_HEX_LENGTH = 64
 
 
 class BookingStatus(StrEnum):
@@ -40,6 +44,7 @@ SLOT_HOLDING_STATUSES = (
     BookingStatus.ARRIVED,
     BookingStatus.TEACHING,
 )
+OPEN_STATUSES = (BookingStatus.REQUESTED, *SLOT_HOLDING_STATUSES)
 
 
 class PaymentMethod(StrEnum):
@@ -52,19 +57,55 @@ class Party(StrEnum):
     TEACHER = "teacher"
 
 
+class ActorRole(StrEnum):
+    LEARNER = "learner"
+    TEACHER = "teacher"
+    STAFF = "staff"
+    SYSTEM = "system"
+
+
+class BookingTab(StrEnum):
+    UPCOMING = "upcoming"
+    PAST = "past"
+    CANCELLED = "cancelled"
+
+
+class RescheduleState(StrEnum):
+    PENDING = "pending"
+    ACCEPTED = "accepted"
+    DECLINED = "declined"
+    WITHDRAWN = "withdrawn"
+    LAPSED = "lapsed"
+
+
 class Booking(Entity, table=True):
     __tablename__ = "bookings"
     __table_args__ = (
         Index(None, "teacher_id", "status", "start_at"),
-        Index(None, "learner_id", "status", "start_at"),
-        Index(None, "learner_id", "teacher_id", "start_at"),
+        Index(None, "teacher_id", "tab", "start_at"),
+        Index(None, "learner_id", "tab", "start_at"),
+        Index(None, "learner_id", "teacher_id", "tab", "start_at"),
+        Index(None, "status", "start_at"),
         Index(None, "expires_at"),
+        Index(None, "remind_at"),
+        UniqueConstraint("learner_id", "idempotency_key"),
         TABLE_OPTIONS,
     )
 
     learner_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH)
     teacher_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH)
     status: BookingStatus = Field(sa_type=create_enum_type(BookingStatus))
+    # Stored, because a filter on several statuses could not read a page in index order.
+    tab: BookingTab = Field(default=BookingTab.UPCOMING, sa_type=create_enum_type(BookingTab))
+    transition_count: int = 0
+
+    # The lessons of a weekly series share `request_id`. A single lesson is a series of one.
+    request_id: str = Field(default_factory=generate_id, max_length=ID_LENGTH, index=True)
+    series_position: int = 1
+    series_length: int = 1
+    # Both are set on the first lesson of a request only.
+    idempotency_key: str | None = Field(default=None, max_length=IDEMPOTENCY_KEY_MAX_LENGTH)
+    input_hash: str | None = Field(default=None, max_length=SHA256_HEX_LENGTH)
 
     # The subject and price are copied at request, because the teacher may edit or remove them.
     subject_id: str = Field(max_length=ID_LENGTH)
@@ -78,21 +119,83 @@ class Booking(Entity, table=True):
     media_allowed: bool
 
     address: str = Field(max_length=ADDRESS_MAX_LENGTH)
+    address_label: str | None = Field(default=None, max_length=ADDRESS_LABEL_MAX_LENGTH)
     lat: CoordinateColumn
     lng: CoordinateColumn
     distance_km: int
 
     payment_method: PaymentMethod = Field(sa_type=create_enum_type(PaymentMethod))
+    apply_wallet_credit: bool = False
     total_satang: SatangColumn
     wallet_applied_satang: SatangColumn = 0
+    qr_paid_satang: SatangColumn = 0
 
-    # The deadline of the reply or payment that the booking waits for; otherwise None.
+    # The settlement in force. A reversal posts these amounts, whatever the rates are by then.
+    settled_at: OptionalTimestampColumn = None
+    refund_satang: SatangColumn = 0
+    earning_satang: SatangColumn = 0
+    fee_satang: SatangColumn = 0
+    cash_collected_satang: SatangColumn = 0
+
+    # The deadline of the reply, payment or regeneration that the booking waits for, if any.
     expires_at: OptionalTimestampColumn = None
+    remind_at: OptionalTimestampColumn = None
+    pending_reschedule_id: str | None = Field(default=None, max_length=ID_LENGTH)
     accepted_at: OptionalTimestampColumn = None
+    # When a QR booking was paid or a cash booking was accepted.
+    confirmed_at: OptionalTimestampColumn = None
     cancelled_by: Party | None = Field(default=None, sa_type=create_enum_type(Party))
     created_at: TimestampColumn
     updated_at: TimestampColumn
 
+    # Facts from the reviews, notes and reports packages that decide the allowed actions.
+    reviewed_at: OptionalTimestampColumn = None
+    has_note: bool = False
+    has_open_report: bool = False
+
     @property
     def end_at(self) -> datetime:
         return self.start_at + timedelta(minutes=self.duration_min)
+
+    @property
+    def prepaid_satang(self) -> int:
+        return self.wallet_applied_satang + self.qr_paid_satang
+
+    @property
+    def due_satang(self) -> int:
+        """What the learner has yet to pay, by QR or in cash."""
+        if self.tab != BookingTab.UPCOMING:
+            return 0
+        return self.total_satang - self.prepaid_satang
+
+    def get_party(self, user_id: str) -> Party:
+        return Party.LEARNER if user_id == self.learner_id else Party.TEACHER
+
+    def get_other_user_id(self, user_id: str) -> str:
+        return self.teacher_id if user_id == self.learner_id else self.learner_id
+
+
+class BookingTransition(SQLModel, table=True):
+    __tablename__ = "booking_transitions"
+    __table_args__ = (TABLE_OPTIONS,)
+
+    booking_id: str = Field(foreign_key="bookings.id", max_length=ID_LENGTH, primary_key=True)
+    sequence_number: int = Field(primary_key=True)
+    status: BookingStatus = Field(sa_type=create_enum_type(BookingStatus))
+    actor_role: ActorRole = Field(sa_type=create_enum_type(ActorRole))
+    # None for the system.
+    actor_id: str | None = Field(default=None, max_length=ID_LENGTH)
+    created_at: TimestampColumn
+
+
+class RescheduleRequest(Entity, table=True):
+    __tablename__ = "reschedule_requests"
+    __table_args__ = (Index(None, "state", "expires_at"), TABLE_OPTIONS)
+
+    booking_id: str = Field(foreign_key="bookings.id", max_length=ID_LENGTH, index=True)
+    proposed_by: str = Field(foreign_key="users.id", max_length=ID_LENGTH, index=True)
+    new_start_at: TimestampColumn
+    state: RescheduleState = Field(sa_type=create_enum_type(RescheduleState))
+    # The earlier of the current start and the proposed start.
+    expires_at: TimestampColumn
+    created_at: TimestampColumn

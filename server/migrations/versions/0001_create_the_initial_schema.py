@@ -22,6 +22,45 @@ def upgrade() -> None:
         op.f("ix_code_request_logs_expires_at"), "code_request_logs", ["expires_at"], unique=False
     )
     op.create_table(
+        "escrow_entries",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("event_key", sa.String(length=120), nullable=False),
+        sa.Column("amount_satang", sa.BigInteger(), nullable=False),
+        sa.Column("booking_id", sa.String(length=32), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("event_key", name=op.f("uq_escrow_entries_event_key")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "fee_entries",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("event_key", sa.String(length=120), nullable=False),
+        sa.Column("amount_satang", sa.BigInteger(), nullable=False),
+        sa.Column("booking_id", sa.String(length=32), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("event_key", name=op.f("uq_fee_entries_event_key")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "received_transfers",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("bank_reference", sa.String(length=64), nullable=False),
+        sa.Column("payment_id", sa.String(length=32), nullable=False),
+        sa.Column("amount_satang", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("bank_reference", name=op.f("uq_received_transfers_bank_reference")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_received_transfers_payment_id"), "received_transfers", ["payment_id"], unique=False
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("identifier_digest", sa.String(length=64), nullable=False),
         sa.Column("code_hash", sa.String(length=255), nullable=False),
@@ -168,6 +207,19 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "tab",
+            sa.Enum(
+                "upcoming", "past", "cancelled", name="bookingtab", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("transition_count", sa.Integer(), nullable=False),
+        sa.Column("request_id", sa.String(length=32), nullable=False),
+        sa.Column("series_position", sa.Integer(), nullable=False),
+        sa.Column("series_length", sa.Integer(), nullable=False),
+        sa.Column("idempotency_key", sa.String(length=64), nullable=True),
+        sa.Column("input_hash", sa.String(length=64), nullable=True),
         sa.Column("subject_id", sa.String(length=32), nullable=False),
         sa.Column(
             "subject",
@@ -216,6 +268,7 @@ def upgrade() -> None:
         ),
         sa.Column("media_allowed", sa.Boolean(), nullable=False),
         sa.Column("address", sa.String(length=300), nullable=False),
+        sa.Column("address_label", sa.String(length=80), nullable=True),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("distance_km", sa.Integer(), nullable=False),
@@ -224,10 +277,20 @@ def upgrade() -> None:
             sa.Enum("qr", "cash", name="paymentmethod", native_enum=False, length=40),
             nullable=False,
         ),
+        sa.Column("apply_wallet_credit", sa.Boolean(), nullable=False),
         sa.Column("total_satang", sa.BigInteger(), nullable=False),
         sa.Column("wallet_applied_satang", sa.BigInteger(), nullable=False),
+        sa.Column("qr_paid_satang", sa.BigInteger(), nullable=False),
+        sa.Column("settled_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("refund_satang", sa.BigInteger(), nullable=False),
+        sa.Column("earning_satang", sa.BigInteger(), nullable=False),
+        sa.Column("fee_satang", sa.BigInteger(), nullable=False),
+        sa.Column("cash_collected_satang", sa.BigInteger(), nullable=False),
         sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("remind_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("pending_reschedule_id", sa.String(length=32), nullable=True),
         sa.Column("accepted_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("confirmed_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column(
             "cancelled_by",
             sa.Enum("learner", "teacher", name="party", native_enum=False, length=40),
@@ -235,29 +298,77 @@ def upgrade() -> None:
         ),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("reviewed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("has_note", sa.Boolean(), nullable=False),
+        sa.Column("has_open_report", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["learner_id"], ["users.id"], name=op.f("fk_bookings_learner_id")),
         sa.ForeignKeyConstraint(["teacher_id"], ["users.id"], name=op.f("fk_bookings_teacher_id")),
         sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "learner_id", "idempotency_key", name=op.f("uq_bookings_learner_id_idempotency_key")
+        ),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
     op.create_index(op.f("ix_bookings_expires_at"), "bookings", ["expires_at"], unique=False)
     op.create_index(
-        op.f("ix_bookings_learner_id_status_start_at"),
+        op.f("ix_bookings_learner_id_tab_start_at"),
         "bookings",
-        ["learner_id", "status", "start_at"],
+        ["learner_id", "tab", "start_at"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_bookings_learner_id_teacher_id_start_at"),
+        op.f("ix_bookings_learner_id_teacher_id_tab_start_at"),
         "bookings",
-        ["learner_id", "teacher_id", "start_at"],
+        ["learner_id", "teacher_id", "tab", "start_at"],
         unique=False,
+    )
+    op.create_index(op.f("ix_bookings_remind_at"), "bookings", ["remind_at"], unique=False)
+    op.create_index(op.f("ix_bookings_request_id"), "bookings", ["request_id"], unique=False)
+    op.create_index(
+        op.f("ix_bookings_status_start_at"), "bookings", ["status", "start_at"], unique=False
     )
     op.create_index(
         op.f("ix_bookings_teacher_id_status_start_at"),
         "bookings",
         ["teacher_id", "status", "start_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_bookings_teacher_id_tab_start_at"),
+        "bookings",
+        ["teacher_id", "tab", "start_at"],
+        unique=False,
+    )
+    op.create_table(
+        "daily_earnings",
+        sa.Column("teacher_id", sa.String(length=32), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("amount_satang", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"], ["users.id"], name=op.f("fk_daily_earnings_teacher_id")
+        ),
+        sa.PrimaryKeyConstraint("teacher_id", "date"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "earning_holds",
+        sa.Column("booking_id", sa.String(length=32), nullable=False),
+        sa.Column("teacher_id", sa.String(length=32), nullable=False),
+        sa.Column("amount_satang", sa.BigInteger(), nullable=False),
+        sa.Column("available_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"], ["users.id"], name=op.f("fk_earning_holds_teacher_id")
+        ),
+        sa.PrimaryKeyConstraint("booking_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_earning_holds_teacher_id_available_at"),
+        "earning_holds",
+        ["teacher_id", "available_at"],
         unique=False,
     )
     op.create_table(
@@ -379,6 +490,47 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "payments",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("payer_id", sa.String(length=32), nullable=False),
+        sa.Column("request_id", sa.String(length=32), nullable=True),
+        sa.Column("reference", sa.String(length=12), nullable=False),
+        sa.Column("qr_payload", sa.String(length=255), nullable=True),
+        sa.Column("amount_satang", sa.BigInteger(), nullable=False),
+        sa.Column("wallet_credit_satang", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "succeeded",
+                "failed",
+                "expired",
+                "refunded",
+                name="paymentstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["payer_id"], ["users.id"], name=op.f("fk_payments_payer_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("reference", name=op.f("uq_payments_reference")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_payments_created_at"), "payments", ["created_at"], unique=False)
+    op.create_index(
+        op.f("ix_payments_payer_id_request_id"),
+        "payments",
+        ["payer_id", "request_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_state_expires_at"), "payments", ["state", "expires_at"], unique=False
+    )
+    op.create_table(
         "saved_addresses",
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("user_id", sa.String(length=32), nullable=False),
@@ -457,6 +609,120 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "wallet_txns",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("event_key", sa.String(length=120), nullable=False),
+        sa.Column("amount_satang", sa.BigInteger(), nullable=False),
+        sa.Column("booking_id", sa.String(length=32), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "refund",
+                "spend",
+                "withdrawal",
+                "earning",
+                "payout",
+                "debt_settlement",
+                name="wallettxntype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "lesson_payment",
+                "lesson_refund",
+                "late_payment",
+                "partial_payment",
+                "surplus_payment",
+                "refund_reversal",
+                "lesson_earning",
+                "cancellation_earning",
+                "earning_reversal",
+                "cash_collected",
+                "cash_reversal",
+                "withdrawal",
+                "withdrawal_return",
+                "debt_settlement",
+                name="wallettxnreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("withdrawal_id", sa.String(length=32), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_wallet_txns_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("event_key", name=op.f("uq_wallet_txns_event_key")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_wallet_txns_user_id_created_at"),
+        "wallet_txns",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "wallets",
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("balance_satang", sa.BigInteger(), nullable=False),
+        sa.Column("total_earned_satang", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_wallets_user_id")),
+        sa.PrimaryKeyConstraint("user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "booking_transitions",
+        sa.Column("booking_id", sa.String(length=32), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "accepted",
+                "paid",
+                "travelling",
+                "arrived",
+                "teaching",
+                "completed",
+                "declined",
+                "cancelled",
+                "expired",
+                name="bookingstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "actor_role",
+            sa.Enum(
+                "learner",
+                "teacher",
+                "staff",
+                "system",
+                name="actorrole",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.String(length=32), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_booking_transitions_booking_id")
+        ),
+        sa.PrimaryKeyConstraint("booking_id", "sequence_number"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "device_tokens",
         sa.Column("token", sa.String(length=512), nullable=False),
         sa.Column("user_id", sa.String(length=32), nullable=False),
@@ -501,6 +767,56 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_portfolio_items_teacher_id"), "portfolio_items", ["teacher_id"], unique=False
+    )
+    op.create_table(
+        "reschedule_requests",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("booking_id", sa.String(length=32), nullable=False),
+        sa.Column("proposed_by", sa.String(length=32), nullable=False),
+        sa.Column("new_start_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                "withdrawn",
+                "lapsed",
+                name="reschedulestate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_reschedule_requests_booking_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["proposed_by"], ["users.id"], name=op.f("fk_reschedule_requests_proposed_by")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_reschedule_requests_booking_id"),
+        "reschedule_requests",
+        ["booking_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_reschedule_requests_proposed_by"),
+        "reschedule_requests",
+        ["proposed_by"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_reschedule_requests_state_expires_at"),
+        "reschedule_requests",
+        ["state", "expires_at"],
+        unique=False,
     )
     op.create_table(
         "reviews",

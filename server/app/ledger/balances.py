@@ -1,0 +1,49 @@
+"""Balances, read in a time that does not depend on the length of the history."""
+
+from sqlalchemy import ColumnElement
+from sqlmodel import and_, col, func, or_, select
+
+from app.ledger.models import EarningHold, Wallet
+from app.runtime import Transaction
+
+# A teacher who owes more than this cannot accept cash bookings.
+MAX_CASH_DEBT_SATANG = 200_000
+
+
+def get_balance_satang(transaction: Transaction, user_id: str) -> int:
+    statement = select(Wallet.balance_satang).where(Wallet.user_id == user_id)
+    return transaction.session.exec(statement).first() or 0
+
+
+def get_debt_satang(transaction: Transaction, user_id: str) -> int:
+    return max(-get_balance_satang(transaction, user_id), 0)
+
+
+def get_spendable_satang(transaction: Transaction, user_id: str) -> int:
+    """Return the balance less the pending earnings, or zero if that is negative."""
+    pending_satang = (
+        select(func.coalesce(func.sum(EarningHold.amount_satang), 0))
+        .where(build_pending_condition(transaction, user_id))
+        .scalar_subquery()
+    )
+    statement = select(col(Wallet.balance_satang) - pending_satang).where(Wallet.user_id == user_id)
+    spendable_satang = transaction.session.exec(statement).first() or 0
+    return max(int(spendable_satang), 0)
+
+
+def list_pending_earnings(transaction: Transaction, user_id: str) -> list[EarningHold]:
+    """Return the holds in force: those under a report first, then the soonest to end."""
+    statement = (
+        select(EarningHold)
+        .where(build_pending_condition(transaction, user_id))
+        .order_by(col(EarningHold.available_at))
+    )
+    return list(transaction.session.exec(statement))
+
+
+def build_pending_condition(transaction: Transaction, user_id: str) -> ColumnElement[bool]:
+    available_at = col(EarningHold.available_at)
+    return and_(
+        EarningHold.teacher_id == user_id,
+        or_(available_at.is_(None), available_at > transaction.now),
+    )
