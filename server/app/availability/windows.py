@@ -1,7 +1,7 @@
 """Arithmetic on the windows of time in which a teacher works."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass, field
 from datetime import date, timedelta
 from typing import NamedTuple
@@ -27,6 +27,12 @@ class WorkingHours:
     weekly: dict[int, list[Window]] = field(default_factory=lambda: defaultdict(list))
     added: dict[date, list[Window]] = field(default_factory=lambda: defaultdict(list))
     blocked: dict[date, list[Window]] = field(default_factory=lambda: defaultdict(list))
+
+
+def generate_days(first_day: date, last_day: date) -> Iterator[date]:
+    """Yield the dates from `first_day` to `last_day`, inclusive."""
+    for ordinal in range(first_day.toordinal(), last_day.toordinal() + 1):
+        yield date.fromordinal(ordinal)
 
 
 def merge_windows(windows: Iterable[Window]) -> list[Window]:

@@ -16,7 +16,7 @@ from app.bookings.slots_rules import (
     Schedule,
     StartRange,
     generate_free_slots,
-    get_occupied_interval,
+    list_occupied_steps,
 )
 from app.clock import get_bangkok_date
 from app.errors import ApiError
@@ -43,13 +43,12 @@ def load_schedules(
         transaction, teacher_ids, get_bangkok_date(start_range.first), get_bangkok_date(latest)
     )
     schedules = {
-        teacher_id: Schedule(hours, occupied_intervals=[])
+        teacher_id: Schedule(hours, occupied_steps=set())
         for teacher_id, hours in hours_by_teacher.items()
     }
 
     lessons = transaction.session.exec(
-        select(Booking.teacher_id, Booking.start_at, Booking.duration_min)
-        .where(
+        select(Booking.teacher_id, Booking.start_at, Booking.duration_min).where(
             col(Booking.teacher_id).in_(teacher_ids),
             col(Booking.status).in_(SLOT_HOLDING_STATUSES),
             col(Booking.start_at).between(earliest, latest),
@@ -57,11 +56,9 @@ def load_schedules(
             or_(col(Booking.expires_at).is_(None), col(Booking.expires_at) > transaction.now),
             col(Booking.id).is_distinct_from(ignored_booking_id),
         )
-        .order_by(col(Booking.start_at))
     )
     for teacher_id, start_at, duration_min in lessons:
-        interval = get_occupied_interval(start_at, duration_min)
-        schedules[teacher_id].occupied_intervals.append(interval)
+        schedules[teacher_id].occupied_steps.update(list_occupied_steps(start_at, duration_min))
     return schedules
 
 

@@ -1,14 +1,19 @@
 """The pure rule that decides at which instants a lesson can start."""
 
-from bisect import bisect_right
 from collections.abc import Iterator
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from typing import Annotated, NamedTuple
 
 from pydantic import AfterValidator, Field
 
-from app.availability.windows import GRID_STEP_MIN, WorkingHours, list_windows_starting_on
+from app.availability.windows import (
+    GRID_STEP_MIN,
+    MINUTES_PER_DAY,
+    WorkingHours,
+    generate_days,
+    list_windows_starting_on,
+)
 from app.clock import get_bangkok_date, get_bangkok_midnight
 from app.schemas import Instant
 
@@ -37,53 +42,38 @@ class StartRange(NamedTuple):
     last: datetime
 
 
-class OccupiedInterval(NamedTuple):
-    """The half-open interval of a lesson and the buffer after it."""
-
-    start_at: datetime
-    end_at: datetime
-
-
 @dataclass(frozen=True)
 class Schedule:
     hours: WorkingHours
-    # Sorted and disjoint, because every lesson passed this module's rule when it took its slot.
-    occupied_intervals: list[OccupiedInterval]
+    occupied_steps: set[datetime]
 
 
-def get_occupied_interval(start_at: datetime, duration_min: int) -> OccupiedInterval:
-    return OccupiedInterval(start_at, start_at + timedelta(minutes=duration_min + BUFFER_MIN))
-
-
-def has_conflict(schedule: Schedule, candidate: OccupiedInterval) -> bool:
-    intervals = schedule.occupied_intervals
-    next_index = bisect_right(intervals, candidate.start_at, key=lambda interval: interval.end_at)
-    return next_index < len(intervals) and intervals[next_index].start_at < candidate.end_at
+def list_occupied_steps(start_at: datetime, duration_min: int) -> list[datetime]:
+    """Return the start of each grid step that a lesson and the buffer after it cover."""
+    offsets_min = range(0, duration_min + BUFFER_MIN, GRID_STEP_MIN)
+    return [start_at + timedelta(minutes=offset_min) for offset_min in offsets_min]
 
 
 def generate_working_starts(
-    hours: WorkingHours, start_range: StartRange, duration_min: int
+    hours: WorkingHours, day: date, duration_min: int
 ) -> Iterator[datetime]:
-    """Yield, in order, the starts in `start_range` of the lessons that fit inside one window."""
-    day = get_bangkok_date(start_range.first)
-    last_day = get_bangkok_date(start_range.last)
-    while day <= last_day:
-        for window in list_windows_starting_on(hours, day):
-            midnight = get_bangkok_midnight(day)
-            last_start_min = window.end_min - duration_min
-            for start_min in range(window.start_min, last_start_min + 1, GRID_STEP_MIN):
-                start_at = midnight + timedelta(minutes=start_min)
-                if start_range.first <= start_at <= start_range.last:
-                    yield start_at
-        day += timedelta(days=1)
+    """Yield, in order, the starts on `day` of the lessons that fit inside one window."""
+    for window in list_windows_starting_on(hours, day):
+        midnight = get_bangkok_midnight(day)
+        last_start_min = min(window.end_min - duration_min, MINUTES_PER_DAY - GRID_STEP_MIN)
+        for start_min in range(window.start_min, last_start_min + 1, GRID_STEP_MIN):
+            yield midnight + timedelta(minutes=start_min)
 
 
 def generate_free_slots(
     schedule: Schedule, start_range: StartRange, duration_min: int, now: datetime
 ) -> Iterator[datetime]:
     """Lazily yield, in order, the starts in `start_range` that can be booked at `now`."""
-    bookable_range = StartRange(start_range.first, min(start_range.last, now + BOOKING_HORIZON))
-    for start_at in generate_working_starts(schedule.hours, bookable_range, duration_min):
-        candidate = get_occupied_interval(start_at, duration_min)
-        if start_at > now and not has_conflict(schedule, candidate):
-            yield start_at
+    first_start = max(start_range.first, now + timedelta.resolution)
+    last_start = min(start_range.last, now + BOOKING_HORIZON)
+    for day in generate_days(get_bangkok_date(first_start), get_bangkok_date(last_start)):
+        for start_at in generate_working_starts(schedule.hours, day, duration_min):
+            if not first_start <= start_at <= last_start:
+                continue
+            if schedule.occupied_steps.isdisjoint(list_occupied_steps(start_at, duration_min)):
+                yield start_at

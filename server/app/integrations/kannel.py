@@ -1,6 +1,5 @@
 """Sends SMS through the `sendsms` interface of the operator's Kannel gateway."""
 
-
 import httpx2
 
 from app.integrations.protocols import IntegrationError
