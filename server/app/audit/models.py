@@ -27,7 +27,11 @@ class StaffActionKind(StrEnum):
 
 class StaffAction(Entity, table=True):
     __tablename__ = "staff_actions"
-    __table_args__ = (Index(None, "affected_user_id", "created_at"), TABLE_OPTIONS)
+    __table_args__ = (
+        Index(None, "created_at"),
+        Index(None, "affected_user_id", "created_at"),
+        TABLE_OPTIONS,
+    )
 
     actor_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH, index=True)
     affected_user_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH)

@@ -1,5 +1,6 @@
 from enum import StrEnum
 
+from sqlalchemy import String
 from sqlmodel import Field
 
 from app.database import (
@@ -12,6 +13,8 @@ from app.database import (
 from app.languages import Language
 
 NAME_MAX_LENGTH = 80
+# This collation ignores letter case but not Thai tone marks, so the index serves a name search.
+NAME_COLUMN_TYPE = String(NAME_MAX_LENGTH, collation="utf8mb4_general_ci")
 
 
 class Role(StrEnum):
@@ -26,7 +29,7 @@ class User(Entity, table=True):
 
     role: Role = Field(default=Role.LEARNER, sa_type=create_enum_type(Role))
     # Empty until the user finishes sign-up, and again after account deletion.
-    name: str = Field(default="", max_length=NAME_MAX_LENGTH, index=True)
+    name: str = Field(default="", sa_type=NAME_COLUMN_TYPE, index=True)
     phone: str | None = Field(default=None, max_length=16, unique=True)
     email: str | None = Field(default=None, max_length=254, unique=True)
     language: Language = Field(sa_type=create_enum_type(Language))

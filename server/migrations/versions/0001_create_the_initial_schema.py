@@ -81,7 +81,7 @@ def upgrade() -> None:
             sa.Enum("learner", "teacher", "admin", name="role", native_enum=False, length=40),
             nullable=False,
         ),
-        sa.Column("name", sa.String(length=80), nullable=False),
+        sa.Column("name", sa.String(length=80, collation="utf8mb4_general_ci"), nullable=False),
         sa.Column("phone", sa.String(length=16), nullable=True),
         sa.Column("email", sa.String(length=254), nullable=True),
         sa.Column(
