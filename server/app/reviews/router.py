@@ -1,5 +1,43 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-from app.reviews import models  # noqa: F401
+from fastapi import APIRouter, Path
+
+from app.auth.dependencies import CurrentUser
+from app.dependencies import TransactionDep
+from app.pagination import CursorQuery, Page
+from app.reviews import service
+from app.reviews.schemas import BookingReview, ReviewInput, TeacherReview
+from app.teachers.service import get_bookable_teacher
 
 router = APIRouter(tags=["reviews"])
+
+BookingIdPath = Annotated[str, Path(alias="bookingId")]
+TeacherIdPath = Annotated[str, Path(alias="teacherId")]
+
+
+@router.get("/bookings/{bookingId}/review")
+def get_booking_review(
+    user: CurrentUser, transaction: TransactionDep, booking_id: BookingIdPath
+) -> BookingReview | None:
+    """Return the caller's review of the booking, or null before they write one."""
+    review = service.find_own_review(transaction, user, booking_id)
+    return None if review is None else BookingReview.model_validate(review)
+
+
+@router.put("/bookings/{bookingId}/review")
+def save_booking_review(
+    user: CurrentUser, transaction: TransactionDep, booking_id: BookingIdPath, body: ReviewInput
+) -> BookingReview:
+    return BookingReview.model_validate(service.save_review(transaction, user, booking_id, body))
+
+
+@router.get("/teachers/{teacherId}/reviews")
+def list_teacher_reviews(
+    user: CurrentUser,
+    transaction: TransactionDep,
+    teacher_id: TeacherIdPath,
+    cursor: CursorQuery = None,
+) -> Page[TeacherReview]:
+    if teacher_id != user.id:
+        get_bookable_teacher(transaction, teacher_id)
+    return service.list_teacher_reviews(transaction, teacher_id, cursor)

@@ -372,6 +372,27 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "favourites",
+        sa.Column("learner_id", sa.String(length=32), nullable=False),
+        sa.Column("teacher_id", sa.String(length=32), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["learner_id"], ["users.id"], name=op.f("fk_favourites_learner_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"], ["users.id"], name=op.f("fk_favourites_teacher_id")
+        ),
+        sa.PrimaryKeyConstraint("learner_id", "teacher_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_favourites_learner_id_created_at"),
+        "favourites",
+        ["learner_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "media_files",
         sa.Column("key", sa.String(length=32), nullable=False),
         sa.Column("owner_id", sa.String(length=32), nullable=False),
