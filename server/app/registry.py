@@ -20,6 +20,7 @@ from app.favourites.router import router as favourites_router
 from app.gateway.router import router as gateway_router
 from app.media.jobs import MEDIA_JOBS
 from app.media.router import router as media_router
+from app.notes.jobs import NOTE_JOBS
 from app.notes.router import router as notes_router
 from app.notifications.router import router as notifications_router
 from app.payments.jobs import PAYMENT_JOBS
@@ -65,6 +66,7 @@ PERIODIC_JOBS = [
     *CALL_JOBS,
     *CHAT_JOBS,
     *MEDIA_JOBS,
+    *NOTE_JOBS,
     *PAYMENT_JOBS,
     *REPORT_JOBS,
 ]

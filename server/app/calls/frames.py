@@ -1,13 +1,57 @@
-from collections.abc import Callable
 from typing import Literal
 
+from app.calls.schemas import CallMediaState, IceCandidate, SessionDescription
+from app.chat.models import CallKind
+from app.chat.schemas import ClientId
 from app.realtime.schemas import ClientFrame
+from app.schemas import EntityId
 
 
-class CallHangUpFrame(ClientFrame):
+class BaseCallFrame(ClientFrame):
+    call_id: ClientId
+
+
+class CallOfferFrame(BaseCallFrame):
+    type: Literal["call.offer"]
+    conversation_id: EntityId
+    kind: CallKind
+    sdp: SessionDescription
+
+
+class CallAnswerFrame(BaseCallFrame):
+    type: Literal["call.answer"]
+    device_id: ClientId
+    sdp: SessionDescription
+
+
+class CallCandidateFrame(BaseCallFrame):
+    type: Literal["call.candidate"]
+    candidate: IceCandidate
+
+
+class CallMediaFrame(BaseCallFrame):
+    type: Literal["call.media"]
+    media: CallMediaState
+
+
+class CallPongFrame(BaseCallFrame):
+    type: Literal["call.pong"]
+
+
+class CallDeclineFrame(BaseCallFrame):
+    type: Literal["call.decline"]
+
+
+class CallHangUpFrame(BaseCallFrame):
     type: Literal["call.hangup"]
 
 
-CallFrame = CallHangUpFrame
-
-CALL_FRAME_HANDLERS: dict[type[ClientFrame], Callable[..., object]] = {}
+CallFrame = (
+    CallOfferFrame
+    | CallAnswerFrame
+    | CallCandidateFrame
+    | CallMediaFrame
+    | CallPongFrame
+    | CallDeclineFrame
+    | CallHangUpFrame
+)

@@ -6,11 +6,14 @@ from anyio.streams.memory import MemoryObjectReceiveStream
 from fastapi import WebSocket, WebSocketDisconnect, WebSocketException, status
 
 from app.auth.sessions import authenticate_token
+from app.calls.frames import CallFrame
+from app.calls.signalling import handle_call_frame
+from app.chat.frames import SendMessageFrame
+from app.chat.messages import send_message
 from app.errors import ApiError, InvalidInputError, UnauthenticatedError
-from app.gateway.protocol import FRAME_HANDLERS, extract_frame_id, parse_frame
+from app.gateway.protocol import extract_frame_id, parse_frame
 from app.gateway.schemas import AuthenticatedEvent, AuthFrame, FrameErrorEvent, PingFrame, PongEvent
 from app.realtime.bus import get_revocation_topic, get_user_topic
-from app.realtime.schemas import ClientFrame
 from app.runtime import Runtime, Transaction
 
 logger = structlog.get_logger()
@@ -82,17 +85,22 @@ async def receive_frames(websocket: WebSocket, runtime: Runtime, token: str) -> 
             frame = parse_frame(text)
             if isinstance(frame, PingFrame):
                 await send_payload(websocket, PongEvent().model_dump_json())
+            elif isinstance(frame, AuthFrame):
+                raise InvalidInputError("connection is already authenticated")
             else:
                 await runtime.run_transaction(dispatch_frame, token, frame)
         except ApiError as error:
             await send_error(websocket, error, extract_frame_id(text))
 
 
-def dispatch_frame(transaction: Transaction, token: str, frame: ClientFrame) -> None:
-    if isinstance(frame, AuthFrame):
-        raise InvalidInputError("connection is already authenticated")
+def dispatch_frame(
+    transaction: Transaction, token: str, frame: SendMessageFrame | CallFrame
+) -> None:
     user = authenticate_token(transaction, token).user
-    FRAME_HANDLERS[type(frame)](transaction, user, frame)
+    if isinstance(frame, SendMessageFrame):
+        send_message(transaction, user, frame)
+    else:
+        handle_call_frame(transaction, user, frame)
 
 
 async def receive_text(websocket: WebSocket) -> str | None:
@@ -104,7 +112,12 @@ async def receive_text(websocket: WebSocket) -> str | None:
 
 
 async def send_error(websocket: WebSocket, error: ApiError, frame_id: str | None) -> None:
-    event = FrameErrorEvent(code=error.code, message=error.message, frame_id=frame_id)
+    event = FrameErrorEvent(
+        code=error.code,
+        message=error.message,
+        frame_id=frame_id,
+        retry_after_seconds=error.retry_after_seconds,
+    )
     await send_payload(websocket, event.model_dump_json())
 
 

@@ -1,6 +1,5 @@
-"""The complete WebSocket protocol: every frame, its handler, and every event."""
+"""The complete WebSocket protocol: every frame and every event."""
 
-from collections.abc import Callable
 from typing import Annotated
 
 from pydantic import Field, RootModel, ValidationError
@@ -8,25 +7,20 @@ from pydantic import Field, RootModel, ValidationError
 from app.auth.events import SessionRevokedEvent
 from app.bookings.events import BookingStatusEvent
 from app.calls.events import CallEvent
-from app.calls.frames import CALL_FRAME_HANDLERS, CallFrame
+from app.calls.frames import CallFrame
 from app.chat.events import ChatEvent
-from app.chat.frames import CHAT_FRAME_HANDLERS, ChatFrame
+from app.chat.frames import SendMessageFrame
 from app.error_handlers import format_validation_errors
 from app.errors import InvalidInputError, PayloadTooLargeError
 from app.gateway.schemas import AuthenticatedEvent, AuthFrame, FrameErrorEvent, PingFrame, PongEvent
 from app.ledger.events import EarningsUpdatedEvent, WalletUpdatedEvent
+from app.notes.events import LessonNoteUpdatedEvent
 from app.notifications.events import NotificationEvent
 from app.realtime.schemas import ClientFrame
 
 MAX_FRAME_BYTES = 64 * 1024
 
-# Each handler is called as handler(transaction, user, frame).
-FRAME_HANDLERS: dict[type[ClientFrame], Callable[..., object]] = {
-    **CHAT_FRAME_HANDLERS,
-    **CALL_FRAME_HANDLERS,
-}
-
-AnyClientFrame = AuthFrame | PingFrame | ChatFrame | CallFrame
+AnyClientFrame = AuthFrame | PingFrame | SendMessageFrame | CallFrame
 AnyServerEvent = (
     AuthenticatedEvent
     | PongEvent
@@ -38,6 +32,7 @@ AnyServerEvent = (
     | NotificationEvent
     | ChatEvent
     | CallEvent
+    | LessonNoteUpdatedEvent
 )
 
 
@@ -49,7 +44,7 @@ class SocketEvent(RootModel[Annotated[AnyServerEvent, Field(discriminator="type"
     """A frame that the server sends on /ws."""
 
 
-def parse_frame(text: str | None) -> ClientFrame:
+def parse_frame(text: str | None) -> AnyClientFrame:
     if text is None:
         raise InvalidInputError("frame is binary; expected JSON text")
     frame_bytes = len(text.encode())

@@ -26,3 +26,4 @@ class PongEvent(ServerEvent):
 class FrameErrorEvent(ServerEvent, ErrorResponse):
     type: Literal["error"] = "error"
     frame_id: str | None
+    retry_after_seconds: int | None

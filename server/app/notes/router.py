@@ -1,3 +1,35 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Path
+
+from app.auth.dependencies import CurrentUser
+from app.dependencies import TransactionDep
+from app.notes import service
+from app.notes.schemas import BookingNote, LessonNoteDetail, LessonNoteInput
+from app.pagination import CursorQuery, Page
 
 router = APIRouter(tags=["notes"])
+
+BookingIdPath = Annotated[str, Path(alias="bookingId")]
+
+
+@router.get("/bookings/{bookingId}/note")
+def get_booking_note(
+    user: CurrentUser, transaction: TransactionDep, booking_id: BookingIdPath
+) -> BookingNote:
+    return service.get_booking_note(transaction, user, booking_id)
+
+
+@router.put("/bookings/{bookingId}/note")
+def save_lesson_note(
+    user: CurrentUser, transaction: TransactionDep, booking_id: BookingIdPath, body: LessonNoteInput
+) -> BookingNote:
+    return service.save_lesson_note(transaction, user, booking_id, body)
+
+
+@router.get("/lesson-notes")
+def list_lesson_notes(
+    user: CurrentUser, transaction: TransactionDep, cursor: CursorQuery = None
+) -> Page[LessonNoteDetail]:
+    """The notes that the caller has received as a learner, newest first."""
+    return service.list_lesson_notes(transaction, user, cursor)

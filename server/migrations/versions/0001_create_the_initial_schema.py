@@ -341,6 +341,29 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("learner_id", sa.String(length=32), nullable=False),
+        sa.Column("teacher_id", sa.String(length=32), nullable=False),
+        sa.Column("external_id", sa.String(length=64), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["learner_id"], ["users.id"], name=op.f("fk_conversations_learner_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"], ["users.id"], name=op.f("fk_conversations_teacher_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("external_id", name=op.f("uq_conversations_external_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_conversations_learner_id"), "conversations", ["learner_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_conversations_teacher_id"), "conversations", ["teacher_id"], unique=False
+    )
+    op.create_table(
         "daily_earnings",
         sa.Column("teacher_id", sa.String(length=32), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
@@ -744,6 +767,78 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "calls",
+        sa.Column("id", sa.String(length=64), nullable=False),
+        sa.Column("conversation_id", sa.String(length=32), nullable=False),
+        sa.Column("caller_id", sa.String(length=32), nullable=False),
+        sa.Column("callee_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("voice", "video", name="callkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("answered_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("answering_device_id", sa.String(length=64), nullable=True),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "completed",
+                "connection_lost",
+                "declined",
+                "cancelled",
+                "no_answer",
+                "busy",
+                name="calloutcome",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("duration_seconds", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_calls_conversation_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_calls_conversation_id"), "calls", ["conversation_id"], unique=False)
+    op.create_index(op.f("ix_calls_expires_at"), "calls", ["expires_at"], unique=False)
+    op.create_table(
+        "conversation_members",
+        sa.Column("conversation_id", sa.String(length=32), nullable=False),
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("other_user_id", sa.String(length=32), nullable=False),
+        sa.Column("last_activity_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_conversation_members_conversation_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_conversation_members_user_id")
+        ),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_conversation_members_user_id_last_activity_at"),
+        "conversation_members",
+        ["user_id", "last_activity_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_conversation_members_user_id_unread_count"),
+        "conversation_members",
+        ["user_id", "unread_count"],
+        unique=False,
+    )
+    op.create_table(
         "device_tokens",
         sa.Column("token", sa.String(length=512), nullable=False),
         sa.Column("user_id", sa.String(length=32), nullable=False),
@@ -768,6 +863,152 @@ def upgrade() -> None:
         op.f("ix_device_tokens_auth_session_id"), "device_tokens", ["auth_session_id"], unique=False
     )
     op.create_index(op.f("ix_device_tokens_user_id"), "device_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "lesson_notes",
+        sa.Column("booking_id", sa.String(length=32), nullable=False),
+        sa.Column("learner_id", sa.String(length=32), nullable=False),
+        sa.Column("teacher_id", sa.String(length=32), nullable=False),
+        sa.Column("covered_text", sa.Text(), nullable=False),
+        sa.Column("practice_text", sa.Text(), nullable=False),
+        sa.Column("file_keys", sa.JSON(), nullable=False),
+        sa.Column(
+            "translation_state",
+            sa.Enum(
+                "pending",
+                "translated",
+                "not_needed",
+                "unavailable",
+                name="translationstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("translated_covered_text", sa.Text(), nullable=True),
+        sa.Column("translated_practice_text", sa.Text(), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_lesson_notes_booking_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["learner_id"], ["users.id"], name=op.f("fk_lesson_notes_learner_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"], ["users.id"], name=op.f("fk_lesson_notes_teacher_id")
+        ),
+        sa.PrimaryKeyConstraint("booking_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_lesson_notes_learner_id_created_at"),
+        "lesson_notes",
+        ["learner_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_lesson_notes_teacher_id"), "lesson_notes", ["teacher_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_lesson_notes_translation_state_updated_at"),
+        "lesson_notes",
+        ["translation_state", "updated_at"],
+        unique=False,
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("conversation_id", sa.String(length=32), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.String(length=32), nullable=False),
+        sa.Column("client_message_id", sa.String(length=64), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("file_key", sa.String(length=32), nullable=True),
+        sa.Column(
+            "translation_state",
+            sa.Enum(
+                "pending",
+                "translated",
+                "not_needed",
+                "unavailable",
+                name="translationstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("translated_text", sa.Text(), nullable=True),
+        sa.Column(
+            "source_language",
+            sa.Enum(
+                "th",
+                "en",
+                "zh",
+                "ja",
+                "fr",
+                "es",
+                "ar",
+                "ru",
+                "de",
+                "pt",
+                name="language",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "call_kind",
+            sa.Enum("voice", "video", name="callkind", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column(
+            "call_outcome",
+            sa.Enum(
+                "completed",
+                "connection_lost",
+                "declined",
+                "cancelled",
+                "no_answer",
+                "busy",
+                name="calloutcome",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("call_duration_seconds", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")
+        ),
+        sa.UniqueConstraint(
+            "sender_id",
+            "client_message_id",
+            "conversation_id",
+            name=op.f("uq_messages_sender_id_client_message_id_conversation_id"),
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_messages_sender_id_created_at"),
+        "messages",
+        ["sender_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_translation_state_created_at"),
+        "messages",
+        ["translation_state", "created_at"],
+        unique=False,
+    )
     op.create_table(
         "portfolio_items",
         sa.Column("id", sa.String(length=32), nullable=False),
@@ -926,4 +1167,26 @@ def upgrade() -> None:
         ),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "call_participants",
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("call_id", sa.String(length=64), nullable=False),
+        sa.Column("sdp", sa.Text(), nullable=True),
+        sa.Column("candidates", sa.JSON(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.Column("is_camera_on", sa.Boolean(), nullable=False),
+        sa.Column("last_seen_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["call_id"], ["calls.id"], name=op.f("fk_call_participants_call_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_call_participants_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_call_participants_call_id"), "call_participants", ["call_id"], unique=False
     )

@@ -1,0 +1,95 @@
+"""Starts calls."""
+
+from app.calls.errors import AlreadyInCallError, CallNotAllowedError
+from app.calls.events import CallIncomingEvent, CallRingingEvent
+from app.calls.frames import CallOfferFrame
+from app.calls.models import Call, CallParticipant
+from app.calls.state import RING_TIMEOUT, apply_deadline, end_call, list_open_calls
+from app.calls.views import build_call_detail
+from app.chat.lessons import has_accepted_booking
+from app.chat.membership import ensure_contactable, get_own_conversation
+from app.chat.messages import enforce_message_rate_limit
+from app.chat.models import CallKind, CallOutcome
+from app.runtime import Transaction
+from app.users.models import User
+from app.users.service import get_user, lock_users
+
+
+def ensure_call_allowed(transaction: Transaction, user: User, other_user_id: str) -> None:
+    ensure_contactable(transaction, user, get_user(transaction, other_user_id))
+    if not has_accepted_booking(transaction, user.id, other_user_id):
+        raise CallNotAllowedError(f"no booking with user_id={other_user_id} was ever accepted")
+
+
+def start_call(transaction: Transaction, caller: User, frame: CallOfferFrame) -> None:
+    conversation = get_own_conversation(transaction, caller.id, frame.conversation_id)
+    call = Call(
+        id=frame.call_id,
+        conversation_id=conversation.id,
+        caller_id=caller.id,
+        callee_id=conversation.get_other_user_id(caller.id),
+        kind=frame.kind,
+        expires_at=transaction.now + RING_TIMEOUT,
+    )
+    locked_users = lock_affected_users(transaction, call)
+    # The same offer, resent on a new socket, may have been stored during the wait for the locks.
+    if transaction.session.get(Call, call.id) is not None:
+        return
+    ensure_call_allowed(transaction, caller, call.callee_id)
+    enforce_message_rate_limit(transaction, caller.id)
+
+    busy_user_ids: set[str] = set()
+    for open_call in list_open_calls(transaction, *call.user_ids):
+        # A call with an unlocked user began during the wait for the locks, so it is not stale.
+        if open_call.user_ids <= locked_users.keys():
+            end_stale_call(transaction, open_call, call)
+        if open_call.outcome is None:
+            busy_user_ids |= open_call.user_ids
+    if caller.id in busy_user_ids:
+        raise AlreadyInCallError(f"user_id={caller.id} has a ringing or active call")
+
+    transaction.session.add(call)
+    transaction.session.flush()
+    if call.callee_id in busy_user_ids:
+        end_call(transaction, call, CallOutcome.BUSY, transaction.now)
+    else:
+        ring_callee(transaction, call, frame.sdp)
+
+
+def lock_affected_users(transaction: Transaction, call: Call) -> dict[str, User]:
+    """Lock the users of `call`, and those of their open calls, which it may have to end."""
+    open_calls = list_open_calls(transaction, *call.user_ids)
+    user_ids = call.user_ids.union(*(open_call.user_ids for open_call in open_calls))
+    return lock_users(transaction, *user_ids)
+
+
+def end_stale_call(transaction: Transaction, open_call: Call, new_call: Call) -> None:
+    """End `open_call` if it is overdue, or if `new_call` redials it after an app restart."""
+    apply_deadline(transaction, open_call)
+    if open_call.outcome is not None or open_call.conversation_id != new_call.conversation_id:
+        return
+    if open_call.answered_at is not None:
+        end_call(transaction, open_call, CallOutcome.CONNECTION_LOST, transaction.now)
+    elif open_call.caller_id == new_call.caller_id:
+        end_call(transaction, open_call, CallOutcome.CANCELLED, transaction.now)
+
+
+def ring_callee(transaction: Transaction, call: Call, offer_sdp: str) -> None:
+    caller = add_participant(transaction, call, call.caller_id)
+    caller.sdp = offer_sdp
+    add_participant(transaction, call, call.callee_id)
+
+    detail = build_call_detail(transaction, call, remote=caller)
+    transaction.publish_event(call.caller_id, CallRingingEvent(call_id=call.id))
+    transaction.publish_event(call.callee_id, CallIncomingEvent(call=detail))
+
+
+def add_participant(transaction: Transaction, call: Call, user_id: str) -> CallParticipant:
+    participant = CallParticipant(
+        user_id=user_id,
+        call_id=call.id,
+        is_camera_on=call.kind == CallKind.VIDEO,
+        last_seen_at=transaction.now,
+    )
+    transaction.session.add(participant)
+    return participant

@@ -1,0 +1,132 @@
+"""Writes messages."""
+
+import math
+from datetime import timedelta
+
+from sqlmodel import col, desc, select, update
+
+from app.chat.errors import MessageRateLimitedError
+from app.chat.events import NewMessageEvent
+from app.chat.frames import SendMessageFrame
+from app.chat.history import build_chat_messages
+from app.chat.membership import (
+    ensure_contactable,
+    get_own_conversation,
+    load_members,
+)
+from app.chat.models import MISSED_CALL_OUTCOMES, Message
+from app.chat.translation import translate_message
+from app.media.models import MediaPurpose
+from app.media.service import attach_file
+from app.notifications.kinds import NotificationKind
+from app.notifications.service import notify_user
+from app.runtime import Transaction
+from app.translation.models import TranslationState
+from app.translation.service import TranslationRequest, get_initial_state
+from app.users.models import User
+from app.users.service import lock_users
+
+MAX_MESSAGES_PER_MINUTE = 120
+
+
+def send_message(transaction: Transaction, sender: User, frame: SendMessageFrame) -> Message:
+    conversation = get_own_conversation(transaction, sender.id, frame.conversation_id)
+    recipient_id = conversation.get_other_user_id(sender.id)
+    recipient = lock_users(transaction, sender.id, recipient_id)[recipient_id]
+
+    # This precedes every refusal: a message that was stored must never be reported as failed.
+    stored_message = find_stored_message(transaction, sender, frame)
+    if stored_message is not None:
+        transaction.publish_event(sender.id, build_message_event(transaction, stored_message))
+        return stored_message
+
+    ensure_contactable(transaction, sender, recipient)
+    enforce_message_rate_limit(transaction, sender.id)
+    if frame.file_key is not None:
+        attach_file(transaction, sender.id, frame.file_key, MediaPurpose.CHAT)
+
+    translation_request = TranslationRequest(frame.text, recipient.language, sender.language)
+    message = Message(
+        conversation_id=conversation.id,
+        sender_id=sender.id,
+        client_message_id=frame.client_message_id,
+        created_at=transaction.now,
+        text=frame.text,
+        file_key=frame.file_key,
+        translation_state=get_initial_state(transaction.runtime, translation_request),
+    )
+    append_message(transaction, message)
+    if message.translation_state == TranslationState.PENDING:
+        transaction.add_background_task(
+            translate_message, conversation, message.id, translation_request
+        )
+    notify_user(
+        transaction,
+        recipient.id,
+        NotificationKind.MESSAGE,
+        target_id=conversation.id,
+        other_user_id=sender.id,
+    )
+    return message
+
+
+def find_stored_message(
+    transaction: Transaction, sender: User, frame: SendMessageFrame
+) -> Message | None:
+    statement = select(Message).where(
+        Message.sender_id == sender.id,
+        Message.client_message_id == frame.client_message_id,
+        Message.conversation_id == frame.conversation_id,
+    )
+    return transaction.session.exec(statement).first()
+
+
+def enforce_message_rate_limit(transaction: Transaction, sender_id: str) -> None:
+    window_start = transaction.now - timedelta(minutes=1)
+    oldest_created_at = transaction.session.exec(
+        select(Message.created_at)
+        .where(Message.sender_id == sender_id, Message.created_at > window_start)
+        .order_by(desc(Message.created_at))
+        .offset(MAX_MESSAGES_PER_MINUTE - 1)
+        .limit(1)
+    ).first()
+    if oldest_created_at is not None:
+        raise MessageRateLimitedError(
+            f"{sender_id=} has reached {MAX_MESSAGES_PER_MINUTE=}",
+            retry_after_seconds=math.ceil((oldest_created_at - window_start).total_seconds()),
+        )
+
+
+def append_message(transaction: Transaction, message: Message) -> None:
+    """Store `message` under the next sequence number. The caller has locked both members."""
+    members = load_members(transaction, message.conversation_id)
+    sender = members[message.sender_id]
+    message.sequence = sender.last_sequence + 1
+    transaction.session.add(message)
+
+    event = build_message_event(transaction, message)
+    for member in members.values():
+        member.last_sequence = message.sequence
+        member.last_activity_at = message.created_at
+        transaction.publish_event(member.user_id, event)
+    if message.call_outcome is None or message.call_outcome in MISSED_CALL_OUTCOMES:
+        members[sender.other_user_id].unread_count += 1
+
+
+def build_message_event(transaction: Transaction, message: Message) -> NewMessageEvent:
+    return NewMessageEvent(message=build_chat_messages(transaction, [message])[0])
+
+
+def erase_chat_data(transaction: Transaction, user_id: str) -> None:
+    """Remove the content of the user's messages. The rows stay, so sequences keep no gap."""
+    transaction.session.exec(
+        update(Message)
+        .where(col(Message.sender_id) == user_id)
+        .values(
+            text="",
+            file_key=None,
+            translation_state=TranslationState.NOT_NEEDED,
+            translated_text=None,
+            source_language=None,
+        )
+    )

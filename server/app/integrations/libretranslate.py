@@ -1,0 +1,80 @@
+"""The client of a self-hosted LibreTranslate."""
+
+import httpx2
+from pydantic import Field, ValidationError
+
+from app.integrations.protocols import IntegrationError, Translation
+from app.languages import Language
+from app.schemas import ApiModel
+from app.writing_systems import guess_language, list_possible_languages
+
+REQUEST_TIMEOUT_SECONDS = 15
+# On LibreTranslate's scale of 0 to 100. A failed detection answers English at 0.
+MIN_DETECTION_CONFIDENCE = 50
+# At four bytes per character, the most that a TEXT column holds.
+TRANSLATED_TEXT_MAX_LENGTH = 16_000
+
+
+class DetectedLanguage(ApiModel):
+    language: str
+    confidence: float
+
+
+class TranslateResponse(ApiModel):
+    translated_text: str = Field(min_length=1, max_length=TRANSLATED_TEXT_MAX_LENGTH)
+    detected_language: DetectedLanguage | None = None
+
+
+def get_reliable_language(detection: DetectedLanguage | None, text: str) -> Language | None:
+    """Return the detected language if the confidence is high and the script of `text` agrees."""
+    if detection is None or detection.confidence < MIN_DETECTION_CONFIDENCE:
+        return None
+    # Chinese is reported as zh-Hans or zh-Hant.
+    language_code = detection.language.partition("-")[0]
+    return Language(language_code) if language_code in list_possible_languages(text) else None
+
+
+class LibreTranslateClient:
+    def __init__(self, base_url: str, api_key: str | None) -> None:
+        self._url = f"{base_url.rstrip('/')}/translate"
+        self._credentials = {"api_key": api_key} if api_key else {}
+        # Loading the certificates blocks the event loop, so every request shares one context.
+        self._ssl_context = httpx2.create_ssl_context()
+
+    async def translate(
+        self, text: str, target_language: Language, author_language: Language
+    ) -> Translation:
+        """Short text is often misdetected, so detection is used only for an ambiguous script."""
+        guessed_language = guess_language(text, author_language)
+        if guessed_language is None:
+            response = await self._request_translation(text, "auto", target_language)
+            return Translation(response.translated_text, None)
+
+        if len(list_possible_languages(text)) > 1:
+            response = await self._request_translation(text, "auto", target_language)
+            detected_language = get_reliable_language(response.detected_language, text)
+            if detected_language is not None:
+                return Translation(response.translated_text, detected_language)
+
+        if guessed_language == target_language:
+            return Translation(text, guessed_language)
+        response = await self._request_translation(text, guessed_language, target_language)
+        return Translation(response.translated_text, guessed_language)
+
+    async def _request_translation(self, text: str, source: str, target: str) -> TranslateResponse:
+        body = {"q": text, "source": source, "target": target, **self._credentials}
+        try:
+            async with httpx2.AsyncClient(
+                verify=self._ssl_context, timeout=REQUEST_TIMEOUT_SECONDS
+            ) as client:
+                response = await client.post(self._url, json=body)
+        except httpx2.HTTPError as error:
+            raise IntegrationError(f"LibreTranslate request failed: {error!r}") from error
+
+        if not response.is_success:
+            raise IntegrationError(f"LibreTranslate answered status={response.status_code}")
+        try:
+            return TranslateResponse.model_validate_json(response.content)
+        except ValidationError:
+            # The cause is dropped because it quotes the user's text.
+            raise IntegrationError("LibreTranslate answered no valid translatedText") from None

@@ -1,0 +1,8 @@
+from http import HTTPStatus
+
+from app.errors import ApiError
+
+
+class LessonNoteNotAllowedError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "lesson_note_not_allowed"

@@ -1,0 +1,56 @@
+from datetime import datetime
+from typing import Self
+
+from pydantic import Field, model_validator
+
+from app.media.schemas import FileKey, MediaView
+from app.schemas import ApiModel
+from app.teachers.models import Subject
+from app.translation.models import TranslationState
+from app.users.schemas import UserSummary
+
+NOTE_TEXT_MAX_LENGTH = 2000
+MAX_NOTE_ATTACHMENTS = 10
+
+
+class LessonNoteInput(ApiModel):
+    covered_text: str = Field(default="", max_length=NOTE_TEXT_MAX_LENGTH)
+    practice_text: str = Field(default="", max_length=NOTE_TEXT_MAX_LENGTH)
+    file_keys: list[FileKey] = Field(
+        default=[],
+        max_length=MAX_NOTE_ATTACHMENTS,
+        description="Every attachment to keep, in order: uploads with purpose `lesson_note`.",
+    )
+
+    @model_validator(mode="after")
+    def validate_content(self) -> Self:
+        if not (self.covered_text or self.practice_text or self.file_keys):
+            raise ValueError("coveredText, practiceText and fileKeys are all empty")
+        if len(set(self.file_keys)) < len(self.file_keys):
+            raise ValueError("fileKeys contains a duplicate")
+        return self
+
+
+class LessonNoteTranslation(ApiModel):
+    """The note in the learner's language. Where a text is null, the app shows the original."""
+
+    state: TranslationState
+    covered_text: str | None
+    practice_text: str | None
+
+
+class LessonNoteDetail(ApiModel):
+    booking_id: str
+    subject: Subject
+    lesson_start_at: datetime
+    teacher: UserSummary
+    covered_text: str
+    practice_text: str
+    translation: LessonNoteTranslation
+    attachments: list[MediaView]
+    updated_at: datetime
+
+
+class BookingNote(ApiModel):
+    note: LessonNoteDetail | None
+    can_edit: bool

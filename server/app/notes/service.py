@@ -1,0 +1,139 @@
+from sqlmodel import col, or_, select
+
+from app.blocks.service import list_blocker_ids
+from app.bookings.models import Booking, BookingStatus
+from app.chat.membership import ensure_contactable
+from app.errors import ForbiddenError, NotFoundError
+from app.media.models import MediaPurpose
+from app.media.service import load_media_views, release_files, replace_files
+from app.notes.errors import LessonNoteNotAllowedError
+from app.notes.events import LessonNoteUpdatedEvent
+from app.notes.models import LessonNote
+from app.notes.schemas import BookingNote, LessonNoteDetail, LessonNoteInput, LessonNoteTranslation
+from app.notes.translation import start_translation
+from app.notifications.kinds import NotificationKind
+from app.notifications.service import notify_user
+from app.pagination import Page, PageOrder, fetch_page
+from app.runtime import Transaction
+from app.users.models import User
+from app.users.service import get_user, load_user_summaries, lock_users
+
+EDITABLE_STATUSES = (BookingStatus.TEACHING, BookingStatus.COMPLETED)
+NEWEST_FIRST = PageOrder(col(LessonNote.created_at), col(LessonNote.booking_id), descending=True)
+
+
+def get_own_booking(transaction: Transaction, user: User, booking_id: str) -> Booking:
+    booking = transaction.session.get(Booking, booking_id)
+    if booking is None or user.id not in (booking.learner_id, booking.teacher_id):
+        raise NotFoundError(f"{booking_id=} is not a booking of the caller")
+    return booking
+
+
+def save_lesson_note(
+    transaction: Transaction, teacher: User, booking_id: str, note_input: LessonNoteInput
+) -> BookingNote:
+    booking = get_own_booking(transaction, teacher, booking_id)
+    if teacher.id != booking.teacher_id:
+        raise ForbiddenError(f"only the teacher of {booking_id=} can write its note")
+    users = lock_users(transaction, booking.learner_id, booking.teacher_id)
+    transaction.session.refresh(booking)
+    if booking.status not in EDITABLE_STATUSES:
+        raise LessonNoteNotAllowedError(f"status={booking.status} is not teaching or completed")
+    ensure_contactable(transaction, teacher, users[booking.learner_id])
+
+    note = transaction.session.get(LessonNote, booking.id) or LessonNote(
+        booking_id=booking.id,
+        learner_id=booking.learner_id,
+        teacher_id=booking.teacher_id,
+        created_at=transaction.now,
+        updated_at=transaction.now,
+    )
+    update_note(transaction, note, note_input)
+    return BookingNote(note=build_note_details(transaction, [note])[0], can_edit=True)
+
+
+def update_note(transaction: Transaction, note: LessonNote, note_input: LessonNoteInput) -> None:
+    """Saving the same content again changes nothing and notifies nobody."""
+    new_texts = (note_input.covered_text, note_input.practice_text)
+    if note.texts == new_texts and note.file_keys == note_input.file_keys:
+        return
+
+    replace_files(
+        transaction,
+        note.teacher_id,
+        MediaPurpose.LESSON_NOTE,
+        old_keys=note.file_keys,
+        new_keys=note_input.file_keys,
+    )
+    note.file_keys = note_input.file_keys
+    note.updated_at = transaction.now
+    if note.texts != new_texts:
+        note.covered_text, note.practice_text = new_texts
+        start_translation(transaction, note)
+    transaction.session.add(note)
+
+    for user_id in (note.learner_id, note.teacher_id):
+        transaction.publish_event(user_id, LessonNoteUpdatedEvent(booking_id=note.booking_id))
+    notify_user(
+        transaction,
+        note.learner_id,
+        NotificationKind.LESSON_NOTE,
+        target_id=note.booking_id,
+        other_user_id=note.teacher_id,
+    )
+
+
+def get_booking_note(transaction: Transaction, user: User, booking_id: str) -> BookingNote:
+    booking = get_own_booking(transaction, user, booking_id)
+    note = transaction.session.get(LessonNote, booking.id)
+    can_edit = (
+        user.id == booking.teacher_id
+        and booking.status in EDITABLE_STATUSES
+        and get_user(transaction, booking.learner_id).is_active
+        and not list_blocker_ids(transaction, booking.learner_id, booking.teacher_id)
+    )
+    detail = build_note_details(transaction, [note])[0] if note else None
+    return BookingNote(note=detail, can_edit=can_edit)
+
+
+def list_lesson_notes(
+    transaction: Transaction, learner: User, cursor: str | None
+) -> Page[LessonNoteDetail]:
+    statement = select(LessonNote).where(LessonNote.learner_id == learner.id)
+    notes, next_cursor = fetch_page(transaction.session, statement, NEWEST_FIRST, cursor)
+    return Page(items=build_note_details(transaction, notes), next_cursor=next_cursor)
+
+
+def build_note_details(transaction: Transaction, notes: list[LessonNote]) -> list[LessonNoteDetail]:
+    statement = select(Booking).where(col(Booking.id).in_([note.booking_id for note in notes]))
+    bookings = {booking.id: booking for booking in transaction.session.exec(statement)}
+    teachers = load_user_summaries(transaction, [note.teacher_id for note in notes])
+    files = load_media_views(transaction, [key for note in notes for key in note.file_keys])
+    return [
+        LessonNoteDetail(
+            booking_id=note.booking_id,
+            subject=bookings[note.booking_id].subject,
+            lesson_start_at=bookings[note.booking_id].start_at,
+            teacher=teachers[note.teacher_id],
+            covered_text=note.covered_text,
+            practice_text=note.practice_text,
+            translation=LessonNoteTranslation(
+                state=note.translation_state,
+                covered_text=note.translated_covered_text,
+                practice_text=note.translated_practice_text,
+            ),
+            attachments=[files[key] for key in note.file_keys if key in files],
+            updated_at=note.updated_at,
+        )
+        for note in notes
+    ]
+
+
+def erase_note_data(transaction: Transaction, user_id: str) -> None:
+    """Delete the notes that the user wrote or received, with their attachments."""
+    statement = select(LessonNote).where(
+        or_(LessonNote.learner_id == user_id, LessonNote.teacher_id == user_id)
+    )
+    for note in transaction.session.exec(statement).all():
+        release_files(transaction, note.file_keys)
+        transaction.session.delete(note)
