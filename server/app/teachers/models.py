@@ -2,7 +2,7 @@ from decimal import Decimal
 from enum import StrEnum
 
 from pydantic import JsonValue
-from sqlalchemy import JSON, Index, UniqueConstraint
+from sqlalchemy import JSON, Column, Computed, Index, Integer, String, UniqueConstraint
 from sqlmodel import Field, SQLModel
 
 from app.database import (
@@ -23,6 +23,7 @@ from app.media.models import FILE_KEY_LENGTH, MediaKind
 from app.users.models import NAME_MAX_LENGTH
 
 CAPTION_MAX_LENGTH = 200
+LAT_BANDS_PER_DEGREE = 100
 
 
 class TeacherStatus(StrEnum):
@@ -50,7 +51,15 @@ class Subject(StrEnum):
 class TeacherProfile(SQLModel, table=True):
     __tablename__ = "teacher_profiles"
     __table_args__ = (
-        Index(None, "status", "lat", "lng"),
+        Index(
+            "ix_teacher_profiles_search",
+            "lat_band",
+            "lng",
+            "lat",
+            "status",
+            "rating_avg",
+            "languages_text",
+        ),
         Index(None, "status", "submitted_at"),
         TABLE_OPTIONS,
     )
@@ -80,6 +89,16 @@ class TeacherProfile(SQLModel, table=True):
     rating_sum: int = 0
     completed_lesson_count: int = 0
 
+    # Generated for the search index, which can hold neither a two-dimensional range nor JSON.
+    lat_band: int | None = Field(
+        default=None,
+        sa_column=Column(Integer, Computed(f"floor(lat * {LAT_BANDS_PER_DEGREE})", persisted=True)),
+    )
+    languages_text: str | None = Field(
+        default=None,
+        sa_column=Column(String(255), Computed("json_unquote(languages)", persisted=True)),
+    )
+
     @property
     def location(self) -> GeoPoint:
         return GeoPoint(lat=self.lat, lng=self.lng)
@@ -87,7 +106,11 @@ class TeacherProfile(SQLModel, table=True):
 
 class TeacherSubject(Entity, table=True):
     __tablename__ = "teacher_subjects"
-    __table_args__ = (UniqueConstraint("teacher_id", "subject"), TABLE_OPTIONS)
+    __table_args__ = (
+        UniqueConstraint("teacher_id", "subject"),
+        Index(None, "subject", "price_per_hour_satang", "teacher_id"),
+        TABLE_OPTIONS,
+    )
 
     teacher_id: str = Field(foreign_key="teacher_profiles.user_id", max_length=ID_LENGTH)
     subject: Subject = Field(sa_type=create_enum_type(Subject))

@@ -591,6 +591,50 @@ def upgrade() -> None:
         op.f("ix_saved_addresses_user_id"), "saved_addresses", ["user_id"], unique=False
     )
     op.create_table(
+        "staff_actions",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("actor_id", sa.String(length=32), nullable=False),
+        sa.Column("affected_user_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "approve_application",
+                "reject_application",
+                "approve_withdrawal",
+                "reject_withdrawal",
+                "confirm_payment",
+                "resolve_report",
+                "hide_review",
+                "suspend_user",
+                "restore_user",
+                name="staffactionkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.String(length=32), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_staff_actions_actor_id")),
+        sa.ForeignKeyConstraint(
+            ["affected_user_id"], ["users.id"], name=op.f("fk_staff_actions_affected_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_staff_actions_actor_id"), "staff_actions", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_staff_actions_affected_user_id_created_at"),
+        "staff_actions",
+        ["affected_user_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_staff_actions_created_at"), "staff_actions", ["created_at"], unique=False
+    )
+    op.create_table(
         "teacher_profiles",
         sa.Column("user_id", sa.String(length=32), nullable=False),
         sa.Column(
@@ -623,6 +667,15 @@ def upgrade() -> None:
         sa.Column("rating_count", sa.Integer(), nullable=False),
         sa.Column("rating_sum", sa.Integer(), nullable=False),
         sa.Column("completed_lesson_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "lat_band", sa.Integer(), sa.Computed("floor(lat * 100)", persisted=True), nullable=True
+        ),
+        sa.Column(
+            "languages_text",
+            sa.String(length=255),
+            sa.Computed("json_unquote(languages)", persisted=True),
+            nullable=True,
+        ),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_teacher_profiles_user_id")
         ),
@@ -631,9 +684,9 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_index(
-        op.f("ix_teacher_profiles_status_lat_lng"),
+        "ix_teacher_profiles_search",
         "teacher_profiles",
-        ["status", "lat", "lng"],
+        ["lat_band", "lng", "lat", "status", "rating_avg", "languages_text"],
         unique=False,
     )
     op.create_index(
@@ -720,6 +773,40 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "application_documents",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("teacher_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "id", "certificate", "other", name="documentkind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_key", sa.String(length=32), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"],
+            ["teacher_profiles.user_id"],
+            name=op.f("fk_application_documents_teacher_id"),
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_application_documents_expires_at"),
+        "application_documents",
+        ["expires_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_application_documents_teacher_id"),
+        "application_documents",
+        ["teacher_id"],
+        unique=False,
     )
     op.create_table(
         "booking_transitions",
@@ -1167,6 +1254,12 @@ def upgrade() -> None:
         ),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_teacher_subjects_subject_price_per_hour_satang_teacher_id"),
+        "teacher_subjects",
+        ["subject", "price_per_hour_satang", "teacher_id"],
+        unique=False,
     )
     op.create_table(
         "call_participants",

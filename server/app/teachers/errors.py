@@ -1,0 +1,8 @@
+from http import HTTPStatus
+
+from app.errors import ApiError
+
+
+class PortfolioFullError(ApiError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "portfolio_full"

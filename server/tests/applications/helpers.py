@@ -1,0 +1,36 @@
+from tests.helpers import read_json
+from tests.media.helpers import upload_photo
+from tests.teachers.helpers import PROFILE_FIELDS
+
+
+def upload_document(client, user, kind):
+    return {"kind": kind, "fileKey": upload_photo(client, user, "document")["fileKey"]}
+
+
+def submit_application(client, user, **fields):
+    """Apply to teach drums. Without `documents`, an ID and a certificate are uploaded."""
+    if "documents" not in fields:
+        fields["documents"] = [
+            upload_document(client, user, "id"),
+            upload_document(client, user, "certificate"),
+        ]
+    return client.put("/me/teacher-application", json=PROFILE_FIELDS | fields, headers=user.headers)
+
+
+def get_own_application(client, user):
+    return read_json(client.get("/me/teacher-application", headers=user.headers))
+
+
+def approve_application(client, admin, applicant):
+    return client.post(f"/admin/applications/{applicant.id}/approve", headers=admin.headers)
+
+
+def reject_application(client, admin, applicant, reason="The ID is blurred."):
+    return client.post(
+        f"/admin/applications/{applicant.id}/reject", json={"reason": reason}, headers=admin.headers
+    )
+
+
+def list_queued_names(client, admin):
+    page = read_json(client.get("/admin/applications", headers=admin.headers))
+    return [item["applicant"]["name"] for item in page["items"]]
