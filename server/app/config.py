@@ -1,40 +1,103 @@
 """Settings read from environment variables."""
 
+import sys
+from email.utils import parseaddr
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal, Self
 
-from pydantic import Field, HttpUrl, SecretStr
+from pydantic import AfterValidator, Field, HttpUrl, SecretStr, ValidationError, model_validator
+from pydantic_core import ErrorDetails
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
+MIN_SECRET_DISTINCT_CHARACTERS = 10
+
+# Each setting is useless without the one that it maps to.
+REQUIRED_SETTING_BY_SETTING = {
+    "smtp_username": "smtp_password",
+    "smtp_password": "smtp_username",
+    "turn_url": "turn_secret",
+    "turn_secret": "turn_url",
+    "libretranslate_api_key": "libretranslate_url",
+}
+
+
+def validate_secret_strength(secret: SecretStr) -> SecretStr:
+    value = secret.get_secret_value()
+    if len(value) < MIN_SECRET_LENGTH or len(set(value)) < MIN_SECRET_DISTINCT_CHARACTERS:
+        raise ValueError(
+            f"must have at least {MIN_SECRET_LENGTH} characters, "
+            f"{MIN_SECRET_DISTINCT_CHARACTERS} of them distinct (run `openssl rand -hex 32`)"
+        )
+    return secret
+
+
+def validate_sender_address(sender: str) -> str:
+    _, address = parseaddr(sender)
+    if "@" not in address:
+        raise ValueError("must be an e-mail address, such as `Jangwa <no-reply@example.com>`")
+    return sender
+
+
+def require_url_prefix(*prefixes: str) -> AfterValidator:
+    def validate_url(url: SecretStr) -> SecretStr:
+        if not url.get_secret_value().startswith(prefixes):
+            raise ValueError(f"must start with {' or '.join(prefixes)}")
+        return url
+
+    return AfterValidator(validate_url)
+
+
+StrongSecret = Annotated[SecretStr, AfterValidator(validate_secret_strength)]
 
 
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: SecretStr
-    secret_key: SecretStr = Field(min_length=MIN_SECRET_LENGTH)
+    database_url: Annotated[SecretStr, require_url_prefix("mysql+pymysql://")]
+    secret_key: StrongSecret
     media_directory: Path
 
     smtp_host: str
-    smtp_from: str
-    smtp_port: int = 587
+    smtp_from: Annotated[str, AfterValidator(validate_sender_address)]
+    smtp_port: int | None = Field(default=None, ge=1, le=65535)
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
 
     promptpay_biller_id: str | None = Field(default=None, pattern=r"^[0-9]{15}$")
-    payment_webhook_secret: SecretStr | None = Field(default=None, min_length=MIN_SECRET_LENGTH)
+    payment_webhook_secret: StrongSecret | None = None
 
-    kannel_url: SecretStr | None = None
+    kannel_url: Annotated[SecretStr, require_url_prefix("http://", "https://")] | None = None
     libretranslate_url: HttpUrl | None = None
     libretranslate_api_key: SecretStr | None = None
     turn_url: str | None = None
-    turn_secret: SecretStr | None = Field(default=None, min_length=MIN_SECRET_LENGTH)
-    redis_url: SecretStr | None = None
+    turn_secret: StrongSecret | None = None
+    redis_url: Annotated[SecretStr, require_url_prefix("redis://", "rediss://")] | None = None
 
     support_email: str | None = None
     terms_url: HttpUrl | None = None
 
     database_pool_size: int = Field(default=10, ge=1)
     run_periodic_jobs: bool = True
+
+    @model_validator(mode="after")
+    def validate_setting_pairs(self) -> Self:
+        for name, required_name in REQUIRED_SETTING_BY_SETTING.items():
+            if getattr(self, name) is not None and getattr(self, required_name) is None:
+                raise ValueError(f"{required_name.upper()}: required when {name.upper()} is set")
+        return self
+
+
+def format_setting_error(error: ErrorDetails) -> str:
+    variable_names = [str(name).upper() for name in error["loc"]]
+    return ": ".join([*variable_names, error["msg"].removeprefix("Value error, ")])
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with one line that names each invalid variable."""
+    try:
+        return Settings.model_validate({})
+    except ValidationError as error:
+        descriptions = [format_setting_error(details) for details in error.errors()]
+        sys.exit(f"Invalid settings. {'; '.join(descriptions)}")

@@ -5,7 +5,6 @@ from fastapi import APIRouter, Request
 from app.auth import service
 from app.auth.dependencies import CurrentIdentity
 from app.auth.schemas import CodeReceipt, CodeRequestInput, CodeVerificationInput, SignInResult
-from app.auth.sessions import revoke_session
 from app.dependencies import RuntimeDep, TransactionDep
 
 router = APIRouter(tags=["auth"])
@@ -27,4 +26,4 @@ async def verify_code(runtime: RuntimeDep, verification: CodeVerificationInput) 
 
 @router.post("/auth/sign-out", status_code=HTTPStatus.NO_CONTENT)
 def sign_out(identity: CurrentIdentity, transaction: TransactionDep) -> None:
-    revoke_session(transaction, identity.auth_session)
+    service.sign_out(transaction, identity)

@@ -14,7 +14,7 @@ from app.auth.errors import (
 from app.auth.identifiers import is_email_address, normalize_identifier
 from app.auth.rate_limits import RESEND_INTERVAL, release_code_request, reserve_code_request
 from app.auth.schemas import CodeReceipt, CodeRequestInput, CodeVerificationInput, SignInResult
-from app.auth.sessions import issue_token
+from app.auth.sessions import Identity, issue_token, lock_identity, revoke_session
 from app.integrations.protocols import IntegrationError, Integrations
 from app.languages import Language
 from app.runtime import Runtime, Transaction
@@ -89,12 +89,21 @@ def attempt_sign_in(
 
 def get_or_create_user(transaction: Transaction, identifier: str, language: Language) -> User:
     """Return the locked account of a normalised identifier. `language` applies to a new one."""
-    contact = {"email": identifier} if is_email_address(identifier) else {"phone": identifier}
-    user_id = transaction.session.exec(select(User.id).filter_by(**contact)).first()
+    column = User.email if is_email_address(identifier) else User.phone
+    user_id = transaction.session.exec(select(User.id).where(column == identifier)).first()
     if user_id is not None:
         return lock_users(transaction, user_id)[user_id]
 
-    user = User(language=language, created_at=transaction.now, **contact)
+    user = User(language=language, created_at=transaction.now)
+    if is_email_address(identifier):
+        user.email = identifier
+    else:
+        user.phone = identifier
     transaction.session.add(user)
     transaction.session.flush()
     return user
+
+
+def sign_out(transaction: Transaction, identity: Identity) -> None:
+    lock_identity(transaction, identity)
+    revoke_session(transaction, identity.auth_session)

@@ -12,6 +12,7 @@ from app.errors import UnauthenticatedError
 from app.realtime.bus import get_revocation_topic
 from app.runtime import Transaction
 from app.users.models import User
+from app.users.service import lock_users
 
 SESSION_LIFETIME = timedelta(days=365)
 TOKEN_ALGORITHM = "HS256"
@@ -48,6 +49,14 @@ def authenticate_token(transaction: Transaction, token: str) -> Identity:
     if not user.is_active:
         raise UnauthenticatedError(f"user_id={user.id} is suspended or deleted")
     return Identity(user=user, auth_session=auth_session)
+
+
+def lock_identity(transaction: Transaction, identity: Identity) -> None:
+    """Lock the user, and raise if the session was revoked before the lock was granted."""
+    lock_users(transaction, identity.user.id)
+    statement = select(AuthSession.id).where(AuthSession.id == identity.auth_session.id)
+    if transaction.session.exec(statement).first() is None:
+        raise UnauthenticatedError("session is revoked")
 
 
 def revoke_session(transaction: Transaction, auth_session: AuthSession) -> None:

@@ -13,6 +13,7 @@ from app.integrations.protocols import IntegrationError
 
 SEND_TIMEOUT_SECONDS = 10
 MAX_CONNECTION_COUNT = 20
+DEFAULT_PORT_BY_SECURITY = {"starttls": 587, "tls": 465, "none": 25}
 
 
 class SmtpEmailSender:
@@ -50,7 +51,8 @@ class SmtpEmailSender:
         return message
 
     def _open_connection(self) -> smtplib.SMTP:
-        host, port = self._settings.smtp_host, self._settings.smtp_port
+        host = self._settings.smtp_host
+        port = self._settings.smtp_port or DEFAULT_PORT_BY_SECURITY[self._settings.smtp_security]
         if self._settings.smtp_security == "tls":
             return smtplib.SMTP_SSL(
                 host, port, timeout=SEND_TIMEOUT_SECONDS, context=self._tls_context

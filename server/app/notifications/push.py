@@ -6,12 +6,11 @@ import structlog
 from sqlalchemy.dialects.mysql import insert
 from sqlmodel import col, delete, select
 
-from app.auth.sessions import Identity
+from app.auth.sessions import Identity, lock_identity
 from app.integrations.protocols import PushSender
 from app.notifications.models import DeviceToken, Notification
 from app.notifications.schemas import DeviceTokenInput
 from app.runtime import Runtime, Transaction
-from app.users.service import lock_users
 
 logger = structlog.get_logger()
 
@@ -20,7 +19,7 @@ def register_device_token(
     transaction: Transaction, identity: Identity, device: DeviceTokenInput
 ) -> None:
     """Make `device.token` the session's only token, taking it from any previous owner."""
-    lock_users(transaction, identity.user.id)
+    lock_identity(transaction, identity)
     transaction.session.exec(
         delete(DeviceToken).where(col(DeviceToken.auth_session_id) == identity.auth_session.id)
     )

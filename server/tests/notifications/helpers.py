@@ -1,0 +1,28 @@
+from app.notifications.kinds import NotificationKind
+from app.notifications.service import notify_user
+from tests.helpers import read_json, run_transaction
+
+
+def list_notifications(client, user, **params):
+    return read_json(client.get("/notifications", params=params, headers=user.headers))["items"]
+
+
+def get_unread_count(client, user):
+    return read_json(client.get("/notifications/unread-count", headers=user.headers))["unreadCount"]
+
+
+def register_device_token(client, user, token="device-1"):
+    body = {"token": token, "platform": "android"}
+    assert client.put("/me/device-token", json=body, headers=user.headers).status_code == 204
+
+
+def notify_wallet_credits(client, user, count=1):
+    """Notify `user` of credits of ฿1, ฿2 and so on, up to ฿`count`."""
+
+    def notify_all(transaction):
+        for baht in range(1, count + 1):
+            notify_user(
+                transaction, user.id, NotificationKind.WALLET_CREDIT, amount_satang=baht * 100
+            )
+
+    run_transaction(client, notify_all)
