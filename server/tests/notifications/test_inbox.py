@@ -46,7 +46,7 @@ def test_text_is_in_the_language_of_the_recipient_and_bangkok_time(client, teach
     notify_acceptance(client, learner, teacher)
 
     [notification] = list_notifications(client, learner)
-    assert notification["body"] == "Ploy S. ตอบรับคาบเรียน จันทร์ 1 มี.ค. เวลา 06:30 น. แล้ว"
+    assert notification["body"] == "Ploy S. ตอบรับคาบเรียน จ. 1 มี.ค. เวลา 06:30 น. แล้ว"
 
 
 def test_booking_notification_targets_its_booking(client, learner, teacher):
