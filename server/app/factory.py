@@ -23,10 +23,11 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
 
     @asynccontextmanager
     async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-        scheduler = start_scheduler(runtime, PERIODIC_JOBS)
-        yield
-        scheduler.shutdown()
-        await runtime.release_resources()
+        async with runtime.event_bus.connect():
+            scheduler = start_scheduler(runtime, PERIODIC_JOBS)
+            yield
+            scheduler.shutdown()
+            await runtime.release_resources()
 
     app = FastAPI(
         title="Jangwa",

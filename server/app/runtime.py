@@ -15,6 +15,7 @@ from app.config import Settings
 from app.database import create_database_engine
 from app.integrations.protocols import Integrations
 from app.realtime.bus import EventBus, get_user_topic
+from app.realtime.redis_bus import RedisEventBus
 from app.realtime.schemas import ServerEvent
 
 logger = structlog.get_logger()
@@ -64,11 +65,17 @@ async def run_background_task(task: BackgroundTask) -> None:
         logger.exception("background_task_failed", task=task.func.__name__)
 
 
+def create_event_bus(settings: Settings) -> EventBus:
+    if settings.redis_url is None:
+        return EventBus()
+    return RedisEventBus(settings.redis_url.get_secret_value())
+
+
 class Runtime:
     def __init__(self, settings: Settings, integrations: Integrations) -> None:
         self.settings = settings
         self.integrations = integrations
-        self.event_bus = EventBus()
+        self.event_bus = create_event_bus(settings)
         self.engine = create_database_engine(
             settings.database_url.get_secret_value(), settings.database_pool_size
         )
@@ -91,7 +98,7 @@ class Runtime:
                     await to_thread.run_sync(session.close)
                 raise
         for topic, event in transaction.events:
-            await self.event_bus.publish(topic, event.model_dump_json())
+            self.event_bus.publish(topic, event.model_dump_json())
 
     async def run_transaction(
         self,

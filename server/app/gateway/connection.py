@@ -1,25 +1,38 @@
-"""The life cycle of one WebSocket connection."""
+"""The life cycle of one WebSocket connection.
+
+The server closes with 1008 when the session is invalid, and with 1013 when the app should
+reconnect, refetch and resend.
+"""
+
+from contextlib import ExitStack
 
 import anyio
 import structlog
 from anyio.streams.memory import MemoryObjectReceiveStream
-from fastapi import WebSocket, WebSocketDisconnect, WebSocketException, status
+from fastapi import WebSocket, WebSocketDisconnect, status
+from sqlalchemy.exc import OperationalError
 
 from app.auth.sessions import authenticate_token
 from app.calls.frames import CallFrame
 from app.calls.signalling import handle_call_frame
 from app.chat.frames import SendMessageFrame
 from app.chat.messages import send_message
-from app.errors import ApiError, InvalidInputError, UnauthenticatedError
+from app.errors import (
+    ApiError,
+    InternalError,
+    InvalidInputError,
+    ServiceUnavailableError,
+    UnauthenticatedError,
+)
 from app.gateway.protocol import extract_frame_id, parse_frame
 from app.gateway.schemas import AuthenticatedEvent, AuthFrame, FrameErrorEvent, PingFrame, PongEvent
+from app.gateway.transport import close_socket, receive_text, send_payload
 from app.realtime.bus import get_revocation_topic, get_user_topic
 from app.runtime import Runtime, Transaction
 
 logger = structlog.get_logger()
 
 AUTH_TIMEOUT_SECONDS = 10
-SEND_TIMEOUT_SECONDS = 10
 
 
 async def serve_connection(websocket: WebSocket, runtime: Runtime) -> None:
@@ -30,33 +43,36 @@ async def serve_connection(websocket: WebSocket, runtime: Runtime) -> None:
         logger.debug("socket_disconnected")
     except* TimeoutError:
         logger.info("socket_timed_out")
-    except* WebSocketException:
-        await websocket.close(status.WS_1008_POLICY_VIOLATION)
 
 
 async def serve_session(websocket: WebSocket, runtime: Runtime) -> None:
-    try:
-        token = await receive_token(websocket)
-        identity = await runtime.run_transaction(authenticate_token, token)
-    except ApiError as error:
-        await send_error(websocket, error, frame_id=None)
-        raise WebSocketException(status.WS_1008_POLICY_VIOLATION) from error
+    with anyio.fail_after(AUTH_TIMEOUT_SECONDS):
+        text = await receive_text(websocket)
 
-    with (
-        runtime.event_bus.subscribe(get_user_topic(identity.user.id)) as events,
-        runtime.event_bus.subscribe(get_revocation_topic(identity.auth_session.id)) as revocations,
-    ):
+    with ExitStack() as subscriptions:
+        try:
+            token = parse_token(text)
+            identity = await runtime.run_transaction(authenticate_token, token)
+            revocation_topic = get_revocation_topic(identity.auth_session.id)
+            revocations = subscriptions.enter_context(runtime.event_bus.subscribe(revocation_topic))
+            # A revocation that preceded the subscription has sent no event to this socket.
+            await runtime.run_transaction(authenticate_token, token)
+        except (ApiError, OperationalError) as error:
+            await refuse_frame(websocket, text, error)
+            await close_socket(websocket, status.WS_1008_POLICY_VIOLATION)
+
+        user_topic = get_user_topic(identity.user.id)
+        events = subscriptions.enter_context(runtime.event_bus.subscribe(user_topic))
         await send_payload(websocket, AuthenticatedEvent().model_dump_json())
-        # Each task ends by raising, which cancels the other two.
+        # A task that closes or loses the socket raises, which cancels the other two.
         async with anyio.create_task_group() as task_group:
             task_group.start_soon(forward_events, websocket, events)
             task_group.start_soon(wait_for_revocation, websocket, revocations)
             task_group.start_soon(receive_frames, websocket, runtime, token)
 
 
-async def receive_token(websocket: WebSocket) -> str:
-    with anyio.fail_after(AUTH_TIMEOUT_SECONDS):
-        frame = parse_frame(await receive_text(websocket))
+def parse_token(text: str | None) -> str:
+    frame = parse_frame(text)
     if not isinstance(frame, AuthFrame):
         raise UnauthenticatedError("first frame must have type='auth'")
     return frame.token
@@ -66,7 +82,7 @@ async def forward_events(websocket: WebSocket, events: MemoryObjectReceiveStream
     async for payload in events:
         await send_payload(websocket, payload)
     # The bus ends the stream when it has dropped events.
-    raise WebSocketException(status.WS_1008_POLICY_VIOLATION)
+    await close_socket(websocket, status.WS_1013_TRY_AGAIN_LATER)
 
 
 async def wait_for_revocation(
@@ -74,7 +90,7 @@ async def wait_for_revocation(
 ) -> None:
     async for payload in revocations:
         await send_payload(websocket, payload)
-        raise WebSocketException(status.WS_1008_POLICY_VIOLATION)
+        await close_socket(websocket, status.WS_1008_POLICY_VIOLATION)
 
 
 async def receive_frames(websocket: WebSocket, runtime: Runtime, token: str) -> None:
@@ -82,15 +98,22 @@ async def receive_frames(websocket: WebSocket, runtime: Runtime, token: str) -> 
     while True:
         text = await receive_text(websocket)
         try:
-            frame = parse_frame(text)
-            if isinstance(frame, PingFrame):
-                await send_payload(websocket, PongEvent().model_dump_json())
-            elif isinstance(frame, AuthFrame):
-                raise InvalidInputError("connection is already authenticated")
-            else:
-                await runtime.run_transaction(dispatch_frame, token, frame)
-        except ApiError as error:
-            await send_error(websocket, error, extract_frame_id(text))
+            reply = await handle_frame(runtime, token, text)
+        except Exception as error:
+            await refuse_frame(websocket, text, error)
+        else:
+            if reply is not None:
+                await send_payload(websocket, reply.model_dump_json())
+
+
+async def handle_frame(runtime: Runtime, token: str, text: str | None) -> PongEvent | None:
+    frame = parse_frame(text)
+    if isinstance(frame, PingFrame):
+        return PongEvent()
+    if isinstance(frame, AuthFrame):
+        raise InvalidInputError("connection is already authenticated")
+    await runtime.run_transaction(dispatch_frame, token, frame)
+    return None
 
 
 def dispatch_frame(
@@ -103,24 +126,28 @@ def dispatch_frame(
         handle_call_frame(transaction, user, frame)
 
 
-async def receive_text(websocket: WebSocket) -> str | None:
-    """Return the text of the next frame, or None for a binary frame."""
-    message = await websocket.receive()
-    if message["type"] == "websocket.disconnect":
-        raise WebSocketDisconnect(message["code"])
-    return message.get("text")
-
-
-async def send_error(websocket: WebSocket, error: ApiError, frame_id: str | None) -> None:
+async def refuse_frame(websocket: WebSocket, text: str | None, cause: Exception) -> None:
+    error = convert_to_api_error(cause)
     event = FrameErrorEvent(
         code=error.code,
         message=error.message,
-        frame_id=frame_id,
+        frame_id=extract_frame_id(text),
         retry_after_seconds=error.retry_after_seconds,
     )
     await send_payload(websocket, event.model_dump_json())
+    if isinstance(error, UnauthenticatedError):
+        await close_socket(websocket, status.WS_1008_POLICY_VIOLATION)
+    if isinstance(error, ServiceUnavailableError):
+        # Frames that are already on their way must not overtake the one that will be resent.
+        await close_socket(websocket, status.WS_1013_TRY_AGAIN_LATER)
 
 
-async def send_payload(websocket: WebSocket, payload: str) -> None:
-    with anyio.fail_after(SEND_TIMEOUT_SECONDS):
-        await websocket.send_text(payload)
+def convert_to_api_error(cause: Exception) -> ApiError:
+    if isinstance(cause, ApiError):
+        return cause
+    if isinstance(cause, OperationalError):
+        logger.error("database_unavailable", cause=str(cause.orig))
+        return ServiceUnavailableError("database is unavailable")
+    # Without an answer, the app would resend the failing frame for ever.
+    logger.error("frame_failed", exc_info=cause)
+    return InternalError("unexpected server error")

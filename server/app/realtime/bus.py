@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import AbstractAsyncContextManager, contextmanager, nullcontext
 
 import anyio
 import structlog
@@ -27,7 +27,11 @@ class EventBus:
     def __init__(self) -> None:
         self._subscribers: dict[str, list[MemoryObjectSendStream[str]]] = defaultdict(list)
 
-    async def publish(self, topic: str, payload: str) -> None:
+    def connect(self) -> AbstractAsyncContextManager[None]:
+        """Return the context in which the bus reaches other instances. This bus reaches none."""
+        return nullcontext()
+
+    def publish(self, topic: str, payload: str) -> None:
         for subscriber in list(self._subscribers.get(topic, [])):
             try:
                 subscriber.send_nowait(payload)
@@ -45,6 +49,13 @@ class EventBus:
                 yield payloads
             finally:
                 self._remove_subscriber(topic, subscriber)
+
+    def close_subscriptions(self) -> None:
+        """End every stream, because its subscriber may have missed events."""
+        for subscribers in self._subscribers.values():
+            for subscriber in subscribers:
+                subscriber.close()
+        self._subscribers.clear()
 
     def _remove_subscriber(self, topic: str, subscriber: MemoryObjectSendStream[str]) -> None:
         subscriber.close()
