@@ -31,6 +31,11 @@ class NotFoundError(ApiError):
     code = "not_found"
 
 
+class IdempotencyKeyReusedError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "idempotency_key_reused"
+
+
 class PayloadTooLargeError(ApiError):
     status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
     code = "payload_too_large"

@@ -18,6 +18,7 @@ class StaffActionKind(StrEnum):
     REJECT_APPLICATION = "reject_application"
     APPROVE_WITHDRAWAL = "approve_withdrawal"
     REJECT_WITHDRAWAL = "reject_withdrawal"
+    PAY_OUT_BALANCE = "pay_out_balance"
     CONFIRM_PAYMENT = "confirm_payment"
     RESOLVE_REPORT = "resolve_report"
     HIDE_REVIEW = "hide_review"

@@ -602,6 +602,7 @@ def upgrade() -> None:
                 "reject_application",
                 "approve_withdrawal",
                 "reject_withdrawal",
+                "pay_out_balance",
                 "confirm_payment",
                 "resolve_report",
                 "hide_review",
