@@ -5,6 +5,9 @@ from collections import Counter
 
 from app.languages import Language
 
+# The only emoji that Unicode classes as a letter.
+ALPHABETIC_EMOJI = "\N{INFORMATION SOURCE}"
+
 # Keyed by the first word of a letter's Unicode name. The most likely language is first.
 LANGUAGES_BY_SCRIPT = {
     "THAI": (Language.THAI,),
@@ -23,12 +26,19 @@ LANGUAGES_BY_SCRIPT = {
 }
 
 
+def is_letter(character: str) -> bool:
+    """Thai writes many vowels and every tone as a mark, so its marks count as letters."""
+    if unicodedata.category(character) == "Mn":
+        return unicodedata.name(character).startswith("THAI")
+    return character.isalpha() and character != ALPHABETIC_EMOJI
+
+
 def has_letters(text: str) -> bool:
-    return bool(count_letters_by_script(text))
+    return any(map(is_letter, text))
 
 
 def count_letters_by_script(text: str) -> Counter[str]:
-    letters = (character for character in text if character.isalpha())
+    letters = filter(is_letter, text)
     return Counter(unicodedata.name(letter, "").partition(" ")[0] for letter in letters)
 
 

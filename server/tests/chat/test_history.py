@@ -1,0 +1,30 @@
+from tests.chat.helpers import get_message_page, insert_messages
+
+
+def list_sequences_by_page(client, user, conversation_id, **params):
+    pages = [get_message_page(client, user, conversation_id, **params)]
+    while cursor := pages[-1]["nextCursor"]:
+        pages.append(get_message_page(client, user, conversation_id, cursor=cursor, **params))
+    return [[message["sequence"] for message in page["items"]] for page in pages]
+
+
+def test_history_is_paged_by_fifty_newest_first(client, learner, conversation_id):
+    insert_messages(client, learner, conversation_id, 52)
+
+    pages = list_sequences_by_page(client, learner, conversation_id)
+
+    assert pages == [list(range(52, 2, -1)), [2, 1]]
+
+
+def test_full_last_page_has_no_cursor(client, learner, conversation_id):
+    insert_messages(client, learner, conversation_id, 50)
+
+    assert get_message_page(client, learner, conversation_id)["nextCursor"] is None
+
+
+def test_catch_up_stops_at_the_given_sequence(client, learner, conversation_id):
+    insert_messages(client, learner, conversation_id, 54)
+
+    pages = list_sequences_by_page(client, learner, conversation_id, afterSequence=3)
+
+    assert pages == [list(range(54, 4, -1)), [4]]

@@ -1,0 +1,126 @@
+import json
+
+import anyio
+import pytest
+from fastapi import WebSocket, WebSocketDisconnect
+from sqlalchemy import event
+
+from app.auth.sessions import authenticate_token, revoke_user_sessions
+from app.gateway.connection import serve_connection
+from app.ledger.events import WalletUpdatedEvent
+from tests.chat.helpers import list_messages, send_message
+from tests.helpers import get_runtime, run_transaction
+
+
+def build_message_frame(conversation_id, text):
+    return {
+        "type": "message.send",
+        "conversationId": conversation_id,
+        "clientMessageId": text,
+        "frameId": text,
+        "text": text,
+    }
+
+
+def drop_connection_at_next_commit(client):
+    def kill_connection(connection):
+        connection.exec_driver_sql("KILL CONNECTION_ID()")
+
+    event.listen(get_runtime(client).engine, "commit", kill_connection, once=True)
+
+
+def test_database_outage_is_reported_for_the_frame(client, learner_phone, conversation_id):
+    drop_connection_at_next_commit(client)
+
+    learner_phone.socket.send_json(build_message_frame(conversation_id, "first"))
+
+    error = learner_phone.socket.receive_json()
+    assert (error["code"], error["frameId"]) == ("service_unavailable", "first")
+
+
+def test_later_frame_does_not_overtake_one_that_met_an_outage(
+    client, learner, learner_phone, conversation_id
+):
+    drop_connection_at_next_commit(client)
+
+    learner_phone.socket.send_json(build_message_frame(conversation_id, "first"))
+    with pytest.raises(WebSocketDisconnect) as disconnection:
+        send_message(learner_phone, conversation_id, "second")
+
+    assert disconnection.value.code == 1013
+    assert list_messages(client, learner, conversation_id) == []
+
+
+def test_unexpected_exception_is_reported_and_keeps_the_socket_open(
+    monkeypatch, learner_phone, conversation_id
+):
+    def fail(*arguments):
+        raise KeyError("unexpected")
+
+    monkeypatch.setattr("app.gateway.connection.send_message", fail)
+
+    send_message(learner_phone, conversation_id)
+
+    assert learner_phone.take_error_code() == "internal_error"
+
+
+def test_revocation_during_authentication_is_not_missed(monkeypatch, client, learner):
+    def authenticate_and_revoke(transaction, token):
+        identity = authenticate_token(transaction, token)
+        revoke_user_sessions(transaction, learner.id)
+        return identity
+
+    monkeypatch.setattr("app.gateway.connection.authenticate_token", authenticate_and_revoke)
+
+    with client.websocket_connect("/ws") as socket:
+        socket.send_json({"type": "auth", "token": learner.token})
+
+        assert socket.receive_json().get("code") == "unauthenticated"
+
+
+def test_socket_whose_buffer_overflows_is_closed(client, learner, learner_phone):
+    def publish_events(transaction):
+        for _ in range(1100):
+            transaction.publish_event(learner.id, WalletUpdatedEvent())
+
+    run_transaction(client, publish_events)
+
+    with pytest.raises(WebSocketDisconnect) as disconnection:
+        learner_phone.take_events("wallet.updated")
+    assert disconnection.value.code == 1013
+
+
+def serve_faulty_socket(client, user, send_pong):
+    """Serve an authenticated socket whose pongs go to `send_pong`; return the unread frames."""
+    frames = [{"type": "auth", "token": user.token}, {"type": "ping"}, {"type": "ping"}]
+    messages = [{"type": "websocket.connect"}]
+    messages += [{"type": "websocket.receive", "text": json.dumps(frame)} for frame in frames]
+
+    async def receive():
+        return messages.pop(0)
+
+    async def send(message):
+        if "pong" in message.get("text", ""):
+            await send_pong()
+
+    websocket = WebSocket({"type": "websocket"}, receive, send)
+    client.portal.call(serve_connection, websocket, get_runtime(client))
+    return messages
+
+
+def test_stalled_reader_is_dropped(monkeypatch, client, learner):
+    monkeypatch.setattr("app.gateway.transport.SEND_TIMEOUT_SECONDS", 0)
+
+    unread_frames = serve_faulty_socket(client, learner, anyio.sleep_forever)
+
+    assert len(unread_frames) == 1
+
+
+@pytest.mark.parametrize("error_class", [OSError, RuntimeError])
+def test_send_after_close_ends_the_connection_without_an_exception(client, learner, error_class):
+    async def fail():
+        raise error_class("socket is closed")
+
+    unread_frames = serve_faulty_socket(client, learner, fail)
+
+    assert len(unread_frames) == 1
