@@ -42,9 +42,13 @@ def count_letters_by_script(text: str) -> Counter[str]:
     return Counter(unicodedata.name(letter, "").partition(" ")[0] for letter in letters)
 
 
-def list_possible_languages(text: str) -> tuple[Language, ...]:
+def list_possible_languages(text: str, author_language: Language) -> tuple[Language, ...]:
     """Return the languages that are written in the script of most letters of `text`."""
     letter_counts = count_letters_by_script(text)
+    other_scripts = letter_counts.keys() - {"LATIN"}
+    if any(author_language in LANGUAGES_BY_SCRIPT.get(script, ()) for script in other_scripts):
+        # Beside the author's own script, Latin letters are loanwords: "Piano lesson ยกเลิก".
+        del letter_counts["LATIN"]
     script = max(letter_counts, key=lambda name: letter_counts[name], default="")
     if script == "CJK" and (letter_counts["HIRAGANA"] or letter_counts["KATAKANA"]):
         return (Language.JAPANESE,)
@@ -53,7 +57,7 @@ def list_possible_languages(text: str) -> tuple[Language, ...]:
 
 def guess_language(text: str, author_language: Language) -> Language | None:
     """Prefer `author_language` if the script allows it. Return None for an unsupported script."""
-    possible_languages = list_possible_languages(text)
+    possible_languages = list_possible_languages(text, author_language)
     if author_language in possible_languages:
         return author_language
     return next(iter(possible_languages), None)

@@ -1,12 +1,16 @@
+from contextlib import ExitStack
+
 import pytest
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
 
 from app.factory import create_app
+from tests.chat.helpers import open_conversation
 from tests.database import create_test_database, delete_all_rows
+from tests.devices import Device
 from tests.factories import create_teacher, create_user
 from tests.fakes import FakeClock, create_fake_integrations
-from tests.helpers import START_TIME
+from tests.helpers import START_TIME, open_socket
 from tests.settings import create_test_settings
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -65,3 +69,25 @@ def teacher(client):
 @pytest.fixture
 def admin(client):
     return create_user(client, name="Nok", role="admin")
+
+
+@pytest.fixture
+def connect_device(client):
+    """A function that opens a socket for a user until the test ends."""
+    with ExitStack() as sockets:
+        yield lambda user: Device(client, user, sockets.enter_context(open_socket(client, user)))
+
+
+@pytest.fixture
+def learner_phone(connect_device, learner):
+    return connect_device(learner)
+
+
+@pytest.fixture
+def teacher_phone(connect_device, teacher):
+    return connect_device(teacher)
+
+
+@pytest.fixture
+def conversation_id(client, learner, teacher):
+    return open_conversation(client, learner, teacher)

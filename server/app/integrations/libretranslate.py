@@ -25,13 +25,15 @@ class TranslateResponse(ApiModel):
     detected_language: DetectedLanguage | None = None
 
 
-def get_reliable_language(detection: DetectedLanguage | None, text: str) -> Language | None:
-    """Return the detected language if the confidence is high and the script of `text` agrees."""
+def get_reliable_language(
+    detection: DetectedLanguage | None, possible_languages: tuple[Language, ...]
+) -> Language | None:
+    """Return the detected language if the confidence is high and the script allows it."""
     if detection is None or detection.confidence < MIN_DETECTION_CONFIDENCE:
         return None
     # Chinese is reported as zh-Hans or zh-Hant.
     language_code = detection.language.partition("-")[0]
-    return Language(language_code) if language_code in list_possible_languages(text) else None
+    return Language(language_code) if language_code in possible_languages else None
 
 
 class LibreTranslateClient:
@@ -50,9 +52,12 @@ class LibreTranslateClient:
             response = await self._request_translation(text, "auto", target_language)
             return Translation(response.translated_text, None)
 
-        if len(list_possible_languages(text)) > 1:
+        possible_languages = list_possible_languages(text, author_language)
+        if len(possible_languages) > 1:
             response = await self._request_translation(text, "auto", target_language)
-            detected_language = get_reliable_language(response.detected_language, text)
+            detected_language = get_reliable_language(
+                response.detected_language, possible_languages
+            )
             if detected_language is not None:
                 return Translation(response.translated_text, detected_language)
 

@@ -3,9 +3,19 @@
 from app.clock import SystemClock
 from app.config import Settings
 from app.integrations.kannel import KannelSmsSender
+from app.integrations.libretranslate import LibreTranslateClient
 from app.integrations.promptpay import PromptPayProvider
 from app.integrations.protocols import Integrations
 from app.integrations.smtp import SmtpEmailSender
+
+
+def create_translator(settings: Settings) -> LibreTranslateClient | None:
+    if settings.libretranslate_url is None:
+        return None
+    api_key = settings.libretranslate_api_key
+    return LibreTranslateClient(
+        str(settings.libretranslate_url), api_key.get_secret_value() if api_key else None
+    )
 
 
 def create_production_integrations(settings: Settings) -> Integrations:
@@ -18,5 +28,5 @@ def create_production_integrations(settings: Settings) -> Integrations:
         # Pushes to a closed app need a vendor. An operator who takes one passes its sender here.
         push_sender=None,
         payment_provider=PromptPayProvider(biller_id) if biller_id else None,
-        translator=None,
+        translator=create_translator(settings),
     )

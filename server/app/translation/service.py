@@ -34,7 +34,7 @@ def get_initial_state(runtime: Runtime, request: TranslationRequest) -> Translat
     """Return the final state if it is known without a translator call, otherwise PENDING."""
     if not has_letters(request.text):
         return TranslationState.NOT_NEEDED
-    if list_possible_languages(request.text) == (request.target_language,):
+    if list_possible_languages(request.text, request.author_language) == (request.target_language,):
         return TranslationState.NOT_NEEDED
     if runtime.integrations.translator is None:
         return get_untranslated_state(request)

@@ -90,13 +90,13 @@ def test_parallel_sends_are_stored_once_per_sender_without_a_gap(
 
 
 def test_each_conversation_counts_from_one(
-    client, other_learner, teacher, teacher_phone, conversation_id
+    client, other_learner, teacher, learner_phone, conversation_id
 ):
     insert_messages(client, teacher, open_conversation(client, other_learner, teacher), 3)
 
-    send_message(teacher_phone, conversation_id)
+    send_message(learner_phone, conversation_id)
 
-    assert teacher_phone.take_event("message.new")["message"]["sequence"] == 1
+    assert learner_phone.take_event("message.new")["message"]["sequence"] == 1
 
 
 def test_third_user_is_refused_with_the_frame_id(connect_device, other_learner, conversation_id):
