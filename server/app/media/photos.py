@@ -4,7 +4,7 @@ import struct
 from pathlib import Path
 from typing import BinaryIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from app.media.errors import CorruptFileError, TooManyPixelsError
 from app.media.formats import MAX_MEGAPIXELS, MediaProperties, validate_pixel_count
@@ -15,6 +15,14 @@ THUMBNAIL_BOUNDS = (640, 640)
 JPEG_QUALITY = 85
 
 
+def apply_orientation(image: Image.Image) -> None:
+    exif = image.getexif()
+    # `exif_transpose` rewrites every remaining tag, and fails on one that a camera wrote wrongly.
+    for tag in set(exif) - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    ImageOps.exif_transpose(image, in_place=True)
+
+
 def decode_photo(source: BinaryIO) -> Image.Image:
     """Return the upright RGBA pixels, reduced to fit `FULL_SIZE_BOUNDS`."""
     image: Image.Image = Image.open(source, formats=["JPEG", "PNG", "WEBP"])
@@ -22,8 +30,10 @@ def decode_photo(source: BinaryIO) -> Image.Image:
     if image.mode == "I;16":
         # Pillow's conversion clips 16-bit grey instead of scaling it, which turns a scan white.
         image = image.point(lambda value: value / 256).convert("L")
-    image.thumbnail(FULL_SIZE_BOUNDS)
-    return ImageOps.exif_transpose(image).convert("RGBA")
+    # The smallest gap lets a large JPEG be decoded at a fraction of its size.
+    image.thumbnail(FULL_SIZE_BOUNDS, reducing_gap=1)
+    apply_orientation(image)
+    return image.convert("RGBA")
 
 
 def write_thumbnail(image: Image.Image, output_directory: Path) -> None:

@@ -1,6 +1,8 @@
 """Remuxes a video into a fast-start MP4 that holds no metadata, and extracts its poster."""
 
+import math
 import os
+import struct
 from pathlib import Path
 from typing import BinaryIO
 
@@ -11,7 +13,7 @@ from av.stream import Stream
 from app.media.errors import CorruptFileError, UnsupportedFileTypeError, VideoTooLongError
 from app.media.formats import MediaProperties, validate_pixel_count
 from app.media.models import MediaKind, MediaVariant
-from app.media.photos import write_thumbnail
+from app.media.photos import THUMBNAIL_BOUNDS, write_thumbnail
 from app.media.storage import translate_disk_full_error
 
 MAX_DURATION_SECONDS = 60
@@ -19,6 +21,12 @@ MAX_DURATION_SECONDS = 60
 DURATION_TOLERANCE_SECONDS = 0.5
 VIDEO_CODECS = ["h264", "hevc", "mpeg4", "vp9", "av1"]
 AUDIO_CODECS = ["aac", "mp3", "opus"]
+# Limits the bytes that FFmpeg buffers and decodes to identify the streams.
+PROBE_OPTIONS = {"probesize": "1000000"}
+
+# A box starts with its size and type. A size of 1 means that a 64-bit size follows.
+BOX_HEADER = struct.Struct(">I4sQ")
+MAX_BOXES_BEFORE_INDEX = 16
 
 
 def find_stream(streams: tuple[Stream, ...], codec_names: list[str]) -> Stream:
@@ -37,7 +45,21 @@ def select_streams(container: InputContainer) -> list[Stream]:
     return streams
 
 
-def ensure_not_truncated(stream: Stream, size_bytes: int) -> None:
+def ensure_index_complete(source: BinaryIO, size_bytes: int) -> None:
+    """FFmpeg accepts a truncated moov box, and silently omits the streams that it lacks."""
+    offset = 0
+    for _ in range(MAX_BOXES_BEFORE_INDEX):
+        if offset + BOX_HEADER.size > size_bytes:
+            break
+        source.seek(offset)
+        box_size, box_type, extended_size = BOX_HEADER.unpack(source.read(BOX_HEADER.size))
+        offset += extended_size if box_size == 1 else box_size
+        if box_type == b"moov" and offset <= size_bytes:
+            return
+    raise CorruptFileError("video is corrupt or truncated: it has no complete moov box")
+
+
+def ensure_packets_complete(stream: Stream, size_bytes: int) -> None:
     """FFmpeg treats packets that are indexed but missing as the regular end of the file."""
     if any(entry.pos + entry.size > size_bytes for entry in stream.index_entries):
         raise CorruptFileError(f"video is truncated at {size_bytes=}")
@@ -45,16 +67,19 @@ def ensure_not_truncated(stream: Stream, size_bytes: int) -> None:
 
 def remux_video(source: BinaryIO, output_path: Path) -> None:
     size_bytes = source.seek(0, os.SEEK_END)
+    ensure_index_complete(source, size_bytes)
     source.seek(0)
     # The fixed input format stops FFmpeg from opening a playlist that refers to other files.
     with (
-        av.open(source, "r", format="mov", metadata_errors="ignore") as container,
+        av.open(
+            source, "r", format="mov", options=PROBE_OPTIONS, metadata_errors="ignore"
+        ) as container,
         av.open(str(output_path), "w", format="mp4", options={"movflags": "+faststart"}) as output,
     ):
         streams = select_streams(container)
         output_streams = {}
         for stream in streams:
-            ensure_not_truncated(stream, size_bytes)
+            ensure_packets_complete(stream, size_bytes)
             output_stream = output.add_stream_from_template(stream, opaque=True)
             if stream.codec_context.name == "hevc":
                 # iOS does not play HEVC under FFmpeg's default tag, hev1.
@@ -68,9 +93,19 @@ def remux_video(source: BinaryIO, output_path: Path) -> None:
                 output.mux(packet)
 
 
+def write_poster(frame: av.VideoFrame, output_directory: Path) -> None:
+    # FFmpeg does the scaling, because a full-size RGB copy of a 4K frame occupies 33 MB.
+    scale = min(max(THUMBNAIL_BOUNDS) / max(frame.width, frame.height), 1)
+    # PyAV declares no types for `to_image`.
+    image = frame.to_image(  # type: ignore[no-untyped-call]
+        width=math.ceil(frame.width * scale), height=math.ceil(frame.height * scale)
+    )
+    write_thumbnail(image.rotate(frame.rotation, expand=True), output_directory)
+
+
 def inspect_video(video_path: Path, output_directory: Path) -> MediaProperties:
     """Check the limits, and write the upright poster to `output_directory`."""
-    with av.open(str(video_path), "r", format="mov") as container:
+    with av.open(str(video_path), "r", format="mov", options=PROBE_OPTIONS) as container:
         duration_seconds = (container.duration or 0) / av.time_base
         if duration_seconds >= MAX_DURATION_SECONDS + DURATION_TOLERANCE_SECONDS:
             raise VideoTooLongError(f"{duration_seconds=:.1f} exceeds {MAX_DURATION_SECONDS} s")
@@ -79,14 +114,15 @@ def inspect_video(video_path: Path, output_directory: Path) -> MediaProperties:
             raise CorruptFileError("video has no frames")
         validate_pixel_count(stream.width, stream.height)
 
+        # Each decoder thread allocates buffers of its own.
+        stream.thread_count = 1
         frame = next(container.decode(stream), None)
         if frame is None:
             raise CorruptFileError("video has no decodable frame")
-        # PyAV declares no types for `to_image`.
-        image = frame.to_image()  # type: ignore[no-untyped-call]
-        poster = image.rotate(frame.rotation, expand=True)
-    write_thumbnail(poster, output_directory)
-    return MediaProperties(MediaKind.VIDEO, poster.width, poster.height, duration_seconds)
+    write_poster(frame, output_directory)
+    if frame.rotation in (-90, 90):
+        return MediaProperties(MediaKind.VIDEO, frame.height, frame.width, duration_seconds)
+    return MediaProperties(MediaKind.VIDEO, frame.width, frame.height, duration_seconds)
 
 
 def process_video(source: BinaryIO, output_directory: Path) -> MediaProperties:

@@ -54,3 +54,16 @@ def test_16_bit_scan_keeps_its_brightness(client, learner):
     view = upload_photo(client, learner, "document", image_format="PNG", mode="I;16", color=32768)
 
     assert download_image(client, view["url"]).getpixel((0, 0)) == (128, 128, 128)
+
+
+def test_photo_with_a_malformed_exif_tag_is_served_upright(client, learner):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Camera"
+    text_tag = ExifTags.Base.Make.to_bytes(2)
+    numeric_tag = ExifTags.Base.XResolution.to_bytes(2)
+    malformed_exif = exif.tobytes().replace(text_tag, numeric_tag)
+
+    view = upload_photo(client, learner, "chat", size=(80, 60), exif=malformed_exif)
+
+    assert download_image(client, view["url"]).size == (60, 80)

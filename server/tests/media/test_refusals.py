@@ -54,7 +54,9 @@ def test_video_codec_that_phones_cannot_play_is_refused(client, learner):
     assert read_error(response) == (415, "unsupported_file_type")
 
 
-@pytest.mark.parametrize("build_content", [build_image, build_pdf, build_fast_start_video])
+@pytest.mark.parametrize(
+    "build_content", [build_image, build_pdf, build_video, build_fast_start_video]
+)
 def test_truncated_file_is_refused(client, learner, build_content):
     response = post_file(client, learner, "lesson_note", build_content()[:-40])
 
