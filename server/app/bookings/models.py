@@ -4,6 +4,7 @@ from enum import StrEnum
 from sqlalchemy import Index, UniqueConstraint
 from sqlmodel import Field, SQLModel
 
+from app.addresses.models import ADDRESS_MAX_LENGTH, ADDRESS_NAME_MAX_LENGTH
 from app.database import (
     ID_LENGTH,
     TABLE_OPTIONS,
@@ -19,8 +20,6 @@ from app.dependencies import IDEMPOTENCY_KEY_MAX_LENGTH
 from app.languages import Language
 from app.teachers.models import Subject
 
-ADDRESS_MAX_LENGTH = 300
-ADDRESS_LABEL_MAX_LENGTH = 80
 SHA256_HEX_LENGTH = 64
 
 
@@ -83,7 +82,9 @@ class Booking(Entity, table=True):
     __table_args__ = (
         Index(None, "teacher_id", "status", "start_at"),
         Index(None, "teacher_id", "tab", "start_at"),
+        Index(None, "teacher_id", "start_at"),
         Index(None, "learner_id", "tab", "start_at"),
+        Index(None, "learner_id", "start_at"),
         Index(None, "learner_id", "teacher_id", "tab", "start_at"),
         Index(None, "status", "start_at"),
         Index(None, "expires_at"),
@@ -97,9 +98,10 @@ class Booking(Entity, table=True):
     status: BookingStatus = Field(sa_type=create_enum_type(BookingStatus))
     # Stored, because a filter on several statuses could not read a page in index order.
     tab: BookingTab = Field(default=BookingTab.UPCOMING, sa_type=create_enum_type(BookingTab))
-    transition_count: int = 0
+    # The request is the first transition.
+    transition_count: int = 1
 
-    # The lessons of a weekly series share `request_id`. A single lesson is a series of one.
+    # The id of the first lesson of the request. A single lesson is a weekly series of one.
     request_id: str = Field(default_factory=generate_id, max_length=ID_LENGTH, index=True)
     series_position: int = 1
     series_length: int = 1
@@ -119,7 +121,7 @@ class Booking(Entity, table=True):
     media_allowed: bool
 
     address: str = Field(max_length=ADDRESS_MAX_LENGTH)
-    address_label: str | None = Field(default=None, max_length=ADDRESS_LABEL_MAX_LENGTH)
+    address_label: str | None = Field(default=None, max_length=ADDRESS_NAME_MAX_LENGTH)
     lat: CoordinateColumn
     lng: CoordinateColumn
     distance_km: int

@@ -1,3 +1,166 @@
-from fastapi import APIRouter
+from http import HTTPStatus
+from typing import Annotated
+
+from fastapi import APIRouter, Path, Query
+
+from app.auth.dependencies import CurrentUser
+from app.bookings import cancellation, lists, quotes, requests, reschedules, service, views
+from app.bookings.input_schemas import (
+    AdvanceInput,
+    BookingInput,
+    BookingListQuery,
+    CancellationInput,
+    QuoteInput,
+    RescheduleInput,
+)
+from app.bookings.schemas import (
+    BookingDetail,
+    BookingListItem,
+    BookingQuote,
+    NextLesson,
+    ReschedulePreview,
+    RescheduleView,
+    TeacherAgenda,
+)
+from app.dependencies import IdempotencyKeyHeader, TransactionDep
+from app.pagination import Page
+from app.teachers.dependencies import CurrentTeacher
 
 router = APIRouter(tags=["bookings"])
+
+BookingIdPath = Annotated[str, Path(alias="bookingId")]
+RescheduleIdPath = Annotated[str, Path(alias="rescheduleId")]
+
+
+@router.post("/bookings/quote")
+def quote_booking(user: CurrentUser, transaction: TransactionDep, body: QuoteInput) -> BookingQuote:
+    return quotes.quote_booking(transaction, user, body)
+
+
+@router.post("/bookings", status_code=HTTPStatus.CREATED)
+def create_booking(
+    user: CurrentUser,
+    transaction: TransactionDep,
+    body: BookingInput,
+    idempotency_key: IdempotencyKeyHeader,
+) -> BookingDetail:
+    """Request one lesson or a weekly series. The response is the first lesson."""
+    booking = requests.create_booking(transaction, user, body, idempotency_key)
+    return views.build_booking_detail(transaction, user, booking)
+
+
+@router.get("/bookings")
+def list_bookings(
+    user: CurrentUser, transaction: TransactionDep, query: Annotated[BookingListQuery, Query()]
+) -> Page[BookingListItem]:
+    return lists.list_bookings(transaction, user, query)
+
+
+@router.get("/me/agenda")
+def get_teacher_agenda(teacher: CurrentTeacher, transaction: TransactionDep) -> TeacherAgenda:
+    return lists.get_teacher_agenda(transaction, teacher)
+
+
+@router.get("/me/next-lesson")
+def get_next_lesson(user: CurrentUser, transaction: TransactionDep) -> NextLesson:
+    return lists.get_next_lesson(transaction, user)
+
+
+@router.get("/bookings/{bookingId}")
+def get_booking(
+    user: CurrentUser, transaction: TransactionDep, booking_id: BookingIdPath
+) -> BookingDetail:
+    return views.get_booking_detail(transaction, user, booking_id)
+
+
+@router.post("/bookings/{bookingId}/accept")
+def accept_booking(
+    user: CurrentUser, transaction: TransactionDep, booking_id: BookingIdPath
+) -> BookingDetail:
+    """Accept every lesson of the booking's request whose time is still free."""
+    booking = service.accept_booking(transaction, user, booking_id)
+    return views.build_booking_detail(transaction, user, booking)
+
+
+@router.post("/bookings/{bookingId}/decline")
+def decline_booking(
+    user: CurrentUser, transaction: TransactionDep, booking_id: BookingIdPath
+) -> BookingDetail:
+    """Decline every lesson of the booking's request."""
+    booking = service.decline_booking(transaction, user, booking_id)
+    return views.build_booking_detail(transaction, user, booking)
+
+
+@router.post("/bookings/{bookingId}/advance")
+def advance_booking(
+    user: CurrentUser, transaction: TransactionDep, booking_id: BookingIdPath, body: AdvanceInput
+) -> BookingDetail:
+    booking = service.advance_booking(transaction, user, booking_id, body.target_status)
+    return views.build_booking_detail(transaction, user, booking)
+
+
+@router.post("/bookings/{bookingId}/cancel")
+def cancel_booking(
+    user: CurrentUser,
+    transaction: TransactionDep,
+    booking_id: BookingIdPath,
+    body: CancellationInput,
+) -> BookingDetail:
+    refund_satang = body.expected_refund_satang
+    booking = cancellation.cancel_booking(transaction, user, booking_id, refund_satang)
+    return views.build_booking_detail(transaction, user, booking)
+
+
+@router.post("/bookings/{bookingId}/cancel-series")
+def cancel_series(
+    user: CurrentUser,
+    transaction: TransactionDep,
+    booking_id: BookingIdPath,
+    body: CancellationInput,
+) -> BookingDetail:
+    """Cancel every lesson of the booking's series that is yet to start."""
+    refund_satang = body.expected_refund_satang
+    booking = cancellation.cancel_remaining_lessons(transaction, user, booking_id, refund_satang)
+    return views.build_booking_detail(transaction, user, booking)
+
+
+@router.get("/bookings/{bookingId}/reschedule-preview")
+def preview_reschedule(
+    user: CurrentUser,
+    transaction: TransactionDep,
+    booking_id: BookingIdPath,
+    query: Annotated[RescheduleInput, Query()],
+) -> ReschedulePreview:
+    return views.preview_reschedule(transaction, user, booking_id, query.new_start_at)
+
+
+@router.post("/bookings/{bookingId}/reschedules", status_code=HTTPStatus.CREATED)
+def propose_reschedule(
+    user: CurrentUser, transaction: TransactionDep, booking_id: BookingIdPath, body: RescheduleInput
+) -> RescheduleView:
+    proposal = reschedules.propose_reschedule(transaction, user, booking_id, body.new_start_at)
+    return RescheduleView.model_validate(proposal)
+
+
+@router.post("/reschedules/{rescheduleId}/accept")
+def accept_reschedule(
+    user: CurrentUser, transaction: TransactionDep, reschedule_id: RescheduleIdPath
+) -> RescheduleView:
+    proposal = reschedules.accept_reschedule(transaction, user, reschedule_id)
+    return RescheduleView.model_validate(proposal)
+
+
+@router.post("/reschedules/{rescheduleId}/decline")
+def decline_reschedule(
+    user: CurrentUser, transaction: TransactionDep, reschedule_id: RescheduleIdPath
+) -> RescheduleView:
+    proposal = reschedules.decline_reschedule(transaction, user, reschedule_id)
+    return RescheduleView.model_validate(proposal)
+
+
+@router.post("/reschedules/{rescheduleId}/withdraw")
+def withdraw_reschedule(
+    user: CurrentUser, transaction: TransactionDep, reschedule_id: RescheduleIdPath
+) -> RescheduleView:
+    proposal = reschedules.withdraw_reschedule(transaction, user, reschedule_id)
+    return RescheduleView.model_validate(proposal)

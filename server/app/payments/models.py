@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 
 from sqlalchemy import Index
@@ -46,3 +47,9 @@ class Payment(Entity, table=True):
     state: PaymentState = Field(sa_type=create_enum_type(PaymentState))
     expires_at: TimestampColumn
     created_at: TimestampColumn
+
+    def get_state(self, now: datetime) -> PaymentState:
+        """Apply the deadline, which the periodic job may not have stored yet."""
+        if self.state == PaymentState.PENDING and self.expires_at <= now:
+            return PaymentState.EXPIRED
+        return self.state

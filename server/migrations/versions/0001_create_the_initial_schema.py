@@ -268,7 +268,7 @@ def upgrade() -> None:
         ),
         sa.Column("media_allowed", sa.Boolean(), nullable=False),
         sa.Column("address", sa.String(length=300), nullable=False),
-        sa.Column("address_label", sa.String(length=80), nullable=True),
+        sa.Column("address_label", sa.String(length=40), nullable=True),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("distance_km", sa.Integer(), nullable=False),
@@ -312,6 +312,12 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_bookings_expires_at"), "bookings", ["expires_at"], unique=False)
     op.create_index(
+        op.f("ix_bookings_learner_id_start_at"),
+        "bookings",
+        ["learner_id", "start_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_bookings_learner_id_tab_start_at"),
         "bookings",
         ["learner_id", "tab", "start_at"],
@@ -327,6 +333,12 @@ def upgrade() -> None:
     op.create_index(op.f("ix_bookings_request_id"), "bookings", ["request_id"], unique=False)
     op.create_index(
         op.f("ix_bookings_status_start_at"), "bookings", ["status", "start_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_bookings_teacher_id_start_at"),
+        "bookings",
+        ["teacher_id", "start_at"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_bookings_teacher_id_status_start_at"),

@@ -1,0 +1,58 @@
+"""Cancellation by the learner or the teacher."""
+
+from app.bookings import rules
+from app.bookings.errors import InvalidTransitionError, RefundChangedError
+from app.bookings.escrow import settle_booking
+from app.bookings.locking import lock_booking, lock_request
+from app.bookings.models import ActorRole, Booking, BookingStatus, Party
+from app.bookings.queries import get_own_booking
+from app.bookings.transitions import (
+    change_status,
+    ensure_transition_allowed,
+    get_party_actor,
+    notify_parties,
+)
+from app.notifications.kinds import NotificationKind
+from app.runtime import Transaction
+from app.users.models import User
+
+
+def cancel_booking(
+    transaction: Transaction, user: User, booking_id: str, expected_refund_satang: int
+) -> Booking:
+    booking = lock_booking(transaction, user, booking_id)
+    role = ActorRole(booking.get_party(user.id))
+    ensure_transition_allowed(booking, BookingStatus.CANCELLED, role)
+    cancel_lessons(transaction, user, [booking], expected_refund_satang)
+    return booking
+
+
+def cancel_remaining_lessons(
+    transaction: Transaction, user: User, booking_id: str, expected_refund_satang: int
+) -> Booking:
+    """Cancel every lesson of the booking's series that is yet to start."""
+    booking = get_own_booking(transaction, user, booking_id)
+    lessons = rules.list_remaining_lessons(lock_request(transaction, booking), transaction.now)
+    if not lessons:
+        raise InvalidTransitionError(f"request_id={booking.request_id} has no remaining lesson")
+    cancel_lessons(transaction, user, lessons, expected_refund_satang)
+    return booking
+
+
+def cancel_lessons(
+    transaction: Transaction, user: User, lessons: list[Booking], expected_refund_satang: int
+) -> None:
+    party = lessons[0].get_party(user.id)
+    refund_satang = rules.calculate_refund_satang(lessons, party, transaction.now)
+    if refund_satang != expected_refund_satang:
+        raise RefundChangedError(f"{refund_satang=} differs from {expected_refund_satang=}")
+
+    actor = get_party_actor(lessons[0], user.id)
+    for lesson in lessons:
+        rule = rules.get_cancellation_rule(lesson, party, transaction.now)
+        settlement = rules.calculate_cancellation(lesson, party, transaction.now)
+        change_status(transaction, lesson, BookingStatus.CANCELLED, actor)
+        is_teacher_absent = rule == rules.CancellationRule.TEACHER_ABSENT
+        lesson.cancelled_by = Party.TEACHER if is_teacher_absent else party
+        settle_booking(transaction, lesson, settlement)
+        notify_parties(transaction, lesson, NotificationKind.BOOKING_CANCELLED, actor)

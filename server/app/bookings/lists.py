@@ -1,0 +1,147 @@
+"""My bookings, the teacher's agenda and the next lesson."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+
+from sqlalchemy import ColumnElement
+from sqlmodel import col, func, or_, select, text
+
+from app.bookings.input_schemas import BookingListQuery
+from app.bookings.locking import apply_user_deadlines
+from app.bookings.models import (
+    OPEN_STATUSES,
+    SLOT_HOLDING_STATUSES,
+    Booking,
+    BookingStatus,
+    BookingTab,
+    Party,
+)
+from app.bookings.queries import build_pair_condition
+from app.bookings.rules import IN_PROGRESS_STATUSES, TRAVEL_LEAD_TIME
+from app.bookings.schemas import (
+    AgendaRequest,
+    BookingListItem,
+    BookingSummary,
+    NextLesson,
+    TeacherAgenda,
+)
+from app.bookings.slots import MAX_OCCUPIED_DURATION
+from app.bookings.summaries import build_booking_summaries
+from app.bookings.views import build_list_items, get_earning_satang
+from app.clock import get_bangkok_date, get_bangkok_midnight
+from app.pagination import Page, PageOrder, fetch_page
+from app.runtime import Transaction
+from app.users.models import Role, User
+
+AGENDA_SECTION_SIZE = 50
+EARLIEST_FIRST = PageOrder(col(Booking.start_at), col(Booking.id), descending=False)
+LATEST_FIRST = PageOrder(col(Booking.start_at), col(Booking.id), descending=True)
+
+
+def list_bookings(
+    transaction: Transaction, user: User, query: BookingListQuery
+) -> Page[BookingListItem]:
+    apply_user_deadlines(transaction, user.id)
+    default_role = Party.TEACHER if user.role == Role.TEACHER else Party.LEARNER
+    if (query.role or default_role) == Party.TEACHER:
+        own_id_column, other_id_column = col(Booking.teacher_id), col(Booking.learner_id)
+    else:
+        own_id_column, other_id_column = col(Booking.learner_id), col(Booking.teacher_id)
+
+    statement = select(Booking).where(own_id_column == user.id)
+    if query.tab is not None:
+        statement = statement.where(Booking.tab == query.tab)
+    if query.other_user_id is not None:
+        statement = statement.where(other_id_column == query.other_user_id)
+    order = EARLIEST_FIRST if query.tab == BookingTab.UPCOMING else LATEST_FIRST
+    bookings, next_cursor = fetch_page(transaction.session, statement, order, query.cursor)
+    return Page(items=build_list_items(transaction, user, bookings), next_cursor=next_cursor)
+
+
+def get_teacher_agenda(transaction: Transaction, teacher: User) -> TeacherAgenda:
+    apply_user_deadlines(transaction, teacher.id)
+    open_requests = list_open_requests(transaction, teacher)
+    jobs = list_due_jobs(transaction, teacher)
+    bookings = [*(booking for booking, _ in open_requests), *jobs]
+    items = {item.id: item for item in build_list_items(transaction, teacher, bookings)}
+    requests = [
+        AgendaRequest(
+            booking=items[booking.id],
+            lesson_count=lesson_count,
+            earning_satang=get_earning_satang(booking) * lesson_count,
+        )
+        for booking, lesson_count in open_requests
+    ]
+    return TeacherAgenda(requests=requests, jobs=[items[job.id] for job in jobs])
+
+
+def list_open_requests(transaction: Transaction, teacher: User) -> Sequence[tuple[Booking, int]]:
+    """Return the first lesson and the lesson count of each request. Ids sort by creation."""
+    requests = (
+        select(func.min(Booking.id).label("first_id"), func.count().label("lesson_count"))
+        .where(Booking.teacher_id == teacher.id, Booking.status == BookingStatus.REQUESTED)
+        .group_by(Booking.request_id)
+        .subquery()
+    )
+    return transaction.session.exec(
+        select(Booking, requests.c.lesson_count)
+        .join(requests, requests.c.first_id == Booking.id)
+        .order_by(col(Booking.expires_at), col(Booking.id))
+        .limit(AGENDA_SECTION_SIZE)
+    ).all()
+
+
+def list_due_jobs(transaction: Transaction, teacher: User) -> list[Booking]:
+    """Include a lesson just after midnight once the teacher can start travelling to it."""
+    tomorrow_start = get_bangkok_midnight(get_bangkok_date(transaction.now) + timedelta(days=1))
+    start_at = col(Booking.start_at)
+    latest_jobs = transaction.session.exec(
+        select(Booking)
+        .where(
+            Booking.teacher_id == teacher.id,
+            Booking.tab == BookingTab.UPCOMING,
+            col(Booking.status).in_(SLOT_HOLDING_STATUSES),
+            or_(start_at < tomorrow_start, start_at <= transaction.now + TRAVEL_LEAD_TIME),
+        )
+        .order_by(start_at.desc())
+        .limit(AGENDA_SECTION_SIZE)
+    ).all()
+    return list(reversed(latest_jobs))
+
+
+def get_next_lesson(transaction: Transaction, learner: User) -> NextLesson:
+    booking = find_next_booking(
+        transaction, col(Booking.learner_id) == learner.id, SLOT_HOLDING_STATUSES
+    )
+    if booking is None:
+        return NextLesson(booking=None)
+    return NextLesson(booking=build_list_items(transaction, learner, [booking])[0])
+
+
+def find_next_lesson_between(
+    transaction: Transaction, user_id: str, other_user_id: str
+) -> BookingSummary | None:
+    """Return the pair's next booking, which may still be a request."""
+    pair_condition = build_pair_condition(user_id, other_user_id)
+    booking = find_next_booking(transaction, pair_condition, OPEN_STATUSES)
+    return None if booking is None else build_booking_summaries(transaction, [booking])[0]
+
+
+def find_next_booking(
+    transaction: Transaction, condition: ColumnElement[bool], statuses: Sequence[BookingStatus]
+) -> Booking | None:
+    now = transaction.now
+    end_at = func.timestampadd(text("MINUTE"), Booking.duration_min, Booking.start_at)
+    return transaction.session.exec(
+        select(Booking)
+        .where(
+            condition,
+            Booking.tab == BookingTab.UPCOMING,
+            Booking.start_at > now - MAX_OCCUPIED_DURATION,
+            col(Booking.status).in_(statuses),
+            or_(end_at > now, col(Booking.status).in_(IN_PROGRESS_STATUSES)),
+            or_(col(Booking.expires_at).is_(None), col(Booking.expires_at) > now),
+        )
+        .order_by(col(Booking.start_at))
+        .limit(1)
+    ).first()

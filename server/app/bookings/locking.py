@@ -1,0 +1,63 @@
+"""Locks that also apply every passed deadline, so that no result depends on the periodic job."""
+
+from sqlmodel import col
+
+from app.bookings.expiry import apply_deadlines
+from app.bookings.models import Booking
+from app.bookings.queries import (
+    build_party_condition,
+    collect_party_ids,
+    get_own_booking,
+    list_request_lessons,
+    reload_bookings,
+)
+from app.runtime import Transaction
+from app.users.models import User
+from app.users.service import lock_users
+
+
+def lock_user_with_deadlines(transaction: Transaction, user_id: str, *other_user_ids: str) -> None:
+    """Lock the users and expire their overdue bookings, which returns credit and slots.
+
+    The expiry is stored before anybody else takes the slot. Otherwise a payment whose transaction
+    began just before the deadline could confirm a second lesson in it.
+    """
+    user_ids = (user_id, *other_user_ids)
+    overdue_bookings = list_overdue_bookings(transaction, *user_ids)
+    lock_users(transaction, *user_ids, *collect_party_ids(overdue_bookings))
+    if overdue_bookings:
+        still_overdue_bookings = reload_bookings(
+            transaction,
+            col(Booking.id).in_([booking.id for booking in overdue_bookings]),
+            col(Booking.expires_at) <= transaction.now,
+        )
+        apply_deadlines(transaction, still_overdue_bookings)
+
+
+def lock_request(transaction: Transaction, booking: Booking) -> list[Booking]:
+    """Lock both parties, refresh `booking` and return every lesson of its request."""
+    lock_user_with_deadlines(transaction, booking.learner_id, booking.teacher_id)
+    return list_request_lessons(transaction, booking.request_id)
+
+
+def lock_booking(transaction: Transaction, user: User, booking_id: str) -> Booking:
+    booking = get_own_booking(transaction, user, booking_id)
+    lock_request(transaction, booking)
+    return booking
+
+
+def apply_user_deadlines(transaction: Transaction, user_id: str) -> None:
+    """Prepare a read of the user's bookings or wallet. It locks only if a deadline has passed."""
+    if list_overdue_bookings(transaction, user_id):
+        lock_user_with_deadlines(transaction, user_id)
+
+
+def apply_booking_deadline(transaction: Transaction, booking: Booking) -> None:
+    """Prepare a read of one booking. It locks only if the deadline has passed."""
+    if booking.expires_at is not None and booking.expires_at <= transaction.now:
+        lock_request(transaction, booking)
+
+
+def list_overdue_bookings(transaction: Transaction, *user_ids: str) -> list[Booking]:
+    is_overdue = col(Booking.expires_at) <= transaction.now
+    return reload_bookings(transaction, is_overdue, build_party_condition(*user_ids))

@@ -1,0 +1,63 @@
+"""The parties of a page of bookings, and their relation to the viewer, in one statement."""
+
+from dataclasses import dataclass
+
+from sqlalchemy import String, bindparam, select
+from sqlmodel import and_, col, or_
+
+from app.blocks.models import Block
+from app.bookings.queries import build_acceptance_condition
+from app.runtime import Transaction
+from app.teachers.models import TeacherProfile
+from app.users.models import User
+from app.users.schemas import UserSummary
+
+VIEWER_ID = bindparam("viewer_id", type_=String)
+BLOCKER_ID = col(Block.blocker_id)
+BLOCKED_ID = col(Block.blocked_id)
+IS_BLOCKED = or_(
+    select(BLOCKER_ID).where(BLOCKER_ID == VIEWER_ID, col(User.id) == BLOCKED_ID).exists(),
+    select(BLOCKER_ID).where(BLOCKED_ID == VIEWER_ID, col(User.id) == BLOCKER_ID).exists(),
+)
+IS_REACHABLE = and_(col(User.suspended_at).is_(None), col(User.deleted_at).is_(None), ~IS_BLOCKED)
+
+# Built once, because building it takes longer than running it.
+PARTICIPANTS_STATEMENT = (
+    select(
+        col(User.id),
+        col(User.name),
+        col(User.avatar_url),
+        col(TeacherProfile.rating_avg),
+        col(TeacherProfile.rating_count),
+        IS_REACHABLE.label("is_reachable"),
+        build_acceptance_condition(VIEWER_ID, col(User.id)).label("has_accepted_booking"),
+    )
+    .outerjoin(TeacherProfile)
+    .where(col(User.id).in_(bindparam("user_ids", expanding=True)))
+)
+
+
+@dataclass(frozen=True)
+class Participant:
+    summary: UserSummary
+    rating_avg: float
+    rating_count: int
+    # Neither suspended nor deleted, and no block exists between this user and the viewer.
+    is_reachable: bool
+    has_accepted_booking: bool
+
+
+def load_participants(
+    transaction: Transaction, viewer_id: str, user_ids: set[str]
+) -> dict[str, Participant]:
+    parameters = {"viewer_id": viewer_id, "user_ids": list(user_ids)}
+    return {
+        row.id: Participant(
+            summary=UserSummary(id=row.id, name=row.name, avatar_url=row.avatar_url),
+            rating_avg=float(row.rating_avg or 0),
+            rating_count=row.rating_count or 0,
+            is_reachable=row.is_reachable,
+            has_accepted_booking=row.has_accepted_booking,
+        )
+        for row in transaction.session.execute(PARTICIPANTS_STATEMENT, parameters)
+    }

@@ -1,0 +1,70 @@
+"""Lookups of bookings that several modules share."""
+
+from collections.abc import Iterable
+
+from sqlalchemy import ColumnElement
+from sqlalchemy.orm import Mapped
+from sqlmodel import and_, col, or_, select
+
+from app.bookings.models import Booking, Party
+from app.errors import ForbiddenError, NotFoundError
+from app.runtime import Transaction
+from app.users.models import User
+
+UserIdExpression = str | Mapped[str] | ColumnElement[str]
+
+
+def get_own_booking(transaction: Transaction, user: User, booking_id: str) -> Booking:
+    booking = transaction.session.get(Booking, booking_id)
+    if booking is None or user.id not in (booking.learner_id, booking.teacher_id):
+        raise NotFoundError(f"booking_id={booking_id!r} is not a booking of the caller")
+    return booking
+
+
+def ensure_party(booking: Booking, user: User, party: Party) -> None:
+    if booking.get_party(user.id) != party:
+        raise ForbiddenError(f"action requires party={party} of booking_id={booking.id}")
+
+
+def reload_bookings(transaction: Transaction, *conditions: ColumnElement[bool]) -> list[Booking]:
+    """Return the matching bookings in series order, refreshing those loaded before a lock."""
+    statement = select(Booking).where(*conditions).execution_options(populate_existing=True)
+    bookings = transaction.session.exec(statement)
+    return sorted(bookings, key=lambda booking: (booking.request_id, booking.series_position))
+
+
+def list_request_lessons(transaction: Transaction, request_id: str) -> list[Booking]:
+    return reload_bookings(transaction, col(Booking.request_id) == request_id)
+
+
+def collect_party_ids(bookings: Iterable[Booking]) -> set[str]:
+    return {user_id for booking in bookings for user_id in (booking.learner_id, booking.teacher_id)}
+
+
+def build_party_condition(*user_ids: str) -> ColumnElement[bool]:
+    return or_(col(Booking.learner_id).in_(user_ids), col(Booking.teacher_id).in_(user_ids))
+
+
+def build_pair_condition(
+    user_id: UserIdExpression, other_user_id: UserIdExpression
+) -> ColumnElement[bool]:
+    return or_(
+        and_(col(Booking.learner_id) == user_id, col(Booking.teacher_id) == other_user_id),
+        and_(col(Booking.learner_id) == other_user_id, col(Booking.teacher_id) == user_id),
+    )
+
+
+def build_acceptance_condition(
+    user_id: UserIdExpression, other_user_id: UserIdExpression
+) -> ColumnElement[bool]:
+    # One subquery for each direction: MySQL cannot use an index for a correlated OR.
+    accepted = select(Booking.id).where(col(Booking.accepted_at).is_not(None))
+    as_learner = accepted.where(Booking.learner_id == user_id, Booking.teacher_id == other_user_id)
+    as_teacher = accepted.where(Booking.learner_id == other_user_id, Booking.teacher_id == user_id)
+    return or_(as_learner.exists(), as_teacher.exists())
+
+
+def has_accepted_booking(transaction: Transaction, user_id: str, other_user_id: str) -> bool:
+    """Whether either user has ever accepted a booking of the other."""
+    statement = select(build_acceptance_condition(user_id, other_user_id))
+    return transaction.session.exec(statement).one()

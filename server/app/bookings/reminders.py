@@ -1,0 +1,33 @@
+"""Reminders of confirmed lessons. `Booking.remind_at` holds the time of the next one."""
+
+from datetime import timedelta
+
+from app.bookings.locking import lock_request
+from app.bookings.models import Booking
+from app.bookings.transitions import SYSTEM_ACTOR, notify_parties
+from app.notifications.kinds import NotificationKind
+from app.runtime import Transaction
+
+DAY_REMINDER_LEAD_TIME = timedelta(hours=24)
+HOUR_REMINDER_LEAD_TIME = timedelta(hours=1)
+
+
+def schedule_next_reminder(transaction: Transaction, booking: Booking) -> None:
+    reminder_times = (
+        booking.start_at - DAY_REMINDER_LEAD_TIME,
+        booking.start_at - HOUR_REMINDER_LEAD_TIME,
+    )
+    booking.remind_at = next((time for time in reminder_times if time > transaction.now), None)
+
+
+def send_due_reminder(transaction: Transaction, booking_id: str) -> None:
+    """After an outage, only the latest reminder is sent, and none once the lesson has started."""
+    booking = transaction.session.get_one(Booking, booking_id)
+    lock_request(transaction, booking)
+    if booking.remind_at is None or booking.remind_at > transaction.now:
+        return
+    schedule_next_reminder(transaction, booking)
+    if transaction.now < booking.start_at - HOUR_REMINDER_LEAD_TIME:
+        notify_parties(transaction, booking, NotificationKind.REMINDER_DAY, SYSTEM_ACTOR)
+    elif transaction.now < booking.start_at:
+        notify_parties(transaction, booking, NotificationKind.REMINDER_HOUR, SYSTEM_ACTOR)

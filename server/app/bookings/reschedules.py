@@ -1,0 +1,144 @@
+"""Proposals to move a lesson. A proposal holds no slot."""
+
+from datetime import datetime
+
+from app.blocks.service import ensure_not_blocked
+from app.bookings import errors
+from app.bookings.locking import lock_booking, lock_request
+from app.bookings.models import Booking, BookingStatus, RescheduleRequest, RescheduleState
+from app.bookings.reminders import schedule_next_reminder
+from app.bookings.rules import get_reply_deadline, is_confirmed, is_reschedulable
+from app.bookings.slots import ensure_slot_free
+from app.bookings.transitions import (
+    close_pending_reschedule,
+    get_party_actor,
+    notify_parties,
+    publish_booking_event,
+)
+from app.errors import ForbiddenError, NotFoundError
+from app.notifications.kinds import NotificationKind
+from app.runtime import Transaction
+from app.users.models import User
+
+NOTIFICATION_BY_STATE = {
+    RescheduleState.ACCEPTED: NotificationKind.RESCHEDULE_ACCEPTED,
+    RescheduleState.DECLINED: NotificationKind.RESCHEDULE_DECLINED,
+    RescheduleState.WITHDRAWN: NotificationKind.RESCHEDULE_WITHDRAWN,
+}
+
+
+def propose_reschedule(
+    transaction: Transaction, user: User, booking_id: str, new_start_at: datetime
+) -> RescheduleRequest:
+    booking = lock_booking(transaction, user, booking_id)
+    apply_reschedule_deadline(transaction, booking)
+    if not is_reschedulable(booking, transaction.now):
+        raise errors.RescheduleUnavailableError(
+            f"booking_id={booking.id} with status={booking.status} cannot be moved"
+        )
+    if booking.pending_reschedule_id is not None:
+        raise errors.ReschedulePendingError(f"booking_id={booking.id} has a pending proposal")
+    if new_start_at == booking.start_at:
+        raise errors.RescheduleSameTimeError("new_start_at equals the booking's start_at")
+    ensure_not_blocked(transaction, booking.learner_id, booking.teacher_id)
+    ensure_new_start_free(transaction, booking, new_start_at)
+
+    proposal = RescheduleRequest(
+        booking_id=booking.id,
+        proposed_by=user.id,
+        new_start_at=new_start_at,
+        state=RescheduleState.PENDING,
+        expires_at=min(booking.start_at, new_start_at),
+        created_at=transaction.now,
+    )
+    transaction.session.add(proposal)
+    booking.pending_reschedule_id = proposal.id
+    publish_booking_event(transaction, booking)
+    actor = get_party_actor(booking, user.id)
+    notify_parties(transaction, booking, NotificationKind.RESCHEDULE_PROPOSED, actor, new_start_at)
+    return proposal
+
+
+def accept_reschedule(
+    transaction: Transaction, user: User, reschedule_id: str
+) -> RescheduleRequest:
+    booking, proposal = lock_pending_proposal(transaction, user, reschedule_id)
+    ensure_not_proposer(proposal, user)
+    move_booking(transaction, booking, proposal.new_start_at)
+    close_proposal(transaction, user, booking, RescheduleState.ACCEPTED)
+    return proposal
+
+
+def decline_reschedule(
+    transaction: Transaction, user: User, reschedule_id: str
+) -> RescheduleRequest:
+    booking, proposal = lock_pending_proposal(transaction, user, reschedule_id)
+    ensure_not_proposer(proposal, user)
+    close_proposal(transaction, user, booking, RescheduleState.DECLINED)
+    return proposal
+
+
+def withdraw_reschedule(
+    transaction: Transaction, user: User, reschedule_id: str
+) -> RescheduleRequest:
+    booking, proposal = lock_pending_proposal(transaction, user, reschedule_id)
+    if proposal.proposed_by != user.id:
+        raise ForbiddenError(f"only the proposer can withdraw reschedule_id={proposal.id}")
+    close_proposal(transaction, user, booking, RescheduleState.WITHDRAWN)
+    return proposal
+
+
+def lapse_overdue_reschedule(transaction: Transaction, booking_id: str) -> None:
+    booking = transaction.session.get_one(Booking, booking_id)
+    lock_request(transaction, booking)
+    apply_reschedule_deadline(transaction, booking)
+
+
+def apply_reschedule_deadline(transaction: Transaction, booking: Booking) -> None:
+    if booking.pending_reschedule_id is None:
+        return
+    proposal = transaction.session.get_one(RescheduleRequest, booking.pending_reschedule_id)
+    if proposal.expires_at <= transaction.now:
+        close_pending_reschedule(transaction, booking, RescheduleState.LAPSED)
+        publish_booking_event(transaction, booking)
+
+
+def lock_pending_proposal(
+    transaction: Transaction, user: User, reschedule_id: str
+) -> tuple[Booking, RescheduleRequest]:
+    proposal = transaction.session.get(RescheduleRequest, reschedule_id)
+    if proposal is None:
+        raise NotFoundError(f"reschedule_id={reschedule_id!r} does not exist")
+    booking = lock_booking(transaction, user, proposal.booking_id)
+    apply_reschedule_deadline(transaction, booking)
+    if booking.pending_reschedule_id != proposal.id:
+        raise errors.RescheduleClosedError(f"reschedule_id={proposal.id} is not pending")
+    return booking, proposal
+
+
+def ensure_not_proposer(proposal: RescheduleRequest, user: User) -> None:
+    if proposal.proposed_by == user.id:
+        raise ForbiddenError(f"the proposer cannot answer reschedule_id={proposal.id}")
+
+
+def ensure_new_start_free(transaction: Transaction, booking: Booking, start_at: datetime) -> None:
+    ensure_slot_free(transaction, booking.teacher_id, start_at, booking.duration_min, booking.id)
+
+
+def move_booking(transaction: Transaction, booking: Booking, new_start_at: datetime) -> None:
+    ensure_new_start_free(transaction, booking, new_start_at)
+    booking.start_at = new_start_at
+    booking.updated_at = transaction.now
+    if booking.status == BookingStatus.REQUESTED:
+        booking.expires_at = get_reply_deadline(booking.created_at, new_start_at)
+    if is_confirmed(booking):
+        schedule_next_reminder(transaction, booking)
+
+
+def close_proposal(
+    transaction: Transaction, user: User, booking: Booking, state: RescheduleState
+) -> None:
+    close_pending_reschedule(transaction, booking, state)
+    publish_booking_event(transaction, booking)
+    actor = get_party_actor(booking, user.id)
+    notify_parties(transaction, booking, NOTIFICATION_BY_STATE[state], actor)

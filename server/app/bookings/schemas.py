@@ -1,0 +1,146 @@
+"""The response bodies of the booking routes."""
+
+from datetime import datetime
+
+from pydantic import Field
+
+from app.bookings.actions import BookingAction
+from app.bookings.models import ActorRole, BookingStatus, Party, PaymentMethod, RescheduleState
+from app.bookings.rules import CancellationRule, FreeCancellationChange
+from app.languages import Language
+from app.schemas import ApiModel
+from app.teachers.models import Subject
+from app.users.schemas import UserSummary
+
+
+class QuotedLesson(ApiModel):
+    start_at: datetime
+    is_free: bool
+    is_included: bool = Field(description="Free, and not in skippedStartTimes.")
+
+
+class BookingQuote(ApiModel):
+    price_per_hour_satang: int
+    lesson_total_satang: int
+    lesson_count: int
+    total_satang: int
+    wallet_spendable_satang: int
+    wallet_applied_satang: int
+    due_satang: int
+    payment_methods: list[PaymentMethod]
+    lessons: list[QuotedLesson] = Field(description="The dates of a series; otherwise empty.")
+
+
+class BookingSummary(ApiModel):
+    """What both parties and staff may see of a booking."""
+
+    id: str
+    status: BookingStatus
+    learner: UserSummary
+    teacher: UserSummary
+    subject: Subject
+    start_at: datetime
+    end_at: datetime
+    duration_min: int
+    payment_method: PaymentMethod
+    total_satang: int
+
+
+class RescheduleView(ApiModel):
+    id: str
+    booking_id: str
+    state: RescheduleState
+    new_start_at: datetime
+
+
+class ReschedulePreview(ApiModel):
+    free_cancellation_change: FreeCancellationChange | None
+
+
+class PendingReschedule(ReschedulePreview):
+    id: str
+    proposed_by: Party
+    new_start_at: datetime
+
+
+class BookingListItem(BookingSummary):
+    """A booking as one of its parties sees it."""
+
+    viewer_role: Party
+    allowed_actions: list[BookingAction]
+    learner_count: int
+    media_allowed: bool
+    distance_km: int
+    series_position: int
+    series_length: int = Field(description="1 for a single lesson.")
+    due_satang: int = Field(description="Still to pay by QR, or the cash to collect.")
+    cancellation_refund_satang: int = Field(
+        description="What the learner gets back if the caller cancels now."
+    )
+    earning_satang: int | None = Field(description="Expected or credited. Teacher only.")
+    expires_at: datetime | None = Field(
+        description="The deadline to reply (requested), pay (accepted) or regenerate (expired)."
+    )
+    next_status: BookingStatus | None = Field(description="The targetStatus of the next advance.")
+    next_status_unlocks_at: datetime | None = Field(description="Null once it has unlocked.")
+    cancelled_by: Party | None
+    pending_reschedule: PendingReschedule | None
+
+
+class TimelineEntry(ApiModel):
+    status: BookingStatus
+    actor_role: ActorRole
+    created_at: datetime
+
+
+class SeriesLesson(ApiModel):
+    id: str
+    status: BookingStatus
+    start_at: datetime
+
+
+class BookingSeries(ApiModel):
+    lessons: list[SeriesLesson]
+    remaining_count: int = Field(description="The lessons that are yet to start.")
+    due_satang: int = Field(description="The sum over the lessons that are not final.")
+    cancellation_refund_satang: int = Field(description="The sum over the remaining lessons.")
+
+
+class BookingDetail(BookingListItem):
+    learner_id: str
+    teacher_id: str
+    teacher_rating_avg: float
+    teacher_rating_count: int
+    subject_id: str
+    language: Language
+    address: str | None = Field(description="The teacher sees it only while it is confirmed.")
+    address_label: str | None = Field(description="Learner only.")
+    lat: float | None
+    lng: float | None
+    price_per_hour_satang: int
+    wallet_applied_satang: int
+    refunded_satang: int
+    is_confirmed: bool = Field(description="Paid, or accepted for cash, and not yet final.")
+    cancellation_rule: CancellationRule | None
+    free_cancellation_until: datetime | None = Field(description="Null once it has passed.")
+    timeline: list[TimelineEntry]
+    remaining_statuses: list[BookingStatus]
+    series: BookingSeries | None
+    has_note: bool
+    has_open_report: bool
+    updated_at: datetime
+
+
+class AgendaRequest(ApiModel):
+    booking: BookingListItem = Field(description="The first lesson of the request.")
+    lesson_count: int
+    earning_satang: int = Field(description="The sum over the lessons of the request.")
+
+
+class TeacherAgenda(ApiModel):
+    requests: list[AgendaRequest] = Field(description="Nearest deadline first.")
+    jobs: list[BookingListItem] = Field(description="Unfinished lessons, up to today's.")
+
+
+class NextLesson(ApiModel):
+    booking: BookingListItem | None

@@ -1,0 +1,79 @@
+"""Changes that staff make to bookings. The caller records the staff action."""
+
+from sqlmodel import col
+
+from app.bookings.errors import InvalidTransitionError
+from app.bookings.escrow import settle_booking
+from app.bookings.expiry import end_regeneration_period
+from app.bookings.locking import lock_request, lock_user_with_deadlines
+from app.bookings.models import ActorRole, Booking, BookingStatus, BookingTab, Party
+from app.bookings.pricing import Resolution, Settlement, calculate_full_refund, calculate_settlement
+from app.bookings.queries import build_party_condition, collect_party_ids, reload_bookings
+from app.bookings.rules import is_confirmed, is_regenerable
+from app.bookings.service import adjust_completed_lesson_count, complete_lesson
+from app.bookings.transitions import Actor, change_status, notify_parties
+from app.notifications.kinds import NotificationKind
+from app.runtime import Transaction
+from app.users.models import User
+from app.users.service import lock_users
+
+CANCELLING_PARTY_BY_RESOLUTION = {
+    Resolution.TEACHER_CANCELLATION: Party.TEACHER,
+    Resolution.LATE_LEARNER_CANCELLATION: Party.LEARNER,
+}
+
+
+def resolve_booking(
+    transaction: Transaction, admin: User, booking: Booking, resolution: Resolution
+) -> None:
+    """Give the booking this outcome, unless it has it already. The caller notifies the parties."""
+    lock_request(transaction, booking)
+    if booking.confirmed_at is None:
+        raise InvalidTransitionError(f"booking_id={booking.id} was never confirmed")
+
+    actor = Actor(ActorRole.STAFF, admin.id)
+    if resolution == Resolution.COMPLETION:
+        if booking.status != BookingStatus.COMPLETED:
+            booking.cancelled_by = None
+            complete_lesson(transaction, booking, actor)
+        return
+
+    party = CANCELLING_PARTY_BY_RESOLUTION[resolution]
+    settlement = calculate_settlement(booking, resolution)
+    if booking.cancelled_by != party or booking.refund_satang != settlement.refund_satang:
+        cancel_as_party(transaction, booking, actor, party, settlement)
+
+
+def cancel_bookings_on_suspension(transaction: Transaction, admin: User, user_id: str) -> None:
+    """Lock the user and the other parties, and refund the open requests and future lessons.
+
+    A confirmed lesson whose start has passed may have been taught, so staff resolve it separately.
+    """
+    actor = Actor(ActorRole.STAFF, admin.id)
+    for booking in lock_upcoming_bookings(transaction, user_id):
+        if is_regenerable(booking):
+            end_regeneration_period(transaction, [booking])
+        elif not is_confirmed(booking) or transaction.now < booking.start_at:
+            party = booking.get_party(user_id)
+            cancel_as_party(transaction, booking, actor, party, calculate_full_refund(booking))
+            notify_parties(transaction, booking, NotificationKind.BOOKING_CANCELLED, actor)
+
+
+def lock_upcoming_bookings(transaction: Transaction, user_id: str) -> list[Booking]:
+    conditions = (build_party_condition(user_id), col(Booking.tab) == BookingTab.UPCOMING)
+    party_ids = collect_party_ids(reload_bookings(transaction, *conditions))
+    lock_user_with_deadlines(transaction, user_id, *party_ids)
+    bookings = reload_bookings(transaction, *conditions)
+    # A request that committed just before the lock may have added a party.
+    lock_users(transaction, *(collect_party_ids(bookings) - party_ids))
+    return bookings
+
+
+def cancel_as_party(
+    transaction: Transaction, booking: Booking, actor: Actor, party: Party, settlement: Settlement
+) -> None:
+    if booking.status == BookingStatus.COMPLETED:
+        adjust_completed_lesson_count(transaction, booking.teacher_id, -1)
+    change_status(transaction, booking, BookingStatus.CANCELLED, actor)
+    booking.cancelled_by = party
+    settle_booking(transaction, booking, settlement)

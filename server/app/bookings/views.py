@@ -1,0 +1,199 @@
+"""Bookings as one of their parties sees them."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+
+from sqlmodel import col, select
+
+from app.bookings import rules
+from app.bookings.actions import BookingAction, list_allowed_actions
+from app.bookings.confirmation import sum_due_satang
+from app.bookings.locking import apply_booking_deadline
+from app.bookings.models import OPEN_STATUSES, Booking, Party, RescheduleRequest
+from app.bookings.participants import Participant, load_participants
+from app.bookings.pricing import calculate_completion
+from app.bookings.queries import collect_party_ids, get_own_booking, list_request_lessons
+from app.bookings.schemas import (
+    BookingDetail,
+    BookingListItem,
+    BookingSeries,
+    PendingReschedule,
+    ReschedulePreview,
+    SeriesLesson,
+)
+from app.bookings.summaries import build_booking_summary, load_timeline
+from app.runtime import Transaction
+from app.users.models import User
+
+
+@dataclass(frozen=True)
+class ViewContext:
+    """What a view needs besides the booking, loaded once for a whole page."""
+
+    viewer_id: str
+    now: datetime
+    participants: dict[str, Participant]
+    proposals_by_booking_id: dict[str, RescheduleRequest]
+
+
+def get_booking_detail(transaction: Transaction, viewer: User, booking_id: str) -> BookingDetail:
+    booking = get_own_booking(transaction, viewer, booking_id)
+    apply_booking_deadline(transaction, booking)
+    return build_booking_detail(transaction, viewer, booking)
+
+
+def preview_reschedule(
+    transaction: Transaction, viewer: User, booking_id: str, new_start_at: datetime
+) -> ReschedulePreview:
+    booking = get_own_booking(transaction, viewer, booking_id)
+    change = rules.get_free_cancellation_change(booking, new_start_at, transaction.now)
+    return ReschedulePreview(free_cancellation_change=change)
+
+
+def build_list_items(
+    transaction: Transaction, viewer: User, bookings: Sequence[Booking]
+) -> list[BookingListItem]:
+    if not bookings:
+        return []
+    context = load_view_context(transaction, viewer, bookings)
+    return [build_list_item(context, booking) for booking in bookings]
+
+
+def build_booking_detail(transaction: Transaction, viewer: User, booking: Booking) -> BookingDetail:
+    now = transaction.now
+    party = booking.get_party(viewer.id)
+    is_series = booking.series_length > 1
+    lessons = list_request_lessons(transaction, booking.request_id) if is_series else []
+    context = load_view_context(transaction, viewer, [booking])
+    item = build_list_item(context, booking)
+    if any(lesson.id != booking.id for lesson in rules.list_remaining_lessons(lessons, now)):
+        item.allowed_actions.append(BookingAction.CANCEL_SERIES)
+
+    teacher = context.participants[booking.teacher_id]
+    is_address_visible = party == Party.LEARNER or rules.is_confirmed(booking)
+    can_cancel = rules.is_cancellable(booking, party)
+    return BookingDetail(
+        **vars(item),
+        learner_id=booking.learner_id,
+        teacher_id=booking.teacher_id,
+        teacher_rating_avg=teacher.rating_avg,
+        teacher_rating_count=teacher.rating_count,
+        subject_id=booking.subject_id,
+        language=booking.language,
+        address=booking.address if is_address_visible else None,
+        address_label=booking.address_label if party == Party.LEARNER else None,
+        lat=booking.lat if is_address_visible else None,
+        lng=booking.lng if is_address_visible else None,
+        price_per_hour_satang=booking.price_per_hour_satang,
+        wallet_applied_satang=booking.wallet_applied_satang,
+        refunded_satang=booking.refund_satang,
+        is_confirmed=rules.is_confirmed(booking),
+        cancellation_rule=rules.get_cancellation_rule(booking, party, now) if can_cancel else None,
+        free_cancellation_until=get_free_cancellation_deadline(booking, now),
+        timeline=load_timeline(transaction, booking.id),
+        remaining_statuses=rules.list_remaining_statuses(booking),
+        series=build_series(lessons, party, now) if is_series else None,
+        has_note=booking.has_note,
+        has_open_report=booking.has_open_report,
+        updated_at=booking.updated_at,
+    )
+
+
+def load_view_context(
+    transaction: Transaction, viewer: User, bookings: Sequence[Booking]
+) -> ViewContext:
+    return ViewContext(
+        viewer_id=viewer.id,
+        now=transaction.now,
+        participants=load_participants(transaction, viewer.id, collect_party_ids(bookings)),
+        proposals_by_booking_id=load_pending_proposals(transaction, bookings),
+    )
+
+
+def load_pending_proposals(
+    transaction: Transaction, bookings: Sequence[Booking]
+) -> dict[str, RescheduleRequest]:
+    proposal_ids = {booking.pending_reschedule_id for booking in bookings} - {None}
+    if not proposal_ids:
+        return {}
+    statement = select(RescheduleRequest).where(
+        col(RescheduleRequest.id).in_(proposal_ids), RescheduleRequest.expires_at > transaction.now
+    )
+    return {proposal.booking_id: proposal for proposal in transaction.session.exec(statement)}
+
+
+def build_list_item(context: ViewContext, booking: Booking) -> BookingListItem:
+    now = context.now
+    party = booking.get_party(context.viewer_id)
+    learner = context.participants[booking.learner_id]
+    teacher = context.participants[booking.teacher_id]
+    other_user = teacher if party == Party.LEARNER else learner
+    pending_reschedule = build_pending_reschedule(context, booking)
+    proposer = pending_reschedule.proposed_by if pending_reschedule else None
+    return BookingListItem(
+        **vars(build_booking_summary(booking, learner.summary, teacher.summary)),
+        viewer_role=party,
+        allowed_actions=list_allowed_actions(booking, party, other_user, proposer, now),
+        learner_count=booking.learner_count,
+        media_allowed=booking.media_allowed,
+        distance_km=booking.distance_km,
+        series_position=booking.series_position,
+        series_length=booking.series_length,
+        due_satang=booking.due_satang,
+        cancellation_refund_satang=get_cancellation_refund_satang(booking, party, now),
+        earning_satang=get_earning_satang(booking) if party == Party.TEACHER else None,
+        expires_at=booking.expires_at,
+        next_status=rules.get_next_advance_status(booking),
+        next_status_unlocks_at=get_future_unlock_time(booking, now),
+        cancelled_by=booking.cancelled_by,
+        pending_reschedule=pending_reschedule,
+    )
+
+
+def build_pending_reschedule(context: ViewContext, booking: Booking) -> PendingReschedule | None:
+    proposal = context.proposals_by_booking_id.get(booking.id)
+    if proposal is None:
+        return None
+    change = rules.get_free_cancellation_change(booking, proposal.new_start_at, context.now)
+    return PendingReschedule(
+        id=proposal.id,
+        proposed_by=booking.get_party(proposal.proposed_by),
+        new_start_at=proposal.new_start_at,
+        free_cancellation_change=change,
+    )
+
+
+def build_series(lessons: list[Booking], party: Party, now: datetime) -> BookingSeries:
+    remaining_lessons = rules.list_remaining_lessons(lessons, now)
+    return BookingSeries(
+        lessons=[SeriesLesson.model_validate(lesson) for lesson in lessons],
+        remaining_count=len(remaining_lessons),
+        due_satang=sum_due_satang(lessons),
+        cancellation_refund_satang=rules.calculate_refund_satang(remaining_lessons, party, now),
+    )
+
+
+def get_cancellation_refund_satang(booking: Booking, party: Party, now: datetime) -> int:
+    if not rules.is_cancellable(booking, party):
+        return 0
+    return rules.calculate_cancellation(booking, party, now).refund_satang
+
+
+def get_earning_satang(booking: Booking) -> int:
+    if booking.status in OPEN_STATUSES:
+        return calculate_completion(booking).earning_satang
+    return booking.earning_satang
+
+
+def get_future_unlock_time(booking: Booking, now: datetime) -> datetime | None:
+    if not rules.is_confirmed(booking):
+        return None
+    unlocks_at = rules.get_advance_unlock_time(booking)
+    return unlocks_at if now < unlocks_at else None
+
+
+def get_free_cancellation_deadline(booking: Booking, now: datetime) -> datetime | None:
+    if booking.status in OPEN_STATUSES and rules.is_cancellation_free(booking.start_at, now):
+        return booking.start_at - rules.FREE_CANCELLATION_NOTICE
+    return None

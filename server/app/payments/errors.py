@@ -1,0 +1,18 @@
+from http import HTTPStatus
+
+from app.errors import ApiError
+
+
+class NothingDueError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "nothing_due"
+
+
+class BankReferenceUsedError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "bank_reference_used"
+
+
+class InvalidSignatureError(ApiError):
+    status = HTTPStatus.UNAUTHORIZED
+    code = "invalid_signature"

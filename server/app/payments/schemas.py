@@ -1,0 +1,77 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated
+
+from pydantic import Field
+
+from app.bookings.schemas import BookingSummary
+from app.integrations.protocols import BankTransfer
+from app.ledger.models import BANK_REFERENCE_MAX_LENGTH
+from app.pagination import CursorQuery
+from app.payments.models import PaymentState
+from app.schemas import ApiModel
+from app.users.schemas import UserSummary
+
+# ฿10,000,000 is above the total of the most expensive series.
+MAX_TRANSFER_SATANG = 1_000_000_000
+
+# Printable ASCII, as on a bank statement.
+Reference = Annotated[
+    str, Field(min_length=1, max_length=BANK_REFERENCE_MAX_LENGTH, pattern=r"^[ -~]+$")
+]
+
+
+class PaymentPurpose(StrEnum):
+    LESSONS = "lessons"
+    DEBT_SETTLEMENT = "debt_settlement"
+
+
+class PaymentSummary(ApiModel):
+    id: str
+    state: PaymentState
+    purpose: PaymentPurpose
+    reference: str
+    amount_satang: int
+    wallet_credit_satang: int = Field(description="Money received that went to the wallet instead.")
+    expires_at: datetime
+
+
+class PaymentDetail(PaymentSummary):
+    qr_payload: str | None = Field(description="Null if wallet credit left nothing to pay.")
+    remaining_seconds: int = Field(description="For a countdown that ignores the phone's clock.")
+    can_regenerate: bool
+    bookings: list[BookingSummary]
+
+
+class ReceivedTransferView(ApiModel):
+    bank_reference: str
+    amount_satang: int
+    created_at: datetime
+
+
+class AdminPayment(PaymentSummary):
+    payer: UserSummary
+    transfers: list[ReceivedTransferView]
+    created_at: datetime
+
+
+class AdminPaymentQuery(ApiModel):
+    reference: str = Field(
+        default="",
+        max_length=BANK_REFERENCE_MAX_LENGTH,
+        description="The reference of a QR or of a bank transfer. Omit it for every payment.",
+    )
+    cursor: CursorQuery = None
+
+
+class BankTransferInput(ApiModel):
+    bank_reference: Reference
+    amount_satang: int = Field(gt=0, le=MAX_TRANSFER_SATANG)
+
+    @property
+    def transfer(self) -> BankTransfer:
+        return BankTransfer(self.bank_reference, self.amount_satang)
+
+
+class PaymentWebhookInput(BankTransferInput):
+    reference: Reference

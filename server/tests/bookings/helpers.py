@@ -1,0 +1,204 @@
+"""Arranges bookings through the API.
+
+A `create_…` or `get_…` helper returns JSON, and any other request helper returns the response. A
+time is a Bangkok wall time such as "2027-03-01 10:00". Keyword arguments are JSON fields.
+"""
+
+from datetime import datetime
+
+from sqlmodel import select
+
+from app.bookings.locking import apply_user_deadlines
+from app.database import generate_id
+from app.integrations.protocols import BankTransfer
+from app.ledger import balances
+from app.ledger.models import ReceivedTransfer, WalletTxn, WalletTxnReason
+from app.ledger.service import post_wallet_txn
+from app.notifications.models import Notification
+from tests.factories import BANGKOK_CENTER
+from tests.helpers import get_runtime, parse_bangkok_time, read_json, run_transaction
+
+MONDAY_10 = "2027-03-01 10:00"
+ADVANCE_STATUSES = ["travelling", "arrived", "teaching", "completed"]
+
+
+def format_instant(bangkok_time):
+    """Return the time as the API writes it."""
+    return parse_bangkok_time(bangkok_time).isoformat().replace("+00:00", "Z")
+
+
+def build_booking_input(teacher, start=MONDAY_10, **fields):
+    defaults = BANGKOK_CENTER | {
+        "teacherId": teacher.id,
+        "subjectId": teacher.subject_id,
+        "startAt": format_instant(start),
+        "durationMin": 60,
+        "learnerCount": 1,
+        "language": "en",
+        "mediaAllowed": False,
+        "address": "Tower B, floor 12",
+        "paymentMethod": "qr",
+        "applyWalletCredit": False,
+    }
+    return defaults | fields
+
+
+def quote_booking(client, learner, teacher, start=MONDAY_10, **fields):
+    body = build_booking_input(teacher, start, **fields)
+    return client.post("/bookings/quote", json=body, headers=learner.headers)
+
+
+def request_booking(client, learner, teacher, start=MONDAY_10, *, idempotency_key=None, **fields):
+    """Without `expectedTotalSatang`, send the quote's total, as the app does."""
+    body = build_booking_input(teacher, start, **fields)
+    if "expectedTotalSatang" not in body:
+        quote = quote_booking(client, learner, teacher, start, **fields).json()
+        body["expectedTotalSatang"] = quote.get("totalSatang", 0)
+    headers = learner.headers | {"Idempotency-Key": idempotency_key or generate_id()}
+    return client.post("/bookings", json=body, headers=headers)
+
+
+def post_booking_action(client, user, booking, action, **fields):
+    return client.post(f"/bookings/{booking['id']}/{action}", json=fields, headers=user.headers)
+
+
+def get_booking(client, user, booking):
+    return read_json(client.get(f"/bookings/{booking['id']}", headers=user.headers))
+
+
+def accept_booking(client, teacher, booking):
+    return post_booking_action(client, teacher, booking, "accept")
+
+
+def decline_booking(client, teacher, booking):
+    return post_booking_action(client, teacher, booking, "decline")
+
+
+def advance_booking(client, teacher, booking, target_status):
+    return post_booking_action(client, teacher, booking, "advance", targetStatus=target_status)
+
+
+def advance_booking_to(client, teacher, booking, final_status):
+    """Advance a confirmed booking step by step, moving the clock forward to its start if needed."""
+    booking = get_booking(client, teacher, booking)
+    clock = get_runtime(client).integrations.clock
+    clock.set_time(max(clock.get_time(), datetime.fromisoformat(booking["startAt"])))
+    while booking["status"] != final_status:
+        booking = read_json(advance_booking(client, teacher, booking, booking["nextStatus"]))
+    return booking
+
+
+def cancel_booking(client, user, booking):
+    """Cancel with the refund that the detail shows now."""
+    refund_satang = get_booking(client, user, booking)["cancellationRefundSatang"]
+    return post_booking_action(client, user, booking, "cancel", expectedRefundSatang=refund_satang)
+
+
+def cancel_series(client, user, booking):
+    refund = get_booking(client, user, booking)["series"]["cancellationRefundSatang"]
+    return post_booking_action(client, user, booking, "cancel-series", expectedRefundSatang=refund)
+
+
+def propose_reschedule(client, user, booking, new_start):
+    new_start_at = format_instant(new_start)
+    return post_booking_action(client, user, booking, "reschedules", newStartAt=new_start_at)
+
+
+def answer_reschedule(client, user, proposal, action):
+    """`action` is "accept", "decline" or "withdraw"."""
+    return client.post(f"/reschedules/{proposal['id']}/{action}", headers=user.headers)
+
+
+def move_booking(client, learner, teacher, booking, new_start):
+    proposal = read_json(propose_reschedule(client, learner, booking, new_start))
+    read_json(answer_reschedule(client, teacher, proposal, "accept"))
+
+
+def open_payment(client, learner, booking):
+    return post_booking_action(client, learner, booking, "payments")
+
+
+def get_payment(client, payer, payment):
+    """Poll the payment, which applies the transfers that the provider reports."""
+    return read_json(client.get(f"/payments/{payment['id']}", headers=payer.headers))
+
+
+def send_transfer(client, payment, *, amount_satang=None, bank_reference=None):
+    """Pay the QR at the bank. The server learns of it at its next poll."""
+    amount_satang = amount_satang or payment["amountSatang"]
+    transfer = BankTransfer(bank_reference or generate_id(), amount_satang)
+    get_runtime(client).integrations.payment_provider.add_transfer(payment["reference"], transfer)
+
+
+def pay_booking(client, learner, booking):
+    """Open the QR, pay it and poll it. Return the payment's JSON."""
+    payment = read_json(open_payment(client, learner, booking))
+    send_transfer(client, payment)
+    return get_payment(client, learner, payment)
+
+
+def create_booking(client, learner, teacher, start=MONDAY_10, **fields):
+    return read_json(request_booking(client, learner, teacher, start, **fields))
+
+
+def create_accepted_booking(client, learner, teacher, start=MONDAY_10, **fields):
+    booking = create_booking(client, learner, teacher, start, **fields)
+    read_json(accept_booking(client, teacher, booking))
+    return get_booking(client, learner, booking)
+
+
+def create_paid_booking(client, learner, teacher, start=MONDAY_10, **fields):
+    booking = create_accepted_booking(client, learner, teacher, start, **fields)
+    if booking["status"] != "paid":
+        pay_booking(client, learner, booking)
+    return get_booking(client, learner, booking)
+
+
+def create_completed_booking(client, learner, teacher, start=MONDAY_10, **fields):
+    """Leaves the clock at the lesson's start."""
+    if fields.get("paymentMethod") == "cash":
+        booking = create_accepted_booking(client, learner, teacher, start, **fields)
+    else:
+        booking = create_paid_booking(client, learner, teacher, start, **fields)
+    advance_booking_to(client, teacher, booking, "completed")
+    return get_booking(client, learner, booking)
+
+
+def credit_wallet(client, user, amount_satang):
+    """Add a signed amount together with a bank transfer, which keeps the ledger equation."""
+
+    def insert_credit(transaction):
+        reference = generate_id()
+        transaction.session.add(
+            ReceivedTransfer(
+                bank_reference=reference,
+                payment_id=reference,
+                amount_satang=amount_satang,
+                created_at=transaction.now,
+            )
+        )
+        reason = WalletTxnReason.SURPLUS_PAYMENT
+        post_wallet_txn(transaction, user.id, reason, amount_satang, source_key=reference)
+
+    run_transaction(client, insert_credit)
+
+
+def get_balance_satang(client, user):
+    run_transaction(client, apply_user_deadlines, user.id)
+    return run_transaction(client, balances.get_balance_satang, user.id)
+
+
+def select_rows(client, statement):
+    return run_transaction(client, lambda transaction: transaction.session.exec(statement).all())
+
+
+def list_wallet_rows(client, user):
+    """Return (reason, amount_satang) for each row of the wallet, oldest first."""
+    columns = select(WalletTxn.reason, WalletTxn.amount_satang)
+    return select_rows(client, columns.where(WalletTxn.user_id == user.id).order_by(WalletTxn.id))
+
+
+def list_notification_kinds(client, user):
+    """Return the kinds of the user's notifications, oldest first."""
+    statement = select(Notification.kind).where(Notification.user_id == user.id)
+    return select_rows(client, statement.order_by(Notification.id))
