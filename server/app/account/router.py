@@ -1,6 +1,8 @@
 from fastapi import APIRouter
 
 from app.account import service
+from app.account.export import export_account
+from app.account.export_schemas import AccountExport
 from app.account.schemas import AccountInput, AvatarInput
 from app.auth.dependencies import CurrentUser
 from app.dependencies import TransactionDep
@@ -27,3 +29,8 @@ def set_avatar(user: CurrentUser, transaction: TransactionDep, avatar: AvatarInp
 @router.delete("/me/avatar")
 def delete_avatar(user: CurrentUser, transaction: TransactionDep) -> UserAccount:
     return service.update_avatar(transaction, user, file_key=None)
+
+
+@router.get("/me/export")
+def export_my_data(user: CurrentUser, transaction: TransactionDep) -> AccountExport:
+    return export_account(transaction, user)

@@ -9,6 +9,7 @@ from sqlalchemy.dialects.mysql import insert
 from app.auth.digests import calculate_digest
 from app.auth.errors import ExpiredCodeError
 from app.auth.models import SignInCode
+from app.digits import extract_digits
 from app.runtime import Transaction
 
 CODE_LENGTH = 6
@@ -21,11 +22,6 @@ code_hasher = pbkdf2_sha256.using(rounds=1000)
 
 def generate_code() -> str:
     return str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
-
-
-def normalize_code(typed_code: str) -> str:
-    """Return the digits of `typed_code` in ASCII, whichever script they were typed in."""
-    return "".join(str(int(character)) for character in typed_code if character.isdecimal())
 
 
 def store_code(transaction: Transaction, identifier: str, code: str) -> None:
@@ -52,7 +48,7 @@ def consume_code(transaction: Transaction, identifier: str, typed_code: str) -> 
     if stored_code.attempt_count >= MAX_ATTEMPT_COUNT:
         raise ExpiredCodeError(f"code reached MAX_ATTEMPT_COUNT={MAX_ATTEMPT_COUNT}")
 
-    code_digest = calculate_digest(transaction, normalize_code(typed_code))
+    code_digest = calculate_digest(transaction, extract_digits(typed_code))
     if not code_hasher.verify(code_digest, stored_code.code_hash):
         stored_code.attempt_count += 1
         return False

@@ -1,0 +1,78 @@
+"""Collects a user's own data from every domain."""
+
+from typing import TypeVar
+
+from sqlmodel import SQLModel, select
+
+from app.account.export_schemas import (
+    AccountExport,
+    ExportedAccount,
+    ExportedBlock,
+    ExportedBooking,
+    ExportedFavourite,
+    ExportedLearnerBooking,
+    ExportedLessonNote,
+    ExportedMessage,
+    ExportedNotification,
+    ExportedPayment,
+    ExportedRecord,
+    ExportedReport,
+    ExportedReview,
+    ExportedWalletTxn,
+    ExportedWithdrawal,
+)
+from app.addresses.service import list_saved_addresses
+from app.applications.service import get_own_application
+from app.availability.service import get_availability
+from app.blocks.models import Block
+from app.bookings.models import Booking
+from app.chat.models import Message
+from app.favourites.models import Favourite
+from app.ledger.models import WalletTxn
+from app.media.models import MediaFile
+from app.media.schemas import MediaView
+from app.media.service import load_media_views
+from app.notes.models import LessonNote
+from app.notifications.models import Notification
+from app.payments.models import Payment
+from app.reports.models import Report
+from app.reviews.models import Review
+from app.runtime import Transaction
+from app.users.models import User
+from app.wallet.models import Withdrawal
+
+RecordT = TypeVar("RecordT", bound=ExportedRecord)
+
+
+def export_account(transaction: Transaction, user: User) -> AccountExport:
+    def export_rows(schema: type[RecordT], table: type[SQLModel], **filters: str) -> list[RecordT]:
+        rows = transaction.session.exec(select(table).filter_by(**filters).order_by("created_at"))
+        return [schema.model_validate(row) for row in rows]
+
+    return AccountExport(
+        exported_at=transaction.now,
+        account=ExportedAccount.model_validate(user),
+        saved_addresses=list_saved_addresses(transaction, user.id),
+        teacher_profile=get_own_application(transaction, user),
+        portfolio=load_portfolio(transaction, user.id),
+        availability=get_availability(transaction, user.id),
+        bookings_as_learner=export_rows(ExportedLearnerBooking, Booking, learner_id=user.id),
+        bookings_as_teacher=export_rows(ExportedBooking, Booking, teacher_id=user.id),
+        payments=export_rows(ExportedPayment, Payment, payer_id=user.id),
+        wallet_transactions=export_rows(ExportedWalletTxn, WalletTxn, user_id=user.id),
+        withdrawals=export_rows(ExportedWithdrawal, Withdrawal, user_id=user.id),
+        reviews_written=export_rows(ExportedReview, Review, learner_id=user.id),
+        messages_sent=export_rows(ExportedMessage, Message, sender_id=user.id),
+        lesson_notes_written=export_rows(ExportedLessonNote, LessonNote, teacher_id=user.id),
+        lesson_notes_received=export_rows(ExportedLessonNote, LessonNote, learner_id=user.id),
+        favourites=export_rows(ExportedFavourite, Favourite, learner_id=user.id),
+        blocks=export_rows(ExportedBlock, Block, blocker_id=user.id),
+        reports_filed=export_rows(ExportedReport, Report, reporter_id=user.id),
+        notifications=export_rows(ExportedNotification, Notification, user_id=user.id),
+        files=list_uploaded_files(transaction, user.id),
+    )
+
+
+def list_uploaded_files(transaction: Transaction, user_id: str) -> list[MediaView]:
+    file_keys = transaction.session.exec(select(MediaFile.key).where(MediaFile.owner_id == user_id))
+    return list(load_media_views(transaction, file_keys).values())
