@@ -18,6 +18,7 @@ class NotificationKind(StrEnum):
     BOOKING_COMPLETED = "booking_completed"
     BOOKING_CANCELLED = "booking_cancelled"
     BOOKING_EXPIRED = "booking_expired"
+    BOOKING_REOPENED = "booking_reopened"
     RESCHEDULE_PROPOSED = "reschedule_proposed"
     RESCHEDULE_ACCEPTED = "reschedule_accepted"
     RESCHEDULE_DECLINED = "reschedule_declined"

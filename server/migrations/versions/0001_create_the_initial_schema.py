@@ -488,6 +488,7 @@ def upgrade() -> None:
                 "booking_completed",
                 "booking_cancelled",
                 "booking_expired",
+                "booking_reopened",
                 "reschedule_proposed",
                 "reschedule_accepted",
                 "reschedule_declined",
@@ -585,6 +586,84 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_payments_state_expires_at"), "payments", ["state", "expires_at"], unique=False
+    )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("reporter_id", sa.String(length=32), nullable=True),
+        sa.Column("reported_user_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "target_kind",
+            sa.Enum(
+                "booking",
+                "user",
+                "message",
+                "review",
+                name="reporttargetkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "no_show",
+                "false_completion",
+                "unfinished",
+                "conduct",
+                "inappropriate_content",
+                "spam",
+                "other",
+                name="reportcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("content_text", sa.Text(), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("open", "resolved", name="reportstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "resolution",
+            sa.Enum(
+                "teacher_cancellation",
+                "late_learner_cancellation",
+                "completion",
+                "hide_review",
+                "dismiss",
+                name="reportresolution",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("resolved_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["reported_user_id"], ["users.id"], name=op.f("fk_reports_reported_user_id")
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_reports_reported_user_id"), "reports", ["reported_user_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_reports_reporter_id_state"), "reports", ["reporter_id", "state"], unique=False
+    )
+    op.create_index(
+        op.f("ix_reports_state_created_at"), "reports", ["state", "created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_reports_target_id_state"), "reports", ["target_id", "state"], unique=False
     )
     op.create_table(
         "saved_addresses",
@@ -786,6 +865,79 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "withdrawals",
+        sa.Column("id", sa.String(length=32), nullable=False),
+        sa.Column("user_id", sa.String(length=32), nullable=False),
+        sa.Column("idempotency_key", sa.String(length=64), nullable=False),
+        sa.Column(
+            "bank_code",
+            sa.Enum(
+                "002",
+                "004",
+                "006",
+                "011",
+                "014",
+                "022",
+                "024",
+                "025",
+                "030",
+                "033",
+                "034",
+                "066",
+                "067",
+                "069",
+                "070",
+                "071",
+                "073",
+                name="bankcode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("account_name", sa.String(length=80), nullable=False),
+        sa.Column("account_number", sa.String(length=14), nullable=False),
+        sa.Column("amount_satang", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "requested",
+                "paid",
+                "rejected",
+                name="withdrawalstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("bank_reference", sa.String(length=64), nullable=True),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_withdrawals_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_withdrawals_user_id_idempotency_key")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_withdrawals_state_created_at"),
+        "withdrawals",
+        ["state", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_withdrawals_user_id_created_at"),
+        "withdrawals",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_withdrawals_user_id_state"), "withdrawals", ["user_id", "state"], unique=False
     )
     op.create_table(
         "application_documents",
