@@ -1,16 +1,17 @@
-"""Reads the JSON files of dev/data."""
+"""Reads the JSON files of dev/data, each of which is an array of records."""
 
 from pathlib import Path
 from typing import TypeVar
 
 from pydantic import TypeAdapter
+from pydantic_core import from_json
 
-DEV_DIRECTORY = Path(__file__).parent
-ASSET_DIRECTORY = DEV_DIRECTORY / "assets"
-
-ContentT = TypeVar("ContentT")
+RecordT = TypeVar("RecordT")
 
 
-def load_data_file(file_name: str, content_type: type[ContentT]) -> ContentT:
-    path = DEV_DIRECTORY / "data" / file_name
-    return TypeAdapter(content_type).validate_json(path.read_bytes())
+def load_records(file_pattern: str, record_type: type[RecordT]) -> list[RecordT]:
+    adapter = TypeAdapter(record_type)
+    paths = sorted((Path(__file__).parent / "data").glob(file_pattern))
+    return [
+        adapter.validate_python(item) for path in paths for item in from_json(path.read_bytes())
+    ]

@@ -1,10 +1,10 @@
-"""A translator for development that knows only the model-translated phrases of phrases.json."""
+"""A translator that knows only the model-translated phrases of dev/data/phrases."""
 
 import unicodedata
 
 from app.integrations.protocols import IntegrationError, Translation
 from app.languages import Language
-from dev.data_files import load_data_file
+from dev.data_files import load_records
 
 Phrase = dict[Language, str]
 
@@ -24,7 +24,7 @@ def normalize_text(text: str) -> str:
 class FixtureTranslator:
     def __init__(self) -> None:
         self._phrases: dict[str, dict[Language, Phrase]] = {}
-        for phrase in load_data_file("phrases.json", list[Phrase]):
+        for phrase in load_records("phrases/*.json", Phrase):
             for language, text in phrase.items():
                 self._phrases.setdefault(normalize_text(text), {}).setdefault(language, phrase)
 
@@ -33,6 +33,6 @@ class FixtureTranslator:
     ) -> Translation:
         matches = self._phrases.get(normalize_text(text))
         if matches is None:
-            raise IntegrationError("text is not in dev/data/phrases.json")
+            raise IntegrationError("text is not in dev/data/phrases")
         source_language = author_language if author_language in matches else next(iter(matches))
         return Translation(matches[source_language][target_language], source_language)
