@@ -3,10 +3,16 @@
 from pathlib import Path
 from typing import TypeVar
 
-from pydantic import TypeAdapter
+from pydantic import ConfigDict, TypeAdapter
 from pydantic_core import from_json
 
+from app.schemas import ApiModel
+
 RecordT = TypeVar("RecordT")
+
+
+class Record(ApiModel):
+    model_config = ConfigDict(extra="forbid")
 
 
 def load_records(file_pattern: str, record_type: type[RecordT]) -> list[RecordT]:

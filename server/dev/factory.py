@@ -5,17 +5,12 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from app.clock import SystemClock
 from app.factory import create_app
-from app.integrations.protocols import Integrations
 from dev.fakes import (
-    BankSimulator,
     CodeLog,
-    LoggingEmailSender,
-    LoggingSmsSender,
-    RecordingPushSender,
+    create_dev_integrations,
 )
 from dev.router import router
 from dev.settings import create_dev_settings
-from dev.translator import FixtureTranslator
 
 # The preview on this computer or on the local network. A public site gets no test login.
 PREVIEW_ORIGIN_PATTERN = (
@@ -24,17 +19,8 @@ PREVIEW_ORIGIN_PATTERN = (
 
 
 def create_dev_app() -> FastAPI:
-    clock = SystemClock()
     code_log = CodeLog()
-    integrations = Integrations(
-        clock=clock,
-        email_sender=LoggingEmailSender(code_log),
-        sms_sender=LoggingSmsSender(code_log),
-        push_sender=RecordingPushSender(),
-        payment_provider=BankSimulator(clock),
-        translator=FixtureTranslator(),
-    )
-    app = create_app(create_dev_settings(), integrations)
+    app = create_app(create_dev_settings(), create_dev_integrations(SystemClock(), code_log))
     app.state.code_log = code_log
     app.include_router(router)
     app.add_middleware(

@@ -9,8 +9,9 @@ import structlog
 
 from app.clock import Clock
 from app.integrations.promptpay import PromptPayProvider
-from app.integrations.protocols import BankTransfer
+from app.integrations.protocols import BankTransfer, Integrations
 from app.schemas import ApiModel
+from dev.translator import FixtureTranslator
 
 logger = structlog.get_logger()
 
@@ -90,3 +91,14 @@ class BankSimulator(PromptPayProvider):
             return []
         arrival_time, transfer = self._timed_transfers[reference]
         return [transfer] if arrival_time <= self._clock.get_time() else []
+
+
+def create_dev_integrations(clock: Clock, code_log: CodeLog) -> Integrations:
+    return Integrations(
+        clock=clock,
+        email_sender=LoggingEmailSender(code_log),
+        sms_sender=LoggingSmsSender(code_log),
+        push_sender=RecordingPushSender(),
+        payment_provider=BankSimulator(clock),
+        translator=FixtureTranslator(),
+    )

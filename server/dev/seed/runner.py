@@ -1,22 +1,51 @@
-"""Fills an empty database."""
+"""Fills an empty database, in one transaction."""
 
-from datetime import datetime
+from dataclasses import dataclass, replace
+from datetime import datetime, timedelta
 
-from sqlmodel import Session
+from sqlmodel import col, update
 
+import app.registry  # noqa: F401  (defines every table and its mapper events)
 from app.config import Settings
-from app.database import create_database_engine
-from app.languages import Language
-from app.users.models import Role, User
-from dev.logins import TEST_LOGINS
+from app.notifications.models import Notification
+from app.runtime import Runtime, Transaction
+from dev.fakes import CodeLog, create_dev_integrations
+from dev.seed.availability import seed_availability
+from dev.seed.chats import seed_chats
+from dev.seed.context import SeedContext
+from dev.seed.teachers import seed_applicants, seed_teachers
+from dev.seed.users import seed_users
+
+MAX_UNREAD_NOTIFICATION_AGE = timedelta(hours=6)
 
 
-async def seed_database(settings: Settings, now: datetime) -> None:
-    engine = create_database_engine(settings.database_url.get_secret_value(), pool_size=1)
-    with Session(engine) as session:
-        for email, name, role in zip(TEST_LOGINS, ["Hana", "Anan K.", "Nok"], Role, strict=True):
-            session.add(
-                User(email=email, name=name, role=role, language=Language.ENGLISH, created_at=now)
-            )
-        session.commit()
-    engine.dispose()
+@dataclass(frozen=True)
+class FixedClock:
+    time: datetime
+
+    def get_time(self) -> datetime:
+        return self.time
+
+
+def mark_old_notifications_read(context: SeedContext) -> None:
+    is_old = col(Notification.created_at) < context.seed_time - MAX_UNREAD_NOTIFICATION_AGE
+    context.transaction.session.exec(update(Notification).where(is_old).values(is_read=True))
+
+
+def insert_seed(transaction: Transaction) -> None:
+    context = SeedContext(transaction)
+    seed_teachers(context)
+    seed_applicants(context)
+    seed_users(context)
+    seed_availability(context)
+    seed_chats(context)
+    mark_old_notifications_read(context)
+
+
+async def seed_database(settings: Settings, seed_time: datetime) -> None:
+    integrations = create_dev_integrations(FixedClock(seed_time), CodeLog())
+    runtime = Runtime(settings, replace(integrations, push_sender=None))
+    try:
+        await runtime.run_transaction(insert_seed)
+    finally:
+        await runtime.release_resources()

@@ -1,0 +1,57 @@
+"""Accounts, with their avatars, saved addresses and favourites."""
+
+from datetime import timedelta
+
+from app.addresses.schemas import SavedAddressInput
+from app.addresses.service import create_saved_address
+from app.favourites.service import add_favourite
+from app.languages import Language
+from app.media.models import MediaPurpose
+from app.media.service import replace_avatar
+from app.users.models import Role, User
+from dev.data_files import Record, load_records
+from dev.seed.context import SeedContext
+
+ACCOUNT_AGE = timedelta(days=400)
+
+
+class UserRecord(Record):
+    key: str
+    name: str
+    language: Language
+    role: Role = Role.LEARNER
+    email: str | None = None
+    addresses: tuple[SavedAddressInput, ...] = ()
+    favourites: tuple[str, ...] = ()
+
+    @property
+    def identifier(self) -> str:
+        return self.email or f"{self.key}@example.com"
+
+
+def create_user(context: SeedContext, record: UserRecord) -> User:
+    transaction = context.transaction
+    context.set_time(context.seed_time - ACCOUNT_AGE)
+    user = User(
+        name=record.name,
+        role=record.role,
+        email=record.identifier,
+        language=record.language,
+        created_at=transaction.now,
+    )
+    transaction.session.add(user)
+    transaction.session.flush()
+    context.users[record.key] = user
+
+    avatar = context.upload_asset(user, MediaPurpose.AVATAR, f"avatars/{record.key}.png")
+    replace_avatar(transaction, user, avatar.key)
+    for address in record.addresses:
+        create_saved_address(transaction, user.id, address)
+    for teacher_key in record.favourites:
+        add_favourite(transaction, user, context.users[teacher_key].id)
+    return user
+
+
+def seed_users(context: SeedContext) -> None:
+    for record in load_records("users.json", UserRecord):
+        create_user(context, record)
