@@ -14,11 +14,12 @@ from app.database import (
     create_enum_type,
 )
 from app.dependencies import IDEMPOTENCY_KEY_MAX_LENGTH
+from app.ledger.models import BANK_REFERENCE_MAX_LENGTH
 from app.users.models import NAME_MAX_LENGTH
 
 ACCOUNT_NUMBER_MIN_LENGTH = 10
 ACCOUNT_NUMBER_MAX_LENGTH = 14
-BANK_REFERENCE_MAX_LENGTH = 64
+VISIBLE_DIGIT_COUNT = 4
 
 
 class BankCode(StrEnum):
@@ -73,3 +74,7 @@ class Withdrawal(Entity, table=True):
     bank_reference: str | None = Field(default=None, max_length=BANK_REFERENCE_MAX_LENGTH)
     reject_reason: OptionalTextColumn = None
     decided_at: OptionalTimestampColumn = None
+
+    @property
+    def account_last_digits(self) -> str:
+        return self.account_number[-VISIBLE_DIGIT_COUNT:]

@@ -1,0 +1,23 @@
+from http import HTTPStatus
+
+from app.errors import ApiError
+
+
+class WithdrawalBelowMinimumError(ApiError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "withdrawal_below_minimum"
+
+
+class InsufficientBalanceError(ApiError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "insufficient_balance"
+
+
+class WithdrawalAlreadyDecidedError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "withdrawal_already_decided"
+
+
+class AccountNotSuspendedError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "account_not_suspended"

@@ -1,0 +1,123 @@
+"""What the wallet screen shows."""
+
+from sqlmodel import case, col, desc, select
+
+from app.bookings.locking import apply_user_deadlines
+from app.bookings.models import Booking
+from app.ledger.balances import MAX_CASH_DEBT_SATANG, get_balance_satang, list_pending_earnings
+from app.ledger.models import WalletTxn
+from app.pagination import Page, PageOrder, fetch_page
+from app.runtime import Transaction
+from app.users.models import User
+from app.users.schemas import UserSummary
+from app.wallet.models import Withdrawal, WithdrawalState
+from app.wallet.reconciliation import select_withdrawal_sum
+from app.wallet.schemas import (
+    BankAccount,
+    PendingEarning,
+    WalletSummary,
+    WalletTxnBooking,
+    WalletTxnItem,
+    WithdrawalSummary,
+)
+from app.wallet.withdrawals import MIN_WITHDRAWAL_SATANG
+
+NEWEST_FIRST = PageOrder(col(WalletTxn.created_at), col(WalletTxn.id), descending=True)
+
+
+def get_wallet_summary(transaction: Transaction, user_id: str) -> WalletSummary:
+    apply_user_deadlines(transaction, user_id)
+    balance_satang = get_balance_satang(transaction, user_id)
+    holds = list_pending_earnings(transaction, user_id)
+    pending_satang = sum(hold.amount_satang for hold in holds)
+    debt_satang = max(-balance_satang, 0)
+    last_bank_account, in_review_satang = load_withdrawal_overview(transaction, user_id)
+    return WalletSummary(
+        balance_satang=balance_satang,
+        spendable_satang=max(balance_satang - pending_satang, 0),
+        pending_satang=pending_satang,
+        pending_earnings=[PendingEarning.model_validate(hold) for hold in holds],
+        withdrawals_in_review_satang=in_review_satang,
+        debt_satang=debt_satang,
+        max_cash_debt_satang=MAX_CASH_DEBT_SATANG,
+        is_cash_blocked=debt_satang > MAX_CASH_DEBT_SATANG,
+        min_withdrawal_satang=MIN_WITHDRAWAL_SATANG,
+        last_bank_account=last_bank_account,
+    )
+
+
+def load_withdrawal_overview(
+    transaction: Transaction, user_id: str
+) -> tuple[BankAccount | None, int]:
+    """Return the bank account last used, and the sum of the withdrawals in review."""
+    in_review = select_withdrawal_sum(WithdrawalState.REQUESTED).where(
+        col(Withdrawal.user_id) == user_id
+    )
+    row = transaction.session.exec(
+        select(Withdrawal, in_review)
+        .where(Withdrawal.user_id == user_id)
+        .order_by(desc(Withdrawal.created_at), desc(Withdrawal.id))
+        .limit(1)
+    ).first()
+    if row is None:
+        return None, 0
+    last_withdrawal, in_review_satang = row
+    return BankAccount.model_validate(last_withdrawal), int(in_review_satang)
+
+
+def list_wallet_txns(
+    transaction: Transaction, user_id: str, cursor: str | None
+) -> Page[WalletTxnItem]:
+    apply_user_deadlines(transaction, user_id)
+    statement = select(WalletTxn).where(WalletTxn.user_id == user_id)
+    txns, next_cursor = fetch_page(transaction.session, statement, NEWEST_FIRST, cursor)
+    bookings = load_txn_bookings(transaction, user_id, txns)
+    withdrawals = load_txn_withdrawals(transaction, txns)
+
+    items = []
+    for txn in txns:
+        item = WalletTxnItem.model_validate(txn)
+        if txn.booking_id is not None:
+            item.booking = bookings[txn.booking_id]
+        if txn.withdrawal_id is not None:
+            item.withdrawal = withdrawals[txn.withdrawal_id]
+        items.append(item)
+    return Page(items=items, next_cursor=next_cursor)
+
+
+def load_txn_bookings(
+    transaction: Transaction, user_id: str, txns: list[WalletTxn]
+) -> dict[str, WalletTxnBooking]:
+    booking_ids = {txn.booking_id for txn in txns if txn.booking_id is not None}
+    if not booking_ids:
+        return {}
+    other_user_id = case(
+        (col(Booking.learner_id) == user_id, Booking.teacher_id), else_=Booking.learner_id
+    )
+    rows = transaction.session.exec(
+        select(Booking.id, col(Booking.subject), Booking.start_at, User)
+        .join(User, col(User.id) == other_user_id)
+        .where(col(Booking.id).in_(booking_ids))
+    )
+    return {
+        booking_id: WalletTxnBooking(
+            id=booking_id,
+            subject=subject,
+            start_at=start_at,
+            other_user=UserSummary.model_validate(other_user),
+        )
+        for booking_id, subject, start_at, other_user in rows
+    }
+
+
+def load_txn_withdrawals(
+    transaction: Transaction, txns: list[WalletTxn]
+) -> dict[str, WithdrawalSummary]:
+    withdrawal_ids = {txn.withdrawal_id for txn in txns if txn.withdrawal_id is not None}
+    if not withdrawal_ids:
+        return {}
+    statement = select(Withdrawal).where(col(Withdrawal.id).in_(withdrawal_ids))
+    return {
+        withdrawal.id: WithdrawalSummary.model_validate(withdrawal)
+        for withdrawal in transaction.session.exec(statement)
+    }

@@ -1,0 +1,88 @@
+"""Withdrawal requests, which debit the wallet at once."""
+
+from sqlmodel import col, select, update
+
+from app.bookings.locking import lock_user_with_deadlines
+from app.errors import IdempotencyKeyReusedError
+from app.ledger.balances import get_spendable_satang
+from app.ledger.models import WalletTxnReason
+from app.ledger.service import post_wallet_txn
+from app.runtime import Transaction
+from app.users.models import User
+from app.wallet.errors import InsufficientBalanceError, WithdrawalBelowMinimumError
+from app.wallet.models import Withdrawal
+from app.wallet.schemas import WithdrawalInput
+
+MIN_WITHDRAWAL_SATANG = 10_000
+
+
+def request_withdrawal(
+    transaction: Transaction, user: User, withdrawal_input: WithdrawalInput, idempotency_key: str
+) -> Withdrawal:
+    amount_satang = withdrawal_input.amount_satang
+    if amount_satang < MIN_WITHDRAWAL_SATANG:
+        raise WithdrawalBelowMinimumError(f"{amount_satang=} is below {MIN_WITHDRAWAL_SATANG=}")
+    lock_user_with_deadlines(transaction, user.id)
+    earlier_withdrawal = find_replayed_withdrawal(
+        transaction, user.id, withdrawal_input, idempotency_key
+    )
+    if earlier_withdrawal is not None:
+        return earlier_withdrawal
+    return insert_withdrawal(transaction, user.id, withdrawal_input, idempotency_key)
+
+
+def find_replayed_withdrawal(
+    transaction: Transaction, user_id: str, withdrawal_input: WithdrawalInput, idempotency_key: str
+) -> Withdrawal | None:
+    withdrawal = transaction.session.exec(
+        select(Withdrawal).where(
+            Withdrawal.user_id == user_id, Withdrawal.idempotency_key == idempotency_key
+        )
+    ).first()
+    if withdrawal is not None and WithdrawalInput.model_validate(withdrawal) != withdrawal_input:
+        raise IdempotencyKeyReusedError(
+            f"Idempotency-Key created withdrawal_id={withdrawal.id} from a different body"
+        )
+    return withdrawal
+
+
+def insert_withdrawal(
+    transaction: Transaction, user_id: str, withdrawal_input: WithdrawalInput, idempotency_key: str
+) -> Withdrawal:
+    """Debit the wallet of a user whom the caller has locked."""
+    amount_satang = withdrawal_input.amount_satang
+    spendable_satang = get_spendable_satang(transaction, user_id)
+    if amount_satang > spendable_satang:
+        raise InsufficientBalanceError(f"{amount_satang=} exceeds {spendable_satang=}")
+
+    withdrawal = Withdrawal(
+        **dict(withdrawal_input),
+        user_id=user_id,
+        idempotency_key=idempotency_key,
+        created_at=transaction.now,
+    )
+    transaction.session.add(withdrawal)
+    post_withdrawal_txn(transaction, withdrawal, WalletTxnReason.WITHDRAWAL, -amount_satang)
+    return withdrawal
+
+
+def post_withdrawal_txn(
+    transaction: Transaction, withdrawal: Withdrawal, reason: WalletTxnReason, amount_satang: int
+) -> None:
+    post_wallet_txn(
+        transaction,
+        withdrawal.user_id,
+        reason,
+        amount_satang,
+        source_key=f"withdrawal:{withdrawal.id}",
+        withdrawal_id=withdrawal.id,
+    )
+
+
+def erase_wallet_data(transaction: Transaction, user_id: str) -> None:
+    """Blank the user's bank accounts. The amounts stay, because the ledger needs them."""
+    transaction.session.exec(
+        update(Withdrawal)
+        .where(col(Withdrawal.user_id) == user_id)
+        .values(account_name="", account_number="", reject_reason=None)
+    )
