@@ -1,1 +1,1 @@
-"""Staff look-up of users and bookings, suspension, and queue sizes."""
+"""What staff see and do across domains: queues, look-up, reports, suspension and their log."""

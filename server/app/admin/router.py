@@ -1,3 +1,134 @@
-from fastapi import APIRouter
+from http import HTTPStatus
+from typing import Annotated
 
-router = APIRouter(tags=["admin"])
+from fastapi import APIRouter, Path, Query
+
+from app.admin import actions, bookings, queues, reports, suspension, users
+from app.admin.schemas import (
+    StaffActionItem,
+    StaffBookingDetail,
+    StaffQueueSizes,
+    StaffReport,
+    StaffReportDetail,
+    StaffUser,
+    StaffUserDetail,
+)
+from app.audit.schemas import ReasonInput
+from app.auth.dependencies import CurrentAdmin
+from app.auth.schemas import IDENTIFIER_MAX_LENGTH
+from app.bookings.input_schemas import BookingListQuery
+from app.bookings.schemas import BookingSummary
+from app.database import ID_LENGTH
+from app.dependencies import TransactionDep
+from app.pagination import CursorQuery, Page
+from app.reports import resolution
+from app.reports.schemas import ReportResolutionInput, ReportSummary
+
+router = APIRouter(prefix="/admin", tags=["admin"])
+
+UserIdPath = Annotated[str, Path(alias="userId")]
+ReportIdPath = Annotated[str, Path(alias="reportId")]
+
+
+@router.get("/queues")
+def get_queue_sizes(admin: CurrentAdmin, transaction: TransactionDep) -> StaffQueueSizes:
+    return queues.get_queue_sizes(transaction)
+
+
+@router.get("/users")
+def search_users(
+    admin: CurrentAdmin,
+    transaction: TransactionDep,
+    query: Annotated[str, Query(min_length=1, max_length=IDENTIFIER_MAX_LENGTH)],
+    cursor: CursorQuery = None,
+) -> Page[StaffUser]:
+    """`query` is the start of a name, or a whole e-mail address, phone number or id."""
+    return users.search_users(transaction, query, cursor)
+
+
+@router.get("/users/{userId}")
+def get_staff_user(
+    admin: CurrentAdmin, transaction: TransactionDep, user_id: UserIdPath
+) -> StaffUserDetail:
+    return users.get_user_detail(transaction, user_id)
+
+
+@router.get("/users/{userId}/bookings")
+def list_user_bookings(
+    admin: CurrentAdmin,
+    transaction: TransactionDep,
+    user_id: UserIdPath,
+    query: Annotated[BookingListQuery, Query()],
+) -> Page[BookingSummary]:
+    return bookings.list_user_bookings(transaction, user_id, query)
+
+
+@router.post("/users/{userId}/suspend")
+def suspend_user(
+    admin: CurrentAdmin, transaction: TransactionDep, user_id: UserIdPath, body: ReasonInput
+) -> StaffUser:
+    user = suspension.suspend_user(transaction, admin, user_id, body.reason)
+    return StaffUser.model_validate(user)
+
+
+@router.post("/users/{userId}/restore")
+def restore_user(
+    admin: CurrentAdmin, transaction: TransactionDep, user_id: UserIdPath, body: ReasonInput
+) -> StaffUser:
+    user = suspension.restore_user(transaction, admin, user_id, body.reason)
+    return StaffUser.model_validate(user)
+
+
+@router.get("/bookings/{bookingId}")
+def get_staff_booking(
+    admin: CurrentAdmin,
+    transaction: TransactionDep,
+    booking_id: Annotated[str, Path(alias="bookingId")],
+) -> StaffBookingDetail:
+    return bookings.get_booking_detail(transaction, booking_id)
+
+
+@router.get("/reports")
+def list_open_reports(
+    admin: CurrentAdmin, transaction: TransactionDep, cursor: CursorQuery = None
+) -> Page[StaffReport]:
+    return reports.list_open_reports(transaction, cursor)
+
+
+@router.get("/reports/{reportId}")
+def get_staff_report(
+    admin: CurrentAdmin, transaction: TransactionDep, report_id: ReportIdPath
+) -> StaffReportDetail:
+    return reports.get_report_detail(transaction, report_id)
+
+
+@router.post("/reports/{reportId}/resolve")
+def resolve_report(
+    admin: CurrentAdmin,
+    transaction: TransactionDep,
+    report_id: ReportIdPath,
+    body: ReportResolutionInput,
+) -> ReportSummary:
+    report = resolution.resolve_report(transaction, admin, report_id, body)
+    return ReportSummary.model_validate(report)
+
+
+@router.post("/reviews/{reviewId}/hide", status_code=HTTPStatus.NO_CONTENT)
+def hide_review(
+    admin: CurrentAdmin,
+    transaction: TransactionDep,
+    review_id: Annotated[str, Path(alias="reviewId")],
+    body: ReasonInput,
+) -> None:
+    resolution.hide_review_and_close_reports(transaction, admin, review_id, body.reason)
+
+
+@router.get("/actions")
+def list_staff_actions(
+    admin: CurrentAdmin,
+    transaction: TransactionDep,
+    user_id: Annotated[str | None, Query(alias="userId", max_length=ID_LENGTH)] = None,
+    cursor: CursorQuery = None,
+) -> Page[StaffActionItem]:
+    """With `userId`, list only the actions that affected that user."""
+    return actions.list_staff_actions(transaction, user_id, cursor)

@@ -1,0 +1,45 @@
+"""Staff look-up of bookings."""
+
+from sqlmodel import select
+
+from app.admin.schemas import BookingSettlement, StaffBookingDetail, StaffReview
+from app.bookings.input_schemas import BookingListQuery
+from app.bookings.lists import list_bookings
+from app.bookings.locking import apply_booking_deadline
+from app.bookings.models import Booking
+from app.bookings.schemas import BookingSummary
+from app.bookings.summaries import build_booking_summaries, load_timeline
+from app.errors import NotFoundError
+from app.pagination import Page
+from app.reviews.models import Review
+from app.runtime import Transaction
+from app.users.service import get_user
+
+
+def list_user_bookings(
+    transaction: Transaction, user_id: str, query: BookingListQuery
+) -> Page[BookingSummary]:
+    page = list_bookings(transaction, get_user(transaction, user_id), query)
+    return Page[BookingSummary](items=[*page.items], next_cursor=page.next_cursor)
+
+
+def get_booking_detail(transaction: Transaction, booking_id: str) -> StaffBookingDetail:
+    booking = transaction.session.get(Booking, booking_id)
+    if booking is None:
+        raise NotFoundError(f"{booking_id=} does not exist")
+    apply_booking_deadline(transaction, booking)
+    return build_booking_detail(transaction, booking)
+
+
+def build_booking_detail(transaction: Transaction, booking: Booking) -> StaffBookingDetail:
+    review = transaction.session.exec(select(Review).where(Review.booking_id == booking.id)).first()
+    return StaffBookingDetail(
+        summary=build_booking_summaries(transaction, [booking])[0],
+        address=booking.address,
+        wallet_applied_satang=booking.wallet_applied_satang,
+        qr_paid_satang=booking.qr_paid_satang,
+        has_open_report=booking.has_open_report,
+        settlement=BookingSettlement.model_validate(booking) if booking.settled_at else None,
+        timeline=load_timeline(transaction, booking.id),
+        review=StaffReview.model_validate(review) if review else None,
+    )

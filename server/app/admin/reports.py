@@ -1,0 +1,101 @@
+"""The report queue, and the evidence and options that staff see before deciding."""
+
+from sqlmodel import col, select
+
+from app.admin.bookings import build_booking_detail
+from app.admin.schemas import (
+    BookingSettlement,
+    ReportedMessage,
+    ResolutionOption,
+    StaffReport,
+    StaffReportDetail,
+    StaffReview,
+)
+from app.bookings.models import Booking
+from app.bookings.pricing import calculate_settlement
+from app.chat.models import Message
+from app.media.service import load_media_views
+from app.pagination import Page, PageOrder, fetch_page
+from app.reports.models import Report, ReportResolution, ReportState, ReportTargetKind
+from app.reports.resolution import (
+    BOOKING_RESOLUTIONS,
+    find_reported_review,
+    list_allowed_resolutions,
+    list_reporter_ids,
+)
+from app.reports.schemas import ReportSummary
+from app.reports.service import get_report
+from app.runtime import Transaction
+from app.users.service import load_user_summaries
+
+OLDEST_FIRST = PageOrder(col(Report.created_at), col(Report.id), descending=False)
+
+
+def list_open_reports(transaction: Transaction, cursor: str | None) -> Page[StaffReport]:
+    statement = select(Report).where(Report.state == ReportState.OPEN)
+    reports, next_cursor = fetch_page(transaction.session, statement, OLDEST_FIRST, cursor)
+    return Page(items=build_staff_reports(transaction, reports), next_cursor=next_cursor)
+
+
+def build_staff_reports(transaction: Transaction, reports: list[Report]) -> list[StaffReport]:
+    reported_user_ids = [report.reported_user_id for report in reports]
+    users = load_user_summaries(transaction, [*list_reporter_ids(reports), *reported_user_ids])
+    return [
+        StaffReport(
+            **dict(ReportSummary.model_validate(report)),
+            reporter=users[report.reporter_id] if report.reporter_id else None,
+            reported_user=users[report.reported_user_id],
+        )
+        for report in reports
+    ]
+
+
+def get_report_detail(transaction: Transaction, report_id: str) -> StaffReportDetail:
+    report = get_report(transaction, report_id)
+    booking = find_reported_booking(transaction, report)
+    review = find_reported_review(transaction, report)
+    return StaffReportDetail(
+        **dict(build_staff_reports(transaction, [report])[0]),
+        content_text=report.content_text,
+        booking=build_booking_detail(transaction, booking) if booking else None,
+        message=find_reported_message(transaction, report),
+        review=StaffReview.model_validate(review) if review else None,
+        resolution_options=[
+            build_resolution_option(resolution, booking)
+            for resolution in list_allowed_resolutions(transaction, report)
+        ],
+    )
+
+
+def find_reported_booking(transaction: Transaction, report: Report) -> Booking | None:
+    if report.target_kind != ReportTargetKind.BOOKING:
+        return None
+    return transaction.session.get_one(Booking, report.target_id)
+
+
+def find_reported_message(transaction: Transaction, report: Report) -> ReportedMessage | None:
+    """Staff see only the message that a participant reported, never the rest of the chat."""
+    if report.target_kind != ReportTargetKind.MESSAGE:
+        return None
+    message = transaction.session.get(Message, report.target_id)
+    if message is None:
+        return None
+    attachment = None
+    if message.file_key is not None:
+        attachment = load_media_views(transaction, [message.file_key]).get(message.file_key)
+    return ReportedMessage(
+        translated_text=message.translated_text,
+        attachment=attachment,
+        created_at=message.created_at,
+    )
+
+
+def build_resolution_option(
+    resolution: ReportResolution, booking: Booking | None
+) -> ResolutionOption:
+    if booking is None or resolution not in BOOKING_RESOLUTIONS:
+        return ResolutionOption(resolution=resolution, settlement=None)
+    settlement = calculate_settlement(booking, BOOKING_RESOLUTIONS[resolution])
+    return ResolutionOption(
+        resolution=resolution, settlement=BookingSettlement.model_validate(settlement)
+    )

@@ -1,0 +1,97 @@
+from datetime import datetime
+
+from pydantic import Field
+
+from app.audit.models import StaffActionKind
+from app.bookings.schemas import BookingSummary, TimelineEntry
+from app.media.schemas import MediaView
+from app.reports.models import ReportResolution
+from app.reports.schemas import ReportSummary
+from app.schemas import ApiModel
+from app.teachers.models import TeacherStatus
+from app.users.schemas import UserAccount, UserSummary
+from app.wallet.schemas import WalletSummary
+
+
+class StaffQueueSizes(ApiModel):
+    """Each count stops at 100, which the app shows as "99+"."""
+
+    application_count: int
+    withdrawal_count: int
+    report_count: int
+
+
+class StaffActionItem(ApiModel):
+    id: str
+    kind: StaffActionKind
+    actor: UserSummary
+    affected_user: UserSummary
+    target_id: str
+    reason: str | None
+    created_at: datetime
+
+
+class StaffUser(UserAccount):
+    created_at: datetime
+    suspended_at: datetime | None
+    deleted_at: datetime | None
+
+
+class StaffUserDetail(StaffUser):
+    teacher_status: TeacherStatus | None
+    approved_name: str | None
+    wallet: WalletSummary
+    recent_actions: list[StaffActionItem] = Field(description="The first page of the user's log.")
+
+
+class StaffReview(ApiModel):
+    id: str
+    booking_id: str
+    stars: int
+    text: str
+    created_at: datetime
+    hidden_at: datetime | None
+
+
+class BookingSettlement(ApiModel):
+    refund_satang: int = Field(description="Credited to the learner's wallet.")
+    earning_satang: int = Field(description="Earned by the teacher, after the fee.")
+    fee_satang: int
+    cash_collected_satang: int = Field(description="Kept by the teacher and debited from them.")
+
+
+class StaffBookingDetail(ApiModel):
+    summary: BookingSummary
+    address: str
+    wallet_applied_satang: int
+    qr_paid_satang: int
+    has_open_report: bool
+    settlement: BookingSettlement | None = Field(description="Null until the booking is settled.")
+    timeline: list[TimelineEntry]
+    review: StaffReview | None
+
+
+class StaffReport(ReportSummary):
+    reporter: UserSummary | None = Field(description="Null for an unfinished booking.")
+    reported_user: UserSummary
+
+
+class ReportedMessage(ApiModel):
+    translated_text: str | None
+    attachment: MediaView | None
+    created_at: datetime
+
+
+class ResolutionOption(ApiModel):
+    resolution: ReportResolution
+    settlement: BookingSettlement | None = Field(
+        description="Replaces the booking's current settlement. Null if no money would move."
+    )
+
+
+class StaffReportDetail(StaffReport):
+    content_text: str | None = Field(description="The message or review as it was reported.")
+    booking: StaffBookingDetail | None
+    message: ReportedMessage | None
+    review: StaffReview | None
+    resolution_options: list[ResolutionOption]

@@ -1,0 +1,181 @@
+"""Staff decisions on reports.
+
+A dismissal closes one report. Any other decision changes the target itself, and so closes every
+open report on that target.
+"""
+
+from app.audit.models import StaffActionKind
+from app.audit.service import ensure_not_self_decision, record_staff_action
+from app.bookings.escrow import release_earning
+from app.bookings.locking import lock_request
+from app.bookings.models import OPEN_STATUSES, Booking
+from app.bookings.pricing import Resolution
+from app.bookings.staff import resolve_booking
+from app.notifications.kinds import NotificationKind
+from app.notifications.service import notify_user
+from app.reports.errors import ReportAlreadyResolvedError, ResolutionNotAllowedError
+from app.reports.models import (
+    Report,
+    ReportCategory,
+    ReportResolution,
+    ReportState,
+    ReportTargetKind,
+)
+from app.reports.schemas import ReportResolutionInput
+from app.reports.service import get_report, list_open_reports_on
+from app.reports.targets import get_review
+from app.reviews.models import Review
+from app.reviews.service import hide_review
+from app.runtime import Transaction
+from app.users.models import User
+from app.users.service import lock_users
+
+BOOKING_RESOLUTIONS = {
+    ReportResolution.TEACHER_CANCELLATION: Resolution.TEACHER_CANCELLATION,
+    ReportResolution.LATE_LEARNER_CANCELLATION: Resolution.LATE_LEARNER_CANCELLATION,
+    ReportResolution.COMPLETION: Resolution.COMPLETION,
+}
+
+
+def resolve_report(
+    transaction: Transaction, admin: User, report_id: str, decision: ReportResolutionInput
+) -> Report:
+    report = get_report(transaction, report_id)
+    if report.target_kind == ReportTargetKind.BOOKING:
+        resolve_booking_report(transaction, admin, report, decision.resolution)
+    else:
+        resolve_content_report(transaction, admin, report, decision)
+    record_staff_action(
+        transaction,
+        admin,
+        StaffActionKind.RESOLVE_REPORT,
+        affected_user_id=report.reported_user_id,
+        target_id=report.id,
+        reason=decision.reason,
+    )
+    return report
+
+
+def list_allowed_resolutions(transaction: Transaction, report: Report) -> list[ReportResolution]:
+    if report.state != ReportState.OPEN:
+        return []
+    if report.target_kind == ReportTargetKind.BOOKING:
+        booking = transaction.session.get_one(Booking, report.target_id)
+        if report.category == ReportCategory.UNFINISHED and booking.status in OPEN_STATUSES:
+            # A dismissal would leave the learner's money in escrow indefinitely.
+            return [*BOOKING_RESOLUTIONS]
+        return [*BOOKING_RESOLUTIONS, ReportResolution.DISMISS]
+    if find_reported_review(transaction, report) is not None:
+        return [ReportResolution.HIDE_REVIEW, ReportResolution.DISMISS]
+    return [ReportResolution.DISMISS]
+
+
+def find_reported_review(transaction: Transaction, report: Report) -> Review | None:
+    """Return None if the target is not a review, or was deleted with its author's account."""
+    if report.target_kind != ReportTargetKind.REVIEW:
+        return None
+    return transaction.session.get(Review, report.target_id)
+
+
+def ensure_resolvable(
+    transaction: Transaction, report: Report, resolution: ReportResolution
+) -> None:
+    """Check the current state of a report whose reported user the caller has locked."""
+    transaction.session.refresh(report)
+    if report.state != ReportState.OPEN:
+        raise ReportAlreadyResolvedError(f"report_id={report.id} has state={report.state}")
+    if resolution not in list_allowed_resolutions(transaction, report):
+        raise ResolutionNotAllowedError(
+            f"resolution={resolution} is not allowed for report_id={report.id}"
+        )
+
+
+def resolve_booking_report(
+    transaction: Transaction, admin: User, report: Report, resolution: ReportResolution
+) -> None:
+    booking = transaction.session.get_one(Booking, report.target_id)
+    party_ids = [booking.learner_id, booking.teacher_id]
+    ensure_not_party(admin, party_ids)
+    lock_request(transaction, booking)
+    ensure_resolvable(transaction, report, resolution)
+
+    if resolution == ReportResolution.DISMISS:
+        close_reports(transaction, [report], resolution)
+    else:
+        resolve_booking(transaction, admin, booking, BOOKING_RESOLUTIONS[resolution])
+        close_reports(transaction, list_open_reports_on(transaction, booking.id), resolution)
+
+    if not list_open_reports_on(transaction, booking.id):
+        release_earning(transaction, booking)
+    for party_id in party_ids:
+        notify_user(
+            transaction, party_id, NotificationKind.BOOKING_REPORT_RESOLVED, target_id=booking.id
+        )
+
+
+def resolve_content_report(
+    transaction: Transaction, admin: User, report: Report, decision: ReportResolutionInput
+) -> None:
+    review = find_reported_review(transaction, report)
+    owner_ids = [review.learner_id, review.teacher_id] if review else [report.reported_user_id]
+    lock_content_parties(transaction, admin, report.target_id, owner_ids)
+    ensure_resolvable(transaction, report, decision.resolution)
+
+    if decision.resolution == ReportResolution.HIDE_REVIEW:
+        hide_review_and_close_reports(transaction, admin, report.target_id, decision.reason)
+    else:
+        close_reports(transaction, [report], decision.resolution)
+        notify_reporters(transaction, [report])
+
+
+def hide_review_and_close_reports(
+    transaction: Transaction, admin: User, review_id: str, reason: str
+) -> None:
+    review = get_review(transaction, review_id)
+    lock_content_parties(transaction, admin, review.id, [review.learner_id, review.teacher_id])
+    transaction.session.refresh(review)
+    if review.hidden_at is None:
+        hide_review(transaction, review.id)
+        record_staff_action(
+            transaction,
+            admin,
+            StaffActionKind.HIDE_REVIEW,
+            affected_user_id=review.learner_id,
+            target_id=review.id,
+            reason=reason,
+        )
+    reports = list_open_reports_on(transaction, review.id)
+    close_reports(transaction, reports, ReportResolution.HIDE_REVIEW)
+    notify_reporters(transaction, reports)
+
+
+def lock_content_parties(
+    transaction: Transaction, admin: User, target_id: str, owner_ids: list[str]
+) -> None:
+    """Lock the target's owners and reporters, none of whom may be `admin`."""
+    party_ids = [*owner_ids, *list_reporter_ids(list_open_reports_on(transaction, target_id))]
+    ensure_not_party(admin, party_ids)
+    lock_users(transaction, *party_ids)
+
+
+def ensure_not_party(admin: User, party_ids: list[str]) -> None:
+    for party_id in party_ids:
+        ensure_not_self_decision(admin, party_id)
+
+
+def close_reports(
+    transaction: Transaction, reports: list[Report], resolution: ReportResolution
+) -> None:
+    for report in reports:
+        report.state = ReportState.RESOLVED
+        report.resolution = resolution
+        report.resolved_at = transaction.now
+
+
+def notify_reporters(transaction: Transaction, reports: list[Report]) -> None:
+    for reporter_id in list_reporter_ids(reports):
+        notify_user(transaction, reporter_id, NotificationKind.REPORT_RESOLVED)
+
+
+def list_reporter_ids(reports: list[Report]) -> list[str]:
+    return [report.reporter_id for report in reports if report.reporter_id is not None]

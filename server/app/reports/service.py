@@ -1,0 +1,84 @@
+"""Filing of reports."""
+
+from sqlmodel import col, select, update
+
+from app.bookings.escrow import hold_earning
+from app.bookings.models import Booking
+from app.bookings.rules import is_reportable
+from app.errors import InvalidInputError, NotFoundError
+from app.reports.errors import (
+    AlreadyReportedError,
+    BookingNotReportableError,
+    TooManyOpenReportsError,
+)
+from app.reports.models import Report, ReportState
+from app.reports.schemas import ReportInput
+from app.reports.targets import lock_report_target
+from app.runtime import Transaction
+from app.users.models import User
+
+MAX_OPEN_REPORT_COUNT = 20
+
+
+def create_report(transaction: Transaction, reporter: User, report_input: ReportInput) -> Report:
+    target_id = report_input.target_id
+    target = lock_report_target(transaction, reporter, report_input.target_kind, target_id)
+    if target.reported_user_id == reporter.id:
+        raise InvalidInputError(f"{target_id=} is the caller or the caller's own content")
+    ensure_report_allowed(transaction, reporter, target_id)
+    if target.booking is not None:
+        hold_reported_booking(transaction, target.booking)
+
+    report = Report(
+        **dict(report_input),
+        reporter_id=reporter.id,
+        reported_user_id=target.reported_user_id,
+        content_text=target.content_text,
+        created_at=transaction.now,
+    )
+    transaction.session.add(report)
+    return report
+
+
+def ensure_report_allowed(transaction: Transaction, reporter: User, target_id: str) -> None:
+    open_target_ids = transaction.session.exec(
+        select(Report.target_id).where(
+            Report.reporter_id == reporter.id, Report.state == ReportState.OPEN
+        )
+    ).all()
+    if target_id in open_target_ids:
+        raise AlreadyReportedError(f"the caller already has an open report on {target_id=}")
+    if len(open_target_ids) >= MAX_OPEN_REPORT_COUNT:
+        raise TooManyOpenReportsError(f"the caller has reached {MAX_OPEN_REPORT_COUNT=}")
+
+
+def hold_reported_booking(transaction: Transaction, booking: Booking) -> None:
+    if not is_reportable(booking, transaction.now):
+        raise BookingNotReportableError(
+            f"booking_id={booking.id} with status={booking.status} is not reportable"
+        )
+    hold_earning(transaction, booking)
+
+
+def get_report(transaction: Transaction, report_id: str) -> Report:
+    report = transaction.session.get(Report, report_id)
+    if report is None:
+        raise NotFoundError(f"{report_id=} does not exist")
+    return report
+
+
+def list_open_reports_on(transaction: Transaction, target_id: str) -> list[Report]:
+    statement = select(Report).where(
+        Report.target_id == target_id, Report.state == ReportState.OPEN
+    )
+    return list(transaction.session.exec(statement))
+
+
+def erase_report_data(transaction: Transaction, user_id: str) -> None:
+    """Blank what the user wrote: their descriptions and the copies of their reported content."""
+    transaction.session.exec(
+        update(Report).where(col(Report.reporter_id) == user_id).values(description="")
+    )
+    transaction.session.exec(
+        update(Report).where(col(Report.reported_user_id) == user_id).values(content_text=None)
+    )

@@ -1,0 +1,63 @@
+"""Loads the target of a new report, checks the reporter's access and locks both users."""
+
+from dataclasses import dataclass
+
+from sqlmodel import col, select
+
+from app.bookings.locking import lock_booking
+from app.bookings.models import Booking
+from app.chat.models import ConversationMember, Message
+from app.errors import NotFoundError
+from app.reports.models import ReportTargetKind
+from app.reviews.models import Review
+from app.runtime import Transaction
+from app.users.models import User
+from app.users.service import get_user, lock_users
+
+
+@dataclass(frozen=True)
+class ReportTarget:
+    reported_user_id: str
+    content_text: str | None = None
+    booking: Booking | None = None
+
+
+def lock_report_target(
+    transaction: Transaction, reporter: User, kind: ReportTargetKind, target_id: str
+) -> ReportTarget:
+    match kind:
+        case ReportTargetKind.BOOKING:
+            booking = lock_booking(transaction, reporter, target_id)
+            return ReportTarget(booking.get_other_user_id(reporter.id), booking=booking)
+        case ReportTargetKind.USER:
+            target = ReportTarget(get_user(transaction, target_id).id)
+        case ReportTargetKind.MESSAGE:
+            message = get_own_message(transaction, reporter, target_id)
+            target = ReportTarget(message.sender_id, content_text=message.text)
+        case ReportTargetKind.REVIEW:
+            review = get_review(transaction, target_id)
+            target = ReportTarget(review.learner_id, content_text=review.text)
+    lock_users(transaction, reporter.id, target.reported_user_id)
+    return target
+
+
+def get_own_message(transaction: Transaction, user: User, message_id: str) -> Message:
+    """Return a message of one of the user's conversations."""
+    is_same_conversation = col(ConversationMember.conversation_id) == Message.conversation_id
+    message = transaction.session.exec(
+        select(Message)
+        .join(
+            ConversationMember, col(ConversationMember.conversation_id) == Message.conversation_id
+        )
+        .where(Message.id == message_id, ConversationMember.user_id == user.id)
+    ).first()
+    if message is None:
+        raise NotFoundError(f"{message_id=} is not in a conversation of the caller")
+    return message
+
+
+def get_review(transaction: Transaction, review_id: str) -> Review:
+    review = transaction.session.get(Review, review_id)
+    if review is None:
+        raise NotFoundError(f"{review_id=} does not exist")
+    return review
