@@ -1,7 +1,7 @@
 from collections import Counter
 from datetime import date, timedelta
 
-from sqlmodel import select
+from sqlmodel import col, select
 
 from app.clock import get_bangkok_date
 from app.earnings.schemas import EarningsPeriod, EarningsSummary
