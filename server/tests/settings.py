@@ -1,5 +1,14 @@
 from app.config import Settings
 
+STRONG_SECRET = "5f1c9a7e3b2d48c6a0e97d14b8f3c625"
+REQUIRED_VARIABLES = {
+    "DATABASE_URL": "mysql+pymysql://jangwa@127.0.0.1/jangwa",
+    "SECRET_KEY": STRONG_SECRET,
+    "MEDIA_DIRECTORY": "media",
+    "SMTP_HOST": "127.0.0.1",
+    "SMTP_FROM": "Jangwa <no-reply@example.com>",
+}
+
 
 class IsolatedSettings(Settings):
     """Settings that ignore the environment of the developer's shell."""

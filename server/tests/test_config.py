@@ -5,15 +5,7 @@ import pytest
 
 from app.config import load_settings
 from app.integrations.production import create_production_integrations
-
-STRONG_SECRET = "5f1c9a7e3b2d48c6a0e97d14b8f3c625"
-REQUIRED_VARIABLES = {
-    "DATABASE_URL": "mysql+pymysql://jangwa@127.0.0.1/jangwa",
-    "SECRET_KEY": STRONG_SECRET,
-    "MEDIA_DIRECTORY": "media",
-    "SMTP_HOST": "127.0.0.1",
-    "SMTP_FROM": "Jangwa <no-reply@example.com>",
-}
+from tests.settings import REQUIRED_VARIABLES, STRONG_SECRET
 
 
 def load_settings_from(**variables):
@@ -76,6 +68,7 @@ def test_malformed_value_is_named(name, value):
     [
         ("sms_sender", {"KANNEL_URL": "http://127.0.0.1:13013/cgi-bin/sendsms"}),
         ("payment_provider", {"PROMPTPAY_BILLER_ID": "012345678901200"}),
+        ("translator", {"LIBRETRANSLATE_URL": "http://127.0.0.1:5000"}),
     ],
 )
 def test_optional_integration_exists_only_with_its_setting(integration_name, variables):

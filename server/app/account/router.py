@@ -1,6 +1,9 @@
+from http import HTTPStatus
+
 from fastapi import APIRouter
 
 from app.account import service
+from app.account.deletion import delete_account
 from app.account.export import export_account
 from app.account.export_schemas import AccountExport
 from app.account.schemas import AccountInput, AvatarInput
@@ -34,3 +37,8 @@ def delete_avatar(user: CurrentUser, transaction: TransactionDep) -> UserAccount
 @router.get("/me/export")
 def export_my_data(user: CurrentUser, transaction: TransactionDep) -> AccountExport:
     return export_account(transaction, user)
+
+
+@router.delete("/me", status_code=HTTPStatus.NO_CONTENT)
+def delete_me(user: CurrentUser, transaction: TransactionDep) -> None:
+    delete_account(transaction, user)

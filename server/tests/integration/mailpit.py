@@ -1,6 +1,5 @@
 """Runs mailpit, a real SMTP server whose mailbox is readable over HTTP."""
 
-
 import httpx2
 
 from tests.integration.processes import BASE_PORT, run_process

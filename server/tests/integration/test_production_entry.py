@@ -10,6 +10,7 @@ from tests.database import create_test_database
 from tests.helpers import read_json
 from tests.integration.mailpit import SMTP_PORT, get_latest_email, run_mailpit
 from tests.integration.processes import BASE_PORT, run_process
+from tests.settings import REQUIRED_VARIABLES
 
 pytestmark = pytest.mark.integration
 
@@ -25,14 +26,11 @@ def directory(tmp_path_factory):
 
 @pytest.fixture(scope="module")
 def environment(directory):
-    return {
+    return REQUIRED_VARIABLES | {
         "DATABASE_URL": create_test_database("production"),
-        "SECRET_KEY": "5f1c9a7e3b2d48c6a0e97d14b8f3c625",
         "MEDIA_DIRECTORY": str(directory / "media"),
-        "SMTP_HOST": "127.0.0.1",
         "SMTP_PORT": str(SMTP_PORT),
         "SMTP_SECURITY": "none",
-        "SMTP_FROM": "Jangwa <no-reply@example.com>",
         "KANNEL_URL": f"http://127.0.0.1:{STOPPED_KANNEL_PORT}/?password=kannel-password",
     }
 

@@ -1,0 +1,103 @@
+"""Deletes an account. Its row stays without personal data, because the ledger refers to it."""
+
+from sqlalchemy import ColumnElement
+from sqlmodel import col, delete, exists, or_, select, true, update
+
+from app.account.errors import (
+    AccountHasBalanceError,
+    AccountHasDebtError,
+    AccountHasOpenLessonError,
+    AccountHasOpenReportError,
+    AccountHasPendingWithdrawalError,
+)
+from app.addresses.models import SavedAddress
+from app.applications.service import erase_teacher_data
+from app.audit.models import StaffAction
+from app.auth.sessions import revoke_user_sessions
+from app.availability.models import AvailabilityException, AvailabilityRule
+from app.blocks.models import Block
+from app.bookings.erasure import erase_booking_data
+from app.bookings.locking import lock_user_with_deadlines
+from app.bookings.models import Booking, BookingTab
+from app.chat.messages import erase_chat_data
+from app.favourites.models import Favourite
+from app.ledger.balances import get_balance_satang
+from app.media.service import release_user_files
+from app.notes.service import erase_note_data
+from app.notifications.models import Notification
+from app.reports.service import erase_report_data
+from app.reviews.models import Review
+from app.runtime import Transaction
+from app.users.models import User
+from app.wallet.models import Withdrawal, WithdrawalState
+from app.wallet.withdrawals import erase_wallet_data
+
+
+def delete_account(transaction: Transaction, user: User) -> None:
+    lock_user_with_deadlines(transaction, user.id)
+    ensure_lessons_closed(transaction, user.id)
+    ensure_wallet_settled(transaction, user.id)
+
+    revoke_user_sessions(transaction, user.id)
+    delete_personal_rows(transaction, user.id)
+    erase_free_text(transaction, user.id)
+    erase_teacher_data(transaction, user.id)
+    erase_booking_data(transaction, user.id)
+    erase_wallet_data(transaction, user.id)
+    erase_chat_data(transaction, user.id)
+    erase_note_data(transaction, user.id)
+    erase_report_data(transaction, user.id)
+    release_user_files(transaction, user.id)
+
+    user.name = ""
+    user.phone = None
+    user.email = None
+    user.avatar_url = None
+    user.deleted_at = transaction.now
+
+
+def has_row(transaction: Transaction, *conditions: ColumnElement[bool]) -> bool:
+    return transaction.session.exec(select(exists().where(*conditions))).one()
+
+
+def ensure_lessons_closed(transaction: Transaction, user_id: str) -> None:
+    is_party = or_(Booking.learner_id == user_id, Booking.teacher_id == user_id)
+    if has_row(transaction, is_party, col(Booking.tab) == BookingTab.UPCOMING):
+        raise AccountHasOpenLessonError(f"{user_id=} has an upcoming booking")
+    # Resolving the report may refund or charge either party.
+    if has_row(transaction, is_party, col(Booking.has_open_report) == true()):
+        raise AccountHasOpenReportError(f"{user_id=} has a booking with an open report")
+
+
+def ensure_wallet_settled(transaction: Transaction, user_id: str) -> None:
+    is_pending = col(Withdrawal.state) == WithdrawalState.REQUESTED
+    if has_row(transaction, col(Withdrawal.user_id) == user_id, is_pending):
+        raise AccountHasPendingWithdrawalError(f"{user_id=} has an undecided withdrawal")
+    balance_satang = get_balance_satang(transaction, user_id)
+    if balance_satang > 0:
+        raise AccountHasBalanceError(f"{user_id=} has {balance_satang=}")
+    if balance_satang < 0:
+        raise AccountHasDebtError(f"{user_id=} has {balance_satang=}")
+
+
+def delete_personal_rows(transaction: Transaction, user_id: str) -> None:
+    statements = [
+        delete(SavedAddress).filter_by(user_id=user_id),
+        delete(Notification).filter_by(user_id=user_id),
+        delete(Notification).filter_by(other_user_id=user_id),
+        delete(Favourite).filter_by(learner_id=user_id),
+        delete(Favourite).filter_by(teacher_id=user_id),
+        delete(Block).filter_by(blocker_id=user_id),
+        delete(Block).filter_by(blocked_id=user_id),
+        delete(AvailabilityRule).filter_by(teacher_id=user_id),
+        delete(AvailabilityException).filter_by(teacher_id=user_id),
+    ]
+    for statement in statements:
+        transaction.session.exec(statement)
+
+
+def erase_free_text(transaction: Transaction, user_id: str) -> None:
+    """Blank the text of rows that stay: stars count in a rating, and staff actions are audited."""
+    session = transaction.session
+    session.exec(update(Review).filter_by(learner_id=user_id).values(text=""))
+    session.exec(update(StaffAction).filter_by(affected_user_id=user_id).values(reason=None))

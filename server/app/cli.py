@@ -1,0 +1,64 @@
+"""The operator's commands: `python -m app.cli --help`."""
+
+import asyncio
+import sys
+from collections.abc import Callable
+from functools import partial
+from typing import TypeVar
+
+import typer
+from sqlalchemy.exc import OperationalError
+
+from app.auth.identifiers import normalize_email_address
+from app.auth.service import get_or_create_user
+from app.config import load_settings
+from app.errors import ApiError
+from app.integrations.production import create_production_integrations
+from app.languages import Language
+from app.runtime import Runtime, Transaction
+from app.users.models import Role
+from app.wallet.reconciliation import reconcile_ledger
+
+ResultT = TypeVar("ResultT")
+
+# Typer's own tracebacks can print local variables, which hold the database password.
+cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
+
+
+def run_operation(operation: Callable[[Transaction], ResultT]) -> ResultT:
+    """Run `operation` in one transaction, or exit with one line that names the failure."""
+    settings = load_settings()
+    runtime = Runtime(settings, create_production_integrations(settings))
+    try:
+        return asyncio.run(runtime.run_transaction(operation))
+    except ApiError as error:
+        sys.exit(error.message)
+    except OperationalError as error:
+        sys.exit(f"The database at DATABASE_URL is unavailable: {error.orig}")
+    finally:
+        runtime.engine.dispose()
+
+
+def grant_admin_role(transaction: Transaction, email: str) -> None:
+    user = get_or_create_user(transaction, normalize_email_address(email), Language.ENGLISH)
+    user.role = Role.ADMIN
+
+
+@cli.command()
+def create_admin(email: str) -> None:
+    """Make EMAIL a staff account, creating it if needed. It signs in with a code like any other."""
+    run_operation(partial(grant_admin_role, email=email.strip()))
+    typer.echo(f"{email} is an admin.")
+
+
+@cli.command()
+def check_ledger() -> None:
+    """Print both sides of the ledger equation in satang, and exit with 1 if they differ."""
+    reconciliation = run_operation(reconcile_ledger)
+    typer.echo(reconciliation.model_dump_json(indent=2))
+    if not reconciliation.is_balanced:
+        sys.exit("The ledger is not balanced.")
+
+
+if __name__ == "__main__":
+    cli()

@@ -1,0 +1,154 @@
+from datetime import timedelta
+
+import pytest
+from sqlmodel import SQLModel
+
+from tests.applications.helpers import approve_application, submit_application
+from tests.auth.helpers import EMAIL, PHONE, sign_in
+from tests.bookings.helpers import (
+    create_booking,
+    create_completed_booking,
+    credit_wallet,
+    get_booking,
+)
+from tests.factories import create_user
+from tests.helpers import (
+    get_runtime,
+    open_socket,
+    read_error,
+    read_json,
+    run_periodic_jobs,
+)
+from tests.media.helpers import list_stored_files
+from tests.reports.helpers import create_report
+from tests.wallet.helpers import create_withdrawal, get_reconciliation
+
+
+def request_deletion(client, user):
+    return client.delete("/me", headers=user.headers)
+
+
+def delete_account(client, user):
+    response = request_deletion(client, user)
+    assert response.status_code == 204, response.text
+
+
+def list_tables_containing(client, text):
+    with get_runtime(client).engine.connect() as connection:
+        return [
+            table.name
+            for table in SQLModel.metadata.sorted_tables
+            if text in str([tuple(row) for row in connection.execute(table.select())])
+        ]
+
+
+@pytest.mark.parametrize("party", ["learner", "teacher"])
+def test_open_request_prevents_deletion(client, learner, teacher, party):
+    create_booking(client, learner, teacher)
+
+    response = request_deletion(client, {"learner": learner, "teacher": teacher}[party])
+
+    assert read_error(response) == (409, "account_has_open_lesson")
+
+
+def test_overdue_request_does_not_prevent_deletion(client, clock, learner, teacher):
+    create_booking(client, learner, teacher)
+    clock.advance_time(timedelta(hours=24))
+
+    assert request_deletion(client, learner).status_code == 204
+
+
+def test_open_report_on_a_lesson_prevents_deletion(client, learner, teacher):
+    booking = create_completed_booking(client, learner, teacher)
+    create_report(client, learner, "booking", booking["id"])
+
+    assert read_error(request_deletion(client, learner)) == (409, "account_has_open_report")
+
+
+def test_balance_prevents_deletion(client, learner):
+    credit_wallet(client, learner, 10_000)
+
+    assert read_error(request_deletion(client, learner)) == (409, "account_has_balance")
+
+
+def test_pending_withdrawal_prevents_deletion(client, learner):
+    credit_wallet(client, learner, 10_000)
+    create_withdrawal(client, learner, 10_000)
+
+    assert read_error(request_deletion(client, learner)) == (409, "account_has_pending_withdrawal")
+
+
+def test_cash_fee_debt_prevents_deletion(client, learner, teacher):
+    create_completed_booking(client, learner, teacher, paymentMethod="cash")
+
+    assert read_error(request_deletion(client, teacher)) == (409, "account_has_debt")
+
+
+def test_no_table_keeps_the_texts_of_a_deleted_learner(client, learner_with_history):
+    delete_account(client, learner_with_history)
+
+    assert list_tables_containing(client, "private") == []
+
+
+def test_no_table_keeps_the_texts_of_a_deleted_teacher(client, admin):
+    teacher = create_user(client, name="private name")
+    read_json(submit_application(client, teacher, bio="A private biography of a drum teacher."))
+    read_json(approve_application(client, admin, teacher))
+
+    delete_account(client, teacher)
+
+    assert list_tables_containing(client, "private") == []
+
+
+def test_deletion_keeps_the_ledger_totals(client, learner_with_history):
+    expected_reconciliation = get_reconciliation(client)
+
+    delete_account(client, learner_with_history)
+
+    assert get_reconciliation(client) == expected_reconciliation
+
+
+def test_review_of_a_deleted_learner_keeps_only_its_stars(client, teacher, learner_with_history):
+    delete_account(client, learner_with_history)
+
+    page = read_json(client.get(f"/teachers/{teacher.id}/reviews", headers=teacher.headers))
+    assert [(review["stars"], review["text"]) for review in page["items"]] == [(4, "")]
+
+
+def test_teacher_can_still_open_a_lesson_of_a_deleted_learner(client, learner, teacher):
+    booking = create_completed_booking(client, learner, teacher)
+
+    delete_account(client, learner)
+
+    assert get_booking(client, teacher, booking)["learner"]["name"] == ""
+
+
+def test_files_leave_the_disk(client, learner):
+    read_json(submit_application(client, learner))
+
+    delete_account(client, learner)
+    run_periodic_jobs(client)
+
+    assert list_stored_files(client) == []
+
+
+def test_deletion_revokes_the_token(client, learner):
+    delete_account(client, learner)
+
+    assert read_error(client.get("/me", headers=learner.headers)) == (401, "unauthenticated")
+
+
+def test_deletion_revokes_open_sockets(client, learner):
+    with open_socket(client, learner) as socket:
+        delete_account(client, learner)
+
+        assert socket.receive_json() == {"type": "session.revoked"}
+
+
+@pytest.mark.parametrize("identifier", [EMAIL, PHONE])
+def test_identifier_of_a_deleted_account_starts_a_new_one(client, identifier):
+    user = create_user(client, email=EMAIL, phone=PHONE)
+
+    delete_account(client, user)
+
+    assert sign_in(client, identifier)["user"]["id"] != user.id

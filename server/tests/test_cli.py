@@ -1,0 +1,54 @@
+import json
+
+import pytest
+from typer.testing import CliRunner
+
+from app.cli import cli
+from app.ledger.models import FeeEntry
+from tests.auth.helpers import EMAIL, sign_in
+from tests.bookings.helpers import create_completed_booking
+from tests.factories import create_user
+from tests.helpers import START_TIME, read_json, run_transaction
+from tests.settings import REQUIRED_VARIABLES
+
+
+@pytest.fixture
+def run_command(client, database_url):
+    runner = CliRunner(env=REQUIRED_VARIABLES | {"DATABASE_URL": database_url})
+    return lambda *arguments: runner.invoke(cli, arguments, catch_exceptions=False)
+
+
+def test_created_admin_signs_in_with_a_code(client, run_command):
+    run_command("create-admin", "Hana@Example.com")
+
+    assert sign_in(client, "hana@example.com")["user"]["role"] == "admin"
+
+
+@pytest.mark.parametrize("role", ["learner", "teacher"])
+def test_existing_account_becomes_an_admin(client, run_command, role):
+    user = create_user(client, email=EMAIL, role=role)
+
+    run_command("create-admin", EMAIL)
+
+    assert read_json(client.get("/me", headers=user.headers))["role"] == "admin"
+
+
+def test_invalid_email_is_refused_with_one_line(run_command):
+    result = run_command("create-admin", "hana")
+
+    assert (result.exit_code, result.output) == (1, "identifier is not a valid e-mail address\n")
+
+
+def test_balanced_ledger_exits_with_0(client, run_command, learner, teacher):
+    create_completed_booking(client, learner, teacher)
+
+    result = run_command("check-ledger")
+
+    assert (result.exit_code, json.loads(result.stdout)["allocatedSatang"]) == (0, 60_000)
+
+
+def test_unbalanced_ledger_exits_with_1(client, run_command):
+    unfunded_fee = FeeEntry(event_key="unfunded", amount_satang=1, created_at=START_TIME)
+    run_transaction(client, lambda transaction: transaction.session.add(unfunded_fee))
+
+    assert run_command("check-ledger").exit_code == 1
