@@ -1,6 +1,6 @@
 """Builds the application with the development integrations and routes."""
 
-from fastapi import FastAPI
+from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from app.clock import SystemClock
@@ -11,6 +11,7 @@ from dev.fakes import (
 )
 from dev.router import router
 from dev.settings import create_dev_settings
+from dev.simulator import run_simulator
 
 # The preview on this computer or on the local network. A public site gets no test login.
 PREVIEW_ORIGIN_PATTERN = (
@@ -23,6 +24,7 @@ def create_dev_app() -> FastAPI:
     app = create_app(create_dev_settings(), create_dev_integrations(SystemClock(), code_log))
     app.state.code_log = code_log
     app.include_router(router)
+    app.include_router(APIRouter(lifespan=run_simulator))
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=PREVIEW_ORIGIN_PATTERN,

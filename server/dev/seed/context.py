@@ -3,6 +3,7 @@
 from datetime import date, datetime, time, timedelta
 from pathlib import Path
 
+from app.addresses.schemas import SavedAddressInput
 from app.clock import get_bangkok_date, get_bangkok_midnight
 from app.media.models import MediaFile, MediaPurpose
 from app.runtime import Transaction
@@ -20,6 +21,7 @@ class SeedContext:
         self.transaction = transaction
         self.seed_time = transaction.now
         self.users: dict[str, User] = {}
+        self.addresses: dict[str, tuple[SavedAddressInput, ...]] = {}
         self.profiles: dict[str, TeacherProfile] = {}
         self.subjects: dict[str, dict[Subject, TeacherSubject]] = {}
 

@@ -11,8 +11,10 @@ from app.notifications.models import Notification
 from app.runtime import Runtime, Transaction
 from dev.fakes import CodeLog, create_dev_integrations
 from dev.seed.availability import seed_availability
+from dev.seed.bookings import seed_bookings
 from dev.seed.chats import seed_chats
 from dev.seed.context import SeedContext
+from dev.seed.history import seed_history
 from dev.seed.teachers import seed_applicants, seed_teachers
 from dev.seed.users import seed_users
 
@@ -37,6 +39,8 @@ def insert_seed(transaction: Transaction) -> None:
     seed_teachers(context)
     seed_applicants(context)
     seed_users(context)
+    seed_history(context)
+    seed_bookings(context)
     seed_availability(context)
     seed_chats(context)
     mark_old_notifications_read(context)

@@ -49,7 +49,7 @@ class TeacherRecord(ProfileRecord):
     schedule: str
     portfolio: list[str]
     review_count_by_stars: dict[int, int]
-    unreviewed_lesson_count: int = 0
+    repeat_lesson_count: int = 0
 
 
 class ApplicantRecord(ProfileRecord):

@@ -42,6 +42,7 @@ def create_user(context: SeedContext, record: UserRecord) -> User:
     transaction.session.add(user)
     transaction.session.flush()
     context.users[record.key] = user
+    context.addresses[record.key] = record.addresses
 
     avatar = context.upload_asset(user, MediaPurpose.AVATAR, f"avatars/{record.key}.png")
     replace_avatar(transaction, user, avatar.key)

@@ -3,12 +3,16 @@
 from fastapi import APIRouter, Request
 from pydantic import ConfigDict
 from pydantic.alias_generators import to_snake
-from sqlmodel import or_, select
+from sqlmodel import desc, or_, select
 
 from app.auth.sessions import issue_token
+from app.database import generate_id
 from app.dependencies import RuntimeDep, TransactionDep
 from app.errors import NotFoundError
+from app.integrations.protocols import BankTransfer
 from app.languages import Language
+from app.payments.models import Payment
+from app.payments.polling import poll_payments
 from app.registry import PERIODIC_JOBS
 from app.schemas import ApiModel, Instant
 from app.teachers.models import Subject
@@ -29,6 +33,10 @@ class ResetInput(ApiModel):
 
 class ClockInput(ApiModel):
     time: Instant
+
+
+class PayerInput(ApiModel):
+    payer_id: str
 
 
 class FactoryInput(ApiModel):
@@ -110,6 +118,23 @@ def create_token(transaction: TransactionDep, body: LoginInput) -> UserSession:
     if user is None:
         raise NotFoundError(f"identifier={body.identifier!r} has no account")
     return UserSession(id=user.id, name=user.name, token=issue_token(transaction, user.id))
+
+
+def get_latest_payment(transaction, payer_id):
+    statement = select(Payment).where(Payment.payer_id == payer_id).order_by(desc(Payment.id))
+    payment = transaction.session.exec(statement).first()
+    if payment is None:
+        raise NotFoundError(f"{payer_id=} has no payment")
+    return payment
+
+
+@router.post("/payments/confirm")
+async def confirm_payment(runtime: RuntimeDep, body: PayerInput):
+    """Pay at the bank, then poll it in place of the paused periodic job."""
+    payment = await runtime.run_transaction(get_latest_payment, body.payer_id)
+    transfer = BankTransfer(generate_id(), payment.amount_satang)
+    runtime.integrations.payment_provider.add_transfer(payment.reference, transfer)
+    await poll_payments(runtime, {payment.id: payment.reference})
 
 
 @router.get("/pushes")
