@@ -159,7 +159,9 @@ def create_showcase_booking(context: SeedContext, record: BookingRecord) -> None
     transaction = context.transaction
     booking = request_booking(context, record)
     for status in list_statuses_after_request(record):
-        apply_status(context, record, booking, status)
+        # Acceptance alone makes a booking `paid` when wallet credit covers it.
+        if booking.status != status:
+            apply_status(context, record, booking, status)
 
     context.set_time(booking.end_at + FEEDBACK_DELAY)
     if record.note is not None:

@@ -15,6 +15,7 @@ from dev.seed.bookings import seed_bookings
 from dev.seed.chats import seed_chats
 from dev.seed.context import SeedContext
 from dev.seed.history import seed_history
+from dev.seed.staff_queues import seed_reports, seed_withdrawals
 from dev.seed.teachers import seed_applicants, seed_teachers
 from dev.seed.users import seed_users
 
@@ -43,6 +44,8 @@ def insert_seed(transaction: Transaction) -> None:
     seed_bookings(context)
     seed_availability(context)
     seed_chats(context)
+    seed_withdrawals(context)
+    seed_reports(context)
     mark_old_notifications_read(context)
 
 
