@@ -1,9 +1,9 @@
 from fastapi import APIRouter
 
-from app.auth.dependencies import CurrentTeacher
 from app.availability import service
 from app.availability.schemas import Availability, AvailabilityInput
 from app.dependencies import TransactionDep
+from app.teachers.dependencies import CurrentTeacher
 
 router = APIRouter(tags=["availability"])
 

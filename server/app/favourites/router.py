@@ -1,4 +1,4 @@
-"""Adds and removes favourites. `GET /favourites` is in the search package, which builds its rows."""
+"""Adds and removes favourites. `GET /favourites` is in `app.search`, which builds its rows."""
 
 from http import HTTPStatus
 
@@ -7,7 +7,7 @@ from fastapi import APIRouter
 from app.auth.dependencies import CurrentUser
 from app.dependencies import TransactionDep
 from app.favourites import service
-from app.reviews.router import TeacherIdPath
+from app.teachers.visibility import TeacherIdPath
 
 router = APIRouter(tags=["favourites"])
 

@@ -7,12 +7,11 @@ from app.dependencies import TransactionDep
 from app.pagination import CursorQuery, Page
 from app.reviews import service
 from app.reviews.schemas import BookingReview, ReviewInput, TeacherReview
-from app.teachers.service import get_bookable_teacher
+from app.teachers.visibility import VisibleTeacher
 
 router = APIRouter(tags=["reviews"])
 
 BookingIdPath = Annotated[str, Path(alias="bookingId")]
-TeacherIdPath = Annotated[str, Path(alias="teacherId")]
 
 
 @router.get("/bookings/{bookingId}/review")
@@ -33,11 +32,6 @@ def save_booking_review(
 
 @router.get("/teachers/{teacherId}/reviews")
 def list_teacher_reviews(
-    user: CurrentUser,
-    transaction: TransactionDep,
-    teacher_id: TeacherIdPath,
-    cursor: CursorQuery = None,
+    transaction: TransactionDep, profile: VisibleTeacher, cursor: CursorQuery = None
 ) -> Page[TeacherReview]:
-    if teacher_id != user.id:
-        get_bookable_teacher(transaction, teacher_id)
-    return service.list_teacher_reviews(transaction, teacher_id, cursor)
+    return service.list_teacher_reviews(transaction, profile.user_id, cursor)

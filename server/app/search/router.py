@@ -1,3 +1,54 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from app.auth.dependencies import CurrentUser
+from app.dependencies import TransactionDep
+from app.pagination import Page
+from app.search import service
+from app.search.schemas import (
+    FavouritesQuery,
+    OriginQuery,
+    SlotCalendar,
+    SlotCalendarQuery,
+    TeacherDetail,
+    TeacherListItem,
+    TeacherSearchQuery,
+)
+from app.teachers.visibility import VisibleTeacher
 
 router = APIRouter(tags=["search"])
+
+
+@router.get("/teachers")
+def search_teachers(
+    user: CurrentUser, transaction: TransactionDep, search: Annotated[TeacherSearchQuery, Query()]
+) -> Page[TeacherListItem]:
+    return service.search_teachers(transaction, user, search)
+
+
+@router.get("/teachers/{teacherId}")
+def get_teacher(
+    user: CurrentUser,
+    transaction: TransactionDep,
+    profile: VisibleTeacher,
+    query: Annotated[OriginQuery, Query()],
+) -> TeacherDetail:
+    return service.load_teacher_detail(transaction, user, profile, query.origin)
+
+
+@router.get("/teachers/{teacherId}/slots")
+def get_teacher_slots(
+    user: CurrentUser,
+    transaction: TransactionDep,
+    profile: VisibleTeacher,
+    query: Annotated[SlotCalendarQuery, Query()],
+) -> SlotCalendar:
+    return service.load_slot_calendar(transaction, user, profile.user_id, query)
+
+
+@router.get("/favourites")
+def list_favourites(
+    user: CurrentUser, transaction: TransactionDep, query: Annotated[FavouritesQuery, Query()]
+) -> Page[TeacherListItem]:
+    return service.list_favourites(transaction, user, query)

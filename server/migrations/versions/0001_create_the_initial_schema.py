@@ -1382,6 +1382,22 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "teacher_name_suffixes",
+        sa.Column("teacher_id", sa.String(length=32), nullable=False),
+        sa.Column("suffix", sa.String(length=80), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"],
+            ["teacher_profiles.user_id"],
+            name=op.f("fk_teacher_name_suffixes_teacher_id"),
+        ),
+        sa.PrimaryKeyConstraint("teacher_id", "suffix"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_teacher_name_suffixes_suffix"), "teacher_name_suffixes", ["suffix"], unique=False
+    )
+    op.create_table(
         "teacher_subjects",
         sa.Column("id", sa.String(length=32), nullable=False),
         sa.Column("teacher_id", sa.String(length=32), nullable=False),

@@ -1,0 +1,131 @@
+import datetime
+from typing import Annotated, Self
+
+from pydantic import Field, model_validator
+
+from app.bookings.models import PaymentMethod
+from app.bookings.slots_rules import LessonDuration
+from app.geo import GeoPoint, Latitude, Longitude
+from app.languages import Language
+from app.pagination import CursorQuery
+from app.reviews.schemas import MAX_STARS
+from app.schemas import SUPPORTED_YEARS, ApiModel, EntityId
+from app.teachers.models import Subject
+from app.teachers.schemas import PortfolioItemView, TeachingHistoryEntry
+from app.users.models import NAME_MAX_LENGTH
+from app.users.schemas import UserSummary
+
+DEFAULT_SEARCH_RADIUS_KM = 10
+MAX_SEARCH_RADIUS_KM = 50
+MAX_PRICE_BOUND_SATANG = 1_000_000_000
+MAX_CALENDAR_DAY_COUNT = 366
+
+PriceBound = Annotated[int, Field(ge=0, le=MAX_PRICE_BOUND_SATANG)]
+
+
+class TeacherSearchQuery(GeoPoint):
+    radius_km: float = Field(default=DEFAULT_SEARCH_RADIUS_KM, ge=1, le=MAX_SEARCH_RADIUS_KM)
+    subject: Subject | None = None
+    min_price_satang: PriceBound = 0
+    max_price_satang: PriceBound = MAX_PRICE_BOUND_SATANG
+    min_rating: float = Field(default=0, ge=0, le=MAX_STARS)
+    language: Language | None = None
+    query: str = Field(default="", max_length=NAME_MAX_LENGTH, description="Part of a name.")
+    cursor: CursorQuery = None
+
+    @model_validator(mode="after")
+    def validate_price_order(self) -> Self:
+        if self.min_price_satang > self.max_price_satang:
+            raise ValueError(
+                f"minPriceSatang={self.min_price_satang} is above "
+                f"maxPriceSatang={self.max_price_satang}"
+            )
+        return self
+
+
+class OriginQuery(ApiModel):
+    """The caller's position, if they have one, from which distances are measured."""
+
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+
+    @model_validator(mode="after")
+    def validate_coordinate_pair(self) -> Self:
+        if (self.lat is None) != (self.lng is None):
+            raise ValueError("lat and lng must be both set or both omitted")
+        return self
+
+    @property
+    def origin(self) -> GeoPoint | None:
+        if self.lat is None or self.lng is None:
+            return None
+        return GeoPoint(lat=self.lat, lng=self.lng)
+
+
+class FavouritesQuery(OriginQuery):
+    cursor: CursorQuery = None
+
+
+class SlotCalendarQuery(ApiModel):
+    from_date: datetime.date
+    to_date: datetime.date = Field(description="Inclusive.")
+    duration_min: LessonDuration
+    booking_id: EntityId | None = Field(
+        default=None, description="The caller's booking that is being rescheduled."
+    )
+
+    @model_validator(mode="after")
+    def validate_date_range(self) -> Self:
+        day_count = (self.to_date - self.from_date).days + 1
+        if not 1 <= day_count <= MAX_CALENDAR_DAY_COUNT:
+            raise ValueError(f"{day_count=} is not between 1 and {MAX_CALENDAR_DAY_COUNT=}")
+        if self.from_date.year not in SUPPORTED_YEARS:
+            raise ValueError(f"fromDate={self.from_date} is outside {SUPPORTED_YEARS=}")
+        return self
+
+
+class OfferedSubject(ApiModel):
+    id: str
+    subject: Subject
+    price_per_hour_satang: int
+
+
+class TeacherListItem(UserSummary):
+    subjects: list[OfferedSubject]
+    price_per_hour_satang: int = Field(
+        description="The lowest price among the subjects that match the search."
+    )
+    rating_avg: float = Field(description="0 while ratingCount is 0.")
+    rating_count: int
+    years_teaching: int
+    languages: list[Language]
+    location: GeoPoint
+    radius_km: int = Field(description="How far from location the teacher travels.")
+    distance_km: float | None = Field(description="Null if the request has no lat and lng.")
+    is_within_travel_radius: bool | None = Field(description="Null if distanceKm is null.")
+    is_favourite: bool
+    next_slot_at: datetime.datetime | None = Field(
+        description="The first free start for one hour; null if the next 90 days have none."
+    )
+
+
+class TeacherDetail(TeacherListItem):
+    bio: str
+    completed_lesson_count: int
+    teaching_history: list[TeachingHistoryEntry]
+    portfolio: list[PortfolioItemView]
+    payment_methods: list[PaymentMethod] = Field(
+        description="The methods with which a lesson can be requested now. May be empty."
+    )
+    is_blocked: bool = Field(description="Whether the caller has blocked the teacher.")
+
+
+class SlotDay(ApiModel):
+    date: datetime.date
+    start_times: list[datetime.datetime]
+
+
+class SlotCalendar(ApiModel):
+    days: list[SlotDay] = Field(
+        description="Every requested Bangkok date, also those with no slot."
+    )

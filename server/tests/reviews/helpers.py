@@ -1,0 +1,24 @@
+from tests.helpers import read_json
+from tests.search.helpers import get_teacher
+from tests.slots.helpers import insert_booking
+
+
+def put_review(client, user, booking_id, *, stars=5, text=""):
+    body = {"stars": stars, "text": text}
+    return client.put(f"/bookings/{booking_id}/review", json=body, headers=user.headers)
+
+
+def create_review(client, learner, teacher, **body):
+    """Review a new completed booking and return the review."""
+    booking_id = insert_booking(client, learner, teacher, status="completed")
+    return read_json(put_review(client, learner, booking_id, **body))
+
+
+def get_teacher_reviews(client, user, teacher, **params):
+    return client.get(f"/teachers/{teacher.id}/reviews", params=params, headers=user.headers)
+
+
+def get_rating(client, teacher):
+    """Return the average and the count that the teacher's profile shows."""
+    profile = read_json(get_teacher(client, teacher, teacher))
+    return profile["ratingAvg"], profile["ratingCount"]

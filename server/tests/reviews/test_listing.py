@@ -1,0 +1,57 @@
+from app.reviews.service import hide_review
+from tests.factories import create_teacher
+from tests.helpers import START_TIME, read_error, read_json, run_transaction
+from tests.reviews.helpers import create_review, get_teacher_reviews
+from tests.search.helpers import update_user
+
+
+def list_review_texts(client, user, teacher, **params):
+    page = read_json(get_teacher_reviews(client, user, teacher, **params))
+    return [item["text"] for item in page["items"]]
+
+
+def test_listed_review_has_its_author_subject_and_date(client, learner, other_learner, teacher):
+    review = create_review(client, learner, teacher, stars=4, text="Clear and kind")
+
+    page = read_json(get_teacher_reviews(client, other_learner, teacher))
+
+    assert page["items"] == [
+        {
+            "id": review["id"],
+            "stars": 4,
+            "text": "Clear and kind",
+            "subject": "piano",
+            "createdAt": "2027-02-26T02:00:00Z",
+            "author": {"id": learner.id, "name": "Hana", "avatarUrl": None},
+        }
+    ]
+
+
+def test_reviews_are_paged_by_twenty_newest_first(client, learner, teacher):
+    for index in range(21):
+        create_review(client, learner, teacher, text=f"Lesson {index}")
+
+    cursor = read_json(get_teacher_reviews(client, learner, teacher))["nextCursor"]
+
+    assert list_review_texts(client, learner, teacher, cursor=cursor) == ["Lesson 0"]
+
+
+def test_reviews_of_other_teachers_are_not_listed(client, learner, teacher):
+    create_review(client, learner, create_teacher(client))
+
+    assert list_review_texts(client, learner, teacher) == []
+
+
+def test_hidden_review_is_not_listed(client, learner, teacher):
+    create_review(client, learner, teacher, text="Visible")
+    review = create_review(client, learner, teacher, text="Hidden")
+
+    run_transaction(client, hide_review, review["id"])
+
+    assert list_review_texts(client, learner, teacher) == ["Visible"]
+
+
+def test_reviews_of_a_suspended_teacher_are_not_found(client, learner, teacher):
+    update_user(client, teacher, suspended_at=START_TIME)
+
+    assert read_error(get_teacher_reviews(client, learner, teacher)) == (404, "not_found")

@@ -1,0 +1,25 @@
+from app.users.service import get_user
+from tests.factories import BANGKOK_CENTER
+from tests.helpers import read_json, run_transaction
+
+
+def search_teachers(client, user, **params):
+    return client.get("/teachers", params=BANGKOK_CENTER | params, headers=user.headers)
+
+
+def search_items(client, user, **params):
+    return read_json(search_teachers(client, user, **params))["items"]
+
+
+def search_names(client, user, **params):
+    return [item["name"] for item in search_items(client, user, **params)]
+
+
+def get_teacher(client, user, teacher, **params):
+    return client.get(f"/teachers/{teacher.id}", params=params, headers=user.headers)
+
+
+def update_user(client, user, **columns):
+    run_transaction(
+        client, lambda transaction: get_user(transaction, user.id).sqlmodel_update(columns)
+    )

@@ -1,0 +1,112 @@
+from datetime import timedelta
+
+import pytest
+
+from app.bookings.slots import SlotTakenError, ensure_slot_free
+from tests.availability.helpers import MONDAY, build_blocked_day, build_rule, put_availability
+from tests.factories import ALL_HOURS, create_teacher
+from tests.helpers import START_TIME, parse_bangkok_time, read_error, run_transaction
+from tests.slots.helpers import get_slots, insert_booking, list_slot_times
+
+
+def check_one_hour_slot(client, teacher, start):
+    run_transaction(client, ensure_slot_free, teacher.id, parse_bangkok_time(start), 60)
+
+
+@pytest.mark.parametrize("status", ["accepted", "paid", "travelling", "arrived", "teaching"])
+def test_lesson_occupies_its_time_and_the_buffer(client, learner, teacher, status):
+    insert_booking(client, learner, teacher, start="2027-03-01 10:00", status=status)
+
+    assert list_slot_times(client, learner, teacher) == ["11:30", "12:00", "12:30", "13:00"]
+
+
+def test_requests_and_final_bookings_hold_no_slot(client, learner, teacher):
+    for status in ["requested", "completed", "declined", "cancelled", "expired"]:
+        insert_booking(client, learner, teacher, start="2027-03-01 10:00", status=status)
+
+    assert "10:00" in list_slot_times(client, learner, teacher)
+
+
+def test_candidate_needs_its_own_buffer_before_a_lesson(client, learner, teacher):
+    put_availability(client, teacher, rules=[build_rule(MONDAY, "10:00", "16:00")])
+    insert_booking(client, learner, teacher, start="2027-03-01 12:00")
+
+    times = list_slot_times(client, learner, teacher)
+
+    assert times == ["10:00", "10:30", "13:30", "14:00", "14:30", "15:00"]
+
+
+def test_lesson_of_another_teacher_holds_no_slot(client, learner, teacher):
+    insert_booking(client, learner, create_teacher(client), start="2027-03-01 10:00")
+
+    assert "10:00" in list_slot_times(client, learner, teacher)
+
+
+def test_lessons_on_the_neighbouring_dates_limit_the_day(client, learner):
+    teacher = create_teacher(client, rules=ALL_HOURS)
+    insert_booking(client, learner, teacher, start="2027-02-28 23:30", duration_min=240)
+    insert_booking(client, learner, teacher, start="2027-03-02 03:30")
+
+    times = list_slot_times(client, learner, teacher, "2027-03-01", durationMin=240)
+
+    assert (times[0], times[-1]) == ("04:00", "23:00")
+
+
+@pytest.mark.parametrize(("elapsed_min", "expected_first_time"), [(14, "11:30"), (15, "10:00")])
+def test_unpaid_booking_holds_its_slot_until_its_deadline(
+    client, clock, learner, teacher, elapsed_min, expected_first_time
+):
+    insert_booking(client, learner, teacher, expires_at=START_TIME + timedelta(minutes=15))
+
+    clock.set_time(START_TIME + timedelta(minutes=elapsed_min))
+
+    assert list_slot_times(client, learner, teacher)[0] == expected_first_time
+
+
+def test_booking_being_rescheduled_does_not_conflict_with_itself(client, learner, teacher):
+    booking_id = insert_booking(client, learner, teacher, start="2027-03-01 10:00")
+    insert_booking(client, learner, teacher, start="2027-03-01 12:00")
+
+    assert list_slot_times(client, learner, teacher, bookingId=booking_id) == ["10:00", "10:30"]
+    assert list_slot_times(client, teacher, teacher, bookingId=booking_id) == ["10:00", "10:30"]
+
+
+def test_booking_id_of_another_learner_is_not_found(client, learner, other_learner, teacher):
+    booking_id = insert_booking(client, learner, teacher)
+
+    response = get_slots(client, other_learner, teacher, bookingId=booking_id)
+
+    assert read_error(response) == (404, "not_found")
+
+
+def test_booking_id_of_another_teacher_is_not_found(client, learner, teacher):
+    booking_id = insert_booking(client, learner, create_teacher(client))
+
+    response = get_slots(client, learner, teacher, bookingId=booking_id)
+
+    assert read_error(response) == (404, "not_found")
+
+
+def test_slot_check_refuses_a_start_until_the_buffer_ends(client, learner, teacher):
+    insert_booking(client, learner, teacher, start="2027-03-01 10:00")
+
+    with pytest.raises(SlotTakenError):
+        check_one_hour_slot(client, teacher, "2027-03-01 11:00")
+    check_one_hour_slot(client, teacher, "2027-03-01 11:30")
+
+
+def test_slot_check_refuses_a_blocked_bangkok_date(client, teacher):
+    put_availability(
+        client,
+        teacher,
+        rules=[build_rule(MONDAY, "05:00", "14:00")],
+        exceptions=[build_blocked_day("2027-03-01")],
+    )
+
+    with pytest.raises(SlotTakenError):
+        check_one_hour_slot(client, teacher, "2027-03-01 05:00")
+
+
+def test_slot_check_refuses_a_start_off_the_grid(client, teacher):
+    with pytest.raises(SlotTakenError):
+        check_one_hour_slot(client, teacher, "2027-03-01 10:15")
