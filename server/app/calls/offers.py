@@ -1,12 +1,12 @@
 """Starts calls."""
 
+from app.bookings.queries import has_accepted_booking
 from app.calls.errors import AlreadyInCallError, CallNotAllowedError
 from app.calls.events import CallIncomingEvent, CallRingingEvent
 from app.calls.frames import CallOfferFrame
 from app.calls.models import Call, CallParticipant
 from app.calls.state import RING_TIMEOUT, apply_deadline, end_call, list_open_calls
 from app.calls.views import build_call_detail
-from app.chat.lessons import has_accepted_booking
 from app.chat.membership import ensure_contactable, get_own_conversation
 from app.chat.messages import enforce_message_rate_limit
 from app.chat.models import CallKind, CallOutcome

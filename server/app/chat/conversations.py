@@ -1,11 +1,13 @@
 """Opens, describes and lists conversations."""
 
-from sqlmodel import col, select, tuple_
+from sqlmodel import col, exists, select, tuple_
 
 from app.blocks.service import list_blocker_ids
+from app.bookings.lists import find_next_booking
+from app.bookings.models import OPEN_STATUSES
+from app.bookings.queries import build_pair_condition, has_accepted_booking
 from app.chat.errors import ConversationNotAllowedError
 from app.chat.history import build_chat_messages
-from app.chat.lessons import find_next_lesson, has_accepted_booking, has_shared_booking
 from app.chat.membership import ensure_contactable, load_members
 from app.chat.models import Conversation, ConversationMember, Message
 from app.chat.schemas import (
@@ -17,7 +19,8 @@ from app.chat.schemas import (
 )
 from app.pagination import Page, PageOrder, fetch_page
 from app.runtime import Transaction
-from app.users.models import Role, User
+from app.teachers.models import TeacherProfile, TeacherStatus
+from app.users.models import User
 from app.users.service import get_user, load_user_summaries, lock_users
 
 LATEST_ACTIVITY_FIRST = PageOrder(
@@ -41,7 +44,8 @@ def open_conversation(transaction: Transaction, user: User, other_user_id: str) 
     if conversation and load_members(transaction, conversation.id)[user.id].last_sequence > 0:
         return conversation
 
-    if other_user.role == Role.TEACHER:
+    profile = transaction.session.get(TeacherProfile, other_user.id)
+    if profile is not None and profile.status == TeacherStatus.APPROVED:
         learner, teacher = user, other_user
     elif has_shared_booking(transaction, user.id, other_user.id):
         learner, teacher = other_user, user
@@ -56,6 +60,11 @@ def open_conversation(transaction: Transaction, user: User, other_user_id: str) 
         )
         insert_conversation(transaction, conversation)
     return conversation
+
+
+def has_shared_booking(transaction: Transaction, user_id: str, other_user_id: str) -> bool:
+    statement = select(exists().where(build_pair_condition(user_id, other_user_id)))
+    return transaction.session.exec(statement).one()
 
 
 def insert_conversation(transaction: Transaction, conversation: Conversation) -> None:
@@ -78,7 +87,8 @@ def build_conversation_detail(
     other_user = get_user(transaction, conversation.get_other_user_id(user.id))
     members = load_members(transaction, conversation.id)
     blocker_ids = list_blocker_ids(transaction, user.id, other_user.id)
-    next_lesson = find_next_lesson(transaction, user.id, other_user.id)
+    pair_condition = build_pair_condition(user.id, other_user.id)
+    next_lesson = find_next_booking(transaction, pair_condition, OPEN_STATUSES)
     can_send = other_user.is_active and not blocker_ids
     return ConversationDetail(
         id=conversation.id,

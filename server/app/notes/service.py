@@ -1,9 +1,10 @@
-from sqlmodel import col, or_, select
+from sqlmodel import col, delete, or_, select, update
 
 from app.blocks.service import list_blocker_ids
-from app.bookings.models import Booking, BookingStatus
+from app.bookings.models import Booking, Party
+from app.bookings.queries import ensure_party, get_own_booking
+from app.bookings.rules import accepts_lesson_note
 from app.chat.membership import ensure_contactable
-from app.errors import ForbiddenError, NotFoundError
 from app.media.models import MediaPurpose
 from app.media.service import load_media_views, release_files, replace_files
 from app.notes.errors import LessonNoteNotAllowedError
@@ -18,30 +19,22 @@ from app.runtime import Transaction
 from app.users.models import User
 from app.users.service import get_user, load_user_summaries, lock_users
 
-EDITABLE_STATUSES = (BookingStatus.TEACHING, BookingStatus.COMPLETED)
 NEWEST_FIRST = PageOrder(col(LessonNote.created_at), col(LessonNote.booking_id), descending=True)
-
-
-def get_own_booking(transaction: Transaction, user: User, booking_id: str) -> Booking:
-    booking = transaction.session.get(Booking, booking_id)
-    if booking is None or user.id not in (booking.learner_id, booking.teacher_id):
-        raise NotFoundError(f"{booking_id=} is not a booking of the caller")
-    return booking
 
 
 def save_lesson_note(
     transaction: Transaction, teacher: User, booking_id: str, note_input: LessonNoteInput
 ) -> BookingNote:
     booking = get_own_booking(transaction, teacher, booking_id)
-    if teacher.id != booking.teacher_id:
-        raise ForbiddenError(f"only the teacher of {booking_id=} can write its note")
+    ensure_party(booking, teacher, Party.TEACHER)
     users = lock_users(transaction, booking.learner_id, booking.teacher_id)
     transaction.session.refresh(booking)
-    if booking.status not in EDITABLE_STATUSES:
+    if not accepts_lesson_note(booking):
         raise LessonNoteNotAllowedError(f"status={booking.status} is not teaching or completed")
     ensure_contactable(transaction, teacher, users[booking.learner_id])
 
-    note = transaction.session.get(LessonNote, booking.id) or LessonNote(
+    # The row lock excludes the translation task, which does not lock the users.
+    note = transaction.session.get(LessonNote, booking.id, with_for_update=True) or LessonNote(
         booking_id=booking.id,
         learner_id=booking.learner_id,
         teacher_id=booking.teacher_id,
@@ -49,6 +42,7 @@ def save_lesson_note(
         updated_at=transaction.now,
     )
     update_note(transaction, note, note_input)
+    booking.has_note = True
     return BookingNote(note=build_note_details(transaction, [note])[0], can_edit=True)
 
 
@@ -88,7 +82,7 @@ def get_booking_note(transaction: Transaction, user: User, booking_id: str) -> B
     note = transaction.session.get(LessonNote, booking.id)
     can_edit = (
         user.id == booking.teacher_id
-        and booking.status in EDITABLE_STATUSES
+        and accepts_lesson_note(booking)
         and get_user(transaction, booking.learner_id).is_active
         and not list_blocker_ids(transaction, booking.learner_id, booking.teacher_id)
     )
@@ -134,6 +128,10 @@ def erase_note_data(transaction: Transaction, user_id: str) -> None:
     statement = select(LessonNote).where(
         or_(LessonNote.learner_id == user_id, LessonNote.teacher_id == user_id)
     )
-    for note in transaction.session.exec(statement).all():
-        release_files(transaction, note.file_keys)
-        transaction.session.delete(note)
+    notes = transaction.session.exec(statement).all()
+    booking_ids = [note.booking_id for note in notes]
+    release_files(transaction, [key for note in notes for key in note.file_keys])
+    transaction.session.exec(delete(LessonNote).where(col(LessonNote.booking_id).in_(booking_ids)))
+    transaction.session.exec(
+        update(Booking).where(col(Booking.id).in_(booking_ids)).values(has_note=False)
+    )

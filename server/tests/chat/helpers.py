@@ -26,6 +26,14 @@ def get_message_page(client, user, conversation_id, **params):
     return read_json(client.get(path, params=params, headers=user.headers))
 
 
+def list_message_pages(client, user, conversation_id, **params):
+    """Follow `nextCursor` to the end, and return the items of each page."""
+    pages = [get_message_page(client, user, conversation_id, **params)]
+    while cursor := pages[-1]["nextCursor"]:
+        pages.append(get_message_page(client, user, conversation_id, cursor=cursor, **params))
+    return [page["items"] for page in pages]
+
+
 def list_messages(client, user, conversation_id):
     return get_message_page(client, user, conversation_id)["items"]
 

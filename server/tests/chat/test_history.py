@@ -1,11 +1,9 @@
-from tests.chat.helpers import get_message_page, insert_messages
+from tests.chat.helpers import get_message_page, insert_messages, list_message_pages
 
 
 def list_sequences_by_page(client, user, conversation_id, **params):
-    pages = [get_message_page(client, user, conversation_id, **params)]
-    while cursor := pages[-1]["nextCursor"]:
-        pages.append(get_message_page(client, user, conversation_id, cursor=cursor, **params))
-    return [[message["sequence"] for message in page["items"]] for page in pages]
+    pages = list_message_pages(client, user, conversation_id, **params)
+    return [[message["sequence"] for message in page] for page in pages]
 
 
 def test_history_is_paged_by_fifty_newest_first(client, learner, conversation_id):

@@ -1,0 +1,66 @@
+import subprocess
+from datetime import UTC, datetime, timedelta
+
+import pytest
+
+from tests.bookings.helpers import create_accepted_booking
+from tests.calls.helpers import get_ice_servers
+from tests.helpers import read_json
+from tests.integration.processes import BASE_PORT, run_process
+from tests.settings import create_test_settings
+
+pytestmark = pytest.mark.integration
+
+TURN_PORT = BASE_PORT + 4
+MIN_RELAY_PORT = BASE_PORT + 5
+MAX_RELAY_PORT = BASE_PORT + 9
+TURN_SECRET = "test-turn-secret-0123456789-abcdefghij"
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    turn_url = f"turn:127.0.0.1:{TURN_PORT}"
+    return create_test_settings(database_url, tmp_path, turn_url=turn_url, turn_secret=TURN_SECRET)
+
+
+@pytest.fixture(autouse=True)
+def coturn(tmp_path):
+    command = [
+        "turnserver",
+        *("-n", "--no-cli", "--no-tls", "--no-dtls", "--no-rfc5780", "--log-file=stdout"),
+        *("--listening-ip=127.0.0.1", f"--listening-port={TURN_PORT}", "--allow-loopback-peers"),
+        *("--relay-ip=127.0.0.1", f"--min-port={MIN_RELAY_PORT}", f"--max-port={MAX_RELAY_PORT}"),
+        *("--use-auth-secret", f"--static-auth-secret={TURN_SECRET}", "--realm=example.com"),
+        *(f"--pidfile={tmp_path / 'coturn.pid'}", f"--userdb={tmp_path / 'coturn.db'}"),
+    ]
+    with run_process(command, ports=[TURN_PORT], log_path=tmp_path / "coturn.log"):
+        yield
+
+
+def relay_packets(client, user, conversation_id):
+    """Send packets between two TURN clients with the issued credentials; return the report."""
+    [ice_server] = read_json(get_ice_servers(client, user, conversation_id))["iceServers"]
+    command = [
+        "turnutils_uclient",
+        *("-y", "-c", "-n", "1", "-L", "127.0.0.1", "-p", str(TURN_PORT)),
+        *("-u", ice_server["username"], "-w", ice_server["credential"], "127.0.0.1"),
+    ]
+    return subprocess.run(command, capture_output=True, text=True, timeout=60).stdout
+
+
+def test_coturn_relays_with_the_issued_credentials(
+    client, clock, learner, teacher, conversation_id
+):
+    create_accepted_booking(client, learner, teacher)
+    clock.set_time(datetime.now(UTC))
+
+    assert "Total lost packets 0" in relay_packets(client, learner, conversation_id)
+
+
+def test_coturn_refuses_credentials_older_than_an_hour(
+    client, clock, learner, teacher, conversation_id
+):
+    create_accepted_booking(client, learner, teacher)
+    clock.set_time(datetime.now(UTC) - timedelta(minutes=61))
+
+    assert "Cannot complete Allocation" in relay_packets(client, learner, conversation_id)

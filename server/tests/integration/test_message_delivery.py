@@ -1,0 +1,120 @@
+"""Two apps exchange messages with a real server process, over sockets that keep dropping."""
+
+import json
+import random
+import sys
+
+import httpx2
+import pytest
+from websockets.sync.client import connect
+
+from tests.chat.helpers import list_message_pages
+from tests.integration.processes import BASE_PORT, run_process
+
+pytestmark = pytest.mark.integration
+
+API_PORT = BASE_PORT + 2
+MAX_BURST_SIZE = 8
+
+
+class SimulatedApp:
+    """Keeps an outbox and a thread, as the docstring of app.chat describes."""
+
+    def __init__(self, user, conversation_id, message_count):
+        self.user = user
+        self.conversation_id = conversation_id
+        self.texts = [f"{user.name} {index}" for index in range(message_count)]
+        self.outbox = list(self.texts)
+        self.thread = []
+
+    def connect(self):
+        self.connection = connect(f"ws://127.0.0.1:{API_PORT}/ws", max_queue=None)
+        self.connection.send(json.dumps({"type": "auth", "token": self.user.token}))
+        assert json.loads(self.connection.recv()) == {"type": "auth.ok"}
+
+    def catch_up(self, api):
+        pages = list_message_pages(
+            api, self.user, self.conversation_id, afterSequence=len(self.thread)
+        )
+        self.thread += reversed([message for page in pages for message in page])
+
+    def send_messages(self, message_count):
+        for text in self.outbox[:message_count]:
+            frame = {"conversationId": self.conversation_id, "clientMessageId": text, "text": text}
+            self.connection.send(json.dumps({"type": "message.send", **frame}))
+
+    def receive_acknowledgements(self, acknowledgement_count):
+        remaining_count = max(0, len(self.outbox) - acknowledgement_count)
+        while len(self.outbox) > remaining_count:
+            event = json.loads(self.connection.recv())
+            assert event["type"] != "error", event
+            if event["type"] == "message.new":
+                self.store_message(event["message"])
+
+    def store_message(self, message):
+        if message["clientMessageId"] in self.outbox:
+            self.outbox.remove(message["clientMessageId"])
+        if message["sequence"] == len(self.thread) + 1:
+            self.thread.append(message)
+
+    def drop_connection(self):
+        """Close the TCP connection without a close frame."""
+        self.connection.close_socket()
+
+
+def exchange_burst(apps, api, random_source):
+    """Connect, send several messages each, and return before all of them are acknowledged."""
+    burst_size = random_source.randint(2, MAX_BURST_SIZE)
+    for app in apps:
+        app.connect()
+        app.catch_up(api)
+    for app in apps:
+        app.send_messages(burst_size)
+    for app in apps:
+        app.receive_acknowledgements(random_source.randrange(burst_size))
+        app.drop_connection()
+
+
+@pytest.fixture
+def run_server(settings, database_url, tmp_path):
+    command = [sys.executable, "-m", "uvicorn", "app.main:app", "--port", str(API_PORT)]
+    environment = {
+        "DATABASE_URL": database_url,
+        "SECRET_KEY": settings.secret_key.get_secret_value(),
+        "MEDIA_DIRECTORY": str(settings.media_directory),
+        "SMTP_HOST": settings.smtp_host,
+        "SMTP_FROM": settings.smtp_from,
+    }
+    log_path = tmp_path / "server.log"
+    return lambda: run_process(
+        command, ports=[API_PORT], log_path=log_path, environment=environment
+    )
+
+
+@pytest.fixture
+def api():
+    with httpx2.Client(base_url=f"http://127.0.0.1:{API_PORT}", timeout=30) as api_client:
+        yield api_client
+
+
+def test_200_messages_arrive_once_each_in_order_through_disconnections_and_a_restart(
+    run_server, api, learner, teacher, conversation_id
+):
+    random_source = random.Random(1)
+    apps = [SimulatedApp(user, conversation_id, message_count=100) for user in (learner, teacher)]
+
+    with run_server() as server_process:
+        while len(apps[0].outbox) > 50:
+            exchange_burst(apps, api, random_source)
+        server_process.kill()
+    with run_server():
+        while any(app.outbox for app in apps):
+            exchange_burst(apps, api, random_source)
+        for app in apps:
+            app.catch_up(api)
+
+    assert apps[0].thread == apps[1].thread
+    assert [message["sequence"] for message in apps[0].thread] == list(range(1, 201))
+    for app in apps:
+        messages = [message for message in app.thread if message["senderId"] == app.user.id]
+        assert [message["text"] for message in messages] == app.texts
