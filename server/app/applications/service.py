@@ -77,7 +77,7 @@ def submit_application(
 def erase_teacher_data(transaction: Transaction, user_id: str) -> None:
     """Blank a deleted account's profile. The caller locks the user and releases their files.
 
-    The row remains because bookings refer to it.
+    The row remains because editing or hiding a past review updates its rating columns.
     """
     profile = transaction.session.get(TeacherProfile, user_id)
     if profile is None:
