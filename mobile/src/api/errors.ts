@@ -1,0 +1,44 @@
+import { HttpStatusCode, isAxiosError, isCancel } from 'axios';
+
+import { i18n } from '@/locales/i18n';
+import { showSnackbar } from '@/store/snackbar';
+
+import type { ErrorResponse } from './generated';
+
+export type ErrorCode = ErrorResponse['code'];
+
+export function isNetworkError(error: unknown): boolean {
+  return isAxiosError(error) && error.response === undefined && !isCancel(error);
+}
+
+/** True when the server understood the request and refused it, so a retry cannot help. */
+export function isClientError(error: unknown): boolean {
+  const status = isAxiosError(error) ? error.response?.status : undefined;
+  return status !== undefined && status < HttpStatusCode.InternalServerError;
+}
+
+export function getErrorCode(error: unknown): ErrorCode | undefined {
+  if (!isAxiosError<Partial<ErrorResponse> | undefined>(error) || !error.response) return undefined;
+  const { data, status } = error.response;
+  // A proxy or the body-limit middleware answers 413 in plain text.
+  return (
+    data?.code ?? (status === HttpStatusCode.PayloadTooLarge ? 'payload_too_large' : undefined)
+  );
+}
+
+export function translateErrorCode(code: ErrorCode): string {
+  // A newer server may send a code that this release does not know.
+  return i18n.t(`errors.${code}`, { defaultValue: i18n.t('common.error.unknown') });
+}
+
+export function getErrorMessage(error: unknown): string {
+  if (isNetworkError(error)) return i18n.t('common.offline.error');
+  const code = getErrorCode(error);
+  return code ? translateErrorCode(code) : i18n.t('common.error.unknown');
+}
+
+/** Tells the user that an action failed. An error from outside the API is also logged. */
+export function showError(error: unknown): void {
+  if (!isAxiosError(error)) console.warn(error);
+  showSnackbar(getErrorMessage(error));
+}

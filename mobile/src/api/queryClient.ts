@@ -1,0 +1,86 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+
+import { createAccountStorage } from '@/store/accountStorage';
+import { DAY_MS, SECOND_MS } from '@/utils/dates';
+
+import { isClientError, isNetworkError, showError } from './errors';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { isPersisted?: boolean };
+    /** A failed mutation shows a snackbar unless its screen shows the error itself. */
+    mutationMeta: { hasInlineError?: boolean };
+  }
+}
+
+const OFFLINE_CACHE_LIFETIME_MS = 14 * DAY_MS;
+// Android cannot read back a stored value over 2 MB, and a Thai character takes 3 bytes.
+const MAX_OFFLINE_CACHE_CHARACTERS = 600_000;
+
+/** Spread into the options of a query whose data must be readable after an offline start. */
+export const PERSISTED_QUERY = { meta: { isPersisted: true }, gcTime: OFFLINE_CACHE_LIFETIME_MS };
+
+function shouldRetryQuery(failureCount: number, error: Error): boolean {
+  // A network error sets the app offline, which pauses the retry until the server answers again.
+  if (isNetworkError(error)) return failureCount < 3;
+  return failureCount === 0 && !isClientError(error);
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { staleTime: 10 * SECOND_MS, retry: shouldRetryQuery, retryDelay: 300 },
+      // The default would hold a mutation while offline and send it later, unasked.
+      mutations: { networkMode: 'always' },
+      hydrate: { queries: { gcTime: OFFLINE_CACHE_LIFETIME_MS } },
+    },
+    mutationCache: new MutationCache({
+      onError(error, _variables, _context, mutation) {
+        if (!mutation.meta?.hasInlineError) showError(error);
+      },
+    }),
+  });
+}
+
+/** Keeps the most recently updated queries that fit in MAX_OFFLINE_CACHE_CHARACTERS. */
+function serializeCache(cache: PersistedClient): string {
+  const newestFirst = [...cache.clientState.queries].sort(
+    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
+  const queries = [];
+  let remainingCharacters = MAX_OFFLINE_CACHE_CHARACTERS;
+  for (const query of newestFirst) {
+    const characterCount = JSON.stringify(query).length;
+    if (characterCount <= remainingCharacters) {
+      queries.push(query);
+      remainingCharacters -= characterCount;
+    }
+  }
+  return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+}
+
+export function createPersistOptions(
+  userId: string | null,
+): PersistQueryClientProviderProps['persistOptions'] {
+  return {
+    persister: createAsyncStoragePersister({
+      storage: createAccountStorage(userId),
+      key: 'queryCache',
+      serialize: serializeCache,
+    }),
+    maxAge: OFFLINE_CACHE_LIFETIME_MS,
+    // Responses cached by another release may lack fields that this one reads.
+    buster: Constants.expoConfig?.version,
+    dehydrateOptions: {
+      // The default drops a query whose last refetch failed, although it still has data.
+      shouldDehydrateQuery: (query) =>
+        query.meta?.isPersisted === true && query.state.data !== undefined,
+    },
+  };
+}

@@ -1,0 +1,124 @@
+import { resolveApiUrl } from './client';
+import type { SocketEvent, SocketFrame } from './generated';
+
+/** The server's events, and a local event for the loss of the connection. */
+type AnyEvent = SocketEvent | { type: 'socket.closed' };
+export type EventType = AnyEvent['type'];
+export type EventOfType<Type extends EventType> = Extract<AnyEvent, { type: Type }>;
+
+const MIN_RECONNECT_DELAY_MS = 500;
+const MAX_RECONNECT_DELAY_MS = 30_000;
+const HEARTBEAT_INTERVAL_MS = 15_000;
+
+function hasType<Type extends EventType>(event: AnyEvent, type: Type): event is EventOfType<Type> {
+  return event.type === type;
+}
+
+/** Exponential backoff. The jitter spreads out the reconnections after a server restart. */
+function calculateReconnectDelayMs(failureCount: number): number {
+  const maxDelayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
+  return (maxDelayMs * (1 + Math.random())) / 2;
+}
+
+/** One authenticated WebSocket that reconnects until `disconnect` is called. */
+class SocketClient {
+  private readonly listeners = new Set<(event: AnyEvent) => void>();
+  private token: string | null = null;
+  private webSocket: WebSocket | null = null;
+  private isAuthenticated = false;
+  private isAwaitingReply = false;
+  private failureCount = 0;
+  private reconnectTimer?: ReturnType<typeof setTimeout>;
+  private heartbeatTimer?: ReturnType<typeof setInterval>;
+
+  connect(token: string): void {
+    this.disconnect();
+    this.token = token;
+    this.ensureConnection();
+  }
+
+  disconnect(): void {
+    this.token = null;
+    this.failureCount = 0;
+    this.closeConnection();
+  }
+
+  /** Opens the connection if there is none, without waiting for the backoff delay. */
+  ensureConnection(): void {
+    const { token } = this;
+    if (token === null || this.webSocket !== null) return;
+    clearTimeout(this.reconnectTimer);
+
+    const webSocket = new WebSocket(resolveApiUrl('/ws').replace(/^http/, 'ws'));
+    webSocket.onopen = () => webSocket.send(JSON.stringify({ type: 'auth', token }));
+    webSocket.onmessage = (message) => this.handleEvent(JSON.parse(message.data));
+    webSocket.onclose = () => this.handleConnectionLoss();
+    this.webSocket = webSocket;
+    this.isAwaitingReply = true;
+    this.heartbeatTimer = setInterval(() => this.checkHeartbeat(), HEARTBEAT_INTERVAL_MS);
+  }
+
+  /** Returns false, and sends nothing, while there is no authenticated connection. */
+  sendFrame(frame: SocketFrame): boolean {
+    if (!this.webSocket || !this.isAuthenticated) return false;
+    this.webSocket.send(JSON.stringify(frame));
+    return true;
+  }
+
+  /** Returns the function that unsubscribes. `auth.ok` is emitted after every connection. */
+  subscribe<Type extends EventType>(
+    type: Type,
+    listener: (event: EventOfType<Type>) => void,
+  ): () => void {
+    const filterEvent = (event: AnyEvent): void => {
+      if (hasType(event, type)) listener(event);
+    };
+    this.listeners.add(filterEvent);
+    return () => this.listeners.delete(filterEvent);
+  }
+
+  private emitEvent(event: AnyEvent): void {
+    for (const listener of [...this.listeners]) listener(event);
+  }
+
+  private handleEvent(event: SocketEvent): void {
+    this.isAwaitingReply = false;
+    if (event.type === 'auth.ok') {
+      this.isAuthenticated = true;
+      this.failureCount = 0;
+    }
+    this.emitEvent(event);
+  }
+
+  /** A mobile network can drop a connection without closing it; only a missed reply shows that. */
+  private checkHeartbeat(): void {
+    if (this.isAwaitingReply) {
+      this.handleConnectionLoss();
+      return;
+    }
+    this.isAwaitingReply = true;
+    this.sendFrame({ type: 'ping' });
+  }
+
+  private handleConnectionLoss(): void {
+    this.closeConnection();
+    const delayMs = calculateReconnectDelayMs(this.failureCount);
+    this.failureCount += 1;
+    this.reconnectTimer = setTimeout(() => this.ensureConnection(), delayMs);
+    this.emitEvent({ type: 'socket.closed' });
+  }
+
+  private closeConnection(): void {
+    clearTimeout(this.reconnectTimer);
+    clearInterval(this.heartbeatTimer);
+    this.isAuthenticated = false;
+    if (!this.webSocket) return;
+    this.webSocket.onopen = null;
+    this.webSocket.onmessage = null;
+    this.webSocket.onclose = null;
+    this.webSocket.close();
+    this.webSocket = null;
+  }
+}
+
+export const socket = new SocketClient();

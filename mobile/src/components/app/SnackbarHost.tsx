@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { Snackbar } from 'react-native-paper';
+
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { hideSnackbar, useSnackbarStore } from '@/store/snackbar';
+
+const DURATION_MS = 5000;
+// Clears the tab bar or a screen's footer.
+const BOTTOM_OFFSET = 76;
+
+/** Renders the message passed to `showSnackbar`. */
+export function SnackbarHost(): ReactElement | null {
+  const { message } = useSnackbarStore();
+  useAnnouncement(message?.text);
+  if (!message) return null;
+  return (
+    <KeyboardStickyView style={[StyleSheet.absoluteFill, styles.layer]}>
+      <Snackbar
+        key={message.id}
+        visible
+        elevation={0}
+        duration={DURATION_MS}
+        action={message.action}
+        onDismiss={hideSnackbar}
+        wrapperStyle={styles.wrapper}
+        style={styles.snackbar}
+      >
+        <Text color="onDark">{message.text}</Text>
+      </Snackbar>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { pointerEvents: 'box-none' },
+  wrapper: { bottom: BOTTOM_OFFSET },
+  snackbar: { marginHorizontal: SPACING.gutter, borderRadius: RADIUS.md },
+});

@@ -1,0 +1,59 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { resolveApiUrl } from '@/api/client';
+import type { UserSummary } from '@/api/generated';
+import { RADIUS, TINTS } from '@/constants/theme';
+
+import { Text } from './Text';
+
+interface AvatarProps {
+  user: Pick<UserSummary, 'name' | 'avatarUrl'>;
+  size: number;
+  shape?: 'circle' | 'square';
+}
+
+const TINT_VALUES = Object.values(TINTS);
+const INITIAL_SIZE_RATIO = 0.4;
+// These vowels are written before the consonant that they follow in speech.
+const THAI_LEADING_VOWEL = /^[เแโใไ]/;
+
+function getInitial(name: string): string {
+  const [initial = ''] = name.replace(THAI_LEADING_VOWEL, '');
+  return initial.toUpperCase();
+}
+
+export function Avatar({ user, size, shape = 'circle' }: AvatarProps): ReactElement {
+  const tintIndex = (user.name.codePointAt(0) ?? 0) % TINT_VALUES.length;
+  const frameStyle = {
+    width: size,
+    height: size,
+    borderRadius: shape === 'circle' ? size / 2 : RADIUS.lg,
+    backgroundColor: TINT_VALUES[tintIndex],
+  };
+  return (
+    <View aria-hidden style={[styles.frame, frameStyle]}>
+      {user.avatarUrl ? (
+        <Image
+          source={resolveApiUrl(user.avatarUrl)}
+          recyclingKey={user.avatarUrl}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Text
+          variant="heading"
+          color="onAccent"
+          allowFontScaling={false}
+          style={{ fontSize: size * INITIAL_SIZE_RATIO, lineHeight: size }}
+        >
+          {getInitial(user.name)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

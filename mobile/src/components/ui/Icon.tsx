@@ -1,0 +1,35 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ColorName } from '@/constants/theme';
+import { useDirection } from '@/hooks/useDirection';
+import { useColors } from '@/hooks/useTheme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+const DIRECTIONAL_ICON_NAME = /^(chevron|arrow)-(back|forward|undo|redo)|^log-out/;
+
+export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactElement {
+  const colors = useColors();
+  const isMirrored = useDirection() === 'rtl' && DIRECTIONAL_ICON_NAME.test(name);
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={isMirrored && styles.mirrored}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

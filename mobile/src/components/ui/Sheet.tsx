@@ -1,0 +1,116 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useEffectEvent,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+import { useBackButton } from '@/hooks/useBackButton';
+import { confirmDiscard } from '@/hooks/useDiscardGuard';
+import { registerOpenModal } from '@/store/modals';
+
+import { IconButton } from './IconButton';
+import { SheetFrame } from './SheetFrame';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  /** Stays visible below the scrolling content, and above the keyboard. */
+  footer?: ReactNode;
+  /** Asks before the user dismisses the sheet. */
+  hasUnsavedChanges?: boolean;
+  onClose: () => void;
+}
+
+/** Calls `onChange` when another screen opens, for example from a notification. */
+function useRouteChange(onChange: () => void): void {
+  const navigation = use(NavigationContainerRefContext);
+  const handleChange = useEffectEvent(onChange);
+  useEffect(() => {
+    const initialRouteKey = navigation?.getCurrentRoute()?.key;
+    return navigation?.addListener('state', () => {
+      if (navigation.getCurrentRoute()?.key !== initialRouteKey) handleChange();
+    });
+  }, [navigation]);
+}
+
+/**
+ * A bottom sheet, open while it is mounted. Put Paper's `Portal` around the component that holds
+ * the sheet's state: a text field whose state is outside the portal loses its cursor position.
+ */
+export function Sheet({
+  title,
+  subtitle,
+  footer,
+  hasUnsavedChanges,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+
+  function handleDismiss(): void {
+    if (hasUnsavedChanges) confirmDiscard(onClose);
+    else onClose();
+  }
+
+  useBackButton(handleDismiss);
+  useRouteChange(handleDismiss);
+  useEffect(() => {
+    Keyboard.dismiss();
+    return registerOpenModal();
+  }, []);
+
+  const header = (
+    <Row style={styles.header}>
+      <Column isFlexible style={styles.titles}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      <IconButton icon="close" label={t('common.actions.close')} onPress={handleDismiss} />
+    </Row>
+  );
+
+  return (
+    <SheetFrame label={title} header={header} onDismiss={handleDismiss}>
+      <ScrollView
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {footer ? (
+        <Column gap="sm" style={styles.footer}>
+          {footer}
+        </Column>
+      ) : null}
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    alignItems: 'flex-start',
+    paddingTop: SPACING.xs,
+    paddingStart: SPACING.gutter,
+    paddingEnd: SPACING.sm,
+  },
+  titles: { paddingVertical: 9 },
+  content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.lg },
+  footer: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { type ColorName, type TextVariant, TYPOGRAPHY } from '@/constants/theme';
+import { useDirection } from '@/hooks/useDirection';
+import { useColors } from '@/hooks/useTheme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+const MAX_FONT_SCALE = 2;
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const colors = useColors();
+  const writingDirection = useDirection();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[color], writingDirection },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

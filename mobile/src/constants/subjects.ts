@@ -1,0 +1,36 @@
+import type { Subject } from '@/api/generated';
+
+import type { ArtworkName } from './artwork';
+
+/** In display order. */
+export const SUBJECTS: Subject[] = [
+  'piano',
+  'guitar',
+  'singing',
+  'violin',
+  'drums',
+  'bass',
+  'ukulele',
+  'cello',
+  'saxophone',
+  'flute',
+  'trumpet',
+  'music_theory',
+  'thai_instruments',
+];
+
+export const SUBJECT_ARTWORK: Record<Subject, ArtworkName> = {
+  piano: 'piano',
+  guitar: 'guitar',
+  singing: 'microphone',
+  violin: 'violin',
+  drums: 'drum',
+  bass: 'guitar',
+  ukulele: 'banjo',
+  cello: 'violin',
+  saxophone: 'saxophone',
+  flute: 'flute',
+  trumpet: 'trumpet',
+  music_theory: 'score',
+  thai_instruments: 'longDrum',
+};

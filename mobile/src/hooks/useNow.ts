@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+import { MINUTE_MS } from '@/utils/dates';
+
+/** Returns the current time in milliseconds, and re-renders every `intervalMs`. */
+export function useNow(intervalMs: number = MINUTE_MS): number {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), intervalMs);
+    return () => clearInterval(timer);
+  }, [intervalMs]);
+  return now;
+}

@@ -1,0 +1,44 @@
+import {
+  type InfiniteData,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryOptions,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+type Cursor = string | undefined;
+
+/** The shape in which the cache holds a paged list. */
+export type PagedData<Item> = InfiniteData<Page<Item>, Cursor>;
+
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+type PagedQueryOptions<Item> = Omit<
+  UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, Cursor>,
+  'queryFn' | 'initialPageParam' | 'getNextPageParam' | 'select'
+> & {
+  fetchPage: (cursor: Cursor, signal: AbortSignal) => Promise<{ data: Page<Item> }>;
+};
+
+function flattenPages<Item>(data: PagedData<Item>): Item[] {
+  return data.pages.flatMap((page) => page.items);
+}
+
+/** Queries a `{items, nextCursor}` list. `data` holds the items of every loaded page. */
+export function usePagedQuery<Item>({
+  fetchPage,
+  ...options
+}: PagedQueryOptions<Item>): PagedQuery<Item> {
+  return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, Cursor>({
+    ...options,
+    queryFn: async ({ pageParam, signal }) => (await fetchPage(pageParam, signal)).data,
+    initialPageParam: undefined,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+    select: flattenPages,
+  });
+}

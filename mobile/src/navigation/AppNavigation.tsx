@@ -1,0 +1,43 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useIsRestoring } from '@tanstack/react-query';
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { OverlayHost } from '@/components/app/OverlayHost';
+import { SessionEffects } from '@/components/app/SessionEffects';
+import { NAVIGATION_THEMES } from '@/constants/theme';
+import { useConnectivityMonitor } from '@/hooks/useConnectivityMonitor';
+import { useDirection } from '@/hooks/useDirection';
+import { useThemeScheme } from '@/hooks/useTheme';
+import type { Session } from '@/store/session';
+
+import { LINKING_OPTIONS } from './linking';
+import { navigationRef } from './navigationRef';
+import { RootNavigator } from './RootNavigator';
+
+interface AppNavigationProps extends PropsWithChildren {
+  session: Session | null;
+}
+
+export function AppNavigation({ session, children }: AppNavigationProps): ReactElement | null {
+  const scheme = useThemeScheme();
+  const direction = useDirection();
+  const isRestoringCache = useIsRestoring();
+  useConnectivityMonitor();
+
+  // Waiting avoids a flash of skeletons before the cached data.
+  if (isRestoringCache) return null;
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={NAVIGATION_THEMES[scheme]}
+      direction={direction}
+      linking={LINKING_OPTIONS}
+    >
+      <OverlayHost>
+        <RootNavigator user={session?.user} />
+        {session && <SessionEffects token={session.token} />}
+        {children}
+      </OverlayHost>
+    </NavigationContainer>
+  );
+}

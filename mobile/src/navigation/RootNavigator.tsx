@@ -1,0 +1,100 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import type { UserAccount } from '@/api/generated';
+import { AdminBookingScreen } from '@/screens/admin/AdminBookingScreen';
+import { AdminUserScreen } from '@/screens/admin/AdminUserScreen';
+import { ApplicationQueueScreen } from '@/screens/admin/ApplicationQueueScreen';
+import { ApplicationReviewScreen } from '@/screens/admin/ApplicationReviewScreen';
+import { PaymentLookupScreen } from '@/screens/admin/PaymentLookupScreen';
+import { ReportQueueScreen } from '@/screens/admin/ReportQueueScreen';
+import { ReportReviewScreen } from '@/screens/admin/ReportReviewScreen';
+import { StaffLogScreen } from '@/screens/admin/StaffLogScreen';
+import { WithdrawalQueueScreen } from '@/screens/admin/WithdrawalQueueScreen';
+import { WithdrawalReviewScreen } from '@/screens/admin/WithdrawalReviewScreen';
+import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { SignUpScreen } from '@/screens/auth/SignUpScreen';
+import { VerifyCodeScreen } from '@/screens/auth/VerifyCodeScreen';
+import { AddressEditorScreen } from '@/screens/learner/AddressEditorScreen';
+import { AreaPickerScreen } from '@/screens/learner/AreaPickerScreen';
+import { BookingRequestScreen } from '@/screens/learner/BookingRequestScreen';
+import { QrPaymentScreen } from '@/screens/learner/QrPaymentScreen';
+import { SavedAddressesScreen } from '@/screens/learner/SavedAddressesScreen';
+import { TeacherProfileScreen } from '@/screens/learner/TeacherProfileScreen';
+import { BlockedUsersScreen } from '@/screens/shared/BlockedUsersScreen';
+import { BookingDetailScreen } from '@/screens/shared/BookingDetailScreen';
+import { ChatThreadScreen } from '@/screens/shared/ChatThreadScreen';
+import { EditProfileScreen } from '@/screens/shared/EditProfileScreen';
+import { HelpScreen } from '@/screens/shared/HelpScreen';
+import { LessonNotesScreen } from '@/screens/shared/LessonNotesScreen';
+import { MediaViewerScreen } from '@/screens/shared/MediaViewerScreen';
+import { NotificationsScreen } from '@/screens/shared/NotificationsScreen';
+import { PrivacyScreen } from '@/screens/shared/PrivacyScreen';
+import { WalletScreen } from '@/screens/shared/WalletScreen';
+import { WithdrawScreen } from '@/screens/shared/WithdrawScreen';
+import { DebtPaymentScreen } from '@/screens/teacher/DebtPaymentScreen';
+import { LessonNoteEditorScreen } from '@/screens/teacher/LessonNoteEditorScreen';
+import { PortfolioEditorScreen } from '@/screens/teacher/PortfolioEditorScreen';
+import { TeacherApplicationScreen } from '@/screens/teacher/TeacherApplicationScreen';
+import { TeacherProfileEditorScreen } from '@/screens/teacher/TeacherProfileEditorScreen';
+
+import { TabNavigator } from './TabNavigator';
+import type { StackParamList } from './types';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+export function RootNavigator({ user }: { user: UserAccount | undefined }): ReactElement {
+  const isSignedUp = user !== undefined && user.name !== '';
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {!user && (
+        <Stack.Group>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
+        </Stack.Group>
+      )}
+      {user && !isSignedUp && <Stack.Screen name="SignUp" component={SignUpScreen} />}
+      {isSignedUp && (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+          <Stack.Screen name="ChatThread" component={ChatThreadScreen} />
+          <Stack.Screen name="Notifications" component={NotificationsScreen} />
+          <Stack.Screen name="LessonNotes" component={LessonNotesScreen} />
+          <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
+          <Stack.Screen name="Wallet" component={WalletScreen} />
+          <Stack.Screen name="Withdraw" component={WithdrawScreen} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+          <Stack.Screen name="AreaPicker" component={AreaPickerScreen} />
+          <Stack.Screen name="TeacherProfile" component={TeacherProfileScreen} />
+          <Stack.Screen name="BookingRequest" component={BookingRequestScreen} />
+          <Stack.Screen name="QrPayment" component={QrPaymentScreen} />
+          <Stack.Screen name="SavedAddresses" component={SavedAddressesScreen} />
+          <Stack.Screen name="AddressEditor" component={AddressEditorScreen} />
+          <Stack.Screen name="TeacherApplication" component={TeacherApplicationScreen} />
+          <Stack.Screen name="TeacherProfileEditor" component={TeacherProfileEditorScreen} />
+          <Stack.Screen name="PortfolioEditor" component={PortfolioEditorScreen} />
+          <Stack.Screen name="LessonNoteEditor" component={LessonNoteEditorScreen} />
+          <Stack.Screen name="DebtPayment" component={DebtPaymentScreen} />
+        </Stack.Group>
+      )}
+      {isSignedUp && user.role === 'admin' && (
+        <Stack.Group>
+          <Stack.Screen name="ApplicationQueue" component={ApplicationQueueScreen} />
+          <Stack.Screen name="ApplicationReview" component={ApplicationReviewScreen} />
+          <Stack.Screen name="WithdrawalQueue" component={WithdrawalQueueScreen} />
+          <Stack.Screen name="WithdrawalReview" component={WithdrawalReviewScreen} />
+          <Stack.Screen name="PaymentLookup" component={PaymentLookupScreen} />
+          <Stack.Screen name="ReportQueue" component={ReportQueueScreen} />
+          <Stack.Screen name="ReportReview" component={ReportReviewScreen} />
+          <Stack.Screen name="AdminUser" component={AdminUserScreen} />
+          <Stack.Screen name="AdminBooking" component={AdminBookingScreen} />
+          <Stack.Screen name="StaffLog" component={StaffLogScreen} />
+        </Stack.Group>
+      )}
+      <Stack.Screen name="Help" component={HelpScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,73 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { MediaView } from '@/api/generated';
+
+export type TabParamList = {
+  Search: undefined;
+  Favourites: undefined;
+  Bookings: undefined;
+  ChatList: undefined;
+  More: undefined;
+  Dashboard: undefined;
+  Availability: undefined;
+  AdminHome: undefined;
+  AdminLookup: undefined;
+  Ledger: undefined;
+};
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  SignIn: undefined;
+  VerifyCode: { identifier: string };
+  SignUp: undefined;
+
+  Help: undefined;
+  BookingDetail: { bookingId: string };
+  ChatThread: { conversationId: string };
+  Notifications: undefined;
+  LessonNotes: undefined;
+  MediaViewer: { items: { media: MediaView; caption?: string }[]; initialIndex: number };
+  Wallet: undefined;
+  Withdraw: undefined;
+  EditProfile: undefined;
+  Privacy: undefined;
+  BlockedUsers: undefined;
+
+  AreaPicker: undefined;
+  TeacherProfile: { teacherId: string };
+  BookingRequest: { teacherId: string; sourceBookingId?: string };
+  QrPayment: { bookingId: string };
+  SavedAddresses: undefined;
+  AddressEditor: { addressId?: string };
+
+  TeacherApplication: undefined;
+  TeacherProfileEditor: undefined;
+  PortfolioEditor: undefined;
+  LessonNoteEditor: { bookingId: string };
+  DebtPayment: undefined;
+
+  ApplicationQueue: undefined;
+  ApplicationReview: { teacherId: string };
+  WithdrawalQueue: undefined;
+  WithdrawalReview: { withdrawalId: string };
+  PaymentLookup: undefined;
+  ReportQueue: undefined;
+  ReportReview: { reportId: string };
+  AdminUser: { userId: string };
+  AdminBooking: { bookingId: string };
+  StaffLog: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // Merging into this interface types every `useNavigation()` call.
+    interface RootParamList extends StackParamList {}
+  }
+}

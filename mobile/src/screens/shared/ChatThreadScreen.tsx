@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+
+export function ChatThreadScreen(): ReactElement {
+  return (
+    <Screen>
+      <Header title="ChatThread" />
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+
+export function TeacherApplicationScreen(): ReactElement {
+  return (
+    <Screen>
+      <Header title="TeacherApplication" />
+    </Screen>
+  );
+}

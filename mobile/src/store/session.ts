@@ -1,0 +1,51 @@
+import { create } from 'zustand';
+
+import { getAdapters } from '@/adapters/registry';
+import type { UserAccount } from '@/api/generated';
+
+import { activateAccountStorage, eraseAccountStorage } from './accountStorage';
+import { setLanguage } from './language';
+
+/** The user is stored with the token, so that the app starts signed in without a network. */
+export interface Session {
+  token: string;
+  user: UserAccount;
+}
+
+const STORAGE_KEY = 'session';
+
+export const useSessionStore = create<{ session: Session | null }>(() => ({ session: null }));
+
+async function saveSession(session: Session): Promise<void> {
+  useSessionStore.setState({ session });
+  await getAdapters().secureStorage.setItem(STORAGE_KEY, JSON.stringify(session));
+}
+
+export function getSessionToken(): string | undefined {
+  return useSessionStore.getState().session?.token;
+}
+
+export async function restoreSession(): Promise<void> {
+  const storedValue = await getAdapters().secureStorage.getItem(STORAGE_KEY);
+  if (storedValue === null) return;
+  const session: Session = JSON.parse(storedValue);
+  await activateAccountStorage(session.user.id);
+  useSessionStore.setState({ session });
+}
+
+export async function startSession(session: Session): Promise<void> {
+  await activateAccountStorage(session.user.id);
+  await saveSession(session);
+  await setLanguage(session.user.language);
+}
+
+export async function updateSessionUser(user: UserAccount): Promise<void> {
+  const { session } = useSessionStore.getState();
+  // The response may belong to an account that has signed out since the request.
+  if (session?.user.id === user.id) await saveSession({ ...session, user });
+}
+
+export async function endSession(): Promise<void> {
+  useSessionStore.setState({ session: null });
+  await Promise.all([getAdapters().secureStorage.removeItem(STORAGE_KEY), eraseAccountStorage()]);
+}

@@ -1,0 +1,100 @@
+import 'dayjs/locale/ar';
+import 'dayjs/locale/de';
+import 'dayjs/locale/es';
+import 'dayjs/locale/fr';
+import 'dayjs/locale/ja';
+import 'dayjs/locale/pt';
+import 'dayjs/locale/ru';
+import 'dayjs/locale/th';
+import 'dayjs/locale/zh';
+
+import dayjs from 'dayjs';
+import buddhistEra from 'dayjs/plugin/buddhistEra';
+
+import type { Language } from '@/api/generated';
+import { i18n, isolateText } from '@/locales/i18n';
+import type { TRANSLATIONS } from '@/locales/translations';
+
+import {
+  addDays,
+  type CalendarDate,
+  getBangkokDate,
+  getBangkokWallTime,
+  type Instant,
+  parseCalendarDate,
+} from './dates';
+
+dayjs.extend(buddhistEra);
+
+type DateFormatName = keyof typeof TRANSLATIONS.en.common.dateFormats;
+
+const TIME_FORMAT = 'HH:mm';
+
+/** Every time and date is Bangkok's. */
+export interface DateFormatters {
+  /** "Tue 12 Jan" for `short`; the formats are listed under `common.dateFormats`. */
+  formatDate: (date: CalendarDate, formatName: DateFormatName) => string;
+  /** "Today", "Tomorrow" or "Yesterday", and otherwise as `formatDate`. */
+  formatRelativeDate: (date: CalendarDate, formatName: DateFormatName, now: Instant) => string;
+  /** "16:00" */
+  formatTime: (instant: Instant) => string;
+  /** "16:00–17:00" */
+  formatTimeRange: (startAt: Instant, durationMin: number) => string;
+  /** "Tue 12 Jan, 16:00" */
+  formatDateTime: (instant: Instant) => string;
+  /** "16:00" for today, and otherwise "12 Jan, 16:00". */
+  formatTimestamp: (instant: Instant, now: Instant) => string;
+}
+
+export function createDateFormatters(language: Language): DateFormatters {
+  const t = i18n.getFixedT(language);
+
+  function formatDate(date: CalendarDate, formatName: DateFormatName): string {
+    return parseCalendarDate(date)
+      .locale(language)
+      .format(t(`common.dateFormats.${formatName}`));
+  }
+
+  function formatRelativeDate(
+    date: CalendarDate,
+    formatName: DateFormatName,
+    now: Instant,
+  ): string {
+    const today = getBangkokDate(now);
+    if (date === today) return t('common.dates.today');
+    if (date === addDays(today, 1)) return t('common.dates.tomorrow');
+    if (date === addDays(today, -1)) return t('common.dates.yesterday');
+    return formatDate(date, formatName);
+  }
+
+  function formatTime(instant: Instant): string {
+    return getBangkokWallTime(instant).format(TIME_FORMAT);
+  }
+
+  function formatTimeRange(startAt: Instant, durationMin: number): string {
+    const start = getBangkokWallTime(startAt);
+    const end = start.add(durationMin, 'minute');
+    return isolateText(`${start.format(TIME_FORMAT)}–${end.format(TIME_FORMAT)}`);
+  }
+
+  function formatDateTime(instant: Instant): string {
+    const date = formatDate(getBangkokDate(instant), 'short');
+    return t('common.dates.dateAndTime', { date, time: formatTime(instant) });
+  }
+
+  function formatTimestamp(instant: Instant, now: Instant): string {
+    const date = getBangkokDate(instant);
+    const time = formatTime(instant);
+    if (date === getBangkokDate(now)) return time;
+    return t('common.dates.dateAndTime', { date: formatDate(date, 'dayMonth'), time });
+  }
+
+  return {
+    formatDate,
+    formatRelativeDate,
+    formatTime,
+    formatTimeRange,
+    formatDateTime,
+    formatTimestamp,
+  };
+}

@@ -1,0 +1,40 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+dayjs.extend(utc);
+
+/** An ISO 8601 timestamp, or milliseconds since the epoch. */
+export type Instant = string | number;
+
+/** A Bangkok calendar date in the form YYYY-MM-DD. */
+export type CalendarDate = string;
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
+// Thailand has no daylight saving time.
+const BANGKOK_OFFSET_HOURS = 7;
+
+/** Returns a value whose fields read as a Bangkok clock does, whatever the phone's time zone. */
+export function getBangkokWallTime(instant: Instant): Dayjs {
+  return dayjs.utc(instant).add(BANGKOK_OFFSET_HOURS, 'hour');
+}
+
+export function getBangkokDate(instant: Instant): CalendarDate {
+  return getBangkokWallTime(instant).format(CALENDAR_DATE_FORMAT);
+}
+
+export function parseCalendarDate(date: CalendarDate): Dayjs {
+  return dayjs.utc(date);
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return parseCalendarDate(date).add(dayCount, 'day').format(CALENDAR_DATE_FORMAT);
+}
+
+export function getTimestamp(instant: Instant): number {
+  return dayjs.utc(instant).valueOf();
+}
