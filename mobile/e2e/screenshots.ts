@@ -1,0 +1,93 @@
+import path from 'node:path';
+
+import { expect } from '@playwright/test';
+
+import { test } from './support/fixtures';
+import {
+  findText,
+  interceptApi,
+  setInterfaceLanguage,
+  waitForContent,
+  waitForStableFrame,
+} from './support/pageActions';
+import { prepareCaseUser, SCREEN_CASES } from './support/screenCases';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+
+const VARIANTS = [
+  { suffix: 'dark', language: 'en', colorScheme: 'dark', width: 390, height: 844 },
+  { suffix: 'th', language: 'th', colorScheme: 'light', width: 390, height: 844 },
+  { suffix: 'de-320', language: 'de', colorScheme: 'light', width: 320, height: 640 },
+  { suffix: 'ar', language: 'ar', colorScheme: 'light', width: 390, height: 844 },
+];
+
+const QUERY_STATES = [
+  {
+    suffix: 'loading',
+    handleRoute: () => new Promise(() => {}),
+    findIndicator: (page) => page.getByRole('progressbar', { name: 'Loading' }),
+  },
+  {
+    suffix: 'error',
+    handleRoute: (route) => route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+    findIndicator: (page) => page.getByRole('button', { name: 'Retry' }),
+  },
+  {
+    suffix: 'offline',
+    handleRoute: (route) => route.abort(),
+    findIndicator: (page) => findText(page, /^Offline/),
+  },
+];
+
+function saveScreenshot(page, name) {
+  return page.screenshot({
+    path: path.join(OUTPUT_DIRECTORY, `${name}.png`),
+    animations: 'disabled',
+  });
+}
+
+async function restartWithoutCache(page) {
+  await page.addInitScript(() => {
+    for (const key of Object.keys(localStorage)) {
+      if (key.endsWith(':queryCache')) localStorage.removeItem(key);
+    }
+  });
+  await page.goto('/');
+  await page.waitForFunction(() => window.jangwa?.navigationRef.isReady());
+}
+
+for (const screenCase of SCREEN_CASES) {
+  test(screenCase.name, async ({ server, openApp }) => {
+    const user = await prepareCaseUser(server, screenCase);
+    const page = await openApp(user);
+    await screenCase.open(page, { server, user, openApp });
+    await waitForContent(page);
+    await saveScreenshot(page, screenCase.name);
+
+    for (const { suffix, language, colorScheme, width, height } of screenCase.hasVariants
+      ? VARIANTS
+      : []) {
+      await page.setViewportSize({ width, height });
+      await page.emulateMedia({ colorScheme });
+      await setInterfaceLanguage(page, language);
+      await waitForContent(page);
+      await saveScreenshot(page, `${screenCase.name}.${suffix}`);
+    }
+  });
+
+  if (!screenCase.hasQueryStates) continue;
+
+  test(`${screenCase.name} without data`, async ({ server, openApp }) => {
+    const user = await prepareCaseUser(server, screenCase);
+    const page = await openApp(user);
+
+    for (const { suffix, handleRoute, findIndicator } of QUERY_STATES) {
+      await interceptApi(page, handleRoute);
+      await restartWithoutCache(page);
+      await screenCase.open(page, { server, user, openApp });
+      await expect(findIndicator(page).first()).toBeVisible();
+      await waitForStableFrame(page);
+      await saveScreenshot(page, `${screenCase.name}.${suffix}`);
+    }
+  });
+}

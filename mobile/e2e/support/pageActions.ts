@@ -1,0 +1,56 @@
+import { expect } from '@playwright/test';
+
+export function openScreen(page, name, params) {
+  return page.evaluate((route) => window.jangwa.navigationRef.navigate(route.name, route.params), {
+    name,
+    params,
+  });
+}
+
+export function openTab(page, name) {
+  return page.getByRole('tab', { name }).click();
+}
+
+export function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Screens below the top one stay in the document, so text is matched only where it is visible. */
+export function findText(page, text) {
+  return page.getByText(text).and(page.locator(':visible:not([aria-hidden="true"] *)'));
+}
+
+export function setInterfaceLanguage(page, language) {
+  return page.evaluate((code) => window.jangwa.setLanguage(code), language);
+}
+
+/** Passes each API request to `handleRoute`. The app's own files still load. */
+export function interceptApi(page, handleRoute) {
+  return page.route('**', (route) =>
+    route.request().resourceType() === 'xhr' ? handleRoute(route) : route.fallback(),
+  );
+}
+
+/** Waits until the images have loaded and two consecutive frames are identical. */
+export async function waitForStableFrame(page) {
+  await page.waitForFunction(
+    () =>
+      document.fonts.status === 'loaded' &&
+      [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+  );
+  let previousFrame = Buffer.alloc(0);
+  await expect(async () => {
+    const frame = await page.screenshot({
+      animations: 'disabled',
+      mask: [page.locator('video'), page.locator('[role="progressbar"]')],
+    });
+    const isStable = frame.equals(previousFrame);
+    previousFrame = frame;
+    expect(isStable).toBe(true);
+  }).toPass({ intervals: [150], timeout: 15_000 });
+}
+
+export async function waitForContent(page) {
+  await expect(page.getByRole('progressbar').and(page.getByTestId('skeleton'))).toHaveCount(0);
+  await waitForStableFrame(page);
+}

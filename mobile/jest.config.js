@@ -1,0 +1,28 @@
+// Far from Bangkok and with daylight saving time, so that any use of the local zone fails a test.
+process.env.TZ = 'America/Los_Angeles';
+
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  resolver: 'react-native-worklets/jest/resolver',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@lobehub|@miblanchard|@shopify))',
+    '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+  ],
+  clearMocks: true,
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    { ...sharedOptions, preset: 'jest-expo/ios', testMatch: ['**/*.test.ts?(x)'] },
+    // Tests of platform-independent logic (.test.ts) run once, on the iOS preset.
+    {
+      ...sharedOptions,
+      preset: 'jest-expo/android',
+      testMatch: ['**/*.test.tsx', '**/adapters/*.test.ts'],
+    },
+  ],
+};

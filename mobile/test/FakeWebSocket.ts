@@ -1,0 +1,40 @@
+import { act } from '@testing-library/react-native';
+
+import { socket } from '@/api/socket';
+
+export class FakeWebSocket {
+  static instances = [];
+
+  sentFrames = [];
+
+  constructor(url) {
+    this.url = url;
+    FakeWebSocket.instances.push(this);
+  }
+
+  send(text) {
+    this.sentFrames.push(JSON.parse(text));
+  }
+
+  close() {}
+}
+
+export async function emitSocketEvent(event) {
+  await act(async () => FakeWebSocket.instances.at(-1).onmessage({ data: JSON.stringify(event) }));
+}
+
+export async function openSocket() {
+  socket.connect('test-token');
+  FakeWebSocket.instances.at(-1).onopen();
+  await emitSocketEvent({ type: 'auth.ok' });
+}
+
+export async function dropSocket() {
+  await act(async () => FakeWebSocket.instances.at(-1).onclose());
+}
+
+export function listSentFrames(type) {
+  return FakeWebSocket.instances
+    .flatMap((instance) => instance.sentFrames)
+    .filter((frame) => frame.type === type);
+}

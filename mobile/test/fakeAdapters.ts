@@ -1,0 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+/** New for each test. A test reaches them through `getAdapters()`. */
+export function createFakeAdapters() {
+  return {
+    backButton: { subscribe: jest.fn(() => jest.fn()) },
+    layoutDirection: { setDirection: jest.fn() },
+    secureStorage: AsyncStorage,
+  };
+}

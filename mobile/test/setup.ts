@@ -1,0 +1,55 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup } from '@testing-library/react-native';
+
+import { registerAdapters } from '@/adapters/registry';
+import { configureApiClient } from '@/api/client';
+import { socket } from '@/api/socket';
+import { dismissConfirmation } from '@/store/confirmation';
+import { setOffline } from '@/store/connectivity';
+import { setLanguage } from '@/store/language';
+import { endSession } from '@/store/session';
+import { hideSnackbar } from '@/store/snackbar';
+
+import { createFakeAdapters } from './fakeAdapters';
+import { FakeWebSocket } from './FakeWebSocket';
+import { mockApi } from './mockApi';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+globalThis.WebSocket = FakeWebSocket;
+configureApiClient('https://api.example.com');
+
+beforeEach(async () => {
+  // A Friday, 09:00 in Bangkok.
+  jest.useFakeTimers({ now: Date.parse('2027-02-26T09:00:00+07:00') });
+  registerAdapters(createFakeAdapters());
+  await setLanguage('en');
+});
+
+afterEach(async () => {
+  cleanup();
+  socket.disconnect();
+  FakeWebSocket.instances = [];
+  mockApi.reset();
+  setOffline(false);
+  hideSnackbar();
+  dismissConfirmation();
+  await endSession();
+  await AsyncStorage.clear();
+  jest.clearAllTimers();
+});
