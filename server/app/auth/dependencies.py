@@ -44,13 +44,8 @@ def require_role(user: User, role: Role) -> User:
     return user
 
 
-async def get_current_teacher(user: CurrentUser) -> User:
-    return require_role(user, Role.TEACHER)
-
-
 async def get_current_admin(user: CurrentUser) -> User:
     return require_role(user, Role.ADMIN)
 
 
-CurrentTeacher = Annotated[User, Depends(get_current_teacher)]
 CurrentAdmin = Annotated[User, Depends(get_current_admin)]

@@ -17,6 +17,7 @@ class NotificationKind(StrEnum):
     BOOKING_TEACHING = "booking_teaching"
     BOOKING_COMPLETED = "booking_completed"
     BOOKING_CANCELLED = "booking_cancelled"
+    SERIES_CANCELLED = "series_cancelled"
     BOOKING_EXPIRED = "booking_expired"
     BOOKING_REOPENED = "booking_reopened"
     RESCHEDULE_PROPOSED = "reschedule_proposed"

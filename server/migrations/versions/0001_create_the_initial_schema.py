@@ -487,6 +487,7 @@ def upgrade() -> None:
                 "booking_teaching",
                 "booking_completed",
                 "booking_cancelled",
+                "series_cancelled",
                 "booking_expired",
                 "booking_reopened",
                 "reschedule_proposed",
