@@ -1,8 +1,9 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 
 from sqlalchemy import Index
 from sqlmodel import Field
 
+from app.bookings.rules import REVIEW_EDIT_PERIOD
 from app.database import (
     ID_LENGTH,
     TABLE_OPTIONS,
@@ -13,8 +14,6 @@ from app.database import (
     create_enum_type,
 )
 from app.teachers.models import Subject
-
-REVIEW_EDIT_PERIOD = timedelta(days=7)
 
 
 class Review(Entity, table=True):

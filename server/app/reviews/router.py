@@ -1,8 +1,8 @@
-from typing import Annotated
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
 
 from app.auth.dependencies import CurrentUser
+from app.bookings.router import BookingIdPath
 from app.dependencies import TransactionDep
 from app.pagination import CursorQuery, Page
 from app.reviews import service
@@ -10,8 +10,6 @@ from app.reviews.schemas import BookingReview, ReviewInput, TeacherReview
 from app.teachers.visibility import VisibleTeacher
 
 router = APIRouter(tags=["reviews"])
-
-BookingIdPath = Annotated[str, Path(alias="bookingId")]
 
 
 @router.get("/bookings/{bookingId}/review")

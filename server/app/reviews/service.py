@@ -2,7 +2,10 @@ from decimal import ROUND_HALF_UP, Decimal
 
 from sqlmodel import col, select
 
+from app.bookings.locking import lock_request
 from app.bookings.models import Booking, BookingStatus
+from app.bookings.queries import get_own_booking
+from app.bookings.rules import is_review_editable
 from app.errors import ForbiddenError, NotFoundError
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
@@ -24,9 +27,7 @@ NEWEST_FIRST = PageOrder(col(Review.created_at), col(Review.id), descending=True
 
 
 def get_learner_booking(transaction: Transaction, user: User, booking_id: str) -> Booking:
-    booking = transaction.session.get(Booking, booking_id)
-    if booking is None or user.id not in (booking.learner_id, booking.teacher_id):
-        raise NotFoundError(f"booking_id={booking_id!r} is not a booking of the caller")
+    booking = get_own_booking(transaction, user, booking_id)
     if user.id != booking.learner_id:
         raise ForbiddenError(f"the caller is not the learner of booking_id={booking.id}")
     return booking
@@ -45,14 +46,17 @@ def save_review(
 ) -> Review:
     """Create the booking's review, or edit the one that it has."""
     booking = get_learner_booking(transaction, user, booking_id)
-    lock_users(transaction, booking.learner_id, booking.teacher_id)
-    transaction.session.refresh(booking)
+    lock_request(transaction, booking)
     if booking.status != BookingStatus.COMPLETED:
         raise LessonNotCompletedError(f"booking_id={booking.id} has status={booking.status}")
 
     review = find_review(transaction, booking)
     if review is None:
         return create_review(transaction, booking, review_input)
+    if not is_review_editable(booking, transaction.now):
+        raise ReviewEditPeriodEndedError(
+            f"review_id={review.id} was editable until {review.editable_until.isoformat()}"
+        )
     return edit_review(transaction, review, review_input)
 
 
@@ -67,6 +71,7 @@ def create_review(transaction: Transaction, booking: Booking, review_input: Revi
         created_at=transaction.now,
     )
     transaction.session.add(review)
+    booking.reviewed_at = transaction.now
     adjust_rating(transaction, review.teacher_id, sum_delta=review.stars, count_delta=1)
     notify_user(
         transaction,
@@ -81,10 +86,6 @@ def create_review(transaction: Transaction, booking: Booking, review_input: Revi
 def edit_review(transaction: Transaction, review: Review, review_input: ReviewInput) -> Review:
     if review.hidden_at is not None:
         raise ReviewHiddenError(f"review_id={review.id} was hidden by staff")
-    if transaction.now >= review.editable_until:
-        raise ReviewEditPeriodEndedError(
-            f"review_id={review.id} was editable until {review.editable_until.isoformat()}"
-        )
     sum_delta = review_input.stars - review.stars
     adjust_rating(transaction, review.teacher_id, sum_delta=sum_delta, count_delta=0)
     review.stars = review_input.stars

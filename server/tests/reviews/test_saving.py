@@ -35,6 +35,14 @@ def test_saved_review_is_returned_with_its_edit_deadline(client, learner, bookin
     }
 
 
+def test_reviewed_booking_offers_editing_instead_of_reviewing(client, learner, booking_id):
+    put_review(client, learner, booking_id)
+
+    booking = read_json(client.get(f"/bookings/{booking_id}", headers=learner.headers))
+
+    assert {"review", "edit_review"} & set(booking["allowedActions"]) == {"edit_review"}
+
+
 def test_edit_replaces_the_stars_in_the_rating(client, learner, teacher, booking_id):
     create_review(client, learner, teacher, stars=5)
     put_review(client, learner, booking_id, stars=5)
