@@ -1,0 +1,29 @@
+from collections import namedtuple
+
+from tests.bookings.helpers import get_balance_satang
+from tests.wallet.helpers import get_reconciliation
+
+Amounts = namedtuple("Amounts", ["qr", "learner", "teacher", "fee", "escrow"], defaults=[0] * 5)
+
+
+def get_amounts(client, learner, teacher, *, opening_balance_satang=0):
+    """Return the net change of each account, in satang, since the learner's opening balance."""
+    learner_satang = get_balance_satang(client, learner)
+    teacher_satang = get_balance_satang(client, teacher)
+    ledger = get_reconciliation(client)
+    assert ledger.is_balanced, ledger
+    return Amounts(
+        qr=ledger.qr_received_satang - opening_balance_satang,
+        learner=learner_satang - opening_balance_satang,
+        teacher=teacher_satang,
+        fee=ledger.platform_fees_satang,
+        escrow=ledger.escrow_satang,
+    )
+
+
+def confirm_transfer(client, admin, payment, bank_reference, amount_satang=None):
+    body = {
+        "bankReference": bank_reference,
+        "amountSatang": amount_satang or payment["amountSatang"],
+    }
+    return client.post(f"/admin/payments/{payment['id']}/confirm", json=body, headers=admin.headers)
