@@ -41,9 +41,10 @@ def open_booking_payment(transaction: Transaction, learner: User, booking_id: st
     if due_satang == 0:
         payment.state = PaymentState.SUCCEEDED
         pay_lessons(transaction, unpaid_lessons)
-    elif not payments:
-        # The first visit to the QR screen restarts the timeout.
-        confirmation.start_payment_timeout(transaction, unpaid_lessons)
+    elif booking.expires_at != payment.expires_at:
+        # Booking and payment expire together, so the first visit to the QR restarts the timeout.
+        for lesson in unpaid_lessons:
+            lesson.expires_at = payment.expires_at
         publish_booking_event(transaction, booking)
     return payment
 

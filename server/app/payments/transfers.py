@@ -95,8 +95,10 @@ def apply_to_lessons(
         credit_wallet(transaction, payment, received, Reason.SURPLUS_PAYMENT, surplus_satang)
         return
 
-    if payment.get_state(transaction.now) != PaymentState.PENDING or not unpaid_lessons:
-        mark_refunded(payment)
+    state = payment.get_state(transaction.now)
+    is_still_payable = state == PaymentState.PENDING and bool(unpaid_lessons)
+    if state != PaymentState.SUCCEEDED and not is_still_payable:
+        payment.state = PaymentState.REFUNDED
     reason = get_credit_reason(lessons)
     credit_wallet(transaction, payment, received, reason, received.amount_satang)
 
@@ -108,11 +110,6 @@ def mark_request_paid(transaction: Transaction, payment: Payment) -> None:
     if pending_payment is not None:
         pending_payment.state = PaymentState.SUCCEEDED
     payment.state = PaymentState.SUCCEEDED
-
-
-def mark_refunded(payment: Payment) -> None:
-    if payment.state != PaymentState.SUCCEEDED:
-        payment.state = PaymentState.REFUNDED
 
 
 def get_credit_reason(lessons: list[Booking]) -> Reason:

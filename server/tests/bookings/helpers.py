@@ -1,7 +1,7 @@
 """Arranges bookings through the API.
 
-A `create_…` or `get_…` helper returns JSON, and any other request helper returns the response. A
-time is a Bangkok wall time such as "2027-03-01 10:00". Keyword arguments are JSON fields.
+A `create_…`, `get_…` or `list_…` helper returns JSON, and an action returns its response. A time
+is a Bangkok wall time such as "2027-03-01 10:00". Keyword arguments are JSON fields.
 """
 
 from datetime import datetime
@@ -9,6 +9,7 @@ from datetime import datetime
 from sqlmodel import select
 
 from app.bookings.locking import apply_user_deadlines
+from app.clock import BANGKOK_TIMEZONE
 from app.database import generate_id
 from app.integrations.protocols import BankTransfer
 from app.ledger import balances
@@ -64,6 +65,24 @@ def post_booking_action(client, user, booking, action, **fields):
 
 def get_booking(client, user, booking):
     return read_json(client.get(f"/bookings/{booking['id']}", headers=user.headers))
+
+
+def list_bookings(client, user, **params):
+    return read_json(client.get("/bookings", params=params, headers=user.headers))["items"]
+
+
+def list_statuses(client, user, **params):
+    return [item["status"] for item in list_bookings(client, user, **params)]
+
+
+def list_free_times(client, user, teacher, date):
+    """Return the Bangkok wall times at which a one-hour lesson can start on `date`."""
+    params = {"fromDate": date, "toDate": date, "durationMin": 60}
+    response = client.get(f"/teachers/{teacher.id}/slots", params=params, headers=user.headers)
+    return [
+        f"{datetime.fromisoformat(start_at).astimezone(BANGKOK_TIMEZONE):%H:%M}"
+        for start_at in read_json(response)["days"][0]["startTimes"]
+    ]
 
 
 def accept_booking(client, teacher, booking):

@@ -1,0 +1,20 @@
+from tests.bookings.helpers import (
+    answer_reschedule,
+    create_paid_booking,
+    format_instant,
+    get_booking,
+    list_free_times,
+    propose_reschedule,
+)
+from tests.helpers import read_json
+
+
+def test_accepted_proposal_moves_the_lesson_and_frees_the_old_slot(client, learner, teacher):
+    booking = create_paid_booking(client, learner, teacher, "2027-03-01 10:00")
+    proposal = read_json(propose_reschedule(client, learner, booking, "2027-03-01 13:00"))
+
+    answer_reschedule(client, teacher, proposal, "accept")
+
+    assert get_booking(client, learner, booking)["startAt"] == format_instant("2027-03-01 13:00")
+    free_times = list_free_times(client, learner, teacher, "2027-03-01")
+    assert free_times == ["10:00", "10:30", "11:00", "11:30"]

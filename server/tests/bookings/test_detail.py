@@ -1,0 +1,157 @@
+from datetime import timedelta
+
+from tests.bookings.helpers import (
+    advance_booking_to,
+    create_accepted_booking,
+    create_booking,
+    create_completed_booking,
+    create_paid_booking,
+    format_instant,
+    get_booking,
+    pay_booking,
+    propose_reschedule,
+)
+from tests.helpers import read_error
+
+
+def get_actions(client, user, booking):
+    return set(get_booking(client, user, booking)["allowedActions"])
+
+
+def get_address(client, user, booking):
+    detail = get_booking(client, user, booking)
+    return detail["address"], detail["lat"], detail["lng"]
+
+
+def test_third_party_cannot_read_a_booking(client, learner, other_learner, teacher):
+    booking = create_booking(client, learner, teacher)
+
+    response = client.get(f"/bookings/{booking['id']}", headers=other_learner.headers)
+
+    assert read_error(response) == (404, "not_found")
+
+
+def test_timeline_lists_the_past_and_remaining_steps(client, learner, teacher):
+    booking = create_paid_booking(client, learner, teacher)
+
+    steps = [(entry["status"], entry["actorRole"]) for entry in booking["timeline"]]
+
+    assert steps == [("requested", "learner"), ("accepted", "teacher"), ("paid", "system")]
+    assert booking["remainingStatuses"] == ["travelling", "arrived", "teaching", "completed"]
+
+
+def test_teacher_sees_the_address_only_while_the_booking_is_confirmed(client, learner, teacher):
+    booking = create_accepted_booking(client, learner, teacher)
+    assert get_address(client, teacher, booking) == (None, None, None)
+
+    pay_booking(client, learner, booking)
+    assert get_address(client, teacher, booking) == ("Tower B, floor 12", 13.745, 100.535)
+
+    advance_booking_to(client, teacher, booking, "completed")
+    assert get_address(client, teacher, booking) == (None, None, None)
+
+
+def test_only_the_learner_sees_the_address_label(client, learner, teacher):
+    booking = create_paid_booking(client, learner, teacher, addressLabel="Home")
+
+    assert booking["addressLabel"] == "Home"
+    assert get_booking(client, teacher, booking)["addressLabel"] is None
+
+
+def test_distance_is_in_whole_kilometres(client, learner, teacher):
+    booking = create_booking(client, learner, teacher, lat=13.782)
+
+    assert get_booking(client, teacher, booking)["distanceKm"] == 4
+
+
+def test_detail_gives_the_free_cancellation_deadline(client, learner, teacher):
+    booking = create_paid_booking(client, learner, teacher, "2027-03-01 10:00")
+
+    assert booking["freeCancellationUntil"] == format_instant("2027-02-28 10:00")
+
+
+def test_locked_advance_says_when_it_unlocks(client, learner, teacher):
+    booking = create_paid_booking(client, learner, teacher, "2027-03-01 10:00")
+
+    detail = get_booking(client, teacher, booking)
+
+    assert detail["nextStatusUnlocksAt"] == format_instant("2027-03-01 00:00")
+    assert "advance" not in detail["allowedActions"]
+
+
+def test_actions_on_a_request(client, learner, teacher):
+    booking = create_booking(client, learner, teacher)
+
+    assert get_actions(client, learner, booking) == {"cancel", "propose_reschedule", "chat"}
+    assert get_actions(client, teacher, booking) == {
+        "accept",
+        "decline",
+        "propose_reschedule",
+        "chat",
+    }
+
+
+def test_actions_while_payment_is_due(client, learner, teacher):
+    booking = create_accepted_booking(client, learner, teacher)
+
+    shared_actions = {"cancel", "propose_reschedule", "chat", "call"}
+    assert get_actions(client, learner, booking) == shared_actions | {"pay"}
+    assert get_actions(client, teacher, booking) == shared_actions
+
+
+def test_actions_while_a_proposal_is_pending(client, learner, teacher):
+    booking = create_paid_booking(client, learner, teacher)
+
+    propose_reschedule(client, learner, booking, "2027-03-01 13:00")
+
+    shared_actions = {"cancel", "chat", "call"}
+    answers = {"accept_reschedule", "decline_reschedule"}
+    assert get_actions(client, learner, booking) == shared_actions | {"withdraw_reschedule"}
+    assert get_actions(client, teacher, booking) == shared_actions | answers
+
+
+def test_actions_during_the_lesson(client, learner, teacher):
+    booking = create_paid_booking(client, learner, teacher)
+
+    advance_booking_to(client, teacher, booking, "teaching")
+
+    shared_actions = {"chat", "call", "report_problem"}
+    assert get_actions(client, learner, booking) == shared_actions
+    assert get_actions(client, teacher, booking) == shared_actions | {
+        "advance",
+        "cancel",
+        "write_note",
+    }
+
+
+def test_review_action_becomes_edit_review_for_seven_days(client, clock, learner, teacher):
+    booking = create_completed_booking(client, learner, teacher)
+    review = {"stars": 5, "text": ""}
+    client.put(f"/bookings/{booking['id']}/review", json=review, headers=learner.headers)
+    other_actions = {"book_again", "chat", "call", "report_problem"}
+    assert get_actions(client, learner, booking) == other_actions | {"edit_review"}
+
+    clock.advance_time(timedelta(days=7))
+
+    assert get_actions(client, learner, booking) == other_actions
+
+
+def test_block_leaves_only_cancellation(client, learner, teacher):
+    booking = create_paid_booking(client, learner, teacher)
+
+    client.put(f"/blocks/{teacher.id}", headers=learner.headers)
+
+    assert get_actions(client, learner, booking) == {"cancel"}
+    assert get_actions(client, teacher, booking) == {"cancel"}
+
+
+def test_call_is_offered_on_a_request_only_to_a_returning_learner(
+    client, learner, other_learner, teacher
+):
+    create_completed_booking(client, learner, teacher)
+
+    returning_request = create_booking(client, learner, teacher, "2027-03-08 10:00")
+    first_request = create_booking(client, other_learner, teacher, "2027-03-08 10:00")
+
+    assert "call" in returning_request["allowedActions"]
+    assert "call" not in first_request["allowedActions"]

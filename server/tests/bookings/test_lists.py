@@ -1,0 +1,135 @@
+from datetime import timedelta
+
+from tests.bookings.helpers import (
+    create_accepted_booking,
+    create_booking,
+    create_completed_booking,
+    create_paid_booking,
+    credit_wallet,
+    decline_booking,
+    format_instant,
+    list_bookings,
+    list_statuses,
+)
+from tests.factories import create_teacher
+from tests.helpers import parse_bangkok_time, read_json, record_sql_statements
+
+
+def create_cash_lesson(client, learner, teacher, start, **fields):
+    return create_accepted_booking(client, learner, teacher, start, paymentMethod="cash", **fields)
+
+
+def get_agenda(client, teacher):
+    return read_json(client.get("/me/agenda", headers=teacher.headers))
+
+
+def get_next_lesson(client, learner):
+    return read_json(client.get("/me/next-lesson", headers=learner.headers))["booking"]
+
+
+def list_dates(items):
+    return [item["startAt"][:10] for item in items]
+
+
+def test_each_tab_lists_its_statuses(client, learner, teacher):
+    create_completed_booking(client, learner, teacher, "2027-03-01 10:00")
+    create_booking(client, learner, teacher, "2027-03-08 10:00")
+    decline_booking(client, teacher, create_booking(client, learner, teacher, "2027-03-15 10:00"))
+
+    assert list_statuses(client, learner, tab="upcoming") == ["requested"]
+    assert list_statuses(client, learner, tab="past") == ["completed"]
+    assert list_statuses(client, learner, tab="cancelled") == ["declined"]
+    assert list_statuses(client, learner) == ["declined", "requested", "completed"]
+
+
+def test_upcoming_pages_run_from_the_earliest_lesson(client, learner, teacher):
+    create_booking(client, learner, teacher, "2027-03-01 13:00", weekCount=11)
+    create_booking(client, learner, teacher, "2027-03-01 10:00", weekCount=11)
+    first_page = read_json(client.get("/bookings?tab=upcoming", headers=learner.headers))
+
+    items = list_bookings(client, learner, tab="upcoming", cursor=first_page["nextCursor"])
+
+    assert [item["startAt"] for item in items] == [
+        format_instant("2027-05-10 10:00"),
+        format_instant("2027-05-10 13:00"),
+    ]
+
+
+def test_role_separates_teaching_from_learning(client, learner, teacher):
+    create_paid_booking(client, learner, teacher)
+    create_booking(client, teacher, create_teacher(client))
+
+    assert list_statuses(client, teacher, role="teacher") == ["paid"]
+    assert list_statuses(client, teacher, role="learner") == ["requested"]
+
+
+def test_list_filters_by_the_other_user(client, learner, other_learner, teacher):
+    create_booking(client, learner, teacher)
+    create_booking(client, other_learner, teacher)
+
+    items = list_bookings(client, teacher, otherUserId=other_learner.id)
+
+    assert [item["learner"]["name"] for item in items] == ["Leo"]
+
+
+def test_statement_count_does_not_grow_with_the_page(client, learner, other_learner, teacher):
+    create_booking(client, learner, teacher)
+    with record_sql_statements(client) as short_page_statements:
+        list_bookings(client, teacher)
+
+    create_booking(client, other_learner, teacher, weekCount=12)
+    with record_sql_statements(client) as long_page_statements:
+        list_bookings(client, teacher)
+
+    assert len(long_page_statements) == len(short_page_statements)
+
+
+def test_agenda_shows_a_series_as_one_request_with_its_total_earning(client, learner, teacher):
+    booking = create_booking(client, learner, teacher, weekCount=4)
+
+    [request] = get_agenda(client, teacher)["requests"]
+
+    assert request["booking"]["id"] == booking["id"]
+    assert (request["lessonCount"], request["earningSatang"]) == (4, 216_000)
+
+
+def test_agenda_omits_an_overdue_request(client, clock, learner, teacher):
+    create_booking(client, learner, teacher)
+
+    clock.advance_time(timedelta(hours=24))
+
+    assert get_agenda(client, teacher)["requests"] == []
+
+
+def test_agenda_lists_overdue_and_todays_jobs_but_no_later_ones(client, clock, learner, teacher):
+    create_cash_lesson(client, learner, teacher, "2027-03-01 10:00", weekCount=3)
+
+    clock.set_time(parse_bangkok_time("2027-03-08 00:00"))
+
+    assert list_dates(get_agenda(client, teacher)["jobs"]) == ["2027-03-01", "2027-03-08"]
+
+
+def test_agenda_job_carries_the_next_step_and_the_cash_to_collect(client, clock, learner, teacher):
+    credit_wallet(client, learner, 20_000)
+    create_cash_lesson(client, learner, teacher, "2027-03-01 10:00", applyWalletCredit=True)
+    clock.set_time(parse_bangkok_time("2027-03-01 08:00"))
+
+    [job] = get_agenda(client, teacher)["jobs"]
+
+    assert (job["nextStatus"], job["dueSatang"]) == ("travelling", 40_000)
+
+
+def test_next_lesson_skips_requests_and_lessons_that_ended(client, clock, learner, teacher):
+    create_cash_lesson(client, learner, teacher, "2027-03-01 10:00", weekCount=3)
+    clock.set_time(parse_bangkok_time("2027-03-01 11:00"))
+    create_booking(client, learner, teacher, "2027-03-01 13:00")
+
+    assert get_next_lesson(client, learner)["startAt"] == format_instant("2027-03-08 10:00")
+
+
+def test_next_lesson_omits_a_booking_past_its_payment_deadline(client, clock, learner, teacher):
+    create_accepted_booking(client, learner, teacher)
+
+    clock.advance_time(timedelta(minutes=15))
+
+    assert get_next_lesson(client, learner) is None

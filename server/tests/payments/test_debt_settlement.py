@@ -1,0 +1,59 @@
+from dataclasses import replace
+
+import pytest
+
+from tests.bookings.helpers import (
+    create_completed_booking,
+    credit_wallet,
+    get_balance_satang,
+    get_payment,
+    list_wallet_rows,
+    send_transfer,
+)
+from tests.helpers import get_runtime, read_error, read_json, run_periodic_jobs
+
+
+def open_debt_payment(client, user):
+    return client.post("/payments/debt-settlement", headers=user.headers)
+
+
+@pytest.fixture
+def debt_payment(client, learner, teacher):
+    """A QR for the ฿60 fee of one cash lesson."""
+    create_completed_booking(client, learner, teacher, paymentMethod="cash")
+    return read_json(open_debt_payment(client, teacher))
+
+
+def test_paying_the_qr_clears_the_debt(client, teacher, debt_payment):
+    send_transfer(client, debt_payment)
+
+    assert get_payment(client, teacher, debt_payment)["state"] == "succeeded"
+    assert get_balance_satang(client, teacher) == 0
+
+
+def test_money_beyond_the_debt_is_credited_as_surplus(client, teacher, debt_payment):
+    send_transfer(client, debt_payment, amount_satang=10_000)
+
+    run_periodic_jobs(client)
+
+    expected_rows = [("debt_settlement", 6_000), ("surplus_payment", 4_000)]
+    assert list_wallet_rows(client, teacher)[-2:] == expected_rows
+
+
+def test_partial_transfer_lowers_the_next_qr(client, teacher, debt_payment):
+    send_transfer(client, debt_payment, amount_satang=1_000)
+
+    run_periodic_jobs(client)
+
+    assert read_json(open_debt_payment(client, teacher))["amountSatang"] == 5_000
+
+
+def test_teacher_without_debt_gets_no_qr(client, teacher):
+    assert read_error(open_debt_payment(client, teacher)) == (409, "nothing_due")
+
+
+def test_server_without_a_payment_provider_issues_no_qr(client, integrations, teacher):
+    credit_wallet(client, teacher, -6_000)
+    get_runtime(client).integrations = replace(integrations, payment_provider=None)
+
+    assert read_error(open_debt_payment(client, teacher)) == (422, "payment_method_unavailable")
