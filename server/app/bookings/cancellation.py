@@ -55,4 +55,7 @@ def cancel_lessons(
         is_teacher_absent = rule == rules.CancellationRule.TEACHER_ABSENT
         lesson.cancelled_by = Party.TEACHER if is_teacher_absent else party
         settle_booking(transaction, lesson, settlement)
-        notify_parties(transaction, lesson, NotificationKind.BOOKING_CANCELLED, actor)
+
+    is_series = len(lessons) > 1
+    kind = NotificationKind.SERIES_CANCELLED if is_series else NotificationKind.BOOKING_CANCELLED
+    notify_parties(transaction, lessons[0], kind, actor)

@@ -9,24 +9,20 @@ from sqlmodel import col, func, or_, select, text
 from app.bookings.input_schemas import BookingListQuery
 from app.bookings.locking import apply_user_deadlines
 from app.bookings.models import (
-    OPEN_STATUSES,
     SLOT_HOLDING_STATUSES,
     Booking,
     BookingStatus,
     BookingTab,
     Party,
 )
-from app.bookings.queries import build_pair_condition
 from app.bookings.rules import IN_PROGRESS_STATUSES, TRAVEL_LEAD_TIME
 from app.bookings.schemas import (
     AgendaRequest,
     BookingListItem,
-    BookingSummary,
     NextLesson,
     TeacherAgenda,
 )
 from app.bookings.slots import MAX_OCCUPIED_DURATION
-from app.bookings.summaries import build_booking_summaries
 from app.bookings.views import build_list_items, get_earning_satang
 from app.clock import get_bangkok_date, get_bangkok_midnight
 from app.pagination import Page, PageOrder, fetch_page
@@ -116,15 +112,6 @@ def get_next_lesson(transaction: Transaction, learner: User) -> NextLesson:
     if booking is None:
         return NextLesson(booking=None)
     return NextLesson(booking=build_list_items(transaction, learner, [booking])[0])
-
-
-def find_next_lesson_between(
-    transaction: Transaction, user_id: str, other_user_id: str
-) -> BookingSummary | None:
-    """Return the pair's next booking, which may still be a request."""
-    pair_condition = build_pair_condition(user_id, other_user_id)
-    booking = find_next_booking(transaction, pair_condition, OPEN_STATUSES)
-    return None if booking is None else build_booking_summaries(transaction, [booking])[0]
 
 
 def find_next_booking(

@@ -45,9 +45,7 @@ def build_party_condition(*user_ids: str) -> ColumnElement[bool]:
     return or_(col(Booking.learner_id).in_(user_ids), col(Booking.teacher_id).in_(user_ids))
 
 
-def build_pair_condition(
-    user_id: UserIdExpression, other_user_id: UserIdExpression
-) -> ColumnElement[bool]:
+def build_pair_condition(user_id: str, other_user_id: str) -> ColumnElement[bool]:
     return or_(
         and_(col(Booking.learner_id) == user_id, col(Booking.teacher_id) == other_user_id),
         and_(col(Booking.learner_id) == other_user_id, col(Booking.teacher_id) == user_id),

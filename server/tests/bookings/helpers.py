@@ -17,7 +17,13 @@ from app.ledger.models import ReceivedTransfer, WalletTxn, WalletTxnReason
 from app.ledger.service import post_wallet_txn
 from app.notifications.models import Notification
 from tests.factories import BANGKOK_CENTER
-from tests.helpers import get_runtime, parse_bangkok_time, read_json, run_transaction
+from tests.helpers import (
+    get_runtime,
+    parse_bangkok_time,
+    read_json,
+    run_transaction,
+    wait_for_background_tasks,
+)
 
 MONDAY_10 = "2027-03-01 10:00"
 ADVANCE_STATUSES = ["travelling", "arrived", "teaching", "completed"]
@@ -139,7 +145,9 @@ def open_payment(client, learner, booking):
 
 def get_payment(client, payer, payment):
     """Poll the payment, which applies the transfers that the provider reports."""
-    return read_json(client.get(f"/payments/{payment['id']}", headers=payer.headers))
+    response = client.get(f"/payments/{payment['id']}", headers=payer.headers)
+    wait_for_background_tasks(client)
+    return read_json(response)
 
 
 def send_transfer(client, payment, *, amount_satang=None, bank_reference=None):
