@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BookingListItem, BookingSummary } from '@/api/generated';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/theme';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useFormatters } from '@/hooks/useFormatters';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { getLessonTitle } from '@/utils/bookings';
+import { joinDetails } from '@/utils/text';
+
+import { BookingStatusBadge } from './BookingStatusBadge';
+
+interface BookingRowProps {
+  booking: BookingSummary | BookingListItem;
+  onPress: () => void;
+  /** Buttons that are shown instead of the badges. */
+  actions?: ReactElement;
+}
+
+const AVATAR_SIZE = 52;
+
+function BookingBadges({ booking }: Pick<BookingRowProps, 'booking'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isListItem = 'viewerRole' in booking;
+  return (
+    <Row gap="xs" isWrapping style={styles.badges}>
+      <BookingStatusBadge booking={booking} />
+      {isListItem && booking.pendingReschedule && (
+        <Badge tone="warning" label={t('booking.badges.newTimeProposed')} />
+      )}
+      {isListItem && booking.seriesLength > 1 && (
+        <Badge
+          tone="neutral"
+          icon="repeat"
+          label={t('booking.badges.seriesPosition', {
+            position: booking.seriesPosition,
+            total: booking.seriesLength,
+          })}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function BookingRow({ booking, onPress, actions }: BookingRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatBaht, formatTimeRange } = useFormatters();
+  const styles = useStyles();
+  const otherUser = useCurrentUser().id === booking.teacher.id ? booking.learner : booking.teacher;
+
+  return (
+    <Column style={styles.container}>
+      <Touchable onPress={onPress} style={[styles.summary, actions && styles.summaryAboveActions]}>
+        <Avatar user={otherUser} size={AVATAR_SIZE} />
+        <Column isFlexible>
+          <Row gap="sm" style={styles.titleRow}>
+            <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
+              {getLessonTitle(booking.subject, otherUser)}
+            </Text>
+            <Text variant="bodyStrong">{formatBaht(booking.totalSatang)}</Text>
+          </Row>
+          <Text variant="caption" color="textSecondary">
+            {joinDetails(
+              formatTimeRange(booking.startAt, booking.durationMin),
+              t(`common.paymentMethods.${booking.paymentMethod}`),
+            )}
+          </Text>
+          {!actions && <BookingBadges booking={booking} />}
+        </Column>
+      </Touchable>
+      {actions && <Column style={styles.actions}>{actions}</Column>}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  summaryAboveActions: { paddingBottom: 0 },
+  titleRow: { alignItems: 'flex-start' },
+  title: { flex: 1 },
+  badges: { marginTop: SPACING.xs },
+  actions: { marginStart: AVATAR_SIZE + SPACING.md },
+}));

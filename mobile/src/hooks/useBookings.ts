@@ -1,0 +1,119 @@
+import {
+  matchQuery,
+  type QueryClient,
+  skipToken,
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  type BookingDetail,
+  type BookingListItem,
+  type BookingTab,
+  getBooking,
+  getNextLesson,
+  getTeacherAgenda,
+  listBookings,
+  type Party,
+  type TeacherAgenda,
+} from '@/api/generated';
+import { PERSISTED_QUERY } from '@/api/queryClient';
+import { calculateRefetchDelayMs } from '@/utils/bookings';
+
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { useSocketEvent } from './useSocketEvent';
+
+interface BookingFilters {
+  role?: Party;
+  tab?: BookingTab;
+  otherUserId?: string;
+}
+
+const PRELOADED_BOOKING_COUNT = 4;
+
+export const BOOKING_KEYS = {
+  all: ['bookings'],
+  agenda: ['bookings', 'agenda'],
+  nextLesson: ['bookings', 'nextLesson'],
+  list: (filters: BookingFilters): unknown[] => ['bookings', 'list', filters],
+  detail: (bookingId: string | undefined): unknown[] => ['bookings', 'detail', bookingId],
+};
+
+export function invalidateBookings(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: BOOKING_KEYS.all });
+}
+
+/** Stores a mutation's response, and invalidates the lists and the other lessons of its series. */
+export function cacheBooking(queryClient: QueryClient, booking: BookingDetail): void {
+  const queryKey = BOOKING_KEYS.detail(booking.id);
+  queryClient.setQueryData(queryKey, booking);
+  void queryClient.invalidateQueries({
+    queryKey: BOOKING_KEYS.all,
+    predicate: (query) => !matchQuery({ queryKey }, query),
+  });
+}
+
+export function useBookingEvents(): void {
+  const queryClient = useQueryClient();
+  useSocketEvent('booking.status', () => void invalidateBookings(queryClient));
+}
+
+function buildDetailOptions(bookingId: string | undefined): UseQueryOptions<BookingDetail> {
+  return {
+    ...PERSISTED_QUERY,
+    queryKey: BOOKING_KEYS.detail(bookingId),
+    queryFn: bookingId
+      ? async ({ signal }) => (await getBooking({ path: { bookingId }, signal })).data
+      : skipToken,
+  };
+}
+
+export function useBookingQuery(bookingId: string | undefined): UseQueryResult<BookingDetail> {
+  return useQuery({
+    ...buildDetailOptions(bookingId),
+    refetchInterval: ({ state }) => state.data && calculateRefetchDelayMs([state.data], Date.now()),
+  });
+}
+
+/** Keeps the details of the first bookings cached, so that their addresses are readable offline. */
+export function usePreloadedBookings(bookings: BookingListItem[]): void {
+  useQueries({
+    queries: bookings.slice(0, PRELOADED_BOOKING_COUNT).map(({ id }) => buildDetailOptions(id)),
+  });
+}
+
+export function useBookingsQuery(filters: BookingFilters): PagedQuery<BookingListItem> {
+  return usePagedQuery<BookingListItem>({
+    ...PERSISTED_QUERY,
+    queryKey: BOOKING_KEYS.list(filters),
+    fetchPage: (cursor, signal) => listBookings({ query: { ...filters, cursor }, signal }),
+    refetchInterval({ state }) {
+      const bookings = state.data?.pages.flatMap((page) => page.items);
+      return bookings && calculateRefetchDelayMs(bookings, Date.now());
+    },
+  });
+}
+
+export function useAgendaQuery(): UseQueryResult<TeacherAgenda> {
+  return useQuery({
+    ...PERSISTED_QUERY,
+    queryKey: BOOKING_KEYS.agenda,
+    queryFn: async ({ signal }) => (await getTeacherAgenda({ signal })).data,
+    refetchInterval({ state }) {
+      if (!state.data) return false;
+      const requestedBookings = state.data.requests.map((request) => request.booking);
+      return calculateRefetchDelayMs([...requestedBookings, ...state.data.jobs], Date.now());
+    },
+  });
+}
+
+export function useNextLessonQuery(): UseQueryResult<BookingListItem | null> {
+  return useQuery({
+    ...PERSISTED_QUERY,
+    queryKey: BOOKING_KEYS.nextLesson,
+    queryFn: async ({ signal }) => (await getNextLesson({ signal })).data.booking,
+  });
+}

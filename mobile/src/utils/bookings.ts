@@ -1,0 +1,73 @@
+import type {
+  BookingAction,
+  BookingDetail,
+  BookingListItem,
+  BookingStatus,
+  Subject,
+  UserSummary,
+} from '@/api/generated';
+import { i18n } from '@/locales/i18n';
+
+import { getTimestamp, HOUR_MS, SECOND_MS } from './dates';
+import { getFirstName } from './text';
+
+/** What a status means to the parties: `accepted` and `expired` each have two meanings. */
+export type BookingStage =
+  Exclude<BookingStatus, 'accepted' | 'paid'> | 'awaitingPayment' | 'confirmed' | 'paymentExpired';
+
+// The lower bound limits polling while the phone's clock is ahead of the server's.
+const MIN_REFETCH_DELAY_MS = 3 * SECOND_MS;
+// Timers overflow at 25 days, and a lesson can be 90 days ahead.
+const MAX_REFETCH_DELAY_MS = HOUR_MS;
+
+export function getBookingStage(booking: BookingListItem): BookingStage {
+  switch (booking.status) {
+    case 'accepted':
+      return booking.paymentMethod === 'qr' ? 'awaitingPayment' : 'confirmed';
+    case 'paid':
+      return 'confirmed';
+    case 'expired':
+      return booking.expiresAt ? 'paymentExpired' : 'expired';
+    default:
+      return booking.status;
+  }
+}
+
+export function getOtherParty(booking: BookingListItem): UserSummary {
+  return booking.viewerRole === 'learner' ? booking.teacher : booking.learner;
+}
+
+export function isActionAllowed(booking: BookingListItem, action: BookingAction): boolean {
+  return booking.allowedActions.includes(action);
+}
+
+/** "Piano with Ploy" */
+export function getLessonTitle(subject: Subject, otherUser: { name: string }): string {
+  return i18n.t('booking.lessonWith', {
+    subject: i18n.t(`common.subjects.${subject}`),
+    name: getFirstName(otherUser),
+  });
+}
+
+/** Returns the time left to reply, pay or regenerate, or 0 when there is no such deadline. */
+export function getRemainingTimeMs(booking: BookingListItem, now: number): number {
+  return booking.expiresAt ? getTimestamp(booking.expiresAt) - now : 0;
+}
+
+function listDeadlines(booking: BookingListItem | BookingDetail, now: number): number[] {
+  const deadlines = [
+    booking.expiresAt,
+    booking.nextStatusUnlocksAt,
+    'freeCancellationUntil' in booking ? booking.freeCancellationUntil : null,
+    getTimestamp(booking.startAt) > now ? booking.startAt : null,
+  ];
+  return deadlines.filter((deadline) => deadline !== null).map(getTimestamp);
+}
+
+/** Returns the delay until time alone changes the status, actions or refund of a booking. */
+export function calculateRefetchDelayMs(bookings: BookingListItem[], now: number): number {
+  const delaysMs = bookings
+    .flatMap((booking) => listDeadlines(booking, now))
+    .map((deadline) => Math.max(deadline - now, MIN_REFETCH_DELAY_MS));
+  return Math.min(MAX_REFETCH_DELAY_MS, ...delaysMs);
+}
