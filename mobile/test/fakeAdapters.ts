@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 export function createFakeAdapters() {
   return {
     backButton: { subscribe: jest.fn(() => jest.fn()) },
+    calendar: { requestPermission: jest.fn(async () => true), openEventEditor: jest.fn() },
     layoutDirection: { setDirection: jest.fn() },
     secureStorage: AsyncStorage,
   };
