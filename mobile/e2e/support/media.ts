@@ -1,0 +1,19 @@
+import path from 'node:path';
+
+import { pressButton } from './pageActions';
+
+const ASSET_DIRECTORY = path.resolve(__dirname, '../../../server/dev/assets');
+
+export const PHOTO_FILE = path.join(ASSET_DIRECTORY, 'portfolio/drums-stage.jpg');
+export const VIDEO_FILE = path.join(ASSET_DIRECTORY, 'portfolio/drums.mp4');
+export const ID_FILE = path.join(ASSET_DIRECTORY, 'documents/krit-id.jpg');
+export const CERTIFICATE_FILE = path.join(ASSET_DIRECTORY, 'documents/krit-certificate.jpg');
+
+/** Presses the button that opens the file chooser, and answers it with `file`. */
+export async function chooseFile(page, buttonName, file) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, buttonName),
+  ]);
+  await fileChooser.setFiles(file);
+}

@@ -1,0 +1,100 @@
+import * as DocumentPicker from 'expo-document-picker';
+import * as ImagePicker from 'expo-image-picker';
+
+import type { MediaKind } from '@/api/generated';
+import { MAX_VIDEO_SECONDS, MIME_TYPE_FILTERS } from '@/constants/media';
+import { SECOND_MS } from '@/utils/dates';
+import { getMediaKind } from '@/utils/media';
+
+import { convertPhoto } from './photoConversion';
+
+/** A file on the phone. A size or duration that the system does not report is null. */
+export interface LocalFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+  kind: MediaKind;
+  sizeBytes: number | null;
+  durationSeconds: number | null;
+}
+
+export interface PickRequest {
+  source: 'camera' | 'library' | 'files';
+  kinds: MediaKind[];
+  maxCount: number;
+  hasSquareCrop: boolean;
+}
+
+export interface MediaPickerAdapter {
+  /** Resolves to no files when the user cancels. The camera needs its permission first. */
+  pickFiles: (request: PickRequest) => Promise<LocalFile[]>;
+  convertPhoto: typeof convertPhoto;
+  /** Returns a multipart body with `file` in its `file` field. */
+  buildFormData: (file: LocalFile) => Promise<FormData>;
+}
+
+const UNKNOWN_MIME_TYPE = 'application/octet-stream';
+
+function readMediaAsset(asset: ImagePicker.ImagePickerAsset): LocalFile {
+  return {
+    uri: asset.uri,
+    name: asset.fileName ?? asset.uri.slice(asset.uri.lastIndexOf('/') + 1),
+    mimeType: asset.mimeType ?? UNKNOWN_MIME_TYPE,
+    kind: asset.type === 'video' ? 'video' : 'photo',
+    sizeBytes: asset.fileSize ?? null,
+    durationSeconds: asset.duration ? asset.duration / SECOND_MS : null,
+  };
+}
+
+function readDocumentAsset(asset: DocumentPicker.DocumentPickerAsset): LocalFile {
+  const mimeType = asset.mimeType ?? UNKNOWN_MIME_TYPE;
+  return {
+    uri: asset.uri,
+    name: asset.name,
+    mimeType,
+    kind: getMediaKind(mimeType),
+    sizeBytes: asset.size ?? null,
+    durationSeconds: null,
+  };
+}
+
+async function pickDocuments({ kinds, maxCount }: PickRequest): Promise<LocalFile[]> {
+  const { assets } = await DocumentPicker.getDocumentAsync({
+    type: kinds.map((kind) => MIME_TYPE_FILTERS[kind]),
+    multiple: maxCount > 1,
+  });
+  return assets?.map(readDocumentAsset) ?? [];
+}
+
+async function pickPhotosAndVideos(request: PickRequest): Promise<LocalFile[]> {
+  // The system's library picker runs outside the app, so it needs no permission.
+  const launchPicker =
+    request.source === 'camera'
+      ? ImagePicker.launchCameraAsync
+      : ImagePicker.launchImageLibraryAsync;
+  const { assets } = await launchPicker({
+    mediaTypes: request.kinds
+      .filter((kind) => kind !== 'pdf')
+      .map((kind) => (kind === 'video' ? 'videos' : 'images')),
+    allowsEditing: request.hasSquareCrop,
+    aspect: [1, 1],
+    allowsMultipleSelection: request.maxCount > 1,
+    selectionLimit: request.maxCount,
+    videoMaxDuration: MAX_VIDEO_SECONDS,
+    // A minute of an iPhone's original video can exceed the size limit, and is HEVC.
+    videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
+  });
+  return assets?.map(readMediaAsset) ?? [];
+}
+
+export const nativeMediaPicker: MediaPickerAdapter = {
+  pickFiles: (request) =>
+    request.source === 'files' ? pickDocuments(request) : pickPhotosAndVideos(request),
+  convertPhoto,
+  async buildFormData({ uri, name, mimeType }) {
+    const formData = new FormData();
+    // @ts-expect-error React Native streams a { uri, name, type } part, which the DOM types lack.
+    formData.append('file', { uri, name, type: mimeType });
+    return formData;
+  },
+};

@@ -1,0 +1,98 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
+
+import type { LocalFile, PickRequest } from '@/adapters/mediaPicker';
+import type { MediaKind, MediaPurpose } from '@/api/generated';
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { KINDS_BY_PURPOSE, MAX_MEGABYTES, MAX_VIDEO_SECONDS } from '@/constants/media';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { type PickResult, usePickFilesMutation } from '@/hooks/useMediaPicker';
+import { showSnackbar } from '@/store/snackbar';
+
+interface MediaSourceSheetProps extends PropsWithChildren {
+  purpose: MediaPurpose;
+  maxCount?: number;
+  onPick: (files: LocalFile[]) => void;
+  onClose: () => void;
+}
+
+type OptionName = 'takePhoto' | 'recordVideo' | 'library' | 'files';
+
+interface SourceOption {
+  icon: IconName;
+  source: PickRequest['source'];
+  /** By default, every kind that the purpose accepts. */
+  kinds?: MediaKind[];
+}
+
+const OPTIONS: Record<OptionName, SourceOption> = {
+  takePhoto: { icon: 'camera-outline', source: 'camera', kinds: ['photo'] },
+  recordVideo: { icon: 'videocam-outline', source: 'camera', kinds: ['video'] },
+  library: { icon: 'images-outline', source: 'library' },
+  files: { icon: 'folder-open-outline', source: 'files' },
+};
+
+const OPTION_NAMES_BY_PURPOSE: Record<MediaPurpose, OptionName[]> = {
+  avatar: ['takePhoto', 'library'],
+  portfolio: ['takePhoto', 'recordVideo', 'library'],
+  // `DocumentCamera` takes the photos of documents.
+  document: ['library', 'files'],
+  chat: ['takePhoto', 'recordVideo', 'library'],
+  lesson_note: ['takePhoto', 'recordVideo', 'library', 'files'],
+};
+
+/** Picks files that are ready to upload, then closes. `children` are further rows. */
+export function MediaSourceSheet({
+  purpose,
+  maxCount = 1,
+  onPick,
+  onClose,
+  children,
+}: MediaSourceSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const pickMutation = usePickFilesMutation();
+  const errorMessage = pickMutation.data?.errorMessages.join('\n');
+  useAnnouncement(errorMessage);
+
+  function handleResult({ files, errorMessages }: PickResult): void {
+    if (files.length === 0) return;
+    if (errorMessages.length > 0) showSnackbar(errorMessages.join('\n'));
+    onPick(files);
+    onClose();
+  }
+
+  function openSource({ source, kinds = KINDS_BY_PURPOSE[purpose] }: SourceOption): void {
+    if (pickMutation.isPending) return;
+    const request = { source, kinds, maxCount, hasSquareCrop: purpose === 'avatar' };
+    pickMutation.mutate(request, { onSuccess: handleResult });
+  }
+
+  const videoLimits = t('media.videoLimits', {
+    seconds: MAX_VIDEO_SECONDS,
+    megabytes: MAX_MEGABYTES.video,
+  });
+
+  return (
+    <Sheet
+      title={t(`media.sourceTitles.${purpose}`)}
+      subtitle={KINDS_BY_PURPOSE[purpose].includes('video') ? videoLimits : undefined}
+      footer={pickMutation.isPending && <ActivityIndicator aria-label={t('media.preparing')} />}
+      onClose={onClose}
+    >
+      {errorMessage ? <Notice tone="error" icon="alert-circle" message={errorMessage} /> : null}
+      {OPTION_NAMES_BY_PURPOSE[purpose].map((name) => (
+        <ListRow
+          key={name}
+          icon={OPTIONS[name].icon}
+          title={t(`media.sources.${name}`)}
+          onPress={() => openSource(OPTIONS[name])}
+        />
+      ))}
+      {children}
+    </Sheet>
+  );
+}

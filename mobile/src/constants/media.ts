@@ -1,0 +1,18 @@
+import type { MediaKind, MediaPurpose } from '@/api/generated';
+
+export const KINDS_BY_PURPOSE: Record<MediaPurpose, MediaKind[]> = {
+  avatar: ['photo'],
+  portfolio: ['photo', 'video'],
+  document: ['photo', 'pdf'],
+  chat: ['photo', 'video'],
+  lesson_note: ['photo', 'video', 'pdf'],
+};
+
+export const MAX_MEGABYTES: Record<MediaKind, number> = { photo: 10, video: 100, pdf: 10 };
+export const MAX_VIDEO_SECONDS = 60;
+
+export const MIME_TYPE_FILTERS: Record<MediaKind, string> = {
+  photo: 'image/*',
+  video: 'video/*',
+  pdf: 'application/pdf',
+};

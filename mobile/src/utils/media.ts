@@ -1,0 +1,40 @@
+import type { LocalFile } from '@/adapters/mediaPicker';
+import type { MediaKind, MediaView } from '@/api/generated';
+import { MAX_MEGABYTES, MAX_VIDEO_SECONDS } from '@/constants/media';
+import { i18n } from '@/locales/i18n';
+
+export interface GalleryItem {
+  media: MediaView;
+  caption?: string;
+  /** Keeps the file out of the disk cache. */
+  isConfidential?: boolean;
+}
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+/** An unknown type counts as a photo, whose conversion then checks the content. */
+export function getMediaKind(mimeType: string): MediaKind {
+  if (mimeType === 'application/pdf') return 'pdf';
+  return mimeType.startsWith('video/') ? 'video' : 'photo';
+}
+
+/** Returns the message for the limit that `file` exceeds, if any. */
+export function findLimitError(file: LocalFile): string | undefined {
+  const { name, kind, sizeBytes, durationSeconds } = file;
+  if (sizeBytes === 0) return i18n.t('media.errors.empty', { name });
+  if (durationSeconds !== null && Math.round(durationSeconds) > MAX_VIDEO_SECONDS) {
+    return i18n.t('media.errors.tooLong', { name, limit: MAX_VIDEO_SECONDS });
+  }
+  if (sizeBytes !== null && sizeBytes > MAX_MEGABYTES[kind] * BYTES_PER_MEGABYTE) {
+    const size = Math.ceil(sizeBytes / BYTES_PER_MEGABYTE);
+    return i18n.t('media.errors.tooLarge', { name, size, limit: MAX_MEGABYTES[kind] });
+  }
+  return undefined;
+}
+
+/** Returns what a screen reader says for `item`: "Video: Spring recital". */
+export function getItemLabel({ media, caption }: GalleryItem): string {
+  const kind = i18n.t(`media.kinds.${media.kind}`);
+  const name = caption || media.fileName;
+  return name ? i18n.t('media.itemLabel', { kind, name }) : kind;
+}
