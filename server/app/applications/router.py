@@ -6,6 +6,7 @@ from app.applications import review, service
 from app.applications.schemas import (
     ApplicationQueueItem,
     ApplicationReviewDetail,
+    OwnApplicationResponse,
     TeacherApplication,
     TeacherApplicationInput,
 )
@@ -22,9 +23,8 @@ TeacherIdPath = Annotated[str, Path(alias="teacherId")]
 @router.get("/me/teacher-application")
 def get_teacher_application(
     user: CurrentUser, transaction: TransactionDep
-) -> TeacherApplication | None:
-    """Null until the caller has applied."""
-    return service.get_own_application(transaction, user)
+) -> OwnApplicationResponse:
+    return OwnApplicationResponse(application=service.get_own_application(transaction, user))
 
 
 @router.put("/me/teacher-application")

@@ -45,6 +45,10 @@ class TeacherApplication(TeacherProfileInput):
     decided_at: Instant | None
 
 
+class OwnApplicationResponse(ApiModel):
+    application: TeacherApplication | None = Field(description="Null until the caller has applied.")
+
+
 class ApplicationReviewDetail(TeacherApplication):
     last_reject_reason: str | None = Field(description="Kept after a resubmission.")
 

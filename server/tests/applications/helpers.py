@@ -18,7 +18,7 @@ def submit_application(client, user, **fields):
 
 
 def get_own_application(client, user):
-    return read_json(client.get("/me/teacher-application", headers=user.headers))
+    return read_json(client.get("/me/teacher-application", headers=user.headers))["application"]
 
 
 def approve_application(client, admin, applicant):
