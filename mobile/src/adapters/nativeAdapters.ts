@@ -1,12 +1,18 @@
 import { nativeBackButton } from './backButton';
 import { nativeCalendar } from './calendar';
+import { nativeCamera } from './camera';
 import { nativeLayoutDirection } from './layoutDirection';
+import { nativeMediaPicker } from './mediaPicker';
 import type { DeviceAdapters } from './registry';
 import { nativeSecureStorage } from './secureStorage';
+import { nativeVideo } from './video';
 
 export const nativeAdapters: DeviceAdapters = {
   backButton: nativeBackButton,
   calendar: nativeCalendar,
+  camera: nativeCamera,
   layoutDirection: nativeLayoutDirection,
+  mediaPicker: nativeMediaPicker,
   secureStorage: nativeSecureStorage,
+  video: nativeVideo,
 };

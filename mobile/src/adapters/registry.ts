@@ -1,14 +1,20 @@
 import type { BackButtonAdapter } from './backButton';
 import type { CalendarAdapter } from './calendar';
+import type { CameraAdapter } from './camera';
 import type { LayoutDirectionAdapter } from './layoutDirection';
+import type { MediaPickerAdapter } from './mediaPicker';
 import type { SecureStorageAdapter } from './secureStorage';
+import type { VideoAdapter } from './video';
 
 /** The phone's capabilities that cannot run everywhere. The entry point passes them in. */
 export interface DeviceAdapters {
   backButton: BackButtonAdapter;
   calendar: CalendarAdapter;
+  camera: CameraAdapter;
   layoutDirection: LayoutDirectionAdapter;
+  mediaPicker: MediaPickerAdapter;
   secureStorage: SecureStorageAdapter;
+  video: VideoAdapter;
 }
 
 let registeredAdapters: DeviceAdapters | null = null;

@@ -61,7 +61,12 @@ export function RootNavigator({ user }: { user: UserAccount | undefined }): Reac
           <Stack.Screen name="ChatThread" component={ChatThreadScreen} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="LessonNotes" component={LessonNotesScreen} />
-          <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
+          <Stack.Screen
+            name="MediaViewer"
+            component={MediaViewerScreen}
+            // Swiping back would compete with paging.
+            options={{ animation: 'fade', gestureEnabled: false }}
+          />
           <Stack.Screen name="Wallet" component={WalletScreen} />
           <Stack.Screen name="Withdraw" component={WithdrawScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />

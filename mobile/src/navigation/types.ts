@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { MediaView } from '@/api/generated';
+import type { GalleryItem } from '@/utils/media';
 
 export type TabParamList = {
   Search: undefined;
@@ -28,7 +28,7 @@ export type StackParamList = {
   ChatThread: { conversationId: string };
   Notifications: undefined;
   LessonNotes: undefined;
-  MediaViewer: { items: { media: MediaView; caption?: string }[]; initialIndex: number };
+  MediaViewer: { items: GalleryItem[]; initialIndex: number };
   Wallet: undefined;
   Withdraw: undefined;
   EditProfile: undefined;
