@@ -21,7 +21,6 @@ from dev.fakes import CodeLog
 from dev.router import LoginInput
 from tests.database import delete_all_rows
 from tests.e2e_server.integrations import create_e2e_integrations
-from tests.e2e_server.storage import clear_media_directory
 from tests.factories import insert_teacher, insert_user
 
 router = APIRouter(prefix="/testing", include_in_schema=False)
@@ -79,9 +78,9 @@ class TeacherSession(UserSession):
 
 @router.post("/reset")
 async def reset_state(request: Request, runtime: RuntimeDep, body: ResetInput | None = None):
+    """Media files stay on the disk until the next start. Without a row, none is served."""
     await runtime.wait_for_background_tasks()
     delete_all_rows(runtime.engine)
-    clear_media_directory(runtime.settings)
     if body is not None and body.seed:
         await request.app.state.seed_snapshot.restore_into(runtime)
     request.app.state.code_log = CodeLog()

@@ -19,17 +19,12 @@ def get_storage_settings(storage_name):
     return create_test_settings(database_url, DATA_DIRECTORY / storage_name)
 
 
-def clear_media_directory(settings):
-    if settings.media_directory.exists():
-        shutil.rmtree(settings.media_directory)
-    settings.media_directory.mkdir(parents=True)
-
-
 def create_storage(storage_name):
     """Create an empty storage and return the settings that use it."""
     create_test_database(storage_name)
     settings = get_storage_settings(storage_name)
-    clear_media_directory(settings)
+    if settings.media_directory.exists():
+        shutil.rmtree(settings.media_directory)
     return settings
 
 
@@ -41,6 +36,12 @@ def copy_rows(source_database_name, engine):
             source = table(target.name, *map(column, names), schema=source_database_name)
             connection.execute(insert(target).from_select(names, select(source)))
         connection.execute(text("SET foreign_key_checks = 1"))
+
+
+def link_missing_file(source_path, target_path):
+    """Media files are never modified, so a hard link serves as a copy."""
+    if not os.path.exists(target_path):
+        os.link(source_path, target_path)
 
 
 class SeedSnapshot:
@@ -55,10 +56,9 @@ class SeedSnapshot:
             await seed_database(create_storage(self.storage_name), START_TIME)
             self.is_seeded = True
         copy_rows(get_test_database_name(self.storage_name), runtime.engine)
-        # Media files are never modified, so hard links replace copies.
         shutil.copytree(
             get_storage_settings(self.storage_name).media_directory,
             runtime.settings.media_directory,
-            copy_function=os.link,
+            copy_function=link_missing_file,
             dirs_exist_ok=True,
         )

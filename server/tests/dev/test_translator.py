@@ -1,0 +1,50 @@
+import pytest
+
+from app.integrations.protocols import IntegrationError, Translation
+from app.languages import Language
+from dev.data_files import load_records
+from dev.seed.bookings import BookingRecord
+from dev.seed.chats import ChatRecord
+from dev.simulator import GREETING, LESSON_NOTE, REPLIES
+from dev.translator import FixtureTranslator, Phrase
+
+
+def list_fixture_texts():
+    texts = [GREETING, *REPLIES, LESSON_NOTE.covered_text, LESSON_NOTE.practice_text]
+    for chat in load_records("chats.json", ChatRecord):
+        texts += [message.text for message in chat.messages if message.text]
+    for booking in load_records("bookings/*.json", BookingRecord):
+        if booking.note is not None:
+            texts += [booking.note.covered_text, booking.note.practice_text]
+    return texts
+
+
+@pytest.mark.anyio
+async def test_source_language_comes_from_the_text_not_the_author():
+    translation = await FixtureTranslator().translate("มาถึงแล้ว", Language.GERMAN, Language.ENGLISH)
+
+    assert translation == Translation("Ich bin da", Language.THAI)
+
+
+@pytest.mark.anyio
+async def test_letter_case_and_punctuation_are_ignored():
+    translation = await FixtureTranslator().translate("thank you", Language.THAI, Language.ENGLISH)
+
+    assert translation.text == "ขอบคุณ!"
+
+
+@pytest.mark.anyio
+async def test_unknown_text_fails():
+    with pytest.raises(IntegrationError):
+        await FixtureTranslator().translate("Hello, Ploy", Language.THAI, Language.ENGLISH)
+
+
+def test_every_phrase_has_ten_languages():
+    assert {len(phrase) for phrase in load_records("phrases/*.json", Phrase)} == {10}
+
+
+def test_every_seeded_and_simulated_text_is_a_phrase():
+    phrases = load_records("phrases/*.json", Phrase)
+    known_texts = {text for phrase in phrases for text in phrase.values()}
+
+    assert set(list_fixture_texts()) - known_texts == set()
