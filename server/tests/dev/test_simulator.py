@@ -1,5 +1,6 @@
 import pytest
 
+from app.users.service import get_user
 from dev.seed.bookings import SHOWCASE_KEY_PREFIX
 from dev.simulator import GREETING, STEP_DELAY, simulate_teachers
 from tests.bookings.helpers import (
@@ -10,14 +11,24 @@ from tests.bookings.helpers import (
 )
 from tests.chat.helpers import insert_messages, list_messages, open_conversation
 from tests.factories import ALL_HOURS, create_teacher
-from tests.helpers import get_runtime, read_json, wait_for_background_tasks
+from tests.helpers import get_runtime, read_json, run_transaction, wait_for_background_tasks
 
 TODAY_AT_NOON = "2027-02-26 12:00"
 
 
+def create_teacher_with_email(client, email):
+    teacher = create_teacher(client, rules=ALL_HOURS)
+
+    def set_email(transaction):
+        get_user(transaction, teacher.id).email = email
+
+    run_transaction(client, set_email)
+    return teacher
+
+
 @pytest.fixture
 def simulated_teacher(client):
-    return create_teacher(client, email="ploy@example.com", rules=ALL_HOURS)
+    return create_teacher_with_email(client, "ploy@example.com")
 
 
 def run_simulator_steps(client, clock, step_count):
@@ -85,7 +96,8 @@ def test_showcase_booking_is_unchanged(client, clock, learner, simulated_teacher
 
 
 def test_request_to_the_test_login_is_unanswered(client, clock, learner):
-    booking = create_booking(client, learner, create_teacher(client, email="teacher@example.com"))
+    teacher = create_teacher_with_email(client, "teacher@example.com")
+    booking = create_booking(client, learner, teacher)
 
     run_simulator_steps(client, clock, step_count=1)
 

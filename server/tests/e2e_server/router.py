@@ -21,6 +21,7 @@ from dev.fakes import CodeLog
 from dev.router import LoginInput
 from tests.database import delete_all_rows
 from tests.e2e_server.integrations import create_e2e_integrations
+from tests.e2e_server.snapshot import restore_seed
 from tests.factories import insert_teacher, insert_user
 
 router = APIRouter(prefix="/testing", include_in_schema=False)
@@ -82,7 +83,7 @@ async def reset_state(request: Request, runtime: RuntimeDep, body: ResetInput | 
     await runtime.wait_for_background_tasks()
     delete_all_rows(runtime.engine)
     if body is not None and body.seed:
-        await request.app.state.seed_snapshot.restore_into(runtime)
+        await restore_seed(runtime)
     request.app.state.code_log = CodeLog()
     runtime.integrations = create_e2e_integrations(request.app.state.code_log)
 
