@@ -6,7 +6,6 @@ from datetime import timedelta
 import anyio
 import structlog
 
-from app.integrations.protocols import IntegrationError
 from app.languages import Language
 from app.runtime import BACKGROUND_TASK_TIMEOUT_SECONDS, Runtime
 from app.translation.models import TranslationState
@@ -60,7 +59,8 @@ async def translate_text(runtime: Runtime, request: TranslationRequest) -> TextT
             translation = await translator.translate(
                 request.text, request.target_language, request.author_language
             )
-    except (IntegrationError, TimeoutError) as error:
+    # Any exception that escaped would leave the text pending, and be retried for ever.
+    except Exception as error:
         logger.warning("translation_failed", cause=repr(error))
         return TextTranslation(state=get_untranslated_state(request))
 
