@@ -23,7 +23,7 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
 
     @asynccontextmanager
     async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-        async with runtime.event_bus.connect():
+        async with runtime.event_bus.open_connection():
             scheduler = start_scheduler(runtime, PERIODIC_JOBS)
             yield
             scheduler.shutdown()

@@ -27,7 +27,7 @@ class EventBus:
     def __init__(self) -> None:
         self._subscribers: dict[str, list[MemoryObjectSendStream[str]]] = defaultdict(list)
 
-    def connect(self) -> AbstractAsyncContextManager[None]:
+    def open_connection(self) -> AbstractAsyncContextManager[None]:
         """Return the context in which the bus reaches other instances. This bus reaches none."""
         return nullcontext()
 

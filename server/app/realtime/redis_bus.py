@@ -55,7 +55,7 @@ class RedisEventBus(EventBus):
             self._outbox.put_nowait(self._encode_envelope(topic, payload))
 
     @asynccontextmanager
-    async def connect(self) -> AsyncIterator[None]:
+    async def open_connection(self) -> AsyncIterator[None]:
         """Start even if Redis is down: the instance serves its own sockets, and keeps retrying."""
         async with anyio.create_task_group() as task_group:
             task_group.start_soon(self._maintain_connection)
