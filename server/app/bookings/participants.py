@@ -13,15 +13,13 @@ from app.users.models import User
 from app.users.schemas import UserSummary
 
 VIEWER_ID = bindparam("viewer_id", type_=String)
-BLOCKER_ID = col(Block.blocker_id)
-BLOCKED_ID = col(Block.blocked_id)
 IS_BLOCKED = or_(
-    select(BLOCKER_ID).where(BLOCKER_ID == VIEWER_ID, col(User.id) == BLOCKED_ID).exists(),
-    select(BLOCKER_ID).where(BLOCKED_ID == VIEWER_ID, col(User.id) == BLOCKER_ID).exists(),
+    select(Block).filter_by(blocker_id=VIEWER_ID, blocked_id=User.id).exists(),
+    select(Block).filter_by(blocker_id=User.id, blocked_id=VIEWER_ID).exists(),
 )
 IS_REACHABLE = and_(col(User.suspended_at).is_(None), col(User.deleted_at).is_(None), ~IS_BLOCKED)
 
-# Built once, because building it takes longer than running it.
+# Built once, because every booking response runs it.
 PARTICIPANTS_STATEMENT = (
     select(
         col(User.id),

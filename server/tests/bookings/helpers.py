@@ -26,7 +26,6 @@ from tests.helpers import (
 )
 
 MONDAY_10 = "2027-03-01 10:00"
-ADVANCE_STATUSES = ["travelling", "arrived", "teaching", "completed"]
 
 
 def format_instant(bangkok_time):
