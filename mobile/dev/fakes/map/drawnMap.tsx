@@ -1,0 +1,121 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { clamp } from 'react-native-reanimated';
+
+import type { MapAdapter, MapViewProps } from '@/adapters/map';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column } from '@/components/ui/Stack';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { isSamePoint } from '@/utils/maps';
+
+import { BangkokDrawing } from './BangkokDrawing';
+import { DrawnMarker } from './DrawnMarker';
+import { projectPoint, UNITS_PER_KM, unprojectOffset } from './projection';
+
+const MIN_RADIUS_KM = 0.3;
+const MAX_RADIUS_KM = 60;
+const MAX_LABELLED_RADIUS_KM = 8;
+const ZOOM_STEP = 1.6;
+
+function DrawnMapView({
+  viewport,
+  colorScheme,
+  markers = [],
+  circle,
+  isStatic,
+  onCenterChange,
+  onPress,
+}: MapViewProps): ReactElement {
+  const styles = useStyles();
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const [center, setCenter] = useState(viewport.center);
+  const [radiusKm, setRadiusKm] = useState(viewport.radiusKm);
+  const [appliedViewport, setAppliedViewport] = useState(viewport);
+
+  const hasNewRadius = viewport.radiusKm !== appliedViewport.radiusKm;
+  if (hasNewRadius || !isSamePoint(viewport.center, appliedViewport.center)) {
+    setAppliedViewport(viewport);
+    setCenter(viewport.center);
+    if (hasNewRadius) setRadiusKm(viewport.radiusKm);
+  }
+
+  const scale = Math.min(width, height) / (2 * radiusKm * UNITS_PER_KM);
+  const camera = { center, scale };
+  const visibleMarkers = markers
+    .map((marker) => ({ marker, offset: projectPoint(marker.point, camera) }))
+    .filter(({ offset }) => Math.abs(offset.x) < width / 2 && Math.abs(offset.y) < height / 2);
+
+  function zoomMap(factor: number): void {
+    setRadiusKm((previous) => clamp(previous / factor, MIN_RADIUS_KM, MAX_RADIUS_KM));
+  }
+
+  const panGesture = Gesture.Pan()
+    .runOnJS(true)
+    .onChange(({ changeX, changeY }) =>
+      setCenter((previous) =>
+        unprojectOffset({ x: -changeX, y: -changeY }, { center: previous, scale }),
+      ),
+    )
+    .onEnd(() => onCenterChange?.(center));
+  const pinchGesture = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange }) => zoomMap(scaleChange));
+  const tapGesture = Gesture.Tap()
+    .runOnJS(true)
+    .onStart(({ x, y }) =>
+      onPress?.(unprojectOffset({ x: x - width / 2, y: y - height / 2 }, camera)),
+    );
+
+  return (
+    <View
+      testID="map"
+      style={[StyleSheet.absoluteFill, styles.map]}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
+      <GestureDetector
+        gesture={Gesture.Race(Gesture.Simultaneous(panGesture, pinchGesture), tapGesture)}
+      >
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          {scale > 0 && (
+            <BangkokDrawing
+              camera={camera}
+              width={width}
+              height={height}
+              colorScheme={colorScheme}
+              circle={circle}
+              hasLabels={!isStatic && radiusKm <= MAX_LABELLED_RADIUS_KM}
+            />
+          )}
+        </View>
+      </GestureDetector>
+      {visibleMarkers.map(({ marker, offset }) => (
+        <DrawnMarker key={marker.id} marker={marker} offset={offset} />
+      ))}
+      {!isStatic && (
+        <Column style={styles.zoomButtons}>
+          <IconButton icon="add" label="Zoom in" onPress={() => zoomMap(ZOOM_STEP)} />
+          <IconButton icon="remove" label="Zoom out" onPress={() => zoomMap(1 / ZOOM_STEP)} />
+        </Column>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  map: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  zoomButtons: {
+    position: 'absolute',
+    top: SPACING.md,
+    end: SPACING.md,
+    zIndex: 2,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.background,
+  },
+}));
+
+/** A stylised Bangkok in real coordinates, which needs no native module, key or tile service. */
+export const drawnMap: MapAdapter = { isAvailable: () => true, MapView: DrawnMapView };

@@ -1,0 +1,34 @@
+import * as Location from 'expo-location';
+import { Linking } from 'react-native';
+
+import type { GeoPoint } from '@/api/generated';
+import { MINUTE_MS } from '@/utils/dates';
+
+export type LocationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface LocationAdapter {
+  getPermission: () => Promise<LocationPermission>;
+  requestPermission: () => Promise<LocationPermission>;
+  /** Requires the permission. Returns null while the phone's location services are off. */
+  getPosition: () => Promise<GeoPoint | null>;
+  openSettings: () => Promise<void>;
+}
+
+const MAX_CACHED_POSITION_ERROR_METRES = 100;
+
+export const nativeLocation: LocationAdapter = {
+  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
+  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  openSettings: () => Linking.openSettings(),
+
+  async getPosition() {
+    if (!(await Location.hasServicesEnabledAsync())) return null;
+    // A new fix can take several seconds indoors.
+    const cachedPosition = await Location.getLastKnownPositionAsync({
+      maxAge: MINUTE_MS,
+      requiredAccuracy: MAX_CACHED_POSITION_ERROR_METRES,
+    });
+    const { coords } = cachedPosition ?? (await Location.getCurrentPositionAsync());
+    return { lat: coords.latitude, lng: coords.longitude };
+  },
+};

@@ -1,0 +1,142 @@
+import Constants from 'expo-constants';
+import { type ComponentType, type ReactElement, useEffect, useRef } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import PlatformMapView, { Circle, type LatLng, Marker, type Region } from 'react-native-maps';
+
+import type { GeoPoint } from '@/api/generated';
+import { COLORS, type ColorScheme } from '@/constants/theme';
+import { isSamePoint, KM_PER_DEGREE, type MapArea } from '@/utils/maps';
+
+export interface MapMarker {
+  id: string;
+  point: GeoPoint;
+  /** What a screen reader says. */
+  label: string;
+  /** Drawn centred on `point`. */
+  content: ReactElement;
+  isSelected?: boolean;
+  onPress?: () => void;
+}
+
+export interface MapViewProps {
+  /** A new centre pans the map and keeps the user's zoom. A new radius also zooms it. */
+  viewport: MapArea;
+  colorScheme: ColorScheme;
+  markers?: MapMarker[];
+  circle?: MapArea;
+  /** A picture of the map, without gestures. */
+  isStatic?: boolean;
+  /** Called after the user has moved the map, never after a change of `viewport`. */
+  onCenterChange?: (center: GeoPoint) => void;
+  onPress?: (point: GeoPoint) => void;
+}
+
+export interface MapAdapter {
+  isAvailable: () => boolean;
+  /** Fills its parent. */
+  MapView: ComponentType<MapViewProps>;
+}
+
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+function convertToLatLng({ lat, lng }: GeoPoint): LatLng {
+  return { latitude: lat, longitude: lng };
+}
+
+function convertToGeoPoint({ latitude, longitude }: LatLng): GeoPoint {
+  return { lat: latitude, lng: longitude };
+}
+
+function convertToRegion({ center, radiusKm }: MapArea): Region {
+  const spanDegrees = (2 * radiusKm) / KM_PER_DEGREE;
+  return { ...convertToLatLng(center), latitudeDelta: spanDegrees, longitudeDelta: spanDegrees };
+}
+
+function NativeMapView({
+  viewport,
+  colorScheme,
+  markers = [],
+  circle,
+  isStatic = false,
+  onCenterChange,
+  onPress,
+}: MapViewProps): ReactElement {
+  const mapRef = useRef<PlatformMapView>(null);
+  const shownViewportRef = useRef(viewport);
+  // Apple Maps does not report whether a gesture caused a region change.
+  const wasTouchedRef = useRef(false);
+
+  useEffect(() => {
+    const shownViewport = shownViewportRef.current;
+    shownViewportRef.current = viewport;
+    if (viewport.radiusKm !== shownViewport.radiusKm) {
+      wasTouchedRef.current = false;
+      mapRef.current?.animateToRegion(convertToRegion(viewport));
+    } else if (!isSamePoint(viewport.center, shownViewport.center)) {
+      wasTouchedRef.current = false;
+      mapRef.current?.animateCamera({ center: convertToLatLng(viewport.center) });
+    }
+  }, [viewport]);
+
+  function handleTouchStart(): void {
+    wasTouchedRef.current = true;
+  }
+
+  function handleRegionChange(region: Region, { isGesture }: { isGesture?: boolean }): void {
+    if (!onCenterChange || !(isGesture || wasTouchedRef.current)) return;
+    const center = convertToGeoPoint(region);
+    shownViewportRef.current = { ...viewport, center };
+    onCenterChange(center);
+  }
+
+  return (
+    <View style={StyleSheet.absoluteFill} onTouchStart={handleTouchStart}>
+      <PlatformMapView
+        // Google Maps reads userInterfaceStyle only when the map is created.
+        key={colorScheme}
+        ref={mapRef}
+        style={StyleSheet.absoluteFill}
+        initialRegion={convertToRegion(viewport)}
+        userInterfaceStyle={colorScheme}
+        liteMode={isStatic}
+        moveOnMarkerPress={false}
+        pitchEnabled={false}
+        poiClickEnabled={false}
+        rotateEnabled={false}
+        toolbarEnabled={false}
+        onRegionChangeComplete={handleRegionChange}
+        onPress={({ nativeEvent }) => onPress?.(convertToGeoPoint(nativeEvent.coordinate))}
+      >
+        {circle && (
+          <Circle
+            center={convertToLatLng(circle.center)}
+            radius={circle.radiusKm * 1000}
+            strokeColor={COLORS[colorScheme].accent}
+            strokeWidth={2}
+            fillColor={COLORS[colorScheme].mapArea}
+          />
+        )}
+        {markers.map((marker) => (
+          <Marker
+            key={marker.id}
+            coordinate={convertToLatLng(marker.point)}
+            anchor={CENTER_ANCHOR}
+            accessibilityLabel={marker.label}
+            zIndex={marker.isSelected ? 1 : 0}
+            stopPropagation
+            onPress={marker.onPress}
+          >
+            {marker.content}
+          </Marker>
+        ))}
+      </PlatformMapView>
+    </View>
+  );
+}
+
+export const nativeMap: MapAdapter = {
+  // Google Maps crashes the app if the build has no API key. iOS uses Apple Maps.
+  isAvailable: () =>
+    Platform.OS !== 'android' || Constants.expoConfig?.extra?.hasGoogleMapsKey === true,
+  MapView: NativeMapView,
+};

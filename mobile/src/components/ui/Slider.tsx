@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SectionHeader } from './SectionLabel';
+import { type SliderThumbProps, SliderTrack } from './SliderTrack';
+import { Column } from './Stack';
+import { Stepper } from './Stepper';
+
+interface SliderProps extends Omit<SliderThumbProps, 'step'> {
+  step?: number;
+}
+
+/** A labelled slider. Its stepper shows the value and sets it without a drag. */
+export function Slider({ step = 1, ...props }: SliderProps): ReactElement {
+  const thumb = { ...props, step };
+  return (
+    <Column>
+      <Column style={styles.header}>
+        <SectionHeader title={props.label} action={<Stepper {...thumb} />} />
+      </Column>
+      <SliderTrack min={props.min} max={props.max} step={step} thumbs={[thumb]} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The track's touch area extends over the stepper.
+  header: { zIndex: 1 },
+});

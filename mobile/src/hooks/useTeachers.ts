@@ -1,0 +1,68 @@
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import {
+  type GeoPoint,
+  getTeacher,
+  searchTeachers,
+  type TeacherDetail,
+  type TeacherListItem,
+} from '@/api/generated';
+import { PERSISTED_QUERY } from '@/api/queryClient';
+import { getSearchOrigin, useSearchAreaStore } from '@/store/searchArea';
+import type { SearchCriteria } from '@/utils/searchFilters';
+
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+
+// Only the search's key holds the origin: profiles and favourites stay readable offline anywhere.
+export const TEACHER_KEYS = {
+  all: ['teachers'],
+  searches: ['teachers', 'search'],
+  favourites: ['teachers', 'favourites'],
+  details: ['teachers', 'detail'],
+  detail: (teacherId: string): string[] => ['teachers', 'detail', teacherId],
+};
+
+export function useTeacherQuery(teacherId: string): UseQueryResult<TeacherDetail> {
+  return useQuery({
+    ...PERSISTED_QUERY,
+    queryKey: TEACHER_KEYS.detail(teacherId),
+    queryFn: async ({ signal }) =>
+      (await getTeacher({ path: { teacherId }, query: { ...getSearchOrigin() }, signal })).data,
+  });
+}
+
+export function useTeacherSearchQuery(
+  origin: GeoPoint,
+  criteria: SearchCriteria,
+): PagedQuery<TeacherListItem> {
+  // The app starts with neither, so no other search would be read back from the offline cache.
+  const isStartupSearch = !criteria.subject && !criteria.query;
+  return usePagedQuery({
+    ...(isStartupSearch && PERSISTED_QUERY),
+    queryKey: [...TEACHER_KEYS.searches, origin, criteria],
+    fetchPage: (cursor, signal) =>
+      searchTeachers({ query: { ...origin, ...criteria, cursor }, signal }),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Refreshes cached distances when the search origin changes. */
+export function useDistanceInvalidation(): void {
+  const queryClient = useQueryClient();
+  useEffect(
+    () =>
+      useSearchAreaStore.subscribe(() => {
+        if (!getSearchOrigin()) return;
+        queryClient.removeQueries({ queryKey: TEACHER_KEYS.searches, type: 'inactive' });
+        void queryClient.invalidateQueries({ queryKey: TEACHER_KEYS.details });
+        void queryClient.invalidateQueries({ queryKey: TEACHER_KEYS.favourites });
+      }),
+    [queryClient],
+  );
+}
