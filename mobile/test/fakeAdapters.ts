@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { FakeMapView } from './FakeMapView';
 import { createFakeMediaAdapters } from './fakeMediaAdapters';
 
 /** New for each test. A test reaches them through `getAdapters()`. */
@@ -9,6 +10,13 @@ export function createFakeAdapters() {
     backButton: { subscribe: jest.fn(() => jest.fn()) },
     calendar: { requestPermission: jest.fn(async () => true), openEventEditor: jest.fn() },
     layoutDirection: { setDirection: jest.fn() },
+    location: {
+      getPermission: jest.fn(async () => 'granted'),
+      requestPermission: jest.fn(async () => 'granted'),
+      getPosition: jest.fn(async () => ({ lat: 13.7563, lng: 100.535 })),
+      openSettings: jest.fn(async () => {}),
+    },
+    map: { isAvailable: jest.fn(() => true), MapView: FakeMapView },
     secureStorage: AsyncStorage,
   };
 }

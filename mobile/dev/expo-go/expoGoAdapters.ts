@@ -5,6 +5,8 @@ import type { DeviceAdapters } from '@/adapters/registry';
 import { nativeSecureStorage } from '@/adapters/secureStorage';
 import { nativeVideo } from '@/adapters/video';
 
+import { fixedLocation } from '../fakes/fixedLocation';
+import { drawnMap } from '../fakes/map/drawnMap';
 import { rootViewLayoutDirection } from '../fakes/rootViewLayoutDirection';
 import { snackbarCalendar } from '../fakes/snackbarCalendar';
 
@@ -13,6 +15,8 @@ export const expoGoAdapters: DeviceAdapters = {
   calendar: snackbarCalendar,
   camera: nativeCamera,
   layoutDirection: rootViewLayoutDirection,
+  location: fixedLocation,
+  map: drawnMap,
   mediaPicker: nativeMediaPicker,
   secureStorage: nativeSecureStorage,
   video: nativeVideo,

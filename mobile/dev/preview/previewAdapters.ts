@@ -6,6 +6,8 @@ import { nativeVideo } from '@/adapters/video';
 
 import { browserBackButton } from '../fakes/browserBackButton';
 import { browserMediaPicker } from '../fakes/browserMediaPicker';
+import { fixedLocation } from '../fakes/fixedLocation';
+import { drawnMap } from '../fakes/map/drawnMap';
 import { rootViewLayoutDirection } from '../fakes/rootViewLayoutDirection';
 import { snackbarCalendar } from '../fakes/snackbarCalendar';
 
@@ -14,6 +16,8 @@ export const previewAdapters: DeviceAdapters = {
   calendar: snackbarCalendar,
   camera: nativeCamera,
   layoutDirection: rootViewLayoutDirection,
+  location: fixedLocation,
+  map: drawnMap,
   mediaPicker: browserMediaPicker,
   secureStorage: AsyncStorage,
   video: nativeVideo,

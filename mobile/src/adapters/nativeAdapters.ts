@@ -2,6 +2,8 @@ import { nativeBackButton } from './backButton';
 import { nativeCalendar } from './calendar';
 import { nativeCamera } from './camera';
 import { nativeLayoutDirection } from './layoutDirection';
+import { nativeLocation } from './location';
+import { nativeMap } from './map';
 import { nativeMediaPicker } from './mediaPicker';
 import type { DeviceAdapters } from './registry';
 import { nativeSecureStorage } from './secureStorage';
@@ -12,6 +14,8 @@ export const nativeAdapters: DeviceAdapters = {
   calendar: nativeCalendar,
   camera: nativeCamera,
   layoutDirection: nativeLayoutDirection,
+  location: nativeLocation,
+  map: nativeMap,
   mediaPicker: nativeMediaPicker,
   secureStorage: nativeSecureStorage,
   video: nativeVideo,

@@ -2,6 +2,8 @@ import type { BackButtonAdapter } from './backButton';
 import type { CalendarAdapter } from './calendar';
 import type { CameraAdapter } from './camera';
 import type { LayoutDirectionAdapter } from './layoutDirection';
+import type { LocationAdapter } from './location';
+import type { MapAdapter } from './map';
 import type { MediaPickerAdapter } from './mediaPicker';
 import type { SecureStorageAdapter } from './secureStorage';
 import type { VideoAdapter } from './video';
@@ -12,6 +14,8 @@ export interface DeviceAdapters {
   calendar: CalendarAdapter;
   camera: CameraAdapter;
   layoutDirection: LayoutDirectionAdapter;
+  location: LocationAdapter;
+  map: MapAdapter;
   mediaPicker: MediaPickerAdapter;
   secureStorage: SecureStorageAdapter;
   video: VideoAdapter;

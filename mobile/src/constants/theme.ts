@@ -11,6 +11,9 @@ const fixedColors = {
   star: '#F5A524',
   favourite: '#E5386D',
   backdrop: '#00000073',
+  mapArea: '#32BCAD24',
+  mapPosition: '#2E8BFA',
+  mapPositionHalo: '#2E8BFA2E',
   ownMessage: '#08776D',
   onOwnMessage: '#FFFFFF',
   // The totals card, calls and media viewers are dark in both schemes.

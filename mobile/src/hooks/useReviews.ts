@@ -16,6 +16,7 @@ import {
 } from '@/api/generated';
 import { PERSISTED_QUERY } from '@/api/queryClient';
 
+import { invalidateBookings } from './useBookings';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { TEACHER_KEYS } from './useTeachers';
 
@@ -55,9 +56,9 @@ export function useSaveReviewMutation(
     mutationFn: async (body) => (await saveBookingReview({ path: { bookingId }, body })).data,
     onSuccess(review) {
       queryClient.setQueryData(REVIEW_KEYS.booking(bookingId), review);
-      for (const queryKey of [REVIEW_KEYS.teacherLists, TEACHER_KEYS.all, ['bookings']]) {
-        void queryClient.invalidateQueries({ queryKey });
-      }
+      void queryClient.invalidateQueries({ queryKey: REVIEW_KEYS.teacherLists });
+      void queryClient.invalidateQueries({ queryKey: TEACHER_KEYS.all });
+      void invalidateBookings(queryClient);
     },
   });
 }
