@@ -1,6 +1,4 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
 
 from app.applications import review, service
 from app.applications.schemas import (
@@ -14,10 +12,9 @@ from app.audit.schemas import ReasonInput
 from app.auth.dependencies import CurrentAdmin, CurrentUser
 from app.dependencies import TransactionDep
 from app.pagination import CursorQuery, Page
+from app.teachers.visibility import TeacherIdPath
 
 router = APIRouter(tags=["applications"])
-
-TeacherIdPath = Annotated[str, Path(alias="teacherId")]
 
 
 @router.get("/me/teacher-application")

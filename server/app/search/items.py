@@ -2,8 +2,8 @@
 
 from collections import defaultdict
 
-from sqlalchemy import ColumnElement
-from sqlmodel import col, select, true
+from sqlalchemy import ColumnElement, bindparam, exists, select, true
+from sqlmodel import col
 
 from app.bookings.slots import find_next_slots
 from app.favourites.models import Favourite
@@ -15,6 +15,51 @@ from app.users.models import User
 
 ANY_SUBJECT = true()
 
+IS_FAVOURITE = exists().where(
+    col(Favourite.learner_id) == bindparam("caller_id"), col(Favourite.teacher_id) == User.id
+)
+TEACHERS_STATEMENT = (
+    select(
+        col(User.id),
+        col(User.name),
+        col(User.avatar_url),
+        col(TeacherProfile.rating_avg),
+        col(TeacherProfile.rating_count),
+        col(TeacherProfile.years_teaching),
+        col(TeacherProfile.languages),
+        col(TeacherProfile.lat),
+        col(TeacherProfile.lng),
+        col(TeacherProfile.radius_km),
+        IS_FAVOURITE.label("is_favourite"),
+    )
+    .join_from(User, TeacherProfile)
+    .where(col(User.id).in_(bindparam("teacher_ids")))
+)
+
+
+def load_subjects(
+    transaction: Transaction, teacher_ids: list[str], subject_condition: ColumnElement[bool]
+) -> tuple[dict[str, list[OfferedSubject]], dict[str, list[int]]]:
+    """Return by teacher id every subject, and the prices of those that satisfy the condition."""
+    subjects = defaultdict(list)
+    matching_prices_satang = defaultdict(list)
+    rows = transaction.session.execute(
+        select(
+            col(TeacherSubject.teacher_id),
+            col(TeacherSubject.id),
+            col(TeacherSubject.subject),
+            col(TeacherSubject.price_per_hour_satang),
+            subject_condition.label("is_match"),
+        )
+        .where(col(TeacherSubject.teacher_id).in_(teacher_ids))
+        .order_by(col(TeacherSubject.id))
+    )
+    for row in rows:
+        subjects[row.teacher_id].append(OfferedSubject.model_validate(row._asdict()))
+        if row.is_match:
+            matching_prices_satang[row.teacher_id].append(row.price_per_hour_satang)
+    return subjects, matching_prices_satang
+
 
 def load_teacher_items(
     transaction: Transaction,
@@ -25,49 +70,26 @@ def load_teacher_items(
 ) -> list[TeacherListItem]:
     """Return the rows of `teacher_ids`, in that order, with a fixed number of statements.
 
-    A row's price is the lowest among the subjects that satisfy `subject_condition`.
+    A row's price is the lowest among the subjects that satisfy `subject_condition`. A teacher who
+    has just removed the last such subject is omitted.
     """
     if not teacher_ids:
         return []
-
-    subjects: dict[str, list[OfferedSubject]] = defaultdict(list)
-    matching_prices: dict[str, list[int]] = defaultdict(list)
-    for subject, is_match in transaction.session.exec(
-        select(TeacherSubject, subject_condition.label("is_match"))
-        .where(col(TeacherSubject.teacher_id).in_(teacher_ids))
-        .order_by(col(TeacherSubject.id))
-    ):
-        subjects[subject.teacher_id].append(OfferedSubject.model_validate(subject))
-        if is_match:
-            matching_prices[subject.teacher_id].append(subject.price_per_hour_satang)
-
+    subjects, matching_prices_satang = load_subjects(transaction, teacher_ids, subject_condition)
     next_slots = find_next_slots(transaction, teacher_ids)
-    favourite = select(Favourite).filter_by(learner_id=caller.id, teacher_id=TeacherProfile.user_id)
+    parameters = {"caller_id": caller.id, "teacher_ids": list(matching_prices_satang)}
+
     items = {}
-    for profile, name, avatar_url, is_favourite in transaction.session.exec(
-        select(TeacherProfile, User.name, User.avatar_url, favourite.exists())
-        .join(User)
-        # A teacher who changed their prices after the search matched them is omitted.
-        .where(col(TeacherProfile.user_id).in_(list(matching_prices)))
-    ):
-        distance_km = None if origin is None else calculate_distance_km(origin, profile.location)
-        items[profile.user_id] = TeacherListItem(
-            id=profile.user_id,
-            name=name,
-            avatar_url=avatar_url,
-            subjects=subjects[profile.user_id],
-            price_per_hour_satang=min(matching_prices[profile.user_id]),
-            rating_avg=float(profile.rating_avg),
-            rating_count=profile.rating_count,
-            years_teaching=profile.years_teaching,
-            languages=profile.languages,
-            location=profile.location,
-            radius_km=profile.radius_km,
-            distance_km=distance_km,
-            is_within_travel_radius=None
-            if distance_km is None
-            else distance_km <= profile.radius_km,
-            is_favourite=is_favourite,
-            next_slot_at=next_slots[profile.user_id],
+    for row in transaction.session.execute(TEACHERS_STATEMENT, parameters):
+        item = TeacherListItem(
+            **row._asdict(),
+            location=GeoPoint(lat=row.lat, lng=row.lng),
+            subjects=subjects[row.id],
+            price_per_hour_satang=min(matching_prices_satang[row.id]),
+            next_slot_at=next_slots[row.id],
         )
+        if origin is not None:
+            item.distance_km = calculate_distance_km(item.location, origin)
+            item.is_within_travel_radius = item.distance_km <= item.radius_km
+        items[item.id] = item
     return [items[teacher_id] for teacher_id in teacher_ids if teacher_id in items]

@@ -5,19 +5,22 @@ rings of increasing width, outwards from the cursor, and stops as soon as it has
 """
 
 import math
+import sys
+from typing import NamedTuple
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, Integer
-from sqlmodel import and_, col, func, select, tuple_
-from sqlmodel.sql.expression import Select
+from sqlalchemy import ColumnElement, Integer, bindparam, text, type_coerce
+from sqlmodel import and_, col, exists, or_, select, tuple_
+from sqlmodel.sql.expression import Select, SelectOfScalar
 
 from app.geo import EARTH_RADIUS_KM, GeoPoint
+from app.languages import Language
 from app.runtime import Transaction
 from app.schemas import ApiModel
-from app.search.names import select_teacher_ids_by_name
+from app.search.indexing import get_lat_band, normalize_name
+from app.search.models import TeacherLanguageLocation, TeacherNameSuffix
 from app.search.schemas import MAX_SEARCH_RADIUS_KM, TeacherSearchQuery
 from app.teachers.models import (
-    LAT_BANDS_PER_DEGREE,
     Subject,
     TeacherProfile,
     TeacherStatus,
@@ -25,11 +28,25 @@ from app.teachers.models import (
 )
 from app.users.models import User
 
+POLE_LAT = 90
 METRES_PER_KM = 1000
 EARTH_RADIUS_M = EARTH_RADIUS_KM * METRES_PER_KM
 MAX_SEARCH_RADIUS_M = MAX_SEARCH_RADIUS_KM * METRES_PER_KM
-# The outer edge of each ring, measured from the cursor's distance.
-RING_OFFSETS_M = (1_500, 5_000, 15_000, MAX_SEARCH_RADIUS_M)
+# The outer radius of each ring of the first page. Later pages use thinner rings of the same areas.
+RING_RADII_M = (1_500, 4_000, 10_000, 20_000, 30_000, MAX_SEARCH_RADIUS_M)
+
+# The formula of `calculate_distance_km`. ST_Distance_Sphere takes several times as long per row.
+HAVERSINE_SQL = f"""
+    CEIL(2 * {EARTH_RADIUS_M} * ASIN(SQRT(
+        POW(SIN(RADIANS(lat - :origin_lat) / 2), 2)
+        + POW(SIN(RADIANS(lng - :origin_lng) / 2), 2)
+        * COS(RADIANS(lat)) * COS(RADIANS(:origin_lat))
+    )))
+"""
+DISTANCE_M = type_coerce(text(HAVERSINE_SQL), Integer).label("distance_m")
+
+# For a wide ring, the optimiser would read every approved row through the review queue's index.
+PROFILE_INDEX_HINT = "FORCE INDEX (ix_teacher_profiles_search, PRIMARY)"
 
 
 class SearchPosition(ApiModel):
@@ -42,28 +59,50 @@ class SearchPosition(ApiModel):
 START_POSITION = SearchPosition(distance_m=0, teacher_id="")
 
 
-def build_distance_expression(origin: GeoPoint) -> ColumnElement[int]:
-    """Return the SQL for a teacher's distance from `origin`, in whole metres."""
-    distance_m = func.ST_Distance_Sphere(
-        func.Point(TeacherProfile.lng, TeacherProfile.lat),
-        func.Point(origin.lng, origin.lat),
-        EARTH_RADIUS_M,
-    )
-    return func.ceil(distance_m, type_=Integer)
+class BoundingBox(NamedTuple):
+    """One index range per latitude band."""
+
+    lat_bands: list[int]
+    min_lng: float
+    max_lng: float
 
 
-def build_bounding_box_condition(origin: GeoPoint, radius_m: int) -> ColumnElement[bool]:
-    """Return one index range per latitude band, which together contain the circle."""
+def calculate_bounding_box(origin: GeoPoint, radius_m: int) -> BoundingBox:
     lat_delta = math.degrees(radius_m / EARTH_RADIUS_M)
     # A degree of longitude is shortest on the side of the box that is nearest to a pole.
-    polemost_lat = min(abs(origin.lat) + lat_delta, 90)
-    lng_delta = lat_delta / math.cos(math.radians(polemost_lat))
-    first_band = math.floor((origin.lat - lat_delta) * LAT_BANDS_PER_DEGREE)
-    last_band = math.floor((origin.lat + lat_delta) * LAT_BANDS_PER_DEGREE)
-    return and_(
-        col(TeacherProfile.lat_band).in_(range(first_band, last_band + 1)),
-        col(TeacherProfile.lng).between(origin.lng - lng_delta, origin.lng + lng_delta),
+    max_absolute_lat = min(abs(origin.lat) + lat_delta, POLE_LAT)
+    lng_delta = lat_delta / math.cos(math.radians(max_absolute_lat))
+    first_band = get_lat_band(origin.lat - lat_delta)
+    last_band = get_lat_band(origin.lat + lat_delta)
+    return BoundingBox(
+        lat_bands=list(range(first_band, last_band + 1)),
+        min_lng=origin.lng - lng_delta,
+        max_lng=origin.lng + lng_delta,
     )
+
+
+def build_bounding_box_condition(
+    table: type[TeacherProfile | TeacherLanguageLocation],
+) -> ColumnElement[bool]:
+    """Return a condition whose parameters are the fields of `BoundingBox`."""
+    return and_(
+        col(table.lat_band).in_(bindparam("lat_bands")),
+        col(table.lng).between(bindparam("min_lng"), bindparam("max_lng")),
+    )
+
+
+def select_teacher_ids_by_language(language: Language) -> SelectOfScalar[str]:
+    return select(TeacherLanguageLocation.teacher_id).where(
+        TeacherLanguageLocation.language == language,
+        build_bounding_box_condition(TeacherLanguageLocation),
+    )
+
+
+def select_teacher_ids_by_name(query: str) -> SelectOfScalar[str]:
+    prefix = normalize_name(query)
+    # MySQL's index range for LIKE 'prefix%' ends at U+FFFF, and so misses a following emoji.
+    has_prefix = col(TeacherNameSuffix.suffix).between(prefix, prefix + chr(sys.maxunicode))
+    return select(TeacherNameSuffix.teacher_id).where(has_prefix)
 
 
 def build_subject_condition(search: TeacherSearchQuery) -> ColumnElement[bool]:
@@ -77,16 +116,19 @@ def build_subject_condition(search: TeacherSearchQuery) -> ColumnElement[bool]:
     )
 
 
-def select_matching_teachers(
-    search: TeacherSearchQuery, distance_m: ColumnElement[int]
-) -> Select[tuple[int, str]]:
+def select_matching_teachers(search: TeacherSearchQuery) -> Select[tuple[int, str]]:
     teacher_id = col(TeacherProfile.user_id)
+    # An anti-join, because with a join the optimiser starts a wide ring by scanning every user.
+    is_inactive = exists().where(
+        col(User.id) == teacher_id,
+        or_(col(User.suspended_at).is_not(None), col(User.deleted_at).is_not(None)),
+    )
     statement = (
-        select(distance_m, teacher_id)
-        .join_from(TeacherProfile, User)
-        .filter_by(suspended_at=None, deleted_at=None)
+        select(DISTANCE_M, teacher_id)
+        .with_hint(TeacherProfile, PROFILE_INDEX_HINT)
         .where(
             TeacherProfile.status == TeacherStatus.APPROVED,
+            ~is_inactive,
             TeacherProfile.rating_avg >= search.min_rating,
             teacher_id.in_(
                 select(TeacherSubject.teacher_id).where(build_subject_condition(search))
@@ -94,34 +136,46 @@ def select_matching_teachers(
         )
     )
     if search.language is not None:
-        quoted_language = f'"{search.language}"'
-        statement = statement.where(col(TeacherProfile.languages_text).contains(quoted_language))
+        statement = statement.where(teacher_id.in_(select_teacher_ids_by_language(search.language)))
     if search.query:
         statement = statement.where(teacher_id.in_(select_teacher_ids_by_name(search.query)))
     return statement
+
+
+def select_ring(search: TeacherSearchQuery, after: SearchPosition) -> Select[tuple[int, str]]:
+    """Return one statement for all the rings of a page; their bounds are its parameters."""
+    teacher_id = col(TeacherProfile.user_id)
+    return (
+        select_matching_teachers(search)
+        .where(
+            build_bounding_box_condition(TeacherProfile),
+            DISTANCE_M.between(bindparam("inner_radius_m"), bindparam("outer_radius_m")),
+            tuple_(DISTANCE_M, teacher_id) > (after.distance_m, after.teacher_id),
+        )
+        .order_by(DISTANCE_M, teacher_id)
+    )
 
 
 def find_nearest_teachers(
     transaction: Transaction, search: TeacherSearchQuery, after: SearchPosition, limit: int
 ) -> list[SearchPosition]:
     """Return up to `limit` matches that follow `after`, nearest first, with ties by id."""
-    distance_m = build_distance_expression(search).label("distance_m")
-    teacher_id = col(TeacherProfile.user_id)
-    statement = select_matching_teachers(search, distance_m).order_by(distance_m, teacher_id)
+    statement = select_ring(search, after).limit(limit)
     search_radius_m = math.floor(search.radius_km * METRES_PER_KM)
 
     positions: list[SearchPosition] = []
-    inner_edge_condition = tuple_(distance_m, teacher_id) > (after.distance_m, after.teacher_id)
-    for offset_m in RING_OFFSETS_M:
-        outer_radius_m = min(after.distance_m + offset_m, search_radius_m)
-        ring_statement = statement.where(
-            build_bounding_box_condition(search, outer_radius_m),
-            inner_edge_condition,
-            distance_m <= outer_radius_m,
-        )
-        rows = transaction.session.exec(ring_statement.limit(limit - len(positions)))
-        positions += [SearchPosition(distance_m=row[0], teacher_id=row[1]) for row in rows]
-        if len(positions) == limit or outer_radius_m == search_radius_m:
+    inner_radius_m = after.distance_m
+    for ring_radius_m in RING_RADII_M:
+        outer_radius_m = min(int(math.hypot(after.distance_m, ring_radius_m)), search_radius_m)
+        parameters = calculate_bounding_box(search, outer_radius_m)._asdict() | {
+            "origin_lat": search.lat,
+            "origin_lng": search.lng,
+            "inner_radius_m": inner_radius_m,
+            "outer_radius_m": outer_radius_m,
+        }
+        for distance_m, teacher_id in transaction.session.exec(statement, params=parameters):
+            positions.append(SearchPosition(distance_m=distance_m, teacher_id=teacher_id))
+        if len(positions) >= limit or outer_radius_m == search_radius_m:
             break
-        inner_edge_condition = distance_m > outer_radius_m
-    return positions
+        inner_radius_m = outer_radius_m + 1
+    return positions[:limit]

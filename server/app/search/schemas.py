@@ -101,8 +101,12 @@ class TeacherListItem(UserSummary):
     languages: list[Language]
     location: GeoPoint
     radius_km: int = Field(description="How far from location the teacher travels.")
-    distance_km: float | None = Field(description="Null if the request has no lat and lng.")
-    is_within_travel_radius: bool | None = Field(description="Null if distanceKm is null.")
+    distance_km: float | None = Field(
+        default=None, description="Null if the request has no lat and lng."
+    )
+    is_within_travel_radius: bool | None = Field(
+        default=None, description="Null if distanceKm is null."
+    )
     is_favourite: bool
     next_slot_at: datetime.datetime | None = Field(
         description="The first free start for one hour; null if the next 90 days have none."

@@ -2,7 +2,7 @@ from decimal import Decimal
 from enum import StrEnum
 
 from pydantic import JsonValue
-from sqlalchemy import JSON, Column, Computed, Index, Integer, String, UniqueConstraint
+from sqlalchemy import JSON, Column, Computed, Index, Integer, UniqueConstraint
 from sqlmodel import Field, SQLModel
 
 from app.database import (
@@ -58,7 +58,6 @@ class TeacherProfile(SQLModel, table=True):
             "lat",
             "status",
             "rating_avg",
-            "languages_text",
         ),
         Index(None, "status", "submitted_at"),
         TABLE_OPTIONS,
@@ -89,14 +88,10 @@ class TeacherProfile(SQLModel, table=True):
     rating_sum: int = 0
     completed_lesson_count: int = 0
 
-    # Generated for the search index, which can hold neither a two-dimensional range nor JSON.
+    # Generated for the search index, which cannot scan a range in two dimensions.
     lat_band: int | None = Field(
         default=None,
         sa_column=Column(Integer, Computed(f"floor(lat * {LAT_BANDS_PER_DEGREE})", persisted=True)),
-    )
-    languages_text: str | None = Field(
-        default=None,
-        sa_column=Column(String(255), Computed("json_unquote(languages)", persisted=True)),
     )
 
     @property

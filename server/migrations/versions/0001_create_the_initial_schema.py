@@ -763,12 +763,6 @@ def upgrade() -> None:
         sa.Column(
             "lat_band", sa.Integer(), sa.Computed("floor(lat * 100)", persisted=True), nullable=True
         ),
-        sa.Column(
-            "languages_text",
-            sa.String(length=255),
-            sa.Computed("json_unquote(languages)", persisted=True),
-            nullable=True,
-        ),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_teacher_profiles_user_id")
         ),
@@ -779,7 +773,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_teacher_profiles_search",
         "teacher_profiles",
-        ["lat_band", "lng", "lat", "status", "rating_avg", "languages_text"],
+        ["lat_band", "lng", "lat", "status", "rating_avg"],
         unique=False,
     )
     op.create_index(
@@ -1380,6 +1374,45 @@ def upgrade() -> None:
         op.f("ix_reviews_teacher_id_hidden_at_created_at"),
         "reviews",
         ["teacher_id", "hidden_at", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "teacher_language_locations",
+        sa.Column("teacher_id", sa.String(length=32), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum(
+                "th",
+                "en",
+                "zh",
+                "ja",
+                "fr",
+                "es",
+                "ar",
+                "ru",
+                "de",
+                "pt",
+                name="language",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lat_band", sa.Integer(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["teacher_id"],
+            ["teacher_profiles.user_id"],
+            name=op.f("fk_teacher_language_locations_teacher_id"),
+        ),
+        sa.PrimaryKeyConstraint("teacher_id", "language"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_teacher_language_locations_language_lat_band_lng"),
+        "teacher_language_locations",
+        ["language", "lat_band", "lng"],
         unique=False,
     )
     op.create_table(
