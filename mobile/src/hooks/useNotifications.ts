@@ -1,0 +1,63 @@
+import {
+  type QueryClient,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import {
+  getUnreadNotificationCount,
+  listNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+  type NotificationItem,
+} from '@/api/generated';
+import { PERSISTED_QUERY } from '@/api/queryClient';
+
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+
+const NOTIFICATION_KEYS = {
+  all: ['notifications'],
+  list: ['notifications', 'list'],
+  unreadCount: ['notifications', 'unreadCount'],
+};
+
+export function invalidateNotifications(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: NOTIFICATION_KEYS.all });
+}
+
+export function useNotificationsQuery(): PagedQuery<NotificationItem> {
+  return usePagedQuery({
+    ...PERSISTED_QUERY,
+    queryKey: NOTIFICATION_KEYS.list,
+    fetchPage: (cursor, signal) => listNotifications({ query: { cursor }, signal }),
+  });
+}
+
+export function useUnreadNotificationCount(): number {
+  const { data } = useQuery({
+    ...PERSISTED_QUERY,
+    queryKey: NOTIFICATION_KEYS.unreadCount,
+    queryFn: async ({ signal }) => (await getUnreadNotificationCount({ signal })).data,
+  });
+  return data?.unreadCount ?? 0;
+}
+
+export function useMarkNotificationReadMutation(): UseMutationResult<unknown, Error, string> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (notificationId) => markNotificationRead({ path: { notificationId } }),
+    // A notification can be opened offline. The request then waits for the connection.
+    networkMode: 'online',
+    onSuccess: () => invalidateNotifications(queryClient),
+  });
+}
+
+export function useMarkAllNotificationsReadMutation(): UseMutationResult<unknown, Error, void> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => markAllNotificationsRead(),
+    onSuccess: () => invalidateNotifications(queryClient),
+  });
+}
