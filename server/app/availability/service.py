@@ -1,6 +1,7 @@
 from collections.abc import Collection
 from datetime import date
 
+from sqlalchemy import bindparam
 from sqlmodel import col, delete, select
 
 from app.availability.models import AvailabilityException, AvailabilityRule
@@ -15,6 +16,18 @@ from app.availability.windows import WHOLE_DAY, Window, WorkingHours, merge_wind
 from app.clock import get_bangkok_date
 from app.runtime import Transaction
 from app.users.service import lock_users
+
+RULES_STATEMENT = select(
+    AvailabilityRule.teacher_id,
+    AvailabilityRule.weekday,
+    AvailabilityRule.start_min,
+    AvailabilityRule.end_min,
+).where(col(AvailabilityRule.teacher_id).in_(bindparam("teacher_ids")))
+
+EXCEPTIONS_STATEMENT = select(AvailabilityException).where(
+    col(AvailabilityException.teacher_id).in_(bindparam("teacher_ids")),
+    col(AvailabilityException.date).between(bindparam("first_day"), bindparam("last_day")),
+)
 
 
 def merge_rules(rules: list[WeeklyRule]) -> list[WeeklyRule]:
@@ -71,25 +84,13 @@ def load_working_hours(
 ) -> dict[str, WorkingHours]:
     """Return each teacher's hours, with the exceptions from `first_day` to `last_day` inclusive."""
     hours_by_teacher = {teacher_id: WorkingHours() for teacher_id in teacher_ids}
+    parameters = {"teacher_ids": list(teacher_ids), "first_day": first_day, "last_day": last_day}
 
-    rules = transaction.session.exec(
-        select(
-            AvailabilityRule.teacher_id,
-            AvailabilityRule.weekday,
-            AvailabilityRule.start_min,
-            AvailabilityRule.end_min,
-        ).where(col(AvailabilityRule.teacher_id).in_(teacher_ids))
-    )
+    rules = transaction.session.exec(RULES_STATEMENT, params=parameters)
     for teacher_id, weekday, start_min, end_min in rules:
         hours_by_teacher[teacher_id].weekly[weekday].append(Window(start_min, end_min))
 
-    exceptions = transaction.session.exec(
-        select(AvailabilityException).where(
-            col(AvailabilityException.teacher_id).in_(teacher_ids),
-            col(AvailabilityException.date).between(first_day, last_day),
-        )
-    )
-    for exception in exceptions:
+    for exception in transaction.session.exec(EXCEPTIONS_STATEMENT, params=parameters):
         hours = hours_by_teacher[exception.teacher_id]
         windows_by_date = hours.blocked if exception.blocked else hours.added
         windows_by_date[exception.date].append(get_exception_window(exception))

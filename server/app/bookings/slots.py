@@ -4,6 +4,7 @@ from collections.abc import Collection
 from datetime import datetime, timedelta
 from http import HTTPStatus
 
+from sqlalchemy import bindparam
 from sqlmodel import col, or_, select
 
 from app.availability.service import load_working_hours
@@ -23,6 +24,15 @@ from app.errors import ApiError
 from app.runtime import Transaction
 
 MAX_OCCUPIED_DURATION = timedelta(minutes=MAX_DURATION_MIN + BUFFER_MIN)
+
+LESSONS_STATEMENT = select(Booking.teacher_id, Booking.start_at, Booking.duration_min).where(
+    col(Booking.teacher_id).in_(bindparam("teacher_ids")),
+    col(Booking.status).in_(SLOT_HOLDING_STATUSES),
+    col(Booking.start_at).between(bindparam("earliest"), bindparam("latest")),
+    # A payment deadline releases the slot before the periodic job changes the status.
+    or_(col(Booking.expires_at).is_(None), col(Booking.expires_at) > bindparam("now")),
+    col(Booking.id).is_distinct_from(bindparam("ignored_booking_id")),
+)
 
 
 class SlotTakenError(ApiError):
@@ -47,16 +57,14 @@ def load_schedules(
         for teacher_id, hours in hours_by_teacher.items()
     }
 
-    lessons = transaction.session.exec(
-        select(Booking.teacher_id, Booking.start_at, Booking.duration_min).where(
-            col(Booking.teacher_id).in_(teacher_ids),
-            col(Booking.status).in_(SLOT_HOLDING_STATUSES),
-            col(Booking.start_at).between(earliest, latest),
-            # A payment deadline releases the slot before the periodic job changes the status.
-            or_(col(Booking.expires_at).is_(None), col(Booking.expires_at) > transaction.now),
-            col(Booking.id).is_distinct_from(ignored_booking_id),
-        )
-    )
+    parameters = {
+        "teacher_ids": list(teacher_ids),
+        "earliest": earliest,
+        "latest": latest,
+        "now": transaction.now,
+        "ignored_booking_id": ignored_booking_id,
+    }
+    lessons = transaction.session.exec(LESSONS_STATEMENT, params=parameters)
     for teacher_id, start_at, duration_min in lessons:
         schedules[teacher_id].occupied_steps.update(list_occupied_steps(start_at, duration_min))
     return schedules
