@@ -1,12 +1,44 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { LessonNoteForm } from '@/components/notes/LessonNoteForm';
 import { Header } from '@/components/ui/Header';
+import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
+import { RADIUS } from '@/constants/theme';
+import { useBookingQuery } from '@/hooks/useBookings';
+import { useBookingNoteQuery } from '@/hooks/useLessonNotes';
+import type { ScreenProps } from '@/navigation/types';
+import { getFirstName } from '@/utils/text';
 
-export function LessonNoteEditorScreen(): ReactElement {
+function FormSkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonBlock height={64} borderRadius={RADIUS.md} />
+      <SkeletonBlock width="40%" />
+      <SkeletonBlock height={112} borderRadius={RADIUS.lg} />
+      <SkeletonBlock width="40%" />
+      <SkeletonBlock height={112} borderRadius={RADIUS.lg} />
+    </>
+  );
+}
+
+export function LessonNoteEditorScreen({ route }: ScreenProps<'LessonNoteEditor'>): ReactElement {
+  const { bookingId } = route.params;
+  const { t } = useTranslation();
+  const noteQuery = useBookingNoteQuery(bookingId);
+  const learner = useBookingQuery(bookingId).data?.learner;
+  const title = learner
+    ? t('notes.editor.title', { name: getFirstName(learner) })
+    : t('notes.noteTitle');
+
   return (
     <Screen>
-      <Header title="LessonNoteEditor" />
+      <Header title={title} />
+      <QueryContent query={noteQuery} skeleton={<FormSkeleton />}>
+        {({ note }) => <LessonNoteForm bookingId={bookingId} note={note} />}
+      </QueryContent>
     </Screen>
   );
 }

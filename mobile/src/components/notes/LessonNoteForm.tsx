@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { LessonNoteDetail, MediaView } from '@/api/generated';
+import { Button } from '@/components/ui/Button';
+import { Footer } from '@/components/ui/Footer';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { ErrorNotice, Notice } from '@/components/ui/Notice';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Text } from '@/components/ui/Text';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useSaveLessonNoteMutation } from '@/hooks/useLessonNotes';
+import { useUploads } from '@/hooks/useUploads';
+import { showSnackbar } from '@/store/snackbar';
+
+import { NoteAttachmentsField } from './NoteAttachmentsField';
+
+interface LessonNoteFormProps {
+  bookingId: string;
+  note: LessonNoteDetail | null;
+}
+
+type NoteValues = Pick<LessonNoteDetail, 'coveredText' | 'practiceText' | 'attachments'>;
+
+const MAX_TEXT_LENGTH = 2000;
+
+function hasContent({ coveredText, practiceText, attachments }: NoteValues): boolean {
+  return coveredText.trim() !== '' || practiceText.trim() !== '' || attachments.length > 0;
+}
+
+export function LessonNoteForm({ bookingId, note }: LessonNoteFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const saveMutation = useSaveLessonNoteMutation(bookingId);
+  const { control, formState, clearErrors, getValues, setValue, handleSubmit } =
+    useForm<NoteValues>({
+      defaultValues: {
+        coveredText: note?.coveredText ?? '',
+        practiceText: note?.practiceText ?? '',
+        attachments: note?.attachments ?? [],
+      },
+    });
+  const attachments = useWatch({ control, name: 'attachments' });
+
+  function setAttachments(newAttachments: MediaView[]): void {
+    setValue('attachments', newAttachments, { shouldDirty: true });
+    clearErrors('coveredText');
+  }
+
+  const uploadQueue = useUploads({
+    purpose: 'lesson_note',
+    onUploaded: (media) => setAttachments([...getValues('attachments'), media]),
+  });
+  const hasUnfinishedUploads = uploadQueue.uploads.length > 0;
+  const { disableGuard } = useDiscardGuard(formState.isDirty || hasUnfinishedUploads);
+
+  function handleSaved(): void {
+    disableGuard();
+    showSnackbar(t('notes.editor.saved'));
+    navigation.goBack();
+  }
+
+  function saveNote({ coveredText, practiceText }: NoteValues): void {
+    const fileKeys = attachments.map((media) => media.fileKey);
+    saveMutation.mutate({ coveredText, practiceText, fileKeys }, { onSuccess: handleSaved });
+  }
+
+  return (
+    <>
+      <ScrollContent gap="md">
+        <Notice tone="accent" icon="language" message={t('notes.editor.translationHint')} />
+        <FormTextField
+          control={control}
+          name="coveredText"
+          rules={{ validate: (_, values) => hasContent(values) || t('notes.editor.empty') }}
+          label={t('notes.covered')}
+          placeholder={t('notes.editor.coveredPlaceholder')}
+          characterLimit={MAX_TEXT_LENGTH}
+          multiline
+        />
+        <FormTextField
+          control={control}
+          name="practiceText"
+          rules={{ deps: 'coveredText' }}
+          label={t('notes.practice')}
+          placeholder={t('notes.editor.practicePlaceholder')}
+          characterLimit={MAX_TEXT_LENGTH}
+          multiline
+        />
+        <NoteAttachmentsField
+          attachments={attachments}
+          uploadQueue={uploadQueue}
+          onChange={setAttachments}
+        />
+      </ScrollContent>
+      <Footer>
+        <ErrorNotice error={saveMutation.error} />
+        {hasUnfinishedUploads && (
+          <Text variant="caption" color="textSecondary" isCentered>
+            {t('notes.editor.unfinishedUploads')}
+          </Text>
+        )}
+        <Button
+          requiresNetwork
+          label={note ? t('notes.editor.update') : t('notes.editor.send')}
+          disabled={hasUnfinishedUploads}
+          isLoading={saveMutation.isPending}
+          onPress={handleSubmit(saveNote)}
+        />
+      </Footer>
+    </>
+  );
+}

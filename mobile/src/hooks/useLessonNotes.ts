@@ -1,0 +1,69 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  type BookingNote,
+  getBookingNote,
+  type LessonNoteDetail,
+  type LessonNoteInput,
+  listLessonNotes,
+  saveLessonNote,
+} from '@/api/generated';
+import { PERSISTED_QUERY } from '@/api/queryClient';
+
+import { invalidateBookings } from './useBookings';
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { useSocketEvent } from './useSocketEvent';
+
+const NOTE_KEYS = {
+  all: ['lessonNotes'],
+  list: ['lessonNotes', 'list'],
+  detail: (bookingId: string): unknown[] => ['lessonNotes', 'detail', bookingId],
+};
+
+export function useLessonNoteEvents(): void {
+  const queryClient = useQueryClient();
+  useSocketEvent(
+    'note.updated',
+    () => void queryClient.invalidateQueries({ queryKey: NOTE_KEYS.all }),
+  );
+}
+
+export function useBookingNoteQuery(bookingId: string): UseQueryResult<BookingNote> {
+  return useQuery({
+    ...PERSISTED_QUERY,
+    queryKey: NOTE_KEYS.detail(bookingId),
+    queryFn: async ({ signal }) => (await getBookingNote({ path: { bookingId }, signal })).data,
+  });
+}
+
+export function useLessonNotesQuery(): PagedQuery<LessonNoteDetail & { id: string }> {
+  return usePagedQuery({
+    ...PERSISTED_QUERY,
+    queryKey: NOTE_KEYS.list,
+    async fetchPage(cursor, signal) {
+      const { data: page } = await listLessonNotes({ query: { cursor }, signal });
+      const items = page.items.map((note) => ({ ...note, id: note.bookingId }));
+      return { data: { ...page, items } };
+    },
+  });
+}
+
+export function useSaveLessonNoteMutation(
+  bookingId: string,
+): UseMutationResult<BookingNote, Error, LessonNoteInput> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    meta: { hasInlineError: true },
+    mutationFn: async (body) => (await saveLessonNote({ path: { bookingId }, body })).data,
+    onSuccess(bookingNote) {
+      queryClient.setQueryData(NOTE_KEYS.detail(bookingId), bookingNote);
+      void invalidateBookings(queryClient);
+    },
+  });
+}
