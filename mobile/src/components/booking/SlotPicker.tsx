@@ -1,0 +1,120 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorMessage } from '@/api/errors';
+import type { SlotDay } from '@/api/generated';
+import { SectionHeader } from '@/components/ui/SectionLabel';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useFormatters } from '@/hooks/useFormatters';
+import { type SlotCriteria, useSlotsQuery } from '@/hooks/useSlots';
+import { useIsOffline } from '@/store/connectivity';
+import { type CalendarDate, getBangkokDate } from '@/utils/dates';
+import { isSlotFree, listFreeDates } from '@/utils/slots';
+
+import { SlotCalendar } from './SlotCalendar';
+import { SlotGrid } from './SlotGrid';
+import { SlotMessage, type SlotMessageProps, SlotSkeleton } from './SlotPlaceholders';
+
+interface SlotPickerProps extends SlotCriteria {
+  /** One of the server's start times. */
+  value: string | null;
+  /** Receives null when the user opens another day, and when `value` stops being free. */
+  onChange: (startAt: string | null) => void;
+}
+
+function CalendarMessage(messageProps: SlotMessageProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <SectionHeader title={t('request.slots.freeTimes')} />
+      <SlotMessage {...messageProps} />
+    </View>
+  );
+}
+
+function LoadedSlotPicker({
+  days,
+  durationMin,
+  value,
+  onChange,
+}: SlotPickerProps & { days: SlotDay[] }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatDuration } = useFormatters();
+  const [openedDate, setOpenedDate] = useState<CalendarDate | null>(null);
+  // The day of `value` stays open after `value` is cleared.
+  if (value && getBangkokDate(value) !== openedDate) setOpenedDate(getBangkokDate(value));
+
+  const isValueTaken = value !== null && !isSlotFree(days, value);
+  const clearValue = useEffectEvent(() => onChange(null));
+  useEffect(() => {
+    if (isValueTaken) clearValue();
+  }, [isValueTaken]);
+
+  const duration = formatDuration(durationMin);
+  const freeDates = listFreeDates(days);
+  const [firstFreeDate] = freeDates;
+  if (!firstFreeDate) {
+    return <CalendarMessage artwork="calendar" message={t('request.slots.none', { duration })} />;
+  }
+
+  const selectedDate = openedDate ?? firstFreeDate;
+  const nextFreeDate = freeDates.find((date) => date > selectedDate) ?? firstFreeDate;
+
+  function selectDate(date: CalendarDate): void {
+    setOpenedDate(date);
+    if (value && date !== selectedDate) onChange(null);
+  }
+
+  return (
+    <SlotCalendar days={days} selectedDate={selectedDate} onSelectDate={selectDate}>
+      <SlotGrid
+        key={selectedDate}
+        startTimes={days.find((day) => day.date === selectedDate)?.startTimes ?? []}
+        value={value}
+        onChange={onChange}
+        emptyState={
+          <SlotMessage
+            artwork="calendar"
+            message={t('request.slots.noneOnDay', { duration })}
+            action={{
+              label: t('request.slots.showDay', { date: formatDate(nextFreeDate, 'short') }),
+              onPress: () => selectDate(nextFreeDate),
+            }}
+          />
+        }
+      />
+    </SlotCalendar>
+  );
+}
+
+/** A teacher's free days and starts. It extends into its parent's gutter. */
+export function SlotPicker(props: SlotPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { data: days, error, refetch } = useSlotsQuery(props);
+
+  if (days) return <LoadedSlotPicker {...props} days={days} />;
+  if (isOffline)
+    return <CalendarMessage artwork="satellite" message={t('request.slots.offline')} />;
+  if (error) {
+    return (
+      <CalendarMessage
+        artwork="construction"
+        message={getErrorMessage(error)}
+        action={{ label: t('common.actions.retry'), onPress: refetch }}
+      />
+    );
+  }
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton>
+        <SlotSkeleton />
+      </Skeleton>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { marginHorizontal: -SPACING.gutter },
+});

@@ -1,0 +1,45 @@
+import {
+  keepPreviousData,
+  type QueryClient,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { getTeacherSlots, type SlotDay } from '@/api/generated';
+import { addDays, getBangkokDate, MINUTE_MS } from '@/utils/dates';
+
+export interface SlotCriteria {
+  teacherId: string;
+  durationMin: number;
+  /** The booking that is being moved, whose own time counts as free. */
+  bookingId?: string;
+}
+
+const CALENDAR_DAY_COUNT = 90;
+
+const SLOTS_KEY = ['slots'];
+
+export function invalidateSlots(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: SLOTS_KEY });
+}
+
+/** `data` holds every date from today on, also those without a free start. */
+export function useSlotsQuery({
+  teacherId,
+  durationMin,
+  bookingId,
+}: SlotCriteria): UseQueryResult<SlotDay[]> {
+  return useQuery({
+    queryKey: [...SLOTS_KEY, teacherId, durationMin, bookingId],
+    async queryFn({ signal }) {
+      const fromDate = getBangkokDate(Date.now());
+      const toDate = addDays(fromDate, CALENDAR_DAY_COUNT - 1);
+      const query = { fromDate, toDate, durationMin, bookingId };
+      return (await getTeacherSlots({ path: { teacherId }, query, signal })).data.days;
+    },
+    placeholderData: keepPreviousData,
+    // No event reports another learner's booking, so a calendar is polled and never reused.
+    refetchInterval: MINUTE_MS,
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,43 @@
+import { isolateText } from '@/locales/i18n';
+
+/** Minutes after midnight in Bangkok. */
+export interface TimeWindow {
+  startMin: number;
+  endMin: number;
+}
+
+export const GRID_STEP_MIN = 30;
+export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+export const DEFAULT_WINDOW: TimeWindow = {
+  startMin: 9 * MINUTES_PER_HOUR,
+  endMin: 17 * MINUTES_PER_HOUR,
+};
+
+const SUGGESTED_BREAK_MIN = MINUTES_PER_HOUR;
+const SUGGESTED_DURATION_MIN = 2 * MINUTES_PER_HOUR;
+
+/** "09:30", or "24:00" for the end of the day. */
+export function formatMinuteOfDay(minuteOfDay: number): string {
+  const parts = [Math.floor(minuteOfDay / MINUTES_PER_HOUR), minuteOfDay % MINUTES_PER_HOUR];
+  return parts.map((part) => String(part).padStart(2, '0')).join(':');
+}
+
+/** "10:00–14:00" */
+export function formatWindow({ startMin, endMin }: TimeWindow): string {
+  return isolateText(`${formatMinuteOfDay(startMin)}–${formatMinuteOfDay(endMin)}`);
+}
+
+export function isValidWindow({ startMin, endMin }: TimeWindow): boolean {
+  return startMin < endMin;
+}
+
+/** Appends a window that follows the others after a break, as far as the day has room. */
+export function appendWindow(windows: TimeWindow[]): TimeWindow[] {
+  if (windows.length === 0) return [DEFAULT_WINDOW];
+  const lastEndMin = Math.max(...windows.map((window) => window.endMin));
+  const latestStartMin = MINUTES_PER_DAY - SUGGESTED_DURATION_MIN;
+  const startMin = Math.min(lastEndMin + SUGGESTED_BREAK_MIN, latestStartMin);
+  return [...windows, { startMin, endMin: startMin + SUGGESTED_DURATION_MIN }];
+}
