@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createFakeDateTimePicker } from './fakeDateTimePicker';
 import { FakeMapView } from './FakeMapView';
 import { createFakeMediaAdapters } from './fakeMediaAdapters';
 
@@ -9,6 +10,7 @@ export function createFakeAdapters() {
     ...createFakeMediaAdapters(),
     backButton: { subscribe: jest.fn(() => jest.fn()) },
     calendar: { requestPermission: jest.fn(async () => true), openEventEditor: jest.fn() },
+    dateTimePicker: createFakeDateTimePicker(),
     layoutDirection: { setDirection: jest.fn() },
     location: {
       getPermission: jest.fn(async () => 'granted'),

@@ -1,5 +1,6 @@
 import { nativeBackButton } from '@/adapters/backButton';
 import { nativeCamera } from '@/adapters/camera';
+import { nativeDateTimePicker } from '@/adapters/dateTimePicker';
 import { nativeMediaPicker } from '@/adapters/mediaPicker';
 import type { DeviceAdapters } from '@/adapters/registry';
 import { nativeSecureStorage } from '@/adapters/secureStorage';
@@ -14,6 +15,7 @@ export const expoGoAdapters: DeviceAdapters = {
   backButton: nativeBackButton,
   calendar: snackbarCalendar,
   camera: nativeCamera,
+  dateTimePicker: nativeDateTimePicker,
   layoutDirection: rootViewLayoutDirection,
   location: fixedLocation,
   map: drawnMap,

@@ -7,6 +7,7 @@ import { nativeVideo } from '@/adapters/video';
 import { browserBackButton } from '../fakes/browserBackButton';
 import { browserMediaPicker } from '../fakes/browserMediaPicker';
 import { fixedLocation } from '../fakes/fixedLocation';
+import { gridDateTimePicker } from '../fakes/gridDateTimePicker';
 import { drawnMap } from '../fakes/map/drawnMap';
 import { rootViewLayoutDirection } from '../fakes/rootViewLayoutDirection';
 import { snackbarCalendar } from '../fakes/snackbarCalendar';
@@ -15,6 +16,7 @@ export const previewAdapters: DeviceAdapters = {
   backButton: browserBackButton,
   calendar: snackbarCalendar,
   camera: nativeCamera,
+  dateTimePicker: gridDateTimePicker,
   layoutDirection: rootViewLayoutDirection,
   location: fixedLocation,
   map: drawnMap,

@@ -1,6 +1,7 @@
 import { nativeBackButton } from './backButton';
 import { nativeCalendar } from './calendar';
 import { nativeCamera } from './camera';
+import { nativeDateTimePicker } from './dateTimePicker';
 import { nativeLayoutDirection } from './layoutDirection';
 import { nativeLocation } from './location';
 import { nativeMap } from './map';
@@ -13,6 +14,7 @@ export const nativeAdapters: DeviceAdapters = {
   backButton: nativeBackButton,
   calendar: nativeCalendar,
   camera: nativeCamera,
+  dateTimePicker: nativeDateTimePicker,
   layoutDirection: nativeLayoutDirection,
   location: nativeLocation,
   map: nativeMap,

@@ -1,6 +1,7 @@
 import type { BackButtonAdapter } from './backButton';
 import type { CalendarAdapter } from './calendar';
 import type { CameraAdapter } from './camera';
+import type { DateTimePickerAdapter } from './dateTimePicker';
 import type { LayoutDirectionAdapter } from './layoutDirection';
 import type { LocationAdapter } from './location';
 import type { MapAdapter } from './map';
@@ -13,6 +14,7 @@ export interface DeviceAdapters {
   backButton: BackButtonAdapter;
   calendar: CalendarAdapter;
   camera: CameraAdapter;
+  dateTimePicker: DateTimePickerAdapter;
   layoutDirection: LayoutDirectionAdapter;
   location: LocationAdapter;
   map: MapAdapter;

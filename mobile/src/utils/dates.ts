@@ -14,13 +14,17 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
+export const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 // Thailand has no daylight saving time.
 const BANGKOK_OFFSET_HOURS = 7;
 
 /** Returns a value whose fields read as a Bangkok clock does, whatever the phone's time zone. */
 export function getBangkokWallTime(instant: Instant): Dayjs {
   return dayjs.utc(instant).add(BANGKOK_OFFSET_HOURS, 'hour');
+}
+
+export function isDeviceOnBangkokTime(now: Instant): boolean {
+  return dayjs(now).utcOffset() * MINUTE_MS === BANGKOK_OFFSET_HOURS * HOUR_MS;
 }
 
 export function getBangkokDate(instant: Instant): CalendarDate {
