@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { type ScrollViewProps, StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { SPACING } from '@/constants/theme';
@@ -14,16 +14,17 @@ import { QueryContent } from './QueryContent';
 import { SectionHeader } from './SectionLabel';
 import { Column } from './Stack';
 
-interface PagedListProps<Item> {
+interface PagedItemsProps<Item> {
   query: PagedQuery<Item>;
   renderItem: (item: Item) => ReactElement;
   emptyState: ReactElement;
-  skeleton?: ReactNode;
   header?: ReactElement | null;
   /** Consecutive items with the same title form a section. */
   getSectionTitle?: (item: Item) => string;
   /** Keeps the last item clear of a floating button. */
   bottomPadding?: number;
+  listRef?: Ref<FlashListRef<Item>>;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }): ReactElement | null {
@@ -40,16 +41,17 @@ function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }): ReactElem
   );
 }
 
-/** A virtualised list with paging, pull to refresh, and loading, empty, error and offline states. */
-export function PagedList<Item extends { id: string }>({
+/** A `PagedList` whose header does not wait for the first page: `emptyState` shows until then. */
+export function PagedItems<Item extends { id: string }>({
   query,
   renderItem,
   emptyState,
-  skeleton,
   header,
   getSectionTitle,
   bottomPadding = SPACING.xl,
-}: PagedListProps<Item>): ReactElement {
+  listRef,
+  onScroll,
+}: PagedItemsProps<Item>): ReactElement {
   const refreshProps = usePullToRefresh(query.refetch);
 
   function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
@@ -70,27 +72,38 @@ export function PagedList<Item extends { id: string }>({
   }
 
   return (
-    <QueryContent query={query} skeleton={skeleton}>
-      {(items) => (
-        <FlashList
-          data={items}
-          keyExtractor={(item) => item.id}
-          renderItem={renderRow}
-          ListHeaderComponent={header}
-          ListEmptyComponent={emptyState}
-          ListFooterComponent={<NextPageStatus query={query} />}
-          onEndReached={handleEndReached}
-          onEndReachedThreshold={1}
-          // The default keeps the first visible row in position, which hides a new row above it.
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{
-            paddingHorizontal: SPACING.gutter,
-            paddingBottom: bottomPadding,
-          }}
-          {...refreshProps}
-        />
-      )}
+    <FlashList
+      ref={listRef}
+      data={query.data ?? []}
+      keyExtractor={(item) => item.id}
+      renderItem={renderRow}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={<NextPageStatus query={query} />}
+      onEndReached={handleEndReached}
+      onEndReachedThreshold={1}
+      // The default keeps the first visible row in position, which hides a new row above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      onScroll={onScroll}
+      contentContainerStyle={{
+        paddingHorizontal: SPACING.gutter,
+        paddingBottom: bottomPadding,
+      }}
+      {...refreshProps}
+    />
+  );
+}
+
+/** A virtualised list with paging, pull to refresh, and loading, empty, error and offline states. */
+export function PagedList<Item extends { id: string }>({
+  skeleton,
+  ...listProps
+}: PagedItemsProps<Item> & { skeleton?: ReactNode }): ReactElement {
+  return (
+    <QueryContent query={listProps.query} skeleton={skeleton}>
+      {() => <PagedItems {...listProps} />}
     </QueryContent>
   );
 }
