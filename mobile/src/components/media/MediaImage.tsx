@@ -30,6 +30,8 @@ export function MediaImage({
       recyclingKey={cacheKey}
       cachePolicy={isConfidential ? 'memory' : 'memory-disk'}
       accessible={imageProps.accessibilityLabel !== undefined}
+      // A full photo keeps its resolution for zooming.
+      allowDownscaling={variant === 'thumbnail'}
       draggable={false}
       style={StyleSheet.absoluteFill}
       {...imageProps}

@@ -1,12 +1,91 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { DarkScreen } from '@/components/media/DarkScreen';
+import { Pager } from '@/components/media/Pager';
+import { ViewerPage } from '@/components/media/ViewerPage';
+import { MIN_ZOOM, toggleZoom } from '@/components/media/ZoomView';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import type { ScreenProps } from '@/navigation/types';
 
-export function MediaViewerScreen(): ReactElement {
+export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewer'>): ReactElement {
+  const { t } = useTranslation();
+  const { items, initialIndex } = route.params;
+  const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const [zoom, setZoom] = useState(MIN_ZOOM);
+
+  const currentItem = items[currentIndex];
+  if (!currentItem) throw new Error(`currentIndex=${currentIndex} is outside ${items.length} items`);
+  const isZoomed = zoom > MIN_ZOOM;
+  const hasPages = items.length > 1;
+  const title = hasPages
+    ? t('media.viewer.position', { position: currentIndex + 1, total: items.length })
+    : t(`media.kinds.${currentItem.media.kind}`);
+
+  function showPage(index: number): void {
+    setCurrentIndex(index);
+    setZoom(MIN_ZOOM);
+  }
+
   return (
-    <Screen>
-      <Header title="MediaViewer" />
-    </Screen>
+    <DarkScreen
+      title={title}
+      onClose={() => navigation.goBack()}
+      action={
+        currentItem.media.kind === 'photo' && (
+          <IconButton
+            icon={isZoomed ? 'contract-outline' : 'expand-outline'}
+            label={isZoomed ? t('media.viewer.zoomOut') : t('media.viewer.zoomIn')}
+            onPress={() => setZoom(toggleZoom)}
+          />
+        )
+      }
+    >
+      <Pager
+        currentIndex={currentIndex}
+        isSwipeEnabled={!isZoomed}
+        onIndexChange={showPage}
+        pages={items.map((item, index) => (
+          <ViewerPage
+            key={item.media.fileKey}
+            item={item}
+            isCurrent={index === currentIndex}
+            zoom={zoom}
+            onZoomChange={setZoom}
+          />
+        ))}
+      />
+      <Row gap="md" style={styles.footer}>
+        {hasPages && (
+          <IconButton
+            icon="chevron-back"
+            variant="outlined"
+            label={t('media.viewer.previous')}
+            disabled={currentIndex === 0}
+            onPress={() => showPage(currentIndex - 1)}
+          />
+        )}
+        <Column isFlexible>
+          <Text isCentered>{currentItem.caption}</Text>
+        </Column>
+        {hasPages && (
+          <IconButton
+            icon="chevron-forward"
+            variant="outlined"
+            label={t('media.viewer.next')}
+            disabled={currentIndex === items.length - 1}
+            onPress={() => showPage(currentIndex + 1)}
+          />
+        )}
+      </Row>
+    </DarkScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { minHeight: 88, padding: SPACING.gutter },
+});

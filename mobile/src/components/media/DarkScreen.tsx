@@ -1,0 +1,46 @@
+import { StatusBar } from 'expo-status-bar';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { ColorSchemeContext } from '@/hooks/useTheme';
+
+interface DarkScreenProps extends PropsWithChildren {
+  title: string;
+  /** An `IconButton`. */
+  action?: ReactNode;
+  onClose: () => void;
+}
+
+/** A screen that is dark in both colour schemes, under a bar with a close button. */
+export function DarkScreen({ title, action, onClose, children }: DarkScreenProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <ColorSchemeContext value="dark">
+      <StatusBar style="light" />
+      <Screen>
+        <Row style={styles.bar}>
+          <IconButton icon="close" label={t('common.actions.close')} onPress={onClose} />
+          <Column isFlexible>
+            <Text role="heading" aria-live="polite" variant="bodyStrong" isCentered>
+              {title}
+            </Text>
+          </Column>
+          <View style={styles.action}>{action}</View>
+        </Row>
+        {children}
+      </Screen>
+    </ColorSchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: 56, paddingHorizontal: SPACING.sm },
+  action: { width: MIN_TOUCH_SIZE },
+});
