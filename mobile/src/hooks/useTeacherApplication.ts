@@ -7,11 +7,17 @@ import {
 } from '@tanstack/react-query';
 
 import {
+  getMe,
   getTeacherApplication,
   submitTeacherApplication,
   type TeacherApplication,
   type TeacherApplicationInput,
 } from '@/api/generated';
+import { setPrefersLearning } from '@/store/appMode';
+import { updateSessionUser } from '@/store/session';
+
+import { CURRENT_USER_KEY } from './useSessionSync';
+import { useSocketEvent } from './useSocketEvent';
 
 const APPLICATION_KEY = ['teacherApplication'];
 
@@ -33,5 +39,26 @@ export function useSubmitApplicationMutation(): UseMutationResult<
     meta: { hasInlineError: true },
     mutationFn: async (body) => (await submitTeacherApplication({ body })).data,
     onSuccess: (application) => queryClient.setQueryData(APPLICATION_KEY, application),
+  });
+}
+
+/** Loads the role that the approval gave the user, and selects the teacher's tabs. */
+export function useStartTeachingMutation(): UseMutationResult<void, Error, void> {
+  return useMutation({
+    async mutationFn() {
+      const { data: user } = await getMe();
+      setPrefersLearning(false);
+      await updateSessionUser(user);
+    },
+  });
+}
+
+/** Refreshes the application and the user's role as soon as staff decide. */
+export function useApplicationEvents(): void {
+  const queryClient = useQueryClient();
+  useSocketEvent('notification.new', ({ notification: { kind } }) => {
+    if (kind !== 'application_approved' && kind !== 'application_rejected') return;
+    void queryClient.invalidateQueries({ queryKey: APPLICATION_KEY });
+    void queryClient.invalidateQueries({ queryKey: CURRENT_USER_KEY });
   });
 }

@@ -1,27 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/theme';
 import { type GalleryItem, getItemLabel } from '@/utils/media';
 
 import { MediaGrid } from './MediaGrid';
 import { MediaThumbnail } from './MediaThumbnail';
 
-/** Three columns of thumbnails, each of which opens the viewer. */
-export function MediaGallery({ items }: { items: GalleryItem[] }): ReactElement {
+interface MediaGalleryProps<Item> {
+  items: Item[];
+  /** With captions there are two wide columns instead of three square ones. */
+  renderCaption?: (item: Item) => ReactElement;
+}
+
+/** Thumbnails, each of which opens the viewer. */
+export function MediaGallery<Item extends GalleryItem>({ items, renderCaption }: MediaGalleryProps<Item>): ReactElement {
   const navigation = useNavigation();
 
   return (
-    <MediaGrid>
+    <MediaGrid columnCount={renderCaption ? 2 : 3}>
       {items.map((item, index) => (
-        <Touchable
-          key={item.media.fileKey}
-          aria-label={getItemLabel(item)}
-          onPress={() => navigation.navigate('MediaViewer', { items, initialIndex: index })}
-        >
-          <MediaThumbnail media={item.media} isConfidential={item.isConfidential} />
-        </Touchable>
+        <Fragment key={item.media.fileKey}>
+          <Touchable
+            aria-label={getItemLabel(item)}
+            onPress={() => navigation.navigate('MediaViewer', { items, initialIndex: index })}
+          >
+            <MediaThumbnail
+              media={item.media}
+              isConfidential={item.isConfidential}
+              style={renderCaption && styles.captionedThumbnail}
+            />
+          </Touchable>
+          {renderCaption?.(item)}
+        </Fragment>
       ))}
     </MediaGrid>
   );
 }
+
+const styles = StyleSheet.create({
+  captionedThumbnail: { width: '100%', aspectRatio: 1.45, marginBottom: SPACING.xs },
+});

@@ -2,12 +2,12 @@ import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 interface MediaGridProps extends PropsWithChildren {
-  columnCount?: number;
+  columnCount: number;
 }
 
 const CELL_PADDING = 3;
 
-export function MediaGrid({ columnCount = 3, children }: MediaGridProps): ReactElement {
+export function MediaGrid({ columnCount, children }: MediaGridProps): ReactElement {
   // Rounded down, because three cells of exactly a third can overflow the row and wrap.
   const widthPercent = Math.floor(1000 / columnCount) / 10;
 

@@ -1,12 +1,61 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import type { TeacherApplication } from '@/api/generated';
+import { ApplicationApproved } from '@/components/application/ApplicationApproved';
+import { ApplicationStatus } from '@/components/application/ApplicationStatus';
+import { ApplicationWizard } from '@/components/application/ApplicationWizard';
+import { StepPosition } from '@/components/application/StepLayout';
+import { TeacherFormSkeleton } from '@/components/teacherForm/TeacherFormSkeleton';
 import { Header } from '@/components/ui/Header';
+import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
+import { useServerConfigQuery } from '@/hooks/useServerConfig';
+import { useTeacherApplicationQuery } from '@/hooks/useTeacherApplication';
+import { clearDraft, prefillDraft } from '@/store/applicationDraft';
 
 export function TeacherApplicationScreen(): ReactElement {
+  const { t } = useTranslation();
+  const applicationQuery = useTeacherApplicationQuery();
+  const configQuery = useServerConfigQuery();
+  const [isEditing, setIsEditing] = useState(false);
+  const application = applicationQuery.data;
+  const isWizardOpen = application === null || (isEditing && application?.status !== 'approved');
+
+  function startEditing(submittedApplication: TeacherApplication): void {
+    prefillDraft(submittedApplication);
+    setIsEditing(true);
+  }
+
+  function handleSubmitted(): void {
+    setIsEditing(false);
+    clearDraft();
+  }
+
+  function renderContent(submittedApplication: TeacherApplication | null): ReactElement {
+    if (submittedApplication?.status === 'approved') return <ApplicationApproved />;
+    if (submittedApplication && !isEditing) {
+      return <ApplicationStatus application={submittedApplication} onEdit={() => startEditing(submittedApplication)} />;
+    }
+    return (
+      <QueryContent query={configQuery} skeleton={<TeacherFormSkeleton />}>
+        {({ paymentMethods }) => (
+          <ApplicationWizard
+            submittedApplication={submittedApplication}
+            offeredMethods={paymentMethods}
+            onSubmitted={handleSubmitted}
+          />
+        )}
+      </QueryContent>
+    );
+  }
+
   return (
     <Screen>
-      <Header title="TeacherApplication" />
+      <Header title={t('application.title')} trailing={isWizardOpen && <StepPosition />} />
+      <QueryContent query={applicationQuery} skeleton={<TeacherFormSkeleton />}>
+        {renderContent}
+      </QueryContent>
     </Screen>
   );
 }

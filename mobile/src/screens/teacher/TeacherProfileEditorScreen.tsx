@@ -1,12 +1,29 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { TeacherFormSkeleton } from '@/components/teacherForm/TeacherFormSkeleton';
+import { TeacherProfileForm } from '@/components/teacherForm/TeacherProfileForm';
 import { Header } from '@/components/ui/Header';
+import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
+import { useOwnTeacherProfileQuery } from '@/hooks/useOwnTeacherProfile';
+import { useServerConfigQuery } from '@/hooks/useServerConfig';
 
 export function TeacherProfileEditorScreen(): ReactElement {
+  const { t } = useTranslation();
+  const profileQuery = useOwnTeacherProfileQuery();
+  const configQuery = useServerConfigQuery();
+
   return (
     <Screen>
-      <Header title="TeacherProfileEditor" />
+      <Header title={t('application.editor.title')} />
+      <QueryContent query={profileQuery} skeleton={<TeacherFormSkeleton />}>
+        {(profile) => (
+          <QueryContent query={configQuery} skeleton={<TeacherFormSkeleton />}>
+            {({ paymentMethods }) => <TeacherProfileForm profile={profile} offeredMethods={paymentMethods} />}
+          </QueryContent>
+        )}
+      </QueryContent>
     </Screen>
   );
 }

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { TeacherApplication } from '@/api/generated';
+import { Artwork } from '@/components/ui/Artwork';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Footer } from '@/components/ui/Footer';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useColors } from '@/hooks/useTheme';
+
+import { DocumentGallery } from './DocumentGallery';
+import { AboutSummary, LessonsSummary } from './ProfileSummary';
+
+interface ApplicationStatusProps {
+  /** Pending or rejected. */
+  application: TeacherApplication;
+  onEdit: () => void;
+}
+
+export function ApplicationStatus({ application, onEdit }: ApplicationStatusProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const colors = useColors();
+  const isRejected = application.status === 'rejected';
+  const status = isRejected ? 'rejected' : 'pending';
+  const time = formatDateTime(application.decidedAt ?? application.submittedAt);
+
+  return (
+    <>
+      <ScrollContent>
+        <Card variant="tinted" style={[styles.banner, isRejected && { backgroundColor: colors.warningContainer }]}>
+          <Column gap="xs" isFlexible>
+            <Text role="heading" variant="subtitle">
+              {t(`application.status.${status}.title`)}
+            </Text>
+            <Text>{application.rejectReason ?? t('application.status.pending.message')}</Text>
+            <Text variant="caption" color="textSecondary">
+              {t(`application.status.${status}.time`, { time })}
+            </Text>
+          </Column>
+          <Artwork name={isRejected ? 'notebook' : 'hourglass'} size={64} />
+        </Card>
+        <AboutSummary profile={application} />
+        <LessonsSummary profile={application} />
+        <DocumentGallery documents={application.documents} />
+      </ScrollContent>
+      <Footer>
+        <Button
+          variant={isRejected ? 'primary' : 'secondary'}
+          label={t(`application.status.${status}.action`)}
+          onPress={onEdit}
+        />
+      </Footer>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', alignItems: 'center', padding: SPACING.gutter },
+});

@@ -1,0 +1,101 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DocumentKind, PaymentMethod, TeacherApplication } from '@/api/generated';
+import { AboutFields } from '@/components/teacherForm/AboutFields';
+import { LessonFields } from '@/components/teacherForm/LessonFields';
+import { confirmDiscard } from '@/hooks/useDiscardGuard';
+import { type UploadQueue, useUploads } from '@/hooks/useUploads';
+import {
+  addDraftDocument,
+  APPLICATION_STEPS,
+  type ApplicationStep,
+  removeDraftDocument,
+  updateDraft,
+  useApplicationDraftStore,
+} from '@/store/applicationDraft';
+import { useLanguage } from '@/store/language';
+import { showSnackbar } from '@/store/snackbar';
+import { buildEmptyFormValues, buildProfileInput } from '@/utils/teacherForm';
+
+import { DocumentsStep } from './DocumentsStep';
+import { FormStep } from './FormStep';
+import { ReviewStep } from './ReviewStep';
+
+interface ApplicationWizardProps {
+  submittedApplication: TeacherApplication | null;
+  offeredMethods: PaymentMethod[];
+  onSubmitted: () => void;
+}
+
+function useDocumentUploads(kind: DocumentKind): UploadQueue {
+  return useUploads({
+    purpose: 'document',
+    onUploaded: ({ fileKey, fileName }) => addDraftDocument({ kind, fileKey, fileName }),
+  });
+}
+
+/** Makes "back" open the previous step, and asks before leaving would cancel an upload. */
+function useStepBackNavigation(step: ApplicationStep, hasUploads: boolean): void {
+  const navigation = useNavigation();
+  const previousStep = APPLICATION_STEPS[APPLICATION_STEPS.indexOf(step) - 1];
+
+  usePreventRemove(previousStep !== undefined || hasUploads, ({ data: { action } }) => {
+    const isBackAction = action.type === 'GO_BACK' || action.type === 'POP';
+    if (isBackAction && previousStep) updateDraft({ step: previousStep });
+    else if (hasUploads) confirmDiscard(() => navigation.dispatch(action));
+    else navigation.dispatch(action);
+  });
+}
+
+export function ApplicationWizard({
+  submittedApplication,
+  offeredMethods,
+  onSubmitted,
+}: ApplicationWizardProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { step, values: draftValues, documents } = useApplicationDraftStore();
+  const values = draftValues ?? buildEmptyFormValues(language, offeredMethods);
+  const [restoredDocuments] = useState(documents);
+  const idQueue = useDocumentUploads('id');
+  const certificateQueue = useDocumentUploads('certificate');
+  useStepBackNavigation(step, idQueue.uploads.length + certificateQueue.uploads.length > 0);
+
+  // The server deletes a file that stays unsubmitted for 7 days, and does not say which one.
+  function removeExpiredDocuments(): void {
+    const submittedKeys = submittedApplication?.documents.map(({ fileKey }) => fileKey) ?? [];
+    for (const { fileKey } of restoredDocuments) {
+      if (!submittedKeys.includes(fileKey)) removeDraftDocument(fileKey);
+    }
+    updateDraft({ step: 'documents' });
+    showSnackbar(t('application.documents.expired'));
+  }
+
+  switch (step) {
+    case 'about':
+      return (
+        <FormStep key={step} step={step} nextStep="lessons" initialValues={values}>
+          <AboutFields />
+        </FormStep>
+      );
+    case 'lessons':
+      return (
+        <FormStep key={step} step={step} nextStep="documents" initialValues={values}>
+          <LessonFields offeredMethods={offeredMethods} />
+        </FormStep>
+      );
+    case 'documents':
+      return <DocumentsStep documents={documents} idQueue={idQueue} certificateQueue={certificateQueue} />;
+    case 'review':
+      return (
+        <ReviewStep
+          profile={buildProfileInput(values)}
+          documents={documents}
+          onSubmitted={onSubmitted}
+          onDocumentsExpired={removeExpiredDocuments}
+        />
+      );
+  }
+}

@@ -1,0 +1,86 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TeacherProfileInput } from '@/api/generated';
+import { MapThumbnail } from '@/components/map/MapThumbnail';
+import { Artwork } from '@/components/ui/Artwork';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionLabel';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SUBJECT_ARTWORK } from '@/constants/subjects';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { listAcceptedPaymentMethods } from '@/utils/teacherForm';
+import { describeHistoryEntry } from '@/utils/teachingHistory';
+
+interface SummaryProps {
+  profile: TeacherProfileInput;
+  /** Shown beside the heading. */
+  action?: ReactNode;
+}
+
+export function AboutSummary({ profile, action }: SummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const languages = profile.languages
+    .map((language) => t(`common.languages.${language}`))
+    .join(t('common.listSeparator'));
+
+  return (
+    <>
+      <SectionHeader title={t('application.summary.about')} action={action} />
+      <Text>{profile.bio}</Text>
+      <ListRow
+        icon="ribbon-outline"
+        title={t('application.summary.years', { count: profile.yearsTeaching })}
+        subtitle={t('application.summary.languages', { languages })}
+      />
+      {profile.teachingHistory?.map((entry, index) => (
+        <ListRow key={index} icon="school-outline" title={entry.title} subtitle={describeHistoryEntry(entry)} />
+      ))}
+    </>
+  );
+}
+
+export function LessonsSummary({ profile, action }: SummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatBaht, formatDistance } = useFormatters();
+  const styles = useStyles();
+  const paymentMethods = listAcceptedPaymentMethods(profile)
+    .map((method) => t(`common.paymentMethods.${method}`))
+    .join(t('common.listSeparator'));
+
+  return (
+    <>
+      <SectionHeader title={t('application.summary.lessons')} action={action} />
+      <Row gap="sm" isWrapping>
+        {profile.subjects.map(({ subject, pricePerHourSatang }) => (
+          <Row key={subject} isWrapping style={styles.subject}>
+            <Artwork name={SUBJECT_ARTWORK[subject]} size={20} />
+            <Text variant="control">{t(`common.subjects.${subject}`)}</Text>
+            <Text variant="control">{formatBaht(pricePerHourSatang)}</Text>
+          </Row>
+        ))}
+      </Row>
+      <ListRow
+        icon="location-outline"
+        title={t('application.summary.radius', { distance: formatDistance(profile.radiusKm) })}
+        trailing={<MapThumbnail point={profile.location} />}
+      />
+      <ListRow icon="wallet-outline" title={paymentMethods} />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  subject: {
+    gap: 6,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.sheet,
+  },
+}));

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorCode } from '@/api/errors';
+import type { TeacherProfileInput } from '@/api/generated';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { SectionHeader } from '@/components/ui/SectionLabel';
+import { useSubmitApplicationMutation } from '@/hooks/useTeacherApplication';
+import { type ApplicationStep, type DraftDocument, updateDraft } from '@/store/applicationDraft';
+
+import { AboutSummary, LessonsSummary } from './ProfileSummary';
+import { StepLayout } from './StepLayout';
+
+interface ReviewStepProps {
+  profile: TeacherProfileInput;
+  documents: DraftDocument[];
+  onSubmitted: () => void;
+  onDocumentsExpired: () => void;
+}
+
+function EditStepButton({ step }: { step: Exclude<ApplicationStep, 'review'> }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Button
+      variant="link"
+      isCompact
+      label={t('common.actions.edit')}
+      aria-label={t('application.summary.editLabel', { section: t(`application.summary.${step}`) })}
+      onPress={() => updateDraft({ step })}
+    />
+  );
+}
+
+export function ReviewStep({ profile, documents, onSubmitted, onDocumentsExpired }: ReviewStepProps): ReactElement {
+  const { t } = useTranslation();
+  const submitMutation = useSubmitApplicationMutation();
+
+  function handleError(error: Error): void {
+    if (getErrorCode(error) === 'file_unavailable') onDocumentsExpired();
+  }
+
+  function submitApplication(): void {
+    const body = { ...profile, documents: documents.map(({ kind, fileKey }) => ({ kind, fileKey })) };
+    submitMutation.mutate(body, { onSuccess: onSubmitted, onError: handleError });
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={submitMutation.error} />
+      <Button
+        label={t('application.submit')}
+        requiresNetwork
+        isLoading={submitMutation.isPending}
+        onPress={submitApplication}
+      />
+    </>
+  );
+
+  return (
+    <StepLayout step="review" footer={footer}>
+      <AboutSummary profile={profile} action={<EditStepButton step="about" />} />
+      <LessonsSummary profile={profile} action={<EditStepButton step="lessons" />} />
+      <SectionHeader title={t('application.summary.documents')} action={<EditStepButton step="documents" />} />
+      {documents.map(({ kind, fileKey, fileName }) => (
+        <ListRow
+          key={fileKey}
+          icon={kind === 'id' ? 'id-card-outline' : 'document-text-outline'}
+          title={t(`application.documents.kinds.${kind}`)}
+          subtitle={fileName ?? undefined}
+        />
+      ))}
+    </StepLayout>
+  );
+}

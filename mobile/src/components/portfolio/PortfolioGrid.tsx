@@ -1,0 +1,58 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import type { PortfolioItemView } from '@/api/generated';
+import { MediaGallery } from '@/components/media/MediaGallery';
+import { Icon } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { getItemLabel } from '@/utils/media';
+
+import { PortfolioItemSheet } from './PortfolioItemSheet';
+
+export function PortfolioGrid({ items }: { items: PortfolioItemView[] }): ReactElement {
+  const { t } = useTranslation();
+  const [editedItem, setEditedItem] = useState<PortfolioItemView | null>(null);
+
+  function renderCaption(item: PortfolioItemView): ReactElement {
+    return (
+      <Touchable
+        aria-label={t('application.portfolio.editLabel', { item: getItemLabel(item) })}
+        onPress={() => setEditedItem(item)}
+        style={styles.caption}
+      >
+        <Column isFlexible>
+          <Text variant="captionStrong" color={item.caption ? 'text' : 'accentText'} numberOfLines={2}>
+            {item.caption || t('application.portfolio.addCaption')}
+          </Text>
+        </Column>
+        <Icon name="ellipsis-horizontal" size={20} color="textSecondary" />
+      </Touchable>
+    );
+  }
+
+  return (
+    <>
+      <MediaGallery items={items} renderCaption={renderCaption} />
+      {editedItem && (
+        <Portal>
+          <PortfolioItemSheet item={editedItem} onClose={() => setEditedItem(null)} />
+        </Portal>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.xs,
+    paddingEnd: SPACING.sm,
+  },
+});

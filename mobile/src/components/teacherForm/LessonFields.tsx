@@ -1,0 +1,129 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { PaymentMethod } from '@/api/generated';
+import { LocationPicker } from '@/components/map/LocationPicker';
+import { Artwork } from '@/components/ui/Artwork';
+import { SectionHeader } from '@/components/ui/SectionLabel';
+import { Slider } from '@/components/ui/Slider';
+import { Column } from '@/components/ui/Stack';
+import { SwitchRow } from '@/components/ui/Switch';
+import { Text } from '@/components/ui/Text';
+import { SUBJECT_ARTWORK, SUBJECTS } from '@/constants/subjects';
+import { MAX_TRAVEL_RADIUS_KM } from '@/constants/teacherProfile';
+import { useFormatters } from '@/hooks/useFormatters';
+import { toggleItem } from '@/utils/arrays';
+import type { TeacherFormValues } from '@/utils/teacherForm';
+
+import { EditableList } from './EditableList';
+import { FieldError } from './FieldError';
+import { SubjectPriceSheet } from './SubjectPriceSheet';
+
+interface LessonFieldsProps {
+  /** The payment methods that the server supports. */
+  offeredMethods: PaymentMethod[];
+}
+
+function SubjectsField(): ReactElement {
+  const { t } = useTranslation();
+  const { formatBaht } = useFormatters();
+  const { field, fieldState } = useController<TeacherFormValues, 'subjects'>({
+    name: 'subjects',
+    rules: { required: t('application.subjects.required') },
+  });
+
+  return (
+    <>
+      <SectionHeader title={t('application.subjects.title')} />
+      <EditableList
+        items={field.value}
+        maxCount={SUBJECTS.length}
+        addLabel={t('application.subjects.add')}
+        getRowProps={({ subject, pricePerHourSatang }) => ({
+          leading: <Artwork name={SUBJECT_ARTWORK[subject]} size={28} />,
+          title: t(`common.subjects.${subject}`),
+          value: t('application.subjects.hourlyPrice', { price: formatBaht(pricePerHourSatang) }),
+        })}
+        ItemSheet={SubjectPriceSheet}
+        onChange={field.onChange}
+      />
+      <FieldError message={fieldState.error?.message} />
+    </>
+  );
+}
+
+function AreaFields(): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  const { field: radiusField } = useController<TeacherFormValues, 'radiusKm'>({ name: 'radiusKm' });
+  const { field: locationField, fieldState } = useController<TeacherFormValues, 'location'>({
+    name: 'location',
+    rules: { required: t('application.area.required') },
+  });
+  const center = locationField.value;
+
+  return (
+    <>
+      <SectionHeader title={t('application.area.title')} />
+      <Column gap="sm">
+        <LocationPicker
+          value={center}
+          area={center ? { center, radiusKm: radiusField.value } : undefined}
+          onChange={locationField.onChange}
+        />
+        <Text variant="caption" color="textSecondary">
+          {t('application.area.privacy')}
+        </Text>
+      </Column>
+      <FieldError message={fieldState.error?.message} />
+      <Slider
+        label={t('application.area.radius')}
+        value={radiusField.value}
+        min={1}
+        max={MAX_TRAVEL_RADIUS_KM}
+        formatValue={formatDistance}
+        onChange={radiusField.onChange}
+      />
+    </>
+  );
+}
+
+function PaymentMethodsField({ offeredMethods }: LessonFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController<TeacherFormValues, 'paymentMethods'>({
+    name: 'paymentMethods',
+    rules: {
+      validate: (methods) =>
+        methods.some((method) => offeredMethods.includes(method)) || t('application.payment.required'),
+    },
+  });
+
+  return (
+    <>
+      <SectionHeader title={t('application.payment.title')} />
+      {offeredMethods.map((method) => (
+        <SwitchRow
+          key={method}
+          icon={method === 'qr' ? 'qr-code-outline' : 'cash-outline'}
+          title={t(`common.paymentMethods.${method}`)}
+          subtitle={t(`application.payment.${method}`)}
+          isOn={field.value.includes(method)}
+          onChange={() => field.onChange(toggleItem(field.value, method))}
+        />
+      ))}
+      <FieldError message={fieldState.error?.message} />
+    </>
+  );
+}
+
+/** Needs a `FormProvider` of `TeacherFormValues`. */
+export function LessonFields({ offeredMethods }: LessonFieldsProps): ReactElement {
+  return (
+    <>
+      <SubjectsField />
+      <AreaFields />
+      <PaymentMethodsField offeredMethods={offeredMethods} />
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Subject, SubjectPrice } from '@/api/generated';
+import { Artwork } from '@/components/ui/Artwork';
+import { Chip } from '@/components/ui/Chip';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Sheet } from '@/components/ui/Sheet';
+import { Row } from '@/components/ui/Stack';
+import { SUBJECT_ARTWORK, SUBJECTS } from '@/constants/subjects';
+import { MAX_PRICE_PER_HOUR_SATANG, MIN_PRICE_PER_HOUR_SATANG } from '@/constants/teacherProfile';
+import { useFormatters } from '@/hooks/useFormatters';
+import { formatAmountInput, parseAmount } from '@/utils/amounts';
+import { isPriceInRange } from '@/utils/teacherForm';
+
+import type { ItemSheetProps } from './EditableList';
+import { EditorActions } from './EditorActions';
+
+interface SubjectChoicesProps {
+  excludedSubjects: Subject[];
+  onSelect: (subject: Subject) => void;
+}
+
+function SubjectChoices({ excludedSubjects, onSelect }: SubjectChoicesProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Row role="radiogroup" gap="sm" isWrapping>
+      {SUBJECTS.filter((subject) => !excludedSubjects.includes(subject)).map((subject) => (
+        <Chip
+          key={subject}
+          role="radio"
+          label={t(`common.subjects.${subject}`)}
+          leading={<Artwork name={SUBJECT_ARTWORK[subject]} size={22} />}
+          isSelected={false}
+          onPress={() => onSelect(subject)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+/** Asks for the subject, unless the item has one, and then for its price. */
+export function SubjectPriceSheet({
+  item,
+  items,
+  onSave,
+  onRemove,
+  onClose,
+}: ItemSheetProps<SubjectPrice>): ReactElement {
+  const { t } = useTranslation();
+  const { formatBaht } = useFormatters();
+  const [subject, setSubject] = useState(item?.subject);
+  const { control, handleSubmit, setError, formState } = useForm({
+    defaultValues: { price: item ? formatAmountInput(item.pricePerHourSatang) : '' },
+  });
+
+  if (!subject) {
+    return (
+      <Sheet title={t('application.subjects.add')} onClose={onClose}>
+        <SubjectChoices excludedSubjects={items.map((entry) => entry.subject)} onSelect={setSubject} />
+      </Sheet>
+    );
+  }
+
+  const savePrice = handleSubmit(({ price }) => {
+    const amount = parseAmount(price);
+    if ('error' in amount) {
+      setError('price', { message: t(`common.amount.${amount.error}`) });
+    } else if (isPriceInRange(amount.amountSatang)) {
+      onSave({ subject, pricePerHourSatang: amount.amountSatang });
+    } else {
+      const min = formatBaht(MIN_PRICE_PER_HOUR_SATANG);
+      const max = formatBaht(MAX_PRICE_PER_HOUR_SATANG);
+      setError('price', { message: t('application.subjects.priceOutOfRange', { min, max }) });
+    }
+  });
+
+  return (
+    <Sheet
+      title={t(`common.subjects.${subject}`)}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+      footer={<EditorActions isNew={!item} onRemove={onRemove} onDone={savePrice} />}
+    >
+      <FormTextField
+        control={control}
+        name="price"
+        label={t('application.subjects.price')}
+        hint={t('application.subjects.priceHint')}
+        inputMode="decimal"
+        autoFocus={!item}
+        onSubmitEditing={savePrice}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { OwnTeacherProfile, PaymentMethod } from '@/api/generated';
+import { AvatarEditor } from '@/components/media/AvatarEditor';
+import { Button } from '@/components/ui/Button';
+import { Footer } from '@/components/ui/Footer';
+import { ListRow } from '@/components/ui/ListRow';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useUpdateTeacherProfileMutation } from '@/hooks/useOwnTeacherProfile';
+import { showSnackbar } from '@/store/snackbar';
+import { buildFormValues, buildProfileInput, type TeacherFormValues } from '@/utils/teacherForm';
+
+import { AboutFields } from './AboutFields';
+import { FormErrorNotice } from './FormErrorNotice';
+import { LessonFields } from './LessonFields';
+
+interface TeacherProfileFormProps {
+  profile: OwnTeacherProfile;
+  offeredMethods: PaymentMethod[];
+}
+
+export function TeacherProfileForm({ profile, offeredMethods }: TeacherProfileFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const updateMutation = useUpdateTeacherProfileMutation();
+  // A refetch replaces the values from the offline cache, except those that the user has edited.
+  const form = useForm({ values: buildFormValues(profile), resetOptions: { keepDirtyValues: true } });
+  const { isDirty } = form.formState;
+  useDiscardGuard(isDirty);
+
+  function saveProfile(values: TeacherFormValues): void {
+    updateMutation.mutate(buildProfileInput(values), {
+      onSuccess(savedProfile) {
+        form.reset(buildFormValues(savedProfile), { keepDirtyValues: false });
+        showSnackbar(t('application.editor.saved'));
+      },
+    });
+  }
+
+  return (
+    <FormProvider {...form}>
+      <ScrollContent>
+        <AvatarEditor />
+        <ListRow
+          icon="images-outline"
+          title={t('application.portfolio.title')}
+          value={String(profile.portfolio.length)}
+          onPress={() => navigation.navigate('PortfolioEditor')}
+        />
+        <ListRow
+          icon="eye-outline"
+          title={t('application.editor.preview')}
+          onPress={() => navigation.navigate('TeacherProfile', { teacherId: user.id })}
+        />
+        <AboutFields />
+        <LessonFields offeredMethods={offeredMethods} />
+      </ScrollContent>
+      <Footer>
+        <FormErrorNotice />
+        <ErrorNotice error={updateMutation.error} />
+        <Button
+          label={t('common.actions.save')}
+          requiresNetwork
+          disabled={!isDirty}
+          isLoading={updateMutation.isPending}
+          onPress={form.handleSubmit(saveProfile)}
+        />
+      </Footer>
+    </FormProvider>
+  );
+}

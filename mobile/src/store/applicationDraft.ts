@@ -1,0 +1,55 @@
+import type { ApplicationDocumentInput, TeacherApplication } from '@/api/generated';
+import { buildFormValues, type TeacherFormValues } from '@/utils/teacherForm';
+
+import { createAccountStore } from './accountStorage';
+
+export const APPLICATION_STEPS = ['about', 'lessons', 'documents', 'review'] as const;
+
+export type ApplicationStep = (typeof APPLICATION_STEPS)[number];
+
+/** Holds no URL, so that nothing stored on the phone can open the document. */
+export interface DraftDocument extends ApplicationDocumentInput {
+  fileName: string | null;
+}
+
+interface ApplicationDraft {
+  step: ApplicationStep;
+  /** Null until the applicant enters something. */
+  values: TeacherFormValues | null;
+  documents: DraftDocument[];
+}
+
+const EMPTY_DRAFT: ApplicationDraft = { step: 'about', values: null, documents: [] };
+
+export const useApplicationDraftStore = createAccountStore('applicationDraft', EMPTY_DRAFT);
+
+export function updateDraft(changes: Partial<ApplicationDraft>): void {
+  useApplicationDraftStore.setState(changes);
+}
+
+export function clearDraft(): void {
+  updateDraft(EMPTY_DRAFT);
+}
+
+/** Copies `application` into the draft, unless there are unsent changes to continue. */
+export function prefillDraft(application: TeacherApplication): void {
+  if (useApplicationDraftStore.getState().values !== null) return;
+  updateDraft({
+    values: buildFormValues(application),
+    documents: application.documents.map(({ kind, fileKey, media }) => ({
+      kind,
+      fileKey,
+      fileName: media.fileName,
+    })),
+  });
+}
+
+export function addDraftDocument(document: DraftDocument): void {
+  useApplicationDraftStore.setState(({ documents }) => ({ documents: [...documents, document] }));
+}
+
+export function removeDraftDocument(fileKey: string): void {
+  useApplicationDraftStore.setState(({ documents }) => ({
+    documents: documents.filter((document) => document.fileKey !== fileKey),
+  }));
+}
