@@ -44,7 +44,11 @@ export function useOwnTeacherProfileQuery(): UseQueryResult<OwnTeacherProfile> {
   });
 }
 
-export function useUpdateTeacherProfileMutation(): UseMutationResult<OwnTeacherProfile, Error, TeacherProfileInput> {
+export function useUpdateTeacherProfileMutation(): UseMutationResult<
+  OwnTeacherProfile,
+  Error,
+  TeacherProfileInput
+> {
   const queryClient = useQueryClient();
   return useMutation({
     meta: { hasInlineError: true },
@@ -67,7 +71,9 @@ export function useAddPortfolioItemMutation(): UseMutationResult<PortfolioItemVi
   });
 }
 
-export function useUpdateCaptionMutation(itemId: string): UseMutationResult<PortfolioItemView, Error, string> {
+export function useUpdateCaptionMutation(
+  itemId: string,
+): UseMutationResult<PortfolioItemView, Error, string> {
   const queryClient = useQueryClient();
   return useMutation({
     meta: { hasInlineError: true },
@@ -80,7 +86,9 @@ export function useUpdateCaptionMutation(itemId: string): UseMutationResult<Port
   });
 }
 
-export function useDeletePortfolioItemMutation(itemId: string): UseMutationResult<unknown, Error, void> {
+export function useDeletePortfolioItemMutation(
+  itemId: string,
+): UseMutationResult<unknown, Error, void> {
   const queryClient = useQueryClient();
   return useMutation({
     meta: { hasInlineError: true },

@@ -9,8 +9,10 @@ import {
 import { normalizeDigits } from './digits';
 
 /** The fields that the application and the profile editor share. */
-export interface TeacherFormValues
-  extends Pick<TeacherProfileInput, 'bio' | 'languages' | 'subjects' | 'radiusKm'> {
+export interface TeacherFormValues extends Pick<
+  TeacherProfileInput,
+  'bio' | 'languages' | 'subjects' | 'radiusKm'
+> {
   yearsTeaching: string;
   teachingHistory: NonNullable<TeacherProfileInput['teachingHistory']>;
   location: GeoPoint | null;

@@ -28,5 +28,8 @@ export function describeHistoryEntry({
   if (endYear === null) {
     return joinDetails(organization, i18n.t('application.history.since', { year: start }));
   }
-  return joinDetails(organization, endYear === startYear ? start : `${start}–${formatYear(endYear)}`);
+  return joinDetails(
+    organization,
+    endYear === startYear ? start : `${start}–${formatYear(endYear)}`,
+  );
 }

@@ -38,7 +38,11 @@ export function ApplicationApproved(): ReactElement {
         />
         <SectionHeader title={t('application.nextSteps.title')} />
         {NEXT_STEPS.map(({ name, artwork }) => (
-          <ListRow key={name} leading={<Artwork name={artwork} size={28} />} title={t(`application.nextSteps.${name}`)} />
+          <ListRow
+            key={name}
+            leading={<Artwork name={artwork} size={28} />}
+            title={t(`application.nextSteps.${name}`)}
+          />
         ))}
       </ScrollContent>
       <Footer>

@@ -34,7 +34,10 @@ export function ApplicationStatus({ application, onEdit }: ApplicationStatusProp
   return (
     <>
       <ScrollContent>
-        <Card variant="tinted" style={[styles.banner, isRejected && { backgroundColor: colors.warningContainer }]}>
+        <Card
+          variant="tinted"
+          style={[styles.banner, isRejected && { backgroundColor: colors.warningContainer }]}
+        >
           <Column gap="xs" isFlexible>
             <Text role="heading" variant="subtitle">
               {t(`application.status.${status}.title`)}

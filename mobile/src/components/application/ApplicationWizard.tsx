@@ -87,7 +87,13 @@ export function ApplicationWizard({
         </FormStep>
       );
     case 'documents':
-      return <DocumentsStep documents={documents} idQueue={idQueue} certificateQueue={certificateQueue} />;
+      return (
+        <DocumentsStep
+          documents={documents}
+          idQueue={idQueue}
+          certificateQueue={certificateQueue}
+        />
+      );
     case 'review':
       return (
         <ReviewStep

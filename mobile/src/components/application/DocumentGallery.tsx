@@ -7,7 +7,11 @@ import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 
-export function DocumentGallery({ documents }: { documents: ApplicationDocumentView[] }): ReactElement {
+export function DocumentGallery({
+  documents,
+}: {
+  documents: ApplicationDocumentView[];
+}): ReactElement {
   const { t } = useTranslation();
   const hasId = documents.some((document) => document.kind === 'id');
   const items = documents.map(({ kind, media }) => ({
@@ -20,7 +24,14 @@ export function DocumentGallery({ documents }: { documents: ApplicationDocumentV
     <>
       <SectionHeader title={t('application.summary.documents')} />
       <Column gap="sm">
-        <MediaGallery items={items} renderCaption={({ caption }) => (<Text variant="caption" color="textSecondary">{caption}</Text>)} />
+        <MediaGallery
+          items={items}
+          renderCaption={({ caption }) => (
+            <Text variant="caption" color="textSecondary">
+              {caption}
+            </Text>
+          )}
+        />
         {!hasId && (
           <Text variant="caption" color="textSecondary">
             {t('application.documents.idDeleted')}

@@ -18,7 +18,11 @@ interface DocumentsStepProps {
   certificateQueue: UploadQueue;
 }
 
-export function DocumentsStep({ documents, idQueue, certificateQueue }: DocumentsStepProps): ReactElement {
+export function DocumentsStep({
+  documents,
+  idQueue,
+  certificateQueue,
+}: DocumentsStepProps): ReactElement {
   const { t } = useTranslation();
   const [reportedError, setReportedError] = useState<string>();
   const idDocuments = documents.filter((document) => document.kind === 'id');
@@ -26,7 +30,8 @@ export function DocumentsStep({ documents, idQueue, certificateQueue }: Document
 
   function findError(): string | undefined {
     const uploads = [...idQueue.uploads, ...certificateQueue.uploads];
-    if (uploads.some((upload) => upload.error !== null)) return t('application.documents.hasFailed');
+    if (uploads.some((upload) => upload.error !== null))
+      return t('application.documents.hasFailed');
     if (uploads.length > 0) return t('application.documents.isUploading');
     return idDocuments.length === 0 ? t('application.documents.idRequired') : undefined;
   }
@@ -51,7 +56,11 @@ export function DocumentsStep({ documents, idQueue, certificateQueue }: Document
     <StepLayout step="documents" footer={footer}>
       <SectionHeader title={t('application.documents.kinds.id')} />
       <Column gap="sm">
-        <Notice tone="accent" icon="eye-off-outline" message={t('application.documents.coverHint')} />
+        <Notice
+          tone="accent"
+          icon="eye-off-outline"
+          message={t('application.documents.coverHint')}
+        />
         <DocumentSection kind="id" documents={idDocuments} queue={idQueue} />
       </Column>
       <SectionHeader title={t('application.documents.certificates')} />

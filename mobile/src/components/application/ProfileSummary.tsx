@@ -37,7 +37,12 @@ export function AboutSummary({ profile, action }: SummaryProps): ReactElement {
         subtitle={t('application.summary.languages', { languages })}
       />
       {profile.teachingHistory?.map((entry, index) => (
-        <ListRow key={index} icon="school-outline" title={entry.title} subtitle={describeHistoryEntry(entry)} />
+        <ListRow
+          key={index}
+          icon="school-outline"
+          title={entry.title}
+          subtitle={describeHistoryEntry(entry)}
+        />
       ))}
     </>
   );

@@ -34,7 +34,12 @@ function EditStepButton({ step }: { step: Exclude<ApplicationStep, 'review'> }):
   );
 }
 
-export function ReviewStep({ profile, documents, onSubmitted, onDocumentsExpired }: ReviewStepProps): ReactElement {
+export function ReviewStep({
+  profile,
+  documents,
+  onSubmitted,
+  onDocumentsExpired,
+}: ReviewStepProps): ReactElement {
   const { t } = useTranslation();
   const submitMutation = useSubmitApplicationMutation();
 
@@ -43,7 +48,10 @@ export function ReviewStep({ profile, documents, onSubmitted, onDocumentsExpired
   }
 
   function submitApplication(): void {
-    const body = { ...profile, documents: documents.map(({ kind, fileKey }) => ({ kind, fileKey })) };
+    const body = {
+      ...profile,
+      documents: documents.map(({ kind, fileKey }) => ({ kind, fileKey })),
+    };
     submitMutation.mutate(body, { onSuccess: onSubmitted, onError: handleError });
   }
 
@@ -63,7 +71,10 @@ export function ReviewStep({ profile, documents, onSubmitted, onDocumentsExpired
     <StepLayout step="review" footer={footer}>
       <AboutSummary profile={profile} action={<EditStepButton step="about" />} />
       <LessonsSummary profile={profile} action={<EditStepButton step="lessons" />} />
-      <SectionHeader title={t('application.summary.documents')} action={<EditStepButton step="documents" />} />
+      <SectionHeader
+        title={t('application.summary.documents')}
+        action={<EditStepButton step="documents" />}
+      />
       {documents.map(({ kind, fileKey, fileName }) => (
         <ListRow
           key={fileKey}

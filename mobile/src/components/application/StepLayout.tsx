@@ -9,7 +9,11 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { APPLICATION_STEPS, type ApplicationStep, useApplicationDraftStore } from '@/store/applicationDraft';
+import {
+  APPLICATION_STEPS,
+  type ApplicationStep,
+  useApplicationDraftStore,
+} from '@/store/applicationDraft';
 
 interface StepLayoutProps extends PropsWithChildren {
   step: ApplicationStep;

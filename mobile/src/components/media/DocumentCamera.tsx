@@ -85,7 +85,11 @@ export function DocumentCamera({
           )}
           {photo ? (
             <ButtonRow>
-              <Button variant="secondary" label={t('media.camera.retake')} onPress={captureMutation.reset} />
+              <Button
+                variant="secondary"
+                label={t('media.camera.retake')}
+                onPress={captureMutation.reset}
+              />
               <Button label={t('media.camera.usePhoto')} onPress={() => onCapture(photo)} />
             </ButtonRow>
           ) : (

@@ -16,7 +16,10 @@ interface MediaGalleryProps<Item> {
 }
 
 /** Thumbnails, each of which opens the viewer. */
-export function MediaGallery<Item extends GalleryItem>({ items, renderCaption }: MediaGalleryProps<Item>): ReactElement {
+export function MediaGallery<Item extends GalleryItem>({
+  items,
+  renderCaption,
+}: MediaGalleryProps<Item>): ReactElement {
   const navigation = useNavigation();
 
   return (

@@ -1,7 +1,12 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useDirection } from '@/hooks/useDirection';
@@ -18,7 +23,12 @@ const SWIPE_ACTIVATION_DISTANCE = 16;
 const SWIPE_PROJECTION_SECONDS = 0.3;
 
 /** Full-width pages, of which only the current one and its neighbours are mounted. */
-export function Pager({ pages, currentIndex, isSwipeEnabled, onIndexChange }: PagerProps): ReactElement {
+export function Pager({
+  pages,
+  currentIndex,
+  isSwipeEnabled,
+  onIndexChange,
+}: PagerProps): ReactElement {
   const { width } = useWindowDimensions();
   const translationPerPage = useDirection() === 'rtl' ? width : -width;
   const lastIndex = pages.length - 1;

@@ -73,7 +73,12 @@ export function ViewerPage({ item, isCurrent, zoom, onZoomChange }: ViewerPagePr
     >
       {/* The cached thumbnail shows until the full photo covers it. */}
       <Column isFlexible aria-hidden>
-        <MediaImage media={media} isConfidential={isConfidential} variant="thumbnail" contentFit="contain" />
+        <MediaImage
+          media={media}
+          isConfidential={isConfidential}
+          variant="thumbnail"
+          contentFit="contain"
+        />
       </Column>
       <MediaImage
         media={media}

@@ -26,7 +26,12 @@ export function toggleZoom(zoom: number): number {
 }
 
 /** Zooms by pinch and double tap, and pans while zoomed. */
-export function ZoomView({ aspectRatio, zoom, onZoomChange, children }: ZoomViewProps): ReactElement {
+export function ZoomView({
+  aspectRatio,
+  zoom,
+  onZoomChange,
+  children,
+}: ZoomViewProps): ReactElement {
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
   const contentWidth = Math.min(width, height * aspectRatio);
   const toggledZoom = toggleZoom(zoom);
@@ -41,7 +46,11 @@ export function ZoomView({ aspectRatio, zoom, onZoomChange, children }: ZoomView
     return { x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
   });
   const contentStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: offset.get().x }, { translateY: offset.get().y }, { scale: scale.get() }],
+    transform: [
+      { translateX: offset.get().x },
+      { translateY: offset.get().y },
+      { scale: scale.get() },
+    ],
   }));
 
   useEffect(() => scale.set(withTiming(zoom)), [scale, zoom]);
@@ -82,7 +91,9 @@ export function ZoomView({ aspectRatio, zoom, onZoomChange, children }: ZoomView
     });
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(pinchGesture, Gesture.Race(panGesture, doubleTapGesture))}>
+    <GestureDetector
+      gesture={Gesture.Simultaneous(pinchGesture, Gesture.Race(panGesture, doubleTapGesture))}
+    >
       <View onLayout={(event) => setLayout(event.nativeEvent.layout)} style={styles.viewport}>
         <Animated.View style={[StyleSheet.absoluteFill, contentStyle]}>{children}</Animated.View>
       </View>

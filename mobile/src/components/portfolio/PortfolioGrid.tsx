@@ -26,7 +26,11 @@ export function PortfolioGrid({ items }: { items: PortfolioItemView[] }): ReactE
         style={styles.caption}
       >
         <Column isFlexible>
-          <Text variant="captionStrong" color={item.caption ? 'text' : 'accentText'} numberOfLines={2}>
+          <Text
+            variant="captionStrong"
+            color={item.caption ? 'text' : 'accentText'}
+            numberOfLines={2}
+          >
             {item.caption || t('application.portfolio.addCaption')}
           </Text>
         </Column>

@@ -9,7 +9,10 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { CAPTION_MAX_LENGTH } from '@/constants/teacherProfile';
-import { useDeletePortfolioItemMutation, useUpdateCaptionMutation } from '@/hooks/useOwnTeacherProfile';
+import {
+  useDeletePortfolioItemMutation,
+  useUpdateCaptionMutation,
+} from '@/hooks/useOwnTeacherProfile';
 import { requestConfirmation } from '@/store/confirmation';
 
 interface PortfolioItemSheetProps {
@@ -21,9 +24,13 @@ export function PortfolioItemSheet({ item, onClose }: PortfolioItemSheetProps): 
   const { t } = useTranslation();
   const captionMutation = useUpdateCaptionMutation(item.id);
   const deleteMutation = useDeletePortfolioItemMutation(item.id);
-  const { control, handleSubmit, formState } = useForm({ defaultValues: { caption: item.caption } });
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { caption: item.caption },
+  });
 
-  const saveCaption = handleSubmit(({ caption }) => captionMutation.mutate(caption, { onSuccess: onClose }));
+  const saveCaption = handleSubmit(({ caption }) =>
+    captionMutation.mutate(caption, { onSuccess: onClose }),
+  );
 
   function confirmDeletion(): void {
     requestConfirmation({
@@ -57,7 +64,12 @@ export function PortfolioItemSheet({ item, onClose }: PortfolioItemSheetProps): 
   );
 
   return (
-    <Sheet title={t(`media.kinds.${item.media.kind}`)} hasUnsavedChanges={formState.isDirty} footer={footer} onClose={onClose}>
+    <Sheet
+      title={t(`media.kinds.${item.media.kind}`)}
+      hasUnsavedChanges={formState.isDirty}
+      footer={footer}
+      onClose={onClose}
+    >
       <FormTextField
         control={control}
         name="caption"

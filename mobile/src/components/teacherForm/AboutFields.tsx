@@ -8,7 +8,11 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column, Row } from '@/components/ui/Stack';
 import { LANGUAGES, NATIVE_LANGUAGE_NAMES } from '@/constants/languages';
-import { BIO_MAX_LENGTH, MAX_HISTORY_ENTRIES, MAX_YEARS_TEACHING } from '@/constants/teacherProfile';
+import {
+  BIO_MAX_LENGTH,
+  MAX_HISTORY_ENTRIES,
+  MAX_YEARS_TEACHING,
+} from '@/constants/teacherProfile';
 import { SPACING } from '@/constants/theme';
 import { toggleItem } from '@/utils/arrays';
 import { parseYearsTeaching, type TeacherFormValues } from '@/utils/teacherForm';
@@ -45,7 +49,9 @@ function LanguagesField(): ReactElement {
 
 function HistoryField(): ReactElement {
   const { t } = useTranslation();
-  const { field } = useController<TeacherFormValues, 'teachingHistory'>({ name: 'teachingHistory' });
+  const { field } = useController<TeacherFormValues, 'teachingHistory'>({
+    name: 'teachingHistory',
+  });
 
   return (
     <>

@@ -10,5 +10,7 @@ export function FormErrorNotice(): ReactElement | null {
   const count = Object.keys(useFormState().errors).length;
   if (count === 0) return null;
 
-  return <Notice tone="error" icon="alert-circle" message={t('application.form.invalid', { count })} />;
+  return (
+    <Notice tone="error" icon="alert-circle" message={t('application.form.invalid', { count })} />
+  );
 }

@@ -72,7 +72,9 @@ export function HistoryEntrySheet({
           label={t('application.history.role')}
           placeholder={t('application.history.rolePlaceholder')}
           characterLimit={HISTORY_TEXT_MAX_LENGTH}
-          rules={{ validate: (title) => title.trim() !== '' || t('application.history.roleRequired') }}
+          rules={{
+            validate: (title) => title.trim() !== '' || t('application.history.roleRequired'),
+          }}
         />
         <FormTextField
           control={control}

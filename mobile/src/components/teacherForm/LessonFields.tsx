@@ -95,7 +95,8 @@ function PaymentMethodsField({ offeredMethods }: LessonFieldsProps): ReactElemen
     name: 'paymentMethods',
     rules: {
       validate: (methods) =>
-        methods.some((method) => offeredMethods.includes(method)) || t('application.payment.required'),
+        methods.some((method) => offeredMethods.includes(method)) ||
+        t('application.payment.required'),
     },
   });
 

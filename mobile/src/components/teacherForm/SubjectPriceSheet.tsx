@@ -59,7 +59,10 @@ export function SubjectPriceSheet({
   if (!subject) {
     return (
       <Sheet title={t('application.subjects.add')} onClose={onClose}>
-        <SubjectChoices excludedSubjects={items.map((entry) => entry.subject)} onSelect={setSubject} />
+        <SubjectChoices
+          excludedSubjects={items.map((entry) => entry.subject)}
+          onSelect={setSubject}
+        />
       </Sheet>
     );
   }

@@ -25,13 +25,19 @@ interface TeacherProfileFormProps {
   offeredMethods: PaymentMethod[];
 }
 
-export function TeacherProfileForm({ profile, offeredMethods }: TeacherProfileFormProps): ReactElement {
+export function TeacherProfileForm({
+  profile,
+  offeredMethods,
+}: TeacherProfileFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
   const updateMutation = useUpdateTeacherProfileMutation();
   // A refetch replaces the values from the offline cache, except those that the user has edited.
-  const form = useForm({ values: buildFormValues(profile), resetOptions: { keepDirtyValues: true } });
+  const form = useForm({
+    values: buildFormValues(profile),
+    resetOptions: { keepDirtyValues: true },
+  });
   const { isDirty } = form.formState;
   useDiscardGuard(isDirty);
 

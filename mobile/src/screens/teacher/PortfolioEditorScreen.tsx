@@ -20,7 +20,10 @@ import { Text } from '@/components/ui/Text';
 import { MAX_PORTFOLIO_ITEMS } from '@/constants/teacherProfile';
 import { RADIUS } from '@/constants/theme';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useAddPortfolioItemMutation, useOwnTeacherProfileQuery } from '@/hooks/useOwnTeacherProfile';
+import {
+  useAddPortfolioItemMutation,
+  useOwnTeacherProfileQuery,
+} from '@/hooks/useOwnTeacherProfile';
 import { useUploads } from '@/hooks/useUploads';
 
 function PortfolioSkeleton(): ReactElement {

@@ -35,7 +35,12 @@ export function TeacherApplicationScreen(): ReactElement {
   function renderContent(submittedApplication: TeacherApplication | null): ReactElement {
     if (submittedApplication?.status === 'approved') return <ApplicationApproved />;
     if (submittedApplication && !isEditing) {
-      return <ApplicationStatus application={submittedApplication} onEdit={() => startEditing(submittedApplication)} />;
+      return (
+        <ApplicationStatus
+          application={submittedApplication}
+          onEdit={() => startEditing(submittedApplication)}
+        />
+      );
     }
     return (
       <QueryContent query={configQuery} skeleton={<TeacherFormSkeleton />}>

@@ -20,7 +20,9 @@ export function TeacherProfileEditorScreen(): ReactElement {
       <QueryContent query={profileQuery} skeleton={<TeacherFormSkeleton />}>
         {(profile) => (
           <QueryContent query={configQuery} skeleton={<TeacherFormSkeleton />}>
-            {({ paymentMethods }) => <TeacherProfileForm profile={profile} offeredMethods={paymentMethods} />}
+            {({ paymentMethods }) => (
+              <TeacherProfileForm profile={profile} offeredMethods={paymentMethods} />
+            )}
           </QueryContent>
         )}
       </QueryContent>
