@@ -6,6 +6,7 @@ import { getErrorMessage } from '@/api/errors';
 import type { SlotDay } from '@/api/generated';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { type SlotCriteria, useSlotsQuery } from '@/hooks/useSlots';
 import { useIsOffline } from '@/store/connectivity';
