@@ -4,7 +4,7 @@ import type { PagedData } from '@/hooks/usePagedQuery';
 /** The loaded pages of a conversation, newest message first. */
 export type MessageHistory = PagedData<ChatMessage>;
 
-export function listHistoryMessages(history: MessageHistory): ChatMessage[] {
+function listHistoryMessages(history: MessageHistory): ChatMessage[] {
   return history.pages.flatMap((page) => page.items);
 }
 

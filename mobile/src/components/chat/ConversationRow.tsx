@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ConversationSummary } from '@/api/generated';
+import { Avatar } from '@/components/ui/Avatar';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/theme';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useOutboxMessages } from '@/hooks/useMessages';
+import { useNow } from '@/hooks/useNow';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { isolateText } from '@/locales/i18n';
+import { useDraft } from '@/store/drafts';
+import { getBangkokDate } from '@/utils/dates';
+import { getMessagePreview } from '@/utils/messages';
+import { getDisplayName } from '@/utils/text';
+
+import { OutboxStatus } from './MessageStatus';
+import { UnreadBadge } from './UnreadBadge';
+
+interface ConversationRowProps {
+  conversation: ConversationSummary;
+}
+
+function ActivityTime({ conversation }: ConversationRowProps): ReactElement {
+  const { formatRelativeDate, formatTime } = useFormatters();
+  const now = useNow();
+  const { createdAt } = conversation.lastMessage;
+  const date = getBangkokDate(createdAt);
+  const isToday = date === getBangkokDate(now);
+
+  return (
+    <Text variant="caption" color={conversation.unreadCount > 0 ? 'accentText' : 'textSecondary'}>
+      {isToday ? formatTime(createdAt) : formatRelativeDate(date, 'dayMonth', now)}
+    </Text>
+  );
+}
+
+function PreviewLine({ conversation }: ConversationRowProps): ReactElement {
+  const { t } = useTranslation();
+  const userId = useCurrentUser().id;
+  const draft = useDraft(conversation.id).trim();
+  const outboxMessages = useOutboxMessages(conversation.id);
+  const hasFailure = outboxMessages.some((message) => message.failureCode !== null);
+  const queuedMessage = outboxMessages.findLast((message) => message.failureCode === null);
+  const { lastMessage, unreadCount } = conversation;
+  const preview =
+    draft && unreadCount === 0
+      ? t('chat.list.draft', { text: draft })
+      : getMessagePreview(queuedMessage ?? lastMessage, userId);
+
+  return (
+    <Row gap="sm">
+      <Column isFlexible>
+        <Text color={unreadCount > 0 ? 'text' : 'textSecondary'} numberOfLines={1}>
+          {isolateText(preview)}
+        </Text>
+      </Column>
+      {outboxMessages.length > 0 && (
+        <OutboxStatus hasFailed={hasFailure} color={hasFailure ? 'error' : 'textSecondary'} />
+      )}
+      <UnreadBadge count={unreadCount} />
+    </Row>
+  );
+}
+
+export function ConversationRow({ conversation }: ConversationRowProps): ReactElement {
+  const navigation = useNavigation();
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('ChatThread', { conversationId: conversation.id })}
+      style={styles.row}
+    >
+      <Avatar user={conversation.otherUser} size={52} />
+      <Column isFlexible>
+        <Row gap="sm">
+          <Column isFlexible>
+            <Text variant="bodyStrong" numberOfLines={1}>
+              {getDisplayName(conversation.otherUser)}
+            </Text>
+          </Column>
+          <ActivityTime conversation={conversation} />
+        </Row>
+        <PreviewLine conversation={conversation} />
+      </Column>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+}));

@@ -1,0 +1,109 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { CHAT_KEYS } from '@/api/chatCache';
+import {
+  type ChatMessage,
+  type ConversationDetail,
+  listMessages,
+  markConversationRead,
+} from '@/api/generated';
+import { PERSISTED_QUERY } from '@/api/queryClient';
+import { useIsOffline } from '@/store/connectivity';
+import { type OutboxMessage, useOutboxStore } from '@/store/outbox';
+import { dropOlderPages, type MessageHistory } from '@/utils/messageHistory';
+
+import { buildConversationOptions, useConversationsQuery } from './useConversations';
+import {
+  buildInfiniteOptions,
+  type PagedQuery,
+  type PagedQueryOptions,
+  usePagedQuery,
+} from './usePagedQuery';
+
+const PRELOADED_THREAD_COUNT = 5;
+const READ_RECEIPT_RETRY_COUNT = 2;
+
+function buildMessagesOptions(conversationId: string): PagedQueryOptions<ChatMessage> {
+  return {
+    ...PERSISTED_QUERY,
+    queryKey: CHAT_KEYS.messages(conversationId),
+    fetchPage: (cursor, signal) =>
+      listMessages({ path: { conversationId }, query: { cursor }, signal }),
+    // An event marks the cached data as fresh, although its attachment URLs may have expired.
+    staleTime: 0,
+    // Sharing compares by index, so a new message would give every other one a new identity.
+    structuralSharing: false,
+  };
+}
+
+/** `data` is newest first. */
+export function useMessagesQuery(conversationId: string): PagedQuery<ChatMessage> {
+  const queryClient = useQueryClient();
+
+  // A refetch requests every cached page, so only the newest is kept for the next visit.
+  useEffect(() => {
+    return () => {
+      queryClient.setQueryData<MessageHistory>(
+        CHAT_KEYS.messages(conversationId),
+        (history) => history && dropOlderPages(history),
+      );
+    };
+  }, [queryClient, conversationId]);
+
+  return usePagedQuery(buildMessagesOptions(conversationId));
+}
+
+/** Oldest first. */
+export function useOutboxMessages(conversationId: string): OutboxMessage[] {
+  return useOutboxStore(
+    useShallow(({ messages }) =>
+      messages.filter((message) => message.conversationId === conversationId),
+    ),
+  );
+}
+
+/** Caches the most recent threads, so that they open at once and are readable offline. */
+export function usePreloadedThreads(): void {
+  const queryClient = useQueryClient();
+  const conversations = useConversationsQuery().data;
+
+  useEffect(() => {
+    for (const { id } of conversations?.slice(0, PRELOADED_THREAD_COUNT) ?? []) {
+      // Events keep a cached thread current until a reconnection invalidates it.
+      void queryClient.prefetchQuery({ ...buildConversationOptions(id), staleTime: Infinity });
+      void queryClient.prefetchInfiniteQuery({
+        ...buildInfiniteOptions(buildMessagesOptions(id)),
+        staleTime: Infinity,
+      });
+    }
+  }, [queryClient, conversations]);
+}
+
+/** Marks `messages` as read while their screen is focused and the app is in the foreground. */
+export function useReadReceipt(
+  conversation: ConversationDetail,
+  messages: ChatMessage[] | undefined,
+): void {
+  const isFocused = useIsFocused();
+  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isOffline = useIsOffline();
+  const { mutate: markRead } = useMutation({
+    // The user did not ask for this request. If it fails, the conversation stays unread.
+    meta: { hasInlineError: true },
+    retry: READ_RECEIPT_RETRY_COUNT,
+    mutationFn: (sequence: number) =>
+      markConversationRead({ path: { conversationId: conversation.id }, body: { sequence } }),
+  });
+
+  const newestReceived = messages?.find(({ senderId }) => senderId === conversation.otherUser.id);
+  const sequence = newestReceived?.sequence ?? 0;
+  const hasUnread = sequence > conversation.lastReadSequence;
+  const shouldMarkRead = hasUnread && isFocused && isForeground && !isOffline;
+
+  useEffect(() => {
+    if (shouldMarkRead) markRead(sequence);
+  }, [shouldMarkRead, sequence, markRead]);
+}

@@ -1,0 +1,124 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { ChatTabBadge } from '@/components/chat/UnreadBadge';
+import { useChatSync } from '@/hooks/useChatSync';
+import { setDraft } from '@/store/drafts';
+import { enqueueMessage } from '@/store/outbox';
+import { emitSocketEvent, listSentFrames, openSocket } from '@test/FakeWebSocket';
+import {
+  buildConversationSummary,
+  buildMessage,
+  buildRefusal,
+  CONVERSATION_ID,
+} from '@test/fixtures/chat';
+import { LEARNER } from '@test/fixtures/users';
+import { buildPage, mockApi, replyNever, replyWithError } from '@test/mockApi';
+import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
+
+import { ChatListScreen } from './ChatListScreen';
+
+function SyncedChatTab() {
+  useChatSync();
+  return (
+    <>
+      <ChatListScreen />
+      <ChatTabBadge />
+    </>
+  );
+}
+
+function mockConversation(overrides) {
+  mockApi.onGet('/conversations').reply(200, buildPage([buildConversationSummary(overrides)]));
+}
+
+async function renderChatTab(overrides) {
+  mockConversation(overrides);
+  await renderScreen(SyncedChatTab);
+  await openSocket();
+  await screen.findByText('Ploy S.');
+}
+
+it('shows a skeleton while the list loads', async () => {
+  mockApi.onGet('/conversations').reply(replyNever);
+  await renderScreen(ChatListScreen);
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+it('leads a learner without chats to the search', async () => {
+  mockApi.onGet('/conversations').reply(200, buildPage([]));
+  await renderScreen(ChatListScreen);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Find a teacher' }));
+
+  expect(getLastNavigation()).toEqual({ name: 'Tabs', params: { screen: 'Search' } });
+});
+
+it('offers Retry after a server error', async () => {
+  mockApi.onGet('/conversations').reply(replyWithError(500, 'internal_error'));
+  await renderScreen(ChatListScreen);
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+it('shows the last message, its time and the unread count', async () => {
+  await renderChatTab({ unreadCount: 2 });
+
+  expect(screen.getByText('Text 1')).toBeOnTheScreen();
+  expect(screen.getByText('08:30')).toBeOnTheScreen();
+  expect(screen.getByLabelText('2 unread messages')).toBeOnTheScreen();
+});
+
+it('opens a thread while offline', async () => {
+  await renderChatTab();
+  disconnectNetwork();
+
+  await userEvent.press(screen.getByText('Ploy S.'));
+
+  expect(getLastNavigation()).toEqual({
+    name: 'ChatThread',
+    params: { conversationId: CONVERSATION_ID },
+  });
+});
+
+it('updates a row when a message arrives', async () => {
+  await renderChatTab();
+  mockConversation({ lastMessage: buildMessage(2) });
+
+  await emitSocketEvent({ type: 'message.new', message: buildMessage(2) });
+
+  expect(await screen.findByText('Text 2')).toBeOnTheScreen();
+});
+
+it("clears the tab's badge when the user reads on another device", async () => {
+  mockApi.onGet('/conversations/unread-count').reply(200, { unreadCount: 3 });
+  await renderChatTab();
+  expect(screen.getByLabelText('3 unread messages')).toBeOnTheScreen();
+  mockApi.onGet('/conversations/unread-count').reply(200, { unreadCount: 0 });
+
+  await emitSocketEvent({
+    type: 'conversation.read',
+    conversationId: CONVERSATION_ID,
+    userId: LEARNER.id,
+    lastReadSequence: 3,
+  });
+
+  await waitFor(() => expect(screen.queryByLabelText('3 unread messages')).not.toBeOnTheScreen());
+});
+
+it('shows a draft', async () => {
+  await renderChatTab();
+
+  act(() => setDraft(CONVERSATION_ID, 'Could we'));
+
+  expect(screen.getByText('Draft: Could we')).toBeOnTheScreen();
+});
+
+it('marks a conversation whose message was refused', async () => {
+  await renderChatTab();
+  act(() => enqueueMessage(CONVERSATION_ID, { text: 'See you at ten' }));
+
+  await emitSocketEvent(buildRefusal(listSentFrames('message.send')[0], 'internal_error'));
+
+  expect(screen.getByText('Not sent')).toBeOnTheScreen();
+});

@@ -1,0 +1,50 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { TRANSLATIONS } from '@/locales/translations';
+import {
+  buildConversation,
+  buildConversationLesson,
+  buildMessage,
+  TRANSLATED_GREETING,
+} from '@test/fixtures/chat';
+import { buildVideo } from '@test/fixtures/media';
+import { LEARNER } from '@test/fixtures/users';
+
+import { getMessagePreview, listSuggestionNames } from './messages';
+
+const PHRASES_PATH = path.resolve(__dirname, '../../../server/dev/data/phrases/everyday.json');
+
+it.each([
+  ['Good morning', TRANSLATED_GREETING],
+  ['You: สวัสดีค่ะ', { ...TRANSLATED_GREETING, senderId: LEARNER.id }],
+  ['Tower B Room 1204', { text: 'Tower B\n\nRoom 1204' }],
+  ['Video', { text: '', attachment: buildVideo() }],
+  ['Missed video call', { text: '', call: { kind: 'video', isMissed: true } }],
+  ['This message was deleted', { text: '', isDeleted: true }],
+])('previews a message as "%s"', (expectedPreview, overrides) => {
+  expect(getMessagePreview(buildMessage(1, overrides), LEARNER.id)).toBe(expectedPreview);
+});
+
+it('suggests "I have arrived" to a teacher only on the day of the lesson', () => {
+  const conversation = buildConversation({
+    isTeacher: true,
+    nextLesson: buildConversationLesson(),
+  });
+  const dayBefore = Date.parse('2027-02-28T23:00:00+07:00');
+  const lessonDay = Date.parse('2027-03-01T09:00:00+07:00');
+
+  expect(listSuggestionNames(conversation, dayBefore)).not.toContain('arrived');
+  expect(listSuggestionNames(conversation, lessonDay)).toContain('arrived');
+});
+
+it.each(Object.keys(TRANSLATIONS))(
+  'words the suggested replies in %s as the development translator knows them',
+  (language) => {
+    const phrases = JSON.parse(readFileSync(PHRASES_PATH, 'utf8'));
+    const knownTexts = phrases.map((phrase) => phrase[language]);
+    const suggestions = Object.values(TRANSLATIONS[language].chat.suggestions);
+
+    expect(knownTexts).toEqual(expect.arrayContaining(suggestions));
+  },
+);

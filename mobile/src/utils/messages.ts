@@ -1,0 +1,72 @@
+import type { CallEntry, ChatMessage, ConversationDetail } from '@/api/generated';
+import { i18n } from '@/locales/i18n';
+import type { TRANSLATIONS } from '@/locales/translations';
+import type { OutboxMessage } from '@/store/outbox';
+
+import { type CalendarDate, getBangkokDate } from './dates';
+
+export type ThreadMessage = ChatMessage | OutboxMessage;
+
+type SuggestionName = keyof typeof TRANSLATIONS.en.chat.suggestions;
+
+export function isOutboxMessage(message: ThreadMessage): message is OutboxMessage {
+  return 'failureCode' in message;
+}
+
+/** Newest first. A message whose acknowledgement was lost is in both lists, and is listed once. */
+export function listThreadMessages(
+  storedMessages: ChatMessage[],
+  outboxMessages: OutboxMessage[],
+): ThreadMessage[] {
+  const storedIds = new Set(storedMessages.map((message) => message.clientMessageId));
+  const unsentMessages = outboxMessages.filter(
+    (message) => !storedIds.has(message.clientMessageId),
+  );
+  return [...unsentMessages.reverse(), ...storedMessages];
+}
+
+/** Returns the date to show above `message` if it begins a later day, and otherwise null. */
+export function getSeparatorDate(
+  message: ThreadMessage,
+  previousMessage: ThreadMessage | undefined,
+): CalendarDate | null {
+  const date = getBangkokDate(message.createdAt);
+  if (previousMessage && date <= getBangkokDate(previousMessage.createdAt)) return null;
+  return date;
+}
+
+export function getCallTitle(call: CallEntry, isOwn: boolean): string {
+  if (call.isMissed && !isOwn) return i18n.t(`chat.calls.missed.${call.kind}`);
+  return i18n.t(`chat.calls.kinds.${call.kind}`);
+}
+
+function describeContent(message: ThreadMessage, isOwn: boolean): string {
+  if (isOutboxMessage(message)) {
+    return message.file ? i18n.t(`media.kinds.${message.file.kind}`) : message.text;
+  }
+  if (message.attachment && !message.text) return i18n.t(`media.kinds.${message.attachment.kind}`);
+  return isOwn ? message.text : (message.translation.text ?? message.text);
+}
+
+/** Returns the line that stands for `message` in the chat list of the user `userId`. */
+export function getMessagePreview(message: ThreadMessage, userId: string): string {
+  const isOwn = isOutboxMessage(message) || message.senderId === userId;
+  if (!isOutboxMessage(message)) {
+    if (message.call) return getCallTitle(message.call, isOwn);
+    if (message.isDeleted) return i18n.t('chat.message.deleted');
+  }
+  const text = describeContent(message, isOwn).replace(/\s+/g, ' ');
+  return isOwn ? i18n.t('chat.list.ownMessage', { text }) : text;
+}
+
+export function listSuggestionNames(
+  { nextLesson, isTeacher }: ConversationDetail,
+  now: number,
+): SuggestionName[] {
+  if (!nextLesson || nextLesson.status === 'requested') return ['hello', 'thankYou'];
+  if (getBangkokDate(nextLesson.startAt) !== getBangkokDate(now)) {
+    return ['hello', 'thankYou', 'seeYouSoon'];
+  }
+  if (isTeacher) return ['onMyWay', 'arrived', 'late', 'seeYouSoon', 'thankYou'];
+  return ['seeYouSoon', 'whereAreYou', 'late', 'thankYou'];
+}
