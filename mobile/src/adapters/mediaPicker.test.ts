@@ -1,0 +1,77 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+
+import { buildLocalFile } from '@test/fixtures/media';
+
+import { nativeMediaPicker } from './mediaPicker';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({}));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+
+const REQUEST = { kinds: ['photo', 'video'], maxCount: 1, hasSquareCrop: false };
+const CANCELLED_RESULT = { canceled: true, assets: null };
+
+it('reports the duration of a video in seconds', async () => {
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///cache/a.mp4', type: 'video', duration: 42_500 }],
+  });
+
+  const files = await nativeMediaPicker.pickFiles({ ...REQUEST, source: 'library' });
+
+  expect(files).toMatchObject([{ kind: 'video', durationSeconds: 42.5 }]);
+});
+
+it('names a camera photo after its URI', async () => {
+  launchCameraAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///cache/a.jpg', type: 'image', fileName: null }],
+  });
+
+  const files = await nativeMediaPicker.pickFiles({ ...REQUEST, source: 'camera' });
+
+  expect(files).toMatchObject([{ kind: 'photo', name: 'a.jpg' }]);
+});
+
+it('reads the kind and size of a document', async () => {
+  getDocumentAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///cache/a.pdf', name: 'a.pdf', mimeType: 'application/pdf', size: 900 }],
+  });
+
+  const files = await nativeMediaPicker.pickFiles({ ...REQUEST, source: 'files', kinds: ['pdf'] });
+
+  expect(files).toMatchObject([{ kind: 'pdf', sizeBytes: 900 }]);
+});
+
+it('asks the library only for photos when a document may be a photo or a PDF', async () => {
+  launchImageLibraryAsync.mockResolvedValue(CANCELLED_RESULT);
+
+  await nativeMediaPicker.pickFiles({ ...REQUEST, source: 'library', kinds: ['photo', 'pdf'] });
+
+  expect(launchImageLibraryAsync.mock.lastCall[0].mediaTypes).toEqual(['images']);
+});
+
+it.each([
+  ['camera', launchCameraAsync],
+  ['library', launchImageLibraryAsync],
+  ['files', getDocumentAsync],
+])('returns no files when the %s picker is cancelled', async (source, launchPicker) => {
+  launchPicker.mockResolvedValue(CANCELLED_RESULT);
+
+  expect(await nativeMediaPicker.pickFiles({ ...REQUEST, source })).toEqual([]);
+});
+
+it('appends the file to the form by its URI', async () => {
+  const append = jest.spyOn(FormData.prototype, 'append');
+
+  await nativeMediaPicker.buildFormData(buildLocalFile());
+
+  expect(append).toHaveBeenCalledWith('file', {
+    uri: 'file:///cache/photo.jpg',
+    name: 'photo.jpg',
+    type: 'image/jpeg',
+  });
+});
