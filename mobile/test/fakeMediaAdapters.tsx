@@ -1,12 +1,11 @@
-import { useEffect, useImperativeHandle } from 'react';
+import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
 import { buildLocalFile } from './fixtures/media';
 
-function FakeViewfinder({ ref, onReady, onError }) {
+function FakeViewfinder({ ref, ...props }) {
   useImperativeHandle(ref, () => ({ takePhoto: async () => 'file:///cache/camera.jpg' }));
-  useEffect(onReady, [onReady]);
-  return <View testID="viewfinder" onError={onError} />;
+  return <View testID="viewfinder" {...props} />;
 }
 
 function FakeVideoPlayer(props) {

@@ -19,7 +19,7 @@ import { parseYearsTeaching, type TeacherFormValues } from '@/utils/teacherForm'
 import { describeHistoryEntry } from '@/utils/teachingHistory';
 
 import { EditableList } from './EditableList';
-import { FieldError } from './FieldError';
+import { FieldError } from '@/components/ui/FieldError';
 import { HistoryEntrySheet } from './HistoryEntrySheet';
 
 function LanguagesField(): ReactElement {

@@ -17,7 +17,7 @@ import { toggleItem } from '@/utils/arrays';
 import type { TeacherFormValues } from '@/utils/teacherForm';
 
 import { EditableList } from './EditableList';
-import { FieldError } from './FieldError';
+import { FieldError } from '@/components/ui/FieldError';
 import { SubjectPriceSheet } from './SubjectPriceSheet';
 
 interface LessonFieldsProps {

@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { getAdapters } from '@/adapters/registry';
+import { buildLocalFile } from '@test/fixtures/media';
+import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
+
+import { MediaSourceSheet } from './MediaSourceSheet';
+
+const PHOTO = buildLocalFile();
+const LONG_VIDEO = buildLocalFile({ name: 'gig.mp4', kind: 'video', durationSeconds: 95 });
+const onPick = jest.fn();
+const onClose = jest.fn();
+
+function renderSheet() {
+  return renderScreen(() => <MediaSourceSheet purpose="chat" maxCount={2} onPick={onPick} onClose={onClose} />);
+}
+
+async function pickFromLibrary(files) {
+  getAdapters().mediaPicker.pickFiles.mockResolvedValue(files);
+  await renderSheet();
+  await pressButton('Choose from library');
+}
+
+it('passes on the converted photo instead of the original', async () => {
+  getAdapters().mediaPicker.convertPhoto.mockResolvedValue(PHOTO);
+
+  await pickFromLibrary([buildLocalFile({ uri: 'file:///cache/a.heic' })]);
+
+  expect(onPick).toHaveBeenCalledWith([PHOTO]);
+});
+
+it('names the limit that a video exceeds', async () => {
+  await pickFromLibrary([LONG_VIDEO]);
+
+  expect(await screen.findByText(/gig.mp4 is longer than 60 seconds/)).toBeOnTheScreen();
+  expect(onPick).not.toHaveBeenCalled();
+});
+
+it('keeps the valid files of a selection', async () => {
+  await pickFromLibrary([LONG_VIDEO, PHOTO]);
+
+  expect(onPick).toHaveBeenCalledWith([PHOTO]);
+});
+
+it('takes no more than maxCount files, and says so', async () => {
+  await pickFromLibrary([PHOTO, PHOTO, PHOTO]);
+
+  expect(onPick).toHaveBeenCalledWith([PHOTO, PHOTO]);
+  expect(await screen.findByText('There was room for only 2 files.')).toBeOnTheScreen();
+});
+
+it('names a photo that cannot be decoded', async () => {
+  getAdapters().mediaPicker.convertPhoto.mockRejectedValue(new Error('decoding failed'));
+
+  await pickFromLibrary([PHOTO]);
+
+  expect(await screen.findByText(/photo.jpg could not be opened as a photo/)).toBeOnTheScreen();
+});
+
+it('stays open when the picker is cancelled', async () => {
+  await pickFromLibrary([]);
+
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+it('leads to Settings when the camera permission is refused', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  getAdapters().camera.requestPermission.mockResolvedValue(false);
+  await renderSheet();
+
+  await pressButton('Take photo');
+  await pressButton('Open Settings');
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
+});

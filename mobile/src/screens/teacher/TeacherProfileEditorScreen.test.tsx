@@ -1,0 +1,146 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { PROFILE_INPUT } from '@test/fixtures/applications';
+import { TEACHER } from '@test/fixtures/users';
+import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
+import { advanceTime, disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
+import { fillField, pressButton } from '@test/userActions';
+
+import { TeacherProfileEditorScreen } from './TeacherProfileEditorScreen';
+
+const ROUTE = '/me/teacher-profile';
+const PROFILE = { ...PROFILE_INPUT, portfolio: [] };
+
+function renderEditor(paymentMethods = ['qr', 'cash']) {
+  mockApi.onGet('/config').reply(200, { paymentMethods });
+  mockApi.onGet(ROUTE).reply(200, PROFILE);
+  mockApi.onPut(ROUTE).reply(({ data }) => [200, { ...PROFILE, ...JSON.parse(data) }]);
+  return renderScreen(TeacherProfileEditorScreen, { user: TEACHER });
+}
+
+async function saveProfile() {
+  await pressButton('Save');
+  await screen.findByText('Your profile is saved');
+  return listRequests('put', ROUTE).at(-1).body;
+}
+
+it('shows a skeleton while the profile loads', async () => {
+  mockApi.onGet(ROUTE).replyOnce(replyNever);
+
+  await renderEditor();
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+it('loads the profile on Retry after a server error', async () => {
+  mockApi.onGet(ROUTE).replyOnce(replyWithError(429, 'rate_limited'));
+  await renderEditor();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByDisplayValue('Session drummer.')).toBeOnTheScreen();
+});
+
+it('disables Save while offline', async () => {
+  await renderEditor();
+  await fillField('About you', 'Jazz drummer.');
+
+  disconnectNetwork();
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+it('saves an edit with the other fields unchanged', async () => {
+  await renderEditor();
+
+  await fillField('About you', 'Jazz drummer.');
+
+  expect(await saveProfile()).toEqual({ ...PROFILE_INPUT, bio: 'Jazz drummer.' });
+});
+
+it('has nothing to save after a save', async () => {
+  await renderEditor();
+  await fillField('About you', 'Jazz drummer.');
+
+  await saveProfile();
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+it('keeps an edit when saving fails', async () => {
+  mockApi.onPut(ROUTE).replyOnce(500);
+  await renderEditor();
+  await fillField('About you', 'Jazz drummer.');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Jazz drummer.')).toBeOnTheScreen();
+});
+
+it('merges a refetched profile with an unsaved edit', async () => {
+  const { queryClient } = await renderEditor();
+  await fillField('About you', 'Jazz drummer.');
+
+  mockApi.onGet(ROUTE).reply(200, { ...PROFILE, radiusKm: 25 });
+  void queryClient.invalidateQueries();
+  await advanceTime(1);
+
+  expect(await saveProfile()).toMatchObject({ bio: 'Jazz drummer.', radiusKm: 25 });
+});
+
+it('reads a price as people type it', async () => {
+  await renderEditor();
+
+  await pressButton(/Drums/);
+  await fillField('Price per hour (฿)', '฿1,200');
+  await pressButton('Done');
+
+  expect((await saveProfile()).subjects).toEqual([{ subject: 'drums', pricePerHourSatang: 120_000 }]);
+});
+
+it('names the range of a price that is too low', async () => {
+  await renderEditor();
+
+  await pressButton(/Drums/);
+  await fillField('Price per hour (฿)', '49');
+  await pressButton('Done');
+
+  expect(await screen.findByText('Enter a price from ฿50 to ฿20,000')).toBeOnTheScreen();
+});
+
+it('removes a history entry', async () => {
+  await renderEditor();
+
+  await pressButton(/Drum teacher/);
+  await pressButton('Remove');
+
+  expect((await saveProfile()).teachingHistory).toEqual([]);
+});
+
+it('refuses a history entry that ends before it starts', async () => {
+  await renderEditor();
+
+  await pressButton(/Drum teacher/);
+  await fillField('To year', '2019');
+  await pressButton('Done');
+
+  expect(await screen.findByText('Enter a year from 2020 to 2027')).toBeOnTheScreen();
+});
+
+it('requires a payment method that the server offers', async () => {
+  await renderEditor(['cash']);
+
+  fireEvent(await screen.findByLabelText('Cash'), 'valueChange', false);
+  await pressButton('Save');
+
+  expect(await screen.findByText('Turn on at least one way to pay')).toBeOnTheScreen();
+});
+
+it('opens the profile that learners see', async () => {
+  await renderEditor();
+
+  await pressButton('See it as learners do');
+
+  expect(getLastNavigation()).toEqual({ name: 'TeacherProfile', params: { teacherId: 'teacher-1' } });
+});
