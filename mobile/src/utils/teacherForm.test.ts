@@ -1,6 +1,11 @@
 import { PROFILE_INPUT } from '@test/fixtures/applications';
 
-import { buildFormValues, buildProfileInput, isPriceInRange, parseYearsTeaching } from './teacherForm';
+import {
+  buildFormValues,
+  buildProfileInput,
+  isPriceInRange,
+  parseYearsTeaching,
+} from './teacherForm';
 
 it.each([
   ['0', 0],

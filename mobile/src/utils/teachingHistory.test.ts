@@ -11,9 +11,12 @@ it.each([
   expect(parseYear(input, 2027)).toBe(expectedYear);
 });
 
-it.each(['', '18', '1939', '2028', '2571', '20188', '2018-2020'])('refuses the year "%s"', (input) => {
-  expect(parseYear(input, 2027)).toBeNull();
-});
+it.each(['', '18', '1939', '2028', '2571', '20188', '2018-2020'])(
+  'refuses the year "%s"',
+  (input) => {
+    expect(parseYear(input, 2027)).toBeNull();
+  },
+);
 
 it.each([
   [{ organization: 'Yamaha', startYear: 2018, endYear: 2022 }, 'Yamaha · 2018–2022'],
@@ -26,5 +29,7 @@ it.each([
 it('uses Buddhist years in Thai', async () => {
   await setLanguage('th');
 
-  expect(describeHistoryEntry({ organization: '', startYear: 2018, endYear: 2022 })).toBe('2561–2565');
+  expect(describeHistoryEntry({ organization: '', startYear: 2018, endYear: 2022 })).toBe(
+    '2561–2565',
+  );
 });

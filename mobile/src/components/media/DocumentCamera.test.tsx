@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Portal } from 'react-native-paper';
 
 import { renderScreen } from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
@@ -8,7 +9,16 @@ import { DocumentCamera } from './DocumentCamera';
 const onCapture = jest.fn();
 
 function renderCamera() {
-  return renderScreen(() => <DocumentCamera title="Passport" aspectRatio={1.5} onCapture={onCapture} onClose={jest.fn()} />);
+  return renderScreen(() => (
+    <Portal>
+      <DocumentCamera
+        title="Passport"
+        aspectRatio={1.5}
+        onCapture={onCapture}
+        onClose={jest.fn()}
+      />
+    </Portal>
+  ));
 }
 
 async function takePhoto() {

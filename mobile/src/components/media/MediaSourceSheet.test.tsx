@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { Portal } from 'react-native-paper';
 
 import { getAdapters } from '@/adapters/registry';
 import { buildLocalFile } from '@test/fixtures/media';
@@ -14,7 +15,11 @@ const onPick = jest.fn();
 const onClose = jest.fn();
 
 function renderSheet() {
-  return renderScreen(() => <MediaSourceSheet purpose="chat" maxCount={2} onPick={onPick} onClose={onClose} />);
+  return renderScreen(() => (
+    <Portal>
+      <MediaSourceSheet purpose="chat" maxCount={2} onPick={onPick} onClose={onClose} />
+    </Portal>
+  ));
 }
 
 async function pickFromLibrary(files) {

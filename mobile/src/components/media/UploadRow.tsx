@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { getErrorMessage, isClientError } from '@/api/errors';
 import type { MediaKind } from '@/api/generated';
@@ -8,12 +7,11 @@ import { Artwork } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { ArtworkName } from '@/constants/artwork';
-import { RADIUS, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { createThemedStyles } from '@/hooks/useTheme';
 import type { Upload } from '@/hooks/useUploads';
 
 import { FILE_ARTWORK_SIZE, FileRow } from './FileRow';
+import { UploadProgress } from './UploadProgress';
 
 interface UploadRowProps {
   upload: Upload;
@@ -26,26 +24,6 @@ const KIND_ARTWORK: Record<MediaKind, ArtworkName> = {
   video: 'camera',
   pdf: 'scroll',
 };
-
-function UploadProgress({ upload }: { upload: Upload }): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const percent = Math.round(upload.progress * 100);
-
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('media.upload.progress', { name: upload.file.name })}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.track}
-    >
-      <View style={[styles.bar, { width: `${percent}%` }]} />
-    </View>
-  );
-}
 
 function UploadError({ error }: { error: unknown }): ReactElement {
   const { t } = useTranslation();
@@ -81,17 +59,11 @@ export function UploadRow({ upload, onRetry, onCancel }: UploadRowProps): ReactE
         )
       }
     >
-      {error === null ? <UploadProgress upload={upload} /> : <UploadError error={error} />}
+      {error === null ? (
+        <UploadProgress name={file.name} progress={upload.progress} />
+      ) : (
+        <UploadError error={error} />
+      )}
     </FileRow>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  track: { marginVertical: SPACING.sm, borderRadius: RADIUS.pill, backgroundColor: colors.divider },
-  bar: {
-    height: 4,
-    minWidth: SPACING.sm,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.accent,
-  },
-}));

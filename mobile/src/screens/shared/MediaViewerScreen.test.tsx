@@ -32,7 +32,10 @@ it('plays a video when it becomes the current item', async () => {
 
   await pressButton('Next');
 
-  expect(screen.getByTestId('video-player')).toHaveProp('url', 'https://api.example.com/media/video-1');
+  expect(screen.getByTestId('video-player')).toHaveProp(
+    'url',
+    'https://api.example.com/media/video-1',
+  );
 });
 
 it('stops a video when the user pages away', async () => {

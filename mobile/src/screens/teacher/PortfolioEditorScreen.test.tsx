@@ -60,7 +60,10 @@ it('disables adding while offline', async () => {
 });
 
 it('disables adding at 30 items', async () => {
-  const items = Array.from({ length: 30 }, (_, index) => ({ ...PHOTO_ITEM, media: buildPhoto({ fileKey: `photo-${index}` }) }));
+  const items = Array.from({ length: 30 }, (_, index) => ({
+    ...PHOTO_ITEM,
+    media: buildPhoto({ fileKey: `photo-${index}` }),
+  }));
 
   await renderPortfolio(items);
 

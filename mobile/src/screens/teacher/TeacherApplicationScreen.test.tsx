@@ -16,7 +16,10 @@ import { TeacherApplicationScreen } from './TeacherApplicationScreen';
 
 const ROUTE = '/me/teacher-application';
 const ID_DOCUMENT = { kind: 'id', fileKey: 'id-1', fileName: 'Passport.jpg' };
-const REJECTED_APPLICATION = buildApplication({ status: 'rejected', rejectReason: 'The ID is blurred.' });
+const REJECTED_APPLICATION = buildApplication({
+  status: 'rejected',
+  rejectReason: 'The ID is blurred.',
+});
 
 function renderApplication(application = null) {
   mockApi.onGet('/config').reply(200, { paymentMethods: ['qr', 'cash'] });
@@ -140,7 +143,9 @@ describe('the draft', () => {
 
     await uploadId();
 
-    const storedDraft = JSON.parse(await AsyncStorage.getItem('account:learner-1:applicationDraft'));
+    const storedDraft = JSON.parse(
+      await AsyncStorage.getItem('account:learner-1:applicationDraft'),
+    );
     expect(storedDraft.state.documents).toEqual([ID_DOCUMENT]);
   });
 });

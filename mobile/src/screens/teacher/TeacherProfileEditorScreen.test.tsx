@@ -3,7 +3,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { PROFILE_INPUT } from '@test/fixtures/applications';
 import { TEACHER } from '@test/fixtures/users';
 import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
-import { advanceTime, disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
+import {
+  advanceTime,
+  disconnectNetwork,
+  getLastNavigation,
+  renderScreen,
+} from '@test/renderScreen';
 import { fillField, pressButton } from '@test/userActions';
 
 import { TeacherProfileEditorScreen } from './TeacherProfileEditorScreen';
@@ -96,7 +101,9 @@ it('reads a price as people type it', async () => {
   await fillField('Price per hour (฿)', '฿1,200');
   await pressButton('Done');
 
-  expect((await saveProfile()).subjects).toEqual([{ subject: 'drums', pricePerHourSatang: 120_000 }]);
+  expect((await saveProfile()).subjects).toEqual([
+    { subject: 'drums', pricePerHourSatang: 120_000 },
+  ]);
 });
 
 it('names the range of a price that is too low', async () => {
@@ -142,5 +149,8 @@ it('opens the profile that learners see', async () => {
 
   await pressButton('See it as learners do');
 
-  expect(getLastNavigation()).toEqual({ name: 'TeacherProfile', params: { teacherId: 'teacher-1' } });
+  expect(getLastNavigation()).toEqual({
+    name: 'TeacherProfile',
+    params: { teacherId: 'teacher-1' },
+  });
 });

@@ -1,0 +1,20 @@
+import { openScreen, pressButton } from '../support/pageActions';
+import type { ScreenCase } from '../support/screenCases';
+
+export const screenCases: ScreenCase[] = [
+  {
+    name: 'form',
+    account: 'teacher',
+    hasQueryStates: true,
+    hasVariants: true,
+    open: (page) => openScreen(page, 'TeacherProfileEditor'),
+  },
+  {
+    name: 'price-sheet',
+    account: 'newTeacher',
+    async open(page) {
+      await openScreen(page, 'TeacherProfileEditor');
+      await pressButton(page, /^Piano/);
+    },
+  },
+];
