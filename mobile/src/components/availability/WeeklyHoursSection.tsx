@@ -1,0 +1,67 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Portal } from 'react-native-paper';
+
+import { SectionHeader } from '@/components/ui/SectionLabel';
+import type { AvailabilityEditor } from '@/hooks/useAvailability';
+import { useFormatters } from '@/hooks/useFormatters';
+import { showSnackbar } from '@/store/snackbar';
+import { DEFAULT_WINDOW, type TimeWindow } from '@/utils/timeWindows';
+import { getWeekdayDate, listWindows, replaceWindows, WEEKDAYS } from '@/utils/weeklyHours';
+
+import { WeekdayRow } from './WeekdayRow';
+import { type WeekdayHours, WeekdaySheet } from './WeekdaySheet';
+
+export function WeeklyHoursSection({ availability, saveEdit }: AvailabilityEditor): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const [editedHours, setEditedHours] = useState<WeekdayHours | null>(null);
+
+  function saveWindows(weekdays: number[], windows: TimeWindow[]): void {
+    saveEdit((current) => replaceWindows(current, weekdays, windows));
+  }
+
+  function clearWeekday(weekday: number): void {
+    const removedWindows = listWindows(availability, weekday);
+    const name = formatDate(getWeekdayDate(weekday), 'longWeekday');
+    saveWindows([weekday], []);
+    showSnackbar(t('availability.weekly.switchedOff', { weekday: name }), {
+      label: t('common.actions.undo'),
+      onPress: () => saveWindows([weekday], removedWindows),
+    });
+  }
+
+  function handleToggle(weekday: number, isOn: boolean): void {
+    if (isOn) saveWindows([weekday], [DEFAULT_WINDOW]);
+    else clearWeekday(weekday);
+  }
+
+  function handleSheetSave(weekdays: number[], windows: TimeWindow[]): void {
+    saveWindows(weekdays, windows);
+    setEditedHours(null);
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('availability.weekly.title')} />
+      {WEEKDAYS.map((weekday) => (
+        <WeekdayRow
+          key={weekday}
+          weekday={weekday}
+          windows={listWindows(availability, weekday)}
+          onToggle={(isOn) => handleToggle(weekday, isOn)}
+          onEdit={(windows) => setEditedHours({ weekday, windows })}
+        />
+      ))}
+      {editedHours && (
+        <Portal>
+          <WeekdaySheet
+            initialHours={editedHours}
+            onSave={handleSheetSave}
+            onClose={() => setEditedHours(null)}
+          />
+        </Portal>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Portal } from 'react-native-paper';
+
+import { FieldError } from '@/components/ui/FieldError';
+import { ListRow } from '@/components/ui/ListRow';
+import { useIsOutsideTravelRadius } from '@/hooks/useBookingRequest';
+import { useSavedAddressesQuery } from '@/hooks/useSavedAddresses';
+import { isSameAddress, type LessonAddress } from '@/utils/addresses';
+import { getFirstName } from '@/utils/text';
+
+import { AddressListSheet } from './AddressListSheet';
+import { AddressPinSheet } from './AddressPinSheet';
+import { TravelRadiusError } from './TravelRadiusError';
+import type { RequestFieldProps } from './types';
+
+interface AddressFieldProps extends RequestFieldProps {
+  isReportedMissing: boolean;
+  /** The server refused the request because of the distance. */
+  isRefused: boolean;
+}
+
+export function AddressField({
+  teacher,
+  draft: { address },
+  isReportedMissing,
+  isRefused,
+  onChange,
+}: AddressFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const savedAddresses = useSavedAddressesQuery().data ?? [];
+  const isOutsideRadius = useIsOutsideTravelRadius(teacher.id, address);
+  const [openSheet, setOpenSheet] = useState<'list' | 'pin' | null>(null);
+  // Outlives the choice of a saved address, so that the learner can return to what they typed.
+  const [typedAddress, setTypedAddress] = useState(address);
+  const isTypedAddressSaved = savedAddresses.some((saved) => isSameAddress(saved, typedAddress));
+  const unsavedAddress = isTypedAddressSaved ? null : typedAddress;
+
+  function selectAddress(selectedAddress: LessonAddress): void {
+    onChange({ address: selectedAddress });
+    setOpenSheet(null);
+  }
+
+  function selectTypedAddress(selectedAddress: LessonAddress): void {
+    setTypedAddress(selectedAddress);
+    selectAddress(selectedAddress);
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="location-outline"
+        title={address?.name || t('request.address.title')}
+        subtitle={address?.address ?? t('request.address.prompt', { name: getFirstName(teacher) })}
+        onPress={() => setOpenSheet(savedAddresses.length > 0 ? 'list' : 'pin')}
+      />
+      {isReportedMissing && <FieldError message={t('request.address.required')} />}
+      {(isOutsideRadius || isRefused) && <TravelRadiusError teacher={teacher} />}
+      {openSheet === 'list' && (
+        <Portal>
+          <AddressListSheet
+            teacher={teacher}
+            savedAddresses={savedAddresses}
+            unsavedAddress={unsavedAddress}
+            value={address}
+            onSelect={selectAddress}
+            onOpenMap={() => setOpenSheet('pin')}
+            onClose={() => setOpenSheet(null)}
+          />
+        </Portal>
+      )}
+      {openSheet === 'pin' && (
+        <Portal>
+          <AddressPinSheet
+            teacher={teacher}
+            initialAddress={unsavedAddress}
+            onSelect={selectTypedAddress}
+            onClose={() => setOpenSheet(null)}
+          />
+        </Portal>
+      )}
+    </>
+  );
+}

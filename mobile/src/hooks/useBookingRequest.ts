@@ -1,0 +1,74 @@
+import {
+  keepPreviousData,
+  skipToken,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { isClientError } from '@/api/errors';
+import {
+  type BookingDetail,
+  type BookingInput,
+  type BookingQuote,
+  createBooking,
+  type GeoPoint,
+  getTeacher,
+  quoteBooking,
+  type QuoteInput,
+} from '@/api/generated';
+
+import { cacheBooking } from './useBookings';
+import { useIdempotencyKeys } from './useIdempotencyKeys';
+import { invalidateSlots } from './useSlots';
+import { TEACHER_KEYS } from './useTeachers';
+
+const QUOTES_KEY = ['quotes'];
+
+/** While the quote for a new `body` loads, `data` is the previous quote. */
+export function useQuoteQuery(body: QuoteInput): UseQueryResult<BookingQuote> {
+  return useQuery({
+    queryKey: [...QUOTES_KEY, body],
+    queryFn: async ({ signal }) => (await quoteBooking({ body, signal })).data,
+    placeholderData: keepPreviousData,
+    // A quote holds the wallet's balance and the teacher's free dates, so it is never reused.
+    gcTime: 0,
+  });
+}
+
+/** False until the server has measured the distance. */
+export function useIsOutsideTravelRadius(teacherId: string, point: GeoPoint | null): boolean {
+  const query = point && { lat: point.lat, lng: point.lng };
+  const { data: isWithinRadius } = useQuery({
+    queryKey: [...TEACHER_KEYS.all, 'travelRadius', teacherId, query],
+    queryFn: query
+      ? async ({ signal }) =>
+          (await getTeacher({ path: { teacherId }, query, signal })).data.isWithinTravelRadius
+      : skipToken,
+  });
+  return isWithinRadius === false;
+}
+
+export function useCreateBookingMutation(): UseMutationResult<BookingDetail, Error, BookingInput> {
+  const queryClient = useQueryClient();
+  const getIdempotencyKey = useIdempotencyKeys();
+  return useMutation({
+    meta: { hasInlineError: true },
+    async mutationFn(body) {
+      const headers = { 'Idempotency-Key': getIdempotencyKey(body) };
+      return (await createBooking({ body, headers })).data;
+    },
+    onSuccess: (booking) => cacheBooking(queryClient, booking),
+    // A refusal means that the form is out of date. The error is shown once it has reloaded.
+    async onError(error, { teacherId }) {
+      if (!isClientError(error)) return;
+      await Promise.all([
+        invalidateSlots(queryClient),
+        queryClient.invalidateQueries({ queryKey: QUOTES_KEY }),
+        queryClient.invalidateQueries({ queryKey: TEACHER_KEYS.detail(teacherId) }),
+      ]);
+    },
+  });
+}

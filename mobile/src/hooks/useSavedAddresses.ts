@@ -1,0 +1,59 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  createSavedAddress,
+  deleteSavedAddress,
+  listSavedAddresses,
+  type SavedAddressInput,
+  type SavedAddressItem,
+  updateSavedAddress,
+} from '@/api/generated';
+import { PERSISTED_QUERY } from '@/api/queryClient';
+
+const ADDRESSES_KEY = ['savedAddresses'];
+
+export function useSavedAddressesQuery(): UseQueryResult<SavedAddressItem[]> {
+  return useQuery({
+    ...PERSISTED_QUERY,
+    queryKey: ADDRESSES_KEY,
+    queryFn: async ({ signal }) => (await listSavedAddresses({ signal })).data.items,
+  });
+}
+
+/** Creates an address, or updates the one with `addressId`. */
+export function useSaveAddressMutation(
+  addressId?: string,
+): UseMutationResult<SavedAddressItem, Error, SavedAddressInput> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    meta: { hasInlineError: true },
+    async mutationFn(body) {
+      if (addressId) return (await updateSavedAddress({ path: { addressId }, body })).data;
+      return (await createSavedAddress({ body })).data;
+    },
+    onSuccess(savedAddress) {
+      queryClient.setQueryData<SavedAddressItem[]>(ADDRESSES_KEY, (addresses = []) => {
+        if (!addressId) return [...addresses, savedAddress];
+        return addresses.map((address) => (address.id === addressId ? savedAddress : address));
+      });
+    },
+  });
+}
+
+export function useDeleteAddressMutation(): UseMutationResult<unknown, Error, string> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (addressId) => deleteSavedAddress({ path: { addressId } }),
+    onSuccess(_response, addressId) {
+      queryClient.setQueryData<SavedAddressItem[]>(ADDRESSES_KEY, (addresses) =>
+        addresses?.filter((address) => address.id !== addressId),
+      );
+    },
+  });
+}
