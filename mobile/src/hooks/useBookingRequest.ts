@@ -42,7 +42,7 @@ export function useQuoteQuery(body: QuoteInput): UseQueryResult<BookingQuote> {
 export function useIsOutsideTravelRadius(teacherId: string, point: GeoPoint | null): boolean {
   const query = point && { lat: point.lat, lng: point.lng };
   const { data: isWithinRadius } = useQuery({
-    queryKey: [...TEACHER_KEYS.all, 'travelRadius', teacherId, query],
+    queryKey: ['travelRadius', teacherId, query],
     queryFn: query
       ? async ({ signal }) =>
           (await getTeacher({ path: { teacherId }, query, signal })).data.isWithinTravelRadius

@@ -13,7 +13,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { getBangkokDate } from '@/utils/dates';
 import { DEFAULT_WEEK_COUNT, WEEK_COUNT_RANGE } from '@/utils/requestDraft';
-import { toggleItem } from '@/utils/toggleItem';
+import { toggleItem } from '@/utils/arrays';
 
 import type { RequestFieldProps } from './types';
 

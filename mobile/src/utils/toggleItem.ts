@@ -1,4 +1,0 @@
-/** Returns `items` without `item` if it was there, and otherwise with it. */
-export function toggleItem<Item>(items: Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
-}
