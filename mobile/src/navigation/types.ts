@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Subject } from '@/api/generated';
 import type { GalleryItem } from '@/utils/media';
 
 export type TabParamList = {
@@ -37,7 +38,7 @@ export type StackParamList = {
 
   AreaPicker: undefined;
   TeacherProfile: { teacherId: string };
-  BookingRequest: { teacherId: string; sourceBookingId?: string };
+  BookingRequest: { teacherId: string; subject?: Subject; sourceBookingId?: string };
   QrPayment: { bookingId: string };
   SavedAddresses: undefined;
   AddressEditor: { addressId?: string };
