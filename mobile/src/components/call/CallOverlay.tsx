@@ -1,0 +1,61 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { useBackButton } from '@/hooks/useBackButton';
+import { useIncomingCallNotification } from '@/hooks/useIncomingCallNotification';
+import { useColors } from '@/hooks/useTheme';
+import type { CallSession } from '@/store/calls/CallSession';
+import { closeCallScreen, useCurrentCallStore } from '@/store/calls/currentCall';
+import { getCloseDelayMs } from '@/utils/calls';
+import { getDisplayName } from '@/utils/text';
+
+import { MicrophoneDeniedView } from './CallPermissions';
+import { CallView } from './CallView';
+
+const FADE_DURATION_MS = 150;
+
+function CallScreen({ session }: { session: CallSession }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const call = useStore(session.store);
+  const closeDelayMs = getCloseDelayMs(call);
+
+  useIncomingCallNotification(call);
+  // A stray press of Android's back button must not end a call.
+  useBackButton(() => {
+    if (call.endReason) closeCallScreen();
+  });
+  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    if (closeDelayMs === null) return;
+    const timer = setTimeout(closeCallScreen, closeDelayMs);
+    return () => clearTimeout(timer);
+  }, [closeDelayMs]);
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-modal
+      aria-label={t('call.screenLabel', { name: getDisplayName(call.otherUser) })}
+      entering={FadeIn.duration(FADE_DURATION_MS)}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.darkBackground }]}
+    >
+      <StatusBar style="light" />
+      {call.endReason === 'microphone_denied' ? (
+        <MicrophoneDeniedView />
+      ) : (
+        <CallView call={call} session={session} />
+      )}
+    </Animated.View>
+  );
+}
+
+/** Covers the whole app while there is a call. */
+export function CallOverlay(): ReactElement | null {
+  const { session, isScreenOpen } = useCurrentCallStore();
+  return session && isScreenOpen ? <CallScreen key={session.id} session={session} /> : null;
+}

@@ -1,0 +1,34 @@
+import { type ReactElement, useState } from 'react';
+import { AppState } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import type { NotificationItem } from '@/api/generated';
+import { useOpenNotification } from '@/hooks/useOpenNotification';
+import { useSocketEvent } from '@/hooks/useSocketEvent';
+
+import { NotificationBanner } from './NotificationBanner';
+
+/** Shows the newest notification while the app is in the foreground, unless its screen is open. */
+export function NotificationBannerHost(): ReactElement | null {
+  const [notification, setNotification] = useState<NotificationItem | null>(null);
+  const { openNotification, isTargetOpen } = useOpenNotification();
+
+  useSocketEvent('notification.new', (event) => {
+    if (AppState.currentState === 'background' || isTargetOpen(event.notification.target)) return;
+    setNotification(event.notification);
+  });
+
+  if (!notification) return null;
+  return (
+    <Portal key={notification.id}>
+      <NotificationBanner
+        notification={notification}
+        onDismiss={() => setNotification(null)}
+        onPress={() => {
+          setNotification(null);
+          openNotification(notification);
+        }}
+      />
+    </Portal>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { NotificationKind } from '@/api/generated';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { RADIUS, type Tone, TONES } from '@/constants/theme';
+import { useColors } from '@/hooks/useTheme';
+
+interface Appearance {
+  icon: IconName;
+  tone: Tone;
+}
+
+const APPEARANCE_BY_KIND: Record<NotificationKind, Appearance> = {
+  booking_requested: { icon: 'calendar-outline', tone: 'accent' },
+  series_requested: { icon: 'repeat', tone: 'accent' },
+  booking_accepted: { icon: 'checkmark-circle-outline', tone: 'success' },
+  booking_payment_due: { icon: 'qr-code-outline', tone: 'warning' },
+  booking_declined: { icon: 'close-circle-outline', tone: 'error' },
+  booking_paid: { icon: 'checkmark-circle-outline', tone: 'success' },
+  booking_travelling: { icon: 'navigate-outline', tone: 'accent' },
+  booking_arrived: { icon: 'location-outline', tone: 'accent' },
+  booking_teaching: { icon: 'musical-notes-outline', tone: 'accent' },
+  booking_completed: { icon: 'ribbon-outline', tone: 'success' },
+  booking_cancelled: { icon: 'close-circle-outline', tone: 'error' },
+  series_cancelled: { icon: 'close-circle-outline', tone: 'error' },
+  booking_expired: { icon: 'hourglass-outline', tone: 'neutral' },
+  booking_reopened: { icon: 'refresh', tone: 'warning' },
+  reschedule_proposed: { icon: 'swap-horizontal', tone: 'warning' },
+  reschedule_accepted: { icon: 'swap-horizontal', tone: 'success' },
+  reschedule_declined: { icon: 'swap-horizontal', tone: 'error' },
+  reschedule_withdrawn: { icon: 'swap-horizontal', tone: 'neutral' },
+  reminder_day: { icon: 'alarm-outline', tone: 'accent' },
+  reminder_hour: { icon: 'alarm-outline', tone: 'warning' },
+  message: { icon: 'chatbubble-outline', tone: 'accent' },
+  missed_call: { icon: 'call-outline', tone: 'error' },
+  lesson_note: { icon: 'book-outline', tone: 'accent' },
+  new_review: { icon: 'star-outline', tone: 'warning' },
+  wallet_credit: { icon: 'wallet-outline', tone: 'success' },
+  withdrawal_paid: { icon: 'business-outline', tone: 'success' },
+  withdrawal_rejected: { icon: 'business-outline', tone: 'error' },
+  application_approved: { icon: 'school-outline', tone: 'success' },
+  application_rejected: { icon: 'school-outline', tone: 'error' },
+  booking_report_resolved: { icon: 'shield-checkmark-outline', tone: 'neutral' },
+  report_resolved: { icon: 'shield-checkmark-outline', tone: 'neutral' },
+};
+
+// A newer server may send a kind that this release does not know.
+const DEFAULT_APPEARANCE: Appearance = { icon: 'notifications-outline', tone: 'neutral' };
+
+export function NotificationIcon({ kind }: { kind: NotificationKind }): ReactElement {
+  const colors = useColors();
+  const { icon, tone } = APPEARANCE_BY_KIND[kind] ?? DEFAULT_APPEARANCE;
+  const { foreground, background } = TONES[tone];
+  return (
+    <View style={[styles.circle, { backgroundColor: colors[background] }]}>
+      <Icon name={icon} color={foreground} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+});

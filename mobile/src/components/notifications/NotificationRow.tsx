@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { NotificationItem } from '@/api/generated';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { joinDetails } from '@/utils/text';
+
+import { NotificationIcon } from './NotificationIcon';
+
+interface NotificationRowProps {
+  notification: NotificationItem;
+  onPress: () => void;
+}
+
+export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatTime } = useFormatters();
+  const { kind, title, body, isRead, createdAt } = notification;
+  const time = formatTime(createdAt);
+  return (
+    <Touchable
+      aria-label={joinDetails(!isRead && t('notifications.unread'), title, body, time)}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <NotificationIcon kind={kind} />
+      <Column isFlexible>
+        <Row gap="sm" style={styles.titleLine}>
+          <Text variant={isRead ? 'body' : 'bodyStrong'} style={styles.text}>
+            {title}
+          </Text>
+          <Text variant="caption" color={isRead ? 'textSecondary' : 'accentText'}>
+            {time}
+          </Text>
+        </Row>
+        <Row gap="lg">
+          <Text variant="caption" color="textSecondary" style={styles.text}>
+            {body}
+          </Text>
+          <View style={[styles.mark, !isRead && styles.unreadMark]} />
+        </Row>
+      </Column>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  titleLine: { alignItems: 'baseline' },
+  text: { flex: 1 },
+  mark: { width: 10, height: 10, borderRadius: RADIUS.pill },
+  unreadMark: { backgroundColor: colors.accent },
+}));

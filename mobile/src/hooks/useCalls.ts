@@ -1,0 +1,69 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { translateErrorCode } from '@/api/errors';
+import { type CallKind, getCurrentCall, type UserSummary } from '@/api/generated';
+import {
+  discardCall,
+  findCallSession,
+  getCallSession,
+  receiveCall,
+  restoreCall,
+  startCall,
+} from '@/store/calls/currentCall';
+
+import { useSocketEvent } from './useSocketEvent';
+
+/** The returned function opens the call screen, which handles permissions and every failure. */
+export function useStartCall(): (otherUser: UserSummary, kind: CallKind) => void {
+  return startCall;
+}
+
+function useCallRecovery(): void {
+  const currentCallQuery = useQuery({
+    queryKey: ['currentCall'],
+    enabled: false,
+    async queryFn({ signal }) {
+      const { data } = await getCurrentCall({ signal });
+      if (data.call) restoreCall(data.call);
+      return data;
+    },
+  });
+
+  useSocketEvent('auth.ok', () => {
+    getCallSession()?.resumeSignalling();
+    void currentCallQuery.refetch();
+  });
+}
+
+/** Passes the socket's events to the current call, and ends that call at sign-out. */
+export function useCallEvents(): void {
+  useCallRecovery();
+  useSocketEvent('call.incoming', ({ call }) => receiveCall(call));
+  useSocketEvent('call.answered', ({ callId, deviceId, sdp }) =>
+    findCallSession(callId)?.handleAnswer(deviceId, sdp),
+  );
+  useSocketEvent('call.candidate', ({ callId, candidate }) =>
+    findCallSession(callId)?.handleCandidate(candidate),
+  );
+  useSocketEvent('call.media', ({ callId, media }) =>
+    findCallSession(callId)?.store.setState({ remoteMedia: media }),
+  );
+  useSocketEvent('call.ping', ({ callId }) => findCallSession(callId)?.handlePing());
+  useSocketEvent('call.ended', ({ callId, outcome }) =>
+    findCallSession(callId)?.handleEnd(outcome),
+  );
+  useSocketEvent('error', ({ frameId, code }) =>
+    findCallSession(frameId)?.handleEnd('failed', translateErrorCode(code)),
+  );
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () =>
+      getCallSession()?.sendMediaState(),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => discardCall, []);
+}

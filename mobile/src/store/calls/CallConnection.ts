@@ -1,0 +1,90 @@
+import { getAdapters } from '@/adapters/registry';
+import type {
+  MediaTrack,
+  PeerConnection,
+  PeerConnectionListeners,
+  SessionDescription,
+  Transceiver,
+} from '@/adapters/webrtc';
+import type { IceCandidateInput, IceServer } from '@/api/generated';
+
+import type { CallStore } from './callState';
+
+interface CallConnectionOptions extends PeerConnectionListeners {
+  iceServers: IceServer[];
+  audioTrack: MediaTrack;
+  /** Receives the offer or the answer, before the first candidate. */
+  onDescription: (sdp: string) => void;
+}
+
+/** The peer connection of one call. It always negotiates video, so a camera can join at any time. */
+export class CallConnection {
+  private readonly store: CallStore;
+  private readonly peer: PeerConnection;
+  private readonly onDescription: (sdp: string) => void;
+
+  constructor(store: CallStore, options: CallConnectionOptions) {
+    const { iceServers, audioTrack, onDescription, ...listeners } = options;
+    this.store = store;
+    this.onDescription = onDescription;
+    this.peer = getAdapters().calls.createPeerConnection(iceServers, listeners);
+    this.peer.addTrack(audioTrack);
+  }
+
+  async createOffer(): Promise<void> {
+    this.peer.addTransceiver('video', { direction: 'sendrecv' });
+    await this.updateVideoTrack();
+    await this.applyLocalDescription('offer', await this.peer.createOffer());
+  }
+
+  async createAnswer(offerSdp: string): Promise<void> {
+    await this.applyRemoteDescription({ type: 'offer', sdp: offerSdp });
+    const transceiver = this.findVideoTransceiver();
+    // A transceiver that a remote offer creates starts as `recvonly`.
+    if (transceiver) transceiver.direction = 'sendrecv';
+    await this.updateVideoTrack();
+    await this.applyLocalDescription('answer', await this.peer.createAnswer());
+  }
+
+  applyAnswer(sdp: string): Promise<void> {
+    return this.applyRemoteDescription({ type: 'answer', sdp });
+  }
+
+  addCandidate(candidate: IceCandidateInput): Promise<void> {
+    return this.peer.addIceCandidate(candidate);
+  }
+
+  /** Sends the store's `localVideo`, or no video while that is null. */
+  async updateVideoTrack(): Promise<void> {
+    const { localVideo } = this.store.getState();
+    await this.findVideoTransceiver()?.sender.replaceTrack(localVideo?.track ?? null);
+  }
+
+  close(): void {
+    // Closing disposes of the remote track, after which Android cannot release its stream.
+    this.store.getState().remoteVideo?.release();
+    this.store.setState({ remoteVideo: null });
+    this.peer.close();
+  }
+
+  private findVideoTransceiver(): Transceiver | undefined {
+    return this.peer.getTransceivers().find(({ receiver }) => receiver.track?.kind === 'video');
+  }
+
+  private async applyLocalDescription(
+    type: SessionDescription['type'],
+    { sdp }: { sdp?: string },
+  ): Promise<void> {
+    if (!sdp) throw new Error(`the local ${type} has no sdp`);
+    this.onDescription(sdp);
+    await this.peer.setLocalDescription({ type, sdp });
+  }
+
+  private async applyRemoteDescription(description: SessionDescription): Promise<void> {
+    await this.peer.setRemoteDescription(description);
+    const track = this.findVideoTransceiver()?.receiver.track;
+    if (track && this.store.getState().endReason === null) {
+      this.store.setState({ remoteVideo: getAdapters().calls.createRemoteStream(track) });
+    }
+  }
+}

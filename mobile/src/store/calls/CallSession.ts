@@ -1,0 +1,213 @@
+import { AppState } from 'react-native';
+
+import { getAdapters } from '@/adapters/registry';
+import type { ConnectionState, TrackStream } from '@/adapters/webrtc';
+import { getErrorMessage } from '@/api/errors';
+import { getIceConfiguration, type IceCandidateInput, openConversation } from '@/api/generated';
+import { SECOND_MS } from '@/utils/dates';
+
+import { CallConnection } from './CallConnection';
+import { CallDevices } from './CallDevices';
+import { CallSignalling } from './CallSignalling';
+import {
+  type CallEndReason,
+  type CallParameters,
+  type CallState,
+  type CallStore,
+  createCallStore,
+} from './callState';
+
+// The server ends an unanswered call after 45 s. This applies only if that event never arrives.
+const RING_TIMEOUT_MS = 55 * SECOND_MS;
+const CONNECT_TIMEOUT_MS = 30 * SECOND_MS;
+
+/** One call, from its first ring to its end. */
+export class CallSession {
+  readonly id: string;
+  readonly store: CallStore;
+  readonly devices: CallDevices;
+  private readonly adapter = getAdapters().calls;
+  private readonly signalling: CallSignalling;
+  private connection: CallConnection | null = null;
+  private offerSdp = '';
+  private isAnswered = false;
+  private timeoutTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(parameters: CallParameters) {
+    this.id = parameters.id;
+    this.store = createCallStore(parameters);
+    this.devices = new CallDevices(this.store);
+    this.signalling = new CallSignalling(parameters.id);
+    this.store.subscribe((state, previous) => this.handleStateChange(state, previous));
+  }
+
+  get hasEnded(): boolean {
+    return this.store.getState().endReason !== null;
+  }
+
+  dial(): void {
+    this.runTask(async () => {
+      const microphone = await this.openDevices();
+      if (!microphone) return;
+      const { otherUser, kind } = this.store.getState();
+      const { data: conversation } = await openConversation({ body: { userId: otherUser.id } });
+      this.store.setState({ conversationId: conversation.id });
+      await this.openConnection(conversation.id, microphone, (sdp) => {
+        this.signalling.sendOffer(conversation.id, kind, sdp);
+        this.adapter.audio.startRingback();
+        this.startTimeout(RING_TIMEOUT_MS);
+      });
+      await this.connection?.createOffer();
+    });
+  }
+
+  ring(offerSdp: string): void {
+    this.offerSdp = offerSdp;
+    this.adapter.audio.startRingtone();
+    this.startTimeout(RING_TIMEOUT_MS);
+  }
+
+  accept(): void {
+    const { phase, conversationId } = this.store.getState();
+    if (phase !== 'incoming' || conversationId === null) return;
+    this.adapter.audio.stopTones();
+    this.store.setState({ phase: 'connecting' });
+    this.runTask(async () => {
+      const microphone = await this.openDevices();
+      if (!microphone) return;
+      await this.openConnection(conversationId, microphone, (sdp) =>
+        this.signalling.sendAnswer(sdp),
+      );
+      await this.connection?.createAnswer(this.offerSdp);
+    });
+  }
+
+  /** Also cancels an outgoing call, and declines an incoming one. */
+  hangUp(): void {
+    this.endLocally(this.isAnswered ? 'completed' : 'cancelled');
+  }
+
+  /** Resends what a lost socket may have dropped. If the call is over, `call.ended` comes back. */
+  resumeSignalling(): void {
+    this.signalling.resendFrames();
+    // A callee has no frame to resend before its answer, and any frame gets that reply.
+    if (this.store.getState().isIncoming && !this.hasEnded) this.signalling.sendPong();
+  }
+
+  sendMediaState(): void {
+    const { isMuted, isCameraOn } = this.store.getState();
+    // The system pauses the camera in the background, which would freeze the other side's picture.
+    const isInBackground = AppState.currentState === 'background';
+    this.signalling.sendMediaState({ isMuted, isCameraOn: isCameraOn && !isInBackground });
+  }
+
+  handleAnswer(deviceId: string, sdp: string): void {
+    if (this.isAnswered || this.hasEnded) return;
+    const { isIncoming, connectedAt } = this.store.getState();
+    if (isIncoming && deviceId !== this.signalling.deviceId) {
+      this.handleEnd('answered_elsewhere');
+      return;
+    }
+    this.isAnswered = true;
+    if (connectedAt === null) this.startTimeout(CONNECT_TIMEOUT_MS);
+    if (isIncoming) return;
+    this.adapter.audio.stopTones();
+    this.store.setState({ phase: 'connecting' });
+    this.runTask(async () => this.connection?.applyAnswer(sdp));
+  }
+
+  handleCandidate(candidate: IceCandidateInput): void {
+    // The call can still connect through the other candidates.
+    this.connection?.addCandidate(candidate).catch(console.warn);
+  }
+
+  handlePing(): void {
+    if (this.hasEnded) return;
+    // The server pings only answered calls, and this device cannot answer without a connection.
+    if (this.connection) this.signalling.sendPong();
+    else this.handleEnd('answered_elsewhere');
+  }
+
+  /** Ends a call that the server has ended or refused. */
+  handleEnd(reason: CallEndReason, failureMessage: string | null = null): void {
+    this.signalling.close();
+    this.finish(reason, failureMessage);
+  }
+
+  private async openDevices(): Promise<TrackStream | null> {
+    if (this.adapter.unavailableMessage) {
+      this.endLocally('failed', this.adapter.unavailableMessage);
+      return null;
+    }
+    const microphone = await this.devices.open();
+    if (!microphone) this.endLocally('microphone_denied');
+    return microphone;
+  }
+
+  private async openConnection(
+    conversationId: string,
+    microphone: TrackStream,
+    sendDescription: (sdp: string) => void,
+  ): Promise<void> {
+    const { data } = await getIceConfiguration({ path: { conversationId } });
+    if (this.hasEnded) return;
+    this.connection = new CallConnection(this.store, {
+      iceServers: data.iceServers,
+      audioTrack: microphone.track,
+      onCandidate: (candidate) => this.signalling.sendCandidate(candidate),
+      onStateChange: (state) => this.handleConnectionState(state),
+      onDescription: (sdp) => {
+        if (this.hasEnded) return;
+        sendDescription(sdp);
+        this.sendMediaState();
+      },
+    });
+  }
+
+  private handleStateChange(state: CallState, previous: CallState): void {
+    if (state.localVideo !== previous.localVideo) {
+      this.runTask(async () => this.connection?.updateVideoTrack());
+    }
+    if (state.isMuted !== previous.isMuted || state.isCameraOn !== previous.isCameraOn) {
+      this.sendMediaState();
+    }
+  }
+
+  private handleConnectionState(state: ConnectionState): void {
+    if (state === 'connected') {
+      clearTimeout(this.timeoutTimer);
+      const connectedAt = this.store.getState().connectedAt ?? Date.now();
+      this.store.setState({ phase: 'connected', connectedAt });
+    } else if (state === 'disconnected') {
+      this.store.setState({ phase: 'reconnecting' });
+      this.startTimeout(CONNECT_TIMEOUT_MS);
+    } else if (state === 'failed') {
+      this.endLocally('connection_lost');
+    }
+  }
+
+  private runTask(task: () => Promise<void>): void {
+    task().catch((error: unknown) => this.endLocally('failed', getErrorMessage(error)));
+  }
+
+  private startTimeout(delayMs: number): void {
+    clearTimeout(this.timeoutTimer);
+    this.timeoutTimer = setTimeout(() => this.endLocally('connection_lost'), delayMs);
+  }
+
+  private endLocally(reason: CallEndReason, failureMessage: string | null = null): void {
+    this.signalling.sendEnd(this.store.getState().isIncoming);
+    this.finish(reason, failureMessage);
+  }
+
+  /** Every end passes through here. Only the first reason counts. */
+  private finish(endReason: CallEndReason, failureMessage: string | null): void {
+    if (this.hasEnded) return;
+    this.store.setState({ endReason, failureMessage });
+    clearTimeout(this.timeoutTimer);
+    this.adapter.audio.stopTones();
+    this.connection?.close();
+    this.connection = null;
+    this.devices.release();
+  }
+}
