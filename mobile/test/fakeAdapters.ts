@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createFakeCalls } from './fakeCalls';
 import { createFakeDateTimePicker } from './fakeDateTimePicker';
 import { FakeMapView } from './FakeMapView';
 import { createFakeMediaAdapters } from './fakeMediaAdapters';
+import { createFakeNotifications } from './fakeNotifications';
 
 /** New for each test. A test reaches them through `getAdapters()`. */
 export function createFakeAdapters() {
@@ -10,6 +12,7 @@ export function createFakeAdapters() {
     ...createFakeMediaAdapters(),
     backButton: { subscribe: jest.fn(() => jest.fn()) },
     calendar: { requestPermission: jest.fn(async () => true), openEventEditor: jest.fn() },
+    calls: createFakeCalls(),
     dateTimePicker: createFakeDateTimePicker(),
     layoutDirection: { setDirection: jest.fn() },
     location: {
@@ -19,6 +22,7 @@ export function createFakeAdapters() {
       openSettings: jest.fn(async () => {}),
     },
     map: { isAvailable: jest.fn(() => true), MapView: FakeMapView },
+    notifications: createFakeNotifications(),
     secureStorage: AsyncStorage,
   };
 }

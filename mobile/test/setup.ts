@@ -6,6 +6,7 @@ import { cleanup } from '@testing-library/react-native';
 import { registerAdapters } from '@/adapters/registry';
 import { configureApiClient } from '@/api/client';
 import { socket } from '@/api/socket';
+import { discardCall } from '@/store/calls/currentCall';
 import { dismissConfirmation } from '@/store/confirmation';
 import { setOffline } from '@/store/connectivity';
 import { setLanguage } from '@/store/language';
@@ -43,6 +44,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   cleanup();
+  discardCall();
   socket.disconnect();
   FakeWebSocket.instances = [];
   mockApi.reset();

@@ -7,19 +7,23 @@ import { nativeSecureStorage } from '@/adapters/secureStorage';
 import { nativeVideo } from '@/adapters/video';
 
 import { fixedLocation } from '../fakes/fixedLocation';
+import { localOnlyNotifications } from '../fakes/localOnlyNotifications';
 import { drawnMap } from '../fakes/map/drawnMap';
 import { rootViewLayoutDirection } from '../fakes/rootViewLayoutDirection';
 import { snackbarCalendar } from '../fakes/snackbarCalendar';
+import { unavailableCalls } from '../fakes/unavailableCalls';
 
 export const expoGoAdapters: DeviceAdapters = {
   backButton: nativeBackButton,
   calendar: snackbarCalendar,
+  calls: unavailableCalls,
   camera: nativeCamera,
   dateTimePicker: nativeDateTimePicker,
   layoutDirection: rootViewLayoutDirection,
   location: fixedLocation,
   map: drawnMap,
   mediaPicker: nativeMediaPicker,
+  notifications: localOnlyNotifications,
   secureStorage: nativeSecureStorage,
   video: nativeVideo,
 };

@@ -5,7 +5,9 @@ import type { DeviceAdapters } from '@/adapters/registry';
 import { nativeVideo } from '@/adapters/video';
 
 import { browserBackButton } from '../fakes/browserBackButton';
+import { browserCalls } from '../fakes/browserCalls';
 import { browserMediaPicker } from '../fakes/browserMediaPicker';
+import { browserNotifications } from '../fakes/browserNotifications';
 import { fixedLocation } from '../fakes/fixedLocation';
 import { gridDateTimePicker } from '../fakes/gridDateTimePicker';
 import { drawnMap } from '../fakes/map/drawnMap';
@@ -15,12 +17,14 @@ import { snackbarCalendar } from '../fakes/snackbarCalendar';
 export const previewAdapters: DeviceAdapters = {
   backButton: browserBackButton,
   calendar: snackbarCalendar,
+  calls: browserCalls,
   camera: nativeCamera,
   dateTimePicker: gridDateTimePicker,
   layoutDirection: rootViewLayoutDirection,
   location: fixedLocation,
   map: drawnMap,
   mediaPicker: browserMediaPicker,
+  notifications: browserNotifications,
   secureStorage: AsyncStorage,
   video: nativeVideo,
 };

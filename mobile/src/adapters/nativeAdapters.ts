@@ -1,11 +1,13 @@
 import { nativeBackButton } from './backButton';
 import { nativeCalendar } from './calendar';
+import { nativeCalls } from './calls';
 import { nativeCamera } from './camera';
 import { nativeDateTimePicker } from './dateTimePicker';
 import { nativeLayoutDirection } from './layoutDirection';
 import { nativeLocation } from './location';
 import { nativeMap } from './map';
 import { nativeMediaPicker } from './mediaPicker';
+import { nativeNotifications } from './notifications';
 import type { DeviceAdapters } from './registry';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeVideo } from './video';
@@ -13,12 +15,14 @@ import { nativeVideo } from './video';
 export const nativeAdapters: DeviceAdapters = {
   backButton: nativeBackButton,
   calendar: nativeCalendar,
+  calls: nativeCalls,
   camera: nativeCamera,
   dateTimePicker: nativeDateTimePicker,
   layoutDirection: nativeLayoutDirection,
   location: nativeLocation,
   map: nativeMap,
   mediaPicker: nativeMediaPicker,
+  notifications: nativeNotifications,
   secureStorage: nativeSecureStorage,
   video: nativeVideo,
 };

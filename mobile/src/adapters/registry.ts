@@ -1,11 +1,13 @@
 import type { BackButtonAdapter } from './backButton';
 import type { CalendarAdapter } from './calendar';
+import type { CallsAdapter } from './calls';
 import type { CameraAdapter } from './camera';
 import type { DateTimePickerAdapter } from './dateTimePicker';
 import type { LayoutDirectionAdapter } from './layoutDirection';
 import type { LocationAdapter } from './location';
 import type { MapAdapter } from './map';
 import type { MediaPickerAdapter } from './mediaPicker';
+import type { NotificationsAdapter } from './notifications';
 import type { SecureStorageAdapter } from './secureStorage';
 import type { VideoAdapter } from './video';
 
@@ -13,12 +15,14 @@ import type { VideoAdapter } from './video';
 export interface DeviceAdapters {
   backButton: BackButtonAdapter;
   calendar: CalendarAdapter;
+  calls: CallsAdapter;
   camera: CameraAdapter;
   dateTimePicker: DateTimePickerAdapter;
   layoutDirection: LayoutDirectionAdapter;
   location: LocationAdapter;
   map: MapAdapter;
   mediaPicker: MediaPickerAdapter;
+  notifications: NotificationsAdapter;
   secureStorage: SecureStorageAdapter;
   video: VideoAdapter;
 }

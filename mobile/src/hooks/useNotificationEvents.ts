@@ -58,10 +58,7 @@ export function useNotificationEvents(): void {
 
   useSocketEvent('notification.read', () => void invalidateNotifications(queryClient));
   useSocketEvent('notification.new', ({ notification }) => {
-    // A decision on an application changes the user's role, and with it most of their data.
-    if (notification.target.type === 'application') void queryClient.invalidateQueries();
-    else void invalidateNotifications(queryClient);
-
+    void invalidateNotifications(queryClient);
     if (AppState.currentState === 'background') presentLocalNotification(notification);
   });
 

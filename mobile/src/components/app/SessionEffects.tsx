@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { NotificationBannerHost } from '@/components/notifications/NotificationBannerHost';
 import { useBookingEvents } from '@/hooks/useBookings';
+import { useCallEvents } from '@/hooks/useCalls';
+import { useNotificationEvents } from '@/hooks/useNotificationEvents';
 import { useSessionSync } from '@/hooks/useSessionSync';
 import { useApplicationEvents } from '@/hooks/useTeacherApplication';
 
@@ -9,5 +12,7 @@ export function SessionEffects({ token }: { token: string }): ReactNode {
   useSessionSync(token);
   useApplicationEvents();
   useBookingEvents();
-  return null;
+  useCallEvents();
+  useNotificationEvents();
+  return <NotificationBannerHost />;
 }
