@@ -24,6 +24,8 @@ export interface MapViewProps {
   colorScheme: ColorScheme;
   markers?: MapMarker[];
   circle?: MapArea;
+  /** The height that other views cover. The centre and the map's attribution stay above it. */
+  bottomInset?: number;
   /** A picture of the map, without gestures. */
   isStatic?: boolean;
   /** Called after the user has moved the map, never after a change of `viewport`. */
@@ -57,6 +59,7 @@ function NativeMapView({
   colorScheme,
   markers = [],
   circle,
+  bottomInset = 0,
   isStatic = false,
   onCenterChange,
   onPress,
@@ -98,6 +101,7 @@ function NativeMapView({
         style={StyleSheet.absoluteFill}
         initialRegion={convertToRegion(viewport)}
         userInterfaceStyle={colorScheme}
+        mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
         liteMode={isStatic}
         moveOnMarkerPress={false}
         pitchEnabled={false}

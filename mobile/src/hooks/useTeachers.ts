@@ -1,9 +1,4 @@
-import {
-  keepPreviousData,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import {
@@ -14,6 +9,7 @@ import {
   type TeacherListItem,
 } from '@/api/generated';
 import { PERSISTED_QUERY } from '@/api/queryClient';
+import { useIsOffline } from '@/store/connectivity';
 import { getSearchOrigin, useSearchAreaStore } from '@/store/searchArea';
 import type { SearchCriteria } from '@/utils/searchFilters';
 
@@ -41,6 +37,7 @@ export function useTeacherSearchQuery(
   origin: GeoPoint,
   criteria: SearchCriteria,
 ): PagedQuery<TeacherListItem> {
+  const isOffline = useIsOffline();
   // The app starts with neither, so no other search would be read back from the offline cache.
   const isStartupSearch = !criteria.subject && !criteria.query;
   return usePagedQuery({
@@ -48,7 +45,9 @@ export function useTeacherSearchQuery(
     queryKey: [...TEACHER_KEYS.searches, origin, criteria],
     fetchPage: (cursor, signal) =>
       searchTeachers({ query: { ...origin, ...criteria, cursor }, signal }),
-    placeholderData: keepPreviousData,
+    // Previous results stay while new ones load. An empty page would report no match too early.
+    placeholderData: (previousData) =>
+      !isOffline && previousData?.pages[0]?.items.length ? previousData : undefined,
   });
 }
 

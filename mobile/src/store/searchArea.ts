@@ -1,4 +1,5 @@
 import type { GeoPoint } from '@/api/generated';
+import { isSamePoint } from '@/utils/maps';
 
 import { createAccountStore } from './accountStorage';
 
@@ -34,8 +35,11 @@ export function useHasPickedPoint(): boolean {
   return useSearchAreaStore(({ pickedPoint }) => pickedPoint !== null);
 }
 
-export function setPickedPoint(pickedPoint: GeoPoint): void {
-  useSearchAreaStore.setState({ pickedPoint });
+/** A pin that was not moved from the device's position keeps following the device. */
+export function setPickedPoint(point: GeoPoint): void {
+  useSearchAreaStore.setState(({ devicePosition }) => ({
+    pickedPoint: devicePosition && isSamePoint(point, devicePosition) ? null : point,
+  }));
 }
 
 export function followDevicePosition(devicePosition: GeoPoint): void {

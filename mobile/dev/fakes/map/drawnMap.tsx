@@ -24,6 +24,7 @@ function DrawnMapView({
   colorScheme,
   markers = [],
   circle,
+  bottomInset = 0,
   isStatic,
   onCenterChange,
   onPress,
@@ -42,7 +43,10 @@ function DrawnMapView({
   }
 
   const scale = Math.min(width, height) / (2 * radiusKm * UNITS_PER_KM);
-  const camera = { center, scale };
+  const camera = {
+    center: unprojectOffset({ x: 0, y: bottomInset / 2 }, { center, scale }),
+    scale,
+  };
   const visibleMarkers = markers
     .map((marker) => ({ marker, offset: projectPoint(marker.point, camera) }))
     .filter(({ offset }) => Math.abs(offset.x) < width / 2 && Math.abs(offset.y) < height / 2);

@@ -22,9 +22,20 @@ export function RatingText({ ratingAvg, ratingCount, details }: RatingTextProps)
   return (
     <Row gap="xs">
       <Icon name="star" size={14} color="star" />
-      <Text variant="captionStrong">{isRated ? rating : t('teacher.unrated')}</Text>
+      <Text
+        variant="captionStrong"
+        aria-label={
+          isRated ? t('teacher.ratingSummary', { rating, count: ratingCount }) : undefined
+        }
+      >
+        {isRated ? rating : t('teacher.unrated')}
+      </Text>
       {isRated && (
-        <Text variant="caption" color="textSecondary">{`(${formatNumber(ratingCount)})`}</Text>
+        <Text
+          aria-hidden
+          variant="caption"
+          color="textSecondary"
+        >{`(${formatNumber(ratingCount)})`}</Text>
       )}
       {details ? (
         <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.details}>

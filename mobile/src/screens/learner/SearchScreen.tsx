@@ -1,12 +1,43 @@
 import type { ReactElement } from 'react';
 
-import { TabHeader } from '@/components/ui/Header';
+import { LocationPrompt } from '@/components/search/LocationPrompt';
+import { SearchHeader } from '@/components/search/SearchHeader';
+import { SearchResults } from '@/components/search/SearchResults';
+import { SubjectChips } from '@/components/search/SubjectChips';
+import { TypedSubjectBar } from '@/components/search/TypedSubjectBar';
+import { TeacherRowsSkeleton } from '@/components/teacher/TeacherRow';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useDevicePositionSync } from '@/hooks/useDevicePosition';
+import { useSearchInput } from '@/hooks/useSearchInput';
+import { useDistanceInvalidation } from '@/hooks/useTeachers';
+import { useSearchOrigin } from '@/store/searchArea';
+import { useSearchFilters } from '@/store/searchFilters';
 
 export function SearchScreen(): ReactElement {
+  const origin = useSearchOrigin();
+  const filters = useSearchFilters();
+  const input = useSearchInput();
+  const { isLocating } = useDevicePositionSync();
+  useDistanceInvalidation();
+  const criteria = { ...filters, subject: input.subject, query: input.name || undefined };
+
   return (
     <Screen>
-      <TabHeader title="Search" />
+      <SearchHeader text={input.text} onChangeText={input.setText} />
+      <SubjectChips value={input.subject} onChange={input.selectSubject} />
+      {input.typedSubject && (
+        <TypedSubjectBar subject={input.typedSubject} onSearchAsName={input.searchAsName} />
+      )}
+      {origin && (
+        <SearchResults origin={origin} criteria={criteria} onClearInput={input.clearInput} />
+      )}
+      {!origin && !isLocating && <LocationPrompt />}
+      {!origin && isLocating && (
+        <Skeleton>
+          <TeacherRowsSkeleton />
+        </Skeleton>
+      )}
     </Screen>
   );
 }

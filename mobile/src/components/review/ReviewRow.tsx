@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TeacherReview } from '@/api/generated';
+import { Avatar } from '@/components/ui/Avatar';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useFormatters } from '@/hooks/useFormatters';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { getBangkokDate } from '@/utils/dates';
+import { getDisplayName, joinDetails } from '@/utils/text';
+
+import { Stars } from './Stars';
+
+interface ReviewRowProps {
+  review: TeacherReview;
+  onReport: (reviewId: string) => void;
+}
+
+export function ReviewRow({ review, onReport }: ReviewRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const styles = useStyles();
+  const isOwnReview = useCurrentUser().id === review.author.id;
+  const name = getDisplayName(review.author);
+  const month = formatDate(getBangkokDate(review.createdAt), 'monthYear');
+  return (
+    <Column gap="sm" style={styles.review}>
+      <Row gap="md">
+        <Avatar user={review.author} size={40} />
+        <Column isFlexible>
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {name}
+          </Text>
+          <Row isWrapping style={styles.details}>
+            <Stars value={review.stars} />
+            <Text variant="caption" color="textSecondary">
+              {joinDetails(t(`common.subjects.${review.subject}`), month)}
+            </Text>
+          </Row>
+        </Column>
+        {!isOwnReview && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            color="textSecondary"
+            label={t('review.report', { name })}
+            requiresNetwork
+            onPress={() => onReport(review.id)}
+            style={styles.reportButton}
+          />
+        )}
+      </Row>
+      {review.text !== '' && <Text>{review.text}</Text>}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  review: { paddingVertical: SPACING.md, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  details: { columnGap: SPACING.sm },
+  reportButton: { marginHorizontal: -SPACING.sm },
+}));

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import type { TeacherListItem } from '@/api/generated';
+import { TeacherRow } from '@/components/teacher/TeacherRow';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+const SIDE_MARGIN = SPACING.md;
+const CARD_GAP = SPACING.sm;
+const NEXT_CARD_PREVIEW_WIDTH = SPACING.gutter;
+
+/** The teachers of the selected marker, side by side. */
+export function MapCards({ teachers }: { teachers: TeacherListItem[] }): ReactElement {
+  const styles = useStyles();
+  const previewWidth = teachers.length > 1 ? NEXT_CARD_PREVIEW_WIDTH : 0;
+  const width = useWindowDimensions().width - 2 * SIDE_MARGIN - previewWidth;
+  return (
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      snapToInterval={width + CARD_GAP}
+      decelerationRate="fast"
+      contentContainerStyle={styles.content}
+    >
+      {teachers.map((teacher) => (
+        <View key={teacher.id} style={[styles.card, { width }]}>
+          <TeacherRow teacher={teacher} hasDivider={false} />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { gap: CARD_GAP, padding: SIDE_MARGIN },
+  card: {
+    paddingHorizontal: SPACING.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.sheet,
+  },
+}));

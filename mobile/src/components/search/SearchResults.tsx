@@ -1,0 +1,81 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { hashKey } from '@tanstack/react-query';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+
+import type { GeoPoint, TeacherListItem } from '@/api/generated';
+import { NextLessonCard } from '@/components/booking/NextLessonCard';
+import { TeacherRow, TeacherRowsSkeleton } from '@/components/teacher/TeacherRow';
+import { Button } from '@/components/ui/Button';
+import { PagedList } from '@/components/ui/PagedList';
+import { Column } from '@/components/ui/Stack';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { useTeacherSearchQuery } from '@/hooks/useTeachers';
+import type { SearchCriteria } from '@/utils/searchFilters';
+
+import { NoResults } from './NoResults';
+import { TeacherMap } from './TeacherMap';
+
+interface SearchResultsProps {
+  origin: GeoPoint;
+  criteria: SearchCriteria;
+  onClearInput: () => void;
+}
+
+export function SearchResults({
+  origin,
+  criteria,
+  onClearInput,
+}: SearchResultsProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useTeacherSearchQuery(origin, criteria);
+  const listRef = useRef<FlashListRef<TeacherListItem>>(null);
+  const [prefersMap, setPrefersMap] = useState(false);
+  const hasTeachers = Boolean(query.data?.length);
+  const isBrowsing = !criteria.subject && !criteria.query;
+  const searchHash = hashKey([origin, criteria]);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [searchHash]);
+
+  return (
+    <Column isFlexible>
+      {prefersMap && hasTeachers ? (
+        <TeacherMap origin={origin} query={query} onShowList={() => setPrefersMap(false)} />
+      ) : (
+        <PagedList
+          listRef={listRef}
+          query={query}
+          renderItem={(teacher) => <TeacherRow teacher={teacher} />}
+          header={isBrowsing ? <NextLessonCard style={styles.nextLesson} /> : null}
+          skeleton={<TeacherRowsSkeleton />}
+          emptyState={<NoResults criteria={criteria} onClearInput={onClearInput} />}
+          bottomPadding={MIN_TOUCH_SIZE + SPACING.xl}
+        />
+      )}
+      {!prefersMap && hasTeachers && (
+        <Button
+          isCompact
+          icon="map-outline"
+          label={t('search.showMap')}
+          onPress={() => setPrefersMap(true)}
+          style={styles.mapButton}
+        />
+      )}
+      {query.isPlaceholderData && (
+        <View style={styles.progress}>
+          <ProgressBar indeterminate aria-label={t('search.updating')} />
+        </View>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  nextLesson: { marginBottom: SPACING.xs },
+  mapButton: { position: 'absolute', bottom: SPACING.md, alignSelf: 'center' },
+  progress: { position: 'absolute', top: 0, start: 0, end: 0, height: 2, overflow: 'hidden' },
+});

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { TeacherDetail } from '@/api/generated';
+import { Button } from '@/components/ui/Button';
+import { Footer } from '@/components/ui/Footer';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { BUTTON_HEIGHT } from '@/constants/theme';
+import { useOpenConversation } from '@/hooks/useConversations';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNextSlotText } from '@/hooks/useNextSlotText';
+import { getFirstName } from '@/utils/text';
+
+export function ProfileFooter({ teacher }: { teacher: TeacherDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { formatBaht } = useFormatters();
+  const navigation = useNavigation();
+  const openConversation = useOpenConversation();
+  const nextSlotText = useNextSlotText(teacher.nextSlotAt);
+  return (
+    <Footer>
+      <Row gap="sm" isWrapping>
+        <Column style={styles.growing}>
+          <Text variant="heading">
+            {t('teacher.profile.fromPrice', { price: formatBaht(teacher.pricePerHourSatang) })}
+          </Text>
+          {nextSlotText !== null && (
+            <Text variant="caption" color="textSecondary">
+              {nextSlotText}
+            </Text>
+          )}
+        </Column>
+        <Row gap="sm" style={styles.growing}>
+          <IconButton
+            variant="outlined"
+            icon="chatbubble-outline"
+            label={t('teacher.profile.message', { name: getFirstName(teacher) })}
+            requiresNetwork
+            disabled={teacher.isBlocked}
+            onPress={() => openConversation(teacher.id)}
+            style={styles.messageButton}
+          />
+          <Button
+            label={t('teacher.profile.request')}
+            requiresNetwork
+            disabled={teacher.isBlocked}
+            onPress={() => navigation.navigate('BookingRequest', { teacherId: teacher.id })}
+            style={styles.growing}
+          />
+        </Row>
+      </Row>
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  growing: { flexGrow: 1, flexShrink: 1 },
+  messageButton: { width: BUTTON_HEIGHT, height: BUTTON_HEIGHT },
+});

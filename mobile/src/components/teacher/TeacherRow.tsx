@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { TeacherListItem } from '@/api/generated';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNextSlotText } from '@/hooks/useNextSlotText';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { formatLanguages, formatSubjects } from '@/utils/teachers';
+import { getDisplayName, joinDetails } from '@/utils/text';
+
+import { HeartButton } from './HeartButton';
+import { HourlyPrice } from './HourlyPrice';
+import { RatingText } from './RatingText';
+
+interface TeacherRowProps {
+  teacher: TeacherListItem;
+  hasDivider?: boolean;
+}
+
+const AVATAR_SIZE = 88;
+const SKELETON_ROW_COUNT = 6;
+
+function AvailabilityBadge({ teacher }: { teacher: TeacherListItem }): ReactElement | null {
+  const { t } = useTranslation();
+  const nextSlotText = useNextSlotText(teacher.nextSlotAt);
+  if (teacher.isWithinTravelRadius === false)
+    return <Badge tone="warning" label={t('teacher.outOfRange')} />;
+  if (nextSlotText === null) return null;
+  return <Badge tone={teacher.nextSlotAt ? 'accent' : 'neutral'} label={nextSlotText} />;
+}
+
+// Memoised because a list's renderItem creates a new element, which React Compiler cannot cache.
+export const TeacherRow = memo(function TeacherRow({
+  teacher,
+  hasDivider = true,
+}: TeacherRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const isCurrentUser = useCurrentUser().id === teacher.id;
+  const details = joinDetails(
+    teacher.distanceKm !== null && formatDistance(teacher.distanceKm),
+    teacher.yearsTeaching > 0 && t('teacher.experience', { count: teacher.yearsTeaching }),
+  );
+
+  return (
+    <View style={hasDivider && styles.divider}>
+      <Touchable
+        testID="teacher-row"
+        onPress={() => navigation.navigate('TeacherProfile', { teacherId: teacher.id })}
+        style={styles.row}
+      >
+        <Avatar user={teacher} size={AVATAR_SIZE} shape="square" />
+        <Column isFlexible>
+          <Row gap="xs" style={styles.nameRow}>
+            <Text variant="heading" numberOfLines={1} style={styles.name}>
+              {getDisplayName(teacher)}
+            </Text>
+            <Icon name="checkmark-circle" size={16} color="accentText" />
+          </Row>
+          <RatingText
+            ratingAvg={teacher.ratingAvg}
+            ratingCount={teacher.ratingCount}
+            details={details}
+          />
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {joinDetails(formatSubjects(teacher, t), formatLanguages(teacher, t))}
+          </Text>
+          <Row isWrapping style={styles.offerRow}>
+            <AvailabilityBadge teacher={teacher} />
+            <HourlyPrice amountSatang={teacher.pricePerHourSatang} />
+          </Row>
+        </Column>
+      </Touchable>
+      {!isCurrentUser && <HeartButton teacher={teacher} style={styles.heart} />}
+    </View>
+  );
+});
+
+export function TeacherRowsSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <View key={index} style={[styles.row, styles.divider]}>
+          <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={RADIUS.lg} />
+          <Column gap="md" isFlexible>
+            <SkeletonBlock width="45%" />
+            <SkeletonBlock width="80%" />
+            <SkeletonBlock width="55%" />
+            <SkeletonBlock />
+          </Column>
+        </View>
+      ))}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  divider: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  nameRow: { paddingEnd: SPACING.xxl },
+  name: { flexShrink: 1 },
+  offerRow: { justifyContent: 'space-between', columnGap: SPACING.xs, marginTop: 2 },
+  heart: { position: 'absolute', top: SPACING.xs, end: -SPACING.sm },
+}));
