@@ -19,7 +19,7 @@ export function ProfileFooter({ teacher }: { teacher: TeacherDetail }): ReactEle
   const { t } = useTranslation();
   const { formatBaht } = useFormatters();
   const navigation = useNavigation();
-  const openConversation = useOpenConversation();
+  const { openConversation, isOpening } = useOpenConversation();
   const nextSlotText = useNextSlotText(teacher.nextSlotAt);
   return (
     <Footer>
@@ -39,8 +39,7 @@ export function ProfileFooter({ teacher }: { teacher: TeacherDetail }): ReactEle
             variant="outlined"
             icon="chatbubble-outline"
             label={t('teacher.profile.message', { name: getFirstName(teacher) })}
-            requiresNetwork
-            disabled={teacher.isBlocked}
+            disabled={teacher.isBlocked || isOpening}
             onPress={() => openConversation(teacher.id)}
             style={styles.messageButton}
           />

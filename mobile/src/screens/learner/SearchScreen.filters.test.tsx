@@ -1,0 +1,84 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { getLastSearchQuery, pressControl, renderSearch } from '@test/search';
+
+async function openFilters() {
+  await renderSearch();
+  await pressControl('button', 'Filters');
+}
+
+function adjustSlider(name, actionName) {
+  fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+}
+
+it('combines the filters in one request', async () => {
+  await openFilters();
+  await pressControl('button', 'Decrease: Distance');
+  await pressControl('button', 'Decrease: Highest price');
+  await pressControl('radio', 'Rated 4.5 or higher');
+  await pressControl('checkbox', '日本語');
+
+  await pressControl('button', 'Show teachers');
+
+  expect(getLastSearchQuery()).toMatchObject({
+    radiusKm: '9',
+    maxPriceSatang: '195000',
+    minRating: '4.5',
+    language: 'ja',
+  });
+});
+
+it('sets no upper price while the thumb is at the end of the track', async () => {
+  await openFilters();
+  adjustSlider('Lowest price', 'increment');
+  adjustSlider('Highest price', 'increment');
+
+  await pressControl('button', 'Show teachers');
+
+  expect(getLastSearchQuery()).toEqual({
+    lat: '13.7563',
+    lng: '100.535',
+    radiusKm: '10',
+    minPriceSatang: '5000',
+  });
+});
+
+it('adjusts the distance with a screen reader', async () => {
+  await openFilters();
+
+  adjustSlider('Distance', 'increment');
+
+  expect(screen.getByRole('adjustable', { name: 'Distance' })).toHaveAccessibilityValue({
+    text: '11 km',
+  });
+});
+
+it('counts a price range as one active filter', async () => {
+  await openFilters();
+  adjustSlider('Lowest price', 'increment');
+  adjustSlider('Highest price', 'decrement');
+
+  await pressControl('button', 'Show teachers');
+
+  expect(screen.getByRole('button', { name: 'Filters, 1 active' })).toBeOnTheScreen();
+});
+
+it('applies nothing when the sheet is closed', async () => {
+  await openFilters();
+  await pressControl('checkbox', 'English');
+
+  await pressControl('button', 'Close');
+
+  expect(getLastSearchQuery().language).toBeUndefined();
+});
+
+it('resets the choices on Clear', async () => {
+  await openFilters();
+  await pressControl('checkbox', 'English');
+
+  await pressControl('button', 'Clear');
+
+  expect(screen.getByRole('checkbox', { name: 'English' })).not.toBeChecked();
+});

@@ -1,0 +1,173 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { useNextSlotText } from '@/hooks/useNextSlotText';
+import { buildTeacher } from '@test/fixtures/teachers';
+import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
+import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
+import { getLastSearchQuery, pressControl, renderSearch, waitForSearch } from '@test/search';
+
+import { SearchScreen } from './SearchScreen';
+
+// Each render of a row calls this hook, so its call count is the number of row renders.
+jest.mock('@/hooks/useNextSlotText', () => ({
+  useNextSlotText: jest.fn(jest.requireActual('@/hooks/useNextSlotText').useNextSlotText),
+}));
+
+async function typeSearchText(text) {
+  await userEvent.type(screen.getByLabelText('Instrument or teacher name'), text);
+  await waitForSearch();
+}
+
+describe('states', () => {
+  it('shows a skeleton while the first results load', async () => {
+    mockApi.onGet('/teachers').reply(replyNever);
+
+    await renderScreen(SearchScreen);
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('offers Retry after a server error', async () => {
+    mockApi.onGet('/teachers').reply(replyWithError(500, 'internal_error'));
+
+    await renderScreen(SearchScreen);
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  it('widens an empty search to 25 km', async () => {
+    await renderSearch([]);
+
+    await pressControl('button', 'Search within 25 km');
+
+    expect(getLastSearchQuery().radiusKm).toBe('25');
+  });
+
+  it('does not present the previous results as those of an offline search', async () => {
+    await renderSearch();
+    disconnectNetwork();
+
+    await pressControl('checkbox', 'Drums');
+
+    expect(screen.getByText('No connection')).toBeOnTheScreen();
+  });
+});
+
+describe('rows', () => {
+  it.each([
+    ['2027-02-26T16:00:00+07:00', 'Free today 16:00'],
+    ['2027-02-28T10:00:00+07:00', 'Free Sun 10:00'],
+    ['2027-03-05T10:00:00+07:00', 'Free 5 Mar 10:00'],
+    [null, 'No free times'],
+  ])('shows nextSlotAt=%s as "%s"', async (nextSlotAt, expectedText) => {
+    await renderSearch([buildTeacher({ nextSlotAt })]);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('labels a teacher whose travel radius does not reach the learner', async () => {
+    await renderSearch([buildTeacher({ isWithinTravelRadius: false })]);
+
+    expect(screen.getByText('Does not travel to you')).toBeOnTheScreen();
+  });
+
+  it('opens the profile', async () => {
+    await renderSearch();
+
+    await pressControl('button', 'Ploy S.');
+
+    expect(getLastNavigation()).toEqual({
+      name: 'TeacherProfile',
+      params: { teacherId: 'teacher-1' },
+    });
+  });
+
+  it('fills the heart before the server answers', async () => {
+    mockApi.onPut('/favourites/teacher-1').reply(replyNever);
+    await renderSearch();
+
+    await pressControl('button', 'Add Ploy S. to favourites');
+
+    expect(
+      screen.getByRole('button', { name: 'Remove Ploy S. from favourites' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('empties the heart again when saving fails', async () => {
+    mockApi.onPut('/favourites/teacher-1').reply(replyWithError(500, 'internal_error'));
+    await renderSearch();
+    mockApi.onGet('/teachers').reply(replyNever);
+
+    await pressControl('button', 'Add Ploy S. to favourites');
+
+    expect(screen.getByRole('button', { name: 'Add Ploy S. to favourites' })).toBeOnTheScreen();
+  });
+});
+
+describe('typing', () => {
+  it('sends one request for a typed name', async () => {
+    await renderSearch();
+
+    await typeSearchText('Anan');
+
+    expect(listRequests('get', '/teachers').map(({ query }) => query.query)).toEqual([
+      undefined,
+      'Anan',
+    ]);
+  });
+
+  it('searches a typed instrument as a subject', async () => {
+    await renderSearch();
+
+    await typeSearchText('violin');
+
+    expect(getLastSearchQuery()).toEqual({
+      lat: '13.7563',
+      lng: '100.535',
+      radiusKm: '10',
+      subject: 'violin',
+    });
+  });
+
+  it('searches a typed instrument as a name on request', async () => {
+    await renderSearch();
+    await typeSearchText('Bass');
+
+    await pressControl('button', 'Search names instead');
+
+    expect(getLastSearchQuery()).toEqual({
+      lat: '13.7563',
+      lng: '100.535',
+      radiusKm: '10',
+      query: 'Bass',
+    });
+  });
+
+  it('replaces a typed instrument with a pressed chip', async () => {
+    await renderSearch();
+    await typeSearchText('violin');
+
+    await pressControl('checkbox', 'Drums');
+
+    expect(getLastSearchQuery().subject).toBe('drums');
+  });
+
+  it('keeps the previous results while new ones load', async () => {
+    await renderSearch();
+    mockApi.onGet('/teachers').reply(replyNever);
+
+    await typeSearchText('Anan');
+
+    expect(screen.getByText('Ploy S.')).toBeOnTheScreen();
+  });
+
+  it('re-renders no row', async () => {
+    await renderSearch();
+    mockApi.onGet('/teachers').reply(replyNever);
+    useNextSlotText.mockClear();
+
+    await typeSearchText('Anan');
+
+    expect(useNextSlotText).not.toHaveBeenCalled();
+  });
+});

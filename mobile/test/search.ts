@@ -1,0 +1,29 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { SearchScreen } from '@/screens/learner/SearchScreen';
+
+import { buildTeacher } from './fixtures/teachers';
+import { buildPage, listRequests, mockApi } from './mockApi';
+import { advanceTime, renderScreen } from './renderScreen';
+
+const DEBOUNCE_DELAY_MS = 250;
+
+export async function waitForSearch() {
+  await advanceTime(DEBOUNCE_DELAY_MS);
+  await advanceTime(DEBOUNCE_DELAY_MS);
+}
+
+export async function renderSearch(teachers = [buildTeacher()], nextCursor = null) {
+  mockApi.onGet('/teachers').reply(200, buildPage(teachers, nextCursor));
+  await renderScreen(SearchScreen);
+  await waitForSearch();
+}
+
+export async function pressControl(role, name) {
+  await userEvent.press(screen.getByRole(role, { name }));
+  await waitForSearch();
+}
+
+export function getLastSearchQuery() {
+  return listRequests('get', '/teachers').at(-1).query;
+}
