@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
@@ -10,7 +10,7 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { usePositionRequest } from '@/hooks/useDevicePosition';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useSearchOrigin } from '@/store/searchArea';
-import { BANGKOK_CENTER, type MapArea } from '@/utils/maps';
+import { BANGKOK_CENTER, isSamePoint, type MapArea } from '@/utils/maps';
 
 import { CenterPin } from './CenterPin';
 import { MapSurface } from './MapSurface';
@@ -39,11 +39,17 @@ export function LocationPicker({
   const { t } = useTranslation();
   const styles = useStyles();
   const searchOrigin = useSearchOrigin();
-  const { requestPosition, isLocating } = usePositionRequest(onLocate ?? onChange);
+  const [isLocated, setIsLocated] = useState(false);
+  const { requestPosition, isLocating } = usePositionRequest((position) => {
+    setIsLocated(true);
+    (onLocate ?? onChange)(position);
+  });
   const hasMap = getAdapters().map.isAvailable();
+  // A located pin is checked at street level, unless the area around the pin is what is being set.
+  const isAreaFramed = area && (!isLocated || (value && isSamePoint(area.center, value)));
   const viewport = {
     center: value ?? searchOrigin ?? area?.center ?? BANGKOK_CENTER,
-    radiusKm: area ? area.radiusKm * AREA_MARGIN_FACTOR : STREET_LEVEL_RADIUS_KM,
+    radiusKm: isAreaFramed ? area.radiusKm * AREA_MARGIN_FACTOR : STREET_LEVEL_RADIUS_KM,
   };
 
   return (

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { Portal } from 'react-native-paper';
 
 import { buildReview } from '@test/fixtures/teachers';
 import { TEACHER } from '@test/fixtures/users';
@@ -14,7 +15,11 @@ const SAVED_REVIEW = buildReview({ editableUntil: '2027-03-03T18:00:00+07:00' })
 
 function renderSheet(allowedAction) {
   const booking = { id: 'booking-1', teacher: TEACHER, allowedActions: [allowedAction] };
-  return renderScreen(() => <ReviewSheet booking={booking} onClose={jest.fn()} />);
+  return renderScreen(() => (
+    <Portal>
+      <ReviewSheet booking={booking} onClose={jest.fn()} />
+    </Portal>
+  ));
 }
 
 async function submitReview(text) {

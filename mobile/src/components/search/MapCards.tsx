@@ -1,17 +1,22 @@
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import type { TeacherListItem } from '@/api/generated';
+import type { Subject, TeacherListItem } from '@/api/generated';
 import { TeacherRow } from '@/components/teacher/TeacherRow';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
+
+interface MapCardsProps {
+  teachers: TeacherListItem[];
+  subject: Subject | undefined;
+}
 
 const SIDE_MARGIN = SPACING.md;
 const CARD_GAP = SPACING.sm;
 const NEXT_CARD_PREVIEW_WIDTH = SPACING.gutter;
 
 /** The teachers of the selected marker, side by side. */
-export function MapCards({ teachers }: { teachers: TeacherListItem[] }): ReactElement {
+export function MapCards({ teachers, subject }: MapCardsProps): ReactElement {
   const styles = useStyles();
   const previewWidth = teachers.length > 1 ? NEXT_CARD_PREVIEW_WIDTH : 0;
   const width = useWindowDimensions().width - 2 * SIDE_MARGIN - previewWidth;
@@ -26,7 +31,7 @@ export function MapCards({ teachers }: { teachers: TeacherListItem[] }): ReactEl
     >
       {teachers.map((teacher) => (
         <View key={teacher.id} style={[styles.card, { width }]}>
-          <TeacherRow teacher={teacher} hasDivider={false} />
+          <TeacherRow teacher={teacher} subject={subject} hasDivider={false} />
         </View>
       ))}
     </ScrollView>

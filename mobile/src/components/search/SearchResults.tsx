@@ -44,12 +44,17 @@ export function SearchResults({
   return (
     <Column isFlexible>
       {prefersMap && hasTeachers ? (
-        <TeacherMap origin={origin} query={query} onShowList={() => setPrefersMap(false)} />
+        <TeacherMap
+          origin={origin}
+          query={query}
+          subject={criteria.subject}
+          onShowList={() => setPrefersMap(false)}
+        />
       ) : (
         <PagedList
           listRef={listRef}
           query={query}
-          renderItem={(teacher) => <TeacherRow teacher={teacher} />}
+          renderItem={(teacher) => <TeacherRow teacher={teacher} subject={criteria.subject} />}
           header={isBrowsing ? <NextLessonCard style={styles.nextLesson} /> : null}
           skeleton={<TeacherRowsSkeleton />}
           emptyState={<NoResults criteria={criteria} onClearInput={onClearInput} />}

@@ -4,7 +4,7 @@ import { Keyboard, View } from 'react-native';
 
 import type { MapMarker } from '@/adapters/map';
 import { showError } from '@/api/errors';
-import type { GeoPoint, TeacherListItem } from '@/api/generated';
+import type { GeoPoint, Subject, TeacherListItem } from '@/api/generated';
 import { MapSurface } from '@/components/map/MapSurface';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Stack';
@@ -23,6 +23,7 @@ import { OriginMarker, PriceMarker } from './MapMarkers';
 interface TeacherMapProps {
   origin: GeoPoint;
   query: PagedQuery<TeacherListItem>;
+  subject: Subject | undefined;
   onShowList: () => void;
 }
 
@@ -37,7 +38,7 @@ function calculateFrameRadiusKm(nearestFirst: TeacherListItem[]): number {
   return Math.max(MIN_FRAME_RADIUS_KM, distanceKm * FRAME_MARGIN_FACTOR);
 }
 
-export function TeacherMap({ origin, query, onShowList }: TeacherMapProps): ReactElement {
+export function TeacherMap({ origin, query, subject, onShowList }: TeacherMapProps): ReactElement {
   const { t } = useTranslation();
   const { formatBaht } = useFormatters();
   const styles = useStyles();
@@ -107,7 +108,9 @@ export function TeacherMap({ origin, query, onShowList }: TeacherMapProps): Reac
           onPress={onShowList}
           style={styles.listButton}
         />
-        {selectedGroup && <MapCards key={selectedGroup[0].id} teachers={selectedGroup} />}
+        {selectedGroup && (
+          <MapCards key={selectedGroup[0].id} teachers={selectedGroup} subject={subject} />
+        )}
       </View>
     </Column>
   );

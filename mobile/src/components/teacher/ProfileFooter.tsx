@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { TeacherDetail } from '@/api/generated';
+import type { Subject, TeacherDetail } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { IconButton } from '@/components/ui/IconButton';
@@ -15,7 +15,12 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useNextSlotText } from '@/hooks/useNextSlotText';
 import { getFirstName } from '@/utils/text';
 
-export function ProfileFooter({ teacher }: { teacher: TeacherDetail }): ReactElement {
+interface ProfileFooterProps {
+  teacher: TeacherDetail;
+  subject: Subject | undefined;
+}
+
+export function ProfileFooter({ teacher, subject }: ProfileFooterProps): ReactElement {
   const { t } = useTranslation();
   const { formatBaht } = useFormatters();
   const navigation = useNavigation();
@@ -47,7 +52,9 @@ export function ProfileFooter({ teacher }: { teacher: TeacherDetail }): ReactEle
             label={t('teacher.profile.request')}
             requiresNetwork
             disabled={teacher.isBlocked}
-            onPress={() => navigation.navigate('BookingRequest', { teacherId: teacher.id })}
+            onPress={() =>
+              navigation.navigate('BookingRequest', { teacherId: teacher.id, subject })
+            }
             style={styles.growing}
           />
         </Row>

@@ -1,40 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TeacherDetail, TeachingHistoryEntry } from '@/api/generated';
+import type { TeacherDetail } from '@/api/generated';
 import { MediaGallery } from '@/components/media/MediaGallery';
 import { Artwork } from '@/components/ui/Artwork';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
-import { parseCalendarDate } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
+import { describeHistoryEntry } from '@/utils/teachingHistory';
 
 import { ExpandableText } from './ExpandableText';
 import { HourlyPrice } from './HourlyPrice';
-
-function HistoryRow({ entry }: { entry: TeachingHistoryEntry }): ReactElement {
-  const { t } = useTranslation();
-  const { title, organization, startYear, endYear } = entry;
-
-  function formatYear(year: number): string {
-    return parseCalendarDate(`${year}-01-01`).format(t('teacher.profile.yearFormat'));
-  }
-
-  function formatPeriod(): string {
-    if (endYear === null) return t('teacher.profile.sinceYear', { year: formatYear(startYear) });
-    if (endYear === startYear) return formatYear(startYear);
-    return `${formatYear(startYear)}–${formatYear(endYear)}`;
-  }
-
-  return (
-    <ListRow
-      icon="school-outline"
-      title={title}
-      subtitle={joinDetails(organization, formatPeriod())}
-    />
-  );
-}
 
 export function ProfileSections({ teacher }: { teacher: TeacherDetail }): ReactElement {
   const { t } = useTranslation();
@@ -63,7 +39,12 @@ export function ProfileSections({ teacher }: { teacher: TeacherDetail }): ReactE
 
       {teachingHistory.length > 0 && <SectionHeader title={t('teacher.profile.history')} />}
       {teachingHistory.map((entry, index) => (
-        <HistoryRow key={index} entry={entry} />
+        <ListRow
+          key={index}
+          icon="school-outline"
+          title={entry.title}
+          subtitle={describeHistoryEntry(entry)}
+        />
       ))}
     </>
   );

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { TeacherListItem } from '@/api/generated';
+import type { Subject, TeacherListItem } from '@/api/generated';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
@@ -25,6 +25,8 @@ import { RatingText } from './RatingText';
 
 interface TeacherRowProps {
   teacher: TeacherListItem;
+  /** The searched subject, which the booking request preselects. */
+  subject?: Subject;
   hasDivider?: boolean;
 }
 
@@ -43,6 +45,7 @@ function AvailabilityBadge({ teacher }: { teacher: TeacherListItem }): ReactElem
 // Memoised because a list's renderItem creates a new element, which React Compiler cannot cache.
 export const TeacherRow = memo(function TeacherRow({
   teacher,
+  subject,
   hasDivider = true,
 }: TeacherRowProps): ReactElement {
   const { t } = useTranslation();
@@ -59,7 +62,7 @@ export const TeacherRow = memo(function TeacherRow({
     <View style={hasDivider && styles.divider}>
       <Touchable
         testID="teacher-row"
-        onPress={() => navigation.navigate('TeacherProfile', { teacherId: teacher.id })}
+        onPress={() => navigation.navigate('TeacherProfile', { teacherId: teacher.id, subject })}
         style={styles.row}
       >
         <Avatar user={teacher} size={AVATAR_SIZE} shape="square" />

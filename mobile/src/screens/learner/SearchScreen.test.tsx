@@ -71,14 +71,15 @@ describe('rows', () => {
     expect(screen.getByText('Does not travel to you')).toBeOnTheScreen();
   });
 
-  it('opens the profile', async () => {
+  it('opens the profile with the searched subject', async () => {
     await renderSearch();
+    await pressControl('checkbox', 'Piano');
 
     await pressControl('button', 'Ploy S.');
 
     expect(getLastNavigation()).toEqual({
       name: 'TeacherProfile',
-      params: { teacherId: 'teacher-1' },
+      params: { teacherId: 'teacher-1', subject: 'piano' },
     });
   });
 

@@ -42,7 +42,7 @@ function UnavailableProfile(): ReactElement {
 }
 
 export function TeacherProfileScreen({ route }: ScreenProps<'TeacherProfile'>): ReactElement {
-  const { teacherId } = route.params;
+  const { teacherId, subject } = route.params;
   const { t } = useTranslation();
   const isOwnProfile = useCurrentUser().id === teacherId;
   const teacherQuery = useTeacherQuery(teacherId);
@@ -77,7 +77,7 @@ export function TeacherProfileScreen({ route }: ScreenProps<'TeacherProfile'>): 
                 setIsNameHidden(nativeEvent.contentOffset.y > NAME_HIDDEN_OFFSET)
               }
             />
-            {!isOwnProfile && <ProfileFooter teacher={teacher} />}
+            {!isOwnProfile && <ProfileFooter teacher={teacher} subject={subject} />}
           </>
         )}
       </QueryContent>
