@@ -37,7 +37,7 @@ export type StackParamList = {
   BlockedUsers: undefined;
 
   AreaPicker: undefined;
-  TeacherProfile: { teacherId: string };
+  TeacherProfile: { teacherId: string; subject?: Subject };
   BookingRequest: { teacherId: string; subject?: Subject; sourceBookingId?: string };
   QrPayment: { bookingId: string };
   SavedAddresses: undefined;
