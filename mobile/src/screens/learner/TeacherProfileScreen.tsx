@@ -4,7 +4,6 @@ import { Portal } from 'react-native-paper';
 
 import { getErrorCode } from '@/api/errors';
 import { ReviewRow } from '@/components/review/ReviewRow';
-import { ReportSheet } from '@/components/safety/ReportSheet';
 import { ProfileBar } from '@/components/teacher/ProfileBar';
 import { ProfileFooter } from '@/components/teacher/ProfileFooter';
 import { ProfileHero, ProfileSkeleton } from '@/components/teacher/ProfileHero';
@@ -81,15 +80,6 @@ export function TeacherProfileScreen({ route }: ScreenProps<'TeacherProfile'>): 
           </>
         )}
       </QueryContent>
-      {reportedReviewId !== null && (
-        <Portal>
-          <ReportSheet
-            targetKind="review"
-            targetId={reportedReviewId}
-            onClose={() => setReportedReviewId(null)}
-          />
-        </Portal>
-      )}
     </Screen>
   );
 }
