@@ -18,8 +18,10 @@ export type PagedData<Item> = InfiniteData<Page<Item>, Cursor>;
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
-type PagedQueryOptions<Item> = Omit<
-  UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, Cursor>,
+type InfiniteOptions<Item> = UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, Cursor>;
+
+export type PagedQueryOptions<Item> = Omit<
+  InfiniteOptions<Item>,
   'queryFn' | 'initialPageParam' | 'getNextPageParam' | 'select'
 > & {
   fetchPage: (cursor: Cursor, signal: AbortSignal) => Promise<{ data: Page<Item> }>;
@@ -29,16 +31,20 @@ function flattenPages<Item>(data: PagedData<Item>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }
 
-/** Queries a `{items, nextCursor}` list. `data` holds the items of every loaded page. */
-export function usePagedQuery<Item>({
+export function buildInfiniteOptions<Item>({
   fetchPage,
   ...options
-}: PagedQueryOptions<Item>): PagedQuery<Item> {
-  return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, Cursor>({
+}: PagedQueryOptions<Item>): InfiniteOptions<Item> {
+  return {
     ...options,
     queryFn: async ({ pageParam, signal }) => (await fetchPage(pageParam, signal)).data,
     initialPageParam: undefined,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     select: flattenPages,
-  });
+  };
+}
+
+/** Queries a `{items, nextCursor}` list. `data` holds the items of every loaded page. */
+export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): PagedQuery<Item> {
+  return useInfiniteQuery(buildInfiniteOptions(options));
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ChatTabBadge } from '@/components/chat/UnreadBadge';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -51,6 +52,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
           size={24}
           color={color}
         />
+        {name === 'ChatList' && <ChatTabBadge />}
       </View>
       <Text
         variant="tab"

@@ -7,6 +7,6 @@ event with the frame's `frameId`: `message_rate_limited` (see `retryAfterSeconds
 `service_unavailable` are temporary, and every other code is final.
 
 Receiving: `sequence` counts a conversation's messages from 1 without gaps. Events may repeat or
-arrive out of order, so the app merges by `sequence`. After a reconnection or a gap it requests the
-messages with `afterSequence`, starting before its oldest message whose translation is `pending`.
+arrive out of order, so the app merges by `sequence`. After a reconnection or a gap it reloads the
+pages that it shows, which also renews their translations and attachment URLs.
 """

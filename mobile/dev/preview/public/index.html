@@ -44,6 +44,10 @@
         font-family: var(--system-font) !important;
         outline: none;
       }
+      /* A multiline field grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       /* Draws react-native-web's switch as a phone does. */
       div:has(> [role='switch']) {
         width: 50px !important;

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 
 import { NotificationBannerHost } from '@/components/notifications/NotificationBannerHost';
 import { useBookingEvents } from '@/hooks/useBookings';
+import { useChatSync } from '@/hooks/useChatSync';
+import { useLessonNoteEvents } from '@/hooks/useLessonNotes';
 import { useCallEvents } from '@/hooks/useCalls';
 import { useNotificationEvents } from '@/hooks/useNotificationEvents';
 import { useSessionSync } from '@/hooks/useSessionSync';
@@ -12,6 +14,8 @@ export function SessionEffects({ token }: { token: string }): ReactNode {
   useSessionSync(token);
   useApplicationEvents();
   useBookingEvents();
+  useChatSync();
+  useLessonNoteEvents();
   useCallEvents();
   useNotificationEvents();
   return <NotificationBannerHost />;
