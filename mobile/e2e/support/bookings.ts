@@ -1,3 +1,5 @@
+import { pressButton } from './pageActions';
+
 /** By default one hour of the teacher's first subject on Monday 1 March at 10:00, paid by QR. */
 export async function requestBooking(server, { learner, teacher, ...overrides }) {
   const profile = await server.callApi('GET', `/teachers/${teacher.id}`, { user: learner });
@@ -38,14 +40,23 @@ export async function createPaidBooking(server, options) {
 }
 
 /** Leaves the server's clock at the end of the lesson. */
-export async function createCompletedBooking(server, options) {
-  const booking = await createPaidBooking(server, options);
+export async function finishLesson(server, booking, teacher) {
   await server.setTime(booking.endAt);
   for (const targetStatus of ['travelling', 'arrived', 'teaching', 'completed']) {
     await server.callApi('POST', `/bookings/${booking.id}/advance`, {
-      user: options.teacher,
+      user: teacher,
       body: { targetStatus },
     });
   }
+}
+
+export async function createCompletedBooking(server, options) {
+  const booking = await createPaidBooking(server, options);
+  await finishLesson(server, booking, options.teacher);
   return server.callApi('GET', `/bookings/${booking.id}`, { user: options.learner });
+}
+
+export async function chooseBookingMenuItem(page, name) {
+  await pressButton(page, 'More options');
+  await pressButton(page, name);
 }

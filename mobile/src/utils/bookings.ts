@@ -3,6 +3,7 @@ import type {
   BookingDetail,
   BookingListItem,
   BookingStatus,
+  GeoPoint,
   Subject,
   UserSummary,
 } from '@/api/generated';
@@ -14,6 +15,13 @@ import { getFirstName } from './text';
 /** What a status means to the parties: `accepted` and `expired` each have two meanings. */
 export type BookingStage =
   Exclude<BookingStatus, 'accepted' | 'paid'> | 'awaitingPayment' | 'confirmed' | 'paymentExpired';
+
+type PrimaryAction = 'reply' | 'advance' | (typeof RANKED_ACTIONS)[number];
+
+export const FAILED_STATUSES: BookingStatus[] = ['declined', 'cancelled', 'expired'];
+
+/** Most urgent first. */
+const RANKED_ACTIONS = ['pay', 'regenerate', 'review', 'book_again', 'chat'] as const;
 
 // The lower bound limits polling while the phone's clock is ahead of the server's.
 const MIN_REFETCH_DELAY_MS = 3 * SECOND_MS;
@@ -39,6 +47,23 @@ export function getOtherParty(booking: BookingListItem): UserSummary {
 
 export function isActionAllowed(booking: BookingListItem, action: BookingAction): boolean {
   return booking.allowedActions.includes(action);
+}
+
+export function getPrimaryAction(booking: BookingListItem): PrimaryAction | undefined {
+  if (isActionAllowed(booking, 'decline')) return 'reply';
+  // Before the step is allowed, its button says when it unlocks.
+  if (booking.viewerRole === 'teacher' && booking.nextStatus) return 'advance';
+  return RANKED_ACTIONS.find((action) => isActionAllowed(booking, action));
+}
+
+/** Returns null while the server withholds the address from the teacher. */
+export function getLessonLocation({
+  address,
+  lat,
+  lng,
+}: BookingDetail): { address: string; point: GeoPoint } | null {
+  if (address === null || lat === null || lng === null) return null;
+  return { address, point: { lat, lng } };
 }
 
 /** "Piano with Ploy" */

@@ -11,7 +11,6 @@ import { SPACING } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { getLessonTitle } from '@/utils/bookings';
 import { joinDetails } from '@/utils/text';
 
 import { BookingStatusBadge } from './BookingStatusBadge';
@@ -51,7 +50,7 @@ function BookingBadges({ booking }: Pick<BookingRowProps, 'booking'>): ReactElem
 
 export function BookingRow({ booking, onPress, actions }: BookingRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatBaht, formatTimeRange } = useFormatters();
+  const { formatBaht, formatTimeRange, formatLessonTitle } = useFormatters();
   const styles = useStyles();
   const otherUser = useCurrentUser().id === booking.teacher.id ? booking.learner : booking.teacher;
 
@@ -62,7 +61,7 @@ export function BookingRow({ booking, onPress, actions }: BookingRowProps): Reac
         <Column isFlexible>
           <Row gap="sm" style={styles.titleRow}>
             <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
-              {getLessonTitle(booking.subject, otherUser)}
+              {formatLessonTitle(booking.subject, otherUser)}
             </Text>
             <Text variant="bodyStrong">{formatBaht(booking.totalSatang)}</Text>
           </Row>

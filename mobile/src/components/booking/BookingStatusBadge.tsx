@@ -45,7 +45,7 @@ function DeadlineBadge({ booking }: { booking: BookingListItem }): ReactElement 
 export function BookingStatusBadge({
   booking,
 }: {
-  booking: BookingSummary | BookingListItem;
+  booking: Pick<BookingSummary, 'status'> | BookingListItem;
 }): ReactElement {
   const { t } = useTranslation();
   if ('expiresAt' in booking && booking.expiresAt) return <DeadlineBadge booking={booking} />;

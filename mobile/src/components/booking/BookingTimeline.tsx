@@ -10,6 +10,7 @@ import type { ColorName } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { FAILED_STATUSES } from '@/utils/bookings';
 
 type StepState = 'done' | 'current' | 'failed' | 'future';
 
@@ -23,8 +24,6 @@ interface BookingTimelineProps {
   timeline: TimelineEntry[];
   remainingStatuses?: BookingStatus[];
 }
-
-const FAILED_STATUSES: BookingStatus[] = ['declined', 'cancelled', 'expired'];
 
 const STEP_ICONS: Record<StepState, { name: IconName; color: ColorName }> = {
   done: { name: 'checkmark-circle', color: 'accentText' },

@@ -14,7 +14,7 @@ import { SPACING } from '@/constants/theme';
 import { useNextLessonQuery, usePreloadedBookings } from '@/hooks/useBookings';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
-import { getBookingStage, getLessonTitle } from '@/utils/bookings';
+import { getBookingStage } from '@/utils/bookings';
 import { getBangkokDate } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
@@ -23,7 +23,7 @@ import { BookingStatusBadge } from './BookingStatusBadge';
 /** The learner's next accepted lesson. Renders nothing when there is none. */
 export function NextLessonCard({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { t } = useTranslation();
-  const { formatRelativeDate, formatTime } = useFormatters();
+  const { formatRelativeDate, formatTime, formatLessonTitle } = useFormatters();
   const navigation = useNavigation();
   const now = useNow();
   const booking = useNextLessonQuery().data;
@@ -47,7 +47,7 @@ export function NextLessonCard({ style }: { style?: StyleProp<ViewStyle> }): Rea
             {joinDetails(t('booking.nextLesson'), startText)}
           </Text>
           <Row isWrapping style={styles.titleRow}>
-            <Text variant="bodyStrong">{getLessonTitle(booking.subject, booking.teacher)}</Text>
+            <Text variant="bodyStrong">{formatLessonTitle(booking.subject, booking.teacher)}</Text>
             {getBookingStage(booking) !== 'confirmed' && <BookingStatusBadge booking={booking} />}
           </Row>
         </Column>

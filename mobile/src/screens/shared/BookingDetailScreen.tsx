@@ -1,12 +1,113 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet } from 'react-native';
+import { Portal } from 'react-native-paper';
 
+import { BookingFooter } from '@/components/booking/BookingFooter';
+import { BookingOverview } from '@/components/booking/BookingOverview';
+import { BookingSheet, type BookingSheetName } from '@/components/booking/BookingSheet';
+import { BookingTimeline } from '@/components/booking/BookingTimeline';
+import { LessonDetails } from '@/components/booking/LessonDetails';
+import { OtherPartyRow } from '@/components/booking/OtherPartyRow';
+import { OwnReviewSection } from '@/components/booking/OwnReviewSection';
+import { SeriesLessons } from '@/components/booking/SeriesLessons';
+import { LessonNoteSection } from '@/components/notes/LessonNoteSection';
 import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
+import { Column } from '@/components/ui/Stack';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useBookingQuery } from '@/hooks/useBookings';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import type { ScreenProps } from '@/navigation/types';
 
-export function BookingDetailScreen(): ReactElement {
+function BookingSkeleton(): ReactElement {
+  return (
+    <Column gap="lg">
+      <SkeletonBlock height={92} borderRadius={RADIUS.lg} />
+      <SkeletonBlock width="45%" />
+      <SkeletonBlock width="35%" />
+      <SkeletonBlock width="50%" />
+      <SkeletonBlock width="30%" />
+      <SkeletonRows rowCount={4} />
+    </Column>
+  );
+}
+
+export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const bookingQuery = useBookingQuery(route.params.bookingId);
+  const refreshProps = usePullToRefresh(bookingQuery.refetch);
+  const [sheetName, setSheetName] = useState<BookingSheetName | null>(null);
+
+  const subject = bookingQuery.data?.subject;
+  const title = subject
+    ? t('booking.detail.title', { subject: t(`common.subjects.${subject}`) })
+    : t('booking.detail.defaultTitle');
+
+  function openMenu(): void {
+    // The refund changes without an event when the teacher is late.
+    void bookingQuery.refetch();
+    setSheetName('menu');
+  }
+
   return (
     <Screen>
-      <Header title="BookingDetail" />
+      <Header
+        title={title}
+        trailing={
+          bookingQuery.data && (
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('booking.menu.open')}
+              onPress={openMenu}
+            />
+          )
+        }
+      />
+      <QueryContent query={bookingQuery} skeleton={<BookingSkeleton />}>
+        {(booking) => (
+          <Fragment key={booking.id}>
+            <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
+              <BookingOverview booking={booking} />
+
+              <LessonNoteSection bookingId={booking.id} />
+              {booking.viewerRole === 'learner' && booking.status === 'completed' && (
+                <OwnReviewSection booking={booking} onEdit={() => setSheetName('review')} />
+              )}
+              <Column style={styles.timeline}>
+                <BookingTimeline
+                  timeline={booking.timeline}
+                  remainingStatuses={booking.remainingStatuses}
+                />
+              </Column>
+              <OtherPartyRow booking={booking} />
+              <LessonDetails booking={booking} />
+              {booking.series && (
+                <SeriesLessons series={booking.series} currentBookingId={booking.id} />
+              )}
+            </ScrollContent>
+            <BookingFooter booking={booking} onReview={() => setSheetName('review')} />
+            {sheetName && (
+              <Portal>
+                <BookingSheet
+                  name={sheetName}
+                  booking={booking}
+                  onOpen={setSheetName}
+                  onClose={() => setSheetName(null)}
+                />
+              </Portal>
+            )}
+          </Fragment>
+        )}
+      </QueryContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  timeline: { marginTop: SPACING.gutter },
+});

@@ -1,0 +1,109 @@
+import { chooseBookingMenuItem } from '../support/bookings';
+import { findText, openScreen, openTab, pressButton } from '../support/pageActions';
+import type { ScreenCase } from '../support/screenCases';
+
+function matchStatus(status) {
+  return (booking) => booking.status === status && !booking.pendingReschedule;
+}
+
+function matchAction(action) {
+  return (booking) => booking.allowedActions.includes(action);
+}
+
+function isSeriesLesson(booking) {
+  return booking.seriesLength > 1;
+}
+
+async function openList(page, tabName) {
+  await openTab(page, 'Bookings');
+  await openTab(page, tabName);
+}
+
+async function openFirstMatch(page, { server, user }, isMatch) {
+  const bookingPages = await Promise.all(
+    ['upcoming', 'past', 'cancelled'].map((tab) =>
+      server.callApi('GET', `/bookings?tab=${tab}`, { user }),
+    ),
+  );
+  const booking = bookingPages.flatMap(({ items }) => items).find(isMatch);
+  await openScreen(page, 'BookingDetail', { bookingId: booking.id });
+}
+
+/** A case that opens the account's first matching booking, then calls `interact`. */
+function buildDetailCase(account, name, isMatch, interact) {
+  return {
+    name: `${account}-${name}`,
+    account,
+    async open(page, context) {
+      await openFirstMatch(page, context, isMatch);
+      await interact?.(page);
+    },
+  };
+}
+
+export const screenCases: ScreenCase[] = [
+  {
+    name: 'list',
+    account: 'learner',
+    hasQueryStates: true,
+    hasVariants: true,
+    open: (page) => openList(page, 'Upcoming'),
+  },
+  { name: 'list-past', account: 'learner', open: (page) => openList(page, 'Past') },
+  { name: 'list-cancelled', account: 'learner', open: (page) => openList(page, 'Cancelled') },
+  { name: 'list-empty', account: 'newLearner', open: (page) => openList(page, 'Upcoming') },
+  { name: 'list-teacher', account: 'teacher', open: (page) => openList(page, 'Upcoming') },
+  { name: 'list-teacher-empty', account: 'newTeacher', open: (page) => openList(page, 'Upcoming') },
+
+  {
+    ...buildDetailCase('learner', 'travelling', matchStatus('travelling')),
+    hasQueryStates: true,
+    hasVariants: true,
+  },
+  ...[
+    'requested',
+    'accepted',
+    'paid',
+    'arrived',
+    'teaching',
+    'declined',
+    'cancelled',
+    'expired',
+  ].map((status) => buildDetailCase('learner', status, matchStatus(status))),
+  ...['requested', 'accepted', 'travelling', 'completed', 'cancelled'].map((status) =>
+    buildDetailCase('teacher', status, matchStatus(status)),
+  ),
+  {
+    name: 'learner-payment-expired',
+    account: 'learner',
+    async open(page, context) {
+      await context.server.setTime('2027-02-26T09:20:00+07:00');
+      await openFirstMatch(page, context, matchAction('regenerate'));
+    },
+  },
+  buildDetailCase('learner', 'completed', matchAction('review')),
+  buildDetailCase('learner', 'reviewed', matchAction('edit_review'), (page) =>
+    findText(page, 'Your review').scrollIntoViewIfNeeded(),
+  ),
+  {
+    ...buildDetailCase('learner', 'proposal', matchAction('accept_reschedule')),
+    hasVariants: true,
+  },
+  buildDetailCase('learner', 'series', isSeriesLesson, (page) =>
+    findText(page, 'Paid').last().scrollIntoViewIfNeeded(),
+  ),
+  buildDetailCase('learner', 'menu', isSeriesLesson, (page) => pressButton(page, 'More options')),
+  buildDetailCase('learner', 'cancel-lesson', isSeriesLesson, (page) =>
+    chooseBookingMenuItem(page, 'Cancel this lesson'),
+  ),
+  buildDetailCase('learner', 'cancel-series', isSeriesLesson, (page) =>
+    chooseBookingMenuItem(page, 'Cancel the remaining lessons'),
+  ),
+  buildDetailCase('learner', 'reschedule', isSeriesLesson, async (page) => {
+    await chooseBookingMenuItem(page, 'Propose a new time');
+    await page
+      .getByRole('radio', { name: /^\d\d:\d\d$/ })
+      .first()
+      .click();
+  }),
+];

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BookingListItem } from '@/api/generated';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useAdvanceBookingMutation } from '@/hooks/useBookingMutations';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useFormatters } from '@/hooks/useFormatters';
+import { requestConfirmation } from '@/store/confirmation';
+import { isActionAllowed } from '@/utils/bookings';
+
+interface AdvanceButtonProps {
+  booking: BookingListItem;
+  isCompact?: boolean;
+}
+
+const ADVANCE_STATUSES = ['travelling', 'arrived', 'teaching', 'completed'] as const;
+
+/** The teacher's next step. Renders nothing unless the booking is confirmed. */
+export function AdvanceButton({ booking, isCompact }: AdvanceButtonProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatBaht, formatDateTime } = useFormatters();
+  const advanceMutation = useAdvanceBookingMutation(booking.id);
+  const targetStatus = ADVANCE_STATUSES.find((status) => status === booking.nextStatus);
+  // After a fast response, the second tap of a double tap would otherwise take the next step too.
+  const hasJustAdvanced = useDebouncedValue(targetStatus) !== targetStatus;
+  const isAwaitingRefetch = advanceMutation.data?.data.status === targetStatus;
+  if (!targetStatus) return null;
+
+  function confirmCompletion(): void {
+    const earning = formatBaht(booking.earningSatang ?? 0);
+    requestConfirmation({
+      title: t('booking.completion.title'),
+      message:
+        booking.dueSatang > 0
+          ? t('booking.completion.cashMessage', { amount: formatBaht(booking.dueSatang), earning })
+          : t('booking.completion.prepaidMessage', { earning }),
+      confirmLabel: t('booking.completion.confirm'),
+      cancelLabel: t('booking.actions.notNow'),
+      onConfirm: () => advanceMutation.mutate('completed'),
+    });
+  }
+
+  return (
+    <Column gap="sm">
+      {booking.nextStatusUnlocksAt !== null && (
+        <Text variant="caption" color="textSecondary" isCentered>
+          {t('booking.advance.unlocksAt', { time: formatDateTime(booking.nextStatusUnlocksAt) })}
+        </Text>
+      )}
+      <Button
+        label={t(`booking.advance.${targetStatus}`)}
+        isCompact={isCompact}
+        requiresNetwork
+        disabled={hasJustAdvanced || !isActionAllowed(booking, 'advance')}
+        isLoading={advanceMutation.isPending || isAwaitingRefetch}
+        onPress={
+          targetStatus === 'completed'
+            ? confirmCompletion
+            : () => advanceMutation.mutate(targetStatus)
+        }
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BookingDetail } from '@/api/generated';
+import { Button } from '@/components/ui/Button';
+import { Footer } from '@/components/ui/Footer';
+import { useOpenConversation } from '@/hooks/useConversations';
+import { useFormatters } from '@/hooks/useFormatters';
+import { getOtherParty, getPrimaryAction } from '@/utils/bookings';
+import { getFirstName } from '@/utils/text';
+
+import { AdvanceButton } from './AdvanceButton';
+import { BookAgainButton } from './BookAgainButton';
+import { ReplyButtons } from './ReplyButtons';
+
+interface BookingFooterProps {
+  booking: BookingDetail;
+  onReview: () => void;
+}
+
+export function BookingFooter({ booking, onReview }: BookingFooterProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatBaht } = useFormatters();
+  const navigation = useNavigation();
+  const { openConversation, isOpening } = useOpenConversation();
+  const action = getPrimaryAction(booking);
+  if (!action) return null;
+
+  const otherParty = getOtherParty(booking);
+  const lessons = booking.series?.lessons ?? [booking];
+  const requestedLessonCount = lessons.filter(({ status }) => status === 'requested').length;
+  // One QR pays for every lesson of a series.
+  const { dueSatang } = booking.series ?? booking;
+
+  return (
+    <Footer>
+      {action === 'reply' && <ReplyButtons booking={booking} lessonCount={requestedLessonCount} />}
+      {action === 'advance' && <AdvanceButton booking={booking} />}
+      {(action === 'pay' || action === 'regenerate') && (
+        <Button
+          icon="qr-code-outline"
+          label={t(`booking.actions.${action}`, { amount: formatBaht(dueSatang) })}
+          requiresNetwork
+          onPress={() => navigation.navigate('QrPayment', { bookingId: booking.id })}
+        />
+      )}
+      {action === 'review' && (
+        <Button
+          icon="star-outline"
+          label={t('booking.actions.review')}
+          requiresNetwork
+          onPress={onReview}
+        />
+      )}
+      {action === 'book_again' && <BookAgainButton booking={booking} />}
+      {action === 'chat' && (
+        <Button
+          icon="chatbubble-outline"
+          label={t('booking.actions.message', { name: getFirstName(otherParty) })}
+          isLoading={isOpening}
+          onPress={() => openConversation(otherParty.id)}
+        />
+      )}
+    </Footer>
+  );
+}

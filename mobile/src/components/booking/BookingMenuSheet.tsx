@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BookingDetail } from '@/api/generated';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useFormatters } from '@/hooks/useFormatters';
+import { getBookingStage, getOtherParty, isActionAllowed } from '@/utils/bookings';
+
+import { AddToCalendarRow } from './AddToCalendarRow';
+
+export type BookingMenuItem = 'reschedule' | 'cancelLesson' | 'cancelSeries';
+
+interface BookingMenuSheetProps {
+  booking: BookingDetail;
+  onSelect: (item: BookingMenuItem) => void;
+  onClose: () => void;
+}
+
+export function BookingMenuSheet({
+  booking,
+  onSelect,
+  onClose,
+}: BookingMenuSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime, formatLessonTitle } = useFormatters();
+  const navigation = useNavigation();
+  return (
+    <Sheet
+      title={formatLessonTitle(booking.subject, getOtherParty(booking))}
+      subtitle={formatDateTime(booking.startAt)}
+      onClose={onClose}
+    >
+      {isActionAllowed(booking, 'propose_reschedule') && (
+        <ListRow
+          icon="time-outline"
+          title={t('booking.reschedule.title')}
+          requiresNetwork
+          onPress={() => onSelect('reschedule')}
+        />
+      )}
+      {getBookingStage(booking) === 'confirmed' && (
+        <AddToCalendarRow booking={booking} onPress={onClose} />
+      )}
+      {isActionAllowed(booking, 'book_again') && (
+        <ListRow
+          icon="repeat"
+          title={t('booking.actions.bookAgain')}
+          requiresNetwork
+          onPress={() =>
+            navigation.navigate('BookingRequest', {
+              teacherId: booking.teacherId,
+              sourceBookingId: booking.id,
+            })
+          }
+        />
+      )}
+      <ListRow
+        icon="help-circle-outline"
+        title={t('booking.menu.help')}
+        onPress={() => navigation.navigate('Help')}
+      />
+      {isActionAllowed(booking, 'cancel') && (
+        <ListRow
+          icon="close-circle-outline"
+          title={t('booking.menu.cancelLesson')}
+          isDestructive
+          requiresNetwork
+          onPress={() => onSelect('cancelLesson')}
+        />
+      )}
+      {isActionAllowed(booking, 'cancel_series') && (
+        <ListRow
+          icon="stop-circle-outline"
+          title={t('booking.menu.cancelSeries')}
+          isDestructive
+          requiresNetwork
+          onPress={() => onSelect('cancelSeries')}
+        />
+      )}
+    </Sheet>
+  );
+}

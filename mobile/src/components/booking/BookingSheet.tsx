@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import type { BookingDetail } from '@/api/generated';
+import { ReviewSheet } from '@/components/review/ReviewSheet';
+
+import { type BookingMenuItem, BookingMenuSheet } from './BookingMenuSheet';
+import { CancellationSheet } from './CancellationSheet';
+import { RescheduleSheet } from './RescheduleSheet';
+
+export type BookingSheetName = 'menu' | 'review' | BookingMenuItem;
+
+interface BookingSheetProps {
+  name: BookingSheetName;
+  booking: BookingDetail;
+  onOpen: (name: BookingSheetName) => void;
+  onClose: () => void;
+}
+
+/** The one sheet that is open over a booking's detail. */
+export function BookingSheet({ name, booking, onOpen, onClose }: BookingSheetProps): ReactElement {
+  switch (name) {
+    case 'menu':
+      return <BookingMenuSheet booking={booking} onSelect={onOpen} onClose={onClose} />;
+    case 'review':
+      return <ReviewSheet booking={booking} onClose={onClose} />;
+    case 'reschedule':
+      return <RescheduleSheet booking={booking} onClose={onClose} />;
+    case 'cancelLesson':
+      return <CancellationSheet booking={booking} scope="lesson" onClose={onClose} />;
+    case 'cancelSeries':
+      return <CancellationSheet booking={booking} scope="series" onClose={onClose} />;
+  }
+}

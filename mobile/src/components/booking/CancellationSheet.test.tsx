@@ -1,0 +1,69 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildBooking, buildJob, buildSeries } from '@test/fixtures/bookings';
+import { mockApi, replyWithError } from '@test/mockApi';
+import { chooseMenuItem, mockBooking, renderBookingDetail } from '@test/renderBookingDetail';
+
+const CANCEL_PATH = '/bookings/booking-1/cancel';
+const CANCELLED_BOOKING = buildBooking({ status: 'cancelled', allowedActions: [] });
+
+async function openCancellation(booking) {
+  await renderBookingDetail(booking);
+  await chooseMenuItem('Cancel this lesson');
+}
+
+it('shows the exact refund and its rule before sending anything', async () => {
+  await openCancellation(
+    buildBooking({ cancellationRule: 'late', cancellationRefundSatang: 25_002 }),
+  );
+
+  expect(screen.getByText('฿250.02')).toBeOnTheScreen();
+  expect(screen.getByText(/you get back half/)).toBeOnTheScreen();
+  expect(mockApi.history.post).toEqual([]);
+});
+
+it('says that there is no refund when nothing was paid', async () => {
+  await openCancellation(buildBooking({ paymentMethod: 'cash', cancellationRefundSatang: 0 }));
+
+  expect(screen.getByText(/no charge and no refund/)).toBeOnTheScreen();
+});
+
+it('tells a teacher who receives the refund', async () => {
+  await openCancellation(buildJob());
+
+  expect(screen.getByText('Refund to Hana')).toBeOnTheScreen();
+});
+
+it('cancels with the refund that it showed', async () => {
+  mockApi.onPost(CANCEL_PATH, { expectedRefundSatang: 60_000 }).reply(200, CANCELLED_BOOKING);
+  await openCancellation(buildBooking());
+
+  await userEvent.press(screen.getByRole('button', { name: 'Cancel lesson' }));
+
+  expect(await screen.findByText('Lesson cancelled')).toBeOnTheScreen();
+});
+
+it('shows the new refund for confirmation after refund_changed', async () => {
+  await openCancellation(buildBooking());
+  mockApi.onPost(CANCEL_PATH).reply(replyWithError(409, 'refund_changed'));
+  mockBooking(buildBooking({ cancellationRule: 'late', cancellationRefundSatang: 30_000 }));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Cancel lesson' }));
+
+  expect(await screen.findByText('฿300')).toBeOnTheScreen();
+  expect(mockApi.history.post).toHaveLength(1);
+});
+
+it('cancels the remaining lessons with their total refund', async () => {
+  mockApi
+    .onPost('/bookings/booking-1/cancel-series', { expectedRefundSatang: 120_000 })
+    .reply(200, CANCELLED_BOOKING);
+  await renderBookingDetail(
+    buildBooking({ allowedActions: ['cancel_series'], series: buildSeries() }),
+  );
+  await chooseMenuItem('Cancel the remaining lessons');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Cancel lessons' }));
+
+  expect(await screen.findByText('You cancelled the remaining lessons')).toBeOnTheScreen();
+});

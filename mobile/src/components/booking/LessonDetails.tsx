@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BookingDetail } from '@/api/generated';
+import { ListRow } from '@/components/ui/ListRow';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/utils/text';
+
+import { BookingAddressRow } from './BookingAddressRow';
+import { PriceBreakdown } from './PriceBreakdown';
+
+export function LessonDetails({ booking }: { booking: BookingDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const isLearner = booking.viewerRole === 'learner';
+  const mediaText = t(booking.mediaAllowed ? 'booking.media.allowed' : 'booking.media.forbidden');
+  return (
+    <>
+      <BookingAddressRow booking={booking} />
+      <ListRow
+        icon="people-outline"
+        title={joinDetails(
+          t('booking.learnerCount', { count: booking.learnerCount }),
+          t(`common.languages.${booking.language}`),
+        )}
+        subtitle={isLearner ? mediaText : undefined}
+      />
+      <PriceBreakdown booking={booking} />
+      {isLearner && booking.freeCancellationUntil !== null && (
+        <ListRow
+          icon="shield-checkmark-outline"
+          title={t('booking.detail.freeCancellation')}
+          subtitle={t('booking.detail.freeCancellationUntil', {
+            time: formatDateTime(booking.freeCancellationUntil),
+          })}
+        />
+      )}
+    </>
+  );
+}

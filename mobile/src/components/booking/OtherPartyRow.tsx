@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BookingDetail } from '@/api/generated';
+import { RatingText } from '@/components/teacher/RatingText';
+import { Avatar } from '@/components/ui/Avatar';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/theme';
+import { useStartCall } from '@/hooks/useCalls';
+import { useOpenConversation } from '@/hooks/useConversations';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { getOtherParty, isActionAllowed } from '@/utils/bookings';
+import { getDisplayName, getFirstName } from '@/utils/text';
+
+function PartyIdentity({ booking }: { booking: BookingDetail }): ReactElement {
+  const { t } = useTranslation();
+  const otherParty = getOtherParty(booking);
+  return (
+    <Row gap="md">
+      <Avatar user={otherParty} size={48} />
+      <Column isFlexible>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {getDisplayName(otherParty)}
+        </Text>
+        {booking.viewerRole === 'learner' ? (
+          <RatingText
+            ratingAvg={booking.teacherRatingAvg}
+            ratingCount={booking.teacherRatingCount}
+          />
+        ) : (
+          <Text variant="caption" color="textSecondary">
+            {t('booking.detail.learner')}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+export function OtherPartyRow({ booking }: { booking: BookingDetail }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { openConversation, isOpening } = useOpenConversation();
+  const startCall = useStartCall();
+  const otherParty = getOtherParty(booking);
+  const name = getFirstName(otherParty);
+
+  return (
+    <Row gap="sm" style={styles.row}>
+      <Column isFlexible>
+        {booking.viewerRole === 'learner' ? (
+          <Touchable
+            onPress={() => navigation.navigate('TeacherProfile', { teacherId: otherParty.id })}
+          >
+            <PartyIdentity booking={booking} />
+          </Touchable>
+        ) : (
+          <PartyIdentity booking={booking} />
+        )}
+      </Column>
+      {isActionAllowed(booking, 'chat') && (
+        <IconButton
+          icon="chatbubble-outline"
+          variant="outlined"
+          label={t('booking.actions.chat', { name })}
+          disabled={isOpening}
+          onPress={() => openConversation(otherParty.id)}
+        />
+      )}
+      {isActionAllowed(booking, 'call') && (
+        <IconButton
+          icon="call-outline"
+          variant="outlined"
+          label={t('booking.actions.call', { name })}
+          requiresNetwork
+          onPress={() => startCall(otherParty, 'voice')}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { paddingVertical: SPACING.md, borderBottomWidth: 1, borderBottomColor: colors.divider },
+}));

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BookingDetail } from '@/api/generated';
+import { Stars } from '@/components/review/Stars';
+import { Button } from '@/components/ui/Button';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { SectionHeader } from '@/components/ui/SectionLabel';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useBookingReviewQuery } from '@/hooks/useReviews';
+import { isActionAllowed } from '@/utils/bookings';
+
+interface OwnReviewSectionProps {
+  booking: BookingDetail;
+  onEdit: () => void;
+}
+
+export function OwnReviewSection({ booking, onEdit }: OwnReviewSectionProps): ReactElement | null {
+  const { t } = useTranslation();
+  const isReviewed = !isActionAllowed(booking, 'review');
+  const { data: review, error } = useBookingReviewQuery(booking.id, isReviewed);
+  if (!review && !error) return null;
+
+  const editButton = isActionAllowed(booking, 'edit_review') && (
+    <Button
+      variant="link"
+      isCompact
+      label={t('common.actions.edit')}
+      aria-label={t('booking.actions.editReview')}
+      requiresNetwork
+      onPress={onEdit}
+    />
+  );
+  return (
+    <>
+      <SectionHeader title={t('booking.detail.ownReview')} action={editButton} />
+      {review ? (
+        <Column gap="xs">
+          <Stars value={review.stars} />
+          {review.text !== '' && <Text>{review.text}</Text>}
+        </Column>
+      ) : (
+        <ErrorNotice error={error} />
+      )}
+    </>
+  );
+}

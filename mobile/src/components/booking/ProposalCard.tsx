@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { BookingDetail, PendingReschedule } from '@/api/generated';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import { type RescheduleDecision, useDecideRescheduleMutation } from '@/hooks/useReschedules';
+import { getOtherParty, isActionAllowed } from '@/utils/bookings';
+import { getFirstName } from '@/utils/text';
+
+import { FreeCancellationNotice } from './FreeCancellationNotice';
+
+interface ProposalCardProps {
+  booking: BookingDetail;
+  proposal: PendingReschedule;
+}
+
+const DECISIONS: RescheduleDecision[] = ['withdraw', 'decline', 'accept'];
+
+export function ProposalCard({ booking, proposal }: ProposalCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const decideMutation = useDecideRescheduleMutation(proposal.id);
+
+  const allowedDecisions = DECISIONS.filter((decision) =>
+    isActionAllowed(booking, `${decision}_reschedule`),
+  );
+  const direction = proposal.proposedBy === booking.viewerRole ? 'outgoing' : 'incoming';
+  const oldTime = formatDateTime(booking.startAt);
+  const newTime = formatDateTime(proposal.newStartAt);
+
+  return (
+    <Card>
+      <Column gap="xs">
+        <Text role="heading" variant="bodyStrong">
+          {t(`booking.proposal.titles.${direction}`, {
+            name: getFirstName(getOtherParty(booking)),
+          })}
+        </Text>
+        <Row
+          accessible
+          role="group"
+          aria-label={t('booking.proposal.timesLabel', { oldTime, newTime })}
+          isWrapping
+          style={styles.times}
+        >
+          <Text color="textSecondary" style={styles.oldTime}>
+            {oldTime}
+          </Text>
+          <Icon name="arrow-forward" size={16} color="textSecondary" />
+          <Text variant="bodyStrong" color="accentText">
+            {newTime}
+          </Text>
+        </Row>
+      </Column>
+      {proposal.freeCancellationChange && (
+        <FreeCancellationNotice change={proposal.freeCancellationChange} />
+      )}
+      <ButtonRow>
+        {allowedDecisions.map((decision) => (
+          <Button
+            key={decision}
+            variant={decision === 'accept' ? 'accent' : 'secondary'}
+            label={t(`booking.proposal.decisions.${decision}`)}
+            isCompact
+            requiresNetwork
+            disabled={decideMutation.isPending}
+            isLoading={decideMutation.isPending && decideMutation.variables === decision}
+            onPress={() => decideMutation.mutate(decision)}
+          />
+        ))}
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  times: { columnGap: SPACING.sm },
+  oldTime: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,52 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildBooking } from '@test/fixtures/bookings';
+import { mockApi, replyWithError } from '@test/mockApi';
+import { chooseMenuItem, renderBookingDetail } from '@test/renderBookingDetail';
+
+const PROPOSALS_PATH = '/bookings/booking-1/reschedules';
+
+function mockMondaySlots(startTimes) {
+  mockApi
+    .onGet('/teachers/teacher-1/slots')
+    .reply(200, { days: [{ date: '2027-03-01', startTimes }] });
+}
+
+async function chooseNewTime({ freeCancellationChange = null } = {}) {
+  mockMondaySlots(['2027-03-01T06:00:00Z']);
+  mockApi.onGet('/bookings/booking-1/reschedule-preview').reply(200, { freeCancellationChange });
+  await renderBookingDetail(buildBooking());
+  await chooseMenuItem('Propose a new time');
+  await userEvent.press(await screen.findByText('13:00'));
+}
+
+function findProposeButton() {
+  return screen.findByRole('button', { name: 'Propose Mon 1 Mar, 13:00', disabled: false });
+}
+
+it('proposes the chosen time', async () => {
+  mockApi.onPost(PROPOSALS_PATH, { newStartAt: '2027-03-01T06:00:00Z' }).reply(201, {});
+  await chooseNewTime();
+
+  await userEvent.press(await findProposeButton());
+
+  expect(await screen.findByText('Proposal sent to Ploy')).toBeOnTheScreen();
+});
+
+it('warns before proposing a time that ends free cancellation', async () => {
+  await chooseNewTime({ freeCancellationChange: 'ends' });
+
+  expect(await screen.findByText(/moving ends free cancellation/)).toBeOnTheScreen();
+});
+
+it('refreshes the grid and clears the choice when the time was just taken', async () => {
+  await chooseNewTime();
+  mockApi.onPost(PROPOSALS_PATH).reply(replyWithError(409, 'slot_taken'));
+  mockMondaySlots(['2027-03-01T04:30:00Z']);
+
+  await userEvent.press(await findProposeButton());
+
+  expect(await screen.findByText('11:30')).toBeOnTheScreen();
+  expect(screen.getByText('This time was just taken')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Choose a time' })).toBeDisabled();
+});

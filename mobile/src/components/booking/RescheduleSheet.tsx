@@ -1,0 +1,85 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorCode } from '@/api/errors';
+import type { BookingDetail } from '@/api/generated';
+import { Button } from '@/components/ui/Button';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useProposeRescheduleMutation, useReschedulePreviewQuery } from '@/hooks/useReschedules';
+import { showSnackbar } from '@/store/snackbar';
+import { getOtherParty } from '@/utils/bookings';
+import { getFirstName } from '@/utils/text';
+
+import { FreeCancellationNotice } from './FreeCancellationNotice';
+import { SlotPicker } from './SlotPicker';
+
+interface RescheduleSheetProps {
+  booking: BookingDetail;
+  onClose: () => void;
+}
+
+export function RescheduleSheet({ booking, onClose }: RescheduleSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const [newStartAt, setNewStartAt] = useState<string | null>(null);
+  const previewQuery = useReschedulePreviewQuery(booking.id, newStartAt);
+  const proposeMutation = useProposeRescheduleMutation(booking.id);
+  const freeCancellationChange = previewQuery.data?.freeCancellationChange;
+  const name = getFirstName(getOtherParty(booking));
+
+  function handleSlotChange(startAt: string | null): void {
+    if (startAt && proposeMutation.isError) proposeMutation.reset();
+    setNewStartAt(startAt);
+  }
+
+  function handleSubmit(): void {
+    if (!newStartAt) return;
+    proposeMutation.mutate(newStartAt, {
+      onSuccess() {
+        showSnackbar(t('booking.reschedule.sent', { name }));
+        onClose();
+      },
+      onError(error) {
+        if (getErrorCode(error) === 'slot_taken') setNewStartAt(null);
+      },
+    });
+  }
+
+  // The notices are in the footer because a long grid scrolls the top of the sheet out of view.
+  const footer = (
+    <>
+      <ErrorNotice error={proposeMutation.error ?? previewQuery.error} />
+      {freeCancellationChange && <FreeCancellationNotice change={freeCancellationChange} />}
+      <Button
+        label={
+          newStartAt
+            ? t('booking.reschedule.submit', { time: formatDateTime(newStartAt) })
+            : t('booking.reschedule.chooseTime')
+        }
+        requiresNetwork
+        disabled={previewQuery.isPending}
+        isLoading={proposeMutation.isPending}
+        onPress={handleSubmit}
+      />
+    </>
+  );
+
+  return (
+    <Sheet
+      title={t('booking.reschedule.title')}
+      subtitle={t('booking.reschedule.subtitle', { time: formatDateTime(booking.startAt), name })}
+      footer={footer}
+      onClose={onClose}
+    >
+      <SlotPicker
+        teacherId={booking.teacherId}
+        durationMin={booking.durationMin}
+        bookingId={booking.id}
+        value={newStartAt}
+        onChange={handleSlotChange}
+      />
+    </Sheet>
+  );
+}

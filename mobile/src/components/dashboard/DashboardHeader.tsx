@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { NotificationBell } from '@/components/notifications/NotificationBell';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNow } from '@/hooks/useNow';
+import { getBangkokDate } from '@/utils/dates';
+import { getFirstName } from '@/utils/text';
+
+export function DashboardHeader(): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const user = useCurrentUser();
+  const today = getBangkokDate(useNow());
+  return (
+    <Row gap="md" style={styles.header}>
+      <Column isFlexible>
+        <Text variant="caption" color="textSecondary">
+          {formatDate(today, 'long')}
+        </Text>
+        <Text role="heading" variant="title" numberOfLines={1}>
+          {t('dashboard.greeting', { name: getFirstName(user) })}
+        </Text>
+      </Column>
+      <NotificationBell />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm },
+});

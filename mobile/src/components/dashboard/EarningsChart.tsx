@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { EarningsPeriod } from '@/api/generated';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { SATANG_PER_BAHT } from '@/utils/amounts';
+import { joinDetails } from '@/utils/text';
+
+export type ChartUnit = 'days' | 'months';
+
+interface EarningsChartProps {
+  unit: ChartUnit;
+  /** Oldest first; the last one is the current day or month. */
+  periods: EarningsPeriod[];
+}
+
+const MIN_BAR_HEIGHT = 4;
+const MAX_BAR_HEIGHT = 48;
+
+function ChartLabel({ text, isCurrent }: { text: string; isCurrent: boolean }): ReactElement {
+  return (
+    <Text
+      variant="tab"
+      color={isCurrent ? 'onDark' : 'onDarkSecondary'}
+      isCentered
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
+      {text}
+    </Text>
+  );
+}
+
+export function EarningsChart({ unit, periods }: EarningsChartProps): ReactElement {
+  const { formatBaht, formatDate, formatNumber } = useFormatters();
+  const styles = useStyles();
+  const maxSatang = Math.max(1, ...periods.map((period) => period.amountSatang));
+
+  function renderBar({ startDate, amountSatang }: EarningsPeriod, index: number): ReactElement {
+    const isCurrent = index === periods.length - 1;
+    const height = Math.max(MIN_BAR_HEIGHT, (amountSatang / maxSatang) * MAX_BAR_HEIGHT);
+    const periodName = formatDate(startDate, unit === 'days' ? 'long' : 'monthYear');
+    return (
+      <Column
+        key={startDate}
+        accessible
+        role="img"
+        aria-label={joinDetails(periodName, formatBaht(amountSatang))}
+        isFlexible
+      >
+        {amountSatang !== 0 && (
+          <ChartLabel
+            text={formatNumber(Math.round(amountSatang / SATANG_PER_BAHT))}
+            isCurrent={isCurrent}
+          />
+        )}
+        <View style={[styles.bar, isCurrent && styles.currentBar, { height }]} />
+        <ChartLabel
+          text={formatDate(startDate, unit === 'days' ? 'weekday' : 'month')}
+          isCurrent={isCurrent}
+        />
+      </Column>
+    );
+  }
+
+  return <Row style={styles.chart}>{periods.map(renderBar)}</Row>;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  chart: { alignItems: 'flex-end', marginHorizontal: -SPACING.xs },
+  bar: { margin: SPACING.xs, marginTop: 2, borderRadius: 7, backgroundColor: colors.darkControl },
+  currentBar: { backgroundColor: colors.accent },
+}));

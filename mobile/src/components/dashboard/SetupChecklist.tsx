@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Artwork } from '@/components/ui/Artwork';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { useAvailabilityQuery } from '@/hooks/useAvailability';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useOwnTeacherProfileQuery } from '@/hooks/useOwnTeacherProfile';
+
+interface SetupStep {
+  name: 'hours' | 'photo' | 'portfolio';
+  isDone: boolean;
+  onPress: () => void;
+}
+
+function SetupStepRow({ name, isDone, onPress }: SetupStep): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Touchable onPress={onPress} style={styles.step}>
+      <Icon name={isDone ? 'checkmark-circle' : 'ellipse-outline'} size={24} color="accentText" />
+      <Column isFlexible>
+        <Text variant="bodyStrong" color={isDone ? 'textSecondary' : 'text'}>
+          {t(`dashboard.setup.${name}.title`)}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {isDone ? t('dashboard.setup.done') : t(`dashboard.setup.${name}.hint`)}
+        </Text>
+      </Column>
+      <Icon name="chevron-forward" size={18} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+/** Renders nothing once every step is done. */
+export function SetupChecklist(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const availability = useAvailabilityQuery().data;
+  const profile = useOwnTeacherProfileQuery().data;
+  if (!availability || !profile) return null;
+
+  const steps: SetupStep[] = [
+    {
+      name: 'hours',
+      isDone:
+        availability.rules.length > 0 || availability.exceptions.some(({ blocked }) => !blocked),
+      onPress: () => navigation.navigate('Tabs', { screen: 'Availability' }),
+    },
+    {
+      name: 'photo',
+      isDone: user.avatarUrl !== null,
+      onPress: () => navigation.navigate('EditProfile'),
+    },
+    {
+      name: 'portfolio',
+      isDone: profile.portfolio.length > 0,
+      onPress: () => navigation.navigate('PortfolioEditor'),
+    },
+  ];
+  const doneCount = steps.filter((step) => step.isDone).length;
+  if (doneCount === steps.length) return null;
+
+  return (
+    <Card variant="tinted">
+      <Row gap="md">
+        <Column isFlexible>
+          <Text role="heading" variant="heading">
+            {t('dashboard.setup.title')}
+          </Text>
+          <Text variant="captionStrong" color="accentText">
+            {t('dashboard.setup.progress', { done: doneCount, total: steps.length })}
+          </Text>
+        </Column>
+        <Artwork name="celebration" size={44} />
+      </Row>
+      {steps.map((step) => (
+        <SetupStepRow key={step.name} {...step} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: MIN_TOUCH_SIZE },
+});

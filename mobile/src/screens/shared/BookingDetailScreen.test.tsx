@@ -1,0 +1,215 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { getAdapters } from '@/adapters/registry';
+import { emitSocketEvent, openSocket } from '@test/FakeWebSocket';
+import { buildBooking, buildIncomingRequest, buildJob, buildSeries } from '@test/fixtures/bookings';
+import { mockApi, replyNever, replyWithError } from '@test/mockApi';
+import { chooseMenuItem, mockBooking, renderBookingDetail } from '@test/renderBookingDetail';
+import {
+  advanceTime,
+  disconnectNetwork,
+  getLastNavigation,
+  renderScreen,
+} from '@test/renderScreen';
+
+import { BookingDetailScreen } from './BookingDetailScreen';
+
+const UNPAID_BOOKING = buildBooking({
+  status: 'accepted',
+  allowedActions: ['pay'],
+  dueSatang: 60_000,
+  expiresAt: '2027-02-26T02:00:20Z',
+});
+
+describe('states', () => {
+  it('shows a skeleton while the booking loads', async () => {
+    mockApi.onGet('/bookings/booking-1').reply(replyNever);
+
+    await renderScreen(BookingDetailScreen, { params: { bookingId: 'booking-1' } });
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('offers Retry after a server error', async () => {
+    mockApi.onGet('/bookings/booking-1').reply(replyWithError(500, 'internal_error'));
+
+    await renderScreen(BookingDetailScreen, { params: { bookingId: 'booking-1' } });
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  it('disables the primary action while offline', async () => {
+    await renderBookingDetail(UNPAID_BOOKING);
+
+    disconnectNetwork();
+
+    expect(screen.getByRole('button', { name: 'Pay ฿600' })).toBeDisabled();
+  });
+
+  it('shows the new status after a booking.status event', async () => {
+    await renderBookingDetail(buildBooking());
+    await openSocket();
+    mockBooking(buildBooking({ status: 'travelling' }));
+
+    await emitSocketEvent({ type: 'booking.status', bookingId: 'booking-1', status: 'travelling' });
+
+    expect(await screen.findByText('Ploy is on the way')).toBeOnTheScreen();
+  });
+
+  it('offers a new QR when the payment deadline passes without an event', async () => {
+    await renderBookingDetail(UNPAID_BOOKING);
+    mockBooking(
+      buildBooking({
+        status: 'expired',
+        allowedActions: ['regenerate'],
+        expiresAt: '2027-02-27T01:20:00Z',
+      }),
+    );
+
+    await advanceTime(20_000);
+
+    expect(await screen.findByRole('button', { name: 'Regenerate QR' })).toBeOnTheScreen();
+  });
+});
+
+describe('for the learner', () => {
+  it('lists the past steps with their times, then the remaining steps', async () => {
+    await renderBookingDetail(buildBooking());
+
+    const steps = screen.getAllByRole('listitem');
+
+    expect(steps).toHaveLength(7);
+    expect(steps[0]).toHaveTextContent(/Requested25 Feb, 18:02/);
+    expect(steps[3]).toHaveAccessibleName('On the way: not yet');
+  });
+
+  it('shows the wallet credit and the remainder', async () => {
+    await renderBookingDetail({
+      ...UNPAID_BOOKING,
+      walletAppliedSatang: 20_000,
+      dueSatang: 40_000,
+    });
+
+    expect(screen.getByText('−฿200')).toBeOnTheScreen();
+    expect(screen.getByText('฿400')).toBeOnTheScreen();
+  });
+
+  it('opens one QR for the amount of a whole series', async () => {
+    await renderBookingDetail({ ...UNPAID_BOOKING, series: buildSeries({ dueSatang: 120_000 }) });
+
+    await userEvent.press(screen.getByRole('button', { name: 'Pay ฿1,200' }));
+
+    expect(getLastNavigation()).toEqual({ name: 'QrPayment', params: { bookingId: 'booking-1' } });
+  });
+
+  it('opens another lesson of the series', async () => {
+    await renderBookingDetail(buildBooking({ series: buildSeries() }));
+
+    await userEvent.press(screen.getByText('Mon 8 Mar, 10:00'));
+
+    expect(getLastNavigation()).toEqual({
+      name: 'BookingDetail',
+      params: { bookingId: 'booking-2' },
+    });
+  });
+
+  it('states the refund of a cancelled lesson', async () => {
+    await renderBookingDetail(buildBooking({ status: 'cancelled', refundedSatang: 25_002 }));
+
+    expect(screen.getByText('฿250.02 is back in your wallet')).toBeOnTheScreen();
+  });
+
+  it('shows the review without Edit after the editing period', async () => {
+    mockApi.onGet('/bookings/booking-1/review').reply(200, { stars: 4, text: 'Very patient' });
+
+    await renderBookingDetail(
+      buildBooking({ status: 'completed', allowedActions: ['book_again'] }),
+    );
+
+    expect(await screen.findByText('Very patient')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Edit your review' })).toBeNull();
+  });
+});
+
+describe('for the teacher', () => {
+  it('shows the distance instead of the address before confirmation', async () => {
+    await renderBookingDetail(buildIncomingRequest());
+
+    expect(screen.getByText('About 3 km away')).toBeOnTheScreen();
+    expect(screen.queryByRole('link')).toBeNull();
+  });
+
+  it('opens the address in the maps app', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await renderBookingDetail(buildJob());
+
+    await userEvent.press(screen.getByRole('link', { name: 'Open in Maps: Tower B, floor 12' }));
+
+    expect(openUrl).toHaveBeenCalledWith(expect.stringContaining('13.7563,100.5018'));
+  });
+
+  it('shows the accepted booking after Accept', async () => {
+    await renderBookingDetail(buildIncomingRequest());
+    mockApi
+      .onPost('/bookings/booking-1/accept')
+      .reply(200, buildIncomingRequest({ status: 'accepted', allowedActions: [] }));
+
+    await userEvent.press(screen.getByRole('button', { name: 'Accept' }));
+
+    expect(await screen.findByText('Waiting for Hana to pay')).toBeOnTheScreen();
+  });
+
+  it('says when the first step unlocks', async () => {
+    await renderBookingDetail(
+      buildJob({ allowedActions: [], nextStatusUnlocksAt: '2027-02-28T17:00:00Z' }),
+    );
+
+    expect(screen.getByText('Available from Mon 1 Mar, 00:00')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'I am on my way' })).toBeDisabled();
+  });
+
+  it('ignores the second tap of a double tap on the status button', async () => {
+    await renderBookingDetail(buildJob());
+    mockApi
+      .onPost('/bookings/booking-1/advance')
+      .reply(200, buildJob({ status: 'travelling', nextStatus: 'arrived' }));
+
+    await userEvent.press(screen.getByRole('button', { name: 'I am on my way' }));
+    await userEvent.press(await screen.findByRole('button', { name: 'I have arrived' }));
+
+    expect(mockApi.history.post).toHaveLength(1);
+  });
+});
+
+describe('Add to calendar', () => {
+  it('passes the lesson to the event editor', async () => {
+    await renderBookingDetail(buildBooking());
+
+    await chooseMenuItem('Add to calendar');
+
+    expect(getAdapters().calendar.openEventEditor).toHaveBeenCalledWith({
+      title: 'Piano with Ploy',
+      startDate: new Date('2027-03-01T03:00:00Z'),
+      endDate: new Date('2027-03-01T04:00:00Z'),
+      location: 'Tower B, floor 12',
+    });
+  });
+
+  it('omits the address from the event of a teacher', async () => {
+    await renderBookingDetail(buildJob());
+
+    await chooseMenuItem('Add to calendar');
+
+    expect(getAdapters().calendar.openEventEditor.mock.lastCall[0].location).toBeUndefined();
+  });
+
+  it('offers Settings when the permission is refused', async () => {
+    getAdapters().calendar.requestPermission.mockResolvedValue(false);
+    await renderBookingDetail(buildBooking());
+
+    await chooseMenuItem('Add to calendar');
+
+    expect(await screen.findByText('Open Settings')).toBeOnTheScreen();
+  });
+});

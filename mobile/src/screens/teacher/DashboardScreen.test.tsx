@@ -1,0 +1,220 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { emitSocketEvent, openSocket } from '@test/FakeWebSocket';
+import { buildIncomingRequest, buildJob } from '@test/fixtures/bookings';
+import { TEACHER } from '@test/fixtures/users';
+import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
+import {
+  advanceTime,
+  disconnectNetwork,
+  getLastNavigation,
+  renderScreen,
+} from '@test/renderScreen';
+
+import { DashboardScreen } from './DashboardScreen';
+
+const EARNINGS = {
+  todaySatang: 67_500,
+  monthSatang: 1_282_500,
+  totalSatang: 18_630_000,
+  days: [{ startDate: '2027-02-26', amountSatang: 67_500 }],
+  months: [{ startDate: '2027-02-01', amountSatang: 1_282_500 }],
+};
+const REQUEST = { booking: buildIncomingRequest(), lessonCount: 1, earningSatang: 54_000 };
+
+async function renderDashboard({ jobs = [], requests = [], user = TEACHER } = {}) {
+  mockApi.onGet('/me/agenda').reply(200, { jobs, requests });
+  mockApi.onGet('/me/earnings').reply(200, EARNINGS);
+  await renderScreen(DashboardScreen, { user });
+  await screen.findByText('This month');
+  await advanceTime(0);
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+describe('states', () => {
+  it('shows a skeleton while the agenda loads', async () => {
+    mockApi.onGet().reply(replyNever);
+
+    await renderScreen(DashboardScreen, { user: TEACHER });
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('offers Retry after a server error', async () => {
+    mockApi.onGet('/me/agenda').reply(replyWithError(500, 'internal_error'));
+
+    await renderScreen(DashboardScreen, { user: TEACHER });
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  it('shows the agenda when only the earnings fail to load', async () => {
+    mockApi.onGet('/me/agenda').reply(200, { jobs: [buildJob()], requests: [] });
+    mockApi.onGet('/me/earnings').reply(replyWithError(500, 'internal_error'));
+
+    await renderScreen(DashboardScreen, { user: TEACHER });
+
+    expect(await screen.findByText('We could not load your earnings')).toBeOnTheScreen();
+    expect(screen.getByText('10:00 · Piano with Hana')).toBeOnTheScreen();
+  });
+
+  it('says when the agenda is empty', async () => {
+    await renderDashboard();
+
+    expect(screen.getByText('Nothing to teach today')).toBeOnTheScreen();
+    expect(screen.getByText('No requests waiting')).toBeOnTheScreen();
+  });
+
+  it('disables the actions while offline', async () => {
+    await renderDashboard({ jobs: [buildJob()], requests: [REQUEST] });
+
+    disconnectNetwork();
+
+    expect(screen.getByRole('button', { name: 'I am on my way' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();
+  });
+});
+
+describe('earnings', () => {
+  it('updates the totals after an earnings.updated event', async () => {
+    await renderDashboard();
+    await openSocket();
+    mockApi.onGet('/me/earnings').reply(200, { ...EARNINGS, monthSatang: 1_336_500 });
+
+    await emitSocketEvent({ type: 'earnings.updated' });
+
+    expect(await screen.findByText('฿13,365')).toBeOnTheScreen();
+  });
+
+  it('switches the chart to months', async () => {
+    await renderDashboard();
+
+    await userEvent.press(screen.getByRole('radio', { name: 'By month' }));
+
+    expect(screen.getByLabelText('February 2027 · ฿12,825')).toBeOnTheScreen();
+  });
+
+  it('opens the wallet', async () => {
+    await renderDashboard();
+
+    await pressButton('Wallet');
+
+    expect(getLastNavigation().name).toBe('Wallet');
+  });
+});
+
+describe('set-up checklist', () => {
+  it('leads a new teacher to the availability editor', async () => {
+    mockApi.onGet('/me/availability').reply(200, { rules: [], exceptions: [] });
+    mockApi.onGet('/me/teacher-profile').reply(200, { portfolio: [] });
+    await renderDashboard();
+
+    await pressButton(/Set your hours/);
+
+    expect(getLastNavigation()).toEqual({ name: 'Tabs', params: { screen: 'Availability' } });
+  });
+
+  it('is hidden once every step is done', async () => {
+    const rules = [{ weekday: 0, startMin: 600, endMin: 840 }];
+    mockApi.onGet('/me/availability').reply(200, { rules, exceptions: [] });
+    mockApi.onGet('/me/teacher-profile').reply(200, { portfolio: [{ id: 'item-1' }] });
+
+    await renderDashboard({ user: { ...TEACHER, avatarUrl: '/media/avatar' } });
+    await advanceTime(100);
+
+    expect(screen.queryByText('Get ready for learners')).toBeNull();
+  });
+});
+
+describe('jobs', () => {
+  it.each([
+    [true, 'Photos and video allowed'],
+    [false, 'No photos or video'],
+  ])('shows mediaAllowed=%s as "%s"', async (mediaAllowed, expectedText) => {
+    await renderDashboard({ jobs: [buildJob({ mediaAllowed })] });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('shows the cash to collect, not the total', async () => {
+    await renderDashboard({ jobs: [buildJob({ paymentMethod: 'cash', dueSatang: 40_000 })] });
+
+    expect(screen.getByText(/Collect ฿400 in cash/)).toBeOnTheScreen();
+  });
+
+  it('opens the address in the maps app', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    mockApi.onGet('/bookings/booking-1').reply(200, buildJob());
+    await renderDashboard({ jobs: [buildJob()] });
+
+    await pressButton('Open the address in Maps');
+
+    expect(openUrl).toHaveBeenCalledWith(expect.stringContaining('13.7563,100.5018'));
+  });
+
+  it('names the target status when it advances', async () => {
+    mockApi.onPost('/bookings/booking-1/advance').reply(replyNever);
+    await renderDashboard({ jobs: [buildJob({ status: 'travelling', nextStatus: 'arrived' })] });
+
+    await pressButton('I have arrived');
+
+    const [request] = listRequests('post', '/bookings/booking-1/advance');
+    expect(request.body).toEqual({ targetStatus: 'arrived' });
+  });
+
+  it('states the earning before it finishes a lesson', async () => {
+    await renderDashboard({ jobs: [buildJob({ status: 'teaching', nextStatus: 'completed' })] });
+
+    await pressButton('Finish the lesson');
+
+    expect(screen.getByText('฿540 will be added to your wallet.')).toBeOnTheScreen();
+    expect(mockApi.history.post).toEqual([]);
+  });
+
+  it('offers to write a note after a lesson is finished', async () => {
+    const finishedJob = buildJob({ status: 'completed', allowedActions: ['write_note'] });
+    mockApi.onPost('/bookings/booking-1/advance').reply(200, finishedJob);
+    await renderDashboard({ jobs: [buildJob({ status: 'teaching', nextStatus: 'completed' })] });
+    await pressButton('Finish the lesson');
+    await pressButton('Yes, finish');
+
+    await userEvent.press(await screen.findByText('Write a note'));
+
+    expect(getLastNavigation().name).toBe('LessonNoteEditor');
+  });
+});
+
+describe('requests', () => {
+  it('shows a series as one request with its total earning', async () => {
+    await renderDashboard({ requests: [{ ...REQUEST, lessonCount: 4, earningSatang: 216_000 }] });
+
+    expect(screen.getByText(/You earn ฿2,160/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Accept all 4' })).toBeOnTheScreen();
+  });
+
+  it('removes a request that is declined after confirmation', async () => {
+    await renderDashboard({ requests: [REQUEST] });
+    mockApi
+      .onPost('/bookings/booking-1/decline')
+      .reply(200, buildIncomingRequest({ status: 'declined' }));
+    mockApi.onGet('/me/agenda').reply(200, { jobs: [], requests: [] });
+
+    await pressButton('Decline');
+    await pressButton('Yes, decline');
+
+    expect(await screen.findByText('No requests waiting')).toBeOnTheScreen();
+  });
+
+  it('reports a time that was taken before the acceptance', async () => {
+    await renderDashboard({ requests: [REQUEST] });
+    mockApi.onPost('/bookings/booking-1/accept').reply(replyWithError(409, 'slot_taken'));
+
+    await pressButton('Accept');
+
+    expect(await screen.findByText('This time was just taken')).toBeOnTheScreen();
+  });
+});

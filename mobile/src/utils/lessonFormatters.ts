@@ -1,0 +1,20 @@
+import type { Language, Subject } from '@/api/generated';
+import { i18n } from '@/locales/i18n';
+
+import { getFirstName } from './text';
+
+export interface LessonFormatters {
+  /** "Piano with Ploy" */
+  formatLessonTitle: (subject: Subject, otherUser: { name: string }) => string;
+}
+
+export function createLessonFormatters(language: Language): LessonFormatters {
+  const t = i18n.getFixedT(language);
+  return {
+    formatLessonTitle: (subject, otherUser) =>
+      t('booking.lessonWith', {
+        subject: t(`common.subjects.${subject}`),
+        name: getFirstName(otherUser),
+      }),
+  };
+}

@@ -1,0 +1,30 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { useBookingEvents } from '@/hooks/useBookings';
+import { BookingDetailScreen } from '@/screens/shared/BookingDetailScreen';
+
+import { mockApi } from './mockApi';
+import { renderScreen } from './renderScreen';
+
+function LiveBookingDetailScreen(props) {
+  useBookingEvents();
+  return <BookingDetailScreen {...props} />;
+}
+
+export function mockBooking(booking) {
+  mockApi.onGet(`/bookings/${booking.id}`).reply(200, booking);
+}
+
+export async function renderBookingDetail(booking) {
+  mockBooking(booking);
+  await renderScreen(LiveBookingDetailScreen, {
+    params: { bookingId: booking.id },
+    user: booking[booking.viewerRole],
+  });
+  await screen.findByRole('button', { name: 'More options' });
+}
+
+export async function chooseMenuItem(name) {
+  await userEvent.press(screen.getByRole('button', { name: 'More options' }));
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
