@@ -1,0 +1,64 @@
+import { expect } from '@playwright/test';
+
+import { openScreen, pressButton } from './pageActions';
+
+export async function openThreadWith(page, server, user, otherUser) {
+  const body = { userId: otherUser.id };
+  const conversation = await server.callApi('POST', '/conversations', { user, body });
+  await openScreen(page, 'ChatThread', { conversationId: conversation.id });
+}
+
+/** `callerPage` shows the thread, whose `buttonName` is "Voice call" or "Video call". */
+export async function connectCall(callerPage, calleePage, buttonName) {
+  await pressButton(callerPage, buttonName);
+  await calleePage.getByRole('dialog').getByRole('button', { name: 'Accept' }).click();
+  await expect(callerPage.getByRole('timer')).toBeVisible();
+  await expect(calleePage.getByRole('timer')).toBeVisible();
+}
+
+export function toggleCamera(page) {
+  return page.getByRole('switch', { name: 'Camera' }).click();
+}
+
+/** Exposes the page's latest peer connection, and every track that it captures. */
+export function recordMedia(page) {
+  return page.evaluate(() => {
+    window.RTCPeerConnection = class extends RTCPeerConnection {
+      constructor(configuration) {
+        super(configuration);
+        window.peerConnection = this;
+      }
+    };
+
+    window.capturedTracks = [];
+    const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (constraints) => {
+      const stream = await getUserMedia(constraints);
+      window.capturedTracks.push(...stream.getTracks());
+      return stream;
+    };
+  });
+}
+
+export async function countReceivedBytes(page, kind) {
+  const reports = await page.evaluate(async () => [
+    ...(await window.peerConnection.getStats()).values(),
+  ]);
+  const report = reports.find((other) => other.type === 'inbound-rtp' && other.kind === kind);
+  return report?.bytesReceived ?? 0;
+}
+
+export function listTrackStates(page) {
+  return page.evaluate(() => window.capturedTracks.map((track) => track.readyState));
+}
+
+/** Chromium runs with every prompt accepted, so the refusal of `audio` or `video` is simulated. */
+export function denyCapture(page, kind) {
+  return page.evaluate((deniedKind) => {
+    const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (constraints) => {
+      if (constraints[deniedKind]) throw new DOMException('Permission denied', 'NotAllowedError');
+      return getUserMedia(constraints);
+    };
+  }, kind);
+}
