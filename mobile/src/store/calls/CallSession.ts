@@ -1,3 +1,4 @@
+import { isAxiosError } from 'axios';
 import { AppState } from 'react-native';
 
 import { getAdapters } from '@/adapters/registry';
@@ -187,7 +188,12 @@ export class CallSession {
   }
 
   private runTask(task: () => Promise<void>): void {
-    task().catch((error: unknown) => this.endLocally('failed', getErrorMessage(error)));
+    task().catch((error: unknown) => {
+      // Closing a peer connection rejects its pending operations.
+      if (this.hasEnded) return;
+      if (!isAxiosError(error)) console.warn(error);
+      this.endLocally('failed', getErrorMessage(error));
+    });
   }
 
   private startTimeout(delayMs: number): void {
