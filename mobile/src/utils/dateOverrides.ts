@@ -1,4 +1,4 @@
-import type { Availability, DateException } from '@/api/generated';
+import type { Availability, DateExceptionOutput } from '@/api/generated';
 
 import { addDays, type CalendarDate, parseCalendarDate } from './dates';
 import { DEFAULT_WINDOW, MINUTES_PER_DAY, type TimeWindow } from './timeWindows';
@@ -25,23 +25,25 @@ export function countDays({ firstDate, lastDate }: DateOverride): number {
   return parseCalendarDate(lastDate).diff(parseCalendarDate(firstDate), 'day') + 1;
 }
 
-function getWindow({ startMin, endMin }: DateException): TimeWindow {
+function getWindow({ startMin, endMin }: DateExceptionOutput): TimeWindow {
   return { startMin: startMin ?? 0, endMin: endMin ?? MINUTES_PER_DAY };
 }
 
-function convertToOverride(exception: DateException): DateOverride {
+function convertToOverride(exception: DateExceptionOutput): DateOverride {
   const { date, blocked } = exception;
   const window = getWindow(exception);
   if (blocked && window.endMin - window.startMin === MINUTES_PER_DAY) return buildDayOff(date);
   return { kind: blocked ? 'blockedHours' : 'extraHours', firstDate: date, lastDate: date, window };
 }
 
-function convertToExceptions(override: DateOverride): DateException[] {
+function convertToExceptions(override: DateOverride): DateExceptionOutput[] {
   const { kind, firstDate, window } = override;
   if (kind !== 'dayOff') return [{ date: firstDate, blocked: kind === 'blockedHours', ...window }];
   return Array.from({ length: countDays(override) }, (_, index) => ({
     date: addDays(firstDate, index),
     blocked: true,
+    startMin: null,
+    endMin: null,
   }));
 }
 
@@ -63,7 +65,7 @@ export function listOverrides({ exceptions }: Availability): DateOverride[] {
   return overrides;
 }
 
-function getExceptionKey(exception: DateException): string {
+function getExceptionKey(exception: DateExceptionOutput): string {
   return JSON.stringify([exception.date, exception.blocked, getWindow(exception)]);
 }
 
