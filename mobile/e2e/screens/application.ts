@@ -26,6 +26,7 @@ async function openDecision(page, { server, user }, decision, body) {
 async function openCamera(page) {
   await openStep(page, 3);
   await pressButton(page, 'Take photo: ID card or passport');
+  await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
 }
 
 const applicantCases = [

@@ -16,6 +16,8 @@ import { requestCameraAccess } from '@/hooks/useMediaPicker';
 import type { UploadQueue } from '@/hooks/useUploads';
 import { type DraftDocument, removeDraftDocument } from '@/store/applicationDraft';
 
+import { DocumentPlaceholder } from './DocumentPlaceholder';
+
 // The counts add up to the server's limit of 10. The ratios are those of an ID card and of A4.
 const SECTIONS = {
   id: { artwork: 'idCard', tint: 'sky', maxCount: 2, aspectRatio: 86 / 54 },
@@ -58,6 +60,9 @@ export function DocumentSection({ kind, documents, queue }: DocumentSectionProps
         </FileRow>
       ))}
       <UploadList queue={queue} />
+      {remainingCount === maxCount && (
+        <DocumentPlaceholder artwork={artwork} hint={t(`application.documents.hints.${kind}`)} />
+      )}
       {remainingCount > 0 && (
         <ButtonRow>
           <Button

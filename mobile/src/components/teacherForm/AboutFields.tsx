@@ -94,6 +94,7 @@ export function AboutFields(): ReactElement {
           control={control}
           name="yearsTeaching"
           label={t('application.years.label')}
+          placeholder={t('application.years.placeholder')}
           inputMode="numeric"
           rules={{ validate: (input) => parseYearsTeaching(input) !== null || invalidYearsMessage }}
         />

@@ -1,12 +1,55 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import type { ApplicationQueueItem } from '@/api/generated';
+import { QueueRow } from '@/components/admin/QueueRow';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { useApplicationQueueQuery } from '@/hooks/useApplicationReview';
+import type { ScreenProps } from '@/navigation/types';
+import { joinDetails } from '@/utils/text';
 
-export function ApplicationQueueScreen(): ReactElement {
+export function ApplicationQueueScreen({
+  navigation,
+}: ScreenProps<'ApplicationQueue'>): ReactElement {
+  const { t } = useTranslation();
+  const queueQuery = useApplicationQueueQuery();
+
+  function describeApplication({
+    subjects,
+    yearsTeaching,
+    submissionCount,
+  }: ApplicationQueueItem): string {
+    return joinDetails(
+      ...subjects.map((subject) => t(`common.subjects.${subject}`)),
+      t('application.summary.years', { count: yearsTeaching }),
+      submissionCount > 1 && t('application.review.resubmission', { number: submissionCount }),
+    );
+  }
+
   return (
     <Screen>
-      <Header title="ApplicationQueue" />
+      <Header title={t('application.queue.title')} />
+      <PagedList
+        query={queueQuery}
+        renderItem={(item) => (
+          <QueueRow
+            user={item.applicant}
+            details={describeApplication(item)}
+            waitingSince={item.submittedAt}
+            onPress={() => navigation.navigate('ApplicationReview', { teacherId: item.id })}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            artwork="emptyMailbox"
+            title={t('application.queue.emptyTitle')}
+            message={t('application.queue.emptyMessage')}
+          />
+        }
+      />
     </Screen>
   );
 }

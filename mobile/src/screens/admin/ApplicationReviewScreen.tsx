@@ -1,12 +1,83 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import type { ApplicationReviewDetail } from '@/api/generated';
+import { WaitingBadge } from '@/components/admin/WaitingBadge';
+import { ApplicantHeader } from '@/components/application/ApplicantHeader';
+import { DecisionForm } from '@/components/application/DecisionForm';
+import { DocumentGallery } from '@/components/application/DocumentGallery';
+import { AboutSummary, LessonsSummary } from '@/components/application/ProfileSummary';
+import { TeacherFormSkeleton } from '@/components/teacherForm/TeacherFormSkeleton';
+import { Badge } from '@/components/ui/Badge';
+import { Footer } from '@/components/ui/Footer';
 import { Header } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
+import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useApplicationReviewQuery } from '@/hooks/useApplicationReview';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import type { ScreenProps } from '@/navigation/types';
 
-export function ApplicationReviewScreen(): ReactElement {
+interface ApplicationProps {
+  application: ApplicationReviewDetail;
+}
+
+function StatusBadge({ application: { status, submittedAt } }: ApplicationProps): ReactElement {
+  const { t } = useTranslation();
+  if (status === 'pending') return <WaitingBadge since={submittedAt} />;
+
+  return (
+    <Badge
+      tone={status === 'approved' ? 'success' : 'error'}
+      label={t(`application.review.${status}`)}
+    />
+  );
+}
+
+function ReviewContent({ application }: ApplicationProps): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const details = (
+    <>
+      <ApplicantHeader application={application} />
+      <DocumentGallery documents={application.documents} />
+      <LessonsSummary profile={application} />
+      <AboutSummary profile={application} />
+    </>
+  );
+
+  if (application.status !== 'pending') return <ScrollContent>{details}</ScrollContent>;
+  if (application.applicant.id === user.id) {
+    return (
+      <>
+        <ScrollContent>{details}</ScrollContent>
+        <Footer>
+          <Notice
+            tone="neutral"
+            icon="information-circle"
+            message={t('application.review.ownApplication')}
+          />
+        </Footer>
+      </>
+    );
+  }
+  return <DecisionForm applicant={application.applicant}>{details}</DecisionForm>;
+}
+
+export function ApplicationReviewScreen({ route }: ScreenProps<'ApplicationReview'>): ReactElement {
+  const { t } = useTranslation();
+  const reviewQuery = useApplicationReviewQuery(route.params.teacherId);
+
   return (
     <Screen>
-      <Header title="ApplicationReview" />
+      <Header
+        title={t('application.review.title')}
+        trailing={reviewQuery.data && <StatusBadge application={reviewQuery.data} />}
+      />
+      <QueryContent query={reviewQuery} skeleton={<TeacherFormSkeleton />}>
+        {(application) => <ReviewContent application={application} />}
+      </QueryContent>
     </Screen>
   );
 }

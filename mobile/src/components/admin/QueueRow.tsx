@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+
+import type { UserSummary } from '@/api/generated';
+import { Avatar } from '@/components/ui/Avatar';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
+import type { Instant } from '@/utils/dates';
+import { getDisplayName } from '@/utils/text';
+
+import { WaitingBadge } from './WaitingBadge';
+
+interface QueueRowProps {
+  user: UserSummary;
+  details: string;
+  waitingSince: Instant;
+  onPress: () => void;
+}
+
+export function QueueRow({ user, details, waitingSince, onPress }: QueueRowProps): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <Avatar user={user} size={48} />
+      <Column gap="xs" isFlexible>
+        <Row isWrapping style={styles.titleLine}>
+          <Text variant="bodyStrong" style={styles.name}>
+            {getDisplayName(user)}
+          </Text>
+          <WaitingBadge since={waitingSince} />
+        </Row>
+        <Text variant="caption" color="textSecondary">
+          {details}
+        </Text>
+      </Column>
+      <Icon name="chevron-forward" size={18} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  titleLine: { justifyContent: 'space-between', columnGap: SPACING.sm },
+  name: { flexShrink: 1 },
+}));

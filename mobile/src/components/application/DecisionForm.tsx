@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { UserSummary } from '@/api/generated';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Footer } from '@/components/ui/Footer';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { REASON_MAX_LENGTH } from '@/constants/admin';
+import { SPACING } from '@/constants/theme';
+import {
+  type ApplicationDecision,
+  useApplicationDecisionMutation,
+} from '@/hooks/useApplicationReview';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { requestConfirmation } from '@/store/confirmation';
+import { showSnackbar } from '@/store/snackbar';
+import { getDisplayName } from '@/utils/text';
+
+interface DecisionFormProps extends PropsWithChildren {
+  applicant: UserSummary;
+}
+
+/** Shows the application in `children` above the reason field and the two decisions. */
+export function DecisionForm({ applicant, children }: DecisionFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const decisionMutation = useApplicationDecisionMutation(applicant.id);
+  const { control, handleSubmit, formState } = useForm({ defaultValues: { reason: '' } });
+  const { disableGuard } = useDiscardGuard(formState.isDirty);
+  const pendingAction = decisionMutation.isPending ? decisionMutation.variables.action : null;
+  const name = getDisplayName(applicant);
+
+  function sendDecision(decision: ApplicationDecision): void {
+    decisionMutation.mutate(decision, {
+      onSuccess() {
+        showSnackbar(t(`application.review.${decision.action}Success`, { name }));
+        disableGuard();
+        navigation.goBack();
+      },
+    });
+  }
+
+  function confirmDecision(decision: ApplicationDecision): void {
+    const { action } = decision;
+    requestConfirmation({
+      title: t(`application.review.${action}Title`, { name }),
+      message: t(`application.review.${action}Message`),
+      confirmLabel: t(`application.review.${action}`),
+      isDestructive: action === 'reject',
+      onConfirm: () => sendDecision(decision),
+    });
+  }
+
+  return (
+    <>
+      <ScrollContent>
+        {children}
+        <View style={styles.reason}>
+          <FormTextField
+            control={control}
+            name="reason"
+            label={t('application.review.reason')}
+            placeholder={t('application.review.reasonPlaceholder')}
+            multiline
+            characterLimit={REASON_MAX_LENGTH}
+            rules={{
+              validate: (reason) => reason.trim() !== '' || t('application.review.reasonRequired'),
+            }}
+          />
+        </View>
+      </ScrollContent>
+      <Footer>
+        <ButtonRow>
+          <Button
+            variant="danger"
+            label={t('application.review.reject')}
+            requiresNetwork
+            disabled={pendingAction === 'approve'}
+            isLoading={pendingAction === 'reject'}
+            onPress={handleSubmit(({ reason }) => confirmDecision({ action: 'reject', reason }))}
+          />
+          <Button
+            label={t('application.review.approve')}
+            requiresNetwork
+            disabled={pendingAction === 'reject'}
+            isLoading={pendingAction === 'approve'}
+            onPress={() => confirmDecision({ action: 'approve' })}
+          />
+        </ButtonRow>
+      </Footer>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  reason: { marginTop: SPACING.gutter },
+});

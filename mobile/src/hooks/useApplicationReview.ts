@@ -1,0 +1,58 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  type ApplicationQueueItem,
+  type ApplicationReviewDetail,
+  approveApplication,
+  getApplicationReview,
+  listPendingApplications,
+  rejectApplication,
+} from '@/api/generated';
+
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+
+export type ApplicationDecision = { action: 'approve' } | { action: 'reject'; reason: string };
+
+export function useApplicationQueueQuery(): PagedQuery<ApplicationQueueItem & { id: string }> {
+  return usePagedQuery({
+    queryKey: ['admin', 'applicationQueue'],
+    async fetchPage(cursor, signal) {
+      const { data: page } = await listPendingApplications({ query: { cursor }, signal });
+      const items = page.items.map((item) => ({ ...item, id: item.applicant.id }));
+      return { data: { ...page, items } };
+    },
+  });
+}
+
+export function useApplicationReviewQuery(
+  teacherId: string,
+): UseQueryResult<ApplicationReviewDetail> {
+  return useQuery({
+    queryKey: ['admin', 'application', teacherId],
+    queryFn: async ({ signal }) =>
+      (await getApplicationReview({ path: { teacherId }, signal })).data,
+    // A cached copy could show answers that the applicant has edited since.
+    gcTime: 0,
+  });
+}
+
+export function useApplicationDecisionMutation(
+  teacherId: string,
+): UseMutationResult<unknown, Error, ApplicationDecision> {
+  const queryClient = useQueryClient();
+  const path = { teacherId };
+  return useMutation({
+    mutationFn: (decision) =>
+      decision.action === 'approve'
+        ? approveApplication({ path })
+        : rejectApplication({ path, body: { reason: decision.reason } }),
+    // A failure can mean that a colleague decided first.
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: ['admin'] }),
+  });
+}

@@ -1,0 +1,109 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildApplication } from '@test/fixtures/applications';
+import { ADMIN } from '@test/fixtures/users';
+import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
+import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
+import { fillField, pressButton } from '@test/userActions';
+
+import { ApplicationReviewScreen } from './ApplicationReviewScreen';
+
+const ROUTE = '/admin/applications/learner-1';
+
+function renderReview(overrides) {
+  mockApi.onGet(ROUTE).reply(200, buildApplication(overrides));
+  return renderScreen(ApplicationReviewScreen, { user: ADMIN, params: { teacherId: 'learner-1' } });
+}
+
+async function confirmDecision(buttonName) {
+  await pressButton(buttonName);
+  await screen.findByText(`${buttonName} Hana?`);
+  await pressButton(buttonName);
+}
+
+it('shows a skeleton while the application loads', async () => {
+  mockApi.onGet(ROUTE).replyOnce(replyNever);
+
+  await renderReview();
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+it('loads the application on Retry after a server error', async () => {
+  mockApi.onGet(ROUTE).replyOnce(replyWithError(429, 'rate_limited'));
+  await renderReview();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Session drummer.')).toBeOnTheScreen();
+});
+
+it.each(['Approve', 'Reject'])('disables %s while offline', async (name) => {
+  await renderReview();
+  const button = await screen.findByRole('button', { name });
+
+  disconnectNetwork();
+
+  expect(button).toBeDisabled();
+});
+
+it('opens the documents in the viewer as confidential', async () => {
+  await renderReview();
+
+  await pressButton('PDF: Certificate');
+
+  expect(getLastNavigation().params).toMatchObject({
+    initialIndex: 1,
+    items: [{ isConfidential: true }, { isConfidential: true }],
+  });
+});
+
+it('returns to the queue after an approval', async () => {
+  mockApi.onPost(`${ROUTE}/approve`).reply(200);
+  await renderReview();
+
+  await confirmDecision('Approve');
+
+  expect(getLastNavigation()).toBe('back');
+});
+
+it('requires a reason to reject', async () => {
+  await renderReview();
+
+  await pressButton('Reject');
+
+  expect(await screen.findByText('Tell the applicant what to change')).toBeOnTheScreen();
+});
+
+it('sends the reason with a rejection', async () => {
+  mockApi.onPost(`${ROUTE}/reject`).reply(200);
+  await renderReview();
+  await fillField('Reason (needed to reject)', 'The ID is blurred.');
+
+  await confirmDecision('Reject');
+
+  expect(listRequests('post', `${ROUTE}/reject`)[0].body).toEqual({ reason: 'The ID is blurred.' });
+});
+
+it('shows the decision of a colleague who was faster', async () => {
+  mockApi.onGet(ROUTE).replyOnce(200, buildApplication());
+  mockApi.onPost(`${ROUTE}/approve`).reply(replyWithError(409, 'application_already_decided'));
+  await renderReview({ status: 'rejected' });
+
+  await confirmDecision('Approve');
+
+  expect(await screen.findByText('Rejected')).toBeOnTheScreen();
+});
+
+it('shows why an earlier attempt was rejected', async () => {
+  await renderReview({ submissionCount: 2, lastRejectReason: 'The ID is blurred.' });
+
+  expect(await screen.findByText('Last rejection: The ID is blurred.')).toBeOnTheScreen();
+});
+
+it("offers no decision on the admin's own application", async () => {
+  await renderReview({ applicant: ADMIN });
+
+  expect(await screen.findByText(/Another staff member must review/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+});
