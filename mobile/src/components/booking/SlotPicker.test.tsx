@@ -1,0 +1,134 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { useState } from 'react';
+
+import { setLanguage } from '@/store/language';
+import { pickDate } from '@test/fakeDateTimePicker';
+import { buildSlotCalendar } from '@test/fixtures/request';
+import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
+import { advanceTime, disconnectNetwork, renderScreen } from '@test/renderScreen';
+
+import { SlotPicker } from './SlotPicker';
+
+const SLOTS_PATH = '/teachers/teacher-1/slots';
+
+async function renderPicker() {
+  const onChange = jest.fn();
+
+  function PickerScreen() {
+    const [value, setValue] = useState(null);
+    onChange.mockImplementation(setValue);
+    return <SlotPicker teacherId="teacher-1" durationMin={60} value={value} onChange={onChange} />;
+  }
+
+  await renderScreen(PickerScreen);
+  return onChange;
+}
+
+async function chooseDate(date, buttonName = 'Choose a date') {
+  await userEvent.press(await screen.findByRole('button', { name: buttonName }));
+  pickDate(date);
+}
+
+beforeEach(() => {
+  mockApi.onGet(SLOTS_PATH).reply(200, buildSlotCalendar());
+});
+
+it('requests 90 Bangkok days', async () => {
+  await renderPicker();
+
+  const [{ query }] = listRequests('get', SLOTS_PATH);
+  expect(query).toEqual({ fromDate: '2027-02-26', toDate: '2027-05-26', durationMin: '60' });
+});
+
+it('shows a skeleton while loading', async () => {
+  mockApi.onGet(SLOTS_PATH).reply(replyNever);
+
+  await renderPicker();
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+it('says that free times need a connection', async () => {
+  mockApi.onGet(SLOTS_PATH).reply(replyNever);
+  await renderPicker();
+
+  disconnectNetwork();
+
+  expect(screen.getByText(/back online/)).toBeOnTheScreen();
+});
+
+it('loads on Retry after a server error', async () => {
+  mockApi.onGet(SLOTS_PATH).reply(replyWithError(500, 'internal_error'));
+  await renderPicker();
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  mockApi.onGet(SLOTS_PATH).reply(200, buildSlotCalendar());
+
+  await userEvent.press(retryButton);
+
+  expect(await screen.findByRole('radio', { name: '10:00' })).toBeOnTheScreen();
+});
+
+it('explains a calendar without free time', async () => {
+  mockApi.onGet(SLOTS_PATH).reply(200, buildSlotCalendar({}));
+
+  await renderPicker();
+
+  expect(await screen.findByText(/1 h lesson in the next three months/)).toBeOnTheScreen();
+});
+
+it('preselects the first free day', async () => {
+  await renderPicker();
+
+  expect(await screen.findByRole('radio', { name: 'Monday 1 March' })).toBeChecked();
+});
+
+it('disables a full day', async () => {
+  await renderPicker();
+
+  expect(await screen.findByRole('radio', { name: 'Tuesday 2 March' })).toBeDisabled();
+});
+
+it('leads from a full day in the calendar to the next free one', async () => {
+  await renderPicker();
+  await chooseDate('2027-03-03');
+
+  await userEvent.press(screen.getByRole('button', { name: 'See Mon 8 Mar' }));
+
+  expect(screen.getByRole('radio', { name: '13:00' })).toBeOnTheScreen();
+});
+
+it('clears a start that stops being free', async () => {
+  const onChange = await renderPicker();
+  await userEvent.press(await screen.findByRole('radio', { name: '10:00' }));
+  mockApi.onGet(SLOTS_PATH).reply(200, buildSlotCalendar({ '2027-03-01': ['11:30'] }));
+
+  await advanceTime(60_000);
+
+  expect(onChange).toHaveBeenLastCalledWith(null);
+});
+
+it('shows the Buddhist year in Thai and reports the Gregorian one', async () => {
+  await setLanguage('th');
+  const onChange = await renderPicker();
+
+  await chooseDate('2027-03-01', 'เลือกวันที่');
+  await chooseDate('2027-03-01', 'เลือกวันที่');
+  await userEvent.press(screen.getByRole('radio', { name: '10:00' }));
+
+  expect(screen.getByText('มีนาคม 2570')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'วันจันทร์ที่ 1 มีนาคม' })).toBeChecked();
+  expect(onChange).toHaveBeenLastCalledWith('2027-03-01T03:00:00Z');
+});
+
+it.each([
+  { zone: 'Los Angeles', offsetMin: 480, expectedCount: 1 },
+  { zone: 'Bangkok', offsetMin: -420, expectedCount: 0 },
+])('shows $expectedCount time zone notes in $zone', async ({ offsetMin, expectedCount }) => {
+  const offsetSpy = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(offsetMin);
+
+  await renderPicker();
+  await screen.findByText('Free times');
+  offsetSpy.mockRestore();
+
+  expect(screen.queryAllByText('Bangkok time')).toHaveLength(expectedCount);
+});
