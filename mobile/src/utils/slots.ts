@@ -8,6 +8,13 @@ export function isSlotFree(days: SlotDay[], startAt: string): boolean {
   return days.some((day) => day.startTimes.includes(startAt));
 }
 
+export function omitSlot(days: SlotDay[], startAt: string | undefined): SlotDay[] {
+  return days.map((day) => ({
+    ...day,
+    startTimes: day.startTimes.filter((candidate) => candidate !== startAt),
+  }));
+}
+
 export function listFreeDates(days: SlotDay[]): CalendarDate[] {
   return days.filter((day) => day.startTimes.length > 0).map((day) => day.date);
 }

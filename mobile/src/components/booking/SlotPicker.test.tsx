@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 
-import { setLanguage } from '@/store/language';
 import { pickDate } from '@test/fakeDateTimePicker';
 import { buildSlotCalendar } from '@test/fixtures/request';
+import { LEARNER } from '@test/fixtures/users';
 import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
 import { advanceTime, disconnectNetwork, renderScreen } from '@test/renderScreen';
 
@@ -11,16 +11,24 @@ import { SlotPicker } from './SlotPicker';
 
 const SLOTS_PATH = '/teachers/teacher-1/slots';
 
-async function renderPicker() {
+async function renderPicker({ language = 'en', currentStartAt } = {}) {
   const onChange = jest.fn();
 
   function PickerScreen() {
     const [value, setValue] = useState(null);
     onChange.mockImplementation(setValue);
-    return <SlotPicker teacherId="teacher-1" durationMin={60} value={value} onChange={onChange} />;
+    return (
+      <SlotPicker
+        teacherId="teacher-1"
+        durationMin={60}
+        currentStartAt={currentStartAt}
+        value={value}
+        onChange={onChange}
+      />
+    );
   }
 
-  await renderScreen(PickerScreen);
+  await renderScreen(PickerScreen, { user: { ...LEARNER, language } });
   return onChange;
 }
 
@@ -82,6 +90,13 @@ it('preselects the first free day', async () => {
   expect(await screen.findByRole('radio', { name: 'Monday 1 March' })).toBeChecked();
 });
 
+it('offers the other starts on the day of a lesson being moved', async () => {
+  await renderPicker({ currentStartAt: '2027-03-08T03:00:00Z' });
+
+  expect(await screen.findByRole('radio', { name: '13:00' })).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: '10:00' })).not.toBeOnTheScreen();
+});
+
 it('disables a full day', async () => {
   await renderPicker();
 
@@ -108,8 +123,7 @@ it('clears a start that stops being free', async () => {
 });
 
 it('shows the Buddhist year in Thai and reports the Gregorian one', async () => {
-  await setLanguage('th');
-  const onChange = await renderPicker();
+  const onChange = await renderPicker({ language: 'th' });
 
   await chooseDate('2027-03-01', 'เลือกวันที่');
   await chooseDate('2027-03-01', 'เลือกวันที่');

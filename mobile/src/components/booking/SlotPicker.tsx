@@ -11,13 +11,15 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { type SlotCriteria, useSlotsQuery } from '@/hooks/useSlots';
 import { useIsOffline } from '@/store/connectivity';
 import { type CalendarDate, getBangkokDate } from '@/utils/dates';
-import { isSlotFree, listFreeDates } from '@/utils/slots';
+import { isSlotFree, listFreeDates, omitSlot } from '@/utils/slots';
 
 import { SlotCalendar } from './SlotCalendar';
 import { SlotGrid } from './SlotGrid';
 import { SlotMessage, type SlotMessageProps, SlotSkeleton } from './SlotPlaceholders';
 
 interface SlotPickerProps extends SlotCriteria {
+  /** The start of the lesson being moved. Its day opens first, and it is not offered. */
+  currentStartAt?: string;
   /** One of the server's start times. */
   value: string | null;
   /** Receives null when the user opens another day, and when `value` stops being free. */
@@ -37,6 +39,7 @@ function CalendarMessage(messageProps: SlotMessageProps): ReactElement {
 function LoadedSlotPicker({
   days,
   durationMin,
+  currentStartAt,
   value,
   onChange,
 }: SlotPickerProps & { days: SlotDay[] }): ReactElement {
@@ -59,7 +62,9 @@ function LoadedSlotPicker({
     return <CalendarMessage artwork="calendar" message={t('request.slots.none', { duration })} />;
   }
 
-  const selectedDate = openedDate ?? firstFreeDate;
+  const currentDate = currentStartAt && getBangkokDate(currentStartAt);
+  const defaultDate = freeDates.find((date) => date === currentDate) ?? firstFreeDate;
+  const selectedDate = openedDate ?? defaultDate;
   const nextFreeDate = freeDates.find((date) => date > selectedDate) ?? firstFreeDate;
 
   function selectDate(date: CalendarDate): void {
@@ -95,7 +100,7 @@ export function SlotPicker(props: SlotPickerProps): ReactElement {
   const isOffline = useIsOffline();
   const { data: days, error, refetch } = useSlotsQuery(props);
 
-  if (days) return <LoadedSlotPicker {...props} days={days} />;
+  if (days) return <LoadedSlotPicker {...props} days={omitSlot(days, props.currentStartAt)} />;
   if (isOffline)
     return <CalendarMessage artwork="satellite" message={t('request.slots.offline')} />;
   if (error) {
