@@ -48,7 +48,6 @@ export const screenCases: ScreenCase[] = [
     async open(page, { server }) {
       await openRequestForm(page, await server.createTeacher());
       await pressButton(page, 'Choose a date');
-      await pressButton(page, 'Next month');
       await findRadio(page, 'Saturday 27 March 2027').click();
       await pressButton(page, 'Done');
       await pressButton(page, 'Send request');
@@ -75,6 +74,19 @@ export const screenCases: ScreenCase[] = [
     async open(page, context) {
       await openSeededForm(page, context);
       await page.getByRole('button', { name: /^Home/ }).click();
+    },
+  },
+  {
+    name: 'address-outside-radius',
+    account: 'newLearner',
+    async open(page, context) {
+      await openSeededForm(page, context);
+      await page.getByRole('button', { name: /^Lesson address/ }).click();
+      await page
+        .getByRole('dialog')
+        .getByTestId('map')
+        .click({ position: { x: 30, y: 130 } });
+      await findText(page, /travels up to/).waitFor();
     },
   },
   {

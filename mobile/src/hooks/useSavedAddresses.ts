@@ -42,6 +42,7 @@ export function useSaveAddressMutation(
         if (!addressId) return [...addresses, savedAddress];
         return addresses.map((address) => (address.id === addressId ? savedAddress : address));
       });
+      void queryClient.invalidateQueries({ queryKey: ADDRESSES_KEY });
     },
   });
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { LocationPicker } from '@/components/map/LocationPicker';
 import { FieldError } from '@/components/ui/FieldError';
@@ -20,18 +19,23 @@ interface AddressFieldsProps {
   control: Control<AddressFormValues>;
   area?: MapArea;
   isNameOptional?: boolean;
+  /** Hides the map, unless the pin has an error. */
+  isCompact?: boolean;
 }
 
-export function AddressFields({ control, area, isNameOptional }: AddressFieldsProps): ReactElement {
+export function AddressFields({
+  control,
+  area,
+  isNameOptional,
+  isCompact,
+}: AddressFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { field: pointField, fieldState: pointState } = useController({
     control,
     name: 'point',
     rules: { required: t('addresses.pinRequired') },
   });
-  // Above a keyboard there is room for the map or for the text fields.
-  const isMapCollapsed = isKeyboardVisible && !pointState.error;
+  const isMapCollapsed = isCompact && !pointState.error;
 
   return (
     <Column gap="lg">

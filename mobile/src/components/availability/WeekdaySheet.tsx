@@ -89,7 +89,7 @@ export function WeekdaySheet({ initialHours, onSave, onClose }: WeekdaySheetProp
       </Column>
       <Column gap="sm" style={styles.section}>
         <SectionLabel role="heading" text={t('availability.weekly.copyTo')} />
-        <Row gap="sm" isWrapping>
+        <Row isWrapping style={styles.weekdayChips}>
           {otherWeekdays.map((weekday) => (
             <Chip
               key={weekday}
@@ -111,5 +111,6 @@ export function WeekdaySheet({ initialHours, onSave, onClose }: WeekdaySheetProp
 
 const styles = StyleSheet.create({
   section: { marginTop: SPACING.sm },
-  weekdayChip: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.xs },
+  weekdayChips: { justifyContent: 'space-between', rowGap: SPACING.sm },
+  weekdayChip: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.xs },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { TeacherDetail } from '@/api/generated';
 import { AddressFields } from '@/components/address/AddressFields';
@@ -40,6 +41,8 @@ export function AddressPinSheet({
   const { isDirty } = useFormState({ control });
   const point = useWatch({ control, name: 'point' });
   const isOutsideRadius = useIsOutsideTravelRadius(teacher.id, point);
+  // Above a keyboard, a sheet has room for the text fields only.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
 
   function submitAddress(values: AddressFormValues): void {
     const address = buildAddress(values);
@@ -72,6 +75,7 @@ export function AddressPinSheet({
         control={control}
         area={{ center: teacher.location, radiusKm: teacher.radiusKm }}
         isNameOptional
+        isCompact={isKeyboardVisible}
       />
     </Sheet>
   );

@@ -86,6 +86,8 @@ export function RequestFooter({
   const { t } = useTranslation();
   const { data: quote, error: quoteError, isFetching, isPlaceholderData, refetch } = quoteQuery;
   const hasNewPrice = getErrorCode(submitError) === 'price_changed' && !quoteError;
+  // Offline, the price of the previous choices would stay on screen.
+  const isQuoteOutdated = isPlaceholderData && quoteQuery.isPaused;
 
   return (
     <Footer>
@@ -94,9 +96,9 @@ export function RequestFooter({
       ) : (
         <ErrorNotice error={submitError ?? quoteError} />
       )}
-      <Row gap="md" isWrapping>
-        <Column style={styles.summary}>
-          {quote && !(isPlaceholderData && quoteQuery.isPaused) ? (
+      <Row gap="md">
+        <Column isFlexible>
+          {quote && !isQuoteOutdated ? (
             <QuoteSummary quote={quote} startAt={startAt} />
           ) : (
             <QuotePlaceholder isLoading={isFetching} />
@@ -127,6 +129,5 @@ export function RequestFooter({
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, flexBasis: '40%' },
-  button: { minWidth: '46%' },
+  button: { minWidth: '48%', maxWidth: '60%' },
 });

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QuotedLesson } from '@/api/generated';
+import { CellGrid } from '@/components/booking/CellGrid';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Stepper } from '@/components/ui/Stepper';
 import { SwitchRow } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { getBangkokDate } from '@/utils/dates';
@@ -48,7 +49,7 @@ function SeriesDate({ lesson, isSkipped, onToggle }: SeriesDateProps): ReactElem
         color={isIncluded ? 'accentText' : 'text'}
       />
       <Text
-        variant="control"
+        variant="captionStrong"
         color={isIncluded ? 'accentText' : 'text'}
         style={!isIncluded && styles.struckOut}
       >
@@ -70,7 +71,7 @@ function SeriesDates({ draft, lessons, onChange }: SeriesFieldsProps): ReactElem
 
   return (
     <>
-      <Row gap="sm" isWrapping>
+      <CellGrid>
         {lessons.map((lesson) => (
           <SeriesDate
             key={lesson.startAt}
@@ -79,7 +80,7 @@ function SeriesDates({ draft, lessons, onChange }: SeriesFieldsProps): ReactElem
             onToggle={() => toggleDate(lesson.startAt)}
           />
         ))}
-      </Row>
+      </CellGrid>
       {takenCount > 0 && (
         <Text variant="caption" color="warning">
           {t('request.series.takenHint', { count: takenCount })}
@@ -132,13 +133,8 @@ export function SeriesFields(props: SeriesFieldsProps): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   details: { paddingVertical: SPACING.md, borderBottomWidth: 1, borderBottomColor: colors.divider },
   date: {
-    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xs,
-    minWidth: '31%',
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.sm,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: RADIUS.md,

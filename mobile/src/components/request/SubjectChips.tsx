@@ -1,13 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Artwork } from '@/components/ui/Artwork';
 import { Avatar } from '@/components/ui/Avatar';
 import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Stack';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
-import { MIN_TOUCH_SIZE } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getDisplayName } from '@/utils/text';
 
@@ -16,12 +15,24 @@ import type { RequestFieldProps } from './types';
 export function SubjectChips({ teacher, draft, onChange }: RequestFieldProps): ReactElement {
   const { t } = useTranslation();
   const { formatBaht } = useFormatters();
+  // The preselected subject comes first, where it is visible without scrolling.
+  const [initialSubjectId] = useState(draft.subjectId);
+  const offers = [
+    ...teacher.subjects.filter(({ id }) => id === initialSubjectId),
+    ...teacher.subjects.filter(({ id }) => id !== initialSubjectId),
+  ];
+
   return (
-    <Row gap="sm" isWrapping>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    >
       <View accessible role="img" aria-label={getDisplayName(teacher)}>
         <Avatar user={teacher} size={MIN_TOUCH_SIZE} />
       </View>
-      {teacher.subjects.map(({ id, subject, pricePerHourSatang }) => (
+      {offers.map(({ id, subject, pricePerHourSatang }) => (
         <Chip
           key={id}
           role="radio"
@@ -34,6 +45,11 @@ export function SubjectChips({ teacher, draft, onChange }: RequestFieldProps): R
           onPress={() => onChange({ subjectId: id })}
         />
       ))}
-    </Row>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0, marginHorizontal: -SPACING.gutter },
+  content: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
+});
