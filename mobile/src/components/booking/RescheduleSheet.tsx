@@ -77,6 +77,7 @@ export function RescheduleSheet({ booking, onClose }: RescheduleSheetProps): Rea
         teacherId={booking.teacherId}
         durationMin={booking.durationMin}
         bookingId={booking.id}
+        currentStartAt={booking.startAt}
         value={newStartAt}
         onChange={handleSlotChange}
       />
