@@ -13,8 +13,8 @@ export async function waitForSearch() {
   await advanceTime(DEBOUNCE_DELAY_MS);
 }
 
-export async function renderSearch(teachers = [buildTeacher()], nextCursor = null) {
-  mockApi.onGet('/teachers').reply(200, buildPage(teachers, nextCursor));
+export async function renderSearch(teachers = [buildTeacher()]) {
+  mockApi.onGet('/teachers').reply(200, buildPage(teachers));
   await renderScreen(SearchScreen);
   await waitForSearch();
 }

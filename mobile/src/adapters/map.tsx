@@ -30,6 +30,8 @@ export interface MapViewProps {
   isStatic?: boolean;
   /** Called after the user has moved the map, never after a change of `viewport`. */
   onCenterChange?: (center: GeoPoint) => void;
+  /** Receives the degrees of longitude that the map's width covers. */
+  onSpanChange?: (spanDegrees: number) => void;
   onPress?: (point: GeoPoint) => void;
 }
 
@@ -39,6 +41,7 @@ export interface MapAdapter {
   MapView: ComponentType<MapViewProps>;
 }
 
+const METRES_PER_KM = 1000;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 function convertToLatLng({ lat, lng }: GeoPoint): LatLng {
@@ -62,6 +65,7 @@ function NativeMapView({
   bottomInset = 0,
   isStatic = false,
   onCenterChange,
+  onSpanChange,
   onPress,
 }: MapViewProps): ReactElement {
   const mapRef = useRef<PlatformMapView>(null);
@@ -86,6 +90,7 @@ function NativeMapView({
   }
 
   function handleRegionChange(region: Region, { isGesture }: { isGesture?: boolean }): void {
+    onSpanChange?.(region.longitudeDelta);
     if (!onCenterChange || !(isGesture || wasTouchedRef.current)) return;
     const center = convertToGeoPoint(region);
     shownViewportRef.current = { ...viewport, center };
@@ -114,7 +119,7 @@ function NativeMapView({
         {circle && (
           <Circle
             center={convertToLatLng(circle.center)}
-            radius={circle.radiusKm * 1000}
+            radius={circle.radiusKm * METRES_PER_KM}
             strokeColor={COLORS[colorScheme].accent}
             strokeWidth={2}
             fillColor={COLORS[colorScheme].mapArea}

@@ -14,14 +14,23 @@ export function formatSubjects({ subjects }: TeacherListItem, t: TFunction): str
   return names.join(t('common.listSeparator'));
 }
 
-/** Groups the teachers who share a map marker. Groups and their members keep the given order. */
-export function groupTeachersByLocation(teachers: TeacherListItem[]): TeacherGroup[] {
-  const groups = new Map<string, TeacherGroup>();
+/**
+ * Groups the teachers who share a map marker: those within `markerSize`, in degrees, of a group's
+ * first teacher. Groups and their members keep the given order.
+ */
+export function groupTeachersByMarker(
+  teachers: TeacherListItem[],
+  markerSize: { width: number; height: number },
+): TeacherGroup[] {
+  const groups: TeacherGroup[] = [];
   for (const teacher of teachers) {
-    const key = `${teacher.location.lat},${teacher.location.lng}`;
-    const group = groups.get(key);
+    const group = groups.find(
+      ([{ location }]) =>
+        Math.abs(location.lng - teacher.location.lng) <= markerSize.width &&
+        Math.abs(location.lat - teacher.location.lat) <= markerSize.height,
+    );
     if (group) group.push(teacher);
-    else groups.set(key, [teacher]);
+    else groups.push([teacher]);
   }
-  return [...groups.values()];
+  return groups;
 }

@@ -4,7 +4,7 @@ import { Circle, Defs, G, Path, Pattern, Rect, Svg, Text } from 'react-native-sv
 import { COLORS, type ColorScheme } from '@/constants/theme';
 import { BANGKOK_CENTER, type MapArea } from '@/utils/maps';
 
-import { type Camera, projectPoint, UNITS_PER_KM } from './projection';
+import { type Camera, projectPoint, UNITS_PER_KM, type Vector } from './projection';
 import { CANALS_PATH, DISTRICTS, PARKS_PATH, RIVER_PATH, ROADS_PATH, STREET_TILE } from './shapes';
 
 interface BangkokDrawingProps {
@@ -18,7 +18,7 @@ interface BangkokDrawingProps {
 
 const PALETTES = {
   light: {
-    land: '#EFF2EF',
+    land: '#EBEFEC',
     street: '#FAFBFA',
     road: '#FFFFFF',
     roadEdge: '#E0E5E2',
@@ -39,6 +39,22 @@ const PALETTES = {
 
 const CITY_RADIUS = 60 * UNITS_PER_KM;
 const RIVER_WIDTH = 0.26 * UNITS_PER_KM;
+const LABEL_SPACING = { x: 80, y: 44 };
+// Side streets fade out below this scale, where they would look like noise.
+const FULL_STREET_SCALE = 0.7;
+
+/** Omits each district that is too close to an earlier one. */
+function layOutLabels(camera: Camera): (Vector & { name: string })[] {
+  const labels: (Vector & { name: string })[] = [];
+  for (const { name, point } of DISTRICTS) {
+    const { x, y } = projectPoint(point, camera);
+    const isClear = labels.every(
+      (label) => Math.abs(label.x - x) > LABEL_SPACING.x || Math.abs(label.y - y) > LABEL_SPACING.y,
+    );
+    if (isClear) labels.push({ name, x, y });
+  }
+  return labels;
+}
 
 export function BangkokDrawing({
   camera,
@@ -79,7 +95,12 @@ export function BangkokDrawing({
         strokeLinecap="round"
         strokeLinejoin="round"
       >
-        <Circle r={CITY_RADIUS} fill={`url(#${patternId})`} transform="rotate(12)" />
+        <Circle
+          r={CITY_RADIUS}
+          fill={`url(#${patternId})`}
+          fillOpacity={Math.min(1, camera.scale / FULL_STREET_SCALE) ** 2}
+          transform="rotate(12)"
+        />
         <Path d={PARKS_PATH} fill={palette.park} stroke={palette.park} strokeWidth={roadWidth} />
         <Path d={CANALS_PATH} stroke={palette.water} strokeWidth={roadWidth / 2} />
         <Path d={RIVER_PATH} stroke={palette.water} strokeWidth={RIVER_WIDTH} />
@@ -90,13 +111,13 @@ export function BangkokDrawing({
         <G
           fill={palette.label}
           fontFamily="sans-serif"
-          fontSize={10}
-          fontWeight="600"
+          fontSize={11}
+          fontWeight="500"
           textAnchor="middle"
         >
-          {DISTRICTS.map(({ name, point }) => (
-            <Text key={name} {...projectPoint(point, camera)} letterSpacing={0.8}>
-              {name.toUpperCase()}
+          {layOutLabels(camera).map(({ name, x, y }) => (
+            <Text key={name} x={x} y={y}>
+              {name}
             </Text>
           ))}
         </G>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
@@ -12,11 +12,10 @@ import { isSamePoint } from '@/utils/maps';
 
 import { BangkokDrawing } from './BangkokDrawing';
 import { DrawnMarker } from './DrawnMarker';
-import { projectPoint, UNITS_PER_KM, unprojectOffset } from './projection';
+import { projectPoint, UNITS_PER_KM, UNITS_PER_LONGITUDE, unprojectOffset } from './projection';
 
 const MIN_RADIUS_KM = 0.3;
 const MAX_RADIUS_KM = 60;
-const MAX_LABELLED_RADIUS_KM = 8;
 const ZOOM_STEP = 1.6;
 
 function DrawnMapView({
@@ -27,6 +26,7 @@ function DrawnMapView({
   bottomInset = 0,
   isStatic,
   onCenterChange,
+  onSpanChange,
   onPress,
 }: MapViewProps): ReactElement {
   const styles = useStyles();
@@ -50,6 +50,10 @@ function DrawnMapView({
   const visibleMarkers = markers
     .map((marker) => ({ marker, offset: projectPoint(marker.point, camera) }))
     .filter(({ offset }) => Math.abs(offset.x) < width / 2 && Math.abs(offset.y) < height / 2);
+
+  useEffect(() => {
+    if (scale > 0) onSpanChange?.(width / scale / UNITS_PER_LONGITUDE);
+  }, [width, scale, onSpanChange]);
 
   function zoomMap(factor: number): void {
     setRadiusKm((previous) => clamp(previous / factor, MIN_RADIUS_KM, MAX_RADIUS_KM));
@@ -89,7 +93,7 @@ function DrawnMapView({
               height={height}
               colorScheme={colorScheme}
               circle={circle}
-              hasLabels={!isStatic && radiusKm <= MAX_LABELLED_RADIUS_KM}
+              hasLabels={!isStatic}
             />
           )}
         </View>

@@ -16,7 +16,8 @@ export interface Camera {
 export const UNITS_PER_KM = 100;
 
 const UNITS_PER_LATITUDE = KM_PER_DEGREE * UNITS_PER_KM;
-const UNITS_PER_LONGITUDE = UNITS_PER_LATITUDE * Math.cos((BANGKOK_CENTER.lat * Math.PI) / 180);
+export const UNITS_PER_LONGITUDE =
+  UNITS_PER_LATITUDE * Math.cos((BANGKOK_CENTER.lat * Math.PI) / 180);
 
 /** Returns the offset of `point` from the middle of the map. */
 export function projectPoint(point: GeoPoint, { center, scale }: Camera): Vector {

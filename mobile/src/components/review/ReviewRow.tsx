@@ -32,15 +32,15 @@ export function ReviewRow({ review, onReport }: ReviewRowProps): ReactElement {
       <Row gap="md">
         <Avatar user={review.author} size={40} />
         <Column isFlexible>
-          <Text variant="bodyStrong" numberOfLines={1}>
-            {name}
-          </Text>
-          <Row isWrapping style={styles.details}>
-            <Stars value={review.stars} />
-            <Text variant="caption" color="textSecondary">
-              {joinDetails(t(`common.subjects.${review.subject}`), month)}
+          <Row gap="sm">
+            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+              {name}
             </Text>
+            <Stars value={review.stars} />
           </Row>
+          <Text variant="caption" color="textSecondary">
+            {joinDetails(t(`common.subjects.${review.subject}`), month)}
+          </Text>
         </Column>
         {!isOwnReview && (
           <IconButton
@@ -53,13 +53,14 @@ export function ReviewRow({ review, onReport }: ReviewRowProps): ReactElement {
           />
         )}
       </Row>
-      {review.text !== '' && <Text>{review.text}</Text>}
+      {review.text !== '' && <Text style={styles.text}>{review.text}</Text>}
     </Column>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   review: { paddingVertical: SPACING.md, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  details: { columnGap: SPACING.sm },
+  name: { flexShrink: 1 },
+  text: { writingDirection: 'auto' },
   reportButton: { marginHorizontal: -SPACING.sm },
 }));

@@ -9,7 +9,7 @@ import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { LANGUAGES, NATIVE_LANGUAGE_NAMES } from '@/constants/languages';
-import { SPACING } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { replaceSearchFilters, useSearchFilters } from '@/store/searchFilters';
 import { DEFAULT_FILTERS, type SearchFilters } from '@/utils/searchFilters';
@@ -93,5 +93,10 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  ratingChip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  ratingChip: {
+    flexGrow: 1,
+    gap: SPACING.xs,
+    minWidth: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.xs,
+  },
 });

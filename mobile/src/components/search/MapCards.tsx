@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import type { Subject, TeacherListItem } from '@/api/generated';
 import { TeacherRow } from '@/components/teacher/TeacherRow';
@@ -21,20 +21,21 @@ export function MapCards({ teachers, subject }: MapCardsProps): ReactElement {
   const previewWidth = teachers.length > 1 ? NEXT_CARD_PREVIEW_WIDTH : 0;
   const width = useWindowDimensions().width - 2 * SIDE_MARGIN - previewWidth;
   return (
-    <ScrollView
+    <FlatList
+      data={teachers}
+      keyExtractor={(teacher) => teacher.id}
+      renderItem={({ item }) => (
+        <View style={[styles.card, { width }]}>
+          <TeacherRow teacher={item} subject={subject} hasDivider={false} />
+        </View>
+      )}
       horizontal
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       snapToInterval={width + CARD_GAP}
       decelerationRate="fast"
       contentContainerStyle={styles.content}
-    >
-      {teachers.map((teacher) => (
-        <View key={teacher.id} style={[styles.card, { width }]}>
-          <TeacherRow teacher={teacher} subject={subject} hasDivider={false} />
-        </View>
-      ))}
-    </ScrollView>
+    />
   );
 }
 

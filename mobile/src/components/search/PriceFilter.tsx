@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { type SliderThumbProps, SliderTrack } from '@/components/ui/SliderTrack';
 import { Row } from '@/components/ui/Stack';
 import { Stepper } from '@/components/ui/Stepper';
-import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { SATANG_PER_BAHT } from '@/utils/amounts';
 import type { SearchFilters } from '@/utils/searchFilters';
@@ -62,14 +60,10 @@ export function PriceFilter({ value, onChange }: PriceFilterProps): ReactElement
         step={STEP_SATANG}
         thumbs={[lowerThumb, upperThumb]}
       />
-      <Row isWrapping style={styles.steppers}>
-        <Stepper {...lowerThumb} />
-        <Stepper {...upperThumb} />
+      <Row gap="sm" isWrapping>
+        <Stepper variant="pill" {...lowerThumb} />
+        <Stepper variant="pill" {...upperThumb} />
       </Row>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  steppers: { justifyContent: 'space-between', rowGap: SPACING.sm },
-});

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import type { MapMarker } from '@/adapters/map';
 import { showError } from '@/api/errors';
@@ -13,8 +13,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useHasPickedPoint } from '@/store/searchArea';
-import { isSamePoint } from '@/utils/maps';
-import { groupTeachersByLocation, type TeacherGroup } from '@/utils/teachers';
+import { groupTeachersByMarker, type TeacherGroup } from '@/utils/teachers';
 import { getDisplayName } from '@/utils/text';
 
 import { MapCards } from './MapCards';
@@ -27,8 +26,8 @@ interface TeacherMapProps {
   onShowList: () => void;
 }
 
-// More price markers than this overlap on a phone's screen.
-const FRAMED_TEACHER_COUNT = 8;
+const MARKER_SIZE = { width: 76, height: 34 };
+const FRAMED_TEACHER_COUNT = 4;
 const FRAME_MARGIN_FACTOR = 1.1;
 const MIN_FRAME_RADIUS_KM = 1;
 const CARDS_HEIGHT = 144;
@@ -43,13 +42,18 @@ export function TeacherMap({ origin, query, subject, onShowList }: TeacherMapPro
   const { formatBaht } = useFormatters();
   const styles = useStyles();
   const hasPickedPoint = useHasPickedPoint();
-  const [selectedPoint, setSelectedPoint] = useState(origin);
+  const [selectedTeacherId, setSelectedTeacherId] = useState<string>();
+  const [spanDegrees, setSpanDegrees] = useState(0);
   const [isZoomedOut, setIsZoomedOut] = useState(false);
   const teachers = query.data ?? [];
   const framedTeachers = isZoomedOut ? teachers : teachers.slice(0, FRAMED_TEACHER_COUNT);
-  const groups = groupTeachersByLocation(teachers);
+  const degreesPerPoint = spanDegrees / useWindowDimensions().width;
+  const groups = groupTeachersByMarker(teachers, {
+    width: MARKER_SIZE.width * degreesPerPoint,
+    height: MARKER_SIZE.height * degreesPerPoint,
+  });
   const selectedGroup =
-    groups.find(([teacher]) => isSamePoint(teacher.location, selectedPoint)) ?? groups[0];
+    groups.find((group) => group.some(({ id }) => id === selectedTeacherId)) ?? groups[0];
 
   function showNextPage(): void {
     query.fetchNextPage({ throwOnError: true }).then(() => setIsZoomedOut(true), showError);
@@ -69,7 +73,7 @@ export function TeacherMap({ origin, query, subject, onShowList }: TeacherMapPro
           : t('search.map.marker', { name: getDisplayName(teacher), price }),
       content: <PriceMarker price={price} teacherCount={count} isSelected={isSelected} />,
       isSelected,
-      onPress: () => setSelectedPoint(teacher.location),
+      onPress: () => setSelectedTeacherId(teacher.id),
     };
   }
 
@@ -86,6 +90,7 @@ export function TeacherMap({ origin, query, subject, onShowList }: TeacherMapPro
         viewport={{ center: origin, radiusKm: calculateFrameRadiusKm(framedTeachers) }}
         markers={[originMarker, ...groups.map(buildPriceMarker)]}
         bottomInset={CARDS_HEIGHT}
+        onSpanChange={setSpanDegrees}
         onPress={Keyboard.dismiss}
         unavailableHint={t('search.map.useListInstead')}
       />
@@ -94,6 +99,7 @@ export function TeacherMap({ origin, query, subject, onShowList }: TeacherMapPro
           variant="secondary"
           isCompact
           requiresNetwork
+          icon="expand-outline"
           label={t('search.map.loadMore')}
           isLoading={query.isFetchingNextPage}
           onPress={showNextPage}
@@ -120,7 +126,7 @@ const useStyles = createThemedStyles((colors) => ({
   loadMoreButton: {
     position: 'absolute',
     top: SPACING.md,
-    alignSelf: 'center',
+    start: SPACING.md,
     backgroundColor: colors.background,
   },
   bottomLayer: { position: 'absolute', start: 0, end: 0, bottom: 0, pointerEvents: 'box-none' },

@@ -28,6 +28,7 @@ export function ExpandableText({ text }: { text: string }): ReactElement {
           {text}
         </Text>
         <Text
+          style={styles.text}
           numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}
           onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
         >
@@ -48,6 +49,7 @@ export function ExpandableText({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  text: { writingDirection: 'auto' },
   clip: { overflow: 'hidden' },
   measuredCopy: { position: 'absolute', start: 0, end: 0, opacity: 0 },
   toggle: { alignSelf: 'flex-start', justifyContent: 'flex-start', marginVertical: -SPACING.sm },

@@ -21,7 +21,7 @@ export function HeartButton({ teacher, ...buttonProps }: HeartButtonProps): Reac
   return (
     <IconButton
       icon={isFavourite ? 'heart' : 'heart-outline'}
-      color={isFavourite ? 'favourite' : 'text'}
+      color={isFavourite ? 'favourite' : 'textSecondary'}
       label={t(isFavourite ? 'teacher.favourites.remove' : 'teacher.favourites.add', { name })}
       requiresNetwork
       onPress={() => toggleFavourite(teacher)}

@@ -112,9 +112,9 @@ export function TeacherRowsSkeleton(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.divider },
-  nameRow: { paddingEnd: SPACING.xxl },
+  nameRow: { marginTop: -3, paddingEnd: SPACING.xxl },
   name: { flexShrink: 1 },
   offerRow: { justifyContent: 'space-between', columnGap: SPACING.xs, marginTop: 2 },
   heart: { position: 'absolute', top: SPACING.xs, end: -SPACING.sm },

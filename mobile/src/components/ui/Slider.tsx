@@ -16,7 +16,14 @@ export function Slider({ step = 1, ...props }: SliderProps): ReactElement {
   return (
     <Column>
       <Column style={styles.header}>
-        <SectionHeader title={props.label} action={<Stepper {...thumb} />} />
+        <SectionHeader
+          title={props.label}
+          action={
+            <Column>
+              <Stepper variant="pill" {...thumb} />
+            </Column>
+          }
+        />
       </Column>
       <SliderTrack min={props.min} max={props.max} step={step} thumbs={[thumb]} />
     </Column>

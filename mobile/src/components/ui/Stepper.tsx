@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+
+import { RADIUS, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
 
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
@@ -13,6 +15,8 @@ interface StepperProps {
   min: number;
   max: number;
   step?: number;
+  /** `pill` draws one outline around the buttons and the value, and fills the available width. */
+  variant?: 'separate' | 'pill';
   formatValue?: (value: number) => string;
   onChange: (value: number) => void;
 }
@@ -23,25 +27,33 @@ export function Stepper({
   min,
   max,
   step = 1,
+  variant = 'separate',
   formatValue = String,
   onChange,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const buttonVariant = variant === 'pill' ? 'plain' : 'outlined';
   return (
-    <Row gap="xs">
+    <Row style={styles[variant]}>
       <IconButton
         icon="remove"
-        variant="outlined"
+        variant={buttonVariant}
         label={t('common.actions.decrease', { label })}
         disabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <Text variant="bodyStrong" isCentered aria-live="polite" style={styles.value}>
+      <Text
+        variant="bodyStrong"
+        isCentered
+        aria-live="polite"
+        style={variant === 'pill' ? styles.pillValue : styles.value}
+      >
         {formatValue(value)}
       </Text>
       <IconButton
         icon="add"
-        variant="outlined"
+        variant={buttonVariant}
         label={t('common.actions.increase', { label })}
         disabled={value >= max}
         onPress={() => onChange(Math.min(max, value + step))}
@@ -50,6 +62,15 @@ export function Stepper({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  separate: { gap: SPACING.xs },
   value: { minWidth: 38 },
-});
+  pill: {
+    flexGrow: 1,
+    minWidth: 132,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.pill,
+  },
+  pillValue: { flexGrow: 1, marginHorizontal: -SPACING.sm, pointerEvents: 'none' },
+}));

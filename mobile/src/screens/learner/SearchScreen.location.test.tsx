@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import { buildTeacher } from '@test/fixtures/teachers';
@@ -79,6 +79,15 @@ describe('map', () => {
 
     expect(screen.getByText('Anan K.')).toBeOnTheScreen();
     expect(screen.getByText('Mei L.')).toBeOnTheScreen();
+  });
+
+  it('merges markers that would overlap after zooming out', async () => {
+    await renderSearch(teachers);
+    await pressControl('button', 'Map');
+
+    fireEvent(screen.getByTestId('map'), 'spanChange', 0.5);
+
+    expect(screen.getByRole('button', { name: '3 teachers, from ฿500 an hour' })).toBeOnTheScreen();
   });
 
   it('shows a message in a build without a map', async () => {

@@ -24,7 +24,7 @@ import type { ScreenProps } from '@/navigation/types';
 // The scroll offset at which the name below the avatar has left the screen.
 const NAME_HIDDEN_OFFSET = 144;
 
-function UnavailableProfile(): ReactElement {
+function UnavailableProfile({ onBack }: { onBack: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen statusBarColor="accentContainer">
@@ -34,13 +34,17 @@ function UnavailableProfile(): ReactElement {
           artwork="magnifier"
           title={t('teacher.profile.unavailableTitle')}
           message={t('teacher.profile.unavailableMessage')}
+          action={{ label: t('teacher.profile.goBack'), onPress: onBack }}
         />
       </ScrollContent>
     </Screen>
   );
 }
 
-export function TeacherProfileScreen({ route }: ScreenProps<'TeacherProfile'>): ReactElement {
+export function TeacherProfileScreen({
+  navigation,
+  route,
+}: ScreenProps<'TeacherProfile'>): ReactElement {
   const { teacherId, subject } = route.params;
   const { t } = useTranslation();
   const isOwnProfile = useCurrentUser().id === teacherId;
@@ -49,7 +53,9 @@ export function TeacherProfileScreen({ route }: ScreenProps<'TeacherProfile'>): 
   const [isNameHidden, setIsNameHidden] = useState(false);
   const [reportedReviewId, setReportedReviewId] = useState<string | null>(null);
 
-  if (getErrorCode(teacherQuery.error) === 'not_found') return <UnavailableProfile />;
+  if (getErrorCode(teacherQuery.error) === 'not_found') {
+    return <UnavailableProfile onBack={() => navigation.goBack()} />;
+  }
   return (
     <Screen statusBarColor="accentContainer">
       <ProfileBar teacher={teacherQuery.data} hasTitle={isNameHidden} hasActions={!isOwnProfile} />
