@@ -1,17 +1,14 @@
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 from datetime import timedelta
 
-import structlog
 from sqlmodel import col, select
 
 from app.bookings.locking import apply_user_deadlines
 from app.bookings.models import Booking, RescheduleRequest, RescheduleState
 from app.bookings.reminders import send_due_reminder
 from app.bookings.reschedules import lapse_overdue_reschedule
-from app.jobs import PeriodicJob
+from app.jobs import PeriodicJob, process_each_id
 from app.runtime import Runtime, Transaction
-
-logger = structlog.get_logger()
 
 
 async def expire_overdue_bookings(runtime: Runtime) -> None:
@@ -24,19 +21,6 @@ async def lapse_overdue_reschedules(runtime: Runtime) -> None:
 
 async def send_due_reminders(runtime: Runtime) -> None:
     await process_each_id(runtime, list_remindable_booking_ids, send_due_reminder)
-
-
-async def process_each_id(
-    runtime: Runtime,
-    list_ids: Callable[[Transaction], Sequence[str]],
-    operation: Callable[[Transaction, str], None],
-) -> None:
-    """Use one transaction for each id, so that a failing row does not block those after it."""
-    for row_id in dict.fromkeys(await runtime.run_transaction(list_ids)):
-        try:
-            await runtime.run_transaction(operation, row_id)
-        except Exception:
-            logger.exception("job_row_failed", operation=operation.__name__, row_id=row_id)
 
 
 def list_overdue_learner_ids(transaction: Transaction) -> Sequence[str]:

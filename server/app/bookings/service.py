@@ -12,7 +12,7 @@ from app.bookings.pricing import calculate_completion, calculate_full_refund
 from app.bookings.queries import ensure_party, get_own_booking
 from app.bookings.rules import get_advance_unlock_time, get_next_advance_status
 from app.bookings.transitions import Actor, change_status, ensure_transition_allowed, notify_parties
-from app.ledger.balances import MAX_CASH_DEBT_SATANG, get_debt_satang
+from app.ledger.balances import MAX_CASH_DEBT_SATANG, get_debt_satang, is_cash_blocked
 from app.notifications.kinds import NotificationKind
 from app.runtime import Transaction
 from app.teachers.models import TeacherProfile
@@ -98,7 +98,7 @@ def lock_open_request(
 
 def ensure_below_debt_limit(transaction: Transaction, teacher: User) -> None:
     debt_satang = get_debt_satang(transaction, teacher.id)
-    if debt_satang > MAX_CASH_DEBT_SATANG:
+    if is_cash_blocked(debt_satang):
         raise CashDebtLimitError(f"{debt_satang=} is above {MAX_CASH_DEBT_SATANG=}")
 
 

@@ -10,25 +10,37 @@ from app.runtime import Transaction
 MAX_CASH_DEBT_SATANG = 200_000
 
 
+def calculate_debt_satang(balance_satang: int) -> int:
+    return max(-balance_satang, 0)
+
+
+def calculate_spendable_satang(balance_satang: int, pending_satang: int) -> int:
+    return max(balance_satang - pending_satang, 0)
+
+
+def is_cash_blocked(debt_satang: int) -> bool:
+    return debt_satang > MAX_CASH_DEBT_SATANG
+
+
 def get_balance_satang(transaction: Transaction, user_id: str) -> int:
     statement = select(Wallet.balance_satang).where(Wallet.user_id == user_id)
     return transaction.session.exec(statement).first() or 0
 
 
 def get_debt_satang(transaction: Transaction, user_id: str) -> int:
-    return max(-get_balance_satang(transaction, user_id), 0)
+    return calculate_debt_satang(get_balance_satang(transaction, user_id))
 
 
 def get_spendable_satang(transaction: Transaction, user_id: str) -> int:
     """Return the balance less the pending earnings, or zero if that is negative."""
-    pending_satang = (
+    pending_sum = (
         select(func.coalesce(func.sum(EarningHold.amount_satang), 0))
         .where(build_pending_condition(transaction, user_id))
         .scalar_subquery()
     )
-    statement = select(col(Wallet.balance_satang) - pending_satang).where(Wallet.user_id == user_id)
-    spendable_satang = transaction.session.exec(statement).first() or 0
-    return max(int(spendable_satang), 0)
+    statement = select(Wallet.balance_satang, pending_sum).where(Wallet.user_id == user_id)
+    balance_satang, pending_satang = transaction.session.exec(statement).first() or (0, 0)
+    return calculate_spendable_satang(balance_satang, int(pending_satang))
 
 
 def list_pending_earnings(transaction: Transaction, user_id: str) -> list[EarningHold]:

@@ -5,10 +5,9 @@ from datetime import datetime, timedelta
 from sqlmodel import col, select
 
 from app.bookings.escrow import hold_earning
-from app.bookings.jobs import process_each_id
 from app.bookings.locking import lock_request
 from app.bookings.models import SLOT_HOLDING_STATUSES, Booking
-from app.jobs import PeriodicJob
+from app.jobs import PeriodicJob, process_each_id
 from app.reports.models import Report, ReportCategory, ReportTargetKind
 from app.runtime import Runtime, Transaction
 

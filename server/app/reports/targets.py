@@ -43,7 +43,6 @@ def lock_report_target(
 
 def get_own_message(transaction: Transaction, user: User, message_id: str) -> Message:
     """Return a message of one of the user's conversations."""
-    is_same_conversation = col(ConversationMember.conversation_id) == Message.conversation_id
     message = transaction.session.exec(
         select(Message)
         .join(

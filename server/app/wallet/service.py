@@ -4,7 +4,7 @@ from sqlmodel import case, col, desc, select
 
 from app.bookings.locking import apply_user_deadlines
 from app.bookings.models import Booking
-from app.ledger.balances import MAX_CASH_DEBT_SATANG, get_balance_satang, list_pending_earnings
+from app.ledger import balances
 from app.ledger.models import WalletTxn
 from app.pagination import Page, PageOrder, fetch_page
 from app.runtime import Transaction
@@ -27,20 +27,20 @@ NEWEST_FIRST = PageOrder(col(WalletTxn.created_at), col(WalletTxn.id), descendin
 
 def get_wallet_summary(transaction: Transaction, user_id: str) -> WalletSummary:
     apply_user_deadlines(transaction, user_id)
-    balance_satang = get_balance_satang(transaction, user_id)
-    holds = list_pending_earnings(transaction, user_id)
+    balance_satang = balances.get_balance_satang(transaction, user_id)
+    holds = balances.list_pending_earnings(transaction, user_id)
     pending_satang = sum(hold.amount_satang for hold in holds)
-    debt_satang = max(-balance_satang, 0)
+    debt_satang = balances.calculate_debt_satang(balance_satang)
     last_bank_account, in_review_satang = load_withdrawal_overview(transaction, user_id)
     return WalletSummary(
         balance_satang=balance_satang,
-        spendable_satang=max(balance_satang - pending_satang, 0),
+        spendable_satang=balances.calculate_spendable_satang(balance_satang, pending_satang),
         pending_satang=pending_satang,
         pending_earnings=[PendingEarning.model_validate(hold) for hold in holds],
         withdrawals_in_review_satang=in_review_satang,
         debt_satang=debt_satang,
-        max_cash_debt_satang=MAX_CASH_DEBT_SATANG,
-        is_cash_blocked=debt_satang > MAX_CASH_DEBT_SATANG,
+        max_cash_debt_satang=balances.MAX_CASH_DEBT_SATANG,
+        is_cash_blocked=balances.is_cash_blocked(debt_satang),
         min_withdrawal_satang=MIN_WITHDRAWAL_SATANG,
         last_bank_account=last_bank_account,
     )

@@ -5,9 +5,13 @@ from functools import partial
 
 import pytest
 
+from app.bookings.input_schemas import BookingInput
+from app.bookings.requests import create_booking
+from app.errors import UnauthenticatedError
+from app.users.service import get_user
 from tests.admin.helpers import suspend_user
 from tests.bookings import helpers as bookings
-from tests.helpers import read_json, run_in_parallel, run_periodic_jobs
+from tests.helpers import read_json, run_in_parallel, run_periodic_jobs, run_transaction
 from tests.money.helpers import Amounts, confirm_transfer, get_amounts
 from tests.reports.helpers import create_report, resolve_report
 from tests.wallet import helpers as wallet
@@ -63,7 +67,7 @@ def test_cancellations_by_both_parties_refund_once(client, learner, teacher):
     assert get_amounts(client, learner, teacher) == REFUNDED
 
 
-def test_payment_during_a_cancellation_reaches_the_wallet(client, learner, teacher, admin):
+def test_payment_during_a_suspension_reaches_the_wallet(client, learner, teacher, admin):
     booking = bookings.create_accepted_booking(client, learner, teacher)
     payment = read_json(bookings.open_payment(client, learner, booking))
 
@@ -135,3 +139,15 @@ def test_request_during_a_suspension_keeps_no_credit(
     )
 
     assert get_amounts(client, learner, teacher) == REFUNDED
+
+
+def test_learner_suspended_after_authentication_cannot_request(client, learner, teacher, admin):
+    body = BookingInput(**bookings.build_booking_input(teacher, expectedTotalSatang=60_000))
+
+    def request_across_suspension(transaction):
+        authenticated_learner = get_user(transaction, learner.id)
+        suspend_user(client, admin, learner)
+        create_booking(transaction, authenticated_learner, body, "request-1")
+
+    with pytest.raises(UnauthenticatedError):
+        run_transaction(client, request_across_suspension)
