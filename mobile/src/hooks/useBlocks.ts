@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
-import { listBlockedUsers, unblockUser, type UserSummary } from '@/api/generated';
+import { blockUser, listBlockedUsers, unblockUser, type UserSummary } from '@/api/generated';
 
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
@@ -11,11 +11,18 @@ export function useBlockedUsersQuery(): PagedQuery<UserSummary> {
   });
 }
 
-export function useUnblockUserMutation(): UseMutationResult<unknown, Error, string> {
+type BlockMutation = UseMutationResult<unknown, Error, string>;
+
+function useBlockChangeMutation(mutationFn: (userId: string) => Promise<unknown>): BlockMutation {
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (userId) => unblockUser({ path: { userId } }),
-    // A block changes conversations, profiles and the actions of bookings.
-    onSuccess: () => void queryClient.invalidateQueries(),
-  });
+  // A block changes conversations, profiles and the actions of bookings.
+  return useMutation({ mutationFn, onSuccess: () => void queryClient.invalidateQueries() });
+}
+
+export function useBlockUserMutation(): BlockMutation {
+  return useBlockChangeMutation((userId) => blockUser({ path: { userId } }));
+}
+
+export function useUnblockUserMutation(): BlockMutation {
+  return useBlockChangeMutation((userId) => unblockUser({ path: { userId } }));
 }
