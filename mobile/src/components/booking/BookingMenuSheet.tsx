@@ -10,7 +10,7 @@ import { getBookingStage, getOtherParty, isActionAllowed } from '@/utils/booking
 
 import { AddToCalendarRow } from './AddToCalendarRow';
 
-export type BookingMenuItem = 'reschedule' | 'cancelLesson' | 'cancelSeries';
+export type BookingMenuItem = 'reschedule' | 'report' | 'cancelLesson' | 'cancelSeries';
 
 interface BookingMenuSheetProps {
   booking: BookingDetail;
@@ -61,6 +61,14 @@ export function BookingMenuSheet({
         title={t('booking.menu.help')}
         onPress={() => navigation.navigate('Help')}
       />
+      {isActionAllowed(booking, 'report_problem') && (
+        <ListRow
+          icon="flag-outline"
+          title={t('booking.menu.report')}
+          requiresNetwork
+          onPress={() => onSelect('report')}
+        />
+      )}
       {isActionAllowed(booking, 'cancel') && (
         <ListRow
           icon="close-circle-outline"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { BookingDetail } from '@/api/generated';
 import { ReviewSheet } from '@/components/review/ReviewSheet';
+import { ReportSheet } from '@/components/safety/ReportSheet';
 
 import { type BookingMenuItem, BookingMenuSheet } from './BookingMenuSheet';
 import { CancellationSheet } from './CancellationSheet';
@@ -25,6 +26,8 @@ export function BookingSheet({ name, booking, onOpen, onClose }: BookingSheetPro
       return <ReviewSheet booking={booking} onClose={onClose} />;
     case 'reschedule':
       return <RescheduleSheet booking={booking} onClose={onClose} />;
+    case 'report':
+      return <ReportSheet targetKind="booking" targetId={booking.id} onClose={onClose} />;
     case 'cancelLesson':
       return <CancellationSheet booking={booking} scope="lesson" onClose={onClose} />;
     case 'cancelSeries':
