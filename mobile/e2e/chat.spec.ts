@@ -1,0 +1,104 @@
+import { expect } from '@playwright/test';
+
+import { openThread, restartOffline, sendMessage, waitForStoredCache } from './support/chat';
+import { test } from './support/fixtures';
+import { chooseFile, PHOTO_FILE } from './support/media';
+import { findText, openScreen, openTab, pressButton } from './support/pageActions';
+
+/** Opens the same thread on a learner's and a teacher's phone. */
+async function openBothThreads({ server, openApp }, teacherOptions) {
+  const learner = await server.createUser();
+  const teacher = await server.createTeacher(teacherOptions);
+  const learnerPage = await openApp(learner);
+  const teacherPage = await openApp(teacher);
+  const conversation = await openThread(learnerPage, server, learner, teacher);
+  await openScreen(teacherPage, 'ChatThread', { conversationId: conversation.id });
+  return { learner, learnerPage, teacherPage };
+}
+
+test('a Thai message reaches an English speaker translated, with its original', async ({
+  server,
+  openApp,
+}) => {
+  const { learnerPage, teacherPage } = await openBothThreads(
+    { server, openApp },
+    { language: 'th' },
+  );
+
+  await teacherPage.getByRole('textbox', { name: 'ข้อความ' }).fill('มาถึงแล้ว');
+  await pressButton(teacherPage, 'ส่ง');
+
+  await expect(findText(learnerPage, 'I have arrived')).toBeVisible();
+  await expect(findText(learnerPage, 'Translated')).toBeVisible();
+  await pressButton(learnerPage, 'Show original');
+  await expect(findText(learnerPage, 'มาถึงแล้ว')).toBeVisible();
+});
+
+test('messages queued offline survive a restart and arrive once each, in order', async ({
+  server,
+  openApp,
+}) => {
+  const { learnerPage, teacherPage } = await openBothThreads({ server, openApp });
+  await sendMessage(learnerPage, 'Hello Ploy');
+  await waitForStoredCache(learnerPage, '"lastMessage"');
+  const restoreNetwork = await restartOffline(learnerPage);
+  await openTab(learnerPage, 'Chat');
+  await findText(learnerPage, 'You: Hello Ploy').click();
+  await expect(findText(learnerPage, /^Hello Ploy$/)).toBeVisible();
+  for (const text of ['Queued 1', 'Queued 2', 'Queued 3']) await sendMessage(learnerPage, text);
+  await expect(findText(learnerPage, 'Sending')).toHaveCount(3);
+
+  await learnerPage.goto('/');
+  await expect(findText(learnerPage, /^Offline/)).toBeVisible();
+  restoreNetwork();
+
+  await expect(findText(teacherPage, /^Queued \d$/)).toHaveCount(3);
+  // The inverted list has its newest message first in the document.
+  await expect(findText(teacherPage, /^Queued \d$/)).toHaveText([
+    'Queued 3',
+    'Queued 2',
+    'Queued 1',
+  ]);
+});
+
+test('a photo arrives', async ({ server, openApp }) => {
+  const { learnerPage, teacherPage } = await openBothThreads({ server, openApp });
+
+  await pressButton(learnerPage, 'Send a photo or video');
+  await chooseFile(learnerPage, 'Choose from library', PHOTO_FILE);
+
+  const image = teacherPage.getByRole('button', { name: 'Photo', exact: true }).locator('img');
+  await expect.poll(() => image.evaluate((element) => element.naturalWidth)).toBeGreaterThan(0);
+});
+
+test("a message and its read mark appear on the sender's second device", async ({
+  server,
+  openApp,
+}) => {
+  const { learner, learnerPage } = await openBothThreads({ server, openApp });
+  const secondPage = await openApp(learner);
+  await openTab(secondPage, 'Chat');
+
+  await sendMessage(learnerPage, 'Hello Ploy');
+
+  await findText(secondPage, 'You: Hello Ploy').click();
+  await expect(secondPage.getByRole('img', { name: 'Read', exact: true })).toBeVisible();
+});
+
+test('the history pages back to its first message', async ({ server, openApp }) => {
+  const learner = await server.createUser();
+  const page = await openApp(learner);
+  await openThread(page, server, learner, await server.createTeacher());
+  for (let number = 1; number <= 55; number += 1) await sendMessage(page, `Text ${number}`);
+  await expect(findText(page, 'Sending')).toHaveCount(0);
+  const secondPage = await openApp(learner);
+  await openTab(secondPage, 'Chat');
+  await findText(secondPage, 'You: Text 55').click();
+  await expect(findText(secondPage, /^Text 55$/)).toBeInViewport();
+
+  await secondPage.getByTestId('message-list').hover();
+  await expect(async () => {
+    await secondPage.mouse.wheel(0, -1000);
+    await expect(findText(secondPage, /^Text 1$/)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+});

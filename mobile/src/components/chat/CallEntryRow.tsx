@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CallEntry } from '@/api/generated';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { getCallTitle } from '@/utils/messages';
+import { formatMinutesAndSeconds } from '@/utils/numberFormatters';
+import { joinDetails } from '@/utils/text';
+
+interface CallEntryRowProps {
+  call: CallEntry;
+  createdAt: string;
+  isOwn: boolean;
+}
+
+export function CallEntryRow({ call, createdAt, isOwn }: CallEntryRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const styles = useStyles();
+  const { kind, outcome, durationSeconds } = call;
+  const isMissed = call.isMissed && !isOwn;
+  const details = joinDetails(
+    outcome !== 'completed' && !isMissed && t(`chat.calls.outcomes.${outcome}`),
+    durationSeconds !== null && formatMinutesAndSeconds(durationSeconds),
+  );
+
+  return (
+    <Row accessible gap="md" style={[styles.entry, isOwn && styles.own]}>
+      <Column style={[styles.icon, isMissed && styles.missedIcon]}>
+        <Icon
+          name={kind === 'video' ? 'videocam' : 'call'}
+          size={18}
+          color={isMissed ? 'error' : 'accentText'}
+        />
+      </Column>
+      <Column style={styles.texts}>
+        <Text variant="control">{getCallTitle(call, isOwn)}</Text>
+        {details ? (
+          <Text variant="caption" color="textSecondary">
+            {details}
+          </Text>
+        ) : null}
+      </Column>
+      <Text variant="caption" color="textSecondary">
+        {formatTime(createdAt)}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  entry: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    padding: SPACING.sm,
+    paddingEnd: SPACING.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.lg,
+  },
+  own: { alignSelf: 'flex-end' },
+  icon: { padding: 9, borderRadius: RADIUS.pill, backgroundColor: colors.accentContainer },
+  missedIcon: { backgroundColor: colors.errorContainer },
+  texts: { flexShrink: 1 },
+}));

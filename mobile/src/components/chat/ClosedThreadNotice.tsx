@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ConversationDetail } from '@/api/generated';
+import { Button } from '@/components/ui/Button';
+import { Footer } from '@/components/ui/Footer';
+import { Notice } from '@/components/ui/Notice';
+import { useUnblockUserMutation } from '@/hooks/useBlocks';
+import { getFirstName } from '@/utils/text';
+
+interface ClosedThreadNoticeProps {
+  conversation: ConversationDetail;
+}
+
+type ClosureReason = 'inactive' | 'blockedByMe' | 'blockedByOther';
+
+function getClosureReason({ otherUser, isBlockedByMe }: ConversationDetail): ClosureReason {
+  if (!otherUser.isActive) return 'inactive';
+  return isBlockedByMe ? 'blockedByMe' : 'blockedByOther';
+}
+
+/** Replaces the composer when the user cannot send messages. */
+export function ClosedThreadNotice({ conversation }: ClosedThreadNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  const unblockMutation = useUnblockUserMutation();
+  const { otherUser } = conversation;
+  const reason = getClosureReason(conversation);
+
+  return (
+    <Footer>
+      <Notice
+        tone="neutral"
+        icon="ban-outline"
+        message={t(`chat.closed.${reason}`, { name: getFirstName(otherUser) })}
+      />
+      {reason === 'blockedByMe' && (
+        <Button
+          variant="secondary"
+          requiresNetwork
+          label={t('chat.closed.unblock')}
+          isLoading={unblockMutation.isPending}
+          onPress={() => unblockMutation.mutate(otherUser.id)}
+        />
+      )}
+    </Footer>
+  );
+}

@@ -1,0 +1,95 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Portal } from 'react-native-paper';
+
+import type { LocalFile } from '@/adapters/mediaPicker';
+import type { ConversationDetail } from '@/api/generated';
+import { MediaSourceSheet } from '@/components/media/MediaSourceSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { setDraft, useDraft } from '@/store/drafts';
+import { enqueueMessage } from '@/store/outbox';
+
+import { ComposerInput } from './ComposerInput';
+import { SuggestedReplies } from './SuggestedReplies';
+
+const MAX_MESSAGE_LENGTH = 4000;
+const MAX_FILES_PER_PICK = 10;
+
+export function Composer({ conversation }: { conversation: ConversationDetail }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const draft = useDraft(conversation.id);
+  const [hasReplied, setHasReplied] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  const trimmedDraft = draft.trim();
+  const isTooLong = trimmedDraft.length > MAX_MESSAGE_LENGTH;
+  const lengthError = isTooLong ? t('common.tooLong', { limit: MAX_MESSAGE_LENGTH }) : undefined;
+  useAnnouncement(lengthError);
+
+  function sendText(text: string): void {
+    enqueueMessage(conversation.id, { text });
+    setDraft(conversation.id, '');
+    setHasReplied(true);
+  }
+
+  function sendFiles(files: LocalFile[]): void {
+    for (const file of files) enqueueMessage(conversation.id, { file });
+  }
+
+  return (
+    <>
+      {!hasReplied && draft === '' && (
+        <SuggestedReplies conversation={conversation} onSelect={sendText} />
+      )}
+      <Column gap="xs" style={styles.composer}>
+        {isTooLong && (
+          <Text variant="caption" color="error" isCentered>
+            {lengthError}
+          </Text>
+        )}
+        <Row style={styles.controls}>
+          <IconButton
+            icon="image-outline"
+            label={t('chat.composer.attach')}
+            onPress={() => setIsPickerOpen(true)}
+          />
+          <ComposerInput value={draft} onChangeText={(text) => setDraft(conversation.id, text)} />
+          <IconButton
+            icon="arrow-up"
+            variant="accent"
+            label={t('chat.composer.send')}
+            disabled={trimmedDraft === '' || isTooLong}
+            onPress={() => sendText(trimmedDraft)}
+          />
+        </Row>
+      </Column>
+      {isPickerOpen && (
+        <Portal>
+          <MediaSourceSheet
+            purpose="chat"
+            maxCount={MAX_FILES_PER_PICK}
+            onPick={sendFiles}
+            onClose={() => setIsPickerOpen(false)}
+          />
+        </Portal>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  composer: {
+    paddingVertical: 10,
+    paddingStart: SPACING.sm,
+    paddingEnd: SPACING.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  controls: { alignItems: 'flex-end' },
+}));

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { translateErrorCode } from '@/api/errors';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import {
+  type FailureCode,
+  type OutboxMessage,
+  removeOutboxMessage,
+  retryOutboxMessage,
+} from '@/store/outbox';
+
+import { Bubble } from './Bubble';
+import { OutboxStatus } from './MessageStatus';
+import { MessageTouchable } from './MessageTouchable';
+import { OutboxAttachment } from './OutboxAttachment';
+import { UserText } from './UserText';
+
+interface OutboxBubbleProps {
+  message: OutboxMessage;
+  onOpenOptions: () => void;
+}
+
+interface FailureActionsProps {
+  message: OutboxMessage;
+  failureCode: FailureCode;
+}
+
+function FailureActions({ message, failureCode }: FailureActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const reason =
+    failureCode === 'upload_failed'
+      ? t('chat.message.uploadFailed')
+      : translateErrorCode(failureCode);
+  useAnnouncement(reason);
+
+  return (
+    <Column style={styles.failure}>
+      <Text variant="caption" color="error">
+        {reason}
+      </Text>
+      <Row gap="lg" isWrapping>
+        <Button
+          variant="link"
+          isCompact
+          label={t('common.actions.delete')}
+          onPress={() => removeOutboxMessage(message.clientMessageId)}
+        />
+        <Button
+          variant="link"
+          isCompact
+          label={t('common.actions.retry')}
+          onPress={() => retryOutboxMessage(message)}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+export function OutboxBubble({ message, onOpenOptions }: OutboxBubbleProps): ReactElement {
+  const { file, text, failureCode } = message;
+  return (
+    <>
+      <Bubble isOwn media={file && <OutboxAttachment message={message} file={file} />}>
+        {text ? (
+          <MessageTouchable onOpenOptions={onOpenOptions}>
+            <UserText text={text} color="onOwnMessage" />
+          </MessageTouchable>
+        ) : null}
+        <OutboxStatus hasFailed={failureCode !== null} color="onOwnMessage" />
+      </Bubble>
+      {failureCode && <FailureActions message={message} failureCode={failureCode} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: {
+    alignSelf: 'flex-end',
+    alignItems: 'flex-end',
+    maxWidth: '86%',
+    marginTop: SPACING.xs,
+  },
+});

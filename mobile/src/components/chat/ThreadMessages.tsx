@@ -1,0 +1,62 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Portal } from 'react-native-paper';
+
+import type { ChatMessage, ConversationDetail } from '@/api/generated';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Column } from '@/components/ui/Stack';
+import { useOutboxMessages, useReadReceipt } from '@/hooks/useMessages';
+import type { PagedQuery } from '@/hooks/usePagedQuery';
+import { listThreadMessages, type ThreadMessage } from '@/utils/messages';
+import { getFirstName } from '@/utils/text';
+
+import { MessageList } from './MessageList';
+import { MessageOptionsSheet } from './MessageOptionsSheet';
+import { ThreadSkeleton } from './ThreadSkeleton';
+
+interface ThreadMessagesProps {
+  conversation: ConversationDetail;
+  query: PagedQuery<ChatMessage>;
+}
+
+/** The stored and the queued messages. The queued ones show even if the history cannot load. */
+export function ThreadMessages({ conversation, query }: ThreadMessagesProps): ReactElement {
+  const { t } = useTranslation();
+  const [selectedMessage, setSelectedMessage] = useState<ThreadMessage | null>(null);
+  const outboxMessages = useOutboxMessages(conversation.id);
+  const messages = listThreadMessages(query.data ?? [], outboxMessages);
+  useReadReceipt(conversation, query.data);
+
+  return (
+    <Column isFlexible>
+      {messages.length > 0 ? (
+        <MessageList
+          conversation={conversation}
+          messages={messages}
+          query={query}
+          onOpenOptions={setSelectedMessage}
+        />
+      ) : (
+        <QueryContent query={query} skeleton={<ThreadSkeleton />}>
+          {() => (
+            // The screen already makes room for the keyboard.
+            <ScrollContent enabled={false}>
+              <EmptyState
+                artwork="wavingHand"
+                title={t('chat.thread.emptyTitle', { name: getFirstName(conversation.otherUser) })}
+                message={t('chat.thread.emptyMessage')}
+              />
+            </ScrollContent>
+          )}
+        </QueryContent>
+      )}
+      {selectedMessage && (
+        <Portal>
+          <MessageOptionsSheet message={selectedMessage} onClose={() => setSelectedMessage(null)} />
+        </Portal>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,38 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildLessonNote } from '@test/fixtures/notes';
+import { LEARNER, TEACHER } from '@test/fixtures/users';
+import { mockApi } from '@test/mockApi';
+import { advanceTime, getLastNavigation, renderScreen } from '@test/renderScreen';
+
+import { LessonNoteSection } from './LessonNoteSection';
+
+async function renderSection(user, bookingNote) {
+  mockApi.onGet('/bookings/booking-1/note').reply(200, bookingNote);
+  await renderScreen(() => <LessonNoteSection bookingId="booking-1" />, { user });
+  await advanceTime(1);
+}
+
+it('shows the learner nothing until there is a note', async () => {
+  await renderSection(LEARNER, { note: null, canEdit: false });
+
+  expect(screen.queryByText('Lesson note')).toBeNull();
+});
+
+it('leads the teacher to the editor', async () => {
+  await renderSection(TEACHER, { note: null, canEdit: true });
+
+  await userEvent.press(screen.getByText('Write a lesson note'));
+
+  expect(getLastNavigation()).toEqual({
+    name: 'LessonNoteEditor',
+    params: { bookingId: 'booking-1' },
+  });
+});
+
+it('shows the teacher what they wrote, with no badge', async () => {
+  await renderSection(TEACHER, { note: buildLessonNote(), canEdit: true });
+
+  expect(screen.getByText('สเกลซีเมเจอร์')).toBeOnTheScreen();
+  expect(screen.queryByText('Translated')).toBeNull();
+});

@@ -1,0 +1,61 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildLessonNote } from '@test/fixtures/notes';
+import { buildPage, mockApi, replyNever, replyWithError } from '@test/mockApi';
+import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
+
+import { LessonNotesScreen } from './LessonNotesScreen';
+
+async function renderNotes(notes) {
+  mockApi.onGet('/lesson-notes').reply(200, buildPage(notes));
+  await renderScreen(LessonNotesScreen);
+}
+
+it('shows a skeleton while the notes load', async () => {
+  mockApi.onGet('/lesson-notes').reply(replyNever);
+  await renderScreen(LessonNotesScreen);
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+it('explains lesson notes when there are none', async () => {
+  await renderNotes([]);
+
+  expect(await screen.findByText('No lesson notes yet')).toBeOnTheScreen();
+});
+
+it('offers Retry after a server error', async () => {
+  mockApi.onGet('/lesson-notes').reply(replyWithError(500, 'internal_error'));
+  await renderScreen(LessonNotesScreen);
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+it('switches a note to its original, also offline', async () => {
+  await renderNotes([buildLessonNote()]);
+  await screen.findByText('The C major scale');
+  disconnectNetwork();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Show original' }));
+
+  expect(screen.getByText('สเกลซีเมเจอร์')).toBeOnTheScreen();
+});
+
+it('shows the original with a badge when the translation failed', async () => {
+  const translation = { state: 'unavailable', coveredText: null, practiceText: null };
+  await renderNotes([buildLessonNote({ translation })]);
+
+  expect(await screen.findByText('ฝึกทุกวัน')).toBeOnTheScreen();
+  expect(screen.getByText('Translation unavailable')).toBeOnTheScreen();
+});
+
+it("opens a note's booking", async () => {
+  await renderNotes([buildLessonNote()]);
+
+  await userEvent.press(await screen.findByText('Piano with Ploy'));
+
+  expect(getLastNavigation()).toEqual({
+    name: 'BookingDetail',
+    params: { bookingId: 'booking-1' },
+  });
+});

@@ -1,0 +1,119 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { getAdapters } from '@/adapters/registry';
+import { buildLocalFile, buildPdf, buildPhoto } from '@test/fixtures/media';
+import { buildLessonNote } from '@test/fixtures/notes';
+import { TEACHER } from '@test/fixtures/users';
+import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
+import {
+  advanceTime,
+  disconnectNetwork,
+  getLastNavigation,
+  renderScreen,
+} from '@test/renderScreen';
+
+import { LessonNoteEditorScreen } from './LessonNoteEditorScreen';
+
+const NOTE_PATH = '/bookings/booking-1/note';
+
+async function renderEditor() {
+  await renderScreen(LessonNoteEditorScreen, { user: TEACHER, params: { bookingId: 'booking-1' } });
+  await advanceTime(1);
+}
+
+async function pressButton(name) {
+  await userEvent.press(screen.getByRole('button', { name }));
+  await advanceTime(1);
+}
+
+async function attachPhoto() {
+  getAdapters().mediaPicker.pickFiles.mockResolvedValue([buildLocalFile()]);
+  await pressButton('Add a photo, video or PDF');
+  await pressButton('Choose from library');
+}
+
+beforeEach(() => {
+  mockApi.onGet(NOTE_PATH).reply(200, { note: null, canEdit: true });
+  mockApi.onPut(NOTE_PATH).reply(200, { note: buildLessonNote(), canEdit: true });
+});
+
+it('shows a skeleton while the note loads', async () => {
+  mockApi.onGet(NOTE_PATH).reply(replyNever);
+  await renderEditor();
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+it('offers Retry when the note cannot load', async () => {
+  mockApi.onGet(NOTE_PATH).reply(replyWithError(500, 'internal_error'));
+  await renderEditor();
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+it('sends the text and the uploaded file, then closes', async () => {
+  mockApi.onPost('/media').reply(201, buildPhoto());
+  await renderEditor();
+  fireEvent.changeText(screen.getByLabelText('What to practise'), 'Bars 1 to 8');
+  await attachPhoto();
+
+  await pressButton('Send note');
+
+  expect(listRequests('put', NOTE_PATH)[0].body).toEqual({
+    coveredText: '',
+    practiceText: 'Bars 1 to 8',
+    fileKeys: ['photo-1'],
+  });
+  expect(getLastNavigation()).toBe('back');
+});
+
+it('removes an attachment and keeps the rest of the note', async () => {
+  const note = buildLessonNote({ attachments: [buildPdf(), buildPhoto()] });
+  mockApi.onGet(NOTE_PATH).reply(200, { note, canEdit: true });
+  await renderEditor();
+
+  await pressButton('Remove Diploma.pdf');
+  await pressButton('Save changes');
+
+  expect(listRequests('put', NOTE_PATH)[0].body).toEqual({
+    coveredText: 'สเกลซีเมเจอร์',
+    practiceText: 'ฝึกทุกวัน',
+    fileKeys: ['photo-1'],
+  });
+});
+
+it('refuses an empty note', async () => {
+  await renderEditor();
+
+  await pressButton('Send note');
+
+  expect(screen.getByText('Write something or add a file')).toBeOnTheScreen();
+});
+
+it('cannot be sent during an upload', async () => {
+  mockApi.onPost('/media').reply(replyNever);
+  await renderEditor();
+
+  await attachPhoto();
+
+  expect(screen.getByRole('button', { name: 'Send note' })).toBeDisabled();
+});
+
+it('keeps the text when saving fails', async () => {
+  mockApi.onPut(NOTE_PATH).reply(502);
+  await renderEditor();
+  fireEvent.changeText(screen.getByLabelText('What we covered'), 'Scales');
+
+  await pressButton('Send note');
+
+  expect(screen.getByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('What we covered')).toHaveDisplayValue('Scales');
+});
+
+it('cannot be sent offline', async () => {
+  await renderEditor();
+
+  disconnectNetwork();
+
+  expect(screen.getByRole('button', { name: 'Send note' })).toBeDisabled();
+});
