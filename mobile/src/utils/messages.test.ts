@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { i18n } from '@/locales/i18n';
 import { TRANSLATIONS } from '@/locales/translations';
 import {
   buildConversation,
@@ -23,7 +24,7 @@ it.each([
   ['Missed video call', { text: '', call: { kind: 'video', isMissed: true } }],
   ['This message was deleted', { text: '', isDeleted: true }],
 ])('previews a message as "%s"', (expectedPreview, overrides) => {
-  expect(getMessagePreview(buildMessage(1, overrides), LEARNER.id)).toBe(expectedPreview);
+  expect(getMessagePreview(buildMessage(1, overrides), LEARNER.id, i18n.t)).toBe(expectedPreview);
 });
 
 it('suggests "I have arrived" to a teacher only on the day of the lesson', () => {

@@ -1,5 +1,6 @@
+import type { TFunction } from 'i18next';
+
 import type { CallEntry, ChatMessage, ConversationDetail } from '@/api/generated';
-import { i18n } from '@/locales/i18n';
 import type { TRANSLATIONS } from '@/locales/translations';
 import type { OutboxMessage } from '@/store/outbox';
 
@@ -35,28 +36,28 @@ export function getSeparatorDate(
   return date;
 }
 
-export function getCallTitle(call: CallEntry, isOwn: boolean): string {
-  if (call.isMissed && !isOwn) return i18n.t(`chat.calls.missed.${call.kind}`);
-  return i18n.t(`chat.calls.kinds.${call.kind}`);
+export function getCallTitle(call: CallEntry, isOwn: boolean, t: TFunction): string {
+  if (call.isMissed && !isOwn) return t(`chat.calls.missed.${call.kind}`);
+  return t(`chat.calls.kinds.${call.kind}`);
 }
 
-function describeContent(message: ThreadMessage, isOwn: boolean): string {
+function describeContent(message: ThreadMessage, isOwn: boolean, t: TFunction): string {
   if (isOutboxMessage(message)) {
-    return message.file ? i18n.t(`media.kinds.${message.file.kind}`) : message.text;
+    return message.file ? t(`media.kinds.${message.file.kind}`) : message.text;
   }
-  if (message.attachment && !message.text) return i18n.t(`media.kinds.${message.attachment.kind}`);
+  if (message.attachment && !message.text) return t(`media.kinds.${message.attachment.kind}`);
   return isOwn ? message.text : (message.translation.text ?? message.text);
 }
 
 /** Returns the line that stands for `message` in the chat list of the user `userId`. */
-export function getMessagePreview(message: ThreadMessage, userId: string): string {
+export function getMessagePreview(message: ThreadMessage, userId: string, t: TFunction): string {
   const isOwn = isOutboxMessage(message) || message.senderId === userId;
   if (!isOutboxMessage(message)) {
-    if (message.call) return getCallTitle(message.call, isOwn);
-    if (message.isDeleted) return i18n.t('chat.message.deleted');
+    if (message.call) return getCallTitle(message.call, isOwn, t);
+    if (message.isDeleted) return t('chat.message.deleted');
   }
-  const text = describeContent(message, isOwn).replace(/\s+/g, ' ');
-  return isOwn ? i18n.t('chat.list.ownMessage', { text }) : text;
+  const text = describeContent(message, isOwn, t).replace(/\s+/g, ' ');
+  return isOwn ? t('chat.list.ownMessage', { text }) : text;
 }
 
 export function listSuggestionNames(

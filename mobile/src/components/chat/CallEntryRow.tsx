@@ -39,7 +39,7 @@ export function CallEntryRow({ call, createdAt, isOwn }: CallEntryRowProps): Rea
         />
       </Column>
       <Column style={styles.texts}>
-        <Text variant="control">{getCallTitle(call, isOwn)}</Text>
+        <Text variant="control">{getCallTitle(call, isOwn, t)}</Text>
         {details ? (
           <Text variant="caption" color="textSecondary">
             {details}

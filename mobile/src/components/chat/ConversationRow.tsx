@@ -51,7 +51,7 @@ function PreviewLine({ conversation }: ConversationRowProps): ReactElement {
   const preview =
     draft && unreadCount === 0
       ? t('chat.list.draft', { text: draft })
-      : getMessagePreview(queuedMessage ?? lastMessage, userId);
+      : getMessagePreview(queuedMessage ?? lastMessage, userId, t);
 
   return (
     <Row gap="sm">

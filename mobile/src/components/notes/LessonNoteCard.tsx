@@ -9,19 +9,18 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { getLessonTitle } from '@/utils/bookings';
 
 import { LessonNoteContent } from './LessonNoteContent';
 
 export function LessonNoteCard({ note }: { note: LessonNoteDetail }): ReactElement {
   const navigation = useNavigation();
-  const { formatDateTime } = useFormatters();
+  const { formatDateTime, formatLessonTitle } = useFormatters();
 
   return (
     <Card style={styles.card}>
       <ListRow
         leading={<Avatar user={note.teacher} size={44} />}
-        title={getLessonTitle(note.subject, note.teacher)}
+        title={formatLessonTitle(note.subject, note.teacher)}
         subtitle={formatDateTime(note.lessonStartAt)}
         onPress={() => navigation.navigate('BookingDetail', { bookingId: note.bookingId })}
       />
