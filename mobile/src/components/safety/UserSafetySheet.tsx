@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { UserSummary } from '@/api/generated';
@@ -12,13 +12,19 @@ import { getDisplayName, getFirstName } from '@/utils/text';
 import { BookedLessons } from './BookedLessons';
 import { ReportSheet } from './ReportSheet';
 
-interface UserSafetySheetProps {
+interface UserSafetySheetProps extends PropsWithChildren {
   user: UserSummary;
   isBlocked: boolean;
   onClose: () => void;
 }
 
-export function UserSafetySheet({ user, isBlocked, onClose }: UserSafetySheetProps): ReactElement {
+/** `children` are further rows, above the sheet's own. */
+export function UserSafetySheet({
+  user,
+  isBlocked,
+  onClose,
+  children,
+}: UserSafetySheetProps): ReactElement {
   const { t } = useTranslation();
   const [isReporting, setIsReporting] = useState(false);
   const blockMutation = useBlockUserMutation();
@@ -51,6 +57,7 @@ export function UserSafetySheet({ user, isBlocked, onClose }: UserSafetySheetPro
       title={hasBlock ? t('safety.user.blocked', { name }) : getDisplayName(user)}
       onClose={onClose}
     >
+      {children}
       <ListRow
         icon="flag-outline"
         title={t('safety.user.report', { name })}
