@@ -1,0 +1,65 @@
+import {
+  type QueryClient,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  getWallet,
+  listWalletTransactions,
+  requestWithdrawal,
+  type WalletSummary,
+  type WalletTxnItem,
+  type WithdrawalInput,
+} from '@/api/generated';
+import { PERSISTED_QUERY } from '@/api/queryClient';
+
+import { useIdempotencyKeys } from './useIdempotencyKeys';
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { useSocketEvent } from './useSocketEvent';
+
+const WALLET_KEYS = {
+  all: ['wallet'],
+  summary: ['wallet', 'summary'],
+  transactions: ['wallet', 'transactions'],
+};
+
+export function invalidateWallet(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: WALLET_KEYS.all });
+}
+
+export function useWalletEvents(): void {
+  const queryClient = useQueryClient();
+  useSocketEvent('wallet.updated', () => void invalidateWallet(queryClient));
+}
+
+export function useWalletQuery(): UseQueryResult<WalletSummary> {
+  return useQuery({
+    ...PERSISTED_QUERY,
+    queryKey: WALLET_KEYS.summary,
+    queryFn: async ({ signal }) => (await getWallet({ signal })).data,
+  });
+}
+
+export function useWalletTransactionsQuery(): PagedQuery<WalletTxnItem> {
+  return usePagedQuery({
+    ...PERSISTED_QUERY,
+    queryKey: WALLET_KEYS.transactions,
+    fetchPage: (cursor, signal) => listWalletTransactions({ query: { cursor }, signal }),
+  });
+}
+
+export function useWithdrawalMutation(): UseMutationResult<unknown, Error, WithdrawalInput> {
+  const queryClient = useQueryClient();
+  const getIdempotencyKey = useIdempotencyKeys();
+  return useMutation({
+    mutationFn: (body) =>
+      requestWithdrawal({ body, headers: { 'Idempotency-Key': getIdempotencyKey(body) } }),
+    // A refusal can mean that the balance on screen is out of date.
+    onSettled: () => void invalidateWallet(queryClient),
+    meta: { hasInlineError: true },
+  });
+}

@@ -1,0 +1,61 @@
+import type { BankAccount, BankCode, WithdrawalInput } from '@/api/generated';
+import { ACCOUNT_NUMBER_LENGTH } from '@/constants/banks';
+
+import { parseAmount } from './amounts';
+import { normalizeDigits } from './digits';
+
+export interface WithdrawalFormValues {
+  bankCode: BankCode | null;
+  accountName: string;
+  accountNumber: string;
+  amount: string;
+}
+
+const NAME_TITLE = /^((mr|mrs|ms|miss)[.\s]|นางสาว|นาง|นาย|น\.ส\.)/;
+
+function normalizeAccountNumber(input: string): string {
+  return normalizeDigits(input).replace(/[\s.\-–]/g, '');
+}
+
+export function isValidAccountNumber(input: string): boolean {
+  const { min, max } = ACCOUNT_NUMBER_LENGTH;
+  const digits = normalizeAccountNumber(input);
+  return /^\d+$/.test(digits) && digits.length >= min && digits.length <= max;
+}
+
+/** Groups a ten-digit number as bank books print it: "123-4-56789-0". */
+export function formatAccountNumber(digits: string): string {
+  return digits.replace(/^(\d{3})(\d)(\d{5})(\d)$/, '$1-$2-$3-$4');
+}
+
+function normalizeName(name: string): string {
+  return name.trim().toLowerCase().replace(NAME_TITLE, '').replace(/[\s.]/g, '');
+}
+
+/** Ignores case, spacing and titles. An initial or another script counts as a difference. */
+export function isSameName(firstName: string, secondName: string): boolean {
+  return normalizeName(firstName) === normalizeName(secondName);
+}
+
+/** For an amount that its field has validated. */
+export function parseValidAmountSatang(input: string): number {
+  const amount = parseAmount(input);
+  if ('error' in amount) throw new Error(`input=${JSON.stringify(input)} is ${amount.error}`);
+  return amount.amountSatang;
+}
+
+export function buildWithdrawalDefaults(account: BankAccount | null): WithdrawalFormValues {
+  if (!account) return { bankCode: null, accountName: '', accountNumber: '', amount: '' };
+  return { ...account, accountNumber: formatAccountNumber(account.accountNumber), amount: '' };
+}
+
+/** For values that the form has validated. */
+export function buildWithdrawalInput(values: WithdrawalFormValues): WithdrawalInput {
+  if (values.bankCode === null) throw new Error('values.bankCode is null');
+  return {
+    bankCode: values.bankCode,
+    accountName: values.accountName.trim(),
+    accountNumber: normalizeAccountNumber(values.accountNumber),
+    amountSatang: parseValidAmountSatang(values.amount),
+  };
+}
