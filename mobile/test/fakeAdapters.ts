@@ -14,6 +14,12 @@ export function createFakeAdapters() {
     calendar: { requestPermission: jest.fn(async () => true), openEventEditor: jest.fn() },
     calls: createFakeCalls(),
     dateTimePicker: createFakeDateTimePicker(),
+    files: {
+      requestSavePermission: jest.fn(async () => true),
+      saveImage: jest.fn(),
+      shareImage: jest.fn(),
+      shareTextFile: jest.fn(),
+    },
     layoutDirection: { setDirection: jest.fn() },
     location: {
       getPermission: jest.fn(async () => 'granted'),

@@ -1,6 +1,7 @@
 import { nativeBackButton } from '@/adapters/backButton';
 import { nativeCamera } from '@/adapters/camera';
 import { nativeDateTimePicker } from '@/adapters/dateTimePicker';
+import { nativeFiles } from '@/adapters/files';
 import { nativeMediaPicker } from '@/adapters/mediaPicker';
 import type { DeviceAdapters } from '@/adapters/registry';
 import { nativeSecureStorage } from '@/adapters/secureStorage';
@@ -19,6 +20,7 @@ export const expoGoAdapters: DeviceAdapters = {
   calls: unavailableCalls,
   camera: nativeCamera,
   dateTimePicker: nativeDateTimePicker,
+  files: nativeFiles,
   layoutDirection: rootViewLayoutDirection,
   location: fixedLocation,
   map: drawnMap,

@@ -6,6 +6,7 @@ import { nativeVideo } from '@/adapters/video';
 
 import { browserBackButton } from '../fakes/browserBackButton';
 import { browserCalls } from '../fakes/browserCalls';
+import { browserDownloads } from '../fakes/browserDownloads';
 import { browserMediaPicker } from '../fakes/browserMediaPicker';
 import { browserNotifications } from '../fakes/browserNotifications';
 import { fixedLocation } from '../fakes/fixedLocation';
@@ -20,6 +21,7 @@ export const previewAdapters: DeviceAdapters = {
   calls: browserCalls,
   camera: nativeCamera,
   dateTimePicker: gridDateTimePicker,
+  files: browserDownloads,
   layoutDirection: rootViewLayoutDirection,
   location: fixedLocation,
   map: drawnMap,

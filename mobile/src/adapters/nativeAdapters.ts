@@ -3,6 +3,7 @@ import { nativeCalendar } from './calendar';
 import { nativeCalls } from './calls';
 import { nativeCamera } from './camera';
 import { nativeDateTimePicker } from './dateTimePicker';
+import { nativeFiles } from './files';
 import { nativeLayoutDirection } from './layoutDirection';
 import { nativeLocation } from './location';
 import { nativeMap } from './map';
@@ -18,6 +19,7 @@ export const nativeAdapters: DeviceAdapters = {
   calls: nativeCalls,
   camera: nativeCamera,
   dateTimePicker: nativeDateTimePicker,
+  files: nativeFiles,
   layoutDirection: nativeLayoutDirection,
   location: nativeLocation,
   map: nativeMap,

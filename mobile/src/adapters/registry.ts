@@ -3,6 +3,7 @@ import type { CalendarAdapter } from './calendar';
 import type { CallsAdapter } from './calls';
 import type { CameraAdapter } from './camera';
 import type { DateTimePickerAdapter } from './dateTimePicker';
+import type { FilesAdapter } from './files';
 import type { LayoutDirectionAdapter } from './layoutDirection';
 import type { LocationAdapter } from './location';
 import type { MapAdapter } from './map';
@@ -18,6 +19,7 @@ export interface DeviceAdapters {
   calls: CallsAdapter;
   camera: CameraAdapter;
   dateTimePicker: DateTimePickerAdapter;
+  files: FilesAdapter;
   layoutDirection: LayoutDirectionAdapter;
   location: LocationAdapter;
   map: MapAdapter;

@@ -8,6 +8,7 @@ import { useCallEvents } from '@/hooks/useCalls';
 import { useNotificationEvents } from '@/hooks/useNotificationEvents';
 import { useSessionSync } from '@/hooks/useSessionSync';
 import { useApplicationEvents } from '@/hooks/useTeacherApplication';
+import { useWalletEvents } from '@/hooks/useWallet';
 
 /** What runs for the whole signed-in session, whichever screen is open. */
 export function SessionEffects({ token }: { token: string }): ReactNode {
@@ -18,5 +19,6 @@ export function SessionEffects({ token }: { token: string }): ReactNode {
   useLessonNoteEvents();
   useCallEvents();
   useNotificationEvents();
+  useWalletEvents();
   return <NotificationBannerHost />;
 }
