@@ -29,6 +29,12 @@ async function openFirstMatch(page, { server, user }, isMatch) {
   await openScreen(page, 'BookingDetail', { bookingId: booking.id });
 }
 
+async function chooseNewTime(page) {
+  await chooseBookingMenuItem(page, 'Propose a new time');
+  const times = page.getByRole('radio', { name: ':' });
+  await times.first().click();
+}
+
 /** A case that opens the account's first matching booking, then calls `interact`. */
 function buildDetailCase(account, name, isMatch, interact) {
   return {
@@ -81,6 +87,11 @@ export const screenCases: ScreenCase[] = [
       await openFirstMatch(page, context, matchAction('regenerate'));
     },
   },
+  buildDetailCase(
+    'teacher',
+    'series-request',
+    (booking) => booking.status === 'requested' && isSeriesLesson(booking),
+  ),
   buildDetailCase('learner', 'completed', matchAction('review')),
   buildDetailCase('learner', 'reviewed', matchAction('edit_review'), (page) =>
     findText(page, 'Your review').scrollIntoViewIfNeeded(),
@@ -99,11 +110,10 @@ export const screenCases: ScreenCase[] = [
   buildDetailCase('learner', 'cancel-series', isSeriesLesson, (page) =>
     chooseBookingMenuItem(page, 'Cancel the remaining lessons'),
   ),
-  buildDetailCase('learner', 'reschedule', isSeriesLesson, async (page) => {
-    await chooseBookingMenuItem(page, 'Propose a new time');
-    await page
-      .getByRole('radio', { name: /^\d\d:\d\d$/ })
-      .first()
-      .click();
+  buildDetailCase('learner', 'reschedule', isSeriesLesson, chooseNewTime),
+  buildDetailCase('learner', 'proposal-sent', isSeriesLesson, async (page) => {
+    await chooseNewTime(page);
+    await page.getByRole('button', { name: /^Propose .*\d$/ }).click();
+    await findText(page, 'Withdraw proposal').waitFor();
   }),
 ];

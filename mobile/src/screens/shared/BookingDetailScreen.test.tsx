@@ -130,6 +130,18 @@ describe('for the learner', () => {
     expect(await screen.findByText('Very patient')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Edit your review' })).toBeNull();
   });
+
+  it('shows that a reported problem is being looked into', async () => {
+    await renderBookingDetail(buildBooking({ allowedActions: ['report_problem'] }));
+    await chooseMenuItem('Report a problem');
+    await userEvent.press(screen.getByText('The other person did not show up'));
+    mockApi.onPost('/reports').reply(201, {});
+    mockBooking(buildBooking({ hasOpenReport: true }));
+
+    await userEvent.press(screen.getByRole('button', { name: 'Send report' }));
+
+    expect(await screen.findByText(/Our team is looking into a problem/)).toBeOnTheScreen();
+  });
 });
 
 describe('for the teacher', () => {

@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { emitSocketEvent, openSocket } from '@test/FakeWebSocket';
 import { buildIncomingRequest, buildJob } from '@test/fixtures/bookings';
 import { TEACHER } from '@test/fixtures/users';
+import { buildWallet } from '@test/fixtures/wallet';
 import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
 import {
   advanceTime,
@@ -104,6 +105,15 @@ describe('earnings', () => {
     await pressButton('Wallet');
 
     expect(getLastNavigation().name).toBe('Wallet');
+  });
+
+  it('leads to the debt payment while cash bookings are blocked', async () => {
+    mockApi.onGet('/wallet').reply(200, buildWallet({ isCashBlocked: true, debtSatang: 210_000 }));
+    await renderDashboard();
+
+    await pressButton('Settle up');
+
+    expect(getLastNavigation().name).toBe('DebtPayment');
   });
 });
 

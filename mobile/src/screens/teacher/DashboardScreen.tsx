@@ -4,6 +4,7 @@ import { RefreshControl } from 'react-native';
 
 import { Agenda } from '@/components/dashboard/Agenda';
 import { DashboardHeader } from '@/components/dashboard/DashboardHeader';
+import { DebtWarning } from '@/components/dashboard/DebtWarning';
 import { EarningsCard, EarningsSkeleton } from '@/components/dashboard/EarningsCard';
 import { SetupChecklist } from '@/components/dashboard/SetupChecklist';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -40,6 +41,7 @@ export function DashboardScreen(): ReactElement {
         {(agenda) => (
           <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
             <Column gap="md">
+              <DebtWarning />
               <EarningsCard query={earningsQuery} />
               <SetupChecklist />
             </Column>
