@@ -1,12 +1,66 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
 
+import { CancellationRules } from '@/components/help/CancellationRules';
+import { HelpTopicSheet } from '@/components/help/HelpTopicSheet';
+import { OperatorLinks } from '@/components/help/OperatorLinks';
 import { Header } from '@/components/ui/Header';
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SectionHeader } from '@/components/ui/SectionLabel';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import type { HelpTopic } from '@/constants/helpTopics';
+import { SPACING } from '@/constants/theme';
+import { useServerConfigQuery } from '@/hooks/useServerConfig';
+
+const TOPIC_ROWS: { topic: HelpTopic; icon: IconName }[] = [
+  { topic: 'prices', icon: 'pricetag-outline' },
+  { topic: 'payments', icon: 'wallet-outline' },
+  { topic: 'safety', icon: 'shield-checkmark-outline' },
+  { topic: 'privacy', icon: 'lock-closed-outline' },
+  { topic: 'teaching', icon: 'musical-notes-outline' },
+];
 
 export function HelpScreen(): ReactElement {
+  const { t } = useTranslation();
+  const configQuery = useServerConfigQuery();
+  const [openTopic, setOpenTopic] = useState<HelpTopic | null>(null);
+
   return (
     <Screen>
-      <Header title="Help" />
+      <Header title={t('account.help.title')} />
+      <ScrollContent>
+        <CancellationRules />
+        <SectionHeader title={t('account.help.topicsTitle')} />
+        {TOPIC_ROWS.map(({ topic, icon }) => (
+          <ListRow
+            key={topic}
+            icon={icon}
+            title={t(`account.help.topics.${topic}`)}
+            onPress={() => setOpenTopic(topic)}
+          />
+        ))}
+        <View style={styles.fullWidth}>
+          <QueryContent query={configQuery} skeleton={<SkeletonRows rowCount={2} />}>
+            {({ termsUrl }) => <OperatorLinks termsUrl={termsUrl} />}
+          </QueryContent>
+        </View>
+      </ScrollContent>
+      {openTopic && (
+        <Portal>
+          <HelpTopicSheet topic={openTopic} onClose={() => setOpenTopic(null)} />
+        </Portal>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Each state of `QueryContent` adds the gutter itself.
+  fullWidth: { marginHorizontal: -SPACING.gutter },
+});

@@ -1,12 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { LanguageRow } from '@/components/account/LanguageRow';
+import { ModeSwitchCard } from '@/components/account/ModeSwitchCard';
+import { ProfileRow } from '@/components/account/ProfileRow';
+import { SignOutRow } from '@/components/account/SignOutRow';
+import { TeachingInvitationCard } from '@/components/account/TeachingInvitationCard';
+import { WalletRow } from '@/components/account/WalletRow';
+import { Badge } from '@/components/ui/Badge';
 import { TabHeader } from '@/components/ui/Header';
+import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useAppMode, useCurrentUser } from '@/hooks/useCurrentUser';
+import { useUnreadNotificationCount } from '@/hooks/useNotifications';
+
+function UnreadBadge(): ReactElement | null {
+  const { t } = useTranslation();
+  const count = useUnreadNotificationCount();
+  return count > 0 ? <Badge tone="accent" label={t('account.unread', { count })} /> : null;
+}
 
 export function MoreScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role } = useCurrentUser();
+  const mode = useAppMode();
+
   return (
     <Screen>
-      <TabHeader title="More" />
+      <TabHeader title={t('common.tabs.More')} />
+      <ScrollContent>
+        <ProfileRow />
+        {role === 'learner' ? <TeachingInvitationCard /> : <ModeSwitchCard />}
+        {mode !== 'staff' && <WalletRow />}
+        {mode === 'learning' && (
+          <>
+            <ListRow
+              icon="book-outline"
+              title={t('notes.list.title')}
+              onPress={() => navigation.navigate('LessonNotes')}
+            />
+            <ListRow
+              icon="location-outline"
+              title={t('addresses.title')}
+              onPress={() => navigation.navigate('SavedAddresses')}
+            />
+          </>
+        )}
+        {mode === 'teaching' && (
+          <>
+            <ListRow
+              icon="musical-notes-outline"
+              title={t('application.profile.title')}
+              onPress={() => navigation.navigate('TeacherProfileEditor')}
+            />
+            <ListRow
+              icon="images-outline"
+              title={t('application.portfolio.title')}
+              onPress={() => navigation.navigate('PortfolioEditor')}
+            />
+          </>
+        )}
+        <ListRow
+          icon="notifications-outline"
+          title={t('notifications.title')}
+          trailing={<UnreadBadge />}
+          onPress={() => navigation.navigate('Notifications')}
+        />
+        <LanguageRow />
+        <ListRow
+          icon="shield-checkmark-outline"
+          title={t('account.privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <ListRow
+          icon="help-circle-outline"
+          title={t('account.help.link')}
+          onPress={() => navigation.navigate('Help')}
+        />
+        <SignOutRow />
+      </ScrollContent>
     </Screen>
   );
 }

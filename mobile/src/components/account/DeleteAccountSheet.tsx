@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorCode } from '@/api/errors';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { useDeleteAccountMutation } from '@/hooks/useAccount';
+
+import { DeletionRefusal, isDeletionRefusal } from './DeletionRefusal';
+
+export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const deleteMutation = useDeleteAccountMutation();
+  const errorCode = getErrorCode(deleteMutation.error);
+
+  if (isDeletionRefusal(errorCode)) {
+    return (
+      <Sheet title={t('account.deletion.refusedTitle')} onClose={onClose}>
+        <DeletionRefusal code={errorCode} />
+      </Sheet>
+    );
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={deleteMutation.error} />
+      <ButtonRow>
+        <Button variant="secondary" label={t('account.deletion.keep')} onPress={onClose} />
+        <Button
+          variant="danger"
+          label={t('account.deletion.confirm')}
+          requiresNetwork
+          isLoading={deleteMutation.isPending}
+          onPress={() => deleteMutation.mutate()}
+        />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Sheet
+      title={t('account.deletion.title')}
+      subtitle={t('account.deletion.hint')}
+      footer={footer}
+      onClose={onClose}
+    >
+      <ListRow
+        icon="trash-outline"
+        title={t('account.deletion.erasedTitle')}
+        subtitle={t('account.deletion.erased')}
+      />
+      <ListRow
+        icon="receipt-outline"
+        title={t('account.deletion.keptTitle')}
+        subtitle={t('account.deletion.kept')}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from '@/components/ui/FormTextField';
+
+const MAX_NAME_LENGTH = 80;
+const LETTER_OR_DIGIT = /[\p{Letter}\p{Number}]/u;
+
+export function NameField({ control }: { control: Control<{ name: string }> }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FormTextField
+      control={control}
+      name="name"
+      rules={{
+        required: t('account.name.required'),
+        pattern: { value: LETTER_OR_DIGIT, message: t('account.name.needsLetter') },
+        maxLength: {
+          value: MAX_NAME_LENGTH,
+          message: t('common.tooLong', { limit: MAX_NAME_LENGTH }),
+        },
+      }}
+      label={t('account.name.label')}
+      hint={t('account.name.hint')}
+      autoComplete="name"
+      autoCapitalize="words"
+      autoCorrect={false}
+      returnKeyType="done"
+    />
+  );
+}

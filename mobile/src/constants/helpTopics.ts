@@ -1,0 +1,10 @@
+/** The articles of each topic, as keys under `account.help.articles`. */
+export const HELP_ARTICLES = {
+  prices: ['total', 'requests', 'reschedule'],
+  payments: ['promptPay', 'cash', 'wallet'],
+  teaching: ['earnings', 'cashFees'],
+  safety: ['approval', 'reports', 'blocks'],
+  privacy: ['contactDetails', 'address', 'documents', 'data'],
+} as const;
+
+export type HelpTopic = keyof typeof HELP_ARTICLES;

@@ -1,0 +1,44 @@
+// This metadata accepts only mobile numbers: a landline cannot receive a code.
+import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+
+import { normalizeDigits } from './digits';
+
+type IdentifierProblem = 'empty' | 'invalidEmail' | 'invalidPhone';
+type ParsedIdentifier = { identifier: string } | { problem: IdentifierProblem };
+
+const EMAIL_ADDRESS = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
+const EMAIL_CHARACTER = /[@\p{Letter}]/u;
+// A number copied from a contact or a chat is wrapped in invisible direction marks.
+const FORMAT_CHARACTERS = /\p{Format}/gu;
+
+function parseEmailAddress(text: string): ParsedIdentifier {
+  if (!EMAIL_ADDRESS.test(text)) return { problem: 'invalidEmail' };
+  return { identifier: text.toLowerCase() };
+}
+
+function parsePhoneNumber(text: string): ParsedIdentifier {
+  // Thailand's exit codes have three digits, so the library would read 0066 as 006 and then 6.
+  const phoneNumber = parsePhoneNumberFromString(text.replace(/^\(?(00|\+)/, '+'), {
+    defaultCountry: 'TH',
+    extract: false,
+  });
+  return phoneNumber?.isValid() ? { identifier: phoneNumber.number } : { problem: 'invalidPhone' };
+}
+
+/** Converts typed text to a lower-case e-mail address or an E.164 phone number. */
+export function parseIdentifier(
+  typedText: string,
+  { allowsPhone }: { allowsPhone: boolean },
+): ParsedIdentifier {
+  // NFKC converts the full-width letters and symbols of Chinese and Japanese keyboards.
+  const text = normalizeDigits(typedText.normalize('NFKC')).replace(FORMAT_CHARACTERS, '').trim();
+  if (text === '') return { problem: 'empty' };
+  if (!allowsPhone || EMAIL_CHARACTER.test(text)) return parseEmailAddress(text);
+  return parsePhoneNumber(text);
+}
+
+/** Returns "+66 81 234 5678", with no-break spaces. An e-mail address is returned as it is. */
+export function formatIdentifier(identifier: string): string {
+  const phoneNumber = parsePhoneNumberFromString(identifier, { extract: false });
+  return phoneNumber?.formatInternational().replaceAll(' ', '\u00A0') ?? identifier;
+}
