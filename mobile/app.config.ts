@@ -1,5 +1,18 @@
 import type { ExpoConfig } from 'expo/config';
 
+import permissionPrompts from './assets/permission-prompts.json';
+
+const APPLICATION_ID = 'com.jangwa.app';
+
+// Expo evaluates this file in Node, where the theme module and its native imports cannot load.
+const ACCENT_COLOR = '#32BCAD';
+const ICON_BACKGROUND_COLOR = '#0F1419';
+const LIGHT_BACKGROUND_COLOR = '#FFFFFF';
+const DARK_BACKGROUND_COLOR = '#0B0F12';
+
+// Android only: iOS uses Apple Maps, which needs no key.
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+
 const config: ExpoConfig = {
   name: 'Jangwa',
   slug: 'jangwa',
@@ -8,7 +21,78 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  primaryColor: ACCENT_COLOR,
+  locales: permissionPrompts,
   experiments: { reactCompiler: true },
+  extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: {
+      // The plugins keep a prompt that is already set.
+      ...permissionPrompts.en.ios,
+      // A call continues while the screen is locked.
+      UIBackgroundModes: ['audio'],
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: ICON_BACKGROUND_COLOR,
+    },
+    // Libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.READ_CALENDAR',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CALENDAR',
+    ],
+  },
+  // An option set to `false` removes a permission that its plugin adds by default.
+  plugins: [
+    '@config-plugins/react-native-webrtc',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-calendar',
+      // The system's event editor needs a permission only on iOS 16.
+      { writeOnlyAccess: true, writeOnlyCalendarPermission: false, remindersPermission: false },
+    ],
+    ['expo-camera', { barcodeScannerEnabled: false }],
+    'expo-document-picker',
+    'expo-font',
+    'expo-image',
+    'expo-image-picker',
+    // With `supportsRTL` set, iOS would override the direction of the user's chosen language.
+    'expo-localization',
+    [
+      'expo-location',
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-media-library', { granularPermissions: [] }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR, defaultChannel: 'default' }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-sharing',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: LIGHT_BACKGROUND_COLOR,
+        dark: { image: './assets/splash-icon.png', backgroundColor: DARK_BACKGROUND_COLOR },
+      },
+    ],
+    'expo-status-bar',
+    'expo-video',
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+  ],
 };
 
 export default config;
