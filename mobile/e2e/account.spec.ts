@@ -1,0 +1,122 @@
+import { expect } from '@playwright/test';
+
+import { buildWrongCode, enterCode, requestCode, signIn, signOut } from './support/auth';
+import { requestBooking } from './support/bookings';
+import { test } from './support/fixtures';
+import { findText, openTab, pressButton } from './support/pageActions';
+
+function readStorage(page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
+
+async function confirmDeletion(page) {
+  await openTab(page, 'More');
+  await pressButton(page, 'Privacy and account');
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await pressButton(page, 'Delete for good');
+}
+
+test('a new user signs up by phone and is still signed in after a restart', async ({ server, openApp }) => {
+  const page = await openApp();
+  await signIn(page, server, '081-234-5678');
+  await page.getByLabel('Your name').fill('Mali');
+  await pressButton(page, 'Find a teacher');
+  await expect(page.getByRole('tab', { name: 'Search' })).toBeVisible();
+
+  await page.goto('/');
+
+  await openTab(page, 'More');
+  await page.getByRole('button', { name: 'Mali' }).click();
+  await expect(findText(page, '+66 81 234 5678')).toBeVisible();
+});
+
+test('a wrong code is refused, and the right one still works', async ({ server, openApp }) => {
+  const page = await openApp();
+  const code = await requestCode(page, server, 'mali@example.com');
+
+  await enterCode(page, buildWrongCode(code));
+  await expect(findText(page, 'That code is not right')).toBeVisible();
+
+  await enterCode(page, code);
+  await expect(findText(page, 'Welcome to Jangwa')).toBeVisible();
+});
+
+test('choosing to teach opens the application until the user leaves it', async ({ server, openApp }) => {
+  const page = await openApp();
+  await signIn(page, server, 'tawan@example.com');
+  await page.getByLabel('Your name').fill('Tawan');
+  await page.getByRole('radio', { name: 'I want to teach' }).click();
+
+  await pressButton(page, 'Start my application');
+  await expect(findText(page, 'Become a teacher')).toBeVisible();
+
+  await page.goto('/');
+  await expect(findText(page, 'Become a teacher')).toBeVisible();
+
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('tab', { name: 'Search' })).toBeVisible();
+  await page.goto('/');
+  await openTab(page, 'More');
+  await expect(findText(page, 'Teach on Jangwa')).toBeVisible();
+});
+
+test("an account never sees the previous account's cache", async ({ server, openApp }) => {
+  const learner = await server.createUser();
+  await requestBooking(server, { learner, teacher: await server.createTeacher() });
+  const page = await openApp(learner);
+  await openTab(page, 'Bookings');
+  await expect.poll(() => readStorage(page)).toContain('Ploy S.');
+
+  await signOut(page);
+  await signIn(page, server, 'mali@example.com');
+  expect(await readStorage(page)).not.toContain('Ploy S.');
+
+  // With no response, the list can show only cached rows.
+  await page.route(/\/bookings\?/, () => new Promise(() => {}));
+  await page.getByLabel('Your name').fill('Mali');
+  await pressButton(page, 'Find a teacher');
+  await openTab(page, 'Bookings');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await expect(findText(page, 'Piano with Ploy')).toHaveCount(0);
+});
+
+test('an offline sign-out revokes the session when the network returns', async ({ server, openApp }) => {
+  const user = await server.createUser();
+  const page = await openApp(user);
+  await page.context().setOffline(true);
+  await signOut(page);
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+
+  await page.context().setOffline(false);
+
+  await expect(() => expect(server.callApi('GET', '/me', { user })).rejects.toThrow('401')).toPass({ timeout: 15_000 });
+});
+
+test('deleting the account returns to sign-in', async ({ server, openApp }) => {
+  const page = await openApp(await server.createUser());
+
+  await confirmDeletion(page);
+
+  await expect(findText(page, 'Your account has been deleted')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+});
+
+test('a refused deletion leads to the open booking', async ({ server, openApp }) => {
+  const learner = await server.createUser();
+  await requestBooking(server, { learner, teacher: await server.createTeacher() });
+  const page = await openApp(learner);
+  await confirmDeletion(page);
+
+  await pressButton(page, 'See my bookings');
+
+  await expect(findText(page, 'Piano with Ploy')).toBeVisible();
+});
+
+test('a test login signs in with one tap', async ({ server, openApp }) => {
+  await server.resetData({ seed: true });
+  const page = await openApp();
+
+  await page.getByRole('button', { name: /^Teacher:/ }).click();
+
+  await expect(page.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
+});

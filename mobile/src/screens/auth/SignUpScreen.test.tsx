@@ -1,0 +1,90 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { getAdapters } from '@/adapters/registry';
+import { useOnboardingStore } from '@/store/onboarding';
+import { getSessionToken, useSessionStore } from '@/store/session';
+import { LEARNER } from '@test/fixtures/users';
+import { listRequests, mockApi, replyWithError } from '@test/mockApi';
+import { disconnectNetwork, renderScreen } from '@test/renderScreen';
+
+import { SignUpScreen } from './SignUpScreen';
+
+function enterName(name) {
+  return userEvent.paste(screen.getByLabelText('Your name'), name);
+}
+
+function pressButton(name) {
+  return userEvent.press(screen.getByRole('button', { name }));
+}
+
+async function selectLanguage(name) {
+  await pressButton('Language: English');
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
+beforeEach(async () => {
+  mockApi.onPatch('/me').reply(({ data }) => [200, { ...LEARNER, ...JSON.parse(data) }]);
+  await renderScreen(SignUpScreen, { user: { ...LEARNER, name: '' } });
+});
+
+it('saves the name and the language', async () => {
+  await enterName('มะลิ');
+  await selectLanguage('ไทย');
+
+  await pressButton('ค้นหาครู');
+
+  expect(listRequests('patch', '/me')).toMatchObject([{ body: { name: 'มะลิ', language: 'th' } }]);
+});
+
+it('selects learning by default', () => {
+  expect(screen.getByRole('radio', { name: 'I want to learn' })).toBeChecked();
+});
+
+it.each([
+  ['', 'Enter your name'],
+  [' 🎹 ', 'Your name needs at least one letter'],
+  ['a'.repeat(81), 'Too long. The character limit is 80.'],
+])('refuses the name %j', async (name, expectedMessage) => {
+  await enterName(name);
+
+  await pressButton('Find a teacher');
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('saves the name and the role before Arabic restarts the app', async () => {
+  const statesAtRestart = [];
+  getAdapters().layoutDirection.setDirection.mockImplementation((direction) => {
+    const { name } = useSessionStore.getState().session.user;
+    statesAtRestart.push({ direction, name, ...useOnboardingStore.getState() });
+  });
+  await enterName('Layla');
+  await userEvent.press(screen.getByRole('radio', { name: 'I want to teach' }));
+  await selectLanguage('العربية');
+
+  await pressButton('Start my application');
+
+  expect(statesAtRestart).toEqual([{ direction: 'rtl', name: 'Layla', opensApplication: true }]);
+});
+
+it('keeps the name when saving fails', async () => {
+  mockApi.onPatch('/me').reply(replyWithError(500, 'internal_error'));
+  await enterName('Mali');
+
+  await pressButton('Find a teacher');
+
+  expect(await screen.findByText(/Something went wrong on our side/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Mali');
+});
+
+it('disables the submit button while offline', () => {
+  disconnectNetwork();
+
+  expect(screen.getByRole('button', { name: 'Find a teacher' })).toBeDisabled();
+});
+
+it('ends the session on going back', async () => {
+  await pressButton('Back to sign-in');
+
+  expect(getSessionToken()).toBeUndefined();
+});

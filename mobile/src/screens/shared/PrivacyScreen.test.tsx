@@ -1,0 +1,93 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { getAdapters } from '@/adapters/registry';
+import { getSessionToken } from '@/store/session';
+import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
+import { disconnectNetwork, renderScreen } from '@test/renderScreen';
+
+import { PrivacyScreen } from './PrivacyScreen';
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function confirmDeletion() {
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
+}
+
+beforeEach(async () => {
+  mockApi.onGet('/config').reply(200, { supportEmail: 'help@example.com' });
+  await renderScreen(PrivacyScreen);
+});
+
+it.each(['Export my data', 'Delete my account'])('disables %j while offline', (name) => {
+  disconnectNetwork();
+
+  expect(screen.getByRole('button', { name })).toBeDisabled();
+});
+
+describe('export', () => {
+  it('shares the data as a dated JSON file', async () => {
+    mockApi.onGet('/me/export').reply(200, { bookings: [] });
+
+    await pressButton('Export my data');
+
+    expect(getAdapters().files.shareTextFile).toHaveBeenCalledWith({
+      name: 'jangwa-data-2027-02-26.json',
+      mimeType: 'application/json',
+      text: '{\n  "bookings": []\n}',
+    });
+  });
+
+  it('shows progress', async () => {
+    mockApi.onGet('/me/export').reply(replyNever);
+
+    await pressButton('Export my data');
+
+    expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  it('reports a failure', async () => {
+    mockApi.onGet('/me/export').reply(replyWithError(500, 'internal_error'));
+
+    await pressButton('Export my data');
+
+    expect(await screen.findByText(/Something went wrong on our side/)).toBeOnTheScreen();
+  });
+});
+
+describe('deletion', () => {
+  it('sends nothing when the user keeps the account', async () => {
+    await pressButton('Delete my account');
+
+    await pressButton('Keep account');
+
+    expect(listRequests('delete', '/me')).toEqual([]);
+  });
+
+  it('ends the session', async () => {
+    mockApi.onDelete('/me').reply(204);
+
+    await confirmDeletion();
+
+    expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
+    expect(getSessionToken()).toBeUndefined();
+  });
+
+  it.each([
+    ['account_has_open_lesson', /upcoming lesson or request/, 'See my bookings'],
+    ['account_has_open_report', /still looking into a problem/, 'Contact us'],
+    ['account_has_pending_withdrawal', /withdrawal is still in review/, 'Open wallet'],
+    ['account_has_balance', /wallet still holds money/, 'Open wallet'],
+    ['account_has_balance', /under ฿100 cannot be withdrawn/, 'Contact us'],
+    ['account_has_debt', /still owe fees/, 'Open wallet'],
+  ])('answers %s with %s and the button %j', async (code, expectedReason, expectedButton) => {
+    mockApi.onDelete('/me').reply(replyWithError(409, code));
+
+    await confirmDeletion();
+
+    expect(await screen.findByText(expectedReason)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: expectedButton })).toBeOnTheScreen();
+  });
+});
