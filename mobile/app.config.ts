@@ -77,7 +77,10 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-media-library', { granularPermissions: [] }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR, defaultChannel: 'default' }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: ACCENT_COLOR, defaultChannel: 'default' },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-sharing',
     [

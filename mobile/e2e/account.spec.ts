@@ -16,7 +16,10 @@ async function confirmDeletion(page) {
   await pressButton(page, 'Delete for good');
 }
 
-test('a new user signs up by phone and is still signed in after a restart', async ({ server, openApp }) => {
+test('a new user signs up by phone and is still signed in after a restart', async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp();
   await signIn(page, server, '081-234-5678');
   await page.getByLabel('Your name').fill('Mali');
@@ -41,7 +44,10 @@ test('a wrong code is refused, and the right one still works', async ({ server, 
   await expect(findText(page, 'Welcome to Jangwa')).toBeVisible();
 });
 
-test('choosing to teach opens the application until the user leaves it', async ({ server, openApp }) => {
+test('choosing to teach opens the application until the user leaves it', async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp();
   await signIn(page, server, 'tawan@example.com');
   await page.getByLabel('Your name').fill('Tawan');
@@ -80,7 +86,10 @@ test("an account never sees the previous account's cache", async ({ server, open
   await expect(findText(page, 'Piano with Ploy')).toHaveCount(0);
 });
 
-test('an offline sign-out revokes the session when the network returns', async ({ server, openApp }) => {
+test('an offline sign-out revokes the session when the network returns', async ({
+  server,
+  openApp,
+}) => {
   const user = await server.createUser();
   const page = await openApp(user);
   await page.context().setOffline(true);
@@ -89,7 +98,9 @@ test('an offline sign-out revokes the session when the network returns', async (
 
   await page.context().setOffline(false);
 
-  await expect(() => expect(server.callApi('GET', '/me', { user })).rejects.toThrow('401')).toPass({ timeout: 15_000 });
+  await expect(() => expect(server.callApi('GET', '/me', { user })).rejects.toThrow('401')).toPass({
+    timeout: 15_000,
+  });
 });
 
 test('deleting the account returns to sign-in', async ({ server, openApp }) => {

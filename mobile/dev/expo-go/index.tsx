@@ -8,11 +8,14 @@ import { configureApp } from '@/configureApp';
 import { buildDevApiUrl } from '../devServer';
 import { expoGoAdapters } from './expoGoAdapters';
 import { DirectionRoot } from '../fakes/rootViewLayoutDirection';
+import { SignInShortcuts } from '../sign-in/SignInShortcuts';
 
 function ExpoGoApp(): ReactElement {
   return (
     <DirectionRoot>
-      <App />
+      <App>
+        <SignInShortcuts />
+      </App>
     </DirectionRoot>
   );
 }

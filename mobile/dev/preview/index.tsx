@@ -9,11 +9,14 @@ import { setLanguage } from '@/store/language';
 import { buildDevApiUrl } from '../devServer';
 import { previewAdapters } from './previewAdapters';
 import { DirectionRoot } from '../fakes/rootViewLayoutDirection';
+import { SignInShortcuts } from '../sign-in/SignInShortcuts';
 
 function PreviewApp(): ReactElement {
   return (
     <DirectionRoot>
-      <App />
+      <App>
+        <SignInShortcuts />
+      </App>
     </DirectionRoot>
   );
 }

@@ -96,7 +96,12 @@ export const screenCases: ScreenCase[] = [
       await findText(page, 'See my bookings').waitFor();
     },
   },
-  { name: 'help', account: 'signedOut', hasVariants: true, open: (page) => pressButton(page, 'Help and terms') },
+  {
+    name: 'help',
+    account: 'signedOut',
+    hasVariants: true,
+    open: (page) => pressButton(page, 'Help and terms'),
+  },
   {
     name: 'help-topic',
     account: 'signedOut',

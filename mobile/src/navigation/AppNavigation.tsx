@@ -5,6 +5,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { OverlayHost } from '@/components/app/OverlayHost';
 import { SessionEffects } from '@/components/app/SessionEffects';
 import { NAVIGATION_THEMES } from '@/constants/theme';
+import { useSessionRevocation } from '@/hooks/useAuth';
 import { useConnectivityMonitor } from '@/hooks/useConnectivityMonitor';
 import { useDirection } from '@/hooks/useDirection';
 import { useThemeScheme } from '@/hooks/useTheme';
@@ -23,6 +24,7 @@ export function AppNavigation({ session, children }: AppNavigationProps): ReactE
   const direction = useDirection();
   const isRestoringCache = useIsRestoring();
   useConnectivityMonitor();
+  useSessionRevocation();
 
   // Waiting avoids a flash of skeletons before the cached data.
   if (isRestoringCache) return null;

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { useAppMode } from '@/hooks/useCurrentUser';
+import { useTeacherOnboarding } from '@/hooks/useTeacherOnboarding';
 import { AdminHomeScreen } from '@/screens/admin/AdminHomeScreen';
 import { AdminLookupScreen } from '@/screens/admin/AdminLookupScreen';
 import { LedgerScreen } from '@/screens/admin/LedgerScreen';
@@ -20,6 +21,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   const mode = useAppMode();
+  useTeacherOnboarding();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {mode === 'learning' && (

@@ -21,7 +21,7 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   SignIn: undefined;
-  VerifyCode: { identifier: string };
+  VerifyCode: { identifier: string; resendAt: number };
   SignUp: undefined;
 
   Help: undefined;

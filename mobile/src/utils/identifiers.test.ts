@@ -15,15 +15,21 @@ describe('parseIdentifier', () => {
     '＋６６８１２３４５６７８',
     '\u202A+66\u00A081\u2011234\u20115678\u202C',
   ])('converts %j to E.164', (typedText) => {
-    expect(parseIdentifier(typedText, { allowsPhone: true })).toEqual({ identifier: '+66812345678' });
+    expect(parseIdentifier(typedText, { allowsPhone: true })).toEqual({
+      identifier: '+66812345678',
+    });
   });
 
   it.each(['+49 1512 3456789', '0049 1512 3456789'])('keeps the country of %j', (typedText) => {
-    expect(parseIdentifier(typedText, { allowsPhone: true })).toEqual({ identifier: '+4915123456789' });
+    expect(parseIdentifier(typedText, { allowsPhone: true })).toEqual({
+      identifier: '+4915123456789',
+    });
   });
 
   it.each([' Hana@Example.COM ', 'ｈａｎａ＠example.com'])('normalises %j', (typedText) => {
-    expect(parseIdentifier(typedText, { allowsPhone: true })).toEqual({ identifier: 'hana@example.com' });
+    expect(parseIdentifier(typedText, { allowsPhone: true })).toEqual({
+      identifier: 'hana@example.com',
+    });
   });
 
   it.each([
@@ -38,7 +44,9 @@ describe('parseIdentifier', () => {
   });
 
   it('expects an e-mail address when phones are not allowed', () => {
-    expect(parseIdentifier('0812345678', { allowsPhone: false })).toEqual({ problem: 'invalidEmail' });
+    expect(parseIdentifier('0812345678', { allowsPhone: false })).toEqual({
+      problem: 'invalidEmail',
+    });
   });
 });
 

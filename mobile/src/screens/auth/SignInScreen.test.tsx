@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { listRequests, mockApi, replyNever } from '@test/mockApi';
 import { getLastNavigation, renderScreen } from '@test/renderScreen';
+import { fillField, pressButton } from '@test/userActions';
 
 import { SignInScreen } from './SignInScreen';
 
@@ -13,8 +14,8 @@ function renderSignIn(signInMethods = ['email', 'phone']) {
 }
 
 async function submitIdentifier(typedText) {
-  await userEvent.paste(screen.getByLabelText('Phone number or e-mail'), typedText);
-  await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await fillField('Phone number or e-mail', typedText);
+  await pressButton('Send code');
 }
 
 beforeEach(() => {
@@ -36,7 +37,10 @@ it('opens the code screen once the code is sent', async () => {
 
   await submitIdentifier('Hana@example.com');
 
-  expect(getLastNavigation()).toMatchObject({ name: 'VerifyCode', params: { identifier: 'hana@example.com' } });
+  expect(getLastNavigation()).toMatchObject({
+    name: 'VerifyCode',
+    params: { identifier: 'hana@example.com' },
+  });
 });
 
 it('explains an incomplete number without sending it', async () => {
@@ -59,7 +63,7 @@ it('sends one request for two presses', async () => {
   await renderSignIn();
   await submitIdentifier('hana@example.com');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await pressButton('Send code');
 
   expect(listRequests('post', '/auth/request-code')).toHaveLength(1);
 });
@@ -71,7 +75,7 @@ it('retries on demand after showing Offline', async () => {
   await screen.findByText('Offline. Check your connection and try again.');
   mockApi.onPost('/auth/request-code').reply(200, { resendAfterSeconds: 30 });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(getLastNavigation().name).toBe('VerifyCode');
 });
@@ -90,7 +94,7 @@ it('lets a rate-limited user enter the code already sent', async () => {
   await renderSignIn();
   await submitIdentifier('hana@example.com');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'I already have a code' }));
+  await pressButton('I already have a code');
 
   expect(getLastNavigation().name).toBe('VerifyCode');
 });
@@ -98,7 +102,7 @@ it('lets a rate-limited user enter the code already sent', async () => {
 it('changes the language before sign-in', async () => {
   await renderSignIn();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Language: English' }));
+  await pressButton('Language: English');
   await userEvent.press(await screen.findByRole('radio', { name: 'ไทย' }));
 
   expect(await screen.findByRole('button', { name: 'ส่งรหัส' })).toBeOnTheScreen();

@@ -6,16 +6,9 @@ import { getSessionToken, useSessionStore } from '@/store/session';
 import { LEARNER } from '@test/fixtures/users';
 import { listRequests, mockApi, replyWithError } from '@test/mockApi';
 import { disconnectNetwork, renderScreen } from '@test/renderScreen';
+import { fillField, pressButton } from '@test/userActions';
 
 import { SignUpScreen } from './SignUpScreen';
-
-function enterName(name) {
-  return userEvent.paste(screen.getByLabelText('Your name'), name);
-}
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 async function selectLanguage(name) {
   await pressButton('Language: English');
@@ -28,7 +21,7 @@ beforeEach(async () => {
 });
 
 it('saves the name and the language', async () => {
-  await enterName('มะลิ');
+  await fillField('Your name', 'มะลิ');
   await selectLanguage('ไทย');
 
   await pressButton('ค้นหาครู');
@@ -45,7 +38,7 @@ it.each([
   [' 🎹 ', 'Your name needs at least one letter'],
   ['a'.repeat(81), 'Too long. The character limit is 80.'],
 ])('refuses the name %j', async (name, expectedMessage) => {
-  await enterName(name);
+  await fillField('Your name', name);
 
   await pressButton('Find a teacher');
 
@@ -58,7 +51,7 @@ it('saves the name and the role before Arabic restarts the app', async () => {
     const { name } = useSessionStore.getState().session.user;
     statesAtRestart.push({ direction, name, ...useOnboardingStore.getState() });
   });
-  await enterName('Layla');
+  await fillField('Your name', 'Layla');
   await userEvent.press(screen.getByRole('radio', { name: 'I want to teach' }));
   await selectLanguage('العربية');
 
@@ -69,7 +62,7 @@ it('saves the name and the role before Arabic restarts the app', async () => {
 
 it('keeps the name when saving fails', async () => {
   mockApi.onPatch('/me').reply(replyWithError(500, 'internal_error'));
-  await enterName('Mali');
+  await fillField('Your name', 'Mali');
 
   await pressButton('Find a teacher');
 

@@ -1,9 +1,10 @@
-import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getSessionToken } from '@/store/session';
 import { LEARNER } from '@test/fixtures/users';
 import { listRequests, mockApi, replyWithError } from '@test/mockApi';
 import { advanceTime, renderScreen } from '@test/renderScreen';
+import { fillField, pressButton } from '@test/userActions';
 
 import { VerifyCodeScreen } from './VerifyCodeScreen';
 
@@ -12,14 +13,9 @@ function renderVerifyCode() {
   return renderScreen(VerifyCodeScreen, { user: null, params });
 }
 
-async function enterCode(text) {
-  await fireEventAsync.changeText(screen.getByLabelText('6-digit code'), text);
-  await advanceTime(0);
-}
-
 async function pressResend() {
   await advanceTime(30_000);
-  await userEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
+  await pressButton('Send a new code');
 }
 
 beforeEach(() => {
@@ -35,7 +31,7 @@ it('names the destination of the code', async () => {
 it('submits a pasted code without a press', async () => {
   await renderVerifyCode();
 
-  await enterCode('012 345');
+  await fillField('6-digit code', '012 345');
 
   expect(listRequests('post', '/auth/verify')).toMatchObject([
     { body: { identifier: '+66812345678', code: '012345' } },
@@ -45,7 +41,7 @@ it('submits a pasted code without a press', async () => {
 it('does not submit five digits', async () => {
   await renderVerifyCode();
 
-  await enterCode('01234');
+  await fillField('6-digit code', '01234');
 
   expect(listRequests('post', '/auth/verify')).toEqual([]);
 });
@@ -53,7 +49,7 @@ it('does not submit five digits', async () => {
 it('starts the session with the right code', async () => {
   await renderVerifyCode();
 
-  await enterCode('012345');
+  await fillField('6-digit code', '012345');
 
   expect(getSessionToken()).toBe('new-token');
 });
@@ -62,7 +58,7 @@ it('explains a wrong code and empties the boxes', async () => {
   mockApi.onPost('/auth/verify').reply(replyWithError(401, 'code_incorrect'));
   await renderVerifyCode();
 
-  await enterCode('999999');
+  await fillField('6-digit code', '999999');
 
   expect(await screen.findByText(/That code is not right/)).toBeOnTheScreen();
   expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
@@ -71,10 +67,10 @@ it('explains a wrong code and empties the boxes', async () => {
 it('keeps the code for Retry after a network error', async () => {
   mockApi.onPost('/auth/verify').networkError();
   await renderVerifyCode();
-  await enterCode('012345');
+  await fillField('6-digit code', '012345');
   mockApi.onPost('/auth/verify').reply(200, { token: 'new-token', user: LEARNER });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(getSessionToken()).toBe('new-token');
 });
@@ -97,7 +93,9 @@ it('restarts the countdown after sending a new code', async () => {
 });
 
 it('takes the countdown from Retry-After when rate limited', async () => {
-  mockApi.onPost('/auth/request-code').reply(429, { code: 'code_rate_limited' }, { 'retry-after': '1800' });
+  mockApi
+    .onPost('/auth/request-code')
+    .reply(429, { code: 'code_rate_limited' }, { 'retry-after': '1800' });
   await renderVerifyCode();
 
   await pressResend();

@@ -1,15 +1,16 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { useSessionStore } from '@/store/session';
 import { LEARNER } from '@test/fixtures/users';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
+import { fillField, pressButton } from '@test/userActions';
 
 import { EditProfileScreen } from './EditProfileScreen';
 
 async function saveName(name) {
-  await userEvent.paste(screen.getByLabelText('Your name'), name);
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await fillField('Your name', name);
+  await pressButton('Save');
 }
 
 it('shows the phone number that signs in', async () => {

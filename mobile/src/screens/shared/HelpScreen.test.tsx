@@ -1,16 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { mockApi, replyNever, replyWithError } from '@test/mockApi';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { HelpScreen } from './HelpScreen';
 
 const CONFIG = { supportEmail: 'help@example.com', termsUrl: 'https://example.com/terms' };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 it('shows the cancellation rules while the contact details load', async () => {
   mockApi.onGet('/config').reply(replyNever);

@@ -5,12 +5,9 @@ import { getSessionToken } from '@/store/session';
 import { ADMIN, LEARNER, TEACHER } from '@test/fixtures/users';
 import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
 import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { MoreScreen } from './MoreScreen';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 beforeEach(() => {
   mockApi.onGet('/wallet').reply(200, { balanceSatang: 115_000 });

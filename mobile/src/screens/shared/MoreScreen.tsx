@@ -53,7 +53,7 @@ export function MoreScreen(): ReactElement {
           <>
             <ListRow
               icon="musical-notes-outline"
-              title={t('application.profile.title')}
+              title={t('application.editor.title')}
               onPress={() => navigation.navigate('TeacherProfileEditor')}
             />
             <ListRow

@@ -1,15 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import { getSessionToken } from '@/store/session';
 import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
 import { disconnectNetwork, renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { PrivacyScreen } from './PrivacyScreen';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function confirmDeletion() {
   await pressButton('Delete my account');

@@ -68,9 +68,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
       )}
       {openSheet === 'deletion' && (
         <Portal>
-          <DeleteAccountSheet
-            onClose={() => setOpenSheet(null)}
-          />
+          <DeleteAccountSheet onClose={() => setOpenSheet(null)} />
         </Portal>
       )}
     </Screen>
