@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { findText, openScreen, pressButton } from '../support/pageActions';
+import { findText, openScreen, pressButton, waitForContent } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
 import { denyLocationPermission, typeSearchText } from '../support/search';
 
@@ -34,6 +34,8 @@ export const screenCases: ScreenCase[] = [
     account: 'newLearner',
     async open(page) {
       await pressButton(page, 'Map');
+      await pressButton(page, 'More teachers');
+      await waitForContent(page);
       await page
         .getByRole('button', { name: /^\d+ teachers/ })
         .first()

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { BookingListItem, ReviewInput } from '@/api/generated';
 import { Avatar } from '@/components/ui/Avatar';
@@ -32,6 +33,8 @@ const MAX_TEXT_LENGTH = 1000;
 export function ReviewSheet({ booking, onClose }: ReviewSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  // On a small phone, the text field fits above the keyboard only without the teacher's picture.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const mode = booking.allowedActions.includes('edit_review') ? 'edit' : 'create';
   const reviewQuery = useBookingReviewQuery(booking.id, mode === 'edit');
   const saveMutation = useSaveReviewMutation(booking.id);
@@ -70,12 +73,14 @@ export function ReviewSheet({ booking, onClose }: ReviewSheetProps): ReactElemen
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
     >
-      <Column gap="sm" style={styles.teacher}>
-        <Avatar user={booking.teacher} size={72} />
-        <Text variant="heading" isCentered>
-          {t('review.question', { name: getFirstName(booking.teacher) })}
-        </Text>
-      </Column>
+      {!isKeyboardVisible && (
+        <Column gap="sm" style={styles.teacher}>
+          <Avatar user={booking.teacher} size={72} />
+          <Text variant="heading" isCentered>
+            {t('review.question', { name: getFirstName(booking.teacher) })}
+          </Text>
+        </Column>
+      )}
       <QueryContent
         query={reviewQuery}
         skeleton={<SkeletonBlock height={250} borderRadius={RADIUS.lg} />}

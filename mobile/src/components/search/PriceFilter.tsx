@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { type SliderThumbProps, SliderTrack } from '@/components/ui/SliderTrack';
@@ -61,9 +62,17 @@ export function PriceFilter({ value, onChange }: PriceFilterProps): ReactElement
         thumbs={[lowerThumb, upperThumb]}
       />
       <Row gap="sm" isWrapping>
-        <Stepper variant="pill" {...lowerThumb} />
-        <Stepper variant="pill" {...upperThumb} />
+        <View style={styles.stepper}>
+          <Stepper variant="pill" {...lowerThumb} />
+        </View>
+        <View style={styles.stepper}>
+          <Stepper variant="pill" {...upperThumb} />
+        </View>
       </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  stepper: { flexGrow: 1, minWidth: '46%' },
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -33,17 +33,22 @@ export function FavouriteRow({ teacher }: { teacher: TeacherListItem }): ReactEl
   const isOffline = useIsOffline();
   const isRightToLeft = useDirection() === 'rtl';
   const toggleFavourite = useToggleFavourite();
+  const [isSwiping, setIsSwiping] = useState(false);
   const renderAction = (): ReactElement => <RemoveAction />;
   return (
     <Swipeable
       enabled={!isOffline}
       renderLeftActions={isRightToLeft ? renderAction : undefined}
       renderRightActions={isRightToLeft ? undefined : renderAction}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={() => toggleFavourite(teacher)}
       containerStyle={styles.container}
       childrenContainerStyle={styles.row}
     >
-      <TeacherRow teacher={teacher} />
+      <Column style={isSwiping && styles.swiping}>
+        <TeacherRow teacher={teacher} />
+      </Column>
     </Swipeable>
   );
 }
@@ -51,5 +56,7 @@ export function FavouriteRow({ teacher }: { teacher: TeacherListItem }): ReactEl
 const useStyles = createThemedStyles((colors) => ({
   container: { marginHorizontal: -SPACING.gutter, backgroundColor: colors.errorContainer },
   row: { paddingHorizontal: SPACING.gutter, backgroundColor: colors.background },
+  // Releasing a swipe must not count as a press on the row.
+  swiping: { pointerEvents: 'box-only' },
   action: { width: 140, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -66,7 +66,6 @@ const useStyles = createThemedStyles((colors) => ({
   separate: { gap: SPACING.xs },
   value: { minWidth: 38 },
   pill: {
-    flexGrow: 1,
     minWidth: 132,
     borderWidth: 1,
     borderColor: colors.outline,
