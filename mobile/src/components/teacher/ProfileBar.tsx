@@ -5,6 +5,7 @@ import { Portal } from 'react-native-paper';
 
 import { showError } from '@/api/errors';
 import type { TeacherDetail } from '@/api/generated';
+import { UserSafetySheet } from '@/components/safety/UserSafetySheet';
 import { BackButton } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
@@ -40,6 +41,21 @@ function ProfileActions({ teacher }: { teacher: TeacherDetail }): ReactElement {
         onPress={shareProfile}
       />
       <HeartButton variant="filled" teacher={teacher} />
+      <IconButton
+        variant="filled"
+        icon="ellipsis-horizontal"
+        label={t('teacher.profile.safety')}
+        onPress={() => setIsSafetySheetOpen(true)}
+      />
+      {isSafetySheetOpen && (
+        <Portal>
+          <UserSafetySheet
+            user={teacher}
+            isBlocked={teacher.isBlocked}
+            onClose={() => setIsSafetySheetOpen(false)}
+          />
+        </Portal>
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { Portal } from 'react-native-paper';
 
 import { getErrorCode } from '@/api/errors';
 import { ReviewRow } from '@/components/review/ReviewRow';
+import { ReportSheet } from '@/components/safety/ReportSheet';
 import { ProfileBar } from '@/components/teacher/ProfileBar';
 import { ProfileFooter } from '@/components/teacher/ProfileFooter';
 import { ProfileHero, ProfileSkeleton } from '@/components/teacher/ProfileHero';
@@ -86,6 +87,15 @@ export function TeacherProfileScreen({
           </>
         )}
       </QueryContent>
+      {reportedReviewId !== null && (
+        <Portal>
+          <ReportSheet
+            targetKind="review"
+            targetId={reportedReviewId}
+            onClose={() => setReportedReviewId(null)}
+          />
+        </Portal>
+      )}
     </Screen>
   );
 }
