@@ -93,9 +93,7 @@ export const screenCases: ScreenCase[] = [
     (booking) => booking.status === 'requested' && isSeriesLesson(booking),
   ),
   buildDetailCase('learner', 'completed', matchAction('review')),
-  buildDetailCase('learner', 'reviewed', matchAction('edit_review'), (page) =>
-    findText(page, 'Your review').scrollIntoViewIfNeeded(),
-  ),
+  buildDetailCase('learner', 'reviewed', matchAction('edit_review')),
   {
     ...buildDetailCase('learner', 'proposal', matchAction('accept_reschedule')),
     hasVariants: true,

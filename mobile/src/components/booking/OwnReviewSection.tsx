@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { BookingDetail } from '@/api/generated';
 import { Stars } from '@/components/review/Stars';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionLabel';
-import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useBookingReviewQuery } from '@/hooks/useReviews';
 import { isActionAllowed } from '@/utils/bookings';
@@ -36,10 +36,10 @@ export function OwnReviewSection({ booking, onEdit }: OwnReviewSectionProps): Re
     <>
       <SectionHeader title={t('booking.detail.ownReview')} action={editButton} />
       {review ? (
-        <Column gap="xs">
+        <Card>
           <Stars value={review.stars} />
           {review.text !== '' && <Text>{review.text}</Text>}
-        </Column>
+        </Card>
       ) : (
         <ErrorNotice error={error} />
       )}
