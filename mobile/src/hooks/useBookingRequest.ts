@@ -38,7 +38,7 @@ export function useQuoteQuery(body: QuoteInput): UseQueryResult<BookingQuote> {
   });
 }
 
-/** False until the server has measured the distance. */
+/** Keeps the previous result, at first false, until the server has measured the distance. */
 export function useIsOutsideTravelRadius(teacherId: string, point: GeoPoint | null): boolean {
   const query = point && { lat: point.lat, lng: point.lng };
   const { data: isWithinRadius } = useQuery({
@@ -47,6 +47,7 @@ export function useIsOutsideTravelRadius(teacherId: string, point: GeoPoint | nu
       ? async ({ signal }) =>
           (await getTeacher({ path: { teacherId }, query, signal })).data.isWithinTravelRadius
       : skipToken,
+    placeholderData: keepPreviousData,
   });
   return isWithinRadius === false;
 }
