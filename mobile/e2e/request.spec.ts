@@ -91,9 +91,8 @@ test('a past lesson is booked again in three taps', async ({ server, openApp }) 
   await createCompletedBooking(server, { learner, teacher, startAt, ...terms });
   const page = await openApp(learner);
   await openTab(page, 'Bookings');
-  await openTab(page, 'Past');
 
-  await page.getByRole('button', { name: /Piano with Ploy/ }).click();
+  await openTab(page, 'Past');
   await pressButton(page, 'Book again');
   await expect(findRadio(page, '11:00')).toBeChecked();
   const booking = await sendRequest(page);

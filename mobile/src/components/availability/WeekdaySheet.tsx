@@ -12,8 +12,8 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { appendWindow, formatWindow, isValidWindow, type TimeWindow } from '@/utils/timeWindows';
 import { toggleItem } from '@/utils/arrays';
+import { appendWindow, formatWindow, isValidWindow, type TimeWindow } from '@/utils/timeWindows';
 import { getWeekdayDate, WEEKDAYS } from '@/utils/weeklyHours';
 
 import { WindowFields } from './WindowFields';

@@ -12,9 +12,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { toggleItem } from '@/utils/arrays';
 import { getBangkokDate } from '@/utils/dates';
 import { DEFAULT_WEEK_COUNT, WEEK_COUNT_RANGE } from '@/utils/requestDraft';
-import { toggleItem } from '@/utils/arrays';
 
 import type { RequestFieldProps } from './types';
 

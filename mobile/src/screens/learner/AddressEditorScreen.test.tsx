@@ -2,8 +2,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildSavedAddress } from '@test/fixtures/request';
 import { buildPage, listRequests, mockApi, replyWithError } from '@test/mockApi';
-import { getLastNavigation, renderScreen } from '@test/renderScreen';
 import { pressControl } from '@test/pressControl';
+import { getLastNavigation, renderScreen } from '@test/renderScreen';
 
 import { AddressEditorScreen } from './AddressEditorScreen';
 
