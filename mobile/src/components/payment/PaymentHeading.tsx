@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PaymentDetail } from '@/api/generated';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/utils/text';
+
+/** What a payment is for, above its amount. */
+export function PaymentHeading({ payment }: { payment: PaymentDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime, formatExactBaht, formatLessonTitle } = useFormatters();
+
+  function describePurpose(): string {
+    const [firstLesson] = payment.bookings;
+    if (!firstLesson) return t('payment.debtPurpose');
+    const count = payment.bookings.length;
+    const time = formatDateTime(firstLesson.startAt);
+    return joinDetails(
+      formatLessonTitle(firstLesson.subject, firstLesson.teacher),
+      count === 1 ? time : t('payment.series', { count, time }),
+    );
+  }
+
+  return (
+    <Column>
+      <Text variant="caption" color="textSecondary" isCentered>
+        {describePurpose()}
+      </Text>
+      {payment.amountSatang > 0 && (
+        <Text variant="display" isCentered numberOfLines={1} adjustsFontSizeToFit>
+          {formatExactBaht(payment.amountSatang)}
+        </Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,50 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import type { Svg } from 'react-native-svg';
+
+import type { PngImage } from '@/adapters/files';
+import { getAdapters } from '@/adapters/registry';
+import { showError } from '@/api/errors';
+import { requestConfirmation } from '@/store/confirmation';
+import { showSnackbar } from '@/store/snackbar';
+
+interface QrImageControls {
+  setQrSvg: (svg: Svg | null) => void;
+  saveMutation: UseMutationResult<void, Error, void>;
+  shareMutation: UseMutationResult<void, Error, void>;
+}
+
+/** Saves or shares, as a PNG, the QR that is passed to `setQrSvg`. */
+export function useQrImage(reference: string): QrImageControls {
+  const { t } = useTranslation();
+  const [qrSvg, setQrSvg] = useState<Svg | null>(null);
+  const { files } = getAdapters();
+
+  async function captureImage(): Promise<PngImage> {
+    if (!qrSvg) throw new Error(`The QR of reference=${reference} is not mounted`);
+    const base64 = await new Promise<string>((resolve) => qrSvg.toDataURL(resolve));
+    return { name: `jangwa-promptpay-${reference}.png`, base64 };
+  }
+
+  async function saveImage(): Promise<void> {
+    if (await files.requestSavePermission()) {
+      await files.saveImage(await captureImage());
+      showSnackbar(t('payment.saved'));
+      return;
+    }
+    requestConfirmation({
+      title: t('payment.permissionTitle'),
+      message: t('payment.permissionMessage'),
+      confirmLabel: t('common.actions.openSettings'),
+      onConfirm: () => void Linking.openSettings().catch(showError),
+    });
+  }
+
+  return {
+    setQrSvg,
+    saveMutation: useMutation({ mutationFn: saveImage }),
+    shareMutation: useMutation({ mutationFn: async () => files.shareImage(await captureImage()) }),
+  };
+}
