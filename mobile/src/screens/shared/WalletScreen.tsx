@@ -1,12 +1,97 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Portal } from 'react-native-paper';
 
+import type { WalletSummary, WalletTxnItem } from '@/api/generated';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
+import { PagedList } from '@/components/ui/PagedList';
+import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
+import { Column } from '@/components/ui/Stack';
+import { AmountCardSkeleton } from '@/components/wallet/AmountCard';
+import { BalanceCard } from '@/components/wallet/BalanceCard';
+import { PendingEarnings } from '@/components/wallet/PendingEarnings';
+import { TransactionRow } from '@/components/wallet/TransactionRow';
+import { WithdrawalSheet } from '@/components/wallet/WithdrawalSheet';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useWalletQuery, useWalletTransactionsQuery } from '@/hooks/useWallet';
+import type { ScreenProps } from '@/navigation/types';
+import { getBangkokDate } from '@/utils/dates';
 
-export function WalletScreen(): ReactElement {
+function WalletOverview({ wallet }: { wallet: WalletSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { formatBaht } = useFormatters();
+  return (
+    <Column gap="md">
+      <BalanceCard wallet={wallet} />
+      {wallet.isCashBlocked && (
+        <Notice
+          tone="error"
+          icon="alert-circle"
+          message={t('wallet.debt.blockedMessage', { limit: formatBaht(wallet.maxCashDebtSatang) })}
+        />
+      )}
+      {wallet.pendingEarnings.length > 0 && <PendingEarnings wallet={wallet} />}
+    </Column>
+  );
+}
+
+export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const walletQuery = useWalletQuery();
+  const transactionsQuery = useWalletTransactionsQuery();
+  const [openTransactionId, setOpenTransactionId] = useState<string | null>(null);
+  const openWithdrawal = transactionsQuery.data?.find(
+    ({ id }) => id === openTransactionId,
+  )?.withdrawal;
+
+  function refetchWallet(): ReturnType<typeof transactionsQuery.refetch> {
+    void walletQuery.refetch();
+    return transactionsQuery.refetch();
+  }
+
+  function openTransaction({ id, booking }: WalletTxnItem): void {
+    if (booking) navigation.navigate('BookingDetail', { bookingId: booking.id });
+    else setOpenTransactionId(id);
+  }
+
   return (
     <Screen>
-      <Header title="Wallet" />
+      <Header title={t('wallet.title')} />
+      <QueryContent
+        query={{ ...walletQuery, refetch: refetchWallet }}
+        skeleton={<AmountCardSkeleton />}
+      >
+        {(wallet) => (
+          <PagedList
+            query={{ ...transactionsQuery, refetch: refetchWallet }}
+            skeleton={<AmountCardSkeleton />}
+            header={<WalletOverview wallet={wallet} />}
+            getSectionTitle={({ createdAt }) => formatDate(getBangkokDate(createdAt), 'monthYear')}
+            renderItem={(transaction) => (
+              <TransactionRow
+                transaction={transaction}
+                onPress={() => openTransaction(transaction)}
+              />
+            )}
+            emptyState={
+              <EmptyState
+                artwork="purse"
+                title={t('wallet.emptyTitle')}
+                message={t('wallet.emptyMessage')}
+              />
+            }
+          />
+        )}
+      </QueryContent>
+      {openWithdrawal && (
+        <Portal>
+          <WithdrawalSheet withdrawal={openWithdrawal} onClose={() => setOpenTransactionId(null)} />
+        </Portal>
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { WalletSummary } from '@/api/generated';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useServerConfigQuery } from '@/hooks/useServerConfig';
+
+import { AmountCard } from './AmountCard';
+
+function SettleButton(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: config } = useServerConfigQuery();
+  if (!config?.paymentMethods.includes('qr')) return null;
+  return (
+    <Button
+      variant="accent"
+      icon="qr-code-outline"
+      label={t('wallet.debt.settle')}
+      isCompact
+      requiresNetwork
+      onPress={() => navigation.navigate('DebtPayment')}
+    />
+  );
+}
+
+export function BalanceCard({ wallet }: { wallet: WalletSummary }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatExactBaht } = useFormatters();
+
+  function listNotes(): string[] {
+    const notes = [];
+    if (wallet.pendingSatang > 0)
+      notes.push(t('wallet.availableNow', { amount: formatExactBaht(wallet.spendableSatang) }));
+    if (wallet.withdrawalsInReviewSatang > 0)
+      notes.push(
+        t('wallet.inReview', { amount: formatExactBaht(wallet.withdrawalsInReviewSatang) }),
+      );
+    if (wallet.debtSatang > 0) notes.push(t('wallet.debt.hint'));
+    return notes.length > 0 ? notes : [t('wallet.balanceHint')];
+  }
+
+  return (
+    <AmountCard label={t('wallet.balance')} amountSatang={wallet.balanceSatang}>
+      <Row gap="md" isWrapping>
+        <Column style={styles.notes}>
+          {listNotes().map((note) => (
+            <Text key={note} variant="caption" color="onDarkSecondary">
+              {note}
+            </Text>
+          ))}
+        </Column>
+        {wallet.debtSatang > 0 ? (
+          <SettleButton />
+        ) : (
+          <Button
+            variant="accent"
+            label={t('wallet.withdraw.title')}
+            isCompact
+            requiresNetwork
+            disabled={wallet.spendableSatang === 0}
+            onPress={() => navigation.navigate('Withdraw')}
+          />
+        )}
+      </Row>
+    </AmountCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: { flexGrow: 1, flexBasis: 120 },
+});

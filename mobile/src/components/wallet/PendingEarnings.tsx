@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Portal } from 'react-native-paper';
+
+import type { WalletSummary } from '@/api/generated';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useFormatters } from '@/hooks/useFormatters';
+import { getTimestamp } from '@/utils/dates';
+
+import { TransactionIcon } from './TransactionIcon';
+
+/** The total that cannot be spent yet. It opens the list of those earnings. */
+export function PendingEarnings({ wallet }: { wallet: WalletSummary }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDateTime, formatExactBaht } = useFormatters();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const earnings = wallet.pendingEarnings;
+  const releaseTimes = earnings.flatMap(({ availableAt }) => availableAt ?? []).map(getTimestamp);
+  const summary =
+    releaseTimes.length < earnings.length
+      ? t('wallet.pending.someOnHold')
+      : t('wallet.pending.allAvailableAt', { time: formatDateTime(Math.max(...releaseTimes)) });
+
+  function describeAvailability(availableAt: string | null): string {
+    if (availableAt === null) return t('wallet.pending.onHold');
+    return t('wallet.pending.availableAt', { time: formatDateTime(availableAt) });
+  }
+
+  return (
+    <>
+      <ListRow
+        leading={<TransactionIcon name="time-outline" tone="warning" />}
+        title={t('wallet.pending.title', { amount: formatExactBaht(wallet.pendingSatang) })}
+        subtitle={summary}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <Portal>
+          <Sheet
+            title={t('wallet.pending.sheetTitle')}
+            subtitle={t('wallet.pending.explanation')}
+            onClose={() => setIsSheetOpen(false)}
+          >
+            {earnings.map(({ bookingId, amountSatang, availableAt }) => (
+              <ListRow
+                key={bookingId}
+                icon={availableAt ? 'time-outline' : 'pause-circle-outline'}
+                title={formatExactBaht(amountSatang)}
+                subtitle={describeAvailability(availableAt)}
+                onPress={() => navigation.navigate('BookingDetail', { bookingId })}
+              />
+            ))}
+          </Sheet>
+        </Portal>
+      )}
+    </>
+  );
+}

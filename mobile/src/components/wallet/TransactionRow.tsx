@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { WalletTxnItem, WalletTxnReason } from '@/api/generated';
+import type { IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFormatters } from '@/hooks/useFormatters';
+import { getBangkokDate } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
+
+import { AmountRow } from './AmountRow';
+import { TransactionIcon } from './TransactionIcon';
+
+interface TransactionRowProps {
+  transaction: WalletTxnItem;
+  onPress: () => void;
+}
+
+const REASON_ICONS: Record<WalletTxnReason, IconName> = {
+  lesson_payment: 'musical-notes-outline',
+  lesson_refund: 'arrow-undo-outline',
+  late_payment: 'arrow-undo-outline',
+  partial_payment: 'arrow-undo-outline',
+  surplus_payment: 'arrow-undo-outline',
+  refund_reversal: 'swap-horizontal-outline',
+  lesson_earning: 'musical-notes-outline',
+  cancellation_earning: 'calendar-clear-outline',
+  earning_reversal: 'swap-horizontal-outline',
+  cash_collected: 'cash-outline',
+  cash_reversal: 'swap-horizontal-outline',
+  withdrawal: 'business-outline',
+  withdrawal_return: 'arrow-undo-outline',
+  debt_settlement: 'qr-code-outline',
+};
+
+export function TransactionRow({ transaction, onPress }: TransactionRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatLessonTitle, formatSignedBaht } = useFormatters();
+  const { reason, amountSatang, booking, withdrawal, createdAt } = transaction;
+  const isCredit = amountSatang > 0;
+  const details = joinDetails(
+    booking && formatLessonTitle(booking.subject, booking.otherUser),
+    withdrawal &&
+      t('wallet.maskedAccount', {
+        bank: t(`wallet.banks.${withdrawal.bankCode}`),
+        digits: withdrawal.accountLastDigits,
+      }),
+    withdrawal && !isCredit && t(`wallet.withdrawal.states.${withdrawal.state}`),
+    formatDate(getBangkokDate(createdAt), 'dayMonth'),
+  );
+
+  const row = (
+    <AmountRow
+      leading={<TransactionIcon name={REASON_ICONS[reason]} tone="neutral" />}
+      title={t(`wallet.reasons.${reason}`)}
+      amount={formatSignedBaht(amountSatang)}
+      amountColor={isCredit ? 'success' : 'text'}
+    >
+      <Text variant="caption" color="textSecondary">
+        {details}
+      </Text>
+    </AmountRow>
+  );
+
+  return booking || withdrawal ? <Touchable onPress={onPress}>{row}</Touchable> : row;
+}
