@@ -1,4 +1,4 @@
-import type { BankAccount, BankCode, WithdrawalInput } from '@/api/generated';
+import type { BankAccount, BankCode, StaffWithdrawal, WithdrawalInput } from '@/api/generated';
 import { ACCOUNT_NUMBER_LENGTH } from '@/constants/banks';
 
 import { parseAmount } from './amounts';
@@ -33,8 +33,9 @@ function normalizeName(name: string): string {
 }
 
 /** Ignores case, spacing and titles. An initial or another script counts as a difference. */
-export function isSameName(firstName: string, secondName: string): boolean {
-  return normalizeName(firstName) === normalizeName(secondName);
+export function hasNameMismatch({ accountName, approvedName, user }: StaffWithdrawal): boolean {
+  // The approved name takes precedence, because a user can edit the profile name.
+  return normalizeName(accountName) !== normalizeName(approvedName ?? user.name);
 }
 
 /** For an amount that its field has validated. */

@@ -1,12 +1,65 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
 
+import type { AdminPayment } from '@/api/generated';
+import { StaffPaymentRow } from '@/components/finance/StaffPaymentRow';
+import { TransferSheet } from '@/components/finance/TransferSheet';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { Touchable } from '@/components/ui/Touchable';
+import { BANK_REFERENCE_MAX_LENGTH } from '@/constants/banks';
+import { SPACING } from '@/constants/theme';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { usePaymentSearchQuery } from '@/hooks/useFinance';
 
 export function PaymentLookupScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const [selectedPayment, setSelectedPayment] = useState<AdminPayment | null>(null);
+  const reference = useDebouncedValue(searchText.trim());
+  const paymentsQuery = usePaymentSearchQuery(reference);
+  const emptyStateName = reference ? 'noMatch' : 'empty';
+
   return (
     <Screen>
-      <Header title="PaymentLookup" />
+      <Header title={t('finance.payments.title')} />
+      <View style={styles.search}>
+        <SearchField
+          placeholder={t('finance.payments.search')}
+          value={searchText}
+          maxLength={BANK_REFERENCE_MAX_LENGTH}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <PagedList
+        query={paymentsQuery}
+        renderItem={(payment) => (
+          <Touchable onPress={() => setSelectedPayment(payment)}>
+            <StaffPaymentRow payment={payment} />
+          </Touchable>
+        )}
+        emptyState={
+          <EmptyState
+            artwork="magnifier"
+            title={t(`finance.payments.${emptyStateName}.title`)}
+            message={t(`finance.payments.${emptyStateName}.message`)}
+          />
+        }
+      />
+      {selectedPayment && (
+        <Portal>
+          <TransferSheet payment={selectedPayment} onClose={() => setSelectedPayment(null)} />
+        </Portal>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
+});

@@ -1,12 +1,54 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import type { StaffWithdrawal } from '@/api/generated';
+import { QueueRow } from '@/components/admin/QueueRow';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { useWithdrawalQueueQuery } from '@/hooks/useFinance';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { ScreenProps } from '@/navigation/types';
+import { joinDetails } from '@/utils/text';
+import { hasNameMismatch } from '@/utils/withdrawals';
 
-export function WithdrawalQueueScreen(): ReactElement {
+export function WithdrawalQueueScreen({
+  navigation,
+}: ScreenProps<'WithdrawalQueue'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatExactBaht } = useFormatters();
+  const queueQuery = useWithdrawalQueueQuery();
+
+  function describeWithdrawal(withdrawal: StaffWithdrawal): string {
+    return joinDetails(
+      formatExactBaht(withdrawal.amountSatang),
+      t(`wallet.banks.${withdrawal.bankCode}`),
+      hasNameMismatch(withdrawal) && t('finance.queue.nameMismatch'),
+    );
+  }
+
   return (
     <Screen>
-      <Header title="WithdrawalQueue" />
+      <Header title={t('finance.queue.title')} />
+      <PagedList
+        query={queueQuery}
+        renderItem={(withdrawal) => (
+          <QueueRow
+            user={withdrawal.user}
+            details={describeWithdrawal(withdrawal)}
+            waitingSince={withdrawal.createdAt}
+            onPress={() => navigation.navigate('WithdrawalReview', { withdrawalId: withdrawal.id })}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            artwork="emptyMailbox"
+            title={t('finance.queue.emptyTitle')}
+            message={t('finance.queue.emptyMessage')}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -1,12 +1,69 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import type { StaffWithdrawal } from '@/api/generated';
+import { WaitingBadge } from '@/components/admin/WaitingBadge';
+import { WithdrawalDecisionForm } from '@/components/finance/WithdrawalDecisionForm';
+import { WithdrawalDetails } from '@/components/finance/WithdrawalDetails';
 import { Header } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
+import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { AmountCardSkeleton } from '@/components/wallet/AmountCard';
+import { WithdrawalBadge, WithdrawalHistory } from '@/components/wallet/WithdrawalStatus';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useStaffWithdrawalQuery } from '@/hooks/useFinance';
+import type { ScreenProps } from '@/navigation/types';
 
-export function WithdrawalReviewScreen(): ReactElement {
+interface WithdrawalProps {
+  withdrawal: StaffWithdrawal;
+}
+
+function StatusBadge({ withdrawal: { state, createdAt } }: WithdrawalProps): ReactElement {
+  if (state === 'requested') return <WaitingBadge since={createdAt} />;
+  return <WithdrawalBadge state={state} />;
+}
+
+function ReviewContent({ withdrawal }: WithdrawalProps): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+
+  if (withdrawal.state !== 'requested') {
+    return (
+      <ScrollContent>
+        <WithdrawalDetails withdrawal={withdrawal} />
+        <WithdrawalHistory withdrawal={withdrawal} />
+      </ScrollContent>
+    );
+  }
+  if (withdrawal.user.id === user.id) {
+    return (
+      <ScrollContent gap="md">
+        <WithdrawalDetails withdrawal={withdrawal} />
+        <Notice
+          tone="neutral"
+          icon="information-circle"
+          message={t('finance.review.ownWithdrawal')}
+        />
+      </ScrollContent>
+    );
+  }
+  return <WithdrawalDecisionForm withdrawal={withdrawal} />;
+}
+
+export function WithdrawalReviewScreen({ route }: ScreenProps<'WithdrawalReview'>): ReactElement {
+  const { t } = useTranslation();
+  const withdrawalQuery = useStaffWithdrawalQuery(route.params.withdrawalId);
   return (
     <Screen>
-      <Header title="WithdrawalReview" />
+      <Header
+        title={t('wallet.withdrawal.title')}
+        trailing={withdrawalQuery.data && <StatusBadge withdrawal={withdrawalQuery.data} />}
+      />
+      <QueryContent query={withdrawalQuery} skeleton={<AmountCardSkeleton />}>
+        {(withdrawal) => <ReviewContent withdrawal={withdrawal} />}
+      </QueryContent>
     </Screen>
   );
 }

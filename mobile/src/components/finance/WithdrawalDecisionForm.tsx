@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { StaffWithdrawal } from '@/api/generated';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Footer } from '@/components/ui/Footer';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { REASON_MAX_LENGTH } from '@/constants/admin';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useWithdrawalDecisionMutation, type WithdrawalDecision } from '@/hooks/useFinance';
+import { useFormatters } from '@/hooks/useFormatters';
+import { requestConfirmation } from '@/store/confirmation';
+import { showSnackbar } from '@/store/snackbar';
+import { getDisplayName } from '@/utils/text';
+
+import { BankReferenceField } from './BankReferenceField';
+import { WithdrawalDetails } from './WithdrawalDetails';
+
+export function WithdrawalDecisionForm({
+  withdrawal,
+}: {
+  withdrawal: StaffWithdrawal;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatExactBaht } = useFormatters();
+  const decisionMutation = useWithdrawalDecisionMutation(withdrawal.id);
+  // Two forms, because each decision requires only its own field.
+  const approvalForm = useForm({ defaultValues: { bankReference: '' } });
+  const rejectionForm = useForm({ defaultValues: { reason: '' } });
+  const hasReference = approvalForm.formState.isDirty;
+  const hasReason = rejectionForm.formState.isDirty;
+  const { disableGuard } = useDiscardGuard(hasReference || hasReason);
+  const pendingAction = decisionMutation.isPending ? decisionMutation.variables.action : null;
+  const amount = formatExactBaht(withdrawal.amountSatang);
+
+  function handleDecided({ action }: WithdrawalDecision): void {
+    showSnackbar(t(`finance.${action}.success`, { amount }));
+    disableGuard();
+    navigation.goBack();
+  }
+
+  function confirmDecision(decision: WithdrawalDecision): void {
+    const { action } = decision;
+    requestConfirmation({
+      title: t(`finance.${action}.title`, { amount }),
+      message: t(`finance.${action}.message`, { name: getDisplayName(withdrawal.user) }),
+      confirmLabel: t(`finance.${action}.label`),
+      isDestructive: action === 'reject',
+      onConfirm: () =>
+        decisionMutation.mutate(decision, { onSuccess: () => handleDecided(decision) }),
+    });
+  }
+
+  const submitApproval = approvalForm.handleSubmit(({ bankReference }) =>
+    confirmDecision({ action: 'approve', bankReference: bankReference.trim() }),
+  );
+  const submitRejection = rejectionForm.handleSubmit(({ reason }) =>
+    confirmDecision({ action: 'reject', reason }),
+  );
+
+  return (
+    <>
+      <ScrollContent gap="gutter">
+        <WithdrawalDetails withdrawal={withdrawal} />
+        <BankReferenceField
+          control={approvalForm.control}
+          name="bankReference"
+          label={t('finance.approve.reference')}
+          hint={t('finance.approve.referenceHint')}
+        />
+        <FormTextField
+          control={rejectionForm.control}
+          name="reason"
+          label={t('finance.reject.reason')}
+          placeholder={t('finance.reject.reasonPlaceholder')}
+          multiline
+          characterLimit={REASON_MAX_LENGTH}
+          rules={{
+            validate: (reason) => reason.trim() !== '' || t('finance.reject.reasonRequired'),
+          }}
+        />
+      </ScrollContent>
+      <Footer>
+        <ButtonRow>
+          <Button
+            variant="danger"
+            label={t('finance.reject.label')}
+            requiresNetwork
+            disabled={pendingAction === 'approve'}
+            isLoading={pendingAction === 'reject'}
+            onPress={submitRejection}
+          />
+          <Button
+            label={t('finance.approve.label')}
+            requiresNetwork
+            disabled={pendingAction === 'reject'}
+            isLoading={pendingAction === 'approve'}
+            onPress={submitApproval}
+          />
+        </ButtonRow>
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { showError } from '@/api/errors';
+import type { StaffWithdrawal } from '@/api/generated';
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { AmountCard } from '@/components/wallet/AmountCard';
+import { BankIcon } from '@/components/wallet/BankIcon';
+import { isolateText } from '@/locales/i18n';
+import { showSnackbar } from '@/store/snackbar';
+import { getDisplayName } from '@/utils/text';
+import { formatAccountNumber, hasNameMismatch } from '@/utils/withdrawals';
+
+interface WithdrawalProps {
+  withdrawal: StaffWithdrawal;
+}
+
+function TransferCard({ withdrawal }: WithdrawalProps): ReactElement {
+  const { t } = useTranslation();
+
+  async function copyAccountNumber(): Promise<void> {
+    await setStringAsync(withdrawal.accountNumber);
+    showSnackbar(t('finance.review.copied'));
+  }
+
+  return (
+    <AmountCard label={t('finance.review.amount')} amountSatang={withdrawal.amountSatang}>
+      <Row gap="md">
+        <BankIcon bankCode={withdrawal.bankCode} />
+        <Column isFlexible>
+          <Text variant="caption" color="onDarkSecondary">
+            {t(`wallet.banks.${withdrawal.bankCode}`)}
+          </Text>
+          <Text variant="heading" color="onDark">
+            {isolateText(formatAccountNumber(withdrawal.accountNumber))}
+          </Text>
+        </Column>
+        <IconButton
+          variant="accent"
+          icon="copy-outline"
+          label={t('finance.review.copy')}
+          onPress={() => copyAccountNumber().catch(showError)}
+        />
+      </Row>
+    </AmountCard>
+  );
+}
+
+function LabelledName({ label, name }: { label: string; name: string }): ReactElement {
+  return (
+    <Column accessible isFlexible>
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      <Text variant="bodyStrong">{getDisplayName({ name })}</Text>
+    </Column>
+  );
+}
+
+function NameComparison({ withdrawal }: WithdrawalProps): ReactElement {
+  const { t } = useTranslation();
+  const { accountName, approvedName, user } = withdrawal;
+  return (
+    <Card>
+      <Row gap="md" style={styles.names}>
+        <LabelledName label={t('finance.review.accountHolder')} name={accountName} />
+        {approvedName === null ? (
+          <LabelledName label={t('finance.review.profileName')} name={user.name} />
+        ) : (
+          <LabelledName label={t('finance.review.approvedName')} name={approvedName} />
+        )}
+      </Row>
+      {hasNameMismatch(withdrawal) ? (
+        <Notice tone="warning" icon="warning" message={t('finance.review.nameMismatch')} />
+      ) : (
+        <Notice tone="success" icon="checkmark-circle" message={t('finance.review.nameMatch')} />
+      )}
+    </Card>
+  );
+}
+
+export function WithdrawalDetails({ withdrawal }: WithdrawalProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user } = withdrawal;
+  return (
+    <Column gap="md">
+      <ListRow
+        leading={<Avatar user={user} size={48} />}
+        title={getDisplayName(user)}
+        onPress={() => navigation.navigate('AdminUser', { userId: user.id })}
+      />
+      {withdrawal.isUserSuspended && (
+        <Notice tone="error" icon="ban" message={t('finance.review.suspended')} />
+      )}
+      <TransferCard withdrawal={withdrawal} />
+      <NameComparison withdrawal={withdrawal} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  names: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,84 @@
+import {
+  keepPreviousData,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  type AdminPayment,
+  approveWithdrawal,
+  type BankTransferInput,
+  confirmPayment,
+  getLedgerReconciliation,
+  getStaffWithdrawal,
+  type LedgerReconciliation,
+  listRequestedWithdrawals,
+  rejectWithdrawal,
+  searchPayments,
+  type StaffWithdrawal,
+} from '@/api/generated';
+
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+
+export type WithdrawalDecision =
+  { action: 'approve'; bankReference: string } | { action: 'reject'; reason: string };
+
+export function useWithdrawalQueueQuery(): PagedQuery<StaffWithdrawal> {
+  return usePagedQuery({
+    queryKey: ['admin', 'withdrawalQueue'],
+    fetchPage: (cursor, signal) => listRequestedWithdrawals({ query: { cursor }, signal }),
+  });
+}
+
+export function useStaffWithdrawalQuery(withdrawalId: string): UseQueryResult<StaffWithdrawal> {
+  return useQuery({
+    queryKey: ['admin', 'withdrawal', withdrawalId],
+    queryFn: async ({ signal }) =>
+      (await getStaffWithdrawal({ path: { withdrawalId }, signal })).data,
+    // A cached copy could lead staff to transfer money that a colleague has already sent.
+    gcTime: 0,
+  });
+}
+
+export function useWithdrawalDecisionMutation(
+  withdrawalId: string,
+): UseMutationResult<unknown, Error, WithdrawalDecision> {
+  const queryClient = useQueryClient();
+  const path = { withdrawalId };
+  return useMutation({
+    mutationFn: (decision) =>
+      decision.action === 'approve'
+        ? approveWithdrawal({ path, body: { bankReference: decision.bankReference } })
+        : rejectWithdrawal({ path, body: { reason: decision.reason } }),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: ['admin'] }),
+  });
+}
+
+export function usePaymentSearchQuery(reference: string): PagedQuery<AdminPayment> {
+  return usePagedQuery<AdminPayment>({
+    queryKey: ['admin', 'payments', reference],
+    fetchPage: (cursor, signal) => searchPayments({ query: { reference, cursor }, signal }),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useTransferMutation(
+  paymentId: string,
+): UseMutationResult<unknown, Error, BankTransferInput> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => confirmPayment({ path: { paymentId }, body }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['admin'] }),
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useReconciliationQuery(): UseQueryResult<LedgerReconciliation> {
+  return useQuery({
+    queryKey: ['admin', 'reconciliation'],
+    queryFn: async ({ signal }) => (await getLedgerReconciliation({ signal })).data,
+  });
+}
