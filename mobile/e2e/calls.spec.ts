@@ -5,10 +5,10 @@ import {
   connectCall,
   countReceivedBytes,
   listTrackStates,
-  openThreadWith,
   recordMedia,
   toggleCamera,
 } from './support/calls';
+import { openThread } from './support/chat';
 import { test } from './support/fixtures';
 import { findText, pressButton } from './support/pageActions';
 
@@ -24,7 +24,7 @@ test.beforeEach(async ({ server, openApp }) => {
   teacherPage = await openApp(teacher);
   await recordMedia(learnerPage);
   await recordMedia(teacherPage);
-  await openThreadWith(learnerPage, server, learner, teacher);
+  await openThread(learnerPage, server, learner, teacher);
 });
 
 test('a video call carries audio and video both ways, then appears in the thread', async () => {

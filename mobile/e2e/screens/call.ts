@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { connectCall, denyCapture, openThreadWith, toggleCamera } from '../support/calls';
+import { connectCall, denyCapture, toggleCamera } from '../support/calls';
+import { openThread } from '../support/chat';
 import { findText, pressButton } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
 
@@ -9,7 +10,7 @@ const CALL_DURATION_MS = 134_000;
 /** Returns the teacher. */
 async function openTeacherThread(page, { server, user }) {
   const teacher = await server.getSeededUser('teacher@example.com');
-  await openThreadWith(page, server, user, teacher);
+  await openThread(page, server, user, teacher);
   return teacher;
 }
 
@@ -29,7 +30,7 @@ export const screenCases: ScreenCase[] = [
     async open(page, { server, user, openApp }) {
       const teacher = await server.getSeededUser('teacher@example.com');
       const teacherPage = await openApp(teacher);
-      await openThreadWith(teacherPage, server, teacher, user);
+      await openThread(teacherPage, server, teacher, user);
       await pressButton(teacherPage, 'Video call');
       await expect(findText(page, 'Incoming video call')).toBeVisible();
     },

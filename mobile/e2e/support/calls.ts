@@ -1,12 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { openScreen, pressButton } from './pageActions';
-
-export async function openThreadWith(page, server, user, otherUser) {
-  const body = { userId: otherUser.id };
-  const conversation = await server.callApi('POST', '/conversations', { user, body });
-  await openScreen(page, 'ChatThread', { conversationId: conversation.id });
-}
+import { pressButton } from './pageActions';
 
 /** `callerPage` shows the thread, whose `buttonName` is "Voice call" or "Video call". */
 export async function connectCall(callerPage, calleePage, buttonName) {
