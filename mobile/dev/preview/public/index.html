@@ -49,15 +49,15 @@
         field-sizing: content;
       }
       /* Draws react-native-web's switch as a phone does. */
-      div:has(> [role='switch']) {
+      div:has(> input[role='switch']) {
         width: 50px !important;
         height: 30px !important;
       }
-      div:has(> [role='switch']) > div:first-child {
+      div:has(> input[role='switch']) > div:first-child {
         height: 100%;
         border-radius: 15px !important;
       }
-      div:has(> [role='switch']) > div:nth-child(2) {
+      div:has(> input[role='switch']) > div:nth-child(2) {
         width: 26px !important;
         height: 26px !important;
         inset-inline: 2px auto !important;
@@ -65,7 +65,7 @@
         margin: 0 !important;
         box-shadow: none !important;
       }
-      div:has(> [role='switch']:checked) > div:nth-child(2) {
+      div:has(> input[role='switch']:checked) > div:nth-child(2) {
         inset-inline-start: 22px !important;
       }
     </style>
