@@ -25,12 +25,20 @@ def load_templates(language: Language) -> dict[str, dict[str, str]]:
 def render_texts(language: Language, section: str, values: dict[str, str]) -> dict[str, str]:
     """Fill in each template of `section`. A placeholder missing from `values` raises KeyError."""
     templates = load_templates(language)[section]
-    return {key: template.format_map(values) for key, template in templates.items()}
+    return {key: render_template(template, values) for key, template in templates.items()}
+
+
+def render_template(template: str, values: dict[str, str]) -> str:
+    text = template.format_map(values)
+    # A sentence that ends in a name such as "Fern N." needs no second full stop.
+    return text.removesuffix(".") if text.endswith("..") else text
 
 
 def format_bangkok_date(instant: datetime, language: Language) -> str:
-    """Return the weekday, day and month, such as "Mon, Mar 1"."""
-    return format_skeleton("MMMEd", instant.astimezone(BANGKOK_TIMEZONE), locale=language.value)
+    """Return the weekday, day and month, such as "Mon 1 Mar"."""
+    # The app's English is British; Babel's "en" is American.
+    locale = "en_GB" if language == Language.ENGLISH else language.value
+    return format_skeleton("MMMEd", instant.astimezone(BANGKOK_TIMEZONE), locale=locale)
 
 
 def format_bangkok_time(instant: datetime) -> str:

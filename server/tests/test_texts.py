@@ -38,8 +38,14 @@ def test_code_fits_in_one_sms(language):
     assert len(texts["sms"]) <= UNICODE_SMS_MAX_LENGTH
 
 
+def test_sentence_that_ends_in_an_initial_has_one_full_stop():
+    texts = render_texts(Language.ENGLISH, "booking_teaching", {"name": "Fern N."})
+
+    assert texts["body"] == "Enjoy your lesson with Fern N."
+
+
 @pytest.mark.parametrize(
-    ("language", "expected"), [(Language.ENGLISH, "Mon, Mar 1"), (Language.JAPANESE, "3月1日(月)")]
+    ("language", "expected"), [(Language.ENGLISH, "Mon 1 Mar"), (Language.JAPANESE, "3月1日(月)")]
 )
 def test_date_is_the_bangkok_day(language, expected):
     assert format_bangkok_date(parse_bangkok_time("2027-03-01 00:30"), language) == expected
