@@ -82,6 +82,8 @@ const useStyles = createThemedStyles((colors) => ({
     width: '27%',
     aspectRatio: 3 / 4,
     overflow: 'hidden',
+    borderWidth: 2,
+    borderColor: colors.darkControl,
     borderRadius: RADIUS.lg,
     backgroundColor: colors.darkControl,
   },
