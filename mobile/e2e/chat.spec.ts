@@ -16,6 +16,15 @@ async function openBothThreads({ server, openApp }, teacherOptions) {
   return { learner, learnerPage, teacherPage };
 }
 
+/** Returns the function that restores the network. */
+async function reopenThreadOffline(learnerPage) {
+  await waitForStoredCache(learnerPage, '"lastMessage"');
+  const restoreNetwork = await restartOffline(learnerPage);
+  await openTab(learnerPage, 'Chat');
+  await findText(learnerPage, /^You: /).click();
+  return restoreNetwork;
+}
+
 test('a Thai message reaches an English speaker translated, with its original', async ({
   server,
   openApp,
@@ -40,10 +49,7 @@ test('messages queued offline survive a restart and arrive once each, in order',
 }) => {
   const { learnerPage, teacherPage } = await openBothThreads({ server, openApp });
   await sendMessage(learnerPage, 'Hello Ploy');
-  await waitForStoredCache(learnerPage, '"lastMessage"');
-  const restoreNetwork = await restartOffline(learnerPage);
-  await openTab(learnerPage, 'Chat');
-  await findText(learnerPage, 'You: Hello Ploy').click();
+  const restoreNetwork = await reopenThreadOffline(learnerPage);
   await expect(findText(learnerPage, /^Hello Ploy$/)).toBeVisible();
   for (const text of ['Queued 1', 'Queued 2', 'Queued 3']) await sendMessage(learnerPage, text);
   await expect(findText(learnerPage, 'Sending')).toHaveCount(3);
@@ -59,6 +65,19 @@ test('messages queued offline survive a restart and arrive once each, in order',
     'Queued 2',
     'Queued 1',
   ]);
+});
+
+test('an open thread catches up on what it missed offline', async ({ server, openApp }) => {
+  const { learnerPage, teacherPage } = await openBothThreads({ server, openApp });
+  await sendMessage(learnerPage, 'Hello Ploy');
+  const restoreNetwork = await reopenThreadOffline(learnerPage);
+  await sendMessage(teacherPage, 'Monday at ten?');
+  await expect(teacherPage.getByRole('img', { name: 'Sent', exact: true })).toBeVisible();
+
+  restoreNetwork();
+
+  await expect(findText(learnerPage, 'Monday at ten?')).toBeVisible();
+  await expect(teacherPage.getByRole('img', { name: 'Read', exact: true })).toBeVisible();
 });
 
 test('a photo arrives', async ({ server, openApp }) => {

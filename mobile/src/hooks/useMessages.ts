@@ -13,6 +13,7 @@ import {
 import { PERSISTED_QUERY } from '@/api/queryClient';
 import { useIsOffline } from '@/store/connectivity';
 import { type OutboxMessage, useOutboxStore } from '@/store/outbox';
+import { MINUTE_MS } from '@/utils/dates';
 import { dropOlderPages, type MessageHistory } from '@/utils/messageHistory';
 
 import { buildConversationOptions, useConversationsQuery } from './useConversations';
@@ -24,6 +25,8 @@ import {
 } from './usePagedQuery';
 
 const PRELOADED_THREAD_COUNT = 5;
+// An attachment's URL expires within an hour.
+const URL_RENEWAL_INTERVAL_MS = 20 * MINUTE_MS;
 const READ_RECEIPT_RETRY_COUNT = 2;
 
 function buildMessagesOptions(conversationId: string): PagedQueryOptions<ChatMessage> {
@@ -34,6 +37,7 @@ function buildMessagesOptions(conversationId: string): PagedQueryOptions<ChatMes
       listMessages({ path: { conversationId }, query: { cursor }, signal }),
     // An event marks the cached data as fresh, although its attachment URLs may have expired.
     staleTime: 0,
+    refetchInterval: URL_RENEWAL_INTERVAL_MS,
     // Sharing compares by index, so a new message would give every other one a new identity.
     structuralSharing: false,
   };

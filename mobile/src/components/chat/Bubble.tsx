@@ -37,5 +37,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   withMedia: { width: 236 },
-  content: { gap: 2, paddingHorizontal: 10, paddingVertical: 5 },
+  content: { gap: 3, paddingHorizontal: 10, paddingVertical: 5 },
 }));

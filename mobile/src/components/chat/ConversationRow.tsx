@@ -13,7 +13,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useOutboxMessages } from '@/hooks/useMessages';
 import { useNow } from '@/hooks/useNow';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { isolateText } from '@/locales/i18n';
 import { useDraft } from '@/store/drafts';
 import { getBangkokDate } from '@/utils/dates';
 import { getMessagePreview } from '@/utils/messages';
@@ -21,6 +20,7 @@ import { getDisplayName } from '@/utils/text';
 
 import { OutboxStatus } from './MessageStatus';
 import { UnreadBadge } from './UnreadBadge';
+import { UserText } from './UserText';
 
 interface ConversationRowProps {
   conversation: ConversationSummary;
@@ -42,6 +42,7 @@ function ActivityTime({ conversation }: ConversationRowProps): ReactElement {
 
 function PreviewLine({ conversation }: ConversationRowProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const userId = useCurrentUser().id;
   const draft = useDraft(conversation.id).trim();
   const outboxMessages = useOutboxMessages(conversation.id);
@@ -55,11 +56,15 @@ function PreviewLine({ conversation }: ConversationRowProps): ReactElement {
 
   return (
     <Row gap="sm">
-      <Column isFlexible>
-        <Text color={unreadCount > 0 ? 'text' : 'textSecondary'} numberOfLines={1}>
-          {isolateText(preview)}
-        </Text>
-      </Column>
+      <Row isFlexible>
+        <Column style={styles.preview}>
+          <UserText
+            text={preview}
+            color={unreadCount > 0 ? 'text' : 'textSecondary'}
+            numberOfLines={1}
+          />
+        </Column>
+      </Row>
       {outboxMessages.length > 0 && (
         <OutboxStatus hasFailed={hasFailure} color={hasFailure ? 'error' : 'textSecondary'} />
       )}
@@ -102,4 +107,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
+  // As wide as its text, so that a preview in the other direction still starts below the name.
+  preview: { flexShrink: 1 },
 }));

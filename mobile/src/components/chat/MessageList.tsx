@@ -109,6 +109,7 @@ export function MessageList({
           setIsScrolledBack(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
         }
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

@@ -36,6 +36,7 @@ export function MessageOptionsSheet({ message, onClose }: MessageOptionsSheetPro
       {translatedText ? (
         <ListRow
           icon="language"
+          hasChevron={false}
           title={t('chat.message.copyTranslation')}
           onPress={() => copyText(translatedText)}
         />
@@ -43,6 +44,7 @@ export function MessageOptionsSheet({ message, onClose }: MessageOptionsSheetPro
       {message.text ? (
         <ListRow
           icon="copy-outline"
+          hasChevron={false}
           title={translatedText ? t('chat.message.copyOriginal') : t('chat.message.copy')}
           onPress={() => copyText(message.text)}
         />

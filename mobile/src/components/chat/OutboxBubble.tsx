@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { translateErrorCode } from '@/api/errors';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import {
@@ -41,10 +41,8 @@ function FailureActions({ message, failureCode }: FailureActionsProps): ReactEle
 
   return (
     <Column style={styles.failure}>
-      <Text variant="caption" color="error">
-        {reason}
-      </Text>
-      <Row gap="lg" isWrapping>
+      <Notice tone="error" icon="alert-circle" message={reason} />
+      <Row gap="lg" isWrapping style={styles.actions}>
         <Button
           variant="link"
           isCompact
@@ -80,10 +78,6 @@ export function OutboxBubble({ message, onOpenOptions }: OutboxBubbleProps): Rea
 }
 
 const styles = StyleSheet.create({
-  failure: {
-    alignSelf: 'flex-end',
-    alignItems: 'flex-end',
-    maxWidth: '86%',
-    marginTop: SPACING.xs,
-  },
+  failure: { marginTop: SPACING.sm },
+  actions: { justifyContent: 'flex-end' },
 });

@@ -27,7 +27,7 @@ export function TranslationBadge({
     case 'not_needed':
       return null;
     case 'pending':
-      return <Badge tone="neutral" icon="language" label={t('chat.translation.pending')} />;
+      return <Badge tone="accent" icon="language" label={t('chat.translation.pending')} />;
     case 'unavailable':
       return <Badge tone="warning" icon="language" label={t('chat.translation.unavailable')} />;
     case 'translated':

@@ -7,14 +7,15 @@ import { detectTextDirection } from '@/utils/textDirection';
 interface UserTextProps {
   text: string;
   color?: ColorName;
+  numberOfLines?: number;
 }
 
 /** What a user wrote, in its own direction rather than that of the interface. */
-export function UserText({ text, color }: UserTextProps): ReactElement {
+export function UserText({ text, ...textProps }: UserTextProps): ReactElement {
   // Right to left would reverse the groups of a phone number, which has no letter.
   const writingDirection = detectTextDirection(text) ?? 'ltr';
   return (
-    <Text color={color} style={{ writingDirection }}>
+    <Text style={{ writingDirection }} {...textProps}>
       {text}
     </Text>
   );

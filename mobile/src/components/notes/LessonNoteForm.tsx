@@ -69,7 +69,7 @@ export function LessonNoteForm({ bookingId, note }: LessonNoteFormProps): ReactE
 
   return (
     <>
-      <ScrollContent gap="md">
+      <ScrollContent gap="lg">
         <Notice tone="accent" icon="language" message={t('notes.editor.translationHint')} />
         <FormTextField
           control={control}

@@ -20,6 +20,8 @@ export interface ListRowProps {
   trailing?: ReactNode;
   onPress?: () => void;
   isDestructive?: boolean;
+  /** False for a row that acts at once instead of opening something. */
+  hasChevron?: boolean;
   requiresNetwork?: boolean;
 }
 
@@ -32,6 +34,7 @@ export function ListRow({
   trailing,
   onPress,
   isDestructive,
+  hasChevron = !isDestructive,
   requiresNetwork,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
@@ -62,7 +65,7 @@ export function ListRow({
   return (
     <Touchable onPress={onPress} requiresNetwork={requiresNetwork} style={styles.row}>
       {content}
-      {!isDestructive && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Touchable>
   );
 }
