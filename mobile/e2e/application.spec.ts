@@ -8,8 +8,7 @@ import { enterLessonAddress, findRadio, findStartTimes } from './support/request
 import { findTeacherRows } from './support/search';
 
 async function openApplication(page) {
-  await openTab(page, 'More');
-  await pressButton(page, /Teach on Jangwa/);
+  await openScreen(page, 'TeacherApplication');
 }
 
 async function openReview(page) {

@@ -57,7 +57,7 @@ test("a teacher's saved edits show in the preview", async ({ server, openApp }) 
   await expect(findText(page, 'Your profile is saved')).toBeVisible();
   await pressButton(page, 'See it as learners do');
 
-  await expect(findText(page, 'Jazz piano for adults.')).toBeVisible();
+  await expect(findText(page, 'Jazz piano for adults.').last()).toBeVisible();
 });
 
 test.describe('the viewer', () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { Linking } from 'react-native';
 import { Portal } from 'react-native-paper';
 
@@ -12,19 +13,16 @@ import { MediaSourceSheet } from './MediaSourceSheet';
 const PHOTO = buildLocalFile();
 const LONG_VIDEO = buildLocalFile({ name: 'gig.mp4', kind: 'video', durationSeconds: 95 });
 const onPick = jest.fn();
-const onClose = jest.fn();
 
-function renderSheet() {
-  return renderScreen(() => (
-    <Portal>
-      <MediaSourceSheet purpose="chat" maxCount={2} onPick={onPick} onClose={onClose} />
-    </Portal>
-  ));
+function SheetScreen() {
+  const [isOpen, setIsOpen] = useState(true);
+  if (!isOpen) return null;
+  return <Portal><MediaSourceSheet purpose="chat" maxCount={2} onPick={onPick} onClose={() => setIsOpen(false)} /></Portal>;
 }
 
 async function pickFromLibrary(files) {
   getAdapters().mediaPicker.pickFiles.mockResolvedValue(files);
-  await renderSheet();
+  await renderScreen(SheetScreen);
   await pressButton('Choose from library');
 }
 
@@ -67,13 +65,13 @@ it('names a photo that cannot be decoded', async () => {
 it('stays open when the picker is cancelled', async () => {
   await pickFromLibrary([]);
 
-  expect(onClose).not.toHaveBeenCalled();
+  expect(screen.getByText('Send a photo or video')).toBeOnTheScreen();
 });
 
 it('leads to Settings when the camera permission is refused', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   getAdapters().camera.requestPermission.mockResolvedValue(false);
-  await renderSheet();
+  await renderScreen(SheetScreen);
 
   await pressButton('Take photo');
   await pressButton('Open Settings');
