@@ -1,6 +1,11 @@
 import { expect } from '@playwright/test';
 
-import { advanceToStep, failNextUpload, submitApplication, uploadDocument } from './support/applications';
+import {
+  advanceToStep,
+  failNextUpload,
+  submitApplication,
+  uploadDocument,
+} from './support/applications';
 import { test } from './support/fixtures';
 import { ID_FILE } from './support/media';
 import { findText, openScreen, openTab, pressButton } from './support/pageActions';
@@ -8,7 +13,8 @@ import { enterLessonAddress, findRadio, findStartTimes } from './support/request
 import { findTeacherRows } from './support/search';
 
 async function openApplication(page) {
-  await openScreen(page, 'TeacherApplication');
+  await openTab(page, 'More');
+  await pressButton(page, /Teach on Jangwa/);
 }
 
 async function openReview(page) {
@@ -30,7 +36,10 @@ test.beforeEach(async ({ server, openApp }) => {
   await openApplication(applicantPage);
 });
 
-test('acceptance check 1: an approved teacher appears in search and is booked', async ({ server, openApp }) => {
+test('acceptance check 1: an approved teacher appears in search and is booked', async ({
+  server,
+  openApp,
+}) => {
   await submitApplication(applicantPage);
 
   const adminPage = await openApp(await server.createUser({ name: 'Nok', role: 'admin' }));

@@ -27,8 +27,15 @@ async function dragTouchPoints(page, paths) {
   const session = await page.context().newCDPSession(page);
   const stepCount = 10;
   for (let step = 0; step <= stepCount; step++) {
-    const touchPoints = paths.map(([startX, endX], id) => ({ id, x: startX + ((endX - startX) * step) / stepCount, y: 400 }));
-    await session.send('Input.dispatchTouchEvent', { type: step === 0 ? 'touchStart' : 'touchMove', touchPoints });
+    const touchPoints = paths.map(([startX, endX], id) => ({
+      id,
+      x: startX + ((endX - startX) * step) / stepCount,
+      y: 400,
+    }));
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints,
+    });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
@@ -75,7 +82,10 @@ test.describe('the viewer', () => {
   });
 
   test('zooms on a pinch', async () => {
-    await dragTouchPoints(page, [[170, 20], [220, 370]]);
+    await dragTouchPoints(page, [
+      [170, 20],
+      [220, 370],
+    ]);
 
     await expect.poll(() => getPhotoWidth(page)).toBeGreaterThan(780);
   });

@@ -18,6 +18,7 @@ export function createFakeMediaAdapters() {
     mediaPicker: {
       pickFiles: jest.fn(async () => []),
       convertPhoto: jest.fn(async (file) => buildLocalFile(file)),
+      releaseFile: jest.fn(),
       buildFormData: jest.fn(async () => new FormData()),
     },
     video: { Player: FakeVideoPlayer },

@@ -31,6 +31,7 @@ function openFileChooser({ kinds, maxCount }: PickRequest): Promise<LocalFile[]>
 export const browserMediaPicker: MediaPickerAdapter = {
   pickFiles: openFileChooser,
   convertPhoto,
+  releaseFile: (uri) => URL.revokeObjectURL(uri),
   async buildFormData({ uri, name }) {
     const response = await fetch(uri);
     const formData = new FormData();

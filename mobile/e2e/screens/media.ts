@@ -1,5 +1,5 @@
 import { chooseFile } from '../support/media';
-import { findText, openScreen, pressButton } from '../support/pageActions';
+import { findText, openScreen } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
 
 async function pressInPortfolio(page, buttonName) {

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { deleteAsync } from 'expo-file-system/legacy';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
 import { buildLocalFile } from '@test/fixtures/media';
@@ -6,6 +7,10 @@ import { buildLocalFile } from '@test/fixtures/media';
 import { nativeMediaPicker } from './mediaPicker';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-file-system/legacy', () => ({
+  cacheDirectory: 'file:///cache/',
+  deleteAsync: jest.fn(async () => {}),
+}));
 jest.mock('expo-image-manipulator', () => ({}));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
@@ -62,6 +67,18 @@ it.each([
   launchPicker.mockResolvedValue(CANCELLED_RESULT);
 
   expect(await nativeMediaPicker.pickFiles({ ...REQUEST, source })).toEqual([]);
+});
+
+it("deletes the app's copy of a released file", () => {
+  nativeMediaPicker.releaseFile('file:///cache/a.jpg');
+
+  expect(deleteAsync).toHaveBeenCalledWith('file:///cache/a.jpg', { idempotent: true });
+});
+
+it("never deletes the user's original", () => {
+  nativeMediaPicker.releaseFile('content://media/external/images/1');
+
+  expect(deleteAsync).not.toHaveBeenCalled();
 });
 
 it('appends the file to the form by its URI', async () => {

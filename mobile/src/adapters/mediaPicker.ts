@@ -1,4 +1,5 @@
 import * as DocumentPicker from 'expo-document-picker';
+import { cacheDirectory, deleteAsync } from 'expo-file-system/legacy';
 import * as ImagePicker from 'expo-image-picker';
 
 import type { MediaKind } from '@/api/generated';
@@ -28,7 +29,10 @@ export interface PickRequest {
 export interface MediaPickerAdapter {
   /** Resolves to no files when the user cancels. The camera needs its permission first. */
   pickFiles: (request: PickRequest) => Promise<LocalFile[]>;
+  /** Replaces a picked photo with a JPEG that is within the upload limits. */
   convertPhoto: typeof convertPhoto;
+  /** Deletes the app's copy of a picked file, so that no ID document stays on the phone. */
+  releaseFile: (uri: string) => void;
   /** Returns a multipart body with `file` in its `file` field. */
   buildFormData: (file: LocalFile) => Promise<FormData>;
 }
@@ -87,10 +91,17 @@ async function pickPhotosAndVideos(request: PickRequest): Promise<LocalFile[]> {
   return assets?.map(readMediaAsset) ?? [];
 }
 
+function releaseFile(uri: string): void {
+  // Any other URI is the user's original.
+  if (cacheDirectory === null || !uri.startsWith(cacheDirectory)) return;
+  deleteAsync(uri, { idempotent: true }).catch(console.warn);
+}
+
 export const nativeMediaPicker: MediaPickerAdapter = {
   pickFiles: (request) =>
     request.source === 'files' ? pickDocuments(request) : pickPhotosAndVideos(request),
-  convertPhoto,
+  convertPhoto: (photo) => convertPhoto(photo).finally(() => releaseFile(photo.uri)),
+  releaseFile,
   async buildFormData({ uri, name, mimeType }) {
     const formData = new FormData();
     // @ts-expect-error React Native streams a { uri, name, type } part, which the DOM types lack.

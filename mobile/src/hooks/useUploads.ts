@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { LocalFile } from '@/adapters/mediaPicker';
+import { getAdapters } from '@/adapters/registry';
 import type { MediaPurpose, MediaView } from '@/api/generated';
 import { uploadMedia } from '@/api/uploads';
 
@@ -13,7 +14,7 @@ export interface Upload {
   progress: number;
   /** Null unless the last attempt failed. */
   error: unknown;
-  /** Set once the server has the file, so that a retry after `onUploaded` fails sends it no more. */
+  /** Set once the server has the file, so that a retry repeats only `onUploaded`. */
   media: MediaView | null;
   abortController: AbortController;
 }
@@ -32,9 +33,16 @@ export interface UploadQueue {
   cancelUpload: (upload: Upload) => void;
 }
 
+function disposeUpload({ abortController, file }: Upload): void {
+  abortController.abort();
+  getAdapters().mediaPicker.releaseFile(file.uri);
+}
+
 /** Uploads files with progress, cancel and retry. Unmounting cancels the unfinished ones. */
 export function useUploads({ purpose, onUploaded }: UploadsOptions): UploadQueue {
   const [uploads, setUploads] = useState<Upload[]>([]);
+  // Attempts run in sequence. In parallel they would take every connection from the other requests.
+  const lastAttemptRef = useRef(Promise.resolve());
 
   // An upload outlasts the render that started it.
   const onUploadedRef = useRef(onUploaded);
@@ -42,10 +50,8 @@ export function useUploads({ purpose, onUploaded }: UploadsOptions): UploadQueue
     onUploadedRef.current = onUploaded;
   });
 
-  const abortUploads = useEffectEvent(() => {
-    for (const upload of uploads) upload.abortController.abort();
-  });
-  useEffect(() => () => abortUploads(), []);
+  const disposeUploads = useEffectEvent(() => uploads.forEach(disposeUpload));
+  useEffect(() => () => disposeUploads(), []);
 
   function updateUpload(id: string, changes: Partial<Upload>): void {
     setUploads((current) =>
@@ -53,8 +59,9 @@ export function useUploads({ purpose, onUploaded }: UploadsOptions): UploadQueue
     );
   }
 
-  function removeUpload(id: string): void {
-    setUploads((current) => current.filter((upload) => upload.id !== id));
+  function removeUpload(upload: Upload): void {
+    disposeUpload(upload);
+    setUploads((current) => current.filter(({ id }) => id !== upload.id));
   }
 
   async function sendFile({ id, file, abortController }: Upload): Promise<MediaView> {
@@ -67,17 +74,20 @@ export function useUploads({ purpose, onUploaded }: UploadsOptions): UploadQueue
   }
 
   async function completeUpload(upload: Upload): Promise<void> {
+    if (upload.abortController.signal.aborted) return;
     const media = upload.media ?? (await sendFile(upload));
     await onUploadedRef.current(media);
-    removeUpload(upload.id);
+    removeUpload(upload);
   }
 
   function attemptUpload(upload: Upload): void {
     updateUpload(upload.id, { progress: 0, error: null });
-    completeUpload(upload).catch((error: unknown) => {
-      if (!isAxiosError(error)) console.warn(error);
-      updateUpload(upload.id, { error });
-    });
+    lastAttemptRef.current = lastAttemptRef.current
+      .then(() => completeUpload(upload))
+      .catch((error: unknown) => {
+        if (!isAxiosError(error)) console.warn(error);
+        updateUpload(upload.id, { error });
+      });
   }
 
   function startUploads(files: LocalFile[]): void {
@@ -93,10 +103,5 @@ export function useUploads({ purpose, onUploaded }: UploadsOptions): UploadQueue
     newUploads.forEach(attemptUpload);
   }
 
-  function cancelUpload(upload: Upload): void {
-    upload.abortController.abort();
-    removeUpload(upload.id);
-  }
-
-  return { uploads, startUploads, retryUpload: attemptUpload, cancelUpload };
+  return { uploads, startUploads, retryUpload: attemptUpload, cancelUpload: removeUpload };
 }

@@ -1,3 +1,4 @@
+import { i18n } from '@/locales/i18n';
 import { setLanguage } from '@/store/language';
 
 import { describeHistoryEntry, parseYear } from './teachingHistory';
@@ -23,13 +24,13 @@ it.each([
   [{ organization: 'Yamaha', startYear: 2018, endYear: 2018 }, 'Yamaha · 2018'],
   [{ organization: '', startYear: 2018, endYear: null }, 'Since 2018'],
 ])('describes %j as "%s"', (entry, expectedText) => {
-  expect(describeHistoryEntry(entry)).toBe(expectedText);
+  expect(describeHistoryEntry(entry, i18n.t)).toBe(expectedText);
 });
 
 it('uses Buddhist years in Thai', async () => {
   await setLanguage('th');
 
-  expect(describeHistoryEntry({ organization: '', startYear: 2018, endYear: 2022 })).toBe(
+  expect(describeHistoryEntry({ organization: '', startYear: 2018, endYear: 2022 }, i18n.t)).toBe(
     '2561–2565',
   );
 });

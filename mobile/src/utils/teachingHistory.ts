@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+
 import type { TeachingHistoryEntry } from '@/api/generated';
 import { MIN_HISTORY_YEAR } from '@/constants/teacherProfile';
 import { i18n } from '@/locales/i18n';
@@ -19,14 +21,13 @@ export function formatYear(year: number): string {
 }
 
 /** Returns "Siam Music School · 2018–2022". */
-export function describeHistoryEntry({
-  organization,
-  startYear,
-  endYear,
-}: TeachingHistoryEntry): string {
+export function describeHistoryEntry(
+  { organization, startYear, endYear }: TeachingHistoryEntry,
+  t: TFunction = i18n.t,
+): string {
   const start = formatYear(startYear);
   if (endYear === null) {
-    return joinDetails(organization, i18n.t('application.history.since', { year: start }));
+    return joinDetails(organization, t('application.history.since', { year: start }));
   }
   return joinDetails(
     organization,

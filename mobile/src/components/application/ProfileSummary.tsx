@@ -12,6 +12,7 @@ import { SUBJECT_ARTWORK } from '@/constants/subjects';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { isolateText } from '@/locales/i18n';
 import { listAcceptedPaymentMethods } from '@/utils/teacherForm';
 import { describeHistoryEntry } from '@/utils/teachingHistory';
 
@@ -30,7 +31,7 @@ export function AboutSummary({ profile, action }: SummaryProps): ReactElement {
   return (
     <>
       <SectionHeader title={t('application.summary.about')} action={action} />
-      <Text>{profile.bio}</Text>
+      <Text>{isolateText(profile.bio)}</Text>
       <ListRow
         icon="ribbon-outline"
         title={t('application.summary.years', { count: profile.yearsTeaching })}
@@ -41,7 +42,7 @@ export function AboutSummary({ profile, action }: SummaryProps): ReactElement {
           key={index}
           icon="school-outline"
           title={entry.title}
-          subtitle={describeHistoryEntry(entry)}
+          subtitle={describeHistoryEntry(entry, t)}
         />
       ))}
     </>

@@ -47,7 +47,17 @@ export function DocumentCamera({
   });
   const photo = captureMutation.data;
 
-  useBackButton(onClose);
+  function discardPhoto(): void {
+    if (photo) mediaPicker.releaseFile(photo.uri);
+    captureMutation.reset();
+  }
+
+  function handleClose(): void {
+    discardPhoto();
+    onClose();
+  }
+
+  useBackButton(handleClose);
   useEffect(() => registerOpenModal(), []);
 
   function handleShutterPress(): void {
@@ -56,7 +66,7 @@ export function DocumentCamera({
 
   return (
     <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
-      <DarkScreen title={title} onClose={onClose}>
+      <DarkScreen title={title} onClose={handleClose}>
         <View style={styles.viewport}>
           <camera.Viewfinder
             ref={viewfinderRef}
@@ -85,11 +95,7 @@ export function DocumentCamera({
           )}
           {photo ? (
             <ButtonRow>
-              <Button
-                variant="secondary"
-                label={t('media.camera.retake')}
-                onPress={captureMutation.reset}
-              />
+              <Button variant="secondary" label={t('media.camera.retake')} onPress={discardPhoto} />
               <Button label={t('media.camera.usePhoto')} onPress={() => onCapture(photo)} />
             </ButtonRow>
           ) : (

@@ -17,7 +17,16 @@ const onPick = jest.fn();
 function SheetScreen() {
   const [isOpen, setIsOpen] = useState(true);
   if (!isOpen) return null;
-  return <Portal><MediaSourceSheet purpose="chat" maxCount={2} onPick={onPick} onClose={() => setIsOpen(false)} /></Portal>;
+  return (
+    <Portal>
+      <MediaSourceSheet
+        purpose="chat"
+        maxCount={2}
+        onPick={onPick}
+        onClose={() => setIsOpen(false)}
+      />
+    </Portal>
+  );
 }
 
 async function pickFromLibrary(files) {

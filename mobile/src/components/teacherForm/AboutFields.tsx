@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { FieldError } from '@/components/ui/FieldError';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column, Row } from '@/components/ui/Stack';
@@ -19,7 +20,6 @@ import { parseYearsTeaching, type TeacherFormValues } from '@/utils/teacherForm'
 import { describeHistoryEntry } from '@/utils/teachingHistory';
 
 import { EditableList } from './EditableList';
-import { FieldError } from '@/components/ui/FieldError';
 import { HistoryEntrySheet } from './HistoryEntrySheet';
 
 function LanguagesField(): ReactElement {
@@ -63,7 +63,7 @@ function HistoryField(): ReactElement {
         getRowProps={(entry) => ({
           icon: 'school-outline',
           title: entry.title,
-          subtitle: describeHistoryEntry(entry),
+          subtitle: describeHistoryEntry(entry, t),
         })}
         ItemSheet={HistoryEntrySheet}
         onChange={field.onChange}

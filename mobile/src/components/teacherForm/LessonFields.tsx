@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { PaymentMethod } from '@/api/generated';
 import { LocationPicker } from '@/components/map/LocationPicker';
 import { Artwork } from '@/components/ui/Artwork';
+import { FieldError } from '@/components/ui/FieldError';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Slider } from '@/components/ui/Slider';
 import { Column } from '@/components/ui/Stack';
@@ -17,7 +18,6 @@ import { toggleItem } from '@/utils/arrays';
 import type { TeacherFormValues } from '@/utils/teacherForm';
 
 import { EditableList } from './EditableList';
-import { FieldError } from '@/components/ui/FieldError';
 import { SubjectPriceSheet } from './SubjectPriceSheet';
 
 interface LessonFieldsProps {

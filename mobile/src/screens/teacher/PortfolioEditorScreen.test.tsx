@@ -18,8 +18,8 @@ function renderPortfolio(portfolio) {
   return renderScreen(PortfolioEditorScreen, { user: TEACHER });
 }
 
-async function addFirstPhoto() {
-  getAdapters().mediaPicker.pickFiles.mockResolvedValue([buildLocalFile()]);
+async function addPhotos(files = [buildLocalFile()]) {
+  getAdapters().mediaPicker.pickFiles.mockResolvedValue(files);
   mockApi.onPost('/media').reply(200, PHOTO_ITEM.media);
   mockApi.onPost('/me/portfolio').reply(200, PHOTO_ITEM);
   await renderPortfolio([]);
@@ -104,14 +104,36 @@ it('deletes an item after a confirmation', async () => {
 
 describe('an upload', () => {
   it('joins the portfolio when it finishes', async () => {
-    await addFirstPhoto();
+    await addPhotos();
+
+    expect(await screen.findByRole('button', { name: 'Photo' })).toBeOnTheScreen();
+  });
+
+  it('releases its local file when it finishes', async () => {
+    await addPhotos();
+
+    expect(getAdapters().mediaPicker.releaseFile).toHaveBeenCalledWith('file:///cache/photo.jpg');
+  });
+
+  it('waits for the upload before it', async () => {
+    mockApi.onPost('/media').replyOnce(replyNever);
+
+    await addPhotos([buildLocalFile(), buildLocalFile()]);
+
+    expect(listRequests('post', '/media')).toHaveLength(1);
+  });
+
+  it('starts although the upload before it failed', async () => {
+    mockApi.onPost('/media').replyOnce(replyWithError(500, 'internal_error'));
+
+    await addPhotos([buildLocalFile(), buildLocalFile()]);
 
     expect(await screen.findByRole('button', { name: 'Photo' })).toBeOnTheScreen();
   });
 
   it('shows its progress', async () => {
     mockApi.onPost('/media').replyOnce(replyNever);
-    await addFirstPhoto();
+    await addPhotos();
 
     act(() => mockApi.history.post[0].onUploadProgress({ progress: 0.4 }));
 
@@ -121,7 +143,7 @@ describe('an upload', () => {
 
   it('is aborted when the user removes it', async () => {
     mockApi.onPost('/media').replyOnce(replyNever);
-    await addFirstPhoto();
+    await addPhotos();
 
     await pressButton('Remove photo.jpg');
 
@@ -130,7 +152,7 @@ describe('an upload', () => {
 
   it('is aborted when the screen closes', async () => {
     mockApi.onPost('/media').replyOnce(replyNever);
-    await addFirstPhoto();
+    await addPhotos();
 
     await screen.unmountAsync();
 
@@ -139,7 +161,7 @@ describe('an upload', () => {
 
   it('succeeds on Retry after a server error', async () => {
     mockApi.onPost('/media').replyOnce(replyWithError(500, 'internal_error'));
-    await addFirstPhoto();
+    await addPhotos();
 
     await pressButton('Retry');
 
@@ -148,7 +170,7 @@ describe('an upload', () => {
 
   it('is not sent twice when only attaching it failed', async () => {
     mockApi.onPost('/me/portfolio').replyOnce(replyWithError(500, 'internal_error'));
-    await addFirstPhoto();
+    await addPhotos();
 
     await pressButton('Retry');
     await screen.findByRole('button', { name: 'Photo' });
@@ -159,7 +181,7 @@ describe('an upload', () => {
   it('names the cause instead of offering Retry when the server refuses the file', async () => {
     mockApi.onPost('/media').replyOnce(replyWithError(422, 'corrupt_file'));
 
-    await addFirstPhoto();
+    await addPhotos();
 
     expect(await screen.findByText(/damaged/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
