@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Badge } from '@/components/ui/Badge';
 import { SPACING } from '@/constants/theme';
-import { useIsOffline } from '@/store/connectivity';
 import { SECOND_MS } from '@/utils/dates';
 
 import { getLastCode } from './devApi';
@@ -13,7 +12,6 @@ import { getLastCode } from './devApi';
 /** The development server delivers no code, so this shows the last one that it logged. */
 export function LastCodePill(): ReactElement | null {
   const insets = useSafeAreaInsets();
-  const isOffline = useIsOffline();
   const { data: sentCode } = useQuery({
     queryKey: ['lastCode'],
     queryFn: getLastCode,
@@ -21,7 +19,7 @@ export function LastCodePill(): ReactElement | null {
     gcTime: 0,
   });
 
-  if (!sentCode || isOffline) return null;
+  if (!sentCode) return null;
   return (
     <Badge
       tone="warning"

@@ -15,7 +15,7 @@ import { startSession } from '@/store/session';
 import { createTestSession, listTestLogins, type TestLogin } from './devApi';
 
 const ROLE_LABELS = { learner: 'Learner', teacher: 'Teacher', admin: 'Staff' };
-const AVATAR_SIZE = 28;
+const AVATAR_SIZE = 24;
 
 function TestLoginButton({ login }: { login: TestLogin }): ReactElement {
   const styles = useStyles();

@@ -18,6 +18,7 @@ import satellite from '@lobehub/fluent-emoji-3d/assets/1f4e1.webp';
 import emptyMailbox from '@lobehub/fluent-emoji-3d/assets/1f4ed.webp';
 import camera from '@lobehub/fluent-emoji-3d/assets/1f4f7.webp';
 import magnifier from '@lobehub/fluent-emoji-3d/assets/1f50d.webp';
+import key from '@lobehub/fluent-emoji-3d/assets/1f511.webp';
 import bell from '@lobehub/fluent-emoji-3d/assets/1f514.webp';
 import picture from '@lobehub/fluent-emoji-3d/assets/1f5bc-fe0f.webp';
 import calendar from '@lobehub/fluent-emoji-3d/assets/1f5d3-fe0f.webp';
@@ -51,6 +52,7 @@ export const ARTWORK = {
   hourglass,
   house,
   idCard,
+  key,
   longDrum,
   magnifier,
   map,

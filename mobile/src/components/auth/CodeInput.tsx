@@ -70,6 +70,11 @@ const useStyles = createThemedStyles((colors) => ({
   },
   activeBox: { borderWidth: 2, borderColor: colors.accent, backgroundColor: colors.background },
   errorBox: { borderColor: colors.error },
-  // iOS sends no touches, and so offers no Paste, to a view whose opacity is 0.01 or less.
-  input: { opacity: 0.02, color: 'transparent' },
+  input: {
+    color: 'transparent',
+    // iOS sends no touches, and so offers no Paste, to a view whose opacity is 0.01 or less.
+    opacity: 0.02,
+    // The text is so narrow that a tap always puts the cursor after it.
+    fontSize: 1,
+  },
 }));

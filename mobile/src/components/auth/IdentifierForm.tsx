@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { TextStyle } from 'react-native';
+import { Keyboard, type TextStyle } from 'react-native';
 
 import { isNetworkError } from '@/api/errors';
 import { Button } from '@/components/ui/Button';
@@ -39,6 +39,8 @@ export function IdentifierForm(): ReactElement {
       setError('typedText', { message: t(`auth.signIn.problems.${result.problem}`) });
       return;
     }
+    // A notice would push the button under the keyboard.
+    Keyboard.dismiss();
     codeMutation.mutate(result.identifier, {
       onSuccess({ isSent, resendAt }) {
         if (isSent) openCodeScreen(result.identifier, resendAt);

@@ -4,15 +4,18 @@ import { View } from 'react-native';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/theme';
+import { useDirection } from '@/hooks/useDirection';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 const BAR_HEIGHTS = [14, 30, 20, 36];
 
 export function Wordmark(): ReactElement {
   const styles = useStyles();
+  // A right-to-left row would mirror the mark.
+  const isRightToLeft = useDirection() === 'rtl';
   return (
     <Row gap="md">
-      <Row gap="xs">
+      <Row gap="xs" style={isRightToLeft && styles.reversed}>
         {BAR_HEIGHTS.map((height) => (
           <View key={height} style={[styles.bar, { height }]} />
         ))}
@@ -25,5 +28,6 @@ export function Wordmark(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  reversed: { flexDirection: 'row-reverse' },
   bar: { width: 6, borderRadius: RADIUS.pill, backgroundColor: colors.accent },
 }));

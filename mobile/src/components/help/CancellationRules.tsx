@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
 
 const RULES = [
   { situation: 'early', refund: 'fullRefund' },
@@ -14,29 +15,34 @@ const RULES = [
 
 export function CancellationRules(): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     <Card variant="tinted">
       <Text role="heading" variant="heading">
         {t('account.help.cancellation.title')}
       </Text>
       {RULES.map(({ situation, refund }) => (
-        <Row key={situation} accessible gap="lg" style={styles.rule}>
+        <Row key={situation} accessible gap="md">
           <Column isFlexible>
-            <Text>{t(`account.help.cancellation.${situation}`)}</Text>
+            <Text variant="bodyStrong">{t(`account.help.cancellation.${situation}.title`)}</Text>
+            <Text variant="caption" color="textSecondary">
+              {t(`account.help.cancellation.${situation}.detail`)}
+            </Text>
           </Column>
-          <Text variant="bodyStrong" color="accentText" style={styles.refund}>
+          <Text variant="subtitle" color="accentText">
             {t(`account.help.cancellation.${refund}`)}
           </Text>
         </Row>
       ))}
-      <Text variant="caption" color="textSecondary">
-        {t('account.help.cancellation.note')}
-      </Text>
+      <Column style={styles.note}>
+        <Text variant="caption" color="textSecondary">
+          {t('account.help.cancellation.note')}
+        </Text>
+      </Column>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  rule: { alignItems: 'flex-start' },
-  refund: { maxWidth: '40%' },
-});
+const useStyles = createThemedStyles((colors) => ({
+  note: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.outline },
+}));

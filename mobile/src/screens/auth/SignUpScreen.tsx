@@ -29,14 +29,16 @@ import { setOpensApplication } from '@/store/onboarding';
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
   const { t } = useTranslation();
   const direction = useDirection();
+  const currentLanguage = useLanguage();
   const { control, handleSubmit } = useForm({ defaultValues: { name: '' } });
   const [role, setRole] = useState<SignUpRole>('learner');
-  const [selectedLanguage, setSelectedLanguage] = useState(useLanguage());
+  const [chosenLanguage, setChosenLanguage] = useState<Language | null>(null);
   const accountMutation = useUpdateAccountMutation();
   const signOutMutation = useSignOutMutation();
+  const selectedLanguage = chosenLanguage ?? currentLanguage;
 
   function handleLanguageChange(language: Language): void {
-    setSelectedLanguage(language);
+    setChosenLanguage(language);
     // A change of direction restarts the app, so it waits until the form is saved.
     if (getLanguageDirection(language) === direction) setLanguage(language).catch(showError);
   }

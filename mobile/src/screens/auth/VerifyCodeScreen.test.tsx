@@ -25,7 +25,7 @@ beforeEach(() => {
 it('names the destination of the code', async () => {
   await renderVerifyCode();
 
-  expect(screen.getByText(/We sent 6 digits to \+66 81 234 5678/)).toBeOnTheScreen();
+  expect(screen.getByText(/We sent a 6-digit code to \+66 81 234 5678/)).toBeOnTheScreen();
 });
 
 it('submits a pasted code without a press', async () => {

@@ -60,7 +60,7 @@ export function VerifyCodeScreen({ route, navigation }: ScreenProps<'VerifyCode'
       </Row>
       <ScrollContent>
         <AuthHeading
-          artwork="speechBubble"
+          artwork="key"
           title={t('auth.verify.title')}
           message={t('auth.verify.message', { destination: formatIdentifier(identifier) })}
         />

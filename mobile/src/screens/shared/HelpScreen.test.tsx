@@ -14,7 +14,7 @@ it('shows the cancellation rules while the contact details load', async () => {
 
   await renderScreen(HelpScreen);
 
-  expect(screen.getByText('50% back')).toBeOnTheScreen();
+  expect(screen.getByText('You cancel late')).toBeOnTheScreen();
 });
 
 it('opens a topic while signed out and offline', async () => {
