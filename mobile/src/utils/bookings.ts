@@ -4,13 +4,10 @@ import type {
   BookingListItem,
   BookingStatus,
   GeoPoint,
-  Subject,
   UserSummary,
 } from '@/api/generated';
-import { i18n } from '@/locales/i18n';
 
 import { getTimestamp, HOUR_MS, SECOND_MS } from './dates';
-import { getFirstName } from './text';
 
 /** What a status means to the parties: `accepted` and `expired` each have two meanings. */
 export type BookingStage =
@@ -64,14 +61,6 @@ export function getLessonLocation({
 }: BookingDetail): { address: string; point: GeoPoint } | null {
   if (address === null || lat === null || lng === null) return null;
   return { address, point: { lat, lng } };
-}
-
-/** "Piano with Ploy" */
-export function getLessonTitle(subject: Subject, otherUser: { name: string }): string {
-  return i18n.t('booking.lessonWith', {
-    subject: i18n.t(`common.subjects.${subject}`),
-    name: getFirstName(otherUser),
-  });
 }
 
 /** Returns the time left to reply, pay or regenerate, or 0 when there is no such deadline. */
