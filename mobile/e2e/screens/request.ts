@@ -1,5 +1,5 @@
 import { createAcceptedBooking } from '../support/bookings';
-import { findText, pressButton } from '../support/pageActions';
+import { findText, pressButton, waitForContent } from '../support/pageActions';
 import { findRadio, findStartTimes, openRequestForm } from '../support/requestForm';
 import type { ScreenCase } from '../support/screenCases';
 
@@ -82,6 +82,7 @@ export const screenCases: ScreenCase[] = [
     async open(page, context) {
       await openSeededForm(page, context);
       await page.getByRole('button', { name: /^Lesson address/ }).click();
+      await waitForContent(page);
       await page
         .getByRole('dialog')
         .getByTestId('map')
