@@ -1,5 +1,6 @@
 import { openScreen, openTab } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
+import { findTeacherRows, typeSearchText } from '../support/search';
 
 async function openProfile(page, { server }) {
   const teacher = await server.getSeededUser('ploy@example.com');
@@ -28,6 +29,16 @@ export const screenCases: ScreenCase[] = [
     name: 'profile-preview',
     account: 'newTeacher',
     open: (page, { user }) => openScreen(page, 'TeacherProfile', { teacherId: user.id }),
+  },
+  {
+    name: 'profile-long-name-out-of-range',
+    account: 'newLearner',
+    async open(page, { server }) {
+      const name = 'Somsak Rattanakosin Srisawatdiphong Chaloemphrakiat Wongsawang na Ayutthaya';
+      await server.createTeacher({ name, radius_km: 1 });
+      await typeSearchText(page, 'Rattanakosin');
+      await findTeacherRows(page).filter({ hasText: name }).click();
+    },
   },
   {
     name: 'profile-unavailable',

@@ -33,6 +33,7 @@ export function FavouriteRow({ teacher }: { teacher: TeacherListItem }): ReactEl
   const isOffline = useIsOffline();
   const isRightToLeft = useDirection() === 'rtl';
   const toggleFavourite = useToggleFavourite();
+  // Releasing a swipe must not count as a press on the row.
   const [isSwiping, setIsSwiping] = useState(false);
   const renderAction = (): ReactElement => <RemoveAction />;
   return (
@@ -46,9 +47,7 @@ export function FavouriteRow({ teacher }: { teacher: TeacherListItem }): ReactEl
       containerStyle={styles.container}
       childrenContainerStyle={styles.row}
     >
-      <Column style={isSwiping && styles.swiping}>
-        <TeacherRow teacher={teacher} />
-      </Column>
+      <TeacherRow teacher={teacher} isDisabled={isSwiping} />
     </Swipeable>
   );
 }
@@ -56,7 +55,5 @@ export function FavouriteRow({ teacher }: { teacher: TeacherListItem }): ReactEl
 const useStyles = createThemedStyles((colors) => ({
   container: { marginHorizontal: -SPACING.gutter, backgroundColor: colors.errorContainer },
   row: { paddingHorizontal: SPACING.gutter, backgroundColor: colors.background },
-  // Releasing a swipe must not count as a press on the row.
-  swiping: { pointerEvents: 'box-only' },
   action: { width: 140, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -28,6 +28,7 @@ interface TeacherRowProps {
   /** The searched subject, which the booking request preselects. */
   subject?: Subject;
   hasDivider?: boolean;
+  isDisabled?: boolean;
 }
 
 const AVATAR_SIZE = 88;
@@ -47,6 +48,7 @@ export const TeacherRow = memo(function TeacherRow({
   teacher,
   subject,
   hasDivider = true,
+  isDisabled,
 }: TeacherRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
@@ -62,6 +64,7 @@ export const TeacherRow = memo(function TeacherRow({
     <View style={hasDivider && styles.divider}>
       <Touchable
         testID="teacher-row"
+        disabled={isDisabled}
         onPress={() => navigation.navigate('TeacherProfile', { teacherId: teacher.id, subject })}
         style={styles.row}
       >

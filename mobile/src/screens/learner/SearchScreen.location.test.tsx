@@ -85,7 +85,7 @@ describe('map', () => {
     await renderSearch(teachers);
     await pressControl('button', 'Map');
 
-    fireEvent(screen.getByTestId('map'), 'spanChange', 0.5);
+    fireEvent(screen.getByTestId('map'), 'spanChange', 1);
 
     expect(screen.getByRole('button', { name: '3 teachers, from ฿500 an hour' })).toBeOnTheScreen();
   });
