@@ -78,15 +78,14 @@ function DrawnMapView({
 
   return (
     <View
-      testID="map"
       style={[StyleSheet.absoluteFill, styles.map]}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
-      <GestureDetector
-        gesture={Gesture.Race(Gesture.Simultaneous(panGesture, pinchGesture), tapGesture)}
-      >
-        <View aria-hidden style={StyleSheet.absoluteFill}>
-          {scale > 0 && (
+      {scale > 0 && (
+        <GestureDetector
+          gesture={Gesture.Race(Gesture.Simultaneous(panGesture, pinchGesture), tapGesture)}
+        >
+          <View testID="map" aria-hidden style={StyleSheet.absoluteFill}>
             <BangkokDrawing
               camera={camera}
               width={width}
@@ -95,9 +94,9 @@ function DrawnMapView({
               circle={circle}
               hasLabels={!isStatic}
             />
-          )}
-        </View>
-      </GestureDetector>
+          </View>
+        </GestureDetector>
+      )}
       {visibleMarkers.map(({ marker, offset }) => (
         <DrawnMarker key={marker.id} marker={marker} offset={offset} />
       ))}

@@ -64,7 +64,7 @@ export function ProfileSections({ teacher }: { teacher: TeacherDetail }): ReactE
           key={index}
           icon="school-outline"
           title={entry.title}
-          subtitle={describeHistoryEntry(entry)}
+          subtitle={describeHistoryEntry(entry, t)}
         />
       ))}
     </>
