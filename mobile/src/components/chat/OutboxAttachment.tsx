@@ -32,7 +32,7 @@ export function OutboxAttachment({ message, file }: OutboxAttachmentProps): Reac
         style={[StyleSheet.absoluteFill, styles.preview]}
       >
         {file.kind === 'photo' ? (
-          <Image source={file.uri} alt="" style={StyleSheet.absoluteFill} />
+          <Image source={file.uri} accessibilityLabel={file.name} style={StyleSheet.absoluteFill} />
         ) : (
           <Artwork name="camera" size={64} />
         )}
