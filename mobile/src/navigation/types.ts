@@ -58,7 +58,7 @@ export type StackParamList = {
   ReportReview: { reportId: string };
   AdminUser: { userId: string };
   AdminBooking: { bookingId: string };
-  StaffLog: undefined;
+  StaffLog: { userId: string } | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -9,6 +9,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { getBookingStage, getOtherParty, isActionAllowed } from '@/utils/bookings';
 
 import { AddToCalendarRow } from './AddToCalendarRow';
+import { BookingReferenceRow } from './BookingReferenceRow';
 
 export type BookingMenuItem = 'reschedule' | 'report' | 'cancelLesson' | 'cancelSeries';
 
@@ -61,6 +62,7 @@ export function BookingMenuSheet({
         title={t('booking.menu.help')}
         onPress={() => navigation.navigate('Help')}
       />
+      <BookingReferenceRow bookingId={booking.id} />
       {isActionAllowed(booking, 'report_problem') && (
         <ListRow
           icon="flag-outline"

@@ -1,12 +1,42 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { QueueRow } from '@/components/admin/QueueRow';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { useReportQueueQuery } from '@/hooks/useAdmin';
+import { type ScreenProps } from '@/navigation/types';
+import { joinDetails } from '@/utils/text';
 
-export function ReportQueueScreen(): ReactElement {
+export function ReportQueueScreen({ navigation }: ScreenProps<'ReportQueue'>): ReactElement {
+  const { t } = useTranslation();
+  const queueQuery = useReportQueueQuery();
   return (
     <Screen>
-      <Header title="ReportQueue" />
+      <Header title={t('admin.reports.title')} />
+      <PagedList
+        query={queueQuery}
+        renderItem={(report) => (
+          <QueueRow
+            user={report.reportedUser}
+            details={joinDetails(
+              t(`admin.report.targets.${report.targetKind}`),
+              t(`safety.categories.${report.category}`),
+            )}
+            waitingSince={report.createdAt}
+            onPress={() => navigation.navigate('ReportReview', { reportId: report.id })}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            artwork="emptyMailbox"
+            title={t('admin.reports.emptyTitle')}
+            message={t('admin.reports.emptyMessage')}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -1,0 +1,133 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { type StaffUserDetail, type WalletSummary } from '@/api/generated';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionLabel';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { AmountCard } from '@/components/wallet/AmountCard';
+import { SPACING } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import { isolateText } from '@/locales/i18n';
+import { getBangkokDate } from '@/utils/dates';
+import { formatIdentifier } from '@/utils/identifiers';
+import { getDisplayName, joinDetails } from '@/utils/text';
+
+import { StaffActionRow } from './StaffActionRow';
+
+interface AccountProps {
+  user: StaffUserDetail;
+}
+
+const RECENT_ACTION_COUNT = 3;
+
+function AccountHeading({ user }: AccountProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  return (
+    <Row gap="md" style={styles.heading}>
+      <Avatar user={user} size={64} />
+      <Column isFlexible>
+        <Text variant="subtitle">{getDisplayName(user)}</Text>
+        <Text variant="caption" color="textSecondary">
+          {joinDetails(
+            t(`admin.roles.${user.role}`),
+            t(`common.languages.${user.language}`),
+            t('admin.user.joined', {
+              date: formatDate(getBangkokDate(user.createdAt), 'monthYear'),
+            }),
+          )}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+function ApplicationRow({ user }: AccountProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { teacherStatus, approvedName } = user;
+  if (teacherStatus === null) return null;
+
+  const isRenamed = approvedName !== null && approvedName !== user.name;
+  return (
+    <ListRow
+      icon="school-outline"
+      title={t('admin.user.application')}
+      subtitle={isRenamed ? t('admin.user.approvedName', { name: approvedName }) : undefined}
+      value={t(`admin.user.applicationStatuses.${teacherStatus}`)}
+      onPress={() => navigation.navigate('ApplicationReview', { teacherId: user.id })}
+    />
+  );
+}
+
+function WalletCard({ wallet }: { wallet: WalletSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { formatExactBaht } = useFormatters();
+  const { spendableSatang, pendingSatang, withdrawalsInReviewSatang } = wallet;
+  return (
+    <View style={styles.wallet}>
+      <AmountCard label={t('admin.user.balance')} amountSatang={wallet.balanceSatang}>
+        <Text variant="caption" color="onDarkSecondary">
+          {joinDetails(
+            t('wallet.availableNow', { amount: formatExactBaht(spendableSatang) }),
+            pendingSatang > 0 &&
+              t('wallet.pending.title', { amount: formatExactBaht(pendingSatang) }),
+            withdrawalsInReviewSatang > 0 &&
+              t('wallet.inReview', { amount: formatExactBaht(withdrawalsInReviewSatang) }),
+          )}
+        </Text>
+      </AmountCard>
+    </View>
+  );
+}
+
+function RecentActions({ user }: AccountProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (user.recentActions.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader
+        title={t('admin.user.actions')}
+        action={
+          <Button
+            variant="link"
+            isCompact
+            label={t('admin.user.allActions')}
+            onPress={() => navigation.navigate('StaffLog', { userId: user.id })}
+          />
+        }
+      />
+      {user.recentActions.slice(0, RECENT_ACTION_COUNT).map((action) => (
+        <StaffActionRow key={action.id} action={action} />
+      ))}
+    </>
+  );
+}
+
+export function AccountOverview({ user }: AccountProps): ReactElement {
+  return (
+    <>
+      <AccountHeading user={user} />
+      {user.email !== null && <ListRow icon="mail-outline" title={isolateText(user.email)} />}
+      {user.phone !== null && (
+        <ListRow icon="call-outline" title={isolateText(formatIdentifier(user.phone))} />
+      )}
+      <ApplicationRow user={user} />
+      <WalletCard wallet={user.wallet} />
+      <RecentActions user={user} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingVertical: SPACING.sm },
+  wallet: { marginTop: SPACING.lg },
+});

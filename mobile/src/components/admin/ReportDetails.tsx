@@ -1,0 +1,60 @@
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { type StaffReportDetail, type UserSummary } from '@/api/generated';
+import { Card } from '@/components/ui/Card';
+import { SectionHeader } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/utils/text';
+
+import { ReportedContent } from './ReportedContent';
+import { UserRow } from './UserRow';
+
+export function ReportDetails({ report }: { report: StaffReportDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const { reporter, reportedUser, booking, targetKind } = report;
+
+  function getBookingRoleLabel(user: UserSummary): string | null {
+    if (!booking) return null;
+    return t(
+      user.id === booking.summary.teacher.id ? 'admin.roles.teacher' : 'admin.roles.learner',
+    );
+  }
+
+  return (
+    <>
+      <Card variant="tinted" style={styles.summary}>
+        <Text variant="heading">{t(`safety.categories.${report.category}`)}</Text>
+        {report.description !== '' && <Text selectable>{report.description}</Text>}
+        {!reporter && <Text>{t('admin.report.automatic')}</Text>}
+        <Text variant="caption" color="textSecondary">
+          {formatDateTime(report.createdAt)}
+        </Text>
+      </Card>
+      {reporter && (
+        <UserRow
+          user={reporter}
+          subtitle={joinDetails(t('admin.report.reporter'), getBookingRoleLabel(reporter))}
+        />
+      )}
+      <UserRow
+        user={reportedUser}
+        subtitle={joinDetails(t('admin.report.reportedUser'), getBookingRoleLabel(reportedUser))}
+      />
+      {targetKind !== 'user' && (
+        <>
+          <SectionHeader title={t(`admin.report.targets.${targetKind}`)} />
+          <ReportedContent report={report} />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.xs, marginBottom: SPACING.sm },
+});

@@ -1,0 +1,71 @@
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type ReportedMessage, type StaffReportDetail } from '@/api/generated';
+import { BookingTimeline } from '@/components/booking/BookingTimeline';
+import { MediaGallery } from '@/components/media/MediaGallery';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { ReviewCard } from './ReviewCard';
+import { StaffBookingRow } from './StaffBookingRow';
+
+interface MessageCardProps {
+  message: ReportedMessage;
+  text: string | null;
+}
+
+function MessageCard({ message, text }: MessageCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  return (
+    <Card>
+      {message.attachment && <MediaGallery items={[{ media: message.attachment }]} />}
+      {text ? <Text selectable>{text}</Text> : null}
+      {message.translatedText !== null && (
+        <Text selectable color="textSecondary">
+          {t('admin.report.translation', { text: message.translatedText })}
+        </Text>
+      )}
+      <Text variant="caption" color="textSecondary">
+        {formatDateTime(message.createdAt)}
+      </Text>
+    </Card>
+  );
+}
+
+/** The booking, message or review that a report is about. */
+export function ReportedContent({ report }: { report: StaffReportDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { booking, message, review, contentText } = report;
+
+  if (booking) {
+    return (
+      <Column gap="md">
+        <StaffBookingRow booking={booking.summary} />
+        <BookingTimeline timeline={booking.timeline} />
+      </Column>
+    );
+  }
+  if (message) return <MessageCard message={message} text={contentText} />;
+  if (review) {
+    const reportedText = contentText ?? '';
+    const isEdited = reportedText !== '' && reportedText !== review.text;
+    return (
+      <Column gap="sm">
+        <ReviewCard review={review} />
+        {isEdited && (
+          <Notice
+            tone="warning"
+            icon="create-outline"
+            message={t('admin.report.reviewEdited', { text: reportedText })}
+          />
+        )}
+      </Column>
+    );
+  }
+  return <Notice tone="neutral" icon="trash-outline" message={t('admin.report.contentDeleted')} />;
+}

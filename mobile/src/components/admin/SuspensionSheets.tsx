@@ -1,0 +1,72 @@
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { type StaffUserDetail } from '@/api/generated';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useRestoreUserMutation, useSuspendUserMutation } from '@/hooks/useAdminMutations';
+import { getDisplayName } from '@/utils/text';
+
+import { ReasonSheet } from './ReasonSheet';
+
+interface SuspensionSheetProps {
+  user: StaffUserDetail;
+  onClose: () => void;
+}
+
+function Consequence({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <Row gap="md" style={styles.consequence}>
+      <Icon name={icon} color="textSecondary" />
+      <Column isFlexible>
+        <Text>{text}</Text>
+      </Column>
+    </Row>
+  );
+}
+
+export function SuspendSheet({ user, onClose }: SuspensionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const suspendMutation = useSuspendUserMutation(user.id);
+  const name = getDisplayName(user);
+  return (
+    <ReasonSheet
+      title={t('admin.suspend.title', { name })}
+      confirmLabel={t('admin.suspend.confirm')}
+      successMessage={t('admin.suspend.success', { name })}
+      isDestructive
+      mutation={suspendMutation}
+      onClose={onClose}
+    >
+      <Consequence icon="log-out-outline" text={t('admin.suspend.signOut')} />
+      {user.teacherStatus === 'approved' && (
+        <Consequence icon="eye-off-outline" text={t('admin.suspend.search')} />
+      )}
+      <Consequence icon="calendar-outline" text={t('admin.suspend.bookings')} />
+      <Consequence icon="wallet-outline" text={t('admin.suspend.wallet')} />
+    </ReasonSheet>
+  );
+}
+
+export function RestoreSheet({ user, onClose }: SuspensionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const restoreMutation = useRestoreUserMutation(user.id);
+  const name = getDisplayName(user);
+  return (
+    <ReasonSheet
+      title={t('admin.restore.title', { name })}
+      confirmLabel={t('admin.restore.confirm')}
+      successMessage={t('admin.restore.success', { name })}
+      mutation={restoreMutation}
+      onClose={onClose}
+    >
+      <Text>{t('admin.restore.message')}</Text>
+    </ReasonSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  consequence: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement } from 'react';
+
+import { type UserSummary } from '@/api/generated';
+import { Avatar } from '@/components/ui/Avatar';
+import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import { getDisplayName } from '@/utils/text';
+
+interface UserRowProps extends Pick<ListRowProps, 'subtitle' | 'trailing'> {
+  user: UserSummary;
+}
+
+export function UserRow({ user, ...rowProps }: UserRowProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={<Avatar user={user} size={44} />}
+      title={getDisplayName(user)}
+      onPress={() => navigation.navigate('AdminUser', { userId: user.id })}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { setStringAsync } from 'expo-clipboard';
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showError } from '@/api/errors';
+import { ListRow } from '@/components/ui/ListRow';
+import { showSnackbar } from '@/store/snackbar';
+
+/** Shows and copies the id by which staff find the booking. */
+export function BookingReferenceRow({ bookingId }: { bookingId: string }): ReactElement {
+  const { t } = useTranslation();
+
+  async function copyReference(): Promise<void> {
+    await setStringAsync(bookingId);
+    showSnackbar(t('admin.booking.referenceCopied'));
+  }
+
+  return (
+    <ListRow
+      icon="copy-outline"
+      title={t('admin.booking.copyReference')}
+      subtitle={bookingId}
+      hasChevron={false}
+      onPress={() => copyReference().catch(showError)}
+    />
+  );
+}

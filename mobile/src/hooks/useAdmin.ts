@@ -1,0 +1,111 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { getErrorCode } from '@/api/errors';
+import {
+  type BookingSummary,
+  getQueueSizes,
+  getStaffBooking,
+  getStaffReport,
+  getStaffUser,
+  listOpenReports,
+  listStaffActions,
+  listUserBookings,
+  type Party,
+  searchUsers,
+  type StaffActionItem,
+  type StaffBookingDetail,
+  type StaffQueueSizes,
+  type StaffReport,
+  type StaffReportDetail,
+  type StaffUser,
+  type StaffUserDetail,
+} from '@/api/generated';
+import { SECOND_MS } from '@/utils/dates';
+import { isEntityId } from '@/utils/lookup';
+
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+
+const QUEUE_SIZE_POLL_INTERVAL_MS = 30 * SECOND_MS;
+
+export function useQueueSizesQuery(): UseQueryResult<StaffQueueSizes> {
+  return useQuery({
+    queryKey: ['admin', 'queueSizes'],
+    queryFn: async ({ signal }) => (await getQueueSizes({ signal })).data,
+    refetchInterval: QUEUE_SIZE_POLL_INTERVAL_MS,
+  });
+}
+
+export function useUserSearchQuery(searchTerm: string): PagedQuery<StaffUser> {
+  return usePagedQuery<StaffUser>({
+    queryKey: ['admin', 'userSearch', searchTerm],
+    fetchPage: (cursor, signal) => searchUsers({ query: { query: searchTerm, cursor }, signal }),
+    placeholderData: keepPreviousData,
+  });
+}
+
+async function findBooking(
+  searchTerm: string,
+  signal: AbortSignal,
+): Promise<BookingSummary | null> {
+  if (!isEntityId(searchTerm)) return null;
+  try {
+    const response = await getStaffBooking({ path: { bookingId: searchTerm }, signal });
+    return response.data.summary;
+  } catch (error) {
+    if (getErrorCode(error) === 'not_found') return null;
+    throw error;
+  }
+}
+
+/** `data` is null unless `searchTerm` is the id of a booking. */
+export function useBookingSearchQuery(searchTerm: string): UseQueryResult<BookingSummary | null> {
+  return useQuery({
+    queryKey: ['admin', 'bookingSearch', searchTerm],
+    queryFn: ({ signal }) => findBooking(searchTerm, signal),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useStaffUserQuery(userId: string): UseQueryResult<StaffUserDetail> {
+  return useQuery({
+    queryKey: ['admin', 'user', userId],
+    queryFn: async ({ signal }) => (await getStaffUser({ path: { userId }, signal })).data,
+  });
+}
+
+/** Without `role`, the server uses the role of the account. */
+export function useUserBookingsQuery(userId: string, role?: Party): PagedQuery<BookingSummary> {
+  return usePagedQuery({
+    queryKey: ['admin', 'userBookings', userId, role],
+    fetchPage: (cursor, signal) =>
+      listUserBookings({ path: { userId }, query: { role, cursor }, signal }),
+  });
+}
+
+export function useStaffBookingQuery(bookingId: string): UseQueryResult<StaffBookingDetail> {
+  return useQuery({
+    queryKey: ['admin', 'booking', bookingId],
+    queryFn: async ({ signal }) => (await getStaffBooking({ path: { bookingId }, signal })).data,
+  });
+}
+
+export function useReportQueueQuery(): PagedQuery<StaffReport> {
+  return usePagedQuery({
+    queryKey: ['admin', 'reportQueue'],
+    fetchPage: (cursor, signal) => listOpenReports({ query: { cursor }, signal }),
+  });
+}
+
+export function useStaffReportQuery(reportId: string): UseQueryResult<StaffReportDetail> {
+  return useQuery({
+    queryKey: ['admin', 'report', reportId],
+    queryFn: async ({ signal }) => (await getStaffReport({ path: { reportId }, signal })).data,
+  });
+}
+
+export function useStaffActionsQuery(userId?: string): PagedQuery<StaffActionItem> {
+  return usePagedQuery({
+    queryKey: ['admin', 'actions', userId],
+    fetchPage: (cursor, signal) => listStaffActions({ query: { userId, cursor }, signal }),
+  });
+}

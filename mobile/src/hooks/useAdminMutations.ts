@@ -1,0 +1,53 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+
+import {
+  hideReview,
+  payOutSuspendedAccount,
+  type ReasonInput,
+  type ReportResolutionInput,
+  resolveReport,
+  restoreUser,
+  suspendUser,
+  type WithdrawalInput,
+} from '@/api/generated';
+
+import { useIdempotencyKeys } from './useIdempotencyKeys';
+
+export type StaffMutation<Body> = UseMutationResult<unknown, Error, Body>;
+
+function useStaffMutation<Body>(mutationFn: (body: Body) => Promise<unknown>): StaffMutation<Body> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    // A refusal can mean that a colleague has already acted.
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: ['admin'] }),
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useSuspendUserMutation(userId: string): StaffMutation<ReasonInput> {
+  return useStaffMutation((body) => suspendUser({ path: { userId }, body }));
+}
+
+export function useRestoreUserMutation(userId: string): StaffMutation<ReasonInput> {
+  return useStaffMutation((body) => restoreUser({ path: { userId }, body }));
+}
+
+export function useHideReviewMutation(reviewId: string): StaffMutation<ReasonInput> {
+  return useStaffMutation((body) => hideReview({ path: { reviewId }, body }));
+}
+
+export function useResolveReportMutation(reportId: string): StaffMutation<ReportResolutionInput> {
+  return useStaffMutation((body) => resolveReport({ path: { reportId }, body }));
+}
+
+export function usePayoutMutation(userId: string): StaffMutation<WithdrawalInput> {
+  const getIdempotencyKey = useIdempotencyKeys();
+  return useStaffMutation((body) =>
+    payOutSuspendedAccount({
+      path: { userId },
+      body,
+      headers: { 'Idempotency-Key': getIdempotencyKey(body) },
+    }),
+  );
+}
