@@ -1,0 +1,131 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect } from '@playwright/test';
+import { parse } from 'promptparse';
+
+import { createAcceptedBooking, createPaidBooking } from './support/bookings';
+import { test } from './support/fixtures';
+import { findText, openScreen, openTab, pressButton } from './support/pageActions';
+import { createCashDebt, findQr, payLatestQr } from './support/wallet';
+
+/** Opens the QR of an accepted ฿600 lesson from My bookings. */
+async function openQr(server, openApp) {
+  const learner = await server.createUser();
+  const teacher = await server.createTeacher();
+  const booking = await createAcceptedBooking(server, { learner, teacher });
+  const page = await openApp(learner);
+  await openTab(page, 'Bookings');
+  await page.getByRole('button', { name: /Piano with Ploy/ }).click();
+  const responsePromise = page.waitForResponse(`**/bookings/${booking.id}/payments`);
+  await pressButton(page, 'Pay ฿600');
+  const payment = await (await responsePromise).json();
+  await expect(findQr(page)).toBeVisible();
+
+  async function getBookingStatus() {
+    return (await server.callApi('GET', `/bookings/${booking.id}`, { user: learner })).status;
+  }
+
+  return { page, learner, teacher, payment, getBookingStatus };
+}
+
+test('acceptance check 5: a QR payment succeeds', async ({ server, openApp }) => {
+  const { page, learner, payment, getBookingStatus } = await openQr(server, openApp);
+  const isChecksumRequired = true;
+  const qr = parse(payment.qrPayload, isChecksumRequired);
+  expect(qr.getTagValue('54')).toBe('600.00');
+  await expect(findText(page, `Ref. ${qr.getTagValue('30', '02')}`)).toBeVisible();
+
+  await payLatestQr(server, learner);
+
+  await expect(page.getByRole('heading', { name: 'Payment received' })).toBeVisible({
+    timeout: 10_000,
+  });
+  expect(await getBookingStatus()).toBe('paid');
+  await pressButton(page, 'View booking');
+  await expect(page.getByRole('heading', { name: 'Piano lesson' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Pay ฿600' })).toBeHidden();
+});
+
+test('acceptance check 6: a QR payment expires', async ({ server, openApp, setTime }) => {
+  const { page, payment } = await openQr(server, openApp);
+
+  await setTime(payment.expiresAt);
+
+  await expect(page.getByRole('heading', { name: 'This QR has expired' })).toBeVisible();
+  await pressButton(page, 'Regenerate QR');
+  await expect(findText(page, /Expires in (15:00|14:5\d)/)).toBeVisible();
+  await expect(findText(page, payment.reference)).toBeHidden();
+});
+
+test('the QR is saved as a PNG', async ({ server, openApp }) => {
+  const { page } = await openQr(server, openApp);
+  const downloadPromise = page.waitForEvent('download');
+
+  await pressButton(page, 'Save QR');
+
+  const image = await readFile(await (await downloadPromise).path());
+  expect(image.toString('latin1', 1, 4)).toBe('PNG');
+});
+
+test('late money goes to the wallet and then pays the lesson', async ({
+  server,
+  openApp,
+  setTime,
+}) => {
+  const { page, learner, payment, getBookingStatus } = await openQr(server, openApp);
+  await setTime(payment.expiresAt);
+
+  await payLatestQr(server, learner);
+  await expect(findText(page, '฿600.00 was added to your wallet')).toBeVisible();
+  await pressButton(page, 'Pay from wallet');
+
+  await expect(findText(page, 'Paid from your wallet')).toBeVisible();
+  expect(await getBookingStatus()).toBe('paid');
+});
+
+test('regenerating for a taken slot leads to a prefilled request', async ({
+  server,
+  openApp,
+  setTime,
+}) => {
+  const { page, teacher, payment } = await openQr(server, openApp);
+  await setTime(payment.expiresAt);
+  await expect(findQr(page)).toBeHidden();
+  await createPaidBooking(server, { learner: await server.createUser({ name: 'Leo' }), teacher });
+
+  await pressButton(page, 'Regenerate QR');
+  await pressButton(page, 'Send a new request');
+
+  await expect(page.getByRole('heading', { name: 'Request a lesson' })).toBeVisible();
+  await expect(findText(page, 'Tower B, floor 12, room 1204')).toBeVisible();
+});
+
+test('staff confirm a transfer that the bank did not report', async ({ server, openApp }) => {
+  const { page, payment } = await openQr(server, openApp);
+  const staffPage = await openApp(await server.createUser({ name: 'Nok', role: 'admin' }));
+  await openScreen(staffPage, 'PaymentLookup');
+
+  await staffPage.getByLabel('QR or bank reference').fill(payment.reference.toLowerCase());
+  await staffPage.getByRole('button', { name: payment.reference }).click();
+  await staffPage.getByLabel('Bank reference', { exact: true }).fill('KB-20270226-001');
+  await staffPage.getByLabel('Amount received in baht').fill('600');
+  await pressButton(staffPage, 'Confirm transfer');
+  await pressButton(staffPage, 'Record');
+
+  await expect(page.getByRole('heading', { name: 'Payment received' })).toBeVisible();
+});
+
+test('a teacher settles a debt by QR', async ({ server, openApp }) => {
+  const teacher = await server.createTeacher();
+  await createCashDebt(server, teacher);
+  const page = await openApp(teacher);
+  await openScreen(page, 'Wallet');
+  await pressButton(page, 'Settle by QR');
+  await expect(findQr(page)).toBeVisible();
+
+  await payLatestQr(server, teacher);
+  await pressButton(page, 'Done');
+
+  await expect(findText(page, '฿0.00')).toBeVisible();
+  await expect(findText(page, '+฿60.00')).toBeVisible();
+});

@@ -1,0 +1,66 @@
+import { findText, openScreen, openTab } from '../support/pageActions';
+import type { ScreenCase } from '../support/screenCases';
+
+async function getOldestWithdrawalId({ server, user }) {
+  const { items } = await server.callApi('GET', '/admin/withdrawals', { user });
+  return items[0].id;
+}
+
+export const screenCases: ScreenCase[] = [
+  {
+    name: 'withdrawal-queue',
+    account: 'admin',
+    hasQueryStates: true,
+    open: (page) => openScreen(page, 'WithdrawalQueue'),
+  },
+  {
+    name: 'withdrawal-review',
+    account: 'admin',
+    hasQueryStates: true,
+    hasVariants: true,
+    async open(page, context) {
+      const withdrawalId = await getOldestWithdrawalId(context);
+      await openScreen(page, 'WithdrawalReview', { withdrawalId });
+    },
+  },
+  {
+    name: 'withdrawal-paid',
+    account: 'admin',
+    async open(page, { server, user }) {
+      const withdrawalId = await getOldestWithdrawalId({ server, user });
+      const body = { bankReference: 'KB-20270226-001' };
+      await server.callApi('POST', `/admin/withdrawals/${withdrawalId}/approve`, { user, body });
+      await openScreen(page, 'WithdrawalReview', { withdrawalId });
+    },
+  },
+  {
+    name: 'payments',
+    account: 'admin',
+    hasQueryStates: true,
+    open: (page) => openScreen(page, 'PaymentLookup'),
+  },
+  {
+    name: 'payments-no-match',
+    account: 'admin',
+    async open(page) {
+      await openScreen(page, 'PaymentLookup');
+      await page.getByLabel('QR or bank reference').fill('KB-404');
+      await findText(page, 'No payment has this reference').waitFor();
+    },
+  },
+  {
+    name: 'transfer',
+    account: 'admin',
+    async open(page) {
+      await openScreen(page, 'PaymentLookup');
+      await page.getByRole('button', { name: /Paid$/ }).first().click();
+    },
+  },
+  {
+    name: 'ledger',
+    account: 'admin',
+    hasQueryStates: true,
+    hasVariants: true,
+    open: (page) => openTab(page, 'Ledger'),
+  },
+];

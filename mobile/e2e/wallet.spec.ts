@@ -1,0 +1,45 @@
+import { expect } from '@playwright/test';
+
+import { test } from './support/fixtures';
+import { findText, openScreen, openTab, pressButton } from './support/pageActions';
+import { fillWithdrawalForm, fundWallet } from './support/wallet';
+
+async function openWithdrawalForm(server, openApp, balanceSatang) {
+  const learner = await server.createUser();
+  await fundWallet(server, learner, balanceSatang);
+  const page = await openApp(learner);
+  await openTab(page, 'More');
+  await page.getByRole('button', { name: /^Wallet/ }).click();
+  await pressButton(page, 'Withdraw');
+  return page;
+}
+
+test('acceptance check 12: the withdrawal minimum is enforced', async ({ server, openApp }) => {
+  const page = await openWithdrawalForm(server, openApp, 8000);
+
+  await fillWithdrawalForm(page, '80');
+  await pressButton(page, 'Request withdrawal');
+
+  await expect(findText(page, 'The minimum withdrawal is ฿100')).toBeVisible();
+});
+
+test('a withdrawal that staff reject returns to the wallet', async ({ server, openApp }) => {
+  const page = await openWithdrawalForm(server, openApp, 115_000);
+  await fillWithdrawalForm(page, '1,000');
+  await pressButton(page, 'Request withdrawal');
+  await pressButton(page, 'Withdraw');
+  await expect(findText(page, '฿1,000.00 withdrawal in review')).toBeVisible();
+  await expect(findText(page, /^฿150\.00$/)).toBeVisible();
+
+  const staffPage = await openApp(await server.createUser({ name: 'Nok', role: 'admin' }));
+  await openScreen(staffPage, 'WithdrawalQueue');
+  await staffPage.getByRole('button', { name: /Hana/ }).click();
+  await staffPage.getByLabel('Reason (needed to reject)').fill('The account is closed');
+  await pressButton(staffPage, 'Reject');
+  await pressButton(staffPage.getByRole('dialog'), 'Reject');
+
+  await expect(findText(staffPage, 'No withdrawals waiting')).toBeVisible();
+  await expect(findText(page, /^฿1,150\.00$/)).toBeVisible();
+  await page.getByRole('button', { name: /^Withdrawal returned \+/ }).click();
+  await expect(page.getByRole('dialog').getByText('The account is closed')).toBeVisible();
+});

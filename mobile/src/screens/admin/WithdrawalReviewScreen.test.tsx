@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+
+import { ADMIN } from '@test/fixtures/users';
+import { buildStaffWithdrawal } from '@test/fixtures/wallet';
+import { listRequests, mockApi, replyWithError } from '@test/mockApi';
+import { describeQueryStates } from '@test/queryStates';
+import { getLastNavigation, renderScreen } from '@test/renderScreen';
+import { fillField, pressButton } from '@test/userActions';
+
+import { WithdrawalReviewScreen } from './WithdrawalReviewScreen';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+
+const ROUTE = '/admin/withdrawals/withdrawal-1';
+
+function renderReview(overrides) {
+  mockApi.onGet(ROUTE).reply(200, buildStaffWithdrawal(overrides));
+  return renderScreen(WithdrawalReviewScreen, {
+    user: ADMIN,
+    params: { withdrawalId: 'withdrawal-1' },
+  });
+}
+
+/** Presses the screen's button, and then the button of the same name in the confirmation. */
+async function confirmDecision(buttonName) {
+  await pressButton(buttonName);
+  await pressButton(buttonName);
+}
+
+describeQueryStates({ route: ROUTE, render: renderReview, loadedText: 'The names match' });
+
+it('warns when the account holder is not the approved name', async () => {
+  await renderReview({ accountName: 'Somchai Dee' });
+
+  expect(await screen.findByText(/The names differ/)).toBeOnTheScreen();
+  expect(screen.getByText('Somchai Dee')).toBeOnTheScreen();
+  expect(screen.getByText('Ploy Srisuk')).toBeOnTheScreen();
+});
+
+it('warns when the user is suspended', async () => {
+  await renderReview({ isUserSuspended: true });
+
+  expect(await screen.findByText('This account is suspended')).toBeOnTheScreen();
+});
+
+it('copies the account number without separators', async () => {
+  await renderReview();
+
+  await pressButton('Copy account number');
+
+  expect(setStringAsync).toHaveBeenCalledWith('1234567890');
+});
+
+it.each([
+  ['Approve', 'Enter the bank’s reference for the transfer'],
+  ['Reject', 'Say why, so that they can put it right'],
+])('requires the field of %s', async (buttonName, expectedError) => {
+  await renderReview();
+
+  await pressButton(buttonName);
+
+  expect(screen.getByText(expectedError)).toBeOnTheScreen();
+});
+
+it('approves with the bank reference and returns to the queue', async () => {
+  mockApi.onPost(`${ROUTE}/approve`).reply(200, {});
+  await renderReview();
+
+  await fillField(/^Bank reference/, ' KB-001 ');
+  await confirmDecision('Approve');
+
+  expect(listRequests('post', `${ROUTE}/approve`)[0].body).toEqual({ bankReference: 'KB-001' });
+  expect(getLastNavigation()).toBe('back');
+});
+
+it('rejects with the reason', async () => {
+  mockApi.onPost(`${ROUTE}/reject`).reply(200, {});
+  await renderReview();
+
+  await fillField(/^Reason/, 'Closed account');
+  await confirmDecision('Reject');
+
+  expect(listRequests('post', `${ROUTE}/reject`)[0].body).toEqual({ reason: 'Closed account' });
+});
+
+it('shows the decision of a colleague who was first', async () => {
+  mockApi.onPost(`${ROUTE}/reject`).reply(replyWithError(409, 'withdrawal_already_decided'));
+  await renderReview();
+  mockApi.onGet(ROUTE).reply(200, buildStaffWithdrawal({ state: 'paid', bankReference: 'KB-001' }));
+
+  await fillField(/^Reason/, 'Closed account');
+  await confirmDecision('Reject');
+
+  expect(await screen.findByText('KB-001')).toBeOnTheScreen();
+  expect(screen.queryByText('Approve')).not.toBeOnTheScreen();
+});
+
+it('leaves the reviewer’s own withdrawal to a colleague', async () => {
+  await renderReview({ user: ADMIN });
+
+  expect(await screen.findByText(/your own withdrawal/)).toBeOnTheScreen();
+  expect(screen.queryByText('Approve')).not.toBeOnTheScreen();
+});
