@@ -23,14 +23,14 @@ export function ChatThreadScreen({ route }: ScreenProps<'ChatThread'>): ReactEle
   const { data, error } = conversationQuery;
   const messagesQuery = useMessagesQuery(conversationId);
 
-  function refetch(): Promise<unknown> {
+  function refetchThread(): Promise<unknown> {
     return Promise.all([conversationQuery.refetch(), messagesQuery.refetch()]);
   }
 
   return (
     <Screen>
       {!data && <Header title={t('chat.list.title')} />}
-      <QueryContent query={{ data, error, refetch }} skeleton={<ThreadSkeleton />}>
+      <QueryContent query={{ data, error, refetch: refetchThread }} skeleton={<ThreadSkeleton />}>
         {(conversation) => (
           // The view measures itself within its parent. `Screen` fills the window, so the padding
           // needs no offset. The key resets the thread when a notification opens another one.
