@@ -6,6 +6,7 @@ import { test } from './support/fixtures';
 import {
   findText,
   interceptApi,
+  restartApp,
   setInterfaceLanguage,
   waitForContent,
   waitForStableFrame,
@@ -52,8 +53,7 @@ async function restartWithoutCache(page) {
       if (key.endsWith(':queryCache')) localStorage.removeItem(key);
     }
   });
-  await page.goto('/');
-  await page.waitForFunction(() => window.jangwa?.navigationRef.isReady());
+  await restartApp(page);
 }
 
 for (const screenCase of SCREEN_CASES) {

@@ -1,5 +1,5 @@
 import { createAcceptedBooking, createPaidBooking } from '../support/bookings';
-import { findText, openScreen } from '../support/pageActions';
+import { findText, openScreen, restartApp } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
 import { findQr, payLatestQr } from '../support/wallet';
 
@@ -8,6 +8,7 @@ const TIME_AFTER_EXPIRY = '2027-02-26T09:30:00+07:00';
 async function openQr(page, { server, user }, overrides) {
   const teacher = await server.createTeacher();
   const booking = await createAcceptedBooking(server, { learner: user, teacher, ...overrides });
+  await restartApp(page);
   await openScreen(page, 'QrPayment', { bookingId: booking.id });
 }
 
@@ -60,6 +61,7 @@ export const screenCases: ScreenCase[] = [
       const booking = await createAcceptedBooking(server, { learner: user, teacher });
       await server.setTime(TIME_AFTER_EXPIRY);
       await createPaidBooking(server, { learner: await server.createUser(), teacher });
+      await restartApp(page);
       await openScreen(page, 'QrPayment', { bookingId: booking.id });
     },
   },

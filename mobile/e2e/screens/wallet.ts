@@ -1,4 +1,4 @@
-import { findText, openScreen, pressButton } from '../support/pageActions';
+import { findText, openScreen, pressButton, restartApp } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
 import {
   createCashDebt,
@@ -19,11 +19,13 @@ async function openWalletWithDebt(page, { server, user }) {
     body: { rules: [MONDAY_HOURS], exceptions: [] },
   });
   await createCashDebt(server, user);
+  await restartApp(page);
   await openWallet(page);
 }
 
 async function openWithdrawalForm(page, { server, user }) {
   await fundWallet(server, user, 115_000);
+  await restartApp(page);
   await openScreen(page, 'Withdraw');
 }
 
@@ -53,6 +55,7 @@ export const screenCases: ScreenCase[] = [
     account: 'newLearner',
     async open(page, { server, user }) {
       await fundWallet(server, user, 115_000);
+      await restartApp(page);
       await requestWithdrawal(server, user);
       await openWallet(page);
       await findText(page, /••7890/).click();

@@ -54,3 +54,9 @@ export async function waitForContent(page) {
   await expect(page.getByRole('progressbar').and(page.getByTestId('skeleton'))).toHaveCount(0);
   await waitForStableFrame(page);
 }
+
+/** Also clears the notification banners that a test's arrangement caused. */
+export async function restartApp(page) {
+  await page.goto('/');
+  await page.waitForFunction(() => window.jangwa?.navigationRef.isReady());
+}

@@ -38,3 +38,10 @@ export function formatAmountInput(amountSatang: number): string {
   const decimalCount = amountSatang % SATANG_PER_BAHT === 0 ? 0 : 2;
   return (amountSatang / SATANG_PER_BAHT).toFixed(decimalCount);
 }
+
+/** For an amount that its field has validated. */
+export function parseValidAmountSatang(input: string): number {
+  const amount = parseAmount(input);
+  if ('error' in amount) throw new Error(`input=${JSON.stringify(input)} is ${amount.error}`);
+  return amount.amountSatang;
+}

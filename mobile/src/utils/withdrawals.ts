@@ -1,7 +1,7 @@
-import type { BankAccount, BankCode, StaffWithdrawal, WithdrawalInput } from '@/api/generated';
+import type { BankAccount, BankCode, WithdrawalInput } from '@/api/generated';
 import { ACCOUNT_NUMBER_LENGTH } from '@/constants/banks';
 
-import { parseAmount } from './amounts';
+import { parseValidAmountSatang } from './amounts';
 import { normalizeDigits } from './digits';
 
 export interface WithdrawalFormValues {
@@ -10,8 +10,6 @@ export interface WithdrawalFormValues {
   accountNumber: string;
   amount: string;
 }
-
-const NAME_TITLE = /^((mr|mrs|ms|miss)[.\s]|นางสาว|นาง|นาย|น\.ส\.)/;
 
 function normalizeAccountNumber(input: string): string {
   return normalizeDigits(input).replace(/[\s.\-–]/g, '');
@@ -26,23 +24,6 @@ export function isValidAccountNumber(input: string): boolean {
 /** Groups a ten-digit number as bank books print it: "123-4-56789-0". */
 export function formatAccountNumber(digits: string): string {
   return digits.replace(/^(\d{3})(\d)(\d{5})(\d)$/, '$1-$2-$3-$4');
-}
-
-function normalizeName(name: string): string {
-  return name.trim().toLowerCase().replace(NAME_TITLE, '').replace(/[\s.]/g, '');
-}
-
-/** Ignores case, spacing and titles. An initial or another script counts as a difference. */
-export function hasNameMismatch({ accountName, approvedName, user }: StaffWithdrawal): boolean {
-  // The approved name takes precedence, because a user can edit the profile name.
-  return normalizeName(accountName) !== normalizeName(approvedName ?? user.name);
-}
-
-/** For an amount that its field has validated. */
-export function parseValidAmountSatang(input: string): number {
-  const amount = parseAmount(input);
-  if ('error' in amount) throw new Error(`input=${JSON.stringify(input)} is ${amount.error}`);
-  return amount.amountSatang;
 }
 
 export function buildWithdrawalDefaults(account: BankAccount | null): WithdrawalFormValues {

@@ -12,8 +12,8 @@ import { useTransferMutation } from '@/hooks/useFinance';
 import { useFormatters } from '@/hooks/useFormatters';
 import { requestConfirmation } from '@/store/confirmation';
 import { showSnackbar } from '@/store/snackbar';
+import { parseValidAmountSatang } from '@/utils/amounts';
 import { getDisplayName } from '@/utils/text';
-import { parseValidAmountSatang } from '@/utils/withdrawals';
 
 import { BankReferenceField } from './BankReferenceField';
 import { StaffPaymentRow } from './StaffPaymentRow';
@@ -71,7 +71,11 @@ export function TransferSheet({ payment, onClose }: TransferSheetProps): ReactEl
     <>
       <ErrorNotice error={transferMutation.error} />
       <Button
-        label={t('finance.transfer.submit')}
+        label={t(
+          payment.transfers.length > 0
+            ? 'finance.transfer.submitAnother'
+            : 'finance.transfer.submit',
+        )}
         requiresNetwork
         isLoading={transferMutation.isPending}
         onPress={submitTransfer}

@@ -8,6 +8,7 @@ import { showError } from '@/api/errors';
 import type { StaffWithdrawal } from '@/api/generated';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -15,14 +16,22 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { AmountCard } from '@/components/wallet/AmountCard';
 import { BankIcon } from '@/components/wallet/BankIcon';
+import type { Tone } from '@/constants/theme';
 import { isolateText } from '@/locales/i18n';
 import { showSnackbar } from '@/store/snackbar';
+import { compareAccountName, type NameMatch } from '@/utils/accountNames';
 import { getDisplayName } from '@/utils/text';
-import { formatAccountNumber, hasNameMismatch } from '@/utils/withdrawals';
+import { formatAccountNumber } from '@/utils/withdrawals';
 
 interface WithdrawalProps {
   withdrawal: StaffWithdrawal;
 }
+
+const MATCH_NOTICES: Record<NameMatch, { tone: Tone; icon: IconName }> = {
+  exact: { tone: 'success', icon: 'checkmark-circle' },
+  partial: { tone: 'neutral', icon: 'information-circle' },
+  none: { tone: 'warning', icon: 'warning' },
+};
 
 function TransferCard({ withdrawal }: WithdrawalProps): ReactElement {
   const { t } = useTranslation();
@@ -68,7 +77,8 @@ function LabelledName({ label, name }: { label: string; name: string }): ReactEl
 
 function NameComparison({ withdrawal }: WithdrawalProps): ReactElement {
   const { t } = useTranslation();
-  const { accountName, approvedName, user } = withdrawal;
+  const { accountName, approvedName, user, state } = withdrawal;
+  const nameMatch = compareAccountName(withdrawal);
   return (
     <Card>
       <Row gap="md" style={styles.names}>
@@ -79,10 +89,11 @@ function NameComparison({ withdrawal }: WithdrawalProps): ReactElement {
           <LabelledName label={t('finance.review.approvedName')} name={approvedName} />
         )}
       </Row>
-      {hasNameMismatch(withdrawal) ? (
-        <Notice tone="warning" icon="warning" message={t('finance.review.nameMismatch')} />
-      ) : (
-        <Notice tone="success" icon="checkmark-circle" message={t('finance.review.nameMatch')} />
+      {state === 'requested' && (
+        <Notice
+          {...MATCH_NOTICES[nameMatch]}
+          message={t(`finance.review.nameMatch.${nameMatch}`)}
+        />
       )}
     </Card>
   );
@@ -97,6 +108,7 @@ export function WithdrawalDetails({ withdrawal }: WithdrawalProps): ReactElement
       <ListRow
         leading={<Avatar user={user} size={48} />}
         title={getDisplayName(user)}
+        subtitle={t('finance.review.viewUser')}
         onPress={() => navigation.navigate('AdminUser', { userId: user.id })}
       />
       {withdrawal.isUserSuspended && (

@@ -43,7 +43,8 @@ export function BalanceCard({ wallet }: { wallet: WalletSummary }): ReactElement
         t('wallet.inReview', { amount: formatExactBaht(wallet.withdrawalsInReviewSatang) }),
       );
     if (wallet.debtSatang > 0) notes.push(t('wallet.debt.hint'));
-    return notes.length > 0 ? notes : [t('wallet.balanceHint')];
+    if (notes.length > 0) return notes;
+    return [t(wallet.balanceSatang > 0 ? 'wallet.balanceHint' : 'wallet.zeroBalanceHint')];
   }
 
   return (
@@ -56,15 +57,13 @@ export function BalanceCard({ wallet }: { wallet: WalletSummary }): ReactElement
             </Text>
           ))}
         </Column>
-        {wallet.debtSatang > 0 ? (
-          <SettleButton />
-        ) : (
+        {wallet.debtSatang > 0 && <SettleButton />}
+        {wallet.spendableSatang > 0 && (
           <Button
             variant="accent"
             label={t('wallet.withdraw.title')}
             isCompact
             requiresNetwork
-            disabled={wallet.spendableSatang === 0}
             onPress={() => navigation.navigate('Withdraw')}
           />
         )}
@@ -74,5 +73,5 @@ export function BalanceCard({ wallet }: { wallet: WalletSummary }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  notes: { flexGrow: 1, flexBasis: 120 },
+  notes: { flexGrow: 1, flexBasis: 150 },
 });

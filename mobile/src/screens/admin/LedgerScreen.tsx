@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 
 import type { LedgerReconciliation } from '@/api/generated';
 import { LedgerEquation } from '@/components/finance/LedgerEquation';
@@ -14,6 +14,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { AmountCard, AmountCardSkeleton } from '@/components/wallet/AmountCard';
+import { SPACING } from '@/constants/theme';
 import { useReconciliationQuery } from '@/hooks/useFinance';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -29,7 +30,7 @@ function LedgerStatus({ ledger, checkedAt }: LedgerStatusProps): ReactElement {
   const sideDifferenceSatang = Math.abs(ledger.netReceivedSatang - ledger.allocatedSatang);
   const walletDifferenceSatang = Math.abs(ledger.walletBalancesSatang - ledger.walletTxnsSatang);
   return (
-    <Column gap="md">
+    <Column gap="md" style={styles.status}>
       <AmountCard label={t('finance.ledger.netReceived')} amountSatang={ledger.netReceivedSatang}>
         <Row gap="md" isWrapping>
           {ledger.isBalanced ? (
@@ -92,3 +93,7 @@ export function LedgerScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { marginTop: SPACING.sm },
+});

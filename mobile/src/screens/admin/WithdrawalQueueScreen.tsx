@@ -10,8 +10,8 @@ import { Screen } from '@/components/ui/Screen';
 import { useWithdrawalQueueQuery } from '@/hooks/useFinance';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
+import { compareAccountName } from '@/utils/accountNames';
 import { joinDetails } from '@/utils/text';
-import { hasNameMismatch } from '@/utils/withdrawals';
 
 export function WithdrawalQueueScreen({
   navigation,
@@ -24,7 +24,7 @@ export function WithdrawalQueueScreen({
     return joinDetails(
       formatExactBaht(withdrawal.amountSatang),
       t(`wallet.banks.${withdrawal.bankCode}`),
-      hasNameMismatch(withdrawal) && t('finance.queue.nameMismatch'),
+      compareAccountName(withdrawal) === 'none' && t('finance.queue.nameMismatch'),
     );
   }
 
