@@ -26,6 +26,7 @@ function NotifiedApp() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={NotificationBell} />
         <Stack.Screen name="BookingDetail" component={View} />
+        <Stack.Screen name="QrPayment" component={View} />
       </Stack.Navigator>
       <NotificationBannerHost />
     </>
@@ -85,8 +86,8 @@ describe('banner', () => {
     expect(screen.queryByText('Lesson confirmed')).toBeNull();
   });
 
-  it('does not appear over its own booking', async () => {
-    act(() => navigationRef.navigate('BookingDetail', { bookingId: 'booking-1' }));
+  it.each(['BookingDetail', 'QrPayment'])('does not appear over its own %s', async (routeName) => {
+    act(() => navigationRef.navigate(routeName, { bookingId: 'booking-1' }));
 
     await emitNotification();
 

@@ -8,6 +8,8 @@ type StackRoute = {
   [Name in keyof StackParamList]: { name: Name; params?: StackParamList[Name] };
 }[keyof StackParamList];
 
+type CurrentRoute = { name: string; params?: object } | undefined;
+
 export const INCOMING_CALL_TAG = 'incoming-call';
 
 export function getTargetRoute({ type, id }: NotificationTarget): StackRoute {
@@ -20,10 +22,19 @@ export function getTargetRoute({ type, id }: NotificationTarget): StackRoute {
   return { name: 'Notifications' };
 }
 
-export function isTargetRoute(
-  target: NotificationTarget,
-  route: { name: string; params?: object } | undefined,
-): boolean {
+function hasTargetId({ id }: NotificationTarget, route: CurrentRoute): boolean {
+  return Object.values(route?.params ?? {}).includes(id);
+}
+
+export function isTargetRoute(target: NotificationTarget, route: CurrentRoute): boolean {
   if (route?.name !== getTargetRoute(target).name) return false;
-  return target.id === null || Object.values(route.params ?? {}).includes(target.id);
+  return target.id === null || hasTargetId(target, route);
+}
+
+/** A payment screen also reports the changes to its booking and to the wallet. */
+export function isReportedByRoute(target: NotificationTarget, route: CurrentRoute): boolean {
+  if (route?.name === 'QrPayment' || route?.name === 'DebtPayment') {
+    return target.type === 'wallet' || hasTargetId(target, route);
+  }
+  return isTargetRoute(target, route);
 }

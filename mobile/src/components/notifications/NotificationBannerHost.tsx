@@ -11,11 +11,11 @@ import { NotificationBanner } from './NotificationBanner';
 /** Shows the newest notification while the app is in the foreground, unless its screen is open. */
 export function NotificationBannerHost(): ReactElement | null {
   const [notification, setNotification] = useState<NotificationItem | null>(null);
-  const { openNotification, isTargetOpen } = useOpenNotification();
+  const { openNotification, isTargetVisible } = useOpenNotification();
 
   useSocketEvent('notification.new', (event) => {
-    if (AppState.currentState === 'background' || isTargetOpen(event.notification.target)) return;
-    setNotification(event.notification);
+    if (AppState.currentState === 'background') return;
+    if (!isTargetVisible(event.notification.target)) setNotification(event.notification);
   });
 
   if (!notification) return null;
