@@ -8,7 +8,7 @@ import {
 } from './support/applications';
 import { test } from './support/fixtures';
 import { ID_FILE } from './support/media';
-import { findText, openScreen, openTab, pressButton } from './support/pageActions';
+import { findText, openTab, pressButton } from './support/pageActions';
 import { enterLessonAddress, findRadio, findStartTimes } from './support/requestForm';
 import { findTeacherRows } from './support/search';
 
@@ -18,7 +18,7 @@ async function openApplication(page) {
 }
 
 async function openReview(page) {
-  await openScreen(page, 'ApplicationQueue');
+  await pressButton(page, /^Teacher applications/);
   await pressButton(page, /^Tawan R\./);
 }
 

@@ -4,7 +4,10 @@ import type { TeacherListItem } from '@/api/generated';
 
 export type TeacherGroup = [TeacherListItem, ...TeacherListItem[]];
 
-export function formatLanguages({ languages }: TeacherListItem, t: TFunction): string {
+export function formatLanguages(
+  { languages }: Pick<TeacherListItem, 'languages'>,
+  t: TFunction,
+): string {
   const names = languages.map((language) => t(`common.languages.${language}`));
   return names.join(t('common.listSeparator'));
 }

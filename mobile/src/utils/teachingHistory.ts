@@ -23,7 +23,7 @@ export function formatYear(year: number): string {
 /** Returns "Siam Music School · 2018–2022". */
 export function describeHistoryEntry(
   { organization, startYear, endYear }: TeachingHistoryEntry,
-  t: TFunction = i18n.t,
+  t: TFunction,
 ): string {
   const start = formatYear(startYear);
   if (endYear === null) {

@@ -14,6 +14,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { isolateText } from '@/locales/i18n';
 import { listAcceptedPaymentMethods } from '@/utils/teacherForm';
+import { formatLanguages } from '@/utils/teachers';
 import { describeHistoryEntry } from '@/utils/teachingHistory';
 
 interface SummaryProps {
@@ -24,9 +25,7 @@ interface SummaryProps {
 
 export function AboutSummary({ profile, action }: SummaryProps): ReactElement {
   const { t } = useTranslation();
-  const languages = profile.languages
-    .map((language) => t(`common.languages.${language}`))
-    .join(t('common.listSeparator'));
+  const languages = formatLanguages(profile, t);
 
   return (
     <>
