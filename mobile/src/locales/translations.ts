@@ -1,4 +1,5 @@
+import { ar } from './ar';
 import { en } from './en';
 import { th } from './th';
 
-export const TRANSLATIONS = { en, th };
+export const TRANSLATIONS = { ar, en, th };
