@@ -20,7 +20,7 @@ class Notification(Entity, table=True):
     __tablename__ = "notifications"
     __table_args__ = (
         Index(None, "user_id", "created_at"),
-        Index(None, "user_id", "is_read"),
+        Index(None, "user_id", "is_read", "target_id"),
         Index(None, "user_id", "target_id", "kind"),
         TABLE_OPTIONS,
     )

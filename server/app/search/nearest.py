@@ -46,7 +46,7 @@ HAVERSINE_SQL = f"""
 DISTANCE_M = type_coerce(text(HAVERSINE_SQL), Integer).label("distance_m")
 
 # For a wide ring, the optimiser would read every approved row through the review queue's index.
-PROFILE_INDEX_HINT = "FORCE INDEX (ix_teacher_profiles_search, PRIMARY)"
+PROFILE_INDEX_HINT = "FORCE INDEX (ix_teacher_profiles_search, ix_teacher_profiles_rating, PRIMARY)"
 
 
 class SearchPosition(ApiModel):

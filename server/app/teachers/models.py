@@ -51,14 +51,9 @@ class Subject(StrEnum):
 class TeacherProfile(SQLModel, table=True):
     __tablename__ = "teacher_profiles"
     __table_args__ = (
-        Index(
-            "ix_teacher_profiles_search",
-            "lat_band",
-            "lng",
-            "lat",
-            "status",
-            "rating_avg",
-        ),
+        Index("ix_teacher_profiles_search", "lat_band", "lng", "lat", "status", "rating_avg"),
+        # For a minimum rating that fewer teachers meet than live in the searched area.
+        Index("ix_teacher_profiles_rating", "rating_avg", "lat_band", "lng", "lat", "status"),
         Index(None, "status", "submitted_at"),
         TABLE_OPTIONS,
     )

@@ -536,9 +536,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_notifications_user_id_is_read"),
+        op.f("ix_notifications_user_id_is_read_target_id"),
         "notifications",
-        ["user_id", "is_read"],
+        ["user_id", "is_read", "target_id"],
         unique=False,
     )
     op.create_index(
@@ -769,6 +769,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        "ix_teacher_profiles_rating",
+        "teacher_profiles",
+        ["rating_avg", "lat_band", "lng", "lat", "status"],
+        unique=False,
     )
     op.create_index(
         "ix_teacher_profiles_search",
