@@ -3,11 +3,12 @@ import { type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { showError } from '@/api/errors';
 import { type ResolutionOption, type StaffReportDetail } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Footer } from '@/components/ui/Footer';
-import { ErrorNotice, Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/Notice';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionLabel';
@@ -46,17 +47,15 @@ export function ResolutionForm({ report }: { report: StaffReportDetail }): React
     if (!settlement) return t('admin.report.dismissal');
 
     const fee = formatBaht(settlement.feeSatang);
-    if (settlement.cashCollectedSatang > 0) {
-      return t('admin.settlement.cashSummary', {
-        cash: formatBaht(settlement.cashCollectedSatang),
-        fee,
-      });
-    }
-    return t('admin.settlement.summary', {
+    const summary = t('admin.settlement.summary', {
       refund: formatBaht(settlement.refundSatang),
       earning: formatBaht(settlement.earningSatang),
       fee,
     });
+    if (settlement.cashCollectedSatang === 0) return summary;
+
+    const cash = formatBaht(settlement.cashCollectedSatang);
+    return [summary, t('admin.settlement.cashSummary', { cash, fee })].join('\n');
   }
 
   function handleResolved(): void {
@@ -71,8 +70,12 @@ export function ResolutionForm({ report }: { report: StaffReportDetail }): React
       title: t(`admin.report.resolutions.${resolution}`),
       message: describeOption(option),
       confirmLabel: t('admin.report.confirm'),
+      // The error is a snackbar, because this form unmounts if a colleague has decided first.
       onConfirm: () =>
-        resolveMutation.mutate({ resolution, reason }, { onSuccess: handleResolved }),
+        resolveMutation.mutate(
+          { resolution, reason },
+          { onSuccess: handleResolved, onError: showError },
+        ),
     });
   }
 
@@ -105,7 +108,6 @@ export function ResolutionForm({ report }: { report: StaffReportDetail }): React
       </ScrollContent>
       <Footer>
         <FieldError message={selection.fieldState.error?.message} />
-        <ErrorNotice error={resolveMutation.error} />
         <Button
           label={t('admin.report.submit')}
           requiresNetwork

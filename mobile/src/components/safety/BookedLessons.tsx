@@ -15,9 +15,13 @@ export function BookedLessons({ otherUserId }: { otherUserId: string }): ReactEl
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
-  const { data: bookings, error } = useBookingsQuery({ tab: 'upcoming', otherUserId });
+  // A teacher can also book lessons as a learner.
+  const learningQuery = useBookingsQuery({ role: 'learner', tab: 'upcoming', otherUserId });
+  const teachingQuery = useBookingsQuery({ role: 'teacher', tab: 'upcoming', otherUserId });
+  const bookings = [learningQuery, teachingQuery].flatMap((query) => query.data ?? []);
+  const error = learningQuery.error ?? teachingQuery.error;
 
-  if (!bookings?.length) return <ErrorNotice error={error} />;
+  if (bookings.length === 0) return <ErrorNotice error={error} />;
   return (
     <>
       <SectionHeader title={t('safety.user.bookedLessons')} />

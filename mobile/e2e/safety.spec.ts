@@ -1,0 +1,95 @@
+import { expect } from '@playwright/test';
+
+import { fillReason, searchAsStaff } from './support/admin';
+import { chooseBookingMenuItem, createPaidBooking } from './support/bookings';
+import { openThread } from './support/chat';
+import { test } from './support/fixtures';
+import { findText, openScreen, pressButton } from './support/pageActions';
+import { blockTeacher, openSafetySheet } from './support/safety';
+import { findTeacherRows } from './support/search';
+
+async function openStaffApp(server, openApp) {
+  return openApp(await server.createUser({ name: 'Nok', role: 'admin' }));
+}
+
+test('a reported no-show is resolved by staff and refunded to the wallet', async ({
+  server,
+  openApp,
+}) => {
+  const learner = await server.createUser();
+  const teacher = await server.createTeacher();
+  const booking = await createPaidBooking(server, { learner, teacher });
+  await server.setTime('2027-03-01T10:40:00+07:00');
+  const learnerPage = await openApp(learner);
+  await openScreen(learnerPage, 'BookingDetail', { bookingId: booking.id });
+  await chooseBookingMenuItem(learnerPage, 'Report a problem');
+  await learnerPage.getByRole('radio', { name: 'The other person did not show up' }).click();
+  await pressButton(learnerPage, 'Send report');
+  await expect(findText(learnerPage, /^Our team is looking into a problem/)).toBeVisible();
+
+  const staffPage = await openStaffApp(server, openApp);
+  await staffPage.getByRole('button', { name: /^Reports/ }).click();
+  await staffPage.getByRole('button', { name: /did not show up/ }).click();
+  await staffPage.getByRole('radio', { name: /cancelled by the teacher/ }).click();
+  await fillReason(staffPage, 'The teacher never set off.');
+  await pressButton(staffPage, 'Resolve report');
+  await pressButton(staffPage, 'Confirm');
+  await expect(findText(staffPage, 'No reports waiting')).toBeVisible();
+
+  await openScreen(learnerPage, 'Wallet');
+  await expect(findText(learnerPage, /^฿600\.00$/)).toBeVisible();
+});
+
+test('a block stops messages in both directions', async ({ server, openApp }) => {
+  const learner = await server.createUser();
+  const teacher = await server.createTeacher();
+  const teacherPage = await openApp(teacher);
+  const learnerPage = await openApp(learner);
+  await openSafetySheet(learnerPage, server, learner, teacher);
+  await openThread(teacherPage, server, teacher, learner);
+  await expect(teacherPage.getByRole('textbox', { name: 'Message' })).toBeVisible();
+
+  await blockTeacher(learnerPage);
+
+  await expect(findText(teacherPage, 'You can no longer write to or call Hana.')).toBeVisible();
+  await expect(teacherPage.getByRole('textbox', { name: 'Message' })).toBeHidden();
+  await expect(learnerPage.getByText(/^You have blocked Ploy/)).toBeVisible();
+});
+
+test('a suspended teacher is signed out and leaves search', async ({ server, openApp }) => {
+  await server.createTeacher({ name: 'Anan K.' });
+  const teacherPage = await openApp(await server.createTeacher());
+  const staffPage = await openStaffApp(server, openApp);
+
+  await searchAsStaff(staffPage, 'ploy');
+  await staffPage.getByRole('button', { name: /Ploy S\./ }).click();
+  await pressButton(staffPage, 'Suspend account');
+  await fillReason(staffPage, 'Three no-shows in one month.');
+  await pressButton(staffPage, 'Suspend');
+
+  await expect(teacherPage.getByRole('button', { name: 'Send code' })).toBeVisible();
+  const learnerPage = await openApp(await server.createUser());
+  await expect(findTeacherRows(learnerPage)).toHaveText([/Anan K\./]);
+});
+
+test('staff find a booking by the reference that its learner copied', async ({
+  server,
+  openApp,
+}) => {
+  const learner = await server.createUser();
+  const teacher = await server.createTeacher();
+  const booking = await createPaidBooking(server, { learner, teacher });
+  const learnerPage = await openApp(learner, {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await openScreen(learnerPage, 'BookingDetail', { bookingId: booking.id });
+  await chooseBookingMenuItem(learnerPage, /Copy booking reference/);
+  await expect(findText(learnerPage, 'Booking reference copied')).toBeVisible();
+  const reference = await learnerPage.evaluate(() => navigator.clipboard.readText());
+
+  const staffPage = await openStaffApp(server, openApp);
+  await searchAsStaff(staffPage, reference);
+  await staffPage.getByRole('button', { name: /Piano with Ploy/ }).click();
+
+  await expect(findText(staffPage, 'Tower B, floor 12, room 1204')).toBeVisible();
+});

@@ -1,0 +1,122 @@
+import {
+  buildStaffBooking,
+  buildStaffReport,
+  FULL_EARNING,
+  STAFF_REVIEW,
+} from '@test/fixtures/admin';
+import { ADMIN } from '@test/fixtures/users';
+import { mockApi, replyWithError } from '@test/mockApi';
+import { getLastNavigation, renderScreen } from '@test/renderScreen';
+import { fillField, pressButton } from '@test/userActions';
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { ReportReviewScreen } from './ReportReviewScreen';
+
+const REPORT_PATH = '/admin/reports/report-1';
+
+async function renderReport(overrides) {
+  mockApi.onGet(REPORT_PATH).reply(200, buildStaffReport(overrides));
+  await renderScreen(ReportReviewScreen, { user: ADMIN, params: { reportId: 'report-1' } });
+  await screen.findByText('We waited for an hour.');
+}
+
+async function resolveAsTeacherCancellation() {
+  await userEvent.press(screen.getByRole('radio', { name: /cancelled by the teacher/ }));
+  await fillField('Reason', 'Never set off');
+  await pressButton('Resolve report');
+  await pressButton('Confirm');
+}
+
+it('states what a resolution pays to whom', async () => {
+  await renderReport();
+
+  expect(
+    screen.getByText('Refund to the learner: ฿0. Teacher’s earning: ฿540. Our fee: ฿60.'),
+  ).toBeOnTheScreen();
+});
+
+it('states the cash that the teacher keeps', async () => {
+  const settlement = { ...FULL_EARNING, cashCollectedSatang: 60_000 };
+
+  await renderReport({ resolutionOptions: [{ resolution: 'completion', settlement }] });
+
+  expect(screen.getByText(/The teacher keeps ฿600 in cash/)).toBeOnTheScreen();
+});
+
+it('warns that a resolution reverses an earlier settlement', async () => {
+  await renderReport({ booking: buildStaffBooking({ settlement: FULL_EARNING }) });
+
+  expect(screen.getByText(/This lesson is already settled/)).toBeOnTheScreen();
+});
+
+it('requires a decision', async () => {
+  await renderReport();
+
+  await pressButton('Resolve report');
+
+  expect(screen.getByText('Choose a decision')).toBeOnTheScreen();
+});
+
+it('sends the decision and returns to the queue', async () => {
+  const expectedBody = { resolution: 'teacher_cancellation', reason: 'Never set off' };
+  mockApi.onPost(`${REPORT_PATH}/resolve`, expectedBody).reply(200);
+  await renderReport();
+
+  await resolveAsTeacherCancellation();
+
+  expect(getLastNavigation()).toBe('back');
+});
+
+it('says so when a colleague has resolved the report first', async () => {
+  mockApi.onPost(`${REPORT_PATH}/resolve`).reply(replyWithError(409, 'report_already_resolved'));
+  await renderReport();
+  mockApi.onGet(REPORT_PATH).reply(
+    200,
+    buildStaffReport({
+      state: 'resolved',
+      resolution: 'completion',
+      resolvedAt: '2027-02-26T01:59:00Z',
+    }),
+  );
+
+  await resolveAsTeacherCancellation();
+
+  expect(await screen.findByText('Resolved')).toBeOnTheScreen();
+  expect(screen.getByText(/already/)).toBeOnTheScreen();
+});
+
+it('leaves the viewer’s own report to a colleague', async () => {
+  await renderReport({ reporter: ADMIN });
+
+  expect(screen.queryByRole('button', { name: 'Resolve report' })).not.toBeOnTheScreen();
+});
+
+it('shows a reported message with its translation', async () => {
+  const message = {
+    translatedText: 'Pay me directly',
+    attachment: null,
+    createdAt: '2027-02-25T03:00:00Z',
+  };
+
+  await renderReport({ targetKind: 'message', booking: null, contentText: 'โอนตรงมาเลย', message });
+
+  expect(screen.getByText('โอนตรงมาเลย')).toBeOnTheScreen();
+  expect(screen.getByText('Translation: Pay me directly')).toBeOnTheScreen();
+});
+
+it('shows what an edited review said when it was reported', async () => {
+  await renderReport({
+    targetKind: 'review',
+    booking: null,
+    contentText: 'A fraud',
+    review: STAFF_REVIEW,
+  });
+
+  expect(screen.getByText('Edited since the report. It said: A fraud')).toBeOnTheScreen();
+});
+
+it('says when the reported content has been deleted', async () => {
+  await renderReport({ targetKind: 'review', booking: null });
+
+  expect(screen.getByText('This content has been deleted.')).toBeOnTheScreen();
+});
