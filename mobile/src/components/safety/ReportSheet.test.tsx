@@ -1,9 +1,9 @@
+import { screen, userEvent } from '@testing-library/react-native';
 import { Portal } from 'react-native-paper';
 
 import { mockApi, replyWithError } from '@test/mockApi';
 import { disconnectNetwork, renderScreen } from '@test/renderScreen';
 import { fillField, pressButton } from '@test/userActions';
-import { screen, userEvent } from '@testing-library/react-native';
 
 import { ReportSheet } from './ReportSheet';
 

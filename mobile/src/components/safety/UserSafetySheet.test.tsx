@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { Portal } from 'react-native-paper';
 
 import { buildBooking } from '@test/fixtures/bookings';
@@ -5,7 +6,6 @@ import { TEACHER } from '@test/fixtures/users';
 import { buildPage, listRequests, mockApi } from '@test/mockApi';
 import { getLastNavigation, renderScreen } from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
-import { screen } from '@testing-library/react-native';
 
 import { UserSafetySheet } from './UserSafetySheet';
 

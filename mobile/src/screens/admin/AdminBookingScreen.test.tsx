@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { buildStaffBooking, FULL_EARNING, STAFF_REVIEW } from '@test/fixtures/admin';
@@ -5,7 +6,6 @@ import { ADMIN } from '@test/fixtures/users';
 import { mockApi } from '@test/mockApi';
 import { getLastNavigation, renderScreen } from '@test/renderScreen';
 import { fillField, pressButton } from '@test/userActions';
-import { screen } from '@testing-library/react-native';
 
 import { AdminBookingScreen } from './AdminBookingScreen';
 

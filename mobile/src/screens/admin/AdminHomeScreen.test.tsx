@@ -1,8 +1,9 @@
+import { screen } from '@testing-library/react-native';
+
 import { ADMIN } from '@test/fixtures/users';
 import { mockApi } from '@test/mockApi';
 import { advanceTime, getLastNavigation, renderScreen } from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
-import { screen } from '@testing-library/react-native';
 
 import { AdminHomeScreen } from './AdminHomeScreen';
 

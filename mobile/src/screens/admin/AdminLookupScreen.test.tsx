@@ -1,9 +1,10 @@
+import { screen } from '@testing-library/react-native';
+
 import { buildStaffBooking, buildStaffUser } from '@test/fixtures/admin';
 import { ADMIN } from '@test/fixtures/users';
 import { buildPage, listRequests, mockApi, replyWithError } from '@test/mockApi';
 import { advanceTime, getLastNavigation, renderScreen } from '@test/renderScreen';
 import { fillField, pressButton } from '@test/userActions';
-import { screen } from '@testing-library/react-native';
 
 import { AdminLookupScreen } from './AdminLookupScreen';
 

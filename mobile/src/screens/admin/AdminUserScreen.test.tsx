@@ -1,3 +1,5 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
 import { buildStaffAction, buildStaffUser } from '@test/fixtures/admin';
 import { buildBooking } from '@test/fixtures/bookings';
 import { ADMIN } from '@test/fixtures/users';
@@ -5,7 +7,6 @@ import { BANK_ACCOUNT, buildWallet } from '@test/fixtures/wallet';
 import { buildPage, listRequests, mockApi, replyWithError } from '@test/mockApi';
 import { getLastNavigation, renderScreen } from '@test/renderScreen';
 import { fillField, pressButton } from '@test/userActions';
-import { screen, userEvent } from '@testing-library/react-native';
 
 import { AdminUserScreen } from './AdminUserScreen';
 

@@ -1,9 +1,10 @@
+import { screen } from '@testing-library/react-native';
+
 import { buildStaffReport } from '@test/fixtures/admin';
 import { ADMIN } from '@test/fixtures/users';
 import { buildPage, mockApi } from '@test/mockApi';
 import { getLastNavigation, renderScreen } from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
-import { screen } from '@testing-library/react-native';
 
 import { ReportQueueScreen } from './ReportQueueScreen';
 

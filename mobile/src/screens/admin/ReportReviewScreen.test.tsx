@@ -1,3 +1,5 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
 import {
   buildStaffBooking,
   buildStaffReport,
@@ -8,7 +10,6 @@ import { ADMIN } from '@test/fixtures/users';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { getLastNavigation, renderScreen } from '@test/renderScreen';
 import { fillField, pressButton } from '@test/userActions';
-import { screen, userEvent } from '@testing-library/react-native';
 
 import { ReportReviewScreen } from './ReportReviewScreen';
 

@@ -1,7 +1,8 @@
+import { screen } from '@testing-library/react-native';
+
 import { ADMIN } from '@test/fixtures/users';
 import { mockApi, replyNever, replyWithError } from '@test/mockApi';
 import { disconnectNetwork, renderScreen } from '@test/renderScreen';
-import { screen } from '@testing-library/react-native';
 
 import { AdminBookingScreen } from './AdminBookingScreen';
 import { AdminHomeScreen } from './AdminHomeScreen';
