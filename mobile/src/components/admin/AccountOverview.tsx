@@ -70,17 +70,18 @@ function WalletCard({ wallet }: { wallet: WalletSummary }): ReactElement {
   const { t } = useTranslation();
   const { formatExactBaht } = useFormatters();
   const { spendableSatang, pendingSatang, withdrawalsInReviewSatang } = wallet;
+  const lines = [
+    t('wallet.availableNow', { amount: formatExactBaht(spendableSatang) }),
+    pendingSatang > 0 && t('wallet.pending.title', { amount: formatExactBaht(pendingSatang) }),
+    withdrawalsInReviewSatang > 0 &&
+      t('wallet.inReview', { amount: formatExactBaht(withdrawalsInReviewSatang) }),
+  ].filter((line) => line !== false);
+
   return (
     <View style={styles.wallet}>
       <AmountCard label={t('admin.user.balance')} amountSatang={wallet.balanceSatang}>
         <Text variant="caption" color="onDarkSecondary">
-          {joinDetails(
-            t('wallet.availableNow', { amount: formatExactBaht(spendableSatang) }),
-            pendingSatang > 0 &&
-              t('wallet.pending.title', { amount: formatExactBaht(pendingSatang) }),
-            withdrawalsInReviewSatang > 0 &&
-              t('wallet.inReview', { amount: formatExactBaht(withdrawalsInReviewSatang) }),
-          )}
+          {lines.join('\n')}
         </Text>
       </AmountCard>
     </View>

@@ -40,7 +40,7 @@ export function QueueCard({ name, count }: QueueCardProps): ReactElement {
             <Artwork name={artwork} size={40} />
           </View>
           <Column isFlexible>
-            <Text variant="heading">{t(`admin.home.${name}.title`)}</Text>
+            <Text variant="bodyStrong">{t(`admin.home.${name}.title`)}</Text>
             <Text variant="caption" color="textSecondary">
               {isEmpty ? t('admin.home.emptyQueue') : t(`admin.home.${name}.subtitle`)}
             </Text>
@@ -57,5 +57,5 @@ export function QueueCard({ name, count }: QueueCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { padding: SPACING.md, borderRadius: RADIUS.lg },
+  tile: { padding: SPACING.sm, borderRadius: RADIUS.lg },
 });

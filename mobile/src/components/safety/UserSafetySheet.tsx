@@ -70,6 +70,7 @@ export function UserSafetySheet({
             icon="lock-open-outline"
             title={t('safety.blockedUsers.unblockLabel', { name })}
             requiresNetwork
+            hasChevron={false}
             onPress={handleUnblock}
           />
           <BookedLessons otherUserId={user.id} />

@@ -21,9 +21,9 @@ function HomeSkeleton(): ReactElement {
   return (
     <Column gap="md">
       <SkeletonBlock width="45%" />
-      <SkeletonBlock height={98} borderRadius={RADIUS.lg} />
-      <SkeletonBlock height={98} borderRadius={RADIUS.lg} />
-      <SkeletonBlock height={98} borderRadius={RADIUS.lg} />
+      <SkeletonBlock height={90} borderRadius={RADIUS.lg} />
+      <SkeletonBlock height={90} borderRadius={RADIUS.lg} />
+      <SkeletonBlock height={90} borderRadius={RADIUS.lg} />
       <SkeletonRows rowCount={2} />
     </Column>
   );

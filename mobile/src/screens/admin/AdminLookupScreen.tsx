@@ -103,5 +103,5 @@ export function AdminLookupScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
+  search: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm },
 });

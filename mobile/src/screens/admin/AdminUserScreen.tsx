@@ -75,6 +75,11 @@ export function AdminUserScreen({ route }: ScreenProps<'AdminUser'>): ReactEleme
   const bookingsQuery = useUserBookingsQuery(userId, bookingRole);
   const isOwnAccount = useCurrentUser().id === userId;
 
+  function refetchUserAndBookings(): ReturnType<typeof bookingsQuery.refetch> {
+    void userQuery.refetch();
+    return bookingsQuery.refetch();
+  }
+
   const skeleton = (
     <>
       <SkeletonRows rowCount={2} />
@@ -92,7 +97,7 @@ export function AdminUserScreen({ route }: ScreenProps<'AdminUser'>): ReactEleme
         {(user) => (
           <>
             <PagedItems
-              query={bookingsQuery}
+              query={{ ...bookingsQuery, refetch: refetchUserAndBookings }}
               header={
                 <>
                   <AccountOverview user={user} />

@@ -32,7 +32,7 @@ it('states what a resolution pays to whom', async () => {
   await renderReport();
 
   expect(
-    screen.getByText('Refund to the learner: ฿0. Teacher’s earning: ฿540. Our fee: ฿60.'),
+    screen.getByText('Refund to the learner: ฿0\nTeacher’s earning: ฿540\nOur fee: ฿60'),
   ).toBeOnTheScreen();
 });
 
