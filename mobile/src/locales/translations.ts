@@ -1,6 +1,7 @@
 import { ar } from './ar';
 import { de } from './de';
 import { en } from './en';
+import { ru } from './ru';
 import { th } from './th';
 
-export const TRANSLATIONS = { ar, de, en, th };
+export const TRANSLATIONS = { ar, de, en, ru, th };
