@@ -3,5 +3,6 @@ import { de } from './de';
 import { en } from './en';
 import { ru } from './ru';
 import { th } from './th';
+import { zh } from './zh';
 
-export const TRANSLATIONS = { ar, de, en, ru, th };
+export const TRANSLATIONS = { ar, de, en, ru, th, zh };
