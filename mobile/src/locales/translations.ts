@@ -1,8 +1,9 @@
 import { ar } from './ar';
 import { de } from './de';
 import { en } from './en';
+import { ja } from './ja';
 import { ru } from './ru';
 import { th } from './th';
 import { zh } from './zh';
 
-export const TRANSLATIONS = { ar, de, en, ru, th, zh };
+export const TRANSLATIONS = { ar, de, en, ja, ru, th, zh };
