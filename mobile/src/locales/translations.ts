@@ -1,9 +1,10 @@
 import { ar } from './ar';
 import { de } from './de';
 import { en } from './en';
+import { es } from './es';
 import { ja } from './ja';
 import { ru } from './ru';
 import { th } from './th';
 import { zh } from './zh';
 
-export const TRANSLATIONS = { ar, de, en, ja, ru, th, zh };
+export const TRANSLATIONS = { ar, de, en, es, ja, ru, th, zh };
