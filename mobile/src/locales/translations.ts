@@ -3,8 +3,9 @@ import { de } from './de';
 import { en } from './en';
 import { es } from './es';
 import { ja } from './ja';
+import { pt } from './pt';
 import { ru } from './ru';
 import { th } from './th';
 import { zh } from './zh';
 
-export const TRANSLATIONS = { ar, de, en, es, ja, ru, th, zh };
+export const TRANSLATIONS = { ar, de, en, es, ja, pt, ru, th, zh };
