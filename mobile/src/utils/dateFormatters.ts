@@ -3,7 +3,7 @@ import 'dayjs/locale/de';
 import 'dayjs/locale/es';
 import 'dayjs/locale/fr';
 import 'dayjs/locale/ja';
-import 'dayjs/locale/pt';
+import 'dayjs/locale/pt-br';
 import 'dayjs/locale/ru';
 import 'dayjs/locale/th';
 import 'dayjs/locale/zh';
@@ -48,10 +48,12 @@ export interface DateFormatters {
 
 export function createDateFormatters(language: Language): DateFormatters {
   const t = i18n.getFixedT(language);
+  // The Portuguese texts are Brazilian, while the dayjs locale 'pt' is European.
+  const locale = language === 'pt' ? 'pt-br' : language;
 
   function formatDate(date: CalendarDate, formatName: DateFormatName): string {
     return parseCalendarDate(date)
-      .locale(language)
+      .locale(locale)
       .format(t(`common.dateFormats.${formatName}`));
   }
 
