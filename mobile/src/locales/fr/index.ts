@@ -1,0 +1,49 @@
+import account from './account.json';
+import addresses from './addresses.json';
+import admin from './admin.json';
+import application from './application.json';
+import auth from './auth.json';
+import availability from './availability.json';
+import booking from './booking.json';
+import call from './call.json';
+import chat from './chat.json';
+import common from './common.json';
+import dashboard from './dashboard.json';
+import errors from './errors.json';
+import finance from './finance.json';
+import media from './media.json';
+import notes from './notes.json';
+import notifications from './notifications.json';
+import payment from './payment.json';
+import request from './request.json';
+import review from './review.json';
+import safety from './safety.json';
+import search from './search.json';
+import teacher from './teacher.json';
+import wallet from './wallet.json';
+
+export const fr = {
+  account,
+  addresses,
+  admin,
+  application,
+  auth,
+  availability,
+  booking,
+  call,
+  chat,
+  common,
+  dashboard,
+  errors,
+  finance,
+  media,
+  notes,
+  notifications,
+  payment,
+  request,
+  review,
+  safety,
+  search,
+  teacher,
+  wallet,
+};
