@@ -3,7 +3,6 @@
 from app.account.router import router as account_router
 from app.addresses.router import router as addresses_router
 from app.admin.router import router as admin_router
-from app.applications.jobs import APPLICATION_JOBS
 from app.applications.router import router as applications_router
 from app.auth.jobs import AUTH_JOBS
 from app.auth.router import router as auth_router
@@ -60,7 +59,6 @@ ROUTERS = [
 ]
 
 PERIODIC_JOBS = [
-    *APPLICATION_JOBS,
     *AUTH_JOBS,
     *BOOKING_JOBS,
     *CALL_JOBS,

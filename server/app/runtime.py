@@ -34,6 +34,8 @@ class Transaction:
         self.runtime = runtime
         self.session = session
         self.now = runtime.integrations.clock.get_time()
+        # Set by authentication. A job or a webhook has no caller.
+        self.caller_id: str | None = None
         self.events: list[tuple[str, ServerEvent]] = []
         self.background_tasks: list[BackgroundTask] = []
 

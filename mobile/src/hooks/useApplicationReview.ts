@@ -43,16 +43,16 @@ export function useApplicationReviewQuery(
 }
 
 export function useApplicationDecisionMutation(
-  teacherId: string,
+  application: ApplicationReviewDetail,
 ): UseMutationResult<unknown, Error, ApplicationDecision> {
   const queryClient = useQueryClient();
-  const path = { teacherId };
+  const path = { teacherId: application.applicant.id };
   return useMutation({
     mutationFn: (decision) =>
       decision.action === 'approve'
-        ? approveApplication({ path })
+        ? approveApplication({ path, body: { expectedRevision: application.revision } })
         : rejectApplication({ path, body: { reason: decision.reason } }),
-    // A failure can mean that a colleague decided first.
+    // A failure can mean that a colleague decided first, or that the applicant edited it.
     onSettled: () => void queryClient.invalidateQueries({ queryKey: ['admin'] }),
   });
 }

@@ -1,7 +1,7 @@
 """Deletes an account. Its row stays without personal data, because the ledger refers to it."""
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, delete, exists, or_, select, true, update
+from sqlmodel import col, delete, exists, select, true, update
 
 from app.account.errors import (
     AccountHasBalanceError,
@@ -17,8 +17,11 @@ from app.auth.sessions import revoke_user_sessions
 from app.availability.models import AvailabilityException, AvailabilityRule
 from app.blocks.models import Block
 from app.bookings.erasure import erase_booking_data
-from app.bookings.locking import lock_user_with_deadlines
-from app.bookings.models import Booking, BookingTab
+from app.bookings.expiry import end_regeneration_period
+from app.bookings.locking import lock_upcoming_bookings
+from app.bookings.models import Booking
+from app.bookings.queries import build_party_condition
+from app.bookings.rules import is_regenerable
 from app.chat.messages import erase_chat_data
 from app.favourites.models import Favourite
 from app.ledger.balances import get_balance_satang
@@ -34,10 +37,14 @@ from app.wallet.withdrawals import erase_wallet_data
 
 
 def delete_account(transaction: Transaction, user: User) -> None:
-    lock_user_with_deadlines(transaction, user.id)
-    ensure_lessons_closed(transaction, user.id)
+    upcoming_bookings = lock_upcoming_bookings(transaction, user.id)
+    # A booking whose QR expired holds no money, and nobody can cancel it.
+    if not all(is_regenerable(booking) for booking in upcoming_bookings):
+        raise AccountHasOpenLessonError(f"user_id={user.id} has an upcoming booking")
+    ensure_reports_resolved(transaction, user.id)
     ensure_wallet_settled(transaction, user.id)
 
+    end_regeneration_period(transaction, upcoming_bookings)
     revoke_user_sessions(transaction, user.id)
     delete_personal_rows(transaction, user.id)
     erase_free_text(transaction, user.id)
@@ -60,12 +67,9 @@ def has_row(transaction: Transaction, *conditions: ColumnElement[bool]) -> bool:
     return transaction.session.exec(select(exists().where(*conditions))).one()
 
 
-def ensure_lessons_closed(transaction: Transaction, user_id: str) -> None:
-    is_party = or_(Booking.learner_id == user_id, Booking.teacher_id == user_id)
-    if has_row(transaction, is_party, col(Booking.tab) == BookingTab.UPCOMING):
-        raise AccountHasOpenLessonError(f"{user_id=} has an upcoming booking")
-    # Resolving the report may refund or charge either party.
-    if has_row(transaction, is_party, col(Booking.has_open_report) == true()):
+def ensure_reports_resolved(transaction: Transaction, user_id: str) -> None:
+    """Resolving a report on a booking may refund or charge either party."""
+    if has_row(transaction, build_party_condition(user_id), col(Booking.has_open_report) == true()):
         raise AccountHasOpenReportError(f"{user_id=} has a booking with an open report")
 
 

@@ -2,36 +2,36 @@
 
 from datetime import timedelta
 
-from sqlmodel import col, select
+from sqlmodel import col, delete, select
 
 from app.applications.models import ApplicationDocument, DocumentKind
 from app.applications.schemas import ApplicationDocumentInput, ApplicationDocumentView
 from app.media.models import MediaFile, MediaPurpose
-from app.media.service import build_media_view, release_files, replace_files
+from app.media.service import (
+    build_media_view,
+    build_unexpired_condition,
+    replace_files,
+    set_file_expiry,
+)
 from app.runtime import Transaction
-from app.users.service import lock_users
 
 ID_RETENTION_PERIOD = timedelta(days=30)
-
-
-def list_documents(transaction: Transaction, teacher_id: str) -> list[ApplicationDocument]:
-    statement = select(ApplicationDocument).where(ApplicationDocument.teacher_id == teacher_id)
-    return list(transaction.session.exec(statement))
 
 
 def replace_documents(
     transaction: Transaction, teacher_id: str, documents: list[ApplicationDocumentInput]
 ) -> None:
-    old_documents = list_documents(transaction, teacher_id)
+    old_keys = [document.file_key for document in load_document_views(transaction, teacher_id)]
+    # A resubmission ends the retention period that the rejection started.
+    set_file_expiry(transaction, old_keys, expires_at=None)
     replace_files(
         transaction,
         teacher_id,
         MediaPurpose.DOCUMENT,
-        old_keys=[document.file_key for document in old_documents],
+        old_keys=old_keys,
         new_keys=[document.file_key for document in documents],
     )
-    for old_document in old_documents:
-        transaction.session.delete(old_document)
+    transaction.session.exec(delete(ApplicationDocument).filter_by(teacher_id=teacher_id))
     transaction.session.add_all(
         ApplicationDocument(teacher_id=teacher_id, kind=document.kind, file_key=document.file_key)
         for document in documents
@@ -42,7 +42,7 @@ def load_document_views(transaction: Transaction, teacher_id: str) -> list[Appli
     rows = transaction.session.exec(
         select(ApplicationDocument, MediaFile)
         .join(MediaFile, col(MediaFile.key) == ApplicationDocument.file_key)
-        .where(ApplicationDocument.teacher_id == teacher_id)
+        .where(ApplicationDocument.teacher_id == teacher_id, build_unexpired_condition(transaction))
         .order_by(col(ApplicationDocument.id))
     )
     return [
@@ -57,21 +57,7 @@ def load_document_views(transaction: Transaction, teacher_id: str) -> list[Appli
 
 
 def start_id_retention_period(transaction: Transaction, teacher_id: str) -> None:
-    for document in list_documents(transaction, teacher_id):
-        if document.kind == DocumentKind.ID:
-            document.expires_at = transaction.now + ID_RETENTION_PERIOD
-
-
-def list_expired_document_owner_ids(transaction: Transaction) -> set[str]:
-    statement = select(ApplicationDocument.teacher_id).where(
-        col(ApplicationDocument.expires_at) <= transaction.now
-    )
-    return set(transaction.session.exec(statement))
-
-
-def delete_expired_documents(transaction: Transaction, teacher_id: str) -> None:
-    lock_users(transaction, teacher_id)
-    for document in list_documents(transaction, teacher_id):
-        if document.expires_at is not None and document.expires_at <= transaction.now:
-            release_files(transaction, [document.file_key])
-            transaction.session.delete(document)
+    id_file_keys = transaction.session.exec(
+        select(ApplicationDocument.file_key).filter_by(teacher_id=teacher_id, kind=DocumentKind.ID)
+    ).all()
+    set_file_expiry(transaction, id_file_keys, transaction.now + ID_RETENTION_PERIOD)

@@ -16,3 +16,8 @@ class ApplicationAlreadyApprovedError(ApiError):
 class ApplicationAlreadyDecidedError(ApiError):
     status = HTTPStatus.CONFLICT
     code = "application_already_decided"
+
+
+class ApplicationChangedError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "application_changed"

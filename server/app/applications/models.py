@@ -7,7 +7,6 @@ from app.database import (
     ID_LENGTH,
     TABLE_OPTIONS,
     Entity,
-    OptionalTimestampColumn,
     create_enum_type,
 )
 from app.media.models import FILE_KEY_LENGTH
@@ -21,10 +20,8 @@ class DocumentKind(StrEnum):
 
 class ApplicationDocument(Entity, table=True):
     __tablename__ = "application_documents"
-    __table_args__ = (Index(None, "teacher_id"), Index(None, "expires_at"), TABLE_OPTIONS)
+    __table_args__ = (Index(None, "teacher_id"), TABLE_OPTIONS)
 
     teacher_id: str = Field(foreign_key="teacher_profiles.user_id", max_length=ID_LENGTH)
     kind: DocumentKind = Field(sa_type=create_enum_type(DocumentKind))
     file_key: str = Field(max_length=FILE_KEY_LENGTH)
-    # The end of an ID document's retention period, which starts at the decision.
-    expires_at: OptionalTimestampColumn = None

@@ -1,12 +1,17 @@
 """The staff's side of an application: the queue and the decision."""
 
+import hashlib
 from collections import defaultdict
 
 from sqlmodel import col, desc, select
 
 from app.applications.documents import start_id_retention_period
-from app.applications.errors import ApplicationAlreadyDecidedError
-from app.applications.schemas import ApplicationQueueItem, ApplicationReviewDetail
+from app.applications.errors import ApplicationAlreadyDecidedError, ApplicationChangedError
+from app.applications.schemas import (
+    ApplicationQueueItem,
+    ApplicationReviewDetail,
+    TeacherApplication,
+)
 from app.applications.service import load_application
 from app.audit.models import StaffAction, StaffActionKind
 from app.audit.service import record_staff_action
@@ -79,7 +84,33 @@ def get_review_detail(transaction: Transaction, teacher_id: str) -> ApplicationR
         .limit(1)
     ).first()
     application = load_application(transaction, applicant, profile)
-    return ApplicationReviewDetail(**dict(application), last_reject_reason=last_reject_reason)
+    return ApplicationReviewDetail(
+        **dict(application),
+        last_reject_reason=last_reject_reason,
+        revision=calculate_revision(application),
+    )
+
+
+def calculate_revision(application: TeacherApplication) -> str:
+    """Hash what staff see, except the documents' signed URLs, which change with time."""
+    content = application.model_dump_json(exclude={"documents": {"__all__": {"media"}}})
+    return hashlib.sha256(content.encode()).hexdigest()
+
+
+def ensure_unchanged(application: TeacherApplication, expected_revision: str) -> None:
+    revision = calculate_revision(application)
+    if revision != expected_revision:
+        raise ApplicationChangedError(f"{revision=} differs from {expected_revision=}")
+
+
+def lock_pending_applicant(
+    transaction: Transaction, teacher_id: str
+) -> tuple[User, TeacherProfile]:
+    lock_users(transaction, teacher_id)
+    applicant, profile = get_applicant(transaction, teacher_id)
+    if profile.status != TeacherStatus.PENDING:
+        raise ApplicationAlreadyDecidedError(f"{teacher_id=} has status={profile.status}")
+    return applicant, profile
 
 
 def record_decision(
@@ -90,8 +121,6 @@ def record_decision(
     reason: str | None = None,
 ) -> None:
     teacher_id = profile.user_id
-    if profile.status != TeacherStatus.PENDING:
-        raise ApplicationAlreadyDecidedError(f"{teacher_id=} has status={profile.status}")
     record_staff_action(
         transaction, admin, kind, affected_user_id=teacher_id, target_id=teacher_id, reason=reason
     )
@@ -100,10 +129,11 @@ def record_decision(
 
 
 def approve_application(
-    transaction: Transaction, admin: User, teacher_id: str
+    transaction: Transaction, admin: User, teacher_id: str, expected_revision: str | None
 ) -> ApplicationReviewDetail:
-    lock_users(transaction, admin.id, teacher_id)
-    applicant, profile = get_applicant(transaction, teacher_id)
+    applicant, profile = lock_pending_applicant(transaction, teacher_id)
+    if expected_revision is not None:
+        ensure_unchanged(load_application(transaction, applicant, profile), expected_revision)
     record_decision(transaction, admin, profile, StaffActionKind.APPROVE_APPLICATION)
     profile.status = TeacherStatus.APPROVED
     profile.approved_name = applicant.name
@@ -116,8 +146,7 @@ def approve_application(
 def reject_application(
     transaction: Transaction, admin: User, teacher_id: str, reason: str
 ) -> ApplicationReviewDetail:
-    lock_users(transaction, admin.id, teacher_id)
-    applicant, profile = get_applicant(transaction, teacher_id)
+    applicant, profile = lock_pending_applicant(transaction, teacher_id)
     record_decision(transaction, admin, profile, StaffActionKind.REJECT_APPLICATION, reason)
     profile.status = TeacherStatus.REJECTED
     profile.reject_reason = reason

@@ -2,6 +2,7 @@ from fastapi import APIRouter
 
 from app.applications import review, service
 from app.applications.schemas import (
+    ApplicationApprovalInput,
     ApplicationQueueItem,
     ApplicationReviewDetail,
     OwnApplicationResponse,
@@ -47,9 +48,13 @@ def get_application_review(
 
 @router.post("/admin/applications/{teacherId}/approve")
 def approve_application(
-    admin: CurrentAdmin, transaction: TransactionDep, teacher_id: TeacherIdPath
+    admin: CurrentAdmin,
+    transaction: TransactionDep,
+    teacher_id: TeacherIdPath,
+    body: ApplicationApprovalInput | None = None,
 ) -> ApplicationReviewDetail:
-    return review.approve_application(transaction, admin, teacher_id)
+    expected_revision = body.expected_revision if body else None
+    return review.approve_application(transaction, admin, teacher_id, expected_revision)
 
 
 @router.post("/admin/applications/{teacherId}/reject")

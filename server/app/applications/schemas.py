@@ -1,6 +1,7 @@
 from pydantic import Field, field_validator
 
 from app.applications.models import DocumentKind
+from app.digests import SHA256_HEX_LENGTH
 from app.media.schemas import FileKey, MediaView
 from app.schemas import ApiModel, Instant
 from app.teachers.models import Subject, TeacherStatus
@@ -51,6 +52,13 @@ class OwnApplicationResponse(ApiModel):
 
 class ApplicationReviewDetail(TeacherApplication):
     last_reject_reason: str | None = Field(description="Kept after a resubmission.")
+    revision: str = Field(description="Changes with the answers, documents and applicant's name.")
+
+
+class ApplicationApprovalInput(ApiModel):
+    expected_revision: str | None = Field(
+        default=None, max_length=SHA256_HEX_LENGTH, description="The revision that staff have read."
+    )
 
 
 class ApplicationQueueItem(ApiModel):

@@ -34,7 +34,8 @@ class StaffAction(Entity, table=True):
         TABLE_OPTIONS,
     )
 
-    actor_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH, index=True)
+    # No foreign key: its check would lock the admin after the affected users, out of id order.
+    actor_id: str = Field(max_length=ID_LENGTH)
     affected_user_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH)
     kind: StaffActionKind = Field(sa_type=create_enum_type(StaffActionKind))
     # The id of the application, withdrawal, payment, report, review or user; `kind` says which.

@@ -6,9 +6,9 @@ from datetime import timedelta
 from passlib.hash import pbkdf2_sha256
 from sqlalchemy.dialects.mysql import insert
 
-from app.auth.digests import calculate_digest
 from app.auth.errors import ExpiredCodeError
 from app.auth.models import SignInCode
+from app.digests import calculate_digest
 from app.digits import extract_digits
 from app.runtime import Transaction
 
@@ -27,13 +27,15 @@ def generate_code() -> str:
 def store_code(transaction: Transaction, identifier: str, code: str) -> None:
     """Make `code` the only valid code of `identifier`."""
     columns = {
-        "code_hash": code_hasher.hash(calculate_digest(transaction, code)),
+        "code_hash": code_hasher.hash(calculate_digest(transaction, "code", code)),
         "attempt_count": 0,
         "expires_at": transaction.now + timedelta(minutes=CODE_LIFETIME_MINUTES),
     }
     transaction.session.exec(
         insert(SignInCode)
-        .values(identifier_digest=calculate_digest(transaction, identifier), **columns)
+        .values(
+            identifier_digest=calculate_digest(transaction, "identifier", identifier), **columns
+        )
         .on_duplicate_key_update(columns)
     )
 
@@ -41,14 +43,14 @@ def store_code(transaction: Transaction, identifier: str, code: str) -> None:
 def consume_code(transaction: Transaction, identifier: str, typed_code: str) -> bool:
     """Delete a matching code and return True, or count the attempt and return False."""
     stored_code = transaction.session.get(
-        SignInCode, calculate_digest(transaction, identifier), with_for_update=True
+        SignInCode, calculate_digest(transaction, "identifier", identifier), with_for_update=True
     )
     if stored_code is None or stored_code.expires_at <= transaction.now:
         raise ExpiredCodeError("identifier has no unexpired code")
     if stored_code.attempt_count >= MAX_ATTEMPT_COUNT:
         raise ExpiredCodeError(f"code reached MAX_ATTEMPT_COUNT={MAX_ATTEMPT_COUNT}")
 
-    code_digest = calculate_digest(transaction, extract_digits(typed_code))
+    code_digest = calculate_digest(transaction, "code", extract_digits(typed_code))
     if not code_hasher.verify(code_digest, stored_code.code_hash):
         stored_code.attempt_count += 1
         return False

@@ -2,8 +2,7 @@ from sqlalchemy import JSON, Index
 from sqlmodel import Field, SQLModel
 
 from app.database import ID_LENGTH, TABLE_OPTIONS, Entity, TimestampColumn
-
-DIGEST_LENGTH = 64
+from app.digests import SHA256_HEX_LENGTH
 
 
 class AuthSession(Entity, table=True):
@@ -22,7 +21,7 @@ class SignInCode(SQLModel, table=True):
     __tablename__ = "sign_in_codes"
     __table_args__ = (Index(None, "expires_at"), TABLE_OPTIONS)
 
-    identifier_digest: str = Field(primary_key=True, max_length=DIGEST_LENGTH)
+    identifier_digest: str = Field(primary_key=True, max_length=SHA256_HEX_LENGTH)
     code_hash: str
     attempt_count: int
     expires_at: TimestampColumn
@@ -34,7 +33,7 @@ class CodeRequestLog(SQLModel, table=True):
     __tablename__ = "code_request_logs"
     __table_args__ = (Index(None, "expires_at"), TABLE_OPTIONS)
 
-    key_digest: str = Field(primary_key=True, max_length=DIGEST_LENGTH)
+    key_digest: str = Field(primary_key=True, max_length=SHA256_HEX_LENGTH)
     # Unix times, oldest first.
     timestamps: list[float] = Field(sa_type=JSON)
     expires_at: TimestampColumn

@@ -6,8 +6,8 @@ from datetime import timedelta
 
 from sqlalchemy.dialects.mysql import insert
 
-from app.auth.digests import calculate_digest
 from app.auth.models import CodeRequestLog
+from app.digests import calculate_digest
 from app.runtime import Transaction
 
 
@@ -48,7 +48,7 @@ def release_code_request(transaction: Transaction, identifier: str) -> None:
 
 
 def lock_request_log(transaction: Transaction, key: str) -> CodeRequestLog:
-    key_digest = calculate_digest(transaction, key)
+    key_digest = calculate_digest(transaction, "rate-limit", key)
     expires_at = transaction.now + LONGEST_WINDOW
     # The upsert takes the row's exclusive lock whether or not the row existed.
     transaction.session.exec(

@@ -41,6 +41,9 @@ async def request_code(
     code = generate_code()
     try:
         await send_code(runtime.integrations, identifier, code, code_request.language)
+    except PhoneSignInUnavailableError:
+        await runtime.run_transaction(release_code_request, identifier)
+        raise
     except IntegrationError as error:
         logger.error("code_delivery_failed", cause=str(error))
         await runtime.run_transaction(release_code_request, identifier)

@@ -48,6 +48,7 @@ def authenticate_token(transaction: Transaction, token: str) -> Identity:
         raise UnauthenticatedError(f"session expired at {auth_session.expires_at.isoformat()}")
     if not user.is_active:
         raise UnauthenticatedError(f"user_id={user.id} is suspended or deleted")
+    transaction.caller_id = user.id
     return Identity(user=user, auth_session=auth_session)
 
 

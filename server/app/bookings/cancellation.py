@@ -3,7 +3,7 @@
 from app.bookings import rules
 from app.bookings.errors import InvalidTransitionError, RefundChangedError
 from app.bookings.escrow import settle_booking
-from app.bookings.locking import lock_booking, lock_request
+from app.bookings.locking import lock_request
 from app.bookings.models import ActorRole, Booking, BookingStatus, Party
 from app.bookings.queries import get_own_booking
 from app.bookings.transitions import (
@@ -20,11 +20,21 @@ from app.users.models import User
 def cancel_booking(
     transaction: Transaction, user: User, booking_id: str, expected_refund_satang: int
 ) -> Booking:
-    booking = lock_booking(transaction, user, booking_id)
+    booking = get_own_booking(transaction, user, booking_id)
+    lessons = lock_request(transaction, booking)
     role = ActorRole(booking.get_party(user.id))
     ensure_transition_allowed(booking, BookingStatus.CANCELLED, role)
     cancel_lessons(transaction, user, [booking], expected_refund_satang)
+    update_reply_deadline(lessons)
     return booking
+
+
+def update_reply_deadline(lessons: list[Booking]) -> None:
+    """An unanswered series expires at the start of its first remaining lesson at the latest."""
+    requested_lessons = [lesson for lesson in lessons if lesson.status == BookingStatus.REQUESTED]
+    for lesson in requested_lessons:
+        first_start_at = requested_lessons[0].start_at
+        lesson.expires_at = rules.get_reply_deadline(lesson.created_at, first_start_at)
 
 
 def cancel_remaining_lessons(

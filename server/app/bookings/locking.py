@@ -3,7 +3,7 @@
 from sqlmodel import col
 
 from app.bookings.expiry import apply_deadlines
-from app.bookings.models import Booking
+from app.bookings.models import Booking, BookingTab
 from app.bookings.queries import (
     build_party_condition,
     collect_party_ids,
@@ -46,6 +46,17 @@ def lock_booking(transaction: Transaction, user: User, booking_id: str) -> Booki
     return booking
 
 
+def lock_upcoming_bookings(transaction: Transaction, user_id: str) -> list[Booking]:
+    """Lock the user and the other party of each of their upcoming bookings."""
+    conditions = (build_party_condition(user_id), col(Booking.tab) == BookingTab.UPCOMING)
+    party_ids = collect_party_ids(reload_bookings(transaction, *conditions))
+    lock_user_with_deadlines(transaction, user_id, *party_ids)
+    bookings = reload_bookings(transaction, *conditions)
+    # A request that committed just before the lock may have added a party.
+    lock_users(transaction, *(collect_party_ids(bookings) - party_ids))
+    return bookings
+
+
 def apply_user_deadlines(transaction: Transaction, user_id: str) -> None:
     """Prepare a read of the user's bookings or wallet. It locks only if a deadline has passed."""
     if list_overdue_bookings(transaction, user_id):
@@ -56,6 +67,14 @@ def apply_booking_deadline(transaction: Transaction, booking: Booking) -> None:
     """Prepare a read of one booking. It locks only if the deadline has passed."""
     if booking.expires_at is not None and booking.expires_at <= transaction.now:
         lock_request(transaction, booking)
+
+
+def list_current_lessons(transaction: Transaction, request_id: str) -> list[Booking]:
+    """Return the lessons of a request for a read. It locks only if a deadline has passed."""
+    lessons = list_request_lessons(transaction, request_id)
+    for lesson in lessons:
+        apply_booking_deadline(transaction, lesson)
+    return lessons
 
 
 def list_overdue_bookings(transaction: Transaction, *user_ids: str) -> list[Booking]:

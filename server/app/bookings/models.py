@@ -17,10 +17,9 @@ from app.database import (
     generate_id,
 )
 from app.dependencies import IDEMPOTENCY_KEY_MAX_LENGTH
+from app.digests import SHA256_HEX_LENGTH
 from app.languages import Language
 from app.teachers.models import Subject
-
-SHA256_HEX_LENGTH = 64
 
 
 class BookingStatus(StrEnum):

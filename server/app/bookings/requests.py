@@ -21,7 +21,7 @@ from app.bookings.rules import get_reply_deadline
 from app.bookings.slots import SlotTakenError
 from app.bookings.transitions import Actor, notify_parties, record_transition
 from app.database import generate_id
-from app.errors import IdempotencyKeyReusedError, UnauthenticatedError
+from app.errors import IdempotencyKeyReusedError
 from app.geo import calculate_distance_km
 from app.ledger.balances import get_spendable_satang
 from app.notifications.kinds import NotificationKind
@@ -38,8 +38,6 @@ def create_booking(
 ) -> Booking:
     """Return the first lesson of the request."""
     lock_user_with_deadlines(transaction, learner.id, body.teacher_id)
-    if not learner.is_active:
-        raise UnauthenticatedError(f"user_id={learner.id} was suspended or deleted before the lock")
     input_hash = hashlib.sha256(body.model_dump_json().encode()).hexdigest()
     existing_booking = find_repeated_request(transaction, learner, idempotency_key, input_hash)
     if existing_booking is not None:

@@ -1,21 +1,17 @@
 """Changes that staff make to bookings. The caller records the staff action."""
 
-from sqlmodel import col
-
 from app.bookings.errors import InvalidTransitionError
 from app.bookings.escrow import settle_booking
 from app.bookings.expiry import end_regeneration_period
-from app.bookings.locking import lock_request, lock_user_with_deadlines
-from app.bookings.models import ActorRole, Booking, BookingStatus, BookingTab, Party
+from app.bookings.locking import lock_request, lock_upcoming_bookings
+from app.bookings.models import ActorRole, Booking, BookingStatus, Party
 from app.bookings.pricing import Resolution, Settlement, calculate_full_refund, calculate_settlement
-from app.bookings.queries import build_party_condition, collect_party_ids, reload_bookings
 from app.bookings.rules import is_confirmed, is_regenerable
 from app.bookings.service import adjust_completed_lesson_count, complete_lesson
 from app.bookings.transitions import Actor, change_status, notify_parties
 from app.notifications.kinds import NotificationKind
 from app.runtime import Transaction
 from app.users.models import User
-from app.users.service import lock_users
 
 CANCELLING_PARTY_BY_RESOLUTION = {
     Resolution.TEACHER_CANCELLATION: Party.TEACHER,
@@ -57,16 +53,6 @@ def cancel_bookings_on_suspension(transaction: Transaction, admin: User, user_id
             party = booking.get_party(user_id)
             cancel_as_party(transaction, booking, actor, party, calculate_full_refund(booking))
             notify_parties(transaction, booking, NotificationKind.BOOKING_CANCELLED, actor)
-
-
-def lock_upcoming_bookings(transaction: Transaction, user_id: str) -> list[Booking]:
-    conditions = (build_party_condition(user_id), col(Booking.tab) == BookingTab.UPCOMING)
-    party_ids = collect_party_ids(reload_bookings(transaction, *conditions))
-    lock_user_with_deadlines(transaction, user_id, *party_ids)
-    bookings = reload_bookings(transaction, *conditions)
-    # A request that committed just before the lock may have added a party.
-    lock_users(transaction, *(collect_party_ids(bookings) - party_ids))
-    return bookings
 
 
 def cancel_as_party(

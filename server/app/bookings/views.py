@@ -9,11 +9,11 @@ from sqlmodel import col, select
 from app.bookings import rules
 from app.bookings.actions import BookingAction, list_allowed_actions
 from app.bookings.confirmation import sum_due_satang
-from app.bookings.locking import apply_booking_deadline
+from app.bookings.locking import apply_booking_deadline, list_current_lessons
 from app.bookings.models import OPEN_STATUSES, Booking, Party, RescheduleRequest
 from app.bookings.participants import Participant, load_participants
 from app.bookings.pricing import calculate_completion
-from app.bookings.queries import collect_party_ids, get_own_booking, list_request_lessons
+from app.bookings.queries import collect_party_ids, get_own_booking
 from app.bookings.schemas import (
     BookingDetail,
     BookingListItem,
@@ -64,7 +64,7 @@ def build_booking_detail(transaction: Transaction, viewer: User, booking: Bookin
     now = transaction.now
     party = booking.get_party(viewer.id)
     is_series = booking.series_length > 1
-    lessons = list_request_lessons(transaction, booking.request_id) if is_series else []
+    lessons = list_current_lessons(transaction, booking.request_id) if is_series else []
     context = load_view_context(transaction, viewer, [booking])
     item = build_list_item(context, booking)
     if any(lesson.id != booking.id for lesson in rules.list_remaining_lessons(lessons, now)):

@@ -64,7 +64,7 @@ class MediaFile(SQLModel, table=True):
     duration_seconds: float | None = Field(default=None, sa_type=Double)
     file_name: str | None = Field(default=None, max_length=FILE_NAME_MAX_LENGTH)
     created_at: TimestampColumn
-    # None while the file is attached. From this instant the file is not served, and is deleted.
+    # From this instant the file is not served, and is deleted. Attaching the file clears it.
     expires_at: OptionalTimestampColumn = None
 
 

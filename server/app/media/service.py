@@ -1,6 +1,7 @@
 """Attaches, releases and loads uploaded files. A caller that changes a file locks its owner."""
 
 from collections.abc import Collection, Iterable
+from datetime import datetime
 
 from sqlalchemy import ColumnElement
 from sqlmodel import col, or_, select, update
@@ -15,12 +16,16 @@ from app.runtime import Transaction
 from app.users.models import User
 
 
+def build_unexpired_condition(transaction: Transaction) -> ColumnElement[bool]:
+    expires_at = col(MediaFile.expires_at)
+    return or_(expires_at.is_(None), expires_at > transaction.now)
+
+
 def select_unexpired_files(
     transaction: Transaction, file_keys: Collection[str]
 ) -> SelectOfScalar[MediaFile]:
-    expires_at = col(MediaFile.expires_at)
     return select(MediaFile).where(
-        col(MediaFile.key).in_(file_keys), or_(expires_at.is_(None), expires_at > transaction.now)
+        col(MediaFile.key).in_(file_keys), build_unexpired_condition(transaction)
     )
 
 
@@ -44,20 +49,24 @@ def attach_file(
     return file
 
 
-def expire_files(transaction: Transaction, *conditions: ColumnElement[bool]) -> None:
-    transaction.session.exec(
-        update(MediaFile).where(*conditions).values(expires_at=transaction.now)
-    )
+def set_file_expiry(
+    transaction: Transaction, file_keys: Collection[str], expires_at: datetime | None
+) -> None:
+    """Stop serving the files at `expires_at`. A periodic job then deletes them from the disk."""
+    if file_keys:
+        transaction.session.exec(
+            update(MediaFile).where(col(MediaFile.key).in_(file_keys)).values(expires_at=expires_at)
+        )
 
 
 def release_files(transaction: Transaction, file_keys: Collection[str]) -> None:
-    """Stop serving the files. A periodic job deletes them from the disk."""
-    if file_keys:
-        expire_files(transaction, col(MediaFile.key).in_(file_keys))
+    set_file_expiry(transaction, file_keys, transaction.now)
 
 
 def release_user_files(transaction: Transaction, owner_id: str) -> None:
-    expire_files(transaction, col(MediaFile.owner_id) == owner_id)
+    transaction.session.exec(
+        update(MediaFile).filter_by(owner_id=owner_id).values(expires_at=transaction.now)
+    )
 
 
 def replace_files(

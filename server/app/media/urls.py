@@ -3,6 +3,7 @@
 import hmac
 from urllib.parse import urlencode
 
+from app.digests import calculate_digest
 from app.errors import NotFoundError
 from app.media.errors import MediaUrlExpiredError
 from app.media.models import MediaFile, MediaVariant
@@ -15,9 +16,7 @@ SIGNING_WINDOW_SECONDS = 30 * 60
 
 
 def calculate_signature(transaction: Transaction, file_key: str, expires: int) -> str:
-    secret_key = transaction.runtime.settings.secret_key.get_secret_value()
-    message = f"media:{file_key}:{expires}"
-    return hmac.new(secret_key.encode(), message.encode(), "sha256").hexdigest()
+    return calculate_digest(transaction, "media", f"{file_key}:{expires}")
 
 
 def build_file_url(transaction: Transaction, file: MediaFile, variant: MediaVariant) -> str:

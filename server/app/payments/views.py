@@ -3,9 +3,8 @@
 import math
 from datetime import datetime
 
-from app.bookings.locking import apply_booking_deadline
+from app.bookings.locking import list_current_lessons
 from app.bookings.models import Booking, BookingStatus, BookingTab
-from app.bookings.queries import list_request_lessons
 from app.bookings.rules import is_awaiting_payment, is_regenerable
 from app.bookings.summaries import build_booking_summaries
 from app.errors import NotFoundError
@@ -60,9 +59,7 @@ def list_covered_lessons(transaction: Transaction, payment: Payment) -> list[Boo
     """Leave out the lessons that were dropped from a series, unless all of them were."""
     if payment.request_id is None:
         return []
-    lessons = list_request_lessons(transaction, payment.request_id)
-    for lesson in lessons:
-        apply_booking_deadline(transaction, lesson)
+    lessons = list_current_lessons(transaction, payment.request_id)
     return [lesson for lesson in lessons if lesson.tab != BookingTab.CANCELLED] or lessons
 
 

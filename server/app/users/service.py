@@ -2,7 +2,7 @@ from collections.abc import Iterable
 
 from sqlmodel import col, select
 
-from app.errors import NotFoundError
+from app.errors import NotFoundError, UnauthenticatedError
 from app.runtime import Transaction
 from app.users.models import User
 from app.users.schemas import UserSummary
@@ -28,7 +28,11 @@ def lock_users(transaction: Transaction, *user_ids: str) -> dict[str, User]:
         .with_for_update()
         .execution_options(populate_existing=True)
     )
-    return {user.id: user for user in users}
+    users_by_id = {user.id: user for user in users}
+    caller_id = transaction.caller_id
+    if caller_id in users_by_id and not users_by_id[caller_id].is_active:
+        raise UnauthenticatedError(f"{caller_id=} was suspended or deleted before the lock")
+    return users_by_id
 
 
 def load_user_summaries(

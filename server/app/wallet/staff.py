@@ -99,15 +99,18 @@ def pay_out_suspended_account(
     withdrawal_input: WithdrawalInput,
     idempotency_key: str,
 ) -> Withdrawal:
-    """Queue a withdrawal for a user who cannot sign in. No minimum applies, so nothing is left."""
+    """Queue a withdrawal for a user who cannot sign in. No minimum applies, so nothing is left.
+
+    That includes a deleted account, which a late transfer or a resolved report can still credit.
+    """
     lock_user_with_deadlines(transaction, user_id)
     earlier_withdrawal = find_replayed_withdrawal(
         transaction, user_id, withdrawal_input, idempotency_key
     )
     if earlier_withdrawal is not None:
         return earlier_withdrawal
-    if get_user(transaction, user_id).suspended_at is None:
-        raise AccountNotSuspendedError(f"{user_id=} is not suspended")
+    if get_user(transaction, user_id).is_active:
+        raise AccountNotSuspendedError(f"{user_id=} is neither suspended nor deleted")
 
     withdrawal = insert_withdrawal(transaction, user_id, withdrawal_input, idempotency_key)
     record_withdrawal_action(transaction, admin, StaffActionKind.PAY_OUT_BALANCE, withdrawal)

@@ -709,7 +709,6 @@ def upgrade() -> None:
         sa.Column("target_id", sa.String(length=32), nullable=False),
         sa.Column("reason", sa.Text(), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
-        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_staff_actions_actor_id")),
         sa.ForeignKeyConstraint(
             ["affected_user_id"], ["users.id"], name=op.f("fk_staff_actions_affected_user_id")
         ),
@@ -717,7 +716,6 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
-    op.create_index(op.f("ix_staff_actions_actor_id"), "staff_actions", ["actor_id"], unique=False)
     op.create_index(
         op.f("ix_staff_actions_affected_user_id_created_at"),
         "staff_actions",
@@ -952,7 +950,6 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("file_key", sa.String(length=32), nullable=False),
-        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.ForeignKeyConstraint(
             ["teacher_id"],
             ["teacher_profiles.user_id"],
@@ -961,12 +958,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
-    )
-    op.create_index(
-        op.f("ix_application_documents_expires_at"),
-        "application_documents",
-        ["expires_at"],
-        unique=False,
     )
     op.create_index(
         op.f("ix_application_documents_teacher_id"),

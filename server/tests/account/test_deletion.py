@@ -3,13 +3,19 @@ from datetime import timedelta
 import pytest
 from sqlmodel import SQLModel
 
+from app.account.schemas import AccountInput
+from app.account.service import update_account
+from app.auth.sessions import authenticate_token
+from app.errors import UnauthenticatedError
 from tests.applications.helpers import approve_application, submit_application
 from tests.auth.helpers import EMAIL, PHONE, sign_in
 from tests.bookings.helpers import (
+    create_accepted_booking,
     create_booking,
     create_completed_booking,
     credit_wallet,
     get_booking,
+    open_payment,
 )
 from tests.factories import create_user
 from tests.helpers import (
@@ -18,6 +24,7 @@ from tests.helpers import (
     read_error,
     read_json,
     run_periodic_jobs,
+    run_transaction,
 )
 from tests.media.helpers import list_stored_files
 from tests.reports.helpers import create_report
@@ -152,3 +159,22 @@ def test_identifier_of_a_deleted_account_starts_a_new_one(client, identifier):
     delete_account(client, user)
 
     assert sign_in(client, identifier)["user"]["id"] != user.id
+
+
+def test_deletion_closes_a_booking_whose_qr_expired(client, clock, learner, teacher):
+    booking = create_accepted_booking(client, learner, teacher)
+    clock.advance_time(timedelta(minutes=15))
+
+    delete_account(client, teacher)
+
+    assert read_error(open_payment(client, learner, booking)) == (409, "booking_expired")
+
+
+def test_request_authenticated_before_the_deletion_stores_nothing(client, learner):
+    def rename_across_deletion(transaction):
+        user = authenticate_token(transaction, learner.token).user
+        delete_account(client, learner)
+        update_account(transaction, user, AccountInput(name="Hana Sato"))
+
+    with pytest.raises(UnauthenticatedError):
+        run_transaction(client, rename_across_deletion)

@@ -21,8 +21,9 @@ def get_own_application(client, user):
     return read_json(client.get("/me/teacher-application", headers=user.headers))["application"]
 
 
-def approve_application(client, admin, applicant):
-    return client.post(f"/admin/applications/{applicant.id}/approve", headers=admin.headers)
+def approve_application(client, admin, applicant, **fields):
+    path = f"/admin/applications/{applicant.id}/approve"
+    return client.post(path, json=fields or None, headers=admin.headers)
 
 
 def reject_application(client, admin, applicant, reason="The ID is blurred."):

@@ -10,7 +10,7 @@ from tests.applications.helpers import (
     reject_application,
     submit_application,
 )
-from tests.helpers import run_periodic_jobs, run_transaction
+from tests.helpers import read_error, run_periodic_jobs, run_transaction
 from tests.media.helpers import list_stored_files
 
 
@@ -56,3 +56,20 @@ def test_erased_application_leaves_the_queue(client, admin, applicant):
     run_transaction(client, erase_teacher_data, applicant.id)
 
     assert list_queued_names(client, admin) == []
+
+
+def test_overdue_id_is_not_listed_before_any_job_runs(client, clock, admin, applicant):
+    approve_application(client, admin, applicant)
+
+    clock.advance_time(timedelta(days=30))
+
+    assert list_document_kinds(client, applicant) == ["certificate"]
+
+
+def test_overdue_id_cannot_be_resubmitted(client, clock, admin, applicant, application):
+    reject_application(client, admin, applicant)
+    clock.advance_time(timedelta(days=30))
+
+    response = submit_application(client, applicant, **application)
+
+    assert read_error(response) == (404, "file_unavailable")

@@ -84,3 +84,10 @@ def test_failed_resend_keeps_the_delivered_code_valid(client, clock, integration
     request_code(client)
 
     assert verify_code(client, code).status_code == 200
+
+
+def test_refused_phone_does_not_count_towards_the_rate_limit(client, integrations):
+    get_runtime(client).integrations = replace(integrations, sms_sender=None)
+    request_code(client, PHONE)
+
+    assert read_error(request_code(client, PHONE)) == (422, "phone_sign_in_unavailable")

@@ -15,6 +15,7 @@ from tests.bookings.helpers import (
     get_balance_satang,
     get_booking,
     list_notification_kinds,
+    list_statuses,
     open_payment,
     pay_booking,
     propose_reschedule,
@@ -184,3 +185,22 @@ def test_cancel_series_is_offered_only_while_another_lesson_remains(client, lear
 
     assert "cancel_series" in first_lesson["allowedActions"]
     assert "cancel_series" not in last_lesson["allowedActions"]
+
+
+def test_request_outlasts_the_start_of_a_cancelled_lesson(client, clock, learner, teacher):
+    clock.set_time(parse_bangkok_time("2027-03-01 08:00"))
+    first_lesson = create_booking(client, learner, teacher, weekCount=2)
+    cancel_booking(client, learner, first_lesson)
+
+    clock.set_time(parse_bangkok_time(MONDAY_10))
+
+    assert list_statuses(client, learner) == ["requested", "cancelled"]
+
+
+def test_detail_applies_the_deadline_of_the_other_lessons(client, clock, learner, teacher):
+    first_lesson = create_booking(client, learner, teacher, weekCount=2)
+    cancel_booking(client, learner, first_lesson)
+
+    clock.advance_time(timedelta(hours=24))
+
+    assert list_lesson_statuses(client, learner, first_lesson) == ["cancelled", "expired"]

@@ -5,10 +5,10 @@ from functools import partial
 
 import pytest
 
+from app.auth.sessions import authenticate_token
 from app.bookings.input_schemas import BookingInput
 from app.bookings.requests import create_booking
 from app.errors import UnauthenticatedError
-from app.users.service import get_user
 from tests.admin.helpers import suspend_user
 from tests.bookings import helpers as bookings
 from tests.helpers import read_json, run_in_parallel, run_periodic_jobs, run_transaction
@@ -145,7 +145,7 @@ def test_learner_suspended_after_authentication_cannot_request(client, learner, 
     body = BookingInput(**bookings.build_booking_input(teacher, expectedTotalSatang=60_000))
 
     def request_across_suspension(transaction):
-        authenticated_learner = get_user(transaction, learner.id)
+        authenticated_learner = authenticate_token(transaction, learner.token).user
         suspend_user(client, admin, learner)
         create_booking(transaction, authenticated_learner, body, "request-1")
 

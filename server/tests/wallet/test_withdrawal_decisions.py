@@ -1,9 +1,20 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 
+from app.users.service import lock_users
 from tests.admin.helpers import list_staff_action_kinds, list_staff_actions, suspend_user
-from tests.bookings.helpers import credit_wallet, get_balance_satang, list_notification_kinds
+from tests.bookings.helpers import (
+    cancel_booking,
+    create_accepted_booking,
+    credit_wallet,
+    get_balance_satang,
+    list_notification_kinds,
+    open_payment,
+)
 from tests.factories import create_teacher
-from tests.helpers import open_socket, read_error, read_json
+from tests.helpers import open_socket, read_error, read_json, run_transaction
+from tests.money.helpers import confirm_transfer
 from tests.wallet.helpers import (
     approve_withdrawal,
     create_withdrawal,
@@ -124,3 +135,28 @@ def test_payout_of_an_active_account_is_refused(client, learner, admin):
     credit_wallet(client, learner, 10_000)
 
     assert read_error(post_payout(client, admin, learner, 10_000)) == (409, "account_not_suspended")
+
+
+def test_transfer_that_arrives_after_a_deletion_can_be_paid_out(client, learner, teacher, admin):
+    booking = create_accepted_booking(client, learner, teacher)
+    payment = read_json(open_payment(client, learner, booking))
+    cancel_booking(client, learner, booking)
+    client.delete("/me", headers=learner.headers)
+    confirm_transfer(client, admin, payment, "BANK1")
+
+    response = post_payout(client, admin, learner, 60_000)
+
+    assert read_json(response)["state"] == "requested"
+
+
+def test_decision_takes_no_lock_on_the_admin(client, admin, withdrawal):
+    """Such a lock would follow the owner's regardless of id order, and so could deadlock."""
+
+    def approve_while_admin_is_locked(transaction, executor):
+        lock_users(transaction, admin.id)
+        return executor.submit(approve_withdrawal, client, admin, withdrawal).result(timeout=20)
+
+    with ThreadPoolExecutor() as executor:
+        response = run_transaction(client, approve_while_admin_is_locked, executor)
+
+    assert read_json(response)["state"] == "paid"

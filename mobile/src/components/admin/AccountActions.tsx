@@ -12,38 +12,43 @@ import { RestoreSheet, SuspendSheet } from './SuspensionSheets';
 
 type SheetName = 'suspend' | 'restore' | 'payout';
 
-export function AccountActions({ user }: { user: StaffUserDetail }): ReactElement {
+export function AccountActions({ user }: { user: StaffUserDetail }): ReactElement | null {
   const { t } = useTranslation();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const sheetProps = { user, onClose: () => setSheetName(null) };
+  const isDeleted = user.deletedAt !== null;
+  const isActive = !isDeleted && user.suspendedAt === null;
+  const canPayOut = !isActive && user.wallet.spendableSatang > 0;
+  if (isDeleted && !canPayOut) return null;
 
   return (
     <>
       <Footer>
-        {user.suspendedAt === null ? (
-          <Button
-            variant="danger"
-            label={t('admin.suspend.label')}
-            requiresNetwork
-            onPress={() => setSheetName('suspend')}
-          />
-        ) : (
-          <ButtonRow>
-            {user.wallet.spendableSatang > 0 && (
-              <Button
-                variant="secondary"
-                label={t('admin.payout.label')}
-                requiresNetwork
-                onPress={() => setSheetName('payout')}
-              />
-            )}
+        <ButtonRow>
+          {isActive && (
+            <Button
+              variant="danger"
+              label={t('admin.suspend.label')}
+              requiresNetwork
+              onPress={() => setSheetName('suspend')}
+            />
+          )}
+          {canPayOut && (
+            <Button
+              variant="secondary"
+              label={t('admin.payout.label')}
+              requiresNetwork
+              onPress={() => setSheetName('payout')}
+            />
+          )}
+          {!isActive && !isDeleted && (
             <Button
               label={t('admin.restore.label')}
               requiresNetwork
               onPress={() => setSheetName('restore')}
             />
-          </ButtonRow>
-        )}
+          )}
+        </ButtonRow>
       </Footer>
       {sheetName && (
         <Portal>

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { UserSummary } from '@/api/generated';
+import type { ApplicationReviewDetail } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Footer } from '@/components/ui/Footer';
@@ -22,18 +22,18 @@ import { showSnackbar } from '@/store/snackbar';
 import { getDisplayName } from '@/utils/text';
 
 interface DecisionFormProps extends PropsWithChildren {
-  applicant: UserSummary;
+  application: ApplicationReviewDetail;
 }
 
 /** Shows the application in `children` above the reason field and the two decisions. */
-export function DecisionForm({ applicant, children }: DecisionFormProps): ReactElement {
+export function DecisionForm({ application, children }: DecisionFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const decisionMutation = useApplicationDecisionMutation(applicant.id);
+  const decisionMutation = useApplicationDecisionMutation(application);
   const { control, handleSubmit, formState } = useForm({ defaultValues: { reason: '' } });
   const { disableGuard } = useDiscardGuard(formState.isDirty);
   const pendingAction = decisionMutation.isPending ? decisionMutation.variables.action : null;
-  const name = getDisplayName(applicant);
+  const name = getDisplayName(application.applicant);
 
   function sendDecision(decision: ApplicationDecision): void {
     decisionMutation.mutate(decision, {

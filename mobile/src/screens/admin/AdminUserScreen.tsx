@@ -110,7 +110,7 @@ export function AdminUserScreen({ route }: ScreenProps<'AdminUser'>): ReactEleme
               renderItem={(booking) => <StaffBookingRow booking={booking} />}
               emptyState={<BookingsPlaceholder query={bookingsQuery} />}
             />
-            {!isOwnAccount && user.deletedAt === null && <AccountActions user={user} />}
+            {!isOwnAccount && <AccountActions user={user} />}
           </>
         )}
       </QueryContent>

@@ -67,6 +67,15 @@ it('returns to the queue after an approval', async () => {
   expect(getLastNavigation()).toBe('back');
 });
 
+it('approves the revision that is on the screen', async () => {
+  mockApi.onPost(`${ROUTE}/approve`).reply(200);
+  await renderReview({ revision: 'a1b2' });
+
+  await confirmDecision('Approve');
+
+  expect(listRequests('post', `${ROUTE}/approve`)[0].body).toEqual({ expectedRevision: 'a1b2' });
+});
+
 it('requires a reason to reject', async () => {
   await renderReview();
 

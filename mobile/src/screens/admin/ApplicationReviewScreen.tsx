@@ -62,7 +62,7 @@ function ReviewContent({ application }: ApplicationProps): ReactElement {
       </>
     );
   }
-  return <DecisionForm applicant={application.applicant}>{details}</DecisionForm>;
+  return <DecisionForm application={application}>{details}</DecisionForm>;
 }
 
 export function ApplicationReviewScreen({ route }: ScreenProps<'ApplicationReview'>): ReactElement {

@@ -1,0 +1,47 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.applications.helpers import approve_application, submit_application
+from tests.helpers import read_error, read_json
+
+
+@pytest.fixture
+def revision(client, admin, applicant):
+    """The revision that the admin has open."""
+    response = client.get(f"/admin/applications/{applicant.id}", headers=admin.headers)
+    return read_json(response)["revision"]
+
+
+def test_revision_outlasts_the_document_urls(client, clock, admin, applicant, revision):
+    clock.advance_time(timedelta(hours=2))
+
+    response = approve_application(client, admin, applicant, expectedRevision=revision)
+
+    assert read_json(response)["status"] == "approved"
+
+
+def test_answers_edited_during_the_review_are_not_approved(
+    client, admin, applicant, application, revision
+):
+    submit_application(client, applicant, bio="Edited.", documents=application["documents"])
+
+    response = approve_application(client, admin, applicant, expectedRevision=revision)
+
+    assert read_error(response) == (409, "application_changed")
+
+
+def test_documents_replaced_during_the_review_are_not_approved(client, admin, applicant, revision):
+    submit_application(client, applicant)
+
+    response = approve_application(client, admin, applicant, expectedRevision=revision)
+
+    assert read_error(response) == (409, "application_changed")
+
+
+def test_name_changed_during_the_review_is_not_approved(client, admin, applicant, revision):
+    client.patch("/me", json={"name": "Mali"}, headers=applicant.headers)
+
+    response = approve_application(client, admin, applicant, expectedRevision=revision)
+
+    assert read_error(response) == (409, "application_changed")
