@@ -120,7 +120,7 @@ test('a teacher settles a debt by QR', async ({ server, openApp }) => {
   await createCashDebt(server, teacher);
   const page = await openApp(teacher);
   await openScreen(page, 'Wallet');
-  await pressButton(page, 'Settle by QR');
+  await pressButton(page, 'Pay fees');
   await expect(findQr(page)).toBeVisible();
 
   await payLatestQr(server, teacher);

@@ -39,7 +39,7 @@ export const screenCases: ScreenCase[] = [
     account: 'admin',
     hasQueryStates: true,
     hasVariants: true,
-    open: (page) => openTab(page, 'Review'),
+    open: (page) => openTab(page, 'Queues'),
   },
   { name: 'lookup', account: 'admin', open: (page) => openTab(page, 'Find') },
   {

@@ -47,7 +47,7 @@ export const screenCases: ScreenCase[] = [
     account: 'newTeacher',
     async open(page, context) {
       await openWalletWithDebt(page, context);
-      await pressButton(page, 'Settle by QR');
+      await pressButton(page, 'Pay fees');
     },
   },
   {

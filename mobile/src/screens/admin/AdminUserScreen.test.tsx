@@ -79,7 +79,7 @@ it('keeps the reason after a refused suspension', async () => {
 
   await pressButton('Suspend');
 
-  expect(await screen.findByText(/Ask another member of staff/)).toBeOnTheScreen();
+  expect(await screen.findByText(/a colleague must decide/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Three no-shows')).toBeOnTheScreen();
 });
 

@@ -113,6 +113,6 @@ it('shows why an earlier attempt was rejected', async () => {
 it("offers no decision on the admin's own application", async () => {
   await renderReview({ applicant: ADMIN });
 
-  expect(await screen.findByText(/Another staff member must review/)).toBeOnTheScreen();
+  expect(await screen.findByText(/a colleague must decide/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
 });

@@ -101,7 +101,7 @@ describe('header', () => {
     await pressButton('Voice call');
 
     expect(
-      screen.getByText('You can call each other once a lesson is accepted.'),
+      screen.getByText('You can call each other once a booking is accepted.'),
     ).toBeOnTheScreen();
     expect(mockStartCall).not.toHaveBeenCalled();
   });

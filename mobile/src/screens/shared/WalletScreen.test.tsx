@@ -124,7 +124,7 @@ it('opens the booking of a pending earning', async () => {
 it('offers to settle a debt by QR', async () => {
   await renderWallet({ wallet: DEBT });
 
-  await pressButton('Settle by QR');
+  await pressButton('Pay fees');
 
   expect(getLastNavigation().name).toBe('DebtPayment');
 });
@@ -133,7 +133,7 @@ it('offers no QR when the server takes only cash', async () => {
   await renderWallet({ wallet: DEBT, paymentMethods: ['cash'] });
 
   expect(await screen.findByText('−฿60.00')).toBeOnTheScreen();
-  expect(screen.queryByText('Settle by QR')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Pay fees')).not.toBeOnTheScreen();
 });
 
 it('warns when the debt blocks cash bookings', async () => {

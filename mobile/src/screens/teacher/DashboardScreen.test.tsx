@@ -111,7 +111,7 @@ describe('earnings', () => {
     mockApi.onGet('/wallet').reply(200, buildWallet({ isCashBlocked: true, debtSatang: 210_000 }));
     await renderDashboard();
 
-    await pressButton('Settle up');
+    await pressButton('Pay fees');
 
     expect(getLastNavigation().name).toBe('DebtPayment');
   });

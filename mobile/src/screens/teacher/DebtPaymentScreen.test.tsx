@@ -15,7 +15,7 @@ it('shows the QR of the debt', async () => {
   mockApi.onPost(ROUTE).reply(200, PAYMENT);
   await renderScreen(DebtPaymentScreen, { user: TEACHER });
 
-  expect(await screen.findByText('What you owe Jangwa')).toBeOnTheScreen();
+  expect(await screen.findByText('Fees you owe Jangwa')).toBeOnTheScreen();
   expect(screen.getByText('฿60.00')).toBeOnTheScreen();
 });
 
@@ -26,7 +26,7 @@ it('confirms the settlement', async () => {
 
   await advanceTime(3000);
 
-  expect(await screen.findByText('Balance settled')).toBeOnTheScreen();
+  expect(await screen.findByText('Fees paid')).toBeOnTheScreen();
 });
 
 it('leads back when there is no debt', async () => {
