@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, bindparam
 from sqlalchemy.orm import Mapped
 from sqlmodel import and_, col, or_, select
 
@@ -12,6 +12,9 @@ from app.runtime import Transaction
 from app.users.models import User
 
 UserIdExpression = str | Mapped[str] | ColumnElement[str]
+
+FRESH_BOOKINGS_STATEMENT = select(Booking).execution_options(populate_existing=True)
+REQUEST_LESSONS_STATEMENT = FRESH_BOOKINGS_STATEMENT.filter_by(request_id=bindparam("request_id"))
 
 
 def get_own_booking(transaction: Transaction, user: User, booking_id: str) -> Booking:
@@ -28,13 +31,16 @@ def ensure_party(booking: Booking, user: User, party: Party) -> None:
 
 def reload_bookings(transaction: Transaction, *conditions: ColumnElement[bool]) -> list[Booking]:
     """Return the matching bookings in series order, refreshing those loaded before a lock."""
-    statement = select(Booking).where(*conditions).execution_options(populate_existing=True)
-    bookings = transaction.session.exec(statement)
-    return sorted(bookings, key=lambda booking: (booking.request_id, booking.series_position))
+    return sort_lessons(transaction.session.exec(FRESH_BOOKINGS_STATEMENT.where(*conditions)))
 
 
 def list_request_lessons(transaction: Transaction, request_id: str) -> list[Booking]:
-    return reload_bookings(transaction, col(Booking.request_id) == request_id)
+    parameters = {"request_id": request_id}
+    return sort_lessons(transaction.session.exec(REQUEST_LESSONS_STATEMENT, params=parameters))
+
+
+def sort_lessons(bookings: Iterable[Booking]) -> list[Booking]:
+    return sorted(bookings, key=lambda booking: (booking.request_id, booking.series_position))
 
 
 def collect_party_ids(bookings: Iterable[Booking]) -> set[str]:

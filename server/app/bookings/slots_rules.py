@@ -20,6 +20,8 @@ from app.schemas import Instant
 MIN_DURATION_MIN = 60
 MAX_DURATION_MIN = 240
 BUFFER_MIN = 30
+ONE_MINUTE = timedelta(minutes=1)
+GRID_STEP_SECONDS = GRID_STEP_MIN * ONE_MINUTE.seconds
 BOOKING_HORIZON = timedelta(days=90)
 
 
@@ -45,13 +47,13 @@ class StartRange(NamedTuple):
 @dataclass(frozen=True)
 class Schedule:
     hours: WorkingHours
-    occupied_steps: set[datetime]
+    occupied_steps: set[int]
 
 
-def list_occupied_steps(start_at: datetime, duration_min: int) -> list[datetime]:
-    """Return the start of each grid step that a lesson and the buffer after it cover."""
-    offsets_min = range(0, duration_min + BUFFER_MIN, GRID_STEP_MIN)
-    return [start_at + timedelta(minutes=offset_min) for offset_min in offsets_min]
+def list_occupied_steps(start_at: datetime, duration_min: int) -> range:
+    """Return the grid steps, counted from the Unix epoch, that a lesson and its buffer cover."""
+    first_step = int(start_at.timestamp()) // GRID_STEP_SECONDS
+    return range(first_step, first_step + (duration_min + BUFFER_MIN) // GRID_STEP_MIN)
 
 
 def generate_working_starts(
@@ -62,7 +64,7 @@ def generate_working_starts(
         midnight = get_bangkok_midnight(day)
         last_start_min = min(window.end_min - duration_min, MINUTES_PER_DAY - GRID_STEP_MIN)
         for start_min in range(window.start_min, last_start_min + 1, GRID_STEP_MIN):
-            yield midnight + timedelta(minutes=start_min)
+            yield midnight + start_min * ONE_MINUTE
 
 
 def generate_free_slots(

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 
 from app.bookings.models import Booking, BookingTransition
@@ -10,6 +11,12 @@ from app.bookings.schemas import BookingSummary, TimelineEntry
 from app.runtime import Transaction
 from app.users.schemas import UserSummary
 from app.users.service import load_user_summaries
+
+TIMELINE_STATEMENT = (
+    select(BookingTransition)
+    .filter_by(booking_id=bindparam("booking_id"))
+    .order_by(col(BookingTransition.sequence_number))
+)
 
 
 def build_booking_summary(
@@ -50,9 +57,5 @@ def load_booking_summaries(
 
 
 def load_timeline(transaction: Transaction, booking_id: str) -> list[TimelineEntry]:
-    transitions = transaction.session.exec(
-        select(BookingTransition)
-        .where(BookingTransition.booking_id == booking_id)
-        .order_by(col(BookingTransition.sequence_number))
-    )
+    transitions = transaction.session.exec(TIMELINE_STATEMENT, params={"booking_id": booking_id})
     return [TimelineEntry.model_validate(transition) for transition in transitions]

@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 
-from sqlalchemy import ColumnElement, bindparam, exists, select, true
+from sqlalchemy import bindparam, exists, select
 from sqlmodel import col
 
 from app.bookings.slots import find_next_slots
@@ -10,10 +10,21 @@ from app.favourites.models import Favourite
 from app.geo import GeoPoint, calculate_distance_km
 from app.runtime import Transaction
 from app.search.schemas import OfferedSubject, TeacherListItem
+from app.search.subjects import ANY_SUBJECT, IS_MATCHING_SUBJECT, SubjectFilter
 from app.teachers.models import TeacherProfile, TeacherSubject
 from app.users.models import User
 
-ANY_SUBJECT = true()
+SUBJECTS_STATEMENT = (
+    select(
+        col(TeacherSubject.teacher_id),
+        col(TeacherSubject.id),
+        col(TeacherSubject.subject),
+        col(TeacherSubject.price_per_hour_satang),
+        IS_MATCHING_SUBJECT.label("is_match"),
+    )
+    .where(col(TeacherSubject.teacher_id).in_(bindparam("teacher_ids")))
+    .order_by(col(TeacherSubject.id))
+)
 
 IS_FAVOURITE = exists().where(
     col(Favourite.learner_id) == bindparam("caller_id"), col(Favourite.teacher_id) == User.id
@@ -38,23 +49,13 @@ TEACHERS_STATEMENT = (
 
 
 def load_subjects(
-    transaction: Transaction, teacher_ids: list[str], subject_condition: ColumnElement[bool]
+    transaction: Transaction, teacher_ids: list[str], subject_filter: SubjectFilter
 ) -> tuple[dict[str, list[OfferedSubject]], dict[str, list[int]]]:
-    """Return by teacher id every subject, and the prices of those that satisfy the condition."""
+    """Return by teacher id every subject, and the prices of those that pass the filter."""
     subjects = defaultdict(list)
     matching_prices_satang = defaultdict(list)
-    rows = transaction.session.execute(
-        select(
-            col(TeacherSubject.teacher_id),
-            col(TeacherSubject.id),
-            col(TeacherSubject.subject),
-            col(TeacherSubject.price_per_hour_satang),
-            subject_condition.label("is_match"),
-        )
-        .where(col(TeacherSubject.teacher_id).in_(teacher_ids))
-        .order_by(col(TeacherSubject.id))
-    )
-    for row in rows:
+    parameters = subject_filter._asdict() | {"teacher_ids": teacher_ids}
+    for row in transaction.session.execute(SUBJECTS_STATEMENT, parameters):
         subjects[row.teacher_id].append(OfferedSubject.model_validate(row._asdict()))
         if row.is_match:
             matching_prices_satang[row.teacher_id].append(row.price_per_hour_satang)
@@ -66,16 +67,16 @@ def load_teacher_items(
     caller: User,
     teacher_ids: list[str],
     origin: GeoPoint | None,
-    subject_condition: ColumnElement[bool] = ANY_SUBJECT,
+    subject_filter: SubjectFilter = ANY_SUBJECT,
 ) -> list[TeacherListItem]:
     """Return the rows of `teacher_ids`, in that order, with a fixed number of statements.
 
-    A row's price is the lowest among the subjects that satisfy `subject_condition`. A teacher who
+    A row's price is the lowest among the subjects that pass `subject_filter`. A teacher who
     has just removed the last such subject is omitted.
     """
     if not teacher_ids:
         return []
-    subjects, matching_prices_satang = load_subjects(transaction, teacher_ids, subject_condition)
+    subjects, matching_prices_satang = load_subjects(transaction, teacher_ids, subject_filter)
     next_slots = find_next_slots(transaction, teacher_ids)
     parameters = {"caller_id": caller.id, "teacher_ids": list(matching_prices_satang)}
 

@@ -6,6 +6,7 @@ rings of increasing width, outwards from the cursor, and stops as soon as it has
 
 import math
 import sys
+from functools import cache
 from typing import NamedTuple
 
 from pydantic import Field
@@ -14,18 +15,13 @@ from sqlmodel import and_, col, exists, or_, select, tuple_
 from sqlmodel.sql.expression import Select, SelectOfScalar
 
 from app.geo import EARTH_RADIUS_KM, GeoPoint
-from app.languages import Language
 from app.runtime import Transaction
 from app.schemas import ApiModel
 from app.search.indexing import get_lat_band, normalize_name
 from app.search.models import TeacherLanguageLocation, TeacherNameSuffix
 from app.search.schemas import MAX_SEARCH_RADIUS_KM, TeacherSearchQuery
-from app.teachers.models import (
-    Subject,
-    TeacherProfile,
-    TeacherStatus,
-    TeacherSubject,
-)
+from app.search.subjects import IS_MATCHING_SUBJECT, build_subject_filter
+from app.teachers.models import TeacherProfile, TeacherStatus, TeacherSubject
 from app.users.models import User
 
 POLE_LAT = 90
@@ -91,85 +87,81 @@ def build_bounding_box_condition(
     )
 
 
-def select_teacher_ids_by_language(language: Language) -> SelectOfScalar[str]:
+def select_teacher_ids_by_language() -> SelectOfScalar[str]:
     return select(TeacherLanguageLocation.teacher_id).where(
-        TeacherLanguageLocation.language == language,
+        col(TeacherLanguageLocation.language) == bindparam("language"),
         build_bounding_box_condition(TeacherLanguageLocation),
     )
 
 
-def select_teacher_ids_by_name(query: str) -> SelectOfScalar[str]:
-    prefix = normalize_name(query)
-    # MySQL's index range for LIKE 'prefix%' ends at U+FFFF, and so misses a following emoji.
-    has_prefix = col(TeacherNameSuffix.suffix).between(prefix, prefix + chr(sys.maxunicode))
-    return select(TeacherNameSuffix.teacher_id).where(has_prefix)
-
-
-def build_subject_condition(search: TeacherSearchQuery) -> ColumnElement[bool]:
-    """Return the condition that one `TeacherSubject` row passes the subject and price filters."""
-    # Listing every subject lets a price filter alone use the (subject, price) index.
-    subjects = list(Subject) if search.subject is None else [search.subject]
-    price = col(TeacherSubject.price_per_hour_satang)
-    return and_(
-        col(TeacherSubject.subject).in_(subjects),
-        price.between(search.min_price_satang, search.max_price_satang),
+def select_teacher_ids_by_name() -> SelectOfScalar[str]:
+    return select(TeacherNameSuffix.teacher_id).where(
+        col(TeacherNameSuffix.suffix).between(bindparam("min_suffix"), bindparam("max_suffix"))
     )
 
 
-def select_matching_teachers(search: TeacherSearchQuery) -> Select[tuple[int, str]]:
+@cache
+def select_ring(*, has_language: bool, has_query: bool) -> Select[tuple[int, str]]:
+    """Return the statement for one ring. It is cached because building it outlasts running it."""
     teacher_id = col(TeacherProfile.user_id)
     # An anti-join, because with a join the optimiser starts a wide ring by scanning every user.
     is_inactive = exists().where(
         col(User.id) == teacher_id,
         or_(col(User.suspended_at).is_not(None), col(User.deleted_at).is_not(None)),
     )
+    cursor = tuple_(bindparam("after_distance_m"), bindparam("after_teacher_id"))
     statement = (
         select(DISTANCE_M, teacher_id)
         .with_hint(TeacherProfile, PROFILE_INDEX_HINT)
         .where(
             TeacherProfile.status == TeacherStatus.APPROVED,
             ~is_inactive,
-            TeacherProfile.rating_avg >= search.min_rating,
-            teacher_id.in_(
-                select(TeacherSubject.teacher_id).where(build_subject_condition(search))
-            ),
-        )
-    )
-    if search.language is not None:
-        statement = statement.where(teacher_id.in_(select_teacher_ids_by_language(search.language)))
-    if search.query:
-        statement = statement.where(teacher_id.in_(select_teacher_ids_by_name(search.query)))
-    return statement
-
-
-def select_ring(search: TeacherSearchQuery, after: SearchPosition) -> Select[tuple[int, str]]:
-    """Return one statement for all the rings of a page; their bounds are its parameters."""
-    teacher_id = col(TeacherProfile.user_id)
-    return (
-        select_matching_teachers(search)
-        .where(
+            col(TeacherProfile.rating_avg) >= bindparam("min_rating"),
+            teacher_id.in_(select(TeacherSubject.teacher_id).where(IS_MATCHING_SUBJECT)),
             build_bounding_box_condition(TeacherProfile),
             DISTANCE_M.between(bindparam("inner_radius_m"), bindparam("outer_radius_m")),
-            tuple_(DISTANCE_M, teacher_id) > (after.distance_m, after.teacher_id),
+            tuple_(DISTANCE_M, teacher_id) > cursor,
         )
-        .order_by(DISTANCE_M, teacher_id)
     )
+    if has_language:
+        statement = statement.where(teacher_id.in_(select_teacher_ids_by_language()))
+    if has_query:
+        statement = statement.where(teacher_id.in_(select_teacher_ids_by_name()))
+    return statement.order_by(DISTANCE_M, teacher_id).limit(bindparam("limit"))
+
+
+def build_search_parameters(search: TeacherSearchQuery, after: SearchPosition) -> dict[str, object]:
+    """Return the parameters of `select_ring` that are the same for every ring."""
+    name_prefix = normalize_name(search.query)
+    return build_subject_filter(search)._asdict() | {
+        "origin_lat": search.lat,
+        "origin_lng": search.lng,
+        "min_rating": search.min_rating,
+        "language": search.language,
+        "min_suffix": name_prefix,
+        # MySQL's index range for LIKE 'prefix%' ends at U+FFFF, and so misses a following emoji.
+        "max_suffix": name_prefix + chr(sys.maxunicode),
+        "after_distance_m": after.distance_m,
+        "after_teacher_id": after.teacher_id,
+    }
 
 
 def find_nearest_teachers(
     transaction: Transaction, search: TeacherSearchQuery, after: SearchPosition, limit: int
 ) -> list[SearchPosition]:
     """Return up to `limit` matches that follow `after`, nearest first, with ties by id."""
-    statement = select_ring(search, after).limit(limit)
+    statement = select_ring(has_language=search.language is not None, has_query=bool(search.query))
+    search_parameters = build_search_parameters(search, after)
     search_radius_m = math.floor(search.radius_km * METRES_PER_KM)
 
     positions: list[SearchPosition] = []
     inner_radius_m = after.distance_m
     for ring_radius_m in RING_RADII_M:
         outer_radius_m = min(int(math.hypot(after.distance_m, ring_radius_m)), search_radius_m)
-        parameters = calculate_bounding_box(search, outer_radius_m)._asdict() | {
-            "origin_lat": search.lat,
-            "origin_lng": search.lng,
+        parameters = {
+            **search_parameters,
+            **calculate_bounding_box(search, outer_radius_m)._asdict(),
+            "limit": limit,
             "inner_radius_m": inner_radius_m,
             "outer_radius_m": outer_radius_m,
         }

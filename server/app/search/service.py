@@ -14,12 +14,7 @@ from app.geo import GeoPoint
 from app.pagination import PAGE_SIZE, Page, decode_cursor, encode_cursor
 from app.runtime import Transaction
 from app.search.items import load_teacher_items
-from app.search.nearest import (
-    START_POSITION,
-    SearchPosition,
-    build_subject_condition,
-    find_nearest_teachers,
-)
+from app.search.nearest import START_POSITION, SearchPosition, find_nearest_teachers
 from app.search.schemas import (
     FavouritesQuery,
     SlotCalendar,
@@ -29,6 +24,7 @@ from app.search.schemas import (
     TeacherListItem,
     TeacherSearchQuery,
 )
+from app.search.subjects import build_subject_filter
 from app.teachers.loaders import load_portfolio, load_teaching_history
 from app.teachers.models import TeacherProfile
 from app.users.models import User
@@ -46,7 +42,7 @@ def search_teachers(
         caller,
         teacher_ids=[position.teacher_id for position in positions[:PAGE_SIZE]],
         origin=search,
-        subject_condition=build_subject_condition(search),
+        subject_filter=build_subject_filter(search),
     )
     next_cursor = encode_cursor(positions[PAGE_SIZE - 1]) if len(positions) > PAGE_SIZE else None
     return Page(items=items, next_cursor=next_cursor)

@@ -1,3 +1,4 @@
+from sqlalchemy import bindparam
 from sqlmodel import select
 
 from app.errors import NotFoundError
@@ -5,19 +6,18 @@ from app.runtime import Transaction
 from app.teachers.models import TeacherProfile, TeacherStatus
 from app.users.models import User
 
+BOOKABLE_TEACHER_STATEMENT = (
+    select(TeacherProfile)
+    .filter_by(user_id=bindparam("teacher_id"), status=TeacherStatus.APPROVED)
+    .join(User)
+    .filter_by(suspended_at=None, deleted_at=None)
+)
+
 
 def get_bookable_teacher(transaction: Transaction, teacher_id: str) -> TeacherProfile:
     """Return the profile of an approved teacher who is neither suspended nor deleted."""
-    row = transaction.session.exec(
-        select(TeacherProfile, User)
-        .join(User)
-        .where(
-            TeacherProfile.user_id == teacher_id, TeacherProfile.status == TeacherStatus.APPROVED
-        )
-    ).first()
-    if row is None:
-        raise NotFoundError(f"teacher_id={teacher_id!r} is not an approved teacher")
-    profile, user = row
-    if not user.is_active:
-        raise NotFoundError(f"teacher_id={teacher_id!r} is not an active teacher")
+    parameters = {"teacher_id": teacher_id}
+    profile = transaction.session.exec(BOOKABLE_TEACHER_STATEMENT, params=parameters).first()
+    if profile is None:
+        raise NotFoundError(f"teacher_id={teacher_id!r} is not an approved, active teacher")
     return profile

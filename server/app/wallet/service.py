@@ -1,5 +1,6 @@
 """What the wallet screen shows."""
 
+from sqlalchemy import bindparam
 from sqlmodel import case, col, desc, select
 
 from app.bookings.locking import apply_user_deadlines
@@ -23,6 +24,16 @@ from app.wallet.schemas import (
 from app.wallet.withdrawals import MIN_WITHDRAWAL_SATANG
 
 NEWEST_FIRST = PageOrder(col(WalletTxn.created_at), col(WalletTxn.id), descending=True)
+
+OTHER_PARTY_ID = case(
+    (col(Booking.learner_id) == bindparam("user_id"), Booking.teacher_id), else_=Booking.learner_id
+)
+TXN_BOOKINGS_STATEMENT = (
+    select(col(Booking.id).label("booking_id"), col(Booking.subject), Booking.start_at)
+    .add_columns(col(User.id), col(User.name), col(User.avatar_url))
+    .join(User, col(User.id) == OTHER_PARTY_ID)
+    .where(col(Booking.id).in_(bindparam("booking_ids")))
+)
 
 
 def get_wallet_summary(transaction: Transaction, user_id: str) -> WalletSummary:
@@ -91,22 +102,15 @@ def load_txn_bookings(
     booking_ids = {txn.booking_id for txn in txns if txn.booking_id is not None}
     if not booking_ids:
         return {}
-    other_user_id = case(
-        (col(Booking.learner_id) == user_id, Booking.teacher_id), else_=Booking.learner_id
-    )
-    rows = transaction.session.exec(
-        select(Booking.id, col(Booking.subject), Booking.start_at, User)
-        .join(User, col(User.id) == other_user_id)
-        .where(col(Booking.id).in_(booking_ids))
-    )
+    parameters = {"user_id": user_id, "booking_ids": list(booking_ids)}
     return {
-        booking_id: WalletTxnBooking(
-            id=booking_id,
-            subject=subject,
-            start_at=start_at,
-            other_user=UserSummary.model_validate(other_user),
+        row.booking_id: WalletTxnBooking(
+            id=row.booking_id,
+            subject=row.subject,
+            start_at=row.start_at,
+            other_user=UserSummary.model_validate(row),
         )
-        for booking_id, subject, start_at, other_user in rows
+        for row in transaction.session.execute(TXN_BOOKINGS_STATEMENT, parameters)
     }
 
 
