@@ -4,31 +4,30 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from app.body_limits import JsonBodyLimitMiddleware
 from app.config import Settings
 from app.error_handlers import ErrorResponse, register_error_handlers
 from app.gateway.router import frame_schema_router
 from app.integrations.protocols import Integrations
 from app.jobs import start_scheduler
 from app.logs import RequestLogMiddleware
+from app.media.router import UPLOAD_PATH
 from app.registry import PERIODIC_JOBS, ROUTERS
 from app.runtime import Runtime
 
-MAX_JSON_BODY_BYTES = 64 * 1024
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    runtime: Runtime = app.state.runtime
+    async with runtime.event_bus.open_connection():
+        scheduler = start_scheduler(runtime, PERIODIC_JOBS)
+        yield
+        scheduler.shutdown()
+        await runtime.release_resources()
 
 
 def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
-    runtime = Runtime(settings, integrations)
-
-    @asynccontextmanager
-    async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-        async with runtime.event_bus.open_connection():
-            scheduler = start_scheduler(runtime, PERIODIC_JOBS)
-            yield
-            scheduler.shutdown()
-            await runtime.release_resources()
-
     app = FastAPI(
         title="Jangwa",
         version="1.0.0",
@@ -41,8 +40,8 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
         docs_url=None,
         redoc_url=None,
     )
-    app.state.runtime = runtime
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
+    app.state.runtime = Runtime(settings, integrations)
+    app.add_middleware(JsonBodyLimitMiddleware, upload_path=UPLOAD_PATH)
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:

@@ -1,16 +1,13 @@
 """Receives a multipart upload into a temporary file, within a size limit."""
 
-import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import Request
-from fastapi.routing import APIRoute
 from starlette.datastructures import UploadFile
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.requests import ClientDisconnect
-from starlette.types import Message, Receive, Scope, Send
 
+from app.body_limits import limit_body_size
 from app.errors import InvalidInputError
 from app.media.errors import CorruptFileError, FileTooLargeError
 from app.media.formats import BYTES_PER_MEGABYTE
@@ -35,29 +32,10 @@ OPENAPI_REQUEST_BODY = {
 }
 
 
-class UploadRoute(APIRoute):
-    """Lifts the application's body limit, whose 413 is plain text. `receive_file` replaces it."""
-
-    async def handle(self, scope: Scope, receive: Receive, send: Send) -> None:
-        await RequestBodyLimitMiddleware(super().handle, sys.maxsize)(scope, receive, send)
-
-
 def limit_request_body(request: Request, max_megabytes: int) -> Request:
-    received_bytes = 0
-
-    def validate_size(size_bytes: int) -> None:
-        if size_bytes > max_megabytes * BYTES_PER_MEGABYTE + MAX_MULTIPART_OVERHEAD_BYTES:
-            raise FileTooLargeError(f"request body exceeds {max_megabytes} MB")
-
-    async def receive_within_limit() -> Message:
-        nonlocal received_bytes
-        message = await request.receive()
-        received_bytes += len(message.get("body", b""))
-        validate_size(received_bytes)
-        return message
-
-    validate_size(int(request.headers.get("Content-Length", 0)))
-    return Request(request.scope, receive_within_limit)
+    max_bytes = max_megabytes * BYTES_PER_MEGABYTE + MAX_MULTIPART_OVERHEAD_BYTES
+    error = FileTooLargeError(f"request body exceeds {max_megabytes} MB")
+    return Request(request.scope, limit_body_size(request, max_bytes, error))
 
 
 @asynccontextmanager

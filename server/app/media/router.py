@@ -7,17 +7,19 @@ from app.auth.dependencies import BearerToken
 from app.dependencies import RuntimeDep, TransactionDep
 from app.media.formats import get_max_megabytes
 from app.media.models import MediaPurpose
-from app.media.multipart import OPENAPI_REQUEST_BODY, UploadRoute, receive_file
+from app.media.multipart import OPENAPI_REQUEST_BODY, receive_file
 from app.media.responses import build_file_response
 from app.media.schemas import DownloadQuery, MediaView
 from app.media.service import authorize_download
 from app.media.storage import translate_disk_full_error
 from app.media.uploads import authorize_upload, store_upload
 
-upload_router = APIRouter(route_class=UploadRoute)
+UPLOAD_PATH = "/media"
+
+router = APIRouter(tags=["media"])
 
 
-@upload_router.post("/media", openapi_extra={"requestBody": OPENAPI_REQUEST_BODY})
+@router.post(UPLOAD_PATH, openapi_extra={"requestBody": OPENAPI_REQUEST_BODY})
 async def upload_media(
     token: BearerToken, runtime: RuntimeDep, request: Request, purpose: MediaPurpose
 ) -> MediaView:
@@ -26,10 +28,6 @@ async def upload_media(
         async with receive_file(request, get_max_megabytes(purpose)) as upload:
             file_name = upload.filename or ""
             return await store_upload(runtime, owner_id, purpose, upload.file, file_name)
-
-
-router = APIRouter(tags=["media"])
-router.include_router(upload_router)
 
 
 @router.get("/media/{key}", response_class=FileResponse)
