@@ -5,6 +5,7 @@ from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
 
 from app.factory import create_app
+from app.runtime import Runtime
 from tests.chat.helpers import open_conversation
 from tests.database import create_test_database, delete_all_rows
 from tests.devices import Device
@@ -17,9 +18,39 @@ hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, 
 hypothesis_settings.load_profile("seeded")
 
 
+class SharedEngineRuntime(Runtime):
+    """A runtime for one test, on an engine whose connections and compiled SQL outlive the test."""
+
+    def __init__(self, settings, integrations, engine):
+        super().__init__(settings, integrations)
+        self.engine = engine
+
+    async def release_resources(self):
+        await self.wait_for_background_tasks()
+
+
 @pytest.fixture(scope="session")
 def database_url(worker_id):
     return create_test_database(worker_id)
+
+
+@pytest.fixture(scope="session")
+def open_client(database_url, tmp_path_factory):
+    """A function that returns a client on an empty database. Only one can be open at a time.
+
+    Preparing the routes takes longer than most tests, so every client shares one application.
+    """
+    initial_settings = create_test_settings(database_url, tmp_path_factory.mktemp("media"))
+    app = create_app(initial_settings, create_fake_integrations(FakeClock(START_TIME)))
+    engine = app.state.runtime.engine
+
+    def create_client(settings, integrations):
+        delete_all_rows(engine)
+        app.state.runtime = SharedEngineRuntime(settings, integrations, engine)
+        return TestClient(app)
+
+    yield create_client
+    engine.dispose()
 
 
 @pytest.fixture
@@ -43,10 +74,16 @@ def settings(database_url, tmp_path):
 
 
 @pytest.fixture
-def client(settings, integrations):
-    app = create_app(settings, integrations)
-    delete_all_rows(app.state.runtime.engine)
-    with TestClient(app) as test_client:
+def client(open_client, settings, integrations):
+    with open_client(settings, integrations) as test_client:
+        yield test_client
+
+
+@pytest.fixture(scope="module")
+def module_client(open_client, database_url, tmp_path_factory):
+    """For a module whose tests share their rows, and so cannot use `client`."""
+    settings = create_test_settings(database_url, tmp_path_factory.mktemp("media"))
+    with open_client(settings, create_fake_integrations(FakeClock(START_TIME))) as test_client:
         yield test_client
 
 

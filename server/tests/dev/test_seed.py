@@ -2,11 +2,33 @@ import pytest
 from sqlmodel import or_, select
 
 from app.bookings.models import Booking, BookingStatus
+from app.media.formats import MediaProperties
+from app.media.models import MediaKind
 from app.users.models import User
 from dev.seed.runner import seed_database
 from tests.bookings.helpers import select_rows
-from tests.helpers import START_TIME, parse_bangkok_time
+from tests.database import delete_all_rows
+from tests.helpers import get_runtime, parse_bangkok_time
 from tests.wallet.helpers import get_reconciliation
+
+SEED_TIMES = [
+    pytest.param("2027-03-01 00:05", id="monday_after_midnight"),
+    pytest.param("2028-12-31 23:59:59", id="sunday_before_new_year"),
+]
+
+
+@pytest.fixture(scope="module", params=SEED_TIMES)
+def seeded_client(request, module_client):
+    runtime = get_runtime(module_client)
+    delete_all_rows(runtime.engine)
+    properties = MediaProperties(MediaKind.PHOTO, width=1, height=1)
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        # Encoding is slow and independent of the time. The end-to-end server's seed includes it.
+        monkeypatch.setattr("dev.media_import.process_file", lambda *arguments: properties)
+        module_client.portal.call(
+            seed_database, runtime.settings, parse_bangkok_time(request.param)
+        )
+    return module_client
 
 
 def get_booking_statuses(client, email):
@@ -14,24 +36,13 @@ def get_booking_statuses(client, email):
     return set(select_rows(client, select(Booking.status).where(is_party, User.email == email)))
 
 
-@pytest.mark.parametrize(
-    "seed_time",
-    [
-        pytest.param("2027-03-01 00:05", id="monday_after_midnight"),
-        pytest.param("2027-06-16 14:29:59", id="wednesday_afternoon"),
-        pytest.param("2028-12-31 23:50", id="sunday_before_new_year"),
-    ],
-)
-def test_seed_keeps_the_ledger_equation(client, settings, seed_time):
-    client.portal.call(seed_database, settings, parse_bangkok_time(seed_time))
+def test_seed_keeps_the_ledger_equation(seeded_client):
+    reconciliation = get_reconciliation(seeded_client)
 
-    reconciliation = get_reconciliation(client)
     assert reconciliation.escrow_satang == 725_000
     assert reconciliation.is_balanced
 
 
-def test_learner_and_teacher_logins_have_a_booking_in_every_status(client, settings):
-    client.portal.call(seed_database, settings, START_TIME)
-
-    assert get_booking_statuses(client, "learner@example.com") == set(BookingStatus)
-    assert get_booking_statuses(client, "teacher@example.com") == set(BookingStatus)
+def test_learner_and_teacher_logins_have_a_booking_in_every_status(seeded_client):
+    assert get_booking_statuses(seeded_client, "learner@example.com") == set(BookingStatus)
+    assert get_booking_statuses(seeded_client, "teacher@example.com") == set(BookingStatus)

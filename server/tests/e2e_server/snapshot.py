@@ -7,13 +7,10 @@ import shutil
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-from sqlalchemy import select
-from sqlmodel import SQLModel
-
 from dev.database import SERVER_DIRECTORY
 from dev.seed.runner import seed_database
 from dev.settings import DATA_DIRECTORY
-from tests.database import delete_all_rows
+from tests.database import delete_all_rows, dump_insert_statements, execute_insert_statements
 from tests.helpers import START_TIME
 
 SOURCE_DIRECTORY_NAMES = ["app", "dev", "migrations"]
@@ -29,28 +26,6 @@ def calculate_source_hash():
 
 
 SNAPSHOT_DIRECTORY = DATA_DIRECTORY / "seed_snapshots" / calculate_source_hash()
-
-
-def dump_insert_statements(engine):
-    """Return one INSERT for each table that has rows, with its values escaped by the driver."""
-    statements = []
-    with engine.connect() as connection, connection.connection.cursor() as cursor:
-        for table in SQLModel.metadata.tables.values():
-            columns = [column for column in table.columns if column.computed is None]
-            cursor.execute(str(select(*columns).compile(engine)))
-            values = ",".join(cursor.mogrify("%s", [row]) for row in cursor.fetchall())
-            names = ",".join(f"`{column.name}`" for column in columns)
-            if values:
-                statements.append(f"INSERT INTO `{table.name}` ({names}) VALUES {values}")
-    return statements
-
-
-def execute_insert_statements(engine, statements):
-    with engine.begin() as connection, connection.connection.cursor() as cursor:
-        cursor.execute("SET foreign_key_checks = 0")
-        for statement in statements:
-            cursor.execute(statement)
-        cursor.execute("SET foreign_key_checks = 1")
 
 
 def delete_outdated_snapshots():
