@@ -21,6 +21,7 @@ from app.errors import (
     PayloadTooLargeError,
     ServiceUnavailableError,
 )
+from app.logs import REQUEST_ID_HEADER, get_request_id
 from app.schemas import ApiModel
 
 logger = structlog.get_logger()
@@ -83,4 +84,7 @@ def register_error_handlers(app: FastAPI) -> None:
     # Starlette re-raises the exception after this response, and uvicorn logs it.
     @app.exception_handler(HTTPStatus.INTERNAL_SERVER_ERROR)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-        return await handle_api_error(request, InternalError("unexpected server error"))
+        response = await handle_api_error(request, InternalError("unexpected server error"))
+        # This handler runs outside the middleware that adds the header to every other response.
+        response.headers[REQUEST_ID_HEADER] = get_request_id()
+        return response

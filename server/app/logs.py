@@ -8,9 +8,30 @@ from http import HTTPStatus
 import structlog
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
-from structlog.typing import Processor
+from structlog.tracebacks import Trace, extract
+from structlog.typing import ExcInfo, Processor
 
 logger = structlog.get_logger()
+
+REQUEST_ID_HEADER = "X-Request-Id"
+
+
+def format_trace(trace: Trace) -> str:
+    lines = []
+    for stack in trace.stacks:
+        lines.append(stack.exc_type)
+        lines += [f"  {frame.filename}:{frame.lineno} in {frame.name}" for frame in stack.frames]
+        lines += [format_trace(group_member) for group_member in stack.exceptions]
+    return "\n".join(lines)
+
+
+def format_exception(exc_info: ExcInfo) -> str:
+    """Omit the messages: those of database and validation errors quote users' data."""
+    return format_trace(extract(*exc_info))
+
+
+def is_not_handshake_record(record: logging.LogRecord) -> bool:
+    return '"WebSocket %s"' not in str(record.msg)
 
 
 def configure_json_logs() -> None:
@@ -18,7 +39,7 @@ def configure_json_logs() -> None:
         structlog.contextvars.merge_contextvars,
         structlog.stdlib.add_log_level,
         structlog.processors.TimeStamper(fmt="iso"),
-        structlog.processors.format_exc_info,
+        structlog.processors.ExceptionRenderer(format_exception),
     ]
     structlog.configure(
         processors=[*shared_processors, structlog.stdlib.ProcessorFormatter.wrap_for_formatter],
@@ -36,6 +57,12 @@ def configure_json_logs() -> None:
     logging.getLogger("uvicorn").handlers = [handler]
     # uvicorn's access log contains query strings, which hold coordinates and media signatures.
     logging.getLogger("uvicorn.access").disabled = True
+    # Its line for each WebSocket handshake contains the client's address.
+    logging.getLogger("uvicorn.error").addFilter(is_not_handshake_record)
+
+
+def get_request_id() -> str:
+    return str(structlog.contextvars.get_contextvars()["request_id"])
 
 
 class RequestLogMiddleware:
@@ -45,12 +72,12 @@ class RequestLogMiddleware:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        request_id = uuid.uuid4().hex
+        structlog.contextvars.bind_contextvars(request_id=request_id)
         if scope["type"] != "http":
             await self.app(scope, receive, send)
             return
 
-        request_id = uuid.uuid4().hex
-        structlog.contextvars.bind_contextvars(request_id=request_id)
         status: int = HTTPStatus.INTERNAL_SERVER_ERROR
         start_time = time.perf_counter()
 
@@ -58,7 +85,7 @@ class RequestLogMiddleware:
             nonlocal status
             if message["type"] == "http.response.start":
                 status = message["status"]
-                MutableHeaders(scope=message)["X-Request-Id"] = request_id
+                MutableHeaders(scope=message)[REQUEST_ID_HEADER] = request_id
             await send(message)
 
         try:

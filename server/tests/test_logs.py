@@ -7,8 +7,13 @@ import pytest
 import structlog
 
 from app.logs import configure_json_logs
+from app.runtime import Transaction
 from tests.addresses.helpers import save_address
 from tests.auth.helpers import EMAIL, sign_in
+from tests.bookings.helpers import credit_wallet
+from tests.factories import create_user, insert_user
+from tests.helpers import run_transaction
+from tests.wallet.helpers import BANK_ACCOUNT, create_withdrawal
 
 
 @pytest.fixture
@@ -44,3 +49,26 @@ def test_refused_address_is_not_logged(client, learner, log_stream):
 
     assert json.loads(log_stream.getvalue())["status"] == 422
     assert "Sukhumvit" not in log_stream.getvalue()
+
+
+def test_withdrawal_logs_no_account_number(client, learner, log_stream):
+    credit_wallet(client, learner, 10_000)
+
+    create_withdrawal(client, learner, 10_000)
+
+    assert "/withdrawals" in log_stream.getvalue()
+    assert BANK_ACCOUNT["accountNumber"] not in log_stream.getvalue()
+
+
+def test_exception_is_logged_with_its_location_and_without_its_message(client, log_stream):
+    async def insert_duplicate_user(runtime):
+        await runtime.run_transaction(insert_user, email=EMAIL)
+
+    create_user(client, email=EMAIL)
+
+    run_transaction(client, Transaction.add_background_task, insert_duplicate_user)
+
+    exception = json.loads(log_stream.getvalue())["exception"]
+    assert exception.startswith("IntegrityError")
+    assert "in insert_duplicate_user" in exception
+    assert EMAIL not in exception
