@@ -13,6 +13,12 @@ from sqlmodel.sql.sqltypes import UTCDateTime
 
 ID_LENGTH = 32
 
+# A host that loses power closes no connection. Without this timeout, a lost database host holds
+# every connection of the pool for hours. It exceeds MySQL's lock wait timeout of 50 s.
+NETWORK_TIMEOUT_SECONDS = 120
+# MySQL releases the row locks of a lost instance after this time, instead of after 8 hours.
+IDLE_TIMEOUT_SECONDS = 300
+
 # MySQL's accent-insensitive collations equate Thai words that differ only in tone marks.
 TABLE_OPTIONS = {"mysql_charset": "utf8mb4", "mysql_collate": "utf8mb4_bin"}
 
@@ -70,5 +76,10 @@ def create_database_engine(database_url: str, pool_size: int) -> sqlalchemy.Engi
         max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"charset": "utf8mb4"},
+        connect_args={
+            "charset": "utf8mb4",
+            "read_timeout": NETWORK_TIMEOUT_SECONDS,
+            "write_timeout": NETWORK_TIMEOUT_SECONDS,
+            "init_command": f"SET SESSION wait_timeout = {IDLE_TIMEOUT_SECONDS}",
+        },
     )

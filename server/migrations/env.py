@@ -6,9 +6,9 @@ from typing import Literal
 
 from alembic import context
 from alembic.autogenerate.api import AutogenContext
-from sqlmodel import AutoString, SQLModel
+from sqlmodel import AutoString, SQLModel, create_engine
 
-from app.database import PreciseDateTime, create_database_engine
+from app.database import PreciseDateTime
 
 
 def render_column_type(
@@ -30,7 +30,8 @@ def run_migrations() -> None:
         raise SystemExit(
             "DATABASE_URL is not set; expected mysql+pymysql://USER:PASSWORD@HOST/NAME"
         )
-    engine = create_database_engine(database_url, pool_size=1)
+    # The application's engine has a timeout that altering a large table would exceed.
+    engine = create_engine(database_url)
     with engine.connect() as connection:
         context.configure(
             connection=connection, target_metadata=SQLModel.metadata, render_item=render_column_type
