@@ -1,28 +1,15 @@
-import hashlib
-import hmac
 import json
 from datetime import timedelta
 from functools import partial
 
 from tests.bookings.helpers import get_balance_satang, get_booking
 from tests.helpers import START_TIME, read_error, run_in_parallel
+from tests.payments.helpers import post_webhook, sign_body
 
 
 def build_body(payment, **fields):
     defaults = {"reference": payment["reference"], "bankReference": "BANK1", "amountSatang": 60_000}
     return json.dumps(defaults | fields)
-
-
-def sign_body(settings, body, signed_at=START_TIME):
-    timestamp = int(signed_at.timestamp())
-    secret = settings.payment_webhook_secret.get_secret_value()
-    digest = hmac.new(secret.encode(), f"{timestamp}.{body}".encode(), hashlib.sha256)
-    return {"X-Webhook-Timestamp": str(timestamp), "X-Webhook-Signature": digest.hexdigest()}
-
-
-def post_webhook(client, body, signature_headers):
-    headers = signature_headers | {"Content-Type": "application/json"}
-    return client.post("/payments/webhook", content=body, headers=headers)
 
 
 def test_signed_webhook_pays_the_booking(client, settings, learner, booking, payment):

@@ -1,0 +1,173 @@
+"""For every route of the OpenAPI file, a request that succeeds for a permitted caller."""
+
+import json
+from dataclasses import dataclass
+
+from dev.database import SERVER_DIRECTORY
+from tests.addresses.helpers import HOME
+from tests.auth.helpers import EMAIL
+from tests.availability.helpers import MONDAY, build_extra_window, build_rule
+from tests.bookings.helpers import build_booking_input, format_instant
+from tests.factories import BANGKOK_CENTER
+from tests.teachers.helpers import HISTORY_ENTRY, PROFILE_FIELDS
+from tests.wallet.helpers import BANK_ACCOUNT
+
+FREE_TIME = "2027-03-03 10:00"
+
+
+@dataclass(frozen=True)
+class Route:
+    method: str
+    path: str
+    name: str
+    parameters: list[dict]
+
+    def __str__(self):
+        return f"{self.method} {self.path}"
+
+
+def load_routes():
+    paths = json.loads((SERVER_DIRECTORY / "openapi.json").read_text())["paths"]
+    return [
+        Route(method.upper(), path, operation["operationId"], operation.get("parameters", []))
+        for path, operations in paths.items()
+        for method, operation in operations.items()
+    ]
+
+
+ROUTES = load_routes()
+
+
+def build_default_parameters(users, resources):
+    return BANGKOK_CENTER | {
+        "addressId": resources.address["id"],
+        "bookingId": resources.paid_series["id"],
+        "conversationId": resources.conversation_id,
+        "itemId": resources.portfolio_item["id"],
+        "key": resources.avatar_file["fileKey"],
+        "notificationId": resources.notification["id"],
+        "paymentId": resources.payment["id"],
+        "reportId": resources.report["id"],
+        "rescheduleId": resources.proposal["id"],
+        "reviewId": resources.review["id"],
+        "teacherId": users.teacher.id,
+        "userId": users.applicant.id,
+        "withdrawalId": resources.withdrawal["id"],
+        "durationMin": 60,
+        "fromDate": "2027-03-01",
+        "toDate": "2027-03-02",
+        "newStartAt": format_instant(FREE_TIME),
+        "purpose": "avatar",
+        "query": "Ploy",
+        "Idempotency-Key": "key-1",
+    }
+
+
+def build_parameter_overrides(users, resources):
+    completed_booking = {"bookingId": resources.completed_booking["id"]}
+    requested_booking = {"bookingId": resources.requested_booking["id"]}
+    return {
+        "accept_booking": requested_booking,
+        "decline_booking": requested_booking,
+        "open_booking_payment": {"bookingId": resources.accepted_booking["id"]},
+        "get_booking_note": completed_booking,
+        "save_lesson_note": completed_booking,
+        "get_booking_review": completed_booking,
+        "save_booking_review": completed_booking,
+        "get_application_review": {"teacherId": users.applicant.id},
+        "approve_application": {"teacherId": users.applicant.id},
+        "reject_application": {"teacherId": users.applicant.id},
+        "restore_user": {"userId": users.suspended.id},
+        "pay_out_suspended_account": {"userId": users.suspended.id},
+    }
+
+
+def build_account_bodies(resources, sign_in_code):
+    profile = PROFILE_FIELDS | {"teachingHistory": [HISTORY_ENTRY]}
+    document = {"kind": "id", "fileKey": resources.document_file["fileKey"]}
+    return {
+        "request_code": {"identifier": "leo@example.com", "language": "th"},
+        "verify_code": {"identifier": EMAIL, "code": sign_in_code, "language": "th"},
+        "update_me": {"name": "Hana", "language": "ja"},
+        "set_avatar": {"fileKey": resources.avatar_file["fileKey"]},
+        "create_saved_address": HOME,
+        "update_saved_address": HOME,
+        "register_device_token": {"token": "device-1", "platform": "ios"},
+        "submit_teacher_application": profile | {"documents": [document]},
+        "update_own_teacher_profile": profile,
+        "add_portfolio_item": {"fileKey": resources.portfolio_file["fileKey"], "caption": "Gig"},
+        "update_portfolio_caption": {"caption": "Recital"},
+        "replace_availability": {
+            "rules": [build_rule(MONDAY, "10:00", "14:00")],
+            "exceptions": [build_extra_window("2027-03-02", "10:00", "14:00")],
+        },
+    }
+
+
+def build_lesson_bodies(users, resources):
+    booking = build_booking_input(
+        users.teacher,
+        FREE_TIME,
+        addressLabel="Home",
+        weekCount=3,
+        skippedStartTimes=[format_instant("2027-03-10 10:00")],
+        expectedTotalSatang=120_000,
+    )
+    series = resources.paid_series
+    return {
+        "quote_booking": booking,
+        "create_booking": booking,
+        "advance_booking": {"targetStatus": "travelling"},
+        "cancel_booking": {"expectedRefundSatang": series["cancellationRefundSatang"]},
+        "cancel_series": {"expectedRefundSatang": series["series"]["cancellationRefundSatang"]},
+        "propose_reschedule": {"newStartAt": format_instant(FREE_TIME)},
+        "save_lesson_note": {"coveredText": "Scales", "practiceText": "Chords", "fileKeys": []},
+        "save_booking_review": {"stars": 4, "text": "Patient"},
+        "open_conversation": {"userId": users.teacher.id},
+        "mark_conversation_read": {"sequence": 1},
+        "create_report": {
+            "targetKind": "booking",
+            "targetId": resources.completed_booking["id"],
+            "category": "conduct",
+            "description": "Left early",
+        },
+    }
+
+
+def build_money_and_staff_bodies(resources):
+    reason = {"reason": "Checked with both sides."}
+    transfer = {"bankReference": "KB1", "amountSatang": 60_000}
+    withdrawal = BANK_ACCOUNT | {"amountSatang": 10_000}
+    return {
+        "receive_payment_webhook": transfer | {"reference": resources.payment["reference"]},
+        "confirm_payment": transfer,
+        "request_withdrawal": withdrawal,
+        "pay_out_suspended_account": withdrawal,
+        "approve_withdrawal": {"bankReference": "KB2"},
+        "reject_withdrawal": reason,
+        "reject_application": reason,
+        "suspend_user": reason,
+        "restore_user": reason,
+        "hide_review": reason,
+        "resolve_report": reason | {"resolution": "dismiss"},
+    }
+
+
+def build_valid_requests(users, resources, sign_in_code):
+    """Map each route's name to its `path`, `query`, `header` and `body` values."""
+    default_parameters = build_default_parameters(users, resources)
+    parameter_overrides = build_parameter_overrides(users, resources)
+    bodies = (
+        build_account_bodies(resources, sign_in_code)
+        | build_lesson_bodies(users, resources)
+        | build_money_and_staff_bodies(resources)
+    )
+
+    requests = {}
+    for route in ROUTES:
+        values = default_parameters | parameter_overrides.get(route.name, {})
+        request = {"path": {}, "query": {}, "header": {}, "body": bodies.get(route.name)}
+        for parameter in route.parameters:
+            request[parameter["in"]][parameter["name"]] = values.get(parameter["name"])
+        requests[route.name] = request
+    return requests
