@@ -2,10 +2,10 @@
 
 import httpx2
 
-from tests.integration.processes import BASE_PORT, run_process
+from tests.integration.processes import find_free_port, run_process
 
-SMTP_PORT = BASE_PORT + 10
-API_PORT = BASE_PORT + 11
+SMTP_PORT = find_free_port()
+API_PORT = find_free_port()
 
 
 def run_mailpit(directory, *options):

@@ -1,15 +1,19 @@
 """Starts the programs that integration tests talk to, on 127.0.0.1."""
 
-import os
+import socket
 import subprocess
 import time
 from contextlib import contextmanager
 
 import psutil
 
-BASE_PORT = int(os.environ.get("E2E_BASE_PORT", "8100"))
 WAIT_TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.05
+
+
+def find_free_port():
+    with socket.create_server(("127.0.0.1", 0)) as server:
+        return server.getsockname()[1]
 
 
 def wait_until(get_result):
@@ -34,7 +38,7 @@ def run_process(command, *, ports, log_path, environment=None):
         assert process.poll() is None, f"{command[0]} exited: {log_path.read_text()}"
         return set(ports) <= set(list_socket_ports(process))
 
-    with log_path.open("w") as log_file:
+    with log_path.open("a") as log_file:
         process = psutil.Popen(command, stdout=log_file, stderr=subprocess.STDOUT, env=environment)
     try:
         wait_until(has_sockets)

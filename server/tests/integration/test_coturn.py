@@ -6,14 +6,12 @@ import pytest
 from tests.bookings.helpers import create_accepted_booking
 from tests.calls.helpers import get_ice_servers
 from tests.helpers import read_json
-from tests.integration.processes import BASE_PORT, run_process
+from tests.integration.processes import find_free_port, run_process
 from tests.settings import create_test_settings
 
 pytestmark = pytest.mark.integration
 
-TURN_PORT = BASE_PORT + 4
-MIN_RELAY_PORT = BASE_PORT + 5
-MAX_RELAY_PORT = BASE_PORT + 9
+TURN_PORT = find_free_port()
 TURN_SECRET = "test-turn-secret-0123456789-abcdefghij"
 
 
@@ -29,7 +27,7 @@ def coturn(tmp_path):
         "turnserver",
         *("-n", "--no-cli", "--no-tls", "--no-dtls", "--no-rfc5780", "--log-file=stdout"),
         *("--listening-ip=127.0.0.1", f"--listening-port={TURN_PORT}", "--allow-loopback-peers"),
-        *("--relay-ip=127.0.0.1", f"--min-port={MIN_RELAY_PORT}", f"--max-port={MAX_RELAY_PORT}"),
+        "--relay-ip=127.0.0.1",
         *("--use-auth-secret", f"--static-auth-secret={TURN_SECRET}", "--realm=example.com"),
         *(f"--pidfile={tmp_path / 'coturn.pid'}", f"--userdb={tmp_path / 'coturn.db'}"),
     ]

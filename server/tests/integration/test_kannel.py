@@ -7,14 +7,14 @@ import pytest
 from app.integrations.kannel import KannelSmsSender
 from tests.auth.helpers import PHONE, extract_code, request_code, verify_code
 from tests.helpers import get_runtime, read_error, read_json
-from tests.integration.processes import BASE_PORT, run_process, wait_until
+from tests.integration.processes import find_free_port, run_process, wait_until
 
 pytestmark = pytest.mark.integration
 
-ADMIN_PORT = BASE_PORT + 12
-SMSBOX_PORT = BASE_PORT + 13
-SMSC_PORT = BASE_PORT + 14
-SENDSMS_PORT = BASE_PORT + 15
+ADMIN_PORT = find_free_port()
+SMSBOX_PORT = find_free_port()
+SMSC_PORT = find_free_port()
+SENDSMS_PORT = find_free_port()
 
 # Debian installs these outside an ordinary user's PATH.
 BEARERBOX_PATH = "/usr/sbin/bearerbox"

@@ -3,19 +3,20 @@
 import json
 import random
 import socket
-import sys
 from contextlib import contextmanager
 
 import httpx2
 import pytest
 from websockets.sync.client import connect
 
+from app.clock import SystemClock
 from tests.chat.helpers import list_message_pages
-from tests.integration.processes import BASE_PORT, run_process
+from tests.integration.processes import find_free_port
+from tests.integration.servers import build_server_environment, run_api_server
 
 pytestmark = pytest.mark.integration
 
-API_PORT = BASE_PORT + 2
+API_PORT = find_free_port()
 MAX_BURST_SIZE = 16
 
 
@@ -76,19 +77,14 @@ def exchange_burst(apps, api, random_source):
 
 
 @pytest.fixture
-def run_server(settings, database_url, tmp_path):
-    command = [sys.executable, "-m", "uvicorn", "app.main:app", "--port", str(API_PORT)]
-    environment = {
-        "DATABASE_URL": database_url,
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "MEDIA_DIRECTORY": str(settings.media_directory),
-        "SMTP_HOST": settings.smtp_host,
-        "SMTP_FROM": settings.smtp_from,
-    }
-    log_path = tmp_path / "server.log"
-    return lambda: run_process(
-        command, ports=[API_PORT], log_path=log_path, environment=environment
-    )
+def clock():
+    """The server process checks the tokens' expiry against the system clock."""
+    return SystemClock()
+
+
+@pytest.fixture
+def run_server(settings, tmp_path):
+    return lambda: run_api_server(tmp_path, API_PORT, build_server_environment(settings))
 
 
 @pytest.fixture

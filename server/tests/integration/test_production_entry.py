@@ -1,22 +1,23 @@
 import json
 import subprocess
-import sys
 
 import httpx2
 import pytest
+from sqlalchemy import NullPool, create_engine
+from websockets.sync.client import connect
 
 from tests.auth.helpers import extract_code, request_code, verify_code
 from tests.database import create_test_database
-from tests.helpers import read_json
+from tests.helpers import read_error, read_json
 from tests.integration.mailpit import SMTP_PORT, get_latest_email, run_mailpit
-from tests.integration.processes import BASE_PORT, run_process
+from tests.integration.processes import find_free_port, wait_until
+from tests.integration.servers import build_server_command, get_server_log_path, run_api_server
 from tests.settings import REQUIRED_VARIABLES
 
 pytestmark = pytest.mark.integration
 
-API_PORT = BASE_PORT + 16
-STOPPED_KANNEL_PORT = BASE_PORT + 17
-SERVER_COMMAND = [sys.executable, "-m", "uvicorn", "app.main:app", "--port", str(API_PORT)]
+API_PORT = find_free_port()
+STOPPED_KANNEL_PORT = find_free_port()
 
 
 @pytest.fixture(scope="module")
@@ -37,13 +38,30 @@ def environment(directory):
 
 @pytest.fixture(scope="module")
 def api(directory, environment):
-    log_path = directory / "server.log"
     with (
         run_mailpit(directory),
-        run_process(SERVER_COMMAND, ports=[API_PORT], log_path=log_path, environment=environment),
+        run_api_server(directory, API_PORT, environment),
         httpx2.Client(base_url=f"http://127.0.0.1:{API_PORT}", timeout=30) as api_client,
     ):
         yield api_client
+
+
+@pytest.fixture
+def missing_table(environment):
+    engine = create_engine(environment["DATABASE_URL"], poolclass=NullPool)
+    with engine.connect() as connection:
+        connection.exec_driver_sql("RENAME TABLE media_files TO renamed_media_files")
+        yield
+        connection.exec_driver_sql("RENAME TABLE renamed_media_files TO media_files")
+
+
+def read_logs(directory):
+    return get_server_log_path(directory, API_PORT).read_text()
+
+
+def list_exception_request_ids(directory):
+    entries = map(json.loads, read_logs(directory).splitlines())
+    return [entry.get("request_id") for entry in entries if "exception" in entry]
 
 
 def test_code_in_thai_arrives_by_smtp_and_signs_in(api):
@@ -58,15 +76,33 @@ def test_code_in_thai_arrives_by_smtp_and_signs_in(api):
 def test_failed_sms_is_logged_as_json_without_the_request_url(api, directory):
     request_code(api, "+66812345678")
 
-    logs = (directory / "server.log").read_text()
+    logs = read_logs(directory)
     causes = [json.loads(line).get("cause") for line in logs.splitlines()]
     assert "Kannel request failed: ConnectError" in causes
     assert [secret for secret in ("812345678", "kannel-password") if secret in logs] == []
 
 
+def test_unexpected_error_is_logged_under_the_id_of_its_response(api, directory, missing_table):
+    response = api.get(f"/media/{'a' * 32}")
+
+    assert read_error(response) == (500, "internal_error")
+    request_ids = wait_until(lambda: list_exception_request_ids(directory))
+    assert request_ids == [response.headers["X-Request-Id"]]
+
+
+def test_socket_handshake_logs_no_client_address(api, directory):
+    with connect(f"ws://127.0.0.1:{API_PORT}/ws") as connection:
+        host, port = connection.local_address
+
+    assert f"{host}:{port}" not in read_logs(directory)
+
+
 def test_missing_secret_stops_the_server_with_one_line(environment):
     result = subprocess.run(
-        SERVER_COMMAND, env=environment | {"SECRET_KEY": ""}, capture_output=True, text=True
+        build_server_command(API_PORT),
+        env=environment | {"SECRET_KEY": ""},
+        capture_output=True,
+        text=True,
     )
 
     assert result.returncode == 1

@@ -7,27 +7,26 @@ from fastapi import WebSocketDisconnect
 from fastapi.testclient import TestClient
 
 from app.factory import create_app
+from tests.auth.helpers import request_code
 from tests.bookings.helpers import create_accepted_booking, create_booking, request_booking
 from tests.calls.helpers import ANSWER_SDP, OFFER_SDP, send_answer, send_offer
-from tests.chat.helpers import send_message
+from tests.chat.helpers import insert_messages, send_message
 from tests.devices import Device
-from tests.helpers import open_socket, receive_event
-from tests.integration.processes import BASE_PORT, run_process, wait_until
+from tests.helpers import open_socket, read_error, read_json, receive_event
+from tests.integration.processes import find_free_port, wait_until
+from tests.integration.servers import run_redis
 from tests.notifications.helpers import notify_wallet_credits
 from tests.settings import create_test_settings
 
 pytestmark = pytest.mark.integration
 
-REDIS_PORT = BASE_PORT + 3
+REDIS_PORT = find_free_port()
 
 
 @pytest.fixture
 def start_redis(tmp_path):
-    command = ["redis-server", "--bind", "127.0.0.1", "--port", str(REDIS_PORT), "--dir", tmp_path]
     with ExitStack() as processes:
-        yield lambda: processes.enter_context(
-            run_process(command, ports=[REDIS_PORT], log_path=tmp_path / "redis.log")
-        )
+        yield lambda: processes.enter_context(run_redis(tmp_path, REDIS_PORT))
 
 
 @pytest.fixture
@@ -101,6 +100,20 @@ def test_sign_out_closes_the_socket_on_the_other_instance(client, teacher, teach
     client.post("/auth/sign-out", headers=teacher.headers)
 
     assert wait_for_close_code(teacher_phone) == 1008
+
+
+def test_instances_share_the_code_rate_limit(client, second_client):
+    read_json(request_code(client))
+
+    assert read_error(request_code(second_client)) == (429, "code_rate_limited")
+
+
+def test_instances_share_the_message_rate_limit(client, teacher, teacher_phone, conversation_id):
+    insert_messages(client, teacher, conversation_id, 120)
+
+    send_message(teacher_phone, conversation_id)
+
+    assert teacher_phone.take_error_code() == "message_rate_limited"
 
 
 def test_request_succeeds_while_redis_is_stopped(client, redis_process, learner, teacher):

@@ -1,3 +1,4 @@
+import anyio
 import pytest
 from structlog.testing import capture_logs
 
@@ -81,3 +82,14 @@ def test_failed_push_is_logged_without_the_token(client, integrations, learner):
 
     assert [entry["event"] for entry in log_entries] == ["push_failed"]
     assert "device-1" not in str(log_entries)
+
+
+def test_hanging_push_times_out(monkeypatch, client, integrations, learner):
+    register_device_token(client, learner)
+    monkeypatch.setattr("app.runtime.BACKGROUND_TASK_TIMEOUT_SECONDS", 0.1)
+    monkeypatch.setattr(integrations.push_sender, "send", lambda *fields: anyio.sleep_forever())
+
+    with capture_logs() as log_entries:
+        notify_wallet_credits(client, learner)
+
+    assert [entry["event"] for entry in log_entries] == ["background_task_failed"]

@@ -30,9 +30,9 @@ class TranslateHandler(BaseHTTPRequestHandler):
 
 
 class FakeLibreTranslate(HTTPServer):
-    def __init__(self, port):
-        super().__init__(("127.0.0.1", port), TranslateHandler)
-        self.url = f"http://127.0.0.1:{port}/"
+    def __init__(self):
+        super().__init__(("127.0.0.1", 0), TranslateHandler)
+        self.url = f"http://127.0.0.1:{self.server_port}/"
         self.requests = []
         self.detected_language = {"language": "en", "confidence": 0}
         self.fixed_response = None
@@ -40,8 +40,8 @@ class FakeLibreTranslate(HTTPServer):
 
 
 @contextmanager
-def run_fake_libretranslate(port):
-    with FakeLibreTranslate(port) as server:
+def run_fake_libretranslate():
+    with FakeLibreTranslate() as server:
         Thread(target=server.serve_forever, args=[SHUTDOWN_POLL_INTERVAL_SECONDS]).start()
         try:
             yield server

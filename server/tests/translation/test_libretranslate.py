@@ -2,16 +2,14 @@ import pytest
 
 from app.integrations.libretranslate import LibreTranslateClient
 from app.integrations.protocols import IntegrationError, Translation
-from tests.integration.processes import BASE_PORT
 from tests.translation.fake_libretranslate import run_fake_libretranslate
 
 pytestmark = pytest.mark.anyio
 
 
 @pytest.fixture
-def server(worker_id):
-    worker_index = 0 if worker_id == "master" else int(worker_id.removeprefix("gw"))
-    with run_fake_libretranslate(BASE_PORT + worker_index) as server:
+def server():
+    with run_fake_libretranslate() as server:
         yield server
 
 

@@ -1,0 +1,157 @@
+"""Learners who concurrently chat, book, pay, cancel and withdraw, competing for one teacher."""
+
+import json
+import time
+from collections import Counter
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
+from datetime import UTC, datetime, timedelta
+from random import Random
+from threading import Event
+
+import httpx2
+from sqlmodel import select
+from websockets import WebSocketException
+
+from app.bookings.models import BookingTransition
+from app.chat.models import Message
+from app.database import generate_id
+from app.ledger.models import ReceivedTransfer
+from app.wallet.models import Withdrawal
+from tests.bookings import helpers as bookings
+from tests.chat.helpers import open_conversation
+from tests.helpers import read_error, read_json
+from tests.integration.cluster.cluster import (
+    API_PORTS,
+    open_api_client,
+    open_connection,
+    send_message,
+)
+from tests.integration.processes import wait_until
+from tests.payments.helpers import post_webhook, sign_body
+from tests.wallet.helpers import create_withdrawal
+
+RETRY_DELAY_SECONDS = 0.2
+ROUND_COUNT_PER_INSTANCE = 4
+
+
+class ServiceUnavailableError(Exception):
+    pass
+
+
+OUTAGE_ERRORS = (ServiceUnavailableError, httpx2.TransportError, WebSocketException, OSError)
+
+
+def raise_if_unavailable(response):
+    if response.status_code == 503:
+        raise ServiceUnavailableError
+
+
+def list_stored_writes(client):
+    """Return the database's rows in the form of `Workload.acknowledged_writes`."""
+    statements = [
+        select(BookingTransition.booking_id + ":" + BookingTransition.status),
+        select(ReceivedTransfer.bank_reference),
+        select(Message.client_message_id),
+        select(Withdrawal.id),
+    ]
+    return {key for statement in statements for key in bookings.select_rows(client, statement)}
+
+
+class Workload:
+    def __init__(self, settings, teacher):
+        self.settings = settings
+        self.teacher = teacher
+        self.acknowledged_writes = set()
+        self.transfers = []
+        self.round_counts = Counter()
+        self.futures = []
+        self.stop_event = Event()
+
+    @contextmanager
+    def run_learners(self, learners):
+        with ThreadPoolExecutor(len(learners)) as executor:
+            for seed, learner in enumerate(learners):
+                self.futures.append(executor.submit(self.run_rounds, learner, Random(seed)))
+            try:
+                yield
+            finally:
+                self.stop_event.set()
+        self.raise_learner_errors()
+
+    def raise_learner_errors(self):
+        for future in self.futures:
+            if future.done():
+                future.result()
+
+    def wait_for_rounds_on_each_instance(self):
+        def has_enough_rounds():
+            self.raise_learner_errors()
+            return all(self.round_counts[port] >= ROUND_COUNT_PER_INSTANCE for port in API_PORTS)
+
+        self.round_counts.clear()
+        wait_until(has_enough_rounds)
+
+    def run_rounds(self, learner, random_source):
+        while not self.stop_event.is_set():
+            port = random_source.choice(API_PORTS)
+            try:
+                with open_api_client(port, event_hooks={"response": [raise_if_unavailable]}) as api:
+                    self.send_chat_message(api, learner)
+                    self.book_lesson(api, learner, random_source)
+                self.round_counts[port] += 1
+            except OUTAGE_ERRORS:
+                time.sleep(RETRY_DELAY_SECONDS)
+
+    def send_chat_message(self, api, learner):
+        conversation_id = open_conversation(api, learner, self.teacher)
+        client_message_id = generate_id()
+        with open_connection(api.base_url.port, learner, max_queue=None) as connection:
+            send_message(connection, conversation_id, client_message_id, "See you")
+            self.acknowledged_writes.add(client_message_id)
+
+    def book_lesson(self, api, learner, random_source):
+        # Every learner tries the same day until several lessons on it are paid.
+        day = datetime.now(UTC) + timedelta(days=3 + len(self.transfers) // 4)
+        start = f"{day:%Y-%m-%d} {random_source.randint(10, 22)}:00"
+        response = bookings.request_booking(api, learner, self.teacher, start)
+        if not self.record_booking_response(response):
+            return
+        booking = response.json()
+        if not self.record_booking_response(bookings.accept_booking(api, self.teacher, booking)):
+            self.record_booking_response(bookings.decline_booking(api, self.teacher, booking))
+            return
+        self.pay_booking(api, learner, booking)
+        if random_source.choice([True, False]):
+            self.record_booking_response(bookings.cancel_booking(api, learner, booking))
+            self.acknowledged_writes.add(create_withdrawal(api, learner, 60_000)["id"])
+
+    def record_booking_response(self, response):
+        """Return False if another learner has taken the slot."""
+        if read_error(response) == (409, "slot_taken"):
+            return False
+        booking = read_json(response)
+        self.acknowledged_writes.add(f"{booking['id']}:{booking['status']}")
+        return True
+
+    def pay_booking(self, api, learner, booking):
+        payment = read_json(bookings.open_payment(api, learner, booking))
+        transfer = {
+            "reference": payment["reference"],
+            "bankReference": generate_id().upper(),
+            "amountSatang": payment["amountSatang"],
+        }
+        self.transfers.append(transfer)
+        self.send_webhook(api, transfer)
+
+    def send_webhook(self, api, transfer):
+        body = json.dumps(transfer)
+        response = post_webhook(api, body, sign_body(self.settings, body, datetime.now(UTC)))
+        assert response.status_code == 204, response.text
+        self.acknowledged_writes.add(transfer["bankReference"])
+
+    def resend_unacknowledged_webhooks(self):
+        with open_api_client(API_PORTS[0]) as api:
+            for transfer in self.transfers:
+                if transfer["bankReference"] not in self.acknowledged_writes:
+                    self.send_webhook(api, transfer)
