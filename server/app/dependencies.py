@@ -3,7 +3,7 @@
 from collections.abc import AsyncIterator
 from typing import Annotated
 
-from fastapi import BackgroundTasks, Depends, Header
+from fastapi import BackgroundTasks, Depends, Header, Path
 from fastapi.requests import HTTPConnection
 
 from app.runtime import Runtime, Transaction
@@ -33,3 +33,10 @@ TransactionDep = Annotated[Transaction, Depends(open_request_transaction, scope=
 IdempotencyKeyHeader = Annotated[
     str, Header(alias="Idempotency-Key", min_length=1, max_length=IDEMPOTENCY_KEY_MAX_LENGTH)
 ]
+
+
+# The path parameters that the routers of several domains use.
+UserIdPath = Annotated[str, Path(alias="userId")]
+TeacherIdPath = Annotated[str, Path(alias="teacherId")]
+BookingIdPath = Annotated[str, Path(alias="bookingId")]
+ConversationIdPath = Annotated[str, Path(alias="conversationId")]

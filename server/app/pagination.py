@@ -16,11 +16,12 @@ from app.errors import InvalidInputError
 from app.schemas import ApiModel, EntityId, Instant
 
 PAGE_SIZE = 20
+CURSOR_MAX_LENGTH = 300
 
 ItemT = TypeVar("ItemT")
 CursorT = TypeVar("CursorT", bound=BaseModel)
 
-CursorQuery = Annotated[str | None, Query(max_length=300)]
+CursorQuery = Annotated[str | None, Query(max_length=CURSOR_MAX_LENGTH)]
 
 
 class Page(ApiModel, Generic[ItemT]):

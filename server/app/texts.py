@@ -10,10 +10,10 @@ from babel.dates import format_skeleton
 from babel.numbers import format_decimal
 
 from app.clock import BANGKOK_TIMEZONE
+from app.currency import SATANG_PER_BAHT
 from app.languages import Language
 
 LOCALES_DIRECTORY = Path(__file__).parent / "locales"
-SATANG_PER_BAHT = 100
 
 
 @cache

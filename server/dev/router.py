@@ -3,6 +3,7 @@
 from fastapi import APIRouter, Request
 from sqlmodel import col, select
 
+from app.auth.schemas import SignInResult
 from app.auth.sessions import issue_token
 from app.dependencies import TransactionDep
 from app.errors import NotFoundError
@@ -26,11 +27,6 @@ class Login(LoginInput):
     avatar_url: str | None
 
 
-class LoginSession(ApiModel):
-    token: str
-    user: UserAccount
-
-
 def load_login_users(transaction: Transaction) -> dict[str, User]:
     """Return the test logins that exist, by identifier, in the order of `TEST_LOGINS`."""
     statement = select(User).where(col(User.email).in_(TEST_LOGINS))
@@ -47,12 +43,12 @@ def list_logins(transaction: TransactionDep) -> list[Login]:
 
 
 @router.post("/logins")
-def create_login_session(transaction: TransactionDep, body: LoginInput) -> LoginSession:
+def create_login_session(transaction: TransactionDep, body: LoginInput) -> SignInResult:
     user = load_login_users(transaction).get(body.identifier)
     if user is None:
         raise NotFoundError(f"identifier={body.identifier!r} is not a test login")
     token = issue_token(transaction, user.id)
-    return LoginSession(token=token, user=UserAccount.model_validate(user))
+    return SignInResult(token=token, user=UserAccount.model_validate(user))
 
 
 @router.get("/last-code")

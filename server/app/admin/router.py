@@ -19,14 +19,13 @@ from app.auth.schemas import IDENTIFIER_MAX_LENGTH
 from app.bookings.input_schemas import BookingListQuery
 from app.bookings.schemas import BookingSummary
 from app.database import ID_LENGTH
-from app.dependencies import TransactionDep
+from app.dependencies import BookingIdPath, TransactionDep, UserIdPath
 from app.pagination import CursorQuery, Page
 from app.reports import resolution
 from app.reports.schemas import ReportResolutionInput, ReportSummary
 
 router = APIRouter(prefix="/admin", tags=["admin"])
 
-UserIdPath = Annotated[str, Path(alias="userId")]
 ReportIdPath = Annotated[str, Path(alias="reportId")]
 
 
@@ -83,7 +82,7 @@ def restore_user(
 def get_staff_booking(
     admin: CurrentAdmin,
     transaction: TransactionDep,
-    booking_id: Annotated[str, Path(alias="bookingId")],
+    booking_id: BookingIdPath,
 ) -> StaffBookingDetail:
     return bookings.get_booking_detail(transaction, booking_id)
 

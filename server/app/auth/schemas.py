@@ -2,9 +2,10 @@ from pydantic import Field
 
 from app.languages import Language
 from app.schemas import ApiModel
+from app.users.models import EMAIL_MAX_LENGTH
 from app.users.schemas import UserAccount
 
-IDENTIFIER_MAX_LENGTH = 254
+IDENTIFIER_MAX_LENGTH = EMAIL_MAX_LENGTH
 TYPED_CODE_MAX_LENGTH = 32
 
 

@@ -1,17 +1,14 @@
 from http import HTTPStatus
-from typing import Annotated
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
 
 from app.auth.dependencies import CurrentUser
 from app.blocks import service
-from app.dependencies import TransactionDep
+from app.dependencies import TransactionDep, UserIdPath
 from app.pagination import CursorQuery, Page
 from app.users.schemas import UserSummary
 
 router = APIRouter(tags=["blocks"])
-
-UserIdPath = Annotated[str, Path(alias="userId")]
 
 
 @router.get("/blocks")

@@ -1,12 +1,13 @@
 """Takes the lessons of one request from acceptance to confirmation."""
 
 from app.blocks.service import ensure_not_blocked
+from app.bookings.errors import SlotTakenError
 from app.bookings.escrow import apply_qr_payment, apply_wallet_credit
 from app.bookings.expiry import end_regeneration_period
 from app.bookings.models import ActorRole, Booking, BookingStatus
 from app.bookings.reminders import schedule_next_reminder
 from app.bookings.rules import PAYMENT_TIMEOUT
-from app.bookings.slots import SlotTakenError, list_free_slots
+from app.bookings.slots import list_free_slots
 from app.bookings.slots_rules import StartRange
 from app.bookings.transitions import SYSTEM_ACTOR, Actor, change_status, notify_parties
 from app.ledger.balances import get_spendable_satang

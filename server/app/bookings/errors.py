@@ -33,6 +33,11 @@ class OpenRequestLimitError(ApiError):
     code = "open_request_limit"
 
 
+class SlotTakenError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "slot_taken"
+
+
 class PriceChangedError(ApiError):
     status = HTTPStatus.CONFLICT
     code = "price_changed"

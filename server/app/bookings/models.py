@@ -149,9 +149,8 @@ class Booking(Entity, table=True):
     created_at: TimestampColumn
     updated_at: TimestampColumn
 
-    # Facts from the reviews, notes and reports packages that decide the allowed actions.
+    # Facts from the reviews and reports packages that decide the allowed actions.
     reviewed_at: OptionalTimestampColumn = None
-    has_note: bool = False
     has_open_report: bool = False
 
     @property

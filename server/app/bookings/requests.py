@@ -18,7 +18,6 @@ from app.bookings.quotes import (
     list_quoted_lessons,
 )
 from app.bookings.rules import get_reply_deadline
-from app.bookings.slots import SlotTakenError
 from app.bookings.transitions import Actor, notify_parties, record_transition
 from app.database import generate_id
 from app.errors import IdempotencyKeyReusedError
@@ -105,7 +104,7 @@ def list_requested_start_times(transaction: Transaction, body: BookingInput) -> 
     """Leave out the later dates of a series that are taken. The first date must be free."""
     quoted_lessons = list_quoted_lessons(transaction, body, body.start_at)
     if not quoted_lessons[0].is_free:
-        raise SlotTakenError(f"start_at={body.start_at.isoformat()} is not free")
+        raise errors.SlotTakenError(f"start_at={body.start_at.isoformat()} is not free")
     return [lesson.start_at for lesson in quoted_lessons if lesson.is_included]
 
 

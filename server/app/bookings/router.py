@@ -22,13 +22,12 @@ from app.bookings.schemas import (
     RescheduleView,
     TeacherAgenda,
 )
-from app.dependencies import IdempotencyKeyHeader, TransactionDep
+from app.dependencies import BookingIdPath, IdempotencyKeyHeader, TransactionDep
 from app.pagination import Page
 from app.teachers.dependencies import CurrentTeacher
 
 router = APIRouter(tags=["bookings"])
 
-BookingIdPath = Annotated[str, Path(alias="bookingId")]
 RescheduleIdPath = Annotated[str, Path(alias="rescheduleId")]
 
 

@@ -120,13 +120,11 @@ class BookingDetail(BookingListItem):
     price_per_hour_satang: int
     wallet_applied_satang: int
     refunded_satang: int
-    is_confirmed: bool = Field(description="Paid, or accepted for cash, and not yet final.")
     cancellation_rule: CancellationRule | None
     free_cancellation_until: datetime | None = Field(description="Null once it has passed.")
     timeline: list[TimelineEntry]
     remaining_statuses: list[BookingStatus]
     series: BookingSeries | None
-    has_note: bool
     has_open_report: bool
     updated_at: datetime
 

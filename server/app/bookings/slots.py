@@ -2,12 +2,12 @@
 
 from collections.abc import Collection
 from datetime import datetime, timedelta
-from http import HTTPStatus
 
 from sqlalchemy import bindparam
 from sqlmodel import col, or_, select
 
 from app.availability.service import load_working_hours
+from app.bookings.errors import SlotTakenError
 from app.bookings.models import SLOT_HOLDING_STATUSES, Booking
 from app.bookings.slots_rules import (
     BOOKING_HORIZON,
@@ -20,7 +20,6 @@ from app.bookings.slots_rules import (
     list_occupied_steps,
 )
 from app.clock import get_bangkok_date
-from app.errors import ApiError
 from app.runtime import Transaction
 
 MAX_OCCUPIED_DURATION = timedelta(minutes=MAX_DURATION_MIN + BUFFER_MIN)
@@ -33,11 +32,6 @@ LESSONS_STATEMENT = select(Booking.teacher_id, Booking.start_at, Booking.duratio
     or_(col(Booking.expires_at).is_(None), col(Booking.expires_at) > bindparam("now")),
     col(Booking.id).is_distinct_from(bindparam("ignored_booking_id")),
 )
-
-
-class SlotTakenError(ApiError):
-    status = HTTPStatus.CONFLICT
-    code = "slot_taken"
 
 
 def load_schedules(
@@ -77,7 +71,7 @@ def list_free_slots(
     duration_min: int,
     ignored_booking_id: str | None = None,
 ) -> list[datetime]:
-    """`ignored_booking_id` is the booking being accepted or moved: it cannot block itself."""
+    """`ignored_booking_id` is the booking being moved: it cannot block itself."""
     schedules = load_schedules(transaction, [teacher_id], start_range, ignored_booking_id)
     schedule = schedules[teacher_id]
     return list(generate_free_slots(schedule, start_range, duration_min, transaction.now))

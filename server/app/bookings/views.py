@@ -88,13 +88,11 @@ def build_booking_detail(transaction: Transaction, viewer: User, booking: Bookin
         price_per_hour_satang=booking.price_per_hour_satang,
         wallet_applied_satang=booking.wallet_applied_satang,
         refunded_satang=booking.refund_satang,
-        is_confirmed=rules.is_confirmed(booking),
         cancellation_rule=rules.get_cancellation_rule(booking, party, now) if can_cancel else None,
         free_cancellation_until=get_free_cancellation_deadline(booking, now),
         timeline=load_timeline(transaction, booking.id),
         remaining_statuses=rules.list_remaining_statuses(booking),
         series=build_series(lessons, party, now) if is_series else None,
-        has_note=booking.has_note,
         has_open_report=booking.has_open_report,
         updated_at=booking.updated_at,
     )

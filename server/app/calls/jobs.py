@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import timedelta
 
 from sqlmodel import col, select
@@ -5,19 +6,22 @@ from sqlmodel import col, select
 from app.calls.events import CallPingEvent
 from app.calls.models import Call
 from app.calls.state import lock_call, publish_to_participants
-from app.jobs import PeriodicJob
+from app.jobs import PeriodicJob, process_each_id
 from app.runtime import Runtime, Transaction
 
 
-def list_overdue_calls(transaction: Transaction) -> list[Call]:
-    statement = select(Call).where(col(Call.expires_at) <= transaction.now)
-    return list(transaction.session.exec(statement))
+def list_overdue_call_ids(transaction: Transaction) -> Sequence[str]:
+    statement = select(Call.id).where(col(Call.expires_at) <= transaction.now)
+    return transaction.session.exec(statement).all()
+
+
+def end_overdue_call(transaction: Transaction, call_id: str) -> None:
+    """Locking a call applies its deadline."""
+    lock_call(transaction, transaction.session.get_one(Call, call_id).caller_id, call_id)
 
 
 async def end_overdue_calls(runtime: Runtime) -> None:
-    for call in await runtime.run_transaction(list_overdue_calls):
-        # Locking a call applies its deadline.
-        await runtime.run_transaction(lock_call, call.caller_id, call.id)
+    await process_each_id(runtime, list_overdue_call_ids, end_overdue_call)
 
 
 def publish_pings(transaction: Transaction) -> None:

@@ -4,8 +4,7 @@ from app.auth.dependencies import CurrentUser
 from app.calls.schemas import CurrentCall, IceConfiguration
 from app.calls.turn import list_ice_servers
 from app.calls.views import find_current_call
-from app.chat.router import ConversationIdPath
-from app.dependencies import TransactionDep
+from app.dependencies import ConversationIdPath, TransactionDep
 
 router = APIRouter(tags=["calls"])
 

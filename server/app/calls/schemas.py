@@ -8,6 +8,9 @@ from app.schemas import ApiModel
 from app.users.schemas import UserSummary
 
 SDP_MAX_LENGTH = 60_000
+CANDIDATE_MAX_LENGTH = 1000
+SDP_MID_MAX_LENGTH = 64
+MAX_SDP_M_LINE_INDEX = 255
 
 # WebRTC refuses a description whose final line break was stripped.
 SessionDescription = Annotated[
@@ -18,9 +21,9 @@ SessionDescription = Annotated[
 class IceCandidate(ApiModel):
     """The fields of WebRTC's RTCIceCandidateInit."""
 
-    candidate: str = Field(max_length=1000)
-    sdp_mid: str | None = Field(default=None, max_length=64)
-    sdp_m_line_index: int | None = Field(default=None, ge=0, le=255)
+    candidate: str = Field(max_length=CANDIDATE_MAX_LENGTH)
+    sdp_mid: str | None = Field(default=None, max_length=SDP_MID_MAX_LENGTH)
+    sdp_m_line_index: int | None = Field(default=None, ge=0, le=MAX_SDP_M_LINE_INDEX)
 
 
 class CallMediaState(ApiModel):

@@ -98,8 +98,6 @@ def build_conversation_detail(
         can_send=can_send,
         can_call=can_send and has_accepted_booking(transaction, user.id, other_user.id),
         is_blocked_by_me=user.id in blocker_ids,
-        is_blocked_by_other=other_user.id in blocker_ids,
-        last_sequence=members[user.id].last_sequence,
         last_read_sequence=members[user.id].last_read_sequence,
         other_last_read_sequence=members[other_user.id].last_read_sequence,
     )

@@ -15,11 +15,11 @@ MESSAGE_PAGE_SIZE = 50
 
 
 def list_messages(
-    transaction: Transaction, conversation: Conversation, after_sequence: int, cursor: str | None
+    transaction: Transaction, conversation: Conversation, cursor: str | None
 ) -> Page[ChatMessage]:
     statement = (
         select(Message)
-        .where(Message.conversation_id == conversation.id, Message.sequence > after_sequence)
+        .where(Message.conversation_id == conversation.id)
         .order_by(desc(Message.sequence))
         .limit(MESSAGE_PAGE_SIZE)
     )
@@ -30,7 +30,7 @@ def list_messages(
 
     next_cursor = None
     # Sequence numbers have no gaps, so the oldest row shows whether another page exists.
-    if messages and messages[-1].sequence > after_sequence + 1:
+    if messages and messages[-1].sequence > 1:
         next_cursor = encode_cursor(SequenceCursor(sequence=messages[-1].sequence))
     return Page(items=build_chat_messages(transaction, messages), next_cursor=next_cursor)
 

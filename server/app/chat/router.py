@@ -1,13 +1,11 @@
 from http import HTTPStatus
-from typing import Annotated
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter
 
 from app.auth.dependencies import CurrentUser
 from app.chat import conversations, history, unread
 from app.chat.membership import get_own_conversation
 from app.chat.schemas import (
-    MAX_SEQUENCE,
     ChatMessage,
     ConversationDetail,
     ConversationInput,
@@ -15,12 +13,10 @@ from app.chat.schemas import (
     ReadPositionInput,
     UnreadMessageCount,
 )
-from app.dependencies import TransactionDep
+from app.dependencies import ConversationIdPath, TransactionDep
 from app.pagination import CursorQuery, Page
 
 router = APIRouter(tags=["chat"])
-
-ConversationIdPath = Annotated[str, Path(alias="conversationId")]
 
 
 @router.post("/conversations")
@@ -56,12 +52,11 @@ def list_messages(
     user: CurrentUser,
     transaction: TransactionDep,
     conversation_id: ConversationIdPath,
-    after_sequence: Annotated[int, Query(alias="afterSequence", ge=0, le=MAX_SEQUENCE)] = 0,
     cursor: CursorQuery = None,
 ) -> Page[ChatMessage]:
-    """Newest first. To catch up, keep `afterSequence` and follow `nextCursor` until it is null."""
+    """Newest first."""
     conversation = get_own_conversation(transaction, user.id, conversation_id)
-    return history.list_messages(transaction, conversation, after_sequence, cursor)
+    return history.list_messages(transaction, conversation, cursor)
 
 
 @router.post("/conversations/{conversationId}/read", status_code=HTTPStatus.NO_CONTENT)

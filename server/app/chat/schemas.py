@@ -5,6 +5,7 @@ from pydantic import Field
 
 from app.bookings.models import BookingStatus
 from app.chat.models import CLIENT_ID_MAX_LENGTH, CallKind, CallOutcome
+from app.counts import MAX_BADGE_COUNT
 from app.languages import Language
 from app.media.schemas import MediaView
 from app.schemas import ApiModel, EntityId
@@ -13,7 +14,6 @@ from app.translation.schemas import TextTranslation
 from app.users.schemas import UserSummary
 
 MAX_SEQUENCE = 2**31 - 1
-MAX_UNREAD_MESSAGE_COUNT = 100
 
 SequenceNumber = Annotated[int, Field(ge=0, le=MAX_SEQUENCE)]
 ClientId = Annotated[
@@ -83,11 +83,9 @@ class ConversationDetail(ApiModel):
     can_send: bool
     can_call: bool
     is_blocked_by_me: bool
-    is_blocked_by_other: bool
-    last_sequence: int
     last_read_sequence: int
     other_last_read_sequence: int
 
 
 class UnreadMessageCount(ApiModel):
-    unread_count: int = Field(description=f"At most {MAX_UNREAD_MESSAGE_COUNT}.")
+    unread_count: int = Field(description=f"At most {MAX_BADGE_COUNT}.")

@@ -5,7 +5,7 @@ from sqlmodel import col, func, or_, select
 from app.chat.events import ConversationReadEvent
 from app.chat.membership import publish_to_members
 from app.chat.models import MISSED_CALL_OUTCOMES, Conversation, ConversationMember, Message
-from app.chat.schemas import MAX_UNREAD_MESSAGE_COUNT
+from app.counts import MAX_BADGE_COUNT
 from app.notifications.inbox import mark_conversation_notifications_read
 from app.runtime import Transaction
 from app.users.service import lock_users
@@ -15,9 +15,9 @@ def count_unread_messages(transaction: Transaction, user_id: str) -> int:
     unread_counts = transaction.session.exec(
         select(ConversationMember.unread_count)
         .where(ConversationMember.user_id == user_id, ConversationMember.unread_count > 0)
-        .limit(MAX_UNREAD_MESSAGE_COUNT)
+        .limit(MAX_BADGE_COUNT)
     )
-    return min(sum(unread_counts), MAX_UNREAD_MESSAGE_COUNT)
+    return min(sum(unread_counts), MAX_BADGE_COUNT)
 
 
 def mark_conversation_read(

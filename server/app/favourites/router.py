@@ -5,9 +5,8 @@ from http import HTTPStatus
 from fastapi import APIRouter
 
 from app.auth.dependencies import CurrentUser
-from app.dependencies import TransactionDep
+from app.dependencies import TeacherIdPath, TransactionDep
 from app.favourites import service
-from app.teachers.visibility import TeacherIdPath
 
 router = APIRouter(tags=["favourites"])
 

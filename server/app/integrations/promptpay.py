@@ -2,10 +2,12 @@
 
 import binascii
 
+from app.currency import SATANG_PER_BAHT
 from app.integrations.protocols import BankTransfer
 
 BILL_PAYMENT_APPLICATION_ID = "A000000677010112"
 CHECKSUM_FIELD_HEADER = "6304"
+CHECKSUM_INITIAL_VALUE = 0xFFFF
 
 
 def encode_field(tag: str, value: str) -> str:
@@ -13,7 +15,7 @@ def encode_field(tag: str, value: str) -> str:
 
 
 def build_promptpay_payload(biller_id: str, reference: str, amount_satang: int) -> str:
-    baht, satang = divmod(amount_satang, 100)
+    baht, satang = divmod(amount_satang, SATANG_PER_BAHT)
     # A bill payment (tag 30) carries a reference. A plain transfer (tag 29) does not, so two
     # payments of one amount could not be told apart.
     bill_payment = (
@@ -30,7 +32,7 @@ def build_promptpay_payload(biller_id: str, reference: str, amount_satang: int) 
         + encode_field("58", "TH")
         + CHECKSUM_FIELD_HEADER
     )
-    return f"{payload}{binascii.crc_hqx(payload.encode(), 0xFFFF):04X}"
+    return f"{payload}{binascii.crc_hqx(payload.encode(), CHECKSUM_INITIAL_VALUE):04X}"
 
 
 class PromptPayProvider:

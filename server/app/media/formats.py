@@ -7,6 +7,7 @@ from app.media.errors import TooManyPixelsError, UnsupportedFileTypeError
 from app.media.models import MediaKind, MediaPurpose
 
 BYTES_PER_MEGABYTE = 1024 * 1024
+PIXELS_PER_MEGAPIXEL = 1_000_000
 MAX_MEGAPIXELS = 50
 SIGNATURE_LENGTH = 12
 
@@ -76,5 +77,5 @@ def detect_kind(header: bytes, purpose: MediaPurpose) -> MediaKind:
 
 
 def validate_pixel_count(width: int, height: int) -> None:
-    if width * height > MAX_MEGAPIXELS * 1_000_000:
+    if width * height > MAX_MEGAPIXELS * PIXELS_PER_MEGAPIXEL:
         raise TooManyPixelsError(f"{width=} by {height=} exceeds {MAX_MEGAPIXELS} megapixels")

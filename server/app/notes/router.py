@@ -1,16 +1,12 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
 
 from app.auth.dependencies import CurrentUser
-from app.dependencies import TransactionDep
+from app.dependencies import BookingIdPath, TransactionDep
 from app.notes import service
 from app.notes.schemas import BookingNote, LessonNoteDetail, LessonNoteInput
 from app.pagination import CursorQuery, Page
 
 router = APIRouter(tags=["notes"])
-
-BookingIdPath = Annotated[str, Path(alias="bookingId")]
 
 
 @router.get("/bookings/{bookingId}/note")

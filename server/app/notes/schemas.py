@@ -48,7 +48,6 @@ class LessonNoteDetail(ApiModel):
     practice_text: str
     translation: LessonNoteTranslation
     attachments: list[MediaView]
-    updated_at: datetime
 
 
 class BookingNote(ApiModel):

@@ -1,7 +1,7 @@
-from sqlmodel import col, delete, or_, select, update
+from sqlmodel import col, delete, or_, select
 
-from app.blocks.service import list_blocker_ids
 from app.bookings.models import Booking, Party
+from app.bookings.participants import load_participants
 from app.bookings.queries import ensure_party, get_own_booking
 from app.bookings.rules import accepts_lesson_note
 from app.chat.membership import ensure_contactable
@@ -17,7 +17,7 @@ from app.notifications.service import notify_user
 from app.pagination import Page, PageOrder, fetch_page
 from app.runtime import Transaction
 from app.users.models import User
-from app.users.service import get_user, load_user_summaries, lock_users
+from app.users.service import load_user_summaries, lock_users
 
 NEWEST_FIRST = PageOrder(col(LessonNote.created_at), col(LessonNote.booking_id), descending=True)
 
@@ -42,7 +42,6 @@ def save_lesson_note(
         updated_at=transaction.now,
     )
     update_note(transaction, note, note_input)
-    booking.has_note = True
     return BookingNote(note=build_note_details(transaction, [note])[0], can_edit=True)
 
 
@@ -80,11 +79,11 @@ def update_note(transaction: Transaction, note: LessonNote, note_input: LessonNo
 def get_booking_note(transaction: Transaction, user: User, booking_id: str) -> BookingNote:
     booking = get_own_booking(transaction, user, booking_id)
     note = transaction.session.get(LessonNote, booking.id)
+    learner_id = booking.learner_id
     can_edit = (
         user.id == booking.teacher_id
         and accepts_lesson_note(booking)
-        and get_user(transaction, booking.learner_id).is_active
-        and not list_blocker_ids(transaction, booking.learner_id, booking.teacher_id)
+        and load_participants(transaction, user.id, {learner_id})[learner_id].is_reachable
     )
     detail = build_note_details(transaction, [note])[0] if note else None
     return BookingNote(note=detail, can_edit=can_edit)
@@ -117,7 +116,6 @@ def build_note_details(transaction: Transaction, notes: list[LessonNote]) -> lis
                 practice_text=note.translated_practice_text,
             ),
             attachments=[files[key] for key in note.file_keys if key in files],
-            updated_at=note.updated_at,
         )
         for note in notes
     ]
@@ -132,6 +130,3 @@ def erase_note_data(transaction: Transaction, user_id: str) -> None:
     booking_ids = [note.booking_id for note in notes]
     release_files(transaction, [key for note in notes for key in note.file_keys])
     transaction.session.exec(delete(LessonNote).where(col(LessonNote.booking_id).in_(booking_ids)))
-    transaction.session.exec(
-        update(Booking).where(col(Booking.id).in_(booking_ids)).values(has_note=False)
-    )

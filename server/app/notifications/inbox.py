@@ -1,13 +1,14 @@
 """Lists a user's notifications and marks them as read."""
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, false, func, select, update
+from sqlmodel import col, false, select, update
 
+from app.counts import select_badge_count
 from app.errors import NotFoundError
 from app.notifications.events import NotificationReadEvent
 from app.notifications.kinds import get_target_type
 from app.notifications.models import Notification
-from app.notifications.schemas import MAX_UNREAD_COUNT, NotificationItem, NotificationTarget
+from app.notifications.schemas import NotificationItem, NotificationTarget
 from app.pagination import Page, PageOrder, fetch_page
 from app.runtime import Transaction
 from app.users.schemas import UserSummary
@@ -48,13 +49,8 @@ def list_notifications(
 
 
 def count_unread_notifications(transaction: Transaction, user_id: str) -> int:
-    unread_ids = (
-        select(Notification.id)
-        .where(Notification.user_id == user_id, IS_UNREAD)
-        .limit(MAX_UNREAD_COUNT)
-        .subquery()
-    )
-    return transaction.session.exec(select(func.count()).select_from(unread_ids)).one()
+    unread_count = select_badge_count(col(Notification.user_id) == user_id, IS_UNREAD)
+    return transaction.session.exec(select(unread_count)).one()
 
 
 def mark_notification_read(transaction: Transaction, user_id: str, notification_id: str) -> None:

@@ -2,12 +2,11 @@ from datetime import datetime
 
 from pydantic import Field
 
+from app.counts import MAX_BADGE_COUNT
 from app.notifications.kinds import NotificationKind, NotificationTargetType
 from app.notifications.models import DEVICE_TOKEN_MAX_LENGTH, DevicePlatform
 from app.schemas import ApiModel
 from app.users.schemas import UserSummary
-
-MAX_UNREAD_COUNT = 100
 
 
 class NotificationTarget(ApiModel):
@@ -27,7 +26,7 @@ class NotificationItem(ApiModel):
 
 
 class UnreadNotificationCount(ApiModel):
-    unread_count: int = Field(description=f"Counting stops at {MAX_UNREAD_COUNT}.")
+    unread_count: int = Field(description=f"Counting stops at {MAX_BADGE_COUNT}.")
 
 
 class DeviceTokenInput(ApiModel):

@@ -1,22 +1,18 @@
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Path, Query
+from fastapi import APIRouter, Depends, Path
 
-from app.auth.dependencies import BearerToken, CurrentAdmin, CurrentUser
-from app.bookings.router import BookingIdPath
-from app.dependencies import RuntimeDep, TransactionDep
-from app.pagination import Page
-from app.payments import polling, service, staff, views, webhook
+from app.auth.dependencies import BearerToken, CurrentUser
+from app.dependencies import BookingIdPath, RuntimeDep, TransactionDep
+from app.payments import admin_router, polling, service, views, webhook
 from app.payments.schemas import (
-    AdminPayment,
-    AdminPaymentQuery,
-    BankTransferInput,
     PaymentDetail,
     PaymentWebhookInput,
 )
 
 router = APIRouter(tags=["payments"])
+router.include_router(admin_router.router)
 
 PaymentIdPath = Annotated[str, Path(alias="paymentId")]
 
@@ -55,20 +51,3 @@ async def get_payment(
     token: BearerToken, runtime: RuntimeDep, payment_id: PaymentIdPath
 ) -> PaymentDetail:
     return await polling.poll_own_payment(runtime, token, payment_id)
-
-
-@router.get("/admin/payments")
-def search_payments(
-    admin: CurrentAdmin, transaction: TransactionDep, query: Annotated[AdminPaymentQuery, Query()]
-) -> Page[AdminPayment]:
-    return staff.search_payments(transaction, query)
-
-
-@router.post("/admin/payments/{paymentId}/confirm")
-def confirm_payment(
-    admin: CurrentAdmin,
-    transaction: TransactionDep,
-    payment_id: PaymentIdPath,
-    body: BankTransferInput,
-) -> AdminPayment:
-    return staff.confirm_payment(transaction, admin, payment_id, body)

@@ -37,7 +37,7 @@ def open_booking_payment(transaction: Transaction, learner: User, booking_id: st
 
     unpaid_lessons = [lesson for lesson in lessons if is_awaiting_payment(lesson)]
     due_satang = confirmation.sum_due_satang(unpaid_lessons)
-    payment = obtain_payment(transaction, learner, booking.request_id, due_satang, payments)
+    payment = get_or_create_payment(transaction, learner, booking.request_id, due_satang, payments)
     if due_satang == 0:
         payment.state = PaymentState.SUCCEEDED
         pay_lessons(transaction, unpaid_lessons)
@@ -55,7 +55,7 @@ def open_debt_payment(transaction: Transaction, user: User) -> Payment:
     if debt_satang == 0:
         raise NothingDueError(f"user_id={user.id} has no debt")
     payments = list_payments(transaction, user.id, request_id=None)
-    return obtain_payment(transaction, user, None, debt_satang, payments)
+    return get_or_create_payment(transaction, user, None, debt_satang, payments)
 
 
 def pay_lessons(transaction: Transaction, lessons: list[Booking]) -> None:
@@ -89,7 +89,7 @@ def get_succeeded_payment(booking: Booking, payments: Sequence[Payment]) -> Paym
     raise NothingDueError(f"booking_id={booking.id} with status={booking.status} awaits no QR")
 
 
-def obtain_payment(
+def get_or_create_payment(
     transaction: Transaction,
     payer: User,
     request_id: str | None,

@@ -4,6 +4,8 @@ from pydantic import Field
 
 from app.schemas import ApiModel
 
+FRAME_ID_MAX_LENGTH = 64
+
 
 class ServerEvent(ApiModel):
     """A frame from the server to the app."""
@@ -13,5 +15,7 @@ class ClientFrame(ApiModel):
     """A frame from the app to the server."""
 
     frame_id: str | None = Field(
-        default=None, max_length=64, description="Echoed in the error event for this frame."
+        default=None,
+        max_length=FRAME_ID_MAX_LENGTH,
+        description="Echoed in the error event for this frame.",
     )

@@ -23,9 +23,8 @@ from app.reports.models import (
 )
 from app.reports.schemas import ReportResolutionInput
 from app.reports.service import get_report, list_open_reports_on
-from app.reports.targets import get_review
 from app.reviews.models import Review
-from app.reviews.service import hide_review
+from app.reviews.service import get_review, hide_review
 from app.runtime import Transaction
 from app.users.models import User
 from app.users.service import lock_users
@@ -135,7 +134,7 @@ def hide_review_and_close_reports(
     lock_content_parties(transaction, admin, review.id, [review.learner_id, review.teacher_id])
     transaction.session.refresh(review)
     if review.hidden_at is None:
-        hide_review(transaction, review.id)
+        hide_review(transaction, review)
         record_staff_action(
             transaction,
             admin,

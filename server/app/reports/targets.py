@@ -9,7 +9,7 @@ from app.bookings.models import Booking
 from app.chat.models import ConversationMember, Message
 from app.errors import NotFoundError
 from app.reports.models import ReportTargetKind
-from app.reviews.models import Review
+from app.reviews.service import get_review
 from app.runtime import Transaction
 from app.users.models import User
 from app.users.service import get_user, lock_users
@@ -53,10 +53,3 @@ def get_own_message(transaction: Transaction, user: User, message_id: str) -> Me
     if message is None:
         raise NotFoundError(f"{message_id=} is not in a conversation of the caller")
     return message
-
-
-def get_review(transaction: Transaction, review_id: str) -> Review:
-    review = transaction.session.get(Review, review_id)
-    if review is None:
-        raise NotFoundError(f"{review_id=} does not exist")
-    return review

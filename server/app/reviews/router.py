@@ -1,12 +1,11 @@
 from fastapi import APIRouter
 
 from app.auth.dependencies import CurrentUser
-from app.bookings.router import BookingIdPath
-from app.dependencies import TransactionDep
+from app.dependencies import BookingIdPath, TransactionDep
 from app.pagination import CursorQuery, Page
 from app.reviews import service
 from app.reviews.schemas import BookingReview, ReviewInput, TeacherReview
-from app.teachers.visibility import VisibleTeacher
+from app.teachers.dependencies import VisibleTeacher
 
 router = APIRouter(tags=["reviews"])
 

@@ -3,10 +3,10 @@ from decimal import ROUND_HALF_UP, Decimal
 from sqlmodel import col, select
 
 from app.bookings.locking import lock_request
-from app.bookings.models import Booking, BookingStatus
-from app.bookings.queries import get_own_booking
+from app.bookings.models import Booking, BookingStatus, Party
+from app.bookings.queries import ensure_party, get_own_booking
 from app.bookings.rules import is_review_editable
-from app.errors import ForbiddenError, NotFoundError
+from app.errors import NotFoundError
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
 from app.pagination import Page, PageOrder, fetch_page
@@ -20,7 +20,7 @@ from app.reviews.schemas import ReviewContent, ReviewInput, TeacherReview
 from app.runtime import Transaction
 from app.teachers.models import TeacherProfile
 from app.users.models import User
-from app.users.service import load_user_summaries, lock_users
+from app.users.service import load_user_summaries
 
 RATING_PRECISION = Decimal("0.01")
 NEWEST_FIRST = PageOrder(col(Review.created_at), col(Review.id), descending=True)
@@ -28,9 +28,15 @@ NEWEST_FIRST = PageOrder(col(Review.created_at), col(Review.id), descending=True
 
 def get_learner_booking(transaction: Transaction, user: User, booking_id: str) -> Booking:
     booking = get_own_booking(transaction, user, booking_id)
-    if user.id != booking.learner_id:
-        raise ForbiddenError(f"the caller is not the learner of booking_id={booking.id}")
+    ensure_party(booking, user, Party.LEARNER)
     return booking
+
+
+def get_review(transaction: Transaction, review_id: str) -> Review:
+    review = transaction.session.get(Review, review_id)
+    if review is None:
+        raise NotFoundError(f"{review_id=} does not exist")
+    return review
 
 
 def find_review(transaction: Transaction, booking: Booking) -> Review | None:
@@ -93,17 +99,10 @@ def edit_review(transaction: Transaction, review: Review, review_input: ReviewIn
     return review
 
 
-def hide_review(transaction: Transaction, review_id: str) -> Review:
-    """Remove the review from the teacher's list and rating. Idempotent."""
-    review = transaction.session.get(Review, review_id)
-    if review is None:
-        raise NotFoundError(f"review_id={review_id!r} does not exist")
-    lock_users(transaction, review.learner_id, review.teacher_id)
-    transaction.session.refresh(review)
-    if review.hidden_at is None:
-        review.hidden_at = transaction.now
-        adjust_rating(transaction, review.teacher_id, sum_delta=-review.stars, count_delta=-1)
-    return review
+def hide_review(transaction: Transaction, review: Review) -> None:
+    """Remove a visible review from the list and rating of a teacher whom the caller has locked."""
+    review.hidden_at = transaction.now
+    adjust_rating(transaction, review.teacher_id, sum_delta=-review.stars, count_delta=-1)
 
 
 def calculate_rating_avg(rating_sum: int, rating_count: int) -> Decimal:

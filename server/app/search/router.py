@@ -15,7 +15,7 @@ from app.search.schemas import (
     TeacherListItem,
     TeacherSearchQuery,
 )
-from app.teachers.visibility import VisibleTeacher
+from app.teachers.dependencies import VisibleTeacher
 
 router = APIRouter(tags=["search"])
 

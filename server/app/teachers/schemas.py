@@ -15,8 +15,13 @@ MIN_PRICE_PER_HOUR_SATANG = 5_000
 MAX_PRICE_PER_HOUR_SATANG = 2_000_000
 MAX_HISTORY_ENTRIES = 20
 HISTORY_TEXT_MAX_LENGTH = 120
+MIN_HISTORY_YEAR = 1940
+# Low enough to refuse a Buddhist year.
+MAX_HISTORY_YEAR = 2100
 
-HistoryYear = Annotated[int, Field(ge=1940, le=2100, description="A Gregorian year.")]
+HistoryYear = Annotated[
+    int, Field(ge=MIN_HISTORY_YEAR, le=MAX_HISTORY_YEAR, description="A Gregorian year.")
+]
 Caption = Annotated[str, Field(max_length=CAPTION_MAX_LENGTH)]
 
 

@@ -12,6 +12,8 @@ from app.database import (
 )
 from app.languages import Language
 
+PHONE_MAX_LENGTH = 16
+EMAIL_MAX_LENGTH = 254
 NAME_MAX_LENGTH = 80
 # This collation ignores letter case but not Thai tone marks, so the index serves a name search.
 NAME_COLUMN_TYPE = String(NAME_MAX_LENGTH, collation="utf8mb4_general_ci")
@@ -30,8 +32,8 @@ class User(Entity, table=True):
     role: Role = Field(default=Role.LEARNER, sa_type=create_enum_type(Role))
     # Empty until the user finishes sign-up, and again after account deletion.
     name: str = Field(default="", sa_type=NAME_COLUMN_TYPE, index=True)
-    phone: str | None = Field(default=None, max_length=16, unique=True)
-    email: str | None = Field(default=None, max_length=254, unique=True)
+    phone: str | None = Field(default=None, max_length=PHONE_MAX_LENGTH, unique=True)
+    email: str | None = Field(default=None, max_length=EMAIL_MAX_LENGTH, unique=True)
     language: Language = Field(sa_type=create_enum_type(Language))
     avatar_url: str | None = None
     created_at: TimestampColumn

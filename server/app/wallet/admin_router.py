@@ -5,7 +5,7 @@ from fastapi import APIRouter, Path
 
 from app.audit.schemas import ReasonInput
 from app.auth.dependencies import CurrentAdmin
-from app.dependencies import IdempotencyKeyHeader, TransactionDep
+from app.dependencies import IdempotencyKeyHeader, TransactionDep, UserIdPath
 from app.pagination import CursorQuery, Page
 from app.wallet import staff
 from app.wallet.reconciliation import reconcile_ledger
@@ -62,7 +62,7 @@ def reject_withdrawal(
 def pay_out_suspended_account(
     admin: CurrentAdmin,
     transaction: TransactionDep,
-    user_id: Annotated[str, Path(alias="userId")],
+    user_id: UserIdPath,
     body: WithdrawalInput,
     idempotency_key: IdempotencyKeyHeader,
 ) -> WithdrawalSummary:

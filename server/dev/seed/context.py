@@ -9,7 +9,7 @@ from app.media.models import MediaFile, MediaPurpose
 from app.runtime import Transaction
 from app.teachers.models import Subject, TeacherProfile, TeacherSubject
 from app.users.models import User
-from dev.media_import import import_file
+from dev.seed.files import import_file
 
 ASSET_DIRECTORY = Path(__file__).parent.parent / "assets"
 

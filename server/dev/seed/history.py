@@ -14,7 +14,7 @@ from app.database import generate_id
 from app.geo import calculate_distance_km
 from app.ledger.models import ReceivedTransfer
 from app.payments.models import PaymentState
-from app.payments.service import obtain_payment
+from app.payments.service import get_or_create_payment
 from app.reviews.schemas import ReviewInput
 from app.reviews.service import create_review
 from app.teachers.models import Subject
@@ -129,7 +129,7 @@ def record_payment(context: SeedContext, booking: Booking) -> None:
     transaction = context.transaction
     context.set_time(get_status_time(booking, BookingStatus.PAID))
     learner = get_user(transaction, booking.learner_id)
-    payment = obtain_payment(
+    payment = get_or_create_payment(
         transaction, learner, booking.request_id, booking.total_satang, earlier_payments=[]
     )
     payment.state = PaymentState.SUCCEEDED

@@ -5,6 +5,7 @@ from datetime import timedelta
 from app.applications.models import DocumentKind
 from app.applications.schemas import ApplicationDocumentInput, TeacherApplicationInput
 from app.applications.service import submit_application
+from app.currency import SATANG_PER_BAHT
 from app.geo import GeoPoint
 from app.languages import Language
 from app.media.models import MediaPurpose
@@ -21,8 +22,6 @@ from app.users.models import Role
 from dev.data_files import Record, load_records
 from dev.seed.context import SeedContext
 from dev.seed.users import UserRecord, create_user
-
-SATANG_PER_BAHT = 100
 
 
 class PositionRecord(Record):

@@ -299,7 +299,6 @@ def upgrade() -> None:
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("reviewed_at", mysql.DATETIME(fsp=6), nullable=True),
-        sa.Column("has_note", sa.Boolean(), nullable=False),
         sa.Column("has_open_report", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["learner_id"], ["users.id"], name=op.f("fk_bookings_learner_id")),
         sa.ForeignKeyConstraint(["teacher_id"], ["users.id"], name=op.f("fk_bookings_teacher_id")),

@@ -27,7 +27,7 @@ def test_qr_acceptance_starts_the_payment_deadline(client, learner, teacher):
 def test_cash_acceptance_confirms_without_a_deadline(client, learner, teacher):
     booking = create_accepted_booking(client, learner, teacher, paymentMethod="cash")
 
-    assert (booking["isConfirmed"], booking["expiresAt"]) == (True, None)
+    assert (booking["nextStatus"], booking["expiresAt"]) == ("travelling", None)
 
 
 def test_qr_booking_with_nothing_due_is_paid_on_acceptance(client, learner, teacher):

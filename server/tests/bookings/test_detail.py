@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import pytest
+
 from tests.bookings.helpers import (
     advance_booking_to,
     create_accepted_booking,
@@ -8,7 +10,6 @@ from tests.bookings.helpers import (
     create_paid_booking,
     format_instant,
     get_booking,
-    pay_booking,
     propose_reschedule,
 )
 from tests.helpers import read_error
@@ -40,15 +41,20 @@ def test_timeline_lists_the_past_and_remaining_steps(client, learner, teacher):
     assert booking["remainingStatuses"] == ["travelling", "arrived", "teaching", "completed"]
 
 
-def test_teacher_sees_the_address_only_while_the_booking_is_confirmed(client, learner, teacher):
-    booking = create_accepted_booking(client, learner, teacher)
-    assert get_address(client, teacher, booking) == (None, None, None)
+@pytest.mark.parametrize(
+    ("create_lesson", "expected_address"),
+    [
+        (create_accepted_booking, (None, None, None)),
+        (create_paid_booking, ("Tower B, floor 12", 13.745, 100.535)),
+        (create_completed_booking, (None, None, None)),
+    ],
+)
+def test_teacher_sees_the_address_only_while_the_booking_is_confirmed(
+    client, learner, teacher, create_lesson, expected_address
+):
+    booking = create_lesson(client, learner, teacher)
 
-    pay_booking(client, learner, booking)
-    assert get_address(client, teacher, booking) == ("Tower B, floor 12", 13.745, 100.535)
-
-    advance_booking_to(client, teacher, booking, "completed")
-    assert get_address(client, teacher, booking) == (None, None, None)
+    assert get_address(client, teacher, booking) == expected_address
 
 
 def test_only_the_learner_sees_the_address_label(client, learner, teacher):
@@ -124,16 +130,13 @@ def test_actions_during_the_lesson(client, learner, teacher):
     }
 
 
-def test_review_action_becomes_edit_review_for_seven_days(client, clock, learner, teacher):
+def test_actions_seven_days_after_the_review(client, clock, learner, teacher):
     booking = create_completed_booking(client, learner, teacher)
-    review = {"stars": 5, "text": ""}
-    client.put(f"/bookings/{booking['id']}/review", json=review, headers=learner.headers)
-    other_actions = {"book_again", "chat", "call", "report_problem"}
-    assert get_actions(client, learner, booking) == other_actions | {"edit_review"}
+    client.put(f"/bookings/{booking['id']}/review", json={"stars": 5}, headers=learner.headers)
 
     clock.advance_time(timedelta(days=7))
 
-    assert get_actions(client, learner, booking) == other_actions
+    assert get_actions(client, learner, booking) == {"book_again", "chat", "call", "report_problem"}
 
 
 def test_block_leaves_only_cancellation(client, learner, teacher):

@@ -86,9 +86,14 @@ def test_reversal_reduces_the_day_that_was_credited(client, clock, admin, learne
     assert select_rows(client, select(DailyEarning.amount_satang)) == [0]
 
 
-def test_completed_lesson_count_follows_the_outcome(client, admin, learner, teacher):
-    booking = create_completed_booking(client, learner, teacher)
+def test_completed_lesson_is_counted(client, learner, teacher):
+    create_completed_booking(client, learner, teacher)
+
     assert get_completed_lesson_count(client) == 1
+
+
+def test_reversed_completion_is_not_counted(client, admin, learner, teacher):
+    booking = create_completed_booking(client, learner, teacher)
 
     resolve_booking(client, admin, booking, "teacher_cancellation")
 

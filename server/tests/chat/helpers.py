@@ -26,11 +26,11 @@ def get_message_page(client, user, conversation_id, **params):
     return read_json(client.get(path, params=params, headers=user.headers))
 
 
-def list_message_pages(client, user, conversation_id, **params):
+def list_message_pages(client, user, conversation_id):
     """Follow `nextCursor` to the end, and return the items of each page."""
-    pages = [get_message_page(client, user, conversation_id, **params)]
+    pages = [get_message_page(client, user, conversation_id)]
     while cursor := pages[-1]["nextCursor"]:
-        pages.append(get_message_page(client, user, conversation_id, cursor=cursor, **params))
+        pages.append(get_message_page(client, user, conversation_id, cursor=cursor))
     return [page["items"] for page in pages]
 
 

@@ -82,15 +82,15 @@ def test_detail_gives_the_other_user_and_their_language(client, learner):
     }
 
 
-def test_detail_tells_who_has_blocked_whom(client, learner, teacher, conversation_id):
+def test_detail_names_the_block_only_to_the_blocker(client, learner, teacher, conversation_id):
     block_user(client, learner, teacher)
 
     details = [get_conversation(client, user, conversation_id) for user in (learner, teacher)]
 
-    assert [
-        (detail["isBlockedByMe"], detail["isBlockedByOther"], detail["canSend"])
-        for detail in details
-    ] == [(True, False, False), (False, True, False)]
+    assert [(detail["isBlockedByMe"], detail["canSend"]) for detail in details] == [
+        (True, False),
+        (False, False),
+    ]
 
 
 def test_conversation_without_messages_is_not_listed(client, teacher, conversation_id):

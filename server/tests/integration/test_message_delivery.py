@@ -40,10 +40,9 @@ class SimulatedApp:
             self.connection.socket.shutdown(socket.SHUT_RDWR)
 
     def catch_up(self, api):
-        pages = list_message_pages(
-            api, self.user, self.conversation_id, afterSequence=len(self.thread)
-        )
-        self.thread += reversed([message for page in pages for message in page])
+        pages = list_message_pages(api, self.user, self.conversation_id)
+        messages = [message for page in reversed(pages) for message in reversed(page)]
+        self.thread += messages[len(self.thread) :]
 
     def send_messages(self, message_count):
         for text in self.outbox[:message_count]:

@@ -146,7 +146,7 @@ class MoneyMachine(RuleBasedStateMachine):
 
     def accept_request(self, learner, teacher, booking, stage):
         response = bookings.accept_booking(self.client, teacher, booking)
-        if self.record_outcome("accept", response) and not response.json()["isConfirmed"]:
+        if self.record_outcome("accept", response) and response.json()["nextStatus"] is None:
             payment = self.open_payment("open_qr", learner, booking)
             if stage == "confirmed":
                 self.send_transfer(payment)

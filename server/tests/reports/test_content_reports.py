@@ -16,6 +16,7 @@ from tests.reports.helpers import (
     post_report,
     resolve_report,
 )
+from tests.reviews.helpers import hide_review
 
 
 @pytest.fixture
@@ -31,11 +32,6 @@ def review(client, learner, booking):
 def save_review(client, learner, booking, text):
     path = f"/bookings/{booking['id']}/review"
     return read_json(client.put(path, json={"stars": 1, "text": text}, headers=learner.headers))
-
-
-def hide_review(client, admin, review):
-    path = f"/admin/reviews/{review['id']}/hide"
-    return client.post(path, json={"reason": "Abusive."}, headers=admin.headers)
 
 
 def list_reviews(client, teacher):

@@ -22,3 +22,8 @@ def get_rating(client, teacher):
     """Return the average and the count that the teacher's profile shows."""
     profile = read_json(get_teacher(client, teacher, teacher))
     return profile["ratingAvg"], profile["ratingCount"]
+
+
+def hide_review(client, admin, review):
+    path = f"/admin/reviews/{review['id']}/hide"
+    return client.post(path, json={"reason": "Abusive."}, headers=admin.headers)

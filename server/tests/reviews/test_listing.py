@@ -1,7 +1,6 @@
-from app.reviews.service import hide_review
 from tests.factories import create_teacher
-from tests.helpers import START_TIME, read_error, read_json, run_transaction
-from tests.reviews.helpers import create_review, get_teacher_reviews
+from tests.helpers import START_TIME, read_error, read_json
+from tests.reviews.helpers import create_review, get_teacher_reviews, hide_review
 from tests.search.helpers import update_user
 
 
@@ -42,11 +41,11 @@ def test_reviews_of_other_teachers_are_not_listed(client, learner, teacher):
     assert list_review_texts(client, learner, teacher) == []
 
 
-def test_hidden_review_is_not_listed(client, learner, teacher):
+def test_hidden_review_is_not_listed(client, admin, learner, teacher):
     create_review(client, learner, teacher, text="Visible")
     review = create_review(client, learner, teacher, text="Hidden")
 
-    run_transaction(client, hide_review, review["id"])
+    hide_review(client, admin, review)
 
     assert list_review_texts(client, learner, teacher) == ["Visible"]
 

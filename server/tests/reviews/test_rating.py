@@ -3,10 +3,10 @@ from functools import partial
 
 import pytest
 
-from app.reviews.service import calculate_rating_avg, hide_review
+from app.reviews.service import calculate_rating_avg
 from tests.factories import create_user
-from tests.helpers import run_in_parallel, run_transaction
-from tests.reviews.helpers import create_review, get_rating, put_review
+from tests.helpers import run_in_parallel
+from tests.reviews.helpers import create_review, get_rating, hide_review, put_review
 from tests.slots.helpers import insert_booking
 
 
@@ -29,11 +29,11 @@ def test_parallel_reviews_of_one_teacher_are_all_counted(client, teacher):
     assert get_rating(client, teacher) == (3.33, 6)
 
 
-def test_hiding_a_review_twice_removes_it_from_the_rating_once(client, learner, teacher):
+def test_hiding_a_review_twice_removes_it_from_the_rating_once(client, admin, learner, teacher):
     create_review(client, learner, teacher, stars=5)
     review = create_review(client, learner, teacher, stars=1)
 
-    run_transaction(client, hide_review, review["id"])
-    run_transaction(client, hide_review, review["id"])
+    hide_review(client, admin, review)
+    hide_review(client, admin, review)
 
     assert get_rating(client, teacher) == (5, 1)

@@ -3,9 +3,8 @@ from functools import partial
 
 import pytest
 
-from app.reviews.service import hide_review
-from tests.helpers import START_TIME, read_error, read_json, run_in_parallel, run_transaction
-from tests.reviews.helpers import create_review, get_rating, put_review
+from tests.helpers import START_TIME, read_error, read_json, run_in_parallel
+from tests.reviews.helpers import create_review, get_rating, hide_review, put_review
 from tests.slots.helpers import insert_booking
 
 
@@ -72,9 +71,9 @@ def test_edit_period_ends_seven_days_after_the_first_save(client, clock, learner
     assert read_error(response) == (409, "review_edit_period_ended")
 
 
-def test_hidden_review_cannot_be_edited(client, learner, booking_id):
+def test_hidden_review_cannot_be_edited(client, admin, learner, booking_id):
     review = read_json(put_review(client, learner, booking_id))
-    run_transaction(client, hide_review, review["id"])
+    hide_review(client, admin, review)
 
     assert read_error(put_review(client, learner, booking_id)) == (409, "review_hidden")
 

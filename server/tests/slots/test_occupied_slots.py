@@ -2,7 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from app.bookings.slots import SlotTakenError, ensure_slot_free
+from app.bookings.errors import SlotTakenError
+from app.bookings.slots import ensure_slot_free
 from tests.availability.helpers import MONDAY, build_blocked_day, build_rule, put_availability
 from tests.factories import ALL_HOURS, create_teacher
 from tests.helpers import START_TIME, parse_bangkok_time, read_error, run_transaction
