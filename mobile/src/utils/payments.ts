@@ -1,5 +1,4 @@
-import { type ErrorCode, getErrorCode } from '@/api/errors';
-import type { PaymentDetail } from '@/api/generated';
+import type { ErrorResponse, PaymentDetail } from '@/api/generated';
 import type { ArtworkName } from '@/constants/artwork';
 
 /** Each way in which a payment ends, and what the payer can do next. */
@@ -17,16 +16,17 @@ export const PAYMENT_OUTCOMES = {
 
 export type PaymentOutcome = keyof typeof PAYMENT_OUTCOMES;
 
-const OUTCOMES_BY_ERROR_CODE: Partial<Record<ErrorCode, PaymentOutcome>> = {
+const OUTCOMES_BY_ERROR_CODE: Partial<Record<ErrorResponse['code'], PaymentOutcome>> = {
   booking_expired: 'bookingExpired',
   nothing_due: 'nothingDue',
   slot_taken: 'slotTaken',
 };
 
-/** Returns undefined unless `error` is the server's refusal to open a payment. */
-export function getRefusalOutcome(error: Error | null): PaymentOutcome | undefined {
-  const code = getErrorCode(error);
-  return code && OUTCOMES_BY_ERROR_CODE[code];
+/** Returns undefined unless `errorCode` is the server's refusal to open a payment. */
+export function getRefusalOutcome(
+  errorCode: ErrorResponse['code'] | undefined,
+): PaymentOutcome | undefined {
+  return errorCode && OUTCOMES_BY_ERROR_CODE[errorCode];
 }
 
 /** Returns undefined while the payment is pending. */

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorCode } from '@/api/errors';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { ErrorNotice } from '@/components/ui/Notice';
@@ -27,7 +28,7 @@ export function PaymentFlow({
 }: PaymentFlowProps): ReactElement {
   const { t } = useTranslation();
   const { payment, openPayment, isOpening, openError } = usePayment(requestPayment);
-  const refusalOutcome = getRefusalOutcome(openError);
+  const refusalOutcome = getRefusalOutcome(getErrorCode(openError));
   const outcome = refusalOutcome ?? (payment && getPaymentOutcome(payment));
 
   if (!outcome) {
