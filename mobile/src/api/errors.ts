@@ -1,4 +1,5 @@
 import { HttpStatusCode, isAxiosError, isCancel } from 'axios';
+import type { TFunction } from 'i18next';
 
 import { i18n } from '@/locales/i18n';
 import { showSnackbar } from '@/store/snackbar';
@@ -26,15 +27,16 @@ export function getErrorCode(error: unknown): ErrorCode | undefined {
   );
 }
 
-export function translateErrorCode(code: ErrorCode): string {
+export function translateErrorCode(code: ErrorCode, t: TFunction = i18n.t): string {
   // A newer server may send a code that this release does not know.
-  return i18n.t(`errors.${code}`, { defaultValue: i18n.t('common.error.unknown') });
+  return t(`errors.${code}`, { defaultValue: t('common.error.unknown') });
 }
 
-export function getErrorMessage(error: unknown): string {
-  if (isNetworkError(error)) return i18n.t('common.offline.error');
+/** A component passes its own `t`, so that the message follows a change of language. */
+export function getErrorMessage(error: unknown, t: TFunction = i18n.t): string {
+  if (isNetworkError(error)) return t('common.offline.error');
   const code = getErrorCode(error);
-  return code ? translateErrorCode(code) : i18n.t('common.error.unknown');
+  return code ? translateErrorCode(code, t) : t('common.error.unknown');
 }
 
 /** Tells the user that an action failed. An error from outside the API is also logged. */

@@ -12,8 +12,8 @@ import {
 import { PERSISTED_QUERY } from '@/api/queryClient';
 import { getSearchOrigin } from '@/store/searchArea';
 import { showSnackbar } from '@/store/snackbar';
-import { getDisplayName } from '@/utils/text';
 
+import { useFormatters } from './useFormatters';
 import { type PagedData, type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { TEACHER_KEYS } from './useTeachers';
 
@@ -62,6 +62,7 @@ function cacheFavourite(queryClient: QueryClient, teacher: TeacherListItem): voi
 /** Returns the function that toggles a heart on every screen at once. A removal offers Undo. */
 export function useToggleFavourite(): (teacher: TeacherListItem) => void {
   const { t } = useTranslation();
+  const { getDisplayName } = useFormatters();
   const queryClient = useQueryClient();
   const { mutate: saveFavourite } = useMutation({
     mutationKey: MUTATION_KEY,

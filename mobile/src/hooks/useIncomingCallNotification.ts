@@ -5,11 +5,13 @@ import { AppState } from 'react-native';
 import { getAdapters } from '@/adapters/registry';
 import type { CallState } from '@/store/calls/callState';
 import { INCOMING_CALL_TAG } from '@/utils/notifications';
-import { getDisplayName } from '@/utils/text';
+
+import { useFormatters } from './useFormatters';
 
 /** Shows who is calling while the phone rings with the app in the background. */
 export function useIncomingCallNotification(call: CallState): void {
   const { t } = useTranslation();
+  const { getDisplayName } = useFormatters();
   const isRinging = call.phase === 'incoming' && call.endReason === null;
   const title = getDisplayName(call.otherUser);
   const body = t(`call.incoming.${call.kind}`);

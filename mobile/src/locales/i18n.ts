@@ -6,7 +6,8 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import type { Language } from '@/api/generated';
-import { getLanguageDirection, LANGUAGES } from '@/constants/languages';
+import { LANGUAGES } from '@/constants/languages';
+import { isolateText } from '@/utils/textDirection';
 
 import { TRANSLATIONS } from './translations';
 
@@ -15,9 +16,6 @@ declare module 'i18next' {
     resources: { translation: typeof TRANSLATIONS.en };
   }
 }
-
-const FIRST_STRONG_ISOLATE = '\u2068';
-const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 export const i18n = createInstance();
 
@@ -30,12 +28,6 @@ export function getDeviceLanguage(): Language {
   return 'en';
 }
 
-/** Keeps the order of a name, amount, time or phone number inside right-to-left text. */
-export function isolateText(text: string): string {
-  if (getLanguageDirection(i18n.language) === 'ltr') return text;
-  return `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
-}
-
 void i18n.use(initReactI18next).init({
   lng: getDeviceLanguage(),
   fallbackLng: 'en',
@@ -43,5 +35,5 @@ void i18n.use(initReactI18next).init({
     Object.entries(TRANSLATIONS).map(([language, translation]) => [language, { translation }]),
   ),
   // React Native renders no HTML, so the escape hook isolates each interpolated value instead.
-  interpolation: { escape: isolateText },
+  interpolation: { escape: (value) => isolateText(value, i18n.language) },
 });

@@ -12,7 +12,7 @@ import dayjs from 'dayjs';
 import buddhistEra from 'dayjs/plugin/buddhistEra';
 
 import type { Language } from '@/api/generated';
-import { i18n, isolateText } from '@/locales/i18n';
+import { i18n } from '@/locales/i18n';
 import type { TRANSLATIONS } from '@/locales/translations';
 
 import {
@@ -23,6 +23,9 @@ import {
   type Instant,
   parseCalendarDate,
 } from './dates';
+import { formatYear } from './teachingHistory';
+import { isolateText } from './textDirection';
+import { formatMinuteOfDay, type TimeWindow } from './timeWindows';
 
 dayjs.extend(buddhistEra);
 
@@ -44,6 +47,10 @@ export interface DateFormatters {
   formatDateTime: (instant: Instant) => string;
   /** "16:00" for today, and otherwise "12 Jan, 16:00". */
   formatTimestamp: (instant: Instant, now: Instant) => string;
+  /** "10:00–14:00" */
+  formatWindow: (window: TimeWindow) => string;
+  /** "2027", or "2570" in Thai. */
+  formatYear: (year: number) => string;
 }
 
 export function createDateFormatters(language: Language): DateFormatters {
@@ -76,7 +83,7 @@ export function createDateFormatters(language: Language): DateFormatters {
   function formatTimeRange(startAt: Instant, durationMin: number): string {
     const start = getBangkokWallTime(startAt);
     const end = start.add(durationMin, 'minute');
-    return isolateText(`${start.format(TIME_FORMAT)}–${end.format(TIME_FORMAT)}`);
+    return isolateText(`${start.format(TIME_FORMAT)}–${end.format(TIME_FORMAT)}`, language);
   }
 
   function formatDateTime(instant: Instant): string {
@@ -98,5 +105,8 @@ export function createDateFormatters(language: Language): DateFormatters {
     formatTimeRange,
     formatDateTime,
     formatTimestamp,
+    formatWindow: ({ startMin, endMin }) =>
+      isolateText(`${formatMinuteOfDay(startMin)}–${formatMinuteOfDay(endMin)}`, language),
+    formatYear: (year) => formatYear(year, language),
   };
 }

@@ -1,7 +1,7 @@
 import type { Language, Subject } from '@/api/generated';
 import { i18n } from '@/locales/i18n';
 
-import { getFirstName } from './text';
+import { createTextFormatters } from './textFormatters';
 
 export interface LessonFormatters {
   /** "Piano with Ploy" */
@@ -10,6 +10,7 @@ export interface LessonFormatters {
 
 export function createLessonFormatters(language: Language): LessonFormatters {
   const t = i18n.getFixedT(language);
+  const { getFirstName } = createTextFormatters(language);
   return {
     formatLessonTitle: (subject, otherUser) =>
       t('booking.lessonWith', {

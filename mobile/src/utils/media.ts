@@ -31,10 +31,3 @@ export function findLimitError(file: LocalFile): string | undefined {
   }
   return undefined;
 }
-
-/** Returns what a screen reader says for `item`: "Video: Spring recital". */
-export function getItemLabel({ media, caption }: GalleryItem): string {
-  const kind = i18n.t(`media.kinds.${media.kind}`);
-  const name = caption || media.fileName;
-  return name ? i18n.t('media.itemLabel', { kind, name }) : kind;
-}

@@ -1,8 +1,9 @@
 import type { Language } from '@/api/generated';
-import { i18n, isolateText } from '@/locales/i18n';
+import { i18n } from '@/locales/i18n';
 
 import { SATANG_PER_BAHT } from './amounts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './dates';
+import { isolateText } from './textDirection';
 
 const SECONDS_PER_MINUTE = 60;
 
@@ -49,7 +50,10 @@ export function createNumberFormatters(language: Language): NumberFormatters {
     positiveSign = '',
   ): string {
     const sign = amountSatang < 0 ? '−' : positiveSign;
-    return isolateText(`${sign}฿${numberFormat.format(Math.abs(amountSatang) / SATANG_PER_BAHT)}`);
+    return isolateText(
+      `${sign}฿${numberFormat.format(Math.abs(amountSatang) / SATANG_PER_BAHT)}`,
+      language,
+    );
   }
 
   function formatTimeSpan(spanMs: number): string {

@@ -1,11 +1,7 @@
-import type { TFunction } from 'i18next';
-
-import type { TeachingHistoryEntry } from '@/api/generated';
+import type { Language } from '@/api/generated';
 import { MIN_HISTORY_YEAR } from '@/constants/teacherProfile';
-import { i18n } from '@/locales/i18n';
 
 import { normalizeDigits } from './digits';
-import { joinDetails } from './text';
 
 const BUDDHIST_ERA_OFFSET = 543;
 
@@ -16,21 +12,6 @@ export function parseYear(input: string, currentYear: number): number | null {
   return candidates.find((year) => year >= MIN_HISTORY_YEAR && year <= currentYear) ?? null;
 }
 
-export function formatYear(year: number): string {
-  return String(i18n.language === 'th' ? year + BUDDHIST_ERA_OFFSET : year);
-}
-
-/** Returns "Siam Music School · 2018–2022". */
-export function describeHistoryEntry(
-  { organization, startYear, endYear }: TeachingHistoryEntry,
-  t: TFunction,
-): string {
-  const start = formatYear(startYear);
-  if (endYear === null) {
-    return joinDetails(organization, t('application.history.since', { year: start }));
-  }
-  return joinDetails(
-    organization,
-    endYear === startYear ? start : `${start}–${formatYear(endYear)}`,
-  );
+export function formatYear(year: number, language: Language): string {
+  return String(language === 'th' ? year + BUDDHIST_ERA_OFFSET : year);
 }

@@ -1,5 +1,7 @@
-import type { Direction } from '@/constants/languages';
+import { type Direction, getLanguageDirection } from '@/constants/languages';
 
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
 const LETTER = /\p{Letter}/u;
 // The Unicode blocks from Hebrew to Arabic Extended, and their presentation forms.
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
@@ -9,4 +11,10 @@ export function detectTextDirection(text: string): Direction | null {
   const [firstLetter] = LETTER.exec(text) ?? [];
   if (firstLetter === undefined) return null;
   return RIGHT_TO_LEFT_LETTER.test(firstLetter) ? 'rtl' : 'ltr';
+}
+
+/** Keeps the order of a name, amount, time or phone number inside right-to-left text. */
+export function isolateText(text: string, language: string): string {
+  if (getLanguageDirection(language) === 'ltr') return text;
+  return `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
 }

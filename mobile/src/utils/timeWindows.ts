@@ -1,5 +1,3 @@
-import { isolateText } from '@/locales/i18n';
-
 /** Minutes after midnight in Bangkok. */
 export interface TimeWindow {
   startMin: number;
@@ -22,11 +20,6 @@ const SUGGESTED_DURATION_MIN = 2 * MINUTES_PER_HOUR;
 export function formatMinuteOfDay(minuteOfDay: number): string {
   const parts = [Math.floor(minuteOfDay / MINUTES_PER_HOUR), minuteOfDay % MINUTES_PER_HOUR];
   return parts.map((part) => String(part).padStart(2, '0')).join(':');
-}
-
-/** "10:00–14:00" */
-export function formatWindow({ startMin, endMin }: TimeWindow): string {
-  return isolateText(`${formatMinuteOfDay(startMin)}–${formatMinuteOfDay(endMin)}`);
 }
 
 export function isValidWindow({ startMin, endMin }: TimeWindow): boolean {

@@ -34,7 +34,7 @@ export function DeletionRefusal({ code }: { code: RefusalCode }): ReactElement {
   const mode = useAppMode();
   const supportContact = useSupportContact();
   const actions = ACTIONS_BY_REFUSAL[code];
-  const reason = translateErrorCode(code);
+  const reason = translateErrorCode(code, t);
   useAnnouncement(reason);
 
   function openBookings(): void {

@@ -10,10 +10,11 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { getDisplayName } from '@/utils/text';
+import { useFormatters } from '@/hooks/useFormatters';
 
 export function ProfileRow(): ReactElement {
   const { t } = useTranslation();
+  const { getDisplayName } = useFormatters();
   const navigation = useNavigation();
   const user = useCurrentUser();
   return (

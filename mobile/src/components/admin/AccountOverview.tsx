@@ -13,10 +13,8 @@ import { Text } from '@/components/ui/Text';
 import { AmountCard } from '@/components/wallet/AmountCard';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { isolateText } from '@/locales/i18n';
 import { getBangkokDate } from '@/utils/dates';
 import { formatIdentifier } from '@/utils/identifiers';
-import { getDisplayName, joinDetails } from '@/utils/text';
 
 import { StaffActionRow } from './StaffActionRow';
 
@@ -28,7 +26,7 @@ const RECENT_ACTION_COUNT = 3;
 
 function AccountHeading({ user }: AccountProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, getDisplayName, joinDetails } = useFormatters();
   return (
     <Row gap="md" style={styles.heading}>
       <Avatar user={user} size={64} />
@@ -114,6 +112,7 @@ function RecentActions({ user }: AccountProps): ReactElement | null {
 }
 
 export function AccountOverview({ user }: AccountProps): ReactElement {
+  const { isolateText } = useFormatters();
   return (
     <>
       <AccountHeading user={user} />

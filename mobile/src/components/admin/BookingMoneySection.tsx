@@ -7,11 +7,10 @@ import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { AmountRow } from '@/components/wallet/AmountRow';
 import { useFormatters } from '@/hooks/useFormatters';
-import { joinDetails } from '@/utils/text';
 
 export function BookingMoneySection({ booking }: { booking: StaffBookingDetail }): ReactElement {
   const { t } = useTranslation();
-  const { formatExactBaht } = useFormatters();
+  const { formatExactBaht, joinDetails } = useFormatters();
   const { summary, settlement } = booking;
   const lines = [
     { label: t('admin.booking.qrPaid'), amountSatang: booking.qrPaidSatang },

@@ -7,9 +7,9 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { Instant } from '@/utils/dates';
-import { getDisplayName } from '@/utils/text';
 
 import { WaitingBadge } from './WaitingBadge';
 
@@ -21,6 +21,7 @@ interface QueueRowProps {
 }
 
 export function QueueRow({ user, details, waitingSince, onPress }: QueueRowProps): ReactElement {
+  const { getDisplayName } = useFormatters();
   const styles = useStyles();
 
   return (

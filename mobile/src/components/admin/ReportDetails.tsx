@@ -8,14 +8,13 @@ import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { joinDetails } from '@/utils/text';
 
 import { ReportedContent } from './ReportedContent';
 import { UserRow } from './UserRow';
 
 export function ReportDetails({ report }: { report: StaffReportDetail }): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatDateTime, joinDetails } = useFormatters();
   const { reporter, reportedUser, booking, targetKind } = report;
 
   function getBookingRoleLabel(user: UserSummary): string | null {

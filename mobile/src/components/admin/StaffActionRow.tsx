@@ -9,7 +9,6 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING, type Tone, TONES } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles, useColors } from '@/hooks/useTheme';
-import { getDisplayName, joinDetails } from '@/utils/text';
 
 const ACTION_ICONS: Record<StaffActionKind, { name: IconName; tone: Tone }> = {
   approve_application: { name: 'school-outline', tone: 'success' },
@@ -26,7 +25,7 @@ const ACTION_ICONS: Record<StaffActionKind, { name: IconName; tone: Tone }> = {
 
 export function StaffActionRow({ action }: { action: StaffActionItem }): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatDateTime, getDisplayName, joinDetails } = useFormatters();
   const colors = useColors();
   const styles = useStyles();
   const { name, tone } = ACTION_ICONS[action.kind];

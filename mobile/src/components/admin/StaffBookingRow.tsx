@@ -12,13 +12,13 @@ import { Touchable } from '@/components/ui/Touchable';
 import { AmountRow } from '@/components/wallet/AmountRow';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
 import { useFormatters } from '@/hooks/useFormatters';
-import { getDisplayName, joinDetails } from '@/utils/text';
 
 /** Unlike `BookingRow`, it names both parties, because the viewer is neither. */
 export function StaffBookingRow({ booking }: { booking: BookingSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatBaht, formatDateTime, formatLessonTitle } = useFormatters();
+  const { formatBaht, formatDateTime, formatLessonTitle, getDisplayName, joinDetails } =
+    useFormatters();
   return (
     <Touchable onPress={() => navigation.navigate('AdminBooking', { bookingId: booking.id })}>
       <AmountRow

@@ -7,7 +7,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useRestoreUserMutation, useSuspendUserMutation } from '@/hooks/useAdminMutations';
-import { getDisplayName } from '@/utils/text';
+import { useFormatters } from '@/hooks/useFormatters';
 
 import { ReasonSheet } from './ReasonSheet';
 
@@ -29,6 +29,7 @@ function Consequence({ icon, text }: { icon: IconName; text: string }): ReactEle
 
 export function SuspendSheet({ user, onClose }: SuspensionSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { getDisplayName } = useFormatters();
   const suspendMutation = useSuspendUserMutation(user.id);
   const name = getDisplayName(user);
   return (
@@ -52,6 +53,7 @@ export function SuspendSheet({ user, onClose }: SuspensionSheetProps): ReactElem
 
 export function RestoreSheet({ user, onClose }: SuspensionSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { getDisplayName } = useFormatters();
   const restoreMutation = useRestoreUserMutation(user.id);
   const name = getDisplayName(user);
   return (

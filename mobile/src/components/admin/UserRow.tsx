@@ -4,13 +4,14 @@ import { type ReactElement } from 'react';
 import { type UserSummary } from '@/api/generated';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
-import { getDisplayName } from '@/utils/text';
+import { useFormatters } from '@/hooks/useFormatters';
 
 interface UserRowProps extends Pick<ListRowProps, 'subtitle' | 'trailing'> {
   user: UserSummary;
 }
 
 export function UserRow({ user, ...rowProps }: UserRowProps): ReactElement {
+  const { getDisplayName } = useFormatters();
   const navigation = useNavigation();
   return (
     <ListRow

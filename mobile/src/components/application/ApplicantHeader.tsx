@@ -7,7 +7,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
-import { getDisplayName, joinDetails } from '@/utils/text';
+import { useFormatters } from '@/hooks/useFormatters';
 
 export function ApplicantHeader({
   application,
@@ -15,6 +15,7 @@ export function ApplicantHeader({
   application: ApplicationReviewDetail;
 }): ReactElement {
   const { t } = useTranslation();
+  const { getDisplayName, joinDetails } = useFormatters();
   const navigation = useNavigation();
   const { applicant, submissionCount, lastRejectReason } = application;
   const attempt =

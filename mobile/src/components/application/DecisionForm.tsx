@@ -17,9 +17,9 @@ import {
   useApplicationDecisionMutation,
 } from '@/hooks/useApplicationReview';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFormatters } from '@/hooks/useFormatters';
 import { requestConfirmation } from '@/store/confirmation';
 import { showSnackbar } from '@/store/snackbar';
-import { getDisplayName } from '@/utils/text';
 
 interface DecisionFormProps extends PropsWithChildren {
   application: ApplicationReviewDetail;
@@ -28,6 +28,7 @@ interface DecisionFormProps extends PropsWithChildren {
 /** Shows the application in `children` above the reason field and the two decisions. */
 export function DecisionForm({ application, children }: DecisionFormProps): ReactElement {
   const { t } = useTranslation();
+  const { getDisplayName } = useFormatters();
   const navigation = useNavigation();
   const decisionMutation = useApplicationDecisionMutation(application);
   const { control, handleSubmit, formState } = useForm({ defaultValues: { reason: '' } });

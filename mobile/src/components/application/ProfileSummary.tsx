@@ -12,10 +12,8 @@ import { SUBJECT_ARTWORK } from '@/constants/subjects';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { isolateText } from '@/locales/i18n';
 import { listAcceptedPaymentMethods } from '@/utils/teacherForm';
 import { formatLanguages } from '@/utils/teachers';
-import { describeHistoryEntry } from '@/utils/teachingHistory';
 
 interface SummaryProps {
   profile: TeacherProfileInput;
@@ -25,6 +23,7 @@ interface SummaryProps {
 
 export function AboutSummary({ profile, action }: SummaryProps): ReactElement {
   const { t } = useTranslation();
+  const { describeHistoryEntry, isolateText } = useFormatters();
   const languages = formatLanguages(profile, t);
 
   return (
@@ -41,7 +40,7 @@ export function AboutSummary({ profile, action }: SummaryProps): ReactElement {
           key={index}
           icon="school-outline"
           title={entry.title}
-          subtitle={describeHistoryEntry(entry, t)}
+          subtitle={describeHistoryEntry(entry)}
         />
       ))}
     </>

@@ -15,8 +15,6 @@ import {
   listOverrides,
   type OverrideKind,
 } from '@/utils/dateOverrides';
-import { joinDetails } from '@/utils/text';
-import { formatWindow } from '@/utils/timeWindows';
 
 import { OverrideSheet } from './OverrideSheet';
 
@@ -34,7 +32,7 @@ const KIND_ICONS: Record<OverrideKind, IconName> = {
 function OverrideRow({ override, onPress }: OverrideRowProps): ReactElement {
   const { kind, firstDate, lastDate, window } = override;
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatWindow, joinDetails } = useFormatters();
   const dayCount = countDays(override);
   const rowProps = { icon: KIND_ICONS[kind], onPress };
 

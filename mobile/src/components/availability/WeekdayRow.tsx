@@ -11,7 +11,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useIsOffline } from '@/store/connectivity';
-import { appendWindow, formatWindow, type TimeWindow } from '@/utils/timeWindows';
+import { appendWindow, type TimeWindow } from '@/utils/timeWindows';
 import { getWeekdayDate } from '@/utils/weeklyHours';
 
 interface WeekdayRowProps {
@@ -24,7 +24,7 @@ interface WeekdayRowProps {
 
 export function WeekdayRow({ weekday, windows, onToggle, onEdit }: WeekdayRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatWindow } = useFormatters();
   const styles = useStyles();
   const isOffline = useIsOffline();
   const name = formatDate(getWeekdayDate(weekday), 'longWeekday');

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { toggleItem } from '@/utils/arrays';
-import { appendWindow, formatWindow, isValidWindow, type TimeWindow } from '@/utils/timeWindows';
+import { appendWindow, isValidWindow, type TimeWindow } from '@/utils/timeWindows';
 import { getWeekdayDate, WEEKDAYS } from '@/utils/weeklyHours';
 
 import { WindowFields } from './WindowFields';
@@ -31,7 +31,7 @@ interface WeekdaySheetProps {
 
 export function WeekdaySheet({ initialHours, onSave, onClose }: WeekdaySheetProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatWindow } = useFormatters();
   const [windows, setWindows] = useState(initialHours.windows);
   const [targetWeekdays, setTargetWeekdays] = useState<number[]>([]);
   const otherWeekdays = WEEKDAYS.filter((weekday) => weekday !== initialHours.weekday);

@@ -8,7 +8,6 @@ import { Footer } from '@/components/ui/Footer';
 import { useOpenConversation } from '@/hooks/useConversations';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getOtherParty, getPrimaryAction } from '@/utils/bookings';
-import { getFirstName } from '@/utils/text';
 
 import { AdvanceButton } from './AdvanceButton';
 import { BookAgainButton } from './BookAgainButton';
@@ -21,7 +20,7 @@ interface BookingFooterProps {
 
 export function BookingFooter({ booking, onReview }: BookingFooterProps): ReactElement | null {
   const { t } = useTranslation();
-  const { formatBaht } = useFormatters();
+  const { formatBaht, getFirstName } = useFormatters();
   const navigation = useNavigation();
   const { openConversation, isOpening } = useOpenConversation();
   const action = getPrimaryAction(booking);

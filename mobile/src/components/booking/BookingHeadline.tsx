@@ -22,7 +22,6 @@ import {
   getRemainingTimeMs,
 } from '@/utils/bookings';
 import { getBangkokDate } from '@/utils/dates';
-import { getFirstName } from '@/utils/text';
 
 /** A stage without artwork shows the subject's. */
 const STAGE_STYLES: Record<BookingStage, { tone: Tone; artwork?: ArtworkName }> = {
@@ -57,7 +56,7 @@ function useStageHint(booking: BookingDetail): string | null {
 
 export function BookingHeadline({ booking }: { booking: BookingDetail }): ReactElement {
   const { t } = useTranslation();
-  const { formatRelativeDate, formatTimeRange } = useFormatters();
+  const { formatRelativeDate, formatTimeRange, getFirstName } = useFormatters();
   const colors = useColors();
   const now = useNow();
   const hint = useStageHint(booking);

@@ -11,7 +11,6 @@ import { SPACING } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { joinDetails } from '@/utils/text';
 
 import { BookingStatusBadge } from './BookingStatusBadge';
 
@@ -50,7 +49,7 @@ function BookingBadges({ booking }: Pick<BookingRowProps, 'booking'>): ReactElem
 
 export function BookingRow({ booking, onPress, actions }: BookingRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatBaht, formatTimeRange, formatLessonTitle } = useFormatters();
+  const { formatBaht, formatTimeRange, formatLessonTitle, joinDetails } = useFormatters();
   const styles = useStyles();
   const otherUser = useCurrentUser().id === booking.teacher.id ? booking.learner : booking.teacher;
 

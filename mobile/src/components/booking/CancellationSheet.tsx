@@ -15,7 +15,6 @@ import { type CancellationScope, useCancelBookingMutation } from '@/hooks/useBoo
 import { useFormatters } from '@/hooks/useFormatters';
 import { showSnackbar } from '@/store/snackbar';
 import { getOtherParty } from '@/utils/bookings';
-import { getFirstName, joinDetails } from '@/utils/text';
 
 interface RefundSummaryProps {
   booking: BookingDetail;
@@ -31,7 +30,7 @@ interface CancellationSheetProps {
 
 function RefundSummary({ booking, scope, refundSatang }: RefundSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { formatBaht } = useFormatters();
+  const { formatBaht, getFirstName } = useFormatters();
   const name = getFirstName(getOtherParty(booking));
 
   function getRuleText(): string | null {
@@ -65,7 +64,7 @@ export function CancellationSheet({
   onClose,
 }: CancellationSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime, formatLessonTitle } = useFormatters();
+  const { formatDateTime, formatLessonTitle, joinDetails } = useFormatters();
   const cancelMutation = useCancelBookingMutation(booking.id, scope);
   const series = scope === 'series' ? booking.series : null;
   const refundSatang = (series ?? booking).cancellationRefundSatang;

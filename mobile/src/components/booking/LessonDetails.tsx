@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { BookingDetail } from '@/api/generated';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormatters } from '@/hooks/useFormatters';
-import { joinDetails } from '@/utils/text';
 
 import { BookingAddressRow } from './BookingAddressRow';
 import { PriceBreakdown } from './PriceBreakdown';
 
 export function LessonDetails({ booking }: { booking: BookingDetail }): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatDateTime, joinDetails } = useFormatters();
   const isLearner = booking.viewerRole === 'learner';
   const mediaText = t(booking.mediaAllowed ? 'booking.media.allowed' : 'booking.media.forbidden');
   return (

@@ -16,14 +16,13 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { getBookingStage } from '@/utils/bookings';
 import { getBangkokDate } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
 
 import { BookingStatusBadge } from './BookingStatusBadge';
 
 /** The learner's next accepted lesson. Renders nothing when there is none. */
 export function NextLessonCard({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { t } = useTranslation();
-  const { formatRelativeDate, formatTime, formatLessonTitle } = useFormatters();
+  const { formatRelativeDate, formatTime, formatLessonTitle, joinDetails } = useFormatters();
   const navigation = useNavigation();
   const now = useNow();
   const booking = useNextLessonQuery().data;

@@ -12,12 +12,13 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import { useStartCall } from '@/hooks/useCalls';
 import { useOpenConversation } from '@/hooks/useConversations';
+import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { getOtherParty, isActionAllowed } from '@/utils/bookings';
-import { getDisplayName, getFirstName } from '@/utils/text';
 
 function PartyIdentity({ booking }: { booking: BookingDetail }): ReactElement {
   const { t } = useTranslation();
+  const { getDisplayName } = useFormatters();
   const otherParty = getOtherParty(booking);
   return (
     <Row gap="md">
@@ -43,6 +44,7 @@ function PartyIdentity({ booking }: { booking: BookingDetail }): ReactElement {
 
 export function OtherPartyRow({ booking }: { booking: BookingDetail }): ReactElement {
   const { t } = useTranslation();
+  const { getFirstName } = useFormatters();
   const styles = useStyles();
   const navigation = useNavigation();
   const { openConversation, isOpening } = useOpenConversation();

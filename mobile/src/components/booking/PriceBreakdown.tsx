@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/Text';
 import { type ColorName, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { joinDetails } from '@/utils/text';
 
 interface AmountLineProps {
   label: string;
@@ -34,7 +33,7 @@ function AmountLine({ label, amountSatang, color }: AmountLineProps): ReactEleme
 
 export function PriceBreakdown({ booking }: { booking: BookingDetail }): ReactElement {
   const { t } = useTranslation();
-  const { formatBaht, formatDuration } = useFormatters();
+  const { formatBaht, formatDuration, joinDetails } = useFormatters();
   const styles = useStyles();
   const { viewerRole, paymentMethod, learnerCount, totalSatang, dueSatang } = booking;
 

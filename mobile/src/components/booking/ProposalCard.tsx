@@ -13,7 +13,6 @@ import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { type RescheduleDecision, useDecideRescheduleMutation } from '@/hooks/useReschedules';
 import { getOtherParty, isActionAllowed } from '@/utils/bookings';
-import { getFirstName } from '@/utils/text';
 
 import { FreeCancellationNotice } from './FreeCancellationNotice';
 
@@ -26,7 +25,7 @@ const DECISIONS: RescheduleDecision[] = ['withdraw', 'decline', 'accept'];
 
 export function ProposalCard({ booking, proposal }: ProposalCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatDateTime, getFirstName } = useFormatters();
   const decideMutation = useDecideRescheduleMutation(proposal.id);
 
   const allowedDecisions = DECISIONS.filter((decision) =>

@@ -5,9 +5,9 @@ import type { BookingListItem } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useAcceptBookingMutation, useDeclineBookingMutation } from '@/hooks/useBookingMutations';
+import { useFormatters } from '@/hooks/useFormatters';
 import { requestConfirmation } from '@/store/confirmation';
 import { isActionAllowed } from '@/utils/bookings';
-import { getFirstName } from '@/utils/text';
 
 interface ReplyButtonsProps {
   booking: BookingListItem;
@@ -18,6 +18,7 @@ interface ReplyButtonsProps {
 
 export function ReplyButtons({ booking, lessonCount, isCompact }: ReplyButtonsProps): ReactElement {
   const { t } = useTranslation();
+  const { getFirstName } = useFormatters();
   const acceptMutation = useAcceptBookingMutation(booking.id);
   const declineMutation = useDeclineBookingMutation(booking.id);
   // After a success the buttons stay mounted until their list is refetched.

@@ -10,7 +10,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useProposeRescheduleMutation, useReschedulePreviewQuery } from '@/hooks/useReschedules';
 import { showSnackbar } from '@/store/snackbar';
 import { getOtherParty } from '@/utils/bookings';
-import { getFirstName } from '@/utils/text';
 
 import { FreeCancellationNotice } from './FreeCancellationNotice';
 import { SlotPicker } from './SlotPicker';
@@ -22,7 +21,7 @@ interface RescheduleSheetProps {
 
 export function RescheduleSheet({ booking, onClose }: RescheduleSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatDateTime, getFirstName } = useFormatters();
   const [newStartAt, setNewStartAt] = useState<string | null>(null);
   const previewQuery = useReschedulePreviewQuery(booking.id, newStartAt);
   const proposeMutation = useProposeRescheduleMutation(booking.id);

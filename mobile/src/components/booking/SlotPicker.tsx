@@ -107,7 +107,7 @@ export function SlotPicker(props: SlotPickerProps): ReactElement {
     return (
       <CalendarMessage
         artwork="construction"
-        message={getErrorMessage(error)}
+        message={getErrorMessage(error, t)}
         action={{ label: t('common.actions.retry'), onPress: refetch }}
       />
     );

@@ -6,12 +6,12 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useBackButton } from '@/hooks/useBackButton';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useIncomingCallNotification } from '@/hooks/useIncomingCallNotification';
 import { useColors } from '@/hooks/useTheme';
 import type { CallSession } from '@/store/calls/CallSession';
 import { closeCallScreen, useCurrentCallStore } from '@/store/calls/currentCall';
 import { getCloseDelayMs } from '@/utils/calls';
-import { getDisplayName } from '@/utils/text';
 
 import { MicrophoneDeniedView } from './CallPermissions';
 import { CallView } from './CallView';
@@ -20,6 +20,7 @@ const FADE_DURATION_MS = 150;
 
 function CallScreen({ session }: { session: CallSession }): ReactElement {
   const { t } = useTranslation();
+  const { getDisplayName } = useFormatters();
   const colors = useColors();
   const call = useStore(session.store);
   const closeDelayMs = getCloseDelayMs(call);

@@ -6,9 +6,9 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { CallState } from '@/store/calls/callState';
-import { getDisplayName, getFirstName } from '@/utils/text';
 
 import { CallAvatar } from './CallAvatar';
 import { CallStatus } from './CallStatus';
@@ -27,6 +27,7 @@ function MediaBadge({ icon, label }: { icon: IconName; label: string }): ReactEl
 
 function RemoteMediaBadges({ call }: { call: CallState }): ReactElement | null {
   const { t } = useTranslation();
+  const { getFirstName } = useFormatters();
   if (call.connectedAt === null || call.endReason) return null;
   const name = getFirstName(call.otherUser);
   return (
@@ -43,6 +44,7 @@ function RemoteMediaBadges({ call }: { call: CallState }): ReactElement | null {
 
 /** The other user and the call's status, while there is no remote video. */
 export function ParticipantPortrait({ call }: { call: CallState }): ReactElement {
+  const { getDisplayName } = useFormatters();
   const styles = useStyles();
   return (
     <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.portrait}>
@@ -65,6 +67,7 @@ export function ParticipantPortrait({ call }: { call: CallState }): ReactElement
 
 /** The other user and the call's status, in a corner of the remote video. */
 export function ParticipantCaption({ call }: { call: CallState }): ReactElement {
+  const { getDisplayName } = useFormatters();
   const styles = useStyles();
   return (
     <Column gap="sm" style={styles.caption}>

@@ -6,10 +6,10 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Stack';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { CallSession } from '@/store/calls/CallSession';
 import type { CallState } from '@/store/calls/callState';
-import { getDisplayName } from '@/utils/text';
 
 import { CallControls } from './CallControls';
 import { ParticipantCaption, ParticipantPortrait } from './CallParticipant';
@@ -23,6 +23,7 @@ interface CallViewProps {
 
 export function CallView({ call, session }: CallViewProps): ReactElement {
   const { t } = useTranslation();
+  const { getDisplayName } = useFormatters();
   const styles = useStyles();
   const hasConnected = call.connectedAt !== null;
   const remoteVideo = hasConnected && call.remoteMedia.isCameraOn ? call.remoteVideo : null;

@@ -10,7 +10,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { getCallTitle } from '@/utils/messages';
 import { formatMinutesAndSeconds } from '@/utils/numberFormatters';
-import { joinDetails } from '@/utils/text';
 
 interface CallEntryRowProps {
   call: CallEntry;
@@ -20,7 +19,7 @@ interface CallEntryRowProps {
 
 export function CallEntryRow({ call, createdAt, isOwn }: CallEntryRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
+  const { formatTime, joinDetails } = useFormatters();
   const styles = useStyles();
   const { kind, outcome, durationSeconds } = call;
   const isMissed = call.isMissed && !isOwn;

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { Notice } from '@/components/ui/Notice';
 import { useUnblockUserMutation } from '@/hooks/useBlocks';
-import { getFirstName } from '@/utils/text';
+import { useFormatters } from '@/hooks/useFormatters';
 
 interface ClosedThreadNoticeProps {
   conversation: ConversationDetail;
@@ -22,6 +22,7 @@ function getClosureReason({ otherUser, isBlockedByMe }: ConversationDetail): Clo
 /** Replaces the composer when the user cannot send messages. */
 export function ClosedThreadNotice({ conversation }: ClosedThreadNoticeProps): ReactElement {
   const { t } = useTranslation();
+  const { getFirstName } = useFormatters();
   const unblockMutation = useUnblockUserMutation();
   const { otherUser } = conversation;
   const reason = getClosureReason(conversation);

@@ -16,7 +16,6 @@ import { createThemedStyles } from '@/hooks/useTheme';
 import { useDraft } from '@/store/drafts';
 import { getBangkokDate } from '@/utils/dates';
 import { getMessagePreview } from '@/utils/messages';
-import { getDisplayName } from '@/utils/text';
 
 import { OutboxStatus } from './MessageStatus';
 import { UnreadBadge } from './UnreadBadge';
@@ -74,6 +73,7 @@ function PreviewLine({ conversation }: ConversationRowProps): ReactElement {
 }
 
 export function ConversationRow({ conversation }: ConversationRowProps): ReactElement {
+  const { getDisplayName } = useFormatters();
   const navigation = useNavigation();
   const styles = useStyles();
 

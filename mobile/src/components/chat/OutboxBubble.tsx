@@ -36,7 +36,7 @@ function FailureActions({ message, failureCode }: FailureActionsProps): ReactEle
   const reason =
     failureCode === 'upload_failed'
       ? t('chat.message.uploadFailed')
-      : translateErrorCode(failureCode);
+      : translateErrorCode(failureCode, t);
   useAnnouncement(reason);
 
   return (

@@ -11,9 +11,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useStartCall } from '@/hooks/useCalls';
+import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { showSnackbar } from '@/store/snackbar';
-import { getDisplayName } from '@/utils/text';
 
 import { ContactSheet } from './ContactSheet';
 
@@ -45,6 +45,7 @@ function CallButton({ conversation, kind }: ThreadHeaderProps & { kind: CallKind
 
 export function ThreadHeader({ conversation }: ThreadHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const { getDisplayName } = useFormatters();
   const styles = useStyles();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { otherUser } = conversation;

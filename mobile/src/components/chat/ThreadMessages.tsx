@@ -7,10 +7,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column } from '@/components/ui/Stack';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useOutboxMessages, useReadReceipt } from '@/hooks/useMessages';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { listThreadMessages, type ThreadMessage } from '@/utils/messages';
-import { getFirstName } from '@/utils/text';
 
 import { MessageList } from './MessageList';
 import { MessageOptionsSheet } from './MessageOptionsSheet';
@@ -24,6 +24,7 @@ interface ThreadMessagesProps {
 /** The stored and the queued messages. The queued ones show even if the history cannot load. */
 export function ThreadMessages({ conversation, query }: ThreadMessagesProps): ReactElement {
   const { t } = useTranslation();
+  const { getFirstName } = useFormatters();
   const [selectedMessage, setSelectedMessage] = useState<ThreadMessage | null>(null);
   const outboxMessages = useOutboxMessages(conversation.id);
   const messages = listThreadMessages(query.data ?? [], outboxMessages);

@@ -10,11 +10,10 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { getBangkokDate } from '@/utils/dates';
-import { getFirstName } from '@/utils/text';
 
 export function DashboardHeader(): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, getFirstName } = useFormatters();
   const user = useCurrentUser();
   const today = getBangkokDate(useNow());
   return (

@@ -8,7 +8,6 @@ import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { SATANG_PER_BAHT } from '@/utils/amounts';
-import { joinDetails } from '@/utils/text';
 
 export type ChartUnit = 'days' | 'months';
 
@@ -36,7 +35,7 @@ function ChartLabel({ text, isCurrent }: { text: string; isCurrent: boolean }): 
 }
 
 export function EarningsChart({ unit, periods }: EarningsChartProps): ReactElement {
-  const { formatBaht, formatDate, formatNumber } = useFormatters();
+  const { formatBaht, formatDate, formatNumber, joinDetails } = useFormatters();
   const styles = useStyles();
   const maxSatang = Math.max(1, ...periods.map((period) => period.amountSatang));
 

@@ -15,7 +15,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { getLessonLocation } from '@/utils/bookings';
 import { openInMapsApp } from '@/utils/maps';
-import { joinDetails } from '@/utils/text';
 
 import { AgendaLink } from './AgendaLink';
 
@@ -41,6 +40,7 @@ function OpenMapButton({ bookingId }: { bookingId: string }): ReactElement {
 
 export function JobCard({ job }: { job: BookingListItem }): ReactElement {
   const { t } = useTranslation();
+  const { joinDetails } = useFormatters();
   const { formatBaht, formatDistance, formatDuration, formatTimestamp, formatLessonTitle } =
     useFormatters();
   const now = useNow();

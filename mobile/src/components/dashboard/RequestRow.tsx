@@ -9,13 +9,13 @@ import { Column, Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { getFirstName, joinDetails } from '@/utils/text';
 
 import { AgendaLink } from './AgendaLink';
 
 export function RequestRow({ request }: { request: AgendaRequest }): ReactElement {
   const { t } = useTranslation();
-  const { formatBaht, formatDateTime, formatDistance, formatDuration } = useFormatters();
+  const { formatBaht, formatDateTime, formatDistance, formatDuration, getFirstName, joinDetails } =
+    useFormatters();
   const styles = useStyles();
   const { booking, lessonCount, earningSatang } = request;
 

@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { AmountRow } from '@/components/wallet/AmountRow';
 import { SPACING, type Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { getDisplayName, joinDetails } from '@/utils/text';
 
 const STATE_TONES: Record<PaymentState, Tone> = {
   pending: 'warning',
@@ -22,7 +21,7 @@ const STATE_TONES: Record<PaymentState, Tone> = {
 
 export function StaffPaymentRow({ payment }: { payment: AdminPayment }): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime, formatExactBaht } = useFormatters();
+  const { formatDateTime, formatExactBaht, getDisplayName, joinDetails } = useFormatters();
   const { payer, state, purpose } = payment;
   return (
     <AmountRow

@@ -13,7 +13,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { requestConfirmation } from '@/store/confirmation';
 import { showSnackbar } from '@/store/snackbar';
 import { parseValidAmountSatang } from '@/utils/amounts';
-import { getDisplayName } from '@/utils/text';
 
 import { BankReferenceField } from './BankReferenceField';
 import { StaffPaymentRow } from './StaffPaymentRow';
@@ -28,7 +27,7 @@ const MAX_TRANSFER_SATANG = 1_000_000_000;
 /** Lists the transfers of a payment, and records one more from the bank statement. */
 export function TransferSheet({ payment, onClose }: TransferSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { formatBaht, formatDateTime, formatExactBaht } = useFormatters();
+  const { formatBaht, formatDateTime, formatExactBaht, getDisplayName } = useFormatters();
   const transferMutation = useTransferMutation(payment.id);
   // The amount is not prefilled, because it must come from the statement and not from the QR.
   const { control, handleSubmit, formState } = useForm({

@@ -15,7 +15,6 @@ import { useWithdrawalDecisionMutation, type WithdrawalDecision } from '@/hooks/
 import { useFormatters } from '@/hooks/useFormatters';
 import { requestConfirmation } from '@/store/confirmation';
 import { showSnackbar } from '@/store/snackbar';
-import { getDisplayName } from '@/utils/text';
 
 import { BankReferenceField } from './BankReferenceField';
 import { WithdrawalDetails } from './WithdrawalDetails';
@@ -27,7 +26,7 @@ export function WithdrawalDecisionForm({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatExactBaht } = useFormatters();
+  const { formatExactBaht, getDisplayName } = useFormatters();
   const decisionMutation = useWithdrawalDecisionMutation(withdrawal.id);
   // Two forms, because each decision requires only its own field.
   const approvalForm = useForm({ defaultValues: { bankReference: '' } });

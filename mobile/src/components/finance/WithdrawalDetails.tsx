@@ -17,10 +17,9 @@ import { Text } from '@/components/ui/Text';
 import { AmountCard } from '@/components/wallet/AmountCard';
 import { BankIcon } from '@/components/wallet/BankIcon';
 import type { Tone } from '@/constants/theme';
-import { isolateText } from '@/locales/i18n';
+import { useFormatters } from '@/hooks/useFormatters';
 import { showSnackbar } from '@/store/snackbar';
 import { compareAccountName, type NameMatch } from '@/utils/accountNames';
-import { getDisplayName } from '@/utils/text';
 import { formatAccountNumber } from '@/utils/withdrawals';
 
 interface WithdrawalProps {
@@ -35,6 +34,7 @@ const MATCH_NOTICES: Record<NameMatch, { tone: Tone; icon: IconName }> = {
 
 function TransferCard({ withdrawal }: WithdrawalProps): ReactElement {
   const { t } = useTranslation();
+  const { isolateText } = useFormatters();
 
   async function copyAccountNumber(): Promise<void> {
     await setStringAsync(withdrawal.accountNumber);
@@ -65,6 +65,7 @@ function TransferCard({ withdrawal }: WithdrawalProps): ReactElement {
 }
 
 function LabelledName({ label, name }: { label: string; name: string }): ReactElement {
+  const { getDisplayName } = useFormatters();
   return (
     <Column accessible isFlexible>
       <Text variant="caption" color="textSecondary">
@@ -101,6 +102,7 @@ function NameComparison({ withdrawal }: WithdrawalProps): ReactElement {
 
 export function WithdrawalDetails({ withdrawal }: WithdrawalProps): ReactElement {
   const { t } = useTranslation();
+  const { getDisplayName } = useFormatters();
   const navigation = useNavigation();
   const { user } = withdrawal;
   return (

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
-import { type GalleryItem, getItemLabel } from '@/utils/media';
+import { useFormatters } from '@/hooks/useFormatters';
+import { type GalleryItem } from '@/utils/media';
 
 import { MediaGrid } from './MediaGrid';
 import { MediaThumbnail } from './MediaThumbnail';
@@ -20,6 +21,7 @@ export function MediaGallery<Item extends GalleryItem>({
   items,
   renderCaption,
 }: MediaGalleryProps<Item>): ReactElement {
+  const { getItemLabel } = useFormatters();
   const navigation = useNavigation();
 
   return (

@@ -27,7 +27,7 @@ const KIND_ARTWORK: Record<MediaKind, ArtworkName> = {
 
 function UploadError({ error }: { error: unknown }): ReactElement {
   const { t } = useTranslation();
-  const message = isClientError(error) ? getErrorMessage(error) : t('media.upload.failed');
+  const message = isClientError(error) ? getErrorMessage(error, t) : t('media.upload.failed');
   useAnnouncement(message);
 
   return (

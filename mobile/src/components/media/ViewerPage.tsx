@@ -8,7 +8,8 @@ import { showError } from '@/api/errors';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
-import { type GalleryItem, getItemLabel } from '@/utils/media';
+import { useFormatters } from '@/hooks/useFormatters';
+import { type GalleryItem } from '@/utils/media';
 
 import { MediaImage } from './MediaImage';
 import { MIN_ZOOM, ZoomView } from './ZoomView';
@@ -30,6 +31,7 @@ function PageMessage(props: ComponentProps<typeof EmptyState>): ReactElement {
 
 export function ViewerPage({ item, isCurrent, zoom, onZoomChange }: ViewerPageProps): ReactElement {
   const { t } = useTranslation();
+  const { getItemLabel } = useFormatters();
   const [hasFailed, setHasFailed] = useState(false);
   const { media, isConfidential } = item;
   const { Player } = getAdapters().video;

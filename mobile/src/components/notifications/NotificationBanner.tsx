@@ -11,8 +11,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { joinDetails } from '@/utils/text';
 
 import { NotificationIcon } from './NotificationIcon';
 
@@ -30,6 +30,7 @@ export function NotificationBanner({
   onDismiss,
 }: NotificationBannerProps): ReactElement {
   const { t } = useTranslation();
+  const { joinDetails } = useFormatters();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const swipeGesture = Gesture.Fling().direction(Directions.UP).runOnJS(true).onStart(onDismiss);

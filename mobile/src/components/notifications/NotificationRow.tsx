@@ -9,7 +9,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { joinDetails } from '@/utils/text';
 
 import { NotificationIcon } from './NotificationIcon';
 
@@ -21,7 +20,7 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatTime } = useFormatters();
+  const { formatTime, joinDetails } = useFormatters();
   const { kind, title, body, isRead, createdAt } = notification;
   const time = formatTime(createdAt);
   return (

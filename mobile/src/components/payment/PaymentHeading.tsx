@@ -5,12 +5,11 @@ import type { PaymentDetail } from '@/api/generated';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
-import { joinDetails } from '@/utils/text';
 
 /** What a payment is for, above its amount. */
 export function PaymentHeading({ payment }: { payment: PaymentDetail }): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime, formatExactBaht, formatLessonTitle } = useFormatters();
+  const { formatDateTime, formatExactBaht, formatLessonTitle, joinDetails } = useFormatters();
 
   function describePurpose(): string {
     const [firstLesson] = payment.bookings;

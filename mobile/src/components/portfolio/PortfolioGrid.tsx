@@ -10,12 +10,13 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
-import { getItemLabel } from '@/utils/media';
+import { useFormatters } from '@/hooks/useFormatters';
 
 import { PortfolioItemSheet } from './PortfolioItemSheet';
 
 export function PortfolioGrid({ items }: { items: PortfolioItemView[] }): ReactElement {
   const { t } = useTranslation();
+  const { getItemLabel } = useFormatters();
   const [editedItem, setEditedItem] = useState<PortfolioItemView | null>(null);
 
   function renderCaption(item: PortfolioItemView): ReactElement {

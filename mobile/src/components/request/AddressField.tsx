@@ -5,9 +5,9 @@ import { Portal } from 'react-native-paper';
 import { FieldError } from '@/components/ui/FieldError';
 import { ListRow } from '@/components/ui/ListRow';
 import { useIsOutsideTravelRadius } from '@/hooks/useBookingRequest';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useSavedAddressesQuery } from '@/hooks/useSavedAddresses';
 import { isSameAddress, type LessonAddress } from '@/utils/addresses';
-import { getFirstName } from '@/utils/text';
 
 import { AddressListSheet } from './AddressListSheet';
 import { AddressPinSheet } from './AddressPinSheet';
@@ -28,6 +28,7 @@ export function AddressField({
   onChange,
 }: AddressFieldProps): ReactElement {
   const { t } = useTranslation();
+  const { getFirstName } = useFormatters();
   const savedAddresses = useSavedAddressesQuery().data ?? [];
   const isOutsideRadius = useIsOutsideTravelRadius(teacher.id, address);
   const [openSheet, setOpenSheet] = useState<'list' | 'pin' | null>(null);

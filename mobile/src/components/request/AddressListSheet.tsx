@@ -6,8 +6,8 @@ import { MapThumbnail } from '@/components/map/MapThumbnail';
 import { Button } from '@/components/ui/Button';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { useFormatters } from '@/hooks/useFormatters';
 import { isSameAddress, type LessonAddress } from '@/utils/addresses';
-import { getFirstName } from '@/utils/text';
 
 interface AddressListSheetProps {
   teacher: TeacherDetail;
@@ -29,6 +29,7 @@ export function AddressListSheet({
   onClose,
 }: AddressListSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { getFirstName } = useFormatters();
 
   function renderAddress(address: LessonAddress, key?: string): ReactElement {
     return (

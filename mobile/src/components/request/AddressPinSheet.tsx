@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useIsOutsideTravelRadius } from '@/hooks/useBookingRequest';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useSaveAddressMutation } from '@/hooks/useSavedAddresses';
 import {
   type AddressFormValues,
@@ -16,7 +17,6 @@ import {
   buildAddressFormValues,
   type LessonAddress,
 } from '@/utils/addresses';
-import { getFirstName } from '@/utils/text';
 
 import { TravelRadiusError } from './TravelRadiusError';
 
@@ -34,6 +34,7 @@ export function AddressPinSheet({
   onClose,
 }: AddressPinSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { getFirstName } = useFormatters();
   const saveMutation = useSaveAddressMutation();
   const { control, handleSubmit } = useForm({
     defaultValues: buildAddressFormValues(initialAddress),

@@ -12,12 +12,12 @@ import { SwitchRow } from '@/components/ui/Switch';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { DURATION_RANGE_MIN, LEARNER_COUNT_RANGE } from '@/utils/requestDraft';
-import { getFirstName } from '@/utils/text';
 
 import type { RequestFieldProps } from './types';
 
 function LanguageField({ teacher, draft, onChange }: RequestFieldProps): ReactElement {
   const { t } = useTranslation();
+  const { getFirstName } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function selectLanguage(language: Language): void {

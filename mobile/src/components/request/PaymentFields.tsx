@@ -12,7 +12,6 @@ import { SwitchRow } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { getFirstName } from '@/utils/text';
 
 import type { RequestFieldProps } from './types';
 
@@ -32,7 +31,7 @@ export function PaymentFields({
   onChange,
 }: PaymentFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatBaht } = useFormatters();
+  const { formatBaht, getFirstName } = useFormatters();
   const name = getFirstName(teacher);
   const spendableSatang = quote?.walletSpendableSatang ?? 0;
   return (

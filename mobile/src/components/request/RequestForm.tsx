@@ -12,10 +12,10 @@ import { FieldError } from '@/components/ui/FieldError';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useCreateBookingMutation, useQuoteQuery } from '@/hooks/useBookingRequest';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFormatters } from '@/hooks/useFormatters';
 import { type DraftSources, useRequestDraft } from '@/hooks/useRequestDraft';
 import { showSnackbar } from '@/store/snackbar';
 import { buildBookingInput, buildQuoteInput, type RequestDraft } from '@/utils/requestDraft';
-import { getFirstName } from '@/utils/text';
 
 import { AddressField } from './AddressField';
 import { LessonFields } from './LessonFields';
@@ -29,6 +29,7 @@ type FieldErrorCode = 'slot_missing' | 'slot_taken' | 'address_missing' | 'outsi
 export function RequestForm(sources: DraftSources): ReactElement {
   const { teacher } = sources;
   const { t } = useTranslation();
+  const { getFirstName } = useFormatters();
   const navigation = useNavigation();
   const { draft, updateDraft, hasUnsavedChanges } = useRequestDraft(sources);
   const { disableGuard } = useDiscardGuard(hasUnsavedChanges);
@@ -87,7 +88,7 @@ export function RequestForm(sources: DraftSources): ReactElement {
       <ScrollContent ref={scrollRef}>
         <SubjectChips {...fieldProps} />
         {fieldError === 'slot_missing' && <FieldError message={t('request.slots.required')} />}
-        {fieldError === 'slot_taken' && <FieldError message={translateErrorCode(fieldError)} />}
+        {fieldError === 'slot_taken' && <FieldError message={translateErrorCode(fieldError, t)} />}
         <SlotPicker
           teacherId={teacher.id}
           durationMin={draft.durationMin}

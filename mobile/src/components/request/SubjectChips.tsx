@@ -8,13 +8,12 @@ import { Chip } from '@/components/ui/Chip';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { getDisplayName } from '@/utils/text';
 
 import type { RequestFieldProps } from './types';
 
 export function SubjectChips({ teacher, draft, onChange }: RequestFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { formatBaht } = useFormatters();
+  const { formatBaht, getDisplayName } = useFormatters();
   // The preselected subject comes first, where it is visible without scrolling.
   const [initialSubjectId] = useState(draft.subjectId);
   const offers = [

@@ -11,7 +11,6 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { getBangkokDate } from '@/utils/dates';
-import { getDisplayName, joinDetails } from '@/utils/text';
 
 import { Stars } from './Stars';
 
@@ -22,7 +21,7 @@ interface ReviewRowProps {
 
 export function ReviewRow({ review, onReport }: ReviewRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, getDisplayName, joinDetails } = useFormatters();
   const styles = useStyles();
   const isOwnReview = useCurrentUser().id === review.author.id;
   const name = getDisplayName(review.author);

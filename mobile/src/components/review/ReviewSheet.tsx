@@ -19,7 +19,6 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useBookingReviewQuery, useSaveReviewMutation } from '@/hooks/useReviews';
 import { showSnackbar } from '@/store/snackbar';
-import { getFirstName } from '@/utils/text';
 
 import { StarPicker } from './Stars';
 
@@ -32,7 +31,7 @@ const MAX_TEXT_LENGTH = 1000;
 
 export function ReviewSheet({ booking, onClose }: ReviewSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatDateTime, getFirstName } = useFormatters();
   // On a small phone, the text field fits above the keyboard only without the teacher's picture.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const mode = booking.allowedActions.includes('edit_review') ? 'edit' : 'create';

@@ -5,9 +5,9 @@ import type { UserSummary } from '@/api/generated';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useBlockUserMutation, useUnblockUserMutation } from '@/hooks/useBlocks';
+import { useFormatters } from '@/hooks/useFormatters';
 import { requestConfirmation } from '@/store/confirmation';
 import { showSnackbar } from '@/store/snackbar';
-import { getDisplayName, getFirstName } from '@/utils/text';
 
 import { BookedLessons } from './BookedLessons';
 import { ReportSheet } from './ReportSheet';
@@ -26,6 +26,7 @@ export function UserSafetySheet({
   children,
 }: UserSafetySheetProps): ReactElement {
   const { t } = useTranslation();
+  const { getDisplayName, getFirstName } = useFormatters();
   const [isReporting, setIsReporting] = useState(false);
   const blockMutation = useBlockUserMutation();
   const unblockMutation = useUnblockUserMutation();

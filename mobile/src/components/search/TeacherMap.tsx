@@ -14,7 +14,6 @@ import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useHasPickedPoint } from '@/store/searchArea';
 import { groupTeachersByMarker, type TeacherGroup } from '@/utils/teachers';
-import { getDisplayName } from '@/utils/text';
 
 import { MapCards } from './MapCards';
 import { OriginMarker, PriceMarker } from './MapMarkers';
@@ -39,7 +38,7 @@ function calculateFrameRadiusKm(nearestFirst: TeacherListItem[]): number {
 
 export function TeacherMap({ origin, query, subject, onShowList }: TeacherMapProps): ReactElement {
   const { t } = useTranslation();
-  const { formatBaht } = useFormatters();
+  const { formatBaht, getDisplayName } = useFormatters();
   const styles = useStyles();
   const hasPickedPoint = useHasPickedPoint();
   const [selectedTeacherId, setSelectedTeacherId] = useState<string>();

@@ -5,7 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { TeacherListItem } from '@/api/generated';
 import { IconButton } from '@/components/ui/IconButton';
 import { useToggleFavourite } from '@/hooks/useFavourites';
-import { getDisplayName } from '@/utils/text';
+import { useFormatters } from '@/hooks/useFormatters';
 
 interface HeartButtonProps {
   teacher: TeacherListItem;
@@ -15,6 +15,7 @@ interface HeartButtonProps {
 
 export function HeartButton({ teacher, ...buttonProps }: HeartButtonProps): ReactElement {
   const { t } = useTranslation();
+  const { getDisplayName } = useFormatters();
   const toggleFavourite = useToggleFavourite();
   const { isFavourite } = teacher;
   const name = getDisplayName(teacher);

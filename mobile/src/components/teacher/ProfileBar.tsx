@@ -11,8 +11,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { getDisplayName } from '@/utils/text';
 
 import { HeartButton } from './HeartButton';
 
@@ -24,6 +24,7 @@ interface ProfileBarProps {
 
 function ProfileActions({ teacher }: { teacher: TeacherDetail }): ReactElement {
   const { t } = useTranslation();
+  const { getDisplayName } = useFormatters();
   const [isSafetySheetOpen, setIsSafetySheetOpen] = useState(false);
 
   function shareProfile(): void {
@@ -62,6 +63,7 @@ function ProfileActions({ teacher }: { teacher: TeacherDetail }): ReactElement {
 
 /** The upper part of the banner, which stays on screen while the profile scrolls. */
 export function ProfileBar({ teacher, hasTitle, hasActions }: ProfileBarProps): ReactElement {
+  const { getDisplayName } = useFormatters();
   const styles = useStyles();
   return (
     <Row gap="sm" style={styles.bar}>

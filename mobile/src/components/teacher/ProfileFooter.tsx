@@ -13,7 +13,6 @@ import { BUTTON_HEIGHT } from '@/constants/theme';
 import { useOpenConversation } from '@/hooks/useConversations';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNextSlotText } from '@/hooks/useNextSlotText';
-import { getFirstName } from '@/utils/text';
 
 interface ProfileFooterProps {
   teacher: TeacherDetail;
@@ -22,7 +21,7 @@ interface ProfileFooterProps {
 
 export function ProfileFooter({ teacher, subject }: ProfileFooterProps): ReactElement {
   const { t } = useTranslation();
-  const { formatBaht } = useFormatters();
+  const { formatBaht, getFirstName } = useFormatters();
   const navigation = useNavigation();
   const { openConversation, isOpening } = useOpenConversation();
   const nextSlotText = useNextSlotText(teacher.nextSlotAt);

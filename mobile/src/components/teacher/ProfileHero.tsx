@@ -12,7 +12,6 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { formatLanguages } from '@/utils/teachers';
-import { getDisplayName, joinDetails } from '@/utils/text';
 
 interface StatisticProps {
   value: string;
@@ -39,7 +38,8 @@ function Statistic({ value, caption, hasStar }: StatisticProps): ReactElement {
 
 export function ProfileHero({ teacher }: { teacher: TeacherDetail }): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance, formatNumber, formatRating } = useFormatters();
+  const { formatDistance, formatNumber, formatRating, getDisplayName, joinDetails } =
+    useFormatters();
   const styles = useStyles();
   const { ratingAvg, ratingCount, yearsTeaching, completedLessonCount, distanceKm } = teacher;
   return (

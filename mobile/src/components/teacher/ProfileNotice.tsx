@@ -6,7 +6,6 @@ import type { TeacherDetail } from '@/api/generated';
 import { Notice } from '@/components/ui/Notice';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { getFirstName } from '@/utils/text';
 
 interface ProfileNoticeProps {
   teacher: TeacherDetail;
@@ -16,7 +15,7 @@ interface ProfileNoticeProps {
 /** Says why the viewer cannot simply book this teacher, if there is a reason. */
 export function ProfileNotice({ teacher, isOwnProfile }: ProfileNoticeProps): ReactElement | null {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
+  const { formatDistance, getFirstName } = useFormatters();
   const name = getFirstName(teacher);
 
   function chooseNotice(): ComponentProps<typeof Notice> | null {

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
-import { describeHistoryEntry } from '@/utils/teachingHistory';
+import { useFormatters } from '@/hooks/useFormatters';
 
 import { ExpandableText } from './ExpandableText';
 import { HourlyPrice } from './HourlyPrice';
@@ -40,6 +40,7 @@ function WorkSamples({ items }: { items: PortfolioItemView[] }): ReactElement {
 
 export function ProfileSections({ teacher }: { teacher: TeacherDetail }): ReactElement {
   const { t } = useTranslation();
+  const { describeHistoryEntry } = useFormatters();
   const { bio, portfolio, subjects, teachingHistory } = teacher;
   return (
     <>
@@ -64,7 +65,7 @@ export function ProfileSections({ teacher }: { teacher: TeacherDetail }): ReactE
           key={index}
           icon="school-outline"
           title={entry.title}
-          subtitle={describeHistoryEntry(entry, t)}
+          subtitle={describeHistoryEntry(entry)}
         />
       ))}
     </>

@@ -17,7 +17,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useNextSlotText } from '@/hooks/useNextSlotText';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { formatLanguages, formatSubjects } from '@/utils/teachers';
-import { getDisplayName, joinDetails } from '@/utils/text';
 
 import { HeartButton } from './HeartButton';
 import { HourlyPrice } from './HourlyPrice';
@@ -51,7 +50,7 @@ export const TeacherRow = memo(function TeacherRow({
   isDisabled,
 }: TeacherRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
+  const { formatDistance, getDisplayName, joinDetails } = useFormatters();
   const navigation = useNavigation();
   const styles = useStyles();
   const isCurrentUser = useCurrentUser().id === teacher.id;

@@ -15,9 +15,9 @@ import {
   MAX_YEARS_TEACHING,
 } from '@/constants/teacherProfile';
 import { SPACING } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
 import { toggleItem } from '@/utils/arrays';
 import { parseYearsTeaching, type TeacherFormValues } from '@/utils/teacherForm';
-import { describeHistoryEntry } from '@/utils/teachingHistory';
 
 import { EditableList } from './EditableList';
 import { HistoryEntrySheet } from './HistoryEntrySheet';
@@ -49,6 +49,7 @@ function LanguagesField(): ReactElement {
 
 function HistoryField(): ReactElement {
   const { t } = useTranslation();
+  const { describeHistoryEntry } = useFormatters();
   const { field } = useController<TeacherFormValues, 'teachingHistory'>({
     name: 'teachingHistory',
   });
@@ -63,7 +64,7 @@ function HistoryField(): ReactElement {
         getRowProps={(entry) => ({
           icon: 'school-outline',
           title: entry.title,
-          subtitle: describeHistoryEntry(entry, t),
+          subtitle: describeHistoryEntry(entry),
         })}
         ItemSheet={HistoryEntrySheet}
         onChange={field.onChange}

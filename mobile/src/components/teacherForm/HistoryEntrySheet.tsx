@@ -8,16 +8,20 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { HISTORY_TEXT_MAX_LENGTH, MIN_HISTORY_YEAR } from '@/constants/teacherProfile';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { getBangkokWallTime } from '@/utils/dates';
-import { formatYear, parseYear } from '@/utils/teachingHistory';
+import { parseYear } from '@/utils/teachingHistory';
 
 import type { ItemSheetProps } from './EditableList';
 import { EditorActions } from './EditorActions';
 
 type EntryFormValues = Record<keyof TeachingHistoryEntry, string>;
 
-function buildEntryValues(entry: TeachingHistoryEntry | undefined): EntryFormValues {
+function buildEntryValues(
+  entry: TeachingHistoryEntry | undefined,
+  formatYear: (year: number) => string,
+): EntryFormValues {
   if (!entry) return { title: '', organization: '', startYear: '', endYear: '' };
   const endYear = entry.endYear === null ? '' : formatYear(entry.endYear);
   return { ...entry, startYear: formatYear(entry.startYear), endYear };
@@ -30,8 +34,11 @@ export function HistoryEntrySheet({
   onClose,
 }: ItemSheetProps<TeachingHistoryEntry>): ReactElement {
   const { t } = useTranslation();
+  const { formatYear } = useFormatters();
   const currentYear = getBangkokWallTime(useNow()).year();
-  const { control, handleSubmit, formState } = useForm({ defaultValues: buildEntryValues(item) });
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: buildEntryValues(item, formatYear),
+  });
 
   function validateYear(input: string, minYear: number): string | undefined {
     const year = parseYear(input, currentYear);

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
@@ -31,7 +32,8 @@ export function Notice({ message, tone, icon }: NoticeProps): ReactElement {
 
 /** Shows and announces a failed request. Renders nothing while `error` is null. */
 export function ErrorNotice({ error }: { error: Error | null }): ReactElement | null {
-  const message = error ? getErrorMessage(error) : undefined;
+  const { t } = useTranslation();
+  const message = error ? getErrorMessage(error, t) : undefined;
   useAnnouncement(message);
   return message ? <Notice message={message} tone="error" icon="alert-circle" /> : null;
 }

@@ -43,7 +43,7 @@ export function QueryContent<Data>({
         <EmptyState
           artwork="construction"
           title={t('common.error.title')}
-          message={getErrorMessage(query.error)}
+          message={getErrorMessage(query.error, t)}
           action={{ label: t('common.actions.retry'), onPress: query.refetch }}
         />
       </ScrollContent>

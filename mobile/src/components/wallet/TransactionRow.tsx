@@ -7,7 +7,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getBangkokDate } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
 
 import { AmountRow } from './AmountRow';
 import { TransactionIcon } from './TransactionIcon';
@@ -36,7 +35,7 @@ const REASON_ICONS: Record<WalletTxnReason, IconName> = {
 
 export function TransactionRow({ transaction, onPress }: TransactionRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatLessonTitle, formatSignedBaht } = useFormatters();
+  const { formatDate, formatLessonTitle, formatSignedBaht, joinDetails } = useFormatters();
   const { reason, amountSatang, booking, withdrawal, createdAt } = transaction;
   const isCredit = amountSatang > 0;
   const details = joinDetails(

@@ -27,11 +27,10 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { type ScreenProps } from '@/navigation/types';
 import { getBangkokDate } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
 
 function LessonCard({ booking }: { booking: BookingSummary }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatTimeRange } = useFormatters();
+  const { formatDate, formatTimeRange, joinDetails } = useFormatters();
   return (
     <Card variant="tinted">
       <Row gap="md">

@@ -16,15 +16,16 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SPACING } from '@/constants/theme';
 import { useBookingSearchQuery, useUserSearchQuery } from '@/hooks/useAdmin';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useFormatters } from '@/hooks/useFormatters';
 import { formatIdentifier } from '@/utils/identifiers';
 import { normalizeLookupTerm } from '@/utils/lookup';
-import { joinDetails } from '@/utils/text';
 
 // The length of the longest e-mail address.
 const SEARCH_TEXT_MAX_LENGTH = 254;
 
 function LookupResults({ searchTerm }: { searchTerm: string }): ReactElement {
   const { t } = useTranslation();
+  const { joinDetails } = useFormatters();
   const usersQuery = useUserSearchQuery(searchTerm);
   const bookingQuery = useBookingSearchQuery(searchTerm);
 

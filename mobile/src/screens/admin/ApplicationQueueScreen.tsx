@@ -8,13 +8,14 @@ import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { useApplicationQueueQuery } from '@/hooks/useApplicationReview';
+import { useFormatters } from '@/hooks/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
-import { joinDetails } from '@/utils/text';
 
 export function ApplicationQueueScreen({
   navigation,
 }: ScreenProps<'ApplicationQueue'>): ReactElement {
   const { t } = useTranslation();
+  const { joinDetails } = useFormatters();
   const queueQuery = useApplicationQueueQuery();
 
   function describeApplication({

@@ -7,11 +7,12 @@ import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { useReportQueueQuery } from '@/hooks/useAdmin';
+import { useFormatters } from '@/hooks/useFormatters';
 import { type ScreenProps } from '@/navigation/types';
-import { joinDetails } from '@/utils/text';
 
 export function ReportQueueScreen({ navigation }: ScreenProps<'ReportQueue'>): ReactElement {
   const { t } = useTranslation();
+  const { joinDetails } = useFormatters();
   const queueQuery = useReportQueueQuery();
   return (
     <Screen>

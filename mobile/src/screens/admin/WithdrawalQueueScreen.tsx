@@ -11,13 +11,12 @@ import { useWithdrawalQueueQuery } from '@/hooks/useFinance';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
 import { compareAccountName } from '@/utils/accountNames';
-import { joinDetails } from '@/utils/text';
 
 export function WithdrawalQueueScreen({
   navigation,
 }: ScreenProps<'WithdrawalQueue'>): ReactElement {
   const { t } = useTranslation();
-  const { formatExactBaht } = useFormatters();
+  const { formatExactBaht, joinDetails } = useFormatters();
   const queueQuery = useWithdrawalQueueQuery();
 
   function describeWithdrawal(withdrawal: StaffWithdrawal): string {

@@ -10,11 +10,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { useBlockedUsersQuery, useUnblockUserMutation } from '@/hooks/useBlocks';
+import { useFormatters } from '@/hooks/useFormatters';
 import { showSnackbar } from '@/store/snackbar';
-import { getDisplayName } from '@/utils/text';
 
 function BlockedUserRow({ user }: { user: UserSummary }): ReactElement {
   const { t } = useTranslation();
+  const { getDisplayName } = useFormatters();
   const unblockMutation = useUnblockUserMutation();
   const name = getDisplayName(user);
 

@@ -16,13 +16,14 @@ import { Column } from '@/components/ui/Stack';
 import { useUpdateAccountMutation } from '@/hooks/useAccount';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { isolateText } from '@/locales/i18n';
+import { useFormatters } from '@/hooks/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
 import { showSnackbar } from '@/store/snackbar';
 import { formatIdentifier } from '@/utils/identifiers';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
   const { t } = useTranslation();
+  const { isolateText } = useFormatters();
   const user = useCurrentUser();
   const { control, handleSubmit, formState } = useForm({ defaultValues: { name: user.name } });
   const { disableGuard } = useDiscardGuard(formState.isDirty);

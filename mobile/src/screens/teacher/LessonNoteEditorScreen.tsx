@@ -8,9 +8,9 @@ import { Screen } from '@/components/ui/Screen';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { RADIUS } from '@/constants/theme';
 import { useBookingQuery } from '@/hooks/useBookings';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useBookingNoteQuery } from '@/hooks/useLessonNotes';
 import type { ScreenProps } from '@/navigation/types';
-import { getFirstName } from '@/utils/text';
 
 function FormSkeleton(): ReactElement {
   return (
@@ -27,6 +27,7 @@ function FormSkeleton(): ReactElement {
 export function LessonNoteEditorScreen({ route }: ScreenProps<'LessonNoteEditor'>): ReactElement {
   const { bookingId } = route.params;
   const { t } = useTranslation();
+  const { getFirstName } = useFormatters();
   const noteQuery = useBookingNoteQuery(bookingId);
   const learner = useBookingQuery(bookingId).data?.learner;
   const title = learner

@@ -1,0 +1,53 @@
+import type { Language, TeachingHistoryEntry } from '@/api/generated';
+import { i18n } from '@/locales/i18n';
+
+import type { GalleryItem } from './media';
+import { formatYear } from './teachingHistory';
+import { isolateText } from './textDirection';
+
+export interface TextFormatters {
+  /** Keeps the order of a phone number or other left-to-right text in the Arabic interface. */
+  isolateText: (text: string) => string;
+  /** Joins the parts that are present: "1.2 km · 9 years". */
+  joinDetails: (...parts: (string | null | undefined | false)[]) => string;
+  getDisplayName: (user: { name: string }) => string;
+  getFirstName: (user: { name: string }) => string;
+  /** What a screen reader says: "Video: Spring recital". */
+  getItemLabel: (item: GalleryItem) => string;
+  /** "Siam Music School · 2018–2022" */
+  describeHistoryEntry: (entry: TeachingHistoryEntry) => string;
+}
+
+export function createTextFormatters(language: Language): TextFormatters {
+  const t = i18n.getFixedT(language);
+
+  function joinDetails(...parts: (string | null | undefined | false)[]): string {
+    return parts.flatMap((part) => (part ? [isolateText(part, language)] : [])).join(' · ');
+  }
+
+  function getDisplayName(user: { name: string }): string {
+    // The server returns an empty name for a deleted account.
+    return isolateText(user.name || t('common.deletedUser'), language);
+  }
+
+  function getItemLabel({ media, caption }: GalleryItem): string {
+    const kind = t(`media.kinds.${media.kind}`);
+    const name = caption || media.fileName;
+    return name ? t('media.itemLabel', { kind, name }) : kind;
+  }
+
+  function formatYearRange({ startYear, endYear }: TeachingHistoryEntry): string {
+    const start = formatYear(startYear, language);
+    if (endYear === null) return t('application.history.since', { year: start });
+    return endYear === startYear ? start : `${start}–${formatYear(endYear, language)}`;
+  }
+
+  return {
+    isolateText: (text) => isolateText(text, language),
+    joinDetails,
+    getDisplayName,
+    getFirstName: (user) => getDisplayName({ name: user.name.replace(/\s.*/, '') }),
+    getItemLabel,
+    describeHistoryEntry: (entry) => joinDetails(entry.organization, formatYearRange(entry)),
+  };
+}
