@@ -24,7 +24,7 @@ def seeded_client(request, module_client):
     properties = MediaProperties(MediaKind.PHOTO, width=1, height=1)
     with pytest.MonkeyPatch.context() as monkeypatch:
         # Encoding is slow and independent of the time. The end-to-end server's seed includes it.
-        monkeypatch.setattr("dev.media_import.process_file", lambda *arguments: properties)
+        monkeypatch.setattr("dev.seed.files.process_file", lambda *arguments: properties)
         module_client.portal.call(
             seed_database, runtime.settings, parse_bangkok_time(request.param)
         )
