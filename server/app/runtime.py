@@ -9,7 +9,7 @@ from typing import Concatenate, ParamSpec, TypeVar
 import anyio
 import structlog
 from anyio import to_thread
-from sqlmodel import Session
+from sqlmodel import Session, SQLModel
 
 from app.config import Settings
 from app.database import create_database_engine
@@ -36,6 +36,8 @@ class Transaction:
         self.now = runtime.integrations.clock.get_time()
         # Set by authentication. A job or a webhook has no caller.
         self.caller_id: str | None = None
+        # The session references rows weakly, so `session.get` would select a locked one again.
+        self.locked_rows: list[SQLModel] = []
         self.events: list[tuple[str, ServerEvent]] = []
         self.background_tasks: list[BackgroundTask] = []
 

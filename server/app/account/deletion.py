@@ -69,7 +69,9 @@ def has_row(transaction: Transaction, *conditions: ColumnElement[bool]) -> bool:
 
 def ensure_reports_resolved(transaction: Transaction, user_id: str) -> None:
     """Resolving a report on a booking may refund or charge either party."""
-    if has_row(transaction, build_party_condition(user_id), col(Booking.has_open_report) == true()):
+    if has_row(
+        transaction, build_party_condition([user_id]), col(Booking.has_open_report) == true()
+    ):
         raise AccountHasOpenReportError(f"{user_id=} has a booking with an open report")
 
 

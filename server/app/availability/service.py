@@ -1,6 +1,7 @@
 from collections.abc import Collection
 from datetime import date
 
+import sqlalchemy
 from sqlalchemy import bindparam
 from sqlmodel import col, delete, select
 
@@ -24,7 +25,13 @@ RULES_STATEMENT = select(
     AvailabilityRule.end_min,
 ).where(col(AvailabilityRule.teacher_id).in_(bindparam("teacher_ids")))
 
-EXCEPTIONS_STATEMENT = select(AvailabilityException).where(
+EXCEPTIONS_STATEMENT = sqlalchemy.select(
+    col(AvailabilityException.teacher_id),
+    col(AvailabilityException.date),
+    col(AvailabilityException.blocked),
+    col(AvailabilityException.start_min),
+    col(AvailabilityException.end_min),
+).where(
     col(AvailabilityException.teacher_id).in_(bindparam("teacher_ids")),
     col(AvailabilityException.date).between(bindparam("first_day"), bindparam("last_day")),
 )
@@ -90,14 +97,9 @@ def load_working_hours(
     for teacher_id, weekday, start_min, end_min in rules:
         hours_by_teacher[teacher_id].weekly[weekday].append(Window(start_min, end_min))
 
-    for exception in transaction.session.exec(EXCEPTIONS_STATEMENT, params=parameters):
-        hours = hours_by_teacher[exception.teacher_id]
-        windows_by_date = hours.blocked if exception.blocked else hours.added
-        windows_by_date[exception.date].append(get_exception_window(exception))
+    exceptions = transaction.session.execute(EXCEPTIONS_STATEMENT, parameters)
+    for teacher_id, day, is_blocked, start_min, end_min in exceptions:
+        hours = hours_by_teacher[teacher_id]
+        windows_by_date = hours.blocked if is_blocked else hours.added
+        windows_by_date[day].append(WHOLE_DAY if start_min is None else Window(start_min, end_min))
     return hours_by_teacher
-
-
-def get_exception_window(exception: AvailabilityException) -> Window:
-    if exception.start_min is None or exception.end_min is None:
-        return WHOLE_DAY
-    return Window(exception.start_min, exception.end_min)

@@ -1,6 +1,7 @@
 """Locks that also apply every passed deadline, so that no result depends on the periodic job."""
 
-from sqlmodel import col
+from sqlalchemy import bindparam
+from sqlmodel import col, select
 
 from app.bookings.expiry import apply_deadlines
 from app.bookings.models import Booking, BookingTab
@@ -14,6 +15,11 @@ from app.bookings.queries import (
 from app.runtime import Transaction
 from app.users.models import User
 from app.users.service import lock_users
+
+# Most requests run this and find nothing, and the driver's cost grows with the column count.
+OVERDUE_IDS_STATEMENT = select(Booking.id).where(
+    col(Booking.expires_at) <= bindparam("now"), build_party_condition(bindparam("user_ids"))
+)
 
 
 def lock_user_with_deadlines(transaction: Transaction, user_id: str, *other_user_ids: str) -> None:
@@ -48,7 +54,7 @@ def lock_booking(transaction: Transaction, user: User, booking_id: str) -> Booki
 
 def lock_upcoming_bookings(transaction: Transaction, user_id: str) -> list[Booking]:
     """Lock the user and the other party of each of their upcoming bookings."""
-    conditions = (build_party_condition(user_id), col(Booking.tab) == BookingTab.UPCOMING)
+    conditions = (build_party_condition([user_id]), col(Booking.tab) == BookingTab.UPCOMING)
     party_ids = collect_party_ids(reload_bookings(transaction, *conditions))
     lock_user_with_deadlines(transaction, user_id, *party_ids)
     bookings = reload_bookings(transaction, *conditions)
@@ -78,5 +84,8 @@ def list_current_lessons(transaction: Transaction, request_id: str) -> list[Book
 
 
 def list_overdue_bookings(transaction: Transaction, *user_ids: str) -> list[Booking]:
-    is_overdue = col(Booking.expires_at) <= transaction.now
-    return reload_bookings(transaction, is_overdue, build_party_condition(*user_ids))
+    parameters = {"now": transaction.now, "user_ids": user_ids}
+    booking_ids = transaction.session.exec(OVERDUE_IDS_STATEMENT, params=parameters).all()
+    if not booking_ids:
+        return []
+    return reload_bookings(transaction, col(Booking.id).in_(booking_ids))

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 
-from sqlalchemy import ColumnElement, bindparam
+from sqlalchemy import BindParameter, ColumnElement, bindparam
 from sqlalchemy.orm import Mapped
 from sqlmodel import and_, col, or_, select
 
@@ -47,7 +47,7 @@ def collect_party_ids(bookings: Iterable[Booking]) -> set[str]:
     return {user_id for booking in bookings for user_id in (booking.learner_id, booking.teacher_id)}
 
 
-def build_party_condition(*user_ids: str) -> ColumnElement[bool]:
+def build_party_condition(user_ids: list[str] | BindParameter[str]) -> ColumnElement[bool]:
     return or_(col(Booking.learner_id).in_(user_ids), col(Booking.teacher_id).in_(user_ids))
 
 

@@ -1,11 +1,22 @@
 from collections.abc import Iterable
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 
 from app.errors import NotFoundError, UnauthenticatedError
 from app.runtime import Transaction
 from app.users.models import User
 from app.users.schemas import UserSummary
+
+HAS_LISTED_ID = col(User.id).in_(bindparam("user_ids"))
+LOCK_STATEMENT = (
+    select(User)
+    .where(HAS_LISTED_ID)
+    .order_by(col(User.id))
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
+SUMMARIES_STATEMENT = select(User.id, User.name, User.avatar_url).where(HAS_LISTED_ID)
 
 
 def get_user(transaction: Transaction, user_id: str) -> User:
@@ -21,13 +32,8 @@ def lock_users(transaction: Transaction, *user_ids: str) -> dict[str, User]:
     Pass every affected user in the first call: locking in id order prevents deadlocks. Other rows
     that were loaded before the lock are stale and must be refreshed.
     """
-    users = transaction.session.exec(
-        select(User)
-        .where(col(User.id).in_(user_ids))
-        .order_by(col(User.id))
-        .with_for_update()
-        .execution_options(populate_existing=True)
-    )
+    users = transaction.session.exec(LOCK_STATEMENT, params={"user_ids": user_ids}).all()
+    transaction.locked_rows.extend(users)
     users_by_id = {user.id: user for user in users}
     caller_id = transaction.caller_id
     if caller_id in users_by_id and not users_by_id[caller_id].is_active:
@@ -38,9 +44,7 @@ def lock_users(transaction: Transaction, *user_ids: str) -> dict[str, User]:
 def load_user_summaries(
     transaction: Transaction, user_ids: Iterable[str]
 ) -> dict[str, UserSummary]:
-    rows = transaction.session.exec(
-        select(User.id, User.name, User.avatar_url).where(col(User.id).in_(set(user_ids)))
-    )
+    rows = transaction.session.exec(SUMMARIES_STATEMENT, params={"user_ids": list(set(user_ids))})
     return {
         user_id: UserSummary(id=user_id, name=name, avatar_url=avatar_url)
         for user_id, name, avatar_url in rows
