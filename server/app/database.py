@@ -4,14 +4,17 @@ import secrets
 import time
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, TypeVar
 
 import sqlalchemy
 from sqlalchemy.dialects import mysql
-from sqlmodel import Field, SQLModel, create_engine
+from sqlmodel import Field, Session, SQLModel, create_engine
 from sqlmodel.sql.sqltypes import UTCDateTime
 
+from app.errors import NotFoundError
+
 ID_LENGTH = 32
+ENUM_VALUE_MAX_LENGTH = 40
 
 # A host that loses power closes no connection. Without this timeout, a lost database host holds
 # every connection of the pool for hours. It exceeds MySQL's lock wait timeout of 50 s.
@@ -51,7 +54,7 @@ def create_enum_type(enum_class: type[StrEnum]) -> sqlalchemy.Enum:
     return sqlalchemy.Enum(
         enum_class,
         native_enum=False,
-        length=40,
+        length=ENUM_VALUE_MAX_LENGTH,
         values_callable=lambda members: [member.value for member in members],
     )
 
@@ -65,6 +68,16 @@ class Entity(SQLModel):
     """Base class of the tables whose primary key is a generated id."""
 
     id: str = Field(default_factory=generate_id, primary_key=True, max_length=ID_LENGTH)
+
+
+EntityT = TypeVar("EntityT", bound=Entity)
+
+
+def get_entity(session: Session, table: type[EntityT], entity_id: str) -> EntityT:
+    entity = session.get(table, entity_id)
+    if entity is None:
+        raise NotFoundError(f"{table.__name__} with id={entity_id!r} does not exist")
+    return entity
 
 
 def create_database_engine(database_url: str, pool_size: int) -> sqlalchemy.Engine:

@@ -1,12 +1,12 @@
 """Outside programs send exactly these fields, so any field that is added must be optional."""
 
+import json
+
 import pytest
 
-from app.factory import create_app
-from tests.fakes import FakeClock, create_fake_integrations
-from tests.helpers import START_TIME
-from tests.settings import create_test_settings
+from dev.database import SERVER_DIRECTORY
 
+OPENAPI = json.loads((SERVER_DIRECTORY / "openapi.json").read_bytes())
 FIELDS_BY_ROUTE = {
     "post /auth/request-code": "identifier",
     "post /auth/verify": "identifier code",
@@ -54,24 +54,18 @@ FIELDS_BY_ROUTE = {
 }
 
 
-@pytest.fixture(scope="module")
-def openapi(database_url, tmp_path_factory):
-    settings = create_test_settings(database_url, tmp_path_factory.mktemp("media"))
-    return create_app(settings, create_fake_integrations(FakeClock(START_TIME))).openapi()
-
-
-def get_body_schema(openapi, request_body):
+def get_body_schema(request_body):
     [content] = request_body["content"].values()
     schema = content["schema"]
     if "$ref" in schema:
-        return openapi["components"]["schemas"][schema["$ref"].split("/")[-1]]
+        return OPENAPI["components"]["schemas"][schema["$ref"].split("/")[-1]]
     return schema
 
 
-def get_required_flags(openapi, route):
+def get_required_flags(route):
     """Return by name whether each query parameter, header and body field is required."""
     method, path = route.split()
-    operation = openapi["paths"][path][method]
+    operation = OPENAPI["paths"][path][method]
     flags = {
         parameter["name"]: parameter["required"]
         for parameter in operation.get("parameters", [])
@@ -79,14 +73,14 @@ def get_required_flags(openapi, route):
     }
     request_body = operation.get("requestBody", {})
     if request_body.get("required"):
-        schema = get_body_schema(openapi, request_body)
+        schema = get_body_schema(request_body)
         flags |= {name: name in schema.get("required", []) for name in schema["properties"]}
     return flags
 
 
 @pytest.mark.parametrize("route", FIELDS_BY_ROUTE)
-def test_route_accepts_the_published_fields_and_requires_no_other(openapi, route):
-    flags = get_required_flags(openapi, route)
+def test_route_accepts_the_published_fields_and_requires_no_other(route):
+    flags = get_required_flags(route)
     required_names = {name for name, is_required in flags.items() if is_required}
 
     assert required_names <= set(FIELDS_BY_ROUTE[route].split()) <= set(flags)

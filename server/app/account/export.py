@@ -38,7 +38,7 @@ from app.payments.models import Payment
 from app.reports.models import Report
 from app.reviews.models import Review
 from app.runtime import Transaction
-from app.teachers.loaders import load_portfolio
+from app.teachers.portfolio import load_portfolio
 from app.users.models import User
 from app.wallet.models import Withdrawal
 

@@ -9,7 +9,7 @@ from app.bookings.locking import apply_booking_deadline
 from app.bookings.models import Booking
 from app.bookings.schemas import BookingSummary
 from app.bookings.summaries import build_booking_summaries, load_timeline
-from app.errors import NotFoundError
+from app.database import get_entity
 from app.pagination import Page
 from app.reviews.models import Review
 from app.runtime import Transaction
@@ -24,9 +24,7 @@ def list_user_bookings(
 
 
 def get_booking_detail(transaction: Transaction, booking_id: str) -> StaffBookingDetail:
-    booking = transaction.session.get(Booking, booking_id)
-    if booking is None:
-        raise NotFoundError(f"{booking_id=} does not exist")
+    booking = get_entity(transaction.session, Booking, booking_id)
     apply_booking_deadline(transaction, booking)
     return build_booking_detail(transaction, booking)
 

@@ -14,6 +14,7 @@ from app.admin.schemas import (
 from app.bookings.models import Booking
 from app.bookings.pricing import calculate_settlement
 from app.chat.models import Message
+from app.database import get_entity
 from app.media.service import load_media_views
 from app.pagination import Page, PageOrder, fetch_page
 from app.reports.models import Report, ReportResolution, ReportState, ReportTargetKind
@@ -24,7 +25,6 @@ from app.reports.resolution import (
     list_reporter_ids,
 )
 from app.reports.schemas import ReportSummary
-from app.reports.service import get_report
 from app.runtime import Transaction
 from app.users.service import load_user_summaries
 
@@ -51,7 +51,7 @@ def build_staff_reports(transaction: Transaction, reports: list[Report]) -> list
 
 
 def get_report_detail(transaction: Transaction, report_id: str) -> StaffReportDetail:
-    report = get_report(transaction, report_id)
+    report = get_entity(transaction.session, Report, report_id)
     booking = find_reported_booking(transaction, report)
     review = find_reported_review(transaction, report)
     return StaffReportDetail(

@@ -7,8 +7,8 @@ from app.bookings.expiry import end_regeneration_period
 from app.bookings.models import ActorRole, Booking, BookingStatus
 from app.bookings.reminders import schedule_next_reminder
 from app.bookings.rules import PAYMENT_TIMEOUT
+from app.bookings.slot_rules import StartRange
 from app.bookings.slots import list_free_slots
-from app.bookings.slots_rules import StartRange
 from app.bookings.transitions import SYSTEM_ACTOR, Actor, change_status, notify_parties
 from app.ledger.balances import get_spendable_satang
 from app.notifications.kinds import NotificationKind

@@ -6,7 +6,7 @@ from pydantic import Field, model_validator
 
 from app.addresses.models import ADDRESS_MAX_LENGTH, ADDRESS_NAME_MAX_LENGTH
 from app.bookings.models import BookingStatus, BookingTab, Party, PaymentMethod
-from app.bookings.slots_rules import LessonDuration, LessonStart
+from app.bookings.slot_rules import LessonDuration, LessonStart
 from app.geo import GeoPoint, Latitude, Longitude
 from app.languages import Language
 from app.pagination import CursorQuery

@@ -8,8 +8,8 @@ from app.bookings.locking import apply_user_deadlines
 from app.bookings.models import PaymentMethod
 from app.bookings.pricing import calculate_total_satang
 from app.bookings.schemas import BookingQuote, QuotedLesson
+from app.bookings.slot_rules import StartRange
 from app.bookings.slots import list_free_slots
-from app.bookings.slots_rules import StartRange
 from app.ledger.balances import get_spendable_satang
 from app.runtime import Transaction
 from app.teachers.models import TeacherProfile, TeacherSubject

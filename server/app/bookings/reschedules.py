@@ -15,7 +15,8 @@ from app.bookings.transitions import (
     notify_parties,
     publish_booking_event,
 )
-from app.errors import ForbiddenError, NotFoundError
+from app.database import get_entity
+from app.errors import ForbiddenError
 from app.notifications.kinds import NotificationKind
 from app.runtime import Transaction
 from app.users.models import User
@@ -106,9 +107,7 @@ def apply_reschedule_deadline(transaction: Transaction, booking: Booking) -> Non
 def lock_pending_proposal(
     transaction: Transaction, user: User, reschedule_id: str
 ) -> tuple[Booking, RescheduleRequest]:
-    proposal = transaction.session.get(RescheduleRequest, reschedule_id)
-    if proposal is None:
-        raise NotFoundError(f"reschedule_id={reschedule_id!r} does not exist")
+    proposal = get_entity(transaction.session, RescheduleRequest, reschedule_id)
     booking = lock_booking(transaction, user, proposal.booking_id)
     apply_reschedule_deadline(transaction, booking)
     if booking.pending_reschedule_id != proposal.id:

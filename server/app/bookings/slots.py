@@ -9,7 +9,7 @@ from sqlmodel import col, or_, select
 from app.availability.service import load_working_hours
 from app.bookings.errors import SlotTakenError
 from app.bookings.models import SLOT_HOLDING_STATUSES, Booking
-from app.bookings.slots_rules import (
+from app.bookings.slot_rules import (
     BOOKING_HORIZON,
     BUFFER_MIN,
     MAX_DURATION_MIN,

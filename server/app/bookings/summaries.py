@@ -1,6 +1,6 @@
 """Views of bookings that do not depend on the viewer."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 
 from sqlalchemy import bindparam
 from sqlmodel import col, select
@@ -46,14 +46,6 @@ def build_booking_summaries(
         build_booking_summary(booking, users[booking.learner_id], users[booking.teacher_id])
         for booking in bookings
     ]
-
-
-def load_booking_summaries(
-    transaction: Transaction, booking_ids: Iterable[str]
-) -> dict[str, BookingSummary]:
-    statement = select(Booking).where(col(Booking.id).in_(set(booking_ids)))
-    summaries = build_booking_summaries(transaction, transaction.session.exec(statement).all())
-    return {summary.id: summary for summary in summaries}
 
 
 def load_timeline(transaction: Transaction, booking_id: str) -> list[TimelineEntry]:

@@ -7,6 +7,7 @@ from sqlmodel import col, or_, select
 
 from app.audit.models import StaffActionKind
 from app.audit.service import ensure_not_self_decision, record_staff_action
+from app.database import get_entity
 from app.ledger.models import ReceivedTransfer
 from app.pagination import Page, PageOrder, fetch_page
 from app.payments.models import Payment
@@ -17,7 +18,7 @@ from app.payments.schemas import (
     BankTransferInput,
     ReceivedTransferView,
 )
-from app.payments.transfers import get_payment, receive_transfer
+from app.payments.transfers import receive_transfer
 from app.payments.views import build_payment_summary
 from app.runtime import Transaction
 from app.users.models import User
@@ -43,7 +44,7 @@ def search_payments(transaction: Transaction, query: AdminPaymentQuery) -> Page[
 def confirm_payment(
     transaction: Transaction, admin: User, payment_id: str, body: BankTransferInput
 ) -> AdminPayment:
-    payment = get_payment(transaction, payment_id)
+    payment = get_entity(transaction.session, Payment, payment_id)
     ensure_not_self_decision(admin, payment.payer_id)
     is_new_transfer = receive_transfer(transaction, payment.id, body.transfer)
     if is_new_transfer:

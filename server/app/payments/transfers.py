@@ -8,7 +8,7 @@ from app.bookings.locking import lock_request, lock_user_with_deadlines
 from app.bookings.models import Booking
 from app.bookings.queries import list_request_lessons
 from app.bookings.rules import is_awaiting_payment
-from app.errors import NotFoundError
+from app.database import get_entity
 from app.integrations.protocols import BankTransfer
 from app.ledger.balances import get_debt_satang
 from app.ledger.models import ReceivedTransfer
@@ -25,7 +25,7 @@ from app.runtime import Transaction
 
 def receive_transfer(transaction: Transaction, payment_id: str, transfer: BankTransfer) -> bool:
     """Apply the transfer and return True, or return False if it was applied before."""
-    payment = get_payment(transaction, payment_id)
+    payment = get_entity(transaction.session, Payment, payment_id)
     lessons = lock_payment(transaction, payment)
     received = ReceivedTransfer(
         bank_reference=normalize_reference(transfer.bank_reference),
@@ -42,13 +42,6 @@ def receive_transfer(transaction: Transaction, payment_id: str, transfer: BankTr
     else:
         apply_to_lessons(transaction, payment, received, lessons)
     return True
-
-
-def get_payment(transaction: Transaction, payment_id: str) -> Payment:
-    payment = transaction.session.get(Payment, payment_id)
-    if payment is None:
-        raise NotFoundError(f"payment_id={payment_id!r} does not exist")
-    return payment
 
 
 def lock_payment(transaction: Transaction, payment: Payment) -> list[Booking]:

@@ -11,6 +11,7 @@ from app.bookings.locking import lock_request
 from app.bookings.models import OPEN_STATUSES, Booking
 from app.bookings.pricing import Resolution
 from app.bookings.staff import resolve_booking
+from app.database import get_entity
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
 from app.reports.errors import ReportAlreadyResolvedError, ResolutionNotAllowedError
@@ -22,9 +23,9 @@ from app.reports.models import (
     ReportTargetKind,
 )
 from app.reports.schemas import ReportResolutionInput
-from app.reports.service import get_report, list_open_reports_on
+from app.reports.service import list_open_reports_on
 from app.reviews.models import Review
-from app.reviews.service import get_review, hide_review
+from app.reviews.service import hide_review
 from app.runtime import Transaction
 from app.users.models import User
 from app.users.service import lock_users
@@ -39,7 +40,7 @@ BOOKING_RESOLUTIONS = {
 def resolve_report(
     transaction: Transaction, admin: User, report_id: str, decision: ReportResolutionInput
 ) -> Report:
-    report = get_report(transaction, report_id)
+    report = get_entity(transaction.session, Report, report_id)
     if report.target_kind == ReportTargetKind.BOOKING:
         resolve_booking_report(transaction, admin, report, decision.resolution)
     else:
@@ -130,7 +131,7 @@ def resolve_content_report(
 def hide_review_and_close_reports(
     transaction: Transaction, admin: User, review_id: str, reason: str
 ) -> None:
-    review = get_review(transaction, review_id)
+    review = get_entity(transaction.session, Review, review_id)
     lock_content_parties(transaction, admin, review.id, [review.learner_id, review.teacher_id])
     transaction.session.refresh(review)
     if review.hidden_at is None:

@@ -5,7 +5,7 @@ from sqlmodel import col, select, update
 from app.bookings.escrow import hold_earning
 from app.bookings.models import Booking
 from app.bookings.rules import is_reportable
-from app.errors import InvalidInputError, NotFoundError
+from app.errors import InvalidInputError
 from app.reports.errors import (
     AlreadyReportedError,
     BookingNotReportableError,
@@ -58,13 +58,6 @@ def hold_reported_booking(transaction: Transaction, booking: Booking) -> None:
             f"booking_id={booking.id} with status={booking.status} is not reportable"
         )
     hold_earning(transaction, booking)
-
-
-def get_report(transaction: Transaction, report_id: str) -> Report:
-    report = transaction.session.get(Report, report_id)
-    if report is None:
-        raise NotFoundError(f"{report_id=} does not exist")
-    return report
 
 
 def list_open_reports_on(transaction: Transaction, target_id: str) -> list[Report]:

@@ -7,9 +7,10 @@ from sqlmodel import col, select
 from app.bookings.locking import lock_booking
 from app.bookings.models import Booking
 from app.chat.models import ConversationMember, Message
+from app.database import get_entity
 from app.errors import NotFoundError
 from app.reports.models import ReportTargetKind
-from app.reviews.service import get_review
+from app.reviews.models import Review
 from app.runtime import Transaction
 from app.users.models import User
 from app.users.service import get_user, lock_users
@@ -35,7 +36,7 @@ def lock_report_target(
             message = get_own_message(transaction, reporter, target_id)
             target = ReportTarget(message.sender_id, content_text=message.text)
         case ReportTargetKind.REVIEW:
-            review = get_review(transaction, target_id)
+            review = get_entity(transaction.session, Review, target_id)
             target = ReportTarget(review.learner_id, content_text=review.text)
     lock_users(transaction, reporter.id, target.reported_user_id)
     return target

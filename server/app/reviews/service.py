@@ -6,7 +6,6 @@ from app.bookings.locking import lock_request
 from app.bookings.models import Booking, BookingStatus, Party
 from app.bookings.queries import ensure_party, get_own_booking
 from app.bookings.rules import is_review_editable
-from app.errors import NotFoundError
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
 from app.pagination import Page, PageOrder, fetch_page
@@ -30,13 +29,6 @@ def get_learner_booking(transaction: Transaction, user: User, booking_id: str) -
     booking = get_own_booking(transaction, user, booking_id)
     ensure_party(booking, user, Party.LEARNER)
     return booking
-
-
-def get_review(transaction: Transaction, review_id: str) -> Review:
-    review = transaction.session.get(Review, review_id)
-    if review is None:
-        raise NotFoundError(f"{review_id=} does not exist")
-    return review
 
 
 def find_review(transaction: Transaction, booking: Booking) -> Review | None:

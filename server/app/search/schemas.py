@@ -4,7 +4,7 @@ from typing import Annotated, Self
 from pydantic import Field, model_validator
 
 from app.bookings.models import PaymentMethod
-from app.bookings.slots_rules import LessonDuration
+from app.bookings.slot_rules import LessonDuration
 from app.geo import GeoPoint, Latitude, Longitude
 from app.languages import Language
 from app.pagination import CursorQuery

@@ -5,8 +5,8 @@ from app.availability.windows import generate_days
 from app.blocks.service import list_blocker_ids
 from app.bookings.queries import get_own_booking
 from app.bookings.quotes import list_payment_methods
+from app.bookings.slot_rules import StartRange
 from app.bookings.slots import list_free_slots
-from app.bookings.slots_rules import StartRange
 from app.clock import get_bangkok_date, get_bangkok_midnight
 from app.errors import NotFoundError
 from app.favourites.service import list_favourite_teacher_ids
@@ -25,8 +25,9 @@ from app.search.schemas import (
     TeacherSearchQuery,
 )
 from app.search.subjects import build_subject_filter
-from app.teachers.loaders import load_portfolio, load_teaching_history
 from app.teachers.models import TeacherProfile
+from app.teachers.portfolio import load_portfolio
+from app.teachers.profiles import load_teaching_history
 from app.users.models import User
 
 

@@ -1,16 +1,38 @@
 """Adds, edits and deletes a teacher's work samples."""
 
+from sqlalchemy import bindparam
+from sqlmodel import col, select
+
 from app.errors import NotFoundError
 from app.media.models import MediaFile, MediaPurpose
-from app.media.service import attach_file, release_files
+from app.media.service import attach_file, build_media_view, release_files
 from app.runtime import Transaction
 from app.teachers.errors import PortfolioFullError
-from app.teachers.loaders import build_portfolio_item_view, load_portfolio
 from app.teachers.models import PortfolioItem
 from app.teachers.schemas import PortfolioItemInput, PortfolioItemView
 from app.users.service import lock_users
 
 MAX_PORTFOLIO_ITEMS = 30
+
+PORTFOLIO_STATEMENT = (
+    select(PortfolioItem, MediaFile)
+    .join(MediaFile, col(MediaFile.key) == PortfolioItem.file_key)
+    .where(PortfolioItem.teacher_id == bindparam("teacher_id"))
+    .order_by(col(PortfolioItem.id))
+)
+
+
+def build_portfolio_item_view(
+    transaction: Transaction, item: PortfolioItem, file: MediaFile
+) -> PortfolioItemView:
+    media = build_media_view(transaction, file)
+    return PortfolioItemView(id=item.id, caption=item.caption, media=media)
+
+
+def load_portfolio(transaction: Transaction, teacher_id: str) -> list[PortfolioItemView]:
+    """Return the teacher's items, oldest first."""
+    rows = transaction.session.exec(PORTFOLIO_STATEMENT, params={"teacher_id": teacher_id})
+    return [build_portfolio_item_view(transaction, item, file) for item, file in rows]
 
 
 def add_portfolio_item(

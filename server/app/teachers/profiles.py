@@ -3,9 +3,14 @@
 from sqlmodel import col, select
 
 from app.runtime import Transaction
-from app.teachers.loaders import load_portfolio, load_teaching_history
 from app.teachers.models import TeacherProfile, TeacherSubject
-from app.teachers.schemas import OwnTeacherProfile, SubjectPrice, TeacherProfileInput
+from app.teachers.portfolio import load_portfolio
+from app.teachers.schemas import (
+    OwnTeacherProfile,
+    SubjectPrice,
+    TeacherProfileInput,
+    TeachingHistoryEntry,
+)
 from app.users.service import lock_users
 
 # A 0.005° grid has cells of about 550 m, too coarse to identify a home.
@@ -52,6 +57,10 @@ def save_profile_fields(
     transaction.session.add(profile)
     transaction.session.flush()
     replace_subjects(transaction, profile.user_id, fields.subjects)
+
+
+def load_teaching_history(profile: TeacherProfile) -> list[TeachingHistoryEntry]:
+    return [TeachingHistoryEntry.model_validate(entry) for entry in profile.teaching_history]
 
 
 def load_profile_fields(transaction: Transaction, profile: TeacherProfile) -> TeacherProfileInput:

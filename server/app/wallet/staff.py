@@ -5,7 +5,7 @@ from sqlmodel import col, select
 from app.audit.models import StaffActionKind
 from app.audit.service import record_staff_action
 from app.bookings.locking import lock_user_with_deadlines
-from app.errors import NotFoundError
+from app.database import get_entity
 from app.ledger.events import WalletUpdatedEvent
 from app.ledger.models import WalletTxnReason
 from app.notifications.kinds import NotificationKind
@@ -33,7 +33,9 @@ def list_requested_withdrawals(
 
 
 def get_staff_withdrawal(transaction: Transaction, withdrawal_id: str) -> StaffWithdrawal:
-    return build_staff_withdrawals(transaction, [get_withdrawal(transaction, withdrawal_id)])[0]
+    return build_staff_withdrawals(
+        transaction, [get_entity(transaction.session, Withdrawal, withdrawal_id)]
+    )[0]
 
 
 def build_staff_withdrawals(
@@ -117,15 +119,8 @@ def pay_out_suspended_account(
     return withdrawal
 
 
-def get_withdrawal(transaction: Transaction, withdrawal_id: str) -> Withdrawal:
-    withdrawal = transaction.session.get(Withdrawal, withdrawal_id)
-    if withdrawal is None:
-        raise NotFoundError(f"{withdrawal_id=} does not exist")
-    return withdrawal
-
-
 def lock_requested_withdrawal(transaction: Transaction, withdrawal_id: str) -> Withdrawal:
-    withdrawal = get_withdrawal(transaction, withdrawal_id)
+    withdrawal = get_entity(transaction.session, Withdrawal, withdrawal_id)
     lock_users(transaction, withdrawal.user_id)
     transaction.session.refresh(withdrawal)
     if withdrawal.state != WithdrawalState.REQUESTED:

@@ -95,3 +95,13 @@ def test_cancellation_notifies_the_other_party(client, learner, teacher):
     cancel_booking(client, learner, booking)
 
     assert list_notification_kinds(client, teacher) == ["booking_requested", "booking_cancelled"]
+
+
+def test_teacher_who_is_still_travelling_counts_as_absent(client, clock, learner, teacher):
+    booking = create_paid_booking(client, learner, teacher)
+    advance_booking_to(client, teacher, booking, "travelling")
+    clock.advance_time(timedelta(minutes=30))
+
+    cancel_booking(client, learner, booking)
+
+    assert get_balance_satang(client, learner) == 60_000

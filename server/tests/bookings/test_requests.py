@@ -90,13 +90,14 @@ def test_idempotency_key_belongs_to_one_learner(client, learner, other_learner, 
     ("fields", "expected_error"),
     [
         ({"expectedTotalSatang": 50_000}, (409, "price_changed")),
+        ({"expectedTotalSatang": 60_001}, (409, "price_changed")),
         ({"start": "2027-03-02 10:00"}, (409, "slot_taken")),
         ({"start": "2027-02-22 10:00"}, (409, "slot_taken")),
         ({"start": "2027-03-01 10:15"}, (422, "invalid_input")),
         ({"learnerCount": 11}, (422, "invalid_input")),
         ({"weekCount": 13}, (422, "invalid_input")),
         ({"language": "ja"}, (422, "language_unavailable")),
-        ({"lat": 13.85}, (422, "outside_travel_radius")),
+        ({"lat": 13.836}, (422, "outside_travel_radius")),  # 10.1 km from the teacher.
         ({"teacherId": "unknown"}, (404, "not_found")),
     ],
 )

@@ -3,7 +3,6 @@ import pytest
 from tests.bookings.helpers import (
     MONDAY_10,
     advance_booking,
-    advance_booking_to,
     answer_reschedule,
     cancel_booking,
     create_accepted_booking,
@@ -77,8 +76,9 @@ def test_second_pending_proposal_is_refused(client, teacher, booking, proposal):
     assert read_error(response) == (409, "reschedule_pending")
 
 
-def test_proposer_cannot_accept(client, learner, proposal):
-    assert read_error(answer_reschedule(client, learner, proposal, "accept")) == (403, "forbidden")
+@pytest.mark.parametrize("action", ["accept", "decline"])
+def test_proposer_cannot_answer(client, learner, proposal, action):
+    assert read_error(answer_reschedule(client, learner, proposal, action)) == (403, "forbidden")
 
 
 def test_only_the_proposer_can_withdraw(client, teacher, proposal):
@@ -110,8 +110,12 @@ def test_withdrawn_proposal_cannot_be_accepted(client, learner, teacher, proposa
     assert read_error(response) == (409, "reschedule_closed")
 
 
-def test_proposal_lapses_on_travelling(client, teacher, booking, proposal):
-    assert advance_booking_to(client, teacher, booking, "travelling")["pendingReschedule"] is None
+def test_proposal_lapses_on_travelling(client, clock, teacher, booking, proposal):
+    clock.set_time(parse_bangkok_time("2027-03-01 09:00"))
+
+    response = advance_booking(client, teacher, booking, "travelling")
+
+    assert read_json(response)["pendingReschedule"] is None
 
 
 def test_proposal_lapses_on_cancellation(client, learner, teacher, booking, proposal):

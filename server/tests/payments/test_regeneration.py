@@ -9,6 +9,7 @@ from tests.bookings.helpers import (
     open_payment,
     send_transfer,
 )
+from tests.chat.helpers import block_user
 from tests.helpers import parse_bangkok_time, read_error, read_json, run_periodic_jobs
 
 
@@ -90,3 +91,10 @@ def test_late_payment_in_full_pays_the_booking_on_regeneration(
 
     assert (payment["state"], payment["qrPayload"]) == ("succeeded", None)
     assert get_booking(client, learner, booking)["status"] == "paid"
+
+
+def test_regeneration_is_refused_after_a_block(client, clock, learner, teacher, booking):
+    clock.advance_time(timedelta(minutes=15))
+    block_user(client, teacher, learner)
+
+    assert read_error(open_payment(client, learner, booking)) == (403, "user_blocked")

@@ -6,7 +6,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from app.availability.windows import WHOLE_DAY, Window, WorkingHours
-from app.bookings.slots_rules import Schedule, StartRange, generate_free_slots, list_occupied_steps
+from app.bookings.slot_rules import Schedule, StartRange, generate_free_slots, list_occupied_steps
 from app.clock import BANGKOK_TIMEZONE
 from tests.helpers import parse_bangkok_time
 
