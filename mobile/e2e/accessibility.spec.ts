@@ -1,25 +1,85 @@
-import { AxeBuilder } from '@axe-core/playwright';
+// Checks one case of each screen. `npm run screenshots` checks every other case too.
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
 import { expect } from '@playwright/test';
 
+import { listSeriousViolations } from './support/accessibility';
 import { test } from './support/fixtures';
-import { waitForContent } from './support/pageActions';
+import { waitForRoute, waitForSkeletons } from './support/pageActions';
 import { prepareCaseUser, SCREEN_CASES } from './support/screenCases';
 
-async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
-}
+const SCREEN_DIRECTORY = path.resolve(__dirname, '../src/screens');
 
-for (const screenCase of SCREEN_CASES) {
-  test(`${screenCase.name} has no serious accessibility violation`, async ({ server, openApp }) => {
-    const user = await prepareCaseUser(server, screenCase);
-    const page = await openApp(user);
+// A further name is a sheet or an overlay with controls that no screen has.
+const CASE_NAMES_BY_ROUTE = {
+  AddressEditor: ['addresses/editor'],
+  AdminBooking: ['admin/booking'],
+  AdminHome: ['admin/home'],
+  AdminLookup: ['admin/lookup-results'],
+  AdminUser: ['admin/user'],
+  ApplicationQueue: ['applicationReview/queue'],
+  ApplicationReview: ['applicationReview/review'],
+  AreaPicker: ['search/area-picker'],
+  Availability: ['availability/week', 'availability/weekday-sheet'],
+  BlockedUsers: ['safety/blocked-users'],
+  BookingDetail: ['booking/learner-proposal', 'review/new'],
+  BookingRequest: ['request/form'],
+  Bookings: ['booking/list'],
+  ChatList: ['chat/list'],
+  ChatThread: ['chat/thread', 'call/calling'],
+  Dashboard: ['dashboard/today'],
+  DebtPayment: ['wallet/debt-payment'],
+  EditProfile: ['account/edit-profile'],
+  Favourites: ['teacher/favourites'],
+  Help: ['account/help'],
+  Ledger: ['finance/ledger'],
+  LessonNoteEditor: ['notes/editor'],
+  LessonNotes: ['notes/list'],
+  MediaViewer: ['media/viewer-photo'],
+  More: ['account/more'],
+  Notifications: ['notifications/inbox'],
+  PaymentLookup: ['finance/payments'],
+  PortfolioEditor: ['media/portfolio'],
+  Privacy: ['account/privacy'],
+  QrPayment: ['payment/qr'],
+  ReportQueue: ['admin/report-queue'],
+  ReportReview: ['admin/report-booking'],
+  SavedAddresses: ['addresses/list'],
+  Search: ['search/list', 'search/filters'],
+  SignIn: ['account/sign-in'],
+  SignUp: ['account/sign-up'],
+  StaffLog: ['admin/log'],
+  TeacherApplication: ['application/about'],
+  TeacherProfile: ['teacher/profile'],
+  TeacherProfileEditor: ['profileEditor/form'],
+  VerifyCode: ['account/code'],
+  Wallet: ['wallet/teacher'],
+  Withdraw: ['wallet/withdraw'],
+  WithdrawalQueue: ['finance/withdrawal-queue'],
+  WithdrawalReview: ['finance/withdrawal-review'],
+};
 
-    await screenCase.open(page, { server, user, openApp });
-    await waitForContent(page);
+test('every screen has an accessibility case', () => {
+  const routeNames = readdirSync(SCREEN_DIRECTORY, { recursive: true })
+    .filter((filePath) => filePath.endsWith('Screen.tsx'))
+    .map((filePath) => path.basename(filePath, 'Screen.tsx'));
 
-    expect(await listSeriousViolations(page)).toEqual([]);
-  });
+  expect(Object.keys(CASE_NAMES_BY_ROUTE).sort()).toEqual(routeNames.sort());
+});
+
+for (const [routeName, caseNames] of Object.entries(CASE_NAMES_BY_ROUTE)) {
+  for (const caseName of caseNames) {
+    test(`${caseName} has no serious accessibility violation`, async ({ server, openApp }) => {
+      const screenCase = SCREEN_CASES.find(({ name }) => name === caseName);
+      const user = await prepareCaseUser(server, screenCase);
+      const page = await openApp(user);
+
+      await screenCase.open(page, { server, user, openApp });
+      await waitForRoute(page, routeName);
+      await waitForSkeletons(page);
+
+      expect(await listSeriousViolations(page)).toEqual([]);
+    });
+  }
 }

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { buildWrongCode, enterCode, requestCode, signIn, signOut } from './support/auth';
 import { requestBooking } from './support/bookings';
 import { test } from './support/fixtures';
-import { findText, openTab, pressButton } from './support/pageActions';
+import { findText, openTab, pressButton, restartApp } from './support/pageActions';
 
 function readStorage(page) {
   return page.evaluate(() => JSON.stringify(localStorage));
@@ -26,7 +26,7 @@ test('a new user signs up by phone and is still signed in after a restart', asyn
   await pressButton(page, 'Find a teacher');
   await expect(page.getByRole('tab', { name: 'Search' })).toBeVisible();
 
-  await page.goto('/');
+  await restartApp(page);
 
   await openTab(page, 'More');
   await page.getByRole('button', { name: 'Mali' }).click();
@@ -56,12 +56,12 @@ test('choosing to teach opens the application until the user leaves it', async (
   await pressButton(page, 'Start my application');
   await expect(findText(page, 'Become a teacher')).toBeVisible();
 
-  await page.goto('/');
+  await restartApp(page);
   await expect(findText(page, 'Become a teacher')).toBeVisible();
 
   await pressButton(page, 'Back');
   await expect(page.getByRole('tab', { name: 'Search' })).toBeVisible();
-  await page.goto('/');
+  await restartApp(page);
   await openTab(page, 'More');
   await expect(findText(page, 'Teach on Jangwa')).toBeVisible();
 });

@@ -8,7 +8,7 @@ import {
 } from './support/applications';
 import { test } from './support/fixtures';
 import { ID_FILE } from './support/media';
-import { findText, openTab, pressButton } from './support/pageActions';
+import { findText, openTab, pressButton, restartApp } from './support/pageActions';
 import { enterLessonAddress, findRadio, findStartTimes } from './support/requestForm';
 import { findTeacherRows } from './support/search';
 
@@ -92,7 +92,7 @@ test('a rejected applicant reads the reason and applies again', async ({ server,
 test('the draft survives a restart, and Back opens the previous step', async () => {
   await advanceToStep(applicantPage, 3);
 
-  await applicantPage.goto('/');
+  await restartApp(applicantPage);
   await openApplication(applicantPage);
   await expect(findText(applicantPage, 'Step 3 of 4')).toBeVisible();
   await pressButton(applicantPage, 'Back');

@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { chooseBookingMenuItem, createPaidBooking } from './support/bookings';
 import { test } from './support/fixtures';
 import { findText, openScreen, openTab, pressButton } from './support/pageActions';
+import { saveAddress } from './support/requestForm';
 
 /** Hana has paid ฿600 for piano with Ploy on Monday at 10:00, three days ahead. */
 async function arrangePaidLesson(server) {
@@ -103,10 +104,7 @@ test('four weekly lessons are paid by one QR, then one moves and one is refunded
 }) => {
   const learner = await server.createUser();
   const teacher = await server.createTeacher({ language: 'en' });
-  await server.callApi('POST', '/me/addresses', {
-    user: learner,
-    body: { name: 'Home', address: 'Tower B, floor 12', lat: 13.75, lng: 100.535 },
-  });
+  await saveAddress(server, learner);
   const learnerPage = await openApp(learner);
   const teacherPage = await openApp(teacher);
 
@@ -122,7 +120,7 @@ test('four weekly lessons are paid by one QR, then one moves and one is refunded
   await test.step('pay one QR', async () => {
     await pressButton(learnerPage, 'Pay ฿2,400');
     await expect(findText(learnerPage, '฿2,400.00')).toBeVisible();
-    await server.callApi('POST', '/testing/payments/confirm', { body: { payerId: learner.id } });
+    await server.payLatestQr(learner);
     await pressButton(learnerPage, 'View booking');
     await expect(findText(learnerPage, 'Your lesson is booked')).toBeVisible();
   });

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { openThread, restartOffline, sendMessage, waitForStoredCache } from './support/chat';
 import { test } from './support/fixtures';
 import { chooseFile, PHOTO_FILE } from './support/media';
-import { findText, openScreen, openTab, pressButton } from './support/pageActions';
+import { findText, openScreen, openTab, pressButton, restartApp } from './support/pageActions';
 
 /** Opens the same thread on a learner's and a teacher's phone. */
 async function openBothThreads({ server, openApp }, teacherOptions) {
@@ -54,7 +54,7 @@ test('messages queued offline survive a restart and arrive once each, in order',
   for (const text of ['Queued 1', 'Queued 2', 'Queued 3']) await sendMessage(learnerPage, text);
   await expect(findText(learnerPage, 'Sending')).toHaveCount(3);
 
-  await learnerPage.goto('/');
+  await restartApp(learnerPage);
   await expect(findText(learnerPage, /^Offline/)).toBeVisible();
   restoreNetwork();
 

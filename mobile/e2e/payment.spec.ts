@@ -6,7 +6,7 @@ import { parse } from 'promptparse';
 import { createAcceptedBooking, createPaidBooking } from './support/bookings';
 import { test } from './support/fixtures';
 import { findText, openScreen, openTab, pressButton } from './support/pageActions';
-import { createCashDebt, findQr, payLatestQr } from './support/wallet';
+import { createCashDebt, findQr } from './support/wallet';
 
 /** Opens the QR of an accepted ฿600 lesson from My bookings. */
 async function openQr(server, openApp) {
@@ -28,14 +28,19 @@ async function openQr(server, openApp) {
   return { page, learner, teacher, payment, getBookingStatus };
 }
 
-test('acceptance check 5: a QR payment succeeds', async ({ server, openApp }) => {
-  const { page, learner, payment, getBookingStatus } = await openQr(server, openApp);
+test('the QR holds the amount and the reference', async ({ server, openApp }) => {
+  const { page, payment } = await openQr(server, openApp);
+
   const isChecksumRequired = true;
   const qr = parse(payment.qrPayload, isChecksumRequired);
   expect(qr.getTagValue('54')).toBe('600.00');
   await expect(findText(page, `Ref. ${qr.getTagValue('30', '02')}`)).toBeVisible();
+});
 
-  await payLatestQr(server, learner);
+test('acceptance check 5: a QR payment succeeds', async ({ server, openApp }) => {
+  const { page, learner, getBookingStatus } = await openQr(server, openApp);
+
+  await server.payLatestQr(learner);
 
   await expect(page.getByRole('heading', { name: 'Payment received' })).toBeVisible({
     timeout: 10_000,
@@ -75,7 +80,7 @@ test('late money goes to the wallet and then pays the lesson', async ({
   const { page, learner, payment, getBookingStatus } = await openQr(server, openApp);
   await setTime(payment.expiresAt);
 
-  await payLatestQr(server, learner);
+  await server.payLatestQr(learner);
   await expect(findText(page, '฿600.00 was added to your wallet')).toBeVisible();
   await pressButton(page, 'Pay from wallet');
 
@@ -123,7 +128,7 @@ test('a teacher settles a debt by QR', async ({ server, openApp }) => {
   await pressButton(page, 'Pay fees');
   await expect(findQr(page)).toBeVisible();
 
-  await payLatestQr(server, teacher);
+  await server.payLatestQr(teacher);
   await pressButton(page, 'Done');
 
   await expect(findText(page, '฿0.00')).toBeVisible();

@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { expect } from '@playwright/test';
 
+import { listSeriousViolations } from './support/accessibility';
 import { test } from './support/fixtures';
 import {
   findText,
@@ -63,6 +64,7 @@ for (const screenCase of SCREEN_CASES) {
     await screenCase.open(page, { server, user, openApp });
     await waitForContent(page);
     await saveScreenshot(page, screenCase.name);
+    expect.soft(await listSeriousViolations(page)).toEqual([]);
 
     for (const { suffix, language, colorScheme, width, height } of screenCase.hasVariants
       ? VARIANTS

@@ -1,7 +1,13 @@
 import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
-import { findText, openTab, pressButton, waitForStableFrame } from './support/pageActions';
+import {
+  findText,
+  openTab,
+  pressButton,
+  restartApp,
+  waitForStableFrame,
+} from './support/pageActions';
 import { denyLocationPermission, findTeacherRows } from './support/search';
 
 const PRICE_TRACK_END_BAHT = 2000;
@@ -32,7 +38,7 @@ async function dragPriceThumbs(page, minBaht, maxBaht) {
   });
 }
 
-test('check 3: a price filter of ฿400 to ฿800 leaves only the ฿600 teacher', async ({
+test('acceptance check 3: a price filter of ฿400 to ฿800 leaves only the ฿600 teacher', async ({
   server,
   openApp,
 }) => {
@@ -50,7 +56,7 @@ test('check 3: a price filter of ฿400 to ฿800 leaves only the ฿600 teacher
   await expect(findTeacherRows(page)).toHaveText([/Ploy S\..*฿600/]);
 });
 
-test('check 4: a hearted teacher is in Favourites, also after a restart', async ({
+test('acceptance check 4: a hearted teacher is in Favourites, also after a restart', async ({
   server,
   openApp,
 }) => {
@@ -65,7 +71,7 @@ test('check 4: a hearted teacher is in Favourites, also after a restart', async 
   await openTab(page, 'Favourites');
   await expect(findTeacherRows(page)).toHaveText([/Ploy S\./]);
 
-  await page.goto('/');
+  await restartApp(page);
   await openTab(page, 'Favourites');
   await expect(findTeacherRows(page)).toHaveText([/Ploy S\./]);
 });
@@ -102,7 +108,7 @@ test('without the location permission, results are sorted from a picked pin', as
   await pressButton(page, 'Search this area');
   await expect(findTeacherRows(page)).toHaveText([/North/, /Centre/, /South/]);
 
-  await page.goto('/');
+  await restartApp(page);
   await expect(findText(page, 'Near your pin · within 10 km')).toBeVisible();
   await expect(findTeacherRows(page)).toHaveText([/North/, /Centre/, /South/]);
 });

@@ -1,7 +1,7 @@
 import { createAcceptedBooking, createPaidBooking } from '../support/bookings';
 import { findText, openScreen, restartApp } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
-import { findQr, payLatestQr } from '../support/wallet';
+import { findQr } from '../support/wallet';
 
 const TIME_AFTER_EXPIRY = '2027-02-26T09:30:00+07:00';
 
@@ -39,7 +39,7 @@ export const screenCases: ScreenCase[] = [
     async open(page, context) {
       await openQr(page, context);
       await findQr(page).waitFor();
-      await payLatestQr(context.server, context.user);
+      await context.server.payLatestQr(context.user);
       await findText(page, 'View booking').waitFor();
     },
   },
@@ -49,7 +49,7 @@ export const screenCases: ScreenCase[] = [
     account: 'newLearner',
     async open(page, context) {
       await openExpiredQr(page, context);
-      await payLatestQr(context.server, context.user);
+      await context.server.payLatestQr(context.user);
       await findText(page, 'Pay from wallet').waitFor();
     },
   },

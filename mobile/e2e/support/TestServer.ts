@@ -77,6 +77,10 @@ export class TestServer {
     return this.callApi('POST', '/testing/teachers', { body: { ...options } });
   }
 
+  payLatestQr(payer) {
+    return this.callApi('POST', '/testing/payments/confirm', { body: { payerId: payer.id } });
+  }
+
   getSeededUser(identifier) {
     return this.callApi('POST', '/testing/tokens', { body: { identifier } });
   }

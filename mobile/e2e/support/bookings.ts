@@ -35,7 +35,7 @@ export async function createPaidBooking(server, options) {
   const { learner } = options;
   const booking = await createAcceptedBooking(server, options);
   await server.callApi('POST', `/bookings/${booking.id}/payments`, { user: learner });
-  await server.callApi('POST', '/testing/payments/confirm', { body: { payerId: learner.id } });
+  await server.payLatestQr(learner);
   return server.callApi('GET', `/bookings/${booking.id}`, { user: learner });
 }
 

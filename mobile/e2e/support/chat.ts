@@ -1,4 +1,4 @@
-import { interceptApi, openScreen, pressButton } from './pageActions';
+import { interceptApi, openScreen, pressButton, restartApp } from './pageActions';
 
 /** Opens the thread of `user` with `otherUser`, creating the conversation if there is none. */
 export async function openThread(page, server, user, otherUser) {
@@ -20,7 +20,7 @@ export async function restartOffline(page) {
   await page.routeWebSocket('**/ws', (route) =>
     isOnline ? route.connectToServer() : route.close(),
   );
-  await page.goto('/');
+  await restartApp(page);
   return () => {
     isOnline = true;
   };

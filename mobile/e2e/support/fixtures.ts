@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
+import { restartApp } from './pageActions';
 import { TestServer } from './TestServer';
 
 const BASE_PORT = Number(process.env.E2E_BASE_PORT ?? 8100);
@@ -58,8 +59,7 @@ export const test = base.extend({
       pages.push(page);
       recordErrors(page, errors);
       await page.clock.setSystemTime(server.getTime());
-      await page.goto('/');
-      await page.waitForFunction(() => window.jangwa?.navigationRef.isReady());
+      await restartApp(page);
       return page;
     });
 

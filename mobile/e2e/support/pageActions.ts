@@ -50,8 +50,20 @@ export async function waitForStableFrame(page) {
   }).toPass({ intervals: [150], timeout: 15_000 });
 }
 
+export function waitForRoute(page, routeName) {
+  return page.waitForFunction(
+    (expectedName) => window.jangwa.navigationRef.getCurrentRoute()?.name === expectedName,
+    routeName,
+  );
+}
+
+/** Waits until content has replaced every skeleton of the top screen. */
+export function waitForSkeletons(page) {
+  return expect(page.getByRole('progressbar').and(page.getByTestId('skeleton'))).toHaveCount(0);
+}
+
 export async function waitForContent(page) {
-  await expect(page.getByRole('progressbar').and(page.getByTestId('skeleton'))).toHaveCount(0);
+  await waitForSkeletons(page);
   await waitForStableFrame(page);
 }
 

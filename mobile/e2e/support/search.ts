@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 
-import { findText } from './pageActions';
+import { findText, restartApp } from './pageActions';
 
 /** Restarts the app with the location permission refused (see dev/fakes/fixedLocation.ts). */
 export async function denyLocationPermission(page) {
   await page.evaluate(() => localStorage.setItem('locationPermission', 'denied'));
-  await page.goto('/');
+  await restartApp(page);
   await expect(findText(page, 'Where would you like lessons?')).toBeVisible();
 }
 

@@ -18,10 +18,6 @@ export async function createCashDebt(server, teacher) {
   await finishLesson(server, booking, teacher);
 }
 
-export function payLatestQr(server, payer) {
-  return server.callApi('POST', '/testing/payments/confirm', { body: { payerId: payer.id } });
-}
-
 export function requestWithdrawal(server, user) {
   const body = {
     bankCode: '004',
