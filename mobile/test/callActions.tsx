@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +8,7 @@ import { emitSocketEvent, listSentFrames, openSocket } from './FakeWebSocket';
 import { TEACHER } from './fixtures/users';
 import { mockApi } from './mockApi';
 import { advanceTime, renderScreen } from './renderScreen';
+import { pressButton } from './userActions';
 
 function CallLauncher() {
   const startCall = useStartCall();
@@ -46,14 +47,9 @@ export async function connectSocket() {
   await advanceTime(0);
 }
 
-export async function pressControl(label) {
-  await userEvent.press(screen.getByLabelText(label));
-  await advanceTime(0);
-}
-
 /** Returns the id of the call. */
 export async function dialCall(kind = 'voice') {
-  await pressControl(`Start ${kind} call`);
+  await pressButton(`Start ${kind} call`);
   return listSentFrames('call.offer').at(-1)?.callId;
 }
 

@@ -33,3 +33,7 @@ export function listRequests(method, path) {
       headers,
     }));
 }
+
+export function listIdempotencyKeys(path) {
+  return listRequests('post', path).map(({ headers }) => headers['Idempotency-Key']);
+}

@@ -1,10 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { useBookingEvents } from '@/hooks/useBookings';
 import { BookingDetailScreen } from '@/screens/shared/BookingDetailScreen';
 
 import { mockApi } from './mockApi';
 import { renderScreen } from './renderScreen';
+import { pressButton } from './userActions';
 
 function LiveBookingDetailScreen(props) {
   useBookingEvents();
@@ -25,6 +26,6 @@ export async function renderBookingDetail(booking) {
 }
 
 export async function chooseMenuItem(name) {
-  await userEvent.press(screen.getByRole('button', { name: 'More options' }));
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await pressButton('More options');
+  await pressButton(name);
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { useChatSync } from '@/hooks/useChatSync';
 import { ChatThreadScreen } from '@/screens/shared/ChatThreadScreen';
@@ -7,6 +7,7 @@ import { emitSocketEvent, openSocket } from './FakeWebSocket';
 import { buildConversation, CONVERSATION_ID } from './fixtures/chat';
 import { buildPage, mockApi } from './mockApi';
 import { advanceTime, renderScreen } from './renderScreen';
+import { pressButton } from './userActions';
 
 export const CONVERSATION_PATH = `/conversations/${CONVERSATION_ID}`;
 export const MESSAGES_PATH = `${CONVERSATION_PATH}/messages`;
@@ -43,7 +44,7 @@ export function typeMessage(text) {
 
 export async function sendMessage(text) {
   typeMessage(text);
-  await userEvent.press(screen.getByRole('button', { name: 'Send' }));
+  await pressButton('Send');
 }
 
 /** Returns the default texts of `buildMessage` that are on the screen, from top to bottom. */

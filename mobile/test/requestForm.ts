@@ -6,8 +6,8 @@ import { buildBooking } from './fixtures/bookings';
 import { buildQuote, buildSavedAddress, buildSlotCalendar } from './fixtures/request';
 import { buildTeacher } from './fixtures/teachers';
 import { buildPage, listRequests, mockApi } from './mockApi';
-import { pressControl } from './pressControl';
 import { advanceTime, renderScreen } from './renderScreen';
+import { pressButton } from './userActions';
 
 export function mockRequestApi() {
   mockApi.onGet('/teachers/teacher-1').reply(200, buildTeacher());
@@ -25,6 +25,6 @@ export async function renderRequestForm(params) {
 
 /** Returns the body that was sent, if any. */
 export async function sendRequest() {
-  await pressControl('button', 'Send request');
+  await pressButton('Send request');
   return listRequests('post', '/bookings').at(-1)?.body;
 }

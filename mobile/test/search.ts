@@ -1,5 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { SearchScreen } from '@/screens/learner/SearchScreen';
 
 import { buildTeacher } from './fixtures/teachers';
@@ -16,11 +14,6 @@ export async function waitForSearch() {
 export async function renderSearch(teachers = [buildTeacher()]) {
   mockApi.onGet('/teachers').reply(200, buildPage(teachers));
   await renderScreen(SearchScreen);
-  await waitForSearch();
-}
-
-export async function pressControl(role, name) {
-  await userEvent.press(screen.getByRole(role, { name }));
   await waitForSearch();
 }
 

@@ -3,8 +3,8 @@ import { act } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { DateDialog, TimeDialog } from '@/components/ui/PickerDialog';
-import { pressControl } from '@test/pressControl';
 import { renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { nativeDateTimePicker } from './dateTimePicker';
 import { getAdapters, registerAdapters } from './registry';
@@ -24,7 +24,7 @@ function getLibraryProps() {
 
 async function confirmValue(value) {
   act(() => getLibraryProps().onValueChange({}, value));
-  if (!isAndroid) await pressControl('button', 'Done');
+  if (!isAndroid) await pressButton('Done');
 }
 
 function renderDateDialog() {
@@ -66,7 +66,7 @@ it('picks nothing when dismissed', async () => {
   await renderDateDialog();
 
   if (isAndroid) getLibraryProps().onDismiss();
-  else await pressControl('button', 'Close');
+  else await pressButton('Close');
 
   expect(handlers.onClose).toHaveBeenCalledTimes(1);
   expect(handlers.onPick).not.toHaveBeenCalled();

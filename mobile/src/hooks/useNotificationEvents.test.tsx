@@ -117,10 +117,15 @@ describe('local notification', () => {
     ]);
   });
 
-  it('opens its booking and is marked as read on a tap', async () => {
+  it('opens its booking on a tap', async () => {
     await tapNotification({ tag: 'booking-1', link: LINK });
 
     expect(navigationRef.getCurrentRoute().name).toBe('BookingDetail');
+  });
+
+  it('is marked as read on a tap', async () => {
+    await tapNotification({ tag: 'booking-1', link: LINK });
+
     expect(listRequests('post', '/notifications/notification-1/read')).toHaveLength(1);
   });
 

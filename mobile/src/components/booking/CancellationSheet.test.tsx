@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBooking, buildJob, buildSeries } from '@test/fixtures/bookings';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { chooseMenuItem, mockBooking, renderBookingDetail } from '@test/renderBookingDetail';
+import { pressButton } from '@test/userActions';
 
 const CANCEL_PATH = '/bookings/booking-1/cancel';
 const CANCELLED_BOOKING = buildBooking({ status: 'cancelled', allowedActions: [] });
@@ -38,7 +39,7 @@ it('cancels with the refund that it showed', async () => {
   mockApi.onPost(CANCEL_PATH, { expectedRefundSatang: 60_000 }).reply(200, CANCELLED_BOOKING);
   await openCancellation(buildBooking());
 
-  await userEvent.press(screen.getByRole('button', { name: 'Cancel lesson' }));
+  await pressButton('Cancel lesson');
 
   expect(await screen.findByText('Lesson cancelled')).toBeOnTheScreen();
 });
@@ -48,7 +49,7 @@ it('shows the new refund for confirmation after refund_changed', async () => {
   mockApi.onPost(CANCEL_PATH).reply(replyWithError(409, 'refund_changed'));
   mockBooking(buildBooking({ cancellationRule: 'late', cancellationRefundSatang: 30_000 }));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Cancel lesson' }));
+  await pressButton('Cancel lesson');
 
   expect(await screen.findByText('฿300')).toBeOnTheScreen();
   expect(mockApi.history.post).toHaveLength(1);
@@ -63,7 +64,7 @@ it('cancels the remaining lessons with their total refund', async () => {
   );
   await chooseMenuItem('Cancel the remaining lessons');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Cancel lessons' }));
+  await pressButton('Cancel lessons');
 
   expect(await screen.findByText('You cancelled the remaining lessons')).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBooking } from '@test/fixtures/bookings';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { mockBooking, renderBookingDetail } from '@test/renderBookingDetail';
+import { pressButton } from '@test/userActions';
 
 const PROPOSAL = {
   id: 'reschedule-1',
@@ -37,7 +38,7 @@ it('shows the new time after the change is accepted', async () => {
   mockApi.onPost('/reschedules/reschedule-1/accept').reply(200, {});
   mockBooking(buildBooking({ startAt: PROPOSAL.newStartAt }));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Accept change' }));
+  await pressButton('Accept change');
 
   expect(await screen.findByText('Mon 1 Mar, 13:00–14:00')).toBeOnTheScreen();
 });
@@ -46,7 +47,7 @@ it('reports a proposed time that was taken meanwhile', async () => {
   await renderIncomingProposal();
   mockApi.onPost('/reschedules/reschedule-1/accept').reply(replyWithError(409, 'slot_taken'));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Accept change' }));
+  await pressButton('Accept change');
 
   expect(await screen.findByText('This time was just taken')).toBeOnTheScreen();
 });
@@ -55,7 +56,7 @@ it('declines the change', async () => {
   await renderIncomingProposal();
   mockApi.onPost('/reschedules/reschedule-1/decline').reply(200, {});
 
-  await userEvent.press(screen.getByRole('button', { name: 'Keep old time' }));
+  await pressButton('Keep old time');
 
   expect(await screen.findByText('The lesson keeps its time')).toBeOnTheScreen();
 });
@@ -69,7 +70,7 @@ it('lets the proposer withdraw', async () => {
   );
   mockApi.onPost('/reschedules/reschedule-1/withdraw').reply(200, {});
 
-  await userEvent.press(screen.getByRole('button', { name: 'Withdraw proposal' }));
+  await pressButton('Withdraw proposal');
 
   expect(await screen.findByText('Proposal withdrawn')).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { buildSlotCalendar } from '@test/fixtures/request';
 import { LEARNER } from '@test/fixtures/users';
 import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
 import { advanceTime, disconnectNetwork, renderScreen } from '@test/renderScreen';
+import { pressButton, pressControl } from '@test/userActions';
 
 import { SlotPicker } from './SlotPicker';
 
@@ -33,7 +34,7 @@ async function renderPicker({ language = 'en', currentStartAt } = {}) {
 }
 
 async function chooseDate(date, buttonName = 'Choose a date') {
-  await userEvent.press(await screen.findByRole('button', { name: buttonName }));
+  await pressButton(buttonName);
   pickDate(date);
 }
 
@@ -107,14 +108,14 @@ it('leads from a full day in the calendar to the next free one', async () => {
   await renderPicker();
   await chooseDate('2027-03-03');
 
-  await userEvent.press(screen.getByRole('button', { name: 'See Mon 8 Mar' }));
+  await pressButton('See Mon 8 Mar');
 
   expect(screen.getByRole('radio', { name: '13:00' })).toBeOnTheScreen();
 });
 
 it('clears a start that stops being free', async () => {
   const onChange = await renderPicker();
-  await userEvent.press(await screen.findByRole('radio', { name: '10:00' }));
+  await pressControl('radio', '10:00');
   mockApi.onGet(SLOTS_PATH).reply(200, buildSlotCalendar({ '2027-03-01': ['11:30'] }));
 
   await advanceTime(60_000);
@@ -126,8 +127,7 @@ it('shows the Buddhist year in Thai and reports the Gregorian one', async () => 
   const onChange = await renderPicker({ language: 'th' });
 
   await chooseDate('2027-03-01', 'เลือกวันที่');
-  await chooseDate('2027-03-01', 'เลือกวันที่');
-  await userEvent.press(screen.getByRole('radio', { name: '10:00' }));
+  await pressControl('radio', '10:00');
 
   expect(screen.getByText('มีนาคม 2570')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'วันจันทร์ที่ 1 มีนาคม' })).toBeChecked();

@@ -9,13 +9,13 @@ import {
   emitCallEnd,
   getPeerConnection,
   listStreams,
-  pressControl,
   renderCallLauncher,
   setConnectionState,
 } from '@test/callActions';
 import { createFakeStream } from '@test/fakeCalls';
 import { emitSocketEvent, listSentFrames } from '@test/FakeWebSocket';
 import { advanceTime } from '@test/renderScreen';
+import { pressButton, pressControl } from '@test/userActions';
 
 let calls;
 
@@ -31,7 +31,7 @@ function getLastMediaState() {
 it('disables the microphone and tells the other side on Mute', async () => {
   await connectCall();
 
-  await pressControl('Mute');
+  await pressButton('Mute');
 
   const [microphone] = await listStreams(calls.captureMicrophone);
   expect(microphone.track.enabled).toBe(false);
@@ -41,7 +41,7 @@ it('disables the microphone and tells the other side on Mute', async () => {
 it('switches to the speaker', async () => {
   await connectCall();
 
-  await pressControl('Speaker');
+  await pressControl('switch', 'Speaker');
 
   expect(calls.audio.setSpeakerOn.mock.calls).toEqual([[true]]);
   expect(screen.getByRole('switch', { name: 'Speaker' })).toBeChecked();
@@ -50,7 +50,7 @@ it('switches to the speaker', async () => {
 it('sends video when the camera is turned on in a voice call', async () => {
   await connectCall('voice');
 
-  await pressControl('Camera');
+  await pressControl('switch', 'Camera');
 
   const [camera] = await listStreams(calls.captureCamera);
   expect(getPeerConnection().transceivers[0].sender.track).toBe(camera.track);
@@ -60,7 +60,7 @@ it('sends video when the camera is turned on in a voice call', async () => {
 it('releases the camera when it is turned off', async () => {
   await connectCall('video');
 
-  await pressControl('Camera');
+  await pressControl('switch', 'Camera');
 
   const [camera] = await listStreams(calls.captureCamera);
   expect(camera.release).toHaveBeenCalledTimes(1);
@@ -70,7 +70,7 @@ it('releases the camera when it is turned off', async () => {
 it('replaces the front camera with the back one on Flip camera', async () => {
   await connectCall('video');
 
-  await pressControl('Flip camera');
+  await pressButton('Flip camera');
 
   const [frontCamera, backCamera] = await listStreams(calls.captureCamera);
   expect(calls.captureCamera.mock.calls).toEqual([['user'], ['environment']]);
@@ -101,7 +101,7 @@ it('shows the microphone and camera state of the other side', async () => {
 });
 
 it.each([
-  ['a hang-up', () => pressControl('End')],
+  ['a hang-up', () => pressButton('End')],
   ['a remote hang-up', (callId) => emitCallEnd(callId, 'completed')],
   ['a connection failure', () => setConnectionState('failed')],
   ['sign-out', () => screen.unmountAsync()],
@@ -124,7 +124,7 @@ it.each([
   let resolveCapture;
   calls[captureName].mockReturnValue(new Promise((resolve) => (resolveCapture = resolve)));
   await dialCall('video');
-  await pressControl('End');
+  await pressButton('End');
 
   resolveCapture(stream);
   await advanceTime(0);
@@ -157,7 +157,7 @@ it.each(['captureMicrophone', 'captureCamera'])(
     calls[captureName].mockResolvedValue(null);
     await dialCall('video');
 
-    await pressControl('Open Settings');
+    await pressButton('Open Settings');
 
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   },

@@ -9,13 +9,13 @@ import {
   emitCallEnd,
   emitIncomingCall,
   getPeerConnection,
-  pressControl,
   renderCallLauncher,
   setConnectionState,
 } from '@test/callActions';
 import { dropSocket, listSentFrames } from '@test/FakeWebSocket';
 import { mockApi } from '@test/mockApi';
 import { advanceTime } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 const ANSWERED_FIELDS = { answeredAt: '2027-02-26T02:00:00Z', answeringDeviceId: 'other-device' };
 
@@ -66,7 +66,7 @@ it('sends an offer that was made while there was no socket', async () => {
 it('sends a decline that was made offline, and does not ring again', async () => {
   await emitIncomingCall();
   await dropSocket();
-  await pressControl('Decline');
+  await pressButton('Decline');
 
   await reconnectWithCall();
 
@@ -76,7 +76,7 @@ it('sends a decline that was made offline, and does not ring again', async () =>
 
 it('does not resend a hang-up that the server has confirmed', async () => {
   const callId = await connectCall();
-  await pressControl('End');
+  await pressButton('End');
   await emitCallEnd(callId, 'completed');
 
   await connectSocket();

@@ -8,11 +8,11 @@ import {
   emitCallEnd,
   emitIncomingCall,
   getPeerConnection,
-  pressControl,
   renderCallLauncher,
   setConnectionState,
 } from '@test/callActions';
 import { emitSocketEvent, listSentFrames } from '@test/FakeWebSocket';
+import { pressButton } from '@test/userActions';
 
 beforeEach(renderCallLauncher);
 
@@ -29,7 +29,7 @@ it('rings without opening the microphone or the camera', async () => {
 
 it('connects after the server confirms the answer of this device', async () => {
   await emitIncomingCall();
-  await pressControl('Accept');
+  await pressButton('Accept');
 
   await emitAnswer('call-1', listSentFrames('call.answer')[0].deviceId);
   setConnectionState('connected');
@@ -40,7 +40,7 @@ it('connects after the server confirms the answer of this device', async () => {
 it('negotiates video in both directions in a voice call', async () => {
   await emitIncomingCall({ kind: 'voice' });
 
-  await pressControl('Accept');
+  await pressButton('Accept');
 
   expect(getPeerConnection().transceivers).toMatchObject([{ direction: 'sendrecv' }]);
 });
@@ -48,7 +48,7 @@ it('negotiates video in both directions in a voice call', async () => {
 it('declines and closes at once', async () => {
   await emitIncomingCall();
 
-  await pressControl('Decline');
+  await pressButton('Decline');
 
   expect(listSentFrames('call.decline')).toMatchObject([{ callId: 'call-1' }]);
   expect(screen.queryByText('Ploy S.')).toBeNull();
@@ -68,7 +68,7 @@ it.each(['cancelled', 'no_answer', 'declined'])(
 
 it('sends no hang-up when another device answered first', async () => {
   await emitIncomingCall();
-  await pressControl('Accept');
+  await pressButton('Accept');
 
   await emitAnswer('call-1', 'other-device');
 

@@ -8,12 +8,12 @@ import {
   emitAnswer,
   emitCallEnd,
   getPeerConnection,
-  pressControl,
   renderCallLauncher,
 } from '@test/callActions';
 import { emitSocketEvent, FakeWebSocket, listSentFrames } from '@test/FakeWebSocket';
 import { mockApi } from '@test/mockApi';
 import { advanceTime, getLastNavigation } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 beforeEach(renderCallLauncher);
 
@@ -63,7 +63,7 @@ it('replies to a ping', async () => {
 it('hangs up on End', async () => {
   const callId = await connectCall();
 
-  await pressControl('End');
+  await pressButton('End');
 
   expect(listSentFrames('call.hangup')).toMatchObject([{ callId }]);
   expect(screen.getByText('Call ended')).toBeOnTheScreen();
@@ -107,7 +107,7 @@ it.each([
 it('redials with the same kind of call', async () => {
   await emitCallEnd(await dialCall('video'), 'no_answer');
 
-  await pressControl('Call again');
+  await pressButton('Call again');
 
   expect(listSentFrames('call.offer')).toMatchObject([{ kind: 'video' }, { kind: 'video' }]);
 });
@@ -115,7 +115,7 @@ it('redials with the same kind of call', async () => {
 it('opens the chat after an unanswered call', async () => {
   await emitCallEnd(await dialCall(), 'no_answer');
 
-  await pressControl('Message');
+  await pressButton('Message');
 
   expect(getLastNavigation()).toEqual({
     name: 'ChatThread',

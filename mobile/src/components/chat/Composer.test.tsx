@@ -14,6 +14,7 @@ import {
   sendMessage,
   typeMessage,
 } from '@test/renderThread';
+import { pressButton } from '@test/userActions';
 
 function getLastFrame() {
   return listSentFrames('message.send').at(-1);
@@ -30,7 +31,7 @@ async function startPhotoUpload() {
     request.onUploadProgress({ progress: 0.4 });
     return replyNever();
   });
-  await userEvent.press(screen.getByRole('button', { name: 'Send a photo or video' }));
+  await pressButton('Send a photo or video');
   await userEvent.press(screen.getByText('Choose from library'));
 }
 
@@ -106,7 +107,7 @@ it('names the limit of a text that is too long to send', async () => {
 it('sends a suggested reply with one tap', async () => {
   await renderThread();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Send “Thank you!”' }));
+  await pressButton('Send “Thank you!”');
 
   expect(getLastFrame().text).toBe('Thank you!');
 });
@@ -116,7 +117,7 @@ it('resends a refused message on Retry', async () => {
   await sendRefusedMessage('See you at ten');
   expect(screen.getByText('Not sent')).toBeOnTheScreen();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(listSentFrames('message.send')).toEqual([getLastFrame(), getLastFrame()]);
 });
@@ -125,7 +126,7 @@ it('removes a refused message on Delete', async () => {
   await renderThread();
   await sendRefusedMessage('See you at ten');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  await pressButton('Delete');
 
   expect(screen.queryByText('See you at ten')).toBeNull();
 });
@@ -143,7 +144,7 @@ it('aborts the upload when the user cancels it', async () => {
   await startPhotoUpload();
   await advanceTime(1);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Cancel sending' }));
+  await pressButton('Cancel sending');
 
   expect(mockApi.history.post.at(-1).signal.aborted).toBe(true);
 });

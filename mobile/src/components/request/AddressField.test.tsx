@@ -3,9 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildSavedAddress } from '@test/fixtures/request';
 import { buildTeacher } from '@test/fixtures/teachers';
 import { buildPage, listRequests, mockApi, replyWithError } from '@test/mockApi';
-import { pressControl } from '@test/pressControl';
 import { advanceTime } from '@test/renderScreen';
 import { mockRequestApi, renderRequestForm, sendRequest } from '@test/requestForm';
+import { pressButton, pressControl } from '@test/userActions';
 
 const SCHOOL = buildSavedAddress({ id: 'address-2', name: 'School', address: 'Music room' });
 
@@ -16,7 +16,7 @@ async function renderWithAddresses(addresses) {
 }
 
 async function enterPin({ name = '' } = {}) {
-  await pressControl('button', /Lesson address/);
+  await pressButton(/Lesson address/);
   fireEvent(screen.getByTestId('map'), 'centerChange', { lat: 13.7, lng: 100.5 });
   fireEvent.changeText(screen.getByLabelText('Address details'), ' Soi 5 ');
   fireEvent.changeText(screen.getByLabelText('Save as (optional)'), name);
@@ -35,7 +35,7 @@ it('names a missing address and sends nothing', async () => {
 it('sends another saved address', async () => {
   await renderWithAddresses([buildSavedAddress(), SCHOOL]);
 
-  await pressControl('button', /Home/);
+  await pressButton(/Home/);
   await pressControl('radio', /School/);
 
   expect(await sendRequest()).toMatchObject({ addressLabel: 'School', address: 'Music room' });
@@ -45,7 +45,7 @@ it('sends an unnamed pin without saving it', async () => {
   await renderWithAddresses([]);
   await enterPin();
 
-  await pressControl('button', 'Use this address');
+  await pressButton('Use this address');
 
   expect(await sendRequest()).toMatchObject({ address: 'Soi 5', lat: 13.7, lng: 100.5 });
   expect(listRequests('post', '/me/addresses')).toEqual([]);
@@ -56,7 +56,7 @@ it('saves a pin under its name', async () => {
   await renderWithAddresses([]);
   await enterPin({ name: 'School' });
 
-  await pressControl('button', 'Use this address');
+  await pressButton('Use this address');
 
   const [{ body }] = listRequests('post', '/me/addresses');
   expect(body).toEqual({ name: 'School', address: 'Soi 5', lat: 13.7, lng: 100.5 });

@@ -5,7 +5,7 @@ import { buildReview } from '@test/fixtures/teachers';
 import { TEACHER } from '@test/fixtures/users';
 import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
 import { disconnectNetwork, renderScreen } from '@test/renderScreen';
-import { pressControl } from '@test/search';
+import { pressButton, pressControl } from '@test/userActions';
 
 import { ReviewSheet } from './ReviewSheet';
 
@@ -25,7 +25,7 @@ function renderSheet(allowedAction) {
 async function submitReview(text) {
   await pressControl('radio', '4 stars');
   await userEvent.paste(screen.getByLabelText(TEXT_LABEL), text);
-  await pressControl('button', 'Send review');
+  await pressButton('Send review');
 }
 
 it('sends the stars and the text', async () => {
@@ -43,7 +43,7 @@ it('sends the stars and the text', async () => {
 it('requires a rating', async () => {
   await renderSheet('review');
 
-  await pressControl('button', 'Send review');
+  await pressButton('Send review');
 
   expect(screen.getByText('Choose from 1 to 5 stars')).toBeOnTheScreen();
 });
@@ -69,7 +69,7 @@ it('asks before discarding a rating', async () => {
   await renderSheet('review');
   await pressControl('radio', '5 stars');
 
-  await pressControl('button', 'Close');
+  await pressButton('Close');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -86,9 +86,9 @@ it('keeps the saved text when only the stars are edited', async () => {
   mockApi.onGet(REVIEW_PATH).reply(200, SAVED_REVIEW);
   mockApi.onPut(REVIEW_PATH).reply(200, SAVED_REVIEW);
   await renderSheet('edit_review');
-  await userEvent.press(await screen.findByRole('radio', { name: '5 stars' }));
+  await pressControl('radio', '5 stars');
 
-  await pressControl('button', 'Save review');
+  await pressButton('Save review');
 
   expect(listRequests('put', REVIEW_PATH)[0].body).toEqual({
     stars: 5,

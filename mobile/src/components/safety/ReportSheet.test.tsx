@@ -1,9 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Portal } from 'react-native-paper';
 
 import { mockApi, replyWithError } from '@test/mockApi';
 import { disconnectNetwork, renderScreen } from '@test/renderScreen';
-import { fillField, pressButton } from '@test/userActions';
+import { fillField, pressButton, pressControl } from '@test/userActions';
 
 import { ReportSheet } from './ReportSheet';
 
@@ -18,7 +18,7 @@ async function renderSheet(targetKind = 'booking') {
 }
 
 async function sendReport(category, description) {
-  await userEvent.press(screen.getByRole('radio', { name: category }));
+  await pressControl('radio', category);
   await fillField('What happened?', description);
   await pressButton('Send report');
 }

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildStaffAction, buildStaffUser } from '@test/fixtures/admin';
 import { buildBooking } from '@test/fixtures/bookings';
@@ -6,7 +6,7 @@ import { ADMIN } from '@test/fixtures/users';
 import { BANK_ACCOUNT, buildWallet } from '@test/fixtures/wallet';
 import { buildPage, listRequests, mockApi, replyWithError } from '@test/mockApi';
 import { getLastNavigation, renderScreen } from '@test/renderScreen';
-import { fillField, pressButton } from '@test/userActions';
+import { fillField, pressButton, pressControl } from '@test/userActions';
 
 import { AdminUserScreen } from './AdminUserScreen';
 
@@ -38,7 +38,7 @@ it('shows the approved name of a teacher who has changed it', async () => {
 it('lists separately the lessons that a teacher booked as a learner', async () => {
   await renderAccount();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'As a learner' }));
+  await pressControl('radio', 'As a learner');
 
   expect(await screen.findByText('No bookings yet')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildStaffBooking,
@@ -9,7 +9,7 @@ import {
 import { ADMIN } from '@test/fixtures/users';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { getLastNavigation, renderScreen } from '@test/renderScreen';
-import { fillField, pressButton } from '@test/userActions';
+import { fillField, pressButton, pressControl } from '@test/userActions';
 
 import { ReportReviewScreen } from './ReportReviewScreen';
 
@@ -22,7 +22,7 @@ async function renderReport(overrides) {
 }
 
 async function resolveAsTeacherCancellation() {
-  await userEvent.press(screen.getByRole('radio', { name: /cancelled by the teacher/ }));
+  await pressControl('radio', /cancelled by the teacher/);
   await fillField('Reason', 'Never set off');
   await pressButton('Resolve report');
   await pressButton('Confirm');

@@ -63,7 +63,7 @@ it.each([
   expect(screen.getByText(expectedError)).toBeOnTheScreen();
 });
 
-it('approves with the bank reference and returns to the queue', async () => {
+it('approves with the bank reference', async () => {
   mockApi.onPost(`${ROUTE}/approve`).reply(200, {});
   await renderReview();
 
@@ -71,6 +71,15 @@ it('approves with the bank reference and returns to the queue', async () => {
   await confirmDecision('Approve');
 
   expect(listRequests('post', `${ROUTE}/approve`)[0].body).toEqual({ bankReference: 'KB-001' });
+});
+
+it('returns to the queue after an approval', async () => {
+  mockApi.onPost(`${ROUTE}/approve`).reply(200, {});
+  await renderReview();
+  await fillField(/^Bank reference/, 'KB-001');
+
+  await confirmDecision('Approve');
+
   expect(getLastNavigation()).toBe('back');
 });
 

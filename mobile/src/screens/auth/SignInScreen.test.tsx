@@ -1,8 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { listRequests, mockApi, replyNever } from '@test/mockApi';
 import { getLastNavigation, renderScreen } from '@test/renderScreen';
-import { fillField, pressButton } from '@test/userActions';
+import { fillField, pressButton, pressControl } from '@test/userActions';
 
 import { SignInScreen } from './SignInScreen';
 
@@ -103,7 +103,7 @@ it('changes the language before sign-in', async () => {
   await renderSignIn();
 
   await pressButton('Language: English');
-  await userEvent.press(await screen.findByRole('radio', { name: 'ไทย' }));
+  await pressControl('radio', 'ไทย');
 
   expect(await screen.findByRole('button', { name: 'ส่งรหัส' })).toBeOnTheScreen();
 });

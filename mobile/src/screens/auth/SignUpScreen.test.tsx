@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import { useOnboardingStore } from '@/store/onboarding';
@@ -6,13 +6,13 @@ import { getSessionToken, useSessionStore } from '@/store/session';
 import { LEARNER } from '@test/fixtures/users';
 import { listRequests, mockApi, replyWithError } from '@test/mockApi';
 import { disconnectNetwork, renderScreen } from '@test/renderScreen';
-import { fillField, pressButton } from '@test/userActions';
+import { fillField, pressButton, pressControl } from '@test/userActions';
 
 import { SignUpScreen } from './SignUpScreen';
 
 async function selectLanguage(name) {
   await pressButton('Language: English');
-  await userEvent.press(await screen.findByRole('radio', { name }));
+  await pressControl('radio', name);
 }
 
 beforeEach(async () => {
@@ -52,7 +52,7 @@ it('saves the name and the role before Arabic restarts the app', async () => {
     statesAtRestart.push({ direction, name, ...useOnboardingStore.getState() });
   });
   await fillField('Your name', 'Layla');
-  await userEvent.press(screen.getByRole('radio', { name: 'I want to teach' }));
+  await pressControl('radio', 'I want to teach');
   await selectLanguage('العربية');
 
   await pressButton('Start my application');

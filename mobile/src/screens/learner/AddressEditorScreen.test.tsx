@@ -2,8 +2,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildSavedAddress } from '@test/fixtures/request';
 import { buildPage, listRequests, mockApi, replyWithError } from '@test/mockApi';
-import { pressControl } from '@test/pressControl';
 import { getLastNavigation, renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { AddressEditorScreen } from './AddressEditorScreen';
 
@@ -16,7 +16,7 @@ async function renderEditor(params) {
 it('names each missing field', async () => {
   await renderEditor({});
 
-  await pressControl('button', 'Save address');
+  await pressButton('Save address');
 
   expect(screen.getByText('Set the pin on the map, or use your location')).toBeOnTheScreen();
   expect(screen.getByText('Add details so that the teacher can find you')).toBeOnTheScreen();
@@ -26,11 +26,11 @@ it('names each missing field', async () => {
 it("creates an address at the phone's position", async () => {
   mockApi.onPost('/me/addresses').reply(201, buildSavedAddress({ id: 'address-2' }));
   await renderEditor({});
-  await pressControl('button', 'Use my location');
+  await pressButton('Use my location');
   await userEvent.paste(screen.getByLabelText('Address details'), 'Soi 5');
   await userEvent.paste(screen.getByLabelText('Name'), 'School');
 
-  await pressControl('button', 'Save address');
+  await pressButton('Save address');
 
   const [{ body }] = listRequests('post', '/me/addresses');
   expect(body).toEqual({ name: 'School', address: 'Soi 5', lat: 13.7563, lng: 100.535 });
@@ -41,7 +41,7 @@ it('closes after saving an edit', async () => {
   await renderEditor({ addressId: 'address-1' });
   await userEvent.paste(screen.getByLabelText('Name'), 'Condo');
 
-  await pressControl('button', 'Save address');
+  await pressButton('Save address');
 
   expect(getLastNavigation()).toBe('back');
 });
@@ -51,7 +51,7 @@ it('keeps the typed text when saving fails', async () => {
   await renderEditor({ addressId: 'address-1' });
   await userEvent.paste(screen.getByLabelText('Name'), 'Condo');
 
-  await pressControl('button', 'Save address');
+  await pressButton('Save address');
 
   expect(screen.getByText(/went wrong/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Condo');
@@ -61,8 +61,8 @@ it('deletes an address after confirmation', async () => {
   mockApi.onDelete('/me/addresses/address-1').reply(204);
   await renderEditor({ addressId: 'address-1' });
 
-  await pressControl('button', 'Delete address');
-  await pressControl('button', 'Delete');
+  await pressButton('Delete address');
+  await pressButton('Delete');
 
   expect(screen.getByText('Address deleted')).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { getAdapters } from '@/adapters/registry';
 import { getSearchOrigin } from '@/store/searchArea';
 import { useSearchFilters } from '@/store/searchFilters';
 import { renderScreen } from '@test/renderScreen';
-import { pressControl } from '@test/search';
+import { pressButton } from '@test/userActions';
 
 import { AreaPickerScreen } from './AreaPickerScreen';
 
@@ -12,16 +12,16 @@ it('searches around the confirmed pin', async () => {
   await renderScreen(AreaPickerScreen);
   fireEvent(screen.getByTestId('map'), 'centerChange', { lat: 18.79, lng: 98.98 });
 
-  await pressControl('button', 'Search this area');
+  await pressButton('Search this area');
 
   expect(getSearchOrigin()).toEqual({ lat: 18.79, lng: 98.98 });
 });
 
 it('saves the distance with the area', async () => {
   await renderScreen(AreaPickerScreen);
-  await pressControl('button', 'Increase: Distance');
+  await pressButton('Increase: Distance');
 
-  await pressControl('button', 'Search this area');
+  await pressButton('Search this area');
 
   expect(useSearchFilters.getState().radiusKm).toBe(11);
 });
@@ -30,7 +30,7 @@ it('takes the current position in a build without a map', async () => {
   getAdapters().map.isAvailable.mockReturnValue(false);
   await renderScreen(AreaPickerScreen);
 
-  await pressControl('button', 'Use my location');
+  await pressButton('Use my location');
 
   expect(getSearchOrigin()).toEqual({ lat: 13.7563, lng: 100.535 });
 });
@@ -39,7 +39,7 @@ it('says that location services are off', async () => {
   getAdapters().location.getPosition.mockResolvedValue(null);
   await renderScreen(AreaPickerScreen);
 
-  await pressControl('button', 'Use my location');
+  await pressButton('Use my location');
 
   expect(screen.getByText(/^Location is switched off/)).toBeOnTheScreen();
 });

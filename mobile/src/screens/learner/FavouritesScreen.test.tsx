@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildTeacher } from '@test/fixtures/teachers';
-import { buildPage, listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
+import { buildPage, listRequests, mockApi, replyNever } from '@test/mockApi';
 import { disconnectNetwork, renderScreen } from '@test/renderScreen';
-import { pressControl } from '@test/search';
+import { pressButton } from '@test/userActions';
 
 import { FavouritesScreen } from './FavouritesScreen';
 
@@ -16,14 +16,6 @@ async function renderFavourites() {
   await screen.findByText('Ploy S.');
 }
 
-it('shows a skeleton while the list loads', async () => {
-  mockApi.onGet('/favourites').reply(replyNever);
-
-  await renderScreen(FavouritesScreen);
-
-  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
-});
-
 it('explains the heart when there are no favourites', async () => {
   mockApi.onGet('/favourites').reply(200, buildPage([]));
 
@@ -32,36 +24,28 @@ it('explains the heart when there are no favourites', async () => {
   expect(await screen.findByText('No favourites yet')).toBeOnTheScreen();
 });
 
-it('offers Retry after a server error', async () => {
-  mockApi.onGet('/favourites').reply(replyWithError(500, 'internal_error'));
-
-  await renderScreen(FavouritesScreen);
-
-  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
-});
-
 it('removes the row before the server answers', async () => {
   await renderFavourites();
 
-  await pressControl('button', REMOVE_LABEL);
+  await pressButton(REMOVE_LABEL);
 
   expect(screen.queryByText('Ploy S.')).not.toBeOnTheScreen();
 });
 
 it('restores the row on Undo', async () => {
   await renderFavourites();
-  await pressControl('button', REMOVE_LABEL);
+  await pressButton(REMOVE_LABEL);
 
-  await pressControl('button', 'Undo');
+  await pressButton('Undo');
 
   expect(screen.getByText('Ploy S.')).toBeOnTheScreen();
 });
 
 it('does not let Undo overtake the removal', async () => {
   await renderFavourites();
-  await pressControl('button', REMOVE_LABEL);
+  await pressButton(REMOVE_LABEL);
 
-  await pressControl('button', 'Undo');
+  await pressButton('Undo');
 
   expect(listRequests('put', '/favourites/teacher-1')).toEqual([]);
 });

@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getLastSearchQuery, pressControl, renderSearch } from '@test/search';
+import { getLastSearchQuery, renderSearch } from '@test/search';
+import { pressButton, pressControl } from '@test/userActions';
 
 async function openFilters() {
   await renderSearch();
-  await pressControl('button', 'Filters');
+  await pressButton('Filters');
 }
 
 function adjustSlider(name, actionName) {
@@ -15,12 +16,12 @@ function adjustSlider(name, actionName) {
 
 it('combines the filters in one request', async () => {
   await openFilters();
-  await pressControl('button', 'Decrease: Distance');
-  await pressControl('button', 'Decrease: Highest price');
+  await pressButton('Decrease: Distance');
+  await pressButton('Decrease: Highest price');
   await pressControl('radio', 'Rated 4.5 or higher');
   await pressControl('checkbox', '日本語');
 
-  await pressControl('button', 'Show teachers');
+  await pressButton('Show teachers');
 
   expect(getLastSearchQuery()).toMatchObject({
     radiusKm: '9',
@@ -35,7 +36,7 @@ it('sets no upper price while the thumb is at the end of the track', async () =>
   adjustSlider('Lowest price', 'increment');
   adjustSlider('Highest price', 'increment');
 
-  await pressControl('button', 'Show teachers');
+  await pressButton('Show teachers');
 
   expect(getLastSearchQuery()).toEqual({
     lat: '13.7563',
@@ -60,7 +61,7 @@ it('counts a price range as one active filter', async () => {
   adjustSlider('Lowest price', 'increment');
   adjustSlider('Highest price', 'decrement');
 
-  await pressControl('button', 'Show teachers');
+  await pressButton('Show teachers');
 
   expect(screen.getByRole('button', { name: 'Filters, 1 active' })).toBeOnTheScreen();
 });
@@ -69,7 +70,7 @@ it('applies nothing when the sheet is closed', async () => {
   await openFilters();
   await pressControl('checkbox', 'English');
 
-  await pressControl('button', 'Close');
+  await pressButton('Close');
 
   expect(getLastSearchQuery().language).toBeUndefined();
 });
@@ -78,7 +79,7 @@ it('resets the choices on Clear', async () => {
   await openFilters();
   await pressControl('checkbox', 'English');
 
-  await pressControl('button', 'Clear');
+  await pressButton('Clear');
 
   expect(screen.getByRole('checkbox', { name: 'English' })).not.toBeChecked();
 });

@@ -3,7 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getAdapters } from '@/adapters/registry';
 import { buildTeacher } from '@test/fixtures/teachers';
 import { getLastNavigation } from '@test/renderScreen';
-import { pressControl, renderSearch } from '@test/search';
+import { renderSearch } from '@test/search';
+import { pressButton } from '@test/userActions';
 
 function denyPermission() {
   getAdapters().location.getPermission.mockResolvedValue('denied');
@@ -31,7 +32,7 @@ describe('permission', () => {
     denyPermission();
     await renderSearch();
 
-    await pressControl('button', 'Pick on the map');
+    await pressButton('Pick on the map');
 
     expect(getLastNavigation().name).toBe('AreaPicker');
   });
@@ -39,9 +40,9 @@ describe('permission', () => {
   it('leads to Settings after a refusal', async () => {
     denyPermission();
     await renderSearch();
-    await pressControl('button', 'Use my location');
+    await pressButton('Use my location');
 
-    await pressControl('button', 'Open Settings');
+    await pressButton('Open Settings');
 
     expect(getAdapters().location.openSettings).toHaveBeenCalled();
   });
@@ -66,16 +67,16 @@ describe('map', () => {
   it('starts with the card of the nearest teacher', async () => {
     await renderSearch(teachers);
 
-    await pressControl('button', 'Map');
+    await pressButton('Map');
 
     expect(screen.getByTestId('teacher-row')).toHaveTextContent(/Ploy S\./);
   });
 
   it('shows a card for each teacher of a shared marker', async () => {
     await renderSearch(teachers);
-    await pressControl('button', 'Map');
+    await pressButton('Map');
 
-    await pressControl('button', '2 teachers, from ฿500 an hour');
+    await pressButton('2 teachers, from ฿500 an hour');
 
     expect(screen.getByText('Anan K.')).toBeOnTheScreen();
     expect(screen.getByText('Mei L.')).toBeOnTheScreen();
@@ -83,7 +84,7 @@ describe('map', () => {
 
   it('merges markers that would overlap after zooming out', async () => {
     await renderSearch(teachers);
-    await pressControl('button', 'Map');
+    await pressButton('Map');
 
     fireEvent(screen.getByTestId('map'), 'spanChange', 1);
 
@@ -94,7 +95,7 @@ describe('map', () => {
     getAdapters().map.isAvailable.mockReturnValue(false);
     await renderSearch();
 
-    await pressControl('button', 'Map');
+    await pressButton('Map');
 
     expect(screen.getByText('The map is not available')).toBeOnTheScreen();
   });

@@ -3,10 +3,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { useNextSlotText } from '@/hooks/useNextSlotText';
 import { buildTeacher } from '@test/fixtures/teachers';
 import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
-import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
-import { getLastSearchQuery, pressControl, renderSearch, waitForSearch } from '@test/search';
-
-import { SearchScreen } from './SearchScreen';
+import { disconnectNetwork, getLastNavigation } from '@test/renderScreen';
+import { getLastSearchQuery, renderSearch, waitForSearch } from '@test/search';
+import { pressButton, pressControl } from '@test/userActions';
 
 // Each render of a row calls this hook, so its call count is the number of row renders.
 jest.mock('@/hooks/useNextSlotText', () => ({
@@ -19,26 +18,10 @@ async function typeSearchText(text) {
 }
 
 describe('states', () => {
-  it('shows a skeleton while the first results load', async () => {
-    mockApi.onGet('/teachers').reply(replyNever);
-
-    await renderScreen(SearchScreen);
-
-    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
-  });
-
-  it('offers Retry after a server error', async () => {
-    mockApi.onGet('/teachers').reply(replyWithError(500, 'internal_error'));
-
-    await renderScreen(SearchScreen);
-
-    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
-  });
-
   it('widens an empty search to 25 km', async () => {
     await renderSearch([]);
 
-    await pressControl('button', 'Search within 25 km');
+    await pressButton('Search within 25 km');
 
     expect(getLastSearchQuery().radiusKm).toBe('25');
   });
@@ -75,7 +58,7 @@ describe('rows', () => {
     await renderSearch();
     await pressControl('checkbox', 'Piano');
 
-    await pressControl('button', 'Ploy S.');
+    await pressButton('Ploy S.');
 
     expect(getLastNavigation()).toEqual({
       name: 'TeacherProfile',
@@ -87,7 +70,7 @@ describe('rows', () => {
     mockApi.onPut('/favourites/teacher-1').reply(replyNever);
     await renderSearch();
 
-    await pressControl('button', 'Add Ploy S. to favourites');
+    await pressButton('Add Ploy S. to favourites');
 
     expect(
       screen.getByRole('button', { name: 'Remove Ploy S. from favourites' }),
@@ -99,7 +82,7 @@ describe('rows', () => {
     await renderSearch();
     mockApi.onGet('/teachers').reply(replyNever);
 
-    await pressControl('button', 'Add Ploy S. to favourites');
+    await pressButton('Add Ploy S. to favourites');
 
     expect(screen.getByRole('button', { name: 'Add Ploy S. to favourites' })).toBeOnTheScreen();
   });
@@ -134,7 +117,7 @@ describe('typing', () => {
     await renderSearch();
     await typeSearchText('Bass');
 
-    await pressControl('button', 'Search names instead');
+    await pressButton('Search names instead');
 
     expect(getLastSearchQuery()).toEqual({
       lat: '13.7563',

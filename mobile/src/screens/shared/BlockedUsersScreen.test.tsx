@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { TEACHER } from '@test/fixtures/users';
 import { buildPage, mockApi, replyNever, replyWithError } from '@test/mockApi';
 import { disconnectNetwork, renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { BlockedUsersScreen } from './BlockedUsersScreen';
 
@@ -38,7 +39,7 @@ it('confirms after unblocking a user', async () => {
   mockApi.onDelete(`/blocks/${TEACHER.id}`).reply(204);
   await renderScreen(BlockedUsersScreen);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Unblock Ploy S.' }));
+  await pressButton('Unblock Ploy S.');
 
   expect(await screen.findByText('Ploy S. is unblocked')).toBeOnTheScreen();
 });

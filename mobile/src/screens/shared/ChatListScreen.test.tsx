@@ -12,8 +12,9 @@ import {
   CONVERSATION_ID,
 } from '@test/fixtures/chat';
 import { LEARNER } from '@test/fixtures/users';
-import { buildPage, mockApi, replyNever, replyWithError } from '@test/mockApi';
+import { buildPage, mockApi } from '@test/mockApi';
 import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { ChatListScreen } from './ChatListScreen';
 
@@ -38,27 +39,13 @@ async function renderChatTab(overrides) {
   await screen.findByText('Ploy S.');
 }
 
-it('shows a skeleton while the list loads', async () => {
-  mockApi.onGet('/conversations').reply(replyNever);
-  await renderScreen(ChatListScreen);
-
-  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
-});
-
 it('leads a learner without chats to the search', async () => {
   mockApi.onGet('/conversations').reply(200, buildPage([]));
   await renderScreen(ChatListScreen);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Find a teacher' }));
+  await pressButton('Find a teacher');
 
   expect(getLastNavigation()).toEqual({ name: 'Tabs', params: { screen: 'Search' } });
-});
-
-it('offers Retry after a server error', async () => {
-  mockApi.onGet('/conversations').reply(replyWithError(500, 'internal_error'));
-  await renderScreen(ChatListScreen);
-
-  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
 it('shows the last message, its time and the unread count', async () => {

@@ -13,14 +13,11 @@ import {
   mockThread,
   renderThread,
 } from '@test/renderThread';
+import { pressButton } from '@test/userActions';
 
 const mockStartCall = jest.fn();
 jest.mock('@/hooks/useCalls', () => ({ useStartCall: () => mockStartCall }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 describe('states', () => {
   it('shows a skeleton while the conversation loads', async () => {
@@ -48,13 +45,21 @@ describe('states', () => {
     expect(await screen.findByText('Text 1')).toBeOnTheScreen();
   });
 
-  it('stays readable offline, with calls disabled', async () => {
+  it('stays readable offline', async () => {
     mockThread([buildMessage(1)]);
     await renderThread();
 
     disconnectNetwork();
 
     expect(screen.getByText('Text 1')).toBeOnTheScreen();
+  });
+
+  it('disables calls while offline', async () => {
+    mockThread([buildMessage(1)]);
+    await renderThread();
+
+    disconnectNetwork();
+
     expect(screen.getByRole('button', { name: 'Voice call' })).toBeDisabled();
   });
 

@@ -1,8 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildLessonNote } from '@test/fixtures/notes';
-import { buildPage, mockApi, replyNever, replyWithError } from '@test/mockApi';
+import { buildPage, mockApi } from '@test/mockApi';
 import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { LessonNotesScreen } from './LessonNotesScreen';
 
@@ -11,24 +12,10 @@ async function renderNotes(notes) {
   await renderScreen(LessonNotesScreen);
 }
 
-it('shows a skeleton while the notes load', async () => {
-  mockApi.onGet('/lesson-notes').reply(replyNever);
-  await renderScreen(LessonNotesScreen);
-
-  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
-});
-
 it('explains lesson notes when there are none', async () => {
   await renderNotes([]);
 
   expect(await screen.findByText('No lesson notes yet')).toBeOnTheScreen();
-});
-
-it('offers Retry after a server error', async () => {
-  mockApi.onGet('/lesson-notes').reply(replyWithError(500, 'internal_error'));
-  await renderScreen(LessonNotesScreen);
-
-  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
 it('switches a note to its original, also offline', async () => {
@@ -36,7 +23,7 @@ it('switches a note to its original, also offline', async () => {
   await screen.findByText('The C major scale');
   disconnectNetwork();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Show original' }));
+  await pressButton('Show original');
 
   expect(screen.getByText('สเกลซีเมเจอร์')).toBeOnTheScreen();
 });

@@ -1,11 +1,11 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { useOutboxStore } from '@/store/outbox';
 import { getSessionToken } from '@/store/session';
 import { ADMIN, LEARNER, TEACHER } from '@test/fixtures/users';
 import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
 import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
-import { pressButton } from '@test/userActions';
+import { pressButton, pressControl } from '@test/userActions';
 
 import { MoreScreen } from './MoreScreen';
 
@@ -15,10 +15,15 @@ beforeEach(() => {
   mockApi.onGet('/me/teacher-application').reply(200, { application: null });
 });
 
-it('shows the balance and the unread count', async () => {
+it('shows the balance', async () => {
   await renderScreen(MoreScreen);
 
   expect(await screen.findByText('฿1,150')).toBeOnTheScreen();
+});
+
+it('shows the unread count', async () => {
+  await renderScreen(MoreScreen);
+
   expect(await screen.findByText('3 new')).toBeOnTheScreen();
 });
 
@@ -76,7 +81,7 @@ describe('language', () => {
     await renderScreen(MoreScreen);
     await pressButton('Language');
 
-    await userEvent.press(await screen.findByRole('radio', { name: 'ไทย' }));
+    await pressControl('radio', 'ไทย');
 
     expect(await screen.findByText('ออกจากระบบ')).toBeOnTheScreen();
     expect(listRequests('patch', '/me')).toMatchObject([{ body: { language: 'th' } }]);
@@ -87,7 +92,7 @@ describe('language', () => {
     await renderScreen(MoreScreen);
     await pressButton('Language');
 
-    await userEvent.press(await screen.findByRole('radio', { name: 'ไทย' }));
+    await pressControl('radio', 'ไทย');
 
     expect(await screen.findByText(/Something went wrong on our side/)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'English' })).toBeChecked();

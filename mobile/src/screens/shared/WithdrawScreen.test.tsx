@@ -1,10 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { BANK_ACCOUNT, buildWallet, buildWithdrawal } from '@test/fixtures/wallet';
-import { listRequests, mockApi, replyWithError } from '@test/mockApi';
+import { listIdempotencyKeys, listRequests, mockApi, replyWithError } from '@test/mockApi';
 import { describeQueryStates } from '@test/queryStates';
 import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
-import { fillField, pressButton } from '@test/userActions';
+import { fillField, pressButton, pressControl } from '@test/userActions';
 
 import { WithdrawScreen } from './WithdrawScreen';
 
@@ -26,16 +26,12 @@ async function withdrawAmount(amount) {
   await pressButton('Withdraw');
 }
 
-function listIdempotencyKeys() {
-  return listRequests('post', ROUTE).map(({ headers }) => headers['Idempotency-Key']);
-}
-
 describeQueryStates({ route: '/wallet', render: renderForm, loadedText: '฿1,150.00' });
 
 it('sends a new account and the amount in clean form', async () => {
   await renderForm({ lastBankAccount: null });
   await pressButton('Choose a bank');
-  await userEvent.press(screen.getByRole('radio', { name: 'SCB' }));
+  await pressControl('radio', 'SCB');
   await fillField('Account number', '123-4-56789-0');
   await fillField('Account name', ' Hana Sato ');
 
@@ -122,7 +118,7 @@ describe('after a server error', () => {
   it('reuses the Idempotency-Key for the same withdrawal', async () => {
     await withdrawAmount('500.00');
 
-    const [firstKey, secondKey] = listIdempotencyKeys();
+    const [firstKey, secondKey] = listIdempotencyKeys(ROUTE);
     expect(firstKey).toEqual(expect.any(String));
     expect(secondKey).toBe(firstKey);
   });
@@ -130,7 +126,7 @@ describe('after a server error', () => {
   it('uses a new Idempotency-Key for another amount', async () => {
     await withdrawAmount('600');
 
-    expect(new Set(listIdempotencyKeys()).size).toBe(2);
+    expect(new Set(listIdempotencyKeys(ROUTE)).size).toBe(2);
   });
 });
 

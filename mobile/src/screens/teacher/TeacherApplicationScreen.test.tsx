@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import { updateDraft } from '@/store/applicationDraft';
@@ -10,7 +10,7 @@ import { buildLocalFile, buildPhoto } from '@test/fixtures/media';
 import { LEARNER } from '@test/fixtures/users';
 import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
 import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
-import { fillField, pressButton } from '@test/userActions';
+import { fillField, pressButton, pressControl } from '@test/userActions';
 
 import { TeacherApplicationScreen } from './TeacherApplicationScreen';
 
@@ -70,7 +70,7 @@ it('submits the answers of every step', async () => {
   await fillField('Years of teaching', '7');
   await pressButton('Continue');
   await pressButton('Add a subject');
-  await userEvent.press(screen.getByRole('radio', { name: 'Drums' }));
+  await pressControl('radio', 'Drums');
   await fillField('Price per hour (฿)', '450');
   await pressButton('Done');
   fireEvent(screen.getByTestId('map'), 'centerChange', { lat: 13.755, lng: 100.535 });

@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+
+import { ADMIN, LEARNER, TEACHER } from '@test/fixtures/users';
+import { mockApi, replyNever, replyWithError } from '@test/mockApi';
+import { disconnectNetwork, renderScreen } from '@test/renderScreen';
+
+import { AdminBookingScreen } from './admin/AdminBookingScreen';
+import { AdminHomeScreen } from './admin/AdminHomeScreen';
+import { AdminUserScreen } from './admin/AdminUserScreen';
+import { ReportQueueScreen } from './admin/ReportQueueScreen';
+import { ReportReviewScreen } from './admin/ReportReviewScreen';
+import { StaffLogScreen } from './admin/StaffLogScreen';
+import { BookingRequestScreen } from './learner/BookingRequestScreen';
+import { FavouritesScreen } from './learner/FavouritesScreen';
+import { SavedAddressesScreen } from './learner/SavedAddressesScreen';
+import { SearchScreen } from './learner/SearchScreen';
+import { TeacherProfileScreen } from './learner/TeacherProfileScreen';
+import { BookingDetailScreen } from './shared/BookingDetailScreen';
+import { BookingsScreen } from './shared/BookingsScreen';
+import { ChatListScreen } from './shared/ChatListScreen';
+import { LessonNotesScreen } from './shared/LessonNotesScreen';
+import { NotificationsScreen } from './shared/NotificationsScreen';
+import { AvailabilityScreen } from './teacher/AvailabilityScreen';
+import { DashboardScreen } from './teacher/DashboardScreen';
+import { LessonNoteEditorScreen } from './teacher/LessonNoteEditorScreen';
+
+const PARAMS = {
+  teacherId: 'teacher-1',
+  userId: 'teacher-1',
+  bookingId: 'booking-1',
+  reportId: 'report-1',
+};
+describe.each([
+  ['BookingRequest', BookingRequestScreen, LEARNER],
+  ['Favourites', FavouritesScreen, LEARNER],
+  ['SavedAddresses', SavedAddressesScreen, LEARNER],
+  ['Search', SearchScreen, LEARNER],
+  ['TeacherProfile', TeacherProfileScreen, LEARNER],
+  ['BookingDetail', BookingDetailScreen, LEARNER],
+  ['Bookings', BookingsScreen, LEARNER],
+  ['ChatList', ChatListScreen, LEARNER],
+  ['LessonNotes', LessonNotesScreen, LEARNER],
+  ['Notifications', NotificationsScreen, LEARNER],
+  ['Availability', AvailabilityScreen, TEACHER],
+  ['Dashboard', DashboardScreen, TEACHER],
+  ['LessonNoteEditor', LessonNoteEditorScreen, TEACHER],
+  ['AdminBooking', AdminBookingScreen, ADMIN],
+  ['AdminHome', AdminHomeScreen, ADMIN],
+  ['AdminUser', AdminUserScreen, ADMIN],
+  ['ReportQueue', ReportQueueScreen, ADMIN],
+  ['ReportReview', ReportReviewScreen, ADMIN],
+  ['StaffLog', StaffLogScreen, ADMIN],
+])('%s', (_name, ScreenComponent, user) => {
+  it('shows a skeleton while loading', async () => {
+    mockApi.onGet().reply(replyNever);
+
+    await renderScreen(ScreenComponent, { user, params: PARAMS });
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('offers Retry after a server error', async () => {
+    mockApi.onGet().reply(replyWithError(500, 'internal_error'));
+
+    await renderScreen(ScreenComponent, { user, params: PARAMS });
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  it('says that there is no connection while offline', async () => {
+    mockApi.onGet().reply(replyNever);
+    await renderScreen(ScreenComponent, { user, params: PARAMS });
+
+    disconnectNetwork();
+
+    expect(screen.getByText('No connection')).toBeOnTheScreen();
+  });
+});
