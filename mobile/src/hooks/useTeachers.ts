@@ -13,7 +13,7 @@ import { useIsOffline } from '@/store/connectivity';
 import { getSearchOrigin, useSearchAreaStore } from '@/store/searchArea';
 import type { SearchCriteria } from '@/utils/searchFilters';
 
-import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { type PagedQuery, type PagedQueryOptions, usePagedQuery } from './usePagedQuery';
 
 // Only the search's key holds the origin: profiles and favourites stay readable offline anywhere.
 export const TEACHER_KEYS = {
@@ -33,22 +33,41 @@ export function useTeacherQuery(teacherId: string): UseQueryResult<TeacherDetail
   });
 }
 
+function buildSearchOptions(
+  origin: GeoPoint,
+  criteria: SearchCriteria,
+): PagedQueryOptions<TeacherListItem> {
+  // The app starts with neither, so no other search would be read back from the offline cache.
+  const isStartupSearch = !criteria.subject && !criteria.query;
+  return {
+    ...(isStartupSearch && PERSISTED_QUERY),
+    queryKey: [...TEACHER_KEYS.searches, origin, criteria],
+    fetchPage: (cursor, signal) =>
+      searchTeachers({ query: { ...origin, ...criteria, cursor }, signal }),
+  };
+}
+
 export function useTeacherSearchQuery(
   origin: GeoPoint,
   criteria: SearchCriteria,
 ): PagedQuery<TeacherListItem> {
   const isOffline = useIsOffline();
-  // The app starts with neither, so no other search would be read back from the offline cache.
-  const isStartupSearch = !criteria.subject && !criteria.query;
+
   return usePagedQuery({
-    ...(isStartupSearch && PERSISTED_QUERY),
-    queryKey: [...TEACHER_KEYS.searches, origin, criteria],
-    fetchPage: (cursor, signal) =>
-      searchTeachers({ query: { ...origin, ...criteria, cursor }, signal }),
+    ...buildSearchOptions(origin, criteria),
     // Previous results stay while new ones load. An empty page would report no match too early.
     placeholderData: (previousData) =>
       !isOffline && previousData?.pages[0]?.items.length ? previousData : undefined,
   });
+}
+
+/** True once `useTeacherSearchQuery` has found nobody. It sends no request of its own. */
+export function useIsSearchEmpty(origin: GeoPoint, criteria: SearchCriteria): boolean {
+  const { data: teachers } = usePagedQuery({
+    ...buildSearchOptions(origin, criteria),
+    enabled: false,
+  });
+  return teachers?.length === 0;
 }
 
 /** Refreshes cached distances when the search origin changes. */

@@ -6,7 +6,6 @@ import { parseSearchText } from './searchText';
 
 it.each([
   [' PIANO ', 'piano'],
-  ['gui', 'guitar'],
   ['sax', 'saxophone'],
   ['voice lessons', 'singing'],
   ['classical guitar teacher', 'guitar'],
@@ -20,6 +19,14 @@ it.each([
 
 it.each(['Ploy S.', 'Pi', 'Singha', 'Sebastian', 'ครูพี่ปุ๊กกี้'])('reads %j as a name', (name) => {
   expect(parseSearchText(name, 'th')).toEqual({ name });
+});
+
+it.each([
+  ['gui', 'en', 'guitar'],
+  ['Theo', 'en', 'music_theory'],
+  ['Chan', 'fr', 'singing'],
+])('reads %j in %s as a name that is also a prefix of %s', (name, language, prefixSubject) => {
+  expect(parseSearchText(name, language)).toEqual({ name, prefixSubject });
 });
 
 it('separates a name from a subject', () => {

@@ -6,6 +6,8 @@ export interface ParsedSearchText {
   subject?: Subject;
   /** What remains to be matched against teachers' names. */
   name: string;
+  /** The subject that `name` is the beginning of: "gui" of guitar, but also "Theo" of theory. */
+  prefixSubject?: Subject;
 }
 
 interface Vocabulary {
@@ -57,11 +59,11 @@ function findSubjectByPrefix(text: string, { stopWords, terms }: Vocabulary): Su
 /** Finds a subject named in `language` or in English: "piano teacher Ploy" is piano and "Ploy". */
 export function parseSearchText(text: string, language: Language): ParsedSearchText {
   const vocabulary = buildVocabulary(language);
-  const soleSubject = findSubjectByName(text, vocabulary) ?? findSubjectByPrefix(text, vocabulary);
+  const soleSubject = findSubjectByName(text, vocabulary);
   if (soleSubject) return { subject: soleSubject, name: '' };
 
   const words = text.split(/\s+/).filter((word) => buildKey(word, vocabulary.stopWords) !== '');
   const subject = words.map((word) => findSubjectByName(word, vocabulary)).find(Boolean);
-  if (!subject) return { name: text.trim() };
+  if (!subject) return { name: text.trim(), prefixSubject: findSubjectByPrefix(text, vocabulary) };
   return { subject, name: words.filter((word) => !findSubjectByName(word, vocabulary)).join(' ') };
 }

@@ -113,6 +113,22 @@ describe('typing', () => {
     });
   });
 
+  it('finds a teacher whose name is the beginning of a subject', async () => {
+    await renderSearch([buildTeacher({ name: 'Theo B.' })]);
+
+    await typeSearchText('Theo');
+
+    expect(getLastSearchQuery().query).toBe('Theo');
+  });
+
+  it('searches the beginning of a subject as that subject when no name matches', async () => {
+    await renderSearch([]);
+
+    await typeSearchText('gui');
+
+    expect(getLastSearchQuery().subject).toBe('guitar');
+  });
+
   it('searches a typed instrument as a name on request', async () => {
     await renderSearch();
     await typeSearchText('Bass');

@@ -12,25 +12,22 @@ import { useDevicePositionSync } from '@/hooks/useDevicePosition';
 import { useSearchInput } from '@/hooks/useSearchInput';
 import { useDistanceInvalidation } from '@/hooks/useTeachers';
 import { useSearchOrigin } from '@/store/searchArea';
-import { useSearchFilters } from '@/store/searchFilters';
 
 export function SearchScreen(): ReactElement {
   const origin = useSearchOrigin();
-  const filters = useSearchFilters();
   const input = useSearchInput();
   const { isLocating } = useDevicePositionSync();
   useDistanceInvalidation();
-  const criteria = { ...filters, subject: input.subject, query: input.name || undefined };
 
   return (
     <Screen>
       <SearchHeader text={input.text} onChangeText={input.setText} />
-      <SubjectChips value={input.subject} onChange={input.selectSubject} />
+      <SubjectChips value={input.criteria.subject} onChange={input.selectSubject} />
       {input.typedSubject && (
         <TypedSubjectBar subject={input.typedSubject} onSearchAsName={input.searchAsName} />
       )}
       {origin && (
-        <SearchResults origin={origin} criteria={criteria} onClearInput={input.clearInput} />
+        <SearchResults origin={origin} criteria={input.criteria} onClearInput={input.clearInput} />
       )}
       {!origin && !isLocating && <LocationPrompt />}
       {!origin && isLocating && (
