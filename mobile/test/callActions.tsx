@@ -2,7 +2,8 @@ import { act } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import { Button } from '@/components/ui/Button';
-import { useCallEvents, useStartCall } from '@/hooks/useCalls';
+import { useCallEvents } from '@/hooks/useCalls';
+import { startCall } from '@/store/calls/currentCall';
 
 import { emitSocketEvent, listSentFrames, openSocket } from './FakeWebSocket';
 import { TEACHER } from './fixtures/users';
@@ -11,7 +12,6 @@ import { advanceTime, renderScreen } from './renderScreen';
 import { pressButton } from './userActions';
 
 function CallLauncher() {
-  const startCall = useStartCall();
   useCallEvents();
   return ['voice', 'video'].map((kind) => (
     <Button key={kind} label={`Start ${kind} call`} onPress={() => startCall(TEACHER, kind)} />

@@ -3,15 +3,14 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DateTimePickerAdapter, PickerProps } from '@/adapters/dateTimePicker';
-import { SlotCell } from '@/components/booking/SlotCell';
+import { SlotCell } from '@/components/slots/SlotCell';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
-import { CALENDAR_DATE_FORMAT } from '@/utils/dates';
+import { CALENDAR_DATE_FORMAT, DAYS_PER_WEEK } from '@/utils/dates';
 import { GRID_STEP_MIN, MINUTES_PER_DAY } from '@/utils/timeWindows';
 
-const DAYS_PER_WEEK = 7;
 const WEEK_ROW_COUNT = 6;
 const TIME_COLUMN_COUNT = 6;
 

@@ -14,7 +14,7 @@ export interface ViewfinderHandle {
   takePhoto: () => Promise<string>;
 }
 
-export interface ViewfinderProps {
+interface ViewfinderProps {
   ref: Ref<ViewfinderHandle>;
   onReady: () => void;
   onError: () => void;

@@ -12,7 +12,7 @@ import {
 } from '@/store/outbox';
 import { SECOND_MS } from '@/utils/dates';
 
-import { type ErrorCode, getErrorCode, isClientError } from './errors';
+import { type ErrorCode, getErrorCode, isClientError, logUnexpectedError } from './errors';
 import type { FrameErrorEvent } from './generated';
 import { socket } from './socket';
 import { uploadMedia } from './uploads';
@@ -135,7 +135,7 @@ export class OutboxSender {
   }
 
   private handleUploadFailure(clientMessageId: string, delivery: Delivery, error: unknown): void {
-    if (!isAxiosError(error)) console.warn(error);
+    logUnexpectedError(error);
     delivery.uploadFailureCount += 1;
     const isTemporary = isAxiosError(error) && !isClientError(error);
     if (isTemporary && delivery.uploadFailureCount < MAX_UPLOAD_ATTEMPTS) {

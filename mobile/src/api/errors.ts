@@ -39,8 +39,13 @@ export function getErrorMessage(error: unknown, t: TFunction = i18n.t): string {
   return code ? translateErrorCode(code, t) : t('common.error.unknown');
 }
 
-/** Tells the user that an action failed. An error from outside the API is also logged. */
-export function showError(error: unknown): void {
+/** A failed request is expected on a phone. Any other error points to a defect. */
+export function logUnexpectedError(error: unknown): void {
   if (!isAxiosError(error)) console.warn(error);
+}
+
+/** Tells the user that an action failed. */
+export function showError(error: unknown): void {
+  logUnexpectedError(error);
   showSnackbar(getErrorMessage(error));
 }

@@ -1,1 +1,1 @@
-export const REASON_MAX_LENGTH = 1000;
+export const MAX_REASON_LENGTH = 1000;

@@ -24,6 +24,6 @@ export const BANK_COLORS: Record<BankCode, string> = {
 // `Object.keys` is typed as `string[]`, although the record's keys are exactly the bank codes.
 export const BANK_CODES = Object.keys(BANK_COLORS) as BankCode[];
 
-export const ACCOUNT_NAME_MAX_LENGTH = 80;
+export const MAX_ACCOUNT_NAME_LENGTH = 80;
 export const ACCOUNT_NUMBER_LENGTH = { min: 10, max: 14 };
-export const BANK_REFERENCE_MAX_LENGTH = 64;
+export const MAX_BANK_REFERENCE_LENGTH = 64;

@@ -1,11 +1,11 @@
-export const BIO_MAX_LENGTH = 2000;
+export const MAX_BIO_LENGTH = 2000;
 export const MAX_YEARS_TEACHING = 80;
 export const MAX_HISTORY_ENTRIES = 20;
-export const HISTORY_TEXT_MAX_LENGTH = 120;
+export const MAX_HISTORY_TEXT_LENGTH = 120;
 export const MIN_HISTORY_YEAR = 1940;
 export const MIN_PRICE_PER_HOUR_SATANG = 5_000;
 export const MAX_PRICE_PER_HOUR_SATANG = 2_000_000;
 export const DEFAULT_TRAVEL_RADIUS_KM = 10;
 export const MAX_TRAVEL_RADIUS_KM = 50;
 export const MAX_PORTFOLIO_ITEMS = 30;
-export const CAPTION_MAX_LENGTH = 200;
+export const MAX_CAPTION_LENGTH = 200;

@@ -1,4 +1,9 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  type QueryClient,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { getErrorCode } from '@/api/errors';
 import {
@@ -26,6 +31,11 @@ import { isEntityId } from '@/utils/lookup';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
 const QUEUE_SIZE_POLL_INTERVAL_MS = 30 * SECOND_MS;
+
+/** The key of every staff query starts with 'admin'. */
+export function invalidateStaffData(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: ['admin'] });
+}
 
 export function useQueueSizesQuery(): UseQueryResult<StaffQueueSizes> {
   return useQuery({

@@ -11,6 +11,7 @@ import {
   type WithdrawalInput,
 } from '@/api/generated';
 
+import { invalidateStaffData } from './useAdmin';
 import { useIdempotencyKeys } from './useIdempotencyKeys';
 
 export type StaffMutation<Body> = UseMutationResult<unknown, Error, Body>;
@@ -20,7 +21,7 @@ function useStaffMutation<Body>(mutationFn: (body: Body) => Promise<unknown>): S
   return useMutation({
     mutationFn,
     // A refusal can mean that a colleague has already acted.
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: ['admin'] }),
+    onSettled: () => void invalidateStaffData(queryClient),
     meta: { hasInlineError: true },
   });
 }

@@ -15,6 +15,7 @@ import {
   rejectApplication,
 } from '@/api/generated';
 
+import { invalidateStaffData } from './useAdmin';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
 export type ApplicationDecision = { action: 'approve' } | { action: 'reject'; reason: string };
@@ -53,6 +54,6 @@ export function useApplicationDecisionMutation(
         ? approveApplication({ path, body: { expectedRevision: application.revision } })
         : rejectApplication({ path, body: { reason: decision.reason } }),
     // A failure can mean that a colleague decided first, or that the applicant edited it.
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: ['admin'] }),
+    onSettled: () => void invalidateStaffData(queryClient),
   });
 }

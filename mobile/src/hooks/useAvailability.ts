@@ -11,7 +11,7 @@ import { invalidateSlots } from './useSlots';
 import { TEACHER_KEYS } from './useTeachers';
 
 /** Must be idempotent: for one render it may be applied to data that already includes it. */
-export type AvailabilityEdit = (availability: Availability) => Availability;
+type AvailabilityEdit = (availability: Availability) => Availability;
 
 export interface AvailabilityEditor {
   /** Includes the edits that are still being saved. */

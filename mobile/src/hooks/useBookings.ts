@@ -34,7 +34,7 @@ interface BookingFilters {
 
 const PRELOADED_BOOKING_COUNT = 4;
 
-export const BOOKING_KEYS = {
+const BOOKING_KEYS = {
   all: ['bookings'],
   agenda: ['bookings', 'agenda'],
   nextLesson: ['bookings', 'nextLesson'],

@@ -3,22 +3,16 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { translateErrorCode } from '@/api/errors';
-import { type CallKind, getCurrentCall, type UserSummary } from '@/api/generated';
+import { getCurrentCall } from '@/api/generated';
 import {
   discardCall,
   findCallSession,
   getCallSession,
   receiveCall,
   restoreCall,
-  startCall,
 } from '@/store/calls/currentCall';
 
 import { useSocketEvent } from './useSocketEvent';
-
-/** The returned function opens the call screen, which handles permissions and every failure. */
-export function useStartCall(): (otherUser: UserSummary, kind: CallKind) => void {
-  return startCall;
-}
 
 function useCallRecovery(): void {
   const currentCallQuery = useQuery({

@@ -21,6 +21,7 @@ import {
   type StaffWithdrawal,
 } from '@/api/generated';
 
+import { invalidateStaffData } from './useAdmin';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
 export type WithdrawalDecision =
@@ -53,7 +54,7 @@ export function useWithdrawalDecisionMutation(
       decision.action === 'approve'
         ? approveWithdrawal({ path, body: { bankReference: decision.bankReference } })
         : rejectWithdrawal({ path, body: { reason: decision.reason } }),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: ['admin'] }),
+    onSettled: () => void invalidateStaffData(queryClient),
   });
 }
 
@@ -71,7 +72,7 @@ export function useTransferMutation(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body) => confirmPayment({ path: { paymentId }, body }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['admin'] }),
+    onSuccess: () => invalidateStaffData(queryClient),
     meta: { hasInlineError: true },
   });
 }

@@ -1,11 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { Linking } from 'react-native';
 
 import type { LocalFile, PickRequest } from '@/adapters/mediaPicker';
 import { getAdapters } from '@/adapters/registry';
-import { showError } from '@/api/errors';
 import { i18n } from '@/locales/i18n';
-import { requestConfirmation } from '@/store/confirmation';
+import { offerPhoneSettings } from '@/store/phoneSettings';
 import { findLimitError } from '@/utils/media';
 
 export interface PickResult {
@@ -19,12 +17,7 @@ export interface PickResult {
 export async function requestCameraAccess(): Promise<boolean> {
   const isGranted = await getAdapters().camera.requestPermission();
   if (!isGranted) {
-    requestConfirmation({
-      title: i18n.t('media.camera.deniedTitle'),
-      message: i18n.t('media.camera.deniedMessage'),
-      confirmLabel: i18n.t('common.actions.openSettings'),
-      onConfirm: () => void Linking.openSettings().catch(showError),
-    });
+    offerPhoneSettings(i18n.t('media.camera.deniedTitle'), i18n.t('media.camera.deniedMessage'));
   }
   return isGranted;
 }

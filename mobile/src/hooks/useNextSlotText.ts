@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { addDays, getBangkokDate, getTimestamp } from '@/utils/dates';
+import { addDays, DAYS_PER_WEEK, getBangkokDate, getTimestamp } from '@/utils/dates';
 
 import { useFormatters } from './useFormatters';
 import { useNow } from './useNow';
-
-const DAYS_PER_WEEK = 7;
 
 /** Returns "Free today 16:00" or "Free Sun 10:00", or null for a cached slot that has passed. */
 export function useNextSlotText(nextSlotAt: string | null): string | null {

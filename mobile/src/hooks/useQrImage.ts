@@ -1,13 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import type { Svg } from 'react-native-svg';
 
 import type { PngImage } from '@/adapters/files';
 import { getAdapters } from '@/adapters/registry';
-import { showError } from '@/api/errors';
-import { requestConfirmation } from '@/store/confirmation';
+import { offerPhoneSettings } from '@/store/phoneSettings';
 import { showSnackbar } from '@/store/snackbar';
 
 interface QrImageControls {
@@ -34,12 +32,7 @@ export function useQrImage(reference: string): QrImageControls {
       showSnackbar(t('payment.saved'));
       return;
     }
-    requestConfirmation({
-      title: t('payment.permissionTitle'),
-      message: t('payment.permissionMessage'),
-      confirmLabel: t('common.actions.openSettings'),
-      onConfirm: () => void Linking.openSettings().catch(showError),
-    });
+    offerPhoneSettings(t('payment.permissionTitle'), t('payment.permissionMessage'));
   }
 
   return {

@@ -1,9 +1,9 @@
-import { isAxiosError } from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { LocalFile } from '@/adapters/mediaPicker';
 import { getAdapters } from '@/adapters/registry';
+import { logUnexpectedError } from '@/api/errors';
 import type { MediaPurpose, MediaView } from '@/api/generated';
 import { uploadMedia } from '@/api/uploads';
 
@@ -85,7 +85,7 @@ export function useUploads({ purpose, onUploaded }: UploadsOptions): UploadQueue
     lastAttemptRef.current = lastAttemptRef.current
       .then(() => completeUpload(upload))
       .catch((error: unknown) => {
-        if (!isAxiosError(error)) console.warn(error);
+        logUnexpectedError(error);
         updateUpload(upload.id, { error });
       });
   }

@@ -39,6 +39,8 @@ export interface DateFormatters {
   formatDate: (date: CalendarDate, formatName: DateFormatName) => string;
   /** "Today", "Tomorrow" or "Yesterday", and otherwise as `formatDate`. */
   formatRelativeDate: (date: CalendarDate, formatName: DateFormatName, now: Instant) => string;
+  /** "Today" or "Tuesday 12 January", with the year if that is not the current one. */
+  formatDayHeading: (date: CalendarDate, now: Instant) => string;
   /** "16:00" */
   formatTime: (instant: Instant) => string;
   /** "16:00–17:00" */
@@ -76,6 +78,11 @@ export function createDateFormatters(language: Language): DateFormatters {
     return formatDate(date, formatName);
   }
 
+  function formatDayHeading(date: CalendarDate, now: Instant): string {
+    const isCurrentYear = parseCalendarDate(date).year() === getBangkokWallTime(now).year();
+    return formatRelativeDate(date, isCurrentYear ? 'long' : 'full', now);
+  }
+
   function formatTime(instant: Instant): string {
     return getBangkokWallTime(instant).format(TIME_FORMAT);
   }
@@ -101,6 +108,7 @@ export function createDateFormatters(language: Language): DateFormatters {
   return {
     formatDate,
     formatRelativeDate,
+    formatDayHeading,
     formatTime,
     formatTimeRange,
     formatDateTime,

@@ -84,7 +84,7 @@ export function addOverride(availability: Availability, override: DateOverride):
 }
 
 /** Blocked time takes precedence, so extra hours inside it would have no effect. */
-export function isIneffective({ exceptions }: Availability, override: DateOverride): boolean {
+export function isOverrideBlocked({ exceptions }: Availability, override: DateOverride): boolean {
   const { kind, firstDate, window } = override;
   if (kind !== 'extraHours') return false;
   return exceptions

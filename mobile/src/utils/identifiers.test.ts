@@ -39,13 +39,13 @@ describe('parseIdentifier', () => {
     ['ha na@example.com', 'invalidEmail'],
     ['081 234 567', 'invalidPhone'],
     ['02 123 4567', 'invalidPhone'],
-  ])('refuses %j as %s', (typedText, problem) => {
-    expect(parseIdentifier(typedText, { allowsPhone: true })).toEqual({ problem });
+  ])('refuses %j as %s', (typedText, error) => {
+    expect(parseIdentifier(typedText, { allowsPhone: true })).toEqual({ error });
   });
 
   it('expects an e-mail address when phones are not allowed', () => {
     expect(parseIdentifier('0812345678', { allowsPhone: false })).toEqual({
-      problem: 'invalidEmail',
+      error: 'invalidEmail',
     });
   });
 });

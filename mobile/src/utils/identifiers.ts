@@ -3,8 +3,8 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 
 import { normalizeDigits } from './digits';
 
-type IdentifierProblem = 'empty' | 'invalidEmail' | 'invalidPhone';
-type ParsedIdentifier = { identifier: string } | { problem: IdentifierProblem };
+type IdentifierError = 'empty' | 'invalidEmail' | 'invalidPhone';
+type ParsedIdentifier = { identifier: string } | { error: IdentifierError };
 
 const EMAIL_ADDRESS = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 const EMAIL_CHARACTER = /[@\p{Letter}]/u;
@@ -12,7 +12,7 @@ const EMAIL_CHARACTER = /[@\p{Letter}]/u;
 const FORMAT_CHARACTERS = /\p{Format}/gu;
 
 function parseEmailAddress(text: string): ParsedIdentifier {
-  if (!EMAIL_ADDRESS.test(text)) return { problem: 'invalidEmail' };
+  if (!EMAIL_ADDRESS.test(text)) return { error: 'invalidEmail' };
   return { identifier: text.toLowerCase() };
 }
 
@@ -22,7 +22,7 @@ function parsePhoneNumber(text: string): ParsedIdentifier {
     defaultCountry: 'TH',
     extract: false,
   });
-  return phoneNumber?.isValid() ? { identifier: phoneNumber.number } : { problem: 'invalidPhone' };
+  return phoneNumber?.isValid() ? { identifier: phoneNumber.number } : { error: 'invalidPhone' };
 }
 
 /** Converts typed text to a lower-case e-mail address or an E.164 phone number. */
@@ -32,7 +32,7 @@ export function parseIdentifier(
 ): ParsedIdentifier {
   // NFKC converts the full-width letters and symbols of Chinese and Japanese keyboards.
   const text = normalizeDigits(typedText.normalize('NFKC')).replace(FORMAT_CHARACTERS, '').trim();
-  if (text === '') return { problem: 'empty' };
+  if (text === '') return { error: 'empty' };
   if (!allowsPhone || EMAIL_CHARACTER.test(text)) return parseEmailAddress(text);
   return parsePhoneNumber(text);
 }

@@ -10,6 +10,13 @@ export interface MapArea {
 export const BANGKOK_CENTER: GeoPoint = { lat: 13.7462, lng: 100.5347 };
 export const KM_PER_DEGREE = 111.2;
 
+// About 10 m.
+const COORDINATE_DECIMAL_COUNT = 4;
+
+export function formatCoordinates({ lat, lng }: GeoPoint): string {
+  return `${lat.toFixed(COORDINATE_DECIMAL_COUNT)}, ${lng.toFixed(COORDINATE_DECIMAL_COUNT)}`;
+}
+
 export function isSamePoint(first: GeoPoint, second: GeoPoint): boolean {
   return first.lat === second.lat && first.lng === second.lng;
 }

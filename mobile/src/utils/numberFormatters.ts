@@ -6,6 +6,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from './dates';
 import { isolateText } from './textDirection';
 
 const SECONDS_PER_MINUTE = 60;
+// "1 day" would be too coarse for a deadline that is 47 hours away.
+const MIN_SPAN_IN_DAYS_MS = 2 * DAY_MS;
 
 export interface NumberFormatters {
   /** "฿600", or "฿600.50" when there are satang. */
@@ -60,7 +62,7 @@ export function createNumberFormatters(language: Language): NumberFormatters {
     if (spanMs < HOUR_MS) {
       return t('common.units.minutes', { value: Math.max(1, Math.floor(spanMs / MINUTE_MS)) });
     }
-    if (spanMs < 2 * DAY_MS)
+    if (spanMs < MIN_SPAN_IN_DAYS_MS)
       return t('common.units.hours', { value: Math.floor(spanMs / HOUR_MS) });
     return t('common.units.days', { count: Math.floor(spanMs / DAY_MS) });
   }

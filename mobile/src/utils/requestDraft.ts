@@ -10,6 +10,7 @@ import type {
 } from '@/api/generated';
 
 import type { LessonAddress } from './addresses';
+import { getLessonLocation } from './bookings';
 
 /** The values of the booking request form. */
 export interface RequestDraft {
@@ -60,14 +61,10 @@ export function buildDefaultDraft(
   };
 }
 
-function getBookingAddress({
-  addressLabel,
-  address,
-  lat,
-  lng,
-}: BookingDetail): LessonAddress | null {
-  if (address === null || lat === null || lng === null) return null;
-  return { name: addressLabel ?? '', address, lat, lng };
+function getBookingAddress(booking: BookingDetail): LessonAddress | null {
+  const location = getLessonLocation(booking);
+  if (!location) return null;
+  return { name: booking.addressLabel ?? '', address: location.address, ...location.point };
 }
 
 export function copyBookingTerms(booking: BookingDetail): Partial<RequestDraft> {

@@ -1,8 +1,8 @@
 import type { SlotDay } from '@/api/generated';
 
-import { type CalendarDate, DAY_MS, getTimestamp } from './dates';
+import { type CalendarDate, DAY_MS, DAYS_PER_WEEK, getTimestamp } from './dates';
 
-const WEEK_MS = 7 * DAY_MS;
+const WEEK_MS = DAYS_PER_WEEK * DAY_MS;
 
 export function isSlotFree(days: SlotDay[], startAt: string): boolean {
   return days.some((day) => day.startTimes.includes(startAt));

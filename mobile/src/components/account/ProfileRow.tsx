@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -29,7 +29,7 @@ export function ProfileRow(): ReactElement {
             {t('account.profile.title')}
           </Text>
         </Column>
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
+        <Chevron />
       </Row>
     </Touchable>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { UserSummary } from '@/api/generated';
 import { Avatar } from '@/components/ui/Avatar';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -38,7 +38,7 @@ export function QueueRow({ user, details, waitingSince, onPress }: QueueRowProps
           {details}
         </Text>
       </Column>
-      <Icon name="chevron-forward" size={18} color="textSecondary" />
+      <Chevron />
     </Touchable>
   );
 }

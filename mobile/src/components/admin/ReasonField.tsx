@@ -3,7 +3,7 @@ import { type Control, type FieldPathByValue, type FieldValues } from 'react-hoo
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/FormTextField';
-import { REASON_MAX_LENGTH } from '@/constants/admin';
+import { MAX_REASON_LENGTH } from '@/constants/admin';
 
 interface ReasonFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -19,7 +19,7 @@ export function ReasonField<Values extends FieldValues>(
       label={t('admin.reason.label')}
       placeholder={t('admin.reason.placeholder')}
       multiline
-      characterLimit={REASON_MAX_LENGTH}
+      characterLimit={MAX_REASON_LENGTH}
       rules={{ validate: (reason: string) => reason.trim() !== '' || t('admin.reason.required') }}
       {...fieldProps}
     />

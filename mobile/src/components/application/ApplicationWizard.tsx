@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { DocumentKind, PaymentMethod, TeacherApplication } from '@/api/generated';
 import { AboutFields } from '@/components/teacherForm/AboutFields';
-import { LessonFields } from '@/components/teacherForm/LessonFields';
+import { OfferFields } from '@/components/teacherForm/OfferFields';
 import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import { type UploadQueue, useUploads } from '@/hooks/useUploads';
 import {
@@ -83,7 +83,7 @@ export function ApplicationWizard({
     case 'lessons':
       return (
         <FormStep key={step} step={step} nextStep="documents" initialValues={values}>
-          <LessonFields offeredMethods={offeredMethods} />
+          <OfferFields offeredMethods={offeredMethods} />
         </FormStep>
       );
     case 'documents':

@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ApplicationReviewDetail } from '@/api/generated';
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Footer } from '@/components/ui/Footer';
+import { DecisionFooter } from '@/components/admin/DecisionFooter';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { REASON_MAX_LENGTH } from '@/constants/admin';
+import { MAX_REASON_LENGTH } from '@/constants/admin';
 import { SPACING } from '@/constants/theme';
 import {
   type ApplicationDecision,
@@ -68,32 +66,20 @@ export function DecisionForm({ application, children }: DecisionFormProps): Reac
             label={t('application.review.reason')}
             placeholder={t('application.review.reasonPlaceholder')}
             multiline
-            characterLimit={REASON_MAX_LENGTH}
+            characterLimit={MAX_REASON_LENGTH}
             rules={{
               validate: (reason) => reason.trim() !== '' || t('application.review.reasonRequired'),
             }}
           />
         </View>
       </ScrollContent>
-      <Footer>
-        <ButtonRow>
-          <Button
-            variant="danger"
-            label={t('application.review.reject')}
-            requiresNetwork
-            disabled={pendingAction === 'approve'}
-            isLoading={pendingAction === 'reject'}
-            onPress={handleSubmit(({ reason }) => confirmDecision({ action: 'reject', reason }))}
-          />
-          <Button
-            label={t('application.review.approve')}
-            requiresNetwork
-            disabled={pendingAction === 'reject'}
-            isLoading={pendingAction === 'approve'}
-            onPress={() => confirmDecision({ action: 'approve' })}
-          />
-        </ButtonRow>
-      </Footer>
+      <DecisionFooter
+        approveLabel={t('application.review.approve')}
+        rejectLabel={t('application.review.reject')}
+        pendingAction={pendingAction}
+        onApprove={() => confirmDecision({ action: 'approve' })}
+        onReject={handleSubmit(({ reason }) => confirmDecision({ action: 'reject', reason }))}
+      />
     </>
   );
 }

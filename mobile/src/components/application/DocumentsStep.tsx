@@ -2,10 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { ErrorMessage, Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stack';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { UploadQueue } from '@/hooks/useUploads';
 import { type DraftDocument, updateDraft } from '@/store/applicationDraft';
 
@@ -38,7 +37,6 @@ export function DocumentsStep({
 
   const error = findError();
   const visibleError = error === reportedError ? error : undefined;
-  useAnnouncement(visibleError);
 
   function handleContinue(): void {
     if (error) setReportedError(error);
@@ -47,7 +45,7 @@ export function DocumentsStep({
 
   const footer = (
     <>
-      {visibleError ? <Notice tone="error" icon="alert-circle" message={visibleError} /> : null}
+      <ErrorMessage message={visibleError} />
       <Button label={t('common.actions.continue')} onPress={handleContinue} />
     </>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TeacherProfileInput } from '@/api/generated';
 import { MapThumbnail } from '@/components/map/MapThumbnail';
+import { TeachingHistoryRows } from '@/components/teacher/TeachingHistoryRows';
 import { Artwork } from '@/components/ui/Artwork';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionLabel';
@@ -23,7 +24,7 @@ interface SummaryProps {
 
 export function AboutSummary({ profile, action }: SummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { describeHistoryEntry, isolateText } = useFormatters();
+  const { isolateText } = useFormatters();
   const languages = formatLanguages(profile, t);
 
   return (
@@ -35,14 +36,7 @@ export function AboutSummary({ profile, action }: SummaryProps): ReactElement {
         title={t('application.summary.years', { count: profile.yearsTeaching })}
         subtitle={t('application.summary.languages', { languages })}
       />
-      {profile.teachingHistory?.map((entry, index) => (
-        <ListRow
-          key={index}
-          icon="school-outline"
-          title={entry.title}
-          subtitle={describeHistoryEntry(entry)}
-        />
-      ))}
+      <TeachingHistoryRows entries={profile.teachingHistory ?? []} />
     </>
   );
 }

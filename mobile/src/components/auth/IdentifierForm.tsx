@@ -35,8 +35,8 @@ export function IdentifierForm(): ReactElement {
   const submitForm = handleSubmit(({ typedText }) => {
     if (codeMutation.isPending) return;
     const result = parseIdentifier(typedText, { allowsPhone });
-    if ('problem' in result) {
-      setError('typedText', { message: t(`auth.signIn.problems.${result.problem}`) });
+    if ('error' in result) {
+      setError('typedText', { message: t(`auth.signIn.problems.${result.error}`) });
       return;
     }
     // A notice would push the button under the keyboard.

@@ -17,7 +17,7 @@ import {
   addOverride,
   buildDayOff,
   type DateOverride,
-  isIneffective,
+  isOverrideBlocked,
   OVERRIDE_KINDS,
   removeOverride,
 } from '@/utils/dateOverrides';
@@ -63,7 +63,7 @@ export function OverrideSheet({
   }
 
   const hasWindow = override.kind !== 'dayOff';
-  const hasNoEffect = isIneffective(applyOverride(availability), override);
+  const hasNoEffect = isOverrideBlocked(applyOverride(availability), override);
   const footer = (
     <ButtonRow>
       {savedOverride && (

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import { showError } from '@/api/errors';
 import type { BookingDetail } from '@/api/generated';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormatters } from '@/hooks/useFormatters';
+import { openPhoneSettings } from '@/store/phoneSettings';
 import { showSnackbar } from '@/store/snackbar';
 import { getOtherParty } from '@/utils/bookings';
 
@@ -24,7 +24,7 @@ export function AddToCalendarRow({ booking, onPress }: AddToCalendarRowProps): R
     if (!(await calendar.requestPermission())) {
       showSnackbar(t('booking.menu.calendarDenied'), {
         label: t('common.actions.openSettings'),
-        onPress: () => void Linking.openSettings().catch(showError),
+        onPress: openPhoneSettings,
       });
       return;
     }

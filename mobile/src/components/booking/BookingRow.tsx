@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BookingListItem, BookingSummary } from '@/api/generated';
+import type { BookingListItem } from '@/api/generated';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Stack';
@@ -15,7 +15,7 @@ import { createThemedStyles } from '@/hooks/useTheme';
 import { BookingStatusBadge } from './BookingStatusBadge';
 
 interface BookingRowProps {
-  booking: BookingSummary | BookingListItem;
+  booking: BookingListItem;
   onPress: () => void;
   /** Buttons that are shown instead of the badges. */
   actions?: ReactElement;
@@ -26,14 +26,13 @@ const AVATAR_SIZE = 52;
 function BookingBadges({ booking }: Pick<BookingRowProps, 'booking'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isListItem = 'viewerRole' in booking;
   return (
     <Row gap="xs" isWrapping style={styles.badges}>
       <BookingStatusBadge booking={booking} />
-      {isListItem && booking.pendingReschedule && (
+      {booking.pendingReschedule && (
         <Badge tone="warning" label={t('booking.badges.newTimeProposed')} />
       )}
-      {isListItem && booking.seriesLength > 1 && (
+      {booking.seriesLength > 1 && (
         <Badge
           tone="neutral"
           icon="repeat"

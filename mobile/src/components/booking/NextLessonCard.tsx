@@ -5,7 +5,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Artwork } from '@/components/ui/Artwork';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -50,7 +50,7 @@ export function NextLessonCard({ style }: { style?: StyleProp<ViewStyle> }): Rea
             {getBookingStage(booking) !== 'confirmed' && <BookingStatusBadge booking={booking} />}
           </Row>
         </Column>
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
+        <Chevron />
       </Card>
     </Touchable>
   );

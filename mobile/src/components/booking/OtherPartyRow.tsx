@@ -10,10 +10,10 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
-import { useStartCall } from '@/hooks/useCalls';
 import { useOpenConversation } from '@/hooks/useConversations';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { startCall } from '@/store/calls/currentCall';
 import { getOtherParty, isActionAllowed } from '@/utils/bookings';
 
 function PartyIdentity({ booking }: { booking: BookingDetail }): ReactElement {
@@ -48,7 +48,6 @@ export function OtherPartyRow({ booking }: { booking: BookingDetail }): ReactEle
   const styles = useStyles();
   const navigation = useNavigation();
   const { openConversation, isOpening } = useOpenConversation();
-  const startCall = useStartCall();
   const otherParty = getOtherParty(booking);
   const name = getFirstName(otherParty);
 

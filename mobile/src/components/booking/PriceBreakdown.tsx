@@ -5,18 +5,19 @@ import type { BookingDetail } from '@/api/generated';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { PAYMENT_METHOD_ICONS } from '@/constants/paymentMethods';
 import { type ColorName, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-interface AmountLineProps {
+interface PriceLineProps {
   label: string;
   amountSatang: number | null;
   color?: ColorName;
 }
 
 /** Renders nothing for an amount that is zero or does not apply. */
-function AmountLine({ label, amountSatang, color }: AmountLineProps): ReactElement | null {
+function PriceLine({ label, amountSatang, color }: PriceLineProps): ReactElement | null {
   const { formatBaht } = useFormatters();
   if (!amountSatang) return null;
   return (
@@ -51,7 +52,7 @@ export function PriceBreakdown({ booking }: { booking: BookingDetail }): ReactEl
   return (
     <Row gap="md" style={styles.container}>
       <Column style={styles.icon}>
-        <Icon name={paymentMethod === 'cash' ? 'cash-outline' : 'qr-code-outline'} />
+        <Icon name={PAYMENT_METHOD_ICONS[paymentMethod]} />
       </Column>
       <Column gap="xs" isFlexible>
         <Row accessible gap="md">
@@ -66,18 +67,18 @@ export function PriceBreakdown({ booking }: { booking: BookingDetail }): ReactEl
           </Column>
           <Text variant="heading">{formatBaht(totalSatang)}</Text>
         </Row>
-        <AmountLine
+        <PriceLine
           label={t(`booking.price.${viewerRole}.walletCredit`)}
           amountSatang={-booking.walletAppliedSatang}
         />
         {dueSatang < totalSatang && (
-          <AmountLine label={t('booking.price.due')} amountSatang={dueSatang} />
+          <PriceLine label={t('booking.price.due')} amountSatang={dueSatang} />
         )}
-        <AmountLine
+        <PriceLine
           label={t(`booking.price.${viewerRole}.refund`)}
           amountSatang={booking.refundedSatang}
         />
-        <AmountLine
+        <PriceLine
           label={t('booking.price.earning')}
           amountSatang={booking.earningSatang}
           color="success"

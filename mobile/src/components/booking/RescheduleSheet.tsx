@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '@/api/errors';
 import type { BookingDetail } from '@/api/generated';
+import { SlotPicker } from '@/components/slots/SlotPicker';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -12,7 +13,6 @@ import { showSnackbar } from '@/store/snackbar';
 import { getOtherParty } from '@/utils/bookings';
 
 import { FreeCancellationNotice } from './FreeCancellationNotice';
-import { SlotPicker } from './SlotPicker';
 
 interface RescheduleSheetProps {
   booking: BookingDetail;

@@ -18,7 +18,7 @@ import { CallView } from './CallView';
 
 const FADE_DURATION_MS = 150;
 
-function CallScreen({ session }: { session: CallSession }): ReactElement {
+function CallDialog({ session }: { session: CallSession }): ReactElement {
   const { t } = useTranslation();
   const { getDisplayName } = useFormatters();
   const colors = useColors();
@@ -58,5 +58,5 @@ function CallScreen({ session }: { session: CallSession }): ReactElement {
 /** Covers the whole app while there is a call. */
 export function CallOverlay(): ReactElement | null {
   const { session, isScreenOpen } = useCurrentCallStore();
-  return session && isScreenOpen ? <CallScreen key={session.id} session={session} /> : null;
+  return session && isScreenOpen ? <CallDialog key={session.id} session={session} /> : null;
 }

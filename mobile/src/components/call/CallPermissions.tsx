@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { showError } from '@/api/errors';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -13,10 +12,7 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { closeCallScreen } from '@/store/calls/currentCall';
-
-function openSettings(): void {
-  Linking.openSettings().catch(showError);
-}
+import { openPhoneSettings } from '@/store/phoneSettings';
 
 /** Replaces the call, which cannot start without a microphone. */
 export function MicrophoneDeniedView(): ReactElement {
@@ -48,7 +44,7 @@ export function MicrophoneDeniedView(): ReactElement {
         variant="accent"
         label={t('common.actions.openSettings')}
         onPress={() => {
-          openSettings();
+          openPhoneSettings();
           closeCallScreen();
         }}
         style={styles.settingsButton}
@@ -72,7 +68,7 @@ export function CameraDeniedNotice(): ReactElement {
         variant="accent"
         isCompact
         label={t('common.actions.openSettings')}
-        onPress={openSettings}
+        onPress={openPhoneSettings}
       />
     </Row>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { clamp } from 'react-native-reanimated';
 
 import type { MediaView } from '@/api/generated';
 import { MediaThumbnail } from '@/components/media/MediaThumbnail';
@@ -18,7 +19,7 @@ const MAX_ASPECT_RATIO = 16 / 9;
 
 function calculateAspectRatio({ width, height }: MediaView): number {
   if (!width || !height) return 1;
-  return Math.min(Math.max(width / height, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
+  return clamp(width / height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
 }
 
 export function MessageAttachment({ media, onOpenOptions }: MessageAttachmentProps): ReactElement {

@@ -7,7 +7,7 @@ import { SPACING } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
-import { type CalendarDate, getBangkokWallTime, parseCalendarDate } from '@/utils/dates';
+import type { CalendarDate } from '@/utils/dates';
 import { isOutboxMessage, type ThreadMessage } from '@/utils/messages';
 
 import { Bubble } from './Bubble';
@@ -26,13 +26,12 @@ interface MessageRowProps extends MessageContentProps {
 }
 
 function DaySeparator({ date }: { date: CalendarDate }): ReactElement {
-  const { formatRelativeDate } = useFormatters();
+  const { formatDayHeading } = useFormatters();
   const now = useNow();
-  const isThisYear = parseCalendarDate(date).year() === getBangkokWallTime(now).year();
 
   return (
     <Text role="heading" variant="caption" color="textSecondary" isCentered style={styles.day}>
-      {formatRelativeDate(date, isThisYear ? 'long' : 'full', now)}
+      {formatDayHeading(date, now)}
     </Text>
   );
 }

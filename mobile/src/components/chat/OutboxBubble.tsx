@@ -4,10 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { translateErrorCode } from '@/api/errors';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { ErrorMessage } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import {
   type FailureCode,
   type OutboxMessage,
@@ -37,11 +36,10 @@ function FailureActions({ message, failureCode }: FailureActionsProps): ReactEle
     failureCode === 'upload_failed'
       ? t('chat.message.uploadFailed')
       : translateErrorCode(failureCode, t);
-  useAnnouncement(reason);
 
   return (
     <Column style={styles.failure}>
-      <Notice tone="error" icon="alert-circle" message={reason} />
+      <ErrorMessage message={reason} />
       <Row gap="lg" isWrapping style={styles.actions}>
         <Button
           variant="link"

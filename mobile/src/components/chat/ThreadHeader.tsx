@@ -10,9 +10,9 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
-import { useStartCall } from '@/hooks/useCalls';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { startCall } from '@/store/calls/currentCall';
 import { showSnackbar } from '@/store/snackbar';
 
 import { ContactSheet } from './ContactSheet';
@@ -22,10 +22,12 @@ interface ThreadHeaderProps {
 }
 
 /** Stays pressable while calls are not allowed, so that it can say why. */
-function CallButton({ conversation, kind }: ThreadHeaderProps & { kind: CallKind }): ReactElement {
+function StartCallButton({
+  conversation,
+  kind,
+}: ThreadHeaderProps & { kind: CallKind }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const startCall = useStartCall();
 
   function handlePress(): void {
     if (conversation.canCall) startCall(conversation.otherUser, kind);
@@ -68,8 +70,8 @@ export function ThreadHeader({ conversation }: ThreadHeaderProps): ReactElement 
       </Touchable>
       {conversation.canSend && (
         <>
-          <CallButton conversation={conversation} kind="voice" />
-          <CallButton conversation={conversation} kind="video" />
+          <StartCallButton conversation={conversation} kind="voice" />
+          <StartCallButton conversation={conversation} kind="video" />
         </>
       )}
       {isSheetOpen && (

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 
 import type { BookingListItem } from '@/api/generated';
 import { Avatar } from '@/components/ui/Avatar';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -28,7 +28,7 @@ export function AgendaLink({ booking, title, subtitle, children }: AgendaLinkPro
           </Text>
           {children}
         </Column>
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
+        <Chevron />
       </Row>
     </Touchable>
   );

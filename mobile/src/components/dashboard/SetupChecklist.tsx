@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Artwork } from '@/components/ui/Artwork';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron, Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -33,7 +33,7 @@ function SetupStepRow({ name, isDone, onPress }: SetupStep): ReactElement {
           {isDone ? t('dashboard.setup.done') : t(`dashboard.setup.${name}.hint`)}
         </Text>
       </Column>
-      <Icon name="chevron-forward" size={18} color="textSecondary" />
+      <Chevron />
     </Touchable>
   );
 }

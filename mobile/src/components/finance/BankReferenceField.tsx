@@ -3,7 +3,7 @@ import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/FormTextField';
-import { BANK_REFERENCE_MAX_LENGTH } from '@/constants/banks';
+import { MAX_BANK_REFERENCE_LENGTH } from '@/constants/banks';
 
 interface BankReferenceFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -22,8 +22,8 @@ export function BankReferenceField<Values extends FieldValues>(
   function validateReference(input: string): string | true {
     const reference = input.trim();
     if (reference === '') return t('finance.reference.required');
-    if (reference.length > BANK_REFERENCE_MAX_LENGTH)
-      return t('common.tooLong', { limit: BANK_REFERENCE_MAX_LENGTH });
+    if (reference.length > MAX_BANK_REFERENCE_LENGTH)
+      return t('common.tooLong', { limit: MAX_BANK_REFERENCE_LENGTH });
     return PRINTABLE_ASCII.test(reference) || t('finance.reference.invalid');
   }
 

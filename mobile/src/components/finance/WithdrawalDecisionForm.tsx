@@ -4,12 +4,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { StaffWithdrawal } from '@/api/generated';
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Footer } from '@/components/ui/Footer';
+import { DecisionFooter } from '@/components/admin/DecisionFooter';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { REASON_MAX_LENGTH } from '@/constants/admin';
+import { MAX_REASON_LENGTH } from '@/constants/admin';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useWithdrawalDecisionMutation, type WithdrawalDecision } from '@/hooks/useFinance';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -78,31 +76,19 @@ export function WithdrawalDecisionForm({
           label={t('finance.reject.reason')}
           placeholder={t('finance.reject.reasonPlaceholder')}
           multiline
-          characterLimit={REASON_MAX_LENGTH}
+          characterLimit={MAX_REASON_LENGTH}
           rules={{
             validate: (reason) => reason.trim() !== '' || t('finance.reject.reasonRequired'),
           }}
         />
       </ScrollContent>
-      <Footer>
-        <ButtonRow>
-          <Button
-            variant="danger"
-            label={t('finance.reject.label')}
-            requiresNetwork
-            disabled={pendingAction === 'approve'}
-            isLoading={pendingAction === 'reject'}
-            onPress={submitRejection}
-          />
-          <Button
-            label={t('finance.approve.label')}
-            requiresNetwork
-            disabled={pendingAction === 'reject'}
-            isLoading={pendingAction === 'approve'}
-            onPress={submitApproval}
-          />
-        </ButtonRow>
-      </Footer>
+      <DecisionFooter
+        approveLabel={t('finance.approve.label')}
+        rejectLabel={t('finance.reject.label')}
+        pendingAction={pendingAction}
+        onApprove={submitApproval}
+        onReject={submitRejection}
+      />
     </>
   );
 }

@@ -10,7 +10,7 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { usePositionRequest } from '@/hooks/useDevicePosition';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useSearchOrigin } from '@/store/searchArea';
-import { BANGKOK_CENTER, isSamePoint, type MapArea } from '@/utils/maps';
+import { BANGKOK_CENTER, formatCoordinates, isSamePoint, type MapArea } from '@/utils/maps';
 
 import { CenterPin } from './CenterPin';
 import { MapSurface } from './MapSurface';
@@ -61,9 +61,7 @@ export function LocationPicker({
         onPress={onChange}
         unavailableHint={
           value
-            ? t('search.map.pinCoordinates', {
-                coordinates: `${value.lat.toFixed(4)}, ${value.lng.toFixed(4)}`,
-              })
+            ? t('search.map.pinCoordinates', { coordinates: formatCoordinates(value) })
             : t('search.map.useLocationInstead')
         }
       />

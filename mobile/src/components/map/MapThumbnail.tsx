@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import type { GeoPoint } from '@/api/generated';
@@ -7,21 +7,16 @@ import { Icon } from '@/components/ui/Icon';
 import { RADIUS } from '@/constants/theme';
 import { createThemedStyles, useThemeScheme } from '@/hooks/useTheme';
 
-interface MapThumbnailProps {
-  point: GeoPoint;
-  style?: StyleProp<ViewStyle>;
-}
-
 const VISIBLE_RADIUS_KM = 0.6;
 const PIN_SIZE = 20;
 
-export function MapThumbnail({ point, style }: MapThumbnailProps): ReactElement {
+export function MapThumbnail({ point }: { point: GeoPoint }): ReactElement {
   const styles = useStyles();
   const colorScheme = useThemeScheme();
   const { map } = getAdapters();
   const viewport = { center: point, radiusKm: VISIBLE_RADIUS_KM };
   return (
-    <View aria-hidden style={[styles.frame, style]}>
+    <View aria-hidden style={styles.frame}>
       {map.isAvailable() && <map.MapView isStatic viewport={viewport} colorScheme={colorScheme} />}
       <View style={styles.pin}>
         <Icon name="location" size={PIN_SIZE} color="accentText" />

@@ -6,10 +6,9 @@ import type { LocalFile, PickRequest } from '@/adapters/mediaPicker';
 import type { MediaKind, MediaPurpose } from '@/api/generated';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
+import { ErrorMessage } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { KINDS_BY_PURPOSE, MAX_MEGABYTES, MAX_VIDEO_SECONDS } from '@/constants/media';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { type PickResult, usePickFilesMutation } from '@/hooks/useMediaPicker';
 import { showSnackbar } from '@/store/snackbar';
 
@@ -56,7 +55,6 @@ export function MediaSourceSheet({
   const { t } = useTranslation();
   const pickMutation = usePickFilesMutation();
   const errorMessage = pickMutation.data?.errorMessages.join('\n');
-  useAnnouncement(errorMessage);
 
   function handleResult({ files, errorMessages }: PickResult): void {
     if (files.length === 0) return;
@@ -83,7 +81,7 @@ export function MediaSourceSheet({
       footer={pickMutation.isPending && <ActivityIndicator aria-label={t('media.preparing')} />}
       onClose={onClose}
     >
-      {errorMessage ? <Notice tone="error" icon="alert-circle" message={errorMessage} /> : null}
+      <ErrorMessage message={errorMessage} />
       {OPTION_NAMES_BY_PURPOSE[purpose].map((name) => (
         <ListRow
           key={name}

@@ -1,17 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { NotificationKind } from '@/api/generated';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { RADIUS, type Tone, TONES } from '@/constants/theme';
-import { useColors } from '@/hooks/useTheme';
+import { IconCircle, type IconCircleProps } from '@/components/ui/IconCircle';
 
-interface Appearance {
-  icon: IconName;
-  tone: Tone;
-}
-
-const APPEARANCE_BY_KIND: Record<NotificationKind, Appearance> = {
+const APPEARANCE_BY_KIND: Record<NotificationKind, IconCircleProps> = {
   booking_requested: { icon: 'calendar-outline', tone: 'accent' },
   series_requested: { icon: 'repeat', tone: 'accent' },
   booking_accepted: { icon: 'checkmark-circle-outline', tone: 'success' },
@@ -46,25 +38,8 @@ const APPEARANCE_BY_KIND: Record<NotificationKind, Appearance> = {
 };
 
 // A newer server may send a kind that this release does not know.
-const DEFAULT_APPEARANCE: Appearance = { icon: 'notifications-outline', tone: 'neutral' };
+const DEFAULT_APPEARANCE: IconCircleProps = { icon: 'notifications-outline', tone: 'neutral' };
 
 export function NotificationIcon({ kind }: { kind: NotificationKind }): ReactElement {
-  const colors = useColors();
-  const { icon, tone } = APPEARANCE_BY_KIND[kind] ?? DEFAULT_APPEARANCE;
-  const { foreground, background } = TONES[tone];
-  return (
-    <View style={[styles.circle, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} color={foreground} />
-    </View>
-  );
+  return <IconCircle {...(APPEARANCE_BY_KIND[kind] ?? DEFAULT_APPEARANCE)} />;
 }
-
-const styles = StyleSheet.create({
-  circle: {
-    width: 44,
-    height: 44,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-  },
-});

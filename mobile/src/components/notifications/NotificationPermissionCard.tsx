@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { showError } from '@/api/errors';
 import { Artwork } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,6 +12,7 @@ import {
   useNotificationPermission,
   useRequestPermissionMutation,
 } from '@/hooks/useNotificationPermission';
+import { openPhoneSettings } from '@/store/phoneSettings';
 
 /** Renders nothing while notifications are allowed. */
 export function NotificationPermissionCard(): ReactElement | null {
@@ -25,7 +25,7 @@ export function NotificationPermissionCard(): ReactElement | null {
     ? { label: t('notifications.permission.turnOn'), onPress: () => requestMutation.mutate() }
     : {
         label: t('common.actions.openSettings'),
-        onPress: () => Linking.openSettings().catch(showError),
+        onPress: openPhoneSettings,
       };
 
   return (

@@ -13,8 +13,8 @@ import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
 import { useQrImage } from '@/hooks/useQrImage';
+import { useRemainingSeconds } from '@/hooks/useRemainingSeconds';
 import { SECOND_MS } from '@/utils/dates';
 import { formatMinutesAndSeconds } from '@/utils/numberFormatters';
 
@@ -22,21 +22,16 @@ import { PaymentHeading } from './PaymentHeading';
 import { PaymentSteps } from './PaymentSteps';
 import { PromptPayCard, QR_SIZE } from './PromptPayCard';
 
-/** Counts down from the first `durationSeconds`, so that the latency of a poll never shows. */
-function useRemainingSeconds(durationSeconds: number): number {
-  const now = useNow(SECOND_MS);
-  const [deadline] = useState(now + durationSeconds * SECOND_MS);
-  return (deadline - now) / SECOND_MS;
-}
-
 export function PendingPayment({ payment }: { payment: PaymentDetail }): ReactElement {
   const { t } = useTranslation();
   const { formatExactBaht } = useFormatters();
   const { qrPayload, reference, walletCreditSatang } = payment;
   const { setQrSvg, saveMutation, shareMutation } = useQrImage(reference);
-  const remainingSeconds = useRemainingSeconds(payment.remainingSeconds);
+  // Taken from the first response, so that the latency of a poll never shows.
+  const [deadline] = useState(() => Date.now() + payment.remainingSeconds * SECOND_MS);
+  const remainingSeconds = useRemainingSeconds(deadline);
   // Offline, the payment stays pending past its deadline.
-  const isExpired = remainingSeconds <= 0;
+  const isExpired = remainingSeconds === 0;
   const countdownLabel = isExpired
     ? t('payment.outcomes.expired.title')
     : t('payment.expiresIn', { time: formatMinutesAndSeconds(remainingSeconds) });

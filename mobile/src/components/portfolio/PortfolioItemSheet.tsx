@@ -8,7 +8,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { CAPTION_MAX_LENGTH } from '@/constants/teacherProfile';
+import { MAX_CAPTION_LENGTH } from '@/constants/teacherProfile';
 import {
   useDeletePortfolioItemMutation,
   useUpdateCaptionMutation,
@@ -75,7 +75,7 @@ export function PortfolioItemSheet({ item, onClose }: PortfolioItemSheetProps): 
         name="caption"
         label={t('application.portfolio.caption')}
         placeholder={t('application.portfolio.captionPlaceholder')}
-        characterLimit={CAPTION_MAX_LENGTH}
+        characterLimit={MAX_CAPTION_LENGTH}
         enterKeyHint="done"
         onSubmitEditing={saveCaption}
       />

@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { BookingQuote, PaymentMethod } from '@/api/generated';
+import type { BookingQuote } from '@/api/generated';
 import { FieldError } from '@/components/ui/FieldError';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column, Row } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
+import { PAYMENT_METHOD_ICONS } from '@/constants/paymentMethods';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -18,11 +19,6 @@ import type { RequestFieldProps } from './types';
 interface PaymentFieldsProps extends RequestFieldProps {
   quote: BookingQuote | undefined;
 }
-
-const METHOD_ICONS: Record<PaymentMethod, IconName> = {
-  qr: 'qr-code-outline',
-  cash: 'cash-outline',
-};
 
 export function PaymentFields({
   teacher,
@@ -49,7 +45,7 @@ export function PaymentFields({
       {teacher.paymentMethods.map((paymentMethod) => (
         <RadioRow
           key={paymentMethod}
-          icon={METHOD_ICONS[paymentMethod]}
+          icon={PAYMENT_METHOD_ICONS[paymentMethod]}
           title={t(`common.paymentMethods.${paymentMethod}`)}
           subtitle={t(`request.payment.hints.${paymentMethod}`, { name })}
           isSelected={paymentMethod === draft.paymentMethod}

@@ -7,7 +7,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import { getErrorCode, translateErrorCode } from '@/api/errors';
 import type { BookingDetail, BookingQuote } from '@/api/generated';
-import { SlotPicker } from '@/components/booking/SlotPicker';
+import { SlotPicker } from '@/components/slots/SlotPicker';
 import { FieldError } from '@/components/ui/FieldError';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useCreateBookingMutation, useQuoteQuery } from '@/hooks/useBookingRequest';
@@ -22,7 +22,7 @@ import { LessonFields } from './LessonFields';
 import { PaymentFields } from './PaymentFields';
 import { RequestFooter } from './RequestFooter';
 import { SeriesFields } from './SeriesFields';
-import { SubjectChips } from './SubjectChips';
+import { SubjectOfferChips } from './SubjectOfferChips';
 
 type FieldErrorCode = 'slot_missing' | 'slot_taken' | 'address_missing' | 'outside_travel_radius';
 
@@ -86,7 +86,7 @@ export function RequestForm(sources: DraftSources): ReactElement {
   return (
     <>
       <ScrollContent ref={scrollRef}>
-        <SubjectChips {...fieldProps} />
+        <SubjectOfferChips {...fieldProps} />
         {fieldError === 'slot_missing' && <FieldError message={t('request.slots.required')} />}
         {fieldError === 'slot_taken' && <FieldError message={translateErrorCode(fieldError, t)} />}
         <SlotPicker

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QuotedLesson } from '@/api/generated';
-import { CellGrid } from '@/components/booking/CellGrid';
+import { CellGrid } from '@/components/slots/CellGrid';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Stepper } from '@/components/ui/Stepper';

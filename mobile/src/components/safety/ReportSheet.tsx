@@ -24,7 +24,7 @@ interface ReportForm {
   description: string;
 }
 
-const DESCRIPTION_MAX_LENGTH = 2000;
+const MAX_DESCRIPTION_LENGTH = 2000;
 const BOOKING_CATEGORIES: ReportCategory[] = ['no_show', 'false_completion', 'conduct', 'other'];
 const CONTENT_CATEGORIES: ReportCategory[] = ['conduct', 'inappropriate_content', 'spam', 'other'];
 
@@ -96,7 +96,7 @@ export function ReportSheet({ targetKind, targetId, onClose }: ReportSheetProps)
           rules={{ validate: validateDescription }}
           label={t('safety.report.description')}
           multiline
-          characterLimit={DESCRIPTION_MAX_LENGTH}
+          characterLimit={MAX_DESCRIPTION_LENGTH}
         />
       </Column>
     </Sheet>

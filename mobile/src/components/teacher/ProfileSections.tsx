@@ -8,10 +8,10 @@ import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
-import { useFormatters } from '@/hooks/useFormatters';
 
 import { ExpandableText } from './ExpandableText';
 import { HourlyPrice } from './HourlyPrice';
+import { TeachingHistoryRows } from './TeachingHistoryRows';
 
 const COLLAPSED_SAMPLE_COUNT = 3;
 
@@ -40,7 +40,6 @@ function WorkSamples({ items }: { items: PortfolioItemView[] }): ReactElement {
 
 export function ProfileSections({ teacher }: { teacher: TeacherDetail }): ReactElement {
   const { t } = useTranslation();
-  const { describeHistoryEntry } = useFormatters();
   const { bio, portfolio, subjects, teachingHistory } = teacher;
   return (
     <>
@@ -60,14 +59,7 @@ export function ProfileSections({ teacher }: { teacher: TeacherDetail }): ReactE
       ))}
 
       {teachingHistory.length > 0 && <SectionHeader title={t('teacher.profile.history')} />}
-      {teachingHistory.map((entry, index) => (
-        <ListRow
-          key={index}
-          icon="school-outline"
-          title={entry.title}
-          subtitle={describeHistoryEntry(entry)}
-        />
-      ))}
+      <TeachingHistoryRows entries={teachingHistory} />
     </>
   );
 }

@@ -31,11 +31,9 @@ export function RatingText({ ratingAvg, ratingCount, details }: RatingTextProps)
         {isRated ? rating : t('teacher.unrated')}
       </Text>
       {isRated && (
-        <Text
-          aria-hidden
-          variant="caption"
-          color="textSecondary"
-        >{`(${formatNumber(ratingCount)})`}</Text>
+        <Text aria-hidden variant="caption" color="textSecondary">
+          ({formatNumber(ratingCount)})
+        </Text>
       )}
       {details ? (
         <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.details}>

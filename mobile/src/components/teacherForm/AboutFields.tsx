@@ -10,7 +10,7 @@ import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column, Row } from '@/components/ui/Stack';
 import { LANGUAGES, NATIVE_LANGUAGE_NAMES } from '@/constants/languages';
 import {
-  BIO_MAX_LENGTH,
+  MAX_BIO_LENGTH,
   MAX_HISTORY_ENTRIES,
   MAX_YEARS_TEACHING,
 } from '@/constants/teacherProfile';
@@ -88,7 +88,7 @@ export function AboutFields(): ReactElement {
           label={t('application.bio.label')}
           placeholder={t('application.bio.placeholder')}
           multiline
-          characterLimit={BIO_MAX_LENGTH}
+          characterLimit={MAX_BIO_LENGTH}
           rules={{ validate: (bio) => bio.trim() !== '' || t('application.bio.required') }}
         />
         <FormTextField

@@ -7,7 +7,7 @@ import type { TeachingHistoryEntry } from '@/api/generated';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
-import { HISTORY_TEXT_MAX_LENGTH, MIN_HISTORY_YEAR } from '@/constants/teacherProfile';
+import { MAX_HISTORY_TEXT_LENGTH, MIN_HISTORY_YEAR } from '@/constants/teacherProfile';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { getBangkokWallTime } from '@/utils/dates';
@@ -78,7 +78,7 @@ export function HistoryEntrySheet({
           name="title"
           label={t('application.history.role')}
           placeholder={t('application.history.rolePlaceholder')}
-          characterLimit={HISTORY_TEXT_MAX_LENGTH}
+          characterLimit={MAX_HISTORY_TEXT_LENGTH}
           rules={{
             validate: (title) => title.trim() !== '' || t('application.history.roleRequired'),
           }}
@@ -88,7 +88,7 @@ export function HistoryEntrySheet({
           name="organization"
           label={t('application.history.organization')}
           autoCapitalize="words"
-          characterLimit={HISTORY_TEXT_MAX_LENGTH}
+          characterLimit={MAX_HISTORY_TEXT_LENGTH}
         />
         <Row gap="gutter" style={styles.years}>
           <Column isFlexible>

@@ -3,15 +3,15 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Subject, SubjectPrice } from '@/api/generated';
+import { AmountField } from '@/components/ui/AmountField';
 import { Artwork } from '@/components/ui/Artwork';
 import { Chip } from '@/components/ui/Chip';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Row } from '@/components/ui/Stack';
 import { SUBJECT_ARTWORK, SUBJECTS } from '@/constants/subjects';
 import { MAX_PRICE_PER_HOUR_SATANG, MIN_PRICE_PER_HOUR_SATANG } from '@/constants/teacherProfile';
 import { useFormatters } from '@/hooks/useFormatters';
-import { formatAmountInput, parseAmount } from '@/utils/amounts';
+import { formatAmountInput, parseValidAmountSatang } from '@/utils/amounts';
 import { isPriceInRange } from '@/utils/teacherForm';
 
 import type { ItemSheetProps } from './EditableList';
@@ -52,7 +52,7 @@ export function SubjectPriceSheet({
   const { t } = useTranslation();
   const { formatBaht } = useFormatters();
   const [subject, setSubject] = useState(item?.subject);
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: { price: item ? formatAmountInput(item.pricePerHourSatang) : '' },
   });
 
@@ -67,18 +67,15 @@ export function SubjectPriceSheet({
     );
   }
 
-  const savePrice = handleSubmit(({ price }) => {
-    const amount = parseAmount(price);
-    if ('error' in amount) {
-      setError('price', { message: t(`common.amount.${amount.error}`) });
-    } else if (isPriceInRange(amount.amountSatang)) {
-      onSave({ subject, pricePerHourSatang: amount.amountSatang });
-    } else {
-      const min = formatBaht(MIN_PRICE_PER_HOUR_SATANG);
-      const max = formatBaht(MAX_PRICE_PER_HOUR_SATANG);
-      setError('price', { message: t('application.subjects.priceOutOfRange', { min, max }) });
-    }
-  });
+  function validatePrice(priceSatang: number): string | true {
+    const min = formatBaht(MIN_PRICE_PER_HOUR_SATANG);
+    const max = formatBaht(MAX_PRICE_PER_HOUR_SATANG);
+    return isPriceInRange(priceSatang) || t('application.subjects.priceOutOfRange', { min, max });
+  }
+
+  const savePrice = handleSubmit(({ price }) =>
+    onSave({ subject, pricePerHourSatang: parseValidAmountSatang(price) }),
+  );
 
   return (
     <Sheet
@@ -87,12 +84,12 @@ export function SubjectPriceSheet({
       onClose={onClose}
       footer={<EditorActions isNew={!item} onRemove={onRemove} onDone={savePrice} />}
     >
-      <FormTextField
+      <AmountField
         control={control}
         name="price"
         label={t('application.subjects.price')}
         hint={t('application.subjects.priceHint')}
-        inputMode="decimal"
+        validateAmount={validatePrice}
         autoFocus={!item}
         onSubmitEditing={savePrice}
       />

@@ -18,7 +18,7 @@ import { buildFormValues, buildProfileInput, type TeacherFormValues } from '@/ut
 
 import { AboutFields } from './AboutFields';
 import { FormErrorNotice } from './FormErrorNotice';
-import { LessonFields } from './LessonFields';
+import { OfferFields } from './OfferFields';
 
 interface TeacherProfileFormProps {
   profile: OwnTeacherProfile;
@@ -66,7 +66,7 @@ export function TeacherProfileForm({
           onPress={() => navigation.navigate('TeacherProfile', { teacherId: user.id })}
         />
         <AboutFields />
-        <LessonFields offeredMethods={offeredMethods} />
+        <OfferFields offeredMethods={offeredMethods} />
       </ScrollContent>
       <Footer>
         <FormErrorNotice />

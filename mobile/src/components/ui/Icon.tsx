@@ -30,6 +30,11 @@ export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactEleme
   );
 }
 
+/** Marks a row or card that opens something. */
+export function Chevron(): ReactElement {
+  return <Icon name="chevron-forward" size={18} color="textSecondary" />;
+}
+
 const styles = StyleSheet.create({
   mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-import { Icon, type IconName } from './Icon';
+import { Chevron, Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -65,7 +65,7 @@ export function ListRow({
   return (
     <Touchable onPress={onPress} requiresNetwork={requiresNetwork} style={styles.row}>
       {content}
-      {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+      {hasChevron && <Chevron />}
     </Touchable>
   );
 }

@@ -30,12 +30,16 @@ export function Notice({ message, tone, icon }: NoticeProps): ReactElement {
   );
 }
 
-/** Shows and announces a failed request. Renders nothing while `error` is null. */
-export function ErrorNotice({ error }: { error: Error | null }): ReactElement | null {
-  const { t } = useTranslation();
-  const message = error ? getErrorMessage(error, t) : undefined;
+/** Shows and announces `message`. Renders nothing without one. */
+export function ErrorMessage({ message }: { message: string | undefined }): ReactElement | null {
   useAnnouncement(message);
   return message ? <Notice message={message} tone="error" icon="alert-circle" /> : null;
+}
+
+/** Shows and announces a failed request. Renders nothing while `error` is null. */
+export function ErrorNotice({ error }: { error: Error | null }): ReactElement {
+  const { t } = useTranslation();
+  return <ErrorMessage message={error ? getErrorMessage(error) : undefined} />;
 }
 
 const styles = StyleSheet.create({

@@ -29,6 +29,8 @@ interface DateDialogProps extends DialogProps<CalendarDate> {
 
 // No time zone changes its clocks on this date, so every time of day exists on it.
 const TIME_PICKER_DATE = '2024-01-15';
+// Midnight does not exist on the day on which some time zones change their clocks.
+const DATE_PICKER_HOUR = 12;
 
 function PickerDialog({
   title,
@@ -82,7 +84,7 @@ export function DateDialog({
     <PickerDialog
       {...dialogProps}
       mode="date"
-      value={dayjs(value).hour(12).toDate()}
+      value={dayjs(value).hour(DATE_PICKER_HOUR).toDate()}
       minimumDate={dayjs(minDate).startOf('day').toDate()}
       maximumDate={dayjs(maxDate).endOf('day').toDate()}
       onPick={(date) => onPick(dayjs(date).format(CALENDAR_DATE_FORMAT))}

@@ -6,13 +6,9 @@ import { type SliderThumbProps, SliderTrack } from './SliderTrack';
 import { Column } from './Stack';
 import { Stepper } from './Stepper';
 
-interface SliderProps extends Omit<SliderThumbProps, 'step'> {
-  step?: number;
-}
-
-/** A labelled slider. Its stepper shows the value and sets it without a drag. */
-export function Slider({ step = 1, ...props }: SliderProps): ReactElement {
-  const thumb = { ...props, step };
+/** A labelled slider of whole numbers. Its stepper shows the value and sets it without a drag. */
+export function Slider(props: Omit<SliderThumbProps, 'step'>): ReactElement {
+  const thumb = { ...props, step: 1 };
   return (
     <Column>
       <Column style={styles.header}>
@@ -25,7 +21,7 @@ export function Slider({ step = 1, ...props }: SliderProps): ReactElement {
           }
         />
       </Column>
-      <SliderTrack min={props.min} max={props.max} step={step} thumbs={[thumb]} />
+      <SliderTrack min={props.min} max={props.max} step={thumb.step} thumbs={[thumb]} />
     </Column>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Column } from '@/components/ui/Stack';
-import { ACCOUNT_NAME_MAX_LENGTH, ACCOUNT_NUMBER_LENGTH } from '@/constants/banks';
+import { MAX_ACCOUNT_NAME_LENGTH, ACCOUNT_NUMBER_LENGTH } from '@/constants/banks';
 import { isValidAccountNumber, type WithdrawalFormValues } from '@/utils/withdrawals';
 
 import { BankField } from './BankField';
@@ -41,8 +41,8 @@ export function BankAccountFields({ control }: BankAccountFieldsProps): ReactEle
         rules={{
           validate: (name) => name.trim() !== '' || t('wallet.account.nameRequired'),
           maxLength: {
-            value: ACCOUNT_NAME_MAX_LENGTH,
-            message: t('common.tooLong', { limit: ACCOUNT_NAME_MAX_LENGTH }),
+            value: MAX_ACCOUNT_NAME_LENGTH,
+            message: t('common.tooLong', { limit: MAX_ACCOUNT_NAME_LENGTH }),
           },
         }}
       />

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 
 import type { WalletSummary } from '@/api/generated';
+import { IconCircle } from '@/components/ui/IconCircle';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getTimestamp } from '@/utils/dates';
-
-import { TransactionIcon } from './TransactionIcon';
 
 /** The total that cannot be spent yet. It opens the list of those earnings. */
 export function PendingEarnings({ wallet }: { wallet: WalletSummary }): ReactElement {
@@ -32,7 +31,7 @@ export function PendingEarnings({ wallet }: { wallet: WalletSummary }): ReactEle
   return (
     <>
       <ListRow
-        leading={<TransactionIcon name="time-outline" tone="warning" />}
+        leading={<IconCircle icon="time-outline" tone="warning" />}
         title={t('wallet.pending.title', { amount: formatExactBaht(wallet.pendingSatang) })}
         subtitle={summary}
         onPress={() => setIsSheetOpen(true)}

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { WalletTxnItem, WalletTxnReason } from '@/api/generated';
 import type { IconName } from '@/components/ui/Icon';
+import { IconCircle } from '@/components/ui/IconCircle';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getBangkokDate } from '@/utils/dates';
 
 import { AmountRow } from './AmountRow';
-import { TransactionIcon } from './TransactionIcon';
 
 interface TransactionRowProps {
   transaction: WalletTxnItem;
@@ -51,7 +51,7 @@ export function TransactionRow({ transaction, onPress }: TransactionRowProps): R
 
   const row = (
     <AmountRow
-      leading={<TransactionIcon name={REASON_ICONS[reason]} tone="neutral" />}
+      leading={<IconCircle icon={REASON_ICONS[reason]} tone="neutral" />}
       title={t(`wallet.reasons.${reason}`)}
       amount={formatSignedBaht(amountSatang)}
       amountColor={isCredit ? 'success' : 'text'}

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { getErrorCode, getErrorMessage } from '@/api/errors';
 import type { WalletSummary, WithdrawalInput } from '@/api/generated';
+import { AmountField } from '@/components/ui/AmountField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Footer } from '@/components/ui/Footer';
@@ -27,7 +28,6 @@ import {
   type WithdrawalFormValues,
 } from '@/utils/withdrawals';
 
-import { AmountField } from './AmountField';
 import { BankAccountFields } from './BankAccountFields';
 
 function isAmountError(error: Error | null): boolean {

@@ -21,7 +21,7 @@ import { formatIdentifier } from '@/utils/identifiers';
 import { normalizeLookupTerm } from '@/utils/lookup';
 
 // The length of the longest e-mail address.
-const SEARCH_TEXT_MAX_LENGTH = 254;
+const MAX_SEARCH_TEXT_LENGTH = 254;
 
 function LookupResults({ searchTerm }: { searchTerm: string }): ReactElement {
   const { t } = useTranslation();
@@ -84,7 +84,7 @@ export function AdminLookupScreen(): ReactElement {
         <SearchField
           placeholder={t('admin.lookup.search')}
           value={searchText}
-          maxLength={SEARCH_TEXT_MAX_LENGTH}
+          maxLength={MAX_SEARCH_TEXT_LENGTH}
           onChangeText={setSearchText}
         />
       </View>

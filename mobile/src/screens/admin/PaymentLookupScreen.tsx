@@ -12,7 +12,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Touchable } from '@/components/ui/Touchable';
-import { BANK_REFERENCE_MAX_LENGTH } from '@/constants/banks';
+import { MAX_BANK_REFERENCE_LENGTH } from '@/constants/banks';
 import { SPACING } from '@/constants/theme';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePaymentSearchQuery } from '@/hooks/useFinance';
@@ -32,7 +32,7 @@ export function PaymentLookupScreen(): ReactElement {
         <SearchField
           placeholder={t('finance.payments.search')}
           value={searchText}
-          maxLength={BANK_REFERENCE_MAX_LENGTH}
+          maxLength={MAX_BANK_REFERENCE_LENGTH}
           onChangeText={setSearchText}
         />
       </View>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SlotSkeleton } from '@/components/booking/SlotPlaceholders';
 import { RequestForm } from '@/components/request/RequestForm';
+import { SlotSkeleton } from '@/components/slots/SlotPlaceholders';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';

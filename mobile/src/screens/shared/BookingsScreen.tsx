@@ -17,11 +17,11 @@ import { useAppMode } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { isActionAllowed } from '@/utils/bookings';
-import { getBangkokDate, getBangkokWallTime } from '@/utils/dates';
+import { getBangkokDate } from '@/utils/dates';
 
 export function BookingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatRelativeDate } = useFormatters();
+  const { formatDayHeading } = useFormatters();
   const navigation = useNavigation();
   const now = useNow();
   const role = useAppMode() === 'teaching' ? 'teacher' : 'learner';
@@ -29,11 +29,6 @@ export function BookingsScreen(): ReactElement {
   const [bookingToReview, setBookingToReview] = useState<BookingListItem | null>(null);
   const bookingsQuery = useBookingsQuery({ role, tab });
   usePreloadedBookings(bookingsQuery.data ?? []);
-
-  function getDayTitle({ startAt }: BookingListItem): string {
-    const isCurrentYear = getBangkokWallTime(startAt).isSame(getBangkokWallTime(now), 'year');
-    return formatRelativeDate(getBangkokDate(startAt), isCurrentYear ? 'long' : 'full', now);
-  }
 
   function renderBooking(booking: BookingListItem): ReactElement {
     const hasActions = booking.status === 'completed' && isActionAllowed(booking, 'book_again');
@@ -56,7 +51,7 @@ export function BookingsScreen(): ReactElement {
       <PagedList
         key={tab}
         query={bookingsQuery}
-        getSectionTitle={getDayTitle}
+        getSectionTitle={({ startAt }) => formatDayHeading(getBangkokDate(startAt), now)}
         renderItem={renderBooking}
         emptyState={<BookingsEmptyState party={role} tab={tab} />}
       />

@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
+import { startCall } from '@/store/calls/currentCall';
 import { buildConversationLesson, buildMessage, TRANSLATED_GREETING } from '@test/fixtures/chat';
 import { buildPhoto } from '@test/fixtures/media';
 import { LEARNER, TEACHER } from '@test/fixtures/users';
@@ -15,8 +16,10 @@ import {
 } from '@test/renderThread';
 import { pressButton } from '@test/userActions';
 
-const mockStartCall = jest.fn();
-jest.mock('@/hooks/useCalls', () => ({ useStartCall: () => mockStartCall }));
+jest.mock('@/store/calls/currentCall', () => ({
+  ...jest.requireActual('@/store/calls/currentCall'),
+  startCall: jest.fn(),
+}));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 describe('states', () => {
@@ -93,10 +96,7 @@ describe('header', () => {
 
     await pressButton('Video call');
 
-    expect(mockStartCall).toHaveBeenCalledWith(
-      expect.objectContaining({ id: TEACHER.id }),
-      'video',
-    );
+    expect(startCall).toHaveBeenCalledWith(expect.objectContaining({ id: TEACHER.id }), 'video');
   });
 
   it('explains why calls are not allowed yet', async () => {
@@ -108,7 +108,7 @@ describe('header', () => {
     expect(
       screen.getByText('You can call each other once a booking is accepted.'),
     ).toBeOnTheScreen();
-    expect(mockStartCall).not.toHaveBeenCalled();
+    expect(startCall).not.toHaveBeenCalled();
   });
 
   it("opens the teacher's profile from their name", async () => {

@@ -16,7 +16,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useAppMode, useCurrentUser } from '@/hooks/useCurrentUser';
 import { useUnreadNotificationCount } from '@/hooks/useNotifications';
 
-function UnreadBadge(): ReactElement | null {
+function UnreadNotificationsBadge(): ReactElement | null {
   const { t } = useTranslation();
   const count = useUnreadNotificationCount();
   return count > 0 ? <Badge tone="accent" label={t('account.unread', { count })} /> : null;
@@ -66,7 +66,7 @@ export function MoreScreen(): ReactElement {
         <ListRow
           icon="notifications-outline"
           title={t('notifications.title')}
-          trailing={<UnreadBadge />}
+          trailing={<UnreadNotificationsBadge />}
           onPress={() => navigation.navigate('Notifications')}
         />
         <LanguageRow />

@@ -1,9 +1,8 @@
-import { isAxiosError } from 'axios';
 import { AppState } from 'react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import type { ConnectionState, TrackStream } from '@/adapters/webrtc';
-import { getErrorMessage } from '@/api/errors';
+import { getErrorMessage, logUnexpectedError } from '@/api/errors';
 import { getIceConfiguration, type IceCandidateInput, openConversation } from '@/api/generated';
 import { SECOND_MS } from '@/utils/dates';
 
@@ -191,7 +190,7 @@ export class CallSession {
     task().catch((error: unknown) => {
       // Closing a peer connection rejects its pending operations.
       if (this.hasEnded) return;
-      if (!isAxiosError(error)) console.warn(error);
+      logUnexpectedError(error);
       this.endLocally('failed', getErrorMessage(error));
     });
   }

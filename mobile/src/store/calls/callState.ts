@@ -4,7 +4,7 @@ import type { FacingMode } from '@/adapters/calls';
 import type { TrackStream } from '@/adapters/webrtc';
 import type { CallKind, CallMediaState, CallOutcome, UserSummary } from '@/api/generated';
 
-export type CallPhase = 'incoming' | 'calling' | 'connecting' | 'connected' | 'reconnecting';
+type CallPhase = 'incoming' | 'calling' | 'connecting' | 'connected' | 'reconnecting';
 export type CallEndReason = CallOutcome | 'answered_elsewhere' | 'microphone_denied' | 'failed';
 
 export interface CallParameters {

@@ -33,6 +33,7 @@ function openCallSession(parameters: CallParameters): CallSession {
   return session;
 }
 
+/** Opens the call screen, which handles permissions and every failure. */
 export function startCall(otherUser: UserSummary, kind: CallKind): void {
   const session = getCallSession();
   if (session && !session.hasEnded) return;

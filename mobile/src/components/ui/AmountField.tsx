@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField } from '@/components/ui/FormTextField';
-import type { TextFieldProps } from '@/components/ui/TextField';
 import { parseAmount } from '@/utils/amounts';
+
+import { FormTextField } from './FormTextField';
+import type { TextFieldProps } from './TextField';
 
 interface AmountFieldProps<Values extends FieldValues> extends TextFieldProps {
   control: Control<Values>;

@@ -11,7 +11,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 
 import type { RequestFieldProps } from './types';
 
-export function SubjectChips({ teacher, draft, onChange }: RequestFieldProps): ReactElement {
+export function SubjectOfferChips({ teacher, draft, onChange }: RequestFieldProps): ReactElement {
   const { t } = useTranslation();
   const { formatBaht, getDisplayName } = useFormatters();
   // The preselected subject comes first, where it is visible without scrolling.

@@ -11,6 +11,7 @@ import { Slider } from '@/components/ui/Slider';
 import { Column } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
+import { PAYMENT_METHOD_ICONS } from '@/constants/paymentMethods';
 import { SUBJECT_ARTWORK, SUBJECTS } from '@/constants/subjects';
 import { MAX_TRAVEL_RADIUS_KM } from '@/constants/teacherProfile';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -20,7 +21,7 @@ import type { TeacherFormValues } from '@/utils/teacherForm';
 import { EditableList } from './EditableList';
 import { SubjectPriceSheet } from './SubjectPriceSheet';
 
-interface LessonFieldsProps {
+interface OfferFieldsProps {
   /** The payment methods that the server supports. */
   offeredMethods: PaymentMethod[];
 }
@@ -89,7 +90,7 @@ function AreaFields(): ReactElement {
   );
 }
 
-function PaymentMethodsField({ offeredMethods }: LessonFieldsProps): ReactElement {
+function PaymentMethodsField({ offeredMethods }: OfferFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController<TeacherFormValues, 'paymentMethods'>({
     name: 'paymentMethods',
@@ -106,7 +107,7 @@ function PaymentMethodsField({ offeredMethods }: LessonFieldsProps): ReactElemen
       {offeredMethods.map((method) => (
         <SwitchRow
           key={method}
-          icon={method === 'qr' ? 'qr-code-outline' : 'cash-outline'}
+          icon={PAYMENT_METHOD_ICONS[method]}
           title={t(`common.paymentMethods.${method}`)}
           subtitle={t(`application.payment.${method}`)}
           isOn={field.value.includes(method)}
@@ -119,7 +120,7 @@ function PaymentMethodsField({ offeredMethods }: LessonFieldsProps): ReactElemen
 }
 
 /** Needs a `FormProvider` of `TeacherFormValues`. */
-export function LessonFields({ offeredMethods }: LessonFieldsProps): ReactElement {
+export function OfferFields({ offeredMethods }: OfferFieldsProps): ReactElement {
   return (
     <>
       <SubjectsField />

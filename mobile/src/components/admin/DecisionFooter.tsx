@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Footer } from '@/components/ui/Footer';
+
+interface DecisionFooterProps {
+  approveLabel: string;
+  rejectLabel: string;
+  /** The decision that is being sent. */
+  pendingAction: 'approve' | 'reject' | null;
+  onApprove: () => void;
+  onReject: () => void;
+}
+
+export function DecisionFooter({
+  approveLabel,
+  rejectLabel,
+  pendingAction,
+  onApprove,
+  onReject,
+}: DecisionFooterProps): ReactElement {
+  return (
+    <Footer>
+      <ButtonRow>
+        <Button
+          variant="danger"
+          label={rejectLabel}
+          requiresNetwork
+          disabled={pendingAction === 'approve'}
+          isLoading={pendingAction === 'reject'}
+          onPress={onReject}
+        />
+        <Button
+          label={approveLabel}
+          requiresNetwork
+          disabled={pendingAction === 'reject'}
+          isLoading={pendingAction === 'approve'}
+          onPress={onApprove}
+        />
+      </ButtonRow>
+    </Footer>
+  );
+}
