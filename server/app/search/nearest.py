@@ -7,26 +7,22 @@ rings of increasing width, outwards from the cursor, and stops as soon as it has
 import math
 import sys
 from functools import cache
-from typing import NamedTuple
 
 from pydantic import Field
 from sqlalchemy import ColumnElement, Integer, bindparam, text, type_coerce
 from sqlmodel import and_, col, exists, or_, select, tuple_
 from sqlmodel.sql.expression import Select, SelectOfScalar
 
-from app.geo import EARTH_RADIUS_KM, GeoPoint
 from app.runtime import Transaction
 from app.schemas import ApiModel
-from app.search.indexing import get_lat_band, normalize_name
+from app.search.indexing import normalize_name
 from app.search.models import TeacherLanguageLocation, TeacherNameSuffix
+from app.search.rings import EARTH_RADIUS_M, METRES_PER_KM, Strip, list_ring_strips
 from app.search.schemas import MAX_SEARCH_RADIUS_KM, TeacherSearchQuery
 from app.search.subjects import IS_MATCHING_SUBJECT, build_subject_filter
 from app.teachers.models import TeacherProfile, TeacherStatus, TeacherSubject
 from app.users.models import User
 
-POLE_LAT = 90
-METRES_PER_KM = 1000
-EARTH_RADIUS_M = EARTH_RADIUS_KM * METRES_PER_KM
 MAX_SEARCH_RADIUS_M = MAX_SEARCH_RADIUS_KM * METRES_PER_KM
 # The outer radius of each ring of the first page. Later pages use thinner rings of the same areas.
 RING_RADII_M = (1_500, 4_000, 10_000, 20_000, 30_000, MAX_SEARCH_RADIUS_M)
@@ -55,42 +51,32 @@ class SearchPosition(ApiModel):
 START_POSITION = SearchPosition(distance_m=0, teacher_id="")
 
 
-class BoundingBox(NamedTuple):
-    """One index range per latitude band."""
-
-    lat_bands: list[int]
-    min_lng: float
-    max_lng: float
-
-
-def calculate_bounding_box(origin: GeoPoint, radius_m: int) -> BoundingBox:
-    lat_delta = math.degrees(radius_m / EARTH_RADIUS_M)
-    # A degree of longitude is shortest on the side of the box that is nearest to a pole.
-    max_absolute_lat = min(abs(origin.lat) + lat_delta, POLE_LAT)
-    lng_delta = lat_delta / math.cos(math.radians(max_absolute_lat))
-    first_band = get_lat_band(origin.lat - lat_delta)
-    last_band = get_lat_band(origin.lat + lat_delta)
-    return BoundingBox(
-        lat_bands=list(range(first_band, last_band + 1)),
-        min_lng=origin.lng - lng_delta,
-        max_lng=origin.lng + lng_delta,
-    )
-
-
-def build_bounding_box_condition(
-    table: type[TeacherProfile | TeacherLanguageLocation],
+def build_strips_condition(
+    table: type[TeacherProfile | TeacherLanguageLocation], strip_count: int
 ) -> ColumnElement[bool]:
-    """Return a condition whose parameters are the fields of `BoundingBox`."""
-    return and_(
-        col(table.lat_band).in_(bindparam("lat_bands")),
-        col(table.lng).between(bindparam("min_lng"), bindparam("max_lng")),
-    )
+    """Return a condition that takes the parameters of `build_strip_parameters`."""
+    lng = col(table.lng)
+    conditions = []
+    for index in range(strip_count):
+        is_in_bands = col(table.lat_band).in_(bindparam(f"lat_bands{index}"))
+        is_west = lng.between(bindparam(f"min_lng{index}"), bindparam(f"gap_start_lng{index}"))
+        is_east = lng.between(bindparam(f"gap_end_lng{index}"), bindparam(f"max_lng{index}"))
+        conditions.append(and_(is_in_bands, or_(is_west, is_east)))
+    return or_(*conditions)
 
 
-def select_teacher_ids_by_language() -> SelectOfScalar[str]:
+def build_strip_parameters(strips: list[Strip]) -> dict[str, object]:
+    return {
+        f"{name}{index}": value
+        for index, strip in enumerate(strips)
+        for name, value in strip._asdict().items()
+    }
+
+
+def select_teacher_ids_by_language(strip_count: int) -> SelectOfScalar[str]:
     return select(TeacherLanguageLocation.teacher_id).where(
         col(TeacherLanguageLocation.language) == bindparam("language"),
-        build_bounding_box_condition(TeacherLanguageLocation),
+        build_strips_condition(TeacherLanguageLocation, strip_count),
     )
 
 
@@ -101,7 +87,9 @@ def select_teacher_ids_by_name() -> SelectOfScalar[str]:
 
 
 @cache
-def select_ring(*, has_language: bool, has_query: bool) -> Select[tuple[int, str]]:
+def select_ring(
+    strip_count: int, *, has_language: bool, has_query: bool
+) -> Select[tuple[int, str]]:
     """Return the statement for one ring. It is cached because building it outlasts running it."""
     teacher_id = col(TeacherProfile.user_id)
     # An anti-join, because with a join the optimiser starts a wide ring by scanning every user.
@@ -118,13 +106,13 @@ def select_ring(*, has_language: bool, has_query: bool) -> Select[tuple[int, str
             ~is_inactive,
             col(TeacherProfile.rating_avg) >= bindparam("min_rating"),
             teacher_id.in_(select(TeacherSubject.teacher_id).where(IS_MATCHING_SUBJECT)),
-            build_bounding_box_condition(TeacherProfile),
+            build_strips_condition(TeacherProfile, strip_count),
             DISTANCE_M.between(bindparam("inner_radius_m"), bindparam("outer_radius_m")),
             tuple_(DISTANCE_M, teacher_id) > cursor,
         )
     )
     if has_language:
-        statement = statement.where(teacher_id.in_(select_teacher_ids_by_language()))
+        statement = statement.where(teacher_id.in_(select_teacher_ids_by_language(strip_count)))
     if has_query:
         statement = statement.where(teacher_id.in_(select_teacher_ids_by_name()))
     return statement.order_by(DISTANCE_M, teacher_id).limit(bindparam("limit"))
@@ -150,7 +138,6 @@ def find_nearest_teachers(
     transaction: Transaction, search: TeacherSearchQuery, after: SearchPosition, limit: int
 ) -> list[SearchPosition]:
     """Return up to `limit` matches that follow `after`, nearest first, with ties by id."""
-    statement = select_ring(has_language=search.language is not None, has_query=bool(search.query))
     search_parameters = build_search_parameters(search, after)
     search_radius_m = math.floor(search.radius_km * METRES_PER_KM)
 
@@ -158,9 +145,13 @@ def find_nearest_teachers(
     inner_radius_m = after.distance_m
     for ring_radius_m in RING_RADII_M:
         outer_radius_m = min(int(math.hypot(after.distance_m, ring_radius_m)), search_radius_m)
+        strips = list_ring_strips(search, inner_radius_m, outer_radius_m)
+        statement = select_ring(
+            len(strips), has_language=search.language is not None, has_query=bool(search.query)
+        )
         parameters = {
             **search_parameters,
-            **calculate_bounding_box(search, outer_radius_m)._asdict(),
+            **build_strip_parameters(strips),
             "limit": limit,
             "inner_radius_m": inner_radius_m,
             "outer_radius_m": outer_radius_m,
