@@ -6,7 +6,7 @@ import uvicorn
 
 from dev.database import SERVER_DIRECTORY, prepare_database
 from dev.reset import is_database_seeded, reset_dev_database
-from dev.settings import DEV_DATABASE_NAME, create_dev_settings
+from dev.settings import DEV_DATABASE_NAME
 
 # Every interface, so that a phone on the same network reaches the server.
 DEFAULT_HOST = "0.0.0.0"
@@ -14,8 +14,7 @@ DEFAULT_PORT = 8000
 
 
 def run_dev_server() -> None:
-    # A new checkout can find the database of an earlier one, but not its media files.
-    if is_database_seeded(DEV_DATABASE_NAME) and create_dev_settings().media_directory.exists():
+    if is_database_seeded(DEV_DATABASE_NAME):
         prepare_database(DEV_DATABASE_NAME)
     else:
         reset_dev_database()

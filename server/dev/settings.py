@@ -1,11 +1,15 @@
 """The settings of the development server."""
 
+from pathlib import Path
+
 from pydantic import HttpUrl, SecretStr
 
 from app.config import Settings
 from dev.database import SERVER_DIRECTORY, build_database_url
 
 DEV_DATABASE_NAME = "jangwa_dev"
+# Every checkout uses the same database, so every checkout needs the same media files.
+DEV_MEDIA_DIRECTORY = Path.home() / ".jangwa" / "dev-media"
 DATA_DIRECTORY = SERVER_DIRECTORY / ".data"
 
 
@@ -13,7 +17,7 @@ def create_dev_settings() -> Settings:
     return Settings(
         database_url=SecretStr(build_database_url(DEV_DATABASE_NAME)),
         secret_key=SecretStr("development-secret-key-0123456789-abcdefghij"),
-        media_directory=DATA_DIRECTORY / "media",
+        media_directory=DEV_MEDIA_DIRECTORY,
         smtp_host="127.0.0.1",
         smtp_from="no-reply@example.com",
         support_email="help@example.com",
