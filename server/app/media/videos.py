@@ -74,7 +74,9 @@ def remux_video(source: BinaryIO, output_path: Path) -> None:
         av.open(
             source, "r", format="mov", options=PROBE_OPTIONS, metadata_errors="ignore"
         ) as container,
-        av.open(str(output_path), "w", format="mp4", options={"movflags": "+faststart"}) as output,
+        # Given a path, PyAV leaks the file descriptor when it cannot write the header.
+        output_path.open("wb") as output_file,
+        av.open(output_file, "w", format="mp4", options={"movflags": "+faststart"}) as output,
     ):
         streams = select_streams(container)
         output_streams = {}

@@ -68,13 +68,20 @@ def test_bad_field_produces_no_server_error(scenario, route):
 
 
 @pytest.mark.parametrize("route", TRANSPORT_ROUTES, ids=str)
-def test_bad_header_or_encoding_produces_no_server_error(scenario, route):
-    for headers in [{}, *BAD_HEADERS]:
+def test_bad_header_produces_no_server_error(scenario, route):
+    for headers in BAD_HEADERS:
         request = scenario.valid_requests[route.name] | {"header": headers}
-        for raw_body in [None, *BAD_RAW_BODIES]:
-            with name_input_on_failure((headers, raw_body)):
-                response = scenario.send_request(route, "learner", request, raw_body)
-                assert not response.is_server_error
+        with name_input_on_failure(headers):
+            assert not scenario.send_request(route, "learner", request).is_server_error
+
+
+@pytest.mark.parametrize("route", TRANSPORT_ROUTES, ids=str)
+def test_malformed_body_produces_no_server_error(scenario, route):
+    request = scenario.valid_requests[route.name]
+
+    for raw_body in BAD_RAW_BODIES:
+        with name_input_on_failure(raw_body):
+            assert not scenario.send_request(route, "learner", request, raw_body).is_server_error
 
 
 def test_bad_first_frame_is_refused(scenario):

@@ -31,7 +31,15 @@ def build_silent_frame(duration_seconds):
     return frame
 
 
-def build_video(duration_seconds=2, *, rotation=0, codec="h264", extension="mp4", **muxer_options):
+def build_video(
+    duration_seconds=2,
+    *,
+    rotation=0,
+    codec="h264",
+    audio_codec="aac",
+    extension="mp4",
+    **muxer_options,
+):
     """Return a 64 by 48 video with sound and a location tag."""
     with TemporaryDirectory() as directory:
         path = Path(directory, f"video.{extension}")
@@ -39,7 +47,7 @@ def build_video(duration_seconds=2, *, rotation=0, codec="h264", extension="mp4"
             container.metadata["location"] = VIDEO_LOCATION
             video = container.add_stream(codec, FRAME_RATE, width=64, height=48)
             video.set_display_rotation(rotation)
-            audio = container.add_stream("aac", SAMPLE_RATE, layout="mono")
+            audio = container.add_stream(audio_codec, SAMPLE_RATE, layout="mono")
 
             for _ in range(round(duration_seconds * FRAME_RATE)):
                 frame = av.VideoFrame.from_image(Image.new("RGB", (64, 48), "teal"))

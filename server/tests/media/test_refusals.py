@@ -1,9 +1,13 @@
 import errno
+from io import BytesIO
 from unittest.mock import Mock
 
 import av
+import psutil
 import pytest
 
+from app.media.errors import CorruptFileError
+from app.media.videos import process_video
 from tests.helpers import read_error
 from tests.media.helpers import list_stored_files, post_file
 from tests.media.samples import HEIC_CONTENT, build_image, build_pdf, build_video
@@ -121,3 +125,14 @@ def test_full_disk_is_not_reported_as_a_corrupt_video(client, learner, monkeypat
     monkeypatch.setattr("app.media.videos.remux_video", Mock(side_effect=error))
 
     assert read_error(post_file(client, learner, "chat", build_video())) == (507, "storage_full")
+
+
+def test_video_whose_header_cannot_be_written_leaks_no_file_descriptor(tmp_path):
+    # The MP4 muxer refuses MP3 at the sample's 8 kHz.
+    source = BytesIO(build_video(audio_codec="mp3", extension="mov"))
+    descriptor_count = psutil.Process().num_fds()
+
+    with pytest.raises(CorruptFileError):
+        process_video(source, tmp_path)
+
+    assert psutil.Process().num_fds() <= descriptor_count
