@@ -1,4 +1,4 @@
-import * as SplashScreen from 'expo-splash-screen';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 
@@ -15,12 +15,9 @@ export function App({ children }: PropsWithChildren): ReactElement | null {
   const { session } = useSessionStore();
 
   useEffect(() => {
-    Promise.all([restoreLanguage(), restoreSession()])
+    Promise.all([restoreLanguage(), restoreSession(), Ionicons.loadFont()])
       .catch(showError)
-      .finally(() => {
-        setIsRestored(true);
-        SplashScreen.hide();
-      });
+      .finally(() => setIsRestored(true));
   }, []);
 
   if (!isRestored) return null;

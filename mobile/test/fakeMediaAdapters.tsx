@@ -18,7 +18,8 @@ export function createFakeMediaAdapters() {
     mediaPicker: {
       pickFiles: jest.fn(async () => []),
       convertPhoto: jest.fn(async (file) => buildLocalFile(file)),
-      releaseFile: jest.fn(),
+      persistFile: jest.fn(async (file) => file),
+releaseFile: jest.fn(),
       buildFormData: jest.fn(async () => new FormData()),
     },
     video: { Player: FakeVideoPlayer },

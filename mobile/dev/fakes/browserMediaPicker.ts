@@ -31,7 +31,8 @@ function openFileChooser({ kinds, maxCount }: PickRequest): Promise<LocalFile[]>
 export const browserMediaPicker: MediaPickerAdapter = {
   pickFiles: openFileChooser,
   convertPhoto,
-  releaseFile: (uri) => URL.revokeObjectURL(uri),
+  persistFile: async (file) => file,
+releaseFile: (uri) => URL.revokeObjectURL(uri),
   async buildFormData({ uri, name }) {
     const response = await fetch(uri);
     const formData = new FormData();

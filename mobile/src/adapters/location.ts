@@ -16,6 +16,9 @@ export interface LocationAdapter {
 
 const MAX_CACHED_POSITION_ERROR_METRES = 100;
 
+// Closing Android's accuracy dialog resumes the app, which reads the position and would reopen it.
+const POSITION_OPTIONS = { mayShowUserSettingsDialog: false };
+
 export const nativeLocation: LocationAdapter = {
   getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
@@ -28,7 +31,7 @@ export const nativeLocation: LocationAdapter = {
       maxAge: MINUTE_MS,
       requiredAccuracy: MAX_CACHED_POSITION_ERROR_METRES,
     });
-    const { coords } = cachedPosition ?? (await Location.getCurrentPositionAsync());
+    const { coords } = cachedPosition ?? (await Location.getCurrentPositionAsync(POSITION_OPTIONS));
     return { lat: coords.latitude, lng: coords.longitude };
   },
 };

@@ -1,5 +1,5 @@
 import * as DocumentPicker from 'expo-document-picker';
-import { cacheDirectory, deleteAsync } from 'expo-file-system/legacy';
+import { cacheDirectory, copyAsync, deleteAsync, documentDirectory } from 'expo-file-system/legacy';
 import * as ImagePicker from 'expo-image-picker';
 
 import type { MediaKind } from '@/api/generated';
@@ -31,7 +31,9 @@ export interface MediaPickerAdapter {
   pickFiles: (request: PickRequest) => Promise<LocalFile[]>;
   /** Replaces a picked photo with a JPEG that is within the upload limits. */
   convertPhoto: typeof convertPhoto;
-  /** Deletes the app's copy of a picked file, so that no ID document stays on the phone. */
+  /** Moves a picked file out of the cache, which the system may clear at any time. */
+persistFile: (file: LocalFile) => Promise<LocalFile>;
+/** Deletes the app's copy of a picked file, so that no ID document stays on the phone. */
   releaseFile: (uri: string) => void;
   /** Returns a multipart body with `file` in its `file` field. */
   buildFormData: (file: LocalFile) => Promise<FormData>;
@@ -39,10 +41,14 @@ export interface MediaPickerAdapter {
 
 const UNKNOWN_MIME_TYPE = 'application/octet-stream';
 
+function getBaseName(uri: string): string {
+return uri.slice(uri.lastIndexOf('/') + 1);
+}
+
 function readMediaAsset(asset: ImagePicker.ImagePickerAsset): LocalFile {
   return {
     uri: asset.uri,
-    name: asset.fileName ?? asset.uri.slice(asset.uri.lastIndexOf('/') + 1),
+    name: asset.fileName ?? getBaseName(asset.uri),
     mimeType: asset.mimeType ?? UNKNOWN_MIME_TYPE,
     kind: asset.type === 'video' ? 'video' : 'photo',
     sizeBytes: asset.fileSize ?? null,
@@ -93,16 +99,25 @@ async function pickPhotosAndVideos(request: PickRequest): Promise<LocalFile[]> {
 
 function releaseFile(uri: string): void {
   // Any other URI is the user's original.
-  if (cacheDirectory === null || !uri.startsWith(cacheDirectory)) return;
-  deleteAsync(uri, { idempotent: true }).catch(console.warn);
+const isAppFile = [cacheDirectory, documentDirectory].some((directory) => directory !== null && uri.startsWith(directory));
+if (isAppFile) deleteAsync(uri, { idempotent: true }).catch(console.warn);
+}
+
+async function persistFile(file: LocalFile): Promise<LocalFile> {
+// The pickers and `convertPhoto` give each file a unique name.
+const uri = `${documentDirectory}${getBaseName(file.uri)}`;
+await copyAsync({ from: file.uri, to: uri });
+releaseFile(file.uri);
+return { ...file, uri };
 }
 
 export const nativeMediaPicker: MediaPickerAdapter = {
   pickFiles: (request) =>
     request.source === 'files' ? pickDocuments(request) : pickPhotosAndVideos(request),
   convertPhoto: (photo) => convertPhoto(photo).finally(() => releaseFile(photo.uri)),
-  releaseFile,
-  async buildFormData({ uri, name, mimeType }) {
+  persistFile,
+releaseFile,
+async buildFormData({ uri, name, mimeType }) {
     const formData = new FormData();
     // @ts-expect-error React Native streams a { uri, name, type } part, which the DOM types lack.
     formData.append('file', { uri, name, type: mimeType });

@@ -9,6 +9,7 @@ export type EventOfType<Type extends EventType> = Extract<AnyEvent, { type: Type
 const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 const HEARTBEAT_INTERVAL_MS = 15_000;
+const VERIFICATION_TIMEOUT_MS = 4000;
 
 function hasType<Type extends EventType>(event: AnyEvent, type: Type): event is EventOfType<Type> {
   return event.type === type;
@@ -29,7 +30,7 @@ class SocketClient {
   private isAwaitingReply = false;
   private failureCount = 0;
   private reconnectTimer?: ReturnType<typeof setTimeout>;
-  private heartbeatTimer?: ReturnType<typeof setInterval>;
+  private heartbeatTimer?: ReturnType<typeof setTimeout>;
 
   connect(token: string): void {
     this.disconnect();
@@ -54,9 +55,14 @@ class SocketClient {
     webSocket.onmessage = (message) => this.handleEvent(JSON.parse(message.data));
     webSocket.onclose = () => this.handleConnectionLoss();
     this.webSocket = webSocket;
-    this.isAwaitingReply = true;
-    this.heartbeatTimer = setInterval(() => this.checkHeartbeat(), HEARTBEAT_INTERVAL_MS);
-  }
+    this.awaitReply(HEARTBEAT_INTERVAL_MS);
+}
+
+/** Replaces, sooner than the heartbeat would, a connection that a suspension or a new network broke. */
+verifyConnection(): void {
+if (this.isAuthenticated) this.sendPing(VERIFICATION_TIMEOUT_MS);
+else this.ensureConnection();
+}
 
   /** Returns false, and sends nothing, while there is no authenticated connection. */
   sendFrame(frame: SocketFrame): boolean {
@@ -92,13 +98,20 @@ class SocketClient {
 
   /** A mobile network can drop a connection without closing it; only a missed reply shows that. */
   private checkHeartbeat(): void {
-    if (this.isAwaitingReply) {
-      this.handleConnectionLoss();
-      return;
-    }
-    this.isAwaitingReply = true;
-    this.sendFrame({ type: 'ping' });
-  }
+    if (this.isAwaitingReply) this.handleConnectionLoss();
+else this.sendPing(HEARTBEAT_INTERVAL_MS);
+}
+
+private sendPing(timeoutMs: number): void {
+this.awaitReply(timeoutMs);
+this.sendFrame({ type: 'ping' });
+}
+
+private awaitReply(timeoutMs: number): void {
+this.isAwaitingReply = true;
+clearTimeout(this.heartbeatTimer);
+this.heartbeatTimer = setTimeout(() => this.checkHeartbeat(), timeoutMs);
+}
 
   private handleConnectionLoss(): void {
     this.closeConnection();
@@ -110,7 +123,7 @@ class SocketClient {
 
   private closeConnection(): void {
     clearTimeout(this.reconnectTimer);
-    clearInterval(this.heartbeatTimer);
+    clearTimeout(this.heartbeatTimer);
     this.isAuthenticated = false;
     if (!this.webSocket) return;
     this.webSocket.onopen = null;

@@ -35,6 +35,7 @@ export function useConnectivityMonitor(): void {
     () =>
       NetInfo.addEventListener(({ isConnected }) => {
         if (isConnected === false) setOffline(true);
+else socket.verifyConnection();
       }),
     [],
   );
@@ -42,7 +43,7 @@ export function useConnectivityMonitor(): void {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
       focusManager.setFocused(appState === 'active');
-      if (appState === 'active') socket.ensureConnection();
+      if (appState === 'active') socket.verifyConnection();
     });
     return () => subscription.remove();
   }, []);

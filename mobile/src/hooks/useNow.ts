@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { MINUTE_MS } from '@/utils/dates';
@@ -9,5 +10,8 @@ export function useNow(intervalMs: number = MINUTE_MS): number {
     const timer = setInterval(() => setNow(Date.now()), intervalMs);
     return () => clearInterval(timer);
   }, [intervalMs]);
+
+// Timers stop while the app is in the background.
+useEffect(() => focusManager.subscribe(() => setNow(Date.now())), []);
   return now;
 }

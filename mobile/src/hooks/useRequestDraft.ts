@@ -43,8 +43,8 @@ export function useRequestDraft({ teacher, subject, sourceBooking }: DraftSource
   }
 
   // Stored once, so that a refreshed calendar cannot move the lesson to another week unnoticed.
-  const { data: days } = useSlotsQuery(draft);
-  if (sourceBooking && days && edits.startAt === undefined) {
+  const { data: days, isFetchedAfterMount } = useSlotsQuery(draft);
+  if (sourceBooking && days && isFetchedAfterMount && edits.startAt === undefined) {
     updateDraft({ startAt: findWeeklySlot(days, sourceBooking.startAt) ?? null });
   }
 

@@ -38,8 +38,8 @@ export function useSlotsQuery({
       return (await getTeacherSlots({ path: { teacherId }, query, signal })).data.days;
     },
     placeholderData: keepPreviousData,
-    // No event reports another learner's booking, so a calendar is polled and never reused.
+    // No event reports another learner's booking, so a calendar is polled and always stale.
     refetchInterval: MINUTE_MS,
-    gcTime: 0,
+    staleTime: 0,
   });
 }

@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useIsRestoring } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { OverlayHost } from '@/components/app/OverlayHost';
@@ -33,7 +34,7 @@ export function AppNavigation({ session, children }: AppNavigationProps): ReactE
       ref={navigationRef}
       theme={NAVIGATION_THEMES[scheme]}
       direction={direction}
-      linking={LINKING_OPTIONS}
+      linking={LINKING_OPTIONS} onReady={SplashScreen.hide}
     >
       <OverlayHost>
         <RootNavigator user={session?.user} />

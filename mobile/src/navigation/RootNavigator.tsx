@@ -37,16 +37,20 @@ import { LessonNoteEditorScreen } from '@/screens/teacher/LessonNoteEditorScreen
 import { PortfolioEditorScreen } from '@/screens/teacher/PortfolioEditorScreen';
 import { TeacherApplicationScreen } from '@/screens/teacher/TeacherApplicationScreen';
 import { TeacherProfileEditorScreen } from '@/screens/teacher/TeacherProfileEditorScreen';
+import { hasSignedUp } from '@/store/session';
 
 import { TabNavigator } from './TabNavigator';
 import type { StackParamList } from './types';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+// Since iOS 26 the back swipe starts anywhere by default, which cancels the drag of a slider.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootNavigator({ user }: { user: UserAccount | undefined }): ReactElement {
-  const isSignedUp = user !== undefined && user.name !== '';
+  const isSignedUp = hasSignedUp(user);
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {!user && (
         <Stack.Group>
           <Stack.Screen name="SignIn" component={SignInScreen} />
@@ -85,7 +89,7 @@ export function RootNavigator({ user }: { user: UserAccount | undefined }): Reac
           <Stack.Screen name="DebtPayment" component={DebtPaymentScreen} />
         </Stack.Group>
       )}
-      {isSignedUp && user.role === 'admin' && (
+      {isSignedUp && user?.role === 'admin' && (
         <Stack.Group>
           <Stack.Screen name="ApplicationQueue" component={ApplicationQueueScreen} />
           <Stack.Screen name="ApplicationReview" component={ApplicationReviewScreen} />

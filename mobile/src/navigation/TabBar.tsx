@@ -69,14 +69,19 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+  function selectTab(name: TabName, index: number): void {
+// A list that is already open scrolls to its top on this event.
+navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
+navigation.navigate(name);
+}
+
+return ( <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routeNames.filter(isTabName).map((name, index) => (
         <TabButton
           key={name}
           name={name}
           isSelected={index === state.index}
-          onPress={() => navigation.navigate(name)}
+          onPress={() => selectTab(name, index)}
         />
       ))}
     </View>

@@ -14,6 +14,7 @@ import { MoreScreen } from '@/screens/shared/MoreScreen';
 import { AvailabilityScreen } from '@/screens/teacher/AvailabilityScreen';
 import { DashboardScreen } from '@/screens/teacher/DashboardScreen';
 
+import { usePendingLink } from './linking';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 
@@ -21,7 +22,8 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   const mode = useAppMode();
-  useTeacherOnboarding();
+  usePendingLink();
+useTeacherOnboarding();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {mode === 'learning' && (

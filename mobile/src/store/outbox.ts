@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
 import type { LocalFile } from '@/adapters/mediaPicker';
+import { getAdapters } from '@/adapters/registry';
 import type { ErrorCode } from '@/api/errors';
 
 import { createAccountStore } from './accountStorage';
@@ -26,6 +27,14 @@ export const useOutboxStore = createAccountStore<{ messages: OutboxMessage[] }>(
   messages: [],
 });
 
+// A message leaves the outbox when it is acknowledged or deleted, and at sign-out.
+useOutboxStore.subscribe(({ messages }, previous) => {
+const queuedUris = new Set(messages.map(({ file }) => file?.uri));
+for (const { file } of previous.messages) {
+if (file && !queuedUris.has(file.uri)) getAdapters().mediaPicker.releaseFile(file.uri);
+}
+});
+
 /** The uploaded fraction, from 0 to 1, by client message id. */
 export const useUploadProgressStore = create<Partial<Record<string, number>>>(() => ({}));
 
@@ -44,6 +53,12 @@ export function enqueueMessage(
     ...content,
   };
   useOutboxStore.setState(({ messages }) => ({ messages: [...messages, message] }));
+}
+
+export async function enqueueFiles(conversationId: string, files: LocalFile[]): Promise<void> {
+for (const file of files) {
+enqueueMessage(conversationId, { file: await getAdapters().mediaPicker.persistFile(file) });
+}
 }
 
 export function updateOutboxMessage(

@@ -4,7 +4,9 @@ import { getAdapters } from '@/adapters/registry';
 import type { UserAccount } from '@/api/generated';
 
 import { activateAccountStorage, eraseAccountStorage } from './accountStorage';
+import { dismissConfirmation } from './confirmation';
 import { setLanguage } from './language';
+import { hideSnackbar } from './snackbar';
 
 /** The user is stored with the token, so that the app starts signed in without a network. */
 export interface Session {
@@ -19,6 +21,11 @@ export const useSessionStore = create<{ session: Session | null }>(() => ({ sess
 async function saveSession(session: Session): Promise<void> {
   useSessionStore.setState({ session });
   await getAdapters().secureStorage.setItem(STORAGE_KEY, JSON.stringify(session));
+}
+
+/** A new account has no name until the sign-up form is saved. */
+export function hasSignedUp(user: UserAccount | undefined): boolean {
+return user !== undefined && user.name !== '';
 }
 
 export function getSessionToken(): string | undefined {
@@ -47,5 +54,8 @@ export async function updateSessionUser(user: UserAccount): Promise<void> {
 
 export async function endSession(): Promise<void> {
   useSessionStore.setState({ session: null });
+// Both can show the account's data and hold one of its actions.
+dismissConfirmation();
+hideSnackbar();
   await Promise.all([getAdapters().secureStorage.removeItem(STORAGE_KEY), eraseAccountStorage()]);
 }

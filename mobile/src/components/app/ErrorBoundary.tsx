@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -34,7 +35,12 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
     return { hasError: true };
   }
 
-  handleRetry = (): void => {
+  componentDidCatch(): void {
+// After an error in the first render, the splash screen would cover the message.
+SplashScreen.hide();
+}
+
+handleRetry =  (): void => {
     this.props.onReset();
     this.setState({ hasError: false });
   };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 
 import type { LocalFile } from '@/adapters/mediaPicker';
+import { showError } from '@/api/errors';
 import type { ConversationDetail } from '@/api/generated';
 import { MediaSourceSheet } from '@/components/media/MediaSourceSheet';
 import { IconButton } from '@/components/ui/IconButton';
@@ -12,7 +13,7 @@ import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { setDraft, useDraft } from '@/store/drafts';
-import { enqueueMessage } from '@/store/outbox';
+import { enqueueFiles, enqueueMessage } from '@/store/outbox';
 
 import { ComposerInput } from './ComposerInput';
 import { SuggestedReplies } from './SuggestedReplies';
@@ -39,7 +40,7 @@ export function Composer({ conversation }: { conversation: ConversationDetail })
   }
 
   function sendFiles(files: LocalFile[]): void {
-    for (const file of files) enqueueMessage(conversation.id, { file });
+    enqueueFiles(conversation.id, files).catch(showError);
   }
 
   return (

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,10 +21,12 @@ interface DarkScreenProps extends PropsWithChildren {
 /** A screen that is dark in both colour schemes, under a bar with a close button. */
 export function DarkScreen({ title, action, onClose, children }: DarkScreenProps): ReactElement {
   const { t } = useTranslation();
+// A notification can open another screen above this one.
+const isFocused = useIsFocused();
 
   return (
     <ColorSchemeContext value="dark">
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <Screen>
         <Row style={styles.bar}>
           <IconButton icon="close" label={t('common.actions.close')} onPress={onClose} />

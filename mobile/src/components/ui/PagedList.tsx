@@ -1,5 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollViewProps, StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -23,7 +24,7 @@ interface PagedItemsProps<Item> {
   getSectionTitle?: (item: Item) => string;
   /** Keeps the last item clear of a floating button. */
   bottomPadding?: number;
-  listRef?: Ref<FlashListRef<Item>>;
+  listRef?: RefObject<FlashListRef<Item> | null>;
   onScroll?: ScrollViewProps['onScroll'];
 }
 
@@ -53,6 +54,9 @@ export function PagedItems<Item extends { id: string }>({
   onScroll,
 }: PagedItemsProps<Item>): ReactElement {
   const refreshProps = usePullToRefresh(query.refetch);
+const defaultListRef = useRef<FlashListRef<Item>>(null);
+const ref = listRef ?? defaultListRef;
+useScrollToTop(ref);
 
   function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
     const previousItem = query.data?.[index - 1];
@@ -73,7 +77,7 @@ export function PagedItems<Item extends { id: string }>({
 
   return (
     <FlashList
-      ref={listRef}
+      ref={ref}
       data={query.data ?? []}
       keyExtractor={(item) => item.id}
       renderItem={renderRow}

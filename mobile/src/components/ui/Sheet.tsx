@@ -8,7 +8,7 @@ import {
   useEffectEvent,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useBackButton } from '@/hooks/useBackButton';
@@ -16,6 +16,7 @@ import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import { registerOpenModal } from '@/store/modals';
 
 import { IconButton } from './IconButton';
+import { SheetBody } from './SheetBody';
 import { SheetFrame } from './SheetFrame';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -86,14 +87,7 @@ export function Sheet({
 
   return (
     <SheetFrame label={title} header={header} onDismiss={handleDismiss}>
-      <ScrollView
-        tabIndex={0}
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
+      <SheetBody>{children}</SheetBody>
       {footer ? (
         <Column gap="sm" style={styles.footer}>
           {footer}
@@ -111,6 +105,5 @@ const styles = StyleSheet.create({
     paddingEnd: SPACING.sm,
   },
   titles: { paddingVertical: 9 },
-  content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.lg },
   footer: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
 });

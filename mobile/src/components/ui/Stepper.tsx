@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -34,19 +35,24 @@ export function Stepper({
   const { t } = useTranslation();
   const styles = useStyles();
   const buttonVariant = variant === 'pill' ? 'plain' : 'outlined';
-  return (
-    <Row style={styles[variant]}>
+  function changeValue(nextValue: number): void {
+onChange(nextValue);
+// iOS has no live regions.
+AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
+}
+
+return ( <Row style={styles[variant]}>
       <IconButton
         icon="remove"
         variant={buttonVariant}
         label={t('common.actions.decrease', { label })}
         disabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => changeValue(Math.max(min, value - step))}
       />
       <Text
         variant="bodyStrong"
         isCentered
-        aria-live="polite"
+        
         style={variant === 'pill' ? styles.pillValue : styles.value}
       >
         {formatValue(value)}
@@ -56,7 +62,7 @@ export function Stepper({
         variant={buttonVariant}
         label={t('common.actions.increase', { label })}
         disabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => changeValue(Math.min(max, value + step))}
       />
     </Row>
   );
