@@ -32,7 +32,7 @@ export const browserMediaPicker: MediaPickerAdapter = {
   pickFiles: openFileChooser,
   convertPhoto,
   persistFile: async (file) => file,
-releaseFile: (uri) => URL.revokeObjectURL(uri),
+  releaseFile: (uri) => URL.revokeObjectURL(uri),
   async buildFormData({ uri, name }) {
     const response = await fetch(uri);
     const formData = new FormData();

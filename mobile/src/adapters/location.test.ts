@@ -16,6 +16,14 @@ it('takes a new fix when none is cached', async () => {
   expect(await nativeLocation.getPosition()).toEqual({ lat: 13.7, lng: 100.5 });
 });
 
+it("does not open Android's accuracy dialog", async () => {
+  await nativeLocation.getPosition();
+
+  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({
+    mayShowUserSettingsDialog: false,
+  });
+});
+
 it('prefers a recent cached position', async () => {
   Location.getLastKnownPositionAsync.mockResolvedValue({
     coords: { latitude: 18.8, longitude: 99 },

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { deleteAsync } from 'expo-file-system/legacy';
+import { copyAsync, deleteAsync } from 'expo-file-system/legacy';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
 import { buildLocalFile } from '@test/fixtures/media';
@@ -9,6 +9,8 @@ import { nativeMediaPicker } from './mediaPicker';
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system/legacy', () => ({
   cacheDirectory: 'file:///cache/',
+  documentDirectory: 'file:///documents/',
+  copyAsync: jest.fn(),
   deleteAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-image-manipulator', () => ({}));
@@ -67,6 +69,14 @@ it.each([
   launchPicker.mockResolvedValue(CANCELLED_RESULT);
 
   expect(await nativeMediaPicker.pickFiles({ ...REQUEST, source })).toEqual([]);
+});
+
+it('moves a persisted file out of the cache', async () => {
+  const file = await nativeMediaPicker.persistFile(buildLocalFile());
+
+  expect(file.uri).toBe('file:///documents/photo.jpg');
+  expect(copyAsync).toHaveBeenCalledWith({ from: 'file:///cache/photo.jpg', to: file.uri });
+  expect(deleteAsync).toHaveBeenCalledWith('file:///cache/photo.jpg', { idempotent: true });
 });
 
 it("deletes the app's copy of a released file", () => {

@@ -32,8 +32,8 @@ export interface MediaPickerAdapter {
   /** Replaces a picked photo with a JPEG that is within the upload limits. */
   convertPhoto: typeof convertPhoto;
   /** Moves a picked file out of the cache, which the system may clear at any time. */
-persistFile: (file: LocalFile) => Promise<LocalFile>;
-/** Deletes the app's copy of a picked file, so that no ID document stays on the phone. */
+  persistFile: (file: LocalFile) => Promise<LocalFile>;
+  /** Deletes the app's copy of a picked file, so that no ID document stays on the phone. */
   releaseFile: (uri: string) => void;
   /** Returns a multipart body with `file` in its `file` field. */
   buildFormData: (file: LocalFile) => Promise<FormData>;
@@ -42,7 +42,7 @@ persistFile: (file: LocalFile) => Promise<LocalFile>;
 const UNKNOWN_MIME_TYPE = 'application/octet-stream';
 
 function getBaseName(uri: string): string {
-return uri.slice(uri.lastIndexOf('/') + 1);
+  return uri.slice(uri.lastIndexOf('/') + 1);
 }
 
 function readMediaAsset(asset: ImagePicker.ImagePickerAsset): LocalFile {
@@ -99,16 +99,18 @@ async function pickPhotosAndVideos(request: PickRequest): Promise<LocalFile[]> {
 
 function releaseFile(uri: string): void {
   // Any other URI is the user's original.
-const isAppFile = [cacheDirectory, documentDirectory].some((directory) => directory !== null && uri.startsWith(directory));
-if (isAppFile) deleteAsync(uri, { idempotent: true }).catch(console.warn);
+  const isAppFile = [cacheDirectory, documentDirectory].some(
+    (directory) => directory !== null && uri.startsWith(directory),
+  );
+  if (isAppFile) deleteAsync(uri, { idempotent: true }).catch(console.warn);
 }
 
 async function persistFile(file: LocalFile): Promise<LocalFile> {
-// The pickers and `convertPhoto` give each file a unique name.
-const uri = `${documentDirectory}${getBaseName(file.uri)}`;
-await copyAsync({ from: file.uri, to: uri });
-releaseFile(file.uri);
-return { ...file, uri };
+  // The pickers and `convertPhoto` give each file a unique name.
+  const uri = `${documentDirectory}${getBaseName(file.uri)}`;
+  await copyAsync({ from: file.uri, to: uri });
+  releaseFile(file.uri);
+  return { ...file, uri };
 }
 
 export const nativeMediaPicker: MediaPickerAdapter = {
@@ -116,8 +118,8 @@ export const nativeMediaPicker: MediaPickerAdapter = {
     request.source === 'files' ? pickDocuments(request) : pickPhotosAndVideos(request),
   convertPhoto: (photo) => convertPhoto(photo).finally(() => releaseFile(photo.uri)),
   persistFile,
-releaseFile,
-async buildFormData({ uri, name, mimeType }) {
+  releaseFile,
+  async buildFormData({ uri, name, mimeType }) {
     const formData = new FormData();
     // @ts-expect-error React Native streams a { uri, name, type } part, which the DOM types lack.
     formData.append('file', { uri, name, type: mimeType });

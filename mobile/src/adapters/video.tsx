@@ -16,7 +16,9 @@ export interface VideoAdapter {
 function NativeVideoPlayer({ url, onError }: VideoPlayerProps): ReactElement {
   const player = useVideoPlayer(url);
 
-  useEffect(() => { player.play(); }, [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();
   });

@@ -56,13 +56,13 @@ class SocketClient {
     webSocket.onclose = () => this.handleConnectionLoss();
     this.webSocket = webSocket;
     this.awaitReply(HEARTBEAT_INTERVAL_MS);
-}
+  }
 
-/** Replaces, sooner than the heartbeat would, a connection that a suspension or a new network broke. */
-verifyConnection(): void {
-if (this.isAuthenticated) this.sendPing(VERIFICATION_TIMEOUT_MS);
-else this.ensureConnection();
-}
+  /** Replaces, sooner than the heartbeat would, a connection that a suspension or a new network broke. */
+  verifyConnection(): void {
+    if (this.isAuthenticated) this.sendPing(VERIFICATION_TIMEOUT_MS);
+    else this.ensureConnection();
+  }
 
   /** Returns false, and sends nothing, while there is no authenticated connection. */
   sendFrame(frame: SocketFrame): boolean {
@@ -99,19 +99,19 @@ else this.ensureConnection();
   /** A mobile network can drop a connection without closing it; only a missed reply shows that. */
   private checkHeartbeat(): void {
     if (this.isAwaitingReply) this.handleConnectionLoss();
-else this.sendPing(HEARTBEAT_INTERVAL_MS);
-}
+    else this.sendPing(HEARTBEAT_INTERVAL_MS);
+  }
 
-private sendPing(timeoutMs: number): void {
-this.awaitReply(timeoutMs);
-this.sendFrame({ type: 'ping' });
-}
+  private sendPing(timeoutMs: number): void {
+    this.awaitReply(timeoutMs);
+    this.sendFrame({ type: 'ping' });
+  }
 
-private awaitReply(timeoutMs: number): void {
-this.isAwaitingReply = true;
-clearTimeout(this.heartbeatTimer);
-this.heartbeatTimer = setTimeout(() => this.checkHeartbeat(), timeoutMs);
-}
+  private awaitReply(timeoutMs: number): void {
+    this.isAwaitingReply = true;
+    clearTimeout(this.heartbeatTimer);
+    this.heartbeatTimer = setTimeout(() => this.checkHeartbeat(), timeoutMs);
+  }
 
   private handleConnectionLoss(): void {
     this.closeConnection();

@@ -35,7 +35,7 @@ export function useConnectivityMonitor(): void {
     () =>
       NetInfo.addEventListener(({ isConnected }) => {
         if (isConnected === false) setOffline(true);
-else socket.verifyConnection();
+        else socket.verifyConnection();
       }),
     [],
   );

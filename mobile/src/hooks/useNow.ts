@@ -11,7 +11,7 @@ export function useNow(intervalMs: number = MINUTE_MS): number {
     return () => clearInterval(timer);
   }, [intervalMs]);
 
-// Timers stop while the app is in the background.
-useEffect(() => focusManager.subscribe(() => setNow(Date.now())), []);
+  // Timers stop while the app is in the background.
+  useEffect(() => focusManager.subscribe(() => setNow(Date.now())), []);
   return now;
 }

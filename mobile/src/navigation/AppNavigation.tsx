@@ -34,7 +34,8 @@ export function AppNavigation({ session, children }: AppNavigationProps): ReactE
       ref={navigationRef}
       theme={NAVIGATION_THEMES[scheme]}
       direction={direction}
-      linking={LINKING_OPTIONS} onReady={SplashScreen.hide}
+      linking={LINKING_OPTIONS}
+      onReady={SplashScreen.hide}
     >
       <OverlayHost>
         <RootNavigator user={session?.user} />

@@ -70,12 +70,17 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   function selectTab(name: TabName, index: number): void {
-// A list that is already open scrolls to its top on this event.
-navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
-navigation.navigate(name);
-}
+    // A list that is already open scrolls to its top on this event.
+    navigation.emit({
+      type: 'tabPress',
+      target: state.routes[index]?.key,
+      canPreventDefault: true,
+    });
+    navigation.navigate(name);
+  }
 
-return ( <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routeNames.filter(isTabName).map((name, index) => (
         <TabButton
           key={name}

@@ -23,7 +23,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactElement {
   const mode = useAppMode();
   usePendingLink();
-useTeacherOnboarding();
+  useTeacherOnboarding();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {mode === 'learning' && (

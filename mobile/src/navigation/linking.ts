@@ -1,4 +1,9 @@
-import { getStateFromPath, type LinkingOptions, StackActions, useNavigation } from '@react-navigation/native';
+import {
+  getStateFromPath,
+  type LinkingOptions,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
@@ -19,30 +24,30 @@ export const LINKING_OPTIONS: LinkingOptions<StackParamList> = {
       TeacherProfile: 'teacher/:teacherId',
       BookingDetail: 'booking/:bookingId',
       ChatThread: 'chat/:conversationId',
-},
-},
+    },
+  },
 
-async getInitialURL() {
-// The navigation container remounts at each sign-in and sign-out, and asks again.
-if (hasReadLaunchUrl) return null;
-hasReadLaunchUrl = true;
-return Linking.getInitialURL();
-},
+  async getInitialURL() {
+    // The navigation container remounts at each sign-in and sign-out, and asks again.
+    if (hasReadLaunchUrl) return null;
+    hasReadLaunchUrl = true;
+    return Linking.getInitialURL();
+  },
 
-getStateFromPath(path, config) {
-const state = getStateFromPath(path, config);
-if (!state || hasSignedUp(useSessionStore.getState().session?.user)) return state;
-pendingRoute = state.routes.at(-1);
-return undefined;
-},
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path, config);
+    if (!state || hasSignedUp(useSessionStore.getState().session?.user)) return state;
+    pendingRoute = state.routes.at(-1);
+    return undefined;
+  },
 };
 
 export function usePendingLink(): void {
-const navigation = useNavigation();
+  const navigation = useNavigation();
 
-useEffect(() => {
-if (!pendingRoute) return;
-navigation.dispatch(StackActions.push(pendingRoute.name, pendingRoute.params));
-pendingRoute = undefined;
-}, [navigation]);
+  useEffect(() => {
+    if (!pendingRoute) return;
+    navigation.dispatch(StackActions.push(pendingRoute.name, pendingRoute.params));
+    pendingRoute = undefined;
+  }, [navigation]);
 }

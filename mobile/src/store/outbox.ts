@@ -29,10 +29,10 @@ export const useOutboxStore = createAccountStore<{ messages: OutboxMessage[] }>(
 
 // A message leaves the outbox when it is acknowledged or deleted, and at sign-out.
 useOutboxStore.subscribe(({ messages }, previous) => {
-const queuedUris = new Set(messages.map(({ file }) => file?.uri));
-for (const { file } of previous.messages) {
-if (file && !queuedUris.has(file.uri)) getAdapters().mediaPicker.releaseFile(file.uri);
-}
+  const queuedUris = new Set(messages.map(({ file }) => file?.uri));
+  for (const { file } of previous.messages) {
+    if (file && !queuedUris.has(file.uri)) getAdapters().mediaPicker.releaseFile(file.uri);
+  }
 });
 
 /** The uploaded fraction, from 0 to 1, by client message id. */
@@ -56,9 +56,9 @@ export function enqueueMessage(
 }
 
 export async function enqueueFiles(conversationId: string, files: LocalFile[]): Promise<void> {
-for (const file of files) {
-enqueueMessage(conversationId, { file: await getAdapters().mediaPicker.persistFile(file) });
-}
+  for (const file of files) {
+    enqueueMessage(conversationId, { file: await getAdapters().mediaPicker.persistFile(file) });
+  }
 }
 
 export function updateOutboxMessage(

@@ -25,7 +25,7 @@ async function saveSession(session: Session): Promise<void> {
 
 /** A new account has no name until the sign-up form is saved. */
 export function hasSignedUp(user: UserAccount | undefined): boolean {
-return user !== undefined && user.name !== '';
+  return user !== undefined && user.name !== '';
 }
 
 export function getSessionToken(): string | undefined {
@@ -54,8 +54,8 @@ export async function updateSessionUser(user: UserAccount): Promise<void> {
 
 export async function endSession(): Promise<void> {
   useSessionStore.setState({ session: null });
-// Both can show the account's data and hold one of its actions.
-dismissConfirmation();
-hideSnackbar();
+  // Both can show the account's data and hold one of its actions.
+  dismissConfirmation();
+  hideSnackbar();
   await Promise.all([getAdapters().secureStorage.removeItem(STORAGE_KEY), eraseAccountStorage()]);
 }

@@ -36,11 +36,11 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
   }
 
   componentDidCatch(): void {
-// After an error in the first render, the splash screen would cover the message.
-SplashScreen.hide();
-}
+    // After an error in the first render, the splash screen would cover the message.
+    SplashScreen.hide();
+  }
 
-handleRetry =  (): void => {
+  handleRetry = (): void => {
     this.props.onReset();
     this.setState({ hasError: false });
   };

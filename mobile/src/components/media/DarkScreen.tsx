@@ -21,8 +21,8 @@ interface DarkScreenProps extends PropsWithChildren {
 /** A screen that is dark in both colour schemes, under a bar with a close button. */
 export function DarkScreen({ title, action, onClose, children }: DarkScreenProps): ReactElement {
   const { t } = useTranslation();
-// A notification can open another screen above this one.
-const isFocused = useIsFocused();
+  // A notification can open another screen above this one.
+  const isFocused = useIsFocused();
 
   return (
     <ColorSchemeContext value="dark">

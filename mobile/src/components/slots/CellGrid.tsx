@@ -10,8 +10,8 @@ const MAX_COLUMN_COUNT = 4;
 export function CellGrid({ children }: PropsWithChildren): ReactElement {
   const { fontScale } = useWindowDimensions();
   const columnCount = Math.min(MAX_COLUMN_COUNT, Math.ceil(MAX_COLUMN_COUNT / fontScale));
-// Rounded down, because three cells of exactly a third can overflow the row and wrap.
-const widthPercent = Math.floor(100 / columnCount);
+  // Rounded down, because three cells of exactly a third can overflow the row and wrap.
+  const widthPercent = Math.floor(100 / columnCount);
   return (
     <Row isWrapping style={styles.grid}>
       {Children.map(children, (cell) => (

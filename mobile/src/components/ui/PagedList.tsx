@@ -54,9 +54,9 @@ export function PagedItems<Item extends { id: string }>({
   onScroll,
 }: PagedItemsProps<Item>): ReactElement {
   const refreshProps = usePullToRefresh(query.refetch);
-const defaultListRef = useRef<FlashListRef<Item>>(null);
-const ref = listRef ?? defaultListRef;
-useScrollToTop(ref);
+  const defaultListRef = useRef<FlashListRef<Item>>(null);
+  const ref = listRef ?? defaultListRef;
+  useScrollToTop(ref);
 
   function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
     const previousItem = query.data?.[index - 1];

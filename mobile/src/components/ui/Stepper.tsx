@@ -36,12 +36,13 @@ export function Stepper({
   const styles = useStyles();
   const buttonVariant = variant === 'pill' ? 'plain' : 'outlined';
   function changeValue(nextValue: number): void {
-onChange(nextValue);
-// iOS has no live regions.
-AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
-}
+    onChange(nextValue);
+    // iOS has no live regions.
+    AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
+  }
 
-return ( <Row style={styles[variant]}>
+  return (
+    <Row style={styles[variant]}>
       <IconButton
         icon="remove"
         variant={buttonVariant}
@@ -52,7 +53,7 @@ return ( <Row style={styles[variant]}>
       <Text
         variant="bodyStrong"
         isCentered
-        
+
         style={variant === 'pill' ? styles.pillValue : styles.value}
       >
         {formatValue(value)}

@@ -1,0 +1,104 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act, screen } from '@testing-library/react-native';
+import * as SplashScreen from 'expo-splash-screen';
+
+import { navigationRef } from '@/navigation/navigationRef';
+import { requestConfirmation } from '@/store/confirmation';
+import { endSession, startSession } from '@/store/session';
+import { showSnackbar } from '@/store/snackbar';
+import { setAppState } from '@test/appState';
+import { emitSocketEvent, listSentFrames, openSocket } from '@test/FakeWebSocket';
+import { LEARNER } from '@test/fixtures/users';
+import { mockApi } from '@test/mockApi';
+import { listOpenRoutes, renderApp } from '@test/renderApp';
+import { advanceTime } from '@test/renderScreen';
+
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
+
+async function reportNetworkState(state) {
+  const [listener] = NetInfo.addEventListener.mock.lastCall;
+  await act(async () => listener(state));
+}
+
+async function signOut() {
+  await act(endSession);
+  await advanceTime(0);
+}
+
+beforeEach(() => startSession({ token: 'test-token', user: LEARNER }));
+
+it('keeps the splash screen until the first screen is ready', async () => {
+  SplashScreen.hide.mockImplementationOnce(() => navigationRef.isReady());
+
+  await renderApp();
+
+  expect(SplashScreen.hide).toHaveNthReturnedWith(1, true);
+});
+
+it('shows the offline banner when the phone loses its network', async () => {
+  await renderApp();
+
+  await reportNetworkState({ isConnected: false });
+
+  expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
+});
+
+it('hides the offline banner when the server answers again', async () => {
+  mockApi.onGet('/health').networkErrorOnce().onGet('/health').reply(200, {});
+  await renderApp();
+  await reportNetworkState({ isConnected: false });
+
+  await advanceTime(2000);
+
+  expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen();
+});
+
+it('pings the socket after a change of network', async () => {
+  await renderApp();
+  await openSocket();
+
+  await reportNetworkState({ isConnected: true });
+
+  expect(listSentFrames('ping')).toHaveLength(1);
+});
+
+it('pings the socket on return to the foreground', async () => {
+  await renderApp();
+  await openSocket();
+
+  await setAppState('active');
+
+  expect(listSentFrames('ping')).toHaveLength(1);
+});
+
+it('returns to sign-in when the server revokes the session', async () => {
+  await renderApp();
+
+  await emitSocketEvent({ type: 'session.revoked' });
+  await advanceTime(0);
+
+  expect(listOpenRoutes()).toMatchObject([{ name: 'SignIn' }]);
+});
+
+it("closes the account's confirmation and snackbar at sign-out", async () => {
+  await renderApp();
+  await act(async () => {
+    requestConfirmation({ title: 'Withdraw ฿600?', message: '', confirmLabel: 'Withdraw' });
+    showSnackbar('Refunded ฿600');
+  });
+
+  await signOut();
+
+  expect(screen.queryByText(/฿600/)).not.toBeOnTheScreen();
+});
+
+it("shows the next account none of the previous account's data", async () => {
+  mockApi.onGet('/conversations/unread-count').replyOnce(200, { unreadCount: 73 });
+  await renderApp();
+  expect(await screen.findByText('73')).toBeOnTheScreen();
+  await signOut();
+
+  await act(() => startSession({ token: 'other-token', user: { ...LEARNER, id: 'learner-2' } }));
+
+  expect(await screen.findByRole('tab', { name: /Chat/ })).not.toHaveTextContent(/73/);
+});

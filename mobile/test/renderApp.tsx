@@ -1,0 +1,21 @@
+import { renderAsync, waitFor } from '@testing-library/react-native';
+
+import { App } from '@/App';
+import { navigationRef } from '@/navigation/navigationRef';
+
+import { mockApi, replyNever } from './mockApi';
+import { advanceTime } from './renderScreen';
+
+jest.mock('expo-linking', () => ({ createURL: () => 'jangwa://' }));
+
+/** Renders the whole app. A request without a handler stays pending. */
+export async function renderApp() {
+  mockApi.onAny().reply(replyNever);
+  await renderAsync(<App />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  await advanceTime(0);
+}
+
+export function listOpenRoutes() {
+  return navigationRef.getRootState().routes;
+}
