@@ -45,5 +45,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts' },
+    { name: 'benchmark', testMatch: 'benchmark.ts', workers: 1 },
   ],
 });

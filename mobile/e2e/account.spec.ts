@@ -74,11 +74,11 @@ test("an account never sees the previous account's cache", async ({ server, open
   await expect.poll(() => readStorage(page)).toContain('Ploy S.');
 
   await signOut(page);
+  // With no response, the list can show only cached rows.
+  await page.route(/\/bookings\?/, () => new Promise(() => {}));
   await signIn(page, server, 'mali@example.com');
   expect(await readStorage(page)).not.toContain('Ploy S.');
 
-  // With no response, the list can show only cached rows.
-  await page.route(/\/bookings\?/, () => new Promise(() => {}));
   await page.getByLabel('Your name').fill('Mali');
   await pressButton(page, 'Find a teacher');
   await openTab(page, 'Bookings');

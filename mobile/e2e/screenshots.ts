@@ -7,7 +7,7 @@ import { test } from './support/fixtures';
 import {
   findText,
   interceptApi,
-  restartApp,
+  restartWithoutCache,
   setInterfaceLanguage,
   waitForContent,
   waitForStableFrame,
@@ -46,15 +46,6 @@ function saveScreenshot(page, name) {
     path: path.join(OUTPUT_DIRECTORY, `${name}.png`),
     animations: 'disabled',
   });
-}
-
-async function restartWithoutCache(page) {
-  await page.addInitScript(() => {
-    for (const key of Object.keys(localStorage)) {
-      if (key.endsWith(':queryCache')) localStorage.removeItem(key);
-    }
-  });
-  await restartApp(page);
 }
 
 for (const screenCase of SCREEN_CASES) {

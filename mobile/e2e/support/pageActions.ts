@@ -72,3 +72,12 @@ export async function restartApp(page) {
   await page.goto('/');
   await page.waitForFunction(() => window.jangwa?.navigationRef.isReady());
 }
+
+export async function restartWithoutCache(page) {
+  await page.addInitScript(() => {
+    for (const key of Object.keys(localStorage)) {
+      if (key.endsWith(':queryCache')) localStorage.removeItem(key);
+    }
+  });
+  await restartApp(page);
+}

@@ -6,6 +6,7 @@ import { useChatSync } from '@/hooks/useChatSync';
 import { useLessonNoteEvents } from '@/hooks/useLessonNotes';
 import { useCallEvents } from '@/hooks/useCalls';
 import { useNotificationEvents } from '@/hooks/useNotificationEvents';
+import { useOfflinePreload } from '@/hooks/useOfflinePreload';
 import { useSessionSync } from '@/hooks/useSessionSync';
 import { useApplicationEvents } from '@/hooks/useTeacherApplication';
 import { useWalletEvents } from '@/hooks/useWallet';
@@ -19,6 +20,7 @@ export function SessionEffects({ token }: { token: string }): ReactNode {
   useLessonNoteEvents();
   useCallEvents();
   useNotificationEvents();
+  useOfflinePreload();
   useWalletEvents();
   return <NotificationBannerHost />;
 }

@@ -1,0 +1,52 @@
+import { test } from './support/fixtures';
+import { prepareMainScreens, returnToSearch } from './support/mainScreens';
+import {
+  interceptApi,
+  openScreen,
+  waitForContent,
+  waitForRoute,
+  waitForSkeletons,
+  waitForStableFrame,
+} from './support/pageActions';
+
+async function showScreen(page, { name, params }) {
+  await returnToSearch(page);
+  await waitForRoute(page, 'Search');
+  await openScreen(page, name, params);
+  await waitForStableFrame(page);
+}
+
+test('each main screen shows its content after one round of requests', async ({
+  server,
+  openApp,
+}) => {
+  const { user, screens } = await prepareMainScreens(server);
+  const page = await openApp(user);
+  await waitForContent(page);
+  const heldRoutes = [];
+  await interceptApi(page, (route) => heldRoutes.push(route));
+
+  for (const screen of screens) {
+    await showScreen(page, screen);
+
+    await Promise.all(heldRoutes.splice(0).map((route) => route.fallback()));
+
+    await waitForSkeletons(page);
+  }
+});
+
+test('each main screen reopens from the cache, with no skeleton', async ({ server, openApp }) => {
+  const { user, screens } = await prepareMainScreens(server);
+  const page = await openApp(user);
+  for (const screen of screens) {
+    await showScreen(page, screen);
+    await waitForSkeletons(page);
+  }
+  await interceptApi(page, () => new Promise(() => {}));
+
+  for (const screen of screens) {
+    await showScreen(page, screen);
+
+    await waitForSkeletons(page);
+  }
+});

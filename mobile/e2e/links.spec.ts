@@ -1,0 +1,43 @@
+import { expect } from '@playwright/test';
+
+import { signIn } from './support/auth';
+import { requestBooking } from './support/bookings';
+import { test } from './support/fixtures';
+import { findText, pressButton } from './support/pageActions';
+
+test('a link opens a chat, with the tabs behind it', async ({ server, openApp }) => {
+  const learner = await server.createUser();
+  const teacher = await server.createTeacher();
+  const body = { userId: teacher.id };
+  const conversation = await server.callApi('POST', '/conversations', { user: learner, body });
+  const page = await openApp(learner);
+
+  await page.goto(`/chat/${conversation.id}`);
+
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('tab', { name: 'Search' })).toBeVisible();
+});
+
+test('a link opens a booking after sign-in', async ({ server, openApp }) => {
+  const learner = await server.createUser({ email: 'hana@example.com' });
+  const booking = await requestBooking(server, { learner, teacher: await server.createTeacher() });
+  const page = await openApp();
+  await page.goto(`/booking/${booking.id}`);
+
+  await signIn(page, server, 'hana@example.com');
+
+  await expect(findText(page, 'Tower B, floor 12, room 1204')).toBeVisible();
+});
+
+test('a link opens a teacher after sign-up', async ({ server, openApp }) => {
+  const teacher = await server.createTeacher();
+  const page = await openApp();
+  await page.goto(`/teacher/${teacher.id}`);
+
+  await signIn(page, server, 'mali@example.com');
+  await page.getByLabel('Your name').fill('Mali');
+  await pressButton(page, 'Find a teacher');
+
+  await expect(page.getByRole('button', { name: 'Request lesson' })).toBeVisible();
+});

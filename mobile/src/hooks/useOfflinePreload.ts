@@ -1,0 +1,13 @@
+import { useBookingsQuery } from './useBookings';
+import { useAppMode } from './useCurrentUser';
+import { useFavouritesQuery } from './useFavourites';
+import { useWalletQuery, useWalletTransactionsQuery } from './useWallet';
+
+/** Keeps current what must be readable offline, even if its screen is never opened online. */
+export function useOfflinePreload(): void {
+  const role = useAppMode() === 'teaching' ? 'teacher' : 'learner';
+  useBookingsQuery({ role, tab: 'upcoming' });
+  useFavouritesQuery();
+  useWalletQuery();
+  useWalletTransactionsQuery();
+}
