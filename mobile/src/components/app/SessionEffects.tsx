@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { NotificationBannerHost } from '@/components/notifications/NotificationBannerHost';
 import { useBookingEvents } from '@/hooks/useBookings';
+import { useCallEvents } from '@/hooks/useCalls';
 import { useChatSync } from '@/hooks/useChatSync';
 import { useLessonNoteEvents } from '@/hooks/useLessonNotes';
-import { useCallEvents } from '@/hooks/useCalls';
 import { useNotificationEvents } from '@/hooks/useNotificationEvents';
 import { useOfflinePreload } from '@/hooks/useOfflinePreload';
 import { useSessionSync } from '@/hooks/useSessionSync';
