@@ -78,6 +78,7 @@ const applicantCases = [
       await failNextUpload(page);
       await uploadDocument(page, 'Certificate', CERTIFICATE_FILE);
       await uploadDocument(page, 'Certificate', PHOTO_FILE);
+      await page.getByRole('dialog').waitFor({ state: 'hidden' });
     },
   },
   { name: 'camera', open: openCamera },

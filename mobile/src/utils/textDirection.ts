@@ -1,5 +1,6 @@
 import { type Direction, getLanguageDirection } from '@/constants/languages';
 
+const RIGHT_TO_LEFT_ISOLATE = '\u2067';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 const LETTER = /\p{Letter}/u;
@@ -16,5 +17,8 @@ export function detectTextDirection(text: string): Direction | null {
 /** Keeps the order of a name, amount, time or phone number inside right-to-left text. */
 export function isolateText(text: string, language: string): string {
   if (getLanguageDirection(language) === 'ltr') return text;
-  return `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
+  // FIRST_STRONG_ISOLATE ignores letters in nested isolates, such as the date of a date and time.
+  const initiator =
+    detectTextDirection(text) === 'rtl' ? RIGHT_TO_LEFT_ISOLATE : FIRST_STRONG_ISOLATE;
+  return `${initiator}${text}${POP_DIRECTIONAL_ISOLATE}`;
 }

@@ -16,6 +16,10 @@ it('isolates each detail in Arabic', () => {
   expect(arabic.joinDetails('Ploy S.', '1.2')).toBe('\u2068Ploy S.\u2069 · \u20681.2\u2069');
 });
 
+it('keeps a detail right to left when its Arabic words are already isolated', () => {
+  expect(arabic.joinDetails('\u2067اليوم\u2069')).toBe('\u2067\u2067اليوم\u2069\u2069');
+});
+
 it('leaves out absent details', () => {
   expect(english.joinDetails('1.2 km', null, false, '', '9 years')).toBe('1.2 km · 9 years');
 });

@@ -6,6 +6,7 @@ import { type StaffReportDetail, type UserSummary } from '@/api/generated';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
+import { UserText } from '@/components/ui/UserText';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -28,7 +29,7 @@ export function ReportDetails({ report }: { report: StaffReportDetail }): ReactE
     <>
       <Card variant="tinted" style={styles.summary}>
         <Text variant="heading">{t(`safety.categories.${report.category}`)}</Text>
-        {report.description !== '' && <Text selectable>{report.description}</Text>}
+        {report.description !== '' && <UserText selectable text={report.description} />}
         {!reporter && <Text>{t('admin.report.automatic')}</Text>}
         <Text variant="caption" color="textSecondary">
           {formatDateTime(report.createdAt)}

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { UserText } from '@/components/ui/UserText';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { ReviewCard } from './ReviewCard';
@@ -24,7 +25,7 @@ function MessageCard({ message, text }: MessageCardProps): ReactElement {
   return (
     <Card>
       {message.attachment && <MediaGallery items={[{ media: message.attachment }]} />}
-      {text ? <Text selectable>{text}</Text> : null}
+      {text ? <UserText selectable text={text} /> : null}
       {message.translatedText !== null && (
         <Text selectable color="textSecondary">
           {t('admin.report.translation', { text: message.translatedText })}

@@ -7,6 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { UserText } from '@/components/ui/UserText';
 import { useFormatters } from '@/hooks/useFormatters';
 
 export function ReviewCard({ review }: { review: StaffReview }): ReactElement {
@@ -23,7 +24,7 @@ export function ReviewCard({ review }: { review: StaffReview }): ReactElement {
           <Badge tone="warning" icon="eye-off" label={t('admin.hideReview.hidden')} />
         )}
       </Row>
-      {review.text !== '' && <Text selectable>{review.text}</Text>}
+      {review.text !== '' && <UserText selectable text={review.text} />}
     </Card>
   );
 }

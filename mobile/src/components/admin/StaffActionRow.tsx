@@ -5,6 +5,7 @@ import { type StaffActionItem, type StaffActionKind } from '@/api/generated';
 import { IconCircle, type IconCircleProps } from '@/components/ui/IconCircle';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { UserText } from '@/components/ui/UserText';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -34,7 +35,7 @@ export function StaffActionRow({ action }: { action: StaffActionItem }): ReactEl
         <Text variant="bodyStrong">
           {joinDetails(t(`admin.log.kinds.${action.kind}`), getDisplayName(action.affectedUser))}
         </Text>
-        {action.reason !== null && <Text>{action.reason}</Text>}
+        {action.reason !== null && <UserText text={action.reason} />}
         <Text variant="caption" color="textSecondary">
           {joinDetails(
             t('admin.log.actor', { name: getDisplayName(action.actor) }),

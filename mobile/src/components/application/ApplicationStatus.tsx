@@ -10,6 +10,7 @@ import { Footer } from '@/components/ui/Footer';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { UserText } from '@/components/ui/UserText';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useColors } from '@/hooks/useTheme';
@@ -42,7 +43,7 @@ export function ApplicationStatus({ application, onEdit }: ApplicationStatusProp
             <Text role="heading" variant="subtitle">
               {t(`application.status.${status}.title`)}
             </Text>
-            <Text>{application.rejectReason ?? t('application.status.pending.message')}</Text>
+            <UserText text={application.rejectReason ?? t('application.status.pending.message')} />
             <Text variant="caption" color="textSecondary">
               {t(`application.status.${status}.time`, { time })}
             </Text>

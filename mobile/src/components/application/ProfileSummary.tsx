@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { UserText } from '@/components/ui/UserText';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -24,13 +25,12 @@ interface SummaryProps {
 
 export function AboutSummary({ profile, action }: SummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { isolateText } = useFormatters();
   const languages = formatLanguages(profile, t);
 
   return (
     <>
       <SectionHeader title={t('application.summary.about')} action={action} />
-      <Text>{isolateText(profile.bio)}</Text>
+      <UserText text={profile.bio} />
       <ListRow
         icon="ribbon-outline"
         title={t('application.summary.years', { count: profile.yearsTeaching })}

@@ -60,7 +60,7 @@ export function StepLayout({ step, footer, children }: StepLayoutProps): ReactEl
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  position: { flexShrink: 1, marginEnd: SPACING.sm },
+  position: { flexShrink: 1 },
   progress: { gap: 6, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
   segment: { flex: 1, height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.divider },
   reachedSegment: { backgroundColor: colors.accent },

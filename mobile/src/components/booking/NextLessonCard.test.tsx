@@ -32,5 +32,5 @@ it('opens the next lesson', async () => {
 it('shows the status once the teacher is travelling', async () => {
   await renderNextLesson(buildBooking({ status: 'travelling' }));
 
-  expect(screen.getByText('On the way')).toBeOnTheScreen();
+  expect(screen.getByText('On the way · Mon 1 Mar, 10:00')).toBeOnTheScreen();
 });

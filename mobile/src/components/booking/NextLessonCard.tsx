@@ -14,10 +14,12 @@ import { SPACING } from '@/constants/theme';
 import { useNextLessonQuery, usePreloadedBookings } from '@/hooks/useBookings';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
-import { getBookingStage } from '@/utils/bookings';
+import { type BookingStage, getBookingStage } from '@/utils/bookings';
 import { getBangkokDate } from '@/utils/dates';
 
 import { BookingStatusBadge } from './BookingStatusBadge';
+
+const IN_PROGRESS_STAGES: BookingStage[] = ['travelling', 'arrived', 'teaching'];
 
 /** The learner's next accepted lesson. Renders nothing when there is none. */
 export function NextLessonCard({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
@@ -29,6 +31,10 @@ export function NextLessonCard({ style }: { style?: StyleProp<ViewStyle> }): Rea
   usePreloadedBookings(booking ? [booking] : []);
   if (!booking) return null;
 
+  const stage = getBookingStage(booking);
+  const label = IN_PROGRESS_STAGES.includes(stage)
+    ? t(`booking.statuses.${booking.status}`)
+    : t('booking.nextLesson');
   const startText = t('common.dates.dateAndTime', {
     date: formatRelativeDate(getBangkokDate(booking.startAt), 'short', now),
     time: formatTime(booking.startAt),
@@ -43,11 +49,11 @@ export function NextLessonCard({ style }: { style?: StyleProp<ViewStyle> }): Rea
         <Artwork name={SUBJECT_ARTWORK[booking.subject]} size={40} />
         <Column isFlexible>
           <Text variant="captionStrong" color="accentText">
-            {joinDetails(t('booking.nextLesson'), startText)}
+            {joinDetails(label, startText)}
           </Text>
           <Row isWrapping style={styles.titleRow}>
             <Text variant="bodyStrong">{formatLessonTitle(booking.subject, booking.teacher)}</Text>
-            {getBookingStage(booking) !== 'confirmed' && <BookingStatusBadge booking={booking} />}
+            {booking.expiresAt !== null && <BookingStatusBadge booking={booking} />}
           </Row>
         </Column>
         <Chevron />

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionLabel';
-import { Text } from '@/components/ui/Text';
+import { UserText } from '@/components/ui/UserText';
 import { useBookingReviewQuery } from '@/hooks/useReviews';
 import { isActionAllowed } from '@/utils/bookings';
 
@@ -38,7 +38,7 @@ export function OwnReviewSection({ booking, onEdit }: OwnReviewSectionProps): Re
       {review ? (
         <Card>
           <Stars value={review.stars} />
-          {review.text !== '' && <Text>{review.text}</Text>}
+          {review.text !== '' && <UserText text={review.text} />}
         </Card>
       ) : (
         <ErrorNotice error={error} />

@@ -7,6 +7,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { UserText } from '@/components/ui/UserText';
 import { SPACING } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -19,7 +20,6 @@ import { getMessagePreview } from '@/utils/messages';
 
 import { OutboxStatus } from './MessageStatus';
 import { UnreadBadge } from './UnreadBadge';
-import { UserText } from './UserText';
 
 interface ConversationRowProps {
   conversation: ConversationSummary;

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ChatMessage } from '@/api/generated';
 import { Row } from '@/components/ui/Stack';
+import { UserText } from '@/components/ui/UserText';
 import { SPACING } from '@/constants/theme';
 
 import { Bubble } from './Bubble';
@@ -10,7 +11,6 @@ import { MessageAttachment } from './MessageAttachment';
 import { MessageStatus } from './MessageStatus';
 import { MessageTouchable } from './MessageTouchable';
 import { TranslationBadge } from './TranslationBadge';
-import { UserText } from './UserText';
 
 interface MessageBubbleProps {
   message: ChatMessage;

@@ -6,6 +6,7 @@ import { translateErrorCode } from '@/api/errors';
 import { Button } from '@/components/ui/Button';
 import { ErrorMessage } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
+import { UserText } from '@/components/ui/UserText';
 import { SPACING } from '@/constants/theme';
 import {
   type FailureCode,
@@ -18,7 +19,6 @@ import { Bubble } from './Bubble';
 import { OutboxStatus } from './MessageStatus';
 import { MessageTouchable } from './MessageTouchable';
 import { OutboxAttachment } from './OutboxAttachment';
-import { UserText } from './UserText';
 
 interface OutboxBubbleProps {
   message: OutboxMessage;

@@ -40,9 +40,14 @@ function OpenMapButton({ bookingId }: { bookingId: string }): ReactElement {
 
 export function JobCard({ job }: { job: BookingListItem }): ReactElement {
   const { t } = useTranslation();
-  const { joinDetails } = useFormatters();
-  const { formatBaht, formatDistance, formatDuration, formatTimestamp, formatLessonTitle } =
-    useFormatters();
+  const {
+    formatBaht,
+    formatDistance,
+    formatDuration,
+    formatTimestamp,
+    formatLessonTitle,
+    joinDetails,
+  } = useFormatters();
   const now = useNow();
 
   const title = joinDetails(

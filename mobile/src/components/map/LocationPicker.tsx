@@ -45,8 +45,9 @@ export function LocationPicker({
     (onLocate ?? onChange)(position);
   });
   const hasMap = getAdapters().map.isAvailable();
-  // A located pin is checked at street level, unless the area around the pin is what is being set.
-  const isAreaFramed = area && (!isLocated || (value && isSamePoint(area.center, value)));
+  const isPositionKnown = isLocated || searchOrigin !== null;
+  // An address is set at street level, unless the area around the pin is what is being set.
+  const isAreaFramed = area && (!isPositionKnown || (value && isSamePoint(area.center, value)));
   const viewport = {
     center: value ?? searchOrigin ?? area?.center ?? BANGKOK_CENTER,
     radiusKm: isAreaFramed ? area.radiusKm * AREA_MARGIN_FACTOR : STREET_LEVEL_RADIUS_KM,

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { LessonNoteDetail } from '@/api/generated';
 import { TranslationBadge } from '@/components/chat/TranslationBadge';
-import { UserText } from '@/components/chat/UserText';
 import { MediaGallery } from '@/components/media/MediaGallery';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { UserText } from '@/components/ui/UserText';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 interface NoteParagraphProps {

@@ -6,6 +6,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { UserText } from '@/components/ui/UserText';
 import { SPACING } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -52,7 +53,7 @@ export function ReviewRow({ review, onReport }: ReviewRowProps): ReactElement {
           />
         )}
       </Row>
-      {review.text !== '' && <Text style={styles.text}>{review.text}</Text>}
+      {review.text !== '' && <UserText text={review.text} />}
     </Column>
   );
 }
@@ -60,6 +61,5 @@ export function ReviewRow({ review, onReport }: ReviewRowProps): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   review: { paddingVertical: SPACING.md, borderBottomWidth: 1, borderBottomColor: colors.divider },
   name: { flexShrink: 1 },
-  text: { writingDirection: 'auto' },
   reportButton: { marginHorizontal: -SPACING.sm },
 }));

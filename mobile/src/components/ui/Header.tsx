@@ -57,7 +57,7 @@ export function TabHeader({ title, trailing }: HeaderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, paddingStart: SPACING.sm, paddingEnd: SPACING.md },
+  header: { minHeight: 56, paddingStart: SPACING.sm, paddingEnd: SPACING.gutter },
   trailing: { maxWidth: '45%', marginStart: SPACING.sm },
   tabHeader: { minHeight: 52, paddingTop: SPACING.sm, paddingHorizontal: SPACING.gutter },
 });

@@ -1,6 +1,6 @@
 import { Slider as BaseSlider } from '@miblanchard/react-native-slider';
 import type { ReactElement } from 'react';
-import { type AccessibilityActionEvent, I18nManager, View } from 'react-native';
+import { type AccessibilityActionEvent, I18nManager, View, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
 import { createThemedStyles, useColors } from '@/hooks/useTheme';
@@ -23,6 +23,12 @@ interface SliderTrackProps extends Pick<SliderThumbProps, 'min' | 'max' | 'step'
 const THUMB_SIZE = 28;
 const THUMB_TOUCH_SIZE = { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE };
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+// The library positions its thumbs by I18nManager, not by the inherited layout direction.
+// A plain object, because the preview's StyleSheet.create rejects `direction`.
+const CONTAINER_STYLE: ViewStyle = {
+  height: MIN_TOUCH_SIZE,
+  direction: I18nManager.isRTL ? 'rtl' : 'ltr',
+};
 
 function SliderThumb({
   label,
@@ -58,7 +64,6 @@ function SliderThumb({
 
 /** A track with one or two thumbs. A tap on the track moves the nearest thumb there. */
 export function SliderTrack({ min, max, step, thumbs }: SliderTrackProps): ReactElement {
-  const styles = useStyles();
   const colors = useColors();
 
   function handleValueChange(values: number[]): void {
@@ -84,14 +89,12 @@ export function SliderTrack({ min, max, step, thumbs }: SliderTrackProps): React
       thumbTouchSize={THUMB_TOUCH_SIZE}
       minimumTrackTintColor={colors.accent}
       maximumTrackTintColor={colors.outline}
-      containerStyle={styles.container}
+      containerStyle={CONTAINER_STYLE}
     />
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // The library positions its thumbs by I18nManager, not by the inherited layout direction.
-  container: { height: MIN_TOUCH_SIZE, direction: I18nManager.isRTL ? 'rtl' : 'ltr' },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,

@@ -24,6 +24,9 @@ export interface TextFieldProps extends Omit<
   ref?: Ref<NativeTextInput>;
 }
 
+// A single-line field shows its counter only from this fraction of `characterLimit`.
+const COUNTER_THRESHOLD_RATIO = 0.8;
+
 /** An underlined field, or an outlined box when `multiline`. */
 export function TextField({
   label,
@@ -41,6 +44,9 @@ export function TextField({
   const { multiline, value = '' } = inputProps;
   const note = error ?? hint;
   const noteColor: ColorName = error ? 'error' : 'textSecondary';
+  const hasCounter =
+    characterLimit !== undefined &&
+    (multiline || value.length >= characterLimit * COUNTER_THRESHOLD_RATIO);
 
   function handleBlur(): void {
     setIsFocused(false);
@@ -72,7 +78,7 @@ export function TextField({
             </Text>
           ) : null}
         </Column>
-        {characterLimit !== undefined && (
+        {hasCounter && (
           <Text variant="caption" color={value.length > characterLimit ? 'error' : 'textSecondary'}>
             {`${value.length}/${characterLimit}`}
           </Text>

@@ -64,6 +64,7 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
               icon="ellipsis-horizontal"
               label={t('booking.menu.open')}
               onPress={openMenu}
+              style={styles.menuButton}
             />
           )
         }
@@ -109,5 +110,6 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
 }
 
 const styles = StyleSheet.create({
+  menuButton: { marginEnd: -SPACING.sm },
   timeline: { marginTop: SPACING.gutter },
 });

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
-import { UserText } from '@/components/chat/UserText';
+import { UserText } from '@/components/ui/UserText';
 import { listSentFrames } from '@test/FakeWebSocket';
 import {
   buildAcknowledgement,
@@ -24,8 +24,8 @@ import {
   typeMessage,
 } from '@test/renderThread';
 
-jest.mock('@/components/chat/UserText', () => ({
-  UserText: jest.fn(jest.requireActual('@/components/chat/UserText').UserText),
+jest.mock('@/components/ui/UserText', () => ({
+  UserText: jest.fn(jest.requireActual('@/components/ui/UserText').UserText),
 }));
 jest.mock('@react-navigation/native', () => ({
   ...jest.requireActual('@react-navigation/native'),

@@ -9,7 +9,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import {
   useMarkAllNotificationsReadMutation,
@@ -72,5 +71,5 @@ export function NotificationsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  markAllButton: { flexShrink: 1, marginEnd: SPACING.sm },
+  markAllButton: { flexShrink: 1 },
 });

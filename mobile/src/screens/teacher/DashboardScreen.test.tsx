@@ -51,6 +51,12 @@ describe('states', () => {
     expect(screen.getByText('No requests waiting')).toBeOnTheScreen();
   });
 
+  it('links to the requests from above the jobs', async () => {
+    await renderDashboard({ jobs: [buildJob()], requests: [REQUEST] });
+
+    expect(screen.getByRole('button', { name: 'Requests (1)' })).toBeOnTheScreen();
+  });
+
   it('disables the actions while offline', async () => {
     await renderDashboard({ jobs: [buildJob()], requests: [REQUEST] });
 

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { RefreshControl } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Agenda } from '@/components/dashboard/Agenda';
 import { DashboardHeader } from '@/components/dashboard/DashboardHeader';
@@ -32,6 +33,7 @@ export function DashboardScreen(): ReactElement {
   const queryClient = useQueryClient();
   const agendaQuery = useAgendaQuery();
   const earningsQuery = useEarningsQuery();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const refreshProps = usePullToRefresh(() => queryClient.refetchQueries({ type: 'active' }));
 
   return (
@@ -39,13 +41,13 @@ export function DashboardScreen(): ReactElement {
       <DashboardHeader />
       <QueryContent query={agendaQuery} skeleton={<DashboardSkeleton />}>
         {(agenda) => (
-          <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
+          <ScrollContent ref={scrollRef} refreshControl={<RefreshControl {...refreshProps} />}>
             <Column gap="md">
               <DebtWarning />
               <EarningsCard query={earningsQuery} />
               <SetupChecklist />
             </Column>
-            <Agenda agenda={agenda} />
+            <Agenda agenda={agenda} onScrollTo={(y) => scrollRef.current?.scrollTo({ y })} />
           </ScrollContent>
         )}
       </QueryContent>

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/theme';
 import { detectTextDirection } from '@/utils/textDirection';
+
+import { Text } from './Text';
 
 interface UserTextProps {
   text: string;
   color?: ColorName;
   numberOfLines?: number;
+  selectable?: boolean;
 }
 
 /** What a user wrote, in its own direction rather than that of the interface. */
