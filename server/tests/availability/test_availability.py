@@ -8,6 +8,7 @@ from tests.availability.helpers import (
     build_rule,
     put_availability,
 )
+from tests.bookings.helpers import create_paid_booking, get_booking
 from tests.factories import create_teacher
 from tests.helpers import parse_bangkok_time, read_error, read_json
 
@@ -85,3 +86,11 @@ def test_exception_is_dropped_after_its_bangkok_date(client, clock, teacher):
 )
 def test_invalid_availability_is_refused(client, teacher, availability):
     assert read_error(put_availability(client, teacher, **availability)) == (422, "invalid_input")
+
+
+def test_removing_the_hours_keeps_a_booked_lesson(client, learner, teacher):
+    booking = create_paid_booking(client, learner, teacher)
+
+    read_json(put_availability(client, teacher, rules=[]))
+
+    assert get_booking(client, learner, booking)["status"] == "paid"

@@ -47,6 +47,12 @@ def test_decline_returns_the_wallet_credit(client, learner, teacher):
     assert get_balance_satang(client, learner) == 20_000
 
 
+def test_decline_notifies_the_learner(client, learner, teacher):
+    decline_booking(client, teacher, create_booking(client, learner, teacher))
+
+    assert list_notification_kinds(client, learner) == ["booking_declined"]
+
+
 def test_fifty_parallel_acceptances_of_overlapping_requests_leave_one(
     client, learner, other_learner, teacher
 ):

@@ -1,7 +1,9 @@
 from datetime import timedelta
 
 import pytest
+from sqlmodel import select
 
+from app.bookings.models import BookingTransition
 from tests.bookings.helpers import (
     advance_booking_to,
     create_accepted_booking,
@@ -11,6 +13,7 @@ from tests.bookings.helpers import (
     format_instant,
     get_booking,
     propose_reschedule,
+    select_rows,
 )
 from tests.helpers import read_error
 
@@ -39,6 +42,14 @@ def test_timeline_lists_the_past_and_remaining_steps(client, learner, teacher):
 
     assert steps == [("requested", "learner"), ("accepted", "teacher"), ("paid", "system")]
     assert booking["remainingStatuses"] == ["travelling", "arrived", "teaching", "completed"]
+
+
+def test_each_transition_stores_its_actor(client, learner, teacher):
+    create_paid_booking(client, learner, teacher)
+
+    statement = select(BookingTransition.actor_id).order_by(BookingTransition.sequence_number)
+
+    assert select_rows(client, statement) == [learner.id, teacher.id, None]
 
 
 @pytest.mark.parametrize(

@@ -6,6 +6,7 @@ import pytest
 from tests.bookings.helpers import (
     create_accepted_booking,
     create_booking,
+    create_completed_booking,
     credit_wallet,
     get_balance_satang,
     list_notification_kinds,
@@ -147,3 +148,14 @@ def test_request_respects_the_buffer_after_a_lesson(
     create_accepted_booking(client, learner, teacher, "2027-03-01 10:00")
 
     assert request_booking(client, other_learner, teacher, start).status_code == expected_status
+
+
+def test_pending_earning_cannot_pay_for_a_lesson(client, learner, teacher):
+    create_completed_booking(client, learner, teacher)
+    other_teacher = create_teacher(client)
+
+    booking = create_booking(
+        client, teacher, other_teacher, "2027-03-08 10:00", applyWalletCredit=True
+    )
+
+    assert booking["walletAppliedSatang"] == 0

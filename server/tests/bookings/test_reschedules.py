@@ -14,6 +14,7 @@ from tests.bookings.helpers import (
     move_booking,
     propose_reschedule,
 )
+from tests.chat.helpers import block_user
 from tests.helpers import (
     open_socket,
     parse_bangkok_time,
@@ -79,6 +80,14 @@ def test_second_pending_proposal_is_refused(client, teacher, booking, proposal):
 @pytest.mark.parametrize("action", ["accept", "decline"])
 def test_proposer_cannot_answer(client, learner, proposal, action):
     assert read_error(answer_reschedule(client, learner, proposal, action)) == (403, "forbidden")
+
+
+def test_blocked_party_cannot_propose(client, learner, teacher, booking):
+    block_user(client, teacher, learner)
+
+    response = propose_reschedule(client, learner, booking, MONDAY_13)
+
+    assert read_error(response) == (403, "user_blocked")
 
 
 def test_only_the_proposer_can_withdraw(client, teacher, proposal):

@@ -84,3 +84,13 @@ def test_paying_the_old_qr_completes_the_regenerated_payment(
     run_periodic_jobs(client)
 
     assert get_payment(client, learner, new_payment)["state"] == "succeeded"
+
+
+def test_job_finds_a_transfer_for_an_expired_payment(client, clock, learner, payment):
+    clock.advance_time(timedelta(minutes=15))
+    run_periodic_jobs(client)
+    send_transfer(client, payment)
+
+    run_periodic_jobs(client)
+
+    assert get_balance_satang(client, learner) == 60_000

@@ -1,7 +1,10 @@
+from datetime import timedelta
+
 import pytest
 
 from tests.admin.helpers import list_staff_actions
 from tests.bookings import helpers as bookings
+from tests.bookings.helpers import create_booking
 from tests.helpers import parse_bangkok_time, read_error
 from tests.money.helpers import Amounts, get_amounts
 from tests.reports.helpers import (
@@ -185,3 +188,12 @@ def test_admin_cannot_resolve_a_report_on_their_own_booking(client, teacher, adm
     response = resolve_report(client, admin, report, "teacher_cancellation")
 
     assert read_error(response) == (403, "self_decision")
+
+
+def test_booking_that_was_never_confirmed_cannot_be_reported(client, clock, learner, teacher):
+    booking = create_booking(client, learner, teacher)
+    clock.advance_time(timedelta(days=4))
+
+    response = post_report(client, learner, "booking", booking["id"])
+
+    assert read_error(response) == (409, "booking_not_reportable")

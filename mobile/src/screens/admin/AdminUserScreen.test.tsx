@@ -108,6 +108,14 @@ it('pays out the spendable balance to the last bank account', async () => {
   });
 });
 
+it('offers a payout of money that reached a deleted account', async () => {
+  const wallet = buildWallet({ spendableSatang: 60_000 });
+
+  await renderAccount({ deletedAt: '2027-02-20T03:00:00Z', wallet });
+
+  expect(screen.getByRole('button', { name: 'Pay out balance' })).toBeOnTheScreen();
+});
+
 it('offers no payout without a spendable balance', async () => {
   await renderAccount({ suspendedAt: SUSPENDED_AT, wallet: buildWallet({ spendableSatang: 0 }) });
 
