@@ -2,7 +2,7 @@ from collections.abc import Collection
 from datetime import date
 
 import sqlalchemy
-from sqlalchemy import bindparam
+from sqlalchemy import Executable, bindparam, null, union_all
 from sqlmodel import col, delete, select
 
 from app.availability.models import AvailabilityException, AvailabilityRule
@@ -18,23 +18,28 @@ from app.clock import get_bangkok_date
 from app.runtime import Transaction
 from app.users.service import lock_users
 
-RULES_STATEMENT = select(
-    AvailabilityRule.teacher_id,
-    AvailabilityRule.weekday,
-    AvailabilityRule.start_min,
-    AvailabilityRule.end_min,
+RULES_STATEMENT = sqlalchemy.select(
+    col(AvailabilityRule.teacher_id),
+    col(AvailabilityRule.start_min),
+    col(AvailabilityRule.end_min),
+    col(AvailabilityRule.weekday),
+    null().label("date"),
+    null().label("blocked"),
 ).where(col(AvailabilityRule.teacher_id).in_(bindparam("teacher_ids")))
 
 EXCEPTIONS_STATEMENT = sqlalchemy.select(
     col(AvailabilityException.teacher_id),
-    col(AvailabilityException.date),
-    col(AvailabilityException.blocked),
     col(AvailabilityException.start_min),
     col(AvailabilityException.end_min),
+    null().label("weekday"),
+    col(AvailabilityException.date),
+    col(AvailabilityException.blocked),
 ).where(
     col(AvailabilityException.teacher_id).in_(bindparam("teacher_ids")),
     col(AvailabilityException.date).between(bindparam("first_day"), bindparam("last_day")),
 )
+
+WORKING_HOURS_STATEMENT: Executable = union_all(RULES_STATEMENT, EXCEPTIONS_STATEMENT)
 
 
 def merge_rules(rules: list[WeeklyRule]) -> list[WeeklyRule]:
@@ -92,14 +97,14 @@ def load_working_hours(
     """Return each teacher's hours, with the exceptions from `first_day` to `last_day` inclusive."""
     hours_by_teacher = {teacher_id: WorkingHours() for teacher_id in teacher_ids}
     parameters = {"teacher_ids": list(teacher_ids), "first_day": first_day, "last_day": last_day}
-
-    rules = transaction.session.exec(RULES_STATEMENT, params=parameters)
-    for teacher_id, weekday, start_min, end_min in rules:
-        hours_by_teacher[teacher_id].weekly[weekday].append(Window(start_min, end_min))
-
-    exceptions = transaction.session.execute(EXCEPTIONS_STATEMENT, parameters)
-    for teacher_id, day, is_blocked, start_min, end_min in exceptions:
+    rows = transaction.session.execute(WORKING_HOURS_STATEMENT, parameters)
+    for teacher_id, start_min, end_min, weekday, day, is_blocked in rows:
         hours = hours_by_teacher[teacher_id]
-        windows_by_date = hours.blocked if is_blocked else hours.added
-        windows_by_date[day].append(WHOLE_DAY if start_min is None else Window(start_min, end_min))
+        window = WHOLE_DAY if start_min is None else Window(start_min, end_min)
+        if weekday is not None:
+            hours.weekly[weekday].append(window)
+        elif is_blocked:
+            hours.blocked[day].append(window)
+        else:
+            hours.added[day].append(window)
     return hours_by_teacher

@@ -1,11 +1,11 @@
 from fastapi import APIRouter
 
 from app.auth.dependencies import CurrentUser
-from app.dependencies import BookingIdPath, TransactionDep
+from app.dependencies import BookingIdPath, TeacherIdPath, TransactionDep
 from app.pagination import CursorQuery, Page
 from app.reviews import service
 from app.reviews.schemas import BookingReview, ReviewInput, TeacherReview
-from app.teachers.dependencies import VisibleTeacher
+from app.teachers.service import get_visible_teacher
 
 router = APIRouter(tags=["reviews"])
 
@@ -28,6 +28,10 @@ def save_booking_review(
 
 @router.get("/teachers/{teacherId}/reviews")
 def list_teacher_reviews(
-    transaction: TransactionDep, profile: VisibleTeacher, cursor: CursorQuery = None
+    user: CurrentUser,
+    transaction: TransactionDep,
+    teacher_id: TeacherIdPath,
+    cursor: CursorQuery = None,
 ) -> Page[TeacherReview]:
+    profile = get_visible_teacher(transaction, user, teacher_id)
     return service.list_teacher_reviews(transaction, profile.user_id, cursor)

@@ -121,7 +121,7 @@ def list_teacher_reviews(
     authors = load_user_summaries(transaction, [review.learner_id for review in reviews])
     items = [
         TeacherReview(
-            author=authors[review.learner_id], **dict(ReviewContent.model_validate(review))
+            author=authors[review.learner_id], **vars(ReviewContent.model_validate(review))
         )
         for review in reviews
     ]

@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from app.auth.dependencies import CurrentUser
-from app.dependencies import TransactionDep
+from app.dependencies import TeacherIdPath, TransactionDep
 from app.pagination import Page
 from app.search import service
 from app.search.schemas import (
@@ -15,7 +15,7 @@ from app.search.schemas import (
     TeacherListItem,
     TeacherSearchQuery,
 )
-from app.teachers.dependencies import VisibleTeacher
+from app.teachers.service import get_visible_teacher
 
 router = APIRouter(tags=["search"])
 
@@ -31,9 +31,10 @@ def search_teachers(
 def get_teacher(
     user: CurrentUser,
     transaction: TransactionDep,
-    profile: VisibleTeacher,
+    teacher_id: TeacherIdPath,
     query: Annotated[OriginQuery, Query()],
 ) -> TeacherDetail:
+    profile = get_visible_teacher(transaction, user, teacher_id)
     return service.load_teacher_detail(transaction, user, profile, query.origin)
 
 
@@ -41,9 +42,10 @@ def get_teacher(
 def get_teacher_slots(
     user: CurrentUser,
     transaction: TransactionDep,
-    profile: VisibleTeacher,
+    teacher_id: TeacherIdPath,
     query: Annotated[SlotCalendarQuery, Query()],
 ) -> SlotCalendar:
+    profile = get_visible_teacher(transaction, user, teacher_id)
     return service.load_slot_calendar(transaction, user, profile.user_id, query)
 
 

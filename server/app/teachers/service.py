@@ -21,3 +21,12 @@ def get_bookable_teacher(transaction: Transaction, teacher_id: str) -> TeacherPr
     if profile is None:
         raise NotFoundError(f"teacher_id={teacher_id!r} is not an approved, active teacher")
     return profile
+
+
+def get_visible_teacher(transaction: Transaction, user: User, teacher_id: str) -> TeacherProfile:
+    """Return a bookable teacher's profile, or the caller's own, also before its approval."""
+    if teacher_id == user.id:
+        own_profile = transaction.session.get(TeacherProfile, user.id)
+        if own_profile is not None:
+            return own_profile
+    return get_bookable_teacher(transaction, teacher_id)
