@@ -17,6 +17,7 @@ from tests.factories import ALL_HOURS, create_teacher, create_user
 from tests.helpers import START_TIME, get_runtime, read_json, run_periodic_jobs, run_transaction
 from tests.money.helpers import confirm_transfer
 from tests.money.invariants import FINAL_STATUSES, assert_invariants, load_snapshot
+from tests.money.opening_state import create_distant_proposal, create_opening_bookings
 from tests.reports.helpers import post_report, resolve_report
 from tests.wallet import helpers as wallet
 
@@ -82,15 +83,10 @@ class MoneyMachine(RuleBasedStateMachine):
 
     @initialize(data=st.data())
     def create_first_bookings(self, data):
-        """Start with a booking in each early state, so that most rules apply at once."""
         self.data = data
         learner, _, teacher, _ = self.users.values()
-        arguments = (self.client, learner, teacher)
-        bookings.create_booking(*arguments, "2027-02-28 08:00")
-        bookings.create_accepted_booking(*arguments, "2027-02-28 09:00")
-        bookings.create_accepted_booking(*arguments, "2027-02-27 09:00", paymentMethod="cash")
-        series = bookings.create_paid_booking(*arguments, "2027-02-27 13:00", weekCount=2)
-        self.bank_balance_satang += 2 * series["totalSatang"]
+        self.bank_balance_satang += create_opening_bookings(self.client, learner, teacher)
+        self.proposals.append((teacher.id, create_distant_proposal(self.client, learner, teacher)))
 
     @invariant()
     def check_snapshot(self):
