@@ -1,10 +1,10 @@
 """Throughout these tests, the SMTP server and the translator accept connections and hang."""
 
-import resource
 import socket
 from contextlib import ExitStack
 from datetime import UTC, datetime
 
+import psutil
 import pytest
 from fastapi.testclient import TestClient
 
@@ -17,6 +17,13 @@ from tests.integration.servers import build_server_environment
 from tests.settings import create_test_settings
 
 OPEN_FILE_LIMIT = 4096
+
+
+def raise_open_file_limit():
+    """The usual limit of 1,024 is too low for 1,000 connections. Child processes inherit it."""
+    process = psutil.Process()
+    _, hard_limit = process.rlimit(psutil.RLIMIT_NOFILE)
+    process.rlimit(psutil.RLIMIT_NOFILE, (OPEN_FILE_LIMIT, hard_limit))
 
 
 def create_cluster_database():
@@ -37,8 +44,7 @@ def build_cluster_environment(settings, hanging_port):
 
 @pytest.fixture(scope="package")
 def cluster(tmp_path_factory):
-    _, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
-    resource.setrlimit(resource.RLIMIT_NOFILE, (OPEN_FILE_LIMIT, hard_limit))
+    raise_open_file_limit()
     cluster = Cluster(tmp_path_factory.mktemp("cluster"))
     with ExitStack() as exit_stack:
         exit_stack.callback(cluster.kill_all_processes)
