@@ -47,6 +47,7 @@ module.exports = defineConfig([
       'import/ignore': ['node_modules'],
     },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
         'error',

@@ -1,13 +1,14 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { advanceTime } from './renderScreen';
 
 // Enough for a chain of mocked requests and cache notifications, each of which takes one timer.
 const REQUEST_DURATION_MS = 10;
 
-/** Waits for the control, presses it, and lets the requests that it starts finish. */
+/** Waits until the control is enabled, presses it, and lets the requests that it starts finish. */
 export async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
   await advanceTime(REQUEST_DURATION_MS);
 }
 
@@ -18,4 +19,14 @@ export function pressButton(name) {
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await advanceTime(0);
+}
+
+// Testing Library knows the role and the state of the iOS switch only, so these use the label.
+export function setSwitch(label, isOn) {
+  fireEvent(screen.getByLabelText(label), 'valueChange', isOn);
+}
+
+export function isSwitchOn(label) {
+  const { props } = screen.getByLabelText(label);
+  return Platform.OS === 'android' ? props.on : props.value;
 }

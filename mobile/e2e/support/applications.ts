@@ -31,7 +31,7 @@ export async function uploadDocument(page, kindName, file) {
   await chooseFile(page, 'Browse files', file);
 }
 
-export async function fillDocumentsStep(page) {
+async function fillDocumentsStep(page) {
   await uploadDocument(page, 'ID card or passport', ID_FILE);
   await uploadDocument(page, 'Certificate', CERTIFICATE_FILE);
   await expect(findText(page, 'Uploaded')).toHaveCount(2);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { setOffline } from '@/store/connectivity';
 import { pickDate } from '@test/fakeDateTimePicker';
@@ -8,13 +8,9 @@ import { buildTeacher } from '@test/fixtures/teachers';
 import { listIdempotencyKeys, mockApi, replyWithError } from '@test/mockApi';
 import { disconnectNetwork, getLastNavigation } from '@test/renderScreen';
 import { mockRequestApi, renderRequestForm, sendRequest } from '@test/requestForm';
-import { pressButton, pressControl } from '@test/userActions';
+import { pressButton, pressControl, setSwitch } from '@test/userActions';
 
 const PARAMS = { teacherId: 'teacher-1' };
-
-function enableSwitch(name) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', true);
-}
 
 beforeEach(mockRequestApi);
 
@@ -47,7 +43,7 @@ describe('fields', () => {
     await pressButton('Increase: Learners');
     await pressButton(/Language/);
     await pressControl('radio', 'Thai');
-    enableSwitch('Allow photos and video');
+    setSwitch('Allow photos and video', true);
     await pressControl('radio', /Cash/);
 
     expect(await sendRequest()).toEqual({
@@ -105,7 +101,7 @@ describe('fields', () => {
     };
     mockApi.onPost('/bookings/quote').reply(200, buildQuote(credit));
 
-    enableSwitch('Use wallet');
+    setSwitch('Use wallet', true);
 
     expect(await screen.findByText('฿500 to pay')).toBeOnTheScreen();
     expect(screen.getByText('฿600 − ฿100 wallet')).toBeOnTheScreen();
@@ -125,7 +121,7 @@ describe('fields', () => {
       return [200, buildQuote({ lessons })];
     });
 
-    enableSwitch('Repeat weekly');
+    setSwitch('Repeat weekly', true);
     await pressControl('checkbox', '15 Mar');
 
     expect(screen.getByRole('checkbox', { name: '8 Mar, not free' })).toBeDisabled();

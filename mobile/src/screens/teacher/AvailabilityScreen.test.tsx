@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pickDate, pickTime } from '@test/fakeDateTimePicker';
 import { TEACHER } from '@test/fixtures/users';
 import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
 import { advanceTime, disconnectNetwork, renderScreen } from '@test/renderScreen';
-import { pressButton, pressControl } from '@test/userActions';
+import { isSwitchOn, pressButton, pressControl, setSwitch } from '@test/userActions';
 
 import { AvailabilityScreen } from './AvailabilityScreen';
 
@@ -24,12 +24,8 @@ async function renderEditor() {
   await screen.findByText('Every week');
 }
 
-function getSwitch(name) {
-  return screen.getByRole('switch', { name });
-}
-
 async function setSwitches(names, isOn) {
-  for (const name of names) fireEvent(getSwitch(name), 'valueChange', isOn);
+  for (const name of names) setSwitch(name, isOn);
   await advanceTime(10);
 }
 
@@ -192,8 +188,8 @@ describe('saving', () => {
     await setSwitches(['Tuesday', 'Wednesday'], true);
 
     expect(screen.getByText(/^Your change was not saved/)).toBeOnTheScreen();
-    expect(getSwitch('Tuesday')).not.toBeChecked();
-    expect(getSwitch('Wednesday')).toBeChecked();
+    expect(isSwitchOn('Tuesday')).toBe(false);
+    expect(isSwitchOn('Wednesday')).toBe(true);
   });
 
   it('saves a failed edit on Retry', async () => {
