@@ -20,8 +20,9 @@ async function buildStorageState(server, user) {
 function recordErrors(page, errors) {
   page.on('pageerror', (error) => errors.push(error.stack));
   page.on('console', (message) => {
-    if (message.type() === 'error' && !NETWORK_LOG.test(message.text()))
+    if (message.type() === 'error' && !NETWORK_LOG.test(message.text())) {
       errors.push(message.text());
+    }
   });
 }
 

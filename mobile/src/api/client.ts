@@ -17,8 +17,9 @@ async function handleRequestFailure(error: AxiosError): Promise<never> {
   if (isNetworkError(error)) setOffline(true);
   // A late 401 for an earlier session must not end the current one.
   const usedCurrentToken = error.config?.headers.Authorization === `Bearer ${getSessionToken()}`;
-  if (error.response?.status === HttpStatusCode.Unauthorized && usedCurrentToken)
+  if (error.response?.status === HttpStatusCode.Unauthorized && usedCurrentToken) {
     await endSession();
+  }
   throw error;
 }
 

@@ -62,8 +62,9 @@ export function createNumberFormatters(language: Language): NumberFormatters {
     if (spanMs < HOUR_MS) {
       return t('common.units.minutes', { value: Math.max(1, Math.floor(spanMs / MINUTE_MS)) });
     }
-    if (spanMs < MIN_SPAN_IN_DAYS_MS)
+    if (spanMs < MIN_SPAN_IN_DAYS_MS) {
       return t('common.units.hours', { value: Math.floor(spanMs / HOUR_MS) });
+    }
     return t('common.units.days', { count: Math.floor(spanMs / DAY_MS) });
   }
 

@@ -29,8 +29,9 @@ export function DocumentsStep({
 
   function findError(): string | undefined {
     const uploads = [...idQueue.uploads, ...certificateQueue.uploads];
-    if (uploads.some((upload) => upload.error !== null))
+    if (uploads.some((upload) => upload.error !== null)) {
       return t('application.documents.hasFailed');
+    }
     if (uploads.length > 0) return t('application.documents.isUploading');
     return idDocuments.length === 0 ? t('application.documents.idRequired') : undefined;
   }

@@ -30,8 +30,9 @@ export function CallStatus({ call }: { call: CallState }): ReactElement {
   const { t } = useTranslation();
   const statusText = getStatusText(call, t);
   useAnnouncement(statusText);
-  if (!statusText && call.connectedAt !== null)
+  if (!statusText && call.connectedAt !== null) {
     return <CallDuration connectedAt={call.connectedAt} />;
+  }
   return (
     <Text
       variant={call.endReason ? 'bodyStrong' : 'body'}

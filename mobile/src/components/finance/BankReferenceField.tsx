@@ -22,8 +22,9 @@ export function BankReferenceField<Values extends FieldValues>(
   function validateReference(input: string): string | true {
     const reference = input.trim();
     if (reference === '') return t('finance.reference.required');
-    if (reference.length > MAX_BANK_REFERENCE_LENGTH)
+    if (reference.length > MAX_BANK_REFERENCE_LENGTH) {
       return t('common.tooLong', { limit: MAX_BANK_REFERENCE_LENGTH });
+    }
     return PRINTABLE_ASCII.test(reference) || t('finance.reference.invalid');
   }
 

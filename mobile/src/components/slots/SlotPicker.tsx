@@ -101,8 +101,9 @@ export function SlotPicker(props: SlotPickerProps): ReactElement {
   const { data: days, error, refetch } = useSlotsQuery(props);
 
   if (days) return <LoadedSlotPicker {...props} days={omitSlot(days, props.currentStartAt)} />;
-  if (isOffline)
+  if (isOffline) {
     return <CalendarMessage artwork="satellite" message={t('request.slots.offline')} />;
+  }
   if (error) {
     return (
       <CalendarMessage

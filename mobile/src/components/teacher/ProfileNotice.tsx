@@ -19,10 +19,12 @@ export function ProfileNotice({ teacher, isOwnProfile }: ProfileNoticeProps): Re
   const name = getFirstName(teacher);
 
   function chooseNotice(): ComponentProps<typeof Notice> | null {
-    if (isOwnProfile)
+    if (isOwnProfile) {
       return { tone: 'accent', icon: 'eye-outline', message: t('teacher.profile.previewNotice') };
-    if (teacher.isBlocked)
+    }
+    if (teacher.isBlocked) {
       return { tone: 'error', icon: 'ban', message: t('teacher.profile.blockedNotice', { name }) };
+    }
     if (teacher.isWithinTravelRadius === false) {
       const distance = formatDistance(teacher.radiusKm);
       const message = t('teacher.profile.outOfRangeNotice', { name, distance });

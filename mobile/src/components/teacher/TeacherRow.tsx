@@ -36,8 +36,9 @@ const SKELETON_ROW_COUNT = 6;
 function AvailabilityBadge({ teacher }: { teacher: TeacherListItem }): ReactElement | null {
   const { t } = useTranslation();
   const nextSlotText = useNextSlotText(teacher.nextSlotAt);
-  if (teacher.isWithinTravelRadius === false)
+  if (teacher.isWithinTravelRadius === false) {
     return <Badge tone="warning" label={t('teacher.outOfRange')} />;
+  }
   if (nextSlotText === null) return null;
   return <Badge tone={teacher.nextSlotAt ? 'accent' : 'neutral'} label={nextSlotText} />;
 }

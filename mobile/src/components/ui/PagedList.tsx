@@ -71,8 +71,9 @@ export function PagedItems<Item extends { id: string }>({
   }
 
   function handleEndReached(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
       void query.fetchNextPage();
+    }
   }
 
   return (

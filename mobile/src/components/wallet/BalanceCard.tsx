@@ -36,12 +36,14 @@ export function BalanceCard({ wallet }: { wallet: WalletSummary }): ReactElement
 
   function listNotes(): string[] {
     const notes = [];
-    if (wallet.pendingSatang > 0)
+    if (wallet.pendingSatang > 0) {
       notes.push(t('wallet.availableNow', { amount: formatExactBaht(wallet.spendableSatang) }));
-    if (wallet.withdrawalsInReviewSatang > 0)
+    }
+    if (wallet.withdrawalsInReviewSatang > 0) {
       notes.push(
         t('wallet.inReview', { amount: formatExactBaht(wallet.withdrawalsInReviewSatang) }),
       );
+    }
     if (wallet.debtSatang > 0) notes.push(t('wallet.debt.hint'));
     if (notes.length > 0) return notes;
     return [t(wallet.balanceSatang > 0 ? 'wallet.balanceHint' : 'wallet.zeroBalanceHint')];

@@ -64,8 +64,9 @@ export function WithdrawForm({ wallet }: { wallet: WalletSummary }): ReactElemen
         navigation.goBack();
       },
       onError(error) {
-        if (isAmountError(error))
+        if (isAmountError(error)) {
           setError('amount', { message: getErrorMessage(error) }, { shouldFocus: true });
+        }
       },
     });
   }

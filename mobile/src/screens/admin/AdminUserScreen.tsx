@@ -52,12 +52,13 @@ function RoleChips({ selectedRole, onSelect }: RoleChipsProps): ReactElement {
 
 function BookingsPlaceholder({ query }: { query: PagedQuery<BookingSummary> }): ReactElement {
   const { t } = useTranslation();
-  if (query.data)
+  if (query.data) {
     return (
       <Text color="textSecondary" style={styles.noBookings}>
         {t('admin.user.noBookings')}
       </Text>
     );
+  }
   if (!query.error) return <SkeletonRows rowCount={2} />;
   return (
     <Column>

@@ -10,8 +10,6 @@ import { disconnectNetwork, getLastNavigation } from '@test/renderScreen';
 import { mockRequestApi, renderRequestForm, sendRequest } from '@test/requestForm';
 import { pressButton, pressControl, setSwitch } from '@test/userActions';
 
-const PARAMS = { teacherId: 'teacher-1' };
-
 beforeEach(mockRequestApi);
 
 describe('states', () => {

@@ -19,8 +19,9 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
   const [zoom, setZoom] = useState(MIN_ZOOM);
 
   const currentItem = items[currentIndex];
-  if (!currentItem)
+  if (!currentItem) {
     throw new Error(`currentIndex=${currentIndex} is outside ${items.length} items`);
+  }
   const isZoomed = zoom > MIN_ZOOM;
   const hasPages = items.length > 1;
   const title = hasPages
