@@ -7,8 +7,8 @@ import { initReactI18next } from 'react-i18next';
 
 import type { Language } from '@/api/generated';
 import { LANGUAGES } from '@/constants/languages';
-import { isolateText } from '@/utils/textDirection';
 
+import { isolateText } from './textDirection';
 import { TRANSLATIONS } from './translations';
 
 declare module 'i18next' {

@@ -13,6 +13,7 @@ import buddhistEra from 'dayjs/plugin/buddhistEra';
 
 import type { Language } from '@/api/generated';
 import { i18n } from '@/locales/i18n';
+import { isolateText } from '@/locales/textDirection';
 import type { TRANSLATIONS } from '@/locales/translations';
 
 import {
@@ -24,7 +25,6 @@ import {
   parseCalendarDate,
 } from './dates';
 import { formatYear } from './teachingHistory';
-import { isolateText } from './textDirection';
 import { formatMinuteOfDay, type TimeWindow } from './timeWindows';
 
 dayjs.extend(buddhistEra);

@@ -1,9 +1,9 @@
 import type { Language } from '@/api/generated';
 import { i18n } from '@/locales/i18n';
+import { isolateText } from '@/locales/textDirection';
 
 import { SATANG_PER_BAHT } from './amounts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './dates';
-import { isolateText } from './textDirection';
 
 const SECONDS_PER_MINUTE = 60;
 // "1 day" would be too coarse for a deadline that is 47 hours away.

@@ -1,9 +1,9 @@
 import type { Language, TeachingHistoryEntry } from '@/api/generated';
 import { i18n } from '@/locales/i18n';
+import { isolateText } from '@/locales/textDirection';
 
 import type { GalleryItem } from './media';
 import { formatYear } from './teachingHistory';
-import { isolateText } from './textDirection';
 
 export interface TextFormatters {
   /** Keeps the order of a phone number or other left-to-right text in the Arabic interface. */

@@ -5,7 +5,7 @@ import { TextInput } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { useDirection } from '@/hooks/useDirection';
 import { createThemedStyles, useColors } from '@/hooks/useTheme';
-import { detectTextDirection } from '@/utils/textDirection';
+import { detectTextDirection } from '@/locales/textDirection';
 
 interface ComposerInputProps {
   value: string;

@@ -39,7 +39,7 @@ export function ErrorMessage({ message }: { message: string | undefined }): Reac
 /** Shows and announces a failed request. Renders nothing while `error` is null. */
 export function ErrorNotice({ error }: { error: Error | null }): ReactElement {
   const { t } = useTranslation();
-  return <ErrorMessage message={error ? getErrorMessage(error) : undefined} />;
+  return <ErrorMessage message={error ? getErrorMessage(error, t) : undefined} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ColorName } from '@/constants/theme';
-import { detectTextDirection } from '@/utils/textDirection';
+import { detectTextDirection } from '@/locales/textDirection';
 
 import { Text } from './Text';
 
