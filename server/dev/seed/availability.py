@@ -1,9 +1,14 @@
 """Teachers' working hours."""
 
 import calendar
+from datetime import datetime, timedelta
+
+from sqlmodel import select
 
 from app.availability.schemas import DAYS_PER_WEEK, AvailabilityInput, DateException, WeeklyRule
 from app.availability.service import replace_availability
+from app.bookings.models import Booking, BookingStatus, RescheduleRequest
+from app.clock import get_bangkok_date, get_bangkok_midnight
 from dev.data_files import Record, load_records
 from dev.logins import TEACHER_LOGIN
 from dev.seed.context import SeedContext
@@ -41,6 +46,38 @@ def build_sample_exceptions(context: SeedContext) -> list[DateException]:
     return [extra_hours, DateException(date=context.get_date(sunday_offset + 1), blocked=True)]
 
 
+def get_minute_of_day(instant: datetime) -> int:
+    return (instant - get_bangkok_midnight(get_bangkok_date(instant))) // timedelta(minutes=1)
+
+
+def build_extra_hours(start_at: datetime, duration_min: int) -> DateException:
+    day = get_bangkok_date(start_at)
+    start_min = get_minute_of_day(start_at)
+    return DateException(
+        date=day, blocked=False, start_min=start_min, end_min=start_min + duration_min
+    )
+
+
+def list_pending_times(context: SeedContext, teacher_id: str) -> list[tuple[datetime, int]]:
+    """Return the start and `duration_min` of each unanswered request and proposal."""
+    requests = select(Booking.start_at, Booking.duration_min).where(
+        Booking.teacher_id == teacher_id, Booking.status == BookingStatus.REQUESTED
+    )
+    proposals = select(RescheduleRequest.new_start_at, Booking.duration_min).where(
+        Booking.teacher_id == teacher_id, Booking.pending_reschedule_id == RescheduleRequest.id
+    )
+    session = context.transaction.session
+    return [*session.exec(requests), *session.exec(proposals)]
+
+
+def is_within_rule(rule: WeeklyRule, start_at: datetime, duration_min: int) -> bool:
+    day = get_bangkok_date(start_at)
+    start_min = get_minute_of_day(start_at)
+    return (
+        rule.weekday == day.weekday() and rule.start_min <= start_min <= rule.end_min - duration_min
+    )
+
+
 def open_all_hours(context: SeedContext, teacher_key: str) -> None:
     availability = AvailabilityInput(rules=load_schedule_rules("all_hours"), exceptions=[])
     replace_availability(context.transaction, context.users[teacher_key].id, availability)
@@ -49,8 +86,17 @@ def open_all_hours(context: SeedContext, teacher_key: str) -> None:
 def seed_availability(context: SeedContext) -> None:
     context.set_time(context.seed_time)
     for record in load_teacher_records():
-        exceptions = build_sample_exceptions(context) if record.email == TEACHER_LOGIN else []
-        availability = AvailabilityInput(
-            rules=load_schedule_rules(record.schedule), exceptions=exceptions
-        )
-        replace_availability(context.transaction, context.users[record.key].id, availability)
+        teacher_id = context.users[record.key].id
+        rules = load_schedule_rules(record.schedule)
+        # The weekday of a showcase booking depends on today, and acceptance checks the hours.
+        exceptions = [
+            build_extra_hours(start_at, duration_min)
+            for start_at, duration_min in list_pending_times(context, teacher_id)
+            if not any(is_within_rule(rule, start_at, duration_min) for rule in rules)
+        ]
+        if record.email == TEACHER_LOGIN:
+            used_dates = {exception.date for exception in exceptions}
+            samples = build_sample_exceptions(context)
+            exceptions += [sample for sample in samples if sample.date not in used_dates]
+        availability = AvailabilityInput(rules=rules, exceptions=exceptions)
+        replace_availability(context.transaction, teacher_id, availability)

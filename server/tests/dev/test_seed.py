@@ -2,13 +2,15 @@ import pytest
 from sqlmodel import or_, select
 
 from app.bookings.models import Booking, BookingStatus
+from app.bookings.slot_rules import StartRange
+from app.bookings.slots import list_free_slots
 from app.media.formats import MediaProperties
 from app.media.models import MediaKind
 from app.users.models import User
 from dev.seed.runner import seed_database
 from tests.bookings.helpers import select_rows
 from tests.database import delete_all_rows
-from tests.helpers import get_runtime, parse_bangkok_time
+from tests.helpers import get_runtime, parse_bangkok_time, run_transaction
 from tests.wallet.helpers import get_reconciliation
 
 SEED_TIMES = [
@@ -28,6 +30,7 @@ def seeded_client(request, module_client):
         module_client.portal.call(
             seed_database, runtime.settings, parse_bangkok_time(request.param)
         )
+    runtime.integrations.clock.set_time(parse_bangkok_time(request.param))
     return module_client
 
 
@@ -46,3 +49,16 @@ def test_seed_keeps_the_ledger_equation(seeded_client):
 def test_learner_and_teacher_logins_have_a_booking_in_every_status(seeded_client):
     assert get_booking_statuses(seeded_client, "learner@example.com") == set(BookingStatus)
     assert get_booking_statuses(seeded_client, "teacher@example.com") == set(BookingStatus)
+
+
+def test_every_seeded_request_is_for_a_free_slot(seeded_client):
+    statement = select(Booking).where(Booking.status == BookingStatus.REQUESTED)
+    bookings = select_rows(seeded_client, statement)
+
+    assert len(bookings) == 6
+    for booking in bookings:
+        start_range = StartRange(booking.start_at, booking.start_at)
+        free_slots = run_transaction(
+            seeded_client, list_free_slots, booking.teacher_id, start_range, booking.duration_min
+        )
+        assert free_slots == [booking.start_at]
