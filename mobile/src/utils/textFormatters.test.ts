@@ -26,6 +26,7 @@ it('leaves out absent details', () => {
 
 it.each([
   ['Ploy S.', 'Ploy'],
+  ['Ploychanokwanwisutthiphong', 'Ploychanokwanwisutt…'],
   ['', 'Deleted account'],
 ])('shortens the name "%s" to "%s"', (name, expectedName) => {
   expect(english.getFirstName({ name })).toBe(expectedName);

@@ -18,6 +18,16 @@ export interface TextFormatters {
   describeHistoryEntry: (entry: TeachingHistoryEntry) => string;
 }
 
+// A first name appears in buttons and headlines, and a name without spaces can have 80 characters.
+const MAX_FIRST_NAME_LENGTH = 20;
+
+function extractFirstName(name: string): string {
+  const firstName = name.replace(/\s.*/, '');
+  const characters = [...firstName];
+  if (characters.length <= MAX_FIRST_NAME_LENGTH) return firstName;
+  return `${characters.slice(0, MAX_FIRST_NAME_LENGTH - 1).join('')}…`;
+}
+
 export function createTextFormatters(language: Language): TextFormatters {
   const t = i18n.getFixedT(language);
 
@@ -46,7 +56,7 @@ export function createTextFormatters(language: Language): TextFormatters {
     isolateText: (text) => isolateText(text, language),
     joinDetails,
     getDisplayName,
-    getFirstName: (user) => getDisplayName({ name: user.name.replace(/\s.*/, '') }),
+    getFirstName: (user) => getDisplayName({ name: extractFirstName(user.name) }),
     getItemLabel,
     describeHistoryEntry: (entry) => joinDetails(entry.organization, formatYearRange(entry)),
   };

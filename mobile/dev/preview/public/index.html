@@ -39,6 +39,12 @@
       #root :is([dir='auto'], h1, input, textarea) {
         font-family: var(--system-font);
       }
+      /* Text follows the phone's flexbox defaults, unless its style overrides them. */
+      :where(#root [dir='auto']) {
+        flex-shrink: 0;
+        min-width: 0;
+        max-width: 100%;
+      }
       input,
       textarea {
         font-family: var(--system-font) !important;

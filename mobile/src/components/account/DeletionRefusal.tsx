@@ -59,7 +59,7 @@ export function DeletionRefusal({ code }: { code: RefusalCode }): ReactElement {
         )}
         {actions.includes('wallet') && (
           <Button
-            label={t('account.deletion.openWallet')}
+            label={t('common.actions.openWallet')}
             onPress={() => navigation.navigate('Wallet')}
           />
         )}

@@ -76,7 +76,8 @@ const useStyles = createThemedStyles((colors) => ({
   windowPill: {
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
-    borderRadius: RADIUS.pill,
+    marginVertical: 2,
+    borderRadius: RADIUS.lg,
     backgroundColor: colors.accentContainer,
   },
   addButton: { marginEnd: -SPACING.sm },

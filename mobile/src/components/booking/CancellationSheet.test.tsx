@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildBooking, buildJob, buildSeries } from '@test/fixtures/bookings';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { chooseMenuItem, mockBooking, renderBookingDetail } from '@test/renderBookingDetail';
+import { getLastNavigation } from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
 
 const CANCEL_PATH = '/bookings/booking-1/cancel';
@@ -42,6 +43,16 @@ it('cancels with the refund that it showed', async () => {
   await pressButton('Cancel lesson');
 
   expect(await screen.findByText('Lesson cancelled')).toBeOnTheScreen();
+});
+
+it('offers the wallet after a refund', async () => {
+  mockApi.onPost(CANCEL_PATH).reply(200, CANCELLED_BOOKING);
+  await openCancellation(buildBooking());
+  await pressButton('Cancel lesson');
+
+  await pressButton('Open wallet');
+
+  expect(getLastNavigation().name).toBe('Wallet');
 });
 
 it('shows the new refund for confirmation after refund_changed', async () => {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -65,6 +66,7 @@ export function CancellationSheet({
 }: CancellationSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime, formatLessonTitle, joinDetails } = useFormatters();
+  const navigation = useNavigation();
   const cancelMutation = useCancelBookingMutation(booking.id, scope);
   const series = scope === 'series' ? booking.series : null;
   const refundSatang = (series ?? booking).cancellationRefundSatang;
@@ -77,9 +79,17 @@ export function CancellationSheet({
   );
 
   function handleConfirm(): void {
+    const isViewerRefunded = booking.viewerRole === 'learner' && refundSatang > 0;
+    const walletAction = {
+      label: t('common.actions.openWallet'),
+      onPress: () => navigation.navigate('Wallet'),
+    };
     cancelMutation.mutate(refundSatang, {
       onSuccess() {
-        showSnackbar(t(`booking.cancellation.${scope}.done`));
+        showSnackbar(
+          t(`booking.cancellation.${scope}.done`),
+          isViewerRefunded ? walletAction : undefined,
+        );
         onClose();
       },
     });

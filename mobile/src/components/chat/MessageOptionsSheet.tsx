@@ -52,7 +52,6 @@ export function MessageOptionsSheet({ message, onClose }: MessageOptionsSheetPro
       {isReceived && (
         <ListRow
           icon="flag-outline"
-          isDestructive
           requiresNetwork
           title={t('chat.message.report')}
           onPress={() => setIsReporting(true)}

@@ -22,7 +22,7 @@ export function DashboardHeader(): ReactElement {
         <Text variant="caption" color="textSecondary">
           {formatDate(today, 'long')}
         </Text>
-        <Text role="heading" variant="title" numberOfLines={1}>
+        <Text role="heading" variant="title" numberOfLines={2}>
           {t('dashboard.greeting', { name: getFirstName(user) })}
         </Text>
       </Column>

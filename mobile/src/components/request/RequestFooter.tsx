@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { getErrorCode } from '@/api/errors';
 import type { BookingQuote } from '@/api/generated';
@@ -26,6 +26,9 @@ interface QuoteSummaryProps {
   quote: BookingQuote;
   startAt: string | null;
 }
+
+// Above this font scale, the quote and the button do not fit side by side.
+const MAX_ROW_FONT_SCALE = 1.3;
 
 function QuoteSummary({ quote, startAt }: QuoteSummaryProps): ReactElement {
   const { t } = useTranslation();
@@ -88,6 +91,7 @@ export function RequestFooter({
   const hasNewPrice = getErrorCode(submitError) === 'price_changed' && !quoteError;
   // Offline, the price of the previous choices would stay on screen.
   const isQuoteOutdated = isPlaceholderData && quoteQuery.isPaused;
+  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
 
   return (
     <Footer>
@@ -96,8 +100,8 @@ export function RequestFooter({
       ) : (
         <ErrorNotice error={submitError ?? quoteError} />
       )}
-      <Row gap="md">
-        <Column isFlexible>
+      <Row gap="md" style={isStacked && styles.stacked}>
+        <Column isFlexible={!isStacked}>
           {quote && !isQuoteOutdated ? (
             <QuoteSummary quote={quote} startAt={startAt} />
           ) : (
@@ -111,7 +115,7 @@ export function RequestFooter({
             label={t('request.quote.retry')}
             isLoading={isFetching}
             onPress={() => void refetch()}
-            style={styles.button}
+            style={!isStacked && styles.button}
           />
         ) : (
           <Button
@@ -120,7 +124,7 @@ export function RequestFooter({
             disabled={!quote || quote.paymentMethods.length === 0}
             isLoading={isSubmitting || (isPlaceholderData && isFetching)}
             onPress={() => quote && onSubmit(quote)}
-            style={styles.button}
+            style={!isStacked && styles.button}
           />
         )}
       </Row>
@@ -129,5 +133,6 @@ export function RequestFooter({
 }
 
 const styles = StyleSheet.create({
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   button: { minWidth: '48%', maxWidth: '60%' },
 });

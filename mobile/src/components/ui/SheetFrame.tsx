@@ -6,6 +6,7 @@ import Animated, {
   FadeIn,
   FadeOut,
   SlideInDown,
+  SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -42,11 +43,12 @@ export function SheetFrame({ label, header, onDismiss, children }: SheetFramePro
     });
 
   return (
-    <Animated.View
-      entering={FadeIn.duration(TRANSITION_DURATION_MS)}
-      exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
-      style={[StyleSheet.absoluteFill, styles.backdrop]}
-    >
+    <View style={StyleSheet.absoluteFill}>
+      <Animated.View
+        entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+        exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -60,6 +62,7 @@ export function SheetFrame({ label, header, onDismiss, children }: SheetFramePro
         />
         <Animated.View
           entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
+          exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
           style={styles.shrinkable}
         >
           <Animated.View
@@ -79,7 +82,7 @@ export function SheetFrame({ label, header, onDismiss, children }: SheetFramePro
           </Animated.View>
         </Animated.View>
       </KeyboardAvoidingView>
-    </Animated.View>
+    </View>
   );
 }
 

@@ -12,6 +12,9 @@ interface TextProps extends NativeTextProps {
 }
 
 const MAX_FONT_SCALE = 2;
+// Text that is already large grows less, as it does in the phone's own apps.
+const MAX_TITLE_FONT_SCALE = 1.5;
+const TITLE_VARIANTS: TextVariant[] = ['display', 'title'];
 
 export function Text({
   variant = 'body',
@@ -24,7 +27,9 @@ export function Text({
   const writingDirection = useDirection();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        TITLE_VARIANTS.includes(variant) ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE
+      }
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color], writingDirection },

@@ -76,6 +76,7 @@ export function LedgerScreen(): ReactElement {
         trailing={
           <IconButton
             icon="refresh"
+            variant="outlined"
             label={t('finance.ledger.refresh')}
             requiresNetwork
             onPress={refreshProps.onRefresh}
