@@ -112,9 +112,6 @@ export function SeriesFields(props: SeriesFieldsProps): ReactElement {
             <Icon name="calendar-number-outline" />
             <Column isFlexible>
               <Text variant="bodyStrong">{t('request.series.weeks')}</Text>
-              <Text variant="caption" color="textSecondary">
-                {t(draft.startAt ? 'request.series.skipHint' : 'request.series.needsTime')}
-              </Text>
             </Column>
             <Stepper
               {...WEEK_COUNT_RANGE}
@@ -123,6 +120,9 @@ export function SeriesFields(props: SeriesFieldsProps): ReactElement {
               onChange={(weekCount) => onChange({ weekCount })}
             />
           </Row>
+          <Text variant="caption" color="textSecondary">
+            {t(draft.startAt ? 'request.series.skipHint' : 'request.series.needsTime')}
+          </Text>
           {draft.startAt !== null && <SeriesDates {...props} />}
         </Column>
       )}

@@ -61,25 +61,29 @@ export function ProfileHero({ teacher }: { teacher: TeacherDetail }): ReactEleme
         )}
       </Text>
       <Row gap="sm" isWrapping style={styles.statistics}>
-        <Statistic
-          hasStar
-          value={ratingCount > 0 ? formatRating(ratingAvg) : t('teacher.unrated')}
-          caption={t('teacher.profile.reviewCount', { count: ratingCount })}
-        />
-        <Statistic
-          value={t('teacher.profile.years', { count: yearsTeaching })}
-          caption={t('teacher.profile.yearsCaption')}
-        />
-        <Statistic
-          value={formatNumber(completedLessonCount)}
-          caption={t('teacher.profile.lessonsCaption', { count: completedLessonCount })}
-        />
-        {distanceKm !== null && (
+        <Row gap="sm" isWrapping style={styles.statisticPair}>
           <Statistic
-            value={formatDistance(distanceKm)}
-            caption={t('teacher.profile.distanceCaption')}
+            hasStar
+            value={ratingCount > 0 ? formatRating(ratingAvg) : t('teacher.unrated')}
+            caption={t('teacher.profile.reviewCount', { count: ratingCount })}
           />
-        )}
+          <Statistic
+            value={t('teacher.profile.years', { count: yearsTeaching })}
+            caption={t('teacher.profile.yearsCaption')}
+          />
+        </Row>
+        <Row gap="sm" isWrapping style={styles.statisticPair}>
+          <Statistic
+            value={formatNumber(completedLessonCount)}
+            caption={t('teacher.profile.lessonsCaption', { count: completedLessonCount })}
+          />
+          {distanceKm !== null && (
+            <Statistic
+              value={formatDistance(distanceKm)}
+              caption={t('teacher.profile.distanceCaption')}
+            />
+          )}
+        </Row>
       </Row>
     </Column>
   );
@@ -126,5 +130,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
+  // Pairs wrap together, so that no statistic is alone on its line.
+  statisticPair: { flexGrow: 1, maxWidth: '100%' },
   statistic: { flexGrow: 1, alignItems: 'center' },
 }));
