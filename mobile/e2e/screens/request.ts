@@ -82,7 +82,7 @@ export const screenCases: ScreenCase[] = [
     async open(page, context) {
       await openSeededForm(page, context);
       await page.getByRole('button', { name: /^Lesson address/ }).click();
-      await page.getByRole('button', { name: 'Zoom out' }).click({ clickCount: 9 });
+      await page.getByRole('button', { name: 'Zoom out' }).click({ clickCount: 7 });
       await waitForContent(page);
       await page
         .getByRole('dialog')
