@@ -18,6 +18,18 @@ function findChromium() {
   return executablePath;
 }
 
+function buildLaunchOptions(...extraArguments) {
+  return {
+    executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+    args: [
+      '--disable-gpu',
+      '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
+      ...extraArguments,
+    ],
+  };
+}
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -33,17 +45,15 @@ export default defineConfig({
     timezoneId: 'America/Los_Angeles',
     actionTimeout: 15_000,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-      args: [
-        '--disable-gpu',
-        '--use-fake-device-for-media-stream',
-        '--use-fake-ui-for-media-stream',
-      ],
-    },
+    launchOptions: buildLaunchOptions(),
   },
   projects: [
-    { name: 'e2e', testMatch: '*.spec.ts' },
+    {
+      name: 'e2e',
+      testMatch: '*.spec.ts',
+      // A page is open for a few seconds, so V8's optimising compilers cost more than they save.
+      use: { launchOptions: buildLaunchOptions('--js-flags=--no-opt --no-maglev') },
+    },
     { name: 'screenshots', testMatch: 'screenshots.ts' },
     { name: 'benchmark', testMatch: 'benchmark.ts', workers: 1 },
   ],
