@@ -24,11 +24,11 @@ module.exports = {
   workerIdleMemoryLimit: '1500MB',
   projects: [
     { ...sharedOptions, preset: 'jest-expo/ios', testMatch: ['**/*.test.ts?(x)'] },
-    // Tests of platform-independent logic (.test.ts) run once, on the iOS preset.
+    // The other tests are of platform-independent code, and run once, on the iOS preset.
     {
       ...sharedOptions,
       preset: 'jest-expo/android',
-      testMatch: ['**/*.test.tsx', '**/adapters/*.test.ts'],
+      testMatch: ['**/src/{adapters,navigation,screens,components/ui}/**/*.test.ts?(x)'],
     },
   ],
 };

@@ -35,6 +35,11 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 globalThis.WebSocket = FakeWebSocket;
 configureApiClient('https://api.example.com');
 
+beforeAll(() => {
+  // React records a stack for each element, which is slow at Jest's limit of 100 frames.
+  Error.stackTraceLimit = 10;
+});
+
 beforeEach(async () => {
   // A Friday, 09:00 in Bangkok.
   jest.useFakeTimers({ now: Date.parse('2027-02-26T09:00:00+07:00') });
