@@ -10,6 +10,7 @@ import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { Button } from './Button';
+import { ListCell } from './ListCell';
 import { ErrorNotice } from './Notice';
 import { QueryContent } from './QueryContent';
 import { SectionHeader } from './SectionLabel';
@@ -82,6 +83,7 @@ export function PagedItems<Item extends { id: string }>({
       data={query.data ?? []}
       keyExtractor={(item) => item.id}
       renderItem={renderRow}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       ListFooterComponent={<NextPageStatus query={query} />}
