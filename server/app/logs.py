@@ -73,7 +73,9 @@ class RequestLogMiddleware:
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         request_id = uuid.uuid4().hex
-        structlog.contextvars.bind_contextvars(request_id=request_id)
+        # Periodic jobs inherit the lifespan's context, and belong to no request.
+        if scope["type"] != "lifespan":
+            structlog.contextvars.bind_contextvars(request_id=request_id)
         if scope["type"] != "http":
             await self.app(scope, receive, send)
             return
