@@ -1,23 +1,38 @@
-// Regenerates the OpenAPI file and the app's client, and fails if either was stale.
+// Fails if the OpenAPI file or the app's client differs from a newly generated copy.
 import { execSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const OPENAPI_PATH = 'server/openapi.json';
 const CLIENT_DIRECTORY = 'mobile/src/api/generated';
+const OUTPUT_DIRECTORY = path.resolve('node_modules/.cache/check-generated');
 
-function readGeneratedFiles() {
-  const clientPaths = readdirSync(CLIENT_DIRECTORY, { recursive: true })
-    .filter((fileName) => fileName.endsWith('.ts'))
-    .map((fileName) => path.join(CLIENT_DIRECTORY, fileName))
-    .sort();
-  return [OPENAPI_PATH, ...clientPaths].map((filePath) => readFileSync(filePath, 'utf8')).join();
+function readTextFile(filePath) {
+  return readFileSync(filePath, 'utf8');
 }
 
-const previousContent = readGeneratedFiles();
-execSync('npm run generate:api', { stdio: 'inherit' });
+function readClientFiles(directory) {
+  const fileNames = readdirSync(directory, { recursive: true }).filter((name) =>
+    name.endsWith('.ts'),
+  );
+  return fileNames
+    .sort()
+    .map((name) => readTextFile(path.join(directory, name)))
+    .join();
+}
 
-if (readGeneratedFiles() !== previousContent) {
-  console.error(`${OPENAPI_PATH} or ${CLIENT_DIRECTORY} was stale. Commit the regenerated files.`);
-  process.exit(1);
+function reportStaleFile(filePath) {
+  console.error(`${filePath} is stale. Run: npm run generate:api`);
+  process.exitCode = 1;
+}
+
+const newOpenApiPath = path.join(OUTPUT_DIRECTORY, 'openapi.json');
+const newClientDirectory = path.join(OUTPUT_DIRECTORY, 'client');
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+execSync(`node scripts/run-python.mjs scripts.export_openapi "${newOpenApiPath}"`);
+execSync(`npm run generate:client -w mobile -- --output "${newClientDirectory}"`);
+
+if (readTextFile(newOpenApiPath) !== readTextFile(OPENAPI_PATH)) reportStaleFile(OPENAPI_PATH);
+if (readClientFiles(newClientDirectory) !== readClientFiles(CLIENT_DIRECTORY)) {
+  reportStaleFile(CLIENT_DIRECTORY);
 }
