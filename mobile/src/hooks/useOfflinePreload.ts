@@ -1,5 +1,5 @@
+import { useAppMode } from './useAppMode';
 import { useBookingsQuery } from './useBookings';
-import { useAppMode } from './useCurrentUser';
 import { useFavouritesQuery } from './useFavourites';
 import { useWalletQuery, useWalletTransactionsQuery } from './useWallet';
 

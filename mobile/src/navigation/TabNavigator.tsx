@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { useAppMode } from '@/hooks/useCurrentUser';
+import { useAppMode } from '@/hooks/useAppMode';
 import { useTeacherOnboarding } from '@/hooks/useTeacherOnboarding';
 import { AdminHomeScreen } from '@/screens/admin/AdminHomeScreen';
 import { AdminLookupScreen } from '@/screens/admin/AdminLookupScreen';

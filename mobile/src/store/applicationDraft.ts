@@ -23,18 +23,18 @@ const EMPTY_DRAFT: ApplicationDraft = { step: 'about', values: null, documents: 
 
 export const useApplicationDraftStore = createAccountStore('applicationDraft', EMPTY_DRAFT);
 
-export function updateDraft(changes: Partial<ApplicationDraft>): void {
+export function updateApplicationDraft(changes: Partial<ApplicationDraft>): void {
   useApplicationDraftStore.setState(changes);
 }
 
-export function clearDraft(): void {
-  updateDraft(EMPTY_DRAFT);
+export function clearApplicationDraft(): void {
+  updateApplicationDraft(EMPTY_DRAFT);
 }
 
 /** Copies `application` into the draft, unless there are unsent changes to continue. */
-export function prefillDraft(application: TeacherApplication): void {
+export function prefillApplicationDraft(application: TeacherApplication): void {
   if (useApplicationDraftStore.getState().values !== null) return;
-  updateDraft({
+  updateApplicationDraft({
     values: buildFormValues(application),
     documents: application.documents.map(({ kind, fileKey, media }) => ({
       kind,

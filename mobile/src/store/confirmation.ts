@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { i18n } from '@/locales/i18n';
+
 interface ConfirmationOptions {
   title: string;
   message: string;
@@ -19,4 +21,15 @@ export function requestConfirmation(confirmation: ConfirmationOptions): void {
 
 export function dismissConfirmation(): void {
   useConfirmationStore.setState({ confirmation: null });
+}
+
+export function confirmDiscard(onConfirm: () => void): void {
+  requestConfirmation({
+    title: i18n.t('common.discard.title'),
+    message: i18n.t('common.discard.message'),
+    confirmLabel: i18n.t('common.discard.confirm'),
+    cancelLabel: i18n.t('common.discard.cancel'),
+    isDestructive: true,
+    onConfirm,
+  });
 }

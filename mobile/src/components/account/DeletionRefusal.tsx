@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useAppMode } from '@/hooks/useCurrentUser';
+import { useAppMode } from '@/hooks/useAppMode';
 import { useSupportContact } from '@/hooks/useSupportContact';
 import { setPrefersLearning } from '@/store/appMode';
 

@@ -5,16 +5,16 @@ import { useTranslation } from 'react-i18next';
 import type { DocumentKind, PaymentMethod, TeacherApplication } from '@/api/generated';
 import { AboutFields } from '@/components/teacherForm/AboutFields';
 import { OfferFields } from '@/components/teacherForm/OfferFields';
-import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import { type UploadQueue, useUploads } from '@/hooks/useUploads';
 import {
   addDraftDocument,
   APPLICATION_STEPS,
   type ApplicationStep,
   removeDraftDocument,
-  updateDraft,
+  updateApplicationDraft,
   useApplicationDraftStore,
 } from '@/store/applicationDraft';
+import { confirmDiscard } from '@/store/confirmation';
 import { useLanguage } from '@/store/language';
 import { showSnackbar } from '@/store/snackbar';
 import { buildEmptyFormValues, buildProfileInput } from '@/utils/teacherForm';
@@ -43,7 +43,7 @@ function useStepBackNavigation(step: ApplicationStep, hasUploads: boolean): void
 
   usePreventRemove(previousStep !== undefined || hasUploads, ({ data: { action } }) => {
     const isBackAction = action.type === 'GO_BACK' || action.type === 'POP';
-    if (isBackAction && previousStep) updateDraft({ step: previousStep });
+    if (isBackAction && previousStep) updateApplicationDraft({ step: previousStep });
     else if (hasUploads) confirmDiscard(() => navigation.dispatch(action));
     else navigation.dispatch(action);
   });
@@ -69,7 +69,7 @@ export function ApplicationWizard({
     for (const { fileKey } of restoredDocuments) {
       if (!submittedKeys.includes(fileKey)) removeDraftDocument(fileKey);
     }
-    updateDraft({ step: 'documents' });
+    updateApplicationDraft({ step: 'documents' });
     showSnackbar(t('application.documents.expired'));
   }
 

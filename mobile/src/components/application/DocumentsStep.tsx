@@ -6,7 +6,7 @@ import { ErrorMessage, Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stack';
 import type { UploadQueue } from '@/hooks/useUploads';
-import { type DraftDocument, updateDraft } from '@/store/applicationDraft';
+import { type DraftDocument, updateApplicationDraft } from '@/store/applicationDraft';
 
 import { DocumentSection } from './DocumentSection';
 import { StepLayout } from './StepLayout';
@@ -41,7 +41,7 @@ export function DocumentsStep({
 
   function handleContinue(): void {
     if (error) setReportedError(error);
-    else updateDraft({ step: 'review' });
+    else updateApplicationDraft({ step: 'review' });
   }
 
   const footer = (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormErrorNotice } from '@/components/teacherForm/FormErrorNotice';
 import { Button } from '@/components/ui/Button';
-import { type ApplicationStep, updateDraft } from '@/store/applicationDraft';
+import { type ApplicationStep, updateApplicationDraft } from '@/store/applicationDraft';
 import type { TeacherFormValues } from '@/utils/teacherForm';
 
 import { StepLayout } from './StepLayout';
@@ -25,7 +25,7 @@ export function FormStep({ step, nextStep, initialValues, children }: FormStepPr
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => updateDraft({ values: { ...values } }),
+        callback: ({ values }) => updateApplicationDraft({ values: { ...values } }),
       }),
     [subscribe],
   );
@@ -35,7 +35,7 @@ export function FormStep({ step, nextStep, initialValues, children }: FormStepPr
       <FormErrorNotice />
       <Button
         label={t('common.actions.continue')}
-        onPress={handleSubmit((values) => updateDraft({ values, step: nextStep }))}
+        onPress={handleSubmit((values) => updateApplicationDraft({ values, step: nextStep }))}
       />
     </>
   );

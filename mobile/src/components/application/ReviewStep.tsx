@@ -8,7 +8,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { useSubmitApplicationMutation } from '@/hooks/useTeacherApplication';
-import { type ApplicationStep, type DraftDocument, updateDraft } from '@/store/applicationDraft';
+import {
+  type ApplicationStep,
+  type DraftDocument,
+  updateApplicationDraft,
+} from '@/store/applicationDraft';
 
 import { AboutSummary, LessonsSummary } from './ProfileSummary';
 import { StepLayout } from './StepLayout';
@@ -29,7 +33,7 @@ function EditStepButton({ step }: { step: Exclude<ApplicationStep, 'review'> }):
       isCompact
       label={t('common.actions.edit')}
       aria-label={t('application.summary.editLabel', { section: t(`application.summary.${step}`) })}
-      onPress={() => updateDraft({ step })}
+      onPress={() => updateApplicationDraft({ step })}
     />
   );
 }

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { setDraft, useDraft } from '@/store/drafts';
+import { setMessageDraft, useMessageDraft } from '@/store/messageDrafts';
 import { enqueueFiles, enqueueMessage } from '@/store/outbox';
 
 import { ComposerInput } from './ComposerInput';
@@ -24,7 +24,7 @@ const MAX_FILES_PER_PICK = 10;
 export function Composer({ conversation }: { conversation: ConversationDetail }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const draft = useDraft(conversation.id);
+  const draft = useMessageDraft(conversation.id);
   const [hasReplied, setHasReplied] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -35,7 +35,7 @@ export function Composer({ conversation }: { conversation: ConversationDetail })
 
   function sendText(text: string): void {
     enqueueMessage(conversation.id, { text });
-    setDraft(conversation.id, '');
+    setMessageDraft(conversation.id, '');
     setHasReplied(true);
   }
 
@@ -60,7 +60,10 @@ export function Composer({ conversation }: { conversation: ConversationDetail })
             label={t('chat.composer.attach')}
             onPress={() => setIsPickerOpen(true)}
           />
-          <ComposerInput value={draft} onChangeText={(text) => setDraft(conversation.id, text)} />
+          <ComposerInput
+            value={draft}
+            onChangeText={(text) => setMessageDraft(conversation.id, text)}
+          />
           <IconButton
             icon="arrow-up"
             variant="accent"

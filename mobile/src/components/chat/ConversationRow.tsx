@@ -14,7 +14,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useOutboxMessages } from '@/hooks/useMessages';
 import { useNow } from '@/hooks/useNow';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { useDraft } from '@/store/drafts';
+import { useMessageDraft } from '@/store/messageDrafts';
 import { getBangkokDate } from '@/utils/dates';
 import { getMessagePreview } from '@/utils/messages';
 
@@ -43,7 +43,7 @@ function PreviewLine({ conversation }: ConversationRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const userId = useCurrentUser().id;
-  const draft = useDraft(conversation.id).trim();
+  const draft = useMessageDraft(conversation.id).trim();
   const outboxMessages = useOutboxMessages(conversation.id);
   const hasFailure = outboxMessages.some((message) => message.failureCode !== null);
   const queuedMessage = outboxMessages.findLast((message) => message.failureCode === null);

@@ -12,7 +12,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useBackButton } from '@/hooks/useBackButton';
-import { confirmDiscard } from '@/hooks/useDiscardGuard';
+import { confirmDiscard } from '@/store/confirmation';
 import { registerOpenModal } from '@/store/modals';
 
 import { IconButton } from './IconButton';

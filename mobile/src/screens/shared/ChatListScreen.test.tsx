@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ChatTabBadge } from '@/components/chat/UnreadBadge';
 import { useChatSync } from '@/hooks/useChatSync';
-import { setDraft } from '@/store/drafts';
+import { setMessageDraft } from '@/store/messageDrafts';
 import { enqueueMessage } from '@/store/outbox';
 import { emitSocketEvent, listSentFrames, openSocket } from '@test/FakeWebSocket';
 import {
@@ -96,7 +96,7 @@ it("clears the tab's badge when the user reads on another device", async () => {
 it('shows a draft', async () => {
   await renderChatTab();
 
-  act(() => setDraft(CONVERSATION_ID, 'Could we'));
+  act(() => setMessageDraft(CONVERSATION_ID, 'Could we'));
 
   expect(screen.getByText('Draft: Could we')).toBeOnTheScreen();
 });

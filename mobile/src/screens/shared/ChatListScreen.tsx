@@ -7,8 +7,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { useAppMode } from '@/hooks/useAppMode';
 import { useConversationsQuery } from '@/hooks/useConversations';
-import { useAppMode } from '@/hooks/useCurrentUser';
 
 function NoConversations(): ReactElement {
   const { t } = useTranslation();

@@ -13,7 +13,8 @@ import { TabHeader } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useAppMode, useCurrentUser } from '@/hooks/useCurrentUser';
+import { useAppMode } from '@/hooks/useAppMode';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useUnreadNotificationCount } from '@/hooks/useNotifications';
 
 function UnreadNotificationsBadge(): ReactElement | null {

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters/registry';
-import { updateDraft } from '@/store/applicationDraft';
+import { updateApplicationDraft } from '@/store/applicationDraft';
 import { useSessionStore } from '@/store/session';
 import { buildFormValues } from '@/utils/teacherForm';
 import { buildApplication, PROFILE_INPUT } from '@test/fixtures/applications';
@@ -35,7 +35,7 @@ async function reopenApplication() {
 
 async function resumeDraft(step, documents) {
   await renderScreen(() => null);
-  updateDraft({ step, documents, values: buildFormValues(PROFILE_INPUT) });
+  updateApplicationDraft({ step, documents, values: buildFormValues(PROFILE_INPUT) });
   await reopenApplication();
 }
 

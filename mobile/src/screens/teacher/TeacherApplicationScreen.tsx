@@ -12,7 +12,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { useServerConfigQuery } from '@/hooks/useServerConfig';
 import { useTeacherApplicationQuery } from '@/hooks/useTeacherApplication';
-import { clearDraft, prefillDraft } from '@/store/applicationDraft';
+import { clearApplicationDraft, prefillApplicationDraft } from '@/store/applicationDraft';
 
 export function TeacherApplicationScreen(): ReactElement {
   const { t } = useTranslation();
@@ -23,13 +23,13 @@ export function TeacherApplicationScreen(): ReactElement {
   const isWizardOpen = application === null || (isEditing && application?.status !== 'approved');
 
   function startEditing(submittedApplication: TeacherApplication): void {
-    prefillDraft(submittedApplication);
+    prefillApplicationDraft(submittedApplication);
     setIsEditing(true);
   }
 
   function handleSubmitted(): void {
     setIsEditing(false);
-    clearDraft();
+    clearApplicationDraft();
   }
 
   function renderContent(submittedApplication: TeacherApplication | null): ReactElement {
