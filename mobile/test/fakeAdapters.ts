@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Linking } from 'react-native';
 
 import { createFakeCalls } from './fakeCalls';
 import { createFakeDateTimePicker } from './fakeDateTimePicker';
@@ -19,6 +20,8 @@ export function createFakeAdapters() {
       saveImage: jest.fn(),
       shareImage: jest.fn(),
       shareTextFile: jest.fn(),
+      openPdf: jest.fn(async () => {}),
+      clearCache: jest.fn(async () => {}),
     },
     layoutDirection: { setDirection: jest.fn() },
     location: {
@@ -29,6 +32,7 @@ export function createFakeAdapters() {
     },
     map: { isAvailable: jest.fn(() => true), MapView: FakeMapView },
     notifications: createFakeNotifications(),
+    phoneSettings: { openSettings: () => Linking.openSettings() },
     secureStorage: AsyncStorage,
   };
 }

@@ -19,6 +19,7 @@ export function createFakeMediaAdapters() {
       pickFiles: jest.fn(async () => []),
       convertPhoto: jest.fn(async (file) => buildLocalFile(file)),
       persistFile: jest.fn(async (file) => file),
+      resolveFileUri: (uri) => uri,
       releaseFile: jest.fn(),
       buildFormData: jest.fn(async () => new FormData()),
     },
