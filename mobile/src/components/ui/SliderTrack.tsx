@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { type AccessibilityActionEvent, I18nManager, View, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
+import { useDirection } from '@/hooks/useDirection';
 import { createThemedStyles, useColors } from '@/hooks/useTheme';
 
 export interface SliderThumbProps {
@@ -23,12 +24,9 @@ interface SliderTrackProps extends Pick<SliderThumbProps, 'min' | 'max' | 'step'
 const THUMB_SIZE = 28;
 const THUMB_TOUCH_SIZE = { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE };
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-// The library positions its thumbs by I18nManager, not by the inherited layout direction.
-// A plain object, because the preview's StyleSheet.create rejects `direction`.
-const CONTAINER_STYLE: ViewStyle = {
-  height: MIN_TOUCH_SIZE,
-  direction: I18nManager.isRTL ? 'rtl' : 'ltr',
-};
+// The library takes its direction from I18nManager, not from the layout around it.
+const LIBRARY_DIRECTION = I18nManager.isRTL ? 'rtl' : 'ltr';
+const CONTAINER_STYLE: ViewStyle = { height: MIN_TOUCH_SIZE, direction: LIBRARY_DIRECTION };
 
 function SliderThumb({
   label,
@@ -65,30 +63,39 @@ function SliderThumb({
 /** A track with one or two thumbs. A tap on the track moves the nearest thumb there. */
 export function SliderTrack({ min, max, step, thumbs }: SliderTrackProps): ReactElement {
   const colors = useColors();
+  const isMirrored = useDirection() !== LIBRARY_DIRECTION;
+  const orderedThumbs = isMirrored ? [...thumbs].reverse() : thumbs;
+  // The library fills the track between two thumbs, or from its own start to a single thumb.
+  const isFillInverted = isMirrored && thumbs.length === 1;
 
-  function handleValueChange(values: number[]): void {
-    thumbs.forEach((thumb, index) => {
-      const value = values[index];
-      if (value !== undefined && value !== thumb.value) thumb.onChange(value);
+  /** Converts a thumb's value to the library's, and back. */
+  function convertValue(value: number): number {
+    return isMirrored ? min + max - value : value;
+  }
+
+  function handleValueChange(libraryValues: number[]): void {
+    libraryValues.map(convertValue).forEach((value, index) => {
+      const thumb = orderedThumbs[index];
+      if (thumb && value !== thumb.value) thumb.onChange(value);
     });
   }
 
   function renderThumb(index: number): ReactElement | undefined {
-    const thumb = thumbs[index];
+    const thumb = orderedThumbs[index];
     return thumb && <SliderThumb {...thumb} />;
   }
 
   return (
     <BaseSlider
-      value={thumbs.map((thumb) => thumb.value)}
+      value={orderedThumbs.map((thumb) => convertValue(thumb.value))}
       minimumValue={min}
       maximumValue={max}
       step={step}
       onValueChange={handleValueChange}
       renderThumbComponent={renderThumb}
       thumbTouchSize={THUMB_TOUCH_SIZE}
-      minimumTrackTintColor={colors.accent}
-      maximumTrackTintColor={colors.outline}
+      minimumTrackTintColor={isFillInverted ? colors.outline : colors.accent}
+      maximumTrackTintColor={isFillInverted ? colors.accent : colors.outline}
       containerStyle={CONTAINER_STYLE}
     />
   );
