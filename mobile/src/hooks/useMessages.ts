@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useMutation, useQueryClient } from '@tanstack/react-query';
+import { focusManager, type QueryClient, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -43,18 +43,23 @@ function buildMessagesOptions(conversationId: string): PagedQueryOptions<ChatMes
   };
 }
 
+/** A refetch requests every cached page, so only the newest is kept for the next visit. */
+function trimCachedHistory(queryClient: QueryClient, conversationId: string): void {
+  const queryKey = CHAT_KEYS.messages(conversationId);
+  const state = queryClient.getQueryState<MessageHistory>(queryKey);
+  if (!state?.data) return;
+  // The default `updatedAt` would make the offline banner report an update.
+  queryClient.setQueryData(queryKey, dropOlderPages(state.data), {
+    updatedAt: state.dataUpdatedAt,
+  });
+}
+
 /** `data` is newest first. */
 export function useMessagesQuery(conversationId: string): PagedQuery<ChatMessage> {
   const queryClient = useQueryClient();
 
-  // A refetch requests every cached page, so only the newest is kept for the next visit.
   useEffect(() => {
-    return () => {
-      queryClient.setQueryData<MessageHistory>(
-        CHAT_KEYS.messages(conversationId),
-        (history) => history && dropOlderPages(history),
-      );
-    };
+    return () => trimCachedHistory(queryClient, conversationId);
   }, [queryClient, conversationId]);
 
   return usePagedQuery(buildMessagesOptions(conversationId));

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,13 +11,19 @@ import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 
+/** Returns 0 for an empty offline cache. Other queries include some that need no server. */
+function getLastUpdatedAt(queryClient: QueryClient): number {
+  const queries = queryClient.getQueryCache().getAll();
+  const persistedQueries = queries.filter((query) => query.meta?.isPersisted);
+  return Math.max(0, ...persistedQueries.map((query) => query.state.dataUpdatedAt));
+}
+
 export function OfflineBanner(): ReactElement {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
   const styles = useStyles();
   const now = useNow();
-  const queries = useQueryClient().getQueryCache().getAll();
-  const lastUpdatedAt = Math.max(0, ...queries.map((query) => query.state.dataUpdatedAt));
+  const lastUpdatedAt = getLastUpdatedAt(useQueryClient());
 
   return (
     <Row role="alert" gap="sm" style={styles.banner}>
