@@ -23,25 +23,31 @@ export async function requestCameraAccess(): Promise<boolean> {
 }
 
 async function prepareFile(file: LocalFile): Promise<{ file: LocalFile } | { error: string }> {
+  const { mediaPicker } = getAdapters();
   if (file.kind === 'photo') {
     // Downsizing brings every photo within the limits.
     try {
-      return { file: await getAdapters().mediaPicker.convertPhoto(file) };
+      return { file: await mediaPicker.convertPhoto(file) };
     } catch {
       return { error: i18n.t('media.errors.unreadable', { name: file.name }) };
     }
   }
   const error = findLimitError(file);
-  return error ? { error } : { file };
+  if (!error) return { file };
+  mediaPicker.releaseFile(file.uri);
+  return { error };
 }
 
 async function pickFiles(request: PickRequest): Promise<PickResult> {
   const result: PickResult = { files: [], errorMessages: [] };
   if (request.source === 'camera' && !(await requestCameraAccess())) return result;
 
-  const pickedFiles = await getAdapters().mediaPicker.pickFiles(request);
+  const { mediaPicker } = getAdapters();
+  const pickedFiles = await mediaPicker.pickFiles(request);
   // The system's file picker cannot limit a selection.
-  if (pickedFiles.length > request.maxCount) {
+  const excessFiles = pickedFiles.slice(request.maxCount);
+  if (excessFiles.length > 0) {
+    for (const { uri } of excessFiles) mediaPicker.releaseFile(uri);
     result.errorMessages.push(i18n.t('media.errors.tooMany', { count: request.maxCount }));
   }
   // Sequential, because each photo is decoded in memory.
