@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { getAdapters } from '@/adapters/registry';
 import { type AccountInput, deleteMe, exportMyData, updateMe } from '@/api/generated';
 import { setLanguage } from '@/store/language';
-import { endSession, updateSessionUser } from '@/store/session';
+import { endSession } from '@/store/session';
 import { showSnackbar } from '@/store/snackbar';
 import { getBangkokDate } from '@/utils/dates';
 
-import { CURRENT_USER_KEY } from './useSessionSync';
+import { cacheCurrentUser } from './useSessionSync';
 
 export function useUpdateAccountMutation(): UseMutationResult<void, Error, AccountInput> {
   const queryClient = useQueryClient();
@@ -16,9 +16,7 @@ export function useUpdateAccountMutation(): UseMutationResult<void, Error, Accou
     meta: { hasInlineError: true },
     async mutationFn(changes) {
       const { data: user } = await updateMe({ body: changes });
-      // A read that started before the change would restore the old values.
-      await queryClient.cancelQueries({ queryKey: CURRENT_USER_KEY });
-      await updateSessionUser(user);
+      await cacheCurrentUser(queryClient, user);
       if (changes.language) await setLanguage(changes.language);
     },
     // Responses embed the user's name, and translations into the user's language.

@@ -1,7 +1,8 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
 import { deleteAvatar, setAvatar } from '@/api/generated';
-import { updateSessionUser } from '@/store/session';
+
+import { cacheCurrentUser } from './useSessionSync';
 
 /** Takes the key of an uploaded photo, or null to remove the avatar. */
 export function useAvatarMutation(): UseMutationResult<void, Error, string | null> {
@@ -10,7 +11,7 @@ export function useAvatarMutation(): UseMutationResult<void, Error, string | nul
     meta: { hasInlineError: true },
     async mutationFn(fileKey) {
       const response = await (fileKey === null ? deleteAvatar() : setAvatar({ body: { fileKey } }));
-      await updateSessionUser(response.data);
+      await cacheCurrentUser(queryClient, response.data);
     },
     // Profiles, bookings and reviews embed the avatar.
     onSuccess: () => void queryClient.invalidateQueries(),
