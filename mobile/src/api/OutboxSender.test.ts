@@ -105,7 +105,7 @@ describe('texts', () => {
     expect(listSentTexts()).toEqual(['One', 'Two', 'One']);
   });
 
-  it('does not take the same text from another device for its acknowledgement', async () => {
+  it('does not treat the same text from another device as its acknowledgement', async () => {
     enqueueMessage('conversation-1', { text: 'One' });
     enqueueMessage('conversation-1', { text: 'Two' });
 

@@ -154,7 +154,8 @@ export class OutboxSender {
   }
 
   private handleRefusal({ frameId, code, retryAfterSeconds }: FrameErrorEvent): void {
-    const delivery = frameId && this.deliveries.get(frameId);
+    if (frameId === null) return;
+    const delivery = this.deliveries.get(frameId);
     if (!delivery) return;
     if (TEMPORARY_ERROR_CODES.includes(code)) {
       const delayMs = retryAfterSeconds ? retryAfterSeconds * SECOND_MS : RETRY_DELAY_MS;

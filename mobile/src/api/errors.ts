@@ -21,10 +21,9 @@ export function isClientError(error: unknown): boolean {
 export function getErrorCode(error: unknown): ErrorCode | undefined {
   if (!isAxiosError<Partial<ErrorResponse> | undefined>(error) || !error.response) return undefined;
   const { data, status } = error.response;
+  if (data?.code) return data.code;
   // A proxy or the body-limit middleware answers 413 in plain text.
-  return (
-    data?.code ?? (status === HttpStatusCode.PayloadTooLarge ? 'payload_too_large' : undefined)
-  );
+  return status === HttpStatusCode.PayloadTooLarge ? 'payload_too_large' : undefined;
 }
 
 export function translateErrorCode(code: ErrorCode, t: TFunction = i18n.t): string {

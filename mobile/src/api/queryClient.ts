@@ -19,6 +19,9 @@ declare module '@tanstack/react-query' {
   }
 }
 
+const STALE_TIME_MS = 10 * SECOND_MS;
+const RETRY_DELAY_MS = 300;
+const NETWORK_RETRY_COUNT = 3;
 const OFFLINE_CACHE_LIFETIME_MS = 14 * DAY_MS;
 // Android cannot read back a stored value over 2 MB, and a Thai character takes 3 bytes.
 const MAX_OFFLINE_CACHE_CHARACTERS = 600_000;
@@ -28,14 +31,14 @@ export const PERSISTED_QUERY = { meta: { isPersisted: true }, gcTime: OFFLINE_CA
 
 function shouldRetryQuery(failureCount: number, error: Error): boolean {
   // A network error sets the app offline, which pauses the retry until the server answers again.
-  if (isNetworkError(error)) return failureCount < 3;
+  if (isNetworkError(error)) return failureCount < NETWORK_RETRY_COUNT;
   return failureCount === 0 && !isClientError(error);
 }
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { staleTime: 10 * SECOND_MS, retry: shouldRetryQuery, retryDelay: 300 },
+      queries: { staleTime: STALE_TIME_MS, retry: shouldRetryQuery, retryDelay: RETRY_DELAY_MS },
       // The default would hold a mutation while offline and send it later, unasked.
       mutations: { networkMode: 'always' },
       hydrate: { queries: { gcTime: OFFLINE_CACHE_LIFETIME_MS } },

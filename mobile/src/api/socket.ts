@@ -6,7 +6,7 @@ type AnyEvent = SocketEvent | { type: 'socket.closed' };
 export type EventType = AnyEvent['type'];
 export type EventOfType<Type extends EventType> = Extract<AnyEvent, { type: Type }>;
 
-const MIN_RECONNECT_DELAY_MS = 500;
+const BASE_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 const HEARTBEAT_INTERVAL_MS = 15_000;
 const VERIFICATION_TIMEOUT_MS = 4000;
@@ -17,8 +17,9 @@ function hasType<Type extends EventType>(event: AnyEvent, type: Type): event is 
 
 /** Exponential backoff. The jitter spreads out the reconnections after a server restart. */
 function calculateReconnectDelayMs(failureCount: number): number {
-  const maxDelayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
-  return (maxDelayMs * (1 + Math.random())) / 2;
+  const maxDelayMs = Math.min(BASE_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
+  const minDelayMs = maxDelayMs / 2;
+  return minDelayMs + Math.random() * (maxDelayMs - minDelayMs);
 }
 
 /** One authenticated WebSocket that reconnects until `disconnect` is called. */
@@ -58,7 +59,7 @@ class SocketClient {
     this.awaitReply(HEARTBEAT_INTERVAL_MS);
   }
 
-  /** Replaces, sooner than the heartbeat would, a connection that a suspension or a new network broke. */
+  /** Detects a broken connection ahead of the heartbeat, after a suspension or a network change. */
   verifyConnection(): void {
     if (this.isAuthenticated) this.sendPing(VERIFICATION_TIMEOUT_MS);
     else this.ensureConnection();

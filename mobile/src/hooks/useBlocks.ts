@@ -7,7 +7,7 @@ import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 export function useBlockedUsersQuery(): PagedQuery<UserSummary> {
   return usePagedQuery({
     queryKey: ['blocks'],
-    fetchPage: (cursor) => listBlockedUsers({ query: { cursor } }),
+    fetchPage: (cursor, signal) => listBlockedUsers({ query: { cursor }, signal }),
   });
 }
 

@@ -59,5 +59,7 @@ export function useCallEvents(): void {
     return () => subscription.remove();
   }, []);
 
-  useEffect(() => discardCall, []);
+  useEffect(() => {
+    return () => discardCall();
+  }, []);
 }

@@ -38,7 +38,7 @@ function useNotificationTaps(): void {
 }
 
 function presentLocalNotification({ id, title, body, target }: NotificationItem): void {
-  // The news of a booking or a chat replaces its earlier news.
+  // A notification replaces the earlier ones of its booking or conversation.
   const tag = target.id ?? id;
   const { notifications } = getAdapters();
   notifications.presentNotification({ tag, title, body, link: { id, target } }).catch(console.warn);
@@ -62,5 +62,7 @@ export function useNotificationEvents(): void {
     if (AppState.currentState === 'background') presentLocalNotification(notification);
   });
 
-  useEffect(() => dismissAfterSignOut, []);
+  useEffect(() => {
+    return () => dismissAfterSignOut();
+  }, []);
 }

@@ -21,13 +21,13 @@ import { showSnackbar } from '@/store/snackbar';
 import { invalidateBookings } from './useBookings';
 import { invalidateSlots } from './useSlots';
 
-const SEND_DECISION = {
+const REQUESTS_BY_DECISION = {
   accept: acceptReschedule,
   decline: declineReschedule,
   withdraw: withdrawReschedule,
 };
 
-export type RescheduleDecision = keyof typeof SEND_DECISION;
+export type RescheduleDecision = keyof typeof REQUESTS_BY_DECISION;
 
 export function useReschedulePreviewQuery(
   bookingId: string,
@@ -36,7 +36,8 @@ export function useReschedulePreviewQuery(
   return useQuery({
     queryKey: ['reschedulePreview', bookingId, newStartAt],
     queryFn: newStartAt
-      ? async () => (await previewReschedule({ path: { bookingId }, query: { newStartAt } })).data
+      ? async ({ signal }) =>
+          (await previewReschedule({ path: { bookingId }, query: { newStartAt }, signal })).data
       : skipToken,
   });
 }
@@ -60,7 +61,7 @@ export function useDecideRescheduleMutation(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (decision: RescheduleDecision) =>
-      SEND_DECISION[decision]({ path: { rescheduleId } }),
+      REQUESTS_BY_DECISION[decision]({ path: { rescheduleId } }),
     async onSuccess(_response, decision) {
       showSnackbar(t(`booking.proposal.results.${decision}`));
       // The response is not the booking, so the mutation stays pending until that is refetched.

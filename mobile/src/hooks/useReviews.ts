@@ -41,7 +41,7 @@ export function useBookingReviewQuery(
 ): UseQueryResult<BookingReview | null> {
   return useQuery({
     queryKey: REVIEW_KEYS.booking(bookingId),
-    queryFn: async () => (await getBookingReview({ path: { bookingId } })).data,
+    queryFn: async ({ signal }) => (await getBookingReview({ path: { bookingId }, signal })).data,
     enabled: isReviewed,
     placeholderData: isReviewed ? undefined : null,
   });

@@ -37,7 +37,7 @@ function buildSearchOptions(
   origin: GeoPoint,
   criteria: SearchCriteria,
 ): PagedQueryOptions<TeacherListItem> {
-  // The app starts with neither, so no other search would be read back from the offline cache.
+  // The app starts without a subject or a query, so no other search is read from the offline cache.
   const isStartupSearch = !criteria.subject && !criteria.query;
   return {
     ...(isStartupSearch && PERSISTED_QUERY),
@@ -56,12 +56,14 @@ export function useTeacherSearchQuery(
   return usePagedQuery({
     ...buildSearchOptions(origin, criteria),
     // Previous results stay while new ones load. An empty page would report no match too early.
-    placeholderData: (previousData) =>
-      !isOffline && previousData?.pages[0]?.items.length ? previousData : undefined,
+    placeholderData(previousData) {
+      const hasResults = previousData?.pages.some((page) => page.items.length > 0);
+      return hasResults && !isOffline ? previousData : undefined;
+    },
   });
 }
 
-/** True once `useTeacherSearchQuery` has found nobody. It sends no request of its own. */
+/** True once `useTeacherSearchQuery` has returned no teacher. It sends no request of its own. */
 export function useIsSearchEmpty(origin: GeoPoint, criteria: SearchCriteria): boolean {
   const { data: teachers } = usePagedQuery({
     ...buildSearchOptions(origin, criteria),

@@ -51,7 +51,9 @@ export function useUploads({ purpose, onUploaded }: UploadsOptions): UploadQueue
   });
 
   const disposeUploads = useEffectEvent(() => uploads.forEach(disposeUpload));
-  useEffect(() => () => disposeUploads(), []);
+  useEffect(() => {
+    return () => disposeUploads();
+  }, []);
 
   function updateUpload(id: string, changes: Partial<Upload>): void {
     setUploads((current) =>

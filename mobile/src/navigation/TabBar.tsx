@@ -67,8 +67,10 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
   );
 }
 
+/** React Navigation's has a fixed height, which clips Thai labels, and speaks English to VoiceOver. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+
   function selectTab(name: TabName, index: number): void {
     // A list that is already open scrolls to its top on this event.
     navigation.emit({

@@ -54,7 +54,7 @@ export function createAccountStore<State extends object>(
 
 export async function activateAccountStorage(userId: string | null): Promise<void> {
   activeUserId = userId;
-  await Promise.all(storeRehydrators.map(async (rehydrateStore) => rehydrateStore()));
+  await Promise.all(storeRehydrators.map((rehydrateStore) => rehydrateStore()));
 }
 
 export async function eraseAccountStorage(): Promise<void> {

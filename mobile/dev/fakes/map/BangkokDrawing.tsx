@@ -39,6 +39,8 @@ const PALETTES = {
 
 const CITY_RADIUS = 60 * UNITS_PER_KM;
 const RIVER_WIDTH = 0.26 * UNITS_PER_KM;
+// In points, at a scale of 1.
+const LINE_WIDTHS = { street: 2.4, canal: 3, road: 6, roadEdge: 8.4 };
 const LABEL_SPACING = { x: 80, y: 44 };
 // Side streets fade out below this scale, where they would look like noise.
 const FULL_STREET_SCALE = 0.7;
@@ -69,7 +71,7 @@ export function BangkokDrawing({
   const origin = projectPoint(BANGKOK_CENTER, camera);
   const circleCenter = circle && projectPoint(circle.center, camera);
   // Lines grow more slowly than the zoom, so that they stay legible at every scale.
-  const roadWidth = 6 / Math.sqrt(camera.scale);
+  const lineScale = 1 / Math.sqrt(camera.scale);
 
   return (
     <Svg width={width} height={height} viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
@@ -84,7 +86,7 @@ export function BangkokDrawing({
             d={STREET_TILE.path}
             fill="none"
             stroke={palette.street}
-            strokeWidth={roadWidth / 2.5}
+            strokeWidth={LINE_WIDTHS.street * lineScale}
           />
         </Pattern>
       </Defs>
@@ -101,11 +103,20 @@ export function BangkokDrawing({
           fillOpacity={Math.min(1, camera.scale / FULL_STREET_SCALE) ** 2}
           transform="rotate(12)"
         />
-        <Path d={PARKS_PATH} fill={palette.park} stroke={palette.park} strokeWidth={roadWidth} />
-        <Path d={CANALS_PATH} stroke={palette.water} strokeWidth={roadWidth / 2} />
+        <Path
+          d={PARKS_PATH}
+          fill={palette.park}
+          stroke={palette.park}
+          strokeWidth={LINE_WIDTHS.road * lineScale}
+        />
+        <Path d={CANALS_PATH} stroke={palette.water} strokeWidth={LINE_WIDTHS.canal * lineScale} />
         <Path d={RIVER_PATH} stroke={palette.water} strokeWidth={RIVER_WIDTH} />
-        <Path d={ROADS_PATH} stroke={palette.roadEdge} strokeWidth={roadWidth * 1.4} />
-        <Path d={ROADS_PATH} stroke={palette.road} strokeWidth={roadWidth} />
+        <Path
+          d={ROADS_PATH}
+          stroke={palette.roadEdge}
+          strokeWidth={LINE_WIDTHS.roadEdge * lineScale}
+        />
+        <Path d={ROADS_PATH} stroke={palette.road} strokeWidth={LINE_WIDTHS.road * lineScale} />
       </G>
       {hasLabels && (
         <G

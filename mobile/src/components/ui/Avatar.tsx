@@ -24,6 +24,7 @@ function getInitial(name: string): string {
   return initial.toUpperCase();
 }
 
+/** A photo or an initial. Paper's photo has no `recyclingKey`, which a recycled list row needs. */
 export function Avatar({ user, size, shape = 'circle' }: AvatarProps): ReactElement {
   const tintIndex = (user.name.codePointAt(0) ?? 0) % TINT_VALUES.length;
   const frameStyle = {

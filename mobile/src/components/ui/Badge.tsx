@@ -15,6 +15,7 @@ interface BadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** A status label. Paper's `Badge` and `Chip` truncate theirs to one line. */
 export function Badge({ label, tone, icon, style }: BadgeProps): ReactElement {
   const colors = useColors();
   const { foreground, background } = TONES[tone];

@@ -8,6 +8,7 @@ interface CardProps extends ViewProps {
   variant?: 'outlined' | 'tinted' | 'totals';
 }
 
+/** One flat view. Paper's nests animated shadow layers, which would slow a list of cards. */
 export function Card({ variant = 'outlined', style, ...viewProps }: CardProps): ReactElement {
   const styles = useStyles();
   return <View style={[styles.card, styles[variant], style]} {...viewProps} />;

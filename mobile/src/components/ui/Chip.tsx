@@ -14,6 +14,7 @@ interface ChipProps extends TouchableProps {
   leading?: ReactNode;
 }
 
+/** A selectable pill. Paper's truncates its label to one line, and reports no checked state. */
 export function Chip({
   label,
   isSelected,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, type TextStyle } from 'react-native';
+import type { StyleProp, TextStyle } from 'react-native';
 import { Badge } from 'react-native-paper';
 
 import { createThemedStyles } from '@/hooks/useTheme';

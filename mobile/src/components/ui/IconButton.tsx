@@ -16,6 +16,7 @@ interface IconButtonProps extends TouchableProps {
   badgeCount?: number;
 }
 
+/** Paper's clips a badge, and its hit slop takes the taps of an adjacent button. */
 export function IconButton({
   icon,
   label,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Avatar } from 'react-native-paper';
 
-import { RADIUS, type Tone, TONES } from '@/constants/theme';
+import { type Tone, TONES } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -15,18 +15,10 @@ export function IconCircle({ icon, tone }: IconCircleProps): ReactElement {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
   return (
-    <View style={[styles.circle, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} size={20} color={foreground} />
-    </View>
+    <Avatar.Icon
+      size={44}
+      icon={() => <Icon name={icon} size={20} color={foreground} />}
+      style={{ backgroundColor: colors[background] }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  circle: {
-    width: 44,
-    height: 44,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-  },
-});

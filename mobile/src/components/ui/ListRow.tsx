@@ -25,6 +25,7 @@ export interface ListRowProps {
   requiresNetwork?: boolean;
 }
 
+/** Paper's `List.Item` is always a pressable, so a row without `onPress` would read as disabled. */
 export function ListRow({
   title,
   subtitle,

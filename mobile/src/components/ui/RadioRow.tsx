@@ -12,6 +12,7 @@ interface RadioRowProps extends Pick<
   onSelect: () => void;
 }
 
+/** Paper's `RadioButton.Item` takes only a label: no subtitle, icon or logo. */
 export function RadioRow({
   isSelected,
   onSelect,

@@ -17,6 +17,7 @@ interface SearchFieldProps {
   onChangeText: (text: string) => void;
 }
 
+/** Paper's `Searchbar` shows screen readers two inert buttons: its icon and its transparent Clear. */
 export function SearchField({
   placeholder,
   value,

@@ -1,17 +1,10 @@
-import { NavigationContainerRefContext } from '@react-navigation/native';
-import {
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-  use,
-  useEffect,
-  useEffectEvent,
-} from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useRouteChange } from '@/hooks/useRouteChange';
 import { confirmDiscard } from '@/store/confirmation';
 import { registerOpenModal } from '@/store/modals';
 
@@ -29,18 +22,6 @@ interface SheetProps extends PropsWithChildren {
   /** Asks before the user dismisses the sheet. */
   hasUnsavedChanges?: boolean;
   onClose: () => void;
-}
-
-/** Calls `onChange` when another screen opens, for example from a notification. */
-function useRouteChange(onChange: () => void): void {
-  const navigation = use(NavigationContainerRefContext);
-  const handleChange = useEffectEvent(onChange);
-  useEffect(() => {
-    const initialRouteKey = navigation?.getCurrentRoute()?.key;
-    return navigation?.addListener('state', () => {
-      if (navigation.getCurrentRoute()?.key !== initialRouteKey) handleChange();
-    });
-  }, [navigation]);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -27,7 +27,7 @@ interface SheetFrameProps extends PropsWithChildren {
 const TRANSITION_DURATION_MS = 200;
 const DISMISS_DRAG_DISTANCE = 80;
 
-/** The backdrop, motion and keyboard handling of a `Sheet`. */
+/** The backdrop, motion and keyboard handling of a `Sheet`. Paper has no bottom sheet. */
 export function SheetFrame({ label, header, onDismiss, children }: SheetFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

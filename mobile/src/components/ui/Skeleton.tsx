@@ -21,6 +21,7 @@ interface SkeletonBlockProps {
 
 const PULSE_DURATION_MS = 800;
 const PULSE_MIN_OPACITY = 0.5;
+const INFINITE_REPEAT_COUNT = -1;
 
 /** Wraps the blocks of a loading state: it adds the gutter and the pulse, and says "Loading". */
 export function Skeleton({ children }: PropsWithChildren): ReactElement {
@@ -31,7 +32,8 @@ export function Skeleton({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     const fade = withTiming(PULSE_MIN_OPACITY, { duration: PULSE_DURATION_MS });
-    opacity.set(withRepeat(fade, -1, true));
+    const shouldReverse = true;
+    opacity.set(withRepeat(fade, INFINITE_REPEAT_COUNT, shouldReverse));
   }, [opacity]);
 
   return (

@@ -35,6 +35,7 @@ export function Stepper({
   const { t } = useTranslation();
   const styles = useStyles();
   const buttonVariant = variant === 'pill' ? 'plain' : 'outlined';
+
   function changeValue(nextValue: number): void {
     onChange(nextValue);
     // iOS has no live regions.
@@ -53,7 +54,6 @@ export function Stepper({
       <Text
         variant="bodyStrong"
         isCentered
-
         style={variant === 'pill' ? styles.pillValue : styles.value}
       >
         {formatValue(value)}

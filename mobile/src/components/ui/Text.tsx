@@ -25,11 +25,10 @@ export function Text({
 }: TextProps): ReactElement {
   const colors = useColors();
   const writingDirection = useDirection();
+  const maxFontScale = TITLE_VARIANTS.includes(variant) ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE;
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        TITLE_VARIANTS.includes(variant) ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE
-      }
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color], writingDirection },

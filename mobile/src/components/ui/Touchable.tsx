@@ -16,7 +16,10 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   requiresNetwork?: boolean;
 }
 
-/** The base of every control: a button role, and visible pressed and disabled states. */
+/**
+ * The base of every control: a button role, and visible pressed and disabled states. Paper's
+ * `TouchableRipple` takes one child, and has to clip it to keep the highlight inside a pill.
+ */
 export function Touchable({
   style,
   disabled,
