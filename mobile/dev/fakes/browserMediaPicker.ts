@@ -32,6 +32,7 @@ export const browserMediaPicker: MediaPickerAdapter = {
   pickFiles: openFileChooser,
   convertPhoto,
   persistFile: async (file) => file,
+  resolveFileUri: (uri) => uri,
   releaseFile: (uri) => URL.revokeObjectURL(uri),
   async buildFormData({ uri, name }) {
     const response = await fetch(uri);

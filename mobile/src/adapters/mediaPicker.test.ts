@@ -22,6 +22,10 @@ jest.mock('expo-image-picker', () => ({
 
 const REQUEST = { kinds: ['photo', 'video'], maxCount: 1, hasSquareCrop: false };
 const CANCELLED_RESULT = { canceled: true, assets: null };
+const URI_CASES = [
+  ['file:///cache/a.jpg', 'file:///cache/a.jpg'],
+  ['a.jpg', 'file:///documents/a.jpg'],
+];
 
 it('reports the duration of a video in seconds', async () => {
   launchImageLibraryAsync.mockResolvedValue({
@@ -72,17 +76,25 @@ it.each([
 });
 
 it('moves a persisted file out of the cache', async () => {
-  const file = await nativeMediaPicker.persistFile(buildLocalFile());
+  await nativeMediaPicker.persistFile(buildLocalFile());
 
-  expect(file.uri).toBe('file:///documents/photo.jpg');
-  expect(copyAsync).toHaveBeenCalledWith({ from: 'file:///cache/photo.jpg', to: file.uri });
+  expect(copyAsync).toHaveBeenCalledWith({
+    from: 'file:///cache/photo.jpg',
+    to: 'file:///documents/photo.jpg',
+  });
   expect(deleteAsync).toHaveBeenCalledWith('file:///cache/photo.jpg', { idempotent: true });
 });
 
-it("deletes the app's copy of a released file", () => {
-  nativeMediaPicker.releaseFile('file:///cache/a.jpg');
+it("omits the directory, which an app update moves, from a persisted file's URI", async () => {
+  const file = await nativeMediaPicker.persistFile(buildLocalFile());
 
-  expect(deleteAsync).toHaveBeenCalledWith('file:///cache/a.jpg', { idempotent: true });
+  expect(file.uri).toBe('photo.jpg');
+});
+
+it.each(URI_CASES)("deletes the app's copy of %s on release", (uri, expectedUri) => {
+  nativeMediaPicker.releaseFile(uri);
+
+  expect(deleteAsync).toHaveBeenCalledWith(expectedUri, { idempotent: true });
 });
 
 it("never deletes the user's original", () => {
@@ -91,13 +103,13 @@ it("never deletes the user's original", () => {
   expect(deleteAsync).not.toHaveBeenCalled();
 });
 
-it('appends the file to the form by its URI', async () => {
+it.each(URI_CASES)('appends %s to the form by its absolute URI', async (uri, expectedUri) => {
   const append = jest.spyOn(FormData.prototype, 'append');
 
-  await nativeMediaPicker.buildFormData(buildLocalFile());
+  await nativeMediaPicker.buildFormData(buildLocalFile({ uri }));
 
   expect(append).toHaveBeenCalledWith('file', {
-    uri: 'file:///cache/photo.jpg',
+    uri: expectedUri,
     name: 'photo.jpg',
     type: 'image/jpeg',
   });

@@ -11,6 +11,7 @@ import { convertPhoto } from './photoConversion';
 
 /** A file on the phone. A size or duration that the system does not report is null. */
 export interface LocalFile {
+  /** Relative once the file is persisted: see `resolveFileUri`. */
   uri: string;
   name: string;
   mimeType: string;
@@ -33,6 +34,8 @@ export interface MediaPickerAdapter {
   convertPhoto: typeof convertPhoto;
   /** Moves a picked file out of the cache, which the system may clear at any time. */
   persistFile: (file: LocalFile) => Promise<LocalFile>;
+  /** A persisted file's URI is relative, because iOS moves the app's directories in an update. */
+  resolveFileUri: (uri: string) => string;
   /** Deletes the app's copy of a picked file, so that no ID document stays on the phone. */
   releaseFile: (uri: string) => void;
   /** Returns a multipart body with `file` in its `file` field. */
@@ -40,6 +43,7 @@ export interface MediaPickerAdapter {
 }
 
 const UNKNOWN_MIME_TYPE = 'application/octet-stream';
+const URI_SCHEME = /^\w+:/;
 
 function getBaseName(uri: string): string {
   return uri.slice(uri.lastIndexOf('/') + 1);
@@ -97,20 +101,25 @@ async function pickPhotosAndVideos(request: PickRequest): Promise<LocalFile[]> {
   return assets?.map(readMediaAsset) ?? [];
 }
 
+function resolveFileUri(uri: string): string {
+  return URI_SCHEME.test(uri) ? uri : `${documentDirectory}${uri}`;
+}
+
 function releaseFile(uri: string): void {
+  const absoluteUri = resolveFileUri(uri);
   // Any other URI is the user's original.
   const isAppFile = [cacheDirectory, documentDirectory].some(
-    (directory) => directory !== null && uri.startsWith(directory),
+    (directory) => directory !== null && absoluteUri.startsWith(directory),
   );
-  if (isAppFile) deleteAsync(uri, { idempotent: true }).catch(console.warn);
+  if (isAppFile) deleteAsync(absoluteUri, { idempotent: true }).catch(console.warn);
 }
 
 async function persistFile(file: LocalFile): Promise<LocalFile> {
   // The pickers and `convertPhoto` give each file a unique name.
-  const uri = `${documentDirectory}${getBaseName(file.uri)}`;
-  await copyAsync({ from: file.uri, to: uri });
+  const relativeUri = getBaseName(file.uri);
+  await copyAsync({ from: file.uri, to: resolveFileUri(relativeUri) });
   releaseFile(file.uri);
-  return { ...file, uri };
+  return { ...file, uri: relativeUri };
 }
 
 export const nativeMediaPicker: MediaPickerAdapter = {
@@ -118,11 +127,12 @@ export const nativeMediaPicker: MediaPickerAdapter = {
     request.source === 'files' ? pickDocuments(request) : pickPhotosAndVideos(request),
   convertPhoto: (photo) => convertPhoto(photo).finally(() => releaseFile(photo.uri)),
   persistFile,
+  resolveFileUri,
   releaseFile,
   async buildFormData({ uri, name, mimeType }) {
     const formData = new FormData();
     // @ts-expect-error React Native streams a { uri, name, type } part, which the DOM types lack.
-    formData.append('file', { uri, name, type: mimeType });
+    formData.append('file', { uri: resolveFileUri(uri), name, type: mimeType });
     return formData;
   },
 };

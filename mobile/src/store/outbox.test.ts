@@ -5,7 +5,7 @@ import { LEARNER } from '@test/fixtures/users';
 import { enqueueFiles, listNextMessages, removeOutboxMessage, retryOutboxMessage } from './outbox';
 import { endSession, startSession } from './session';
 
-const PERSISTED_URI = 'file:///documents/photo.jpg';
+const PERSISTED_URI = 'photo.jpg';
 
 let message;
 
