@@ -1,17 +1,28 @@
+import { Image } from 'expo-image';
 import { requestPermissionsAsync, saveToLibraryAsync } from 'expo-media-library/legacy';
 import { shareAsync } from 'expo-sharing';
 
 import { nativeFiles } from './files';
 
 const mockWriteFile = jest.fn();
+const mockDeleteDirectory = jest.fn();
 
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: jest.fn((directory, name) => ({
-    uri: `${directory}/${name}`,
+  Directory: jest.fn((...segments) => ({
+    uri: segments.join('/'),
+    exists: true,
+    create: jest.fn(),
+    delete: () => mockDeleteDirectory(segments.join('/')),
+  })),
+  File: jest.fn((...segments) => ({
+    uri: segments.join('/'),
     create: jest.fn(),
     write: mockWriteFile,
   })),
+}));
+jest.mock('expo-image', () => ({
+  Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
 }));
 jest.mock('expo-media-library/legacy', () => ({
   requestPermissionsAsync: jest.fn(),
@@ -32,13 +43,13 @@ it('decodes an image into a file and saves that file', async () => {
   await nativeFiles.saveImage(IMAGE);
 
   expect(mockWriteFile).toHaveBeenCalledWith('iVBORw0KGgo=', { encoding: 'base64' });
-  expect(saveToLibraryAsync).toHaveBeenCalledWith('file:///cache/qr.png');
+  expect(saveToLibraryAsync).toHaveBeenCalledWith('file:///cache/shared/qr.png');
 });
 
 it('shares an image as a PNG file', async () => {
   await nativeFiles.shareImage(IMAGE);
 
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/qr.png', {
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/shared/qr.png', {
     mimeType: 'image/png',
     UTI: 'public.png',
   });
@@ -52,7 +63,21 @@ it('shares text as a UTF-8 file', async () => {
   });
 
   expect(mockWriteFile).toHaveBeenCalledWith('"ครู"', { encoding: 'utf8' });
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/data.json', {
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/shared/data.json', {
     mimeType: 'application/json',
+  });
+});
+
+describe('clearCache', () => {
+  it('deletes the shared files', async () => {
+    await nativeFiles.clearCache();
+
+    expect(mockDeleteDirectory).toHaveBeenCalledWith('file:///cache/shared');
+  });
+
+  it('deletes the downloaded images', async () => {
+    await nativeFiles.clearCache();
+
+    expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
   });
 });

@@ -57,5 +57,10 @@ export async function endSession(): Promise<void> {
   // Both can show the account's data and hold one of its actions.
   dismissConfirmation();
   hideSnackbar();
-  await Promise.all([getAdapters().secureStorage.removeItem(STORAGE_KEY), eraseAccountStorage()]);
+  const { files, secureStorage } = getAdapters();
+  await Promise.all([
+    secureStorage.removeItem(STORAGE_KEY),
+    eraseAccountStorage(),
+    files.clearCache(),
+  ]);
 }
