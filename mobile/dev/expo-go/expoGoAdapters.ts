@@ -3,6 +3,7 @@ import { nativeCamera } from '@/adapters/camera';
 import { nativeDateTimePicker } from '@/adapters/dateTimePicker';
 import { nativeFiles } from '@/adapters/files';
 import { nativeMediaPicker } from '@/adapters/mediaPicker';
+import { nativePhoneSettings } from '@/adapters/phoneSettings';
 import type { DeviceAdapters } from '@/adapters/registry';
 import { nativeSecureStorage } from '@/adapters/secureStorage';
 import { nativeVideo } from '@/adapters/video';
@@ -26,6 +27,7 @@ export const expoGoAdapters: DeviceAdapters = {
   map: drawnMap,
   mediaPicker: nativeMediaPicker,
   notifications: localOnlyNotifications,
+  phoneSettings: nativePhoneSettings,
   secureStorage: nativeSecureStorage,
   video: nativeVideo,
 };

@@ -14,5 +14,4 @@ export const fixedLocation: LocationAdapter = {
   getPermission,
   requestPermission: getPermission,
   getPosition: async () => ({ lat: 13.7563, lng: 100.535 }),
-  openSettings: () => AsyncStorage.removeItem(PERMISSION_KEY),
 };

@@ -14,6 +14,7 @@ import { gridDateTimePicker } from '../fakes/gridDateTimePicker';
 import { drawnMap } from '../fakes/map/drawnMap';
 import { rootViewLayoutDirection } from '../fakes/rootViewLayoutDirection';
 import { snackbarCalendar } from '../fakes/snackbarCalendar';
+import { snackbarPhoneSettings } from '../fakes/snackbarPhoneSettings';
 
 export const previewAdapters: DeviceAdapters = {
   backButton: browserBackButton,
@@ -27,6 +28,7 @@ export const previewAdapters: DeviceAdapters = {
   map: drawnMap,
   mediaPicker: browserMediaPicker,
   notifications: browserNotifications,
+  phoneSettings: snackbarPhoneSettings,
   secureStorage: AsyncStorage,
   video: nativeVideo,
 };

@@ -1,5 +1,4 @@
 import * as Location from 'expo-location';
-import { Linking } from 'react-native';
 
 import type { GeoPoint } from '@/api/generated';
 import { MINUTE_MS } from '@/utils/dates';
@@ -11,7 +10,6 @@ export interface LocationAdapter {
   requestPermission: () => Promise<LocationPermission>;
   /** Requires the permission. Returns null while the phone's location services are off. */
   getPosition: () => Promise<GeoPoint | null>;
-  openSettings: () => Promise<void>;
 }
 
 const MAX_CACHED_POSITION_ERROR_METRES = 100;
@@ -22,7 +20,6 @@ const POSITION_OPTIONS = { mayShowUserSettingsDialog: false };
 export const nativeLocation: LocationAdapter = {
   getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
-  openSettings: () => Linking.openSettings(),
 
   async getPosition() {
     if (!(await Location.hasServicesEnabledAsync())) return null;

@@ -9,6 +9,7 @@ import { nativeLocation } from './location';
 import { nativeMap } from './map';
 import { nativeMediaPicker } from './mediaPicker';
 import { nativeNotifications } from './notifications';
+import { nativePhoneSettings } from './phoneSettings';
 import type { DeviceAdapters } from './registry';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeVideo } from './video';
@@ -25,6 +26,7 @@ export const nativeAdapters: DeviceAdapters = {
   map: nativeMap,
   mediaPicker: nativeMediaPicker,
   notifications: nativeNotifications,
+  phoneSettings: nativePhoneSettings,
   secureStorage: nativeSecureStorage,
   video: nativeVideo,
 };

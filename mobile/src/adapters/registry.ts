@@ -9,6 +9,7 @@ import type { LocationAdapter } from './location';
 import type { MapAdapter } from './map';
 import type { MediaPickerAdapter } from './mediaPicker';
 import type { NotificationsAdapter } from './notifications';
+import type { PhoneSettingsAdapter } from './phoneSettings';
 import type { SecureStorageAdapter } from './secureStorage';
 import type { VideoAdapter } from './video';
 
@@ -25,6 +26,7 @@ export interface DeviceAdapters {
   map: MapAdapter;
   mediaPicker: MediaPickerAdapter;
   notifications: NotificationsAdapter;
+  phoneSettings: PhoneSettingsAdapter;
   secureStorage: SecureStorageAdapter;
   video: VideoAdapter;
 }

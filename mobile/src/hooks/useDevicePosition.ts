@@ -2,10 +2,9 @@ import { focusManager, useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { getAdapters } from '@/adapters/registry';
-import { showError } from '@/api/errors';
 import type { GeoPoint } from '@/api/generated';
 import { i18n } from '@/locales/i18n';
-import { requestConfirmation } from '@/store/confirmation';
+import { offerPhoneSettings } from '@/store/phoneSettings';
 import { updateDevicePosition } from '@/store/searchArea';
 import { showSnackbar } from '@/store/snackbar';
 
@@ -26,12 +25,10 @@ async function readPosition(): Promise<GeoPoint | null> {
 async function promptForPosition(): Promise<GeoPoint | null> {
   const { location } = getAdapters();
   if ((await location.requestPermission()) !== 'granted') {
-    requestConfirmation({
-      title: i18n.t('search.location.deniedTitle'),
-      message: i18n.t('search.location.deniedMessage'),
-      confirmLabel: i18n.t('common.actions.openSettings'),
-      onConfirm: () => void location.openSettings().catch(showError),
-    });
+    offerPhoneSettings(
+      i18n.t('search.location.deniedTitle'),
+      i18n.t('search.location.deniedMessage'),
+    );
     return null;
   }
   const position = await location.getPosition();

@@ -1,12 +1,11 @@
-import { Linking } from 'react-native';
-
+import { getAdapters } from '@/adapters/registry';
 import { showError } from '@/api/errors';
 import { i18n } from '@/locales/i18n';
 
 import { requestConfirmation } from './confirmation';
 
 export function openPhoneSettings(): void {
-  Linking.openSettings().catch(showError);
+  getAdapters().phoneSettings.openSettings().catch(showError);
 }
 
 /** Explains a refused permission, and offers the phone's Settings. */
