@@ -5,10 +5,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from app.clock import SystemClock
 from app.factory import create_app
-from dev.fakes import (
-    CodeLog,
-    create_dev_integrations,
-)
+from dev.fakes import CodeLog, create_dev_integrations
 from dev.router import router
 from dev.settings import create_dev_settings
 from dev.simulator import run_simulator

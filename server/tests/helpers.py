@@ -1,7 +1,8 @@
-"""Helpers that every test package shares. Each takes the `client` fixture first."""
+"""Helpers that belong to no domain. Those of a domain are in its package's helpers.py."""
 
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
+from dataclasses import replace
 from datetime import UTC, datetime
 from functools import partial
 from threading import Barrier
@@ -17,6 +18,11 @@ def parse_bangkok_time(text):
     return datetime.fromisoformat(text).replace(tzinfo=BANGKOK_TIMEZONE).astimezone(UTC)
 
 
+def format_instant(bangkok_time):
+    """Return the time as the API writes it."""
+    return parse_bangkok_time(bangkok_time).isoformat().replace("+00:00", "Z")
+
+
 # A Friday. The following Monday, 1 March, is three days ahead.
 START_TIME = parse_bangkok_time("2027-02-26 09:00")
 
@@ -25,12 +31,26 @@ def get_runtime(client):
     return client.app.state.runtime
 
 
+def replace_integrations(client, **integrations):
+    """`None` removes an integration, as an unset setting does in production."""
+    runtime = get_runtime(client)
+    runtime.integrations = replace(runtime.integrations, **integrations)
+
+
 def run_transaction(client, operation, *args, **kwargs):
     """Call `operation(transaction, *args)`, commit, and finish its background tasks."""
     call = partial(get_runtime(client).run_transaction, operation, *args, **kwargs)
     result = client.portal.call(call)
     wait_for_background_tasks(client)
     return result
+
+
+def select_rows(client, statement):
+    return run_transaction(client, lambda transaction: transaction.session.exec(statement).all())
+
+
+def insert_row(client, row):
+    run_transaction(client, lambda transaction: transaction.session.add(row))
 
 
 def wait_for_background_tasks(client):
@@ -62,6 +82,7 @@ def read_json(response):
 
 
 def read_error(response):
+    """Return the status and the error code, which is None for a success."""
     return response.status_code, response.json().get("code")
 
 

@@ -5,10 +5,11 @@ from typer.testing import CliRunner
 
 from app.cli import cli
 from app.ledger.models import FeeEntry
+from tests.account.helpers import get_account
 from tests.auth.helpers import EMAIL, sign_in
 from tests.bookings.helpers import create_completed_booking
 from tests.factories import create_user
-from tests.helpers import START_TIME, read_json, run_transaction
+from tests.helpers import START_TIME, insert_row
 from tests.settings import REQUIRED_VARIABLES
 
 
@@ -30,7 +31,7 @@ def test_existing_account_becomes_an_admin(client, run_command, role):
 
     run_command("create-admin", EMAIL)
 
-    assert read_json(client.get("/me", headers=user.headers))["role"] == "admin"
+    assert get_account(client, user)["role"] == "admin"
 
 
 def test_invalid_email_is_refused_with_one_line(run_command):
@@ -49,6 +50,6 @@ def test_balanced_ledger_exits_with_0(client, run_command, learner, teacher):
 
 def test_unbalanced_ledger_exits_with_1(client, run_command):
     unfunded_fee = FeeEntry(event_key="unfunded", amount_satang=1, created_at=START_TIME)
-    run_transaction(client, lambda transaction: transaction.session.add(unfunded_fee))
+    insert_row(client, unfunded_fee)
 
     assert run_command("check-ledger").exit_code == 1

@@ -10,10 +10,9 @@ from app.logs import configure_json_logs
 from app.runtime import Transaction
 from tests.addresses.helpers import save_address
 from tests.auth.helpers import EMAIL, sign_in
-from tests.bookings.helpers import credit_wallet
 from tests.factories import create_user, insert_user
 from tests.helpers import run_transaction
-from tests.wallet.helpers import BANK_ACCOUNT, create_withdrawal
+from tests.wallet.helpers import BANK_ACCOUNT, create_withdrawal, credit_wallet
 
 
 @pytest.fixture

@@ -1,22 +1,23 @@
 import pytest
 
+from tests.account.helpers import update_account
 from tests.applications.helpers import approve_application, reject_application, submit_application
 from tests.auth.helpers import sign_in
 from tests.factories import SignedInUser
 from tests.helpers import read_json
+from tests.search.helpers import search_items
 
 
 def sign_up(client, email, name):
     session = sign_in(client, email)
     user = SignedInUser(id=session["user"]["id"], name=name, token=session["token"])
-    read_json(client.patch("/me", json={"name": name}, headers=user.headers))
+    read_json(update_account(client, user, name=name))
     return user
 
 
 def search_drum_teachers(client, learner):
-    params = {"subject": "drums", "lat": 13.745, "lng": 100.535, "radiusKm": 10}
-    page = read_json(client.get("/teachers", params=params, headers=learner.headers))
-    return [(item["id"], item["distanceKm"]) for item in page["items"]]
+    items = search_items(client, learner, subject="drums", lat=13.745, lng=100.535, radiusKm=10)
+    return [(item["id"], item["distanceKm"]) for item in items]
 
 
 @pytest.fixture

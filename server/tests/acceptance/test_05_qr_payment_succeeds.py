@@ -1,7 +1,8 @@
 from datetime import timedelta
 
-from tests.bookings.helpers import create_accepted_booking, get_booking, get_payment, open_payment
+from tests.bookings.helpers import create_accepted_booking, get_booking
 from tests.helpers import read_json
+from tests.payments.helpers import get_payment, open_payment
 
 
 def test_paying_the_qr_makes_the_booking_paid(client, clock, integrations, learner, teacher):

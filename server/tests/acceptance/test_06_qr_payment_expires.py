@@ -1,7 +1,8 @@
 from datetime import timedelta
 
-from tests.bookings.helpers import create_accepted_booking, get_booking, get_payment, open_payment
+from tests.bookings.helpers import create_accepted_booking, get_booking
 from tests.helpers import read_json
+from tests.payments.helpers import get_payment, open_payment
 
 
 def test_qr_expires_after_15_minutes_and_offers_regeneration(client, clock, learner, teacher):

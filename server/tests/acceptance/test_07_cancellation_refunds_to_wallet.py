@@ -1,5 +1,5 @@
 from tests.bookings.helpers import cancel_booking, create_paid_booking
-from tests.helpers import read_json
+from tests.wallet.helpers import get_wallet, list_wallet_txns
 
 
 def test_cancelling_three_days_ahead_refunds_600_baht(client, learner, teacher):
@@ -7,6 +7,6 @@ def test_cancelling_three_days_ahead_refunds_600_baht(client, learner, teacher):
 
     cancel_booking(client, learner, booking)
 
-    rows = read_json(client.get("/wallet/transactions", headers=learner.headers))["items"]
+    rows = list_wallet_txns(client, learner)
     assert [(row["type"], row["amountSatang"]) for row in rows] == [("refund", 60_000)]
-    assert read_json(client.get("/wallet", headers=learner.headers))["balanceSatang"] == 60_000
+    assert get_wallet(client, learner)["balanceSatang"] == 60_000

@@ -1,6 +1,6 @@
-from tests.bookings.helpers import create_booking, credit_wallet
+from tests.bookings.helpers import create_booking
 from tests.factories import create_teacher
-from tests.helpers import read_json
+from tests.wallet.helpers import credit_wallet, get_wallet
 
 
 def test_600_baht_of_credit_pays_for_a_500_baht_lesson(client, learner):
@@ -10,4 +10,4 @@ def test_600_baht_of_credit_pays_for_a_500_baht_lesson(client, learner):
     booking = create_booking(client, learner, teacher, applyWalletCredit=True)
 
     assert booking["dueSatang"] == 0
-    assert read_json(client.get("/wallet", headers=learner.headers))["balanceSatang"] == 10_000
+    assert get_wallet(client, learner)["balanceSatang"] == 10_000

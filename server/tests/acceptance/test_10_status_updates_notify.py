@@ -1,13 +1,13 @@
 from tests.bookings.helpers import advance_booking, create_paid_booking, get_booking
 from tests.helpers import parse_bangkok_time
+from tests.notifications.helpers import register_device_token
 
 
 def test_four_steps_send_four_pushes_and_unlock_the_review(
     client, clock, integrations, learner, teacher
 ):
     booking = create_paid_booking(client, learner, teacher)
-    device = {"token": "learner-phone", "platform": "ios"}
-    client.put("/me/device-token", json=device, headers=learner.headers)
+    register_device_token(client, learner, "learner-phone")
     clock.set_time(parse_bangkok_time("2027-03-01 09:00"))
 
     for status in ["travelling", "arrived", "teaching", "completed"]:

@@ -1,6 +1,5 @@
-from tests.bookings.helpers import credit_wallet
 from tests.helpers import read_error
-from tests.wallet.helpers import get_wallet, post_withdrawal
+from tests.wallet.helpers import credit_wallet, get_wallet, post_withdrawal
 
 
 def test_withdrawing_80_baht_of_80_gives_the_minimum_amount_error(client, learner):

@@ -12,10 +12,11 @@ from tests.helpers import read_json
 from tests.media.helpers import upload_photo
 from tests.notes.helpers import save_note
 from tests.notifications.helpers import list_notifications
+from tests.payments.helpers import open_payment
 from tests.reports.helpers import create_report
 from tests.reviews.helpers import put_review
 from tests.teachers.helpers import add_portfolio_item
-from tests.wallet.helpers import create_withdrawal
+from tests.wallet.helpers import create_withdrawal, credit_wallet
 
 LEARNER_EMAIL = "learner@example.com"
 MESSAGE_TEXT = "The door code is 4821"
@@ -32,8 +33,8 @@ def create_users(client):
         suspended=create_user(client, role="admin"),
     )
     read_json(submit_application(client, users.applicant))
-    bookings.credit_wallet(client, users.learner, 100_000)
-    bookings.credit_wallet(client, users.suspended, 100_000)
+    credit_wallet(client, users.learner, 100_000)
+    credit_wallet(client, users.suspended, 100_000)
     read_json(suspend_user(client, users.admin, users.suspended))
     return users
 
@@ -50,7 +51,7 @@ def create_lesson_resources(client, learner, teacher):
         "requested_booking": bookings.create_booking(*parties, "2027-03-02 10:00"),
         "paid_series": bookings.create_paid_booking(*parties, "2027-02-26 15:00", weekCount=2),
         "proposal": read_json(proposal),
-        "payment": read_json(bookings.open_payment(client, learner, accepted_booking)),
+        "payment": read_json(open_payment(client, learner, accepted_booking)),
         "review": read_json(put_review(client, learner, completed_booking["id"])),
     }
 
@@ -59,7 +60,7 @@ def create_resources(client, users):
     """The teacher owns the portfolio and a debt. The learner owns or shares everything else."""
     learner, teacher = users.learner, users.teacher
     lesson_resources = create_lesson_resources(client, learner, teacher)
-    bookings.credit_wallet(client, teacher, -100_000)
+    credit_wallet(client, teacher, -100_000)
     conversation_id = open_conversation(client, learner, teacher)
     insert_messages(client, learner, conversation_id, 1, text=MESSAGE_TEXT)
     portfolio_photo = upload_photo(client, teacher, "portfolio")

@@ -7,8 +7,9 @@ from dev.database import SERVER_DIRECTORY
 from tests.addresses.helpers import HOME
 from tests.auth.helpers import EMAIL
 from tests.availability.helpers import MONDAY, build_extra_window, build_rule
-from tests.bookings.helpers import build_booking_input, format_instant
+from tests.bookings.helpers import build_booking_input
 from tests.factories import BANGKOK_CENTER
+from tests.helpers import format_instant
 from tests.teachers.helpers import HISTORY_ENTRY, PROFILE_FIELDS
 from tests.wallet.helpers import BANK_ACCOUNT
 

@@ -1,13 +1,16 @@
 import pytest
 
 from tests.addresses.helpers import save_address
-from tests.bookings.helpers import create_completed_booking, credit_wallet
+from tests.bookings.helpers import create_completed_booking
 from tests.chat.helpers import insert_messages, open_conversation
 from tests.factories import create_user
+from tests.favourites.helpers import add_favourite
 from tests.helpers import read_json
+from tests.notes.helpers import save_note
 from tests.notifications.helpers import register_device_token
 from tests.reports.helpers import create_report
-from tests.wallet.helpers import approve_withdrawal, create_withdrawal
+from tests.reviews.helpers import put_review
+from tests.wallet.helpers import approve_withdrawal, create_withdrawal, credit_wallet
 
 
 @pytest.fixture
@@ -16,13 +19,11 @@ def learner_with_history(client, teacher, admin):
     learner = create_user(client, name="private name", email="private@example.com")
     register_device_token(client, learner, "private token")
     read_json(save_address(client, learner, name="private label", address="private address"))
-    client.put(f"/favourites/{teacher.id}", headers=learner.headers)
+    add_favourite(client, learner, teacher)
 
     booking = create_completed_booking(client, learner, teacher, address="private lesson address")
-    review = {"stars": 4, "text": "private review"}
-    read_json(client.put(f"/bookings/{booking['id']}/review", json=review, headers=learner.headers))
-    note = {"coveredText": "private note"}
-    read_json(client.put(f"/bookings/{booking['id']}/note", json=note, headers=teacher.headers))
+    read_json(put_review(client, learner, booking["id"], stars=4, text="private review"))
+    save_note(client, teacher, booking, coveredText="private note")
 
     conversation_id = open_conversation(client, learner, teacher)
     insert_messages(client, learner, conversation_id, 1, text="private message")

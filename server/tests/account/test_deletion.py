@@ -3,19 +3,18 @@ from datetime import timedelta
 import pytest
 from sqlmodel import SQLModel
 
+from app.account import service
 from app.account.schemas import AccountInput
-from app.account.service import update_account
 from app.auth.sessions import authenticate_token
 from app.errors import UnauthenticatedError
+from tests.account.helpers import delete_account, request_deletion
 from tests.applications.helpers import approve_application, submit_application
 from tests.auth.helpers import EMAIL, PHONE, sign_in
 from tests.bookings.helpers import (
     create_accepted_booking,
     create_booking,
     create_completed_booking,
-    credit_wallet,
     get_booking,
-    open_payment,
 )
 from tests.factories import create_user
 from tests.helpers import (
@@ -27,17 +26,9 @@ from tests.helpers import (
     run_transaction,
 )
 from tests.media.helpers import list_stored_files
+from tests.payments.helpers import open_payment
 from tests.reports.helpers import create_report
-from tests.wallet.helpers import create_withdrawal, get_reconciliation
-
-
-def request_deletion(client, user):
-    return client.delete("/me", headers=user.headers)
-
-
-def delete_account(client, user):
-    response = request_deletion(client, user)
-    assert response.status_code == 204, response.text
+from tests.wallet.helpers import create_withdrawal, credit_wallet, get_reconciliation
 
 
 def list_tables_containing(client, text):
@@ -174,7 +165,7 @@ def test_request_authenticated_before_the_deletion_stores_nothing(client, learne
     def rename_across_deletion(transaction):
         user = authenticate_token(transaction, learner.token).user
         delete_account(client, learner)
-        update_account(transaction, user, AccountInput(name="Hana Sato"))
+        service.update_account(transaction, user, AccountInput(name="Hana Sato"))
 
     with pytest.raises(UnauthenticatedError):
         run_transaction(client, rename_across_deletion)

@@ -1,15 +1,8 @@
 import pytest
 
+from tests.account.helpers import get_account, update_account
 from tests.helpers import read_error, read_json
 from tests.media.helpers import upload_photo
-
-
-def get_account(client, user):
-    return read_json(client.get("/me", headers=user.headers))
-
-
-def update_account(client, user, **changes):
-    return client.patch("/me", json=changes, headers=user.headers)
 
 
 def set_avatar(client, user, photo):

@@ -1,9 +1,10 @@
 import pytest
 
 from tests.admin.helpers import get_staff_user, suspend_user
-from tests.bookings.helpers import create_booking, create_completed_booking, credit_wallet
+from tests.bookings.helpers import create_booking, create_completed_booking
 from tests.factories import create_user
 from tests.helpers import read_error, read_json
+from tests.wallet.helpers import credit_wallet
 
 
 def search_users(client, admin, query, **params):

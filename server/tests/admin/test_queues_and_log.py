@@ -1,9 +1,8 @@
 from tests.admin.helpers import list_staff_actions, suspend_user
-from tests.bookings.helpers import credit_wallet
 from tests.factories import create_teacher, create_user, insert_teacher
 from tests.helpers import read_json, run_transaction
 from tests.reports.helpers import create_report, resolve_report
-from tests.wallet.helpers import approve_withdrawal, create_withdrawal
+from tests.wallet.helpers import approve_withdrawal, create_withdrawal, credit_wallet
 
 
 def get_queue_sizes(client, admin):

@@ -1,13 +1,8 @@
 from tests.admin.helpers import list_staff_action_kinds, restore_user, suspend_user
 from tests.bookings.helpers import create_completed_booking, create_paid_booking
-from tests.factories import BANGKOK_CENTER
 from tests.helpers import open_socket, read_error, read_json
 from tests.money.helpers import Amounts, get_amounts
-
-
-def search_teacher_ids(client, user):
-    page = read_json(client.get("/teachers", params=BANGKOK_CENTER, headers=user.headers))
-    return [item["id"] for item in page["items"]]
+from tests.search.helpers import search_names
 
 
 def test_suspension_revokes_open_sockets(client, learner, admin):
@@ -27,7 +22,7 @@ def test_token_stays_revoked_after_restoration(client, learner, admin):
 def test_suspended_teacher_leaves_search(client, learner, teacher, admin):
     suspend_user(client, admin, teacher)
 
-    assert search_teacher_ids(client, learner) == []
+    assert search_names(client, learner) == []
 
 
 def test_restored_teacher_returns_to_search(client, learner, teacher, admin):
@@ -35,7 +30,7 @@ def test_restored_teacher_returns_to_search(client, learner, teacher, admin):
 
     restore_user(client, admin, teacher)
 
-    assert search_teacher_ids(client, learner) == [teacher.id]
+    assert search_names(client, learner) == ["Ploy S."]
 
 
 def test_suspension_refunds_future_lessons_and_leaves_past_ones(client, learner, teacher, admin):

@@ -35,3 +35,7 @@ def reject_application(client, admin, applicant, reason="The ID is blurred."):
 def list_queued_names(client, admin):
     page = read_json(client.get("/admin/applications", headers=admin.headers))
     return [item["applicant"]["name"] for item in page["items"]]
+
+
+def get_review_detail(client, admin, applicant):
+    return client.get(f"/admin/applications/{applicant.id}", headers=admin.headers)

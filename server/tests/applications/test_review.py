@@ -5,24 +5,19 @@ from sqlmodel import select
 
 from app.audit.models import StaffAction
 from app.teachers.service import get_bookable_teacher
+from tests.account.helpers import get_account, update_account
 from tests.applications.helpers import (
     approve_application,
     get_own_application,
+    get_review_detail,
     list_queued_names,
     reject_application,
     submit_application,
 )
 from tests.factories import create_user
 from tests.helpers import START_TIME, read_error, read_json, run_in_parallel, run_transaction
+from tests.notifications.helpers import list_notification_kinds
 from tests.teachers.helpers import update_profile
-
-
-def get_role(client, user):
-    return read_json(client.get("/me", headers=user.headers))["role"]
-
-
-def get_review_detail(client, admin, applicant):
-    return client.get(f"/admin/applications/{applicant.id}", headers=admin.headers)
 
 
 def get_staff_action(transaction):
@@ -52,11 +47,11 @@ def test_user_without_an_application_is_not_found(client, admin, learner):
 def test_approval_makes_the_applicant_a_teacher(client, admin, applicant):
     approve_application(client, admin, applicant)
 
-    assert get_role(client, applicant) == "teacher"
+    assert get_account(client, applicant)["role"] == "teacher"
 
 
 def test_approved_admin_keeps_the_admin_role(client, teaching_admin):
-    assert get_role(client, teaching_admin) == "admin"
+    assert get_account(client, teaching_admin)["role"] == "admin"
 
 
 def test_approved_admin_can_edit_their_teacher_profile(client, teaching_admin):
@@ -66,7 +61,7 @@ def test_approved_admin_can_edit_their_teacher_profile(client, teaching_admin):
 def test_approved_name_is_kept_after_a_name_change(client, admin, applicant):
     approve_application(client, admin, applicant)
 
-    read_json(client.patch("/me", json={"name": "Mei"}, headers=applicant.headers))
+    read_json(update_account(client, applicant, name="Mei"))
 
     assert run_transaction(client, get_bookable_teacher, applicant.id).approved_name == "Hana"
 
@@ -146,6 +141,4 @@ def test_decision_notifies_the_applicant(
 ):
     decide_application(client, admin, applicant)
 
-    page = read_json(client.get("/notifications", headers=applicant.headers))
-
-    assert [notification["kind"] for notification in page["items"]] == [expected_kind]
+    assert list_notification_kinds(client, applicant) == [expected_kind]

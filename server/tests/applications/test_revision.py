@@ -2,15 +2,15 @@ from datetime import timedelta
 
 import pytest
 
-from tests.applications.helpers import approve_application, submit_application
+from tests.account.helpers import update_account
+from tests.applications.helpers import approve_application, get_review_detail, submit_application
 from tests.helpers import read_error, read_json
 
 
 @pytest.fixture
 def revision(client, admin, applicant):
     """The revision that the admin has open."""
-    response = client.get(f"/admin/applications/{applicant.id}", headers=admin.headers)
-    return read_json(response)["revision"]
+    return read_json(get_review_detail(client, admin, applicant))["revision"]
 
 
 def test_revision_outlasts_the_document_urls(client, clock, admin, applicant, revision):
@@ -40,7 +40,7 @@ def test_documents_replaced_during_the_review_are_not_approved(client, admin, ap
 
 
 def test_name_changed_during_the_review_is_not_approved(client, admin, applicant, revision):
-    client.patch("/me", json={"name": "Mali"}, headers=applicant.headers)
+    update_account(client, applicant, name="Mali")
 
     response = approve_application(client, admin, applicant, expectedRevision=revision)
 

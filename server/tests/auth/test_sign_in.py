@@ -1,4 +1,3 @@
-from dataclasses import replace
 from datetime import timedelta
 
 import pytest
@@ -6,7 +5,7 @@ import pytest
 from app.integrations.protocols import IntegrationError
 from tests.auth.helpers import EMAIL, PHONE, receive_code, request_code, sign_in, verify_code
 from tests.factories import create_user
-from tests.helpers import START_TIME, get_runtime, read_error, read_json
+from tests.helpers import START_TIME, read_error, read_json, replace_integrations
 
 
 def test_first_sign_in_creates_an_unnamed_learner(client):
@@ -63,8 +62,8 @@ def test_phone_with_a_trunk_zero_is_refused(client):
     assert read_error(request_code(client, "+660812345678")) == (422, "invalid_identifier")
 
 
-def test_phone_is_refused_without_an_sms_sender(client, integrations):
-    get_runtime(client).integrations = replace(integrations, sms_sender=None)
+def test_phone_is_refused_without_an_sms_sender(client):
+    replace_integrations(client, sms_sender=None)
 
     assert read_error(request_code(client, PHONE)) == (422, "phone_sign_in_unavailable")
 
@@ -86,8 +85,8 @@ def test_failed_resend_keeps_the_delivered_code_valid(client, clock, integration
     assert verify_code(client, code).status_code == 200
 
 
-def test_refused_phone_does_not_count_towards_the_rate_limit(client, integrations):
-    get_runtime(client).integrations = replace(integrations, sms_sender=None)
+def test_refused_phone_does_not_count_towards_the_rate_limit(client):
+    replace_integrations(client, sms_sender=None)
     request_code(client, PHONE)
 
     assert read_error(request_code(client, PHONE)) == (422, "phone_sign_in_unavailable")

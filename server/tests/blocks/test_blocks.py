@@ -2,12 +2,9 @@ import pytest
 
 from app.blocks.errors import UserBlockedError
 from app.blocks.service import ensure_not_blocked
+from tests.blocks.helpers import block_user, put_block
 from tests.factories import create_user
 from tests.helpers import read_error, read_json, run_transaction
-
-
-def block_user(client, blocker, blocked):
-    return client.put(f"/blocks/{blocked.id}", headers=blocker.headers)
 
 
 def list_blocked_names(client, user, **params):
@@ -46,7 +43,7 @@ def test_block_applies_in_the_opposite_direction(client, learner, teacher):
 
 
 def test_blocking_oneself_is_refused(client, learner):
-    assert read_error(block_user(client, learner, learner)) == (422, "invalid_input")
+    assert read_error(put_block(client, learner, learner)) == (422, "invalid_input")
 
 
 def test_second_page_continues_after_the_first(client, learner):

@@ -6,31 +6,12 @@ is a Bangkok wall time such as "2027-03-01 10:00". Keyword arguments are JSON fi
 
 from datetime import datetime
 
-from sqlmodel import select
-
-from app.bookings.locking import apply_user_deadlines
-from app.clock import BANGKOK_TIMEZONE
 from app.database import generate_id
-from app.integrations.protocols import BankTransfer
-from app.ledger import balances
-from app.ledger.models import ReceivedTransfer, WalletTxn, WalletTxnReason
-from app.ledger.service import post_wallet_txn
-from app.notifications.models import Notification
 from tests.factories import BANGKOK_CENTER
-from tests.helpers import (
-    get_runtime,
-    parse_bangkok_time,
-    read_json,
-    run_transaction,
-    wait_for_background_tasks,
-)
+from tests.helpers import format_instant, get_runtime, read_json
+from tests.payments.helpers import pay_booking
 
 MONDAY_10 = "2027-03-01 10:00"
-
-
-def format_instant(bangkok_time):
-    """Return the time as the API writes it."""
-    return parse_bangkok_time(bangkok_time).isoformat().replace("+00:00", "Z")
 
 
 def build_booking_input(teacher, start=MONDAY_10, **fields):
@@ -78,16 +59,6 @@ def list_bookings(client, user, **params):
 
 def list_statuses(client, user, **params):
     return [item["status"] for item in list_bookings(client, user, **params)]
-
-
-def list_free_times(client, user, teacher, date):
-    """Return the Bangkok wall times at which a one-hour lesson can start on `date`."""
-    params = {"fromDate": date, "toDate": date, "durationMin": 60}
-    response = client.get(f"/teachers/{teacher.id}/slots", params=params, headers=user.headers)
-    return [
-        f"{datetime.fromisoformat(start_at).astimezone(BANGKOK_TIMEZONE):%H:%M}"
-        for start_at in read_json(response)["days"][0]["startTimes"]
-    ]
 
 
 def accept_booking(client, teacher, booking):
@@ -138,31 +109,6 @@ def move_booking(client, learner, teacher, booking, new_start):
     read_json(answer_reschedule(client, teacher, proposal, "accept"))
 
 
-def open_payment(client, learner, booking):
-    return post_booking_action(client, learner, booking, "payments")
-
-
-def get_payment(client, payer, payment):
-    """Poll the payment, which applies the transfers that the provider reports."""
-    response = client.get(f"/payments/{payment['id']}", headers=payer.headers)
-    wait_for_background_tasks(client)
-    return read_json(response)
-
-
-def send_transfer(client, payment, *, amount_satang=None, bank_reference=None):
-    """Pay the QR at the bank. The server learns of it at its next poll."""
-    amount_satang = amount_satang or payment["amountSatang"]
-    transfer = BankTransfer(bank_reference or generate_id(), amount_satang)
-    get_runtime(client).integrations.payment_provider.add_transfer(payment["reference"], transfer)
-
-
-def pay_booking(client, learner, booking):
-    """Open the QR, pay it and poll it. Return the payment's JSON."""
-    payment = read_json(open_payment(client, learner, booking))
-    send_transfer(client, payment)
-    return get_payment(client, learner, payment)
-
-
 def create_booking(client, learner, teacher, start=MONDAY_10, **fields):
     return read_json(request_booking(client, learner, teacher, start, **fields))
 
@@ -188,43 +134,3 @@ def create_completed_booking(client, learner, teacher, start=MONDAY_10, **fields
         booking = create_paid_booking(client, learner, teacher, start, **fields)
     advance_booking_to(client, teacher, booking, "completed")
     return get_booking(client, learner, booking)
-
-
-def credit_wallet(client, user, amount_satang):
-    """Add a signed amount together with a bank transfer, which keeps the ledger equation."""
-
-    def insert_credit(transaction):
-        reference = generate_id()
-        transaction.session.add(
-            ReceivedTransfer(
-                bank_reference=reference,
-                payment_id=reference,
-                amount_satang=amount_satang,
-                created_at=transaction.now,
-            )
-        )
-        reason = WalletTxnReason.SURPLUS_PAYMENT
-        post_wallet_txn(transaction, user.id, reason, amount_satang, source_key=reference)
-
-    run_transaction(client, insert_credit)
-
-
-def get_balance_satang(client, user):
-    run_transaction(client, apply_user_deadlines, user.id)
-    return run_transaction(client, balances.get_balance_satang, user.id)
-
-
-def select_rows(client, statement):
-    return run_transaction(client, lambda transaction: transaction.session.exec(statement).all())
-
-
-def list_wallet_rows(client, user):
-    """Return (reason, amount_satang) for each row of the wallet, oldest first."""
-    columns = select(WalletTxn.reason, WalletTxn.amount_satang)
-    return select_rows(client, columns.where(WalletTxn.user_id == user.id).order_by(WalletTxn.id))
-
-
-def list_notification_kinds(client, user):
-    """Return the kinds of the user's notifications, oldest first."""
-    statement = select(Notification.kind).where(Notification.user_id == user.id)
-    return select_rows(client, statement.order_by(Notification.id))

@@ -3,18 +3,18 @@ from functools import partial
 
 import pytest
 
+from tests.availability.helpers import MONDAY, build_blocked_day, build_rule, put_availability
+from tests.blocks.helpers import block_user
 from tests.bookings.helpers import (
     accept_booking,
     create_accepted_booking,
     create_booking,
-    credit_wallet,
     decline_booking,
-    format_instant,
-    get_balance_satang,
-    list_notification_kinds,
 )
 from tests.factories import create_teacher
-from tests.helpers import read_error, run_in_parallel
+from tests.helpers import format_instant, read_error, run_in_parallel
+from tests.notifications.helpers import list_notification_kinds
+from tests.wallet.helpers import credit_wallet, get_balance_satang
 
 
 def test_qr_acceptance_starts_the_payment_deadline(client, learner, teacher):
@@ -74,11 +74,8 @@ def test_fifty_parallel_acceptances_of_overlapping_requests_leave_one(
 def test_request_on_a_day_blocked_since_cannot_be_accepted(client, learner, teacher):
     los_angeles_time = "2027-02-28T19:00:00-08:00"
     booking = create_booking(client, learner, teacher, startAt=los_angeles_time)
-    availability = {
-        "rules": [{"weekday": 0, "startMin": 600, "endMin": 840}],
-        "exceptions": [{"date": "2027-03-01", "blocked": True}],
-    }
-    client.put("/me/availability", json=availability, headers=teacher.headers)
+    rules = [build_rule(MONDAY, "10:00", "14:00")]
+    put_availability(client, teacher, rules=rules, exceptions=[build_blocked_day("2027-03-01")])
 
     assert read_error(accept_booking(client, teacher, booking)) == (409, "slot_taken")
 
@@ -104,7 +101,7 @@ def test_another_teacher_cannot_accept(client, learner, teacher):
 
 def test_request_cannot_be_accepted_after_a_block(client, learner, teacher):
     booking = create_booking(client, learner, teacher)
-    client.put(f"/blocks/{teacher.id}", headers=learner.headers)
+    block_user(client, learner, teacher)
 
     assert read_error(accept_booking(client, teacher, booking)) == (403, "user_blocked")
 

@@ -18,6 +18,7 @@ from tests.helpers import (
     receive_event,
     run_periodic_jobs,
 )
+from tests.notifications.helpers import register_device_token
 
 
 @pytest.mark.parametrize(
@@ -88,8 +89,7 @@ def test_learner_receives_a_step_over_the_socket(client, learner, teacher):
 
 def test_status_changes_when_the_push_fails(client, integrations, learner, teacher):
     booking = create_paid_booking(client, learner, teacher)
-    device = {"token": "learner-phone", "platform": "ios"}
-    client.put("/me/device-token", json=device, headers=learner.headers)
+    register_device_token(client, learner, "learner-phone")
     integrations.push_sender.error = IntegrationError("push service is unavailable")
 
     advance_booking_to(client, teacher, booking, "travelling")

@@ -9,12 +9,11 @@ from tests.bookings.helpers import (
     create_booking,
     create_completed_booking,
     create_paid_booking,
-    credit_wallet,
-    get_balance_satang,
-    list_notification_kinds,
     post_booking_action,
 )
 from tests.helpers import parse_bangkok_time, read_error, read_json
+from tests.notifications.helpers import list_notification_kinds
+from tests.wallet.helpers import credit_wallet, get_balance_satang
 
 
 @pytest.mark.parametrize(

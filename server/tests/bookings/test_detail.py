@@ -4,18 +4,18 @@ import pytest
 from sqlmodel import select
 
 from app.bookings.models import BookingTransition
+from tests.blocks.helpers import block_user
 from tests.bookings.helpers import (
     advance_booking_to,
     create_accepted_booking,
     create_booking,
     create_completed_booking,
     create_paid_booking,
-    format_instant,
     get_booking,
     propose_reschedule,
-    select_rows,
 )
-from tests.helpers import read_error
+from tests.helpers import format_instant, read_error, select_rows
+from tests.reviews.helpers import put_review
 
 
 def get_actions(client, user, booking):
@@ -143,7 +143,7 @@ def test_actions_during_the_lesson(client, learner, teacher):
 
 def test_actions_seven_days_after_the_review(client, clock, learner, teacher):
     booking = create_completed_booking(client, learner, teacher)
-    client.put(f"/bookings/{booking['id']}/review", json={"stars": 5}, headers=learner.headers)
+    put_review(client, learner, booking["id"])
 
     clock.advance_time(timedelta(days=7))
 
@@ -153,7 +153,7 @@ def test_actions_seven_days_after_the_review(client, clock, learner, teacher):
 def test_block_leaves_only_cancellation(client, learner, teacher):
     booking = create_paid_booking(client, learner, teacher)
 
-    client.put(f"/blocks/{teacher.id}", headers=learner.headers)
+    block_user(client, learner, teacher)
 
     assert get_actions(client, learner, booking) == {"cancel"}
     assert get_actions(client, teacher, booking) == {"cancel"}

@@ -8,20 +8,20 @@ from tests.bookings.helpers import (
     accept_booking,
     create_accepted_booking,
     create_booking,
-    credit_wallet,
-    format_instant,
     get_booking,
-    list_notification_kinds,
     list_statuses,
 )
 from tests.helpers import (
     START_TIME,
+    format_instant,
     get_runtime,
     parse_bangkok_time,
     read_error,
     run_in_parallel,
     run_periodic_jobs,
 )
+from tests.notifications.helpers import list_notification_kinds
+from tests.wallet.helpers import credit_wallet
 
 
 @pytest.mark.parametrize(

@@ -5,14 +5,13 @@ from tests.bookings.helpers import (
     create_booking,
     create_completed_booking,
     create_paid_booking,
-    credit_wallet,
     decline_booking,
-    format_instant,
     list_bookings,
     list_statuses,
 )
 from tests.factories import create_teacher
-from tests.helpers import parse_bangkok_time, read_json, record_sql_statements
+from tests.helpers import format_instant, parse_bangkok_time, read_json, record_sql_statements
+from tests.wallet.helpers import credit_wallet
 
 
 def create_cash_lesson(client, learner, teacher, start, **fields):

@@ -4,10 +4,10 @@ from tests.bookings.helpers import (
     cancel_booking,
     create_accepted_booking,
     create_paid_booking,
-    list_notification_kinds,
     move_booking,
 )
 from tests.helpers import parse_bangkok_time, run_periodic_jobs
+from tests.notifications.helpers import list_notification_kinds
 
 
 def run_jobs_at(client, clock, bangkok_time):

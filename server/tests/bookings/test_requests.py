@@ -1,20 +1,19 @@
-from dataclasses import replace
 from functools import partial
 
 import pytest
 
+from tests.blocks.helpers import block_user
 from tests.bookings.helpers import (
     create_accepted_booking,
     create_booking,
     create_completed_booking,
-    credit_wallet,
-    get_balance_satang,
-    list_notification_kinds,
     quote_booking,
     request_booking,
 )
 from tests.factories import create_teacher
-from tests.helpers import get_runtime, read_error, read_json, run_in_parallel
+from tests.helpers import read_error, read_json, replace_integrations, run_in_parallel
+from tests.notifications.helpers import list_notification_kinds
+from tests.wallet.helpers import credit_wallet, get_balance_satang
 
 
 def test_quote_needs_only_what_sets_the_price(client, learner, teacher):
@@ -38,8 +37,8 @@ def test_quote_deducts_wallet_credit(client, learner, teacher):
     assert (quote["walletAppliedSatang"], quote["dueSatang"]) == (20_000, 40_000)
 
 
-def test_quote_offers_only_cash_without_a_payment_provider(client, integrations, learner, teacher):
-    get_runtime(client).integrations = replace(integrations, payment_provider=None)
+def test_quote_offers_only_cash_without_a_payment_provider(client, learner, teacher):
+    replace_integrations(client, payment_provider=None)
 
     assert read_json(quote_booking(client, learner, teacher))["paymentMethods"] == ["cash"]
 
@@ -127,7 +126,7 @@ def test_teacher_cannot_book_their_own_lesson(client, teacher):
 
 
 def test_blocked_learner_cannot_request(client, learner, teacher):
-    client.put(f"/blocks/{learner.id}", headers=teacher.headers)
+    block_user(client, teacher, learner)
 
     assert read_error(request_booking(client, learner, teacher)) == (403, "user_blocked")
 

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.blocks.helpers import block_user
 from tests.bookings.helpers import (
     MONDAY_10,
     advance_booking,
@@ -8,14 +9,12 @@ from tests.bookings.helpers import (
     create_accepted_booking,
     create_booking,
     create_paid_booking,
-    format_instant,
     get_booking,
-    list_notification_kinds,
     move_booking,
     propose_reschedule,
 )
-from tests.chat.helpers import block_user
 from tests.helpers import (
+    format_instant,
     open_socket,
     parse_bangkok_time,
     read_error,
@@ -23,6 +22,7 @@ from tests.helpers import (
     receive_event,
     run_periodic_jobs,
 )
+from tests.notifications.helpers import list_notification_kinds
 
 MONDAY_13 = "2027-03-01 13:00"
 

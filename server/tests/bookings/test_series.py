@@ -9,20 +9,17 @@ from tests.bookings.helpers import (
     create_booking,
     create_completed_booking,
     create_paid_booking,
-    credit_wallet,
     decline_booking,
-    format_instant,
-    get_balance_satang,
     get_booking,
-    list_notification_kinds,
     list_statuses,
-    open_payment,
-    pay_booking,
     propose_reschedule,
     quote_booking,
     request_booking,
 )
-from tests.helpers import parse_bangkok_time, read_error, read_json
+from tests.helpers import format_instant, parse_bangkok_time, read_error, read_json
+from tests.notifications.helpers import list_notification_kinds
+from tests.payments.helpers import open_payment, pay_booking
+from tests.wallet.helpers import credit_wallet, get_balance_satang
 
 SECOND_MONDAY = "2027-03-08 10:00"
 

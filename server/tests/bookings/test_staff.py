@@ -15,13 +15,11 @@ from tests.bookings.helpers import (
     create_booking,
     create_completed_booking,
     create_paid_booking,
-    get_balance_satang,
     list_statuses,
-    list_wallet_rows,
-    open_payment,
-    select_rows,
 )
-from tests.helpers import parse_bangkok_time, read_error, run_transaction
+from tests.helpers import parse_bangkok_time, read_error, run_transaction, select_rows
+from tests.payments.helpers import open_payment
+from tests.wallet.helpers import get_balance_satang, list_wallet_rows
 
 
 def resolve_booking(client, admin, booking, resolution):

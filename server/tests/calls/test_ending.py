@@ -2,10 +2,10 @@ from datetime import timedelta
 
 import pytest
 
-from tests.bookings.helpers import list_notification_kinds
 from tests.calls.helpers import CALL_ID, get_current_call, send_answer, take_outcome
 from tests.chat.helpers import get_unread_message_count, list_messages
 from tests.helpers import run_in_parallel, run_periodic_jobs
+from tests.notifications.helpers import list_notification_kinds
 
 
 def count_missed_call_notifications(client, user):

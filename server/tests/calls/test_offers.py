@@ -3,9 +3,10 @@ from functools import partial
 
 import pytest
 
+from tests.blocks.helpers import block_user
 from tests.bookings.helpers import create_accepted_booking, create_booking
 from tests.calls.helpers import CALL_ID, OFFER_SDP, get_current_call, send_offer, take_outcome
-from tests.chat.helpers import block_user, insert_messages, open_conversation
+from tests.chat.helpers import insert_messages, open_conversation
 from tests.helpers import run_in_parallel
 
 

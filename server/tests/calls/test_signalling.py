@@ -1,3 +1,4 @@
+from tests.blocks.helpers import block_user
 from tests.calls.helpers import (
     ANSWER_SDP,
     CALL_ID,
@@ -6,7 +7,6 @@ from tests.calls.helpers import (
     send_answer,
     send_candidate,
 )
-from tests.chat.helpers import block_user
 
 
 def test_answer_reaches_the_caller(active_call, learner_phone):

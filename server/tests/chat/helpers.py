@@ -47,10 +47,6 @@ def get_unread_message_count(client, user):
     return read_json(client.get("/conversations/unread-count", headers=user.headers))["unreadCount"]
 
 
-def block_user(client, user, blocked_user):
-    assert client.put(f"/blocks/{blocked_user.id}", headers=user.headers).is_success
-
-
 def send_message(device, conversation_id, text="Hello", **fields):
     fields = {"clientMessageId": generate_id()} | fields
     device.send_frame("message.send", conversationId=conversation_id, text=text, **fields)

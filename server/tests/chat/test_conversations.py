@@ -2,8 +2,8 @@ from datetime import timedelta
 
 import pytest
 
+from tests.blocks.helpers import block_user
 from tests.chat.helpers import (
-    block_user,
     get_conversation,
     insert_messages,
     list_conversations,

@@ -1,10 +1,11 @@
+from tests.blocks.helpers import block_user
 from tests.bookings.helpers import (
     cancel_booking,
     create_accepted_booking,
     create_booking,
     create_paid_booking,
 )
-from tests.chat.helpers import block_user, get_conversation, post_conversation
+from tests.chat.helpers import get_conversation, post_conversation
 from tests.helpers import read_json
 
 

@@ -6,13 +6,8 @@ import pytest
 
 from app.chat.messages import erase_chat_data
 from app.users.service import get_user
-from tests.chat.helpers import (
-    block_user,
-    insert_messages,
-    list_messages,
-    open_conversation,
-    send_message,
-)
+from tests.blocks.helpers import block_user
+from tests.chat.helpers import insert_messages, list_messages, open_conversation, send_message
 from tests.helpers import run_in_parallel, run_transaction
 from tests.media.helpers import upload_photo
 

@@ -1,4 +1,3 @@
-from dataclasses import replace
 from datetime import timedelta
 
 import anyio
@@ -6,7 +5,7 @@ import pytest
 
 from app.translation.models import TranslationState
 from tests.chat.helpers import insert_messages, list_messages, send_message
-from tests.helpers import get_runtime, run_periodic_jobs
+from tests.helpers import replace_integrations, run_periodic_jobs
 from tests.translation.helpers import add_thai_translation
 
 
@@ -78,9 +77,9 @@ def test_stalled_translator_times_out(
 
 
 def test_server_without_a_translator_answers_unavailable_at_once(
-    client, integrations, learner_phone, teacher_phone, conversation_id
+    client, learner_phone, teacher_phone, conversation_id
 ):
-    get_runtime(client).integrations = replace(integrations, translator=None)
+    replace_integrations(client, translator=None)
 
     send_message(teacher_phone, conversation_id, "ถึงแล้วครับ")
 

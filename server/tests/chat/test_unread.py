@@ -6,7 +6,7 @@ from tests.chat.helpers import (
     open_conversation,
     send_message,
 )
-from tests.helpers import read_json
+from tests.notifications.helpers import list_notifications
 
 
 def test_total_counts_received_messages_of_every_conversation(
@@ -62,5 +62,5 @@ def test_reading_the_thread_marks_its_notification(client, teacher, learner_phon
 
     mark_read(client, teacher, conversation_id, 1)
 
-    notifications = read_json(client.get("/notifications", headers=teacher.headers))["items"]
+    notifications = list_notifications(client, teacher)
     assert [notification["isRead"] for notification in notifications] == [True]

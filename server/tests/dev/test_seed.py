@@ -8,9 +8,8 @@ from app.media.formats import MediaProperties
 from app.media.models import MediaKind
 from app.users.models import User
 from dev.seed.runner import seed_database
-from tests.bookings.helpers import select_rows
 from tests.database import delete_all_rows
-from tests.helpers import get_runtime, parse_bangkok_time, run_transaction
+from tests.helpers import get_runtime, parse_bangkok_time, run_transaction, select_rows
 from tests.wallet.helpers import get_reconciliation
 
 SEED_TIMES = [

@@ -1,12 +1,11 @@
 import re
-from dataclasses import replace
 from urllib.parse import unquote_to_bytes
 
 import pytest
 
 from app.integrations.kannel import KannelSmsSender
 from tests.auth.helpers import PHONE, extract_code, request_code, verify_code
-from tests.helpers import get_runtime, read_error, read_json
+from tests.helpers import read_error, read_json, replace_integrations
 from tests.integration.processes import find_free_port, run_process, wait_until
 
 pytestmark = pytest.mark.integration
@@ -73,8 +72,7 @@ def smsc_log_path(tmp_path_factory):
 def use_kannel_sender(client, password):
     query = f"username=jangwa&password={password}&from=Jangwa"
     sender = KannelSmsSender(f"http://127.0.0.1:{SENDSMS_PORT}/cgi-bin/sendsms?{query}")
-    runtime = get_runtime(client)
-    runtime.integrations = replace(runtime.integrations, sms_sender=sender)
+    replace_integrations(client, sms_sender=sender)
 
 
 def receive_sms(log_path, phone):

@@ -17,13 +17,10 @@ from tests.bookings.helpers import (
     create_booking,
     create_completed_booking,
     create_paid_booking,
-    credit_wallet,
-    get_balance_satang,
-    list_wallet_rows,
-    select_rows,
 )
 from tests.factories import ALL_HOURS, create_teacher
-from tests.helpers import open_socket, parse_bangkok_time, run_transaction
+from tests.helpers import open_socket, parse_bangkok_time, run_transaction, select_rows
+from tests.wallet.helpers import credit_wallet, get_balance_satang, list_wallet_rows
 
 
 def apply_to_booking(transaction, operation, booking):

@@ -4,7 +4,7 @@ import pytest
 
 from app.media.models import UploadQuota
 from app.media.uploads import sanitize_file_name
-from tests.helpers import get_runtime, read_error, run_transaction
+from tests.helpers import get_runtime, insert_row, read_error
 from tests.media.helpers import post_file, upload_photo
 from tests.media.samples import build_image
 
@@ -23,7 +23,7 @@ def generate_body(on_read):
 
 def set_upload_count(client, user, upload_count):
     quota = UploadQuota(user_id=user.id, day=date(2027, 2, 26), upload_count=upload_count)
-    run_transaction(client, lambda transaction: transaction.session.add(quota))
+    insert_row(client, quota)
 
 
 def test_invalid_token_is_refused_before_the_body_is_read(client):

@@ -1,7 +1,6 @@
 from collections import namedtuple
 
-from tests.bookings.helpers import get_balance_satang
-from tests.wallet.helpers import get_reconciliation
+from tests.wallet.helpers import get_balance_satang, get_reconciliation
 
 Amounts = namedtuple("Amounts", ["qr", "learner", "teacher", "fee", "escrow"], defaults=[0] * 5)
 
@@ -19,11 +18,3 @@ def get_amounts(client, learner, teacher, *, opening_balance_satang=0):
         fee=ledger.platform_fees_satang,
         escrow=ledger.escrow_satang,
     )
-
-
-def confirm_transfer(client, admin, payment, bank_reference, amount_satang=None):
-    body = {
-        "bankReference": bank_reference,
-        "amountSatang": amount_satang or payment["amountSatang"],
-    }
-    return client.post(f"/admin/payments/{payment['id']}/confirm", json=body, headers=admin.headers)

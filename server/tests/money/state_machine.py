@@ -15,9 +15,9 @@ from tests.bookings import helpers as bookings
 from tests.database import delete_all_rows
 from tests.factories import ALL_HOURS, create_teacher, create_user
 from tests.helpers import START_TIME, get_runtime, read_json, run_periodic_jobs, run_transaction
-from tests.money.helpers import confirm_transfer
 from tests.money.invariants import FINAL_STATUSES, assert_invariants, load_snapshot
 from tests.money.opening_state import create_distant_proposal, create_opening_bookings
+from tests.payments.helpers import confirm_transfer, open_debt_payment, open_payment
 from tests.reports.helpers import post_report, resolve_report
 from tests.wallet import helpers as wallet
 
@@ -126,7 +126,7 @@ class MoneyMachine(RuleBasedStateMachine):
 
     def open_payment(self, action, learner, booking):
         """Return the payment, or None if it was refused or wallet credit covered it."""
-        response = bookings.open_payment(self.client, learner, booking)
+        response = open_payment(self.client, learner, booking)
         if not self.record_outcome(action, response) or response.json()["amountSatang"] == 0:
             return None
         self.payments.append(response.json())
@@ -244,8 +244,7 @@ class MoneyMachine(RuleBasedStateMachine):
         user = self.draw_item([user for user in self.users.values() if user.id in user_ids])
         summary = wallet.get_wallet(self.client, user)
         if summary["debtSatang"] > 0:
-            response = self.client.post("/payments/debt-settlement", headers=user.headers)
-            self.send_transfer(read_json(response))
+            self.send_transfer(read_json(open_debt_payment(self.client, user)))
             return
         amount_satang = self.draw_item([10_000, max(summary["spendableSatang"], 10_000)])
         response = wallet.post_withdrawal(self.client, user, amount_satang)

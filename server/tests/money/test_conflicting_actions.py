@@ -12,7 +12,8 @@ from app.errors import UnauthenticatedError
 from tests.admin.helpers import suspend_user
 from tests.bookings import helpers as bookings
 from tests.helpers import read_json, run_in_parallel, run_periodic_jobs, run_transaction
-from tests.money.helpers import Amounts, confirm_transfer, get_amounts
+from tests.money.helpers import Amounts, get_amounts
+from tests.payments.helpers import confirm_transfer, get_payment, open_payment, send_transfer
 from tests.reports.helpers import create_report, resolve_report
 from tests.wallet import helpers as wallet
 
@@ -26,14 +27,14 @@ def race_requests(*calls):
 
 
 def test_parallel_withdrawals_cannot_overdraw(client, learner):
-    bookings.credit_wallet(client, learner, 60_000)
+    wallet.credit_wallet(client, learner, 60_000)
     withdraw = partial(wallet.post_withdrawal, client, learner, 40_000)
 
     assert race_requests(withdraw, withdraw, withdraw) == [201, 422, 422]
 
 
 def test_withdrawal_and_booking_cannot_spend_the_same_credit(client, learner, teacher):
-    bookings.credit_wallet(client, learner, 60_000)
+    wallet.credit_wallet(client, learner, 60_000)
     fields = {"applyWalletCredit": True, "expectedTotalSatang": 60_000}
 
     race_requests(
@@ -41,11 +42,11 @@ def test_withdrawal_and_booking_cannot_spend_the_same_credit(client, learner, te
         partial(bookings.request_booking, client, learner, teacher, **fields),
     )
 
-    assert bookings.get_balance_satang(client, learner) == 0
+    assert wallet.get_balance_satang(client, learner) == 0
 
 
 def test_withdrawal_is_either_approved_or_rejected(client, learner, admin):
-    bookings.credit_wallet(client, learner, 60_000)
+    wallet.credit_wallet(client, learner, 60_000)
     withdrawal = wallet.create_withdrawal(client, learner, 60_000)
 
     status_codes = race_requests(
@@ -69,7 +70,7 @@ def test_cancellations_by_both_parties_refund_once(client, learner, teacher):
 
 def test_payment_during_a_suspension_reaches_the_wallet(client, learner, teacher, admin):
     booking = bookings.create_accepted_booking(client, learner, teacher)
-    payment = read_json(bookings.open_payment(client, learner, booking))
+    payment = read_json(open_payment(client, learner, booking))
 
     race_requests(
         partial(confirm_transfer, client, admin, payment, "BANK1"),
@@ -83,13 +84,13 @@ def test_transfer_seen_by_the_app_the_job_and_staff_counts_once(
     client, clock, learner, teacher, admin
 ):
     booking = bookings.create_accepted_booking(client, learner, teacher)
-    payment = read_json(bookings.open_payment(client, learner, booking))
+    payment = read_json(open_payment(client, learner, booking))
     clock.advance_time(timedelta(minutes=15))
-    bookings.send_transfer(client, payment, bank_reference="BANK1")
+    send_transfer(client, payment, bank_reference="BANK1")
 
     run_in_parallel(
         [
-            partial(bookings.get_payment, client, learner, payment),
+            partial(get_payment, client, learner, payment),
             partial(run_periodic_jobs, client),
             partial(confirm_transfer, client, admin, payment, "BANK1"),
         ]
@@ -129,7 +130,7 @@ def test_opposite_resolutions_of_two_reports_apply_one(client, learner, teacher,
 def test_request_during_a_suspension_keeps_no_credit(
     client, learner, teacher, admin, suspended_party
 ):
-    bookings.credit_wallet(client, learner, 60_000)
+    wallet.credit_wallet(client, learner, 60_000)
     fields = {"applyWalletCredit": True, "expectedTotalSatang": 60_000}
     parties = {"learner": learner, "teacher": teacher}
 

@@ -11,15 +11,13 @@ from tests.bookings.helpers import (
     create_booking,
     create_completed_booking,
     create_paid_booking,
-    credit_wallet,
     decline_booking,
-    open_payment,
-    send_transfer,
 )
 from tests.factories import create_teacher
 from tests.helpers import parse_bangkok_time, read_json, run_periodic_jobs
 from tests.money.helpers import Amounts, get_amounts
-from tests.wallet.helpers import get_wallet
+from tests.payments.helpers import open_payment, send_transfer
+from tests.wallet.helpers import credit_wallet, get_wallet
 
 DAY_BEFORE_START = parse_bangkok_time(MONDAY_10) - timedelta(hours=24)
 WALLET_AND_CASH = {"applyWalletCredit": True, "paymentMethod": "cash"}

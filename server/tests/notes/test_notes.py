@@ -1,16 +1,16 @@
 import pytest
 
 from app.notes.service import erase_note_data
+from tests.blocks.helpers import block_user
 from tests.bookings.helpers import (
     advance_booking_to,
     create_accepted_booking,
     create_completed_booking,
-    list_notification_kinds,
 )
-from tests.chat.helpers import block_user
 from tests.helpers import read_error, run_transaction
 from tests.media.helpers import upload_pdf, upload_photo, upload_video
 from tests.notes.helpers import get_booking_note, list_notes, put_note, save_note
+from tests.notifications.helpers import list_notification_kinds
 
 
 def test_learner_reads_the_latest_version(client, learner, teacher, lesson):

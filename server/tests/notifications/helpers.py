@@ -1,6 +1,9 @@
+from sqlmodel import select
+
 from app.notifications.kinds import NotificationKind
+from app.notifications.models import Notification
 from app.notifications.service import notify_user
-from tests.helpers import read_json, run_transaction
+from tests.helpers import read_json, run_transaction, select_rows
 
 
 def list_notifications(client, user, **params):
@@ -26,3 +29,9 @@ def notify_wallet_credits(client, user, count=1):
             )
 
     run_transaction(client, notify_all)
+
+
+def list_notification_kinds(client, user):
+    """Return the kinds of the user's notifications, oldest first."""
+    statement = select(Notification.kind).where(Notification.user_id == user.id)
+    return select_rows(client, statement.order_by(Notification.id))

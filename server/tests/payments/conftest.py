@@ -1,7 +1,8 @@
 import pytest
 
-from tests.bookings.helpers import create_accepted_booking, open_payment
+from tests.bookings.helpers import create_accepted_booking
 from tests.helpers import read_json
+from tests.payments.helpers import open_payment
 
 
 @pytest.fixture

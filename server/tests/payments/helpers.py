@@ -1,7 +1,47 @@
 import hashlib
 import hmac
 
-from tests.helpers import START_TIME
+from app.database import generate_id
+from app.integrations.protocols import BankTransfer
+from tests.helpers import START_TIME, get_runtime, read_json, wait_for_background_tasks
+
+
+def open_payment(client, learner, booking):
+    return client.post(f"/bookings/{booking['id']}/payments", headers=learner.headers)
+
+
+def open_debt_payment(client, user):
+    return client.post("/payments/debt-settlement", headers=user.headers)
+
+
+def get_payment(client, payer, payment):
+    """Poll the payment, which applies the transfers that the provider reports."""
+    response = client.get(f"/payments/{payment['id']}", headers=payer.headers)
+    wait_for_background_tasks(client)
+    return read_json(response)
+
+
+def send_transfer(client, payment, *, amount_satang=None, bank_reference=None):
+    """Pay the QR at the bank. The server learns of it at its next poll."""
+    amount_satang = amount_satang or payment["amountSatang"]
+    transfer = BankTransfer(bank_reference or generate_id(), amount_satang)
+    get_runtime(client).integrations.payment_provider.add_transfer(payment["reference"], transfer)
+
+
+def pay_booking(client, learner, booking):
+    """Open the QR, pay it and poll it. Return the payment's JSON."""
+    payment = read_json(open_payment(client, learner, booking))
+    send_transfer(client, payment)
+    return get_payment(client, learner, payment)
+
+
+def confirm_transfer(client, admin, payment, bank_reference="BANK1", amount_satang=None):
+    """Record a transfer as staff do from the bank statement."""
+    body = {
+        "bankReference": bank_reference,
+        "amountSatang": amount_satang or payment["amountSatang"],
+    }
+    return client.post(f"/admin/payments/{payment['id']}/confirm", json=body, headers=admin.headers)
 
 
 def sign_body(settings, body, signed_at=START_TIME):

@@ -1,20 +1,9 @@
-from dataclasses import replace
-
 import pytest
 
-from tests.bookings.helpers import (
-    create_completed_booking,
-    credit_wallet,
-    get_balance_satang,
-    get_payment,
-    list_wallet_rows,
-    send_transfer,
-)
-from tests.helpers import get_runtime, read_error, read_json, run_periodic_jobs
-
-
-def open_debt_payment(client, user):
-    return client.post("/payments/debt-settlement", headers=user.headers)
+from tests.bookings.helpers import create_completed_booking
+from tests.helpers import read_error, read_json, replace_integrations, run_periodic_jobs
+from tests.payments.helpers import get_payment, open_debt_payment, send_transfer
+from tests.wallet.helpers import credit_wallet, get_balance_satang, list_wallet_rows
 
 
 @pytest.fixture
@@ -52,8 +41,8 @@ def test_teacher_without_debt_gets_no_qr(client, teacher):
     assert read_error(open_debt_payment(client, teacher)) == (409, "nothing_due")
 
 
-def test_server_without_a_payment_provider_issues_no_qr(client, integrations, teacher):
+def test_server_without_a_payment_provider_issues_no_qr(client, teacher):
     credit_wallet(client, teacher, -6_000)
-    get_runtime(client).integrations = replace(integrations, payment_provider=None)
+    replace_integrations(client, payment_provider=None)
 
     assert read_error(open_debt_payment(client, teacher)) == (422, "payment_method_unavailable")

@@ -5,14 +5,10 @@ from tests.bookings.helpers import (
     cancel_booking,
     create_accepted_booking,
     create_booking,
-    format_instant,
     get_booking,
-    get_payment,
-    open_payment,
-    pay_booking,
-    send_transfer,
 )
 from tests.helpers import (
+    format_instant,
     get_runtime,
     parse_bangkok_time,
     read_error,
@@ -20,6 +16,7 @@ from tests.helpers import (
     run_in_parallel,
     run_periodic_jobs,
 )
+from tests.payments.helpers import get_payment, open_payment, pay_booking, send_transfer
 
 
 def test_payment_says_what_it_pays_for(payment):

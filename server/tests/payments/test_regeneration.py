@@ -1,16 +1,11 @@
 from datetime import timedelta
 
-from tests.bookings.helpers import (
-    create_accepted_booking,
-    credit_wallet,
-    get_balance_satang,
-    get_booking,
-    list_free_times,
-    open_payment,
-    send_transfer,
-)
-from tests.chat.helpers import block_user
+from tests.blocks.helpers import block_user
+from tests.bookings.helpers import create_accepted_booking, get_booking
 from tests.helpers import parse_bangkok_time, read_error, read_json, run_periodic_jobs
+from tests.payments.helpers import open_payment, send_transfer
+from tests.slots.helpers import list_slot_times
+from tests.wallet.helpers import credit_wallet, get_balance_satang
 
 
 def test_regeneration_issues_a_new_qr_for_15_minutes(client, clock, learner, booking, payment):
@@ -27,7 +22,7 @@ def test_regeneration_holds_the_slot_again(client, clock, learner, teacher, book
 
     open_payment(client, learner, booking)
 
-    assert "10:00" not in list_free_times(client, learner, teacher, "2027-03-01")
+    assert "10:00" not in list_slot_times(client, learner, teacher, "2027-03-01")
 
 
 def test_regeneration_is_refused_once_the_slot_is_taken(

@@ -1,19 +1,10 @@
 from sqlmodel import select
 
 from app.audit.models import StaffAction
-from tests.bookings.helpers import (
-    create_accepted_booking,
-    get_balance_satang,
-    get_booking,
-    open_payment,
-    select_rows,
-)
-from tests.helpers import read_error, read_json
-
-
-def confirm_payment(client, admin, payment, bank_reference="BANK1", amount_satang=60_000):
-    body = {"bankReference": bank_reference, "amountSatang": amount_satang}
-    return client.post(f"/admin/payments/{payment['id']}/confirm", json=body, headers=admin.headers)
+from tests.bookings.helpers import create_accepted_booking, get_booking
+from tests.helpers import read_error, read_json, select_rows
+from tests.payments.helpers import confirm_transfer, open_payment
+from tests.wallet.helpers import get_balance_satang
 
 
 def search_payment_ids(client, admin, reference):
@@ -26,21 +17,21 @@ def test_search_finds_a_reference_typed_in_lower_case(client, admin, payment):
 
 
 def test_search_finds_a_payment_by_its_bank_reference(client, admin, payment):
-    confirm_payment(client, admin, payment, "BANK1")
+    confirm_transfer(client, admin, payment, "BANK1")
 
     assert search_payment_ids(client, admin, "BANK1") == [payment["id"]]
 
 
 def test_confirmation_pays_the_booking(client, admin, learner, booking, payment):
-    confirm_payment(client, admin, payment)
+    confirm_transfer(client, admin, payment)
 
     assert get_booking(client, learner, booking)["status"] == "paid"
 
 
 def test_retyped_bank_reference_takes_effect_once(client, admin, learner, payment):
-    confirm_payment(client, admin, payment, "BANK1")
+    confirm_transfer(client, admin, payment, "BANK1")
 
-    read_json(confirm_payment(client, admin, payment, " bank 1"))
+    read_json(confirm_transfer(client, admin, payment, " bank 1"))
 
     assert get_balance_satang(client, learner) == 0
     assert select_rows(client, select(StaffAction.kind)) == ["confirm_payment"]
@@ -51,17 +42,17 @@ def test_bank_reference_of_another_payment_is_refused(
 ):
     other_booking = create_accepted_booking(client, other_learner, teacher, "2027-03-01 13:00")
     other_payment = read_json(open_payment(client, other_learner, other_booking))
-    confirm_payment(client, admin, payment, "BANK1")
+    confirm_transfer(client, admin, payment, "BANK1")
 
-    response = confirm_payment(client, admin, other_payment, "BANK1")
+    response = confirm_transfer(client, admin, other_payment, "BANK1")
 
     assert read_error(response) == (409, "bank_reference_used")
 
 
 def test_bank_reference_with_another_amount_is_refused(client, admin, payment):
-    confirm_payment(client, admin, payment, amount_satang=60_000)
+    confirm_transfer(client, admin, payment, amount_satang=60_000)
 
-    response = confirm_payment(client, admin, payment, amount_satang=70_000)
+    response = confirm_transfer(client, admin, payment, amount_satang=70_000)
 
     assert read_error(response) == (409, "bank_reference_used")
 
@@ -70,4 +61,4 @@ def test_admin_cannot_confirm_their_own_payment(client, admin, teacher):
     booking = create_accepted_booking(client, admin, teacher)
     payment = read_json(open_payment(client, admin, booking))
 
-    assert read_error(confirm_payment(client, admin, payment)) == (403, "self_decision")
+    assert read_error(confirm_transfer(client, admin, payment)) == (403, "self_decision")

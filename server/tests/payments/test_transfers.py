@@ -4,14 +4,11 @@ from tests.bookings.helpers import (
     cancel_booking,
     create_accepted_booking,
     create_paid_booking,
-    get_balance_satang,
-    get_payment,
     list_statuses,
-    list_wallet_rows,
-    open_payment,
-    send_transfer,
 )
 from tests.helpers import read_json, run_periodic_jobs
+from tests.payments.helpers import get_payment, open_payment, send_transfer
+from tests.wallet.helpers import get_balance_satang, list_wallet_rows
 
 
 def test_late_payment_reported_twice_is_credited_once_and_takes_no_slot(

@@ -2,9 +2,10 @@ import json
 from datetime import timedelta
 from functools import partial
 
-from tests.bookings.helpers import get_balance_satang, get_booking
+from tests.bookings.helpers import get_booking
 from tests.helpers import START_TIME, read_error, run_in_parallel
 from tests.payments.helpers import post_webhook, sign_body
+from tests.wallet.helpers import get_balance_satang
 
 
 def build_body(payment, **fields):

@@ -7,6 +7,7 @@ from tests.bookings import helpers as bookings
 from tests.bookings.helpers import create_booking
 from tests.helpers import parse_bangkok_time, read_error
 from tests.money.helpers import Amounts, get_amounts
+from tests.notifications.helpers import list_notification_kinds
 from tests.reports.helpers import (
     create_report,
     get_report_detail,
@@ -161,8 +162,8 @@ def test_outcome_closes_the_report_of_the_other_party(client, teacher, admin, no
 def test_resolution_notifies_both_parties(client, learner, teacher, admin, no_show_report):
     resolve_report(client, admin, no_show_report, "teacher_cancellation")
 
-    assert bookings.list_notification_kinds(client, learner)[-1] == "booking_report_resolved"
-    assert bookings.list_notification_kinds(client, teacher)[-1] == "booking_report_resolved"
+    assert list_notification_kinds(client, learner)[-1] == "booking_report_resolved"
+    assert list_notification_kinds(client, teacher)[-1] == "booking_report_resolved"
 
 
 def test_resolution_is_recorded_on_the_reported_user(client, teacher, admin, no_show_report):

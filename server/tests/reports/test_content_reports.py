@@ -4,11 +4,12 @@ import pytest
 
 from app.reports.service import erase_report_data
 from tests.admin.helpers import list_staff_action_kinds
-from tests.bookings.helpers import create_completed_booking, list_notification_kinds
+from tests.bookings.helpers import create_completed_booking
 from tests.chat.helpers import insert_messages, list_messages, open_conversation
 from tests.factories import create_user
 from tests.helpers import read_error, read_json, run_transaction
 from tests.media.helpers import upload_photo
+from tests.notifications.helpers import list_notification_kinds
 from tests.reports.helpers import (
     create_report,
     get_report_detail,
@@ -16,7 +17,7 @@ from tests.reports.helpers import (
     post_report,
     resolve_report,
 )
-from tests.reviews.helpers import hide_review
+from tests.reviews.helpers import hide_review, list_review_texts, put_review
 
 
 @pytest.fixture
@@ -26,18 +27,7 @@ def booking(client, learner, teacher):
 
 @pytest.fixture
 def review(client, learner, booking):
-    return save_review(client, learner, booking, "A fraud.")
-
-
-def save_review(client, learner, booking, text):
-    path = f"/bookings/{booking['id']}/review"
-    return read_json(client.put(path, json={"stars": 1, "text": text}, headers=learner.headers))
-
-
-def list_reviews(client, teacher):
-    return read_json(client.get(f"/teachers/{teacher.id}/reviews", headers=teacher.headers))[
-        "items"
-    ]
+    return read_json(put_review(client, learner, booking["id"], stars=1, text="A fraud."))
 
 
 def create_message(client, sender, recipient, **columns):
@@ -130,7 +120,7 @@ def test_detail_keeps_the_text_of_a_review_that_was_edited_since(
     client, learner, teacher, admin, booking, review
 ):
     report = create_report(client, teacher, "review", review["id"])
-    save_review(client, learner, booking, "Not for me.")
+    put_review(client, learner, booking["id"], stars=1, text="Not for me.")
 
     detail = get_report_detail(client, admin, report)
 
@@ -150,13 +140,13 @@ def test_resolution_hides_the_review(client, teacher, admin, review):
 
     resolve_report(client, admin, report, "hide_review")
 
-    assert list_reviews(client, teacher) == []
+    assert list_review_texts(client, teacher, teacher) == []
 
 
 def test_staff_can_hide_a_review_that_nobody_reported(client, teacher, admin, review):
     hide_review(client, admin, review)
 
-    assert list_reviews(client, teacher) == []
+    assert list_review_texts(client, teacher, teacher) == []
 
 
 def test_hiding_a_review_closes_all_its_reports(client, other_learner, teacher, admin, review):

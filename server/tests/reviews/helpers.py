@@ -27,3 +27,8 @@ def get_rating(client, teacher):
 def hide_review(client, admin, review):
     path = f"/admin/reviews/{review['id']}/hide"
     return client.post(path, json={"reason": "Abusive."}, headers=admin.headers)
+
+
+def list_review_texts(client, user, teacher, **params):
+    page = read_json(get_teacher_reviews(client, user, teacher, **params))
+    return [item["text"] for item in page["items"]]

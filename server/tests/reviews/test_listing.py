@@ -1,12 +1,7 @@
 from tests.factories import create_teacher
 from tests.helpers import START_TIME, read_error, read_json
-from tests.reviews.helpers import create_review, get_teacher_reviews, hide_review
+from tests.reviews.helpers import create_review, get_teacher_reviews, hide_review, list_review_texts
 from tests.search.helpers import update_user
-
-
-def list_review_texts(client, user, teacher, **params):
-    page = read_json(get_teacher_reviews(client, user, teacher, **params))
-    return [item["text"] for item in page["items"]]
 
 
 def test_listed_review_has_its_author_subject_and_date(client, learner, other_learner, teacher):

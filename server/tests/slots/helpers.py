@@ -59,8 +59,7 @@ def get_slots(client, user, teacher, **params):
 
 def list_slot_times(client, user, teacher, date=MONDAY_DATE, **params):
     """Return the free starts of one date as Bangkok wall times, such as "10:30"."""
-    [day] = read_json(get_slots(client, user, teacher, fromDate=date, toDate=date, **params))[
-        "days"
-    ]
+    response = get_slots(client, user, teacher, fromDate=date, toDate=date, **params)
+    [day] = read_json(response)["days"]
     starts = [datetime.fromisoformat(start_time) for start_time in day["startTimes"]]
     return [f"{start_at.astimezone(BANGKOK_TIMEZONE):%H:%M}" for start_at in starts]

@@ -1,6 +1,12 @@
+from sqlmodel import select
+
+from app.bookings.locking import apply_user_deadlines
 from app.database import generate_id
+from app.ledger import balances
+from app.ledger.models import ReceivedTransfer, WalletTxn, WalletTxnReason
+from app.ledger.service import post_wallet_txn
 from app.wallet.reconciliation import reconcile_ledger
-from tests.helpers import read_json, run_transaction
+from tests.helpers import read_json, run_transaction, select_rows
 
 BANK_ACCOUNT = {"bankCode": "004", "accountName": "Hana Sato", "accountNumber": "1234564821"}
 
@@ -46,3 +52,33 @@ def reject_withdrawal(client, admin, withdrawal):
 
 def get_reconciliation(client):
     return run_transaction(client, reconcile_ledger)
+
+
+def credit_wallet(client, user, amount_satang):
+    """Add a signed amount together with a bank transfer, which keeps the ledger equation."""
+
+    def insert_credit(transaction):
+        reference = generate_id()
+        transaction.session.add(
+            ReceivedTransfer(
+                bank_reference=reference,
+                payment_id=reference,
+                amount_satang=amount_satang,
+                created_at=transaction.now,
+            )
+        )
+        reason = WalletTxnReason.SURPLUS_PAYMENT
+        post_wallet_txn(transaction, user.id, reason, amount_satang, source_key=reference)
+
+    run_transaction(client, insert_credit)
+
+
+def get_balance_satang(client, user):
+    run_transaction(client, apply_user_deadlines, user.id)
+    return run_transaction(client, balances.get_balance_satang, user.id)
+
+
+def list_wallet_rows(client, user):
+    """Return (reason, amount_satang) for each row of the wallet, oldest first."""
+    columns = select(WalletTxn.reason, WalletTxn.amount_satang)
+    return select_rows(client, columns.where(WalletTxn.user_id == user.id).order_by(WalletTxn.id))

@@ -2,9 +2,14 @@ import pytest
 from sqlmodel import update
 
 from app.ledger.models import FeeEntry, WalletTxn
-from tests.bookings.helpers import create_completed_booking, create_paid_booking, credit_wallet
+from tests.bookings.helpers import create_completed_booking, create_paid_booking
 from tests.helpers import read_json, record_sql_statements, run_transaction
-from tests.wallet.helpers import approve_withdrawal, create_withdrawal, get_reconciliation
+from tests.wallet.helpers import (
+    approve_withdrawal,
+    create_withdrawal,
+    credit_wallet,
+    get_reconciliation,
+)
 
 
 def test_summary_shows_both_sides_of_the_equation(client, learner, teacher, admin):

@@ -7,12 +7,12 @@ from tests.bookings.helpers import (
     create_booking,
     create_completed_booking,
     create_paid_booking,
-    credit_wallet,
 )
 from tests.helpers import parse_bangkok_time, read_json
 from tests.wallet.helpers import (
     approve_withdrawal,
     create_withdrawal,
+    credit_wallet,
     get_wallet,
     list_wallet_txns,
     reject_withdrawal,

@@ -3,21 +3,18 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from app.users.service import lock_users
+from tests.account.helpers import delete_account
 from tests.admin.helpers import list_staff_action_kinds, list_staff_actions, suspend_user
-from tests.bookings.helpers import (
-    cancel_booking,
-    create_accepted_booking,
-    credit_wallet,
-    get_balance_satang,
-    list_notification_kinds,
-    open_payment,
-)
+from tests.bookings.helpers import cancel_booking, create_accepted_booking
 from tests.factories import create_teacher
 from tests.helpers import open_socket, read_error, read_json, run_transaction
-from tests.money.helpers import confirm_transfer
+from tests.notifications.helpers import list_notification_kinds
+from tests.payments.helpers import confirm_transfer, open_payment
 from tests.wallet.helpers import (
     approve_withdrawal,
     create_withdrawal,
+    credit_wallet,
+    get_balance_satang,
     post_payout,
     reject_withdrawal,
 )
@@ -141,7 +138,7 @@ def test_transfer_that_arrives_after_a_deletion_can_be_paid_out(client, learner,
     booking = create_accepted_booking(client, learner, teacher)
     payment = read_json(open_payment(client, learner, booking))
     cancel_booking(client, learner, booking)
-    client.delete("/me", headers=learner.headers)
+    delete_account(client, learner)
     confirm_transfer(client, admin, payment, "BANK1")
 
     response = post_payout(client, admin, learner, 60_000)

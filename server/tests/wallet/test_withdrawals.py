@@ -1,8 +1,8 @@
 import pytest
 
-from tests.bookings.helpers import create_completed_booking, credit_wallet
+from tests.bookings.helpers import create_completed_booking
 from tests.helpers import read_error
-from tests.wallet.helpers import create_withdrawal, get_wallet, post_withdrawal
+from tests.wallet.helpers import create_withdrawal, credit_wallet, get_wallet, post_withdrawal
 
 
 @pytest.fixture(autouse=True)

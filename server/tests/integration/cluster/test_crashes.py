@@ -2,12 +2,13 @@ from datetime import timedelta
 
 import pytest
 
-from tests.bookings.helpers import create_booking, list_notification_kinds
+from tests.bookings.helpers import create_booking
 from tests.factories import ALL_HOURS, create_teacher, create_user
 from tests.helpers import run_transaction
 from tests.integration.cluster.workload import Workload, list_stored_writes
 from tests.integration.processes import wait_until
 from tests.money.invariants import assert_invariants, load_snapshot
+from tests.notifications.helpers import list_notification_kinds
 
 pytestmark = pytest.mark.integration
 

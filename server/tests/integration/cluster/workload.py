@@ -20,7 +20,7 @@ from app.ledger.models import ReceivedTransfer
 from app.wallet.models import Withdrawal
 from tests.bookings import helpers as bookings
 from tests.chat.helpers import open_conversation
-from tests.helpers import read_error, read_json
+from tests.helpers import read_error, read_json, select_rows
 from tests.integration.cluster.cluster import (
     API_PORTS,
     open_api_client,
@@ -28,7 +28,7 @@ from tests.integration.cluster.cluster import (
     send_message,
 )
 from tests.integration.processes import wait_until
-from tests.payments.helpers import post_webhook, sign_body
+from tests.payments.helpers import open_payment, post_webhook, sign_body
 from tests.wallet.helpers import create_withdrawal
 
 RETRY_DELAY_SECONDS = 0.2
@@ -55,7 +55,7 @@ def list_stored_writes(client):
         select(Message.client_message_id),
         select(Withdrawal.id),
     ]
-    return {key for statement in statements for key in bookings.select_rows(client, statement)}
+    return {key for statement in statements for key in select_rows(client, statement)}
 
 
 class Workload:
@@ -135,7 +135,7 @@ class Workload:
         return True
 
     def pay_booking(self, api, learner, booking):
-        payment = read_json(bookings.open_payment(api, learner, booking))
+        payment = read_json(open_payment(api, learner, booking))
         transfer = {
             "reference": payment["reference"],
             "bankReference": generate_id().upper(),
