@@ -8,10 +8,10 @@ from app.factory import create_app
 from app.runtime import Runtime
 from tests.chat.helpers import open_conversation
 from tests.database import create_test_database, delete_all_rows
-from tests.devices import Device
+from tests.devices import open_device
 from tests.factories import create_teacher, create_user
 from tests.fakes import FakeClock, create_fake_integrations
-from tests.helpers import START_TIME, open_socket
+from tests.helpers import START_TIME
 from tests.settings import create_test_settings
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -111,8 +111,8 @@ def admin(client):
 @pytest.fixture
 def connect_device(client):
     """A function that opens a socket for a user until the test ends."""
-    with ExitStack() as sockets:
-        yield lambda user: Device(client, user, sockets.enter_context(open_socket(client, user)))
+    with ExitStack() as exit_stack:
+        yield lambda user: exit_stack.enter_context(open_device(client, user))
 
 
 @pytest.fixture

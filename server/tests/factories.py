@@ -1,6 +1,6 @@
 """Inserts signed-in users and approved teachers without going through sign-up and review."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from app.auth.sessions import issue_token
 from app.availability.models import AvailabilityRule
@@ -84,3 +84,8 @@ def create_user(client, **options):
 
 def create_teacher(client, **options):
     return run_transaction(client, insert_teacher, **options)
+
+
+def renew_session(client, user):
+    """Return `user` with a new token, issued at the clock's current time."""
+    return replace(user, token=run_transaction(client, issue_token, user.id))

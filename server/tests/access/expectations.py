@@ -7,12 +7,15 @@ CALLERS = ["anonymous", "suspended", "unrelated", "learner", "teacher", "admin"]
 
 
 def load_expected_statuses():
-    lines = Path(__file__).with_name("expected_statuses.txt").read_text().splitlines()
-    rows = [line.split() for line in lines if not line.startswith("#")]
-    return {
-        f"{method} {path}": dict(zip(CALLERS, map(int, statuses), strict=True))
-        for method, path, *statuses in rows
-    }
+    """Return the status code by route, such as "GET /me", and then by caller."""
+    statuses_by_route = {}
+    for line in Path(__file__).with_name("expected_statuses.txt").read_text().splitlines():
+        if line.startswith("#"):
+            continue
+        method, path, *columns = line.split()
+        statuses = [int(column) for column in columns]
+        statuses_by_route[f"{method} {path}"] = dict(zip(CALLERS, statuses, strict=True))
+    return statuses_by_route
 
 
 EXPECTED_STATUSES = load_expected_statuses()

@@ -20,6 +20,8 @@ from tests.wallet.helpers import create_withdrawal, credit_wallet
 
 LEARNER_EMAIL = "learner@example.com"
 MESSAGE_TEXT = "The door code is 4821"
+LESSON_ADDRESS = "Orchid Court, flat 5A"
+NOTE_TEXT = "Struggles with sight-reading"
 
 
 def create_users(client):
@@ -42,14 +44,17 @@ def create_users(client):
 def create_lesson_resources(client, learner, teacher):
     parties = (client, learner, teacher)
     completed_booking = bookings.create_completed_booking(*parties, "2027-02-26 10:00")
-    save_note(client, teacher, completed_booking)
+    save_note(client, teacher, completed_booking, coveredText=NOTE_TEXT)
     accepted_booking = bookings.create_accepted_booking(*parties, "2027-03-01 10:00")
     proposal = bookings.propose_reschedule(client, learner, accepted_booking, "2027-03-01 15:00")
+    paid_series = bookings.create_paid_booking(
+        *parties, "2027-02-26 15:00", weekCount=2, address=LESSON_ADDRESS
+    )
     return {
         "completed_booking": completed_booking,
         "accepted_booking": accepted_booking,
         "requested_booking": bookings.create_booking(*parties, "2027-03-02 10:00"),
-        "paid_series": bookings.create_paid_booking(*parties, "2027-02-26 15:00", weekCount=2),
+        "paid_series": paid_series,
         "proposal": read_json(proposal),
         "payment": read_json(open_payment(client, learner, accepted_booking)),
         "review": read_json(put_review(client, learner, completed_booking["id"])),

@@ -1,7 +1,7 @@
 """A populated server that every request finds in the same state."""
 
 import json
-from urllib.parse import quote
+from urllib.parse import quote, urlencode
 
 from tests.access.resources import create_resources, create_users
 from tests.access.valid_requests import build_valid_requests
@@ -12,27 +12,31 @@ from tests.media.samples import build_image
 from tests.payments.helpers import sign_body
 
 
-def encode_value(value):
-    return str(value).encode(errors="surrogatepass")
-
-
-def quote_values(values):
+def encode_parameters(parameters):
+    """Encode as bytes, because the HTTP client refuses a lone surrogate in a string."""
     return {
-        name: quote(encode_value(value), safe="")
-        for name, value in values.items()
+        name: str(value).encode(errors="surrogatepass")
+        for name, value in parameters.items()
         if value is not None
     }
 
 
 def build_url(route, request):
     path = route.path
-    for name, value in quote_values(request["path"]).items():
-        path = path.replace(f"{{{name}}}", value)
-    query = "&".join(f"{name}={value}" for name, value in quote_values(request["query"]).items())
-    return f"{path}?{query}"
+    for name, value in encode_parameters(request.path).items():
+        path = path.replace(f"{{{name}}}", quote(value, safe=""))
+    return f"{path}?{urlencode(encode_parameters(request.query))}"
+
+
+def may_have_changed_rows(route, response):
+    # A refused sign-in commits its attempt count or rate limit.
+    is_committed = response.is_success or route.path.startswith("/auth")
+    return route.method != "GET" and is_committed
 
 
 class Scenario:
+    """A `caller` is "anonymous" or the name of one of `users`."""
+
     def __init__(self, client):
         self.client = client
         self.runtime = get_runtime(client)
@@ -62,12 +66,9 @@ class Scenario:
 
     def send_request(self, route, caller, request, raw_body=None):
         """`raw_body` replaces the encoded body of `request`."""
-        content = json.dumps(request["body"])
-        headers = self.build_default_headers(route, caller, content) | {
-            name: encode_value(value)
-            for name, value in request["header"].items()
-            if value is not None
-        }
+        content = json.dumps(request.body)
+        headers = self.build_default_headers(route, caller, content)
+        headers |= encode_parameters(request.headers)
         if raw_body is not None:
             body = {"content": raw_body}
         elif route.name == "upload_media":
@@ -77,7 +78,6 @@ class Scenario:
 
         url = build_url(route, request)
         response = self.client.request(route.method, url, headers=headers, **body)
-        # A refused sign-in commits its attempt count or rate limit.
-        if route.method != "GET" and (response.is_success or route.path.startswith("/auth")):
+        if may_have_changed_rows(route, response):
             self.restore_rows()
         return response

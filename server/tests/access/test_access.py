@@ -1,13 +1,13 @@
 import pytest
 
 from tests.access.expectations import CALLERS, EXPECTED_STATUSES
-from tests.access.resources import LEARNER_EMAIL, MESSAGE_TEXT
-from tests.access.valid_requests import ROUTES
+from tests.access.resources import LEARNER_EMAIL, LESSON_ADDRESS, MESSAGE_TEXT, NOTE_TEXT
 from tests.addresses.helpers import HOME
+from tests.openapi import ROUTES
 from tests.wallet.helpers import BANK_ACCOUNT
 
 OWNER_ONLY_VALUES = [LEARNER_EMAIL, HOME["address"], BANK_ACCOUNT["accountNumber"]]
-PARTY_ONLY_VALUES = [MESSAGE_TEXT, "Tower B, floor 12", "C major scale"]
+PARTY_ONLY_VALUES = [MESSAGE_TEXT, LESSON_ADDRESS, NOTE_TEXT]
 
 
 def list_readable_values(scenario, caller):
@@ -31,9 +31,17 @@ def test_route_answers_each_caller_as_expected(scenario, route):
     assert statuses == EXPECTED_STATUSES[str(route)]
 
 
+def test_learner_reads_all_of_their_private_values(scenario):
+    assert list_readable_values(scenario, "learner") == OWNER_ONLY_VALUES + PARTY_ONLY_VALUES
+
+
 def test_unrelated_user_reads_no_private_value(scenario):
     assert list_readable_values(scenario, "unrelated") == []
 
 
 def test_teacher_reads_only_the_values_of_their_lessons_and_chat(scenario):
     assert list_readable_values(scenario, "teacher") == PARTY_ONLY_VALUES
+
+
+def test_admin_reads_no_message_or_lesson_note(scenario):
+    assert {MESSAGE_TEXT, NOTE_TEXT}.isdisjoint(list_readable_values(scenario, "admin"))

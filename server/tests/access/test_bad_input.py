@@ -1,5 +1,6 @@
 import json
 from contextlib import contextmanager
+from dataclasses import replace
 from random import Random
 
 import pytest
@@ -11,10 +12,9 @@ from tests.access.bad_values import (
     generate_variants,
 )
 from tests.access.expectations import get_permitted_caller
-from tests.access.valid_requests import ROUTES
 from tests.calls.helpers import ANSWER_SDP, CALL_ID, OFFER_SDP, build_candidate, send_offer
-from tests.devices import Device
-from tests.helpers import open_socket
+from tests.devices import open_device
+from tests.openapi import ROUTES
 
 # One route for each way in which the server reads headers and a body.
 TRANSPORT_ROUTE_NAMES = ["update_me", "upload_media", "download_media", "receive_payment_webhook"]
@@ -35,7 +35,7 @@ FIELDS_BY_RINGING_FRAME_TYPE = {
 
 
 @contextmanager
-def name_input_on_failure(bad_input):
+def report_input_on_failure(bad_input):
     try:
         yield
     except Exception as error:
@@ -44,18 +44,21 @@ def name_input_on_failure(bad_input):
 
 
 def assert_frame_is_handled(device, frame):
-    with name_input_on_failure(frame):
-        device.socket.send_text(json.dumps(frame))
-        device.socket.send_json({"type": "ping"})
-        device.receive_until({"type": "pong"})
+    with report_input_on_failure(frame):
+        device.send_text(json.dumps(frame))
         assert "internal_error" not in [error["code"] for error in device.take_events("error")]
 
 
 @pytest.fixture
-def devices(scenario):
-    client, learner, teacher = scenario.client, scenario.users.learner, scenario.users.teacher
-    with open_socket(client, learner) as first, open_socket(client, teacher) as second:
-        yield Device(client, learner, first), Device(client, teacher, second)
+def learner_phone(scenario):
+    with open_device(scenario.client, scenario.users.learner) as device:
+        yield device
+
+
+@pytest.fixture
+def teacher_phone(scenario):
+    with open_device(scenario.client, scenario.users.teacher) as device:
+        yield device
 
 
 @pytest.mark.parametrize("route", ROUTES, ids=str)
@@ -63,15 +66,15 @@ def test_bad_field_produces_no_server_error(scenario, route):
     caller = get_permitted_caller(route)
 
     for request in generate_bad_requests(Random(route.name), scenario.valid_requests[route.name]):
-        with name_input_on_failure(request):
+        with report_input_on_failure(request):
             assert not scenario.send_request(route, caller, request).is_server_error
 
 
 @pytest.mark.parametrize("route", TRANSPORT_ROUTES, ids=str)
 def test_bad_header_produces_no_server_error(scenario, route):
     for headers in BAD_HEADERS:
-        request = scenario.valid_requests[route.name] | {"header": headers}
-        with name_input_on_failure(headers):
+        request = replace(scenario.valid_requests[route.name], headers=headers)
+        with report_input_on_failure(headers):
             assert not scenario.send_request(route, "learner", request).is_server_error
 
 
@@ -80,20 +83,19 @@ def test_malformed_body_produces_no_server_error(scenario, route):
     request = scenario.valid_requests[route.name]
 
     for raw_body in BAD_RAW_BODIES:
-        with name_input_on_failure(raw_body):
+        with report_input_on_failure(raw_body):
             assert not scenario.send_request(route, "learner", request, raw_body).is_server_error
 
 
 def test_bad_first_frame_is_refused(scenario):
     for frame in generate_variants(Random("auth"), {"type": "auth", "token": "token"}):
-        with name_input_on_failure(frame), scenario.client.websocket_connect("/ws") as socket:
+        with report_input_on_failure(frame), scenario.client.websocket_connect("/ws") as socket:
             socket.send_text(json.dumps(frame))
             assert socket.receive_json()["code"] in ("invalid_input", "unauthenticated")
 
 
 @pytest.mark.parametrize("frame_type", FIELDS_BY_FRAME_TYPE)
-def test_bad_frame_produces_no_server_error(scenario, devices, frame_type):
-    learner_phone, _ = devices
+def test_bad_frame_produces_no_server_error(scenario, learner_phone, frame_type):
     valid_frame = {"type": frame_type, "conversationId": scenario.resources.conversation_id}
     valid_frame |= FIELDS_BY_FRAME_TYPE[frame_type]
 
@@ -103,8 +105,9 @@ def test_bad_frame_produces_no_server_error(scenario, devices, frame_type):
 
 
 @pytest.mark.parametrize("frame_type", FIELDS_BY_RINGING_FRAME_TYPE)
-def test_bad_frame_in_a_ringing_call_produces_no_server_error(scenario, devices, frame_type):
-    learner_phone, teacher_phone = devices
+def test_bad_frame_in_a_ringing_call_produces_no_server_error(
+    scenario, learner_phone, teacher_phone, frame_type
+):
     valid_frame = {"type": frame_type, "callId": CALL_ID} | FIELDS_BY_RINGING_FRAME_TYPE[frame_type]
 
     for frame in generate_variants(Random(frame_type), valid_frame):

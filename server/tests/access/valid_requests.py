@@ -1,15 +1,14 @@
 """For every route of the OpenAPI file, a request that succeeds for a permitted caller."""
 
-import json
 from dataclasses import dataclass
 
-from dev.database import SERVER_DIRECTORY
 from tests.addresses.helpers import HOME
 from tests.auth.helpers import EMAIL
 from tests.availability.helpers import MONDAY, build_extra_window, build_rule
 from tests.bookings.helpers import build_booking_input
 from tests.factories import BANGKOK_CENTER
 from tests.helpers import format_instant
+from tests.openapi import ROUTES
 from tests.teachers.helpers import HISTORY_ENTRY, PROFILE_FIELDS
 from tests.wallet.helpers import BANK_ACCOUNT
 
@@ -17,29 +16,17 @@ FREE_TIME = "2027-03-03 10:00"
 
 
 @dataclass(frozen=True)
-class Route:
-    method: str
-    path: str
-    name: str
-    parameters: list[dict]
+class RequestValues:
+    """Unencoded values by name. A parameter whose value is None is not sent."""
 
-    def __str__(self):
-        return f"{self.method} {self.path}"
-
-
-def load_routes():
-    paths = json.loads((SERVER_DIRECTORY / "openapi.json").read_text())["paths"]
-    return [
-        Route(method.upper(), path, operation["operationId"], operation.get("parameters", []))
-        for path, operations in paths.items()
-        for method, operation in operations.items()
-    ]
-
-
-ROUTES = load_routes()
+    path: dict
+    query: dict
+    headers: dict
+    body: object
 
 
 def build_default_parameters(users, resources):
+    """Return the value that every route takes for a parameter of that name."""
     return BANGKOK_CENTER | {
         "addressId": resources.address["id"],
         "bookingId": resources.paid_series["id"],
@@ -65,6 +52,7 @@ def build_default_parameters(users, resources):
 
 
 def build_parameter_overrides(users, resources):
+    """Return, by route name, the parameters that need a resource in another state."""
     completed_booking = {"bookingId": resources.completed_booking["id"]}
     requested_booking = {"bookingId": resources.requested_booking["id"]}
     return {
@@ -154,8 +142,13 @@ def build_money_and_staff_bodies(resources):
     }
 
 
+def select_parameters(route, location, values):
+    names = [parameter["name"] for parameter in route.parameters if parameter["in"] == location]
+    return {name: values.get(name) for name in names}
+
+
 def build_valid_requests(users, resources, sign_in_code):
-    """Map each route's name to its `path`, `query`, `header` and `body` values."""
+    """Return the `RequestValues` of each route by its name."""
     default_parameters = build_default_parameters(users, resources)
     parameter_overrides = build_parameter_overrides(users, resources)
     bodies = (
@@ -167,8 +160,10 @@ def build_valid_requests(users, resources, sign_in_code):
     requests = {}
     for route in ROUTES:
         values = default_parameters | parameter_overrides.get(route.name, {})
-        request = {"path": {}, "query": {}, "header": {}, "body": bodies.get(route.name)}
-        for parameter in route.parameters:
-            request[parameter["in"]][parameter["name"]] = values.get(parameter["name"])
-        requests[route.name] = request
+        requests[route.name] = RequestValues(
+            path=select_parameters(route, "path", values),
+            query=select_parameters(route, "query", values),
+            headers=select_parameters(route, "header", values),
+            body=bodies.get(route.name),
+        )
     return requests

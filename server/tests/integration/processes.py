@@ -10,10 +10,17 @@ import psutil
 WAIT_TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.05
 
+assigned_ports = set()
+
 
 def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
+    """Never return a port twice. The kernel may, because nothing listens on it yet."""
+    while True:
+        with socket.create_server(("127.0.0.1", 0)) as server:
+            _, port = server.getsockname()
+        if port not in assigned_ports:
+            assigned_ports.add(port)
+            return port
 
 
 def wait_until(get_result):
@@ -26,6 +33,7 @@ def wait_until(get_result):
 
 
 def list_socket_ports(process):
+    """Yield the ports that `process` listens on or is connected to."""
     for connection in process.net_connections("tcp"):
         yield connection.raddr.port if connection.raddr else connection.laddr.port
 

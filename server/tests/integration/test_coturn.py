@@ -5,8 +5,9 @@ import pytest
 
 from tests.bookings.helpers import create_accepted_booking
 from tests.calls.helpers import get_ice_servers
+from tests.factories import renew_session
 from tests.helpers import read_json
-from tests.integration.processes import find_free_port, run_process
+from tests.integration.processes import WAIT_TIMEOUT_SECONDS, find_free_port, run_process
 from tests.settings import create_test_settings
 
 pytestmark = pytest.mark.integration
@@ -35,30 +36,40 @@ def coturn(tmp_path):
         yield
 
 
-def relay_packets(client, user, conversation_id):
-    """Send packets between two TURN clients with the issued credentials; return the report."""
-    [ice_server] = read_json(get_ice_servers(client, user, conversation_id))["iceServers"]
+@pytest.fixture
+def issue_credentials(client, clock, learner, teacher, conversation_id):
+    """A function that returns credentials of an `age` on the system clock, which coturn reads."""
+    create_accepted_booking(client, learner, teacher)
+
+    def get_ice_server(age):
+        clock.set_time(datetime.now(UTC) - age)
+        response = get_ice_servers(client, renew_session(client, learner), conversation_id)
+        [ice_server] = read_json(response)["iceServers"]
+        return ice_server
+
+    return get_ice_server
+
+
+def relay_packets(ice_server):
+    """Send packets through coturn with these credentials, and return the client's report."""
     command = [
         "turnutils_uclient",
-        *("-y", "-c", "-n", "1", "-L", "127.0.0.1", "-p", str(TURN_PORT)),
-        *("-u", ice_server["username"], "-w", ice_server["credential"], "127.0.0.1"),
+        # Between two clients, without RTCP, one message each.
+        *("-y", "-c", "-n", "1"),
+        *("-u", ice_server["username"], "-w", ice_server["credential"]),
+        *("-L", "127.0.0.1", "-p", str(TURN_PORT), "127.0.0.1"),
     ]
-    return subprocess.run(command, capture_output=True, text=True, timeout=60).stdout
+    result = subprocess.run(command, capture_output=True, text=True, timeout=WAIT_TIMEOUT_SECONDS)
+    return result.stdout
 
 
-def test_coturn_relays_with_the_issued_credentials(
-    client, clock, learner, teacher, conversation_id
-):
-    create_accepted_booking(client, learner, teacher)
-    clock.set_time(datetime.now(UTC))
+def test_coturn_relays_with_the_issued_credentials(issue_credentials):
+    ice_server = issue_credentials(age=timedelta(0))
 
-    assert "Total lost packets 0" in relay_packets(client, learner, conversation_id)
+    assert "Total lost packets 0" in relay_packets(ice_server)
 
 
-def test_coturn_refuses_credentials_older_than_an_hour(
-    client, clock, learner, teacher, conversation_id
-):
-    create_accepted_booking(client, learner, teacher)
-    clock.set_time(datetime.now(UTC) - timedelta(minutes=61))
+def test_coturn_refuses_credentials_older_than_an_hour(issue_credentials):
+    ice_server = issue_credentials(age=timedelta(minutes=61))
 
-    assert "Cannot complete Allocation" in relay_packets(client, learner, conversation_id)
+    assert "Cannot complete Allocation" in relay_packets(ice_server)

@@ -76,6 +76,7 @@ def use_kannel_sender(client, password):
 
 
 def receive_sms(log_path, phone):
+    """fakesmsc logs a message as <SENDER RECIPIENT ucs-2 TEXT>, with URL-encoded UTF-16."""
     pattern = re.compile(rf"<Jangwa {re.escape(phone)} ucs-2 (\S+)>")
     encoded_text = wait_until(lambda: pattern.search(log_path.read_text())).group(1)
     return unquote_to_bytes(encoded_text.replace("+", " ")).decode("utf-16-be")

@@ -3,7 +3,7 @@
 from contextlib import ExitStack, suppress
 
 import pytest
-from fastapi import WebSocketDisconnect
+from fastapi import WebSocketDisconnect, status
 from fastapi.testclient import TestClient
 
 from app.factory import create_app
@@ -11,7 +11,7 @@ from tests.auth.helpers import request_code
 from tests.bookings.helpers import create_accepted_booking, create_booking, request_booking
 from tests.calls.helpers import ANSWER_SDP, OFFER_SDP, send_answer, send_offer
 from tests.chat.helpers import insert_messages, send_message
-from tests.devices import Device
+from tests.devices import open_device
 from tests.helpers import open_socket, read_error, read_json, receive_event
 from tests.integration.processes import find_free_port, wait_until
 from tests.integration.servers import run_redis
@@ -47,19 +47,13 @@ def second_client(client, settings, integrations):
 
 @pytest.fixture
 def teacher_phone(second_client, teacher):
-    with open_socket(second_client, teacher) as socket:
-        yield Device(second_client, teacher, socket)
+    with open_device(second_client, teacher) as device:
+        yield device
 
 
 def stop_redis(redis_process):
     redis_process.kill()
     redis_process.wait()
-
-
-def wait_for_close_code(device):
-    with pytest.raises(WebSocketDisconnect) as disconnection:
-        device.receive_until(last_event=None)
-    return disconnection.value.code
 
 
 def test_message_crosses_instances(learner_phone, teacher_phone, conversation_id):
@@ -69,6 +63,7 @@ def test_message_crosses_instances(learner_phone, teacher_phone, conversation_id
 
 
 def test_instance_delivers_its_own_event_once(learner_phone, teacher_phone, conversation_id):
+    """A second copy of the question, returned by Redis, would precede the answer."""
     send_message(learner_phone, conversation_id, "Question")
     learner_phone.take_event("message.new")
     receive_event(teacher_phone.socket, "message.new")
@@ -78,7 +73,7 @@ def test_instance_delivers_its_own_event_once(learner_phone, teacher_phone, conv
     assert receive_event(learner_phone.socket, "message.new")["message"]["text"] == "Answer"
 
 
-def test_call_is_signalled_across_instances(
+def test_call_is_offered_and_answered_across_instances(
     client, learner, teacher, learner_phone, teacher_phone, conversation_id
 ):
     create_accepted_booking(client, learner, teacher)
@@ -99,7 +94,7 @@ def test_booking_event_crosses_instances(client, learner, teacher, teacher_phone
 def test_sign_out_closes_the_socket_on_the_other_instance(client, teacher, teacher_phone):
     client.post("/auth/sign-out", headers=teacher.headers)
 
-    assert wait_for_close_code(teacher_phone) == 1008
+    assert teacher_phone.wait_for_close_code() == status.WS_1008_POLICY_VIOLATION
 
 
 def test_instances_share_the_code_rate_limit(client, second_client):
@@ -137,7 +132,7 @@ def test_long_outage_closes_sockets(monkeypatch, redis_process, learner_phone):
 
     stop_redis(redis_process)
 
-    assert wait_for_close_code(learner_phone) == 1013
+    assert learner_phone.wait_for_close_code() == status.WS_1013_TRY_AGAIN_LATER
 
 
 def test_redis_restart_closes_the_sockets_of_both_instances(
@@ -147,7 +142,8 @@ def test_redis_restart_closes_the_sockets_of_both_instances(
 
     start_redis()
 
-    assert wait_for_close_code(learner_phone) == wait_for_close_code(teacher_phone) == 1013
+    assert learner_phone.wait_for_close_code() == status.WS_1013_TRY_AGAIN_LATER
+    assert teacher_phone.wait_for_close_code() == status.WS_1013_TRY_AGAIN_LATER
 
 
 def test_events_cross_instances_again_after_a_redis_restart(

@@ -1,13 +1,9 @@
 """Two production processes on their own MySQL and Redis, any of which a test can kill."""
 
-import json
-from contextlib import ExitStack, contextmanager
+from contextlib import ExitStack
 from functools import partial
 
-import httpx2
-from websockets.sync.client import connect
-
-from tests.integration.processes import WAIT_TIMEOUT_SECONDS, find_free_port
+from tests.integration.processes import find_free_port
 from tests.integration.servers import get_server_log_path, run_api_server, run_mysql, run_redis
 
 MYSQL_PORT = find_free_port()
@@ -18,6 +14,7 @@ API_PORTS = [find_free_port(), find_free_port()]
 class Cluster:
     def __init__(self, directory):
         self.directory = directory
+        # Filled in once MySQL runs and has a database. An instance reads it when it starts.
         self.environment = {}
         self.launchers = {
             "mysql": partial(run_mysql, directory, MYSQL_PORT),
@@ -39,39 +36,3 @@ class Cluster:
 
     def read_server_log(self, port):
         return get_server_log_path(self.directory, port).read_text()
-
-
-def open_api_client(port, **options):
-    base_url = f"http://127.0.0.1:{port}"
-    # No request uses TLS, and loading the certificates is slow.
-    return httpx2.Client(base_url=base_url, timeout=WAIT_TIMEOUT_SECONDS, verify=False, **options)
-
-
-def send_frame(connection, frame_type, **fields):
-    connection.send(json.dumps({"type": frame_type, **fields}, ensure_ascii=False))
-
-
-def receive_event(connection, event_type):
-    while True:
-        event = json.loads(connection.recv(WAIT_TIMEOUT_SECONDS))
-        assert event.get("code") in (None, "service_unavailable"), event
-        if event["type"] == event_type:
-            return event
-
-
-@contextmanager
-def open_connection(port, user, **options):
-    with connect(f"ws://127.0.0.1:{port}/ws", compression=None, **options) as connection:
-        send_frame(connection, "auth", token=user.token)
-        receive_event(connection, "auth.ok")
-        yield connection
-
-
-def send_message(connection, conversation_id, client_message_id, text):
-    """Return once the server has acknowledged the message."""
-    fields = {"conversationId": conversation_id, "clientMessageId": client_message_id}
-    send_frame(connection, "message.send", text=text, **fields)
-    while True:
-        message = receive_event(connection, "message.new")["message"]
-        if message["clientMessageId"] == client_message_id:
-            return

@@ -59,6 +59,7 @@ def cluster(tmp_path_factory):
 
 @pytest.fixture
 def clock():
+    """The instances check tokens and deadlines against the system clock."""
     return FakeClock(datetime.now(UTC))
 
 

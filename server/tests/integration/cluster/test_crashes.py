@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from app.clock import get_bangkok_date
 from tests.bookings.helpers import create_booking
 from tests.factories import ALL_HOURS, create_teacher, create_user
 from tests.helpers import run_transaction
@@ -11,6 +12,8 @@ from tests.money.invariants import assert_invariants, load_snapshot
 from tests.notifications.helpers import list_notification_kinds
 
 pytestmark = pytest.mark.integration
+
+LEARNER_COUNT = 6
 
 
 @pytest.fixture
@@ -23,8 +26,9 @@ def teacher(client):
 def test_crash_under_load_loses_no_write_and_breaks_no_invariant(
     cluster, client, settings, teacher, process_name
 ):
+    learners = [create_user(client) for _ in range(LEARNER_COUNT)]
     workload = Workload(settings, teacher)
-    with workload.run_learners([create_user(client) for _ in range(6)]):
+    with workload.run_learners(learners):
         workload.wait_for_rounds_on_each_instance()
 
         cluster.kill_process(process_name)
@@ -39,9 +43,10 @@ def test_crash_under_load_loses_no_write_and_breaks_no_invariant(
 
 
 def test_schedulers_of_two_instances_expire_a_request_once(client, clock, learner, teacher):
-    start = f"{clock.get_time() + timedelta(days=3):%Y-%m-%d} 10:00"
-    clock.advance_time(-timedelta(hours=24))
+    now = clock.get_time()
+    lesson_day = get_bangkok_date(now) + timedelta(days=3)
+    clock.set_time(now - timedelta(hours=24))
 
-    create_booking(client, learner, teacher, start)
+    create_booking(client, learner, teacher, f"{lesson_day} 10:00")
 
     assert wait_until(lambda: list_notification_kinds(client, learner)) == ["booking_expired"]

@@ -6,6 +6,7 @@ from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from datetime import UTC, datetime, timedelta
+from http import HTTPStatus
 from random import Random
 from threading import Event
 
@@ -15,24 +16,26 @@ from websockets import WebSocketException
 
 from app.bookings.models import BookingTransition
 from app.chat.models import Message
+from app.clock import get_bangkok_date
 from app.database import generate_id
 from app.ledger.models import ReceivedTransfer
 from app.wallet.models import Withdrawal
 from tests.bookings import helpers as bookings
 from tests.chat.helpers import open_conversation
 from tests.helpers import read_error, read_json, select_rows
-from tests.integration.cluster.cluster import (
-    API_PORTS,
-    open_api_client,
-    open_connection,
-    send_message,
-)
+from tests.integration.clients import connect_remote_device, open_api_client
+from tests.integration.cluster.cluster import API_PORTS
 from tests.integration.processes import wait_until
 from tests.payments.helpers import open_payment, post_webhook, sign_body
 from tests.wallet.helpers import create_withdrawal
 
 RETRY_DELAY_SECONDS = 0.2
 ROUND_COUNT_PER_INSTANCE = 4
+# Far enough ahead, at any hour, for a cancellation to refund everything.
+FIRST_DAY_OFFSET = 3
+# Every learner competes for the same day until it has this many payments.
+PAYMENT_COUNT_PER_DAY = 4
+START_HOURS = range(10, 23)
 
 
 class ServiceUnavailableError(Exception):
@@ -43,7 +46,7 @@ OUTAGE_ERRORS = (ServiceUnavailableError, httpx2.TransportError, WebSocketExcept
 
 
 def raise_if_unavailable(response):
-    if response.status_code == 503:
+    if response.status_code == HTTPStatus.SERVICE_UNAVAILABLE:
         raise ServiceUnavailableError
 
 
@@ -59,9 +62,12 @@ def list_stored_writes(client):
 
 
 class Workload:
+    """In one round, a learner sends a message and books a lesson through a random instance."""
+
     def __init__(self, settings, teacher):
         self.settings = settings
         self.teacher = teacher
+        # One key for each write that the server reported as committed.
         self.acknowledged_writes = set()
         self.transfers = []
         self.round_counts = Counter()
@@ -106,14 +112,18 @@ class Workload:
     def send_chat_message(self, api, learner):
         conversation_id = open_conversation(api, learner, self.teacher)
         client_message_id = generate_id()
-        with open_connection(api.base_url.port, learner, max_queue=None) as connection:
-            send_message(connection, conversation_id, client_message_id, "See you")
+        with connect_remote_device(api.base_url.port, learner) as device:
+            device.send_message(conversation_id, client_message_id, "See you")
+            device.wait_for_acknowledgement(client_message_id)
             self.acknowledged_writes.add(client_message_id)
 
+    def choose_start(self, random_source):
+        day_offset = FIRST_DAY_OFFSET + len(self.transfers) // PAYMENT_COUNT_PER_DAY
+        day = get_bangkok_date(datetime.now(UTC)) + timedelta(days=day_offset)
+        return f"{day} {random_source.choice(START_HOURS)}:00"
+
     def book_lesson(self, api, learner, random_source):
-        # Every learner tries the same day until several lessons on it are paid.
-        day = datetime.now(UTC) + timedelta(days=3 + len(self.transfers) // 4)
-        start = f"{day:%Y-%m-%d} {random_source.randint(10, 22)}:00"
+        start = self.choose_start(random_source)
         response = bookings.request_booking(api, learner, self.teacher, start)
         if not self.record_booking_response(response):
             return
@@ -124,7 +134,8 @@ class Workload:
         self.pay_booking(api, learner, booking)
         if random_source.choice([True, False]):
             self.record_booking_response(bookings.cancel_booking(api, learner, booking))
-            self.acknowledged_writes.add(create_withdrawal(api, learner, 60_000)["id"])
+            withdrawal = create_withdrawal(api, learner, booking["totalSatang"])
+            self.acknowledged_writes.add(withdrawal["id"])
 
     def record_booking_response(self, response):
         """Return False if another learner has taken the slot."""
