@@ -10,6 +10,7 @@ from dev.database import SERVER_DIRECTORY, build_database_url
 DEV_DATABASE_NAME = "jangwa_dev"
 # Every checkout uses the same database, so every checkout needs the same media files.
 DEV_MEDIA_DIRECTORY = Path.home() / ".jangwa" / "dev-media"
+# Temporary files of the end-to-end server and the benchmarks. Git ignores it.
 DATA_DIRECTORY = SERVER_DIRECTORY / ".data"
 
 

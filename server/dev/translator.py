@@ -1,6 +1,7 @@
 """A translator that knows only the model-translated phrases of dev/data/phrases."""
 
 import unicodedata
+from collections import defaultdict
 
 from app.integrations.protocols import IntegrationError, Translation
 from app.languages import Language
@@ -23,10 +24,11 @@ def normalize_text(text: str) -> str:
 
 class FixtureTranslator:
     def __init__(self) -> None:
-        self._phrases: dict[str, dict[Language, Phrase]] = {}
+        # By normalised text, then by each language in which a phrase has that text.
+        self._phrases: dict[str, dict[Language, Phrase]] = defaultdict(dict)
         for phrase in load_records("phrases/*.json", Phrase):
             for language, text in phrase.items():
-                self._phrases.setdefault(normalize_text(text), {}).setdefault(language, phrase)
+                self._phrases[normalize_text(text)].setdefault(language, phrase)
 
     async def translate(
         self, text: str, target_language: Language, author_language: Language

@@ -41,15 +41,23 @@ PACKAGE_LAYERS = [
 ]
 
 
-def list_imported_packages(path: Path) -> Iterator[str]:
+def list_imported_names(path: Path) -> Iterator[str]:
+    """Yield the dotted name of everything that the file imports."""
     for node in ast.walk(ast.parse(path.read_text(encoding="utf-8"))):
-        if isinstance(node, ast.ImportFrom) and node.module and node.module.startswith("app."):
-            yield node.module.split(".")[1]
+        if isinstance(node, ast.Import):
+            yield from (alias.name for alias in node.names)
+        elif isinstance(node, ast.ImportFrom):
+            yield from (f"{node.module}.{alias.name}" for alias in node.names)
 
 
-def list_violations() -> Iterator[str]:
-    for path in sorted(APP_DIRECTORY.glob("*/**/*.py")):
-        package = path.relative_to(APP_DIRECTORY).parts[0]
+def list_imported_packages(path: Path) -> list[str]:
+    names = [name for name in list_imported_names(path) if name.startswith("app.")]
+    return sorted({name.split(".")[1] for name in names})
+
+
+def list_violations(app_directory: Path) -> Iterator[str]:
+    for path in sorted(app_directory.glob("*/**/*.py")):
+        package = path.relative_to(app_directory).parts[0]
         if package not in PACKAGE_LAYERS:
             yield f"{path}: {package=} is missing from PACKAGE_LAYERS"
             continue
@@ -60,4 +68,5 @@ def list_violations() -> Iterator[str]:
 
 
 if __name__ == "__main__":
-    sys.exit("\n".join(list_violations()) or None)
+    if violations := list(list_violations(APP_DIRECTORY)):
+        sys.exit("\n".join(violations))

@@ -6,7 +6,7 @@ from app.database import create_database_engine
 from tests.helpers import get_runtime
 
 
-def test_statement_without_an_answer_times_out(monkeypatch, database_url):
+def test_statement_without_a_response_times_out(monkeypatch, database_url):
     monkeypatch.setattr("app.database.NETWORK_TIMEOUT_SECONDS", 0.5)
     engine = create_database_engine(database_url, pool_size=1)
 

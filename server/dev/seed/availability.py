@@ -71,14 +71,12 @@ def list_pending_times(context: SeedContext, teacher_id: str) -> list[tuple[date
 
 
 def is_within_rule(rule: WeeklyRule, start_at: datetime, duration_min: int) -> bool:
-    day = get_bangkok_date(start_at)
-    start_min = get_minute_of_day(start_at)
-    return (
-        rule.weekday == day.weekday() and rule.start_min <= start_min <= rule.end_min - duration_min
-    )
+    if rule.weekday != get_bangkok_date(start_at).weekday():
+        return False
+    return rule.start_min <= get_minute_of_day(start_at) <= rule.end_min - duration_min
 
 
-def open_all_hours(context: SeedContext, teacher_key: str) -> None:
+def set_unrestricted_availability(context: SeedContext, teacher_key: str) -> None:
     availability = AvailabilityInput(rules=load_schedule_rules("all_hours"), exceptions=[])
     replace_availability(context.transaction, context.users[teacher_key].id, availability)
 

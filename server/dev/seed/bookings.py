@@ -24,7 +24,7 @@ from app.reviews.service import save_review
 from app.teachers.models import Subject
 from app.users.models import User
 from dev.data_files import Record, load_records
-from dev.seed.availability import open_all_hours
+from dev.seed.availability import set_unrestricted_availability
 from dev.seed.context import SeedContext
 from dev.seed.lessons import (
     FEEDBACK_DELAY,
@@ -109,13 +109,16 @@ def request_booking(context: SeedContext, record: BookingRecord) -> Booking:
     return create_booking(context.transaction, learner, booking_input, idempotency_key)
 
 
-def list_statuses_after_request(record: BookingRecord) -> tuple[BookingStatus, ...]:
-    sequence = STATUS_SEQUENCES[record.payment_method]
-    if record.status in sequence:
-        return sequence[1 : sequence.index(record.status) + 1]
-    if record.status == BookingStatus.CANCELLED:
-        return (*sequence[1 : sequence.index(BookingStatus.TRAVELLING)], record.status)
-    return (record.status,)
+def list_statuses_after_request(record: BookingRecord) -> list[BookingStatus]:
+    """Return the steps to `record.status`. A cancelled booking is confirmed first."""
+    _, *statuses = STATUS_SEQUENCES[record.payment_method]
+    if record.status in statuses:
+        earlier_statuses = statuses[: statuses.index(record.status)]
+    elif record.status == BookingStatus.CANCELLED:
+        earlier_statuses = statuses[: statuses.index(BookingStatus.TRAVELLING)]
+    else:
+        earlier_statuses = []
+    return [*earlier_statuses, record.status]
 
 
 def apply_status(
@@ -178,6 +181,6 @@ def seed_bookings(context: SeedContext) -> None:
     records = load_records("bookings/*.json", BookingRecord)
     # Today's lessons must be bookable at any hour. `seed_availability` sets the real hours later.
     for teacher_key in {record.teacher for record in records}:
-        open_all_hours(context, teacher_key)
+        set_unrestricted_availability(context, teacher_key)
     for record in records:
         create_showcase_booking(context, record)

@@ -49,13 +49,13 @@ class PastLesson:
 
 
 def choose_reviews(
-    random: Random, teacher: TeacherRecord, reviews: list[ReviewRecord]
+    random_source: Random, teacher: TeacherRecord, reviews: list[ReviewRecord]
 ) -> list[ReviewRecord]:
     subjects = (None, *teacher.prices_baht)
     chosen_reviews = []
     for stars, review_count in teacher.review_count_by_stars.items():
         candidates = [row for row in reviews if row.stars == stars and row.subject in subjects]
-        chosen_reviews += random.sample(candidates, review_count)
+        chosen_reviews += random_source.sample(candidates, review_count)
     return chosen_reviews
 
 
@@ -68,7 +68,7 @@ def get_past_start(context: SeedContext, lesson_index: int, lesson_count: int) -
 
 def build_booking(
     context: SeedContext,
-    random: Random,
+    random_source: Random,
     teacher: TeacherRecord,
     review: ReviewRecord,
     start_at: datetime,
@@ -78,7 +78,7 @@ def build_booking(
     profile = context.profiles[teacher.key]
     subject = context.subjects[teacher.key][review.subject or next(iter(teacher.prices_baht))]
     address = get_lesson_address(context, review.author, teacher.key)
-    duration_min = random.choice(DURATIONS_MIN)
+    duration_min = random_source.choice(DURATIONS_MIN)
     booking_id = generate_id()
     return Booking(
         id=booking_id,
@@ -110,16 +110,19 @@ def build_booking(
 def build_past_lessons(
     context: SeedContext, teacher: TeacherRecord, reviews: list[ReviewRecord]
 ) -> list[PastLesson]:
-    random = Random(teacher.key)
-    chosen_reviews = choose_reviews(random, teacher, reviews)
+    random_source = Random(teacher.key)
+    chosen_reviews = choose_reviews(random_source, teacher, reviews)
     # A returning learner repeats a lesson, and reviews only the latest one.
-    lesson_reviews = chosen_reviews + random.choices(chosen_reviews, k=teacher.repeat_lesson_count)
-    random.shuffle(lesson_reviews)
+    lesson_reviews = chosen_reviews + random_source.choices(
+        chosen_reviews, k=teacher.repeat_lesson_count
+    )
+    random_source.shuffle(lesson_reviews)
 
     lessons = []
     for index, review in enumerate(lesson_reviews):
         start_at = get_past_start(context, index, len(lesson_reviews))
-        booking = build_booking(context, random, teacher, review, start_at)
+        booking = build_booking(context, random_source, teacher, review, start_at)
+        # A lower index is a more recent lesson.
         is_latest = lesson_reviews.index(review) == index
         lessons.append(PastLesson(booking, review if is_latest else None))
     return lessons

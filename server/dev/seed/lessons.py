@@ -45,13 +45,13 @@ def get_lesson_address(
     """Return the learner's first saved address, or else an address near the teacher."""
     if context.addresses[learner_key]:
         return context.addresses[learner_key][0]
-    random = Random(learner_key)
+    random_source = Random(learner_key)
     profile = context.profiles[teacher_key]
     return SavedAddressInput(
         name="Home",
-        address=random.choice(ADDRESS_NOTES),
-        lat=profile.lat + random.choice(ADDRESS_OFFSETS_DEGREES),
-        lng=profile.lng + random.choice(ADDRESS_OFFSETS_DEGREES),
+        address=random_source.choice(ADDRESS_NOTES),
+        lat=profile.lat + random_source.choice(ADDRESS_OFFSETS_DEGREES),
+        lng=profile.lng + random_source.choice(ADDRESS_OFFSETS_DEGREES),
     )
 
 

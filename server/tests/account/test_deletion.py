@@ -121,7 +121,7 @@ def test_teacher_can_still_open_a_lesson_of_a_deleted_learner(client, learner, t
     assert get_booking(client, teacher, booking)["learner"]["name"] == ""
 
 
-def test_files_leave_the_disk(client, learner):
+def test_deletion_removes_the_files_from_the_disk(client, learner):
     read_json(submit_application(client, learner))
 
     delete_account(client, learner)

@@ -11,10 +11,9 @@ def search_users(client, admin, query, **params):
     return client.get("/admin/users", params={"query": query} | params, headers=admin.headers)
 
 
-def search_names(client, admin, query, **params):
-    return [
-        user["name"] for user in read_json(search_users(client, admin, query, **params))["items"]
-    ]
+def search_user_names(client, admin, query):
+    page = read_json(search_users(client, admin, query))
+    return [user["name"] for user in page["items"]]
 
 
 @pytest.mark.usefixtures("learner")
@@ -25,22 +24,22 @@ def search_names(client, admin, query, **params):
 def test_user_is_found_as_staff_type_it(client, admin, query):
     create_user(client, name="Mali McKay", email="mali@example.com", phone="+66812345678")
 
-    assert search_names(client, admin, query) == ["Mali McKay"]
+    assert search_user_names(client, admin, query) == ["Mali McKay"]
 
 
 def test_user_is_found_by_id(client, learner, admin):
-    assert search_names(client, admin, learner.id) == ["Hana"]
+    assert search_user_names(client, admin, learner.id) == ["Hana"]
 
 
 def test_name_search_distinguishes_thai_tone_marks(client, admin):
     create_user(client, name="ข้าว")
     create_user(client, name="ข่าว")
 
-    assert search_names(client, admin, "ข้า") == ["ข้าว"]
+    assert search_user_names(client, admin, "ข้า") == ["ข้าว"]
 
 
 def test_percent_sign_is_not_a_wildcard(client, admin):
-    assert search_names(client, admin, "%") == []
+    assert search_user_names(client, admin, "%") == []
 
 
 def test_second_page_continues_among_equal_names(client, admin):
@@ -77,7 +76,7 @@ def test_bookings_of_one_user_are_listed(client, learner, other_learner, teacher
     assert [item["id"] for item in page["items"]] == [booking["id"]]
 
 
-def test_booking_detail_shows_where_the_money_went(client, learner, teacher, admin):
+def test_booking_detail_shows_the_settlement(client, learner, teacher, admin):
     booking = create_completed_booking(client, learner, teacher, paymentMethod="cash")
 
     detail = read_json(client.get(f"/admin/bookings/{booking['id']}", headers=admin.headers))

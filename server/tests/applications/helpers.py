@@ -38,4 +38,4 @@ def list_queued_names(client, admin):
 
 
 def get_review_detail(client, admin, applicant):
-    return client.get(f"/admin/applications/{applicant.id}", headers=admin.headers)
+    return read_json(client.get(f"/admin/applications/{applicant.id}", headers=admin.headers))

@@ -15,13 +15,16 @@ from tests.applications.helpers import (
     submit_application,
 )
 from tests.factories import create_user
-from tests.helpers import START_TIME, read_error, read_json, run_in_parallel, run_transaction
+from tests.helpers import (
+    START_TIME,
+    read_error,
+    read_json,
+    run_in_parallel,
+    run_transaction,
+    select_rows,
+)
 from tests.notifications.helpers import list_notification_kinds
 from tests.teachers.helpers import update_profile
-
-
-def get_staff_action(transaction):
-    return transaction.session.exec(select(StaffAction)).one()
 
 
 @pytest.fixture
@@ -33,7 +36,7 @@ def teaching_admin(client, admin):
 
 
 def test_admin_can_open_the_documents(client, admin, applicant):
-    documents = read_json(get_review_detail(client, admin, applicant))["documents"]
+    documents = get_review_detail(client, admin, applicant)["documents"]
 
     statuses = [client.get(document["media"]["url"]).status_code for document in documents]
 
@@ -78,7 +81,7 @@ def test_admin_sees_the_last_reject_reason_after_a_resubmission(client, admin, a
     reject_application(client, admin, applicant, "The ID expired.")
     submit_application(client, applicant)
 
-    detail = read_json(get_review_detail(client, admin, applicant))
+    detail = get_review_detail(client, admin, applicant)
 
     assert detail["lastRejectReason"] == "The ID expired."
 
@@ -126,7 +129,7 @@ def test_decision_is_recorded(
 ):
     decide_application(client, admin, applicant)
 
-    action = run_transaction(client, get_staff_action)
+    [action] = select_rows(client, select(StaffAction))
 
     assert (action.kind, action.reason) == (expected_kind, expected_reason)
     assert (action.actor_id, action.created_at) == (admin.id, START_TIME)

@@ -10,10 +10,12 @@ from tests.helpers import read_error, read_json
 @pytest.fixture
 def revision(client, admin, applicant):
     """The revision that the admin has open."""
-    return read_json(get_review_detail(client, admin, applicant))["revision"]
+    return get_review_detail(client, admin, applicant)["revision"]
 
 
-def test_revision_outlasts_the_document_urls(client, clock, admin, applicant, revision):
+def test_revision_stays_valid_after_the_document_urls_expire(
+    client, clock, admin, applicant, revision
+):
     clock.advance_time(timedelta(hours=2))
 
     response = approve_application(client, admin, applicant, expectedRevision=revision)

@@ -8,7 +8,7 @@ from sqlmodel import select
 from app.auth.codes import store_code
 from app.auth.models import SignInCode
 from tests.auth.helpers import EMAIL, receive_code, verify_code
-from tests.helpers import read_error, run_in_parallel, run_transaction
+from tests.helpers import read_error, run_in_parallel, run_transaction, select_rows
 
 CODE = "012345"
 WRONG_CODE = "999999"
@@ -79,8 +79,6 @@ def test_resend_resets_the_attempt_count(client):
 
 
 def test_code_is_stored_as_a_hash(client):
-    code_hash = run_transaction(
-        client, lambda transaction: transaction.session.exec(select(SignInCode.code_hash)).one()
-    )
+    [code_hash] = select_rows(client, select(SignInCode.code_hash))
 
     assert code_hash.startswith("$pbkdf2-sha256$")

@@ -7,6 +7,9 @@ from app.integrations.protocols import IntegrationError
 from tests.auth.helpers import request_code
 from tests.helpers import read_error, read_json, run_in_parallel, run_periodic_jobs, run_transaction
 
+# The address that Starlette's test client reports.
+TEST_CLIENT_ADDRESS = "testclient"
+
 
 def exhaust_client_limit(transaction, client_address):
     for index in range(100):
@@ -14,6 +17,7 @@ def exhaust_client_limit(transaction, client_address):
 
 
 def exhaust_destination_limit(client, clock):
+    """Leaves the clock 150 s after the first code, and so 3,450 s before it is an hour old."""
     for _ in range(5):
         read_json(request_code(client))
         clock.advance_time(timedelta(seconds=30))
@@ -48,7 +52,7 @@ def test_sixth_code_is_sent_once_the_first_is_an_hour_old(client, clock):
     assert request_code(client).status_code == 200
 
 
-def test_clean_up_keeps_a_running_limit(client, clock):
+def test_clean_up_job_keeps_an_unexpired_limit(client, clock):
     exhaust_destination_limit(client, clock)
     clock.advance_time(timedelta(minutes=30))
 
@@ -58,7 +62,7 @@ def test_clean_up_keeps_a_running_limit(client, clock):
 
 
 def test_client_address_is_limited_to_100_codes_an_hour(client):
-    run_transaction(client, exhaust_client_limit, "testclient")
+    run_transaction(client, exhaust_client_limit, TEST_CLIENT_ADDRESS)
 
     assert request_code(client).headers["Retry-After"] == "3600"
 

@@ -36,7 +36,7 @@ def test_session_expires_after_a_year(client, clock, learner):
     assert read_error(client.get("/me", headers=learner.headers)) == (401, "unauthenticated")
 
 
-def test_clean_up_deletes_expired_rows(client, clock, learner):
+def test_clean_up_job_deletes_expired_rows(client, clock, learner):
     request_code(client)
     clock.advance_time(timedelta(days=365))
 

@@ -6,6 +6,7 @@ is a Bangkok wall time such as "2027-03-01 10:00". Keyword arguments are JSON fi
 
 from datetime import datetime
 
+from app.clock import get_bangkok_date
 from app.database import generate_id
 from tests.factories import BANGKOK_CENTER
 from tests.helpers import format_instant, get_runtime, read_json
@@ -59,6 +60,11 @@ def list_bookings(client, user, **params):
 
 def list_statuses(client, user, **params):
     return [item["status"] for item in list_bookings(client, user, **params)]
+
+
+def list_start_dates(lessons):
+    """Return the Bangkok date of each lesson, such as "2027-03-01"."""
+    return [str(get_bangkok_date(datetime.fromisoformat(lesson["startAt"]))) for lesson in lessons]
 
 
 def accept_booking(client, teacher, booking):

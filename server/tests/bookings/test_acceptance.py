@@ -65,10 +65,9 @@ def test_fifty_parallel_acceptances_of_overlapping_requests_leave_one(
     )
 
     assert Counter(map(read_error, responses)) == {(200, None): 1, (409, "slot_taken"): 49}
-    kinds = list_notification_kinds(client, learner) + list_notification_kinds(
-        client, other_learner
-    )
-    assert kinds == ["booking_payment_due"]
+    learner_kinds = list_notification_kinds(client, learner)
+    other_learner_kinds = list_notification_kinds(client, other_learner)
+    assert learner_kinds + other_learner_kinds == ["booking_payment_due"]
 
 
 def test_request_on_a_day_blocked_since_cannot_be_accepted(client, learner, teacher):

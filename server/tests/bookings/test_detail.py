@@ -96,19 +96,17 @@ def test_locked_advance_says_when_it_unlocks(client, learner, teacher):
     assert "advance" not in detail["allowedActions"]
 
 
-def test_actions_on_a_request(client, learner, teacher):
+def test_request_offers_an_answer_to_the_teacher_and_cancellation_to_the_learner(
+    client, learner, teacher
+):
     booking = create_booking(client, learner, teacher)
 
-    assert get_actions(client, learner, booking) == {"cancel", "propose_reschedule", "chat"}
-    assert get_actions(client, teacher, booking) == {
-        "accept",
-        "decline",
-        "propose_reschedule",
-        "chat",
-    }
+    shared_actions = {"propose_reschedule", "chat"}
+    assert get_actions(client, learner, booking) == shared_actions | {"cancel"}
+    assert get_actions(client, teacher, booking) == shared_actions | {"accept", "decline"}
 
 
-def test_actions_while_payment_is_due(client, learner, teacher):
+def test_due_payment_is_offered_only_to_the_learner(client, learner, teacher):
     booking = create_accepted_booking(client, learner, teacher)
 
     shared_actions = {"cancel", "propose_reschedule", "chat", "call"}
@@ -116,7 +114,9 @@ def test_actions_while_payment_is_due(client, learner, teacher):
     assert get_actions(client, teacher, booking) == shared_actions
 
 
-def test_actions_while_a_proposal_is_pending(client, learner, teacher):
+def test_pending_proposal_is_withdrawn_by_one_party_or_answered_by_the_other(
+    client, learner, teacher
+):
     booking = create_paid_booking(client, learner, teacher)
 
     propose_reschedule(client, learner, booking, "2027-03-01 13:00")
@@ -127,21 +127,18 @@ def test_actions_while_a_proposal_is_pending(client, learner, teacher):
     assert get_actions(client, teacher, booking) == shared_actions | answers
 
 
-def test_actions_during_the_lesson(client, learner, teacher):
+def test_lesson_in_progress_can_be_changed_only_by_the_teacher(client, learner, teacher):
     booking = create_paid_booking(client, learner, teacher)
 
     advance_booking_to(client, teacher, booking, "teaching")
 
     shared_actions = {"chat", "call", "report_problem"}
+    teacher_actions = {"advance", "cancel", "write_note"}
     assert get_actions(client, learner, booking) == shared_actions
-    assert get_actions(client, teacher, booking) == shared_actions | {
-        "advance",
-        "cancel",
-        "write_note",
-    }
+    assert get_actions(client, teacher, booking) == shared_actions | teacher_actions
 
 
-def test_actions_seven_days_after_the_review(client, clock, learner, teacher):
+def test_editing_is_no_longer_offered_seven_days_after_the_review(client, clock, learner, teacher):
     booking = create_completed_booking(client, learner, teacher)
     put_review(client, learner, booking["id"])
 

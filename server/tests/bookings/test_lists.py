@@ -7,6 +7,7 @@ from tests.bookings.helpers import (
     create_paid_booking,
     decline_booking,
     list_bookings,
+    list_start_dates,
     list_statuses,
 )
 from tests.factories import create_teacher
@@ -24,10 +25,6 @@ def get_agenda(client, teacher):
 
 def get_next_lesson(client, learner):
     return read_json(client.get("/me/next-lesson", headers=learner.headers))["booking"]
-
-
-def list_dates(items):
-    return [item["startAt"][:10] for item in items]
 
 
 def test_each_tab_lists_its_statuses(client, learner, teacher):
@@ -105,7 +102,7 @@ def test_agenda_lists_overdue_and_todays_jobs_but_no_later_ones(client, clock, l
 
     clock.set_time(parse_bangkok_time("2027-03-08 00:00"))
 
-    assert list_dates(get_agenda(client, teacher)["jobs"]) == ["2027-03-01", "2027-03-08"]
+    assert list_start_dates(get_agenda(client, teacher)["jobs"]) == ["2027-03-01", "2027-03-08"]
 
 
 def test_agenda_job_carries_the_next_step_and_the_cash_to_collect(client, clock, learner, teacher):

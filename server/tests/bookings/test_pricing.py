@@ -18,7 +18,7 @@ amounts = st.integers(0, 50_000_000)
     ("price_per_hour_satang", "duration_min", "learner_count", "expected_total_satang"),
     [(33_333, 90, 2, 74_999), (60_000, 240, 10, 1_320_000), (5_003, 90, 1, 7_505)],
 )
-def test_total_of_worked_examples(
+def test_total_follows_the_price_duration_and_learner_count(
     price_per_hour_satang, duration_min, learner_count, expected_total_satang
 ):
     total_satang = calculate_total_satang(price_per_hour_satang, duration_min, learner_count)

@@ -29,15 +29,17 @@ def test_both_parties_get_each_reminder_once(client, clock, learner, teacher):
     assert list_reminders(client, teacher) == ["reminder_day", "reminder_hour"]
 
 
-def test_reminders_follow_a_reschedule(client, clock, learner, teacher):
+@pytest.mark.parametrize(
+    ("now", "expected_reminders"),
+    [("2027-03-07 09:59", []), ("2027-03-07 10:00", ["reminder_day"])],
+)
+def test_reminders_follow_a_reschedule(client, clock, learner, teacher, now, expected_reminders):
     booking = create_paid_booking(client, learner, teacher, "2027-03-01 10:00")
     move_booking(client, learner, teacher, booking, "2027-03-08 10:00")
 
-    run_jobs_at(client, clock, "2027-03-07 09:59")
-    assert list_reminders(client, learner) == []
+    run_jobs_at(client, clock, now)
 
-    run_jobs_at(client, clock, "2027-03-07 10:00")
-    assert list_reminders(client, learner) == ["reminder_day"]
+    assert list_reminders(client, learner) == expected_reminders
 
 
 def test_lesson_confirmed_on_its_day_gets_only_the_hour_reminder(client, clock, learner, teacher):

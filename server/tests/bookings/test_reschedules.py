@@ -40,9 +40,9 @@ def proposal(client, learner, booking):
 def test_old_time_can_be_booked_after_a_move(client, learner, other_learner, teacher, booking):
     move_booking(client, learner, teacher, booking, MONDAY_13)
 
-    assert (
-        create_accepted_booking(client, other_learner, teacher, MONDAY_10)["status"] == "accepted"
-    )
+    other_booking = create_accepted_booking(client, other_learner, teacher, MONDAY_10)
+
+    assert other_booking["status"] == "accepted"
 
 
 def test_booking_does_not_conflict_with_itself(client, learner, teacher, booking):
@@ -91,10 +91,9 @@ def test_blocked_party_cannot_propose(client, learner, teacher, booking):
 
 
 def test_only_the_proposer_can_withdraw(client, teacher, proposal):
-    assert read_error(answer_reschedule(client, teacher, proposal, "withdraw")) == (
-        403,
-        "forbidden",
-    )
+    response = answer_reschedule(client, teacher, proposal, "withdraw")
+
+    assert read_error(response) == (403, "forbidden")
 
 
 def test_third_party_cannot_answer(client, other_learner, proposal):

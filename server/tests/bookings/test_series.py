@@ -11,6 +11,7 @@ from tests.bookings.helpers import (
     create_paid_booking,
     decline_booking,
     get_booking,
+    list_start_dates,
     list_statuses,
     propose_reschedule,
     quote_booking,
@@ -32,10 +33,6 @@ def list_lesson_statuses(client, user, booking):
     return [lesson["status"] for lesson in list_lessons(client, user, booking)]
 
 
-def list_lesson_dates(booking):
-    return [lesson["startAt"][:10] for lesson in booking["series"]["lessons"]]
-
-
 def test_quote_marks_a_taken_date_and_leaves_it_out_of_the_total(
     client, learner, other_learner, teacher
 ):
@@ -52,7 +49,7 @@ def test_request_leaves_out_a_taken_date(client, learner, other_learner, teacher
 
     booking = create_booking(client, learner, teacher, weekCount=3)
 
-    assert list_lesson_dates(booking) == ["2027-03-01", "2027-03-15"]
+    assert list_start_dates(booking["series"]["lessons"]) == ["2027-03-01", "2027-03-15"]
 
 
 def test_request_leaves_out_a_skipped_date(client, learner, teacher):
@@ -60,7 +57,7 @@ def test_request_leaves_out_a_skipped_date(client, learner, teacher):
 
     booking = create_booking(client, learner, teacher, weekCount=3, skippedStartTimes=skipped_times)
 
-    assert list_lesson_dates(booking) == ["2027-03-01", "2027-03-15"]
+    assert list_start_dates(booking["series"]["lessons"]) == ["2027-03-01", "2027-03-15"]
 
 
 def test_first_date_cannot_be_skipped(client, learner, teacher):
@@ -184,7 +181,9 @@ def test_cancel_series_is_offered_only_while_another_lesson_remains(client, lear
     assert "cancel_series" not in last_lesson["allowedActions"]
 
 
-def test_request_outlasts_the_start_of_a_cancelled_lesson(client, clock, learner, teacher):
+def test_request_does_not_expire_at_the_start_of_a_cancelled_lesson(
+    client, clock, learner, teacher
+):
     clock.set_time(parse_bangkok_time("2027-03-01 08:00"))
     first_lesson = create_booking(client, learner, teacher, weekCount=2)
     cancel_booking(client, learner, first_lesson)

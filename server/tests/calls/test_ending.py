@@ -116,7 +116,7 @@ def test_pongs_of_both_sides_extend_the_call(
     assert get_current_call(client, learner)["id"] == CALL_ID
 
 
-def test_call_ends_as_of_the_last_pong_of_a_vanished_device(
+def test_call_ends_as_of_the_last_pong_of_a_disconnected_device(
     client, clock, active_call, learner_phone, teacher_phone
 ):
     clock.advance_time(timedelta(seconds=10))

@@ -16,6 +16,11 @@ def other_conversation_id(client, other_learner, teacher):
     return open_conversation(client, other_learner, teacher)
 
 
+def take_offer_event_types(device):
+    events = device.take_events("call.ringing", "call.incoming", "error")
+    return sorted(event["type"] for event in events)
+
+
 def test_offer_rings_every_device_of_the_callee(
     accepted_booking, connect_device, teacher, learner_phone, conversation_id
 ):
@@ -114,7 +119,7 @@ def test_user_in_a_call_cannot_start_another(active_call, teacher_phone, other_c
     assert teacher_phone.take_error_code() == "already_in_call"
 
 
-def test_silent_call_leaves_nobody_busy_even_before_the_job_runs(
+def test_timed_out_call_leaves_nobody_busy_even_before_the_job_runs(
     client, clock, active_call, connect_device, other_learner, teacher, other_conversation_id
 ):
     clock.advance_time(timedelta(seconds=45))
@@ -144,10 +149,5 @@ def test_users_who_call_each_other_at_once_get_one_call(
         [partial(send_offer, phone, conversation_id, call_id=phone.user.id) for phone in phones]
     )
 
-    event_types = [
-        sorted(
-            event["type"] for event in phone.take_events("call.ringing", "call.incoming", "error")
-        )
-        for phone in phones
-    ]
+    event_types = [take_offer_event_types(phone) for phone in phones]
     assert sorted(event_types) == [["call.incoming", "error"], ["call.ringing"]]

@@ -29,6 +29,7 @@ def test_credentials_are_signed_and_expire_after_an_hour(
     assert read_json(response)["iceServers"] == [
         {
             "urls": ["turn:turn.example.com:3478"],
+            # The Unix time of 10:00 in Bangkok, an hour after START_TIME.
             "username": "1803610800:learner-1",
             "credential": "wbR4VWmzdcNBdm+sWDaal/XCsyI=",
         }

@@ -38,7 +38,7 @@ def list_messages(client, user, conversation_id):
     return get_message_page(client, user, conversation_id)["items"]
 
 
-def mark_read(client, user, conversation_id, sequence):
+def mark_conversation_read(client, user, conversation_id, sequence):
     path = f"/conversations/{conversation_id}/read"
     assert client.post(path, json={"sequence": sequence}, headers=user.headers).status_code == 204
 
@@ -55,7 +55,7 @@ def send_message(device, conversation_id, text="Hello", **fields):
 def insert_messages(client, sender, conversation_id, message_count, **columns):
     """Store messages without a socket, a translation task or a notification."""
 
-    def insert(transaction):
+    def append_messages(transaction):
         for _ in range(message_count):
             message = Message(
                 conversation_id=conversation_id,
@@ -65,4 +65,4 @@ def insert_messages(client, sender, conversation_id, message_count, **columns):
             )
             append_message(transaction, message)
 
-    run_transaction(client, insert)
+    run_transaction(client, append_messages)

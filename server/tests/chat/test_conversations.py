@@ -14,6 +14,12 @@ from tests.factories import create_teacher, create_user
 from tests.helpers import read_error, read_json, record_sql_statements, run_in_parallel
 
 
+def add_conversations(client, teacher, conversation_count):
+    for _ in range(conversation_count):
+        learner = create_user(client)
+        insert_messages(client, learner, open_conversation(client, learner, teacher), 1)
+
+
 def test_parallel_requests_open_one_conversation(client, learner, teacher):
     ids = run_in_parallel([lambda: open_conversation(client, learner, teacher)] * 4)
 
@@ -21,14 +27,14 @@ def test_parallel_requests_open_one_conversation(client, learner, teacher):
 
 
 def test_two_teachers_share_one_conversation(client, teacher):
-    colleague = create_teacher(client, name="Anan")
+    other_teacher = create_teacher(client, name="Anan")
 
-    conversation_id = open_conversation(client, teacher, colleague)
+    conversation_id = open_conversation(client, teacher, other_teacher)
 
-    assert open_conversation(client, colleague, teacher) == conversation_id
+    assert open_conversation(client, other_teacher, teacher) == conversation_id
 
 
-def test_teacher_cannot_open_a_conversation_with_a_stranger(client, learner, teacher):
+def test_teacher_cannot_open_a_conversation_with_an_unrelated_user(client, learner, teacher):
     response = post_conversation(client, teacher, learner)
 
     assert read_error(response) == (403, "conversation_not_allowed")
@@ -85,12 +91,11 @@ def test_detail_gives_the_other_user_and_their_language(client, learner):
 def test_detail_names_the_block_only_to_the_blocker(client, learner, teacher, conversation_id):
     block_user(client, learner, teacher)
 
-    details = [get_conversation(client, user, conversation_id) for user in (learner, teacher)]
+    blocker_detail = get_conversation(client, learner, conversation_id)
+    blocked_detail = get_conversation(client, teacher, conversation_id)
 
-    assert [(detail["isBlockedByMe"], detail["canSend"]) for detail in details] == [
-        (True, False),
-        (False, False),
-    ]
+    assert (blocker_detail["isBlockedByMe"], blocker_detail["canSend"]) == (True, False)
+    assert (blocked_detail["isBlockedByMe"], blocked_detail["canSend"]) == (False, False)
 
 
 def test_conversation_without_messages_is_not_listed(client, teacher, conversation_id):
@@ -111,12 +116,6 @@ def test_list_is_ordered_by_the_last_message(
     assert [
         (row["otherUser"]["name"], row["lastMessage"]["text"], row["unreadCount"]) for row in rows
     ] == [("Hana", "Latest", 2), ("Leo", "Earlier", 1)]
-
-
-def add_conversations(client, teacher, conversation_count):
-    for _ in range(conversation_count):
-        learner = create_user(client)
-        insert_messages(client, learner, open_conversation(client, learner, teacher), 1)
 
 
 def test_list_continues_after_twenty_conversations(client, teacher):

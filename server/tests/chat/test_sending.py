@@ -5,11 +5,11 @@ from functools import partial
 import pytest
 
 from app.chat.messages import erase_chat_data
-from app.users.service import get_user
 from tests.blocks.helpers import block_user
 from tests.chat.helpers import insert_messages, list_messages, open_conversation, send_message
-from tests.helpers import run_in_parallel, run_transaction
+from tests.helpers import START_TIME, run_in_parallel, run_transaction
 from tests.media.helpers import upload_photo
+from tests.search.helpers import update_user
 
 
 def test_message_reaches_every_device_of_both_users(
@@ -118,10 +118,7 @@ def test_block_stops_messages_both_ways(
 def test_inactive_recipient_gets_no_message(
     client, teacher, learner_phone, conversation_id, column
 ):
-    def deactivate_teacher(transaction):
-        setattr(get_user(transaction, teacher.id), column, transaction.now)
-
-    run_transaction(client, deactivate_teacher)
+    update_user(client, teacher, **{column: START_TIME})
 
     send_message(learner_phone, conversation_id)
 

@@ -9,6 +9,10 @@ from tests.helpers import replace_integrations, run_periodic_jobs
 from tests.translation.helpers import add_thai_translation
 
 
+def take_final_state(device):
+    return device.take_event("message.translated")["translation"]["state"]
+
+
 def test_message_is_delivered_before_its_translation(learner_phone, teacher_phone, conversation_id):
     send_message(teacher_phone, conversation_id, "ถึงแล้วครับ")
 
@@ -33,10 +37,6 @@ def test_text_without_letters_gets_no_badge(learner_phone, teacher_phone, conver
 
     message = learner_phone.take_event("message.new")["message"]
     assert message["translation"]["state"] == "not_needed"
-
-
-def take_final_state(device):
-    return device.take_event("message.translated")["translation"]["state"]
 
 
 def test_text_in_the_language_of_the_recipient_gets_no_badge(

@@ -20,16 +20,15 @@ SEED_TIMES = [
 
 @pytest.fixture(scope="module", params=SEED_TIMES)
 def seeded_client(request, module_client):
+    seed_time = parse_bangkok_time(request.param)
     runtime = get_runtime(module_client)
     delete_all_rows(runtime.engine)
     properties = MediaProperties(MediaKind.PHOTO, width=1, height=1)
     with pytest.MonkeyPatch.context() as monkeypatch:
         # Encoding is slow and independent of the time. The end-to-end server's seed includes it.
         monkeypatch.setattr("dev.seed.files.process_file", lambda *arguments: properties)
-        module_client.portal.call(
-            seed_database, runtime.settings, parse_bangkok_time(request.param)
-        )
-    runtime.integrations.clock.set_time(parse_bangkok_time(request.param))
+        module_client.portal.call(seed_database, runtime.settings, seed_time)
+    runtime.integrations.clock.set_time(seed_time)
     return module_client
 
 
@@ -41,6 +40,7 @@ def get_booking_statuses(client, email):
 def test_seed_keeps_the_ledger_equation(seeded_client):
     reconciliation = get_reconciliation(seeded_client)
 
+    # The QR payments of the unfinished bookings in dev/data/bookings.
     assert reconciliation.escrow_satang == 725_000
     assert reconciliation.is_balanced
 

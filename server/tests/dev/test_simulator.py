@@ -1,6 +1,5 @@
 import pytest
 
-from app.users.service import get_user
 from dev.seed.bookings import SHOWCASE_KEY_PREFIX
 from dev.simulator import GREETING, STEP_DELAY, simulate_teachers
 from tests.bookings.helpers import (
@@ -11,18 +10,15 @@ from tests.bookings.helpers import (
 )
 from tests.chat.helpers import insert_messages, list_messages, open_conversation
 from tests.factories import ALL_HOURS, create_teacher
-from tests.helpers import get_runtime, read_json, run_transaction, wait_for_background_tasks
+from tests.helpers import get_runtime, read_json, wait_for_background_tasks
+from tests.search.helpers import update_user
 
 TODAY_AT_NOON = "2027-02-26 12:00"
 
 
 def create_teacher_with_email(client, email):
     teacher = create_teacher(client, rules=ALL_HOURS)
-
-    def set_email(transaction):
-        get_user(transaction, teacher.id).email = email
-
-    run_transaction(client, set_email)
+    update_user(client, teacher, email=email)
     return teacher
 
 

@@ -5,6 +5,9 @@ from tests.helpers import read_json
 from tests.media.helpers import download_image, post_file, upload_photo
 from tests.media.samples import build_image
 
+EXIF_ROTATE_90_CLOCKWISE = 6
+MID_GREY_16_BIT = 0x8000
+
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
 def test_content_decides_the_kind_instead_of_the_name(client, learner, image_format):
@@ -25,7 +28,7 @@ def test_large_photo_is_served_in_two_sizes(client, learner):
 
 def test_rotated_photo_is_served_upright(client, learner):
     exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Orientation] = EXIF_ROTATE_90_CLOCKWISE
 
     view = upload_photo(client, learner, "chat", size=(80, 60), exif=exif)
 
@@ -39,9 +42,8 @@ def test_photo_is_served_without_metadata(client, learner, url_field):
 
     view = upload_photo(client, learner, "avatar", exif=exif, comment="Home", xmp=b"<gps/>")
 
-    assert (
-        download_image(client, view[url_field]).info.keys().isdisjoint({"exif", "comment", "xmp"})
-    )
+    metadata = download_image(client, view[url_field]).info
+    assert {"exif", "comment", "xmp"}.isdisjoint(metadata)
 
 
 def test_transparent_area_becomes_white(client, learner):
@@ -51,14 +53,16 @@ def test_transparent_area_becomes_white(client, learner):
 
 
 def test_16_bit_scan_keeps_its_brightness(client, learner):
-    view = upload_photo(client, learner, "document", image_format="PNG", mode="I;16", color=32768)
+    view = upload_photo(
+        client, learner, "document", image_format="PNG", mode="I;16", color=MID_GREY_16_BIT
+    )
 
     assert download_image(client, view["url"]).getpixel((0, 0)) == (128, 128, 128)
 
 
 def test_photo_with_a_malformed_exif_tag_is_served_upright(client, learner):
     exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Orientation] = EXIF_ROTATE_90_CLOCKWISE
     exif[ExifTags.Base.Make] = "Camera"
     text_tag = ExifTags.Base.Make.to_bytes(2)
     numeric_tag = ExifTags.Base.XResolution.to_bytes(2)

@@ -1,10 +1,10 @@
-from datetime import date, timedelta
+from datetime import date
 
 import pytest
 
 from app.media.models import UploadQuota
 from app.media.uploads import sanitize_file_name
-from tests.helpers import get_runtime, insert_row, read_error
+from tests.helpers import get_runtime, insert_row, parse_bangkok_time, read_error
 from tests.media.helpers import post_file, upload_photo
 from tests.media.samples import build_image
 
@@ -64,20 +64,21 @@ def test_body_that_ends_inside_the_file_is_refused(client, learner):
     assert read_error(response) == (422, "invalid_input")
 
 
-def test_upload_201_of_a_day_is_refused_until_bangkok_midnight(client, learner):
+def test_upload_201_of_a_day_is_refused_until_bangkok_midnight(client, clock, learner):
     set_upload_count(client, learner, 199)
     upload_photo(client, learner, "chat")
+    clock.set_time(parse_bangkok_time("2027-02-26 23:59"))
 
     response = post_file(client, learner, "chat", build_image())
 
     assert read_error(response) == (429, "upload_limit_reached")
-    assert response.headers["Retry-After"] == "54000"
+    assert response.headers["Retry-After"] == "60"
 
 
 def test_upload_limit_resets_at_bangkok_midnight(client, clock, learner):
     set_upload_count(client, learner, 200)
 
-    clock.advance_time(timedelta(hours=15))
+    clock.set_time(parse_bangkok_time("2027-02-27 00:00"))
 
     assert post_file(client, learner, "chat", build_image()).status_code == 200
 

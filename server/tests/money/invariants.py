@@ -105,7 +105,7 @@ def assert_earnings_and_fees_match_the_bookings(snapshot):
     expected_earned_satang = Counter()
     for booking in snapshot.bookings:
         gross_satang = calculate_gross_satang(booking)
-        fee_satang = (gross_satang + 5) // 10
+        fee_satang = (gross_satang + 5) // 10  # 10%, rounded half up.
         expected_fees_satang += fee_satang
         expected_earned_satang[booking.teacher_id] += gross_satang - fee_satang
 

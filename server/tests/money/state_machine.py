@@ -1,22 +1,28 @@
 """Random sequences of every action that moves money or a lesson, sent through the API."""
 
-from dataclasses import replace
 from datetime import timedelta
 
 from hypothesis import strategies as st
 from hypothesis.stateful import RuleBasedStateMachine, initialize, invariant, precondition, rule
 
-from app.auth.sessions import issue_token
-from app.bookings.rules import is_awaiting_payment, is_confirmed, is_regenerable, is_reschedulable
+from app.bookings.rules import is_awaiting_payment, is_confirmed, is_reschedulable
 from app.clock import get_bangkok_date
 from app.database import generate_id
+from app.wallet.withdrawals import MIN_WITHDRAWAL_SATANG
 from tests.admin.helpers import restore_user, suspend_user
 from tests.bookings import helpers as bookings
 from tests.database import delete_all_rows
-from tests.factories import ALL_HOURS, create_teacher, create_user
+from tests.factories import ALL_HOURS, create_teacher, create_user, renew_session
 from tests.helpers import START_TIME, get_runtime, read_json, run_periodic_jobs, run_transaction
-from tests.money.invariants import FINAL_STATUSES, assert_invariants, load_snapshot
+from tests.money.invariants import assert_invariants, load_snapshot
 from tests.money.opening_state import create_distant_proposal, create_opening_bookings
+from tests.money.preconditions import (
+    is_payable,
+    is_requested,
+    is_unfinished,
+    is_unreported_lesson,
+    require_booking,
+)
 from tests.payments.helpers import confirm_transfer, open_debt_payment, open_payment
 from tests.reports.helpers import post_report, resolve_report
 from tests.wallet import helpers as wallet
@@ -24,6 +30,10 @@ from tests.wallet import helpers as wallet
 # Few distinct starts, so that requests, series and reschedules compete for the same slots.
 DAY_OFFSETS = [1, 2, 8]
 WALL_TIMES = ["08:00", "09:00", "10:30", "13:00", "16:00"]
+# Their totals, fees and refunds all need rounding.
+PRICES_PER_HOUR_SATANG = [33_333, 50_005]
+# Past the payment deadline, and past the reply deadline and the hold on an earning.
+CLOCK_STEPS = [timedelta(minutes=15), timedelta(hours=26)]
 STAGES = ["regenerated", "confirmed", "accepted", "requested"]
 RESOLUTIONS = ["teacher_cancellation", "late_learner_cancellation", "completion", "dismiss"]
 EXPECTED_INPUT_ERRORS = ["insufficient_balance", "reschedule_same_time"]
@@ -35,26 +45,6 @@ BOOKING_FIELDS = st.fixed_dictionaries(
         "weekCount": st.sampled_from([1, 2]),
     }
 )
-
-
-def is_requested(booking):
-    return booking.status == "requested"
-
-
-def is_unfinished(booking):
-    return booking.status not in FINAL_STATUSES
-
-
-def is_payable(booking):
-    return is_awaiting_payment(booking) or is_regenerable(booking)
-
-
-def is_unreported_lesson(booking):
-    return booking.confirmed_at is not None and not booking.has_open_report
-
-
-def require_booking(predicate):
-    return precondition(lambda machine: any(map(predicate, machine.snapshot.bookings)))
 
 
 class MoneyMachine(RuleBasedStateMachine):
@@ -71,7 +61,7 @@ class MoneyMachine(RuleBasedStateMachine):
         learners = [create_user(client), create_user(client)]
         teachers = [
             create_teacher(client, rules=ALL_HOURS, prices={"piano": price_satang})
-            for price_satang in (33_333, 50_005)
+            for price_satang in PRICES_PER_HOUR_SATANG
         ]
         self.users = {user.id: user for user in [*learners, *teachers]}
         self.teacher_ids = [teacher.id for teacher in teachers]
@@ -188,9 +178,9 @@ class MoneyMachine(RuleBasedStateMachine):
         self.send_transfer(self.draw_item(self.payments))
 
     @require_booking(is_unfinished)
-    @rule(minutes=st.sampled_from([15, 26 * 60]), run_jobs=st.booleans())
-    def advance_clock(self, minutes, run_jobs):
-        self.clock.advance_time(timedelta(minutes=minutes))
+    @rule(duration=st.sampled_from(CLOCK_STEPS), run_jobs=st.booleans())
+    def advance_clock(self, duration, run_jobs):
+        self.clock.advance_time(duration)
         if run_jobs:
             run_periodic_jobs(self.client)
 
@@ -246,7 +236,8 @@ class MoneyMachine(RuleBasedStateMachine):
         if summary["debtSatang"] > 0:
             self.send_transfer(read_json(open_debt_payment(self.client, user)))
             return
-        amount_satang = self.draw_item([10_000, max(summary["spendableSatang"], 10_000)])
+        max_amount_satang = max(summary["spendableSatang"], MIN_WITHDRAWAL_SATANG)
+        amount_satang = self.draw_item([MIN_WITHDRAWAL_SATANG, max_amount_satang])
         response = wallet.post_withdrawal(self.client, user, amount_satang)
         if self.record_outcome("withdraw", response):
             self.withdrawals.append(response.json())
@@ -284,6 +275,4 @@ class MoneyMachine(RuleBasedStateMachine):
         user = self.draw_item(parties)
         self.record_outcome("suspend", suspend_user(self.client, self.admin, user))
         read_json(restore_user(self.client, self.admin, user))
-        self.users[user.id] = replace(
-            user, token=run_transaction(self.client, issue_token, user.id)
-        )
+        self.users[user.id] = renew_session(self.client, user)

@@ -25,6 +25,7 @@ WALLET_AND_CASH = {"applyWalletCredit": True, "paymentMethod": "cash"}
 
 @pytest.fixture
 def wallet_satang(client, learner):
+    """The opening balance of `learner`."""
     credit_wallet(client, learner, 20_000)
     return 20_000
 

@@ -23,13 +23,14 @@ def get_translation(client, learner, lesson):
 def save_note_without_tasks(client, teacher, lesson, covered_text):
     """Return the background tasks of the save instead of running them."""
 
-    def save(transaction):
+    def save_and_remove_tasks(transaction):
         note_input = LessonNoteInput(covered_text=covered_text)
         save_lesson_note(transaction, get_user(transaction, teacher.id), lesson["id"], note_input)
-        tasks, transaction.background_tasks = transaction.background_tasks, []
+        tasks = transaction.background_tasks
+        transaction.background_tasks = []
         return tasks
 
-    return run_transaction(client, save)
+    return run_transaction(client, save_and_remove_tasks)
 
 
 def test_both_texts_are_translated(client, learner, teacher, lesson):

@@ -10,7 +10,7 @@ def list_notifications(client, user, **params):
     return read_json(client.get("/notifications", params=params, headers=user.headers))["items"]
 
 
-def get_unread_count(client, user):
+def get_unread_notification_count(client, user):
     return read_json(client.get("/notifications/unread-count", headers=user.headers))["unreadCount"]
 
 
@@ -22,13 +22,13 @@ def register_device_token(client, user, token="device-1"):
 def notify_wallet_credits(client, user, count=1):
     """Notify `user` of credits of ฿1, ฿2 and so on, up to ฿`count`."""
 
-    def notify_all(transaction):
+    def notify_credits(transaction):
         for baht in range(1, count + 1):
             notify_user(
                 transaction, user.id, NotificationKind.WALLET_CREDIT, amount_satang=baht * 100
             )
 
-    run_transaction(client, notify_all)
+    run_transaction(client, notify_credits)
 
 
 def list_notification_kinds(client, user):

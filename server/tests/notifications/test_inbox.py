@@ -10,7 +10,11 @@ from tests.helpers import (
     receive_event,
     run_transaction,
 )
-from tests.notifications.helpers import get_unread_count, list_notifications, notify_wallet_credits
+from tests.notifications.helpers import (
+    get_unread_notification_count,
+    list_notifications,
+    notify_wallet_credits,
+)
 
 
 def notify_acceptance(client, learner, teacher):
@@ -36,7 +40,7 @@ def notify_message(client, recipient, sender, conversation_id="conversation-1"):
     )
 
 
-def mark_read(client, user, notification):
+def mark_notification_read(client, user, notification):
     return client.post(f"/notifications/{notification['id']}/read", headers=user.headers)
 
 
@@ -100,21 +104,21 @@ def test_second_page_holds_the_oldest_rows(client, learner):
 def test_unread_count_stops_at_100(client, learner):
     notify_wallet_credits(client, learner, count=101)
 
-    assert get_unread_count(client, learner) == 100
+    assert get_unread_notification_count(client, learner) == 100
 
 
 def test_marking_one_row_leaves_the_others_unread(client, learner):
     notify_wallet_credits(client, learner, count=3)
 
-    mark_read(client, learner, list_notifications(client, learner)[0])
+    mark_notification_read(client, learner, list_notifications(client, learner)[0])
 
-    assert get_unread_count(client, learner) == 2
+    assert get_unread_notification_count(client, learner) == 2
 
 
 def test_row_of_another_user_cannot_be_marked(client, learner, other_learner):
     notify_wallet_credits(client, learner)
 
-    response = mark_read(client, other_learner, list_notifications(client, learner)[0])
+    response = mark_notification_read(client, other_learner, list_notifications(client, learner)[0])
 
     assert read_error(response) == (404, "not_found")
 
@@ -125,7 +129,10 @@ def test_marking_all_affects_only_the_caller(client, learner, other_learner):
 
     client.post("/notifications/read", headers=learner.headers)
 
-    assert (get_unread_count(client, learner), get_unread_count(client, other_learner)) == (0, 2)
+    assert (
+        get_unread_notification_count(client, learner),
+        get_unread_notification_count(client, other_learner),
+    ) == (0, 2)
 
 
 def test_marking_is_announced_to_other_devices(client, learner):

@@ -6,7 +6,7 @@ from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
 from tests.helpers import run_transaction
 from tests.notifications.helpers import (
-    get_unread_count,
+    get_unread_notification_count,
     notify_wallet_credits,
     register_device_token,
 )
@@ -70,7 +70,7 @@ def test_failed_push_keeps_the_inbox_row(client, integrations, learner):
 
     notify_wallet_credits(client, learner)
 
-    assert get_unread_count(client, learner) == 1
+    assert get_unread_notification_count(client, learner) == 1
 
 
 def test_failed_push_is_logged_without_the_token(client, integrations, learner):

@@ -1,3 +1,5 @@
+from io import StringIO
+
 import pytest
 
 from app.integrations.promptpay import PromptPayProvider
@@ -6,11 +8,12 @@ provider = PromptPayProvider(biller_id="012345678901200")
 
 
 def parse_fields(payload):
+    """A field is a two-digit tag, a two-digit length and a value of that length."""
     fields = {}
-    while payload:
-        value_end = 4 + int(payload[2:4])
-        fields[payload[:2]] = payload[4:value_end]
-        payload = payload[value_end:]
+    stream = StringIO(payload)
+    while tag := stream.read(2):
+        length = int(stream.read(2))
+        fields[tag] = stream.read(length)
     return fields
 
 

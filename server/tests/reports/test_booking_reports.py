@@ -3,8 +3,14 @@ from datetime import timedelta
 import pytest
 
 from tests.admin.helpers import list_staff_actions
-from tests.bookings import helpers as bookings
-from tests.bookings.helpers import create_booking
+from tests.bookings.helpers import (
+    MONDAY_10,
+    advance_booking,
+    advance_booking_to,
+    create_booking,
+    create_completed_booking,
+    create_paid_booking,
+)
 from tests.helpers import parse_bangkok_time, read_error
 from tests.money.helpers import Amounts, get_amounts
 from tests.notifications.helpers import list_notification_kinds
@@ -17,18 +23,18 @@ from tests.reports.helpers import (
 )
 from tests.wallet.helpers import create_withdrawal, get_wallet
 
-LESSON_START = parse_bangkok_time(bookings.MONDAY_10)
+LESSON_START = parse_bangkok_time(MONDAY_10)
 AFTER_EARNING_HOLD = parse_bangkok_time("2027-03-03 10:00")
 
 
 @pytest.fixture
 def paid_booking(client, learner, teacher):
-    return bookings.create_paid_booking(client, learner, teacher)
+    return create_paid_booking(client, learner, teacher)
 
 
 @pytest.fixture
 def completed_booking(client, learner, teacher):
-    return bookings.create_completed_booking(client, learner, teacher)
+    return create_completed_booking(client, learner, teacher)
 
 
 @pytest.fixture
@@ -45,7 +51,7 @@ def test_booking_cannot_be_reported_before_its_start(client, learner, paid_booki
 
 def test_booking_can_be_reported_from_travelling(client, clock, learner, teacher, paid_booking):
     clock.set_time(parse_bangkok_time("2027-03-01 09:00"))
-    bookings.advance_booking(client, teacher, paid_booking, "travelling")
+    advance_booking(client, teacher, paid_booking, "travelling")
 
     assert create_report(client, learner, "booking", paid_booking["id"])["state"] == "open"
 
@@ -66,7 +72,7 @@ def test_open_report_holds_the_earning(client, clock, learner, teacher, complete
 
 @pytest.mark.usefixtures("no_show_report")
 def test_open_report_holds_an_earning_credited_later(client, teacher, paid_booking):
-    bookings.advance_booking_to(client, teacher, paid_booking, "completed")
+    advance_booking_to(client, teacher, paid_booking, "completed")
 
     [pending_earning] = get_wallet(client, teacher)["pendingEarnings"]
 
@@ -131,7 +137,7 @@ def test_detail_says_what_each_resolution_would_pay(client, admin, no_show_repor
 def test_resolution_pays_the_same_whether_or_not_the_booking_was_settled(
     client, learner, teacher, admin, paid_booking, status, resolution, expected_amounts
 ):
-    bookings.advance_booking_to(client, teacher, paid_booking, status)
+    advance_booking_to(client, teacher, paid_booking, status)
     report = create_report(client, learner, "booking", paid_booking["id"])
 
     resolve_report(client, admin, report, resolution)
@@ -183,7 +189,7 @@ def test_report_is_decided_once(client, admin, no_show_report):
 
 
 def test_admin_cannot_resolve_a_report_on_their_own_booking(client, teacher, admin):
-    booking = bookings.create_completed_booking(client, admin, teacher)
+    booking = create_completed_booking(client, admin, teacher)
     report = create_report(client, admin, "booking", booking["id"])
 
     response = resolve_report(client, admin, report, "teacher_cancellation")

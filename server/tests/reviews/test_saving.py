@@ -4,7 +4,7 @@ from functools import partial
 import pytest
 
 from tests.helpers import START_TIME, read_error, read_json, run_in_parallel
-from tests.notifications.helpers import list_notifications
+from tests.notifications.helpers import list_notification_kinds
 from tests.reviews.helpers import create_review, get_rating, hide_review, put_review
 from tests.slots.helpers import insert_booking
 
@@ -90,9 +90,7 @@ def test_teacher_is_notified_of_the_first_save_only(client, learner, teacher, bo
     put_review(client, learner, booking_id, stars=4)
     put_review(client, learner, booking_id, stars=5)
 
-    notifications = list_notifications(client, teacher)
-
-    assert [notification["kind"] for notification in notifications] == ["new_review"]
+    assert list_notification_kinds(client, teacher) == ["new_review"]
 
 
 def test_unfinished_lesson_cannot_be_reviewed(client, learner, teacher):

@@ -52,7 +52,7 @@ async def test_zh_hans_is_chinese(server, translator):
     [("en", 0), ("fr", 14), ("nl", 90), ("ru", 90)],
     ids=["failed", "weak", "unsupported", "other_script"],
 )
-async def test_unreliable_detection_gives_way_to_the_language_of_the_author(
+async def test_unreliable_detection_falls_back_to_the_language_of_the_author(
     server, translator, language, confidence
 ):
     server.detected_language = {"language": language, "confidence": confidence}

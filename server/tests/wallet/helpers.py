@@ -74,6 +74,7 @@ def credit_wallet(client, user, amount_satang):
 
 
 def get_balance_satang(client, user):
+    """Unlike `get_wallet`, this also works for a user who cannot sign in."""
     run_transaction(client, apply_user_deadlines, user.id)
     return run_transaction(client, balances.get_balance_satang, user.id)
 

@@ -151,7 +151,8 @@ def test_decision_takes_no_lock_on_the_admin(client, admin, withdrawal):
 
     def approve_while_admin_is_locked(transaction, executor):
         lock_users(transaction, admin.id)
-        return executor.submit(approve_withdrawal, client, admin, withdrawal).result(timeout=20)
+        approval = executor.submit(approve_withdrawal, client, admin, withdrawal)
+        return approval.result(timeout=20)
 
     with ThreadPoolExecutor() as executor:
         response = run_transaction(client, approve_while_admin_is_locked, executor)
