@@ -7,6 +7,7 @@ from sqlmodel import col, or_, select
 
 from app.audit.models import StaffActionKind
 from app.audit.service import ensure_not_self_decision, record_staff_action
+from app.bookings.models import Booking
 from app.database import get_entity
 from app.ledger.models import ReceivedTransfer
 from app.pagination import Page, PageOrder, fetch_page
@@ -45,7 +46,7 @@ def confirm_payment(
     transaction: Transaction, admin: User, payment_id: str, body: BankTransferInput
 ) -> AdminPayment:
     payment = get_entity(transaction.session, Payment, payment_id)
-    ensure_not_self_decision(admin, payment.payer_id)
+    ensure_not_payer_or_teacher(transaction, admin, payment)
     is_new_transfer = receive_transfer(transaction, payment.id, body.transfer)
     if is_new_transfer:
         record_staff_action(
@@ -56,6 +57,13 @@ def confirm_payment(
             target_id=payment.id,
         )
     return build_admin_payments(transaction, [payment])[0]
+
+
+def ensure_not_payer_or_teacher(transaction: Transaction, admin: User, payment: Payment) -> None:
+    ensure_not_self_decision(admin, payment.payer_id)
+    if payment.request_id is not None:
+        first_lesson = transaction.session.get_one(Booking, payment.request_id)
+        ensure_not_self_decision(admin, first_lesson.teacher_id)
 
 
 def build_admin_payments(

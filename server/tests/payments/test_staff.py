@@ -4,6 +4,7 @@ from app.audit.models import StaffAction
 from tests.bookings.helpers import create_accepted_booking, get_booking
 from tests.helpers import read_error, read_json, select_rows
 from tests.payments.helpers import confirm_transfer, open_payment
+from tests.search.helpers import update_user
 from tests.wallet.helpers import get_balance_satang
 
 
@@ -62,3 +63,9 @@ def test_admin_cannot_confirm_their_own_payment(client, admin, teacher):
     payment = read_json(open_payment(client, admin, booking))
 
     assert read_error(confirm_transfer(client, admin, payment)) == (403, "self_decision")
+
+
+def test_admin_cannot_confirm_a_payment_for_a_lesson_that_they_teach(client, teacher, payment):
+    update_user(client, teacher, role="admin")
+
+    assert read_error(confirm_transfer(client, teacher, payment)) == (403, "self_decision")
