@@ -1,6 +1,7 @@
 """Cancellation by the learner or the teacher."""
 
 from app.bookings import rules
+from app.bookings.confirmation import pay_lessons, sum_due_satang
 from app.bookings.errors import InvalidTransitionError, RefundChangedError
 from app.bookings.escrow import settle_booking
 from app.bookings.locking import lock_request
@@ -26,6 +27,7 @@ def cancel_booking(
     ensure_transition_allowed(booking, BookingStatus.CANCELLED, role)
     cancel_lessons(transaction, user, [booking], expected_refund_satang)
     update_reply_deadline(lessons)
+    confirm_prepaid_lessons(transaction, lessons)
     return booking
 
 
@@ -35,6 +37,13 @@ def update_reply_deadline(lessons: list[Booking]) -> None:
     for lesson in requested_lessons:
         first_start_at = requested_lessons[0].start_at
         lesson.expires_at = rules.get_reply_deadline(lesson.created_at, first_start_at)
+
+
+def confirm_prepaid_lessons(transaction: Transaction, lessons: list[Booking]) -> None:
+    """An accepted series needs no QR once wallet credit covers all of its remaining lessons."""
+    unpaid_lessons = [lesson for lesson in lessons if rules.is_awaiting_payment(lesson)]
+    if unpaid_lessons and sum_due_satang(unpaid_lessons) == 0:
+        pay_lessons(transaction, unpaid_lessons)
 
 
 def cancel_remaining_lessons(

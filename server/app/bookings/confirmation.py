@@ -53,6 +53,11 @@ def mark_lessons_paid(transaction: Transaction, lessons: list[Booking]) -> None:
     confirm_lessons(transaction, lessons)
 
 
+def pay_lessons(transaction: Transaction, lessons: list[Booking]) -> None:
+    mark_lessons_paid(transaction, lessons)
+    notify_parties(transaction, lessons[0], NotificationKind.BOOKING_PAID, SYSTEM_ACTOR)
+
+
 def reopen_lessons(
     transaction: Transaction, expired_lessons: list[Booking], late_payment_satang: int
 ) -> None:

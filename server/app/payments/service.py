@@ -11,9 +11,8 @@ from app.bookings.locking import lock_request, lock_user_with_deadlines
 from app.bookings.models import Booking, BookingStatus, Party
 from app.bookings.queries import ensure_party, get_own_booking
 from app.bookings.rules import PAYMENT_TIMEOUT, is_awaiting_payment, is_confirmed, is_regenerable
-from app.bookings.transitions import SYSTEM_ACTOR, notify_parties, publish_booking_event
+from app.bookings.transitions import publish_booking_event
 from app.ledger.balances import get_debt_satang
-from app.notifications.kinds import NotificationKind
 from app.payments.errors import NothingDueError
 from app.payments.models import Payment, PaymentState
 from app.payments.references import generate_reference
@@ -40,7 +39,7 @@ def open_booking_payment(transaction: Transaction, learner: User, booking_id: st
     payment = get_or_create_payment(transaction, learner, booking.request_id, due_satang, payments)
     if due_satang == 0:
         payment.state = PaymentState.SUCCEEDED
-        pay_lessons(transaction, unpaid_lessons)
+        confirmation.pay_lessons(transaction, unpaid_lessons)
     elif booking.expires_at != payment.expires_at:
         # Booking and payment expire together, so the first visit to the QR restarts the timeout.
         for lesson in unpaid_lessons:
@@ -56,11 +55,6 @@ def open_debt_payment(transaction: Transaction, user: User) -> Payment:
         raise NothingDueError(f"user_id={user.id} has no debt")
     payments = list_payments(transaction, user.id, request_id=None)
     return get_or_create_payment(transaction, user, None, debt_satang, payments)
-
-
-def pay_lessons(transaction: Transaction, lessons: list[Booking]) -> None:
-    confirmation.mark_lessons_paid(transaction, lessons)
-    notify_parties(transaction, lessons[0], NotificationKind.BOOKING_PAID, SYSTEM_ACTOR)
 
 
 def list_payments(

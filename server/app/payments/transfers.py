@@ -3,7 +3,7 @@
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import select
 
-from app.bookings.confirmation import sum_due_satang
+from app.bookings.confirmation import pay_lessons, sum_due_satang
 from app.bookings.locking import lock_request, lock_user_with_deadlines
 from app.bookings.models import Booking
 from app.bookings.queries import list_request_lessons
@@ -19,7 +19,7 @@ from app.notifications.service import notify_user
 from app.payments.errors import BankReferenceUsedError
 from app.payments.models import Payment, PaymentState
 from app.payments.references import normalize_reference
-from app.payments.service import find_pending_payment, list_payments, pay_lessons
+from app.payments.service import find_pending_payment, list_payments
 from app.runtime import Transaction
 
 

@@ -125,6 +125,17 @@ def test_cancelling_an_unpaid_lesson_lowers_the_qr_but_keeps_its_deadline(
     assert (payment["amountSatang"], payment["remainingSeconds"]) == (120_000, 600)
 
 
+def test_cancelling_the_only_lesson_with_an_amount_due_confirms_the_others(
+    client, learner, teacher
+):
+    credit_wallet(client, learner, 120_000)
+    booking = create_accepted_booking(client, learner, teacher, weekCount=3, applyWalletCredit=True)
+
+    cancel_booking(client, learner, booking["series"]["lessons"][2])
+
+    assert list_lesson_statuses(client, learner, booking) == ["paid", "paid", "cancelled"]
+
+
 def test_regeneration_leaves_out_a_date_that_was_taken_since(
     client, clock, learner, other_learner, teacher
 ):
