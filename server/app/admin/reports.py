@@ -77,9 +77,7 @@ def find_reported_message(transaction: Transaction, report: Report) -> ReportedM
     """Staff see only the message that a participant reported, never the rest of the chat."""
     if report.target_kind != ReportTargetKind.MESSAGE:
         return None
-    message = transaction.session.get(Message, report.target_id)
-    if message is None:
-        return None
+    message = transaction.session.get_one(Message, report.target_id)
     attachment = None
     if message.file_key is not None:
         attachment = load_media_views(transaction, [message.file_key]).get(message.file_key)

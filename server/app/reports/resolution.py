@@ -71,10 +71,9 @@ def list_allowed_resolutions(transaction: Transaction, report: Report) -> list[R
 
 
 def find_reported_review(transaction: Transaction, report: Report) -> Review | None:
-    """Return None if the target is not a review, or was deleted with its author's account."""
     if report.target_kind != ReportTargetKind.REVIEW:
         return None
-    return transaction.session.get(Review, report.target_id)
+    return transaction.session.get_one(Review, report.target_id)
 
 
 def ensure_resolvable(
