@@ -1,14 +1,16 @@
-"""Inserts signed-in users and approved teachers without going through sign-up and review."""
+"""Writes users, teachers and bookings directly, without sign-up, review or a request."""
 
 from dataclasses import dataclass, replace
 
 from app.auth.sessions import issue_token
 from app.availability.models import AvailabilityRule
+from app.bookings.models import Booking, BookingStatus, PaymentMethod
 from app.database import generate_id
 from app.languages import Language
 from app.teachers.models import Subject, TeacherProfile, TeacherStatus, TeacherSubject
 from app.users.models import Role, User
-from tests.helpers import run_transaction
+from app.users.service import get_user
+from tests.helpers import parse_bangkok_time, run_transaction
 
 BANGKOK_CENTER = {"lat": 13.745, "lng": 100.535}
 MONDAY_10_TO_14 = {"weekday": 0, "start_min": 600, "end_min": 840}
@@ -89,3 +91,50 @@ def create_teacher(client, **options):
 def renew_session(client, user):
     """Return `user` with a new token, issued at the clock's current time."""
     return replace(user, token=run_transaction(client, issue_token, user.id))
+
+
+def update_user(client, user, **columns):
+    def update_row(transaction):
+        get_user(transaction, user.id).sqlmodel_update(columns)
+
+    run_transaction(client, update_row)
+
+
+def insert_booking(
+    client,
+    learner,
+    teacher,
+    *,
+    start="2027-03-01 10:00",
+    status="accepted",
+    duration_min=60,
+    expires_at=None,
+):
+    """Store a booking in any state, without the booking process, and return its id."""
+
+    def add_booking(transaction):
+        booking = Booking(
+            learner_id=learner.id,
+            teacher_id=teacher.id,
+            status=BookingStatus(status),
+            subject_id=teacher.subject_id,
+            subject=Subject.PIANO,
+            price_per_hour_satang=60_000,
+            start_at=parse_bangkok_time(start),
+            duration_min=duration_min,
+            learner_count=1,
+            language=Language.ENGLISH,
+            media_allowed=False,
+            address="Tower B",
+            distance_km=0,
+            payment_method=PaymentMethod.QR,
+            total_satang=60_000,
+            expires_at=expires_at,
+            created_at=transaction.now,
+            updated_at=transaction.now,
+            **BANGKOK_CENTER,
+        )
+        transaction.session.add(booking)
+        return booking.id
+
+    return run_transaction(client, add_booking)

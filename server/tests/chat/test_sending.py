@@ -7,9 +7,9 @@ import pytest
 from app.chat.messages import erase_chat_data
 from tests.blocks.helpers import block_user
 from tests.chat.helpers import insert_messages, list_messages, open_conversation, send_message
+from tests.factories import update_user
 from tests.helpers import START_TIME, run_in_parallel, run_transaction
 from tests.media.helpers import upload_photo
-from tests.search.helpers import update_user
 
 
 def test_message_reaches_every_device_of_both_users(

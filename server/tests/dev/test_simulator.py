@@ -9,9 +9,8 @@ from tests.bookings.helpers import (
     propose_reschedule,
 )
 from tests.chat.helpers import insert_messages, list_messages, open_conversation
-from tests.factories import ALL_HOURS, create_teacher
+from tests.factories import ALL_HOURS, create_teacher, update_user
 from tests.helpers import get_runtime, read_json, wait_for_background_tasks
-from tests.search.helpers import update_user
 
 TODAY_AT_NOON = "2027-02-26 12:00"
 

@@ -1,10 +1,10 @@
 from datetime import timedelta
 from functools import partial
 
-from tests.factories import BANGKOK_CENTER, create_teacher
+from tests.factories import BANGKOK_CENTER, create_teacher, update_user
 from tests.favourites.helpers import add_favourite, get_favourites, list_favourite_names
 from tests.helpers import START_TIME, read_error, run_in_parallel
-from tests.search.helpers import search_items, update_user
+from tests.search.helpers import search_items
 
 
 def test_parallel_requests_save_one_favourite(client, learner, teacher):

@@ -2,9 +2,9 @@ from sqlmodel import select
 
 from app.audit.models import StaffAction
 from tests.bookings.helpers import create_accepted_booking, get_booking
+from tests.factories import update_user
 from tests.helpers import read_error, read_json, select_rows
 from tests.payments.helpers import confirm_transfer, open_payment
-from tests.search.helpers import update_user
 from tests.wallet.helpers import get_balance_satang
 
 

@@ -1,6 +1,6 @@
+from tests.factories import insert_booking
 from tests.helpers import read_json
 from tests.search.helpers import get_teacher
-from tests.slots.helpers import insert_booking
 
 
 def put_review(client, user, booking_id, *, stars=5, text=""):

@@ -1,7 +1,6 @@
-from tests.factories import create_teacher
+from tests.factories import create_teacher, update_user
 from tests.helpers import START_TIME, read_error, read_json
 from tests.reviews.helpers import create_review, get_teacher_reviews, hide_review, list_review_texts
-from tests.search.helpers import update_user
 
 
 def test_listed_review_has_its_author_subject_and_date(client, learner, other_learner, teacher):

@@ -4,10 +4,9 @@ from functools import partial
 import pytest
 
 from app.reviews.service import calculate_rating_avg
-from tests.factories import create_user
+from tests.factories import create_user, insert_booking
 from tests.helpers import run_in_parallel
 from tests.reviews.helpers import create_review, get_rating, hide_review, put_review
-from tests.slots.helpers import insert_booking
 
 
 @pytest.mark.parametrize(

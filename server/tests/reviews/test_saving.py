@@ -3,10 +3,10 @@ from functools import partial
 
 import pytest
 
+from tests.factories import insert_booking
 from tests.helpers import START_TIME, read_error, read_json, run_in_parallel
 from tests.notifications.helpers import list_notification_kinds
 from tests.reviews.helpers import create_review, get_rating, hide_review, put_review
-from tests.slots.helpers import insert_booking
 
 
 @pytest.fixture

@@ -1,6 +1,5 @@
-from app.users.service import get_user
 from tests.factories import BANGKOK_CENTER
-from tests.helpers import read_json, run_transaction
+from tests.helpers import read_json
 
 
 def search_teachers(client, user, **params):
@@ -17,9 +16,3 @@ def search_names(client, user, **params):
 
 def get_teacher(client, user, teacher, **params):
     return client.get(f"/teachers/{teacher.id}", params=params, headers=user.headers)
-
-
-def update_user(client, user, **columns):
-    run_transaction(
-        client, lambda transaction: get_user(transaction, user.id).sqlmodel_update(columns)
-    )

@@ -1,9 +1,9 @@
 import pytest
 
 from app.teachers.models import TeacherProfile
-from tests.factories import create_teacher
+from tests.factories import create_teacher, update_user
 from tests.helpers import START_TIME, read_error, run_transaction
-from tests.search.helpers import search_items, search_names, search_teachers, update_user
+from tests.search.helpers import search_items, search_names, search_teachers
 
 
 def test_only_approved_and_active_teachers_are_listed(client, learner):

@@ -1,9 +1,8 @@
 import pytest
 
 from tests.availability.helpers import build_extra_window, put_availability
-from tests.factories import create_teacher
+from tests.factories import create_teacher, insert_booking
 from tests.search.helpers import search_items
-from tests.slots.helpers import insert_booking
 
 
 def test_row_has_everything_that_the_card_and_map_show(client, learner):

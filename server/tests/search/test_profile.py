@@ -2,10 +2,10 @@ from dataclasses import replace
 
 import pytest
 
-from tests.factories import create_teacher
+from tests.factories import create_teacher, update_user
 from tests.helpers import START_TIME, get_runtime, read_error, read_json
 from tests.media.helpers import upload_photo
-from tests.search.helpers import get_teacher, update_user
+from tests.search.helpers import get_teacher
 
 
 def test_profile_has_the_figures_of_its_header_and_footer(client, learner):

@@ -5,9 +5,9 @@ import pytest
 from app.bookings.errors import SlotTakenError
 from app.bookings.slots import ensure_slot_free
 from tests.availability.helpers import MONDAY, build_blocked_day, build_rule, put_availability
-from tests.factories import ALL_HOURS, create_teacher
+from tests.factories import ALL_HOURS, create_teacher, insert_booking
 from tests.helpers import START_TIME, parse_bangkok_time, read_error, run_transaction
-from tests.slots.helpers import get_slots, insert_booking, list_slot_times
+from tests.slots.helpers import get_slots, list_slot_times
 
 
 def check_one_hour_slot(client, teacher, start):
