@@ -71,7 +71,7 @@ class Settings(BaseSettings):
     kannel_url: Annotated[SecretStr, require_url_prefix("http://", "https://")] | None = None
     libretranslate_url: HttpUrl | None = None
     libretranslate_api_key: SecretStr | None = None
-    turn_url: str | None = None
+    turn_url: str | None = Field(default=None, pattern=r"^turns?:")
     turn_secret: StrongSecret | None = None
     redis_url: Annotated[SecretStr, require_url_prefix("redis://", "rediss://")] | None = None
 

@@ -34,17 +34,17 @@ def test_weak_secret_is_refused_without_being_printed(name, secret):
 
 
 @pytest.mark.parametrize(
-    ("name", "missing_name"),
+    ("name", "value", "missing_name"),
     [
-        ("SMTP_USERNAME", "SMTP_PASSWORD"),
-        ("SMTP_PASSWORD", "SMTP_USERNAME"),
-        ("TURN_URL", "TURN_SECRET"),
-        ("TURN_SECRET", "TURN_URL"),
-        ("LIBRETRANSLATE_API_KEY", "LIBRETRANSLATE_URL"),
+        ("SMTP_USERNAME", "jangwa", "SMTP_PASSWORD"),
+        ("SMTP_PASSWORD", STRONG_SECRET, "SMTP_USERNAME"),
+        ("TURN_URL", "turn:127.0.0.1:3478", "TURN_SECRET"),
+        ("TURN_SECRET", STRONG_SECRET, "TURN_URL"),
+        ("LIBRETRANSLATE_API_KEY", STRONG_SECRET, "LIBRETRANSLATE_URL"),
     ],
 )
-def test_half_configured_service_is_refused(name, missing_name):
-    message = get_exit_message(**{name: STRONG_SECRET})
+def test_half_configured_service_is_refused(name, value, missing_name):
+    message = get_exit_message(**{name: value})
 
     assert message == f"Invalid settings. {missing_name}: required when {name} is set"
 
@@ -55,6 +55,7 @@ def test_half_configured_service_is_refused(name, missing_name):
         ("DATABASE_URL", "mysql://jangwa@127.0.0.1/jangwa"),
         ("KANNEL_URL", "127.0.0.1:13013/cgi-bin/sendsms"),
         ("REDIS_URL", "127.0.0.1:6379"),
+        ("TURN_URL", "127.0.0.1:3478"),
         ("SMTP_FROM", "Jangwa"),
         ("PROMPTPAY_BILLER_ID", "0812345678"),
     ],
