@@ -22,8 +22,10 @@ EARNED = Amounts(qr=60_000, teacher=54_000, fee=6_000)
 
 
 def race_requests(*calls):
-    """Return the status codes in ascending order."""
-    return sorted(response.status_code for response in run_in_parallel(calls))
+    """Return the status codes in ascending order. A deadlock would answer 503."""
+    responses = run_in_parallel(calls)
+    assert not any(response.is_server_error for response in responses)
+    return sorted(response.status_code for response in responses)
 
 
 def test_parallel_withdrawals_cannot_overdraw(client, learner):
