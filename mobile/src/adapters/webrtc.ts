@@ -33,7 +33,7 @@ export interface PeerConnection {
   addTrack(track: MediaTrack): unknown;
   addTransceiver(kind: 'video', init: { direction: 'sendrecv' }): Transceiver;
   getTransceivers(): Transceiver[];
-  createOffer(): Promise<{ sdp?: string }>;
+  createOffer(options?: { iceRestart: boolean }): Promise<{ sdp?: string }>;
   createAnswer(): Promise<{ sdp?: string }>;
   setLocalDescription(description: SessionDescription): Promise<void>;
   setRemoteDescription(description: SessionDescription): Promise<void>;

@@ -41,6 +41,9 @@ export function useCallEvents(): void {
   useSocketEvent('call.candidate', ({ callId, candidate }) =>
     findCallSession(callId)?.handleCandidate(candidate),
   );
+  useSocketEvent('call.restart', ({ callId, restartNumber, sdp }) =>
+    findCallSession(callId)?.handleRestart(restartNumber, sdp),
+  );
   useSocketEvent('call.media', ({ callId, media }) =>
     findCallSession(callId)?.store.setState({ remoteMedia: media }),
   );

@@ -13,37 +13,41 @@ import type { CallStore } from './callState';
 interface CallConnectionOptions extends PeerConnectionListeners {
   iceServers: IceServer[];
   audioTrack: MediaTrack;
-  /** Receives the offer or the answer, before the first candidate. */
-  onDescription: (sdp: string) => void;
 }
+
+/** Receives an offer or an answer before its first candidate. */
+type SdpSender = (sdp: string) => void;
 
 /** The peer connection of one call. It always negotiates video, so a camera can join at any time. */
 export class CallConnection {
   private readonly store: CallStore;
   private readonly peer: PeerConnection;
-  private readonly onDescription: (sdp: string) => void;
 
   constructor(store: CallStore, options: CallConnectionOptions) {
-    const { iceServers, audioTrack, onDescription, ...listeners } = options;
+    const { iceServers, audioTrack, ...listeners } = options;
     this.store = store;
-    this.onDescription = onDescription;
     this.peer = getAdapters().calls.createPeerConnection(iceServers, listeners);
     this.peer.addTrack(audioTrack);
   }
 
-  async createOffer(): Promise<void> {
+  async createOffer(sendSdp: SdpSender): Promise<void> {
     this.peer.addTransceiver('video', { direction: 'sendrecv' });
     await this.updateVideoTrack();
-    await this.applyLocalDescription('offer', await this.peer.createOffer());
+    await this.applyLocalDescription('offer', await this.peer.createOffer(), sendSdp);
   }
 
-  async createAnswer(offerSdp: string): Promise<void> {
+  async createRestartOffer(sendSdp: SdpSender): Promise<void> {
+    const offer = await this.peer.createOffer({ iceRestart: true });
+    await this.applyLocalDescription('offer', offer, sendSdp);
+  }
+
+  async createAnswer(offerSdp: string, sendSdp: SdpSender): Promise<void> {
     await this.applyRemoteDescription({ type: 'offer', sdp: offerSdp });
     const transceiver = this.findVideoTransceiver();
     // A transceiver that a remote offer creates starts as `recvonly`.
     if (transceiver) transceiver.direction = 'sendrecv';
     await this.updateVideoTrack();
-    await this.applyLocalDescription('answer', await this.peer.createAnswer());
+    await this.applyLocalDescription('answer', await this.peer.createAnswer(), sendSdp);
   }
 
   applyAnswer(sdp: string): Promise<void> {
@@ -74,16 +78,18 @@ export class CallConnection {
   private async applyLocalDescription(
     type: SessionDescription['type'],
     { sdp }: { sdp?: string },
+    sendSdp: SdpSender,
   ): Promise<void> {
     if (!sdp) throw new Error(`the local ${type} has no sdp`);
-    this.onDescription(sdp);
+    sendSdp(sdp);
     await this.peer.setLocalDescription({ type, sdp });
   }
 
   private async applyRemoteDescription(description: SessionDescription): Promise<void> {
     await this.peer.setRemoteDescription(description);
     const track = this.findVideoTransceiver()?.receiver.track;
-    if (track && this.store.getState().endReason === null) {
+    const { endReason, remoteVideo } = this.store.getState();
+    if (track && endReason === null && remoteVideo === null) {
       this.store.setState({ remoteVideo: getAdapters().calls.createRemoteStream(track) });
     }
   }

@@ -16,6 +16,7 @@ import {
   type CallStore,
   createCallStore,
 } from './callState';
+import { IceRestarter } from './IceRestarter';
 
 // The server ends an unanswered call after 45 s. This applies only if that event never arrives.
 const RING_TIMEOUT_MS = 55 * SECOND_MS;
@@ -29,6 +30,7 @@ export class CallSession {
   private readonly adapter = getAdapters().calls;
   private readonly signalling: CallSignalling;
   private connection: CallConnection | null = null;
+  private iceRestarter: IceRestarter | null = null;
   private offerSdp = '';
   private isAnswered = false;
   private timeoutTimer?: ReturnType<typeof setTimeout>;
@@ -49,15 +51,11 @@ export class CallSession {
     this.runTask(async () => {
       const microphone = await this.openDevices();
       if (!microphone) return;
-      const { otherUser, kind } = this.store.getState();
+      const { otherUser } = this.store.getState();
       const { data: conversation } = await openConversation({ body: { userId: otherUser.id } });
       this.store.setState({ conversationId: conversation.id });
-      await this.openConnection(conversation.id, microphone, (sdp) => {
-        this.signalling.sendOffer(conversation.id, kind, sdp);
-        this.adapter.audio.startRingback();
-        this.startTimeout(RING_TIMEOUT_MS);
-      });
-      await this.connection?.createOffer();
+      await this.openConnection(conversation.id, microphone);
+      await this.connection?.createOffer((sdp) => this.sendOffer(conversation.id, sdp));
     });
   }
 
@@ -75,10 +73,8 @@ export class CallSession {
     this.runTask(async () => {
       const microphone = await this.openDevices();
       if (!microphone) return;
-      await this.openConnection(conversationId, microphone, (sdp) =>
-        this.signalling.sendAnswer(sdp),
-      );
-      await this.connection?.createAnswer(this.offerSdp);
+      await this.openConnection(conversationId, microphone);
+      await this.connection?.createAnswer(this.offerSdp, (sdp) => this.sendAnswer(sdp));
     });
   }
 
@@ -92,6 +88,7 @@ export class CallSession {
     this.signalling.resendFrames();
     // A callee has no frame to resend before its answer, and any frame gets that reply.
     if (this.store.getState().isIncoming && !this.hasEnded) this.signalling.sendPong();
+    this.restartInterruptedMedia();
   }
 
   sendMediaState(): void {
@@ -126,6 +123,12 @@ export class CallSession {
     // The server pings only answered calls, and this device cannot answer without a connection.
     if (this.connection) this.signalling.sendPong();
     else this.handleEnd('answered_elsewhere');
+    this.restartInterruptedMedia();
+  }
+
+  handleRestart(restartNumber: number, sdp: string): void {
+    if (this.store.getState().isIncoming) this.iceRestarter?.answerOffer(restartNumber, sdp);
+    else this.iceRestarter?.applyAnswer(restartNumber, sdp);
   }
 
   /** Ends a call that the server has ended or refused. */
@@ -144,11 +147,7 @@ export class CallSession {
     return microphone;
   }
 
-  private async openConnection(
-    conversationId: string,
-    microphone: TrackStream,
-    sendDescription: (sdp: string) => void,
-  ): Promise<void> {
+  private async openConnection(conversationId: string, microphone: TrackStream): Promise<void> {
     const { data } = await getIceConfiguration({ path: { conversationId } });
     if (this.hasEnded) return;
     this.connection = new CallConnection(this.store, {
@@ -156,12 +155,21 @@ export class CallSession {
       audioTrack: microphone.track,
       onCandidate: (candidate) => this.signalling.sendCandidate(candidate),
       onStateChange: (state) => this.handleConnectionState(state),
-      onDescription: (sdp) => {
-        if (this.hasEnded) return;
-        sendDescription(sdp);
-        this.sendMediaState();
-      },
     });
+    this.iceRestarter = new IceRestarter(this.connection, this.signalling);
+  }
+
+  private sendOffer(conversationId: string, sdp: string): void {
+    if (this.hasEnded) return;
+    this.signalling.sendOffer(conversationId, this.store.getState().kind, sdp);
+    this.sendMediaState();
+    this.adapter.audio.startRingback();
+    this.startTimeout(RING_TIMEOUT_MS);
+  }
+
+  private sendAnswer(sdp: string): void {
+    this.signalling.sendAnswer(sdp);
+    this.sendMediaState();
   }
 
   private handleStateChange(state: CallState, previous: CallState): void {
@@ -174,16 +182,24 @@ export class CallSession {
   }
 
   private handleConnectionState(state: ConnectionState): void {
+    const { phase, connectedAt } = this.store.getState();
+    const isInterrupted = state === 'disconnected' || state === 'failed';
     if (state === 'connected') {
       clearTimeout(this.timeoutTimer);
-      const connectedAt = this.store.getState().connectedAt ?? Date.now();
-      this.store.setState({ phase: 'connected', connectedAt });
-    } else if (state === 'disconnected') {
+      this.store.setState({ phase: 'connected', connectedAt: connectedAt ?? Date.now() });
+    } else if (state === 'failed' && connectedAt === null) {
+      this.endLocally('connection_lost');
+    } else if (isInterrupted && phase !== 'reconnecting') {
       this.store.setState({ phase: 'reconnecting' });
       this.startTimeout(CONNECT_TIMEOUT_MS);
-    } else if (state === 'failed') {
-      this.endLocally('connection_lost');
+      this.restartInterruptedMedia();
     }
+  }
+
+  /** Repeated at each ping and reconnection, because a change of network also loses frames. */
+  private restartInterruptedMedia(): void {
+    const { phase, isIncoming } = this.store.getState();
+    if (phase === 'reconnecting' && !isIncoming) this.iceRestarter?.sendOffer();
   }
 
   private runTask(task: () => Promise<void>): void {
@@ -213,6 +229,7 @@ export class CallSession {
     this.adapter.audio.stopTones();
     this.connection?.close();
     this.connection = null;
+    this.iceRestarter = null;
     this.devices.release();
   }
 }

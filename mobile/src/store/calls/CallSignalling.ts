@@ -38,6 +38,14 @@ export class CallSignalling {
     });
   }
 
+  /** Not kept for resending, because a lost restart is replaced by a new one. */
+  sendRestart(restartNumber: number, sdp: string): void {
+    if (this.isClosed) return;
+    // A restart invalidates the earlier candidates.
+    this.frames = this.frames.filter((frame) => frame.type !== 'call.candidate');
+    socket.sendFrame({ type: 'call.restart', callId: this.callId, restartNumber, sdp });
+  }
+
   sendMediaState(media: CallMediaState): void {
     if (this.hasSentDescription) this.sendFrame({ type: 'call.media', callId: this.callId, media });
   }
