@@ -19,7 +19,7 @@ except in `call.incoming`. Each side builds its peer connection from
                    <- message.new         message.new    ->     (the entry in the thread)
 
 Offer: the caller generates `callId`, so candidates may follow the offer at once, but not precede
-it. There is no renegotiation: negotiate audio and video in every call, and switch the camera with
+it. No track is added later: negotiate audio and video in every call, and switch the camera with
 `replaceTrack`. A refusal is an `error` event with the frame's `frameId`: `call_not_allowed`,
 `user_blocked`, `recipient_unavailable`, `message_rate_limited` or `already_in_call`. The last also
 answers the later of two users who call each other at once; that user gets `call.incoming` too.
@@ -28,6 +28,11 @@ If the callee is in another call, the answer is `call.ended` with the outcome `b
 Answer: `call.answered` repeats the `deviceId` of the accepted answer. Any other device of the
 callee stops ringing and sends no hang-up, even if it has sent an answer of its own. Candidates are
 delivered only after the answer, so neither side needs to buffer them.
+
+Restart: when the media is interrupted, as after a change of network, the caller sends
+`call.restart` with an ICE-restart offer, and the callee replies `call.restart` with its answer and
+the same `restartNumber`. New candidates follow. The server only relays these two frames, so the
+caller offers again at each `call.ping` and after each reconnection, until the media flows.
 
 End: `call.decline` ends only a ringing call. `call.hangup` ends any call: `cancelled` or `declined`
 while it rings, `completed` afterwards. The server ends a call with `no_answer` after 45 s of

@@ -32,6 +32,15 @@ class CallCandidateEvent(ServerEvent):
     candidate: IceCandidate
 
 
+class CallRestartEvent(ServerEvent):
+    """The caller's offer of an ICE restart, or the callee's answer with the same number."""
+
+    type: Literal["call.restart"] = "call.restart"
+    call_id: str
+    restart_number: int
+    sdp: SessionDescription
+
+
 class CallMediaEvent(ServerEvent):
     """The other user's microphone or camera changed."""
 
@@ -59,6 +68,7 @@ CallEvent = (
     | CallRingingEvent
     | CallAnsweredEvent
     | CallCandidateEvent
+    | CallRestartEvent
     | CallMediaEvent
     | CallPingEvent
     | CallEndedEvent

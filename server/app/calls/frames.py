@@ -1,5 +1,7 @@
 from typing import Literal
 
+from pydantic import PositiveInt
+
 from app.calls.schemas import CallMediaState, IceCandidate, SessionDescription
 from app.chat.models import CallKind
 from app.chat.schemas import ClientId
@@ -29,6 +31,12 @@ class CallCandidateFrame(BaseCallFrame):
     candidate: IceCandidate
 
 
+class CallRestartFrame(BaseCallFrame):
+    type: Literal["call.restart"]
+    restart_number: PositiveInt
+    sdp: SessionDescription
+
+
 class CallMediaFrame(BaseCallFrame):
     type: Literal["call.media"]
     media: CallMediaState
@@ -50,6 +58,7 @@ CallFrame = (
     CallOfferFrame
     | CallAnswerFrame
     | CallCandidateFrame
+    | CallRestartFrame
     | CallMediaFrame
     | CallPongFrame
     | CallDeclineFrame

@@ -5,6 +5,7 @@ from app.calls.events import (
     CallAnsweredEvent,
     CallCandidateEvent,
     CallMediaEvent,
+    CallRestartEvent,
     CallRingingEvent,
 )
 from app.calls.frames import (
@@ -16,6 +17,7 @@ from app.calls.frames import (
     CallMediaFrame,
     CallOfferFrame,
     CallPongFrame,
+    CallRestartFrame,
 )
 from app.calls.models import Call
 from app.calls.offers import start_call
@@ -53,6 +55,8 @@ def handle_call_frame(transaction: Transaction, user: User, frame: CallFrame) ->
             answer_call(transaction, user, call, frame)
         case CallCandidateFrame():
             add_candidate(transaction, user, call, frame.candidate)
+        case CallRestartFrame():
+            relay_restart(transaction, user, call, frame)
         case CallMediaFrame():
             set_media_state(transaction, user, call, frame.media)
         case CallPongFrame():
@@ -115,6 +119,17 @@ def relay_candidate(
 ) -> None:
     event = CallCandidateEvent(call_id=call.id, candidate=candidate)
     transaction.publish_event(call.get_other_user_id(sender_id), event)
+
+
+def relay_restart(
+    transaction: Transaction, user: User, call: Call, frame: CallRestartFrame
+) -> None:
+    """A restart invalidates the candidates that its sender has gathered so far."""
+    if call.answered_at is None:
+        return
+    get_participant(transaction, user.id).candidates = []
+    event = CallRestartEvent(call_id=call.id, restart_number=frame.restart_number, sdp=frame.sdp)
+    transaction.publish_event(call.get_other_user_id(user.id), event)
 
 
 def set_media_state(

@@ -27,6 +27,7 @@ FIELDS_BY_FRAME_TYPE = {
 FIELDS_BY_RINGING_FRAME_TYPE = {
     "call.answer": {"deviceId": "phone", "sdp": ANSWER_SDP},
     "call.candidate": {"candidate": build_candidate("candidate-1")},
+    "call.restart": {"restartNumber": 1, "sdp": ANSWER_SDP},
     "call.media": {"media": {"isMuted": True, "isCameraOn": False}},
     "call.pong": {},
     "call.decline": {},
