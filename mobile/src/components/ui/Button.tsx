@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
@@ -41,9 +41,16 @@ export function Button({
   const colors = useColors();
   const variantStyles = useVariantStyles();
   const labelColor = LABEL_COLORS[variant];
+  // A busy thread receives both taps of a double tap in one task, before `isLoading` can change.
+  const wasPressedInTaskRef = useRef(false);
 
   function handlePress(): void {
-    if (!isLoading) onPress();
+    if (isLoading || wasPressedInTaskRef.current) return;
+    wasPressedInTaskRef.current = true;
+    setTimeout(() => {
+      wasPressedInTaskRef.current = false;
+    });
+    onPress();
   }
 
   return (
