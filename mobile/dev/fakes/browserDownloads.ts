@@ -16,6 +16,7 @@ export const browserDownloads: FilesAdapter = {
   requestSavePermission: async () => true,
   saveImage: downloadImage,
   shareImage: downloadImage,
+  openPdf: async (url) => window.open(url, '_blank', 'noopener'),
   clearCache: async () => {},
   async shareTextFile({ name, mimeType, text }) {
     downloadFile(name, URL.createObjectURL(new Blob([text], { type: mimeType })));

@@ -1,6 +1,10 @@
+import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { requestPermissionsAsync, saveToLibraryAsync } from 'expo-media-library/legacy';
 import { shareAsync } from 'expo-sharing';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
 
 import { nativeFiles } from './files';
 
@@ -24,11 +28,13 @@ jest.mock('expo-file-system', () => ({
 jest.mock('expo-image', () => ({
   Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
 }));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-media-library/legacy', () => ({
   requestPermissionsAsync: jest.fn(),
   saveToLibraryAsync: jest.fn(),
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 
 const IMAGE = { name: 'qr.png', base64: 'iVBORw0KGgo=' };
 
@@ -65,6 +71,42 @@ it('shares text as a UTF-8 file', async () => {
   expect(mockWriteFile).toHaveBeenCalledWith('"ครู"', { encoding: 'utf8' });
   expect(shareAsync).toHaveBeenCalledWith('file:///cache/shared/data.json', {
     mimeType: 'application/json',
+  });
+});
+
+describe('openPdf', () => {
+  const PDF_URL = 'https://api.example.com/media/pdf-1';
+
+  beforeEach(() => {
+    File.downloadFileAsync = jest.fn(async () => ({ contentUri: 'content://jangwa/id.pdf' }));
+  });
+
+  it('shows the PDF inside the app on iOS', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+
+    await nativeFiles.openPdf(PDF_URL);
+
+    expect(openBrowserAsync).toHaveBeenCalledWith(PDF_URL);
+  });
+
+  it('lets a viewer read a private copy on Android', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+
+    await nativeFiles.openPdf(PDF_URL);
+
+    expect(startActivityAsync).toHaveBeenCalledWith('android.intent.action.VIEW', {
+      data: 'content://jangwa/id.pdf',
+      type: 'application/pdf',
+      flags: 1,
+    });
+  });
+
+  it('deletes the previous copy on Android', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+
+    await nativeFiles.openPdf(PDF_URL);
+
+    expect(mockDeleteDirectory).toHaveBeenCalledWith('file:///cache/shared');
   });
 });
 

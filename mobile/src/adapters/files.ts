@@ -1,8 +1,12 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { startActivityAsync } from 'expo-intent-launcher';
 // The package's default export of `saveToLibraryAsync` throws.
 import { requestPermissionsAsync, saveToLibraryAsync } from 'expo-media-library/legacy';
 import { shareAsync } from 'expo-sharing';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
 
 export interface PngImage {
   name: string;
@@ -21,12 +25,15 @@ export interface FilesAdapter {
   saveImage: (image: PngImage) => Promise<void>;
   shareImage: (image: PngImage) => Promise<void>;
   shareTextFile: (file: TextFile) => Promise<void>;
+  /** Avoids the phone's browser, which would keep an ID document in its history or downloads. */
+  openPdf: (url: string) => Promise<unknown>;
   /** Deletes the files that this adapter wrote, and every downloaded image. */
   clearCache: () => Promise<void>;
 }
 
 /** Holds the files that other apps read. */
 const SHARED_DIRECTORY_NAME = 'shared';
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 function deleteSharedFiles(): void {
   const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
@@ -41,7 +48,23 @@ function writeCacheFile(name: string, content: string, encoding: 'base64' | 'utf
   return file.uri;
 }
 
+async function openPdfOnAndroid(url: string): Promise<void> {
+  // A viewer can still read a file after its activity has returned, so the next PDF deletes it.
+  deleteSharedFiles();
+  // A viewer may cache a document by its URI, and two documents can have the same name.
+  const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME, randomUUID());
+  directory.create({ intermediates: true });
+  const file = await File.downloadFileAsync(url, directory);
+  await startActivityAsync('android.intent.action.VIEW', {
+    data: file.contentUri,
+    type: 'application/pdf',
+    flags: FLAG_GRANT_READ_URI_PERMISSION,
+  });
+}
+
 export const nativeFiles: FilesAdapter = {
+  // The in-app browser draws a PDF only on iOS.
+  openPdf: (url) => (Platform.OS === 'android' ? openPdfOnAndroid(url) : openBrowserAsync(url)),
   async requestSavePermission() {
     const isWriteOnly = true;
     return (await requestPermissionsAsync(isWriteOnly, [])).granted;

@@ -13,7 +13,7 @@ interface EmptyStateProps {
   artwork: ArtworkName;
   title: string;
   message: string;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; onPress: () => void; isLoading?: boolean; requiresNetwork?: boolean };
 }
 
 export function EmptyState({ artwork, title, message, action }: EmptyStateProps): ReactElement {
