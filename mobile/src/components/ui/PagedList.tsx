@@ -16,10 +16,21 @@ import { QueryContent } from './QueryContent';
 import { SectionHeader } from './SectionLabel';
 import { Column } from './Stack';
 
+type ListQuery<Item> = Pick<
+  PagedQuery<Item>,
+  | 'data'
+  | 'error'
+  | 'refetch'
+  | 'hasNextPage'
+  | 'fetchNextPage'
+  | 'isFetchingNextPage'
+  | 'isFetchNextPageError'
+>;
+
 interface PagedItemsProps<Item> {
-  query: PagedQuery<Item>;
+  query: ListQuery<Item>;
   renderItem: (item: Item) => ReactElement;
-  emptyState: ReactElement;
+  emptyState: ReactElement | null;
   header?: ReactElement | null;
   /** Consecutive items with the same title form a section. */
   getSectionTitle?: (item: Item) => string;
@@ -29,7 +40,7 @@ interface PagedItemsProps<Item> {
   onScroll?: ScrollViewProps['onScroll'];
 }
 
-function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }): ReactElement | null {
+function NextPageStatus<Item>({ query }: { query: ListQuery<Item> }): ReactElement | null {
   const { t } = useTranslation();
   if (query.isFetchingNextPage) {
     return <ActivityIndicator aria-label={t('common.loading')} style={styles.nextPageStatus} />;
