@@ -16,11 +16,8 @@ export function NameField({ control }: { control: Control<{ name: string }> }): 
       rules={{
         required: t('account.name.required'),
         pattern: { value: LETTER_OR_DIGIT, message: t('account.name.needsLetter') },
-        maxLength: {
-          value: MAX_NAME_LENGTH,
-          message: t('common.tooLong', { limit: MAX_NAME_LENGTH }),
-        },
       }}
+      characterLimit={MAX_NAME_LENGTH}
       label={t('account.name.label')}
       hint={t('account.name.hint')}
       autoComplete="name"

@@ -24,6 +24,7 @@ export function IdentifierForm(): ReactElement {
   const navigation = useNavigation();
   const { control, handleSubmit, setError } = useForm({ defaultValues: { typedText: '' } });
   const codeMutation = useRequestCodeMutation();
+  const canRetry = isNetworkError(codeMutation.error);
   // The form does not wait for the configuration: the server refuses a method that it lacks.
   const allowsPhone = useServerConfigQuery().data?.signInMethods.includes('phone') ?? true;
   const fieldKind = allowsPhone ? 'phoneOrEmail' : 'email';
@@ -76,9 +77,7 @@ export function IdentifierForm(): ReactElement {
         />
       )}
       <Button
-        label={
-          isNetworkError(codeMutation.error) ? t('common.actions.retry') : t('auth.signIn.sendCode')
-        }
+        label={t(canRetry ? 'common.actions.retry' : 'auth.signIn.sendCode')}
         isLoading={codeMutation.isPending}
         onPress={submitForm}
       />

@@ -28,12 +28,13 @@ export function AddToCalendarRow({ booking, onPress }: AddToCalendarRowProps): R
       });
       return;
     }
+    // A teacher may see the address only until the booking is final, and an event outlasts that.
+    const address = booking.viewerRole === 'learner' ? booking.address : null;
     await calendar.openEventEditor({
       title: formatLessonTitle(booking.subject, getOtherParty(booking)),
       startDate: new Date(booking.startAt),
       endDate: new Date(booking.endAt),
-      // A teacher may see the address only until the booking is final, and an event outlasts that.
-      location: booking.viewerRole === 'learner' ? (booking.address ?? undefined) : undefined,
+      location: address ?? undefined,
     });
   }
 

@@ -8,9 +8,9 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { getOtherParty } from '@/utils/bookings';
 
 import { BookingStatusBadge } from './BookingStatusBadge';
 
@@ -50,16 +50,16 @@ export function BookingRow({ booking, onPress, actions }: BookingRowProps): Reac
   const { t } = useTranslation();
   const { formatBaht, formatTimeRange, formatLessonTitle, joinDetails } = useFormatters();
   const styles = useStyles();
-  const otherUser = useCurrentUser().id === booking.teacher.id ? booking.learner : booking.teacher;
+  const otherParty = getOtherParty(booking);
 
   return (
     <Column style={styles.container}>
       <Touchable onPress={onPress} style={[styles.summary, actions && styles.summaryAboveActions]}>
-        <Avatar user={otherUser} size={AVATAR_SIZE} />
+        <Avatar user={otherParty} size={AVATAR_SIZE} />
         <Column isFlexible>
           <Row gap="sm" style={styles.titleRow}>
             <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
-              {formatLessonTitle(booking.subject, otherUser)}
+              {formatLessonTitle(booking.subject, otherParty)}
             </Text>
             <Text variant="bodyStrong">{formatBaht(booking.totalSatang)}</Text>
           </Row>

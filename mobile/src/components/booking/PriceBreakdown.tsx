@@ -95,5 +95,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
+  // Centres the icon on the first two lines.
   icon: { marginTop: 10 },
 }));

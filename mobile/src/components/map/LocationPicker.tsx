@@ -45,18 +45,21 @@ export function LocationPicker({
     (onLocate ?? onChange)(position);
   });
   const hasMap = getAdapters().map.isAvailable();
-  const isPositionKnown = isLocated || searchOrigin !== null;
-  // An address is set at street level, unless the area around the pin is what is being set.
-  const isAreaFramed = area && (!isPositionKnown || (value && isSamePoint(area.center, value)));
-  const viewport = {
-    center: value ?? searchOrigin ?? area?.center ?? BANGKOK_CENTER,
-    radiusKm: isAreaFramed ? area.radiusKm * AREA_MARGIN_FACTOR : STREET_LEVEL_RADIUS_KM,
-  };
+  const center = value ?? searchOrigin ?? area?.center ?? BANGKOK_CENTER;
+
+  function calculateViewportRadiusKm(): number {
+    if (!area) return STREET_LEVEL_RADIUS_KM;
+    const isPinAtAreaCenter = value !== null && isSamePoint(area.center, value);
+    const isPositionKnown = isLocated || searchOrigin !== null;
+    // An address is set at street level, unless the area around the pin is what is being set.
+    if (isPositionKnown && !isPinAtAreaCenter) return STREET_LEVEL_RADIUS_KM;
+    return area.radiusKm * AREA_MARGIN_FACTOR;
+  }
 
   return (
     <View style={[styles.frame, style]}>
       <MapSurface
-        viewport={viewport}
+        viewport={{ center, radiusKm: calculateViewportRadiusKm() }}
         circle={area}
         onCenterChange={onChange}
         onPress={onChange}

@@ -8,11 +8,11 @@ import type { BookingQuote } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
-import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useFormatters';
+
+import { QuotePlaceholder, QuoteSummary } from './QuoteSummary';
 
 interface RequestFooterProps {
   startAt: string | null;
@@ -22,54 +22,8 @@ interface RequestFooterProps {
   onSubmit: (quote: BookingQuote) => void;
 }
 
-interface QuoteSummaryProps {
-  quote: BookingQuote;
-  startAt: string | null;
-}
-
 // Above this font scale, the quote and the button do not fit side by side.
 const MAX_ROW_FONT_SCALE = 1.3;
-
-function QuoteSummary({ quote, startAt }: QuoteSummaryProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatBaht, formatDateTime } = useFormatters();
-  const time = startAt ? formatDateTime(startAt) : t('request.quote.noTime');
-  const lessons = t('request.quote.lessons', {
-    count: quote.lessonCount,
-    amount: formatBaht(quote.lessonTotalSatang),
-  });
-  return (
-    <Column accessible aria-live="polite">
-      <Text variant="heading">
-        {quote.dueSatang === 0
-          ? t('request.quote.nothingDue')
-          : t('request.quote.due', { amount: formatBaht(quote.dueSatang) })}
-      </Text>
-      <Text variant="caption" color="textSecondary">
-        {quote.lessonCount > 1 ? lessons : time}
-      </Text>
-      {quote.walletAppliedSatang > 0 && (
-        <Text variant="caption" color="textSecondary">
-          {t('request.quote.withWallet', {
-            total: formatBaht(quote.totalSatang),
-            credit: formatBaht(quote.walletAppliedSatang),
-          })}
-        </Text>
-      )}
-    </Column>
-  );
-}
-
-function QuotePlaceholder({ isLoading }: { isLoading: boolean }): ReactElement {
-  const { t } = useTranslation();
-  if (!isLoading) return <Text color="textSecondary">{t('request.quote.unavailable')}</Text>;
-  return (
-    <Column gap="sm">
-      <SkeletonBlock width={100} height={17} />
-      <SkeletonBlock width={120} />
-    </Column>
-  );
-}
 
 function PriceChangeNotice({ totalSatang }: { totalSatang: number }): ReactElement {
   const { t } = useTranslation();

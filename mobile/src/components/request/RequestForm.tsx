@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { notificationAsync } from 'expo-haptics';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { getErrorCode, translateErrorCode } from '@/api/errors';
@@ -82,6 +82,10 @@ export function RequestForm(sources: DraftSources): ReactElement {
     else showFieldError(draft.startAt ? 'address_missing' : 'slot_missing');
   }
 
+  function storeAddressOffset({ nativeEvent }: LayoutChangeEvent): void {
+    addressOffsetRef.current = nativeEvent.layout.y;
+  }
+
   const fieldProps = { teacher, draft, onChange: handleChange };
   return (
     <>
@@ -96,7 +100,7 @@ export function RequestForm(sources: DraftSources): ReactElement {
           onChange={handleSlotChange}
         />
         <LessonFields {...fieldProps} />
-        <View onLayout={({ nativeEvent }) => (addressOffsetRef.current = nativeEvent.layout.y)}>
+        <View onLayout={storeAddressOffset}>
           <AddressField
             {...fieldProps}
             isReportedMissing={fieldError === 'address_missing'}

@@ -20,7 +20,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useBookingReviewQuery, useSaveReviewMutation } from '@/hooks/useReviews';
 import { showSnackbar } from '@/store/snackbar';
 
-import { StarPicker } from './Stars';
+import { StarPicker } from './StarPicker';
 
 interface ReviewSheetProps {
   booking: Pick<BookingListItem, 'id' | 'teacher' | 'allowedActions'>;

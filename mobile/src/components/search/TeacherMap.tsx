@@ -25,7 +25,9 @@ interface TeacherMapProps {
   onShowList: () => void;
 }
 
+// In points. Teachers whose markers would overlap share one.
 const MARKER_SIZE = { width: 76, height: 34 };
+// The map opens zoomed to this many of the nearest teachers.
 const FRAMED_TEACHER_COUNT = 4;
 const FRAME_MARGIN_FACTOR = 1.1;
 const MIN_FRAME_RADIUS_KM = 1;

@@ -25,6 +25,8 @@ interface DayCellProps extends Pick<SlotDayStripProps, 'onSelect'> {
 
 const MIN_CELL_WIDTH = 52;
 const CELL_GAP = 6;
+// The default of 21 would mount every day of the calendar.
+const MOUNTED_SCREEN_WIDTHS = 5;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
 
 function DayCell({ date, width, isFull, isSelected, onSelect }: DayCellProps): ReactElement {
@@ -60,8 +62,9 @@ export function SlotDayStrip({
   const cellWidth = Math.round(MIN_CELL_WIDTH * Math.max(1, fontScale));
   const itemWidth = cellWidth + CELL_GAP;
   const selectedIndex = days.findIndex((day) => day.date === selectedDate);
+  const visibleDayCount = windowWidth / itemWidth;
   // Puts the selected day near the middle of the strip.
-  const firstVisibleIndex = Math.max(0, selectedIndex - Math.floor(windowWidth / itemWidth / 2));
+  const firstVisibleIndex = Math.max(0, selectedIndex - Math.floor(visibleDayCount / 2));
 
   useEffect(() => {
     listRef.current?.scrollToIndex({ index: firstVisibleIndex });
@@ -84,7 +87,7 @@ export function SlotDayStrip({
       )}
       getItemLayout={(_days, index) => ({ index, length: itemWidth, offset: index * itemWidth })}
       initialScrollIndex={firstVisibleIndex}
-      windowSize={5}
+      windowSize={MOUNTED_SCREEN_WIDTHS}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={({ viewableItems }) =>
         onVisibleDatesChange(viewableItems.map(({ item }) => item.date))

@@ -14,6 +14,7 @@ export function ExpandableText({ text }: { text: string }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const [visibleHeight, setVisibleHeight] = useState(0);
   const [fullHeight, setFullHeight] = useState(0);
+  // Equal texts can measure a fraction of a point apart.
   const isTruncated = Math.floor(fullHeight) > Math.ceil(visibleHeight);
 
   return (

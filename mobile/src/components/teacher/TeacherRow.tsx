@@ -117,6 +117,7 @@ export function TeacherRowsSkeleton(): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  // The negative margin aligns the name's letters with the top of the avatar.
   nameRow: { marginTop: -3, paddingEnd: SPACING.xxl },
   name: { flexShrink: 1 },
   offerRow: { justifyContent: 'space-between', columnGap: SPACING.xs, marginTop: 2 },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Column } from '@/components/ui/Stack';
-import { MAX_ACCOUNT_NAME_LENGTH, ACCOUNT_NUMBER_LENGTH } from '@/constants/banks';
+import { ACCOUNT_NUMBER_LENGTH, MAX_ACCOUNT_NAME_LENGTH } from '@/constants/banks';
 import { isValidAccountNumber, type WithdrawalFormValues } from '@/utils/withdrawals';
 
 import { BankField } from './BankField';
@@ -38,13 +38,8 @@ export function BankAccountFields({ control }: BankAccountFieldsProps): ReactEle
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"
-        rules={{
-          validate: (name) => name.trim() !== '' || t('wallet.account.nameRequired'),
-          maxLength: {
-            value: MAX_ACCOUNT_NAME_LENGTH,
-            message: t('common.tooLong', { limit: MAX_ACCOUNT_NAME_LENGTH }),
-          },
-        }}
+        characterLimit={MAX_ACCOUNT_NAME_LENGTH}
+        rules={{ validate: (name) => name.trim() !== '' || t('wallet.account.nameRequired') }}
       />
     </Column>
   );

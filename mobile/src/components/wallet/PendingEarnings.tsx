@@ -17,11 +17,13 @@ export function PendingEarnings({ wallet }: { wallet: WalletSummary }): ReactEle
   const { formatDateTime, formatExactBaht } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const earnings = wallet.pendingEarnings;
-  const releaseTimes = earnings.flatMap(({ availableAt }) => availableAt ?? []).map(getTimestamp);
-  const summary =
-    releaseTimes.length < earnings.length
-      ? t('wallet.pending.someOnHold')
-      : t('wallet.pending.allAvailableAt', { time: formatDateTime(Math.max(...releaseTimes)) });
+
+  function summarizeAvailability(): string {
+    const releaseTimes = earnings.map(({ availableAt }) => availableAt);
+    if (!releaseTimes.every((time) => time !== null)) return t('wallet.pending.someOnHold');
+    const lastReleaseTime = Math.max(...releaseTimes.map(getTimestamp));
+    return t('wallet.pending.allAvailableAt', { time: formatDateTime(lastReleaseTime) });
+  }
 
   function describeAvailability(availableAt: string | null): string {
     if (availableAt === null) return t('wallet.pending.onHold');
@@ -33,7 +35,7 @@ export function PendingEarnings({ wallet }: { wallet: WalletSummary }): ReactEle
       <ListRow
         leading={<IconCircle icon="time-outline" tone="warning" />}
         title={t('wallet.pending.title', { amount: formatExactBaht(wallet.pendingSatang) })}
-        subtitle={summary}
+        subtitle={summarizeAvailability()}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

@@ -3,18 +3,14 @@ import { notificationAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { getErrorCode, getErrorMessage } from '@/api/errors';
 import type { WalletSummary, WithdrawalInput } from '@/api/generated';
 import { AmountField } from '@/components/ui/AmountField';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Footer } from '@/components/ui/Footer';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useWithdrawalMutation } from '@/hooks/useWallet';
@@ -29,6 +25,7 @@ import {
 } from '@/utils/withdrawals';
 
 import { BankAccountFields } from './BankAccountFields';
+import { SpendableCard } from './SpendableCard';
 
 function isAmountError(error: Error | null): boolean {
   const code = getErrorCode(error);
@@ -89,17 +86,7 @@ export function WithdrawForm({ wallet }: { wallet: WalletSummary }): ReactElemen
   return (
     <>
       <ScrollContent gap="gutter">
-        <Card variant="tinted">
-          <Row gap="sm" isWrapping style={styles.available}>
-            <Column accessible>
-              <Text variant="caption" color="textSecondary">
-                {t('wallet.withdraw.available')}
-              </Text>
-              <Text variant="title">{formatExactBaht(wallet.spendableSatang)}</Text>
-            </Column>
-            <Button variant="link" label={t('wallet.withdraw.all')} onPress={fillSpendableAmount} />
-          </Row>
-        </Card>
+        <SpendableCard amountSatang={wallet.spendableSatang} onWithdrawAll={fillSpendableAmount} />
         <AmountField
           control={control}
           name="amount"
@@ -130,7 +117,3 @@ export function WithdrawForm({ wallet }: { wallet: WalletSummary }): ReactElemen
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  available: { justifyContent: 'space-between' },
-});

@@ -26,6 +26,7 @@ export function VerifyCodeScreen({ route, navigation }: ScreenProps<'VerifyCode'
   const [code, setCode] = useState('');
   const verifyMutation = useVerifyCodeMutation(identifier);
   const resendMutation = useRequestCodeMutation();
+  const canRetry = isNetworkError(verifyMutation.error);
 
   function submitCode(completeCode: string): void {
     verifyMutation.mutate(completeCode, {
@@ -81,11 +82,7 @@ export function VerifyCodeScreen({ route, navigation }: ScreenProps<'VerifyCode'
       </ScrollContent>
       <Footer>
         <Button
-          label={
-            isNetworkError(verifyMutation.error)
-              ? t('common.actions.retry')
-              : t('common.actions.continue')
-          }
+          label={t(canRetry ? 'common.actions.retry' : 'common.actions.continue')}
           disabled={code.length < CODE_LENGTH}
           isLoading={verifyMutation.isPending}
           onPress={() => submitCode(code)}

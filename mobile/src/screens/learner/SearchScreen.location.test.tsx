@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import { buildTeacher } from '@test/fixtures/teachers';
 import { getLastNavigation } from '@test/renderScreen';
 import { renderSearch } from '@test/search';
 import { pressButton } from '@test/userActions';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 function denyPermission() {
   getAdapters().location.getPermission.mockResolvedValue('denied');
@@ -38,13 +39,14 @@ describe('permission', () => {
   });
 
   it('leads to Settings after a refusal', async () => {
+    Linking.openSettings.mockResolvedValue();
     denyPermission();
     await renderSearch();
     await pressButton('Use my location');
 
     await pressButton('Open Settings');
 
-    expect(getAdapters().location.openSettings).toHaveBeenCalled();
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
   it('asks for an area when the phone gets no fix', async () => {

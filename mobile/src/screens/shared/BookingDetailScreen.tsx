@@ -6,6 +6,7 @@ import { Portal } from 'react-native-paper';
 import { BookingFooter } from '@/components/booking/BookingFooter';
 import { BookingOverview } from '@/components/booking/BookingOverview';
 import { BookingSheet, type BookingSheetName } from '@/components/booking/BookingSheet';
+import { BookingSkeleton } from '@/components/booking/BookingSkeleton';
 import { BookingTimeline } from '@/components/booking/BookingTimeline';
 import { LessonDetails } from '@/components/booking/LessonDetails';
 import { OtherPartyRow } from '@/components/booking/OtherPartyRow';
@@ -17,25 +18,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useBookingQuery } from '@/hooks/useBookings';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { ScreenProps } from '@/navigation/types';
-
-function BookingSkeleton(): ReactElement {
-  return (
-    <Column gap="lg">
-      <SkeletonBlock height={92} borderRadius={RADIUS.lg} />
-      <SkeletonBlock width="45%" />
-      <SkeletonBlock width="35%" />
-      <SkeletonBlock width="50%" />
-      <SkeletonBlock width="30%" />
-      <SkeletonRows rowCount={4} />
-    </Column>
-  );
-}
 
 export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): ReactElement {
   const { t } = useTranslation();

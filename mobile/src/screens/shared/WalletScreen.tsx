@@ -2,41 +2,20 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 
-import type { WalletSummary, WalletTxnItem } from '@/api/generated';
+import type { WalletTxnItem } from '@/api/generated';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
-import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { Column } from '@/components/ui/Stack';
 import { AmountCardSkeleton } from '@/components/wallet/AmountCard';
-import { BalanceCard } from '@/components/wallet/BalanceCard';
-import { PendingEarnings } from '@/components/wallet/PendingEarnings';
 import { TransactionRow } from '@/components/wallet/TransactionRow';
+import { WalletOverview } from '@/components/wallet/WalletOverview';
 import { WithdrawalSheet } from '@/components/wallet/WithdrawalSheet';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useWalletQuery, useWalletTransactionsQuery } from '@/hooks/useWallet';
 import type { ScreenProps } from '@/navigation/types';
 import { getBangkokDate } from '@/utils/dates';
-
-function WalletOverview({ wallet }: { wallet: WalletSummary }): ReactElement {
-  const { t } = useTranslation();
-  const { formatBaht } = useFormatters();
-  return (
-    <Column gap="md">
-      <BalanceCard wallet={wallet} />
-      {wallet.isCashBlocked && (
-        <Notice
-          tone="error"
-          icon="alert-circle"
-          message={t('wallet.debt.blockedMessage', { limit: formatBaht(wallet.maxCashDebtSatang) })}
-        />
-      )}
-      {wallet.pendingEarnings.length > 0 && <PendingEarnings wallet={wallet} />}
-    </Column>
-  );
-}
 
 export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactElement {
   const { t } = useTranslation();

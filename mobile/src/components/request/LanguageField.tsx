@@ -1,0 +1,51 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Portal } from 'react-native-paper';
+
+import type { Language } from '@/api/generated';
+import { ListRow } from '@/components/ui/ListRow';
+import { RadioRow } from '@/components/ui/RadioRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import type { RequestFieldProps } from './types';
+
+export function LanguageField({ teacher, draft, onChange }: RequestFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { getFirstName } = useFormatters();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function selectLanguage(language: Language): void {
+    onChange({ language });
+    setIsSheetOpen(false);
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="language-outline"
+        title={t('request.language')}
+        value={t(`common.languages.${draft.language}`)}
+        onPress={teacher.languages.length > 1 ? () => setIsSheetOpen(true) : undefined}
+      />
+      {isSheetOpen && (
+        <Portal>
+          <Sheet
+            title={t('request.language')}
+            subtitle={t('request.languageHint', { name: getFirstName(teacher) })}
+            onClose={() => setIsSheetOpen(false)}
+          >
+            {teacher.languages.map((language) => (
+              <RadioRow
+                key={language}
+                title={t(`common.languages.${language}`)}
+                isSelected={language === draft.language}
+                onSelect={() => selectLanguage(language)}
+              />
+            ))}
+          </Sheet>
+        </Portal>
+      )}
+    </>
+  );
+}
