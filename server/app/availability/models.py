@@ -10,9 +10,9 @@ class AvailabilityRule(Entity, table=True):
     """A weekly window, in minutes after Bangkok midnight. Weekday 0 is Monday."""
 
     __tablename__ = "availability_rules"
-    __table_args__ = (TABLE_OPTIONS,)
+    __table_args__ = (Index(None, "teacher_id", "weekday", "start_min", "end_min"), TABLE_OPTIONS)
 
-    teacher_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH, index=True)
+    teacher_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH)
     weekday: int
     start_min: int
     end_min: int

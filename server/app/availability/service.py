@@ -1,9 +1,6 @@
-from collections.abc import Collection
 from datetime import date
 
-import sqlalchemy
-from sqlalchemy import Executable, bindparam, null, union_all
-from sqlmodel import col, delete, select
+from sqlmodel import delete, select
 
 from app.availability.models import AvailabilityException, AvailabilityRule
 from app.availability.schemas import (
@@ -13,33 +10,10 @@ from app.availability.schemas import (
     DateException,
     WeeklyRule,
 )
-from app.availability.windows import WHOLE_DAY, Window, WorkingHours, merge_windows
+from app.availability.windows import Window, merge_windows
 from app.clock import get_bangkok_date
 from app.runtime import Transaction
 from app.users.service import lock_users
-
-RULES_STATEMENT = sqlalchemy.select(
-    col(AvailabilityRule.teacher_id),
-    col(AvailabilityRule.start_min),
-    col(AvailabilityRule.end_min),
-    col(AvailabilityRule.weekday),
-    null().label("date"),
-    null().label("blocked"),
-).where(col(AvailabilityRule.teacher_id).in_(bindparam("teacher_ids")))
-
-EXCEPTIONS_STATEMENT = sqlalchemy.select(
-    col(AvailabilityException.teacher_id),
-    col(AvailabilityException.start_min),
-    col(AvailabilityException.end_min),
-    null().label("weekday"),
-    col(AvailabilityException.date),
-    col(AvailabilityException.blocked),
-).where(
-    col(AvailabilityException.teacher_id).in_(bindparam("teacher_ids")),
-    col(AvailabilityException.date).between(bindparam("first_day"), bindparam("last_day")),
-)
-
-WORKING_HOURS_STATEMENT: Executable = union_all(RULES_STATEMENT, EXCEPTIONS_STATEMENT)
 
 
 def merge_rules(rules: list[WeeklyRule]) -> list[WeeklyRule]:
@@ -89,22 +63,3 @@ def replace_availability(
     for exception in availability.exceptions:
         session.add(AvailabilityException(teacher_id=teacher_id, **dict(exception)))
     return availability
-
-
-def load_working_hours(
-    transaction: Transaction, teacher_ids: Collection[str], first_day: date, last_day: date
-) -> dict[str, WorkingHours]:
-    """Return each teacher's hours, with the exceptions from `first_day` to `last_day` inclusive."""
-    hours_by_teacher = {teacher_id: WorkingHours() for teacher_id in teacher_ids}
-    parameters = {"teacher_ids": list(teacher_ids), "first_day": first_day, "last_day": last_day}
-    rows = transaction.session.execute(WORKING_HOURS_STATEMENT, parameters)
-    for teacher_id, start_min, end_min, weekday, day, is_blocked in rows:
-        hours = hours_by_teacher[teacher_id]
-        window = WHOLE_DAY if start_min is None else Window(start_min, end_min)
-        if weekday is not None:
-            hours.weekly[weekday].append(window)
-        elif is_blocked:
-            hours.blocked[day].append(window)
-        else:
-            hours.added[day].append(window)
-    return hours_by_teacher

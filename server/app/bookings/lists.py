@@ -16,13 +16,13 @@ from app.bookings.models import (
     Party,
 )
 from app.bookings.rules import IN_PROGRESS_STATUSES, TRAVEL_LEAD_TIME
+from app.bookings.schedules import MAX_OCCUPIED_DURATION
 from app.bookings.schemas import (
     AgendaRequest,
     BookingListItem,
     NextLesson,
     TeacherAgenda,
 )
-from app.bookings.slots import MAX_OCCUPIED_DURATION
 from app.bookings.views import build_list_items, get_earning_satang
 from app.clock import get_bangkok_date, get_bangkok_midnight
 from app.pagination import Page, PageOrder, fetch_page

@@ -11,13 +11,14 @@ from app.runtime import Transaction
 from app.teachers.models import TeacherProfile
 from app.users.models import User
 from app.users.schemas import UserSummary
+from app.users.service import IS_ACTIVE
 
 VIEWER_ID = bindparam("viewer_id", type_=String)
 IS_BLOCKED = or_(
     select(Block).filter_by(blocker_id=VIEWER_ID, blocked_id=User.id).exists(),
     select(Block).filter_by(blocker_id=User.id, blocked_id=VIEWER_ID).exists(),
 )
-IS_REACHABLE = and_(col(User.suspended_at).is_(None), col(User.deleted_at).is_(None), ~IS_BLOCKED)
+IS_REACHABLE = and_(IS_ACTIVE, ~IS_BLOCKED)
 
 # Built once, because every booking response runs it.
 PARTICIPANTS_STATEMENT = (

@@ -5,7 +5,7 @@ from app.pagination import PageOrder, fetch_page
 from app.runtime import Transaction
 from app.teachers.service import get_bookable_teacher
 from app.users.models import User
-from app.users.service import lock_users
+from app.users.service import IS_ACTIVE, lock_users
 
 NEWEST_FIRST = PageOrder(col(Favourite.created_at), col(Favourite.teacher_id), descending=True)
 
@@ -34,6 +34,6 @@ def list_favourite_teacher_ids(
         select(Favourite.teacher_id)
         .filter_by(learner_id=learner.id)
         .join(User, col(User.id) == Favourite.teacher_id)
-        .filter_by(suspended_at=None, deleted_at=None)
+        .where(IS_ACTIVE)
     )
     return fetch_page(transaction.session, statement, NEWEST_FIRST, cursor)

@@ -1,24 +1,42 @@
-"""Keeps the search tables consistent with names and profiles, in the same transaction.
+"""Keeps the search tables consistent with users, profiles and subjects, in the same transaction.
 
-Lower layers write those and cannot import this package, so mapper events trigger the updates.
-A bulk INSERT or UPDATE fires no event and must write the rows of the `build_…` functions itself.
+Lower layers write those and cannot import this package, so each flush triggers the updates.
+A bulk INSERT or UPDATE bypasses the flush and must call `index_names` and `index_listings` itself.
 """
 
-import math
 import unicodedata
+from collections.abc import Collection
 
-from sqlalchemy import Connection, event
-from sqlalchemy.orm import Mapper
+from sqlalchemy import Connection, bindparam, delete, event, insert, select
+from sqlalchemy.orm import UOWTransaction
 from sqlalchemy.orm.attributes import get_history
-from sqlmodel import SQLModel, delete, insert, select
+from sqlmodel import Session, SQLModel, col
 
-from app.geo import GeoPoint
-from app.languages import Language
-from app.search.models import TeacherLanguageLocation, TeacherNameSuffix
-from app.teachers.models import LAT_BANDS_PER_DEGREE, TeacherProfile
+from app.search.models import ANY_LANGUAGE, TeacherListing, TeacherNameSuffix
+from app.search.rings import get_lat_band
+from app.teachers.models import TeacherProfile, TeacherSubject
+from app.teachers.service import IS_BOOKABLE
 from app.users.models import NAME_MAX_LENGTH, User
 
-RowValues = dict[str, str | float]
+LISTED_PROFILE_ATTRIBUTES = ("status", "languages", "rating_avg", "lat", "lng")
+LISTED_USER_ATTRIBUTES = ("suspended_at", "deleted_at")
+
+IS_GIVEN_TEACHER = col(User.id).in_(bindparam("teacher_ids"))
+NAMES_STATEMENT = select(col(User.id), col(User.name)).join(TeacherProfile).where(IS_GIVEN_TEACHER)
+OFFERS_STATEMENT = (
+    select(
+        col(TeacherSubject.teacher_id),
+        col(TeacherSubject.subject),
+        col(TeacherSubject.price_per_hour_satang),
+        col(TeacherProfile.languages),
+        col(TeacherProfile.rating_avg),
+        col(TeacherProfile.lat),
+        col(TeacherProfile.lng),
+    )
+    .join_from(TeacherSubject, TeacherProfile)
+    .join(User)
+    .where(IS_GIVEN_TEACHER, IS_BOOKABLE)
+)
 
 
 def normalize_name(name: str) -> str:
@@ -28,68 +46,78 @@ def normalize_name(name: str) -> str:
     return " ".join(words)[:NAME_MAX_LENGTH]
 
 
-def get_lat_band(lat: float) -> int:
-    return math.floor(lat * LAT_BANDS_PER_DEGREE)
+def list_suffixes(text: str) -> list[str]:
+    return [text[start_index:] for start_index in range(len(text))]
 
 
-def build_suffix_rows(teacher_id: str, name: str) -> list[RowValues]:
-    normalized_name = normalize_name(name)
-    return [
-        {"teacher_id": teacher_id, "suffix": normalized_name[start_index:]}
-        for start_index in range(len(normalized_name))
+def index_names(connection: Connection, teacher_ids: Collection[str]) -> None:
+    teachers = connection.execute(NAMES_STATEMENT, {"teacher_ids": list(teacher_ids)})
+    rows = [
+        {"teacher_id": teacher.id, "suffix": suffix}
+        for teacher in teachers
+        for suffix in list_suffixes(normalize_name(teacher.name))
     ]
+    replace_rows(connection, TeacherNameSuffix, teacher_ids, rows)
 
 
-def build_language_rows(
-    teacher_id: str, languages: list[Language], location: GeoPoint
-) -> list[RowValues]:
-    lat_band = get_lat_band(location.lat)
-    return [
-        {"teacher_id": teacher_id, "language": language, "lat_band": lat_band, "lng": location.lng}
-        for language in languages
+def index_listings(connection: Connection, teacher_ids: Collection[str]) -> None:
+    offers = connection.execute(OFFERS_STATEMENT, {"teacher_ids": list(teacher_ids)})
+    rows = [
+        {
+            "teacher_id": offer.teacher_id,
+            "subject": offer.subject,
+            "language": language,
+            "price_per_hour_satang": offer.price_per_hour_satang,
+            "rating_avg": offer.rating_avg,
+            "lat": offer.lat,
+            "lng": offer.lng,
+            "lat_band": get_lat_band(offer.lat),
+        }
+        for offer in offers
+        for language in [ANY_LANGUAGE, *offer.languages]
     ]
+    replace_rows(connection, TeacherListing, teacher_ids, rows)
 
 
 def replace_rows(
-    connection: Connection, table: type[SQLModel], teacher_id: str, rows: list[RowValues]
+    connection: Connection,
+    table: type[TeacherListing | TeacherNameSuffix],
+    teacher_ids: Collection[str],
+    rows: list[dict[str, object]],
 ) -> None:
-    connection.execute(delete(table).filter_by(teacher_id=teacher_id))
+    connection.execute(delete(table).where(col(table.teacher_id).in_(teacher_ids)))
     if rows:
         connection.execute(insert(table), rows)
-
-
-def index_name(connection: Connection, user_id: str) -> None:
-    name = connection.scalar(select(User.name).join(TeacherProfile).where(User.id == user_id))
-    if name is not None:
-        replace_rows(connection, TeacherNameSuffix, user_id, build_suffix_rows(user_id, name))
-
-
-def index_languages(connection: Connection, profile: TeacherProfile) -> None:
-    rows = build_language_rows(profile.user_id, profile.languages, profile.location)
-    replace_rows(connection, TeacherLanguageLocation, profile.user_id, rows)
 
 
 def has_changed(entity: SQLModel, *attribute_names: str) -> bool:
     return any(get_history(entity, name).has_changes() for name in attribute_names)
 
 
-@event.listens_for(TeacherProfile, "after_insert")
-def handle_profile_insert(
-    mapper: Mapper[TeacherProfile], connection: Connection, profile: TeacherProfile
-) -> None:
-    index_name(connection, profile.user_id)
-    index_languages(connection, profile)
+def collect_renamed_teacher_ids(session: Session) -> set[str]:
+    teacher_ids = {row.user_id for row in session.new if isinstance(row, TeacherProfile)}
+    for row in session.dirty:
+        if isinstance(row, User) and has_changed(row, "name"):
+            teacher_ids.add(row.id)
+    return teacher_ids
 
 
-@event.listens_for(TeacherProfile, "after_update")
-def handle_profile_update(
-    mapper: Mapper[TeacherProfile], connection: Connection, profile: TeacherProfile
-) -> None:
-    if has_changed(profile, "languages", "lat", "lng"):
-        index_languages(connection, profile)
+def collect_relisted_teacher_ids(session: Session) -> set[str]:
+    teacher_ids = set()
+    for row in [*session.new, *session.dirty, *session.deleted]:
+        match row:
+            case TeacherSubject():
+                teacher_ids.add(row.teacher_id)
+            case TeacherProfile() if has_changed(row, *LISTED_PROFILE_ATTRIBUTES):
+                teacher_ids.add(row.user_id)
+            case User() if row not in session.new and has_changed(row, *LISTED_USER_ATTRIBUTES):
+                teacher_ids.add(row.id)
+    return teacher_ids
 
 
-@event.listens_for(User, "after_update")
-def handle_user_update(mapper: Mapper[User], connection: Connection, user: User) -> None:
-    if has_changed(user, "name"):
-        index_name(connection, user.id)
+@event.listens_for(Session, "after_flush")
+def index_flushed_rows(session: Session, flush_context: UOWTransaction) -> None:
+    if teacher_ids := collect_renamed_teacher_ids(session):
+        index_names(session.connection(), teacher_ids)
+    if teacher_ids := collect_relisted_teacher_ids(session):
+        index_listings(session.connection(), teacher_ids)

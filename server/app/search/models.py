@@ -1,11 +1,55 @@
-"""Tables that `app.search.indexing` derives from names and profiles."""
+"""Tables that `app.search.indexing` derives from users, profiles and subjects."""
+
+from decimal import Decimal
 
 from sqlalchemy import Index
 from sqlmodel import Field, SQLModel
 
-from app.database import ID_LENGTH, TABLE_OPTIONS, CoordinateColumn, create_enum_type
-from app.languages import Language
+from app.database import (
+    ENUM_VALUE_MAX_LENGTH,
+    ID_LENGTH,
+    TABLE_OPTIONS,
+    CoordinateColumn,
+    SatangColumn,
+    create_enum_type,
+)
+from app.teachers.models import Subject
 from app.users.models import NAME_MAX_LENGTH
+
+ANY_LANGUAGE = "any"
+
+LOCATION = ("lat_band", "lng", "lat")
+PRICE = "price_per_hour_satang"
+RATING = "rating_avg"
+
+
+class TeacherListing(SQLModel, table=True):
+    """Each subject of each bookable teacher, under each teaching language and `ANY_LANGUAGE`.
+
+    Every filter but the name is a column, so a search needs no join. Each index holds all the
+    columns and is sorted for a different filter, and MySQL reads the most selective one.
+    """
+
+    __tablename__ = "teacher_listings"
+    __table_args__ = (
+        Index("ix_teacher_listings_location", "language", *LOCATION, PRICE, RATING),
+        Index("ix_teacher_listings_subject", "language", "subject", *LOCATION, PRICE, RATING),
+        Index("ix_teacher_listings_price", "language", PRICE, *LOCATION, RATING),
+        Index("ix_teacher_listings_rating", "language", RATING, *LOCATION, PRICE),
+        TABLE_OPTIONS,
+    )
+
+    teacher_id: str = Field(
+        foreign_key="teacher_profiles.user_id", max_length=ID_LENGTH, primary_key=True
+    )
+    subject: Subject = Field(sa_type=create_enum_type(Subject), primary_key=True)
+    language: str = Field(max_length=ENUM_VALUE_MAX_LENGTH, primary_key=True)
+    price_per_hour_satang: SatangColumn
+    rating_avg: Decimal = Field(max_digits=3, decimal_places=2)
+    lat: CoordinateColumn
+    lng: CoordinateColumn
+    # The latitude in whole steps, because an index cannot scan a range in two dimensions.
+    lat_band: int
 
 
 class TeacherNameSuffix(SQLModel, table=True):
@@ -22,17 +66,3 @@ class TeacherNameSuffix(SQLModel, table=True):
         foreign_key="teacher_profiles.user_id", max_length=ID_LENGTH, primary_key=True
     )
     suffix: str = Field(max_length=NAME_MAX_LENGTH, primary_key=True, index=True)
-
-
-class TeacherLanguageLocation(SQLModel, table=True):
-    """A teacher's location under each teaching language, so that a rare one needs no scan."""
-
-    __tablename__ = "teacher_language_locations"
-    __table_args__ = (Index(None, "language", "lat_band", "lng"), TABLE_OPTIONS)
-
-    teacher_id: str = Field(
-        foreign_key="teacher_profiles.user_id", max_length=ID_LENGTH, primary_key=True
-    )
-    language: Language = Field(sa_type=create_enum_type(Language), primary_key=True)
-    lat_band: int
-    lng: CoordinateColumn

@@ -7,25 +7,26 @@ rings of increasing width, outwards from the cursor, and stops as soon as it has
 import math
 import sys
 from functools import cache
+from typing import NamedTuple
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, Integer, bindparam, text, type_coerce
-from sqlmodel import and_, col, exists, or_, select, tuple_
+from sqlalchemy import ColumnElement, Integer, String, bindparam, text, type_coerce
+from sqlmodel import and_, col, func, or_, select, tuple_
 from sqlmodel.sql.expression import Select, SelectOfScalar
 
 from app.runtime import Transaction
 from app.schemas import ApiModel
 from app.search.indexing import normalize_name
-from app.search.models import TeacherLanguageLocation, TeacherNameSuffix
+from app.search.models import ANY_LANGUAGE, TeacherListing, TeacherNameSuffix
 from app.search.rings import EARTH_RADIUS_M, METRES_PER_KM, Strip, list_ring_strips
 from app.search.schemas import MAX_SEARCH_RADIUS_KM, TeacherSearchQuery
-from app.search.subjects import IS_MATCHING_SUBJECT, build_subject_filter
-from app.teachers.models import TeacherProfile, TeacherStatus, TeacherSubject
-from app.users.models import User
 
 MAX_SEARCH_RADIUS_M = MAX_SEARCH_RADIUS_KM * METRES_PER_KM
-# The outer radius of each ring of the first page. Later pages use thinner rings of the same areas.
-RING_RADII_M = (1_500, 4_000, 10_000, 20_000, 30_000, MAX_SEARCH_RADIUS_M)
+FIRST_RING_RADIUS_M = 600
+# Bounds the rows read when a ring around an empty area reaches a city.
+MAX_RING_WIDTH_M = 20_000
+# A ring is sized for this multiple of the page, so that a further ring is rarely needed.
+RING_OVERSIZE_FACTOR = 1.5
 
 # The formula of `calculate_distance_km`. ST_Distance_Sphere takes several times as long per row.
 HAVERSINE_SQL = f"""
@@ -36,9 +37,6 @@ HAVERSINE_SQL = f"""
     )))
 """
 DISTANCE_M = type_coerce(text(HAVERSINE_SQL), Integer).label("distance_m")
-
-# For a wide ring, the optimiser would read every approved row through the review queue's index.
-PROFILE_INDEX_HINT = "FORCE INDEX (ix_teacher_profiles_search, ix_teacher_profiles_rating, PRIMARY)"
 
 
 class SearchPosition(ApiModel):
@@ -51,14 +49,19 @@ class SearchPosition(ApiModel):
 START_POSITION = SearchPosition(distance_m=0, teacher_id="")
 
 
-def build_strips_condition(
-    table: type[TeacherProfile | TeacherLanguageLocation], strip_count: int
-) -> ColumnElement[bool]:
+class SearchMatch(NamedTuple):
+    distance_m: int
+    teacher_id: str
+    # The lowest price among the subjects that pass the filters.
+    price_per_hour_satang: int
+
+
+def build_strips_condition(strip_count: int) -> ColumnElement[bool]:
     """Return a condition that takes the parameters of `build_strip_parameters`."""
-    lng = col(table.lng)
+    lng = col(TeacherListing.lng)
     conditions = []
     for index in range(strip_count):
-        is_in_bands = col(table.lat_band).in_(bindparam(f"lat_bands{index}"))
+        is_in_bands = col(TeacherListing.lat_band).in_(bindparam(f"lat_bands{index}"))
         is_west = lng.between(bindparam(f"min_lng{index}"), bindparam(f"gap_start_lng{index}"))
         is_east = lng.between(bindparam(f"gap_end_lng{index}"), bindparam(f"max_lng{index}"))
         conditions.append(and_(is_in_bands, or_(is_west, is_east)))
@@ -73,13 +76,6 @@ def build_strip_parameters(strips: list[Strip]) -> dict[str, object]:
     }
 
 
-def select_teacher_ids_by_language(strip_count: int) -> SelectOfScalar[str]:
-    return select(TeacherLanguageLocation.teacher_id).where(
-        col(TeacherLanguageLocation.language) == bindparam("language"),
-        build_strips_condition(TeacherLanguageLocation, strip_count),
-    )
-
-
 def select_teacher_ids_by_name() -> SelectOfScalar[str]:
     return select(TeacherNameSuffix.teacher_id).where(
         col(TeacherNameSuffix.suffix).between(bindparam("min_suffix"), bindparam("max_suffix"))
@@ -87,45 +83,39 @@ def select_teacher_ids_by_name() -> SelectOfScalar[str]:
 
 
 @cache
-def select_ring(
-    strip_count: int, *, has_language: bool, has_query: bool
-) -> Select[tuple[int, str]]:
+def select_ring(strip_count: int, *, has_query: bool) -> Select[tuple[int, str, int]]:
     """Return the statement for one ring. It is cached because building it outlasts running it."""
-    teacher_id = col(TeacherProfile.user_id)
-    # An anti-join, because with a join the optimiser starts a wide ring by scanning every user.
-    is_inactive = exists().where(
-        col(User.id) == teacher_id,
-        or_(col(User.suspended_at).is_not(None), col(User.deleted_at).is_not(None)),
-    )
+    teacher_id = col(TeacherListing.teacher_id)
+    price_satang = col(TeacherListing.price_per_hour_satang)
+    subject = bindparam("subject", type_=String)
     cursor = tuple_(bindparam("after_distance_m"), bindparam("after_teacher_id"))
-    statement = (
-        select(DISTANCE_M, teacher_id)
-        .with_hint(TeacherProfile, PROFILE_INDEX_HINT)
-        .where(
-            TeacherProfile.status == TeacherStatus.APPROVED,
-            ~is_inactive,
-            col(TeacherProfile.rating_avg) >= bindparam("min_rating"),
-            teacher_id.in_(select(TeacherSubject.teacher_id).where(IS_MATCHING_SUBJECT)),
-            build_strips_condition(TeacherProfile, strip_count),
-            DISTANCE_M.between(bindparam("inner_radius_m"), bindparam("outer_radius_m")),
-            tuple_(DISTANCE_M, teacher_id) > cursor,
-        )
+    statement = select(DISTANCE_M, teacher_id, func.min(price_satang)).where(
+        col(TeacherListing.language) == bindparam("language"),
+        or_(subject.is_(None), col(TeacherListing.subject) == subject),
+        price_satang.between(bindparam("min_price_satang"), bindparam("max_price_satang")),
+        col(TeacherListing.rating_avg) >= bindparam("min_rating"),
+        DISTANCE_M.between(bindparam("inner_radius_m"), bindparam("outer_radius_m")),
+        tuple_(DISTANCE_M, teacher_id) > cursor,
+        # Implied by the distance. It gives MySQL the index ranges to read.
+        build_strips_condition(strip_count),
     )
-    if has_language:
-        statement = statement.where(teacher_id.in_(select_teacher_ids_by_language(strip_count)))
     if has_query:
         statement = statement.where(teacher_id.in_(select_teacher_ids_by_name()))
-    return statement.order_by(DISTANCE_M, teacher_id).limit(bindparam("limit"))
+    sort_key = (DISTANCE_M, teacher_id)
+    return statement.group_by(*sort_key).order_by(*sort_key).limit(bindparam("limit"))
 
 
 def build_search_parameters(search: TeacherSearchQuery, after: SearchPosition) -> dict[str, object]:
     """Return the parameters of `select_ring` that are the same for every ring."""
     name_prefix = normalize_name(search.query)
-    return build_subject_filter(search)._asdict() | {
+    return {
         "origin_lat": search.lat,
         "origin_lng": search.lng,
+        "subject": search.subject,
+        "min_price_satang": search.min_price_satang,
+        "max_price_satang": search.max_price_satang,
         "min_rating": search.min_rating,
-        "language": search.language,
+        "language": search.language or ANY_LANGUAGE,
         "min_suffix": name_prefix,
         # MySQL's index range for LIKE 'prefix%' ends at U+FFFF, and so misses a following emoji.
         "max_suffix": name_prefix + chr(sys.maxunicode),
@@ -134,31 +124,46 @@ def build_search_parameters(search: TeacherSearchQuery, after: SearchPosition) -
     }
 
 
+def list_ring_matches(
+    transaction: Transaction,
+    search: TeacherSearchQuery,
+    search_parameters: dict[str, object],
+    inner_radius_m: int,
+    outer_radius_m: int,
+) -> list[SearchMatch]:
+    strips = list_ring_strips(search, inner_radius_m, outer_radius_m)
+    statement = select_ring(len(strips), has_query=bool(search.query))
+    parameters = {
+        **search_parameters,
+        **build_strip_parameters(strips),
+        "inner_radius_m": inner_radius_m,
+        "outer_radius_m": outer_radius_m,
+    }
+    return [SearchMatch(*row) for row in transaction.session.exec(statement, params=parameters)]
+
+
+def estimate_next_radius_m(radius_m: float, match_count: int, limit: int) -> float:
+    """Extrapolate the density of the `match_count` matches within `radius_m` to a full page."""
+    area_ratio = RING_OVERSIZE_FACTOR * limit / (match_count + 1)
+    return min(radius_m * math.sqrt(area_ratio), radius_m + MAX_RING_WIDTH_M)
+
+
 def find_nearest_teachers(
     transaction: Transaction, search: TeacherSearchQuery, after: SearchPosition, limit: int
-) -> list[SearchPosition]:
+) -> list[SearchMatch]:
     """Return up to `limit` matches that follow `after`, nearest first, with ties by id."""
-    search_parameters = build_search_parameters(search, after)
+    parameters = build_search_parameters(search, after) | {"limit": limit}
     search_radius_m = math.floor(search.radius_km * METRES_PER_KM)
 
-    positions: list[SearchPosition] = []
+    matches: list[SearchMatch] = []
     inner_radius_m = after.distance_m
-    for ring_radius_m in RING_RADII_M:
-        outer_radius_m = min(int(math.hypot(after.distance_m, ring_radius_m)), search_radius_m)
-        strips = list_ring_strips(search, inner_radius_m, outer_radius_m)
-        statement = select_ring(
-            len(strips), has_language=search.language is not None, has_query=bool(search.query)
+    radius_m: float = FIRST_RING_RADIUS_M
+    while len(matches) < limit and inner_radius_m <= search_radius_m:
+        # The area between the cursor and the outer radius is that of a circle of `radius_m`.
+        outer_radius_m = min(int(math.hypot(after.distance_m, radius_m)), search_radius_m)
+        matches += list_ring_matches(
+            transaction, search, parameters, inner_radius_m, outer_radius_m
         )
-        parameters = {
-            **search_parameters,
-            **build_strip_parameters(strips),
-            "limit": limit,
-            "inner_radius_m": inner_radius_m,
-            "outer_radius_m": outer_radius_m,
-        }
-        for distance_m, teacher_id in transaction.session.exec(statement, params=parameters):
-            positions.append(SearchPosition(distance_m=distance_m, teacher_id=teacher_id))
-        if len(positions) >= limit or outer_radius_m == search_radius_m:
-            break
         inner_radius_m = outer_radius_m + 1
-    return positions[:limit]
+        radius_m = estimate_next_radius_m(radius_m, len(matches), limit)
+    return matches[:limit]

@@ -4,9 +4,8 @@ import math
 from typing import NamedTuple
 
 from app.geo import EARTH_RADIUS_KM, GeoPoint
-from app.search.indexing import get_lat_band
-from app.teachers.models import LAT_BANDS_PER_DEGREE
 
+LAT_BANDS_PER_DEGREE = 100
 POLE_LAT = 90
 METRES_PER_KM = 1000
 EARTH_RADIUS_M = EARTH_RADIUS_KM * METRES_PER_KM
@@ -25,6 +24,10 @@ class Strip(NamedTuple):
     gap_start_lng: float
     gap_end_lng: float
     max_lng: float
+
+
+def get_lat_band(lat: float) -> int:
+    return math.floor(lat * LAT_BANDS_PER_DEGREE)
 
 
 def list_ring_strips(origin: GeoPoint, inner_radius_m: int, outer_radius_m: int) -> list[Strip]:

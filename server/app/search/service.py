@@ -24,7 +24,6 @@ from app.search.schemas import (
     TeacherListItem,
     TeacherSearchQuery,
 )
-from app.search.subjects import build_subject_filter
 from app.teachers.models import TeacherProfile
 from app.teachers.portfolio import load_portfolio
 from app.teachers.profiles import load_teaching_history
@@ -37,16 +36,16 @@ def search_teachers(
     after = (
         START_POSITION if search.cursor is None else decode_cursor(search.cursor, SearchPosition)
     )
-    positions = find_nearest_teachers(transaction, search, after, limit=PAGE_SIZE + 1)
-    items = load_teacher_items(
-        transaction,
-        caller,
-        teacher_ids=[position.teacher_id for position in positions[:PAGE_SIZE]],
-        origin=search,
-        subject_filter=build_subject_filter(search),
-    )
-    next_cursor = encode_cursor(positions[PAGE_SIZE - 1]) if len(positions) > PAGE_SIZE else None
-    return Page(items=items, next_cursor=next_cursor)
+    matches = find_nearest_teachers(transaction, search, after, limit=PAGE_SIZE + 1)
+    prices_satang = {match.teacher_id: match.price_per_hour_satang for match in matches[:PAGE_SIZE]}
+    items = load_teacher_items(transaction, caller, list(prices_satang), origin=search)
+    for item in items:
+        item.price_per_hour_satang = prices_satang[item.id]
+
+    if len(matches) <= PAGE_SIZE:
+        return Page(items=items, next_cursor=None)
+    last_position = SearchPosition.model_validate(matches[PAGE_SIZE - 1])
+    return Page(items=items, next_cursor=encode_cursor(last_position))
 
 
 def list_favourites(

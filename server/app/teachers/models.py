@@ -2,7 +2,7 @@ from decimal import Decimal
 from enum import StrEnum
 
 from pydantic import JsonValue
-from sqlalchemy import JSON, Column, Computed, Index, Integer, UniqueConstraint
+from sqlalchemy import JSON, Index, UniqueConstraint
 from sqlmodel import Field, SQLModel
 
 from app.database import (
@@ -23,7 +23,6 @@ from app.media.models import FILE_KEY_LENGTH, MediaKind
 from app.users.models import NAME_MAX_LENGTH
 
 CAPTION_MAX_LENGTH = 200
-LAT_BANDS_PER_DEGREE = 100
 
 
 class TeacherStatus(StrEnum):
@@ -50,13 +49,7 @@ class Subject(StrEnum):
 
 class TeacherProfile(SQLModel, table=True):
     __tablename__ = "teacher_profiles"
-    __table_args__ = (
-        Index("ix_teacher_profiles_search", "lat_band", "lng", "lat", "status", "rating_avg"),
-        # For a minimum rating that fewer teachers meet than live in the searched area.
-        Index("ix_teacher_profiles_rating", "rating_avg", "lat_band", "lng", "lat", "status"),
-        Index(None, "status", "submitted_at"),
-        TABLE_OPTIONS,
-    )
+    __table_args__ = (Index(None, "status", "submitted_at"), TABLE_OPTIONS)
 
     user_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH, primary_key=True)
     status: TeacherStatus = Field(sa_type=create_enum_type(TeacherStatus))
@@ -83,12 +76,6 @@ class TeacherProfile(SQLModel, table=True):
     rating_sum: int = 0
     completed_lesson_count: int = 0
 
-    # Generated for the search index, which cannot scan a range in two dimensions.
-    lat_band: int | None = Field(
-        default=None,
-        sa_column=Column(Integer, Computed(f"floor(lat * {LAT_BANDS_PER_DEGREE})", persisted=True)),
-    )
-
     @property
     def location(self) -> GeoPoint:
         return GeoPoint(lat=self.lat, lng=self.lng)
@@ -96,11 +83,7 @@ class TeacherProfile(SQLModel, table=True):
 
 class TeacherSubject(Entity, table=True):
     __tablename__ = "teacher_subjects"
-    __table_args__ = (
-        UniqueConstraint("teacher_id", "subject"),
-        Index(None, "subject", "price_per_hour_satang", "teacher_id"),
-        TABLE_OPTIONS,
-    )
+    __table_args__ = (UniqueConstraint("teacher_id", "subject"), TABLE_OPTIONS)
 
     teacher_id: str = Field(foreign_key="teacher_profiles.user_id", max_length=ID_LENGTH)
     subject: Subject = Field(sa_type=create_enum_type(Subject))

@@ -1,16 +1,15 @@
 from sqlalchemy import bindparam
-from sqlmodel import select
+from sqlmodel import and_, select
 
 from app.errors import NotFoundError
 from app.runtime import Transaction
 from app.teachers.models import TeacherProfile, TeacherStatus
 from app.users.models import User
+from app.users.service import IS_ACTIVE
 
+IS_BOOKABLE = and_(TeacherProfile.status == TeacherStatus.APPROVED, IS_ACTIVE)
 BOOKABLE_TEACHER_STATEMENT = (
-    select(TeacherProfile)
-    .filter_by(user_id=bindparam("teacher_id"), status=TeacherStatus.APPROVED)
-    .join(User)
-    .filter_by(suspended_at=None, deleted_at=None)
+    select(TeacherProfile).filter_by(user_id=bindparam("teacher_id")).join(User).where(IS_BOOKABLE)
 )
 
 

@@ -1,13 +1,14 @@
 from collections.abc import Iterable
 
 from sqlalchemy import bindparam
-from sqlmodel import col, select
+from sqlmodel import and_, col, select
 
 from app.errors import NotFoundError, UnauthenticatedError
 from app.runtime import Transaction
 from app.users.models import User
 from app.users.schemas import UserSummary
 
+IS_ACTIVE = and_(col(User.suspended_at).is_(None), col(User.deleted_at).is_(None))
 HAS_LISTED_ID = col(User.id).in_(bindparam("user_ids"))
 LOCK_STATEMENT = (
     select(User)

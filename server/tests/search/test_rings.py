@@ -4,8 +4,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from app.geo import GeoPoint, calculate_distance_km
-from app.search.indexing import get_lat_band
-from app.search.rings import list_ring_strips
+from app.search.rings import get_lat_band, list_ring_strips
 
 OFFSETS = st.floats(-0.3, 0.3)
 

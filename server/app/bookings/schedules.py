@@ -1,0 +1,91 @@
+"""Loads the working hours and the lessons of several teachers in one statement."""
+
+from collections.abc import Collection
+from datetime import UTC, date, datetime, timedelta
+
+from sqlalchemy import Row, bindparam, select
+from sqlmodel import col, or_
+
+from app.availability.models import AvailabilityException, AvailabilityRule
+from app.availability.windows import WHOLE_DAY, Window, WorkingHours
+from app.bookings.models import SLOT_HOLDING_STATUSES, Booking, BookingTab
+from app.bookings.slot_rules import (
+    BUFFER_MIN,
+    MAX_DURATION_MIN,
+    Schedule,
+    StartRange,
+    list_occupied_steps,
+)
+from app.clock import get_bangkok_date
+from app.runtime import Transaction
+from app.subqueries import select_child_rows
+from app.users.models import User
+
+MAX_OCCUPIED_DURATION = timedelta(minutes=MAX_DURATION_MIN + BUFFER_MIN)
+
+RULES = select_child_rows(
+    [col(AvailabilityRule.weekday), col(AvailabilityRule.start_min), col(AvailabilityRule.end_min)],
+    col(AvailabilityRule.teacher_id) == User.id,
+)
+EXCEPTIONS = select_child_rows(
+    [
+        col(AvailabilityException.date),
+        col(AvailabilityException.blocked),
+        col(AvailabilityException.start_min),
+        col(AvailabilityException.end_min),
+    ],
+    col(AvailabilityException.teacher_id) == User.id,
+    col(AvailabilityException.date).between(bindparam("first_day"), bindparam("last_day")),
+)
+LESSONS = select_child_rows(
+    [col(Booking.start_at), col(Booking.duration_min)],
+    col(Booking.teacher_id) == User.id,
+    # A correlated subquery uses an index for equalities only; this one skips the past lessons.
+    col(Booking.tab) == BookingTab.UPCOMING,
+    col(Booking.status).in_(SLOT_HOLDING_STATUSES),
+    col(Booking.start_at).between(bindparam("earliest"), bindparam("latest")),
+    # A payment deadline releases the slot before the periodic job changes the status.
+    or_(col(Booking.expires_at).is_(None), col(Booking.expires_at) > bindparam("now")),
+    col(Booking.id).is_distinct_from(bindparam("ignored_booking_id")),
+)
+SCHEDULES_STATEMENT = select(
+    col(User.id), RULES.label("rules"), EXCEPTIONS.label("exceptions"), LESSONS.label("lessons")
+).where(col(User.id).in_(bindparam("teacher_ids")))
+
+
+def build_schedule(row: Row[tuple[object, ...]]) -> Schedule:
+    hours = WorkingHours()
+    for weekday, start_min, end_min in row.rules:
+        hours.weekly[weekday].append(Window(start_min, end_min))
+    for date_text, is_blocked, start_min, end_min in row.exceptions:
+        window = WHOLE_DAY if start_min is None else Window(start_min, end_min)
+        windows_by_date = hours.blocked if is_blocked else hours.added
+        windows_by_date[date.fromisoformat(date_text)].append(window)
+
+    occupied_steps: set[int] = set()
+    for start_text, duration_min in row.lessons:
+        start_at = datetime.fromisoformat(start_text).replace(tzinfo=UTC)
+        occupied_steps.update(list_occupied_steps(start_at, duration_min))
+    return Schedule(hours, occupied_steps)
+
+
+def load_schedules(
+    transaction: Transaction,
+    teacher_ids: Collection[str],
+    start_range: StartRange,
+    ignored_booking_id: str | None = None,
+) -> dict[str, Schedule]:
+    """Return the part of each teacher's schedule that can affect a start in `start_range`."""
+    earliest = start_range.first - MAX_OCCUPIED_DURATION
+    latest = start_range.last + MAX_OCCUPIED_DURATION
+    parameters = {
+        "teacher_ids": list(teacher_ids),
+        "first_day": get_bangkok_date(start_range.first),
+        "last_day": get_bangkok_date(latest),
+        "earliest": earliest,
+        "latest": latest,
+        "now": transaction.now,
+        "ignored_booking_id": ignored_booking_id,
+    }
+    rows = transaction.session.execute(SCHEDULES_STATEMENT, parameters)
+    return {row.id: build_schedule(row) for row in rows}
