@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from app.body_limits import JsonBodyLimitMiddleware
+from app.cache_control import NoStoreMiddleware
 from app.config import Settings
 from app.error_handlers import ErrorResponse, register_error_handlers
 from app.gateway.router import frame_schema_router
@@ -42,6 +43,7 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
     )
     app.state.runtime = Runtime(settings, integrations)
     app.add_middleware(JsonBodyLimitMiddleware, upload_path=UPLOAD_PATH)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
