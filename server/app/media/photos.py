@@ -24,7 +24,7 @@ def apply_orientation(image: Image.Image) -> None:
 
 
 def decode_photo(source: BinaryIO) -> Image.Image:
-    """Return the upright RGBA pixels, reduced to fit `FULL_SIZE_BOUNDS`."""
+    """Return the upright pixels, reduced to fit `FULL_SIZE_BOUNDS`."""
     image: Image.Image = Image.open(source, formats=["JPEG", "PNG", "WEBP"])
     validate_pixel_count(image.width, image.height)
     if image.mode == "I;16":
@@ -33,12 +33,23 @@ def decode_photo(source: BinaryIO) -> Image.Image:
     # The smallest gap lets a large JPEG be decoded at a fraction of its size.
     image.thumbnail(FULL_SIZE_BOUNDS, reducing_gap=1)
     apply_orientation(image)
-    return image.convert("RGBA")
+    return image
+
+
+def copy_to_canvas(image: Image.Image) -> Image.Image:
+    """A new canvas inherits no metadata, and gives transparent areas a background."""
+    canvas = Image.new("RGB", image.size, "white")
+    if image.has_transparency_data:
+        rgba_image = image.convert("RGBA")
+        canvas.paste(rgba_image, mask=rgba_image)
+    else:
+        canvas.paste(image)
+    return canvas
 
 
 def write_thumbnail(image: Image.Image, output_directory: Path) -> None:
     thumbnail = image.copy()
-    thumbnail.thumbnail(THUMBNAIL_BOUNDS)
+    thumbnail.thumbnail(THUMBNAIL_BOUNDS, reducing_gap=1)
     thumbnail.save(output_directory / MediaVariant.THUMBNAIL, "JPEG", quality=JPEG_QUALITY)
 
 
@@ -50,9 +61,7 @@ def process_photo(source: BinaryIO, output_directory: Path) -> MediaProperties:
     except (OSError, SyntaxError, ValueError, struct.error) as error:
         raise CorruptFileError("image is corrupt or truncated") from error
 
-    # A new canvas inherits no metadata, and gives transparent areas a background.
-    image = Image.new("RGB", decoded_image.size, "white")
-    image.paste(decoded_image, mask=decoded_image)
+    image = copy_to_canvas(decoded_image)
     image.save(output_directory / MediaVariant.FULL, "JPEG", quality=JPEG_QUALITY)
     write_thumbnail(image, output_directory)
     return MediaProperties(MediaKind.PHOTO, image.width, image.height)
