@@ -39,10 +39,10 @@ def drop_database(database_name: str) -> None:
     execute_server_statement(DropSchema(database_name, if_exists=True))
 
 
-def prepare_database(database_name: str) -> str:
-    """Create `database_name` if it is missing, migrate it, and return its URL."""
+def prepare_database(database_name: str, revision: str = "head") -> str:
+    """Create `database_name` if it is missing, migrate it to `revision`, and return its URL."""
     create_database(database_name)
     database_url = build_database_url(database_name)
     config = Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
-    command.upgrade(config, "head")
+    command.upgrade(config, revision)
     return database_url

@@ -7,7 +7,7 @@ A bulk INSERT or UPDATE bypasses the flush and must call `index_names` and `inde
 import unicodedata
 from collections.abc import Collection
 
-from sqlalchemy import Connection, bindparam, delete, event, insert, select
+from sqlalchemy import Connection, bindparam, delete, event, insert, select, update
 from sqlalchemy.orm import UOWTransaction
 from sqlalchemy.orm.attributes import get_history
 from sqlmodel import Session, SQLModel, col
@@ -18,7 +18,7 @@ from app.teachers.models import TeacherProfile, TeacherSubject
 from app.teachers.service import IS_BOOKABLE
 from app.users.models import NAME_MAX_LENGTH, User
 
-LISTED_PROFILE_ATTRIBUTES = ("status", "languages", "rating_avg", "lat", "lng")
+LISTED_PROFILE_ATTRIBUTES = ("status", "languages", "lat", "lng")
 LISTED_USER_ATTRIBUTES = ("suspended_at", "deleted_at")
 
 IS_GIVEN_TEACHER = col(User.id).in_(bindparam("teacher_ids"))
@@ -79,6 +79,11 @@ def index_listings(connection: Connection, teacher_ids: Collection[str]) -> None
     replace_rows(connection, TeacherListing, teacher_ids, rows)
 
 
+def index_rating(connection: Connection, profile: TeacherProfile) -> None:
+    statement = update(TeacherListing).filter_by(teacher_id=profile.user_id)
+    connection.execute(statement.values(rating_avg=profile.rating_avg))
+
+
 def replace_rows(
     connection: Connection,
     table: type[TeacherListing | TeacherNameSuffix],
@@ -121,3 +126,6 @@ def index_flushed_rows(session: Session, flush_context: UOWTransaction) -> None:
         index_names(session.connection(), teacher_ids)
     if teacher_ids := collect_relisted_teacher_ids(session):
         index_listings(session.connection(), teacher_ids)
+    for row in session.dirty:
+        if isinstance(row, TeacherProfile) and has_changed(row, "rating_avg"):
+            index_rating(session.connection(), row)

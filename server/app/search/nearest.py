@@ -23,10 +23,11 @@ from app.search.schemas import MAX_SEARCH_RADIUS_KM, TeacherSearchQuery
 
 MAX_SEARCH_RADIUS_M = MAX_SEARCH_RADIUS_KM * METRES_PER_KM
 FIRST_RING_RADIUS_M = 600
+# The ratio of one ring's radius to that of the previous ring.
+GROWTH_BEFORE_FIRST_MATCH = 6
+GROWTH_AFTER_FIRST_MATCH = 2.5
 # Bounds the rows read when a ring around an empty area reaches a city.
 MAX_RING_WIDTH_M = 20_000
-# A ring is sized for this multiple of the page, so that a further ring is rarely needed.
-RING_OVERSIZE_FACTOR = 1.5
 
 # The formula of `calculate_distance_km`. ST_Distance_Sphere takes several times as long per row.
 HAVERSINE_SQL = f"""
@@ -142,12 +143,6 @@ def list_ring_matches(
     return [SearchMatch(*row) for row in transaction.session.exec(statement, params=parameters)]
 
 
-def estimate_next_radius_m(radius_m: float, match_count: int, limit: int) -> float:
-    """Extrapolate the density of the `match_count` matches within `radius_m` to a full page."""
-    area_ratio = RING_OVERSIZE_FACTOR * limit / (match_count + 1)
-    return min(radius_m * math.sqrt(area_ratio), radius_m + MAX_RING_WIDTH_M)
-
-
 def find_nearest_teachers(
     transaction: Transaction, search: TeacherSearchQuery, after: SearchPosition, limit: int
 ) -> list[SearchMatch]:
@@ -165,5 +160,6 @@ def find_nearest_teachers(
             transaction, search, parameters, inner_radius_m, outer_radius_m
         )
         inner_radius_m = outer_radius_m + 1
-        radius_m = estimate_next_radius_m(radius_m, len(matches), limit)
+        growth = GROWTH_AFTER_FIRST_MATCH if matches else GROWTH_BEFORE_FIRST_MATCH
+        radius_m = min(radius_m * growth, radius_m + MAX_RING_WIDTH_M)
     return matches[:limit]
