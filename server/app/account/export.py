@@ -2,6 +2,7 @@
 
 from typing import TypeVar
 
+import sqlalchemy
 from sqlmodel import SQLModel, select
 
 from app.account.export_schemas import (
@@ -47,8 +48,9 @@ RecordT = TypeVar("RecordT", bound=ExportedRecord)
 
 def export_account(transaction: Transaction, user: User) -> AccountExport:
     def export_rows(schema: type[RecordT], table: type[SQLModel], **filters: str) -> list[RecordT]:
-        rows = transaction.session.exec(select(table).filter_by(**filters).order_by("created_at"))
-        return [schema.model_validate(row) for row in rows]
+        columns = [getattr(table, field_name) for field_name in schema.model_fields]
+        statement = sqlalchemy.select(*columns).filter_by(**filters).order_by("created_at")
+        return [schema(**row) for row in transaction.session.execute(statement).mappings()]
 
     return AccountExport(
         exported_at=transaction.now,

@@ -50,7 +50,7 @@ def list_allowed_actions(
         BookingAction.DECLINE_RESCHEDULE: can_answer,
         BookingAction.WITHDRAW_RESCHEDULE: proposer == party,
         BookingAction.CHAT: other_user.is_reachable,
-        BookingAction.CALL: other_user.is_reachable and other_user.has_accepted_booking,
+        BookingAction.CALL: other_user.is_callable,
         BookingAction.REPORT_PROBLEM: rules.is_reportable(booking, now),
     }
     return [action for action, is_allowed in permissions.items() if is_allowed]

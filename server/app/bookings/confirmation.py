@@ -7,8 +7,7 @@ from app.bookings.expiry import end_regeneration_period
 from app.bookings.models import ActorRole, Booking, BookingStatus
 from app.bookings.reminders import schedule_next_reminder
 from app.bookings.rules import PAYMENT_TIMEOUT
-from app.bookings.slot_rules import StartRange
-from app.bookings.slots import list_free_slots
+from app.bookings.slots import filter_free_starts
 from app.bookings.transitions import SYSTEM_ACTOR, Actor, change_status, notify_parties
 from app.ledger.balances import get_spendable_satang
 from app.notifications.kinds import NotificationKind
@@ -20,14 +19,14 @@ def split_by_availability(
 ) -> tuple[list[Booking], list[Booking]]:
     """Return the free and the taken lessons, or raise `SlotTakenError` if none is free."""
     first_lesson = lessons[0]
-    start_range = StartRange(first_lesson.start_at, lessons[-1].start_at)
-    free_slots = list_free_slots(
-        transaction, first_lesson.teacher_id, start_range, first_lesson.duration_min
+    start_times = [lesson.start_at for lesson in lessons]
+    free_starts = filter_free_starts(
+        transaction, first_lesson.teacher_id, start_times, first_lesson.duration_min
     )
-    free_lessons = [lesson for lesson in lessons if lesson.start_at in free_slots]
+    free_lessons = [lesson for lesson in lessons if lesson.start_at in free_starts]
     if not free_lessons:
         raise SlotTakenError(f"no start_at of request_id={first_lesson.request_id} is free")
-    return free_lessons, [lesson for lesson in lessons if lesson.start_at not in free_slots]
+    return free_lessons, [lesson for lesson in lessons if lesson.start_at not in free_starts]
 
 
 def sum_due_satang(lessons: list[Booking]) -> int:

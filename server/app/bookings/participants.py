@@ -6,7 +6,7 @@ from sqlalchemy import String, bindparam, select
 from sqlmodel import and_, col, or_
 
 from app.blocks.models import Block
-from app.bookings.queries import build_acceptance_condition
+from app.bookings.models import Booking
 from app.runtime import Transaction
 from app.teachers.models import TeacherProfile
 from app.users.models import User
@@ -14,11 +14,16 @@ from app.users.schemas import UserSummary
 from app.users.service import IS_ACTIVE
 
 VIEWER_ID = bindparam("viewer_id", type_=String)
-IS_BLOCKED = or_(
-    select(Block).filter_by(blocker_id=VIEWER_ID, blocked_id=User.id).exists(),
-    select(Block).filter_by(blocker_id=User.id, blocked_id=VIEWER_ID).exists(),
+IS_BLOCKED_BY_VIEWER = select(Block).filter_by(blocker_id=VIEWER_ID, blocked_id=User.id).exists()
+HAS_BLOCKED_VIEWER = select(Block).filter_by(blocker_id=User.id, blocked_id=VIEWER_ID).exists()
+IS_REACHABLE = and_(IS_ACTIVE, ~IS_BLOCKED_BY_VIEWER, ~HAS_BLOCKED_VIEWER)
+
+# One subquery for each direction: MySQL cannot use an index for a correlated OR.
+ACCEPTED_BOOKINGS = select(col(Booking.id)).where(col(Booking.accepted_at).is_not(None))
+HAS_ACCEPTED_BOOKING = or_(
+    ACCEPTED_BOOKINGS.filter_by(learner_id=VIEWER_ID, teacher_id=User.id).exists(),
+    ACCEPTED_BOOKINGS.filter_by(learner_id=User.id, teacher_id=VIEWER_ID).exists(),
 )
-IS_REACHABLE = and_(IS_ACTIVE, ~IS_BLOCKED)
 
 # Built once, because every booking response runs it.
 PARTICIPANTS_STATEMENT = (
@@ -29,7 +34,8 @@ PARTICIPANTS_STATEMENT = (
         col(TeacherProfile.rating_avg),
         col(TeacherProfile.rating_count),
         IS_REACHABLE.label("is_reachable"),
-        build_acceptance_condition(VIEWER_ID, col(User.id)).label("has_accepted_booking"),
+        IS_BLOCKED_BY_VIEWER.label("is_blocked_by_viewer"),
+        HAS_ACCEPTED_BOOKING.label("has_accepted_booking"),
     )
     .outerjoin(TeacherProfile)
     .where(col(User.id).in_(bindparam("user_ids", expanding=True)))
@@ -43,7 +49,13 @@ class Participant:
     rating_count: int
     # Neither suspended nor deleted, and no block exists between this user and the viewer.
     is_reachable: bool
+    is_blocked_by_viewer: bool
+    # This user or the viewer has ever accepted a booking of the other.
     has_accepted_booking: bool
+
+    @property
+    def is_callable(self) -> bool:
+        return self.is_reachable and self.has_accepted_booking
 
 
 def load_participants(
@@ -56,7 +68,12 @@ def load_participants(
             rating_avg=float(row.rating_avg or 0),
             rating_count=row.rating_count or 0,
             is_reachable=row.is_reachable,
+            is_blocked_by_viewer=row.is_blocked_by_viewer,
             has_accepted_booking=row.has_accepted_booking,
         )
         for row in transaction.session.execute(PARTICIPANTS_STATEMENT, parameters)
     }
+
+
+def load_participant(transaction: Transaction, viewer_id: str, user_id: str) -> Participant:
+    return load_participants(transaction, viewer_id, {user_id})[user_id]

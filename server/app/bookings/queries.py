@@ -3,15 +3,12 @@
 from collections.abc import Iterable
 
 from sqlalchemy import BindParameter, ColumnElement, bindparam
-from sqlalchemy.orm import Mapped
 from sqlmodel import and_, col, or_, select
 
 from app.bookings.models import Booking, Party
 from app.errors import ForbiddenError, NotFoundError
 from app.runtime import Transaction
 from app.users.models import User
-
-UserIdExpression = str | Mapped[str] | ColumnElement[str]
 
 FRESH_BOOKINGS_STATEMENT = select(Booking).execution_options(populate_existing=True)
 REQUEST_LESSONS_STATEMENT = FRESH_BOOKINGS_STATEMENT.filter_by(request_id=bindparam("request_id"))
@@ -56,19 +53,3 @@ def build_pair_condition(user_id: str, other_user_id: str) -> ColumnElement[bool
         and_(col(Booking.learner_id) == user_id, col(Booking.teacher_id) == other_user_id),
         and_(col(Booking.learner_id) == other_user_id, col(Booking.teacher_id) == user_id),
     )
-
-
-def build_acceptance_condition(
-    user_id: UserIdExpression, other_user_id: UserIdExpression
-) -> ColumnElement[bool]:
-    # One subquery for each direction: MySQL cannot use an index for a correlated OR.
-    accepted = select(Booking.id).where(col(Booking.accepted_at).is_not(None))
-    as_learner = accepted.where(Booking.learner_id == user_id, Booking.teacher_id == other_user_id)
-    as_teacher = accepted.where(Booking.learner_id == other_user_id, Booking.teacher_id == user_id)
-    return or_(as_learner.exists(), as_teacher.exists())
-
-
-def has_accepted_booking(transaction: Transaction, user_id: str, other_user_id: str) -> bool:
-    """Whether either user has ever accepted a booking of the other."""
-    statement = select(build_acceptance_condition(user_id, other_user_id))
-    return transaction.session.exec(statement).one()

@@ -8,8 +8,7 @@ from app.bookings.locking import apply_user_deadlines
 from app.bookings.models import PaymentMethod
 from app.bookings.pricing import calculate_total_satang
 from app.bookings.schemas import BookingQuote, QuotedLesson
-from app.bookings.slot_rules import StartRange
-from app.bookings.slots import list_free_slots
+from app.bookings.slots import filter_free_starts
 from app.ledger.balances import get_spendable_satang
 from app.runtime import Transaction
 from app.teachers.models import TeacherProfile, TeacherSubject
@@ -67,13 +66,12 @@ def list_quoted_lessons(
     transaction: Transaction, body: QuoteInput, first_start_at: datetime
 ) -> list[QuotedLesson]:
     start_times = [first_start_at + timedelta(weeks=index) for index in range(body.week_count)]
-    start_range = StartRange(start_times[0], start_times[-1])
-    free_slots = list_free_slots(transaction, body.teacher_id, start_range, body.duration_min)
+    free_starts = filter_free_starts(transaction, body.teacher_id, start_times, body.duration_min)
     return [
         QuotedLesson(
             start_at=start_at,
-            is_free=start_at in free_slots,
-            is_included=start_at in free_slots and start_at not in body.skipped_start_times,
+            is_free=start_at in free_starts,
+            is_included=start_at in free_starts and start_at not in body.skipped_start_times,
         )
         for start_at in start_times
     ]

@@ -3,6 +3,7 @@
 import hashlib
 from datetime import datetime
 
+from sqlalchemy import bindparam
 from sqlmodel import col, func, select
 
 from app.blocks.service import ensure_not_blocked
@@ -30,6 +31,15 @@ from app.users.models import User
 
 MAX_OPEN_REQUESTS = 30
 MIN_DISPLAYED_DISTANCE_KM = 1
+
+REPEATED_REQUEST_STATEMENT = select(Booking.id).filter_by(
+    learner_id=bindparam("learner_id"), idempotency_key=bindparam("idempotency_key")
+)
+OPEN_REQUEST_COUNT_STATEMENT = select(func.count(col(Booking.request_id).distinct())).where(
+    Booking.learner_id == bindparam("learner_id"),
+    Booking.tab == BookingTab.UPCOMING,
+    Booking.status == BookingStatus.REQUESTED,
+)
 
 
 def create_booking(
@@ -62,11 +72,12 @@ def create_booking(
 def find_repeated_request(
     transaction: Transaction, learner: User, idempotency_key: str, input_hash: str
 ) -> Booking | None:
-    statement = select(Booking).where(
-        Booking.learner_id == learner.id, Booking.idempotency_key == idempotency_key
-    )
-    booking = transaction.session.exec(statement).first()
-    if booking is not None and booking.input_hash != input_hash:
+    parameters = {"learner_id": learner.id, "idempotency_key": idempotency_key}
+    booking_id = transaction.session.exec(REPEATED_REQUEST_STATEMENT, params=parameters).first()
+    if booking_id is None:
+        return None
+    booking = transaction.session.get_one(Booking, booking_id)
+    if booking.input_hash != input_hash:
         raise IdempotencyKeyReusedError(
             f"{idempotency_key=} created booking_id={booking.id} from a different body"
         )
@@ -91,12 +102,9 @@ def ensure_terms_offered(
 
 
 def ensure_below_request_limit(transaction: Transaction, learner: User) -> None:
-    statement = select(func.count(col(Booking.request_id).distinct())).where(
-        Booking.learner_id == learner.id,
-        Booking.tab == BookingTab.UPCOMING,
-        Booking.status == BookingStatus.REQUESTED,
-    )
-    if transaction.session.exec(statement).one() >= MAX_OPEN_REQUESTS:
+    parameters = {"learner_id": learner.id}
+    request_count = transaction.session.exec(OPEN_REQUEST_COUNT_STATEMENT, params=parameters).one()
+    if request_count >= MAX_OPEN_REQUESTS:
         raise errors.OpenRequestLimitError(f"the caller has reached {MAX_OPEN_REQUESTS=}")
 
 

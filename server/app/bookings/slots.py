@@ -27,6 +27,18 @@ def list_free_slots(
     return list(generate_free_slots(schedule, start_range, duration_min, transaction.now))
 
 
+def filter_free_starts(
+    transaction: Transaction, teacher_id: str, start_times: list[datetime], duration_min: int
+) -> list[datetime]:
+    start_range = StartRange(min(start_times), max(start_times))
+    schedule = load_schedules(transaction, [teacher_id], start_range)[teacher_id]
+    free_starts: list[datetime] = []
+    for start_at in start_times:
+        single_start = StartRange(start_at, start_at)
+        free_starts += generate_free_slots(schedule, single_start, duration_min, transaction.now)
+    return free_starts
+
+
 def ensure_slot_free(
     transaction: Transaction,
     teacher_id: str,

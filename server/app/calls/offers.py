@@ -1,6 +1,6 @@
 """Starts calls."""
 
-from app.bookings.queries import has_accepted_booking
+from app.bookings.participants import load_participant
 from app.calls.errors import AlreadyInCallError, CallNotAllowedError
 from app.calls.events import CallIncomingEvent, CallRingingEvent
 from app.calls.frames import CallOfferFrame
@@ -17,7 +17,7 @@ from app.users.service import get_user, lock_users
 
 def ensure_call_allowed(transaction: Transaction, user: User, other_user_id: str) -> None:
     ensure_contactable(transaction, user, get_user(transaction, other_user_id))
-    if not has_accepted_booking(transaction, user.id, other_user_id):
+    if not load_participant(transaction, user.id, other_user_id).has_accepted_booking:
         raise CallNotAllowedError(f"no booking with user_id={other_user_id} was ever accepted")
 
 

@@ -2,10 +2,10 @@
 
 from sqlmodel import col, exists, select, tuple_
 
-from app.blocks.service import list_blocker_ids
 from app.bookings.lists import find_next_booking
 from app.bookings.models import OPEN_STATUSES
-from app.bookings.queries import build_pair_condition, has_accepted_booking
+from app.bookings.participants import load_participant
+from app.bookings.queries import build_pair_condition
 from app.chat.errors import ConversationNotAllowedError
 from app.chat.history import build_chat_messages
 from app.chat.membership import ensure_contactable, load_members
@@ -86,18 +86,17 @@ def build_conversation_detail(
 ) -> ConversationDetail:
     other_user = get_user(transaction, conversation.get_other_user_id(user.id))
     members = load_members(transaction, conversation.id)
-    blocker_ids = list_blocker_ids(transaction, user.id, other_user.id)
+    participant = load_participant(transaction, user.id, other_user.id)
     pair_condition = build_pair_condition(user.id, other_user.id)
     next_lesson = find_next_booking(transaction, pair_condition, OPEN_STATUSES)
-    can_send = other_user.is_active and not blocker_ids
     return ConversationDetail(
         id=conversation.id,
         other_user=ConversationPartner.model_validate(other_user),
         is_teacher=conversation.teacher_id == user.id,
         next_lesson=ConversationLesson.model_validate(next_lesson) if next_lesson else None,
-        can_send=can_send,
-        can_call=can_send and has_accepted_booking(transaction, user.id, other_user.id),
-        is_blocked_by_me=user.id in blocker_ids,
+        can_send=participant.is_reachable,
+        can_call=participant.is_callable,
+        is_blocked_by_me=participant.is_blocked_by_viewer,
         last_read_sequence=members[user.id].last_read_sequence,
         other_last_read_sequence=members[other_user.id].last_read_sequence,
     )

@@ -2,10 +2,10 @@
 
 from datetime import date
 
-from sqlalchemy.dialects.mysql import insert
+from sqlalchemy import text
 
 from app.ledger.events import EarningsUpdatedEvent, WalletUpdatedEvent
-from app.ledger.models import DailyEarning, Wallet, WalletTxn, WalletTxnReason, WalletTxnType
+from app.ledger.models import WalletTxn, WalletTxnReason, WalletTxnType
 from app.realtime.bus import get_user_topic
 from app.realtime.schemas import ServerEvent
 from app.runtime import Transaction
@@ -26,6 +26,20 @@ TYPE_BY_REASON = {
     WalletTxnReason.WITHDRAWAL_RETURN: WalletTxnType.WITHDRAWAL,
     WalletTxnReason.DEBT_SETTLEMENT: WalletTxnType.DEBT_SETTLEMENT,
 }
+
+# These are text because SQLAlchemy compiles its MySQL upsert construct again on every call.
+ADD_TO_WALLET_STATEMENT = text("""
+    INSERT INTO wallets (user_id, balance_satang, total_earned_satang)
+    VALUES (:user_id, :amount_satang, :earned_satang)
+    ON DUPLICATE KEY UPDATE
+        balance_satang = balance_satang + :amount_satang,
+        total_earned_satang = total_earned_satang + :earned_satang
+""")
+ADD_DAILY_EARNING_STATEMENT = text("""
+    INSERT INTO daily_earnings (teacher_id, date, amount_satang)
+    VALUES (:teacher_id, :date, :amount_satang)
+    ON DUPLICATE KEY UPDATE amount_satang = amount_satang + :amount_satang
+""")
 
 
 def post_wallet_txn(
@@ -58,13 +72,9 @@ def post_wallet_txn(
         )
     )
     earned_satang = amount_satang if txn_type == WalletTxnType.EARNING else 0
-    transaction.session.exec(
-        insert(Wallet)
-        .values(user_id=user_id, balance_satang=amount_satang, total_earned_satang=earned_satang)
-        .on_duplicate_key_update(
-            balance_satang=Wallet.balance_satang + amount_satang,
-            total_earned_satang=Wallet.total_earned_satang + earned_satang,
-        )
+    transaction.session.execute(
+        ADD_TO_WALLET_STATEMENT,
+        {"user_id": user_id, "amount_satang": amount_satang, "earned_satang": earned_satang},
     )
     publish_event_once(transaction, user_id, WalletUpdatedEvent())
 
@@ -74,10 +84,9 @@ def add_daily_earning(
 ) -> None:
     if amount_satang == 0:
         return
-    transaction.session.exec(
-        insert(DailyEarning)
-        .values(teacher_id=teacher_id, date=day, amount_satang=amount_satang)
-        .on_duplicate_key_update(amount_satang=DailyEarning.amount_satang + amount_satang)
+    transaction.session.execute(
+        ADD_DAILY_EARNING_STATEMENT,
+        {"teacher_id": teacher_id, "date": day, "amount_satang": amount_satang},
     )
     publish_event_once(transaction, teacher_id, EarningsUpdatedEvent())
 

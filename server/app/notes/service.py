@@ -1,7 +1,8 @@
+from sqlalchemy import bindparam
 from sqlmodel import col, delete, or_, select
 
 from app.bookings.models import Booking, Party
-from app.bookings.participants import load_participants
+from app.bookings.participants import load_participant
 from app.bookings.queries import ensure_party, get_own_booking
 from app.bookings.rules import accepts_lesson_note
 from app.chat.membership import ensure_contactable
@@ -20,6 +21,9 @@ from app.users.models import User
 from app.users.service import load_user_summaries, lock_users
 
 NEWEST_FIRST = PageOrder(col(LessonNote.created_at), col(LessonNote.booking_id), descending=True)
+LESSONS_STATEMENT = select(Booking.id, Booking.subject, Booking.start_at).where(
+    col(Booking.id).in_(bindparam("booking_ids"))
+)
 
 
 def save_lesson_note(
@@ -79,11 +83,10 @@ def update_note(transaction: Transaction, note: LessonNote, note_input: LessonNo
 def get_booking_note(transaction: Transaction, user: User, booking_id: str) -> BookingNote:
     booking = get_own_booking(transaction, user, booking_id)
     note = transaction.session.get(LessonNote, booking.id)
-    learner_id = booking.learner_id
     can_edit = (
         user.id == booking.teacher_id
         and accepts_lesson_note(booking)
-        and load_participants(transaction, user.id, {learner_id})[learner_id].is_reachable
+        and load_participant(transaction, user.id, booking.learner_id).is_reachable
     )
     detail = build_note_details(transaction, [note])[0] if note else None
     return BookingNote(note=detail, can_edit=can_edit)
@@ -98,8 +101,9 @@ def list_lesson_notes(
 
 
 def build_note_details(transaction: Transaction, notes: list[LessonNote]) -> list[LessonNoteDetail]:
-    statement = select(Booking).where(col(Booking.id).in_([note.booking_id for note in notes]))
-    bookings = {booking.id: booking for booking in transaction.session.exec(statement)}
+    booking_ids = [note.booking_id for note in notes]
+    rows = transaction.session.execute(LESSONS_STATEMENT, {"booking_ids": booking_ids})
+    bookings = {row.id: row for row in rows}
     teachers = load_user_summaries(transaction, [note.teacher_id for note in notes])
     files = load_media_views(transaction, [key for note in notes for key in note.file_keys])
     return [
