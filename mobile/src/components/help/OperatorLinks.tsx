@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking } from 'react-native';
 
 import { showError } from '@/api/errors';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionLabel';
-import { Column } from '@/components/ui/Stack';
-import { SPACING } from '@/constants/theme';
 import { useSupportContact } from '@/hooks/useSupportContact';
 
 /** The support address and the terms, where the operator has configured them. */
@@ -16,7 +14,7 @@ export function OperatorLinks({ termsUrl }: { termsUrl: string | null }): ReactE
 
   if (!supportContact && termsUrl === null) return null;
   return (
-    <Column style={styles.container}>
+    <>
       <SectionHeader title={t('account.help.operatorTitle')} />
       {supportContact && (
         <ListRow
@@ -33,10 +31,6 @@ export function OperatorLinks({ termsUrl }: { termsUrl: string | null }): ReactE
           onPress={() => Linking.openURL(termsUrl).catch(showError)}
         />
       )}
-    </Column>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { paddingHorizontal: SPACING.gutter },
-});

@@ -47,7 +47,7 @@ export function FavouriteRow({ teacher }: { teacher: TeacherListItem }): ReactEl
       containerStyle={styles.container}
       childrenContainerStyle={styles.row}
     >
-      <TeacherRow teacher={teacher} isDisabled={isSwiping} />
+      <TeacherRow teacher={teacher} ignoresPress={isSwiping} />
     </Swipeable>
   );
 }

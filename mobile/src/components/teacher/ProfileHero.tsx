@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { TeacherDetail } from '@/api/generated';
+import type { TeacherListItem } from '@/api/generated';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
-import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -13,35 +13,14 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { formatLanguages } from '@/utils/teachers';
 
-interface StatisticProps {
-  value: string;
-  caption: string;
-  hasStar?: boolean;
-}
+import { ProfileSectionsSkeleton } from './ProfileSections';
 
 const AVATAR_SIZE = 104;
 
-function Statistic({ value, caption, hasStar }: StatisticProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <Column accessible style={styles.statistic}>
-      <Row gap="xs">
-        {hasStar && <Icon name="star" size={17} color="star" />}
-        <Text variant="heading">{value}</Text>
-      </Row>
-      <Text variant="caption" color="textSecondary">
-        {caption}
-      </Text>
-    </Column>
-  );
-}
-
-export function ProfileHero({ teacher }: { teacher: TeacherDetail }): ReactElement {
+export function ProfileHero({ teacher }: { teacher: TeacherListItem }): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance, formatNumber, formatRating, getDisplayName, joinDetails } =
-    useFormatters();
+  const { getDisplayName, joinDetails } = useFormatters();
   const styles = useStyles();
-  const { ratingAvg, ratingCount, yearsTeaching, completedLessonCount, distanceKm } = teacher;
   return (
     <Column style={styles.hero}>
       <View style={styles.banner} />
@@ -60,31 +39,6 @@ export function ProfileHero({ teacher }: { teacher: TeacherDetail }): ReactEleme
           t('teacher.profile.languages', { languages: formatLanguages(teacher, t) }),
         )}
       </Text>
-      <Row gap="sm" isWrapping style={styles.statistics}>
-        <Row gap="sm" isWrapping style={styles.statisticPair}>
-          <Statistic
-            hasStar
-            value={ratingCount > 0 ? formatRating(ratingAvg) : t('teacher.unrated')}
-            caption={t('teacher.profile.reviewCount', { count: ratingCount })}
-          />
-          <Statistic
-            value={t('teacher.profile.years', { count: yearsTeaching })}
-            caption={t('teacher.profile.yearsCaption')}
-          />
-        </Row>
-        <Row gap="sm" isWrapping style={styles.statisticPair}>
-          <Statistic
-            value={formatNumber(completedLessonCount)}
-            caption={t('teacher.profile.lessonsCaption', { count: completedLessonCount })}
-          />
-          {distanceKm !== null && (
-            <Statistic
-              value={formatDistance(distanceKm)}
-              caption={t('teacher.profile.distanceCaption')}
-            />
-          )}
-        </Row>
-      </Row>
     </Column>
   );
 }
@@ -101,9 +55,8 @@ export function ProfileSkeleton(): ReactElement {
         <SkeletonBlock width="40%" height={22} />
         <SkeletonBlock width="65%" />
         <SkeletonBlock height={48} borderRadius={RADIUS.md} />
-        <SkeletonBlock height={112} borderRadius={RADIUS.md} />
       </Column>
-      <SkeletonRows rowCount={3} />
+      <ProfileSectionsSkeleton />
     </>
   );
 }
@@ -124,13 +77,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   nameRow: { maxWidth: '100%' },
   name: { flexShrink: 1 },
-  statistics: {
-    alignSelf: 'stretch',
-    paddingVertical: SPACING.lg,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
-  // Pairs wrap together, so that no statistic is alone on its line.
-  statisticPair: { flexGrow: 1, maxWidth: '100%' },
-  statistic: { flexGrow: 1, alignItems: 'center' },
 }));

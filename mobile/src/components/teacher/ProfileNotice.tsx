@@ -2,18 +2,23 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { TeacherDetail } from '@/api/generated';
+import type { TeacherListItem } from '@/api/generated';
 import { Notice } from '@/components/ui/Notice';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 
 interface ProfileNoticeProps {
-  teacher: TeacherDetail;
+  teacher: TeacherListItem;
+  isBlocked: boolean;
   isOwnProfile: boolean;
 }
 
 /** Says why the viewer cannot simply book this teacher, if there is a reason. */
-export function ProfileNotice({ teacher, isOwnProfile }: ProfileNoticeProps): ReactElement | null {
+export function ProfileNotice({
+  teacher,
+  isBlocked,
+  isOwnProfile,
+}: ProfileNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDistance, getFirstName } = useFormatters();
   const name = getFirstName(teacher);
@@ -22,7 +27,7 @@ export function ProfileNotice({ teacher, isOwnProfile }: ProfileNoticeProps): Re
     if (isOwnProfile) {
       return { tone: 'accent', icon: 'eye-outline', message: t('teacher.profile.previewNotice') };
     }
-    if (teacher.isBlocked) {
+    if (isBlocked) {
       return { tone: 'error', icon: 'ban', message: t('teacher.profile.blockedNotice', { name }) };
     }
     if (teacher.isWithinTravelRadius === false) {

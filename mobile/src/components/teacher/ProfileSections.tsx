@@ -1,42 +1,20 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import type { PortfolioItemView, TeacherDetail } from '@/api/generated';
-import { MediaGallery } from '@/components/media/MediaGallery';
+import type { TeacherDetail } from '@/api/generated';
 import { Artwork } from '@/components/ui/Artwork';
-import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionLabel';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
+import { Column } from '@/components/ui/Stack';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
+import { RADIUS, SPACING } from '@/constants/theme';
 
 import { ExpandableText } from './ExpandableText';
 import { HourlyPrice } from './HourlyPrice';
 import { TeachingHistoryRows } from './TeachingHistoryRows';
-
-const COLLAPSED_SAMPLE_COUNT = 3;
-
-function WorkSamples({ items }: { items: PortfolioItemView[] }): ReactElement {
-  const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleItems = isExpanded ? items : items.slice(0, COLLAPSED_SAMPLE_COUNT);
-  const expandButton = (
-    <Button
-      variant="link"
-      isCompact
-      label={t('teacher.profile.allSamples', { total: items.length })}
-      onPress={() => setIsExpanded(true)}
-    />
-  );
-  return (
-    <>
-      <SectionHeader
-        title={t('teacher.profile.workSamples')}
-        action={visibleItems.length < items.length && expandButton}
-      />
-      <MediaGallery items={visibleItems} />
-    </>
-  );
-}
+import { WorkSamples } from './WorkSamples';
 
 export function ProfileSections({ teacher }: { teacher: TeacherDetail }): ReactElement {
   const { t } = useTranslation();
@@ -63,3 +41,22 @@ export function ProfileSections({ teacher }: { teacher: TeacherDetail }): ReactE
     </>
   );
 }
+
+export function ProfileSectionsSkeleton(): ReactElement {
+  return (
+    <Column gap="xl" style={styles.skeleton}>
+      <SkeletonBlock width="20%" />
+      <Column gap="md">
+        <SkeletonBlock />
+        <SkeletonBlock />
+        <SkeletonBlock width="70%" />
+      </Column>
+      <SkeletonBlock width="30%" />
+      <SkeletonBlock height={112} borderRadius={RADIUS.md} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { paddingTop: SPACING.xl },
+});

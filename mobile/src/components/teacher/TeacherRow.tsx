@@ -27,7 +27,8 @@ interface TeacherRowProps {
   /** The searched subject, which the booking request preselects. */
   subject?: Subject;
   hasDivider?: boolean;
-  isDisabled?: boolean;
+  /** Unlike a disabled row, it is not dimmed. */
+  ignoresPress?: boolean;
 }
 
 const AVATAR_SIZE = 88;
@@ -48,7 +49,7 @@ export const TeacherRow = memo(function TeacherRow({
   teacher,
   subject,
   hasDivider = true,
-  isDisabled,
+  ignoresPress,
 }: TeacherRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, getDisplayName, joinDetails } = useFormatters();
@@ -60,14 +61,13 @@ export const TeacherRow = memo(function TeacherRow({
     teacher.yearsTeaching > 0 && t('teacher.experience', { count: teacher.yearsTeaching }),
   );
 
+  function openProfile(): void {
+    if (!ignoresPress) navigation.navigate('TeacherProfile', { teacherId: teacher.id, subject });
+  }
+
   return (
     <View style={hasDivider && styles.divider}>
-      <Touchable
-        testID="teacher-row"
-        disabled={isDisabled}
-        onPress={() => navigation.navigate('TeacherProfile', { teacherId: teacher.id, subject })}
-        style={styles.row}
-      >
+      <Touchable testID="teacher-row" onPress={openProfile} style={styles.row}>
         <Avatar user={teacher} size={AVATAR_SIZE} shape="square" />
         <Column isFlexible>
           <Row gap="xs" style={styles.nameRow}>

@@ -1,13 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { ScrollView, Share } from 'react-native';
 
 import { buildReview, buildTeacher } from '@test/fixtures/teachers';
 import { LEARNER, TEACHER } from '@test/fixtures/users';
 import { buildPage, mockApi, replyNever, replyWithError } from '@test/mockApi';
-import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
+import {
+  advanceTime,
+  disconnectNetwork,
+  getLastNavigation,
+  renderScreen,
+} from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
 
 import { TeacherProfileScreen } from './TeacherProfileScreen';
+import { useFavouritesQuery } from '@/hooks/useFavourites';
 
 const PROFILE_PATH = '/teachers/teacher-1';
 const REVIEWS_PATH = '/teachers/teacher-1/reviews';
@@ -17,6 +23,11 @@ beforeEach(() => {
   mockApi.onGet(PROFILE_PATH).reply(200, buildTeacher());
   mockApi.onGet(REVIEWS_PATH).reply(200, buildPage([buildReview()]));
 });
+
+function ListedProfileScreen(screenProps) {
+  const favouritesQuery = useFavouritesQuery();
+  return favouritesQuery.data && <TeacherProfileScreen {...screenProps} />;
+}
 
 async function renderProfile(user = LEARNER) {
   await renderScreen(TeacherProfileScreen, { params, user });
@@ -47,6 +58,40 @@ describe('states', () => {
 
     expect(screen.getByRole('button', { name: 'Request lesson' })).toBeDisabled();
   });
+});
+
+describe('opened from a list, before the profile has loaded', () => {
+  beforeEach(async () => {
+    mockApi.onGet('/favourites').reply(200, buildPage([buildTeacher()]));
+    mockApi.onGet(PROFILE_PATH).reply(replyNever);
+    await renderScreen(ListedProfileScreen, { params });
+  });
+
+  it('shows the name', async () => {
+    expect(await screen.findByRole('heading', { name: 'Ploy S.' })).toBeOnTheScreen();
+  });
+
+  it('opens the booking request', async () => {
+    await pressButton('Request lesson');
+
+    expect(getLastNavigation()).toEqual({ name: 'BookingRequest', params });
+  });
+
+  it('withholds the reviews', async () => {
+    await advanceTime(1000);
+
+    expect(screen.queryByText('Clear explanations.')).not.toBeOnTheScreen();
+  });
+});
+
+it('shows the price of the searched subject', async () => {
+  const violin = { id: 'subject-2', subject: 'violin', pricePerHourSatang: 90_000 };
+  const subjects = [...buildTeacher().subjects, violin];
+  mockApi.onGet(PROFILE_PATH).reply(200, buildTeacher({ subjects }));
+
+  await renderScreen(TeacherProfileScreen, { params: { ...params, subject: 'violin' } });
+
+  expect(await screen.findByText('From ฿900')).toBeOnTheScreen();
 });
 
 describe('actions', () => {
@@ -82,6 +127,7 @@ describe('actions', () => {
   });
 
   it('offers a teacher only Back on their own profile', async () => {
+    mockApi.onGet(PROFILE_PATH).reply(200, buildTeacher({ ratingCount: 0 }));
     mockApi.onGet(REVIEWS_PATH).reply(200, buildPage([]));
 
     await renderProfile(TEACHER);
@@ -97,6 +143,19 @@ describe('reviews', () => {
     await renderProfile();
 
     expect(screen.getByText('ID checked · Teaches in Thai, English')).toBeOnTheScreen();
+  });
+
+  it('scrolls to them from the rating', async () => {
+    await renderProfile();
+    fireEvent(screen.getByText('About'), 'layout', { nativeEvent: { layout: { height: 900 } } });
+
+    await pressButton(/128 reviews/);
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
+      x: 0,
+      y: 900,
+      animated: true,
+    });
   });
 
   it('says that there are none yet', async () => {

@@ -1,46 +1,30 @@
-import { type ReactElement, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
+import { type LayoutChangeEvent, View } from 'react-native';
 
 import { getErrorCode } from '@/api/errors';
-import { ReviewRow } from '@/components/review/ReviewRow';
-import { ReportSheet } from '@/components/safety/ReportSheet';
+import type { TeacherReview } from '@/api/generated';
+import { ReviewList } from '@/components/review/ReviewList';
 import { ProfileBar } from '@/components/teacher/ProfileBar';
 import { ProfileFooter } from '@/components/teacher/ProfileFooter';
 import { ProfileHero, ProfileSkeleton } from '@/components/teacher/ProfileHero';
 import { ProfileNotice } from '@/components/teacher/ProfileNotice';
-import { ProfileSections } from '@/components/teacher/ProfileSections';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedItems } from '@/components/ui/PagedList';
+import { ProfileSections, ProfileSectionsSkeleton } from '@/components/teacher/ProfileSections';
+import { ProfileStatistics } from '@/components/teacher/ProfileStatistics';
+import { UnavailableProfile } from '@/components/teacher/UnavailableProfile';
+import { InlineQueryState } from '@/components/ui/InlineQueryState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionLabel';
-import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useListedTeacher } from '@/hooks/useListedTeacher';
 import { useTeacherReviewsQuery } from '@/hooks/useReviews';
 import { useTeacherQuery } from '@/hooks/useTeachers';
 import type { ScreenProps } from '@/navigation/types';
 
 // The scroll offset at which the name below the avatar has left the screen.
 const NAME_HIDDEN_OFFSET = 144;
-
-function UnavailableProfile({ onBack }: { onBack: () => void }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen statusBarColor="accentContainer">
-      <ProfileBar />
-      <ScrollContent>
-        <EmptyState
-          artwork="magnifier"
-          title={t('teacher.profile.unavailableTitle')}
-          message={t('teacher.profile.unavailableMessage')}
-          action={{ label: t('teacher.profile.goBack'), onPress: onBack }}
-        />
-      </ScrollContent>
-    </Screen>
-  );
-}
 
 export function TeacherProfileScreen({
   navigation,
@@ -49,53 +33,70 @@ export function TeacherProfileScreen({
   const { teacherId, subject } = route.params;
   const { t } = useTranslation();
   const isOwnProfile = useCurrentUser().id === teacherId;
-  const teacherQuery = useTeacherQuery(teacherId);
+  const profileQuery = useTeacherQuery(teacherId);
   const reviewsQuery = useTeacherReviewsQuery(teacherId);
+  // The row that was tapped supplies the top and the footer until the profile has loaded.
+  const listedTeacher = useListedTeacher(teacherId);
   const [isNameHidden, setIsNameHidden] = useState(false);
-  const [reportedReviewId, setReportedReviewId] = useState<string | null>(null);
+  const listRef = useRef<FlashListRef<TeacherReview>>(null);
+  const reviewsOffsetRef = useRef(0);
+  const { data: profile, error, refetch } = profileQuery;
+  const isBlocked = profile?.isBlocked ?? false;
 
-  if (getErrorCode(teacherQuery.error) === 'not_found') {
+  function storeReviewsOffset({ nativeEvent }: LayoutChangeEvent): void {
+    reviewsOffsetRef.current = nativeEvent.layout.height;
+  }
+
+  function scrollToReviews(): void {
+    listRef.current?.scrollToOffset({ offset: reviewsOffsetRef.current, animated: true });
+  }
+
+  if (getErrorCode(error) === 'not_found') {
     return <UnavailableProfile onBack={() => navigation.goBack()} />;
   }
   return (
     <Screen statusBarColor="accentContainer">
-      <ProfileBar teacher={teacherQuery.data} hasTitle={isNameHidden} hasActions={!isOwnProfile} />
-      <QueryContent query={teacherQuery} skeleton={<ProfileSkeleton />}>
+      <ProfileBar teacher={profile} hasTitle={isNameHidden} hasActions={!isOwnProfile} />
+      <QueryContent
+        query={{ data: profile ?? listedTeacher, error, refetch }}
+        skeleton={<ProfileSkeleton />}
+      >
         {(teacher) => (
           <>
-            <PagedItems
+            <ReviewList
+              listRef={listRef}
               query={reviewsQuery}
+              isHeaderLoaded={profile !== undefined}
               header={
                 <>
-                  <ProfileHero teacher={teacher} />
-                  <ProfileNotice teacher={teacher} isOwnProfile={isOwnProfile} />
-                  <ProfileSections teacher={teacher} />
-                  <SectionHeader title={t('teacher.profile.reviews')} />
+                  <View onLayout={storeReviewsOffset}>
+                    <ProfileHero teacher={teacher} />
+                    <ProfileStatistics
+                      teacher={teacher}
+                      lessonCount={profile?.completedLessonCount}
+                      onShowReviews={scrollToReviews}
+                    />
+                    <ProfileNotice
+                      teacher={teacher}
+                      isBlocked={isBlocked}
+                      isOwnProfile={isOwnProfile}
+                    />
+                    <InlineQueryState query={profileQuery} skeleton={<ProfileSectionsSkeleton />} />
+                    {profile && <ProfileSections teacher={profile} />}
+                  </View>
+                  {profile && <SectionHeader title={t('teacher.profile.reviews')} />}
                 </>
-              }
-              renderItem={(review) => <ReviewRow review={review} onReport={setReportedReviewId} />}
-              emptyState={
-                <QueryContent query={reviewsQuery}>
-                  {() => <Text color="textSecondary">{t('teacher.profile.noReviews')}</Text>}
-                </QueryContent>
               }
               onScroll={({ nativeEvent }) =>
                 setIsNameHidden(nativeEvent.contentOffset.y > NAME_HIDDEN_OFFSET)
               }
             />
-            {!isOwnProfile && <ProfileFooter teacher={teacher} subject={subject} />}
+            {!isOwnProfile && (
+              <ProfileFooter teacher={teacher} subject={subject} isBlocked={isBlocked} />
+            )}
           </>
         )}
       </QueryContent>
-      {reportedReviewId !== null && (
-        <Portal>
-          <ReportSheet
-            targetKind="review"
-            targetId={reportedReviewId}
-            onClose={() => setReportedReviewId(null)}
-          />
-        </Portal>
-      )}
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { CancellationRules } from '@/components/help/CancellationRules';
@@ -8,14 +7,13 @@ import { HelpTopicSheet } from '@/components/help/HelpTopicSheet';
 import { OperatorLinks } from '@/components/help/OperatorLinks';
 import { Header } from '@/components/ui/Header';
 import type { IconName } from '@/components/ui/Icon';
+import { InlineQueryState } from '@/components/ui/InlineQueryState';
 import { ListRow } from '@/components/ui/ListRow';
-import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import type { HelpTopic } from '@/constants/helpTopics';
-import { SPACING } from '@/constants/theme';
 import { useServerConfigQuery } from '@/hooks/useServerConfig';
 
 const TOPIC_ROWS: { topic: HelpTopic; icon: IconName }[] = [
@@ -45,11 +43,8 @@ export function HelpScreen(): ReactElement {
             onPress={() => setOpenTopic(topic)}
           />
         ))}
-        <View style={styles.fullWidth}>
-          <QueryContent query={configQuery} skeleton={<SkeletonRows rowCount={2} />}>
-            {({ termsUrl }) => <OperatorLinks termsUrl={termsUrl} />}
-          </QueryContent>
-        </View>
+        <InlineQueryState query={configQuery} skeleton={<SkeletonRows rowCount={2} />} />
+        {configQuery.data && <OperatorLinks termsUrl={configQuery.data.termsUrl} />}
       </ScrollContent>
       {openTopic && (
         <Portal>
@@ -59,8 +54,3 @@ export function HelpScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // Each state of `QueryContent` adds the gutter itself.
-  fullWidth: { marginHorizontal: -SPACING.gutter },
-});

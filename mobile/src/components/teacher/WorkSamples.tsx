@@ -1,0 +1,32 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PortfolioItemView } from '@/api/generated';
+import { MediaGallery } from '@/components/media/MediaGallery';
+import { Button } from '@/components/ui/Button';
+import { SectionHeader } from '@/components/ui/SectionLabel';
+
+const COLLAPSED_SAMPLE_COUNT = 3;
+
+export function WorkSamples({ items }: { items: PortfolioItemView[] }): ReactElement {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleItems = isExpanded ? items : items.slice(0, COLLAPSED_SAMPLE_COUNT);
+  const expandButton = (
+    <Button
+      variant="link"
+      isCompact
+      label={t('teacher.profile.allSamples', { total: items.length })}
+      onPress={() => setIsExpanded(true)}
+    />
+  );
+  return (
+    <>
+      <SectionHeader
+        title={t('teacher.profile.workSamples')}
+        action={visibleItems.length < items.length && expandButton}
+      />
+      <MediaGallery items={visibleItems} />
+    </>
+  );
+}
