@@ -19,6 +19,15 @@ export const screenCases: ScreenCase[] = [
     },
   },
   {
+    name: 'long-day',
+    account: 'learner',
+    hasVariants: true,
+    async open(page, { server }) {
+      await openRequestForm(page, await server.getSeededUser('ploy@example.com'));
+      await findRadio(page, 'Saturday 27 February').click();
+    },
+  },
+  {
     name: 'series-and-payment',
     account: 'learner',
     hasVariants: true,

@@ -17,6 +17,7 @@ import { useNow } from '@/hooks/useNow';
 import { useColors } from '@/hooks/useTheme';
 import {
   type BookingStage,
+  FAILED_STATUSES,
   getBookingStage,
   getOtherParty,
   getRemainingTimeMs,
@@ -48,10 +49,11 @@ function useStageHint(booking: BookingDetail): string | null {
     const time = formatTimeSpan(getRemainingTimeMs(booking, now));
     return t(`booking.hints.${booking.viewerRole}.${stage}`, { time });
   }
-  if (booking.viewerRole === 'learner' && booking.refundedSatang > 0) {
+  if (booking.viewerRole === 'teacher') return null;
+  if (booking.refundedSatang > 0) {
     return t('booking.hints.learner.refunded', { amount: formatBaht(booking.refundedSatang) });
   }
-  return null;
+  return FAILED_STATUSES.includes(booking.status) ? t('booking.hints.learner.nothingDue') : null;
 }
 
 export function BookingHeadline({ booking }: { booking: BookingDetail }): ReactElement {

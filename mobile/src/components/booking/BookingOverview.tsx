@@ -6,12 +6,19 @@ import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { FAILED_STATUSES } from '@/utils/bookings';
 
+import { BookingChangeButtons } from './BookingChangeButtons';
 import { BookingHeadline } from './BookingHeadline';
+import type { BookingSheetName } from './BookingSheet';
 import { MediaPermissionNotice } from './MediaPermissionNotice';
 import { ProposalCard } from './ProposalCard';
 
+interface BookingOverviewProps {
+  booking: BookingDetail;
+  onOpenSheet: (name: BookingSheetName) => void;
+}
+
 /** The booking's status, and whatever needs the viewer's attention first. */
-export function BookingOverview({ booking }: { booking: BookingDetail }): ReactElement {
+export function BookingOverview({ booking, onOpenSheet }: BookingOverviewProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Column gap="sm">
@@ -25,6 +32,7 @@ export function BookingOverview({ booking }: { booking: BookingDetail }): ReactE
       {booking.pendingReschedule && (
         <ProposalCard booking={booking} proposal={booking.pendingReschedule} />
       )}
+      <BookingChangeButtons booking={booking} onSelect={onOpenSheet} />
     </Column>
   );
 }

@@ -5,6 +5,7 @@ import { mockApi, replyWithError } from '@test/mockApi';
 import { chooseMenuItem, mockBooking, renderBookingDetail } from '@test/renderBookingDetail';
 import { getLastNavigation } from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
+import { emitSocketEvent, openSocket } from '@test/FakeWebSocket';
 
 const CANCEL_PATH = '/bookings/booking-1/cancel';
 const CANCELLED_BOOKING = buildBooking({ status: 'cancelled', allowedActions: [] });
@@ -78,4 +79,23 @@ it('cancels the remaining lessons with their total refund', async () => {
   await pressButton('Cancel lessons');
 
   expect(await screen.findByText('You cancelled the remaining lessons')).toBeOnTheScreen();
+});
+
+it('opens from the button below the headline', async () => {
+  await renderBookingDetail(buildBooking());
+
+  await pressButton('Cancel booking');
+
+  expect(screen.getByText('Cancel this lesson?')).toBeOnTheScreen();
+});
+
+it('closes when the other party cancels first', async () => {
+  await openCancellation(buildBooking());
+  await openSocket();
+  mockBooking(CANCELLED_BOOKING);
+
+  await emitSocketEvent({ type: 'booking.status', bookingId: 'booking-1', status: 'cancelled' });
+  await screen.findByText('Lesson cancelled');
+
+  expect(screen.queryByText('Cancel this lesson?')).not.toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { type CancellationScope, useCancelBookingMutation } from '@/hooks/useBookingMutations';
 import { useFormatters } from '@/hooks/useFormatters';
 import { showSnackbar } from '@/store/snackbar';
-import { getOtherParty } from '@/utils/bookings';
+import { getOtherParty, isActionAllowed } from '@/utils/bookings';
 
 interface RefundSummaryProps {
   booking: BookingDetail;
@@ -77,6 +77,13 @@ export function CancellationSheet({
       ? t('booking.weeklyLessonCount', { count: series.remainingCount })
       : formatDateTime(booking.startAt),
   );
+
+  // The other party can cancel, and the lesson can start, while the sheet is open.
+  const isAllowed = isActionAllowed(booking, scope === 'series' ? 'cancel_series' : 'cancel');
+  const isObsolete = !isAllowed && !cancelMutation.isPending;
+  useEffect(() => {
+    if (isObsolete) onClose();
+  }, [isObsolete, onClose]);
 
   function handleConfirm(): void {
     const isViewerRefunded = booking.viewerRole === 'learner' && refundSatang > 0;

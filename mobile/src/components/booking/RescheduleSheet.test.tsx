@@ -2,7 +2,10 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildBooking } from '@test/fixtures/bookings';
 import { mockApi, replyWithError } from '@test/mockApi';
-import { chooseMenuItem, renderBookingDetail } from '@test/renderBookingDetail';
+import { chooseMenuItem, mockBooking, renderBookingDetail } from '@test/renderBookingDetail';
+import { emitSocketEvent, openSocket } from '@test/FakeWebSocket';
+import { advanceTime } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 const PROPOSALS_PATH = '/bookings/booking-1/reschedules';
 
@@ -49,4 +52,33 @@ it('refreshes the grid and clears the choice when the time was just taken', asyn
   expect(await screen.findByText('11:30')).toBeOnTheScreen();
   expect(screen.getByText('This time was just taken')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Choose a time' })).toBeDisabled();
+});
+
+it('says when a refresh of the calendar takes the chosen time away', async () => {
+  await chooseNewTime();
+  mockMondaySlots(['2027-03-01T04:30:00Z']);
+
+  await advanceTime(60_000);
+
+  expect(await screen.findByText('This time was just taken')).toBeOnTheScreen();
+});
+
+it('opens from the button below the headline', async () => {
+  mockMondaySlots(['2027-03-01T06:00:00Z']);
+  await renderBookingDetail(buildBooking());
+
+  await pressButton('Propose new time');
+
+  expect(screen.getByRole('heading', { name: 'Propose a new time' })).toBeOnTheScreen();
+});
+
+it('closes when the teacher sets off', async () => {
+  await chooseNewTime();
+  await openSocket();
+  mockBooking(buildBooking({ status: 'travelling', allowedActions: ['cancel'] }));
+
+  await emitSocketEvent({ type: 'booking.status', bookingId: 'booking-1', status: 'travelling' });
+  await screen.findByText('Ploy is on the way');
+
+  expect(screen.queryByText('Propose a new time')).not.toBeOnTheScreen();
 });

@@ -1,16 +1,16 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '@/api/errors';
 import type { BookingDetail } from '@/api/generated';
 import { SlotPicker } from '@/components/slots/SlotPicker';
 import { Button } from '@/components/ui/Button';
-import { ErrorNotice } from '@/components/ui/Notice';
+import { ErrorMessage, ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useProposeRescheduleMutation, useReschedulePreviewQuery } from '@/hooks/useReschedules';
 import { showSnackbar } from '@/store/snackbar';
-import { getOtherParty } from '@/utils/bookings';
+import { getOtherParty, isActionAllowed } from '@/utils/bookings';
 
 import { FreeCancellationNotice } from './FreeCancellationNotice';
 
@@ -23,14 +23,27 @@ export function RescheduleSheet({ booking, onClose }: RescheduleSheetProps): Rea
   const { t } = useTranslation();
   const { formatDateTime, getFirstName } = useFormatters();
   const [newStartAt, setNewStartAt] = useState<string | null>(null);
+  const [isSlotTaken, setIsSlotTaken] = useState(false);
   const previewQuery = useReschedulePreviewQuery(booking.id, newStartAt);
   const proposeMutation = useProposeRescheduleMutation(booking.id);
   const freeCancellationChange = previewQuery.data?.freeCancellationChange;
   const name = getFirstName(getOtherParty(booking));
 
+  // The other party can cancel, set off or propose a time while the sheet is open.
+  const isObsolete = !isActionAllowed(booking, 'propose_reschedule') && !proposeMutation.isPending;
+  useEffect(() => {
+    if (isObsolete) onClose();
+  }, [isObsolete, onClose]);
+
   function handleSlotChange(startAt: string | null): void {
     if (startAt && proposeMutation.isError) proposeMutation.reset();
+    setIsSlotTaken(false);
     setNewStartAt(startAt);
+  }
+
+  function handleSlotTaken(): void {
+    setIsSlotTaken(true);
+    setNewStartAt(null);
   }
 
   function handleSubmit(): void {
@@ -41,15 +54,19 @@ export function RescheduleSheet({ booking, onClose }: RescheduleSheetProps): Rea
         onClose();
       },
       onError(error) {
-        if (getErrorCode(error) === 'slot_taken') setNewStartAt(null);
+        if (getErrorCode(error) === 'slot_taken') handleSlotTaken();
       },
     });
   }
 
-  // The notices are in the footer because a long grid scrolls the top of the sheet out of view.
+  // The notices are in the footer because a short phone scrolls the top of the sheet away.
   const footer = (
     <>
-      <ErrorNotice error={proposeMutation.error ?? previewQuery.error} />
+      {isSlotTaken ? (
+        <ErrorMessage message={t('errors.slot_taken')} />
+      ) : (
+        <ErrorNotice error={proposeMutation.error ?? previewQuery.error} />
+      )}
       {freeCancellationChange && <FreeCancellationNotice change={freeCancellationChange} />}
       <Button
         label={
@@ -79,6 +96,7 @@ export function RescheduleSheet({ booking, onClose }: RescheduleSheetProps): Rea
         currentStartAt={booking.startAt}
         value={newStartAt}
         onChange={handleSlotChange}
+        onTaken={handleSlotTaken}
       />
     </Sheet>
   );

@@ -98,6 +98,7 @@ export function RequestForm(sources: DraftSources): ReactElement {
           durationMin={draft.durationMin}
           value={draft.startAt}
           onChange={handleSlotChange}
+          onTaken={() => showFieldError('slot_taken')}
         />
         <LessonFields {...fieldProps} />
         <View onLayout={storeAddressOffset}>

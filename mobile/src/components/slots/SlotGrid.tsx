@@ -1,34 +1,62 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
+import type { CalendarDate } from '@/utils/dates';
+import { type DayPeriod, getDayPeriod, listDayPeriods } from '@/utils/dayPeriods';
 
 import { CellGrid } from './CellGrid';
+import { DayPeriodTabs } from './DayPeriodTabs';
+import { NonShrinkingView } from './NonShrinkingView';
 import { SlotCell } from './SlotCell';
 
 interface SlotGridProps {
+  date: CalendarDate;
+  /** The free starts of `date`, in ascending order. */
   startTimes: string[];
   value: string | null;
   emptyState: ReactElement;
   onChange: (startAt: string) => void;
 }
 
-export function SlotGrid({ startTimes, value, emptyState, onChange }: SlotGridProps): ReactElement {
+// Three rows. A day with more starts shows one period at a time.
+const MAX_VISIBLE_START_COUNT = 12;
+
+export function SlotGrid({
+  date,
+  startTimes,
+  value,
+  emptyState,
+  onChange,
+}: SlotGridProps): ReactElement {
   const { formatTime } = useFormatters();
-  // A longer lesson has fewer starts. A shrinking grid would move the duration stepper mid-tap.
-  const [minHeight, setMinHeight] = useState(0);
+  // Outlasts a change of `date`, so that a learner can compare evenings.
+  const [openedPeriod, setOpenedPeriod] = useState<DayPeriod | null>(null);
+
+  const periods = listDayPeriods(startTimes);
+  const preferredPeriod = openedPeriod ?? (value && getDayPeriod(value));
+  const defaultPeriod = periods.find((period) => period !== 'night');
+  const selectedPeriod = periods.find((period) => period === preferredPeriod) ?? defaultPeriod;
+  const hasTabs = startTimes.length > MAX_VISIBLE_START_COUNT;
+  const visibleStartTimes = hasTabs
+    ? startTimes.filter((startAt) => getDayPeriod(startAt) === selectedPeriod)
+    : startTimes;
 
   return (
-    <View
-      style={{ minHeight }}
-      onLayout={({ nativeEvent }) => setMinHeight(Math.floor(nativeEvent.layout.height))}
-    >
+    // A longer lesson has fewer starts. A shrinking grid would move the duration stepper mid-tap.
+    <NonShrinkingView key={date}>
+      {hasTabs && (
+        <DayPeriodTabs
+          periods={periods}
+          selectedPeriod={selectedPeriod}
+          onSelect={setOpenedPeriod}
+        />
+      )}
       {startTimes.length === 0 ? (
         emptyState
       ) : (
         <CellGrid>
-          {startTimes.map((startAt) => (
+          {visibleStartTimes.map((startAt) => (
             <SlotCell
               key={startAt}
               isSelected={startAt === value}
@@ -41,6 +69,6 @@ export function SlotGrid({ startTimes, value, emptyState, onChange }: SlotGridPr
           ))}
         </CellGrid>
       )}
-    </View>
+    </NonShrinkingView>
   );
 }

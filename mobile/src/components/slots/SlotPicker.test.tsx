@@ -25,6 +25,7 @@ async function renderPicker({ language = 'en', currentStartAt } = {}) {
         currentStartAt={currentStartAt}
         value={value}
         onChange={onChange}
+        onTaken={jest.fn()}
       />
     );
   }
@@ -145,4 +146,56 @@ it.each([
   offsetSpy.mockRestore();
 
   expect(screen.queryAllByText('Bangkok time')).toHaveLength(expectedCount);
+});
+
+describe('a day with many starts', () => {
+  const NIGHT = ['05:00', '05:30'];
+  const MORNING = ['06:00', '09:00', '11:30'];
+  const AFTERNOON = ['12:00', '13:00', '14:00', '15:00', '17:30'];
+  const EVENING = ['18:00', '20:00', '23:30'];
+
+  async function renderDay(times) {
+    mockApi
+      .onGet(SLOTS_PATH)
+      .reply(200, buildSlotCalendar({ '2027-03-01': times, '2027-03-02': times }));
+    await renderPicker();
+    await screen.findByText('Free times');
+  }
+
+  function listVisibleTimes() {
+    return screen.getAllByText(/^\d\d:\d\d$/).map((text) => text.props.children);
+  }
+
+  it('shows 12 starts at once', async () => {
+    await renderDay([...NIGHT, ...MORNING, ...AFTERNOON, '18:00', '20:00']);
+
+    expect(listVisibleTimes()).toHaveLength(12);
+  });
+
+  it('opens 13 starts at the first period after the night', async () => {
+    await renderDay([...NIGHT, ...MORNING, ...AFTERNOON, ...EVENING]);
+
+    expect(listVisibleTimes()).toEqual(MORNING);
+  });
+
+  it.each([
+    ['Night', NIGHT],
+    ['Afternoon', AFTERNOON],
+    ['Evening', EVENING],
+  ])('shows under %s the starts %j', async (tabName, expectedTimes) => {
+    await renderDay([...NIGHT, ...MORNING, ...AFTERNOON, ...EVENING]);
+
+    await pressControl('tab', tabName);
+
+    expect(listVisibleTimes()).toEqual(expectedTimes);
+  });
+
+  it('keeps the period on another day', async () => {
+    await renderDay([...NIGHT, ...MORNING, ...AFTERNOON, ...EVENING]);
+    await pressControl('tab', 'Evening');
+
+    await pressControl('radio', 'Tuesday 2 March');
+
+    expect(listVisibleTimes()).toEqual(EVENING);
+  });
 });

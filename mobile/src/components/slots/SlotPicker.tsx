@@ -4,18 +4,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import type { SlotDay } from '@/api/generated';
-import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { type SlotCriteria, useSlotsQuery } from '@/hooks/useSlots';
 import { useIsOffline } from '@/store/connectivity';
+import { showSnackbar } from '@/store/snackbar';
 import { type CalendarDate, getBangkokDate } from '@/utils/dates';
 import { isSlotFree, listFreeDates, omitSlot } from '@/utils/slots';
 
 import { SlotCalendar } from './SlotCalendar';
 import { SlotGrid } from './SlotGrid';
-import { SlotMessage, type SlotMessageProps, SlotSkeleton } from './SlotPlaceholders';
+import { CalendarMessage, SlotMessage, SlotSkeleton } from './SlotPlaceholders';
 
 interface SlotPickerProps extends SlotCriteria {
   /** The start of the lesson being moved. Its day opens first, and it is not offered. */
@@ -24,16 +24,8 @@ interface SlotPickerProps extends SlotCriteria {
   value: string | null;
   /** Receives null when the user opens another day, and when `value` stops being free. */
   onChange: (startAt: string | null) => void;
-}
-
-function CalendarMessage(messageProps: SlotMessageProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View>
-      <SectionHeader title={t('request.slots.freeTimes')} />
-      <SlotMessage {...messageProps} />
-    </View>
-  );
+  /** Called when `value` stops being free for the duration that it was chosen with. */
+  onTaken: () => void;
 }
 
 function LoadedSlotPicker({
@@ -42,20 +34,26 @@ function LoadedSlotPicker({
   currentStartAt,
   value,
   onChange,
+  onTaken,
 }: SlotPickerProps & { days: SlotDay[] }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatDuration } = useFormatters();
+  const { formatDate, formatDuration, formatTime } = useFormatters();
   const [openedDate, setOpenedDate] = useState<CalendarDate | null>(null);
   // The day of `value` stays open after `value` is cleared.
   if (value && getBangkokDate(value) !== openedDate) setOpenedDate(getBangkokDate(value));
-
-  const isValueTaken = value !== null && !isSlotFree(days, value);
-  const clearValue = useEffectEvent(() => onChange(null));
-  useEffect(() => {
-    if (isValueTaken) clearValue();
-  }, [isValueTaken]);
-
+  const [durationAtSelectionMin, setDurationAtSelectionMin] = useState(durationMin);
   const duration = formatDuration(durationMin);
+
+  const unavailableValue = value && !isSlotFree(days, value) ? value : null;
+  const clearValue = useEffectEvent((startAt: string) => {
+    onChange(null);
+    if (durationMin <= durationAtSelectionMin) onTaken();
+    else showSnackbar(t('request.slots.tooShort', { duration, time: formatTime(startAt) }));
+  });
+  useEffect(() => {
+    if (unavailableValue) clearValue(unavailableValue);
+  }, [unavailableValue]);
+
   const freeDates = listFreeDates(days);
   const [firstFreeDate] = freeDates;
   if (!firstFreeDate) {
@@ -72,13 +70,18 @@ function LoadedSlotPicker({
     if (value && date !== selectedDate) onChange(null);
   }
 
+  function selectStart(startAt: string): void {
+    setDurationAtSelectionMin(durationMin);
+    onChange(startAt);
+  }
+
   return (
     <SlotCalendar days={days} selectedDate={selectedDate} onSelectDate={selectDate}>
       <SlotGrid
-        key={selectedDate}
+        date={selectedDate}
         startTimes={days.find((day) => day.date === selectedDate)?.startTimes ?? []}
         value={value}
-        onChange={onChange}
+        onChange={selectStart}
         emptyState={
           <SlotMessage
             artwork="calendar"

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Artwork } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
+import { SectionHeader } from '@/components/ui/SectionLabel';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -29,6 +31,17 @@ export function SlotMessage({ artwork, message, action }: SlotMessageProps): Rea
         {action && <Button {...action} variant="link" isCompact style={styles.action} />}
       </Column>
     </Row>
+  );
+}
+
+/** A `SlotMessage` that replaces the whole calendar. */
+export function CalendarMessage(messageProps: SlotMessageProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <SectionHeader title={t('request.slots.freeTimes')} />
+      <SlotMessage {...messageProps} />
+    </View>
   );
 }
 

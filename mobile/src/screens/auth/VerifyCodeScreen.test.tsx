@@ -54,14 +54,20 @@ it('starts the session with the right code', async () => {
   expect(getSessionToken()).toBe('new-token');
 });
 
-it('explains a wrong code and empties the boxes', async () => {
-  mockApi.onPost('/auth/verify').reply(replyWithError(401, 'code_incorrect'));
-  await renderVerifyCode();
+describe('after a wrong code', () => {
+  beforeEach(async () => {
+    mockApi.onPost('/auth/verify').reply(replyWithError(401, 'code_incorrect'));
+    await renderVerifyCode();
+    await fillField('6-digit code', '999999');
+  });
 
-  await fillField('6-digit code', '999999');
+  it('explains the error', async () => {
+    expect(await screen.findByText(/That code is not right/)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(/That code is not right/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+  it('empties the boxes', () => {
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+  });
 });
 
 it('keeps the code for Retry after a network error', async () => {

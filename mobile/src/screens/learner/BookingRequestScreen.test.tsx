@@ -6,7 +6,7 @@ import { buildBooking } from '@test/fixtures/bookings';
 import { buildQuote, buildSlotCalendar } from '@test/fixtures/request';
 import { buildTeacher } from '@test/fixtures/teachers';
 import { listIdempotencyKeys, mockApi, replyWithError } from '@test/mockApi';
-import { disconnectNetwork, getLastNavigation } from '@test/renderScreen';
+import { advanceTime, disconnectNetwork, getLastNavigation } from '@test/renderScreen';
 import { mockRequestApi, renderRequestForm, sendRequest } from '@test/requestForm';
 import { pressButton, pressControl, setSwitch } from '@test/userActions';
 
@@ -127,6 +127,28 @@ describe('fields', () => {
       weekCount: 4,
       skippedStartTimes: ['2027-03-08T03:00:00Z', '2027-03-15T03:00:00Z'],
     });
+  });
+});
+
+describe('a chosen time that stops being offered', () => {
+  beforeEach(async () => {
+    await renderRequestForm();
+    await pressControl('radio', '10:30');
+    mockApi
+      .onGet('/teachers/teacher-1/slots')
+      .reply(200, buildSlotCalendar({ '2027-03-01': ['10:00'] }));
+  });
+
+  it('is reported as too short after a longer duration', async () => {
+    await pressButton('Increase: Duration');
+
+    expect(await screen.findByText(/^A 1.5 h lesson does not fit at 10:30/)).toBeOnTheScreen();
+  });
+
+  it('is reported as taken after a refresh of the calendar', async () => {
+    await advanceTime(60_000);
+
+    expect(await screen.findByText('This time was just taken')).toBeOnTheScreen();
   });
 });
 

@@ -145,15 +145,22 @@ describe('the image', () => {
     expect(getAdapters().files.shareImage).toHaveBeenCalledWith(QR_IMAGE);
   });
 
-  it('is not saved without permission, and Settings is offered', async () => {
+  it('is not saved without permission', async () => {
     getAdapters().files.requestSavePermission.mockResolvedValue(false);
-    Linking.openSettings.mockResolvedValue();
 
     await pressButton('Save QR');
-    await pressButton('Open Settings');
 
     expect(getAdapters().files.saveImage).not.toHaveBeenCalled();
-    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+
+  it('leads to Settings when the permission is refused', async () => {
+    getAdapters().files.requestSavePermission.mockResolvedValue(false);
+    Linking.openSettings.mockResolvedValue();
+    await pressButton('Save QR');
+
+    await pressButton('Open Settings');
+
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 });
 
@@ -223,7 +230,7 @@ describe('regeneration', () => {
   });
 
   it.each([
-    ['slot_taken', 'This time is no longer free'],
+    ['slot_taken', 'This time was just taken'],
     ['booking_expired', 'It is too late to pay'],
   ])('leads to a prefilled request after %s', async (code, expectedTitle) => {
     await renderPayment();

@@ -98,6 +98,25 @@ describe('for the learner', () => {
     expect(screen.getByText('฿250.02 is back in your wallet')).toBeOnTheScreen();
   });
 
+  it('says that a declined request costs nothing', async () => {
+    await renderBookingDetail(buildBooking({ status: 'declined', allowedActions: [] }));
+
+    expect(screen.getByText('There is nothing to pay')).toBeOnTheScreen();
+  });
+
+  it('names the steps of a regenerated QR', async () => {
+    const timeline = ['requested', 'accepted', 'expired', 'accepted'].map((status) => ({
+      status,
+      createdAt: '2027-02-26T02:00:00Z',
+    }));
+
+    await renderBookingDetail({ ...UNPAID_BOOKING, timeline });
+
+    const steps = screen.getAllByRole('listitem');
+    expect(steps[2]).toHaveTextContent(/QR expired/);
+    expect(steps[3]).toHaveTextContent(/New QR/);
+  });
+
   it('shows the review without Edit after the editing period', async () => {
     mockApi.onGet('/bookings/booking-1/review').reply(200, { stars: 4, text: 'Very patient' });
 

@@ -35,10 +35,10 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
     ? t('booking.detail.title', { subject: t(`common.subjects.${subject}`) })
     : t('booking.detail.defaultTitle');
 
-  function openMenu(): void {
+  function openSheet(name: BookingSheetName): void {
     // The refund changes without an event when the teacher is late.
     void bookingQuery.refetch();
-    setSheetName('menu');
+    setSheetName(name);
   }
 
   return (
@@ -50,7 +50,7 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
             <IconButton
               icon="ellipsis-horizontal"
               label={t('booking.menu.open')}
-              onPress={openMenu}
+              onPress={() => openSheet('menu')}
               style={styles.menuButton}
             />
           )
@@ -60,8 +60,7 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
         {(booking) => (
           <Fragment key={booking.id}>
             <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
-              <BookingOverview booking={booking} />
-
+              <BookingOverview booking={booking} onOpenSheet={openSheet} />
               <LessonNoteSection bookingId={booking.id} />
               {booking.viewerRole === 'learner' && booking.status === 'completed' && (
                 <OwnReviewSection booking={booking} onEdit={() => setSheetName('review')} />
