@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CallEntry } from '@/api/generated';
-import { Icon } from '@/components/ui/Icon';
+import { IconCircle } from '@/components/ui/IconCircle';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -30,13 +30,10 @@ export function CallEntryRow({ call, createdAt, isOwn }: CallEntryRowProps): Rea
 
   return (
     <Row accessible gap="md" style={[styles.entry, isOwn && styles.own]}>
-      <Column style={[styles.icon, isMissed && styles.missedIcon]}>
-        <Icon
-          name={kind === 'video' ? 'videocam' : 'call'}
-          size={18}
-          color={isMissed ? 'error' : 'accentText'}
-        />
-      </Column>
+      <IconCircle
+        icon={kind === 'video' ? 'videocam' : 'call'}
+        tone={isMissed ? 'error' : 'accent'}
+      />
       <Column style={styles.texts}>
         <Text variant="control">{getCallTitle(call, isOwn, t)}</Text>
         {details ? (
@@ -63,7 +60,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.lg,
   },
   own: { alignSelf: 'flex-end' },
-  icon: { padding: 9, borderRadius: RADIUS.pill, backgroundColor: colors.accentContainer },
-  missedIcon: { backgroundColor: colors.errorContainer },
   texts: { flexShrink: 1 },
 }));

@@ -5,8 +5,11 @@ import type { ConversationDetail } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { Notice } from '@/components/ui/Notice';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useUnblockUserMutation } from '@/hooks/useBlocks';
 import { useFormatters } from '@/hooks/useFormatters';
+
+import { UnsentDraft } from './UnsentDraft';
 
 interface ClosedThreadNoticeProps {
   conversation: ConversationDetail;
@@ -26,14 +29,13 @@ export function ClosedThreadNotice({ conversation }: ClosedThreadNoticeProps): R
   const unblockMutation = useUnblockUserMutation();
   const { otherUser } = conversation;
   const reason = getClosureReason(conversation);
+  const message = t(`chat.closed.${reason}`, { name: getFirstName(otherUser) });
+  useAnnouncement(message);
 
   return (
     <Footer>
-      <Notice
-        tone="neutral"
-        icon="ban-outline"
-        message={t(`chat.closed.${reason}`, { name: getFirstName(otherUser) })}
-      />
+      <UnsentDraft conversationId={conversation.id} />
+      <Notice tone="neutral" icon="ban-outline" message={message} />
       {reason === 'blockedByMe' && (
         <Button
           variant="secondary"

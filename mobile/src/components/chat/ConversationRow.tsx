@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -72,7 +73,14 @@ function PreviewLine({ conversation }: ConversationRowProps): ReactElement {
   );
 }
 
-export function ConversationRow({ conversation }: ConversationRowProps): ReactElement {
+/** A refetch gives a new identity to every conversation whose index has changed. */
+function arePropsEqual(previous: ConversationRowProps, next: ConversationRowProps): boolean {
+  return replaceEqualDeep(previous.conversation, next.conversation) === previous.conversation;
+}
+
+export const ConversationRow = memo(function ConversationRow({
+  conversation,
+}: ConversationRowProps): ReactElement {
   const { getDisplayName } = useFormatters();
   const navigation = useNavigation();
   const styles = useStyles();
@@ -96,7 +104,7 @@ export function ConversationRow({ conversation }: ConversationRowProps): ReactEl
       </Column>
     </Touchable>
   );
-}
+}, arePropsEqual);
 
 const useStyles = createThemedStyles((colors) => ({
   row: {

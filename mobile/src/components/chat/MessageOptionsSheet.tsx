@@ -1,13 +1,11 @@
-import { setStringAsync } from 'expo-clipboard';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showError } from '@/api/errors';
 import { ReportSheet } from '@/components/safety/ReportSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { showSnackbar } from '@/store/snackbar';
+import { copyToClipboard } from '@/store/clipboard';
 import { isOutboxMessage, type ThreadMessage } from '@/utils/messages';
 
 interface MessageOptionsSheetProps {
@@ -24,7 +22,7 @@ export function MessageOptionsSheet({ message, onClose }: MessageOptionsSheetPro
 
   function copyText(text: string): void {
     onClose();
-    setStringAsync(text).then(() => showSnackbar(t('chat.message.copied')), showError);
+    copyToClipboard(text, t('chat.message.copied'));
   }
 
   if (isReceived && isReporting) {

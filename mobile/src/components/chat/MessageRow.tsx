@@ -18,6 +18,7 @@ import { OutboxBubble } from './OutboxBubble';
 interface MessageContentProps {
   message: ThreadMessage;
   isRead: boolean;
+  canRetry: boolean;
   onOpenOptions: (message: ThreadMessage) => void;
 }
 
@@ -36,13 +37,18 @@ function DaySeparator({ date }: { date: CalendarDate }): ReactElement {
   );
 }
 
-function MessageContent({ message, isRead, onOpenOptions }: MessageContentProps): ReactElement {
+function MessageContent({
+  message,
+  isRead,
+  canRetry,
+  onOpenOptions,
+}: MessageContentProps): ReactElement {
   const { t } = useTranslation();
   const userId = useCurrentUser().id;
   const openOptions = (): void => onOpenOptions(message);
 
   if (isOutboxMessage(message)) {
-    return <OutboxBubble message={message} onOpenOptions={openOptions} />;
+    return <OutboxBubble message={message} canRetry={canRetry} onOpenOptions={openOptions} />;
   }
   const isOwn = message.senderId === userId;
   if (message.call) {

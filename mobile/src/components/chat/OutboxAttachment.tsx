@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { LocalFile } from '@/adapters/mediaPicker';
+import { getAdapters } from '@/adapters/registry';
 import { UploadProgress } from '@/components/media/UploadProgress';
 import { Artwork } from '@/components/ui/Artwork';
 import { IconButton } from '@/components/ui/IconButton';
@@ -32,7 +33,11 @@ export function OutboxAttachment({ message, file }: OutboxAttachmentProps): Reac
         style={[StyleSheet.absoluteFill, styles.preview]}
       >
         {file.kind === 'photo' ? (
-          <Image source={file.uri} accessibilityLabel={file.name} style={StyleSheet.absoluteFill} />
+          <Image
+            source={getAdapters().mediaPicker.resolveFileUri(file.uri)}
+            accessibilityLabel={file.name}
+            style={StyleSheet.absoluteFill}
+          />
         ) : (
           <Artwork name="camera" size={64} />
         )}

@@ -1,64 +1,25 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { translateErrorCode } from '@/api/errors';
-import { Button } from '@/components/ui/Button';
-import { ErrorMessage } from '@/components/ui/Notice';
-import { Column, Row } from '@/components/ui/Stack';
 import { UserText } from '@/components/ui/UserText';
-import { SPACING } from '@/constants/theme';
-import {
-  type FailureCode,
-  type OutboxMessage,
-  removeOutboxMessage,
-  retryOutboxMessage,
-} from '@/store/outbox';
+import type { OutboxMessage } from '@/store/outbox';
 
 import { Bubble } from './Bubble';
 import { OutboxStatus } from './MessageStatus';
 import { MessageTouchable } from './MessageTouchable';
 import { OutboxAttachment } from './OutboxAttachment';
+import { SendFailure } from './SendFailure';
 
 interface OutboxBubbleProps {
   message: OutboxMessage;
+  canRetry: boolean;
   onOpenOptions: () => void;
 }
 
-interface FailureActionsProps {
-  message: OutboxMessage;
-  failureCode: FailureCode;
-}
-
-function FailureActions({ message, failureCode }: FailureActionsProps): ReactElement {
-  const { t } = useTranslation();
-  const reason =
-    failureCode === 'upload_failed'
-      ? t('chat.message.uploadFailed')
-      : translateErrorCode(failureCode, t);
-
-  return (
-    <Column style={styles.failure}>
-      <ErrorMessage message={reason} />
-      <Row gap="lg" isWrapping style={styles.actions}>
-        <Button
-          variant="link"
-          isCompact
-          label={t('common.actions.delete')}
-          onPress={() => removeOutboxMessage(message.clientMessageId)}
-        />
-        <Button
-          variant="link"
-          isCompact
-          label={t('common.actions.retry')}
-          onPress={() => retryOutboxMessage(message)}
-        />
-      </Row>
-    </Column>
-  );
-}
-
-export function OutboxBubble({ message, onOpenOptions }: OutboxBubbleProps): ReactElement {
+export function OutboxBubble({
+  message,
+  canRetry,
+  onOpenOptions,
+}: OutboxBubbleProps): ReactElement {
   const { file, text, failureCode } = message;
   return (
     <>
@@ -70,12 +31,9 @@ export function OutboxBubble({ message, onOpenOptions }: OutboxBubbleProps): Rea
         ) : null}
         <OutboxStatus hasFailed={failureCode !== null} color="onOwnMessage" />
       </Bubble>
-      {failureCode && <FailureActions message={message} failureCode={failureCode} />}
+      {failureCode && (
+        <SendFailure message={message} failureCode={failureCode} canRetry={canRetry} />
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  failure: { marginTop: SPACING.sm },
-  actions: { justifyContent: 'flex-end' },
-});

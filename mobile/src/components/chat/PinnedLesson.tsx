@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ConversationLesson } from '@/api/generated';
 import { BookingStatusBadge } from '@/components/booking/BookingStatusBadge';
 import { Artwork } from '@/components/ui/Artwork';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -33,7 +33,7 @@ export function PinnedLesson({ lesson }: { lesson: ConversationLesson }): ReactE
         </Text>
       </Row>
       <BookingStatusBadge booking={lesson} />
-      <Icon name="chevron-forward" size={16} color="textSecondary" />
+      <Chevron />
     </Touchable>
   );
 }

@@ -1,43 +1,29 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { describeQueryStates } from '@test/queryStates';
+import { screen } from '@testing-library/react-native';
 
 import { TEACHER } from '@test/fixtures/users';
-import { buildPage, mockApi, replyNever, replyWithError } from '@test/mockApi';
+import { buildPage, mockApi } from '@test/mockApi';
 import { disconnectNetwork, renderScreen } from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
 
 import { BlockedUsersScreen } from './BlockedUsersScreen';
 
-it('shows a skeleton while the list loads', async () => {
-  mockApi.onGet('/blocks').reply(replyNever);
+function renderBlockedUsers(users = [TEACHER]) {
+  mockApi.onGet('/blocks').reply(200, buildPage(users));
+  return renderScreen(BlockedUsersScreen);
+}
 
-  await renderScreen(BlockedUsersScreen);
-
-  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
-});
+describeQueryStates({ route: '/blocks', render: renderBlockedUsers, loadedText: 'Ploy S.' });
 
 it('explains blocking when nobody is blocked', async () => {
-  mockApi.onGet('/blocks').reply(200, buildPage([]));
-
-  await renderScreen(BlockedUsersScreen);
+  await renderBlockedUsers([]);
 
   expect(await screen.findByText('You have not blocked anyone')).toBeOnTheScreen();
 });
 
-it('loads the list on Retry after a server error', async () => {
-  mockApi.onGet('/blocks').reply(replyWithError(500, 'internal_error'));
-  await renderScreen(BlockedUsersScreen);
-  const retryButton = await screen.findByRole('button', { name: 'Retry' });
-  mockApi.onGet('/blocks').reply(200, buildPage([TEACHER]));
-
-  await userEvent.press(retryButton);
-
-  expect(await screen.findByText('Ploy S.')).toBeOnTheScreen();
-});
-
 it('confirms after unblocking a user', async () => {
-  mockApi.onGet('/blocks').reply(200, buildPage([TEACHER]));
   mockApi.onDelete(`/blocks/${TEACHER.id}`).reply(204);
-  await renderScreen(BlockedUsersScreen);
+  await renderBlockedUsers();
 
   await pressButton('Unblock Ploy S.');
 
@@ -45,8 +31,7 @@ it('confirms after unblocking a user', async () => {
 });
 
 it('disables Unblock while offline', async () => {
-  mockApi.onGet('/blocks').reply(200, buildPage([TEACHER]));
-  await renderScreen(BlockedUsersScreen);
+  await renderBlockedUsers();
   const unblockButton = await screen.findByRole('button', { name: 'Unblock Ploy S.' });
 
   disconnectNetwork();

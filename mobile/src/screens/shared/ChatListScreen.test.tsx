@@ -1,3 +1,4 @@
+import { Avatar } from '@/components/ui/Avatar';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ChatTabBadge } from '@/components/chat/UnreadBadge';
@@ -17,6 +18,10 @@ import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/render
 import { pressButton } from '@test/userActions';
 
 import { ChatListScreen } from './ChatListScreen';
+
+jest.mock('@/components/ui/Avatar', () => ({
+  Avatar: jest.fn(jest.requireActual('@/components/ui/Avatar').Avatar),
+}));
 
 function SyncedChatTab() {
   useChatSync();
@@ -75,6 +80,24 @@ it('updates a row when a message arrives', async () => {
   await emitSocketEvent({ type: 'message.new', message: buildMessage(2) });
 
   expect(await screen.findByText('Text 2')).toBeOnTheScreen();
+});
+
+it('renders no other row when a message moves its conversation to the top', async () => {
+  const ployConversation = buildConversationSummary();
+  const meiConversation = buildConversationSummary({
+    id: 'conversation-2',
+    otherUser: { id: 'teacher-2', name: 'Mei L.', avatarUrl: null },
+  });
+  mockApi.onGet('/conversations').replyOnce(200, buildPage([meiConversation, ployConversation]));
+  await renderChatTab();
+  const updatedConversation = { ...ployConversation, lastMessage: buildMessage(2) };
+  mockApi.onGet('/conversations').reply(200, buildPage([updatedConversation, meiConversation]));
+  Avatar.mockClear();
+
+  await emitSocketEvent({ type: 'message.new', message: buildMessage(2) });
+  await screen.findByText('Text 2');
+
+  expect(Avatar.mock.calls.map(([{ user }]) => user.name)).not.toContain('Mei L.');
 });
 
 it("clears the tab's badge when the user reads on another device", async () => {

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { translateErrorCode } from '@/api/errors';
+import { Button } from '@/components/ui/Button';
+import { ErrorMessage } from '@/components/ui/Notice';
+import { Column, Row } from '@/components/ui/Stack';
+import { SPACING } from '@/constants/theme';
+import { copyToClipboard } from '@/store/clipboard';
+import {
+  type FailureCode,
+  type OutboxMessage,
+  removeOutboxMessage,
+  retryOutboxMessage,
+} from '@/store/outbox';
+
+interface SendFailureProps {
+  message: OutboxMessage;
+  failureCode: FailureCode;
+  /** False in a closed thread, whose notice already gives the reason. */
+  canRetry: boolean;
+}
+
+/** Why a message was not sent, and what the user can do with it. */
+export function SendFailure({ message, failureCode, canRetry }: SendFailureProps): ReactElement {
+  const { t } = useTranslation();
+  const reason =
+    failureCode === 'upload_failed'
+      ? t('chat.message.uploadFailed')
+      : translateErrorCode(failureCode, t);
+
+  return (
+    <>
+      {canRetry && (
+        <Column style={styles.reason}>
+          <ErrorMessage message={reason} />
+        </Column>
+      )}
+      <Row gap="lg" isWrapping style={styles.actions}>
+        <Button
+          variant="link"
+          isCompact
+          label={t('common.actions.delete')}
+          onPress={() => removeOutboxMessage(message.clientMessageId)}
+        />
+        {canRetry && (
+          <Button
+            variant="link"
+            isCompact
+            label={t('common.actions.retry')}
+            onPress={() => retryOutboxMessage(message)}
+          />
+        )}
+        {!canRetry && message.text !== '' && (
+          <Button
+            variant="link"
+            isCompact
+            label={t('chat.message.copy')}
+            onPress={() => copyToClipboard(message.text, t('chat.message.copied'))}
+          />
+        )}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  reason: { marginTop: SPACING.sm },
+  actions: { justifyContent: 'flex-end' },
+});
