@@ -75,6 +75,12 @@ function RetryControls({ call }: { call: CallState }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { conversationId, otherUser, kind } = call;
+
+  function openThread(id: string): void {
+    closeCallScreen();
+    navigation.navigate('ChatThread', { conversationId: id });
+  }
+
   return (
     <>
       <CallButton icon="close" label={t('common.actions.close')} onPress={closeCallScreen} />
@@ -82,10 +88,7 @@ function RetryControls({ call }: { call: CallState }): ReactElement {
         <CallButton
           icon="chatbubble-outline"
           label={t('call.actions.message')}
-          onPress={() => {
-            closeCallScreen();
-            navigation.navigate('ChatThread', { conversationId });
-          }}
+          onPress={() => openThread(conversationId)}
         />
       )}
       <CallButton

@@ -58,5 +58,5 @@ function CallDialog({ session }: { session: CallSession }): ReactElement {
 /** Covers the whole app while there is a call. */
 export function CallOverlay(): ReactElement | null {
   const { session, isScreenOpen } = useCurrentCallStore();
-  return session && isScreenOpen ? <CallDialog key={session.id} session={session} /> : null;
+  return session && isScreenOpen ? <CallDialog session={session} /> : null;
 }

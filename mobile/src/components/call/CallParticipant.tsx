@@ -85,7 +85,7 @@ export function ParticipantCaption({ call }: { call: CallState }): ReactElement 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  portrait: { alignItems: 'center', paddingTop: '16%', paddingHorizontal: SPACING.xxl },
+  portrait: { alignItems: 'center', paddingTop: '10%', paddingHorizontal: SPACING.xxl },
   details: { alignItems: 'center', maxWidth: '100%', marginVertical: SPACING.md },
   caption: {
     alignItems: 'flex-start',

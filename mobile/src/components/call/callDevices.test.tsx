@@ -28,6 +28,11 @@ function getLastMediaState() {
   return listSentFrames('call.media').at(-1).media;
 }
 
+async function failConnection() {
+  setConnectionState('failed');
+  await advanceTime(30_000);
+}
+
 it('disables the microphone and tells the other side on Mute', async () => {
   await connectCall();
 
@@ -103,7 +108,7 @@ it('shows the microphone and camera state of the other side', async () => {
 it.each([
   ['a hang-up', () => pressButton('End')],
   ['a remote hang-up', (callId) => emitCallEnd(callId, 'completed')],
-  ['a connection failure', () => setConnectionState('failed')],
+  ['a connection failure', failConnection],
   ['sign-out', () => screen.unmountAsync()],
 ])('releases every device after %s', async (_cause, endCall) => {
   await endCall(await connectCall('video'));
