@@ -1,6 +1,6 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 
 import type { TeacherAgenda } from '@/api/generated';
 import { Artwork } from '@/components/ui/Artwork';
@@ -37,6 +37,10 @@ export function Agenda({ agenda, onScrollTo }: AgendaProps): ReactElement {
     />
   );
 
+  function storeRequestsOffset({ nativeEvent }: LayoutChangeEvent): void {
+    requestsOffsetRef.current = nativeEvent.layout.y;
+  }
+
   return (
     <>
       <SectionHeader title={t('common.dates.today')} action={requestsLink} />
@@ -53,7 +57,7 @@ export function Agenda({ agenda, onScrollTo }: AgendaProps): ReactElement {
         />
       )}
 
-      <View onLayout={({ nativeEvent }) => (requestsOffsetRef.current = nativeEvent.layout.y)}>
+      <View onLayout={storeRequestsOffset}>
         <SectionHeader title={requestsTitle} />
       </View>
       <Column gap="lg">

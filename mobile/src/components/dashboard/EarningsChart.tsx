@@ -17,6 +17,11 @@ interface EarningsChartProps {
   periods: EarningsPeriod[];
 }
 
+const DATE_FORMATS = {
+  days: { axis: 'weekday', spoken: 'long' },
+  months: { axis: 'month', spoken: 'monthYear' },
+} as const;
+
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 48;
 
@@ -37,12 +42,13 @@ function ChartLabel({ text, isCurrent }: { text: string; isCurrent: boolean }): 
 export function EarningsChart({ unit, periods }: EarningsChartProps): ReactElement {
   const { formatBaht, formatDate, formatNumber, joinDetails } = useFormatters();
   const styles = useStyles();
+  // At least 1, so that a chart without earnings does not divide by zero.
   const maxSatang = Math.max(1, ...periods.map((period) => period.amountSatang));
 
   function renderBar({ startDate, amountSatang }: EarningsPeriod, index: number): ReactElement {
     const isCurrent = index === periods.length - 1;
     const height = Math.max(MIN_BAR_HEIGHT, (amountSatang / maxSatang) * MAX_BAR_HEIGHT);
-    const periodName = formatDate(startDate, unit === 'days' ? 'long' : 'monthYear');
+    const periodName = formatDate(startDate, DATE_FORMATS[unit].spoken);
     return (
       <Column
         key={startDate}
@@ -58,10 +64,7 @@ export function EarningsChart({ unit, periods }: EarningsChartProps): ReactEleme
           />
         )}
         <View style={[styles.bar, isCurrent && styles.currentBar, { height }]} />
-        <ChartLabel
-          text={formatDate(startDate, unit === 'days' ? 'weekday' : 'month')}
-          isCurrent={isCurrent}
-        />
+        <ChartLabel text={formatDate(startDate, DATE_FORMATS[unit].axis)} isCurrent={isCurrent} />
       </Column>
     );
   }

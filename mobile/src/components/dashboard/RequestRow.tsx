@@ -42,6 +42,16 @@ export function RequestRow({ request }: { request: AgendaRequest }): ReactElemen
               label={t('booking.weeklyLessonCount', { count: lessonCount })}
             />
           )}
+          {booking.learnerCount > 1 && (
+            <Badge
+              tone="accent"
+              icon="people"
+              label={t('booking.learnerCount', { count: booking.learnerCount })}
+            />
+          )}
+          {booking.paymentMethod === 'cash' && (
+            <Badge tone="neutral" icon="cash-outline" label={t('common.paymentMethods.cash')} />
+          )}
         </Row>
       </AgendaLink>
       <ReplyButtons booking={booking} lessonCount={lessonCount} isCompact />

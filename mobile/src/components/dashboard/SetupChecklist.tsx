@@ -47,11 +47,11 @@ export function SetupChecklist(): ReactElement | null {
   const profile = useOwnTeacherProfileQuery().data;
   if (!availability || !profile) return null;
 
+  const hasExtraHours = availability.exceptions.some(({ blocked }) => !blocked);
   const steps: SetupStep[] = [
     {
       name: 'hours',
-      isDone:
-        availability.rules.length > 0 || availability.exceptions.some(({ blocked }) => !blocked),
+      isDone: availability.rules.length > 0 || hasExtraHours,
       onPress: () => navigation.navigate('Tabs', { screen: 'Availability' }),
     },
     {
@@ -69,7 +69,7 @@ export function SetupChecklist(): ReactElement | null {
   if (doneCount === steps.length) return null;
 
   return (
-    <Card variant="tinted">
+    <Card variant="tinted" style={styles.card}>
       <Row gap="md">
         <Column isFlexible>
           <Text role="heading" variant="heading">
@@ -89,5 +89,6 @@ export function SetupChecklist(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  card: { marginTop: SPACING.lg },
   step: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: MIN_TOUCH_SIZE },
 });

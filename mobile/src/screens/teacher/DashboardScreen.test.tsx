@@ -115,6 +115,16 @@ describe('set-up checklist', () => {
     expect(getLastNavigation()).toEqual({ name: 'Tabs', params: { screen: 'Availability' } });
   });
 
+  it('stays below a request', async () => {
+    mockApi.onGet('/me/availability').reply(200, { rules: [], exceptions: [] });
+    mockApi.onGet('/me/teacher-profile').reply(200, { portfolio: [] });
+
+    await renderDashboard({ requests: [REQUEST] });
+    await screen.findByText('Set your hours');
+
+    expect(screen.getAllByRole('heading').at(-1)).toHaveTextContent('Get ready for learners');
+  });
+
   it('is hidden once every step is done', async () => {
     const rules = [{ weekday: 0, startMin: 600, endMin: 840 }];
     mockApi.onGet('/me/availability').reply(200, { rules, exceptions: [] });
@@ -151,6 +161,15 @@ describe('jobs', () => {
     await pressButton('Open the address in Maps');
 
     expect(openUrl).toHaveBeenCalledWith(expect.stringContaining('13.7563,100.5018'));
+  });
+
+  it('opens the chat with the learner', async () => {
+    mockApi.onPost('/conversations', { userId: 'learner-1' }).reply(200, { id: 'conversation-1' });
+    await renderDashboard({ jobs: [buildJob()] });
+
+    await pressButton('Message Hana');
+
+    expect(getLastNavigation().params).toEqual({ conversationId: 'conversation-1' });
   });
 
   it('names the target status when it advances', async () => {
@@ -191,6 +210,27 @@ describe('requests', () => {
 
     expect(screen.getByText(/You earn ฿2,160/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Accept all 4' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ learnerCount: 3 }, '3 learners'],
+    [{ paymentMethod: 'cash' }, 'Cash'],
+  ])('marks a request with %j as "%s"', async (overrides, expectedText) => {
+    await renderDashboard({ requests: [{ ...REQUEST, booking: buildIncomingRequest(overrides) }] });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('does not accept the next request on the second tap of a double tap', async () => {
+    const nextRequest = { ...REQUEST, booking: buildIncomingRequest({ id: 'booking-2' }) };
+    await renderDashboard({ requests: [REQUEST] });
+    mockApi.onPost('/bookings/booking-1/accept').reply(200, buildJob());
+    mockApi.onGet('/me/agenda').reply(200, { jobs: [], requests: [nextRequest] });
+
+    await pressButton('Accept');
+    await pressButton('Accept');
+
+    expect(listRequests('post', '/bookings/booking-2/accept')).toEqual([]);
   });
 
   it('removes a request that is declined after confirmation', async () => {
