@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 
@@ -16,23 +16,29 @@ export function WeeklyHoursSection({ availability, saveEdit }: AvailabilityEdito
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [editedHours, setEditedHours] = useState<WeekdayHours | null>(null);
+  // By weekday, so that switching a day on again brings its hours back.
+  const clearedWindowsRef = useRef(new Map<number, TimeWindow[]>());
 
   function saveWindows(weekdays: number[], windows: TimeWindow[]): void {
     saveEdit((current) => replaceWindows(current, weekdays, windows));
   }
 
+  function restoreWeekday(weekday: number): void {
+    saveWindows([weekday], clearedWindowsRef.current.get(weekday) ?? [DEFAULT_WINDOW]);
+  }
+
   function clearWeekday(weekday: number): void {
-    const removedWindows = listWindows(availability, weekday);
     const name = formatDate(getWeekdayDate(weekday), 'longWeekday');
+    clearedWindowsRef.current.set(weekday, listWindows(availability, weekday));
     saveWindows([weekday], []);
     showSnackbar(t('availability.weekly.switchedOff', { weekday: name }), {
       label: t('common.actions.undo'),
-      onPress: () => saveWindows([weekday], removedWindows),
+      onPress: () => restoreWeekday(weekday),
     });
   }
 
   function handleToggle(weekday: number, isOn: boolean): void {
-    if (isOn) saveWindows([weekday], [DEFAULT_WINDOW]);
+    if (isOn) restoreWeekday(weekday);
     else clearWeekday(weekday);
   }
 

@@ -70,6 +70,15 @@ describe('weekly hours', () => {
     expect(savedRules).toEqual([[], [MONDAY_RULE]]);
   });
 
+  it('restores the hours of a day that is switched on again', async () => {
+    await renderEditor();
+    await setSwitches(['Monday'], false);
+
+    await setSwitches(['Monday'], true);
+
+    expect(storedAvailability.rules).toEqual([MONDAY_RULE]);
+  });
+
   it('adds a second window to a day', async () => {
     await renderEditor();
 
