@@ -5,13 +5,15 @@ import { StyleSheet } from 'react-native';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { type GalleryItem } from '@/utils/media';
+import type { GalleryItem } from '@/utils/media';
 
 import { MediaGrid } from './MediaGrid';
 import { MediaThumbnail } from './MediaThumbnail';
 
 interface MediaGalleryProps<Item> {
   items: Item[];
+  /** Limits the thumbnails. The viewer still pages through all of `items`. */
+  visibleCount?: number;
   /** With captions there are two wide columns instead of three square ones. */
   renderCaption?: (item: Item) => ReactElement;
 }
@@ -19,6 +21,7 @@ interface MediaGalleryProps<Item> {
 /** Thumbnails, each of which opens the viewer. */
 export function MediaGallery<Item extends GalleryItem>({
   items,
+  visibleCount,
   renderCaption,
 }: MediaGalleryProps<Item>): ReactElement {
   const { getItemLabel } = useFormatters();
@@ -26,7 +29,7 @@ export function MediaGallery<Item extends GalleryItem>({
 
   return (
     <MediaGrid columnCount={renderCaption ? 2 : 3}>
-      {items.map((item, index) => (
+      {items.slice(0, visibleCount).map((item, index) => (
         <Fragment key={item.media.fileKey}>
           <Touchable
             aria-label={getItemLabel(item)}

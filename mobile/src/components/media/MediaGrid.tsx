@@ -1,20 +1,20 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+// By column count. Three cells of exactly a third can overflow the row and wrap.
+const CELL_WIDTHS = { 2: '50%', 3: '33.3%' } as const;
+
 interface MediaGridProps extends PropsWithChildren {
-  columnCount: number;
+  columnCount: keyof typeof CELL_WIDTHS;
 }
 
 const CELL_PADDING = 3;
 
 export function MediaGrid({ columnCount, children }: MediaGridProps): ReactElement {
-  // Rounded down, because three cells of exactly a third can overflow the row and wrap.
-  const widthPercent = Math.floor(1000 / columnCount) / 10;
-
   return (
     <View style={styles.grid}>
       {Children.map(children, (child) => (
-        <View style={[styles.cell, { width: `${widthPercent}%` }]}>{child}</View>
+        <View style={[styles.cell, { width: CELL_WIDTHS[columnCount] }]}>{child}</View>
       ))}
     </View>
   );

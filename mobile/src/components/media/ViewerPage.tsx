@@ -1,15 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import { resolveApiUrl } from '@/api/client';
-import { showError } from '@/api/errors';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { type GalleryItem } from '@/utils/media';
+import { useOpenPdfMutation } from '@/hooks/useOpenPdf';
+import { useCurrentCallStore } from '@/store/calls/currentCall';
+import type { GalleryItem } from '@/utils/media';
 
 import { MediaImage } from './MediaImage';
 import { MIN_ZOOM, ZoomView } from './ZoomView';
@@ -33,6 +35,10 @@ export function ViewerPage({ item, isCurrent, zoom, onZoomChange }: ViewerPagePr
   const { t } = useTranslation();
   const { getItemLabel } = useFormatters();
   const [hasFailed, setHasFailed] = useState(false);
+  const openPdfMutation = useOpenPdfMutation();
+  const isFocused = useIsFocused();
+  const isCallOpen = useCurrentCallStore((state) => state.isScreenOpen);
+  const isVisible = isCurrent && isFocused && !isCallOpen;
   const { media, isConfidential } = item;
   const { Player } = getAdapters().video;
   const url = resolveApiUrl(media.url);
@@ -55,13 +61,15 @@ export function ViewerPage({ item, isCurrent, zoom, onZoomChange }: ViewerPagePr
         message={t('media.viewer.pdfMessage')}
         action={{
           label: t('media.viewer.openPdf'),
-          onPress: () => void Linking.openURL(url).catch(showError),
+          requiresNetwork: true,
+          isLoading: openPdfMutation.isPending,
+          onPress: () => openPdfMutation.mutate(url),
         }}
       />
     );
   }
   if (media.kind === 'video') {
-    return isCurrent ? (
+    return isVisible ? (
       <Player url={url} onError={() => setHasFailed(true)} />
     ) : (
       <MediaImage media={media} variant="thumbnail" contentFit="contain" />

@@ -1,6 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { TEACHER } from '@test/fixtures/users';
+import { mockApi, replyNever } from '@test/mockApi';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { getAdapters } from '@/adapters/registry';
+import { startCall } from '@/store/calls/currentCall';
 import { buildPdf, buildPhoto, buildVideo } from '@test/fixtures/media';
 import { getLastNavigation, renderScreen } from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
@@ -46,6 +49,15 @@ it('stops a video when the user pages away', async () => {
   expect(screen.queryByTestId('video-player', { includeHiddenElements: true })).toBeNull();
 });
 
+it('stops a video when a call covers it', async () => {
+  mockApi.onPost('/conversations').reply(replyNever);
+  await renderViewer([VIDEO]);
+
+  await act(async () => startCall(TEACHER, 'voice'));
+
+  expect(screen.queryByTestId('video-player', { includeHiddenElements: true })).toBeNull();
+});
+
 it('resets the zoom on another photo', async () => {
   await renderViewer([PHOTO, { media: buildPhoto({ fileKey: 'photo-2' }) }]);
 
@@ -65,12 +77,11 @@ it('loads a failed video again on Retry', async () => {
 });
 
 it('hands a PDF to the system', async () => {
-  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderViewer([{ media: buildPdf() }]);
 
   await pressButton('Open PDF');
 
-  expect(openUrl).toHaveBeenCalledWith('https://api.example.com/media/pdf-1');
+  expect(getAdapters().files.openPdf).toHaveBeenCalledWith('https://api.example.com/media/pdf-1');
 });
 
 it('goes back on Close', async () => {

@@ -1,3 +1,4 @@
+import { describeQueryStates } from '@test/queryStates';
 import { act, screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters/registry';
@@ -27,21 +28,10 @@ async function addPhotos(files = [buildLocalFile()]) {
   await pressButton('Choose from library');
 }
 
-it('shows a skeleton while the portfolio loads', async () => {
-  mockApi.onGet('/me/teacher-profile').replyOnce(replyNever);
-
-  await renderPortfolio([]);
-
-  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
-});
-
-it('loads the portfolio on Retry after a server error', async () => {
-  mockApi.onGet('/me/teacher-profile').replyOnce(replyWithError(429, 'rate_limited'));
-  await renderPortfolio([VIDEO_ITEM]);
-
-  await pressButton('Retry');
-
-  expect(await screen.findByText('Recital')).toBeOnTheScreen();
+describeQueryStates({
+  route: '/me/teacher-profile',
+  render: () => renderPortfolio([VIDEO_ITEM]),
+  loadedText: 'Recital',
 });
 
 it('invites a first sample when the portfolio is empty', async () => {
