@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 
-import { type StaffUserDetail } from '@/api/generated';
+import type { StaffUserDetail } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Footer } from '@/components/ui/Footer';

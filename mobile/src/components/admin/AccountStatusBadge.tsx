@@ -1,7 +1,7 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type StaffUser } from '@/api/generated';
+import type { StaffUser } from '@/api/generated';
 import { Badge } from '@/components/ui/Badge';
 
 /** Renders nothing for an active account. */

@@ -1,7 +1,7 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type StaffBookingDetail } from '@/api/generated';
+import type { StaffBookingDetail } from '@/api/generated';
 import { AmountLine } from '@/components/finance/AmountLine';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 
-import { type StaffReview } from '@/api/generated';
+import type { StaffReview } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';

@@ -1,5 +1,5 @@
-import { type ReactElement } from 'react';
-import { type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -8,20 +8,30 @@ import { MAX_REASON_LENGTH } from '@/constants/admin';
 interface ReasonFieldProps<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
+  /** Who will read the reason. */
+  audience: 'staff' | 'applicant' | 'payee';
 }
 
-export function ReasonField<Values extends FieldValues>(
-  fieldProps: ReasonFieldProps<Values>,
-): ReactElement {
+export function ReasonField<Values extends FieldValues>({
+  control,
+  name,
+  audience,
+}: ReasonFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
+
+  function validateReason(reason: string): string | true {
+    return reason.trim() !== '' || t(`admin.reason.${audience}.required`);
+  }
+
   return (
     <FormTextField
-      label={t('admin.reason.label')}
-      placeholder={t('admin.reason.placeholder')}
+      control={control}
+      name={name}
+      label={t(`admin.reason.${audience}.label`)}
+      placeholder={t(`admin.reason.${audience}.placeholder`)}
       multiline
       characterLimit={MAX_REASON_LENGTH}
-      rules={{ validate: (reason: string) => reason.trim() !== '' || t('admin.reason.required') }}
-      {...fieldProps}
+      rules={{ validate: validateReason }}
     />
   );
 }

@@ -1,12 +1,12 @@
-import { type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { type ReasonInput } from '@/api/generated';
+import type { ReasonInput } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
-import { type StaffMutation } from '@/hooks/useAdminMutations';
+import type { StaffMutation } from '@/hooks/useAdminMutations';
 import { showSnackbar } from '@/store/snackbar';
 
 import { ReasonField } from './ReasonField';
@@ -54,7 +54,7 @@ export function ReasonSheet({
     <Sheet title={title} footer={footer} hasUnsavedChanges={formState.isDirty} onClose={onClose}>
       <Column gap="lg">
         {children}
-        <ReasonField control={control} name="reason" />
+        <ReasonField control={control} name="reason" audience="staff" />
       </Column>
     </Sheet>
   );

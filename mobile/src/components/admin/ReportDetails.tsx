@@ -1,8 +1,8 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { type StaffReportDetail, type UserSummary } from '@/api/generated';
+import type { StaffReportDetail, UserSummary } from '@/api/generated';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';

@@ -1,7 +1,7 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type ReportedMessage, type StaffReportDetail } from '@/api/generated';
+import type { ReportedMessage, StaffReportDetail } from '@/api/generated';
 import { BookingTimeline } from '@/components/booking/BookingTimeline';
 import { MediaGallery } from '@/components/media/MediaGallery';
 import { Card } from '@/components/ui/Card';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { showError } from '@/api/errors';
-import { type ResolutionOption, type StaffReportDetail } from '@/api/generated';
+import type { ResolutionOption, StaffReportDetail } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Footer } from '@/components/ui/Footer';
@@ -103,7 +103,7 @@ export function ResolutionForm({ report }: { report: StaffReportDetail }): React
               />
             ))}
           </Column>
-          <ReasonField control={control} name="reason" />
+          <ReasonField control={control} name="reason" audience="staff" />
         </Column>
       </ScrollContent>
       <Footer>

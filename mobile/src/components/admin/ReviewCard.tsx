@@ -1,7 +1,7 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type StaffReview } from '@/api/generated';
+import type { StaffReview } from '@/api/generated';
 import { Stars } from '@/components/review/Stars';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';

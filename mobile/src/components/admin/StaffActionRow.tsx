@@ -1,7 +1,7 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type StaffActionItem, type StaffActionKind } from '@/api/generated';
+import type { StaffActionItem, StaffActionKind } from '@/api/generated';
 import { IconCircle, type IconCircleProps } from '@/components/ui/IconCircle';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type BookingSummary } from '@/api/generated';
+import type { BookingSummary } from '@/api/generated';
 import { BookingStatusBadge } from '@/components/booking/BookingStatusBadge';
 import { Artwork } from '@/components/ui/Artwork';
 import { Badge } from '@/components/ui/Badge';

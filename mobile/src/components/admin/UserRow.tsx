@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { type UserSummary } from '@/api/generated';
+import type { UserSummary } from '@/api/generated';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { useFormatters } from '@/hooks/useFormatters';

@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ApplicationReviewDetail } from '@/api/generated';
-import { Avatar } from '@/components/ui/Avatar';
-import { ListRow } from '@/components/ui/ListRow';
+import { UserRow } from '@/components/admin/UserRow';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
+import { formatIdentifier } from '@/utils/identifiers';
 
 export function ApplicantHeader({
   application,
@@ -15,9 +14,9 @@ export function ApplicantHeader({
   application: ApplicationReviewDetail;
 }): ReactElement {
   const { t } = useTranslation();
-  const { getDisplayName, joinDetails } = useFormatters();
-  const navigation = useNavigation();
+  const { joinDetails } = useFormatters();
   const { applicant, submissionCount, lastRejectReason } = application;
+  const identifier = applicant.phone ?? applicant.email;
   const attempt =
     submissionCount === 1
       ? t('application.review.firstSubmission')
@@ -25,11 +24,9 @@ export function ApplicantHeader({
 
   return (
     <Column gap="md">
-      <ListRow
-        leading={<Avatar user={applicant} size={56} />}
-        title={getDisplayName(applicant)}
-        subtitle={joinDetails(attempt, applicant.phone ?? applicant.email)}
-        onPress={() => navigation.navigate('AdminUser', { userId: applicant.id })}
+      <UserRow
+        user={applicant}
+        subtitle={joinDetails(attempt, identifier && formatIdentifier(identifier))}
       />
       {lastRejectReason !== null && (
         <Notice

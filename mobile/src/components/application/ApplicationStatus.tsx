@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Footer } from '@/components/ui/Footer';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
 import { SPACING } from '@/constants/theme';
@@ -39,16 +39,18 @@ export function ApplicationStatus({ application, onEdit }: ApplicationStatusProp
           variant="tinted"
           style={[styles.banner, isRejected && { backgroundColor: colors.warningContainer }]}
         >
-          <Column gap="xs" isFlexible>
-            <Text role="heading" variant="subtitle">
-              {t(`application.status.${status}.title`)}
-            </Text>
-            <UserText text={application.rejectReason ?? t('application.status.pending.message')} />
-            <Text variant="caption" color="textSecondary">
-              {t(`application.status.${status}.time`, { time })}
-            </Text>
-          </Column>
-          <Artwork name={isRejected ? 'notebook' : 'hourglass'} size={64} />
+          <Row gap="md">
+            <Column isFlexible>
+              <Text role="heading" variant="subtitle">
+                {t(`application.status.${status}.title`)}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                {t(`application.status.${status}.time`, { time })}
+              </Text>
+            </Column>
+            <Artwork name={isRejected ? 'notebook' : 'hourglass'} size={52} />
+          </Row>
+          <UserText text={application.rejectReason ?? t('application.status.pending.message')} />
         </Card>
         <AboutSummary profile={application} />
         <LessonsSummary profile={application} />
@@ -66,5 +68,5 @@ export function ApplicationStatus({ application, onEdit }: ApplicationStatusProp
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', padding: SPACING.gutter },
+  banner: { padding: SPACING.gutter },
 });

@@ -7,7 +7,7 @@ import { TeachingHistoryRows } from '@/components/teacher/TeachingHistoryRows';
 import { Artwork } from '@/components/ui/Artwork';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionLabel';
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
@@ -30,12 +30,14 @@ export function AboutSummary({ profile, action }: SummaryProps): ReactElement {
   return (
     <>
       <SectionHeader title={t('application.summary.about')} action={action} />
-      <UserText text={profile.bio} />
-      <ListRow
-        icon="ribbon-outline"
-        title={t('application.summary.years', { count: profile.yearsTeaching })}
-        subtitle={t('application.summary.languages', { languages })}
-      />
+      <Column gap="sm">
+        <UserText text={profile.bio} />
+        <ListRow
+          icon="ribbon-outline"
+          title={t('application.summary.years', { count: profile.yearsTeaching })}
+          subtitle={t('application.summary.languages', { languages })}
+        />
+      </Column>
       <TeachingHistoryRows entries={profile.teachingHistory ?? []} />
     </>
   );
@@ -52,7 +54,7 @@ export function LessonsSummary({ profile, action }: SummaryProps): ReactElement 
   return (
     <>
       <SectionHeader title={t('application.summary.lessons')} action={action} />
-      <Row gap="sm" isWrapping>
+      <Row gap="sm" isWrapping style={styles.subjects}>
         {profile.subjects.map(({ subject, pricePerHourSatang }) => (
           <Row key={subject} isWrapping style={styles.subject}>
             <Artwork name={SUBJECT_ARTWORK[subject]} size={20} />
@@ -72,6 +74,7 @@ export function LessonsSummary({ profile, action }: SummaryProps): ReactElement 
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  subjects: { marginBottom: SPACING.sm },
   subject: {
     gap: 6,
     maxWidth: '100%',

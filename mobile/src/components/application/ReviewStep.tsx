@@ -1,12 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '@/api/errors';
 import type { TeacherProfileInput } from '@/api/generated';
+import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionLabel';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useSubmitApplicationMutation } from '@/hooks/useTeacherApplication';
 import {
   type ApplicationStep,
@@ -35,6 +39,26 @@ function EditStepButton({ step }: { step: Exclude<ApplicationStep, 'review'> }):
       aria-label={t('application.summary.editLabel', { section: t(`application.summary.${step}`) })}
       onPress={() => updateApplicationDraft({ step })}
     />
+  );
+}
+
+/** Staff compare this name with the ID, and many people sign up with a nickname. */
+function ApplicantNameRow(): ReactElement {
+  const { t } = useTranslation();
+  const { getDisplayName } = useFormatters();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+
+  return (
+    <>
+      <SectionHeader title={t('application.summary.name')} />
+      <ListRow
+        leading={<Avatar user={user} size={44} />}
+        title={getDisplayName(user)}
+        subtitle={t('application.summary.nameHint')}
+        onPress={() => navigation.navigate('EditProfile')}
+      />
+    </>
   );
 }
 
@@ -73,6 +97,7 @@ export function ReviewStep({
 
   return (
     <StepLayout step="review" footer={footer}>
+      <ApplicantNameRow />
       <AboutSummary profile={profile} action={<EditStepButton step="about" />} />
       <LessonsSummary profile={profile} action={<EditStepButton step="lessons" />} />
       <SectionHeader

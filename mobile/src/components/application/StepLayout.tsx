@@ -15,6 +15,8 @@ import {
   useApplicationDraftStore,
 } from '@/store/applicationDraft';
 
+import { RejectionReminder } from './RejectionReminder';
+
 interface StepLayoutProps extends PropsWithChildren {
   step: ApplicationStep;
   footer: ReactNode;
@@ -52,6 +54,7 @@ export function StepLayout({ step, footer, children }: StepLayoutProps): ReactEl
           {title}
         </Text>
         <Text color="textSecondary">{t(`application.steps.${step}.subtitle`)}</Text>
+        <RejectionReminder />
         {children}
       </ScrollContent>
       <Footer>{footer}</Footer>

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { StaffWithdrawal } from '@/api/generated';
 import { DecisionFooter } from '@/components/admin/DecisionFooter';
-import { FormTextField } from '@/components/ui/FormTextField';
+import { ReasonField } from '@/components/admin/ReasonField';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { MAX_REASON_LENGTH } from '@/constants/admin';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useWithdrawalDecisionMutation, type WithdrawalDecision } from '@/hooks/useFinance';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -60,6 +59,16 @@ export function WithdrawalDecisionForm({
     confirmDecision({ action: 'reject', reason }),
   );
 
+  function handleApprove(): Promise<void> {
+    rejectionForm.clearErrors();
+    return submitApproval();
+  }
+
+  function handleReject(): Promise<void> {
+    approvalForm.clearErrors();
+    return submitRejection();
+  }
+
   return (
     <>
       <ScrollContent gap="gutter">
@@ -70,24 +79,14 @@ export function WithdrawalDecisionForm({
           label={t('finance.approve.reference')}
           hint={t('finance.approve.referenceHint')}
         />
-        <FormTextField
-          control={rejectionForm.control}
-          name="reason"
-          label={t('finance.reject.reason')}
-          placeholder={t('finance.reject.reasonPlaceholder')}
-          multiline
-          characterLimit={MAX_REASON_LENGTH}
-          rules={{
-            validate: (reason) => reason.trim() !== '' || t('finance.reject.reasonRequired'),
-          }}
-        />
+        <ReasonField control={rejectionForm.control} name="reason" audience="payee" />
       </ScrollContent>
       <DecisionFooter
         approveLabel={t('finance.approve.label')}
         rejectLabel={t('finance.reject.label')}
         pendingAction={pendingAction}
-        onApprove={submitApproval}
-        onReject={submitRejection}
+        onApprove={handleApprove}
+        onReject={handleReject}
       />
     </>
   );

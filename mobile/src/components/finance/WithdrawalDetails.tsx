@@ -1,16 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { showError } from '@/api/errors';
 import type { StaffWithdrawal } from '@/api/generated';
-import { Avatar } from '@/components/ui/Avatar';
+import { UserRow } from '@/components/admin/UserRow';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -18,7 +14,7 @@ import { AmountCard } from '@/components/wallet/AmountCard';
 import { BankIcon } from '@/components/wallet/BankIcon';
 import type { Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { showSnackbar } from '@/store/snackbar';
+import { copyToClipboard } from '@/store/clipboard';
 import { compareAccountName, type NameMatch } from '@/utils/accountNames';
 import { formatAccountNumber } from '@/utils/withdrawals';
 
@@ -36,11 +32,6 @@ function TransferCard({ withdrawal }: WithdrawalProps): ReactElement {
   const { t } = useTranslation();
   const { isolateText } = useFormatters();
 
-  async function copyAccountNumber(): Promise<void> {
-    await setStringAsync(withdrawal.accountNumber);
-    showSnackbar(t('finance.review.copied'));
-  }
-
   return (
     <AmountCard label={t('finance.review.amount')} amountSatang={withdrawal.amountSatang}>
       <Row gap="md">
@@ -57,7 +48,7 @@ function TransferCard({ withdrawal }: WithdrawalProps): ReactElement {
           variant="accent"
           icon="copy-outline"
           label={t('finance.review.copy')}
-          onPress={() => copyAccountNumber().catch(showError)}
+          onPress={() => copyToClipboard(withdrawal.accountNumber, t('finance.review.copied'))}
         />
       </Row>
     </AmountCard>
@@ -102,17 +93,9 @@ function NameComparison({ withdrawal }: WithdrawalProps): ReactElement {
 
 export function WithdrawalDetails({ withdrawal }: WithdrawalProps): ReactElement {
   const { t } = useTranslation();
-  const { getDisplayName } = useFormatters();
-  const navigation = useNavigation();
-  const { user } = withdrawal;
   return (
     <Column gap="md">
-      <ListRow
-        leading={<Avatar user={user} size={48} />}
-        title={getDisplayName(user)}
-        subtitle={t('finance.review.viewUser')}
-        onPress={() => navigation.navigate('AdminUser', { userId: user.id })}
-      />
+      <UserRow user={withdrawal.user} subtitle={t('finance.review.viewUser')} />
       {withdrawal.isUserSuspended && (
         <Notice tone="error" icon="ban" message={t('finance.review.suspended')} />
       )}

@@ -23,10 +23,7 @@ export function NotificationPermissionCard(): ReactElement | null {
 
   const action = permission.canAskAgain
     ? { label: t('notifications.permission.turnOn'), onPress: () => requestMutation.mutate() }
-    : {
-        label: t('common.actions.openSettings'),
-        onPress: openPhoneSettings,
-      };
+    : { label: t('common.actions.openSettings'), onPress: openPhoneSettings };
 
   return (
     <Card variant="tinted" style={styles.card}>

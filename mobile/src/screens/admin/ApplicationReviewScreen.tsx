@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ApplicationReviewDetail } from '@/api/generated';
 import { WaitingBadge } from '@/components/admin/WaitingBadge';
 import { ApplicantHeader } from '@/components/application/ApplicantHeader';
-import { DecisionForm } from '@/components/application/DecisionForm';
+import { ApplicationDecisionForm } from '@/components/application/ApplicationDecisionForm';
 import { DocumentGallery } from '@/components/application/DocumentGallery';
 import { AboutSummary, LessonsSummary } from '@/components/application/ProfileSummary';
 import { TeacherFormSkeleton } from '@/components/teacherForm/TeacherFormSkeleton';
@@ -62,7 +62,7 @@ function ReviewContent({ application }: ApplicationProps): ReactElement {
       </>
     );
   }
-  return <DecisionForm application={application}>{details}</DecisionForm>;
+  return <ApplicationDecisionForm application={application}>{details}</ApplicationDecisionForm>;
 }
 
 export function ApplicationReviewScreen({ route }: ScreenProps<'ApplicationReview'>): ReactElement {

@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueueRow } from '@/components/admin/QueueRow';
@@ -8,7 +8,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { useReportQueueQuery } from '@/hooks/useAdmin';
 import { useFormatters } from '@/hooks/useFormatters';
-import { type ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/navigation/types';
 
 export function ReportQueueScreen({ navigation }: ScreenProps<'ReportQueue'>): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type StaffReportDetail } from '@/api/generated';
+import type { StaffReportDetail } from '@/api/generated';
 import { ReportDetails } from '@/components/admin/ReportDetails';
 import { ResolutionForm } from '@/components/admin/ResolutionForm';
 import { WaitingBadge } from '@/components/admin/WaitingBadge';
@@ -17,7 +17,7 @@ import { AmountCardSkeleton } from '@/components/wallet/AmountCard';
 import { useStaffReportQuery } from '@/hooks/useAdmin';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
-import { type ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/navigation/types';
 
 interface ReportProps {
   report: StaffReportDetail;

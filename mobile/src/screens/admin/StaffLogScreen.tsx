@@ -1,7 +1,7 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type StaffActionItem, type StaffActionKind } from '@/api/generated';
+import type { StaffActionItem, StaffActionKind } from '@/api/generated';
 import { StaffActionRow } from '@/components/admin/StaffActionRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
@@ -9,7 +9,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { Touchable } from '@/components/ui/Touchable';
 import { useStaffActionsQuery } from '@/hooks/useAdmin';
-import { type ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/navigation/types';
 
 const WITHDRAWAL_ACTION_KINDS: StaffActionKind[] = [
   'approve_withdrawal',

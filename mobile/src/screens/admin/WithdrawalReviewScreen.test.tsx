@@ -10,7 +10,7 @@ import { fillField, pressButton } from '@test/userActions';
 
 import { WithdrawalReviewScreen } from './WithdrawalReviewScreen';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const ROUTE = '/admin/withdrawals/withdrawal-1';
 
@@ -61,6 +61,15 @@ it.each([
   await pressButton(buttonName);
 
   expect(screen.getByText(expectedError)).toBeOnTheScreen();
+});
+
+it('stops asking for the bank reference on Reject', async () => {
+  await renderReview();
+  await pressButton('Approve');
+
+  await pressButton('Reject');
+
+  expect(screen.queryByText('Enter the bank’s reference for the transfer')).not.toBeOnTheScreen();
 });
 
 it('approves with the bank reference', async () => {

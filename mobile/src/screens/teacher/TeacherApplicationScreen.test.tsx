@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { describeQueryStates } from '@test/queryStates';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters/registry';
@@ -9,12 +10,18 @@ import { buildApplication, PROFILE_INPUT } from '@test/fixtures/applications';
 import { buildLocalFile, buildPhoto } from '@test/fixtures/media';
 import { LEARNER } from '@test/fixtures/users';
 import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
-import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
+import {
+  advanceTime,
+  disconnectNetwork,
+  getLastNavigation,
+  renderScreen,
+} from '@test/renderScreen';
 import { fillField, pressButton, pressControl } from '@test/userActions';
 
 import { TeacherApplicationScreen } from './TeacherApplicationScreen';
 
 const ROUTE = '/me/teacher-application';
+const DOUBLE_TAP_INTERVAL_MS = 250;
 const ID_DOCUMENT = { kind: 'id', fileKey: 'id-1', fileName: 'Passport.jpg' };
 const REJECTED_APPLICATION = buildApplication({
   status: 'rejected',
@@ -39,6 +46,11 @@ async function resumeDraft(step, documents) {
   await reopenApplication();
 }
 
+async function pressContinue() {
+  await pressButton('Continue');
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+}
+
 async function uploadId() {
   getAdapters().mediaPicker.pickFiles.mockResolvedValue([buildLocalFile()]);
   mockApi.onPost('/media').reply(200, buildPhoto({ fileKey: 'id-1', fileName: 'Passport.jpg' }));
@@ -46,37 +58,22 @@ async function uploadId() {
   await pressButton('Browse files');
 }
 
-it('shows a skeleton while the application loads', async () => {
-  mockApi.onGet(ROUTE).replyOnce(replyNever);
-
-  await renderApplication();
-
-  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
-});
-
-it('opens the first step on Retry after a server error', async () => {
-  mockApi.onGet(ROUTE).replyOnce(replyWithError(429, 'rate_limited'));
-  await renderApplication();
-
-  await pressButton('Retry');
-
-  expect(await screen.findByText('Step 1 of 4')).toBeOnTheScreen();
-});
+describeQueryStates({ route: ROUTE, render: renderApplication, loadedText: 'Step 1 of 4' });
 
 it('submits the answers of every step', async () => {
   await renderApplication();
 
   await fillField('About you', 'Session drummer.');
   await fillField('Years of teaching', '7');
-  await pressButton('Continue');
+  await pressContinue();
   await pressButton('Add a subject');
   await pressControl('radio', 'Drums');
   await fillField('Price per hour (฿)', '450');
   await pressButton('Done');
   fireEvent(screen.getByTestId('map'), 'centerChange', { lat: 13.755, lng: 100.535 });
-  await pressButton('Continue');
+  await pressContinue();
   await uploadId();
-  await pressButton('Continue');
+  await pressContinue();
   await pressButton('Send application');
 
   expect(listRequests('put', ROUTE)[0].body).toEqual({
@@ -91,7 +88,7 @@ describe('Continue', () => {
   it('requires a bio and the years of teaching', async () => {
     await renderApplication();
 
-    await pressButton('Continue');
+    await pressContinue();
 
     expect(screen.getByText('Write a few words about your teaching')).toBeOnTheScreen();
     expect(screen.getByText('Enter a whole number from 0 to 80')).toBeOnTheScreen();
@@ -101,9 +98,9 @@ describe('Continue', () => {
     await renderApplication();
     await fillField('About you', 'Session drummer.');
     await fillField('Years of teaching', '7');
-    await pressButton('Continue');
+    await pressContinue();
 
-    await pressButton('Continue');
+    await pressContinue();
 
     expect(screen.getByText('Add at least one subject')).toBeOnTheScreen();
     expect(screen.getByText('Set your area on the map, or use your location')).toBeOnTheScreen();
@@ -112,7 +109,7 @@ describe('Continue', () => {
   it('requires an ID', async () => {
     await resumeDraft('documents', []);
 
-    await pressButton('Continue');
+    await pressContinue();
 
     expect(screen.getByText('Add your ID card or passport to continue.')).toBeOnTheScreen();
   });
@@ -122,7 +119,7 @@ describe('Continue', () => {
     await resumeDraft('documents', [ID_DOCUMENT]);
     await uploadId();
 
-    await pressButton('Continue');
+    await pressContinue();
 
     expect(screen.getByText('Wait for your files to finish uploading.')).toBeOnTheScreen();
   });
@@ -150,7 +147,24 @@ describe('the draft', () => {
   });
 });
 
+it('lets the applicant correct the name that staff compare with the ID', async () => {
+  await resumeDraft('review', [ID_DOCUMENT]);
+
+  await pressButton(/We check it against your ID/);
+
+  expect(getLastNavigation().name).toBe('EditProfile');
+});
+
 describe('Send application', () => {
+  it('ignores the second tap of a double tap on Continue', async () => {
+    await resumeDraft('documents', [ID_DOCUMENT]);
+
+    await pressButton('Continue');
+    await pressButton('Send application');
+
+    expect(listRequests('put', ROUTE)).toEqual([]);
+  });
+
   it('leads to the pending state', async () => {
     await resumeDraft('review', [ID_DOCUMENT]);
 
@@ -196,13 +210,21 @@ describe('after a decision', () => {
     expect(await screen.findByText('The ID is blurred.')).toBeOnTheScreen();
   });
 
+  it('keeps that reason in view while the answers are corrected', async () => {
+    await renderApplication(REJECTED_APPLICATION);
+
+    await pressButton('Update and send again');
+
+    expect(screen.getByText('From our team: The ID is blurred.')).toBeOnTheScreen();
+  });
+
   it('resubmits with the earlier answers and documents', async () => {
     await renderApplication(REJECTED_APPLICATION);
 
     await pressButton('Update and send again');
-    await pressButton('Continue');
-    await pressButton('Continue');
-    await pressButton('Continue');
+    await pressContinue();
+    await pressContinue();
+    await pressContinue();
     await pressButton('Send application');
 
     expect(listRequests('put', ROUTE)[0].body).toEqual({

@@ -6,9 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ApplicationReviewDetail } from '@/api/generated';
 import { DecisionFooter } from '@/components/admin/DecisionFooter';
-import { FormTextField } from '@/components/ui/FormTextField';
+import { ReasonField } from '@/components/admin/ReasonField';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { MAX_REASON_LENGTH } from '@/constants/admin';
 import { SPACING } from '@/constants/theme';
 import {
   type ApplicationDecision,
@@ -19,12 +18,15 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { requestConfirmation } from '@/store/confirmation';
 import { showSnackbar } from '@/store/snackbar';
 
-interface DecisionFormProps extends PropsWithChildren {
+interface ApplicationDecisionFormProps extends PropsWithChildren {
   application: ApplicationReviewDetail;
 }
 
 /** Shows the application in `children` above the reason field and the two decisions. */
-export function DecisionForm({ application, children }: DecisionFormProps): ReactElement {
+export function ApplicationDecisionForm({
+  application,
+  children,
+}: ApplicationDecisionFormProps): ReactElement {
   const { t } = useTranslation();
   const { getDisplayName } = useFormatters();
   const navigation = useNavigation();
@@ -60,17 +62,7 @@ export function DecisionForm({ application, children }: DecisionFormProps): Reac
       <ScrollContent>
         {children}
         <View style={styles.reason}>
-          <FormTextField
-            control={control}
-            name="reason"
-            label={t('application.review.reason')}
-            placeholder={t('application.review.reasonPlaceholder')}
-            multiline
-            characterLimit={MAX_REASON_LENGTH}
-            rules={{
-              validate: (reason) => reason.trim() !== '' || t('application.review.reasonRequired'),
-            }}
-          />
+          <ReasonField control={control} name="reason" audience="applicant" />
         </View>
       </ScrollContent>
       <DecisionFooter
