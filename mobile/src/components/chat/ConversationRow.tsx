@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ConversationSummary } from '@/api/generated';
