@@ -13,19 +13,27 @@ it.each([
   ['พลอย ศรีสุข', 'Ploy Srisuk', 'none'],
   ['Somchai Dee', '...', 'none'],
 ])('compares the holder %j with %j: %s', (accountName, approvedName, expectedMatch) => {
-  expect(compareAccountName(buildStaffWithdrawal({ accountName, approvedName }))).toBe(
-    expectedMatch,
-  );
+  const withdrawal = buildStaffWithdrawal({ accountName, approvedName });
+
+  expect(compareAccountName(withdrawal)).toBe(expectedMatch);
 });
 
 it('ignores a profile name that was edited after approval', () => {
-  const withdrawal = buildStaffWithdrawal({ accountName: 'Somchai', user: { name: 'Somchai' } });
+  const withdrawal = buildStaffWithdrawal({
+    accountName: 'Somchai',
+    approvedName: 'Ploy Srisuk',
+    user: { name: 'Somchai' },
+  });
 
   expect(compareAccountName(withdrawal)).toBe('none');
 });
 
 it('compares with the profile name when there is no approved name', () => {
-  const withdrawal = buildStaffWithdrawal({ accountName: 'Ploy S.', approvedName: null });
+  const withdrawal = buildStaffWithdrawal({
+    accountName: 'Ploy S.',
+    approvedName: null,
+    user: { name: 'Ploy S.' },
+  });
 
   expect(compareAccountName(withdrawal)).toBe('exact');
 });

@@ -10,6 +10,14 @@ function splitName(name: string): string[] {
   return bareName.split(/[\s.]+/).filter((word) => word !== '');
 }
 
+function isShortForm(userWords: string[], holderWords: string[]): boolean {
+  return userWords.every((word, index) => {
+    const holderWord = holderWords[index] ?? '';
+    const isSurnameInitial = index > 0 && word === holderWord.charAt(0);
+    return word === holderWord || isSurnameInitial;
+  });
+}
+
 /** Ignores case, spacing and titles. The same name in another script does not match. */
 export function compareAccountName({
   accountName,
@@ -21,11 +29,5 @@ export function compareAccountName({
   const userWords = splitName(approvedName ?? user.name);
   if (userWords.length === 0) return 'none';
   if (userWords.join(' ') === holderWords.join(' ')) return 'exact';
-
-  const isShortForm = userWords.every((word, index) => {
-    const holderWord = holderWords[index] ?? '';
-    const isSurnameInitial = index > 0 && word === holderWord.charAt(0);
-    return word === holderWord || isSurnameInitial;
-  });
-  return isShortForm ? 'partial' : 'none';
+  return isShortForm(userWords, holderWords) ? 'partial' : 'none';
 }

@@ -10,15 +10,19 @@ it.each([
   ['100,50', 10_050],
   ['1,000.5', 100_050],
   ['1.000,50', 100_050],
+  ['1\u202F000,50', 100_050],
+  ['\u2068฿600\u2069', 60_000],
   ['19.99', 1999],
-])('parses %j as %i satang', (input, amountSatang) => {
-  expect(parseAmount(input)).toEqual({ amountSatang });
+])('parses %j as %i satang', (input, expectedSatang) => {
+  expect(parseAmount(input)).toEqual({ amountSatang: expectedSatang });
 });
 
 it.each([
   [' ', 'empty'],
   ['1.500', 'ambiguous'],
   ['-100', 'invalid'],
+  ['100 50', 'invalid'],
+  ['100บาท50', 'invalid'],
   ['1e3', 'invalid'],
   ['1,00,0', 'invalid'],
   ['1000.505', 'invalid'],

@@ -10,23 +10,30 @@ const AMOUNT_PATTERNS = [
   /^(\d+)(?:[.,](\d{0,2}))?$/, // 1000, 1000.50, 100,50
   /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d{0,2}))?$/, // 1,000.50
   /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d{0,2}))?$/, // 1.000,50
+  /^([1-9]\d{0,2}(?:\s\d{3})+)(?:[.,](\d{0,2}))?$/, // 1 000,50
 ];
 
 // "1.500" is 1,500 in German and 1.5 in English.
 const AMBIGUOUS_AMOUNT = /^\d{1,3}\.\d{3}$/;
+// Only at either end: without its currency, "100บาท50" would read as 10050.
+const OUTER_CURRENCY = /^\s*(฿|บาท|thb|baht)|(฿|บาท|thb|baht)\s*$/gi;
+// The Arabic and the full-width separators.
+const NON_ASCII_POINT = /[٫．]/g;
+const NON_ASCII_COMMA = /[٬，]/g;
 
 export function parseAmount(input: string): ParsedAmount {
   const text = normalizeDigits(input)
-    .replace(/฿|บาท|thb|baht|\s/gi, '')
-    .replace(/[٫．]/g, '.')
-    .replace(/[٬，]/g, ',');
+    .replace(OUTER_CURRENCY, '')
+    .replace(NON_ASCII_POINT, '.')
+    .replace(NON_ASCII_COMMA, ',')
+    .trim();
   if (text === '') return { error: 'empty' };
   if (AMBIGUOUS_AMOUNT.test(text)) return { error: 'ambiguous' };
 
   for (const pattern of AMOUNT_PATTERNS) {
     const [, baht, satang = ''] = pattern.exec(text) ?? [];
     if (baht !== undefined) {
-      const wholeBaht = Number(baht.replace(/[.,]/g, ''));
+      const wholeBaht = Number(baht.replace(/\D/g, ''));
       return { amountSatang: wholeBaht * SATANG_PER_BAHT + Number(satang.padEnd(2, '0')) };
     }
   }

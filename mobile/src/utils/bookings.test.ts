@@ -53,7 +53,7 @@ describe('calculateRefetchDelayMs', () => {
     expect(calculateRefetchDelayMs([booking], NOW)).toBe(3000);
   });
 
-  it('returns an hour for a lesson that has started', () => {
+  it('returns the maximum of one hour for a lesson that has started', () => {
     const booking = buildJob({ startAt: '2027-02-26T01:00:00Z' });
 
     expect(calculateRefetchDelayMs([booking], NOW)).toBe(3_600_000);

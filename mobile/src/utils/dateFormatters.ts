@@ -18,13 +18,13 @@ import type { TRANSLATIONS } from '@/locales/translations';
 
 import {
   addDays,
+  BUDDHIST_ERA_OFFSET,
   type CalendarDate,
   getBangkokDate,
   getBangkokWallTime,
   type Instant,
   parseCalendarDate,
 } from './dates';
-import { formatYear } from './teachingHistory';
 import { formatMinuteOfDay, type TimeWindow } from './timeWindows';
 
 dayjs.extend(buddhistEra);
@@ -105,6 +105,14 @@ export function createDateFormatters(language: Language): DateFormatters {
     return t('common.dates.dateAndTime', { date: formatDate(date, 'dayMonth'), time });
   }
 
+  function formatWindow({ startMin, endMin }: TimeWindow): string {
+    return isolateText(`${formatMinuteOfDay(startMin)}–${formatMinuteOfDay(endMin)}`, language);
+  }
+
+  function formatYear(year: number): string {
+    return String(language === 'th' ? year + BUDDHIST_ERA_OFFSET : year);
+  }
+
   return {
     formatDate,
     formatRelativeDate,
@@ -113,8 +121,7 @@ export function createDateFormatters(language: Language): DateFormatters {
     formatTimeRange,
     formatDateTime,
     formatTimestamp,
-    formatWindow: ({ startMin, endMin }) =>
-      isolateText(`${formatMinuteOfDay(startMin)}–${formatMinuteOfDay(endMin)}`, language),
-    formatYear: (year) => formatYear(year, language),
+    formatWindow,
+    formatYear,
   };
 }

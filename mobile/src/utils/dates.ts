@@ -14,6 +14,7 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const DAYS_PER_WEEK = 7;
+export const BUDDHIST_ERA_OFFSET = 543;
 
 export const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 // Thailand has no daylight saving time.

@@ -26,11 +26,14 @@ describe('parseIdentifier', () => {
     });
   });
 
-  it.each([' Hana@Example.COM ', 'ｈａｎａ＠example.com'])('normalises %j', (typedText) => {
-    expect(parseIdentifier(typedText, { allowsPhone: true })).toEqual({
-      identifier: 'hana@example.com',
-    });
-  });
+  it.each([' Hana@Example.COM ', 'ｈａｎａ＠example.com'])(
+    'converts %j to a lower-case e-mail address',
+    (typedText) => {
+      expect(parseIdentifier(typedText, { allowsPhone: true })).toEqual({
+        identifier: 'hana@example.com',
+      });
+    },
+  );
 
   it.each([
     ['  ', 'empty'],

@@ -8,8 +8,7 @@ type ParsedIdentifier = { identifier: string } | { error: IdentifierError };
 
 const EMAIL_ADDRESS = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 const EMAIL_CHARACTER = /[@\p{Letter}]/u;
-// A number copied from a contact or a chat is wrapped in invisible direction marks.
-const FORMAT_CHARACTERS = /\p{Format}/gu;
+const INTERNATIONAL_PREFIX = /^\(?(00|\+)/;
 
 function parseEmailAddress(text: string): ParsedIdentifier {
   if (!EMAIL_ADDRESS.test(text)) return { error: 'invalidEmail' };
@@ -18,7 +17,7 @@ function parseEmailAddress(text: string): ParsedIdentifier {
 
 function parsePhoneNumber(text: string): ParsedIdentifier {
   // Thailand's exit codes have three digits, so the library would read 0066 as 006 and then 6.
-  const phoneNumber = parsePhoneNumberFromString(text.replace(/^\(?(00|\+)/, '+'), {
+  const phoneNumber = parsePhoneNumberFromString(text.replace(INTERNATIONAL_PREFIX, '+'), {
     defaultCountry: 'TH',
     extract: false,
   });
@@ -31,7 +30,7 @@ export function parseIdentifier(
   { allowsPhone }: { allowsPhone: boolean },
 ): ParsedIdentifier {
   // NFKC converts the full-width letters and symbols of Chinese and Japanese keyboards.
-  const text = normalizeDigits(typedText.normalize('NFKC')).replace(FORMAT_CHARACTERS, '').trim();
+  const text = normalizeDigits(typedText.normalize('NFKC')).trim();
   if (text === '') return { error: 'empty' };
   if (!allowsPhone || EMAIL_CHARACTER.test(text)) return parseEmailAddress(text);
   return parsePhoneNumber(text);

@@ -14,6 +14,12 @@ it('inserts a late message at its sequence', () => {
   expect(history).toEqual(buildHistory([3, 2, 1]));
 });
 
+it('ignores a message that is already loaded', () => {
+  const history = buildHistory([2, 1]);
+
+  expect(insertMessage(history, buildMessage(2))).toBe(history);
+});
+
 it('ignores a repeated message from a page that is not loaded', () => {
   const history = buildHistory([61, 60], 'cursor-1');
 
@@ -21,11 +27,16 @@ it('ignores a repeated message from a page that is not loaded', () => {
 });
 
 it.each([
-  [[], null, false],
-  [[2, 1], null, false],
-  [[61, 60], 'cursor-1', false],
-  [[62, 60], 'cursor-1', true],
-  [[2], null, true],
-])('sequences %j with nextCursor %s have a gap: %s', (sequences, nextCursor, expected) => {
-  expect(hasSequenceGap(buildHistory(sequences, nextCursor))).toBe(expected);
+  [[], null],
+  [[2, 1], null],
+  [[61, 60], 'cursor-1'],
+])('finds no gap in %j with nextCursor %s', (sequences, nextCursor) => {
+  expect(hasSequenceGap(buildHistory(sequences, nextCursor))).toBe(false);
+});
+
+it.each([
+  [[62, 60], 'cursor-1'],
+  [[2], null],
+])('finds a gap in %j with nextCursor %s', (sequences, nextCursor) => {
+  expect(hasSequenceGap(buildHistory(sequences, nextCursor))).toBe(true);
 });

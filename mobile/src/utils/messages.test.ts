@@ -27,16 +27,23 @@ it.each([
   expect(getMessagePreview(buildMessage(1, overrides), LEARNER.id, i18n.t)).toBe(expectedPreview);
 });
 
-it('suggests "I have arrived" to a teacher only on the day of the lesson', () => {
+describe('the suggested replies of a teacher with a lesson on 1 March', () => {
   const conversation = buildConversation({
     isTeacher: true,
-    nextLesson: buildConversationLesson(),
+    nextLesson: buildConversationLesson({ startAt: '2027-03-01T10:00:00+07:00' }),
   });
-  const dayBefore = Date.parse('2027-02-28T23:00:00+07:00');
-  const lessonDay = Date.parse('2027-03-01T09:00:00+07:00');
 
-  expect(listSuggestionNames(conversation, dayBefore)).not.toContain('arrived');
-  expect(listSuggestionNames(conversation, lessonDay)).toContain('arrived');
+  it('omit "I have arrived" on the day before', () => {
+    const now = Date.parse('2027-02-28T23:59:00+07:00');
+
+    expect(listSuggestionNames(conversation, now)).not.toContain('arrived');
+  });
+
+  it('include "I have arrived" on the day of the lesson', () => {
+    const now = Date.parse('2027-03-01T00:00:00+07:00');
+
+    expect(listSuggestionNames(conversation, now)).toContain('arrived');
+  });
 });
 
 it.each(Object.keys(TRANSLATIONS))(

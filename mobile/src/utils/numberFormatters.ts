@@ -4,6 +4,7 @@ import { isolateText } from '@/locales/textDirection';
 
 import { SATANG_PER_BAHT } from './amounts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './dates';
+import { MINUTES_PER_HOUR } from './timeWindows';
 
 const SECONDS_PER_MINUTE = 60;
 // "1 day" would be too coarse for a deadline that is 47 hours away.
@@ -52,10 +53,13 @@ export function createNumberFormatters(language: Language): NumberFormatters {
     positiveSign = '',
   ): string {
     const sign = amountSatang < 0 ? '−' : positiveSign;
-    return isolateText(
-      `${sign}฿${numberFormat.format(Math.abs(amountSatang) / SATANG_PER_BAHT)}`,
-      language,
-    );
+    const baht = numberFormat.format(Math.abs(amountSatang) / SATANG_PER_BAHT);
+    return isolateText(`${sign}฿${baht}`, language);
+  }
+
+  function formatBaht(amountSatang: number): string {
+    const hasSatang = amountSatang % SATANG_PER_BAHT !== 0;
+    return formatAmount(amountSatang, hasSatang ? twoDecimals : upToOneDecimal);
   }
 
   function formatTimeSpan(spanMs: number): string {
@@ -69,11 +73,7 @@ export function createNumberFormatters(language: Language): NumberFormatters {
   }
 
   return {
-    formatBaht: (amountSatang) =>
-      formatAmount(
-        amountSatang,
-        amountSatang % SATANG_PER_BAHT === 0 ? upToOneDecimal : twoDecimals,
-      ),
+    formatBaht,
     formatExactBaht: (amountSatang) => formatAmount(amountSatang, twoDecimals),
     formatSignedBaht: (amountSatang) => formatAmount(amountSatang, twoDecimals, '+'),
     formatNumber: (value) => upToOneDecimal.format(value),
@@ -81,9 +81,7 @@ export function createNumberFormatters(language: Language): NumberFormatters {
     formatDistance: (distanceKm) =>
       t('common.units.kilometres', { value: upToOneDecimal.format(distanceKm) }),
     formatDuration: (durationMin) =>
-      t('common.units.hours', {
-        value: upToOneDecimal.format((durationMin * MINUTE_MS) / HOUR_MS),
-      }),
+      t('common.units.hours', { value: upToOneDecimal.format(durationMin / MINUTES_PER_HOUR) }),
     formatTimeSpan,
   };
 }

@@ -79,7 +79,7 @@ export function copyBookingTerms(booking: BookingDetail): Partial<RequestDraft> 
   };
 }
 
-function selectOffered<Value>(preferredValue: Value, offeredValues: Value[]): Value {
+function selectOfferedValue<Value>(preferredValue: Value, offeredValues: Value[]): Value {
   const [firstValue = preferredValue] = offeredValues;
   return offeredValues.includes(preferredValue) ? preferredValue : firstValue;
 }
@@ -89,9 +89,9 @@ export function restrictToOffer(draft: RequestDraft, teacher: TeacherDetail): Re
   const subjectIds = teacher.subjects.map((offer) => offer.id);
   return {
     ...draft,
-    subjectId: selectOffered(draft.subjectId, subjectIds),
-    language: selectOffered(draft.language, teacher.languages),
-    paymentMethod: selectOffered(draft.paymentMethod, teacher.paymentMethods),
+    subjectId: selectOfferedValue(draft.subjectId, subjectIds),
+    language: selectOfferedValue(draft.language, teacher.languages),
+    paymentMethod: selectOfferedValue(draft.paymentMethod, teacher.paymentMethods),
   };
 }
 

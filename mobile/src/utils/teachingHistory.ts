@@ -1,17 +1,11 @@
-import type { Language } from '@/api/generated';
 import { MIN_HISTORY_YEAR } from '@/constants/teacherProfile';
 
+import { BUDDHIST_ERA_OFFSET } from './dates';
 import { normalizeDigits } from './digits';
-
-const BUDDHIST_ERA_OFFSET = 543;
 
 /** Reads a Gregorian or Buddhist year as a Gregorian one. Null if it is invalid or in the future. */
 export function parseYear(input: string, currentYear: number): number | null {
   const [, digits] = /^\D*(\d{4})\D*$/.exec(normalizeDigits(input)) ?? [];
   const candidates = [Number(digits), Number(digits) - BUDDHIST_ERA_OFFSET];
   return candidates.find((year) => year >= MIN_HISTORY_YEAR && year <= currentYear) ?? null;
-}
-
-export function formatYear(year: number, language: Language): string {
-  return String(language === 'th' ? year + BUDDHIST_ERA_OFFSET : year);
 }

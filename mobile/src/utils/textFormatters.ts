@@ -2,8 +2,8 @@ import type { Language, TeachingHistoryEntry } from '@/api/generated';
 import { i18n } from '@/locales/i18n';
 import { isolateText } from '@/locales/textDirection';
 
+import { createDateFormatters } from './dateFormatters';
 import type { GalleryItem } from './media';
-import { formatYear } from './teachingHistory';
 
 export interface TextFormatters {
   /** Keeps the order of a phone number or other left-to-right text in the Arabic interface. */
@@ -30,6 +30,7 @@ function extractFirstName(name: string): string {
 
 export function createTextFormatters(language: Language): TextFormatters {
   const t = i18n.getFixedT(language);
+  const { formatYear } = createDateFormatters(language);
 
   function joinDetails(...parts: (string | null | undefined | false)[]): string {
     return parts.flatMap((part) => (part ? [isolateText(part, language)] : [])).join(' · ');
@@ -47,9 +48,9 @@ export function createTextFormatters(language: Language): TextFormatters {
   }
 
   function formatYearRange({ startYear, endYear }: TeachingHistoryEntry): string {
-    const start = formatYear(startYear, language);
+    const start = formatYear(startYear);
     if (endYear === null) return t('application.history.since', { year: start });
-    return endYear === startYear ? start : `${start}–${formatYear(endYear, language)}`;
+    return endYear === startYear ? start : `${start}–${formatYear(endYear)}`;
   }
 
   return {

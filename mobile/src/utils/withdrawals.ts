@@ -11,8 +11,10 @@ export interface WithdrawalFormValues {
   amount: string;
 }
 
+const DIGIT_SEPARATORS = /[\s.\p{Dash_Punctuation}]/gu;
+
 function normalizeAccountNumber(input: string): string {
-  return normalizeDigits(input).replace(/[\s.\-–]/g, '');
+  return normalizeDigits(input).replace(DIGIT_SEPARATORS, '');
 }
 
 export function isValidAccountNumber(input: string): boolean {
