@@ -2,6 +2,7 @@
 import { execSync } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 
 const OPENAPI_PATH = 'server/openapi.json';
 const CLIENT_DIRECTORY = 'mobile/src/api/generated';
@@ -11,14 +12,12 @@ function readTextFile(filePath) {
   return readFileSync(filePath, 'utf8');
 }
 
+/** Returns the text of each TypeScript file, by its path in `directory`. */
 function readClientFiles(directory) {
-  const fileNames = readdirSync(directory, { recursive: true }).filter((name) =>
-    name.endsWith('.ts'),
-  );
-  return fileNames
-    .sort()
-    .map((name) => readTextFile(path.join(directory, name)))
-    .join();
+  const entries = readdirSync(directory, { recursive: true })
+    .filter((filePath) => filePath.endsWith('.ts'))
+    .map((filePath) => [filePath, readTextFile(path.join(directory, filePath))]);
+  return Object.fromEntries(entries);
 }
 
 function reportStaleFile(filePath) {
@@ -33,6 +32,6 @@ execSync(`node scripts/run-python.mjs scripts.export_openapi "${newOpenApiPath}"
 execSync(`npm run generate:client -w mobile -- --output "${newClientDirectory}"`);
 
 if (readTextFile(newOpenApiPath) !== readTextFile(OPENAPI_PATH)) reportStaleFile(OPENAPI_PATH);
-if (readClientFiles(newClientDirectory) !== readClientFiles(CLIENT_DIRECTORY)) {
+if (!isDeepStrictEqual(readClientFiles(newClientDirectory), readClientFiles(CLIENT_DIRECTORY))) {
   reportStaleFile(CLIENT_DIRECTORY);
 }
