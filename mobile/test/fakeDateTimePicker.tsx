@@ -14,7 +14,7 @@ export function pickDate(date) {
   fireEvent(screen.getByTestId('date-time-picker'), 'change', new Date(`${date}T12:00`));
 }
 
-/** Answers the open picker with a time such as "09:30". */
+/** Answers the open picker with a time such as "09:30". The app ignores the date. */
 export function pickTime(time) {
   fireEvent(screen.getByTestId('date-time-picker'), 'change', new Date(`2024-01-15T${time}`));
 }

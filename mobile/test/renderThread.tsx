@@ -12,6 +12,9 @@ import { pressButton } from './userActions';
 export const CONVERSATION_PATH = `/conversations/${CONVERSATION_ID}`;
 export const MESSAGES_PATH = `${CONVERSATION_PATH}/messages`;
 
+// Fake timers give a zero-delay timer that another timer starts a delay of 1 ms.
+const CACHE_NOTIFICATION_DELAY_MS = 1;
+
 function SyncedThread(props) {
   useChatSync();
   return <ChatThreadScreen {...props} />;
@@ -28,14 +31,14 @@ export function mockThread(messages, conversationOverrides) {
 export async function renderThread() {
   const result = await renderScreen(SyncedThread, { params: { conversationId: CONVERSATION_ID } });
   await openSocket();
-  await advanceTime(1);
+  await advanceTime(CACHE_NOTIFICATION_DELAY_MS);
   return result;
 }
 
 /** Emits `event`, and waits until the cache has notified the screen. */
 export async function receiveEvent(event) {
   await emitSocketEvent(event);
-  await advanceTime(1);
+  await advanceTime(CACHE_NOTIFICATION_DELAY_MS);
 }
 
 export function typeMessage(text) {

@@ -6,6 +6,7 @@ import { advanceTime, renderScreen } from './renderScreen';
 
 const DEBOUNCE_DELAY_MS = 250;
 
+/** The first step ends the debounce. React then renders, and the second completes the request. */
 export async function waitForSearch() {
   await advanceTime(DEBOUNCE_DELAY_MS);
   await advanceTime(DEBOUNCE_DELAY_MS);

@@ -33,6 +33,9 @@ jest.mock(
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 globalThis.WebSocket = FakeWebSocket;
+// React keeps this object when the timers are faked. With the preset's real clock, it would pause a
+// render every 5 ms, so the order of events would depend on the machine's load.
+performance.now = jest.now;
 configureApiClient('https://api.example.com');
 
 beforeAll(() => {
