@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Linking } from 'react-native';
+
+import { nativePhoneSettings } from '@/adapters/phoneSettings';
 
 import { createFakeCalls } from './fakeCalls';
 import { createFakeDateTimePicker } from './fakeDateTimePicker';
@@ -28,11 +29,10 @@ export function createFakeAdapters() {
       getPermission: jest.fn(async () => 'granted'),
       requestPermission: jest.fn(async () => 'granted'),
       getPosition: jest.fn(async () => ({ lat: 13.7563, lng: 100.535 })),
-      openSettings: jest.fn(async () => {}),
     },
     map: { isAvailable: jest.fn(() => true), MapView: FakeMapView },
     notifications: createFakeNotifications(),
-    phoneSettings: { openSettings: () => Linking.openSettings() },
+    phoneSettings: nativePhoneSettings,
     secureStorage: AsyncStorage,
   };
 }
