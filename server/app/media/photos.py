@@ -30,6 +30,9 @@ def decode_photo(source: BinaryIO) -> Image.Image:
     if image.mode == "I;16":
         # Pillow's conversion clips 16-bit grey instead of scaling it, which turns a scan white.
         image = image.point(lambda value: value / 256).convert("L")
+    elif image.mode == "P":
+        # Pillow resizes a palette image without filtering, and assumes that its palette is valid.
+        image = image.convert("RGBA")
     # The smallest gap lets a large JPEG be decoded at a fraction of its size.
     image.thumbnail(FULL_SIZE_BOUNDS, reducing_gap=1)
     apply_orientation(image)

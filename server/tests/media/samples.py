@@ -19,6 +19,13 @@ def build_image(size=(80, 60), image_format="JPEG", mode="RGB", color="teal", **
     return buffer.getvalue()
 
 
+def remove_png_chunk(content, chunk_type):
+    """A chunk is a 4-byte length, a 4-byte type, data of that length and a 4-byte checksum."""
+    before_type, _, after_type = content.partition(chunk_type)
+    data_length = int.from_bytes(before_type[-4:])
+    return before_type[:-4] + after_type[data_length + 4 :]
+
+
 def build_pdf():
     return build_image(image_format="PDF")
 

@@ -3,7 +3,7 @@ from PIL import ExifTags, Image
 
 from tests.helpers import read_json
 from tests.media.helpers import download_image, post_file, upload_photo
-from tests.media.samples import build_image
+from tests.media.samples import build_image, remove_png_chunk
 
 EXIF_ROTATE_90_CLOCKWISE = 6
 MID_GREY_16_BIT = 0x8000
@@ -58,6 +58,12 @@ def test_16_bit_scan_keeps_its_brightness(client, learner):
     )
 
     assert download_image(client, view["url"]).getpixel((0, 0)) == (128, 128, 128)
+
+
+def test_palette_image_without_its_palette_is_accepted(client, learner):
+    content = remove_png_chunk(build_image(image_format="PNG", mode="P"), b"PLTE")
+
+    assert read_json(post_file(client, learner, "chat", content))["kind"] == "photo"
 
 
 def test_photo_with_a_malformed_exif_tag_is_served_upright(client, learner):
