@@ -11,7 +11,7 @@ const COLLAPSED_SAMPLE_COUNT = 3;
 export function WorkSamples({ items }: { items: PortfolioItemView[] }): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleItems = isExpanded ? items : items.slice(0, COLLAPSED_SAMPLE_COUNT);
+  const visibleCount = isExpanded ? items.length : COLLAPSED_SAMPLE_COUNT;
   const expandButton = (
     <Button
       variant="link"
@@ -24,9 +24,9 @@ export function WorkSamples({ items }: { items: PortfolioItemView[] }): ReactEle
     <>
       <SectionHeader
         title={t('teacher.profile.workSamples')}
-        action={visibleItems.length < items.length && expandButton}
+        action={visibleCount < items.length && expandButton}
       />
-      <MediaGallery items={visibleItems} />
+      <MediaGallery items={items} visibleCount={visibleCount} />
     </>
   );
 }
