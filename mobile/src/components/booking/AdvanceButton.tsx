@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BookingListItem } from '@/api/generated';
+import type { BookingListItem, BookingStatus } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
-import { Column } from '@/components/ui/Stack';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Text } from '@/components/ui/Text';
 import { useAdvanceBookingMutation } from '@/hooks/useBookingMutations';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useFormatters } from '@/hooks/useFormatters';
 import { requestConfirmation } from '@/store/confirmation';
 import { isActionAllowed } from '@/utils/bookings';
@@ -24,8 +23,6 @@ export function AdvanceButton({ booking, isCompact }: AdvanceButtonProps): React
   const { formatBaht, formatDateTime } = useFormatters();
   const advanceMutation = useAdvanceBookingMutation(booking.id);
   const targetStatus = ADVANCE_STATUSES.find((status) => status === booking.nextStatus);
-  // After a fast response, the second tap of a double tap would otherwise take the next step too.
-  const hasJustAdvanced = useDebouncedValue(targetStatus) !== targetStatus;
   const isAwaitingRefetch = advanceMutation.data?.data.status === targetStatus;
   if (!targetStatus) return null;
 
@@ -43,8 +40,13 @@ export function AdvanceButton({ booking, isCompact }: AdvanceButtonProps): React
     });
   }
 
+  function advanceToStatus(status: BookingStatus): void {
+    if (status === 'completed') confirmCompletion();
+    else advanceMutation.mutate(status);
+  }
+
   return (
-    <Column gap="sm">
+    <DoubleTapGuard contentKey={targetStatus} gap="sm">
       {booking.nextStatusUnlocksAt !== null && (
         <Text variant="caption" color="textSecondary" isCentered>
           {t('booking.advance.unlocksAt', { time: formatDateTime(booking.nextStatusUnlocksAt) })}
@@ -54,14 +56,10 @@ export function AdvanceButton({ booking, isCompact }: AdvanceButtonProps): React
         label={t(`booking.advance.${targetStatus}`)}
         isCompact={isCompact}
         requiresNetwork
-        disabled={hasJustAdvanced || !isActionAllowed(booking, 'advance')}
+        disabled={!isActionAllowed(booking, 'advance')}
         isLoading={advanceMutation.isPending || isAwaitingRefetch}
-        onPress={
-          targetStatus === 'completed'
-            ? confirmCompletion
-            : () => advanceMutation.mutate(targetStatus)
-        }
+        onPress={() => advanceToStatus(targetStatus)}
       />
-    </Column>
+    </DoubleTapGuard>
   );
 }
