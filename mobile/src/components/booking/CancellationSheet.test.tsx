@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { emitSocketEvent, openSocket } from '@test/FakeWebSocket';
 import { buildBooking, buildJob, buildSeries } from '@test/fixtures/bookings';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { chooseMenuItem, mockBooking, renderBookingDetail } from '@test/renderBookingDetail';
 import { getLastNavigation } from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
-import { emitSocketEvent, openSocket } from '@test/FakeWebSocket';
 
 const CANCEL_PATH = '/bookings/booking-1/cancel';
 const CANCELLED_BOOKING = buildBooking({ status: 'cancelled', allowedActions: [] });

@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { emitSocketEvent, openSocket } from '@test/FakeWebSocket';
 import { buildBooking } from '@test/fixtures/bookings';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { chooseMenuItem, mockBooking, renderBookingDetail } from '@test/renderBookingDetail';
-import { emitSocketEvent, openSocket } from '@test/FakeWebSocket';
 import { advanceTime } from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
 

@@ -26,8 +26,9 @@ interface ReviewListProps {
 
 function NoReviews({ query }: Pick<ReviewListProps, 'query'>): ReactElement {
   const { t } = useTranslation();
-  if (!query.data)
+  if (!query.data) {
     return <InlineQueryState query={query} skeleton={<SkeletonRows rowCount={1} />} />;
+  }
   return <Text color="textSecondary">{t('teacher.profile.noReviews')}</Text>;
 }
 

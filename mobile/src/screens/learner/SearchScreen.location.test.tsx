@@ -1,3 +1,4 @@
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { getAdapters } from '@/adapters/registry';
@@ -5,7 +6,6 @@ import { buildTeacher } from '@test/fixtures/teachers';
 import { getLastNavigation } from '@test/renderScreen';
 import { renderSearch } from '@test/search';
 import { pressButton } from '@test/userActions';
-import { fireEvent, screen } from '@testing-library/react-native';
 
 function denyPermission() {
   getAdapters().location.getPermission.mockResolvedValue('denied');

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView, Share } from 'react-native';
 
+import { useFavouritesQuery } from '@/hooks/useFavourites';
 import { buildReview, buildTeacher } from '@test/fixtures/teachers';
 import { LEARNER, TEACHER } from '@test/fixtures/users';
 import { buildPage, mockApi, replyNever, replyWithError } from '@test/mockApi';
@@ -13,7 +14,6 @@ import {
 import { pressButton } from '@test/userActions';
 
 import { TeacherProfileScreen } from './TeacherProfileScreen';
-import { useFavouritesQuery } from '@/hooks/useFavourites';
 
 const PROFILE_PATH = '/teachers/teacher-1';
 const REVIEWS_PATH = '/teachers/teacher-1/reviews';
