@@ -4,7 +4,7 @@ import { getAdapters } from '@/adapters/registry';
 import { listSentFrames } from '@test/FakeWebSocket';
 import { buildAcknowledgement, buildRefusal } from '@test/fixtures/chat';
 import { buildLocalFile } from '@test/fixtures/media';
-import { mockApi, replyNever } from '@test/mockApi';
+import { mockApi, replyNever, replyWithError } from '@test/mockApi';
 import { advanceTime, disconnectNetwork } from '@test/renderScreen';
 import {
   MESSAGES_PATH,
@@ -137,6 +137,16 @@ it('shows the progress of a photo', async () => {
   await startPhotoUpload();
 
   expect(await screen.findByRole('progressbar', { value: { now: 40 } })).toBeOnTheScreen();
+});
+
+it('names the cause instead of offering Retry when the server refuses the file', async () => {
+  mockApi.onPost('/media').replyOnce(replyWithError(422, 'corrupt_file'));
+  await renderThread();
+
+  await startPhotoUpload();
+
+  expect(await screen.findByText(/damaged/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
 });
 
 it('aborts the upload when the user cancels it', async () => {

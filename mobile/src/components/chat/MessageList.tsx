@@ -82,7 +82,7 @@ export function MessageList({
       <MessageRow
         message={message}
         isRead={isReadByOtherUser(message)}
-        canRetry={conversation.canSend}
+        canSend={conversation.canSend}
         separatorDate={getSeparatorDate(message, messages[index + 1])}
         onOpenOptions={onOpenOptions}
       />

@@ -18,7 +18,7 @@ import { OutboxBubble } from './OutboxBubble';
 interface MessageContentProps {
   message: ThreadMessage;
   isRead: boolean;
-  canRetry: boolean;
+  canSend: boolean;
   onOpenOptions: (message: ThreadMessage) => void;
 }
 
@@ -40,7 +40,7 @@ function DaySeparator({ date }: { date: CalendarDate }): ReactElement {
 function MessageContent({
   message,
   isRead,
-  canRetry,
+  canSend,
   onOpenOptions,
 }: MessageContentProps): ReactElement {
   const { t } = useTranslation();
@@ -48,7 +48,7 @@ function MessageContent({
   const openOptions = (): void => onOpenOptions(message);
 
   if (isOutboxMessage(message)) {
-    return <OutboxBubble message={message} canRetry={canRetry} onOpenOptions={openOptions} />;
+    return <OutboxBubble message={message} canSend={canSend} onOpenOptions={openOptions} />;
   }
   const isOwn = message.senderId === userId;
   if (message.call) {

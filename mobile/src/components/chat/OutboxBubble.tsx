@@ -11,15 +11,11 @@ import { SendFailure } from './SendFailure';
 
 interface OutboxBubbleProps {
   message: OutboxMessage;
-  canRetry: boolean;
+  canSend: boolean;
   onOpenOptions: () => void;
 }
 
-export function OutboxBubble({
-  message,
-  canRetry,
-  onOpenOptions,
-}: OutboxBubbleProps): ReactElement {
+export function OutboxBubble({ message, canSend, onOpenOptions }: OutboxBubbleProps): ReactElement {
   const { file, text, failureCode } = message;
   return (
     <>
@@ -31,9 +27,7 @@ export function OutboxBubble({
         ) : null}
         <OutboxStatus hasFailed={failureCode !== null} color="onOwnMessage" />
       </Bubble>
-      {failureCode && (
-        <SendFailure message={message} failureCode={failureCode} canRetry={canRetry} />
-      )}
+      {failureCode && <SendFailure message={message} failureCode={failureCode} canSend={canSend} />}
     </>
   );
 }

@@ -19,12 +19,23 @@ interface SendFailureProps {
   message: OutboxMessage;
   failureCode: FailureCode;
   /** False in a closed thread, whose notice already gives the reason. */
-  canRetry: boolean;
+  canSend: boolean;
 }
 
+// The server would refuse the same file again.
+const REFUSED_FILE_CODES: FailureCode[] = [
+  'corrupt_file',
+  'file_too_large',
+  'payload_too_large',
+  'too_many_pixels',
+  'unsupported_file_type',
+  'video_too_long',
+];
+
 /** Why a message was not sent, and what the user can do with it. */
-export function SendFailure({ message, failureCode, canRetry }: SendFailureProps): ReactElement {
+export function SendFailure({ message, failureCode, canSend }: SendFailureProps): ReactElement {
   const { t } = useTranslation();
+  const canRetry = canSend && !REFUSED_FILE_CODES.includes(failureCode);
   const reason =
     failureCode === 'upload_failed'
       ? t('chat.message.uploadFailed')
@@ -32,7 +43,7 @@ export function SendFailure({ message, failureCode, canRetry }: SendFailureProps
 
   return (
     <>
-      {canRetry && (
+      {canSend && (
         <Column style={styles.reason}>
           <ErrorMessage message={reason} />
         </Column>
@@ -52,7 +63,7 @@ export function SendFailure({ message, failureCode, canRetry }: SendFailureProps
             onPress={() => retryOutboxMessage(message)}
           />
         )}
-        {!canRetry && message.text !== '' && (
+        {!canSend && message.text !== '' && (
           <Button
             variant="link"
             isCompact

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 
-import type { ChatMessage, ConversationDetail } from '@/api/generated';
+import type { ChatMessage, ConversationDetail, UserSummary } from '@/api/generated';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -21,10 +21,23 @@ interface ThreadMessagesProps {
   query: PagedQuery<ChatMessage>;
 }
 
-/** The stored and the queued messages. The queued ones show even if the history cannot load. */
-export function ThreadMessages({ conversation, query }: ThreadMessagesProps): ReactElement {
+function EmptyThread({ otherUser }: { otherUser: UserSummary }): ReactElement {
   const { t } = useTranslation();
   const { getFirstName } = useFormatters();
+  return (
+    // The screen already makes room for the keyboard.
+    <ScrollContent enabled={false}>
+      <EmptyState
+        artwork="wavingHand"
+        title={t('chat.thread.emptyTitle', { name: getFirstName(otherUser) })}
+        message={t('chat.thread.emptyMessage')}
+      />
+    </ScrollContent>
+  );
+}
+
+/** The stored and the queued messages. The queued ones show even if the history cannot load. */
+export function ThreadMessages({ conversation, query }: ThreadMessagesProps): ReactElement {
   const [selectedMessage, setSelectedMessage] = useState<ThreadMessage | null>(null);
   const outboxMessages = useOutboxMessages(conversation.id);
   const messages = listThreadMessages(query.data ?? [], outboxMessages);
@@ -41,16 +54,7 @@ export function ThreadMessages({ conversation, query }: ThreadMessagesProps): Re
         />
       ) : (
         <QueryContent query={query} skeleton={<ThreadSkeleton />}>
-          {() => (
-            // The screen already makes room for the keyboard.
-            <ScrollContent enabled={false}>
-              <EmptyState
-                artwork="wavingHand"
-                title={t('chat.thread.emptyTitle', { name: getFirstName(conversation.otherUser) })}
-                message={t('chat.thread.emptyMessage')}
-              />
-            </ScrollContent>
-          )}
+          {() => conversation.canSend && <EmptyThread otherUser={conversation.otherUser} />}
         </QueryContent>
       )}
       {selectedMessage && (

@@ -76,6 +76,15 @@ describe('after Unblock', () => {
   });
 });
 
+it('invites no first message to a blocked user', async () => {
+  mockThread([], { canSend: false, isBlockedByMe: true });
+
+  await renderThread();
+
+  expect(screen.getByText(/^You have blocked Ploy/)).toBeOnTheScreen();
+  expect(screen.queryByText('Say hello to Ploy')).not.toBeOnTheScreen();
+});
+
 it('shows a deleted account without its name and messages', async () => {
   const otherUser = { ...TEACHER, name: '', isActive: false };
   mockThread([buildMessage(1, { text: '', isDeleted: true })], { otherUser, canSend: false });
