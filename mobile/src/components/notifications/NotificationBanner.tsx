@@ -80,6 +80,9 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingEnd: SPACING.xs,
+    // Separates the banner from a totals card below it.
+    borderWidth: 2,
+    borderColor: colors.background,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.totalsCard,
   },

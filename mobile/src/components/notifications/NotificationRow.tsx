@@ -20,7 +20,7 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatTime, joinDetails } = useFormatters();
+  const { formatTime, isolateText, joinDetails } = useFormatters();
   const { kind, title, body, isRead, createdAt } = notification;
   const time = formatTime(createdAt);
   return (
@@ -33,7 +33,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       <Column isFlexible>
         <Row gap="sm" style={styles.titleLine}>
           <Text variant={isRead ? 'body' : 'bodyStrong'} style={styles.text}>
-            {title}
+            {isolateText(title)}
           </Text>
           <Text variant="caption" color={isRead ? 'textSecondary' : 'accentText'}>
             {time}
@@ -41,7 +41,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
         </Row>
         <Row gap="lg">
           <Text variant="caption" color="textSecondary" style={styles.text}>
-            {body}
+            {isolateText(body)}
           </Text>
           <View style={[styles.mark, !isRead && styles.unreadMark]} />
         </Row>
@@ -60,6 +60,12 @@ const useStyles = createThemedStyles((colors) => ({
   },
   titleLine: { alignItems: 'baseline' },
   text: { flex: 1 },
-  mark: { width: 10, height: 10, borderRadius: RADIUS.pill },
+  mark: {
+    alignSelf: 'flex-start',
+    marginTop: SPACING.xs,
+    width: 10,
+    height: 10,
+    borderRadius: RADIUS.pill,
+  },
   unreadMark: { backgroundColor: colors.accent },
 }));

@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: SPACING.sm,
     minHeight: MIN_TOUCH_SIZE,
+    marginBottom: SPACING.sm,
     paddingVertical: SPACING.xs,
     paddingEnd: SPACING.sm,
   },

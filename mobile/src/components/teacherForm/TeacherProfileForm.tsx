@@ -65,8 +65,8 @@ export function TeacherProfileForm({
           title={t('application.editor.preview')}
           onPress={() => navigation.navigate('TeacherProfile', { teacherId: user.id })}
         />
-        <AboutFields />
         <OfferFields offeredMethods={offeredMethods} />
+        <AboutFields />
       </ScrollContent>
       <Footer>
         <FormErrorNotice />

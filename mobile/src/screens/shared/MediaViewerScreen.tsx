@@ -10,10 +10,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
 
 export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewer'>): ReactElement {
   const { t } = useTranslation();
+  const { isolateText } = useFormatters();
   const { items, initialIndex } = route.params;
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [zoom, setZoom] = useState(MIN_ZOOM);
@@ -72,7 +74,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
           />
         )}
         <Column isFlexible>
-          <Text isCentered>{currentItem.caption}</Text>
+          <Text isCentered>{isolateText(currentItem.caption ?? '')}</Text>
         </Column>
         {hasPages && (
           <IconButton
