@@ -23,6 +23,13 @@ async function connectToTeacher(page, context, buttonName) {
   return teacherPage;
 }
 
+async function callWithoutPermission(page, context, trackKind) {
+  await denyCapture(page, trackKind);
+  await openTeacherThread(page, context);
+  await pressButton(page, 'Video call');
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+}
+
 export const screenCases: ScreenCase[] = [
   {
     name: 'incoming',
@@ -89,14 +96,14 @@ export const screenCases: ScreenCase[] = [
       await expect(findText(page, 'We could not connect the call')).toBeVisible();
     },
   },
-  ...Object.entries({ microphone: 'audio', camera: 'video' }).map(([device, kind]) => ({
-    name: `${device}-denied`,
+  {
+    name: 'microphone-denied',
     account: 'learner',
-    async open(page, context) {
-      await denyCapture(page, kind);
-      await openTeacherThread(page, context);
-      await pressButton(page, 'Video call');
-      await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
-    },
-  })),
+    open: (page, context) => callWithoutPermission(page, context, 'audio'),
+  },
+  {
+    name: 'camera-denied',
+    account: 'learner',
+    open: (page, context) => callWithoutPermission(page, context, 'video'),
+  },
 ];

@@ -11,7 +11,7 @@ async function openLatestThread(page, { server, user }) {
 }
 
 /** Replaces the content of the seeded messages with kinds that the seed lacks, newest first. */
-const RARE_MESSAGES = [
+const MESSAGE_OVERRIDES = [
   {
     text: 'هل يمكن أن نبدأ الساعة 10:30 بدلاً من العاشرة يوم الاثنين؟',
     translation: { state: 'unavailable', text: null },
@@ -63,7 +63,7 @@ export const screenCases: ScreenCase[] = [
         const messages = items.map((item, index) => ({
           ...item,
           attachment: null,
-          ...RARE_MESSAGES[index],
+          ...MESSAGE_OVERRIDES[index],
         }));
         await route.fulfill({ json: { items: messages, nextCursor: null } });
       });

@@ -46,11 +46,8 @@ export const screenCases: ScreenCase[] = [
         learnerCount: 10,
       };
       for (const startAt of ['2027-03-01T10:00:00+07:00', '2027-03-01T15:00:00+07:00']) {
-        await finishLesson(
-          server,
-          await createAcceptedBooking(server, { ...options, startAt }),
-          user,
-        );
+        const booking = await createAcceptedBooking(server, { ...options, startAt });
+        await finishLesson(server, booking, user);
       }
       await findText(page, 'Cash bookings are paused').waitFor();
     },

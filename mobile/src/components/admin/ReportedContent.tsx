@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ReportedMessage, StaffReportDetail } from '@/api/generated';
+import type { ReportedMessage, StaffReportDetail, StaffReview } from '@/api/generated';
 import { BookingTimeline } from '@/components/booking/BookingTimeline';
 import { MediaGallery } from '@/components/media/MediaGallery';
 import { Card } from '@/components/ui/Card';
@@ -17,6 +17,11 @@ import { StaffBookingRow } from './StaffBookingRow';
 interface MessageCardProps {
   message: ReportedMessage;
   text: string | null;
+}
+
+interface ReportedReviewProps {
+  review: StaffReview;
+  reportedText: string;
 }
 
 function MessageCard({ message, text }: MessageCardProps): ReactElement {
@@ -38,9 +43,25 @@ function MessageCard({ message, text }: MessageCardProps): ReactElement {
   );
 }
 
-/** The booking, message or review that a report is about. */
-export function ReportedContent({ report }: { report: StaffReportDetail }): ReactElement {
+function ReportedReview({ review, reportedText }: ReportedReviewProps): ReactElement {
   const { t } = useTranslation();
+  const isEdited = reportedText !== '' && reportedText !== review.text;
+  return (
+    <Column gap="sm">
+      <ReviewCard review={review} />
+      {isEdited && (
+        <Notice
+          tone="warning"
+          icon="create-outline"
+          message={t('admin.report.reviewEdited', { text: reportedText })}
+        />
+      )}
+    </Column>
+  );
+}
+
+/** The booking, message or review that a report is about. */
+export function ReportedContent({ report }: { report: StaffReportDetail }): ReactElement | null {
   const { booking, message, review, contentText } = report;
 
   if (booking) {
@@ -52,21 +73,5 @@ export function ReportedContent({ report }: { report: StaffReportDetail }): Reac
     );
   }
   if (message) return <MessageCard message={message} text={contentText} />;
-  if (review) {
-    const reportedText = contentText ?? '';
-    const isEdited = reportedText !== '' && reportedText !== review.text;
-    return (
-      <Column gap="sm">
-        <ReviewCard review={review} />
-        {isEdited && (
-          <Notice
-            tone="warning"
-            icon="create-outline"
-            message={t('admin.report.reviewEdited', { text: reportedText })}
-          />
-        )}
-      </Column>
-    );
-  }
-  return <Notice tone="neutral" icon="trash-outline" message={t('admin.report.contentDeleted')} />;
+  return review && <ReportedReview review={review} reportedText={contentText ?? ''} />;
 }

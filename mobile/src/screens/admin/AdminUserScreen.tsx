@@ -1,14 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Party } from '@/api/generated';
+import type { BookingSummary, Party } from '@/api/generated';
 import { AccountActions } from '@/components/admin/AccountActions';
 import { AccountOverview } from '@/components/admin/AccountOverview';
 import { AccountStatusBadge } from '@/components/admin/AccountStatusBadge';
 import { BookingRoleChips } from '@/components/admin/BookingRoleChips';
-import { BookingsPlaceholder } from '@/components/admin/BookingsPlaceholder';
 import { StaffBookingRow } from '@/components/admin/StaffBookingRow';
 import { Header } from '@/components/ui/Header';
+import { InlineQueryState } from '@/components/ui/InlineQueryState';
+import { ListRow } from '@/components/ui/ListRow';
 import { PagedItems } from '@/components/ui/PagedList';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
@@ -17,6 +18,7 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { AmountCardSkeleton } from '@/components/wallet/AmountCard';
 import { useStaffUserQuery, useUserBookingsQuery } from '@/hooks/useAdmin';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import type { PagedQuery } from '@/hooks/usePagedQuery';
 import type { ScreenProps } from '@/navigation/types';
 
 function AccountSkeleton(): ReactElement {
@@ -26,6 +28,12 @@ function AccountSkeleton(): ReactElement {
       <AmountCardSkeleton />
     </>
   );
+}
+
+function BookingsPlaceholder({ query }: { query: PagedQuery<BookingSummary> }): ReactElement {
+  const { t } = useTranslation();
+  if (!query.data) return <InlineQueryState query={query} />;
+  return <ListRow icon="calendar-outline" title={t('admin.user.noBookings')} />;
 }
 
 export function AdminUserScreen({ route }: ScreenProps<'AdminUser'>): ReactElement {
