@@ -33,13 +33,20 @@ async function failConnection() {
   await advanceTime(30_000);
 }
 
-it('disables the microphone and tells the other side on Mute', async () => {
+it('disables the microphone on Mute', async () => {
   await connectCall();
 
   await pressButton('Mute');
 
   const [microphone] = await listStreams(calls.captureMicrophone);
   expect(microphone.track.enabled).toBe(false);
+});
+
+it('tells the other side on Mute', async () => {
+  await connectCall();
+
+  await pressButton('Mute');
+
   expect(getLastMediaState()).toEqual({ isMuted: true, isCameraOn: false });
 });
 
@@ -102,7 +109,7 @@ it('shows the microphone and camera state of the other side', async () => {
 
   expect(screen.getByText('Ploy is muted')).toBeOnTheScreen();
   expect(screen.getByText('Ploy’s camera is off')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Video from Ploy S.')).toBeNull();
+  expect(screen.queryByLabelText('Video from Ploy S.')).not.toBeOnTheScreen();
 });
 
 it.each([

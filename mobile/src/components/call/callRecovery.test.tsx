@@ -35,7 +35,7 @@ it('rings for a call that began while there was no socket', async () => {
 it('does not ring for a call that is active on another device', async () => {
   await reconnectWithCall(ANSWERED_FIELDS);
 
-  expect(screen.queryByText('Ploy S.')).toBeNull();
+  expect(screen.queryByText('Ploy S.')).not.toBeOnTheScreen();
 });
 
 it('applies an answer that arrived while there was no socket', async () => {
@@ -71,7 +71,7 @@ it('sends a decline that was made offline, and does not ring again', async () =>
   await reconnectWithCall();
 
   expect(listSentFrames('call.decline')[0]).toMatchObject({ callId: 'call-1' });
-  expect(screen.queryByText('Ploy S.')).toBeNull();
+  expect(screen.queryByText('Ploy S.')).not.toBeOnTheScreen();
 });
 
 it('does not resend a hang-up that the server has confirmed', async () => {
@@ -116,5 +116,5 @@ it('stops ringing when the server never reports an end', async () => {
 
   await advanceTime(55_000);
 
-  expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Accept' })).not.toBeOnTheScreen();
 });

@@ -54,13 +54,20 @@ it('does not hang up on the second tap of a double tap on Accept', async () => {
   expect(listSentFrames('call.hangup')).toEqual([]);
 });
 
-it('declines and closes at once', async () => {
+it('tells the caller on Decline', async () => {
   await emitIncomingCall();
 
   await pressButton('Decline');
 
   expect(listSentFrames('call.decline')).toMatchObject([{ callId: 'call-1' }]);
-  expect(screen.queryByText('Ploy S.')).toBeNull();
+});
+
+it('closes at once on Decline', async () => {
+  await emitIncomingCall();
+
+  await pressButton('Decline');
+
+  expect(screen.queryByText('Ploy S.')).not.toBeOnTheScreen();
 });
 
 it.each(['cancelled', 'no_answer', 'declined'])(
@@ -71,7 +78,7 @@ it.each(['cancelled', 'no_answer', 'declined'])(
     await emitCallEnd('call-1', outcome);
 
     expect(getAdapters().calls.audio.stopTones).toHaveBeenCalledTimes(1);
-    expect(screen.queryByText('Ploy S.')).toBeNull();
+    expect(screen.queryByText('Ploy S.')).not.toBeOnTheScreen();
   },
 );
 

@@ -27,7 +27,7 @@ it('shows who is being called', async () => {
 it('hides the covered screen from screen readers', async () => {
   await dialCall();
 
-  expect(screen.queryByRole('button', { name: 'Start voice call' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Start voice call' })).not.toBeOnTheScreen();
 });
 
 it('sends the offer before any other frame of the call', async () => {
@@ -74,7 +74,7 @@ it('closes by itself after a completed call', async () => {
 
   await advanceTime(1500);
 
-  expect(screen.queryByText('Ploy S.')).toBeNull();
+  expect(screen.queryByText('Ploy S.')).not.toBeOnTheScreen();
 });
 
 it('ignores the back button during a call', async () => {

@@ -45,7 +45,7 @@ it('shows Sending until the server acknowledges the message', async () => {
   await receiveEvent(buildAcknowledgement(getLastFrame()));
 
   expect(screen.getByLabelText('Sent')).toBeOnTheScreen();
-  expect(screen.queryByText('Sending')).toBeNull();
+  expect(screen.queryByText('Sending')).not.toBeOnTheScreen();
 });
 
 it('shows a message once when the history has it before its acknowledgement', async () => {
@@ -128,7 +128,7 @@ it('removes a refused message on Delete', async () => {
 
   await pressButton('Delete');
 
-  expect(screen.queryByText('See you at ten')).toBeNull();
+  expect(screen.queryByText('See you at ten')).not.toBeOnTheScreen();
 });
 
 it('shows the progress of a photo', async () => {

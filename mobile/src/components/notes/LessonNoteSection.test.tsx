@@ -16,7 +16,7 @@ async function renderSection(user, bookingNote) {
 it('shows the learner nothing until there is a note', async () => {
   await renderSection(LEARNER, { note: null, canEdit: false });
 
-  expect(screen.queryByText('Lesson note')).toBeNull();
+  expect(screen.queryByText('Lesson note')).not.toBeOnTheScreen();
 });
 
 it('leads the teacher to the editor', async () => {
@@ -34,5 +34,5 @@ it('shows the teacher what they wrote, with no badge', async () => {
   await renderSection(TEACHER, { note: buildLessonNote(), canEdit: true });
 
   expect(screen.getByText('สเกลซีเมเจอร์')).toBeOnTheScreen();
-  expect(screen.queryByText('Translated')).toBeNull();
+  expect(screen.queryByText('Translated')).not.toBeOnTheScreen();
 });

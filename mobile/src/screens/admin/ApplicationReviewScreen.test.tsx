@@ -1,9 +1,9 @@
-import { describeQueryStates } from '@test/queryStates';
 import { screen } from '@testing-library/react-native';
 
 import { buildApplication } from '@test/fixtures/applications';
 import { ADMIN } from '@test/fixtures/users';
 import { listRequests, mockApi, replyWithError } from '@test/mockApi';
+import { describeQueryStates } from '@test/queryStates';
 import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
 import { fillField, pressButton } from '@test/userActions';
 
@@ -100,5 +100,5 @@ it("offers no decision on the admin's own application", async () => {
   await renderReview({ applicant: ADMIN });
 
   expect(await screen.findByText(/a colleague must decide/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Approve' })).not.toBeOnTheScreen();
 });

@@ -51,7 +51,7 @@ it('lists the transfers that are already recorded', async () => {
   ).toBeOnTheScreen();
 });
 
-it('records a transfer', async () => {
+it('sends the reference and the amount of a transfer', async () => {
   mockApi.onPost(CONFIRM_ROUTE).reply(200, buildAdminPayment({ state: 'succeeded' }));
   await renderLookup();
 
@@ -62,6 +62,15 @@ it('records a transfer', async () => {
     bankReference: 'KB-001',
     amountSatang: 60_050,
   });
+});
+
+it('confirms a recorded transfer', async () => {
+  mockApi.onPost(CONFIRM_ROUTE).reply(200, buildAdminPayment({ state: 'succeeded' }));
+  await renderLookup();
+
+  await submitTransfer('KB-001', '600.50');
+  await pressButton('Record');
+
   expect(await screen.findByText('Transfer of ฿600.50 recorded')).toBeOnTheScreen();
 });
 

@@ -1,8 +1,8 @@
-import { describeQueryStates } from '@test/queryStates';
 import { screen } from '@testing-library/react-native';
 
 import { TEACHER } from '@test/fixtures/users';
 import { buildPage, mockApi } from '@test/mockApi';
+import { describeQueryStates } from '@test/queryStates';
 import { disconnectNetwork, renderScreen } from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
 

@@ -1,7 +1,7 @@
-import { Avatar } from '@/components/ui/Avatar';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ChatTabBadge } from '@/components/chat/UnreadBadge';
+import { Avatar } from '@/components/ui/Avatar';
 import { useChatSync } from '@/hooks/useChatSync';
 import { setMessageDraft } from '@/store/messageDrafts';
 import { enqueueMessage } from '@/store/outbox';

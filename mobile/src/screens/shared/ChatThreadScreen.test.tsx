@@ -124,7 +124,7 @@ describe('messages', () => {
     await pressButton('Show original');
 
     expect(screen.getByText('สวัสดีค่ะ')).toBeOnTheScreen();
-    expect(screen.queryByText('Translated')).toBeNull();
+    expect(screen.queryByText('Translated')).not.toBeOnTheScreen();
   });
 
   it('shows the original with a badge when the translation failed', async () => {
@@ -140,7 +140,7 @@ describe('messages', () => {
     await renderThread();
 
     expect(screen.getByText('สวัสดีค่ะ')).toBeOnTheScreen();
-    expect(screen.queryByText('Translated')).toBeNull();
+    expect(screen.queryByText('Translated')).not.toBeOnTheScreen();
   });
 
   it('shows Arabic right to left in the English interface', async () => {
@@ -222,6 +222,6 @@ describe('message options', () => {
     await userEvent.longPress(screen.getByText('Text 1'));
 
     expect(screen.getByText('Copy text')).toBeOnTheScreen();
-    expect(screen.queryByText('Report message')).toBeNull();
+    expect(screen.queryByText('Report message')).not.toBeOnTheScreen();
   });
 });

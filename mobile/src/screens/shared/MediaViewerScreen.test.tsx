@@ -1,10 +1,10 @@
-import { TEACHER } from '@test/fixtures/users';
-import { mockApi, replyNever } from '@test/mockApi';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import { startCall } from '@/store/calls/currentCall';
 import { buildPdf, buildPhoto, buildVideo } from '@test/fixtures/media';
+import { TEACHER } from '@test/fixtures/users';
+import { mockApi, replyNever } from '@test/mockApi';
 import { getLastNavigation, renderScreen } from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
 
@@ -46,7 +46,9 @@ it('stops a video when the user pages away', async () => {
 
   await pressButton('Previous');
 
-  expect(screen.queryByTestId('video-player', { includeHiddenElements: true })).toBeNull();
+  expect(
+    screen.queryByTestId('video-player', { includeHiddenElements: true }),
+  ).not.toBeOnTheScreen();
 });
 
 it('stops a video when a call covers it', async () => {
@@ -55,7 +57,9 @@ it('stops a video when a call covers it', async () => {
 
   await act(async () => startCall(TEACHER, 'voice'));
 
-  expect(screen.queryByTestId('video-player', { includeHiddenElements: true })).toBeNull();
+  expect(
+    screen.queryByTestId('video-player', { includeHiddenElements: true }),
+  ).not.toBeOnTheScreen();
 });
 
 it('resets the zoom on another photo', async () => {

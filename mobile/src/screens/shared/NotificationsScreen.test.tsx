@@ -98,7 +98,7 @@ it('removes the permission card once the permission is granted', async () => {
 
   await pressButton('Turn on');
 
-  await waitFor(() => expect(screen.queryByText('Notifications are off')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen());
 });
 
 it('leads to Settings after a refusal', async () => {

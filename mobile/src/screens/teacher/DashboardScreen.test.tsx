@@ -133,7 +133,7 @@ describe('set-up checklist', () => {
     await renderDashboard({ user: { ...TEACHER, avatarUrl: '/media/avatar' } });
     await advanceTime(100);
 
-    expect(screen.queryByText('Get ready for learners')).toBeNull();
+    expect(screen.queryByText('Get ready for learners')).not.toBeOnTheScreen();
   });
 });
 

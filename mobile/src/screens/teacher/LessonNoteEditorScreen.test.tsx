@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import { buildLocalFile, buildPdf, buildPhoto } from '@test/fixtures/media';
@@ -11,7 +11,7 @@ import {
   getLastNavigation,
   renderScreen,
 } from '@test/renderScreen';
-import { pressButton } from '@test/userActions';
+import { fillField, pressButton } from '@test/userActions';
 
 import { LessonNoteEditorScreen } from './LessonNoteEditorScreen';
 
@@ -33,10 +33,10 @@ beforeEach(() => {
   mockApi.onPut(NOTE_PATH).reply(200, { note: buildLessonNote(), canEdit: true });
 });
 
-it('sends the text and the uploaded file, then closes', async () => {
+it('sends the text and the uploaded file', async () => {
   mockApi.onPost('/media').reply(201, buildPhoto());
   await renderEditor();
-  fireEvent.changeText(screen.getByLabelText('What to practise'), 'Bars 1 to 8');
+  await fillField('What to practise', 'Bars 1 to 8');
   await attachPhoto();
 
   await pressButton('Send note');
@@ -46,6 +46,14 @@ it('sends the text and the uploaded file, then closes', async () => {
     practiceText: 'Bars 1 to 8',
     fileKeys: ['photo-1'],
   });
+});
+
+it('closes after sending', async () => {
+  await renderEditor();
+  await fillField('What we covered', 'Scales');
+
+  await pressButton('Send note');
+
   expect(getLastNavigation()).toBe('back');
 });
 
@@ -84,7 +92,7 @@ it('cannot be sent during an upload', async () => {
 it('keeps the text when saving fails', async () => {
   mockApi.onPut(NOTE_PATH).reply(502);
   await renderEditor();
-  fireEvent.changeText(screen.getByLabelText('What we covered'), 'Scales');
+  await fillField('What we covered', 'Scales');
 
   await pressButton('Send note');
 

@@ -1,4 +1,3 @@
-import { describeQueryStates } from '@test/queryStates';
 import { act, screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters/registry';
@@ -6,6 +5,7 @@ import { PROFILE_INPUT } from '@test/fixtures/applications';
 import { buildLocalFile, buildPhoto, buildVideo } from '@test/fixtures/media';
 import { TEACHER } from '@test/fixtures/users';
 import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
+import { describeQueryStates } from '@test/queryStates';
 import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
 import { fillField, pressButton } from '@test/userActions';
 
@@ -174,6 +174,6 @@ describe('an upload', () => {
     await addPhotos();
 
     expect(await screen.findByText(/damaged/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
   });
 });

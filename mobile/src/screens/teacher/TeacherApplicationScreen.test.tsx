@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { describeQueryStates } from '@test/queryStates';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters/registry';
@@ -10,6 +9,7 @@ import { buildApplication, PROFILE_INPUT } from '@test/fixtures/applications';
 import { buildLocalFile, buildPhoto } from '@test/fixtures/media';
 import { LEARNER } from '@test/fixtures/users';
 import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
+import { describeQueryStates } from '@test/queryStates';
 import {
   advanceTime,
   disconnectNetwork,
@@ -199,7 +199,7 @@ describe('Send application', () => {
     await pressButton('Send application');
 
     expect(await screen.findByText('Step 3 of 4')).toBeOnTheScreen();
-    expect(screen.queryByText('Passport.jpg')).toBeNull();
+    expect(screen.queryByText('Passport.jpg')).not.toBeOnTheScreen();
   });
 });
 

@@ -1,9 +1,9 @@
-import { describeQueryStates } from '@test/queryStates';
 import { screen } from '@testing-library/react-native';
 
 import { PROFILE_INPUT } from '@test/fixtures/applications';
 import { TEACHER } from '@test/fixtures/users';
 import { listRequests, mockApi } from '@test/mockApi';
+import { describeQueryStates } from '@test/queryStates';
 import {
   advanceTime,
   disconnectNetwork,
