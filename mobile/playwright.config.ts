@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
+const STEP_TIMEOUT_MS = 15_000;
 const CHROMIUM_COMMANDS = [
   'chromium-headless-shell',
   'chromium',
@@ -36,14 +37,14 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
   timeout: 180_000,
-  expect: { timeout: 15_000 },
+  expect: { timeout: STEP_TIMEOUT_MS, toPass: { timeout: STEP_TIMEOUT_MS, intervals: [150] } },
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     // Far from Bangkok, so that any use of the phone's zone fails a test.
     timezoneId: 'America/Los_Angeles',
-    actionTimeout: 15_000,
+    actionTimeout: STEP_TIMEOUT_MS,
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: buildLaunchOptions(),
   },

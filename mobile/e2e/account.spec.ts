@@ -1,9 +1,16 @@
 import { expect } from '@playwright/test';
 
-import { buildWrongCode, enterCode, requestCode, signIn, signOut } from './support/auth';
+import {
+  buildWrongCode,
+  enterCode,
+  requestCode,
+  signIn,
+  signOut,
+  signUpAsLearner,
+} from './support/auth';
 import { requestBooking } from './support/bookings';
 import { test } from './support/fixtures';
-import { findText, openTab, pressButton, restartApp } from './support/pageActions';
+import { findText, holdRequest, openTab, pressButton, restartApp } from './support/pageActions';
 
 function readStorage(page) {
   return page.evaluate(() => JSON.stringify(localStorage));
@@ -22,8 +29,7 @@ test('a new user signs up by phone and is still signed in after a restart', asyn
 }) => {
   const page = await openApp();
   await signIn(page, server, '081-234-5678');
-  await page.getByLabel('Your name').fill('Mali');
-  await pressButton(page, 'Find a teacher');
+  await signUpAsLearner(page, 'Mali');
   await expect(page.getByRole('tab', { name: 'Search' })).toBeVisible();
 
   await restartApp(page);
@@ -75,12 +81,11 @@ test("an account never sees the previous account's cache", async ({ server, open
 
   await signOut(page);
   // With no response, the list can show only cached rows.
-  await page.route(/\/bookings\?/, () => new Promise(() => {}));
+  await page.route(/\/bookings\?/, holdRequest);
   await signIn(page, server, 'mali@example.com');
   expect(await readStorage(page)).not.toContain('Ploy S.');
 
-  await page.getByLabel('Your name').fill('Mali');
-  await pressButton(page, 'Find a teacher');
+  await signUpAsLearner(page, 'Mali');
   await openTab(page, 'Bookings');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await expect(findText(page, 'Piano with Ploy')).toHaveCount(0);
@@ -98,9 +103,9 @@ test('an offline sign-out revokes the session when the network returns', async (
 
   await page.context().setOffline(false);
 
-  await expect(() => expect(server.callApi('GET', '/me', { user })).rejects.toThrow('401')).toPass({
-    timeout: 15_000,
-  });
+  await expect(async () => {
+    await expect(server.callApi('GET', '/me', { user })).rejects.toThrow('returned 401');
+  }).toPass();
 });
 
 test('deleting the account returns to sign-in', async ({ server, openApp }) => {

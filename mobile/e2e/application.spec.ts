@@ -8,13 +8,20 @@ import {
 } from './support/applications';
 import { test } from './support/fixtures';
 import { ID_FILE } from './support/media';
-import { findText, openTab, pressButton, restartApp } from './support/pageActions';
+import { findText, openTab, pressButton, restartApp, waitForSave } from './support/pageActions';
 import { enterLessonAddress, findRadio, findStartTimes } from './support/requestForm';
 import { findTeacherRows } from './support/search';
 
 async function openApplication(page) {
   await openTab(page, 'More');
   await pressButton(page, /Teach on Jangwa/);
+}
+
+/** Returns the page of Tawan R., a learner, at the first step of the application. */
+async function startApplication(server, openApp) {
+  const page = await openApp(await server.createUser({ name: 'Tawan R.' }));
+  await openApplication(page);
+  return page;
 }
 
 async function openReview(page) {
@@ -29,20 +36,14 @@ async function confirmDecision(page, buttonName) {
   await expect(findText(page, 'No applications waiting')).toBeVisible();
 }
 
-let applicantPage;
-
-test.beforeEach(async ({ server, openApp }) => {
-  applicantPage = await openApp(await server.createUser({ name: 'Tawan R.' }));
-  await openApplication(applicantPage);
-});
-
 test('acceptance check 1: an approved teacher appears in search and is booked', async ({
   server,
   openApp,
 }) => {
+  const applicantPage = await startApplication(server, openApp);
   await submitApplication(applicantPage);
 
-  const adminPage = await openApp(await server.createUser({ name: 'Nok', role: 'admin' }));
+  const adminPage = await openApp(await server.createAdmin());
   await openReview(adminPage);
   await pressButton(adminPage, 'Photo: ID card or passport');
   const idPhoto = adminPage.getByRole('img', { name: 'Photo: ID card or passport' });
@@ -52,10 +53,8 @@ test('acceptance check 1: an approved teacher appears in search and is booked', 
 
   await pressButton(applicantPage, 'Start teaching');
   await pressButton(applicantPage, /^Set your hours/);
-  await Promise.all([
-    applicantPage.waitForResponse((response) => response.request().method() === 'PUT'),
-    applicantPage.getByRole('switch', { name: 'Monday' }).click(),
-  ]);
+  const mondaySwitch = applicantPage.getByRole('switch', { name: 'Monday' });
+  await waitForSave(applicantPage, () => mondaySwitch.click());
 
   const learnerPage = await openApp(await server.createUser());
   await learnerPage.getByLabel('Drums', { exact: true }).click();
@@ -72,8 +71,9 @@ test('acceptance check 1: an approved teacher appears in search and is booked', 
 });
 
 test('a rejected applicant reads the reason and applies again', async ({ server, openApp }) => {
+  const applicantPage = await startApplication(server, openApp);
   await submitApplication(applicantPage);
-  const adminPage = await openApp(await server.createUser({ name: 'Nok', role: 'admin' }));
+  const adminPage = await openApp(await server.createAdmin());
   await openReview(adminPage);
   await adminPage.getByLabel('Reason (needed to reject)').fill('Tell us more about you.');
   await confirmDecision(adminPage, 'Reject');
@@ -89,24 +89,26 @@ test('a rejected applicant reads the reason and applies again', async ({ server,
   await expect(findText(applicantPage, 'I teach jazz drums.')).toBeVisible();
 });
 
-test('the draft survives a restart, and Back opens the previous step', async () => {
-  await advanceToStep(applicantPage, 3);
+test('a restart keeps the current step and the earlier answers', async ({ server, openApp }) => {
+  const page = await startApplication(server, openApp);
+  await advanceToStep(page, 3);
 
-  await restartApp(applicantPage);
-  await openApplication(applicantPage);
-  await expect(findText(applicantPage, 'Step 3 of 4')).toBeVisible();
-  await pressButton(applicantPage, 'Back');
+  await restartApp(page);
+  await openApplication(page);
+  await expect(findText(page, 'Step 3 of 4')).toBeVisible();
+  await pressButton(page, 'Back');
 
-  await expect(findText(applicantPage, '฿450 / hour')).toBeVisible();
+  await expect(findText(page, '฿450 / hour')).toBeVisible();
 });
 
-test('a failed upload succeeds on Retry', async () => {
-  await advanceToStep(applicantPage, 3);
-  await failNextUpload(applicantPage);
-  await uploadDocument(applicantPage, 'ID card or passport', ID_FILE);
-  await expect(findText(applicantPage, 'Upload failed')).toBeVisible();
+test('a failed upload succeeds on Retry', async ({ server, openApp }) => {
+  const page = await startApplication(server, openApp);
+  await advanceToStep(page, 3);
+  await failNextUpload(page);
+  await uploadDocument(page, 'ID card or passport', ID_FILE);
+  await expect(findText(page, 'Upload failed')).toBeVisible();
 
-  await pressButton(applicantPage, 'Retry');
+  await pressButton(page, 'Retry');
 
-  await expect(findText(applicantPage, 'Uploaded')).toBeVisible();
+  await expect(findText(page, 'Uploaded')).toBeVisible();
 });

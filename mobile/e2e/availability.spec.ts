@@ -1,13 +1,11 @@
 import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
-import { openTab, pressButton } from './support/pageActions';
+import { openTab, pressButton, waitForSave } from './support/pageActions';
 import { findRadio, findStartTimes, openRequestForm } from './support/requestForm';
 
-async function saveSheet(page) {
-  const responsePromise = page.waitForResponse((response) => response.request().method() === 'PUT');
-  await pressButton(page, 'Save');
-  await responsePromise;
+function saveSheet(page) {
+  return waitForSave(page, () => pressButton(page, 'Save'));
 }
 
 test("edited hours and a day off reach the learner's calendar", async ({ server, openApp }) => {

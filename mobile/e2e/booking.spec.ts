@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 
 import { chooseBookingMenuItem, createPaidBooking } from './support/bookings';
 import { test } from './support/fixtures';
-import { findText, openScreen, openTab, pressButton } from './support/pageActions';
-import { saveAddress } from './support/requestForm';
+import { findText, openTab, pressButton } from './support/pageActions';
+import { openRequestForm, saveAddress } from './support/requestForm';
 
 /** Hana has paid ฿600 for piano with Ploy on Monday at 10:00, three days ahead. */
 async function arrangePaidLesson(server) {
@@ -25,7 +25,10 @@ async function proposeTime(page, date, time) {
   await page.getByRole('button', { name: /^Propose Mon/ }).click();
 }
 
-test('a cancellation three days ahead refunds ฿600 to the wallet', async ({ server, openApp }) => {
+test('acceptance check 7: a cancellation three days ahead refunds ฿600 to the wallet', async ({
+  server,
+  openApp,
+}) => {
   const { learner } = await arrangePaidLesson(server);
   const page = await openApp(learner);
   await openListedBooking(page, 'Piano with Ploy');
@@ -41,7 +44,7 @@ test('a cancellation three days ahead refunds ฿600 to the wallet', async ({ se
   await expect(page.getByRole('button', { name: 'Refund' })).toContainText('+฿600.00');
 });
 
-test('an accepted proposal moves the lesson and frees its old time', async ({
+test('acceptance check 9: an accepted proposal moves the lesson and frees its old time', async ({
   server,
   openApp,
 }) => {
@@ -56,12 +59,14 @@ test('an accepted proposal moves the lesson and frees its old time', async ({
 
   await expect(findText(teacherPage, 'Mon 1 Mar, 13:00–14:00')).toBeVisible();
   await expect(findText(learnerPage, 'Mon 1 Mar, 13:00–14:00')).toBeVisible();
-  const slotsRoute = `/teachers/${teacher.id}/slots?fromDate=2027-03-01&toDate=2027-03-01&durationMin=60`;
-  const { days } = await server.callApi('GET', slotsRoute, { user: learner });
+  const slotsQuery = 'fromDate=2027-03-01&toDate=2027-03-01&durationMin=60';
+  const { days } = await server.callApi('GET', `/teachers/${teacher.id}/slots?${slotsQuery}`, {
+    user: learner,
+  });
   expect(days[0].startTimes).toContain('2027-03-01T03:00:00Z');
 });
 
-test('the learner follows each step live, gets 4 pushes and reviews', async ({
+test('acceptance check 10: the learner follows each step live, gets 4 pushes and reviews', async ({
   server,
   openApp,
 }) => {
@@ -109,7 +114,7 @@ test('four weekly lessons are paid by one QR, then one moves and one is refunded
   const teacherPage = await openApp(teacher);
 
   await test.step('request and accept the series', async () => {
-    await openScreen(learnerPage, 'BookingRequest', { teacherId: teacher.id });
+    await openRequestForm(learnerPage, teacher);
     await learnerPage.getByRole('radio', { name: '10:00' }).click();
     await learnerPage.getByRole('switch', { name: 'Repeat weekly' }).click();
     await expect(findText(learnerPage, '฿2,400 to pay')).toBeVisible();

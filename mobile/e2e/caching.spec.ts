@@ -1,6 +1,7 @@
 import { test } from './support/fixtures';
 import { prepareMainScreens, returnToSearch } from './support/mainScreens';
 import {
+  holdRequest,
   interceptApi,
   openScreen,
   waitForContent,
@@ -42,7 +43,7 @@ test('each main screen reopens from the cache, with no skeleton', async ({ serve
     await showScreen(page, screen);
     await waitForSkeletons(page);
   }
-  await interceptApi(page, () => new Promise(() => {}));
+  await interceptApi(page, holdRequest);
 
   for (const screen of screens) {
     await showScreen(page, screen);

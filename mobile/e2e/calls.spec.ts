@@ -12,27 +12,33 @@ import { openThread } from './support/chat';
 import { test } from './support/fixtures';
 import { findText, pressButton } from './support/pageActions';
 
-let teacher;
-let learnerPage;
-let teacherPage;
+// Well above the size of headers and probes, so media must be flowing.
+const MIN_AUDIO_BYTES = 1000;
+const MIN_VIDEO_BYTES = 10_000;
 
-test.beforeEach(async ({ server, openApp }) => {
+/** Opens the phones of two users who may call each other, the learner's at their thread. */
+async function openBothPhones(server, openApp) {
   const learner = await server.createUser();
-  teacher = await server.createTeacher({ language: 'en' });
+  const teacher = await server.createTeacher({ language: 'en' });
   await createAcceptedBooking(server, { learner, teacher });
-  learnerPage = await openApp(learner);
-  teacherPage = await openApp(teacher);
+  const learnerPage = await openApp(learner);
+  const teacherPage = await openApp(teacher);
   await recordMedia(learnerPage);
   await recordMedia(teacherPage);
   await openThread(learnerPage, server, learner, teacher);
-});
+  return { teacher, learnerPage, teacherPage };
+}
 
-test('a video call carries audio and video both ways, then appears in the thread', async () => {
+test('a video call carries audio and video both ways, then appears in the thread', async ({
+  server,
+  openApp,
+}) => {
+  const { learnerPage, teacherPage } = await openBothPhones(server, openApp);
   await connectCall(learnerPage, teacherPage, 'Video call');
 
   for (const page of [learnerPage, teacherPage]) {
-    await expect.poll(() => countReceivedBytes(page, 'audio')).toBeGreaterThan(1000);
-    await expect.poll(() => countReceivedBytes(page, 'video')).toBeGreaterThan(10_000);
+    await expect.poll(() => countReceivedBytes(page, 'audio')).toBeGreaterThan(MIN_AUDIO_BYTES);
+    await expect.poll(() => countReceivedBytes(page, 'video')).toBeGreaterThan(MIN_VIDEO_BYTES);
   }
 
   await pressButton(teacherPage, 'End');
@@ -40,7 +46,11 @@ test('a video call carries audio and video both ways, then appears in the thread
   await expect(findText(learnerPage, 'Video call')).toBeVisible();
 });
 
-test('hanging up releases the microphone and the camera of both users', async () => {
+test('hanging up releases the microphone and the camera of both users', async ({
+  server,
+  openApp,
+}) => {
+  const { learnerPage, teacherPage } = await openBothPhones(server, openApp);
   await connectCall(learnerPage, teacherPage, 'Video call');
 
   await pressButton(learnerPage, 'End');
@@ -49,18 +59,27 @@ test('hanging up releases the microphone and the camera of both users', async ()
   await expect.poll(() => listTrackStates(teacherPage)).toEqual(['ended', 'ended']);
 });
 
-test('either user can add video to a voice call', async () => {
+test('either user can add video to a voice call', async ({ server, openApp }) => {
+  const { learnerPage, teacherPage } = await openBothPhones(server, openApp);
   await connectCall(learnerPage, teacherPage, 'Voice call');
 
   await toggleCamera(learnerPage);
   await toggleCamera(teacherPage);
 
-  await expect.poll(() => countReceivedBytes(learnerPage, 'video')).toBeGreaterThan(10_000);
-  await expect.poll(() => countReceivedBytes(teacherPage, 'video')).toBeGreaterThan(10_000);
+  await expect
+    .poll(() => countReceivedBytes(learnerPage, 'video'))
+    .toBeGreaterThan(MIN_VIDEO_BYTES);
+  await expect
+    .poll(() => countReceivedBytes(teacherPage, 'video'))
+    .toBeGreaterThan(MIN_VIDEO_BYTES);
   await expect(teacherPage.getByRole('img', { name: 'Video from Hana' })).toBeVisible();
 });
 
-test('the caller sees a declined call, then its entry in the thread', async () => {
+test('the caller sees a declined call, then its entry in the thread', async ({
+  server,
+  openApp,
+}) => {
+  const { learnerPage, teacherPage } = await openBothPhones(server, openApp);
   await pressButton(learnerPage, 'Voice call');
 
   await pressButton(teacherPage, 'Decline');
@@ -71,8 +90,10 @@ test('the caller sees a declined call, then its entry in the thread', async () =
 });
 
 test('a phone that starts during the ringing can answer, which silences the other', async ({
+  server,
   openApp,
 }) => {
+  const { teacher, learnerPage, teacherPage } = await openBothPhones(server, openApp);
   await pressButton(learnerPage, 'Voice call');
   await expect(findText(teacherPage, 'Incoming voice call')).toBeVisible();
   const secondPage = await openApp(teacher);

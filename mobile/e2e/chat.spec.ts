@@ -1,12 +1,22 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect } from '@playwright/test';
 
-import { openThread, restartOffline, sendMessage, waitForStoredCache } from './support/chat';
+import { createConversation, openThread, sendMessage } from './support/chat';
 import { test } from './support/fixtures';
 import { chooseFile, PHOTO_FILE } from './support/media';
-import { findText, openScreen, openTab, pressButton, restartApp } from './support/pageActions';
+import { restartOffline, waitForStoredCache } from './support/offline';
+import {
+  findText,
+  openScreen,
+  openTab,
+  pressButton,
+  restartApp,
+  restartWithoutCache,
+} from './support/pageActions';
 
 /** Opens the same thread on a learner's and a teacher's phone. */
-async function openBothThreads({ server, openApp }, teacherOptions) {
+async function openBothThreads(server, openApp, teacherOptions) {
   const learner = await server.createUser();
   const teacher = await server.createTeacher(teacherOptions);
   const learnerPage = await openApp(learner);
@@ -25,14 +35,30 @@ async function reopenThreadOffline(learnerPage) {
   return restoreNetwork;
 }
 
-test('a Thai message reaches an English speaker translated, with its original', async ({
+/** Sends `texts` as `user` through a socket of its own, which is quicker than the composer. */
+function sendThroughSocket(page, user, conversation, texts) {
+  const frames = [
+    { type: 'auth', token: user.token },
+    ...texts.map((text) => ({
+      type: 'message.send',
+      conversationId: conversation.id,
+      clientMessageId: randomUUID(),
+      text,
+    })),
+  ];
+  return page.evaluate((queuedFrames) => {
+    const socket = new WebSocket(`ws://${location.host}/ws`);
+    socket.onopen = () => queuedFrames.forEach((frame) => socket.send(JSON.stringify(frame)));
+    // The browser may close a socket that nothing refers to.
+    window.arrangementSocket = socket;
+  }, frames);
+}
+
+test('acceptance check 11: a Thai message reaches an English speaker translated, with its original', async ({
   server,
   openApp,
 }) => {
-  const { learnerPage, teacherPage } = await openBothThreads(
-    { server, openApp },
-    { language: 'th' },
-  );
+  const { learnerPage, teacherPage } = await openBothThreads(server, openApp, { language: 'th' });
 
   await teacherPage.getByRole('textbox', { name: 'ข้อความ' }).fill('มาถึงแล้ว');
   await pressButton(teacherPage, 'ส่ง');
@@ -47,7 +73,7 @@ test('messages queued offline survive a restart and arrive once each, in order',
   server,
   openApp,
 }) => {
-  const { learnerPage, teacherPage } = await openBothThreads({ server, openApp });
+  const { learnerPage, teacherPage } = await openBothThreads(server, openApp);
   await sendMessage(learnerPage, 'Hello Ploy');
   const restoreNetwork = await reopenThreadOffline(learnerPage);
   await expect(findText(learnerPage, /^Hello Ploy$/)).toBeVisible();
@@ -58,7 +84,6 @@ test('messages queued offline survive a restart and arrive once each, in order',
   await expect(findText(learnerPage, /^Offline/)).toBeVisible();
   restoreNetwork();
 
-  await expect(findText(teacherPage, /^Queued \d$/)).toHaveCount(3);
   // The inverted list has its newest message first in the document.
   await expect(findText(teacherPage, /^Queued \d$/)).toHaveText([
     'Queued 3',
@@ -68,7 +93,7 @@ test('messages queued offline survive a restart and arrive once each, in order',
 });
 
 test('an open thread catches up on what it missed offline', async ({ server, openApp }) => {
-  const { learnerPage, teacherPage } = await openBothThreads({ server, openApp });
+  const { learnerPage, teacherPage } = await openBothThreads(server, openApp);
   await sendMessage(learnerPage, 'Hello Ploy');
   const restoreNetwork = await reopenThreadOffline(learnerPage);
   await sendMessage(teacherPage, 'Monday at ten?');
@@ -80,8 +105,8 @@ test('an open thread catches up on what it missed offline', async ({ server, ope
   await expect(teacherPage.getByRole('img', { name: 'Read', exact: true })).toBeVisible();
 });
 
-test('a photo arrives', async ({ server, openApp }) => {
-  const { learnerPage, teacherPage } = await openBothThreads({ server, openApp });
+test("a sent photo loads in the recipient's thread", async ({ server, openApp }) => {
+  const { learnerPage, teacherPage } = await openBothThreads(server, openApp);
 
   await pressButton(learnerPage, 'Send a photo or video');
   await chooseFile(learnerPage, 'Choose from library', PHOTO_FILE);
@@ -94,7 +119,7 @@ test("a message and its read mark appear on the sender's second device", async (
   server,
   openApp,
 }) => {
-  const { learner, learnerPage } = await openBothThreads({ server, openApp });
+  const { learner, learnerPage } = await openBothThreads(server, openApp);
   const secondPage = await openApp(learner);
   await openTab(secondPage, 'Chat');
 
@@ -104,20 +129,24 @@ test("a message and its read mark appear on the sender's second device", async (
   await expect(secondPage.getByRole('img', { name: 'Read', exact: true })).toBeVisible();
 });
 
-test('the history pages back to its first message', async ({ server, openApp }) => {
+test('scrolling up loads the messages before the newest page of 50', async ({
+  server,
+  openApp,
+}) => {
   const learner = await server.createUser();
+  const conversation = await createConversation(server, learner, await server.createTeacher());
   const page = await openApp(learner);
-  await openThread(page, server, learner, await server.createTeacher());
-  for (let number = 1; number <= 55; number += 1) await sendMessage(page, `Text ${number}`);
-  await expect(findText(page, 'Sending')).toHaveCount(0);
-  const secondPage = await openApp(learner);
-  await openTab(secondPage, 'Chat');
-  await findText(secondPage, 'You: Text 55').click();
-  await expect(findText(secondPage, /^Text 55$/)).toBeInViewport();
+  const texts = Array.from({ length: 55 }, (_, index) => `Text ${index + 1}`);
+  await sendThroughSocket(page, learner, conversation, texts);
+  await openTab(page, 'Chat');
+  await expect(findText(page, 'You: Text 55')).toBeVisible();
+  await restartWithoutCache(page);
+  await openScreen(page, 'ChatThread', { conversationId: conversation.id });
+  await expect(findText(page, /^Text 55$/)).toBeInViewport();
 
-  await secondPage.getByTestId('message-list').hover();
+  await page.getByTestId('message-list').hover();
   await expect(async () => {
-    await secondPage.mouse.wheel(0, -1000);
-    await expect(findText(secondPage, /^Text 1$/)).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [100] });
+    await page.mouse.wheel(0, -page.viewportSize().height);
+    await expect(findText(page, /^Text 1$/)).toBeInViewport({ timeout: 200 });
+  }).toPass();
 });

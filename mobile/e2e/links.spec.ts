@@ -1,15 +1,14 @@
 import { expect } from '@playwright/test';
 
-import { signIn } from './support/auth';
+import { signIn, signUpAsLearner } from './support/auth';
 import { requestBooking } from './support/bookings';
+import { createConversation } from './support/chat';
 import { test } from './support/fixtures';
 import { findText, pressButton } from './support/pageActions';
 
 test('a link opens a chat, with the tabs behind it', async ({ server, openApp }) => {
   const learner = await server.createUser();
-  const teacher = await server.createTeacher();
-  const body = { userId: teacher.id };
-  const conversation = await server.callApi('POST', '/conversations', { user: learner, body });
+  const conversation = await createConversation(server, learner, await server.createTeacher());
   const page = await openApp(learner);
 
   await page.goto(`/chat/${conversation.id}`);
@@ -36,8 +35,7 @@ test('a link opens a teacher after sign-up', async ({ server, openApp }) => {
   await page.goto(`/teacher/${teacher.id}`);
 
   await signIn(page, server, 'mali@example.com');
-  await page.getByLabel('Your name').fill('Mali');
-  await pressButton(page, 'Find a teacher');
+  await signUpAsLearner(page, 'Mali');
 
   await expect(page.getByRole('button', { name: 'Request lesson' })).toBeVisible();
 });

@@ -5,6 +5,10 @@ import { chooseFile, PHOTO_FILE, VIDEO_FILE } from './support/media';
 import { findText, openScreen, pressButton, waitForStableFrame } from './support/pageActions';
 import { findTeacherRows } from './support/search';
 
+const SCREEN_WIDTH = 390;
+const ZOOMED_PHOTO_WIDTH = 2.5 * SCREEN_WIDTH;
+const TOUCH_Y = 400;
+
 async function addWorkSamples(page, files) {
   await openScreen(page, 'PortfolioEditor');
   await pressButton(page, 'Add photos or videos');
@@ -12,25 +16,29 @@ async function addWorkSamples(page, files) {
   await expect(findText(page, 'Add a caption')).toHaveCount(files.length);
 }
 
-async function openPhotoViewer(page) {
+/** Returns a touch screen that shows the first of two photos. */
+async function openPhotoViewer(server, openApp) {
+  const page = await openApp(await server.createTeacher(), { hasTouch: true });
   await addWorkSamples(page, [PHOTO_FILE, PHOTO_FILE]);
   await page.getByRole('button', { name: 'Photo', exact: true }).first().click();
+  await expect(findText(page, '1 of 2')).toBeVisible();
   await waitForStableFrame(page);
+  return page;
 }
 
-async function getPhotoWidth(page) {
-  return (await page.getByRole('img', { name: 'Photo' }).boundingBox()).width;
+function getPhotoBounds(page) {
+  return page.getByRole('img', { name: 'Photo' }).boundingBox();
 }
 
-/** Moves one finger for each `[startX, endX]` across the middle of the screen. */
+/** Moves one finger along each of `paths`, across the middle of the screen. */
 async function dragTouchPoints(page, paths) {
   const session = await page.context().newCDPSession(page);
   const stepCount = 10;
   for (let step = 0; step <= stepCount; step++) {
-    const touchPoints = paths.map(([startX, endX], id) => ({
+    const touchPoints = paths.map(({ startX, endX }, id) => ({
       id,
       x: startX + ((endX - startX) * step) / stepCount,
-      y: 400,
+      y: TOUCH_Y,
     }));
     await session.send('Input.dispatchTouchEvent', {
       type: step === 0 ? 'touchStart' : 'touchMove',
@@ -68,42 +76,48 @@ test("a teacher's saved edits show in the preview", async ({ server, openApp }) 
 });
 
 test.describe('the viewer', () => {
-  let page;
+  test('opens the next photo on a swipe', async ({ server, openApp }) => {
+    const page = await openPhotoViewer(server, openApp);
 
-  test.beforeEach(async ({ server, openApp }) => {
-    page = await openApp(await server.createTeacher(), { hasTouch: true });
-    await openPhotoViewer(page);
-  });
-
-  test('pages on a swipe', async () => {
-    await dragTouchPoints(page, [[350, 50]]);
+    await dragTouchPoints(page, [{ startX: 350, endX: 50 }]);
 
     await expect(findText(page, '2 of 2')).toBeVisible();
   });
 
-  test('zooms on a pinch', async () => {
+  test('zooms on a pinch', async ({ server, openApp }) => {
+    const page = await openPhotoViewer(server, openApp);
+
     await dragTouchPoints(page, [
-      [170, 20],
-      [220, 370],
+      { startX: 170, endX: 20 },
+      { startX: 220, endX: 370 },
     ]);
 
-    await expect.poll(() => getPhotoWidth(page)).toBeGreaterThan(780);
+    await expect
+      .poll(async () => (await getPhotoBounds(page)).width)
+      .toBeGreaterThan(2 * SCREEN_WIDTH);
   });
 
-  test('zooms on a double tap', async () => {
-    await page.mouse.dblclick(195, 400);
+  test('zooms on a double tap', async ({ server, openApp }) => {
+    const page = await openPhotoViewer(server, openApp);
 
-    await expect.poll(() => getPhotoWidth(page)).toBe(975);
+    await page.mouse.dblclick(SCREEN_WIDTH / 2, TOUCH_Y);
+
+    await expect.poll(() => getPhotoBounds(page)).toMatchObject({ width: ZOOMED_PHOTO_WIDTH });
   });
 
-  test('pans instead of paging while zoomed', async () => {
+  test('pans to the edge of a zoomed photo instead of opening the next', async ({
+    server,
+    openApp,
+  }) => {
+    const page = await openPhotoViewer(server, openApp);
     await pressButton(page, 'Zoom in');
+    await expect.poll(() => getPhotoBounds(page)).toMatchObject({ width: ZOOMED_PHOTO_WIDTH });
     await waitForStableFrame(page);
 
-    await dragTouchPoints(page, [[385, 5]]);
+    await dragTouchPoints(page, [{ startX: 385, endX: 5 }]);
 
-    // The photo is 975 wide, so its end meets the edge of the screen at this position.
-    const photo = page.getByRole('img', { name: 'Photo' });
-    await expect.poll(async () => (await photo.boundingBox()).x).toBe(-585);
+    await expect
+      .poll(() => getPhotoBounds(page))
+      .toMatchObject({ x: SCREEN_WIDTH - ZOOMED_PHOTO_WIDTH });
   });
 });

@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
 import { requestBooking } from './support/bookings';
-import { openThread, restartOffline, sendMessage, waitForStoredCache } from './support/chat';
+import { openThread, sendMessage } from './support/chat';
 import { test } from './support/fixtures';
+import { restartOffline, waitForStoredCache } from './support/offline';
 import { findText, openScreen, openTab, pressButton } from './support/pageActions';
 import { fundWallet } from './support/wallet';
 
@@ -16,8 +17,8 @@ test('bookings, favourites and the wallet are readable offline without an earlie
   await requestBooking(server, { learner, teacher });
   await server.callApi('PUT', `/favourites/${teacher.id}`, { user: learner });
   const page = await openApp(learner);
-  for (const queryName of ['"upcoming"', '"favourites"', '"summary"', '"transactions"']) {
-    await waitForStoredCache(page, queryName);
+  for (const queryKeyPart of ['"upcoming"', '"favourites"', '"summary"', '"transactions"']) {
+    await waitForStoredCache(page, queryKeyPart);
   }
 
   await restartOffline(page);

@@ -8,10 +8,6 @@ import { findText, openScreen, pressButton } from './support/pageActions';
 import { blockTeacher, openSafetySheet } from './support/safety';
 import { findTeacherRows } from './support/search';
 
-async function openStaffApp(server, openApp) {
-  return openApp(await server.createUser({ name: 'Nok', role: 'admin' }));
-}
-
 test('a reported no-show is resolved by staff and refunded to the wallet', async ({
   server,
   openApp,
@@ -27,7 +23,7 @@ test('a reported no-show is resolved by staff and refunded to the wallet', async
   await pressButton(learnerPage, 'Send report');
   await expect(findText(learnerPage, /^Our team is looking into a problem/)).toBeVisible();
 
-  const staffPage = await openStaffApp(server, openApp);
+  const staffPage = await openApp(await server.createAdmin());
   await staffPage.getByRole('button', { name: /^Reports/ }).click();
   await staffPage.getByRole('button', { name: /did not show up/ }).click();
   await staffPage.getByRole('radio', { name: /cancelled by the teacher/ }).click();
@@ -62,7 +58,7 @@ test('a block stops messages in both directions', async ({ server, openApp }) =>
 test('a suspended teacher is signed out and leaves search', async ({ server, openApp }) => {
   await server.createTeacher({ name: 'Anan K.' });
   const teacherPage = await openApp(await server.createTeacher());
-  const staffPage = await openStaffApp(server, openApp);
+  const staffPage = await openApp(await server.createAdmin());
 
   await searchAsStaff(staffPage, 'ploy');
   await staffPage.getByRole('button', { name: /Ploy S\./ }).click();
@@ -90,7 +86,7 @@ test('staff find a booking by the reference that its learner copied', async ({
   await expect(findText(learnerPage, 'Booking reference copied')).toBeVisible();
   const reference = await learnerPage.evaluate(() => navigator.clipboard.readText());
 
-  const staffPage = await openStaffApp(server, openApp);
+  const staffPage = await openApp(await server.createAdmin());
   await searchAsStaff(staffPage, reference);
   await staffPage.getByRole('button', { name: /Piano with Ploy/ }).click();
 

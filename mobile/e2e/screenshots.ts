@@ -6,6 +6,7 @@ import { listSeriousViolations } from './support/accessibility';
 import { test } from './support/fixtures';
 import {
   findText,
+  holdRequest,
   interceptApi,
   restartWithoutCache,
   setInterfaceLanguage,
@@ -26,7 +27,7 @@ const VARIANTS = [
 const QUERY_STATES = [
   {
     suffix: 'loading',
-    handleRoute: () => new Promise(() => {}),
+    handleRoute: holdRequest,
     findIndicator: (page) => page.getByRole('progressbar', { name: 'Loading' }),
   },
   {
@@ -57,9 +58,8 @@ for (const screenCase of SCREEN_CASES) {
     await saveScreenshot(page, screenCase.name);
     expect.soft(await listSeriousViolations(page)).toEqual([]);
 
-    for (const { suffix, language, colorScheme, width, height } of screenCase.hasVariants
-      ? VARIANTS
-      : []) {
+    if (!screenCase.hasVariants) return;
+    for (const { suffix, language, colorScheme, width, height } of VARIANTS) {
       await page.setViewportSize({ width, height });
       await page.emulateMedia({ colorScheme });
       await setInterfaceLanguage(page, language);

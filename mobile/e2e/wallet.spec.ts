@@ -14,7 +14,10 @@ async function openWithdrawalForm(server, openApp, balanceSatang) {
   return page;
 }
 
-test('acceptance check 12: the withdrawal minimum is enforced', async ({ server, openApp }) => {
+test('acceptance check 12: a withdrawal of ฿80 is refused as below the minimum', async ({
+  server,
+  openApp,
+}) => {
   const page = await openWithdrawalForm(server, openApp, 8000);
 
   await fillWithdrawalForm(page, '80');
@@ -31,7 +34,7 @@ test('a withdrawal that staff reject returns to the wallet', async ({ server, op
   await expect(findText(page, '฿1,000.00 withdrawal in review')).toBeVisible();
   await expect(findText(page, /^฿150\.00$/)).toBeVisible();
 
-  const staffPage = await openApp(await server.createUser({ name: 'Nok', role: 'admin' }));
+  const staffPage = await openApp(await server.createAdmin());
   await openScreen(staffPage, 'WithdrawalQueue');
   await staffPage.getByRole('button', { name: /Hana/ }).click();
   await staffPage.getByLabel('Reason (needed to reject)').fill('The account is closed');

@@ -8,6 +8,8 @@ import { expect } from '@playwright/test';
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../../server');
 const PREVIEW_DIRECTORY = path.resolve(__dirname, '../../dev/preview/dist');
 const PYTHON_PATH = process.platform === 'win32' ? '.venv/Scripts/python.exe' : '.venv/bin/python';
+const STARTUP_POLL_INTERVAL_MS = 250;
+const STARTUP_TIMEOUT_MS = 90_000;
 
 // A Friday. The following Monday, 1 March, is three days ahead.
 const START_TIME = '2027-02-26T09:00:00+07:00';
@@ -19,22 +21,23 @@ export class TestServer {
     this.url = `http://127.0.0.1:${port}`;
   }
 
-  async startProcess(...extraArguments) {
+  async startProcess() {
     const options = ['--port', this.port, '--preview-directory', PREVIEW_DIRECTORY];
     this.process = spawn(
       path.join(SERVER_DIRECTORY, PYTHON_PATH),
-      ['-m', 'tests.e2e_server', ...options, ...extraArguments],
+      ['-m', 'tests.e2e_server', ...options],
       { cwd: SERVER_DIRECTORY, stdio: 'inherit' },
     );
+    this.exitPromise = once(this.process, 'exit');
     await expect(() => this.callApi('GET', '/health')).toPass({
-      intervals: [250],
-      timeout: 90_000,
+      intervals: [STARTUP_POLL_INTERVAL_MS],
+      timeout: STARTUP_TIMEOUT_MS,
     });
   }
 
   async stopProcess() {
     this.process.kill();
-    await once(this.process, 'exit');
+    await this.exitPromise;
   }
 
   /** Returns the response's body, and fails the test unless the request succeeds. */
@@ -70,6 +73,10 @@ export class TestServer {
 
   createUser(options) {
     return this.callApi('POST', '/testing/users', { body: { name: 'Hana', ...options } });
+  }
+
+  createAdmin() {
+    return this.createUser({ name: 'Nok', role: 'admin' });
   }
 
   /** By default Ploy S., who teaches piano at ฿600 an hour on Mondays from 10:00 to 14:00. */

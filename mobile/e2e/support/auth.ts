@@ -24,6 +24,11 @@ export async function signIn(page, server, typedText) {
   await enterCode(page, await requestCode(page, server, typedText));
 }
 
+export async function signUpAsLearner(page, name) {
+  await page.getByLabel('Your name').fill(name);
+  await pressButton(page, 'Find a teacher');
+}
+
 export async function signOut(page) {
   await openTab(page, 'More');
   await pressButton(page, 'Sign out');

@@ -1,9 +1,12 @@
-import { interceptApi, openScreen, pressButton, restartApp } from './pageActions';
+import { openScreen, pressButton } from './pageActions';
 
-/** Opens the thread of `user` with `otherUser`, creating the conversation if there is none. */
+/** Returns the existing conversation if the two users have one. */
+export function createConversation(server, user, otherUser) {
+  return server.callApi('POST', '/conversations', { user, body: { userId: otherUser.id } });
+}
+
 export async function openThread(page, server, user, otherUser) {
-  const body = { userId: otherUser.id };
-  const conversation = await server.callApi('POST', '/conversations', { user, body });
+  const conversation = await createConversation(server, user, otherUser);
   await openScreen(page, 'ChatThread', { conversationId: conversation.id });
   return conversation;
 }
@@ -13,26 +16,4 @@ export async function sendMessage(page, text) {
   await pressButton(page, 'Send');
 }
 
-/** Restarts the app without the API and the socket. Returns the function that restores both. */
-export async function restartOffline(page) {
-  let isOnline = false;
-  await interceptApi(page, (route) => (isOnline ? route.fallback() : route.abort()));
-  await page.routeWebSocket('**/ws', (route) =>
-    isOnline ? route.connectToServer() : route.close(),
-  );
-  await restartApp(page);
-  return () => {
-    isOnline = true;
-  };
-}
-
-/** The query cache is stored a moment after it changes. */
-export function waitForStoredCache(page, text) {
-  return page.waitForFunction(
-    (expectedText) =>
-      Object.entries(localStorage).some(
-        ([key, value]) => key.endsWith(':queryCache') && value.includes(expectedText),
-      ),
-    text,
-  );
-}
+export { restartOffline, waitForStoredCache } from './offline';

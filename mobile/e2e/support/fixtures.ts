@@ -4,6 +4,7 @@ import { restartApp } from './pageActions';
 import { TestServer } from './TestServer';
 
 const BASE_PORT = Number(process.env.E2E_BASE_PORT ?? 8100);
+const APP_START_TIMEOUT_MS = 60_000;
 
 // Chromium itself logs every refused or failed request, including those that a test provokes.
 const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
@@ -15,6 +16,11 @@ async function buildStorageState(server, user) {
     { name: 'language', value: account.language },
   ];
   return { cookies: [], origins: [{ origin: server.url, localStorage }] };
+}
+
+/** An earlier event would be missed. The app asks for the current call after `auth.ok`. */
+function waitForSocket(page) {
+  return page.waitForResponse('**/calls/current', { timeout: APP_START_TIMEOUT_MS });
 }
 
 function recordErrors(page, errors) {
@@ -60,7 +66,7 @@ export const test = base.extend({
       pages.push(page);
       recordErrors(page, errors);
       await page.clock.setSystemTime(server.getTime());
-      await restartApp(page);
+      await Promise.all([user && waitForSocket(page), restartApp(page)]);
       return page;
     });
 

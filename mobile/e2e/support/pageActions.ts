@@ -31,6 +31,18 @@ export function interceptApi(page, handleRoute) {
   );
 }
 
+/** A route handler that never answers. */
+export function holdRequest() {
+  return new Promise(() => {});
+}
+
+/** Performs `action`, and waits until the server has answered the PUT request that it sends. */
+export async function waitForSave(page, action) {
+  const responsePromise = page.waitForResponse((response) => response.request().method() === 'PUT');
+  await action();
+  await responsePromise;
+}
+
 /** Waits until the images have loaded and two consecutive frames are identical. */
 export async function waitForStableFrame(page) {
   await page.waitForFunction(
@@ -47,7 +59,7 @@ export async function waitForStableFrame(page) {
     const isStable = frame.equals(previousFrame);
     previousFrame = frame;
     expect(isStable).toBe(true);
-  }).toPass({ intervals: [150], timeout: 15_000 });
+  }).toPass();
 }
 
 export function waitForRoute(page, routeName) {
