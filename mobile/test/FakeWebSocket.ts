@@ -6,6 +6,7 @@ export class FakeWebSocket {
   static instances = [];
 
   sentFrames = [];
+  isClosed = false;
 
   constructor(url) {
     this.url = url;
@@ -16,7 +17,9 @@ export class FakeWebSocket {
     this.sentFrames.push(JSON.parse(text));
   }
 
-  close() {}
+  close() {
+    this.isClosed = true;
+  }
 }
 
 export async function emitSocketEvent(event) {

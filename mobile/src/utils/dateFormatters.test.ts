@@ -22,6 +22,12 @@ it('isolates a time range, in Western digits, in Arabic', () => {
   );
 });
 
+it('isolates working hours in Arabic', () => {
+  expect(createDateFormatters('ar').formatWindow({ startMin: 600, endMin: 1440 })).toBe(
+    '\u206810:00–24:00\u2069',
+  );
+});
+
 it.each([
   ['2027-02-28', 'Yesterday'],
   ['2027-03-01', 'Today'],

@@ -12,7 +12,7 @@ import {
 import { buildVideo } from '@test/fixtures/media';
 import { LEARNER } from '@test/fixtures/users';
 
-import { getMessagePreview, listSuggestionNames } from './messages';
+import { getMessagePreview, listSuggestionNames, listThreadMessages } from './messages';
 
 const PHRASES_PATH = path.resolve(__dirname, '../../../server/dev/data/phrases/everyday.json');
 
@@ -25,6 +25,13 @@ it.each([
   ['This message was deleted', { text: '', isDeleted: true }],
 ])('previews a message as "%s"', (expectedPreview, overrides) => {
   expect(getMessagePreview(buildMessage(1, overrides), LEARNER.id, i18n.t)).toBe(expectedPreview);
+});
+
+it('lists a message once when its lost acknowledgement leaves it in the outbox', () => {
+  const storedMessage = buildMessage(1, { clientMessageId: 'client-1' });
+  const outboxMessage = { clientMessageId: 'client-1', failureCode: null };
+
+  expect(listThreadMessages([storedMessage], [outboxMessage])).toEqual([storedMessage]);
 });
 
 describe('the suggested replies of a teacher with a lesson on 1 March', () => {
@@ -45,6 +52,19 @@ describe('the suggested replies of a teacher with a lesson on 1 March', () => {
     expect(listSuggestionNames(conversation, now)).toContain('arrived');
   });
 });
+
+it.each(['arrived', 'teaching'])(
+  'suggests no reply about travel once the status is %s',
+  (status) => {
+    const nextLesson = buildConversationLesson({ status });
+    const conversation = buildConversation({ isTeacher: true, nextLesson });
+
+    expect(listSuggestionNames(conversation, Date.parse(nextLesson.startAt))).toEqual([
+      'arrived',
+      'thankYou',
+    ]);
+  },
+);
 
 it.each(Object.keys(TRANSLATIONS))(
   'words the suggested replies in %s as the development translator knows them',

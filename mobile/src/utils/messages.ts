@@ -68,6 +68,8 @@ export function listSuggestionNames(
   if (getBangkokDate(nextLesson.startAt) !== getBangkokDate(now)) {
     return ['hello', 'thankYou', 'seeYouSoon'];
   }
-  if (isTeacher) return ['onMyWay', 'arrived', 'late', 'seeYouSoon', 'thankYou'];
-  return ['seeYouSoon', 'whereAreYou', 'late', 'thankYou'];
+  if (!isTeacher) return ['seeYouSoon', 'whereAreYou', 'late', 'thankYou'];
+  const hasArrived = nextLesson.status === 'arrived' || nextLesson.status === 'teaching';
+  if (hasArrived) return ['arrived', 'thankYou'];
+  return ['onMyWay', 'arrived', 'late', 'seeYouSoon', 'thankYou'];
 }
