@@ -80,7 +80,8 @@ export function ReviewStep({
       ...profile,
       documents: documents.map(({ kind, fileKey }) => ({ kind, fileKey })),
     };
-    submitMutation.mutate(body, { onSuccess: onSubmitted, onError: handleError });
+    // A success unmounts this step, which would cancel the callbacks of `mutate`.
+    submitMutation.mutateAsync(body).then(onSubmitted, handleError);
   }
 
   const footer = (
