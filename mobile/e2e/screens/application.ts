@@ -7,7 +7,7 @@ import {
   uploadDocument,
 } from '../support/applications';
 import { CERTIFICATE_FILE, ID_FILE, PHOTO_FILE } from '../support/media';
-import { findText, openScreen, pressButton } from '../support/pageActions';
+import { findText, holdRequest, openScreen, pressButton } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
 
 async function openStep(page, stepNumber) {
@@ -74,7 +74,7 @@ const applicantCases = [
       await openStep(page, 3);
       await uploadDocument(page, 'ID card or passport', ID_FILE);
       await findText(page, 'Uploaded').waitFor();
-      await page.route(/\/media\?purpose=/, () => new Promise(() => {}));
+      await page.route(/\/media\?purpose=/, holdRequest);
       await failNextUpload(page);
       await uploadDocument(page, 'Certificate', CERTIFICATE_FILE);
       await uploadDocument(page, 'Certificate', PHOTO_FILE);

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { openThread, restartOffline, sendMessage, waitForStoredCache } from '../support/chat';
+import { openThread, sendMessage } from '../support/chat';
 import { chooseFile, PHOTO_FILE } from '../support/media';
+import { restartOffline, waitForStoredCache } from '../support/offline';
 import { findText, openTab, pressButton } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
 

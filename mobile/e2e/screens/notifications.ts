@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { createAcceptedBooking } from '../support/bookings';
-import { grantNotificationPermission, restartAndWaitForSocket } from '../support/notifications';
+import { grantNotificationPermission } from '../support/notifications';
 import { openScreen, waitForContent } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
 
@@ -33,7 +33,6 @@ export const screenCases: ScreenCase[] = [
     name: 'banner',
     account: 'newLearner',
     async open(page, { server, user }) {
-      await restartAndWaitForSocket(page);
       await waitForContent(page);
       await createAcceptedBooking(server, { learner: user, teacher: await server.createTeacher() });
       await expect(page.getByTestId('notification-banner')).toBeVisible();

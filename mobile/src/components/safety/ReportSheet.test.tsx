@@ -38,6 +38,14 @@ it('closes after sending the category and the description', async () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
+it('refuses a description of 2001 characters', async () => {
+  await renderSheet();
+
+  await sendReport('The other person did not show up', 'a'.repeat(2001));
+
+  expect(screen.getByText('Too long. The character limit is 2000.')).toBeOnTheScreen();
+});
+
 it('offers content categories for a message', async () => {
   await renderSheet('message');
 

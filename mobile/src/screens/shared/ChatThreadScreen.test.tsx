@@ -116,6 +116,21 @@ describe('header', () => {
 });
 
 describe('messages', () => {
+  it('marks a translation with a badge', async () => {
+    mockThread([buildMessage(1, TRANSLATED_GREETING)]);
+    await renderThread();
+
+    expect(screen.getByText('Translated')).toBeOnTheScreen();
+  });
+
+  it('shows no badge on a text that needs no translation', async () => {
+    mockThread([buildMessage(1, { text: '👍', translation: { state: 'not_needed', text: null } })]);
+    await renderThread();
+
+    expect(screen.getByText('👍')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Translat/)).not.toBeOnTheScreen();
+  });
+
   it('switches from the translation to the original', async () => {
     mockThread([buildMessage(1, TRANSLATED_GREETING)]);
     await renderThread();

@@ -57,6 +57,24 @@ it('closes after sending', async () => {
   expect(getLastNavigation()).toBe('back');
 });
 
+it('uploads a file as note media, which only the two participants can open', async () => {
+  mockApi.onPost('/media').reply(201, buildPhoto());
+  await renderEditor();
+
+  await attachPhoto();
+
+  expect(listRequests('post', '/media')).toMatchObject([{ query: { purpose: 'lesson_note' } }]);
+});
+
+it('refuses a text of 2001 characters', async () => {
+  await renderEditor();
+  await fillField('What we covered', 'a'.repeat(2001));
+
+  await pressButton('Send note');
+
+  expect(screen.getByText('Too long. The character limit is 2000.')).toBeOnTheScreen();
+});
+
 it('removes an attachment and keeps the rest of the note', async () => {
   const note = buildLessonNote({ attachments: [buildPdf(), buildPhoto()] });
   mockApi.onGet(NOTE_PATH).reply(200, { note, canEdit: true });

@@ -125,6 +125,32 @@ describe('Continue', () => {
   });
 });
 
+describe('the documents', () => {
+  it('come with the advice to cover religion and blood type', async () => {
+    await resumeDraft('documents', []);
+
+    expect(screen.getByText(/cover your religion and blood type/)).toBeOnTheScreen();
+  });
+
+  it('can be photos or PDFs', async () => {
+    await resumeDraft('documents', []);
+
+    await uploadId();
+
+    expect(getAdapters().mediaPicker.pickFiles).toHaveBeenCalledWith(
+      expect.objectContaining({ kinds: ['photo', 'pdf'] }),
+    );
+  });
+
+  it('are uploaded with the purpose that only the owner and staff can open', async () => {
+    await resumeDraft('documents', []);
+
+    await uploadId();
+
+    expect(listRequests('post', '/media')).toMatchObject([{ query: { purpose: 'document' } }]);
+  });
+});
+
 describe('the draft', () => {
   it('survives leaving the screen', async () => {
     await renderApplication();
