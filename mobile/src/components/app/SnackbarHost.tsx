@@ -18,7 +18,7 @@ export function SnackbarHost(): ReactElement | null {
   useAnnouncement(message?.text);
   if (!message) return null;
   return (
-    <KeyboardStickyView style={[StyleSheet.absoluteFill, styles.layer]}>
+    <KeyboardStickyView pointerEvents="box-none" style={StyleSheet.absoluteFill}>
       <Snackbar
         key={message.id}
         visible
@@ -36,7 +36,6 @@ export function SnackbarHost(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  layer: { pointerEvents: 'box-none' },
   wrapper: { bottom: BOTTOM_OFFSET },
   snackbar: { marginHorizontal: SPACING.gutter, borderRadius: RADIUS.md },
 });
