@@ -129,6 +129,15 @@ describe('attachments', () => {
     expect(getLastFrame().fileKey).toBe('photo-1');
   });
 
+  it('uploads a file as chat media, which only the two participants can open', async () => {
+    mockApi.onPost('/media').reply(201, buildPhoto());
+
+    enqueueMessage('conversation-1', { file: buildLocalFile() });
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(listRequests('post', '/media')).toMatchObject([{ query: { purpose: 'chat' } }]);
+  });
+
   it('lets a slow upload delay only its own conversation', async () => {
     mockApi.onPost('/media').reply(replyNever);
 
