@@ -1,8 +1,9 @@
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { BUTTON_HEIGHT, type ColorName, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
+import { useSinglePress } from '@/hooks/useSinglePress';
 import { createThemedStyles, useColors } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -41,17 +42,9 @@ export function Button({
   const colors = useColors();
   const variantStyles = useVariantStyles();
   const labelColor = LABEL_COLORS[variant];
-  // A busy thread receives both taps of a double tap in one task, before `isLoading` can change.
-  const wasPressedInTaskRef = useRef(false);
-
-  function handlePress(): void {
-    if (isLoading || wasPressedInTaskRef.current) return;
-    wasPressedInTaskRef.current = true;
-    setTimeout(() => {
-      wasPressedInTaskRef.current = false;
-    });
-    onPress();
-  }
+  const handlePress = useSinglePress(() => {
+    if (!isLoading) onPress();
+  });
 
   return (
     <Touchable
