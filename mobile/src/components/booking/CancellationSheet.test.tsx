@@ -4,7 +4,7 @@ import { emitSocketEvent, openSocket } from '@test/FakeWebSocket';
 import { buildBooking, buildJob, buildSeries } from '@test/fixtures/bookings';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { chooseMenuItem, mockBooking, renderBookingDetail } from '@test/renderBookingDetail';
-import { getLastNavigation } from '@test/renderScreen';
+import { disconnectNetwork, getLastNavigation } from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
 
 const CANCEL_PATH = '/bookings/booking-1/cancel';
@@ -23,6 +23,14 @@ it('shows the exact refund and its rule before sending anything', async () => {
   expect(screen.getByText('฿250.02')).toBeOnTheScreen();
   expect(screen.getByText(/you get back half/)).toBeOnTheScreen();
   expect(mockApi.history.post).toEqual([]);
+});
+
+it('disables the cancellation while offline', async () => {
+  await openCancellation(buildBooking());
+
+  disconnectNetwork();
+
+  expect(screen.getByRole('button', { name: 'Cancel lesson' })).toBeDisabled();
 });
 
 it('says that there is no refund when nothing was paid', async () => {

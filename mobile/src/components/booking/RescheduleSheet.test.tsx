@@ -2,9 +2,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { emitSocketEvent, openSocket } from '@test/FakeWebSocket';
 import { buildBooking } from '@test/fixtures/bookings';
-import { mockApi, replyWithError } from '@test/mockApi';
+import { listRequests, mockApi, replyWithError } from '@test/mockApi';
 import { chooseMenuItem, mockBooking, renderBookingDetail } from '@test/renderBookingDetail';
-import { advanceTime } from '@test/renderScreen';
+import { advanceTime, disconnectNetwork } from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
 
 const PROPOSALS_PATH = '/bookings/booking-1/reschedules';
@@ -34,6 +34,21 @@ it('proposes the chosen time', async () => {
   await userEvent.press(await findProposeButton());
 
   expect(await screen.findByText('Proposal sent to Ploy')).toBeOnTheScreen();
+});
+
+it("asks for a calendar in which the booking's own time counts as free", async () => {
+  await chooseNewTime();
+
+  expect(listRequests('get', '/teachers/teacher-1/slots')[0].query.bookingId).toBe('booking-1');
+});
+
+it('disables the proposal while offline', async () => {
+  await chooseNewTime();
+  const button = await findProposeButton();
+
+  disconnectNetwork();
+
+  expect(button).toBeDisabled();
 });
 
 it('warns before proposing a time that ends free cancellation', async () => {

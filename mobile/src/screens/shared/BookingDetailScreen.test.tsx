@@ -222,3 +222,12 @@ describe('Add to calendar', () => {
     expect(await screen.findByText('Open Settings')).toBeOnTheScreen();
   });
 });
+
+it.each([
+  [true, 'Photos and video allowed'],
+  [false, 'No photos or video'],
+])('shows the teacher mediaAllowed=%s as "%s"', async (mediaAllowed, expectedText) => {
+  await renderBookingDetail(buildJob({ mediaAllowed }));
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});

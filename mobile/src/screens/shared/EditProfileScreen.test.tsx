@@ -21,6 +21,14 @@ it('shows the phone number that signs in', async () => {
   expect(screen.getByText('+66 81 234 5678')).toBeOnTheScreen();
 });
 
+it('keeps the phone number left to right in Arabic', async () => {
+  const user = { ...LEARNER, phone: '+66812345678', email: null, language: 'ar' };
+
+  await renderScreen(EditProfileScreen, { user });
+
+  expect(screen.getByText('\u2068+66 81 234 5678\u2069')).toBeOnTheScreen();
+});
+
 it('stores the saved name and closes', async () => {
   mockApi.onPatch('/me', { name: 'Hana K.' }).reply(200, { ...LEARNER, name: 'Hana K.' });
   await renderScreen(EditProfileScreen);

@@ -79,6 +79,7 @@ it.each([
   ['', /^Enter an amount$/],
   ['1.000', /could mean two amounts/],
   ['80', /The minimum withdrawal is ฿100/],
+  ['90', /The minimum withdrawal is ฿100/],
   ['100', /more than your available balance/],
 ])('refuses the amount %j with a balance of ฿80', async (amount, expectedError) => {
   await renderForm({ balanceSatang: 8000, spendableSatang: 8000 });
@@ -86,6 +87,14 @@ it.each([
   await submitAmount(amount);
 
   expect(screen.getByText(expectedError)).toBeOnTheScreen();
+});
+
+it('refuses an amount that includes pending earnings', async () => {
+  await renderForm({ balanceSatang: 100_000, spendableSatang: 46_000 });
+
+  await submitAmount('500');
+
+  expect(screen.getByText(/more than your available balance/)).toBeOnTheScreen();
 });
 
 it('names each missing part of the account', async () => {
