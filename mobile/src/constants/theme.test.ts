@@ -52,9 +52,9 @@ it.each(Object.keys(TINTS))("gives an avatar's initial a contrast of 4.5:1 on %s
 });
 
 it('leaves room for stacked Thai marks in every variant but the one for amounts', () => {
-  const tightVariants = Object.keys(TYPOGRAPHY).filter(
+  const variantsBelowMinimum = Object.keys(TYPOGRAPHY).filter(
     (variant) => TYPOGRAPHY[variant].lineHeight < 1.5 * TYPOGRAPHY[variant].fontSize,
   );
 
-  expect(tightVariants).toEqual(['display']);
+  expect(variantsBelowMinimum).toEqual(['display']);
 });

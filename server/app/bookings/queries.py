@@ -10,8 +10,8 @@ from app.errors import ForbiddenError, NotFoundError
 from app.runtime import Transaction
 from app.users.models import User
 
-FRESH_BOOKINGS_STATEMENT = select(Booking).execution_options(populate_existing=True)
-REQUEST_LESSONS_STATEMENT = FRESH_BOOKINGS_STATEMENT.filter_by(request_id=bindparam("request_id"))
+RELOAD_BOOKINGS_STATEMENT = select(Booking).execution_options(populate_existing=True)
+REQUEST_LESSONS_STATEMENT = RELOAD_BOOKINGS_STATEMENT.filter_by(request_id=bindparam("request_id"))
 
 
 def get_own_booking(transaction: Transaction, user: User, booking_id: str) -> Booking:
@@ -28,7 +28,7 @@ def ensure_party(booking: Booking, user: User, party: Party) -> None:
 
 def reload_bookings(transaction: Transaction, *conditions: ColumnElement[bool]) -> list[Booking]:
     """Return the matching bookings in series order, refreshing those loaded before a lock."""
-    return sort_lessons(transaction.session.exec(FRESH_BOOKINGS_STATEMENT.where(*conditions)))
+    return sort_lessons(transaction.session.exec(RELOAD_BOOKINGS_STATEMENT.where(*conditions)))
 
 
 def list_request_lessons(transaction: Transaction, request_id: str) -> list[Booking]:

@@ -104,17 +104,17 @@ def calculate_refund_satang(bookings: list[Booking], party: Party, now: datetime
     return sum(calculate_cancellation(booking, party, now).refund_satang for booking in bookings)
 
 
-def is_yet_to_start(booking: Booking, now: datetime) -> bool:
+def is_awaiting_start(booking: Booking, now: datetime) -> bool:
     return booking.status in PRE_TRAVEL_STATUSES and now < booking.start_at
 
 
 def list_remaining_lessons(lessons: list[Booking], now: datetime) -> list[Booking]:
-    return [lesson for lesson in lessons if is_yet_to_start(lesson, now)]
+    return [lesson for lesson in lessons if is_awaiting_start(lesson, now)]
 
 
 def is_reschedulable(booking: Booking, now: datetime) -> bool:
     """A series is answered and paid as a whole, so its lessons move only once confirmed."""
-    return is_yet_to_start(booking, now) and (booking.series_length == 1 or is_confirmed(booking))
+    return is_awaiting_start(booking, now) and (booking.series_length == 1 or is_confirmed(booking))
 
 
 def get_free_cancellation_change(
@@ -127,8 +127,8 @@ def get_free_cancellation_change(
 
 
 def is_reportable(booking: Booking, now: datetime) -> bool:
-    has_begun = booking.status in ADVANCE_STATUSES or now >= booking.start_at
-    return booking.confirmed_at is not None and has_begun
+    has_started = booking.status in ADVANCE_STATUSES or now >= booking.start_at
+    return booking.confirmed_at is not None and has_started
 
 
 def is_review_editable(booking: Booking, now: datetime) -> bool:

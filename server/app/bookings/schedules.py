@@ -43,7 +43,7 @@ LESSONS = select_child_rows(
     # A correlated subquery uses an index for equalities only; this one skips the past lessons.
     col(Booking.tab) == BookingTab.UPCOMING,
     col(Booking.status).in_(SLOT_HOLDING_STATUSES),
-    col(Booking.start_at).between(bindparam("earliest"), bindparam("latest")),
+    col(Booking.start_at).between(bindparam("min_start_at"), bindparam("max_start_at")),
     # A payment deadline releases the slot before the periodic job changes the status.
     or_(col(Booking.expires_at).is_(None), col(Booking.expires_at) > bindparam("now")),
     col(Booking.id).is_distinct_from(bindparam("ignored_booking_id")),
@@ -76,14 +76,14 @@ def load_schedules(
     ignored_booking_id: str | None = None,
 ) -> dict[str, Schedule]:
     """Return the part of each teacher's schedule that can affect a start in `start_range`."""
-    earliest = start_range.first - MAX_OCCUPIED_DURATION
-    latest = start_range.last + MAX_OCCUPIED_DURATION
+    min_start_at = start_range.first - MAX_OCCUPIED_DURATION
+    max_start_at = start_range.last + MAX_OCCUPIED_DURATION
     parameters = {
         "teacher_ids": list(teacher_ids),
         "first_day": get_bangkok_date(start_range.first),
-        "last_day": get_bangkok_date(latest),
-        "earliest": earliest,
-        "latest": latest,
+        "last_day": get_bangkok_date(max_start_at),
+        "min_start_at": min_start_at,
+        "max_start_at": max_start_at,
         "now": transaction.now,
         "ignored_booking_id": ignored_booking_id,
     }

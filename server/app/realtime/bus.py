@@ -59,6 +59,8 @@ class EventBus:
 
     def _remove_subscriber(self, topic: str, subscriber: MemoryObjectSendStream[str]) -> None:
         subscriber.close()
-        remaining = [other for other in self._subscribers.pop(topic, []) if other is not subscriber]
-        if remaining:
-            self._subscribers[topic] = remaining
+        other_subscribers = [
+            other for other in self._subscribers.pop(topic, []) if other is not subscriber
+        ]
+        if other_subscribers:
+            self._subscribers[topic] = other_subscribers

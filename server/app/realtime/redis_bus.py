@@ -23,7 +23,7 @@ HEARTBEAT_TOPIC = "heartbeat"
 
 OUTBOX_SIZE = 10_000
 HEARTBEAT_INTERVAL_SECONDS = 5
-SILENCE_TIMEOUT_SECONDS = 15
+IDLE_TIMEOUT_SECONDS = 15
 RECONNECT_DELAY_SECONDS = 1
 # During a long outage, apps refetch this often to see what the other instances have written.
 FAILURES_PER_LOCAL_RESET = 30
@@ -116,8 +116,8 @@ class RedisEventBus(EventBus):
 
 
 async def receive_data(subscription: PubSub) -> bytes:
-    message = await subscription.get_message(timeout=SILENCE_TIMEOUT_SECONDS)
+    message = await subscription.get_message(timeout=IDLE_TIMEOUT_SECONDS)
     if message is None:
-        raise TimeoutError(f"no message within {SILENCE_TIMEOUT_SECONDS=}")
+        raise TimeoutError(f"no message within {IDLE_TIMEOUT_SECONDS=}")
     data: bytes = message["data"]
     return data

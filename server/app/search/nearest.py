@@ -160,6 +160,6 @@ def find_nearest_teachers(
             transaction, search, parameters, inner_radius_m, outer_radius_m
         )
         inner_radius_m = outer_radius_m + 1
-        growth = GROWTH_AFTER_FIRST_MATCH if matches else GROWTH_BEFORE_FIRST_MATCH
-        radius_m = min(radius_m * growth, radius_m + MAX_RING_WIDTH_M)
+        growth_factor = GROWTH_AFTER_FIRST_MATCH if matches else GROWTH_BEFORE_FIRST_MATCH
+        radius_m = min(radius_m * growth_factor, radius_m + MAX_RING_WIDTH_M)
     return matches[:limit]

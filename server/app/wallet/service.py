@@ -39,15 +39,15 @@ TXN_BOOKINGS_STATEMENT = (
 def get_wallet_summary(transaction: Transaction, user_id: str) -> WalletSummary:
     apply_user_deadlines(transaction, user_id)
     balance_satang = balances.get_balance_satang(transaction, user_id)
-    holds = balances.list_pending_earnings(transaction, user_id)
-    pending_satang = sum(hold.amount_satang for hold in holds)
+    earning_holds = balances.list_pending_earnings(transaction, user_id)
+    pending_satang = sum(hold.amount_satang for hold in earning_holds)
     debt_satang = balances.calculate_debt_satang(balance_satang)
     last_bank_account, in_review_satang = load_withdrawal_overview(transaction, user_id)
     return WalletSummary(
         balance_satang=balance_satang,
         spendable_satang=balances.calculate_spendable_satang(balance_satang, pending_satang),
         pending_satang=pending_satang,
-        pending_earnings=[PendingEarning.model_validate(hold) for hold in holds],
+        pending_earnings=[PendingEarning.model_validate(hold) for hold in earning_holds],
         withdrawals_in_review_satang=in_review_satang,
         debt_satang=debt_satang,
         max_cash_debt_satang=balances.MAX_CASH_DEBT_SATANG,

@@ -31,8 +31,10 @@ class FixedClock:
 
 
 def mark_old_notifications_read(context: SeedContext) -> None:
-    is_old = col(Notification.created_at) < context.seed_time - MAX_UNREAD_NOTIFICATION_AGE
-    context.transaction.session.exec(update(Notification).where(is_old).values(is_read=True))
+    exceeds_max_age = col(Notification.created_at) < context.seed_time - MAX_UNREAD_NOTIFICATION_AGE
+    context.transaction.session.exec(
+        update(Notification).where(exceeds_max_age).values(is_read=True)
+    )
 
 
 def insert_seed(transaction: Transaction) -> None:

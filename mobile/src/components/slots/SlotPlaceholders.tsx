@@ -12,7 +12,7 @@ import type { ArtworkName } from '@/constants/artwork';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-export interface SlotMessageProps {
+interface SlotMessageProps {
   artwork: ArtworkName;
   message: string;
   action?: { label: string; onPress: () => void };

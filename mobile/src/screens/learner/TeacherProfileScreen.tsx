@@ -35,7 +35,7 @@ export function TeacherProfileScreen({
   const isOwnProfile = useCurrentUser().id === teacherId;
   const profileQuery = useTeacherQuery(teacherId);
   const reviewsQuery = useTeacherReviewsQuery(teacherId);
-  // The row that was tapped supplies the top and the footer until the profile has loaded.
+  // A cached list row supplies the hero, statistics and footer until the profile has loaded.
   const listedTeacher = useListedTeacher(teacherId);
   const [isNameHidden, setIsNameHidden] = useState(false);
   const listRef = useRef<FlashListRef<TeacherReview>>(null);
