@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 
-const DEBOUNCE_DELAY_MS = 250;
+const TYPING_DELAY_MS = 250;
 
-export function useDebouncedValue<Value>(value: Value): Value {
+export function useDebouncedValue<Value>(value: Value, delayMs = TYPING_DELAY_MS): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [value, delayMs]);
   return debouncedValue;
 }

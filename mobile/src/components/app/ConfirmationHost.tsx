@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { DoubleTapOverlay } from '@/components/ui/DoubleTapOverlay';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { dismissConfirmation, useConfirmationStore } from '@/store/confirmation';
 
 /** Renders the question passed to `requestConfirmation`. */
 export function ConfirmationHost(): ReactElement | null {
   const { t } = useTranslation();
   const { confirmation } = useConfirmationStore();
-  const hasJustOpened = useDebouncedValue(confirmation) !== confirmation;
   if (!confirmation) return null;
   const { title, message, confirmLabel, cancelLabel, isDestructive, onConfirm } = confirmation;
 
@@ -42,8 +40,7 @@ export function ConfirmationHost(): ReactElement | null {
       <Sheet title={title} footer={footer} onClose={dismissConfirmation}>
         <Text color="textSecondary">{message}</Text>
       </Sheet>
-      {/* Takes the second tap of a double tap, which would answer the question unread. */}
-      {hasJustOpened && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      <DoubleTapOverlay key={title} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { BookingDetail } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Footer } from '@/components/ui/Footer';
 import { useOpenConversation } from '@/hooks/useConversations';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -34,33 +35,37 @@ export function BookingFooter({ booking, onReview }: BookingFooterProps): ReactE
 
   return (
     <Footer>
-      {action === 'reply' && <ReplyButtons booking={booking} lessonCount={requestedLessonCount} />}
-      {action === 'advance' && <AdvanceButton booking={booking} />}
-      {(action === 'pay' || action === 'regenerate') && (
-        <Button
-          icon="qr-code-outline"
-          label={t(`booking.actions.${action}`, { amount: formatBaht(dueSatang) })}
-          requiresNetwork
-          onPress={() => navigation.navigate('QrPayment', { bookingId: booking.id })}
-        />
-      )}
-      {action === 'review' && (
-        <Button
-          icon="star-outline"
-          label={t('booking.actions.review')}
-          requiresNetwork
-          onPress={onReview}
-        />
-      )}
-      {action === 'book_again' && <BookAgainButton booking={booking} />}
-      {action === 'chat' && (
-        <Button
-          icon="chatbubble-outline"
-          label={t('booking.actions.message', { name: getFirstName(otherParty) })}
-          isLoading={isOpening}
-          onPress={() => openConversation(otherParty.id)}
-        />
-      )}
+      <DoubleTapGuard contentKey={action} gap="sm">
+        {action === 'reply' && (
+          <ReplyButtons booking={booking} lessonCount={requestedLessonCount} />
+        )}
+        {action === 'advance' && <AdvanceButton booking={booking} />}
+        {(action === 'pay' || action === 'regenerate') && (
+          <Button
+            icon="qr-code-outline"
+            label={t(`booking.actions.${action}`, { amount: formatBaht(dueSatang) })}
+            requiresNetwork
+            onPress={() => navigation.navigate('QrPayment', { bookingId: booking.id })}
+          />
+        )}
+        {action === 'review' && (
+          <Button
+            icon="star-outline"
+            label={t('booking.actions.review')}
+            requiresNetwork
+            onPress={onReview}
+          />
+        )}
+        {action === 'book_again' && <BookAgainButton booking={booking} />}
+        {action === 'chat' && (
+          <Button
+            icon="chatbubble-outline"
+            label={t('booking.actions.message', { name: getFirstName(otherParty) })}
+            isLoading={isOpening}
+            onPress={() => openConversation(otherParty.id)}
+          />
+        )}
+      </DoubleTapGuard>
     </Footer>
   );
 }

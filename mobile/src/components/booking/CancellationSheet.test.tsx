@@ -25,6 +25,14 @@ it('shows the exact refund and its rule before sending anything', async () => {
   expect(mockApi.history.post).toEqual([]);
 });
 
+it('opens covered, so that a double tap on the menu item does not confirm', async () => {
+  await openCancellation(buildBooking());
+
+  expect(
+    screen.getByTestId('double-tap-overlay', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+});
+
 it('disables the cancellation while offline', async () => {
   await openCancellation(buildBooking());
 

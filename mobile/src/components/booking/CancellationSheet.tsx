@@ -8,6 +8,7 @@ import { Artwork } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
+import { DoubleTapOverlay } from '@/components/ui/DoubleTapOverlay';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
@@ -120,17 +121,20 @@ export function CancellationSheet({
   );
 
   return (
-    <Sheet
-      title={t(`booking.cancellation.${scope}.title`)}
-      subtitle={subtitle}
-      footer={footer}
-      onClose={onClose}
-    >
-      <Column gap="md">
-        <ErrorNotice error={cancelMutation.error} />
-        <RefundSummary booking={booking} scope={scope} refundSatang={refundSatang} />
-      </Column>
-    </Sheet>
+    <>
+      <Sheet
+        title={t(`booking.cancellation.${scope}.title`)}
+        subtitle={subtitle}
+        footer={footer}
+        onClose={onClose}
+      >
+        <Column gap="md">
+          <ErrorNotice error={cancelMutation.error} />
+          <RefundSummary booking={booking} scope={scope} refundSatang={refundSatang} />
+        </Column>
+      </Sheet>
+      <DoubleTapOverlay />
+    </>
   );
 }
 

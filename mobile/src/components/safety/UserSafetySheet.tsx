@@ -2,6 +2,7 @@ import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { UserSummary } from '@/api/generated';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useBlockUserMutation, useUnblockUserMutation } from '@/hooks/useBlocks';
@@ -65,8 +66,8 @@ export function UserSafetySheet({
         requiresNetwork
         onPress={() => setIsReporting(true)}
       />
-      {hasBlock ? (
-        <>
+      <DoubleTapGuard contentKey={hasBlock ? 'unblock' : 'block'}>
+        {hasBlock ? (
           <ListRow
             icon="lock-open-outline"
             title={t('safety.blockedUsers.unblockLabel', { name })}
@@ -74,17 +75,17 @@ export function UserSafetySheet({
             hasChevron={false}
             onPress={handleUnblock}
           />
-          <BookedLessons otherUserId={user.id} />
-        </>
-      ) : (
-        <ListRow
-          icon="ban-outline"
-          title={t('safety.user.block', { name })}
-          isDestructive
-          requiresNetwork
-          onPress={handleBlock}
-        />
-      )}
+        ) : (
+          <ListRow
+            icon="ban-outline"
+            title={t('safety.user.block', { name })}
+            isDestructive
+            requiresNetwork
+            onPress={handleBlock}
+          />
+        )}
+      </DoubleTapGuard>
+      {hasBlock && <BookedLessons otherUserId={user.id} />}
     </Sheet>
   );
 }

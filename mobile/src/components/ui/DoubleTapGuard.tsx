@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/gestures';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 import { Column } from './Stack';
@@ -16,7 +17,7 @@ export function DoubleTapGuard({
   style,
   ...columnProps
 }: DoubleTapGuardProps): ReactElement {
-  const hasJustChanged = useDebouncedValue(contentKey) !== contentKey;
+  const hasJustChanged = useDebouncedValue(contentKey, DOUBLE_TAP_INTERVAL_MS) !== contentKey;
   // A collapsed view would re-parent its native children at each change of `pointerEvents`.
   return (
     <Column style={[style, hasJustChanged && styles.inert]} collapsable={false} {...columnProps} />

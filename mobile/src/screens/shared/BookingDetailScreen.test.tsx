@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { getAdapters } from '@/adapters/registry';
 import { emitSocketEvent, openSocket } from '@test/FakeWebSocket';
 import { buildBooking, buildIncomingRequest, buildJob, buildSeries } from '@test/fixtures/bookings';
-import { mockApi } from '@test/mockApi';
+import { listRequests, mockApi } from '@test/mockApi';
 import { chooseMenuItem, mockBooking, renderBookingDetail } from '@test/renderBookingDetail';
 import { advanceTime, disconnectNetwork, getLastNavigation } from '@test/renderScreen';
 import { pressButton, pressControl } from '@test/userActions';
@@ -167,6 +167,16 @@ describe('for the teacher', () => {
     await pressButton('Accept');
 
     expect(await screen.findByText('Waiting for Hana to pay')).toBeOnTheScreen();
+  });
+
+  it('does not advance on the second tap of a double tap on Accept', async () => {
+    await renderBookingDetail(buildIncomingRequest());
+    mockApi.onPost('/bookings/booking-1/accept').reply(200, buildJob());
+    await pressButton('Accept');
+
+    await pressButton('I am on my way');
+
+    expect(listRequests('post', '/bookings/booking-1/advance')).toEqual([]);
   });
 
   it('says when the first step unlocks', async () => {

@@ -55,6 +55,14 @@ describe('export', () => {
 });
 
 describe('deletion', () => {
+  it('opens covered, so that a double tap does not confirm', async () => {
+    await pressButton('Delete my account');
+
+    expect(
+      screen.getByTestId('double-tap-overlay', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
+
   it('sends nothing when the user keeps the account', async () => {
     await pressButton('Delete my account');
 
