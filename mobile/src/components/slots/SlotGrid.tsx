@@ -42,6 +42,12 @@ export function SlotGrid({
     ? startTimes.filter((startAt) => getDayPeriod(startAt) === selectedPeriod)
     : startTimes;
 
+  function selectStart(startAt: string): void {
+    // A shorter lesson can add the tabs, which must then open on the chosen start.
+    setOpenedPeriod(getDayPeriod(startAt));
+    onChange(startAt);
+  }
+
   return (
     // A longer lesson has fewer starts. A shrinking grid would move the duration stepper mid-tap.
     <NonShrinkingView key={date}>
@@ -60,7 +66,7 @@ export function SlotGrid({
             <SlotCell
               key={startAt}
               isSelected={startAt === value}
-              onSelect={() => onChange(startAt)}
+              onSelect={() => selectStart(startAt)}
             >
               <Text variant="control" color={startAt === value ? 'background' : 'text'}>
                 {formatTime(startAt)}

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 
+import { Button } from '@/components/ui/Button';
 import { pickDate } from '@test/fakeDateTimePicker';
 import { buildSlotCalendar } from '@test/fixtures/request';
 import { LEARNER } from '@test/fixtures/users';
@@ -12,21 +13,25 @@ import { SlotPicker } from './SlotPicker';
 
 const SLOTS_PATH = '/teachers/teacher-1/slots';
 
-async function renderPicker({ language = 'en', currentStartAt } = {}) {
+async function renderPicker({ language = 'en', currentStartAt, initialDurationMin = 60 } = {}) {
   const onChange = jest.fn();
 
   function PickerScreen() {
     const [value, setValue] = useState(null);
+    const [durationMin, setDurationMin] = useState(initialDurationMin);
     onChange.mockImplementation(setValue);
     return (
-      <SlotPicker
-        teacherId="teacher-1"
-        durationMin={60}
-        currentStartAt={currentStartAt}
-        value={value}
-        onChange={onChange}
-        onTaken={jest.fn()}
-      />
+      <>
+        <SlotPicker
+          teacherId="teacher-1"
+          durationMin={durationMin}
+          currentStartAt={currentStartAt}
+          value={value}
+          onChange={onChange}
+          onTaken={jest.fn()}
+        />
+        <Button label="Shorter" onPress={() => setDurationMin(durationMin - 30)} />
+      </>
     );
   }
 
@@ -197,5 +202,22 @@ describe('a day with many starts', () => {
     await pressControl('radio', 'Tuesday 2 March');
 
     expect(listVisibleTimes()).toEqual(EVENING);
+  });
+
+  it('keeps the chosen start visible when a shorter lesson adds the tabs', async () => {
+    const longDay = [...NIGHT, ...MORNING, ...AFTERNOON, ...EVENING];
+    mockApi
+      .onGet(SLOTS_PATH)
+      .reply(200, buildSlotCalendar({ '2027-03-01': longDay, '2027-03-02': MORNING }));
+    await renderPicker({ initialDurationMin: 90 });
+    await pressControl('tab', 'Evening');
+    await pressControl('radio', 'Tuesday 2 March');
+    await pressControl('radio', '09:00');
+    mockApi.onGet(SLOTS_PATH).reply(200, buildSlotCalendar({ '2027-03-02': longDay }));
+
+    await pressButton('Shorter');
+
+    await screen.findByRole('tab', { name: 'Evening' });
+    expect(listVisibleTimes()).toEqual(MORNING);
   });
 });
