@@ -4,8 +4,10 @@ import { createAcceptedBooking } from './support/bookings';
 import {
   connectCall,
   countReceivedBytes,
+  getRemotePort,
   listTrackStates,
   recordMedia,
+  reportDisconnection,
   toggleCamera,
 } from './support/calls';
 import { openThread } from './support/chat';
@@ -102,4 +104,16 @@ test('a phone that starts during the ringing can answer, which silences the othe
 
   await expect(teacherPage.getByRole('dialog')).toBeHidden();
   await expect(secondPage.getByRole('timer')).toBeVisible();
+});
+
+test('an interrupted call continues over a new route', async ({ server, openApp }) => {
+  const { learnerPage, teacherPage } = await openBothPhones(server, openApp);
+  await connectCall(learnerPage, teacherPage, 'Voice call');
+  const initialPort = await getRemotePort(learnerPage);
+
+  await reportDisconnection(learnerPage);
+
+  await expect.poll(() => getRemotePort(learnerPage)).not.toBe(initialPort);
+  const byteCount = await countReceivedBytes(learnerPage, 'audio');
+  await expect.poll(() => countReceivedBytes(learnerPage, 'audio')).toBeGreaterThan(byteCount);
 });

@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
@@ -44,6 +45,8 @@ function TestApp({ ScreenComponent, params, initialUser, queryClient }) {
 /** Renders one screen, signed in as `user`, or signed out when `user` is null. */
 export async function renderScreen(ScreenComponent, { params, user = LEARNER } = {}) {
   if (user) await startSession({ token: 'test-token', user });
+  // As `App` does. Otherwise the first icon of a test file renders again when its font has loaded.
+  await Ionicons.loadFont();
   const queryClient = createQueryClient();
   await renderAsync(
     <TestApp

@@ -56,3 +56,21 @@ export function denyCapture(page, kind) {
     };
   }, kind);
 }
+
+/** Chromium cannot change its network, so the state that a change causes is reported once. */
+export function reportDisconnection(page) {
+  return page.evaluate(() => {
+    const { peerConnection } = window;
+    const descriptor = { value: 'disconnected', configurable: true };
+    Object.defineProperty(peerConnection, 'connectionState', descriptor);
+    peerConnection.dispatchEvent(new Event('connectionstatechange'));
+    delete peerConnection.connectionState;
+  });
+}
+
+export function getRemotePort(page) {
+  return page.evaluate(() => {
+    const [{ transport }] = window.peerConnection.getSenders();
+    return transport.iceTransport.getSelectedCandidatePair().remote.port;
+  });
+}

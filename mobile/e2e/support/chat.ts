@@ -15,5 +15,3 @@ export async function sendMessage(page, text) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
   await pressButton(page, 'Send');
 }
-
-export { restartOffline, waitForStoredCache } from './offline';
