@@ -1,5 +1,6 @@
 """The routes that end-to-end tests use for arrangement."""
 
+import anyio
 from fastapi import APIRouter, Request
 from pydantic import ConfigDict
 from pydantic.alias_generators import to_snake
@@ -23,6 +24,8 @@ from tests.database import delete_all_rows
 from tests.e2e_server.integrations import create_e2e_integrations
 from tests.e2e_server.snapshot import restore_seed
 from tests.factories import insert_teacher, insert_user
+
+POOL_POLL_INTERVAL_SECONDS = 0.01
 
 router = APIRouter(prefix="/testing", include_in_schema=False)
 
@@ -77,11 +80,19 @@ class TeacherSession(UserSession):
     subject_ids: dict[Subject, str]
 
 
+async def wait_for_open_transactions(runtime):
+    """A request of the previous test can outlive its page."""
+    while runtime.engine.pool.checkedout() > 0:  # noqa: ASYNC110 (the pool has no async event)
+        await anyio.sleep(POOL_POLL_INTERVAL_SECONDS)
+
+
 @router.post("/reset")
 async def reset_state(request: Request, runtime: RuntimeDep, body: ResetInput | None = None):
     """Media files stay on the disk until the next start. Without a row, none is served."""
+    await wait_for_open_transactions(runtime)
     await runtime.wait_for_background_tasks()
-    delete_all_rows(runtime.engine)
+    # In a thread, because a transaction that holds a lock needs the event loop to commit.
+    await anyio.to_thread.run_sync(delete_all_rows, runtime.engine)
     if body is not None and body.seed:
         await restore_seed(runtime)
     request.app.state.code_log = CodeLog()
