@@ -39,8 +39,8 @@ async function fillDocumentsStep(page) {
 
 /** Goes from the first step to the step numbered `stepNumber`. */
 export async function advanceToStep(page, stepNumber) {
-  const stepFillers = [fillAboutStep, fillLessonsStep, fillDocumentsStep];
-  for (const fillStep of stepFillers.slice(0, stepNumber - 1)) {
+  const fillFunctions = [fillAboutStep, fillLessonsStep, fillDocumentsStep];
+  for (const fillStep of fillFunctions.slice(0, stepNumber - 1)) {
     await fillStep(page);
     await pressButton(page, 'Continue');
   }

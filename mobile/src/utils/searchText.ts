@@ -59,8 +59,8 @@ function findSubjectByPrefix(text: string, { stopWords, terms }: Vocabulary): Su
 /** Finds a subject named in `language` or in English: "piano teacher Ploy" is piano and "Ploy". */
 export function parseSearchText(text: string, language: Language): ParsedSearchText {
   const vocabulary = buildVocabulary(language);
-  const soleSubject = findSubjectByName(text, vocabulary);
-  if (soleSubject) return { subject: soleSubject, name: '' };
+  const exactSubject = findSubjectByName(text, vocabulary);
+  if (exactSubject) return { subject: exactSubject, name: '' };
 
   const words = text.split(/\s+/).filter((word) => buildKey(word, vocabulary.stopWords) !== '');
   const subject = words.map((word) => findSubjectByName(word, vocabulary)).find(Boolean);
