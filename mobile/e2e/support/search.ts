@@ -10,7 +10,7 @@ export async function denyLocationPermission(page) {
 }
 
 export function typeSearchText(page, text) {
-  return page.getByRole('textbox', { name: 'Instrument or teacher name' }).fill(text);
+  return page.getByRole('textbox', { name: 'Instrument or teacher' }).fill(text);
 }
 
 export function findTeacherRows(page) {

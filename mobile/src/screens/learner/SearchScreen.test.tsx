@@ -13,7 +13,7 @@ jest.mock('@/hooks/useNextSlotText', () => ({
 }));
 
 async function typeSearchText(text) {
-  await userEvent.type(screen.getByLabelText('Instrument or teacher name'), text);
+  await userEvent.type(screen.getByLabelText('Instrument or teacher'), text);
   await waitForSearch();
 }
 
