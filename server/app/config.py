@@ -80,6 +80,7 @@ class Settings(BaseSettings):
 
     database_pool_size: int = Field(default=10, ge=1)
     run_periodic_jobs: bool = True
+    metrics_port: int | None = Field(default=None, ge=1, le=65535)
 
     @model_validator(mode="after")
     def validate_setting_pairs(self) -> Self:

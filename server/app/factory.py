@@ -14,6 +14,7 @@ from app.integrations.protocols import Integrations
 from app.jobs import start_scheduler
 from app.logs import RequestLogMiddleware
 from app.media.router import UPLOAD_PATH
+from app.metrics import serve_metrics
 from app.registry import PERIODIC_JOBS, ROUTERS
 from app.runtime import Runtime
 
@@ -23,7 +24,8 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     async with runtime.event_bus.open_connection():
         scheduler = start_scheduler(runtime, PERIODIC_JOBS)
-        yield
+        with serve_metrics(runtime.settings.metrics_port):
+            yield
         scheduler.shutdown()
         await runtime.release_resources()
 

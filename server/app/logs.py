@@ -11,6 +11,8 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.tracebacks import Trace, extract
 from structlog.typing import ExcInfo, Processor
 
+from app.metrics import REQUEST_DURATION
+
 logger = structlog.get_logger()
 
 REQUEST_ID_HEADER = "X-Request-Id"
@@ -93,11 +95,12 @@ class RequestLogMiddleware:
         try:
             await self.app(scope, receive, send_with_request_id)
         finally:
-            route = scope.get("route")
-            logger.info(
-                "request",
-                method=scope["method"],
-                route=route.path if route else None,
-                status=status,
-                duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
-            )
+            record_request(scope, status, time.perf_counter() - start_time)
+
+
+def record_request(scope: Scope, status: int, duration_seconds: float) -> None:
+    method = scope["method"]
+    route = scope["route"].path if "route" in scope else None
+    REQUEST_DURATION.labels(method, route, status).observe(duration_seconds)
+    duration_ms = round(duration_seconds * 1000, 1)
+    logger.info("request", method=method, route=route, status=status, duration_ms=duration_ms)
