@@ -11,6 +11,7 @@ APP_DIRECTORY = Path(__file__).parent.parent / "app"
 PACKAGE_LAYERS = [
     "integrations",
     "realtime",
+    "rate_limits",
     "users",
     "auth",
     "audit",

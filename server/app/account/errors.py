@@ -26,3 +26,8 @@ class AccountHasBalanceError(ApiError):
 class AccountHasDebtError(ApiError):
     status = HTTPStatus.CONFLICT
     code = "account_has_debt"
+
+
+class ExportRateLimitError(ApiError):
+    status = HTTPStatus.TOO_MANY_REQUESTS
+    code = "export_rate_limited"

@@ -1,10 +1,11 @@
 from http import HTTPStatus
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from app.account import service
 from app.account.deletion import delete_account
 from app.account.export import export_account
+from app.account.export_limits import hold_export_lock, reserve_export
 from app.account.export_schemas import AccountExport
 from app.account.schemas import AccountInput, AvatarInput
 from app.auth.dependencies import CurrentUser
@@ -15,7 +16,7 @@ router = APIRouter(tags=["account"])
 
 
 @router.get("/me")
-def get_me(user: CurrentUser) -> UserAccount:
+async def get_me(user: CurrentUser) -> UserAccount:
     return UserAccount.model_validate(user)
 
 
@@ -34,8 +35,9 @@ def delete_avatar(user: CurrentUser, transaction: TransactionDep) -> UserAccount
     return service.update_avatar(transaction, user, file_key=None)
 
 
-@router.get("/me/export")
+@router.get("/me/export", dependencies=[Depends(hold_export_lock, scope="function")])
 def export_my_data(user: CurrentUser, transaction: TransactionDep) -> AccountExport:
+    reserve_export(transaction, user.id)
     return export_account(transaction, user)
 
 

@@ -2,13 +2,14 @@ from datetime import timedelta
 
 from sqlmodel import col, delete
 
-from app.auth.models import AuthSession, CodeRequestLog, SignInCode
+from app.auth.models import AuthSession, SignInCode
 from app.jobs import PeriodicJob
+from app.rate_limits.models import RequestLog
 from app.runtime import Runtime, Transaction
 
 
 def delete_expired_rows(transaction: Transaction) -> None:
-    for model in (SignInCode, CodeRequestLog, AuthSession):
+    for model in (SignInCode, RequestLog, AuthSession):
         transaction.session.exec(delete(model).where(col(model.expires_at) <= transaction.now))
 
 

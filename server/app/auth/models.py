@@ -1,4 +1,4 @@
-from sqlalchemy import JSON, Index
+from sqlalchemy import Index
 from sqlmodel import Field, SQLModel
 
 from app.database import ID_LENGTH, TABLE_OPTIONS, Entity, TimestampColumn
@@ -24,16 +24,4 @@ class SignInCode(SQLModel, table=True):
     identifier_digest: str = Field(primary_key=True, max_length=SHA256_HEX_LENGTH)
     code_hash: str
     attempt_count: int
-    expires_at: TimestampColumn
-
-
-class CodeRequestLog(SQLModel, table=True):
-    """The recent code requests of one destination or one client address."""
-
-    __tablename__ = "code_request_logs"
-    __table_args__ = (Index(None, "expires_at"), TABLE_OPTIONS)
-
-    key_digest: str = Field(primary_key=True, max_length=SHA256_HEX_LENGTH)
-    # Unix times, oldest first.
-    timestamps: list[float] = Field(sa_type=JSON)
     expires_at: TimestampColumn

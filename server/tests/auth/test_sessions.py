@@ -2,7 +2,8 @@ from datetime import timedelta
 
 from sqlmodel import func, select
 
-from app.auth.models import AuthSession, CodeRequestLog, SignInCode
+from app.auth.models import AuthSession, SignInCode
+from app.rate_limits.models import RequestLog
 from tests.auth.helpers import EMAIL, request_code, sign_in
 from tests.factories import create_user
 from tests.helpers import read_error, run_periodic_jobs, run_transaction
@@ -11,7 +12,7 @@ from tests.helpers import read_error, run_periodic_jobs, run_transaction
 def count_auth_rows(transaction):
     return [
         transaction.session.exec(select(func.count()).select_from(model)).one()
-        for model in (AuthSession, CodeRequestLog, SignInCode)
+        for model in (AuthSession, RequestLog, SignInCode)
     ]
 
 

@@ -1,0 +1,1 @@
+"""Sliding-window limits, shared by every instance through the database."""
