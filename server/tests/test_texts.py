@@ -4,6 +4,7 @@ import pytest
 
 from app.languages import Language
 from app.notifications.kinds import NotificationKind
+from app.notifications.rules import RULES
 from app.texts import format_baht, format_bangkok_date, load_templates, render_texts
 from tests.helpers import parse_bangkok_time
 
@@ -24,6 +25,10 @@ def test_every_notification_kind_has_a_title_and_a_body():
     sections = {section for section in templates if set(templates[section]) == {"title", "body"}}
 
     assert sections == set(NotificationKind)
+
+
+def test_every_notification_kind_has_a_rule():
+    assert set(RULES) == set(NotificationKind)
 
 
 @pytest.mark.parametrize("language", sorted(set(Language) - {Language.ENGLISH}))

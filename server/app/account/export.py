@@ -34,7 +34,7 @@ from app.media.models import MediaFile
 from app.media.schemas import MediaView
 from app.media.service import load_media_views
 from app.notes.models import LessonNote
-from app.notifications.models import Notification
+from app.notifications.inbox import list_all_notifications
 from app.payments.models import Payment
 from app.reports.models import Report
 from app.reviews.models import Review
@@ -71,7 +71,10 @@ def export_account(transaction: Transaction, user: User) -> AccountExport:
         favourites=export_rows(ExportedFavourite, Favourite, learner_id=user.id),
         blocks=export_rows(ExportedBlock, Block, blocker_id=user.id),
         reports_filed=export_rows(ExportedReport, Report, reporter_id=user.id),
-        notifications=export_rows(ExportedNotification, Notification, user_id=user.id),
+        notifications=[
+            ExportedNotification.model_validate(item)
+            for item in list_all_notifications(transaction, user)
+        ],
         files=list_uploaded_files(transaction, user.id),
     )
 

@@ -1,16 +1,21 @@
 """Lists a user's notifications and marks them as read."""
 
+from collections.abc import Sequence
+
 from sqlalchemy import ColumnElement
 from sqlmodel import col, false, select, update
 
 from app.counts import select_badge_count
 from app.errors import NotFoundError
+from app.languages import Language
 from app.notifications.events import NotificationReadEvent
-from app.notifications.kinds import get_target_type
 from app.notifications.models import Notification
+from app.notifications.rendering import render_notification
+from app.notifications.rules import RULES
 from app.notifications.schemas import NotificationItem, NotificationTarget
 from app.pagination import Page, PageOrder, fetch_page
 from app.runtime import Transaction
+from app.users.models import User
 from app.users.schemas import UserSummary
 from app.users.service import load_user_summaries, lock_users
 
@@ -19,33 +24,48 @@ IS_UNREAD = col(Notification.is_read) == false()
 
 
 def build_notification_item(
-    notification: Notification, other_user: UserSummary | None
+    notification: Notification, other_user: UserSummary | None, language: Language
 ) -> NotificationItem:
-    target = NotificationTarget(type=get_target_type(notification.kind), id=notification.target_id)
+    text = render_notification(notification, other_user, language)
+    target_type = RULES[notification.kind].target_type
     return NotificationItem(
         id=notification.id,
         kind=notification.kind,
-        title=notification.title,
-        body=notification.body,
-        target=target,
+        title=text.title,
+        body=text.body,
+        target=NotificationTarget(type=target_type, id=notification.target_id),
         other_user=other_user,
         is_read=notification.is_read,
         created_at=notification.created_at,
     )
 
 
-def list_notifications(
-    transaction: Transaction, user_id: str, cursor: str | None
-) -> Page[NotificationItem]:
-    statement = select(Notification).where(Notification.user_id == user_id)
-    rows, next_cursor = fetch_page(transaction.session, statement, NEWEST_FIRST, cursor)
-    other_user_ids = [row.other_user_id for row in rows if row.other_user_id]
+def build_notification_items(
+    transaction: Transaction, notifications: Sequence[Notification], language: Language
+) -> list[NotificationItem]:
+    other_user_ids = [row.other_user_id for row in notifications if row.other_user_id]
     users = load_user_summaries(transaction, other_user_ids)
-    items = [
-        build_notification_item(row, users[row.other_user_id] if row.other_user_id else None)
-        for row in rows
+    return [
+        build_notification_item(
+            row, users[row.other_user_id] if row.other_user_id else None, language
+        )
+        for row in notifications
     ]
+
+
+def list_notifications(
+    transaction: Transaction, user: User, cursor: str | None
+) -> Page[NotificationItem]:
+    statement = select(Notification).where(Notification.user_id == user.id)
+    rows, next_cursor = fetch_page(transaction.session, statement, NEWEST_FIRST, cursor)
+    items = build_notification_items(transaction, rows, user.language)
     return Page(items=items, next_cursor=next_cursor)
+
+
+def list_all_notifications(transaction: Transaction, user: User) -> list[NotificationItem]:
+    statement = select(Notification).where(Notification.user_id == user.id)
+    rows = transaction.session.exec(statement.order_by(col(Notification.created_at))).all()
+    return build_notification_items(transaction, rows, user.language)
 
 
 def count_unread_notifications(transaction: Transaction, user_id: str) -> int:

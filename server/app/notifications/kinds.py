@@ -1,4 +1,4 @@
-"""The kinds of notification, and the screen that each one opens."""
+"""The kinds of notification and their classifications. `rules.py` relates them."""
 
 from enum import StrEnum
 
@@ -47,19 +47,27 @@ class NotificationTargetType(StrEnum):
     HELP = "help"
 
 
-def get_target_type(kind: NotificationKind) -> NotificationTargetType:
-    match kind:
-        case NotificationKind.MESSAGE | NotificationKind.MISSED_CALL:
-            return NotificationTargetType.CONVERSATION
-        case (
-            NotificationKind.WALLET_CREDIT
-            | NotificationKind.WITHDRAWAL_PAID
-            | NotificationKind.WITHDRAWAL_REJECTED
-        ):
-            return NotificationTargetType.WALLET
-        case NotificationKind.APPLICATION_APPROVED | NotificationKind.APPLICATION_REJECTED:
-            return NotificationTargetType.APPLICATION
-        case NotificationKind.REPORT_RESOLVED:
-            return NotificationTargetType.HELP
-        case _:
-            return NotificationTargetType.BOOKING
+class NotificationGroup(StrEnum):
+    """The unit in which a user turns e-mail and SMS off."""
+
+    BOOKINGS = "bookings"
+    PAYMENTS = "payments"
+    REMINDERS = "reminders"
+    LESSON_DAY = "lesson_day"
+    MESSAGES = "messages"
+    DECISIONS = "decisions"
+    STAFF_QUEUES = "staff_queues"
+
+
+class NotificationTopic(StrEnum):
+    """A property of the target, of which only the latest notification is still true."""
+
+    STATUS = "status"
+    PROPOSAL = "proposal"
+    START_TIME = "start_time"
+
+
+class Channel(StrEnum):
+    PUSH = "push"
+    EMAIL = "email"
+    SMS = "sms"

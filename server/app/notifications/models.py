@@ -1,13 +1,14 @@
 from enum import StrEnum
 
-from sqlalchemy import Index
+from sqlalchemy import BigInteger, Index
 from sqlmodel import Field, SQLModel
 
 from app.database import (
     ID_LENGTH,
     TABLE_OPTIONS,
     Entity,
-    TextColumn,
+    OptionalTextColumn,
+    OptionalTimestampColumn,
     TimestampColumn,
     create_enum_type,
 )
@@ -17,6 +18,8 @@ DEVICE_TOKEN_MAX_LENGTH = 512
 
 
 class Notification(Entity, table=True):
+    """A kind and its values. The text is rendered on each read, in the reader's language."""
+
     __tablename__ = "notifications"
     __table_args__ = (
         Index(None, "user_id", "created_at"),
@@ -30,8 +33,13 @@ class Notification(Entity, table=True):
     other_user_id: str | None = Field(foreign_key="users.id", max_length=ID_LENGTH, index=True)
     kind: NotificationKind = Field(sa_type=create_enum_type(NotificationKind))
     target_id: str | None = Field(max_length=ID_LENGTH)
-    title: str
-    body: TextColumn
+    start_at: OptionalTimestampColumn = None
+    deadline_at: OptionalTimestampColumn = None
+    amount_satang: int | None = Field(default=None, sa_type=BigInteger)
+    lesson_count: int | None = None
+    # Only the rows of release 1.0 have a stored text. They have none of the values above.
+    title: str | None = None
+    body: OptionalTextColumn = None
     is_read: bool = False
     created_at: TimestampColumn
 

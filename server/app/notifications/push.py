@@ -8,8 +8,8 @@ from sqlmodel import col, delete, select
 
 from app.auth.sessions import Identity, lock_identity
 from app.integrations.protocols import PushSender
-from app.notifications.models import DeviceToken, Notification
-from app.notifications.schemas import DeviceTokenInput
+from app.notifications.models import DeviceToken
+from app.notifications.schemas import DeviceTokenInput, NotificationItem
 from app.runtime import Runtime, Transaction
 
 logger = structlog.get_logger()
@@ -38,12 +38,14 @@ def list_device_tokens(transaction: Transaction, user_id: str) -> list[str]:
     return list(transaction.session.exec(statement))
 
 
-async def send_pushes(runtime: Runtime, sender: PushSender, notification: Notification) -> None:
-    tokens = await runtime.run_transaction(list_device_tokens, notification.user_id)
+async def send_pushes(
+    runtime: Runtime, sender: PushSender, user_id: str, notification: NotificationItem
+) -> None:
+    tokens = await runtime.run_transaction(list_device_tokens, user_id)
     await asyncio.gather(*(send_push(sender, token, notification) for token in tokens))
 
 
-async def send_push(sender: PushSender, token: str, notification: Notification) -> None:
+async def send_push(sender: PushSender, token: str, notification: NotificationItem) -> None:
     try:
         await sender.send(token, notification.title, notification.body)
     except Exception as error:

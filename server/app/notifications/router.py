@@ -18,7 +18,7 @@ NotificationIdPath = Annotated[str, Path(alias="notificationId")]
 def list_notifications(
     user: CurrentUser, transaction: TransactionDep, cursor: CursorQuery = None
 ) -> Page[NotificationItem]:
-    return inbox.list_notifications(transaction, user.id, cursor)
+    return inbox.list_notifications(transaction, user, cursor)
 
 
 @router.get("/notifications/unread-count")

@@ -1,16 +1,17 @@
-"""Creates notifications: an inbox row, a socket event and a push."""
+"""Creates notifications: an inbox row, a socket event and the deliveries."""
 
+from collections.abc import Collection
 from datetime import datetime
 
-from sqlmodel import col, delete
+from sqlmodel import col, select, update
 
-from app.notifications.events import NewNotificationEvent
-from app.notifications.inbox import build_notification_item
-from app.notifications.kinds import NotificationKind
+from app.notifications.events import NewNotificationEvent, NotificationReadEvent
+from app.notifications.inbox import IS_UNREAD, build_notification_item
+from app.notifications.kinds import NotificationKind, NotificationTopic
 from app.notifications.models import Notification
 from app.notifications.push import send_pushes
+from app.notifications.rules import RULES, SUPERSEDED_TOPICS
 from app.runtime import Transaction
-from app.texts import format_baht, format_bangkok_date, format_bangkok_time, render_texts
 from app.users.schemas import UserSummary
 from app.users.service import get_user
 
@@ -23,61 +24,98 @@ def notify_user(
     target_id: str | None = None,
     other_user_id: str | None = None,
     start_at: datetime | None = None,
+    deadline_at: datetime | None = None,
     amount_satang: int | None = None,
+    lesson_count: int | None = None,
 ) -> None:
-    """Notify the user in their language. The event and the push follow the commit.
+    """Store a notification. The event and the deliveries follow the commit.
 
-    A booking kind takes the booking's id as `target_id`, `other_user_id` and `start_at`. A
-    conversation kind takes the conversation's id and `other_user_id`. A wallet kind takes
-    `amount_satang`. No free text is accepted, so an address cannot reach a lock screen.
+    The kind's text decides which values are required. `deadline_at` is the time by which the
+    user must answer or pay: e-mail and SMS name it, and are not sent after it. No free text is
+    accepted, so an address cannot reach a lock screen or a mailbox.
     """
     recipient = get_user(transaction, user_id)
     if recipient.deleted_at is not None:
         return
 
-    values = {}
-    other_user = None
-    if other_user_id is not None:
-        other_user = UserSummary.model_validate(get_user(transaction, other_user_id))
-        values["name"] = other_user.name
-    if start_at is not None:
-        values["date"] = format_bangkok_date(start_at, recipient.language)
-        values["time"] = format_bangkok_time(start_at)
-    if amount_satang is not None:
-        values["amount"] = format_baht(amount_satang, recipient.language)
+    topic = RULES[kind].topic
+    if topic is not None and target_id is not None:
+        user_ids = [user_id, other_user_id] if other_user_id else [user_id]
+        supersede_notifications(transaction, user_ids, [target_id], SUPERSEDED_TOPICS[topic])
 
-    texts = render_texts(recipient.language, kind, values)
     notification = Notification(
         user_id=user_id,
         other_user_id=other_user_id,
         kind=kind,
         target_id=target_id,
-        title=texts["title"],
-        body=texts["body"],
+        start_at=start_at,
+        deadline_at=deadline_at,
+        amount_satang=amount_satang,
+        lesson_count=lesson_count,
         created_at=transaction.now,
     )
-    deliver_notification(transaction, notification, other_user)
+    notification = store_notification(transaction, notification)
 
-
-def deliver_notification(
-    transaction: Transaction, notification: Notification, other_user: UserSummary | None
-) -> None:
-    if notification.kind == NotificationKind.MESSAGE:
-        delete_superseded_notifications(transaction, notification)
-    transaction.session.add(notification)
-
-    item = build_notification_item(notification, other_user)
-    transaction.publish_event(notification.user_id, NewNotificationEvent(notification=item))
+    other_user = None
+    if other_user_id is not None:
+        other_user = UserSummary.model_validate(get_user(transaction, other_user_id))
+    item = build_notification_item(notification, other_user, recipient.language)
+    transaction.publish_event(user_id, NewNotificationEvent(notification=item))
     push_sender = transaction.runtime.integrations.push_sender
     if push_sender is not None:
-        transaction.add_background_task(send_pushes, push_sender, notification)
+        transaction.add_background_task(send_pushes, push_sender, user_id, item)
 
 
-def delete_superseded_notifications(transaction: Transaction, notification: Notification) -> None:
-    transaction.session.exec(
-        delete(Notification).where(
-            col(Notification.user_id) == notification.user_id,
-            col(Notification.target_id) == notification.target_id,
-            col(Notification.kind) == notification.kind,
-        )
+def store_notification(transaction: Transaction, notification: Notification) -> Notification:
+    """Add the row, or reuse the one row that stands for all messages of a conversation."""
+    stored = find_message_notification(transaction, notification)
+    if stored is None:
+        transaction.session.add(notification)
+        get_new_notification_ids(transaction).append(notification.id)
+        return notification
+    stored.is_read = False
+    stored.created_at = transaction.now
+    return stored
+
+
+def find_message_notification(
+    transaction: Transaction, notification: Notification
+) -> Notification | None:
+    if notification.kind != NotificationKind.MESSAGE:
+        return None
+    statement = select(Notification).where(
+        Notification.user_id == notification.user_id,
+        Notification.target_id == notification.target_id,
+        Notification.kind == NotificationKind.MESSAGE,
     )
+    return transaction.session.exec(statement).first()
+
+
+def get_new_notification_ids(transaction: Transaction) -> list[str]:
+    """Return the mutable list of the notifications that this transaction has added."""
+    new_ids: list[str] = transaction.session.info.setdefault("new_notification_ids", [])
+    return new_ids
+
+
+def supersede_notifications(
+    transaction: Transaction,
+    user_ids: Collection[str],
+    target_ids: Collection[str],
+    topics: Collection[NotificationTopic],
+) -> None:
+    """Mark as read what earlier transactions said on `topics`, which also drops its deliveries."""
+    kinds = [kind for kind, rule in RULES.items() if rule.topic in topics]
+    result = transaction.session.exec(
+        update(Notification)
+        .where(
+            col(Notification.user_id).in_(user_ids),
+            IS_UNREAD,
+            col(Notification.target_id).in_(target_ids),
+            col(Notification.kind).in_(kinds),
+            col(Notification.id).not_in(get_new_notification_ids(transaction)),
+        )
+        .values(is_read=True)
+    )
+    if result.rowcount > 0:
+        for user_id in user_ids:
+            transaction.publish_event(user_id, NotificationReadEvent())

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from app.notifications.inbox import mark_conversation_notifications_read
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
@@ -53,6 +55,14 @@ def test_text_is_in_the_language_of_the_recipient_and_bangkok_time(client, teach
     assert notification["body"] == "Ploy S. ตอบรับคาบเรียน จ. 1 มี.ค. เวลา 06:30 น. แล้ว"
 
 
+def test_text_follows_a_change_of_language(client, learner, teacher):
+    notify_acceptance(client, learner, teacher)
+
+    client.patch("/me", json={"language": "th"}, headers=learner.headers)
+
+    assert list_notifications(client, learner)[0]["title"] == "ยืนยันคาบเรียนแล้ว"
+
+
 def test_booking_notification_targets_its_booking(client, learner, teacher):
     notify_acceptance(client, learner, teacher)
 
@@ -74,8 +84,9 @@ def test_braces_in_a_name_stay_text(client, learner):
     assert list_notifications(client, learner)[0]["body"] == "{date} sent you a message."
 
 
-def test_messages_collapse_into_one_row_per_conversation(client, learner, teacher):
+def test_messages_collapse_into_one_row_per_conversation(client, clock, learner, teacher):
     for conversation_id in ["conversation-1", "conversation-2", "conversation-1"]:
+        clock.advance_time(timedelta(seconds=1))
         notify_message(client, learner, teacher, conversation_id)
 
     target_ids = [item["target"]["id"] for item in list_notifications(client, learner)]
