@@ -13,6 +13,7 @@ from tests.factories import create_teacher, create_user
 from tests.fakes import FakeClock, create_fake_integrations
 from tests.helpers import START_TIME
 from tests.settings import create_test_settings
+from tests.upgrade.helpers import open_upgraded_client
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -84,6 +85,13 @@ def module_client(open_client, database_url, tmp_path_factory):
     """For a module whose tests share their rows, and so cannot use `client`."""
     settings = create_test_settings(database_url, tmp_path_factory.mktemp("media"))
     with open_client(settings, create_fake_integrations(FakeClock(START_TIME))) as test_client:
+        yield test_client
+
+
+@pytest.fixture
+def upgraded_client(worker_id, tmp_path, integrations):
+    """A client on the rows and files of revision 0002, migrated to head."""
+    with open_upgraded_client(worker_id, tmp_path / "media", integrations) as test_client:
         yield test_client
 
 
