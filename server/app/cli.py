@@ -16,6 +16,7 @@ from app.errors import ApiError
 from app.integrations.production import create_production_integrations
 from app.languages import Language
 from app.runtime import Runtime, Transaction
+from app.search.indexing import register_search_indexing
 from app.users.models import Role
 from app.wallet.reconciliation import reconcile_ledger
 
@@ -27,6 +28,7 @@ cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_
 
 def run_operation(operation: Callable[[Transaction], ResultT]) -> ResultT:
     """Run `operation` in one transaction, or exit with one line that names the failure."""
+    register_search_indexing()
     settings = load_settings()
     runtime = Runtime(settings, create_production_integrations(settings))
     try:

@@ -17,6 +17,7 @@ from app.media.router import UPLOAD_PATH
 from app.metrics import serve_metrics
 from app.registry import PERIODIC_JOBS, ROUTERS
 from app.runtime import Runtime
+from app.search.indexing import register_search_indexing
 
 
 @asynccontextmanager
@@ -31,6 +32,7 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
 
 
 def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
+    register_search_indexing()
     app = FastAPI(
         title="Jangwa",
         version="1.0.0",

@@ -63,6 +63,7 @@ def insert_teacher(
         "bio": "Classical and pop piano for children and adults.",
         "years_teaching": 9,
         "languages": ["th", "en"],
+        "min_notice_hours": 0,
         "radius_km": 10,
         "accepts_qr": True,
         "accepts_cash": True,

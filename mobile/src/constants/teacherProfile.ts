@@ -1,3 +1,7 @@
+import type { AgeGroup } from '@/api/generated';
+
+export const AGE_GROUPS: AgeGroup[] = ['children', 'teenagers', 'adults'];
+export const DEFAULT_NOTICE_HOURS = 1;
 export const MAX_BIO_LENGTH = 2000;
 export const MAX_YEARS_TEACHING = 80;
 export const MAX_HISTORY_ENTRIES = 20;

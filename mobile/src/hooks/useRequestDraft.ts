@@ -16,6 +16,7 @@ import { useSlotsQuery } from './useSlots';
 export interface DraftSources {
   teacher: TeacherDetail;
   subject?: Subject;
+  startAt?: string;
   /** The lesson that is being booked again. */
   sourceBooking?: BookingDetail;
 }
@@ -30,11 +31,16 @@ interface DraftState {
 const BROWSING_FIELDS = ['subjectId', 'startAt', 'durationMin', 'skippedStartTimes'];
 
 /** The learner's edits over the defaults, which may arrive after the first render. */
-export function useRequestDraft({ teacher, subject, sourceBooking }: DraftSources): DraftState {
+export function useRequestDraft({
+  teacher,
+  subject,
+  startAt,
+  sourceBooking,
+}: DraftSources): DraftState {
   const { language } = useCurrentUser();
   const address = useSavedAddressesQuery().data?.[0] ?? null;
   const [edits, setEdits] = useState<Partial<RequestDraft>>({});
-  const defaults = buildDefaultDraft(teacher, { subject, language, address });
+  const defaults = buildDefaultDraft(teacher, { subject, startAt, language, address });
   const sourceTerms = sourceBooking && copyBookingTerms(sourceBooking);
   const draft = restrictToOffer({ ...defaults, ...sourceTerms, ...edits }, teacher);
 

@@ -17,6 +17,12 @@ export type TabParamList = {
   Ledger: undefined;
 };
 
+/** What a search result showed, for the profile and the request. The subject sets the price. */
+export interface LessonChoice {
+  subject?: Subject;
+  startAt?: string;
+}
+
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
@@ -37,8 +43,8 @@ export type StackParamList = {
   BlockedUsers: undefined;
 
   AreaPicker: undefined;
-  TeacherProfile: { teacherId: string; subject?: Subject };
-  BookingRequest: { teacherId: string; subject?: Subject; sourceBookingId?: string };
+  TeacherProfile: LessonChoice & { teacherId: string };
+  BookingRequest: LessonChoice & { teacherId: string; sourceBookingId?: string };
   QrPayment: { bookingId: string };
   SavedAddresses: undefined;
   AddressEditor: { addressId?: string };

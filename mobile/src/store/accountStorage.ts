@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type PersistOptions } from 'zustand/middleware';
 
 interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -38,11 +38,13 @@ const activeAccountStorage: KeyValueStorage = {
 export function createAccountStore<State extends object>(
   name: string,
   initialState: State,
+  versioning?: Pick<PersistOptions<State>, 'version' | 'migrate'>,
 ): UseBoundStore<StoreApi<State>> {
   const store = create<State>()(
     persist(() => initialState, {
       name,
       version: 1,
+      ...versioning,
       storage: createJSONStorage(() => activeAccountStorage),
       // The default merge would keep the previous account's in-memory state.
       merge: (storedState) => Object.assign({}, initialState, storedState),

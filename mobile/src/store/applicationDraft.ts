@@ -1,4 +1,5 @@
 import type { ApplicationDocumentInput, TeacherApplication } from '@/api/generated';
+import { DEFAULT_NOTICE_HOURS } from '@/constants/teacherProfile';
 import { buildFormValues, type TeacherFormValues } from '@/utils/teacherForm';
 
 import { createAccountStore } from './accountStorage';
@@ -21,7 +22,17 @@ interface ApplicationDraft {
 
 const EMPTY_DRAFT: ApplicationDraft = { step: 'about', values: null, documents: [] };
 
-export const useApplicationDraftStore = createAccountStore('applicationDraft', EMPTY_DRAFT);
+/** Version 1 had no `ageGroups` and no `minNoticeHours`. */
+function migrateDraft(storedDraft: unknown): ApplicationDraft {
+  const { values, ...otherFields } = storedDraft as ApplicationDraft;
+  const addedValues = { ageGroups: [], minNoticeHours: DEFAULT_NOTICE_HOURS };
+  return { ...otherFields, values: values && { ...values, ...addedValues } };
+}
+
+export const useApplicationDraftStore = createAccountStore('applicationDraft', EMPTY_DRAFT, {
+  version: 2,
+  migrate: migrateDraft,
+});
 
 export function updateApplicationDraft(changes: Partial<ApplicationDraft>): void {
   useApplicationDraftStore.setState(changes);

@@ -31,6 +31,7 @@ export interface RequestDraft {
 
 export interface DraftPreferences {
   subject: Subject | undefined;
+  startAt?: string;
   language: Language;
   address: LessonAddress | null;
 }
@@ -42,13 +43,13 @@ export const DEFAULT_WEEK_COUNT = 4;
 
 export function buildDefaultDraft(
   teacher: TeacherDetail,
-  { subject, language, address }: DraftPreferences,
+  { subject, startAt, language, address }: DraftPreferences,
 ): RequestDraft {
   const preferredOffer = teacher.subjects.find((offer) => offer.subject === subject);
   return {
     teacherId: teacher.id,
     subjectId: preferredOffer?.id ?? '',
-    startAt: null,
+    startAt: startAt ?? null,
     durationMin: DURATION_RANGE_MIN.min,
     learnerCount: LEARNER_COUNT_RANGE.min,
     language: teacher.languages.includes(language) ? language : 'en',

@@ -1,5 +1,12 @@
-import type { GeoPoint, Language, PaymentMethod, TeacherProfileInput } from '@/api/generated';
+import type {
+  AgeGroup,
+  GeoPoint,
+  Language,
+  PaymentMethod,
+  TeacherProfileInput,
+} from '@/api/generated';
 import {
+  DEFAULT_NOTICE_HOURS,
   DEFAULT_TRAVEL_RADIUS_KM,
   MAX_PRICE_PER_HOUR_SATANG,
   MAX_YEARS_TEACHING,
@@ -15,6 +22,8 @@ export interface TeacherFormValues extends Pick<
 > {
   yearsTeaching: string;
   teachingHistory: NonNullable<TeacherProfileInput['teachingHistory']>;
+  ageGroups: AgeGroup[];
+  minNoticeHours: number;
   location: GeoPoint | null;
   paymentMethods: PaymentMethod[];
 }
@@ -45,6 +54,8 @@ export function buildEmptyFormValues(
     teachingHistory: [],
     languages: [language],
     subjects: [],
+    ageGroups: [],
+    minNoticeHours: DEFAULT_NOTICE_HOURS,
     location: null,
     radiusKm: DEFAULT_TRAVEL_RADIUS_KM,
     paymentMethods,
@@ -58,6 +69,8 @@ export function buildFormValues(profile: TeacherProfileInput): TeacherFormValues
     teachingHistory: profile.teachingHistory ?? [],
     languages: profile.languages,
     subjects: profile.subjects,
+    ageGroups: profile.ageGroups ?? [],
+    minNoticeHours: profile.minNoticeHours ?? DEFAULT_NOTICE_HOURS,
     location: profile.location,
     radiusKm: profile.radiusKm,
     paymentMethods: listAcceptedPaymentMethods(profile),

@@ -1,6 +1,10 @@
 import type { TFunction } from 'i18next';
 
-import type { TeacherListItem } from '@/api/generated';
+import type { AgeGroup, TeacherListItem } from '@/api/generated';
+import { AGE_GROUPS } from '@/constants/teacherProfile';
+import type { LessonChoice } from '@/navigation/types';
+
+import { getTimestamp } from './dates';
 
 export type TeacherGroup = [TeacherListItem, ...TeacherListItem[]];
 
@@ -15,6 +19,31 @@ export function formatLanguages(
 export function formatSubjects({ subjects }: TeacherListItem, t: TFunction): string {
   const names = subjects.map(({ subject }) => t(`common.subjects.${subject}`));
   return names.join(t('common.listSeparator'));
+}
+
+/** "Children, Adults" or "All ages". Empty for a teacher who has not chosen. */
+export function formatAgeGroups(ageGroups: AgeGroup[], t: TFunction): string {
+  if (ageGroups.length === AGE_GROUPS.length) return t('common.allAges');
+  const names = ageGroups.map((ageGroup) => t(`common.ageGroups.${ageGroup}`));
+  return names.join(t('common.listSeparator'));
+}
+
+/** Completes `choice` with the subject of the teacher's listed price, and their next free start. */
+export function resolveLessonChoice(
+  { subjects, pricePerHourSatang, nextSlotAt }: TeacherListItem,
+  choice: LessonChoice,
+): LessonChoice & { pricePerHourSatang: number } {
+  const offer =
+    subjects.find(({ subject }) => subject === choice.subject) ??
+    subjects.find((candidate) => candidate.pricePerHourSatang === pricePerHourSatang);
+  // A start before the next free one has passed or been taken.
+  const isStartOffered =
+    choice.startAt && nextSlotAt && getTimestamp(choice.startAt) >= getTimestamp(nextSlotAt);
+  return {
+    subject: offer?.subject,
+    pricePerHourSatang: offer?.pricePerHourSatang ?? pricePerHourSatang,
+    startAt: isStartOffered ? choice.startAt : (nextSlotAt ?? undefined),
+  };
 }
 
 /**

@@ -26,6 +26,9 @@ it('leaves out absent details', () => {
 
 it.each([
   ['Ploy S.', 'Ploy'],
+  ['Kru Jib', 'Jib'],
+  ['ครูพลอย ศรีสุข', 'พลอย'],
+  ['Kruger', 'Kruger'],
   ['Ploychanokwanwisutthiphong', 'Ploychanokwanwisutt…'],
   ['', 'Deleted account'],
 ])('shortens the name "%s" to "%s"', (name, expectedName) => {

@@ -20,9 +20,12 @@ export interface TextFormatters {
 
 // A first name appears in buttons and headlines, and a name without spaces can have 80 characters.
 const MAX_FIRST_NAME_LENGTH = 20;
+// Teachers often put a title before their name. Thai writes it without a space.
+const LEADING_TITLE =
+  /^(?:(?:kh?ru|kroo|teacher|ajarn|ajahn|ajan)\s+|(?:คุณครู|ครู|อาจารย์)\s*)(?=\S)/i;
 
-function extractFirstName(name: string): string {
-  const firstName = name.replace(/\s.*/, '');
+export function extractFirstName(name: string): string {
+  const firstName = name.replace(LEADING_TITLE, '').replace(/\s.*/, '');
   const characters = [...firstName];
   if (characters.length <= MAX_FIRST_NAME_LENGTH) return firstName;
   return `${characters.slice(0, MAX_FIRST_NAME_LENGTH - 1).join('')}…`;

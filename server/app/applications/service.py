@@ -92,5 +92,6 @@ def erase_teacher_data(transaction: Transaction, user_id: str) -> None:
     profile.bio = ""
     profile.teaching_history = []
     profile.languages = []
+    profile.age_groups = []
     profile.lat = 0
     profile.lng = 0

@@ -50,6 +50,11 @@ class Schedule:
     occupied_steps: set[int]
 
 
+def apply_notice(start_range: StartRange, notice_hours: int, now: datetime) -> StartRange:
+    """Return the part of `start_range` that a learner may ask for at `now`."""
+    return StartRange(max(start_range.first, now + timedelta(hours=notice_hours)), start_range.last)
+
+
 def list_occupied_steps(start_at: datetime, duration_min: int) -> range:
     """Return the grid steps, counted from the Unix epoch, that a lesson and its buffer cover."""
     first_step = int(start_at.timestamp()) // GRID_STEP_SECONDS

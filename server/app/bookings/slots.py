@@ -1,17 +1,19 @@
 """Free slots of stored schedules. Every answer comes from `generate_free_slots`."""
 
-from collections.abc import Collection
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from app.bookings.errors import SlotTakenError
 from app.bookings.schedules import load_schedules
 from app.bookings.slot_rules import (
-    BOOKING_HORIZON,
     MIN_DURATION_MIN,
+    Schedule,
     StartRange,
+    apply_notice,
     generate_free_slots,
 )
 from app.runtime import Transaction
+from app.teachers.errors import NoticeTooShortError
+from app.teachers.models import TeacherProfile
 
 
 def list_free_slots(
@@ -54,13 +56,33 @@ def ensure_slot_free(
         )
 
 
+def ensure_notice_given(transaction: Transaction, teacher_id: str, start_at: datetime) -> None:
+    """For a start that a learner chooses. The teacher may still accept it at shorter notice."""
+    min_notice_hours = transaction.session.get_one(TeacherProfile, teacher_id).min_notice_hours
+    if transaction.now < start_at < transaction.now + timedelta(hours=min_notice_hours):
+        raise NoticeTooShortError(f"start_at={start_at.isoformat()} is within {min_notice_hours=}")
+
+
+def find_first_slot(
+    schedule: Schedule, start_ranges: list[StartRange], notice_hours: int, now: datetime
+) -> datetime | None:
+    for start_range in start_ranges:
+        offered_range = apply_notice(start_range, notice_hours, now)
+        for start_at in generate_free_slots(schedule, offered_range, MIN_DURATION_MIN, now):
+            return start_at
+    return None
+
+
 def find_next_slots(
-    transaction: Transaction, teacher_ids: Collection[str]
+    transaction: Transaction,
+    notice_hours_by_teacher: dict[str, int],
+    start_ranges: list[StartRange],
 ) -> dict[str, datetime | None]:
-    """Return each teacher's first free start for the shortest lesson, or None without one."""
+    """Return each teacher's first free start for the shortest lesson in the ordered ranges."""
+    overall_range = StartRange(start_ranges[0].first, start_ranges[-1].last)
+    schedules = load_schedules(transaction, notice_hours_by_teacher, overall_range)
     now = transaction.now
-    start_range = StartRange(now, now + BOOKING_HORIZON)
     return {
-        teacher_id: next(generate_free_slots(schedule, start_range, MIN_DURATION_MIN, now), None)
-        for teacher_id, schedule in load_schedules(transaction, teacher_ids, start_range).items()
+        teacher_id: find_first_slot(schedules[teacher_id], start_ranges, notice_hours, now)
+        for teacher_id, notice_hours in notice_hours_by_teacher.items()
     }

@@ -120,7 +120,6 @@ def collect_relisted_teacher_ids(session: Session) -> set[str]:
     return teacher_ids
 
 
-@event.listens_for(Session, "after_flush")
 def index_flushed_rows(session: Session, flush_context: UOWTransaction) -> None:
     if teacher_ids := collect_renamed_teacher_ids(session):
         index_names(session.connection(), teacher_ids)
@@ -129,3 +128,9 @@ def index_flushed_rows(session: Session, flush_context: UOWTransaction) -> None:
     for row in session.dirty:
         if isinstance(row, TeacherProfile) and has_changed(row, "rating_avg"):
             index_rating(session.connection(), row)
+
+
+def register_search_indexing() -> None:
+    """Every entry point that writes users or teachers calls this before its first transaction."""
+    if not event.contains(Session, "after_flush", index_flushed_rows):
+        event.listen(Session, "after_flush", index_flushed_rows)

@@ -3,6 +3,7 @@
 from sqlalchemy import bindparam, exists, select
 from sqlmodel import col
 
+from app.bookings.slot_rules import BOOKING_HORIZON, StartRange
 from app.bookings.slots import find_next_slots
 from app.favourites.models import Favourite
 from app.geo import GeoPoint, calculate_distance_km
@@ -32,6 +33,8 @@ TEACHERS_STATEMENT = (
         col(TeacherProfile.rating_count),
         col(TeacherProfile.years_teaching),
         col(TeacherProfile.languages),
+        col(TeacherProfile.age_groups),
+        col(TeacherProfile.min_notice_hours),
         col(TeacherProfile.lat),
         col(TeacherProfile.lng),
         col(TeacherProfile.radius_km),
@@ -49,11 +52,14 @@ def load_teacher_items(
     """Return the rows of `teacher_ids`, in that order, each with the teacher's lowest price."""
     if not teacher_ids:
         return []
-    next_slots = find_next_slots(transaction, teacher_ids)
     parameters = {"caller_id": caller.id, "teacher_ids": teacher_ids}
+    rows = transaction.session.execute(TEACHERS_STATEMENT, parameters).all()
+    start_ranges = [StartRange(transaction.now, transaction.now + BOOKING_HORIZON)]
+    notice_hours_by_teacher = {row.id: row.min_notice_hours for row in rows}
+    next_slots = find_next_slots(transaction, notice_hours_by_teacher, start_ranges)
 
     items = {}
-    for row in transaction.session.execute(TEACHERS_STATEMENT, parameters):
+    for row in rows:
         subjects = [
             OfferedSubject(id=subject_id, subject=subject, price_per_hour_satang=price_satang)
             for subject_id, subject, price_satang in sorted(row.subject_rows)

@@ -5,13 +5,15 @@ from fastapi import APIRouter, Query
 from app.auth.dependencies import CurrentUser
 from app.dependencies import TeacherIdPath, TransactionDep
 from app.pagination import Page
-from app.search import service
+from app.search import favourites, service
+from app.search.calendar import load_slot_calendar
+from app.search.profile import load_teacher_detail
+from app.search.profile_schemas import TeacherDetail
 from app.search.schemas import (
     FavouritesQuery,
     OriginQuery,
     SlotCalendar,
     SlotCalendarQuery,
-    TeacherDetail,
     TeacherListItem,
     TeacherSearchQuery,
 )
@@ -35,7 +37,7 @@ def get_teacher(
     query: Annotated[OriginQuery, Query()],
 ) -> TeacherDetail:
     profile = get_visible_teacher(transaction, user, teacher_id)
-    return service.load_teacher_detail(transaction, user, profile, query.origin)
+    return load_teacher_detail(transaction, user, profile, query.origin)
 
 
 @router.get("/teachers/{teacherId}/slots")
@@ -46,11 +48,11 @@ def get_teacher_slots(
     query: Annotated[SlotCalendarQuery, Query()],
 ) -> SlotCalendar:
     profile = get_visible_teacher(transaction, user, teacher_id)
-    return service.load_slot_calendar(transaction, user, profile.user_id, query)
+    return load_slot_calendar(transaction, user, profile, query)
 
 
 @router.get("/favourites")
 def list_favourites(
     user: CurrentUser, transaction: TransactionDep, query: Annotated[FavouritesQuery, Query()]
 ) -> Page[TeacherListItem]:
-    return service.list_favourites(transaction, user, query)
+    return favourites.list_favourites(transaction, user, query)

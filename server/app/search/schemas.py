@@ -3,15 +3,13 @@ from typing import Annotated, Self
 
 from pydantic import Field, model_validator
 
-from app.bookings.models import PaymentMethod
 from app.bookings.slot_rules import LessonDuration
 from app.geo import GeoPoint, Latitude, Longitude
 from app.languages import Language
 from app.pagination import CursorQuery
 from app.reviews.schemas import MAX_STARS
 from app.schemas import SUPPORTED_YEARS, ApiModel, EntityId
-from app.teachers.models import Subject
-from app.teachers.schemas import PortfolioItemView, TeachingHistoryEntry
+from app.teachers.models import AgeGroup, Subject
 from app.users.models import NAME_MAX_LENGTH
 from app.users.schemas import UserSummary
 
@@ -99,6 +97,7 @@ class TeacherListItem(UserSummary):
     rating_count: int
     years_teaching: int
     languages: list[Language]
+    age_groups: list[AgeGroup] = Field(description="Empty if the teacher has not chosen.")
     location: GeoPoint
     radius_km: int = Field(description="How far from location the teacher travels.")
     distance_km: float | None = Field(
@@ -111,17 +110,6 @@ class TeacherListItem(UserSummary):
     next_slot_at: datetime.datetime | None = Field(
         description="The first free start for one hour; null if the next 90 days have none."
     )
-
-
-class TeacherDetail(TeacherListItem):
-    bio: str
-    completed_lesson_count: int
-    teaching_history: list[TeachingHistoryEntry]
-    portfolio: list[PortfolioItemView]
-    payment_methods: list[PaymentMethod] = Field(
-        description="The methods with which a lesson can be requested now. May be empty."
-    )
-    is_blocked: bool = Field(description="Whether the caller has blocked the teacher.")
 
 
 class SlotDay(ApiModel):

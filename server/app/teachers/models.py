@@ -23,6 +23,7 @@ from app.media.models import FILE_KEY_LENGTH, MediaKind
 from app.users.models import NAME_MAX_LENGTH
 
 CAPTION_MAX_LENGTH = 200
+DEFAULT_NOTICE_HOURS = 1
 
 
 class TeacherStatus(StrEnum):
@@ -47,6 +48,12 @@ class Subject(StrEnum):
     THAI_INSTRUMENTS = "thai_instruments"
 
 
+class AgeGroup(StrEnum):
+    CHILDREN = "children"
+    TEENAGERS = "teenagers"
+    ADULTS = "adults"
+
+
 class TeacherProfile(SQLModel, table=True):
     __tablename__ = "teacher_profiles"
     __table_args__ = (Index(None, "status", "submitted_at"), TABLE_OPTIONS)
@@ -65,6 +72,9 @@ class TeacherProfile(SQLModel, table=True):
     # Serialised `TeachingHistoryEntry` values, which are only read and written as a whole.
     teaching_history: list[JsonValue] = Field(default_factory=list, sa_type=JSON)
     languages: list[Language] = Field(sa_type=JSON)
+    # Empty until the teacher chooses, and then a search for any group finds them.
+    age_groups: list[AgeGroup] = Field(default_factory=list, sa_type=JSON)
+    min_notice_hours: int = DEFAULT_NOTICE_HOURS
     lat: CoordinateColumn
     lng: CoordinateColumn
     radius_km: int

@@ -40,7 +40,7 @@ def replace_subjects(transaction: Transaction, teacher_id: str, prices: list[Sub
 
 
 def build_profile_columns(fields: TeacherProfileInput) -> dict[str, object]:
-    # With exclude_unset, an omitted teaching history leaves the saved one unchanged.
+    # With exclude_unset, an omitted optional field keeps its saved value.
     columns = fields.model_dump(
         by_alias=False, exclude={"location", "subjects"}, exclude_unset=True
     )
@@ -70,6 +70,8 @@ def load_profile_fields(transaction: Transaction, profile: TeacherProfile) -> Te
         years_teaching=profile.years_teaching,
         teaching_history=load_teaching_history(profile),
         languages=profile.languages,
+        age_groups=profile.age_groups,
+        min_notice_hours=profile.min_notice_hours,
         location=profile.location,
         radius_km=profile.radius_km,
         accepts_qr=profile.accepts_qr,

@@ -6,11 +6,12 @@ from app.geo import GeoPoint
 from app.languages import Language
 from app.media.schemas import FileKey, MediaView
 from app.schemas import ApiModel
-from app.teachers.models import CAPTION_MAX_LENGTH, Subject
+from app.teachers.models import CAPTION_MAX_LENGTH, DEFAULT_NOTICE_HOURS, AgeGroup, Subject
 
 BIO_MAX_LENGTH = 2000
 MAX_YEARS_TEACHING = 80
 MAX_TRAVEL_RADIUS_KM = 50
+MAX_NOTICE_HOURS = 48
 MIN_PRICE_PER_HOUR_SATANG = 5_000
 MAX_PRICE_PER_HOUR_SATANG = 2_000_000
 MAX_HISTORY_ENTRIES = 20
@@ -54,6 +55,17 @@ class TeacherProfileInput(ApiModel):
         description="If omitted, the saved entries are kept.",
     )
     languages: list[Language] = Field(min_length=1, max_length=len(Language))
+    age_groups: list[AgeGroup] = Field(
+        default_factory=list,
+        max_length=len(AgeGroup),
+        description="Empty matches every group. If omitted, the saved groups are kept.",
+    )
+    min_notice_hours: int = Field(
+        default=DEFAULT_NOTICE_HOURS,
+        ge=0,
+        le=MAX_NOTICE_HOURS,
+        description="How far ahead a learner must ask. If omitted, the saved notice is kept.",
+    )
     location: GeoPoint
     radius_km: int = Field(ge=1, le=MAX_TRAVEL_RADIUS_KM)
     accepts_qr: bool
@@ -64,6 +76,11 @@ class TeacherProfileInput(ApiModel):
     @classmethod
     def deduplicate_languages(cls, languages: list[Language]) -> list[Language]:
         return list(dict.fromkeys(languages))
+
+    @field_validator("age_groups")
+    @classmethod
+    def sort_age_groups(cls, age_groups: list[AgeGroup]) -> list[AgeGroup]:
+        return [age_group for age_group in AgeGroup if age_group in age_groups]
 
     @field_validator("subjects")
     @classmethod

@@ -5,10 +5,11 @@ from datetime import datetime, timedelta
 
 from sqlmodel import col, update
 
-import app.registry  # noqa: F401  (defines every table and its mapper events)
+import app.registry  # noqa: F401  (defines every table)
 from app.config import Settings
 from app.notifications.models import Notification
 from app.runtime import Runtime, Transaction
+from app.search.indexing import register_search_indexing
 from dev.fakes import CodeLog, create_dev_integrations
 from dev.seed.availability import seed_availability
 from dev.seed.bookings import seed_bookings
@@ -52,6 +53,7 @@ def insert_seed(transaction: Transaction) -> None:
 
 
 async def seed_database(settings: Settings, seed_time: datetime) -> None:
+    register_search_indexing()
     integrations = create_dev_integrations(FixedClock(seed_time), CodeLog())
     runtime = Runtime(settings, replace(integrations, push_sender=None))
     try:

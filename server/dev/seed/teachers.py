@@ -9,7 +9,13 @@ from app.currency import SATANG_PER_BAHT
 from app.geo import GeoPoint
 from app.languages import Language
 from app.media.models import MediaPurpose
-from app.teachers.models import Subject, TeacherProfile, TeacherStatus
+from app.teachers.models import (
+    DEFAULT_NOTICE_HOURS,
+    AgeGroup,
+    Subject,
+    TeacherProfile,
+    TeacherStatus,
+)
 from app.teachers.portfolio import add_portfolio_item
 from app.teachers.profiles import build_profile_columns, list_subjects, save_profile_fields
 from app.teachers.schemas import (
@@ -36,6 +42,8 @@ class ProfileRecord(UserRecord):
     # The current position first.
     positions: list[PositionRecord]
     languages: list[Language]
+    age_groups: tuple[AgeGroup, ...] = ()
+    min_notice_hours: int = DEFAULT_NOTICE_HOURS
     location: GeoPoint
     radius_km: int
     prices_baht: dict[Subject, int]

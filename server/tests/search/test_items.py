@@ -21,6 +21,7 @@ def test_row_has_everything_that_the_card_and_map_show(client, learner):
             "ratingCount": 128,
             "yearsTeaching": 9,
             "languages": ["th", "en"],
+            "ageGroups": [],
             "location": {"lat": 13.755, "lng": 100.535},
             "radiusKm": 10,
             "distanceKm": pytest.approx(1.112, abs=0.001),

@@ -12,6 +12,8 @@ PROFILE_FIELDS = {
     "bio": "Session drummer. I teach rock, funk and reading.",
     "yearsTeaching": 7,
     "languages": ["th"],
+    "ageGroups": ["teenagers", "adults"],
+    "minNoticeHours": 0,
     "location": BANGKOK_CENTER,
     "radiusKm": 15,
     "acceptsQr": True,

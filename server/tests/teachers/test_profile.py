@@ -41,6 +41,22 @@ def test_history_changes_only_when_it_is_sent(client, teacher, fields, expected_
     assert profile["teachingHistory"] == expected_history
 
 
+def test_age_groups_are_saved_once_and_youngest_first(client, teacher):
+    profile = read_json(update_profile(client, teacher, ageGroups=["adults", "children", "adults"]))
+
+    assert profile["ageGroups"] == ["children", "adults"]
+
+
+@pytest.mark.parametrize(("field", "value"), [("ageGroups", ["children"]), ("minNoticeHours", 24)])
+def test_omitted_field_keeps_its_saved_value(client, teacher, field, value):
+    update_profile(client, teacher, **{field: value})
+    body = {name: PROFILE_FIELDS[name] for name in PROFILE_FIELDS.keys() - {field}}
+
+    profile = read_json(client.put("/me/teacher-profile", json=body, headers=teacher.headers))
+
+    assert profile[field] == value
+
+
 def test_repeated_language_is_saved_once(client, teacher):
     profile = read_json(update_profile(client, teacher, languages=["th", "en", "th"]))
 
@@ -66,6 +82,8 @@ def test_value_at_its_limit_is_accepted(client, teacher, fields):
         {"bio": "a" * 2001},
         {"languages": []},
         {"radiusKm": 51},
+        {"ageGroups": ["infants"]},
+        {"minNoticeHours": 49},
         {"acceptsQr": False, "acceptsCash": False},
         {"subjects": []},
         {"subjects": [build_piano_subject(4_999)]},

@@ -15,7 +15,7 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { listAcceptedPaymentMethods } from '@/utils/teacherForm';
-import { formatLanguages } from '@/utils/teachers';
+import { formatAgeGroups, formatLanguages } from '@/utils/teachers';
 
 interface SummaryProps {
   profile: TeacherProfileInput;
@@ -47,6 +47,7 @@ export function LessonsSummary({ profile, action }: SummaryProps): ReactElement 
   const { t } = useTranslation();
   const { formatBaht, formatDistance } = useFormatters();
   const styles = useStyles();
+  const { ageGroups = [], minNoticeHours = 0 } = profile;
   const paymentMethods = listAcceptedPaymentMethods(profile)
     .map((method) => t(`common.paymentMethods.${method}`))
     .join(t('common.listSeparator'));
@@ -63,11 +64,21 @@ export function LessonsSummary({ profile, action }: SummaryProps): ReactElement 
           </Row>
         ))}
       </Row>
+      {ageGroups.length > 0 && (
+        <ListRow icon="people-outline" title={formatAgeGroups(ageGroups, t)} />
+      )}
       <ListRow
         icon="location-outline"
         title={t('application.summary.radius', { distance: formatDistance(profile.radiusKm) })}
         trailing={<MapThumbnail point={profile.location} />}
       />
+      {minNoticeHours > 0 && (
+        <ListRow
+          icon="time-outline"
+          title={t('application.notice.title')}
+          value={t('common.units.hours', { value: minNoticeHours })}
+        />
+      )}
       <ListRow icon="wallet-outline" title={paymentMethods} />
     </>
   );

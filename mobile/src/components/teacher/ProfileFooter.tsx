@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Subject, TeacherListItem } from '@/api/generated';
+import type { TeacherListItem } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { IconButton } from '@/components/ui/IconButton';
@@ -13,34 +13,32 @@ import { BUTTON_HEIGHT, SPACING } from '@/constants/theme';
 import { useOpenConversation } from '@/hooks/useConversations';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNextSlotText } from '@/hooks/useNextSlotText';
+import type { LessonChoice } from '@/navigation/types';
+import { resolveLessonChoice } from '@/utils/teachers';
+
+import { HourlyPrice } from './HourlyPrice';
 
 interface ProfileFooterProps {
   teacher: TeacherListItem;
-  /** The searched subject, which sets the price and which the request preselects. */
-  subject: Subject | undefined;
+  choice: LessonChoice;
   isBlocked: boolean;
 }
 
-export function ProfileFooter({ teacher, subject, isBlocked }: ProfileFooterProps): ReactElement {
+export function ProfileFooter({ teacher, choice, isBlocked }: ProfileFooterProps): ReactElement {
   const { t } = useTranslation();
-  const { formatBaht, getFirstName } = useFormatters();
+  const { getFirstName, joinDetails } = useFormatters();
   const navigation = useNavigation();
   const { openConversation, isOpening } = useOpenConversation();
-  const nextSlotText = useNextSlotText(teacher.nextSlotAt);
-  const searchedOffer = teacher.subjects.find((offer) => offer.subject === subject);
-  const { pricePerHourSatang } = searchedOffer ?? teacher;
+  const { subject, pricePerHourSatang, startAt } = resolveLessonChoice(teacher, choice);
+  const slotText = useNextSlotText(startAt ?? null);
   return (
     <Footer>
       <Row gap="sm" isWrapping>
         <Column style={styles.growing}>
-          <Text variant="heading">
-            {t('teacher.profile.fromPrice', { price: formatBaht(pricePerHourSatang) })}
+          <HourlyPrice amountSatang={pricePerHourSatang} />
+          <Text variant="caption" color="textSecondary">
+            {joinDetails(subject && t(`common.subjects.${subject}`), slotText)}
           </Text>
-          {nextSlotText !== null && (
-            <Text variant="caption" color="textSecondary">
-              {nextSlotText}
-            </Text>
-          )}
         </Column>
         <Row gap="sm" style={styles.growing}>
           <IconButton
@@ -56,7 +54,7 @@ export function ProfileFooter({ teacher, subject, isBlocked }: ProfileFooterProp
             requiresNetwork
             disabled={isBlocked}
             onPress={() =>
-              navigation.navigate('BookingRequest', { teacherId: teacher.id, subject })
+              navigation.navigate('BookingRequest', { teacherId: teacher.id, subject, startAt })
             }
             style={[styles.growing, styles.requestButton]}
           />

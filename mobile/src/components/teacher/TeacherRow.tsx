@@ -16,7 +16,7 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNextSlotText } from '@/hooks/useNextSlotText';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { formatLanguages, formatSubjects } from '@/utils/teachers';
+import { formatLanguages, formatSubjects, resolveLessonChoice } from '@/utils/teachers';
 
 import { HeartButton } from './HeartButton';
 import { HourlyPrice } from './HourlyPrice';
@@ -62,7 +62,13 @@ export const TeacherRow = memo(function TeacherRow({
   );
 
   function openProfile(): void {
-    if (!ignoresPress) navigation.navigate('TeacherProfile', { teacherId: teacher.id, subject });
+    if (ignoresPress) return;
+    const choice = resolveLessonChoice(teacher, { subject });
+    navigation.navigate('TeacherProfile', {
+      teacherId: teacher.id,
+      subject: choice.subject,
+      startAt: choice.startAt,
+    });
   }
 
   return (

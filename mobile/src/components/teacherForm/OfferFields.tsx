@@ -18,7 +18,9 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { toggleItem } from '@/utils/arrays';
 import type { TeacherFormValues } from '@/utils/teacherForm';
 
+import { AgeGroupsField } from './AgeGroupsField';
 import { EditableList } from './EditableList';
+import { NoticeField } from './NoticeField';
 import { SubjectPriceSheet } from './SubjectPriceSheet';
 
 interface OfferFieldsProps {
@@ -124,7 +126,9 @@ export function OfferFields({ offeredMethods }: OfferFieldsProps): ReactElement 
   return (
     <>
       <SubjectsField />
+      <AgeGroupsField />
       <AreaFields />
+      <NoticeField />
       <PaymentMethodsField offeredMethods={offeredMethods} />
     </>
   );

@@ -11,7 +11,7 @@ import { useTeacherQuery } from '@/hooks/useTeachers';
 import type { ScreenProps } from '@/navigation/types';
 
 export function BookingRequestScreen({ route }: ScreenProps<'BookingRequest'>): ReactElement {
-  const { teacherId, subject, sourceBookingId } = route.params;
+  const { teacherId, subject, startAt, sourceBookingId } = route.params;
   const { t } = useTranslation();
   const teacherQuery = useTeacherQuery(teacherId);
   const sourceBookingQuery = useBookingQuery(sourceBookingId);
@@ -25,7 +25,7 @@ export function BookingRequestScreen({ route }: ScreenProps<'BookingRequest'>): 
               {(sourceBooking) => <RequestForm teacher={teacher} sourceBooking={sourceBooking} />}
             </QueryContent>
           ) : (
-            <RequestForm teacher={teacher} subject={subject} />
+            <RequestForm teacher={teacher} subject={subject} startAt={startAt} />
           )
         }
       </QueryContent>

@@ -54,7 +54,7 @@ describe('rows', () => {
     expect(screen.getByText('Does not travel to you')).toBeOnTheScreen();
   });
 
-  it('opens the profile with the searched subject', async () => {
+  it('opens the profile with the subject and time of the result', async () => {
     await renderSearch();
     await pressControl('checkbox', 'Piano');
 
@@ -62,7 +62,7 @@ describe('rows', () => {
 
     expect(getLastNavigation()).toEqual({
       name: 'TeacherProfile',
-      params: { teacherId: 'teacher-1', subject: 'piano' },
+      params: { teacherId: 'teacher-1', subject: 'piano', startAt: '2027-02-26T16:00:00+07:00' },
     });
   });
 

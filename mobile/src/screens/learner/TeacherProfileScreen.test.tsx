@@ -74,7 +74,7 @@ describe('opened from a list, before the profile has loaded', () => {
   it('opens the booking request', async () => {
     await pressButton('Request lesson');
 
-    expect(getLastNavigation()).toEqual({ name: 'BookingRequest', params });
+    expect(getLastNavigation()).toMatchObject({ name: 'BookingRequest', params });
   });
 
   it('withholds the reviews', async () => {
@@ -91,7 +91,17 @@ it('shows the price of the searched subject', async () => {
 
   await renderScreen(TeacherProfileScreen, { params: { ...params, subject: 'violin' } });
 
-  expect(await screen.findByText('From ฿900')).toBeOnTheScreen();
+  expect(await screen.findByText('Violin · Free today 16:00')).toBeOnTheScreen();
+  expect(screen.getAllByText('฿900')).toHaveLength(2);
+});
+
+it('passes the subject and time of the search result to the request', async () => {
+  const resultParams = { ...params, subject: 'piano', startAt: '2027-02-27T09:00:00+07:00' };
+  await renderScreen(TeacherProfileScreen, { params: resultParams });
+
+  await pressButton('Request lesson');
+
+  expect(getLastNavigation()).toEqual({ name: 'BookingRequest', params: resultParams });
 });
 
 describe('actions', () => {
@@ -100,7 +110,7 @@ describe('actions', () => {
 
     await pressButton('Request lesson');
 
-    expect(getLastNavigation()).toEqual({ name: 'BookingRequest', params });
+    expect(getLastNavigation()).toMatchObject({ name: 'BookingRequest', params });
   });
 
   it('shares a link to the profile', async () => {

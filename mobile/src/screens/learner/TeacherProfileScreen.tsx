@@ -30,7 +30,7 @@ export function TeacherProfileScreen({
   navigation,
   route,
 }: ScreenProps<'TeacherProfile'>): ReactElement {
-  const { teacherId, subject } = route.params;
+  const { teacherId, ...choice } = route.params;
   const { t } = useTranslation();
   const isOwnProfile = useCurrentUser().id === teacherId;
   const profileQuery = useTeacherQuery(teacherId);
@@ -92,7 +92,7 @@ export function TeacherProfileScreen({
               }
             />
             {!isOwnProfile && (
-              <ProfileFooter teacher={teacher} subject={subject} isBlocked={isBlocked} />
+              <ProfileFooter teacher={teacher} choice={choice} isBlocked={isBlocked} />
             )}
           </>
         )}
