@@ -17,6 +17,7 @@ from app.chat.router import router as chat_router
 from app.earnings.router import router as earnings_router
 from app.favourites.router import router as favourites_router
 from app.gateway.router import router as gateway_router
+from app.learner_profiles.router import router as learner_profiles_router
 from app.media.jobs import MEDIA_JOBS
 from app.media.router import router as media_router
 from app.notes.jobs import NOTE_JOBS
@@ -46,6 +47,7 @@ ROUTERS = [
     earnings_router,
     favourites_router,
     gateway_router,
+    learner_profiles_router,
     media_router,
     notes_router,
     notifications_router,

@@ -17,6 +17,7 @@ PACKAGE_LAYERS = [
     "audit",
     "blocks",
     "addresses",
+    "learner_profiles",
     "translation",
     "media",
     "teachers",

@@ -18,6 +18,7 @@ import { VerifyCodeScreen } from '@/screens/auth/VerifyCodeScreen';
 import { AddressEditorScreen } from '@/screens/learner/AddressEditorScreen';
 import { AreaPickerScreen } from '@/screens/learner/AreaPickerScreen';
 import { BookingRequestScreen } from '@/screens/learner/BookingRequestScreen';
+import { LearnerProfilesScreen } from '@/screens/learner/LearnerProfilesScreen';
 import { QrPaymentScreen } from '@/screens/learner/QrPaymentScreen';
 import { SavedAddressesScreen } from '@/screens/learner/SavedAddressesScreen';
 import { TeacherProfileScreen } from '@/screens/learner/TeacherProfileScreen';
@@ -80,6 +81,7 @@ export function RootNavigator({ user }: { user: UserAccount | undefined }): Reac
           <Stack.Screen name="TeacherProfile" component={TeacherProfileScreen} />
           <Stack.Screen name="BookingRequest" component={BookingRequestScreen} />
           <Stack.Screen name="QrPayment" component={QrPaymentScreen} />
+          <Stack.Screen name="LearnerProfiles" component={LearnerProfilesScreen} />
           <Stack.Screen name="SavedAddresses" component={SavedAddressesScreen} />
           <Stack.Screen name="AddressEditor" component={AddressEditorScreen} />
           <Stack.Screen name="TeacherApplication" component={TeacherApplicationScreen} />

@@ -46,6 +46,7 @@ export type StackParamList = {
   TeacherProfile: LessonChoice & { teacherId: string };
   BookingRequest: LessonChoice & { teacherId: string; sourceBookingId?: string };
   QrPayment: { bookingId: string };
+  LearnerProfiles: undefined;
   SavedAddresses: undefined;
   AddressEditor: { addressId?: string };
 

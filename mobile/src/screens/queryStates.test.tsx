@@ -12,6 +12,7 @@ import { ReportReviewScreen } from './admin/ReportReviewScreen';
 import { StaffLogScreen } from './admin/StaffLogScreen';
 import { BookingRequestScreen } from './learner/BookingRequestScreen';
 import { FavouritesScreen } from './learner/FavouritesScreen';
+import { LearnerProfilesScreen } from './learner/LearnerProfilesScreen';
 import { SavedAddressesScreen } from './learner/SavedAddressesScreen';
 import { SearchScreen } from './learner/SearchScreen';
 import { TeacherProfileScreen } from './learner/TeacherProfileScreen';
@@ -33,6 +34,7 @@ const PARAMS = {
 describe.each([
   ['BookingRequest', BookingRequestScreen, LEARNER],
   ['Favourites', FavouritesScreen, LEARNER],
+  ['LearnerProfiles', LearnerProfilesScreen, LEARNER],
   ['SavedAddresses', SavedAddressesScreen, LEARNER],
   ['Search', SearchScreen, LEARNER],
   ['TeacherProfile', TeacherProfileScreen, LEARNER],

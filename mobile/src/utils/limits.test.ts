@@ -1,6 +1,7 @@
 // The app repeats these limits, so that a form can refuse a value without a request.
 import { MAX_REASON_LENGTH } from '@/constants/admin';
 import * as banks from '@/constants/banks';
+import { MAX_NICKNAME_LENGTH, MIN_BIRTH_YEAR } from '@/constants/learnerProfiles';
 import * as profile from '@/constants/teacherProfile';
 
 import { MAX_ADDRESS_NAME_LENGTH, MAX_ADDRESS_NOTE_LENGTH } from './addresses';
@@ -16,6 +17,8 @@ it.each([
   ['BookingInput', 'durationMin', 'multipleOf', DURATION_RANGE_MIN.step],
   ['BookingInput', 'learnerCount', 'maximum', LEARNER_COUNT_RANGE.max],
   ['BookingInput', 'weekCount', 'maximum', WEEK_COUNT_RANGE.max],
+  ['LearnerProfileInput', 'birthYear', 'minimum', MIN_BIRTH_YEAR],
+  ['LearnerProfileInput', 'name', 'maxLength', MAX_NICKNAME_LENGTH],
   ['PortfolioItemInput', 'caption', 'maxLength', profile.MAX_CAPTION_LENGTH],
   ['ReasonInput', 'reason', 'maxLength', MAX_REASON_LENGTH],
   ['SavedAddressInput', 'name', 'maxLength', MAX_ADDRESS_NAME_LENGTH],

@@ -4,8 +4,12 @@ import { BUDDHIST_ERA_OFFSET } from './dates';
 import { normalizeDigits } from './digits';
 
 /** Reads a Gregorian or Buddhist year as a Gregorian one. Null if it is invalid or in the future. */
-export function parseYear(input: string, currentYear: number): number | null {
+export function parseYear(
+  input: string,
+  currentYear: number,
+  minYear = MIN_HISTORY_YEAR,
+): number | null {
   const [, digits] = /^\D*(\d{4})\D*$/.exec(normalizeDigits(input)) ?? [];
   const candidates = [Number(digits), Number(digits) - BUDDHIST_ERA_OFFSET];
-  return candidates.find((year) => year >= MIN_HISTORY_YEAR && year <= currentYear) ?? null;
+  return candidates.find((year) => year >= minYear && year <= currentYear) ?? null;
 }

@@ -24,6 +24,7 @@ from app.bookings.queries import build_party_condition
 from app.bookings.rules import is_regenerable
 from app.chat.messages import erase_chat_data
 from app.favourites.models import Favourite
+from app.learner_profiles.models import LearnerProfile
 from app.ledger.balances import get_balance_satang
 from app.media.service import release_user_files
 from app.notes.service import erase_note_data
@@ -89,6 +90,7 @@ def ensure_wallet_settled(transaction: Transaction, user_id: str) -> None:
 def delete_personal_rows(transaction: Transaction, user_id: str) -> None:
     statements = [
         delete(SavedAddress).filter_by(user_id=user_id),
+        delete(LearnerProfile).filter_by(user_id=user_id),
         delete(Notification).filter_by(user_id=user_id),
         delete(Notification).filter_by(other_user_id=user_id),
         delete(Favourite).filter_by(learner_id=user_id),

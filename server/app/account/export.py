@@ -29,6 +29,7 @@ from app.blocks.models import Block
 from app.bookings.models import Booking
 from app.chat.models import Message
 from app.favourites.models import Favourite
+from app.learner_profiles.service import list_learner_profiles
 from app.ledger.models import WalletTxn
 from app.media.models import MediaFile
 from app.media.schemas import MediaView
@@ -56,6 +57,7 @@ def export_account(transaction: Transaction, user: User) -> AccountExport:
         exported_at=transaction.now,
         account=ExportedAccount.model_validate(user),
         saved_addresses=list_saved_addresses(transaction, user.id),
+        learner_profiles=list_learner_profiles(transaction, user.id),
         teacher_profile=get_own_application(transaction, user),
         portfolio=load_portfolio(transaction, user.id),
         availability=get_availability(transaction, user.id),

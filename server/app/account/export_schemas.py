@@ -10,6 +10,7 @@ from app.availability.schemas import Availability
 from app.bookings.models import BookingStatus, PaymentMethod
 from app.chat.models import CallKind
 from app.languages import Language
+from app.learner_profiles.schemas import LearnerProfileItem
 from app.ledger.models import WalletTxnReason
 from app.media.schemas import MediaView
 from app.payments.models import PaymentState
@@ -118,6 +119,7 @@ class AccountExport(ApiModel):
     exported_at: datetime
     account: ExportedAccount
     saved_addresses: list[SavedAddressItem]
+    learner_profiles: list[LearnerProfileItem]
     teacher_profile: TeacherApplication | None
     portfolio: list[PortfolioItemView]
     availability: Availability

@@ -9,6 +9,7 @@ from tests.bookings import helpers as bookings
 from tests.chat.helpers import insert_messages, open_conversation
 from tests.factories import ALL_HOURS, create_teacher, create_user
 from tests.helpers import read_json
+from tests.learner_profiles.helpers import create_profile
 from tests.media.helpers import upload_photo
 from tests.notes.helpers import save_note
 from tests.notifications.helpers import list_notifications
@@ -73,6 +74,7 @@ def create_resources(client, users):
         **lesson_resources,
         conversation_id=conversation_id,
         address=read_json(save_address(client, learner)),
+        learner_profile=create_profile(client, learner),
         notification=list_notifications(client, learner)[0],
         withdrawal=create_withdrawal(client, learner, 10_000),
         report=create_report(client, learner, "user", teacher.id),

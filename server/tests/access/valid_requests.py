@@ -8,6 +8,7 @@ from tests.availability.helpers import MONDAY, build_extra_window, build_rule
 from tests.bookings.helpers import build_booking_input
 from tests.factories import BANGKOK_CENTER
 from tests.helpers import format_instant
+from tests.learner_profiles.helpers import MINT
 from tests.openapi import ROUTES
 from tests.teachers.helpers import HISTORY_ENTRY, PROFILE_FIELDS
 from tests.wallet.helpers import BANK_ACCOUNT
@@ -35,6 +36,7 @@ def build_default_parameters(users, resources):
         "key": resources.avatar_file["fileKey"],
         "notificationId": resources.notification["id"],
         "paymentId": resources.payment["id"],
+        "profileId": resources.learner_profile["id"],
         "reportId": resources.report["id"],
         "rescheduleId": resources.proposal["id"],
         "reviewId": resources.review["id"],
@@ -81,6 +83,8 @@ def build_account_bodies(resources, sign_in_code):
         "set_avatar": {"fileKey": resources.avatar_file["fileKey"]},
         "create_saved_address": HOME,
         "update_saved_address": HOME,
+        "create_learner_profile": MINT,
+        "update_learner_profile": MINT,
         "register_device_token": {"token": "device-1", "platform": "ios"},
         "submit_teacher_application": profile | {"documents": [document]},
         "update_own_teacher_profile": profile,

@@ -11,6 +11,7 @@ import common from './common.json';
 import dashboard from './dashboard.json';
 import errors from './errors.json';
 import finance from './finance.json';
+import learners from './learners.json';
 import media from './media.json';
 import notes from './notes.json';
 import notifications from './notifications.json';
@@ -36,6 +37,7 @@ export const de = {
   dashboard,
   errors,
   finance,
+  learners,
   media,
   notes,
   notifications,

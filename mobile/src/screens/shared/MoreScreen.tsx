@@ -6,7 +6,7 @@ import { LanguageRow } from '@/components/account/LanguageRow';
 import { ModeSwitchCard } from '@/components/account/ModeSwitchCard';
 import { ProfileRow } from '@/components/account/ProfileRow';
 import { SignOutRow } from '@/components/account/SignOutRow';
-import { TeachingInvitationCard } from '@/components/account/TeachingInvitationCard';
+import { TeachingInvitationRow } from '@/components/account/TeachingInvitationRow';
 import { WalletRow } from '@/components/account/WalletRow';
 import { Badge } from '@/components/ui/Badge';
 import { TabHeader } from '@/components/ui/Header';
@@ -34,10 +34,15 @@ export function MoreScreen(): ReactElement {
       <TabHeader title={t('common.tabs.More')} />
       <ScrollContent>
         <ProfileRow />
-        {role === 'learner' ? <TeachingInvitationCard /> : <ModeSwitchCard />}
+        {role !== 'learner' && <ModeSwitchCard />}
         {mode !== 'staff' && <WalletRow />}
         {mode === 'learning' && (
           <>
+            <ListRow
+              icon="happy-outline"
+              title={t('learners.title')}
+              onPress={() => navigation.navigate('LearnerProfiles')}
+            />
             <ListRow
               icon="book-outline"
               title={t('notes.list.title')}
@@ -81,6 +86,7 @@ export function MoreScreen(): ReactElement {
           title={t('account.help.link')}
           onPress={() => navigation.navigate('Help')}
         />
+        {role === 'learner' && <TeachingInvitationRow />}
         <SignOutRow />
       </ScrollContent>
     </Screen>

@@ -2,20 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListRow } from '@/components/ui/ListRow';
 import { useTeacherApplicationQuery } from '@/hooks/useTeacherApplication';
 
-import { FeatureCard } from './FeatureCard';
-
 /** Invites a learner to apply, and then shows the application's status. */
-export function TeachingInvitationCard(): ReactElement {
+export function TeachingInvitationRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const status = useTeacherApplicationQuery().data?.status ?? 'notApplied';
   return (
-    <FeatureCard
+    <ListRow
+      icon="musical-notes-outline"
       title={t('account.teach.title')}
       subtitle={t(`account.teach.${status}`)}
-      artwork={status === 'pending' ? 'hourglass' : 'saxophone'}
       onPress={() => navigation.navigate('TeacherApplication')}
     />
   );

@@ -1,0 +1,47 @@
+from http import HTTPStatus
+from typing import Annotated
+
+from fastapi import APIRouter, Path
+
+from app.auth.dependencies import CurrentUser
+from app.dependencies import TransactionDep
+from app.learner_profiles import service
+from app.learner_profiles.schemas import LearnerProfileInput, LearnerProfileItem
+from app.pagination import Page
+
+router = APIRouter(tags=["learner profiles"])
+
+ProfileIdPath = Annotated[str, Path(alias="profileId")]
+
+
+@router.get("/me/learner-profiles")
+def list_learner_profiles(
+    user: CurrentUser, transaction: TransactionDep
+) -> Page[LearnerProfileItem]:
+    """Every profile fits on the first page."""
+    return Page(items=service.list_learner_profiles(transaction, user.id), next_cursor=None)
+
+
+@router.post("/me/learner-profiles", status_code=HTTPStatus.CREATED)
+def create_learner_profile(
+    user: CurrentUser, transaction: TransactionDep, body: LearnerProfileInput
+) -> LearnerProfileItem:
+    return service.create_learner_profile(transaction, user.id, body)
+
+
+@router.put("/me/learner-profiles/{profileId}")
+def update_learner_profile(
+    user: CurrentUser,
+    transaction: TransactionDep,
+    profile_id: ProfileIdPath,
+    body: LearnerProfileInput,
+) -> LearnerProfileItem:
+    return service.update_learner_profile(transaction, user.id, profile_id, body)
+
+
+@router.delete("/me/learner-profiles/{profileId}", status_code=HTTPStatus.NO_CONTENT)
+def delete_learner_profile(
+    user: CurrentUser, transaction: TransactionDep, profile_id: ProfileIdPath
+) -> None:
+    """Bookings and notes stay, and no longer name the learner."""
+    service.delete_learner_profile(transaction, user.id, profile_id)

@@ -1,0 +1,67 @@
+from sqlmodel import col, select
+
+from app.clock import get_bangkok_date
+from app.errors import InvalidInputError, NotFoundError
+from app.learner_profiles.errors import LearnerProfileLimitError, LearnerProfileUnavailableError
+from app.learner_profiles.models import LearnerProfile
+from app.learner_profiles.schemas import LearnerProfileInput, LearnerProfileItem
+from app.runtime import Transaction
+from app.users.service import lock_users
+
+MAX_LEARNER_PROFILE_COUNT = 10
+
+
+def list_learner_profiles(transaction: Transaction, user_id: str) -> list[LearnerProfileItem]:
+    statement = select(LearnerProfile).filter_by(user_id=user_id).order_by(col(LearnerProfile.id))
+    return [LearnerProfileItem.model_validate(row) for row in transaction.session.exec(statement)]
+
+
+def create_learner_profile(
+    transaction: Transaction, user_id: str, profile_input: LearnerProfileInput
+) -> LearnerProfileItem:
+    """Return an equal profile if the user has one, so that a retry creates nothing."""
+    validate_birth_year(transaction, profile_input.birth_year)
+    lock_users(transaction, user_id)
+    existing_profiles = list_learner_profiles(transaction, user_id)
+    for existing_profile in existing_profiles:
+        if existing_profile.model_dump(exclude={"id"}) == profile_input.model_dump():
+            return existing_profile
+    if len(existing_profiles) >= MAX_LEARNER_PROFILE_COUNT:
+        raise LearnerProfileLimitError(f"{user_id=} has reached {MAX_LEARNER_PROFILE_COUNT=}")
+
+    profile = LearnerProfile(user_id=user_id, **profile_input.model_dump(by_alias=False))
+    transaction.session.add(profile)
+    return LearnerProfileItem.model_validate(profile)
+
+
+def update_learner_profile(
+    transaction: Transaction, user_id: str, profile_id: str, profile_input: LearnerProfileInput
+) -> LearnerProfileItem:
+    validate_birth_year(transaction, profile_input.birth_year)
+    profile = lock_learner_profile(transaction, user_id, profile_id)
+    profile.sqlmodel_update(profile_input.model_dump(by_alias=False))
+    return LearnerProfileItem.model_validate(profile)
+
+
+def delete_learner_profile(transaction: Transaction, user_id: str, profile_id: str) -> None:
+    transaction.session.delete(lock_learner_profile(transaction, user_id, profile_id))
+
+
+def ensure_own_profiles(transaction: Transaction, user_id: str, profile_ids: list[str]) -> None:
+    own_ids = {profile.id for profile in list_learner_profiles(transaction, user_id)}
+    if not own_ids.issuperset(profile_ids):
+        raise LearnerProfileUnavailableError(f"{profile_ids=} are not all profiles of the caller")
+
+
+def validate_birth_year(transaction: Transaction, birth_year: int) -> None:
+    current_year = get_bangkok_date(transaction.now).year
+    if birth_year > current_year:
+        raise InvalidInputError(f"body.birthYear: must not be after {current_year=}")
+
+
+def lock_learner_profile(transaction: Transaction, user_id: str, profile_id: str) -> LearnerProfile:
+    lock_users(transaction, user_id)
+    profile = transaction.session.get(LearnerProfile, profile_id)
+    if profile is None or profile.user_id != user_id:
+        raise NotFoundError(f"{profile_id=} is not one of the caller's learner profiles")
+    return profile
