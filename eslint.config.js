@@ -1,6 +1,8 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
+const { schemas } = require('./server/openapi.json').components;
+
 // Lowest first. A directory may import only from its own layer and the layers before it.
 const LAYERS = [
   ['constants'],
@@ -30,6 +32,17 @@ const layerConfigs = LAYERS.map((directories, layerIndex) => {
     rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
   };
 });
+
+// An enum that no other schema refers to is only a request parameter.
+const schemasJson = JSON.stringify(schemas);
+const serverEnumNames = Object.keys(schemas).filter(
+  (name) => schemas[name].enum && schemasJson.includes(`/${name}"`),
+);
+const enumTableRestriction = {
+  selector: `VariableDeclarator[init.properties.length>0] > Identifier > TSTypeAnnotation > [typeName.name=Record][typeArguments.params.0.typeName.name=/^(${serverEnumNames.join('|')})$/]`,
+  message:
+    'A newer server may send other values: use createEnumTable, or `satisfies` if no response supplies the key.',
+};
 
 module.exports = defineConfig([
   globalIgnores([
@@ -76,6 +89,7 @@ module.exports = defineConfig([
       ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+      'no-restricted-syntax': ['error', enumTableRestriction],
     },
   },
   layerConfigs,

@@ -1,4 +1,4 @@
-import { renderAsync, waitFor } from '@testing-library/react-native';
+import { act, renderAsync, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { navigationRef } from '@/navigation/navigationRef';
@@ -13,6 +13,11 @@ export async function renderApp() {
   mockApi.onAny().reply(replyNever);
   await renderAsync(<App />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  await advanceTime(0);
+}
+
+export async function openScreen(name, params) {
+  await act(async () => navigationRef.navigate(name, params));
   await advanceTime(0);
 }
 

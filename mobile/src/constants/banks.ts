@@ -1,7 +1,9 @@
 import type { BankCode } from '@/api/generated';
+import { createEnumTable } from './enumTable';
 
 /** The most used banks come first. */
-export const BANK_COLORS: Record<BankCode, string> = {
+export const BANK_COLORS = createEnumTable<BankCode, string>({
+  unknown: '#536471',
   '004': '#138F2D', // Kasikornbank
   '014': '#4E2E7F', // SCB
   '002': '#1E4598', // Bangkok Bank
@@ -19,7 +21,7 @@ export const BANK_COLORS: Record<BankCode, string> = {
   '071': '#0A4AB3', // Thai Credit
   '067': '#12549F', // TISCO
   '024': '#0B3979', // UOB
-};
+});
 
 // `Object.keys` is typed as `string[]`, although the record's keys are exactly the bank codes.
 export const BANK_CODES = Object.keys(BANK_COLORS) as BankCode[];

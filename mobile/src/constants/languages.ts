@@ -3,7 +3,7 @@ import type { Language } from '@/api/generated';
 /** In display order. */
 export const LANGUAGES: Language[] = ['th', 'en', 'zh', 'ja', 'fr', 'es', 'ar', 'ru', 'de', 'pt'];
 
-export const NATIVE_LANGUAGE_NAMES: Record<Language, string> = {
+export const NATIVE_LANGUAGE_NAMES = {
   th: 'ไทย',
   en: 'English',
   zh: '中文',
@@ -14,7 +14,7 @@ export const NATIVE_LANGUAGE_NAMES: Record<Language, string> = {
   ru: 'Русский',
   de: 'Deutsch',
   pt: 'Português',
-};
+} satisfies Record<Language, string>;
 
 export type Direction = 'ltr' | 'rtl';
 

@@ -8,11 +8,11 @@ export const KINDS_BY_PURPOSE: Record<MediaPurpose, MediaKind[]> = {
   lesson_note: ['photo', 'video', 'pdf'],
 };
 
-export const MAX_MEGABYTES: Record<MediaKind, number> = { photo: 10, video: 100, pdf: 10 };
+export const MAX_MEGABYTES = { photo: 10, video: 100, pdf: 10 } satisfies Record<MediaKind, number>;
 export const MAX_VIDEO_SECONDS = 60;
 
-export const MIME_TYPE_FILTERS: Record<MediaKind, string> = {
+export const MIME_TYPE_FILTERS = {
   photo: 'image/*',
   video: 'video/*',
   pdf: 'application/pdf',
-};
+} satisfies Record<MediaKind, string>;

@@ -1,7 +1,9 @@
 import type { PaymentMethod } from '@/api/generated';
 import type { IconName } from '@/components/ui/Icon';
+import { createEnumTable } from './enumTable';
 
-export const PAYMENT_METHOD_ICONS: Record<PaymentMethod, IconName> = {
+export const PAYMENT_METHOD_ICONS = createEnumTable<PaymentMethod, IconName>({
+  unknown: 'wallet-outline',
   qr: 'qr-code-outline',
   cash: 'cash-outline',
-};
+});

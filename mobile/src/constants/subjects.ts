@@ -1,6 +1,7 @@
 import type { Subject } from '@/api/generated';
 
 import type { ArtworkName } from './artwork';
+import { createEnumTable } from './enumTable';
 
 /** In display order. */
 export const SUBJECTS: Subject[] = [
@@ -19,7 +20,8 @@ export const SUBJECTS: Subject[] = [
   'thai_instruments',
 ];
 
-export const SUBJECT_ARTWORK: Record<Subject, ArtworkName> = {
+export const SUBJECT_ARTWORK = createEnumTable<Subject, ArtworkName>({
+  unknown: 'musicNotes',
   piano: 'piano',
   guitar: 'guitar',
   singing: 'microphone',
@@ -33,4 +35,4 @@ export const SUBJECT_ARTWORK: Record<Subject, ArtworkName> = {
   trumpet: 'trumpet',
   music_theory: 'score',
   thai_instruments: 'longDrum',
-};
+});

@@ -8,6 +8,14 @@ it('isolates an interpolated value in Arabic', async () => {
   expect(i18n.t('dashboard.greeting', { name: 'Ploy S.' })).toContain('\u2068Ploy S.\u2069');
 });
 
+it.each([
+  ['common.subjects.harp', 'Music'],
+  ['booking.headlines.learner.disputed', 'Update Jangwa to see this status'],
+  ['safety.categories.fraud', 'Other'],
+])('translates the unknown enum value in %s as "%s"', (key, expectedText) => {
+  expect(i18n.t(key)).toBe(expectedText);
+});
+
 it('selects plurals on an engine without Intl.PluralRules, as Hermes is', () => {
   delete Intl.PluralRules;
 

@@ -2,7 +2,7 @@
 import 'intl-pluralrules';
 
 import { getLocales } from 'expo-localization';
-import { createInstance } from 'i18next';
+import { createInstance, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import type { Language } from '@/api/generated';
@@ -28,9 +28,22 @@ export function getDeviceLanguage(): Language {
   return 'en';
 }
 
+/**
+ * Keys are type-checked, so a missing one holds an enum value from a newer server. Its text is the
+ * nearest `unknown` key above it, such as `booking.statuses.unknown`.
+ */
+function translateMissingKey(key: string): string {
+  const segments = key.split('.');
+  const fallbackKeys = segments
+    .map((_, index) => [...segments.slice(0, index), 'unknown'].join('.'))
+    .reverse();
+  return i18n.t([...fallbackKeys, 'common.unknown'] as ParseKeys[]);
+}
+
 void i18n.use(initReactI18next).init({
   lng: getDeviceLanguage(),
   fallbackLng: 'en',
+  parseMissingKeyHandler: (key, defaultValue) => defaultValue ?? translateMissingKey(key),
   resources: Object.fromEntries(
     Object.entries(TRANSLATIONS).map(([language, translation]) => [language, { translation }]),
   ),

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import type { UserAccount } from '@/api/generated';
+import { renderScreenBoundary } from '@/components/app/ErrorBoundary';
 import { AdminBookingScreen } from '@/screens/admin/AdminBookingScreen';
 import { AdminUserScreen } from '@/screens/admin/AdminUserScreen';
 import { ApplicationQueueScreen } from '@/screens/admin/ApplicationQueueScreen';
@@ -51,7 +52,7 @@ const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 export function RootNavigator({ user }: { user: UserAccount | undefined }): ReactElement {
   const isSignedUp = hasSignedUp(user);
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenLayout={renderScreenBoundary} screenOptions={SCREEN_OPTIONS}>
       {!user && (
         <Stack.Group>
           <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { renderScreenBoundary } from '@/components/app/ErrorBoundary';
 
 import { useAppMode } from '@/hooks/useAppMode';
 import { useTeacherOnboarding } from '@/hooks/useTeacherOnboarding';
@@ -25,7 +26,7 @@ export function TabNavigator(): ReactElement {
   usePendingLink();
   useTeacherOnboarding();
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator screenLayout={renderScreenBoundary} screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {mode === 'learning' && (
         <Tab.Group>
           <Tab.Screen name="Search" component={SearchScreen} />

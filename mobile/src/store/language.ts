@@ -18,6 +18,8 @@ async function applyLanguage(language: Language): Promise<void> {
 
 /** Changing to or from Arabic restarts the app, so save everything else first. */
 export async function setLanguage(language: Language): Promise<void> {
+  // The account's language may have been chosen in a newer release.
+  if (!LANGUAGES.includes(language)) return;
   await AsyncStorage.setItem(STORAGE_KEY, language);
   await applyLanguage(language);
 }

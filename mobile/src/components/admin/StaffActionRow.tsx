@@ -6,11 +6,13 @@ import { IconCircle, type IconCircleProps } from '@/components/ui/IconCircle';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
+import { createEnumTable } from '@/constants/enumTable';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-const ACTION_ICONS: Record<StaffActionKind, IconCircleProps> = {
+const ACTION_ICONS = createEnumTable<StaffActionKind, IconCircleProps>({
+  unknown: { icon: 'ellipsis-horizontal', tone: 'neutral' },
   approve_application: { icon: 'school-outline', tone: 'success' },
   reject_application: { icon: 'school-outline', tone: 'error' },
   approve_withdrawal: { icon: 'cash-outline', tone: 'success' },
@@ -21,7 +23,7 @@ const ACTION_ICONS: Record<StaffActionKind, IconCircleProps> = {
   hide_review: { icon: 'eye-off-outline', tone: 'warning' },
   suspend_user: { icon: 'ban-outline', tone: 'error' },
   restore_user: { icon: 'lock-open-outline', tone: 'success' },
-};
+});
 
 export function StaffActionRow({ action }: { action: StaffActionItem }): ReactElement {
   const { t } = useTranslation();

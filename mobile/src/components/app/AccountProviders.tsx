@@ -5,7 +5,7 @@ import type { UserAccount } from '@/api/generated';
 import { createPersistOptions, createQueryClient } from '@/api/queryClient';
 import { CurrentUserContext } from '@/hooks/useCurrentUser';
 
-import { ErrorBoundary } from './ErrorBoundary';
+import { AppErrorBoundary } from './ErrorBoundary';
 
 interface AccountProvidersProps extends PropsWithChildren {
   user: UserAccount | null;
@@ -18,7 +18,7 @@ export function AccountProviders({ user, children }: AccountProvidersProps): Rea
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <CurrentUserContext value={user}>
-        <ErrorBoundary onReset={() => queryClient.clear()}>{children}</ErrorBoundary>
+        <AppErrorBoundary>{children}</AppErrorBoundary>
       </CurrentUserContext>
     </PersistQueryClientProvider>
   );

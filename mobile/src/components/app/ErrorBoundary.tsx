@@ -1,60 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
-import { Component, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { Button } from '@/components/ui/Button';
 
-interface ErrorBoundaryProps extends PropsWithChildren {
-  /** Discards the state that may have caused the error. */
-  onReset: () => void;
-}
+import { MessageScreen } from './MessageScreen';
 
-function CrashMessage({ onRetry }: { onRetry: () => void }): ReactElement {
+function CrashMessage({
+  resetErrorBoundary,
+  children,
+}: PropsWithChildren<FallbackProps>): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const queryClient = useQueryClient();
+
+  function handleRetry(): void {
+    // A cached response may have caused the error. The unmounted tree's queries are inactive.
+    queryClient.removeQueries({ type: 'inactive' });
+    resetErrorBoundary();
+  }
+
   return (
-    <View style={styles.container}>
-      <EmptyState
-        artwork="construction"
-        title={t('common.error.crashTitle')}
-        message={t('common.error.crashMessage')}
-        action={{ label: t('common.actions.retry'), onPress: onRetry }}
-      />
-    </View>
+    <MessageScreen
+      artwork="construction"
+      title={t('common.error.crashTitle')}
+      message={t('common.error.crashMessage')}
+      action={{ label: t('common.actions.retry'), onPress: handleRetry }}
+    >
+      {children}
+    </MessageScreen>
   );
 }
 
-/** Replaces a tree that threw while rendering. React itself logs the error. */
-export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
-  state = { hasError: false };
-
-  static getDerivedStateFromError(): { hasError: boolean } {
-    return { hasError: true };
-  }
-
-  componentDidCatch(): void {
-    // After an error in the first render, the splash screen would cover the message.
-    SplashScreen.hide();
-  }
-
-  handleRetry = (): void => {
-    this.props.onReset();
-    this.setState({ hasError: false });
-  };
-
-  render(): ReactNode {
-    return this.state.hasError ? <CrashMessage onRetry={this.handleRetry} /> : this.props.children;
-  }
+function ScreenCrashMessage(props: FallbackProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <CrashMessage {...props}>
+      {navigation.canGoBack() && (
+        <Button
+          variant="link"
+          label={t('common.actions.back')}
+          onPress={() => navigation.goBack()}
+        />
+      )}
+    </CrashMessage>
+  );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  container: {
-    flex: 1,
-    justifyContent: 'center',
-    padding: SPACING.gutter,
-    backgroundColor: colors.background,
-  },
-}));
+/** A navigator's `screenLayout`. A screen that throws leaves the other screens and a call working. */
+export function renderScreenBoundary({ children }: PropsWithChildren): ReactElement {
+  return <ErrorBoundary FallbackComponent={ScreenCrashMessage}>{children}</ErrorBoundary>;
+}
+
+/** Catches the rendering errors outside the screens. React itself logs each error. */
+export function AppErrorBoundary({ children }: PropsWithChildren): ReactElement {
+  return (
+    // After an error in the first render, the splash screen would cover the message.
+    <ErrorBoundary FallbackComponent={CrashMessage} onError={() => SplashScreen.hide()}>
+      {children}
+    </ErrorBoundary>
+  );
+}

@@ -9,6 +9,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { ArtworkName } from '@/constants/artwork';
+import { createEnumTable } from '@/constants/enumTable';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
 import { SPACING, type Tone, TONES } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -25,7 +26,8 @@ import {
 import { getBangkokDate } from '@/utils/dates';
 
 /** A stage without artwork shows the subject's. */
-const STAGE_STYLES: Record<BookingStage, { tone: Tone; artwork?: ArtworkName }> = {
+const STAGE_STYLES = createEnumTable<BookingStage, { tone: Tone; artwork?: ArtworkName }>({
+  unknown: { tone: 'neutral' },
   requested: { tone: 'accent', artwork: 'hourglass' },
   awaitingPayment: { tone: 'warning', artwork: 'purse' },
   paymentExpired: { tone: 'warning', artwork: 'hourglass' },
@@ -37,7 +39,7 @@ const STAGE_STYLES: Record<BookingStage, { tone: Tone; artwork?: ArtworkName }> 
   declined: { tone: 'neutral', artwork: 'emptyMailbox' },
   cancelled: { tone: 'neutral', artwork: 'calendar' },
   expired: { tone: 'neutral', artwork: 'hourglass' },
-};
+});
 
 function useStageHint(booking: BookingDetail): string | null {
   const { t } = useTranslation();

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { BookingListItem, BookingStatus, BookingSummary } from '@/api/generated';
 import { Badge } from '@/components/ui/Badge';
+import { createEnumTable } from '@/constants/enumTable';
 import type { Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { getRemainingTimeMs, isActionAllowed } from '@/utils/bookings';
 
-const STATUS_TONES: Record<BookingStatus, Tone> = {
+const STATUS_TONES = createEnumTable<BookingStatus, Tone>({
+  unknown: 'neutral',
   requested: 'neutral',
   accepted: 'success',
   paid: 'success',
@@ -19,7 +21,7 @@ const STATUS_TONES: Record<BookingStatus, Tone> = {
   declined: 'error',
   cancelled: 'error',
   expired: 'neutral',
-};
+});
 
 /** Says which party has to act before the booking's deadline. */
 function DeadlineBadge({ booking }: { booking: BookingListItem }): ReactElement {

@@ -24,8 +24,6 @@ export function TranslationBadge({
   const { t } = useTranslation();
 
   switch (state) {
-    case 'not_needed':
-      return null;
     case 'pending':
       return <Badge tone="accent" icon="language" label={t('chat.translation.pending')} />;
     case 'unavailable':
@@ -45,6 +43,8 @@ export function TranslationBadge({
           </Touchable>
         </Row>
       );
+    default:
+      return null;
   }
 }
 

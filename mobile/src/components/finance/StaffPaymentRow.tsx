@@ -8,16 +8,18 @@ import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { AmountRow } from '@/components/wallet/AmountRow';
+import { createEnumTable } from '@/constants/enumTable';
 import { SPACING, type Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 
-const STATE_TONES: Record<PaymentState, Tone> = {
+const STATE_TONES = createEnumTable<PaymentState, Tone>({
+  unknown: 'neutral',
   pending: 'warning',
   succeeded: 'success',
   failed: 'neutral',
   expired: 'neutral',
   refunded: 'accent',
-};
+});
 
 export function StaffPaymentRow({ payment }: { payment: AdminPayment }): ReactElement {
   const { t } = useTranslation();

@@ -19,11 +19,11 @@ interface UploadRowProps {
   onCancel: (upload: Upload) => void;
 }
 
-const KIND_ARTWORK: Record<MediaKind, ArtworkName> = {
+const KIND_ARTWORK = {
   photo: 'picture',
   video: 'camera',
   pdf: 'scroll',
-};
+} satisfies Record<MediaKind, ArtworkName>;
 
 function UploadError({ error }: { error: unknown }): ReactElement {
   const { t } = useTranslation();

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 
 import type { NotificationKind } from '@/api/generated';
 import { IconCircle, type IconCircleProps } from '@/components/ui/IconCircle';
+import { createEnumTable } from '@/constants/enumTable';
 
-const APPEARANCE_BY_KIND: Record<NotificationKind, IconCircleProps> = {
+const APPEARANCE_BY_KIND = createEnumTable<NotificationKind, IconCircleProps>({
+  unknown: { icon: 'notifications-outline', tone: 'neutral' },
   booking_requested: { icon: 'calendar-outline', tone: 'accent' },
   series_requested: { icon: 'repeat', tone: 'accent' },
   booking_accepted: { icon: 'checkmark-circle-outline', tone: 'success' },
@@ -35,11 +37,8 @@ const APPEARANCE_BY_KIND: Record<NotificationKind, IconCircleProps> = {
   application_rejected: { icon: 'school-outline', tone: 'error' },
   booking_report_resolved: { icon: 'shield-checkmark-outline', tone: 'neutral' },
   report_resolved: { icon: 'shield-checkmark-outline', tone: 'neutral' },
-};
-
-// A newer server may send a kind that this release does not know.
-const DEFAULT_APPEARANCE: IconCircleProps = { icon: 'notifications-outline', tone: 'neutral' };
+});
 
 export function NotificationIcon({ kind }: { kind: NotificationKind }): ReactElement {
-  return <IconCircle {...(APPEARANCE_BY_KIND[kind] ?? DEFAULT_APPEARANCE)} />;
+  return <IconCircle {...APPEARANCE_BY_KIND[kind]} />;
 }

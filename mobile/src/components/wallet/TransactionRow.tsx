@@ -6,6 +6,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { createEnumTable } from '@/constants/enumTable';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getBangkokDate } from '@/utils/dates';
 
@@ -16,7 +17,8 @@ interface TransactionRowProps {
   onPress: () => void;
 }
 
-const REASON_ICONS: Record<WalletTxnReason, IconName> = {
+const REASON_ICONS = createEnumTable<WalletTxnReason, IconName>({
+  unknown: 'swap-vertical',
   lesson_payment: 'musical-notes-outline',
   lesson_refund: 'arrow-undo-outline',
   late_payment: 'arrow-undo-outline',
@@ -31,7 +33,7 @@ const REASON_ICONS: Record<WalletTxnReason, IconName> = {
   withdrawal: 'business-outline',
   withdrawal_return: 'arrow-undo-outline',
   debt_settlement: 'qr-code-outline',
-};
+});
 
 export function TransactionRow({ transaction, onPress }: TransactionRowProps): ReactElement {
   const { t } = useTranslation();

@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 import type { WithdrawalState, WithdrawalSummary } from '@/api/generated';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
+import { createEnumTable } from '@/constants/enumTable';
 import type { Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 
-const STATE_TONES: Record<WithdrawalState, Tone> = {
+const STATE_TONES = createEnumTable<WithdrawalState, Tone>({
+  unknown: 'neutral',
   requested: 'warning',
   paid: 'success',
   rejected: 'error',
-};
+});
 
 export function WithdrawalBadge({ state }: { state: WithdrawalState }): ReactElement {
   const { t } = useTranslation();
