@@ -12,11 +12,13 @@ const DARK_BACKGROUND_COLOR = '#0B0F12';
 
 // Android only: iOS uses Apple Maps, which needs no key.
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+// The update screen links to the store. Apple assigns this number when the listing is created.
+const appStoreId = process.env.APP_STORE_ID;
 
 const config: ExpoConfig = {
   name: 'Jangwa',
   slug: 'jangwa',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'jangwa',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
@@ -27,6 +29,7 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
   extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
   ios: {
+    appStoreUrl: appStoreId && `https://apps.apple.com/app/id${appStoreId}`,
     bundleIdentifier: APPLICATION_ID,
     infoPlist: {
       // The plugins keep a prompt that is already set.
@@ -36,6 +39,7 @@ const config: ExpoConfig = {
     },
   },
   android: {
+    playStoreUrl: `https://play.google.com/store/apps/details?id=${APPLICATION_ID}`,
     package: APPLICATION_ID,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

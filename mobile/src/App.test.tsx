@@ -2,7 +2,6 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
-import { navigationRef } from '@/navigation/navigationRef';
 import { requestConfirmation } from '@/store/confirmation';
 import { endSession, startSession } from '@/store/session';
 import { showSnackbar } from '@/store/snackbar';
@@ -12,6 +11,8 @@ import { LEARNER } from '@test/fixtures/users';
 import { mockApi } from '@test/mockApi';
 import { listOpenRoutes, renderApp } from '@test/renderApp';
 import { advanceTime } from '@test/renderScreen';
+
+import { navigationRef } from '../dev/navigationRef';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 

@@ -1,17 +1,22 @@
 import { act, renderAsync, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/App';
-import { navigationRef } from '@/navigation/navigationRef';
+
 
 import { mockApi, replyNever } from './mockApi';
 import { advanceTime } from './renderScreen';
+import { navigationRef, NavigationRefBinding } from '../dev/navigationRef';
 
 jest.mock('expo-linking', () => ({ createURL: () => 'jangwa://' }));
 
 /** Renders the whole app. A request without a handler stays pending. */
 export async function renderApp() {
   mockApi.onAny().reply(replyNever);
-  await renderAsync(<App />);
+  await renderAsync(
+    <App>
+      <NavigationRefBinding />
+    </App>,
+  );
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   await advanceTime(0);
 }

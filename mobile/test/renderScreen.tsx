@@ -8,10 +8,10 @@ import { createQueryClient } from '@/api/queryClient';
 import { OverlayHost } from '@/components/app/OverlayHost';
 import { UiProviders } from '@/components/app/UiProviders';
 import { CurrentUserContext } from '@/hooks/useCurrentUser';
-import { navigationRef } from '@/navigation/navigationRef';
 import { setOffline } from '@/store/connectivity';
 import { startSession, useSessionStore } from '@/store/session';
 
+import { navigationRef } from '../dev/navigationRef';
 import { LEARNER } from './fixtures/users';
 
 const Stack = createNativeStackNavigator();

@@ -77,6 +77,7 @@ class Settings(BaseSettings):
 
     support_email: str | None = None
     terms_url: HttpUrl | None = None
+    minimum_app_version: str | None = Field(default=None, pattern=r"^[0-9]+\.[0-9]+\.[0-9]+$")
 
     database_pool_size: int = Field(default=10, ge=1)
     run_periodic_jobs: bool = True

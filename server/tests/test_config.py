@@ -57,6 +57,7 @@ def test_half_configured_service_is_refused(name, value, missing_name):
         ("REDIS_URL", "127.0.0.1:6379"),
         ("TURN_URL", "127.0.0.1:3478"),
         ("SMTP_FROM", "Jangwa"),
+        ("MINIMUM_APP_VERSION", "v1.2"),
         ("PROMPTPAY_BILLER_ID", "0812345678"),
     ],
 )

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { I18nManager, View } from 'react-native';
 import { create } from 'zustand';
 
 import type { LayoutDirectionAdapter } from '@/adapters/layoutDirection';
@@ -9,7 +9,11 @@ const useRootDirection = create<Direction>(() => 'ltr');
 
 /** A browser has no I18nManager, and Expo Go resets it at every reload. */
 export const rootViewLayoutDirection: LayoutDirectionAdapter = {
-  setDirection: async (direction) => useRootDirection.setState(direction),
+  async setDirection(direction) {
+    // The slider library reads this flag instead of the direction of the layout around it.
+    I18nManager.isRTL = direction === 'rtl';
+    useRootDirection.setState(direction);
+  },
 };
 
 export function DirectionRoot({ children }: PropsWithChildren): ReactElement {

@@ -1,12 +1,12 @@
 import { registerRootComponent } from 'expo';
 
 import { configureApp } from '@/configureApp';
-import { navigationRef } from '@/navigation/navigationRef';
 import { setLanguage } from '@/store/language';
 
 import { buildDevApiUrl } from '../devServer';
 import { previewAdapters } from './previewAdapters';
 import { DevApp } from '../DevApp';
+import { navigationRef } from '../navigationRef';
 
 // The end-to-end server serves the exported preview and the API from one origin.
 configureApp(__DEV__ ? buildDevApiUrl(location.hostname) : location.origin, previewAdapters);

@@ -1,7 +1,6 @@
 import { type ReactElement, useSyncExternalStore } from 'react';
 
-import { navigationRef } from '@/navigation/navigationRef';
-
+import { navigationRef } from '../navigationRef';
 import { LastCodePill } from './LastCodePill';
 import { TestLoginBar } from './TestLoginBar';
 

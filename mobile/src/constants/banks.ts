@@ -1,4 +1,5 @@
 import type { BankCode } from '@/api/generated';
+
 import { createEnumTable } from './enumTable';
 
 /** The most used banks come first. */

@@ -1,5 +1,6 @@
 import type { PaymentMethod } from '@/api/generated';
 import type { IconName } from '@/components/ui/Icon';
+
 import { createEnumTable } from './enumTable';
 
 export const PAYMENT_METHOD_ICONS = createEnumTable<PaymentMethod, IconName>({

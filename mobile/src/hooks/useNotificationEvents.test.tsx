@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { getAdapters } from '@/adapters/registry';
 import { NotificationBannerHost } from '@/components/notifications/NotificationBannerHost';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
-import { navigationRef } from '@/navigation/navigationRef';
 import { endSession } from '@/store/session';
 import { useSnackbarStore } from '@/store/snackbar';
 import { setAppState } from '@test/appState';
@@ -15,6 +14,8 @@ import { listRequests, mockApi } from '@test/mockApi';
 import { advanceTime, getLastNavigation, renderScreen } from '@test/renderScreen';
 
 import { useNotificationEvents } from './useNotificationEvents';
+import { navigationRef } from '../../dev/navigationRef';
+
 
 const Stack = createNativeStackNavigator();
 const LINK = { id: 'notification-1', target: { type: 'booking', id: 'booking-1' } };

@@ -1,7 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import Constants from 'expo-constants';
 
 import { getServerConfig, type ServerConfig } from '@/api/generated';
 import { PERSISTED_QUERY } from '@/api/queryClient';
+import { isOlderVersion } from '@/utils/versions';
 
 export function useServerConfigQuery(): UseQueryResult<ServerConfig> {
   return useQuery({
@@ -9,4 +11,10 @@ export function useServerConfigQuery(): UseQueryResult<ServerConfig> {
     queryKey: ['serverConfig'],
     queryFn: async () => (await getServerConfig()).data,
   });
+}
+
+export function useIsUpdateRequired(): boolean {
+  const minimumVersion = useServerConfigQuery().data?.minimumAppVersion;
+  const version = Constants.expoConfig?.version;
+  return Boolean(minimumVersion && version && isOlderVersion(version, minimumVersion));
 }

@@ -9,11 +9,12 @@ import { NAVIGATION_THEMES } from '@/constants/theme';
 import { useSessionRevocation } from '@/hooks/useAuth';
 import { useConnectivityMonitor } from '@/hooks/useConnectivityMonitor';
 import { useDirection } from '@/hooks/useDirection';
+import { useIsUpdateRequired } from '@/hooks/useServerConfig';
 import { useThemeScheme } from '@/hooks/useTheme';
+import { UpdateRequiredScreen } from '@/screens/shared/UpdateRequiredScreen';
 import type { Session } from '@/store/session';
 
 import { LINKING_OPTIONS } from './linking';
-import { navigationRef } from './navigationRef';
 import { RootNavigator } from './RootNavigator';
 
 interface AppNavigationProps extends PropsWithChildren {
@@ -21,6 +22,7 @@ interface AppNavigationProps extends PropsWithChildren {
 }
 
 export function AppNavigation({ session, children }: AppNavigationProps): ReactElement | null {
+  const isUpdateRequired = useIsUpdateRequired();
   const scheme = useThemeScheme();
   const direction = useDirection();
   const isRestoringCache = useIsRestoring();
@@ -29,9 +31,9 @@ export function AppNavigation({ session, children }: AppNavigationProps): ReactE
 
   // Waiting avoids a flash of skeletons before the cached data.
   if (isRestoringCache) return null;
+  if (isUpdateRequired) return <UpdateRequiredScreen />;
   return (
     <NavigationContainer
-      ref={navigationRef}
       theme={NAVIGATION_THEMES[scheme]}
       direction={direction}
       linking={LINKING_OPTIONS}

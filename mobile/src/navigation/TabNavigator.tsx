@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { renderScreenBoundary } from '@/components/app/ErrorBoundary';
 
+import { renderScreenBoundary } from '@/components/app/ErrorBoundary';
 import { useAppMode } from '@/hooks/useAppMode';
 import { useTeacherOnboarding } from '@/hooks/useTeacherOnboarding';
 import { AdminHomeScreen } from '@/screens/admin/AdminHomeScreen';
@@ -26,7 +26,11 @@ export function TabNavigator(): ReactElement {
   usePendingLink();
   useTeacherOnboarding();
   return (
-    <Tab.Navigator screenLayout={renderScreenBoundary} screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenLayout={renderScreenBoundary}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {mode === 'learning' && (
         <Tab.Group>
           <Tab.Screen name="Search" component={SearchScreen} />

@@ -1,6 +1,6 @@
 from typing import Literal
 
-from pydantic import HttpUrl
+from pydantic import Field, HttpUrl
 
 from app.bookings.models import PaymentMethod
 from app.schemas import ApiModel
@@ -15,3 +15,6 @@ class ServerConfig(ApiModel):
     payment_methods: list[PaymentMethod]
     support_email: str | None
     terms_url: HttpUrl | None
+    minimum_app_version: str | None = Field(
+        description="MAJOR.MINOR.PATCH. An older app shows only its update screen."
+    )

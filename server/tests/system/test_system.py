@@ -17,5 +17,15 @@ def test_config_offers_cash_only_without_a_payment_provider(client):
     assert read_json(client.get("/config"))["paymentMethods"] == ["cash"]
 
 
+def test_config_has_no_minimum_app_version_by_default(client):
+    assert read_json(client.get("/config"))["minimumAppVersion"] is None
+
+
+def test_config_reports_the_minimum_app_version(client, settings):
+    settings.minimum_app_version = "1.2.0"
+
+    assert read_json(client.get("/config"))["minimumAppVersion"] == "1.2.0"
+
+
 def test_unknown_route_has_the_standard_error_body(client):
     assert read_error(client.get("/unknown")) == (404, "not_found")

@@ -47,7 +47,7 @@ export function ParticipantPortrait({ call }: { call: CallState }): ReactElement
   const { getDisplayName } = useFormatters();
   const styles = useStyles();
   return (
-    <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.portrait}>
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.portrait}>
       <CallAvatar user={call.otherUser} isPulsing={call.connectedAt === null && !call.endReason} />
       <Text role="heading" variant="title" color="onDark" isCentered numberOfLines={2}>
         {getDisplayName(call.otherUser)}

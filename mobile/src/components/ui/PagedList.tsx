@@ -95,8 +95,6 @@ export function PagedItems<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       renderItem={renderRow}
       CellRendererComponent={ListCell}
-      // A hardware keyboard can scroll only a region that takes focus.
-      tabIndex={0}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       ListFooterComponent={<NextPageStatus query={query} />}

@@ -21,8 +21,6 @@ export function ScrollContent({
     <KeyboardAwareScrollView
       bottomOffset={FOCUSED_FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
-      // A hardware keyboard can scroll only a region that takes focus.
-      tabIndex={0}
       contentContainerStyle={[styles.content, gap && { gap: SPACING[gap] }, contentContainerStyle]}
       {...scrollProps}
     />

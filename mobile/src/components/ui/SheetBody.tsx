@@ -22,12 +22,7 @@ export function SheetBody({ children }: PropsWithChildren): ReactElement {
   }, []);
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      tabIndex={0}
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-    >
+    <ScrollView ref={scrollRef} alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
       <View ref={contentRef} collapsable={false} style={styles.content}>
         {children}
       </View>

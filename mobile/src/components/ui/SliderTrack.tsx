@@ -1,9 +1,8 @@
 import { Slider as BaseSlider } from '@miblanchard/react-native-slider';
 import type { ReactElement } from 'react';
-import { type AccessibilityActionEvent, I18nManager, View, type ViewStyle } from 'react-native';
+import { type AccessibilityActionEvent, View, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
-import { useDirection } from '@/hooks/useDirection';
 import { createThemedStyles, useColors } from '@/hooks/useTheme';
 
 export interface SliderThumbProps {
@@ -24,9 +23,7 @@ interface SliderTrackProps extends Pick<SliderThumbProps, 'min' | 'max' | 'step'
 const THUMB_SIZE = 28;
 const THUMB_TOUCH_SIZE = { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE };
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-// The library takes its direction from I18nManager, not from the layout around it.
-const LIBRARY_DIRECTION = I18nManager.isRTL ? 'rtl' : 'ltr';
-const CONTAINER_STYLE: ViewStyle = { height: MIN_TOUCH_SIZE, direction: LIBRARY_DIRECTION };
+const CONTAINER_STYLE: ViewStyle = { height: MIN_TOUCH_SIZE };
 
 function SliderThumb({
   label,
@@ -63,39 +60,30 @@ function SliderThumb({
 /** A track with one or two thumbs. A tap on the track moves the nearest thumb there. */
 export function SliderTrack({ min, max, step, thumbs }: SliderTrackProps): ReactElement {
   const colors = useColors();
-  const isMirrored = useDirection() !== LIBRARY_DIRECTION;
-  const orderedThumbs = isMirrored ? [...thumbs].reverse() : thumbs;
-  // The library fills the track between two thumbs, or from its own start to a single thumb.
-  const isFillInverted = isMirrored && thumbs.length === 1;
 
-  /** Converts a thumb's value to the library's, and back. */
-  function convertValue(value: number): number {
-    return isMirrored ? min + max - value : value;
-  }
-
-  function handleValueChange(libraryValues: number[]): void {
-    libraryValues.map(convertValue).forEach((value, index) => {
-      const thumb = orderedThumbs[index];
+  function handleValueChange(values: number[]): void {
+    values.forEach((value, index) => {
+      const thumb = thumbs[index];
       if (thumb && value !== thumb.value) thumb.onChange(value);
     });
   }
 
   function renderThumb(index: number): ReactElement | undefined {
-    const thumb = orderedThumbs[index];
+    const thumb = thumbs[index];
     return thumb && <SliderThumb {...thumb} />;
   }
 
   return (
     <BaseSlider
-      value={orderedThumbs.map((thumb) => convertValue(thumb.value))}
+      value={thumbs.map((thumb) => thumb.value)}
       minimumValue={min}
       maximumValue={max}
       step={step}
       onValueChange={handleValueChange}
       renderThumbComponent={renderThumb}
       thumbTouchSize={THUMB_TOUCH_SIZE}
-      minimumTrackTintColor={isFillInverted ? colors.outline : colors.accent}
-      maximumTrackTintColor={isFillInverted ? colors.accent : colors.outline}
+      minimumTrackTintColor={colors.accent}
+      maximumTrackTintColor={colors.outline}
       containerStyle={CONTAINER_STYLE}
     />
   );
