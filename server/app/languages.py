@@ -1,4 +1,4 @@
-"""The languages of the interface, of lessons and of chat translation."""
+"""The languages of the interface, of lessons and of translation."""
 
 from enum import StrEnum
 

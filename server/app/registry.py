@@ -12,7 +12,6 @@ from app.bookings.jobs import BOOKING_JOBS
 from app.bookings.router import router as bookings_router
 from app.calls.jobs import CALL_JOBS
 from app.calls.router import router as calls_router
-from app.chat.jobs import CHAT_JOBS
 from app.chat.router import router as chat_router
 from app.earnings.router import router as earnings_router
 from app.favourites.router import router as favourites_router
@@ -20,7 +19,6 @@ from app.gateway.router import router as gateway_router
 from app.learner_profiles.router import router as learner_profiles_router
 from app.media.jobs import MEDIA_JOBS
 from app.media.router import router as media_router
-from app.notes.jobs import NOTE_JOBS
 from app.notes.router import router as notes_router
 from app.notifications.router import router as notifications_router
 from app.payments.jobs import PAYMENT_JOBS
@@ -31,6 +29,8 @@ from app.reviews.router import router as reviews_router
 from app.search.router import router as search_router
 from app.system.router import router as system_router
 from app.teachers.router import router as teachers_router
+from app.translation.jobs import TRANSLATION_JOBS
+from app.translation.router import router as translation_router
 from app.wallet.router import router as wallet_router
 
 ROUTERS = [
@@ -57,6 +57,7 @@ ROUTERS = [
     search_router,
     system_router,
     teachers_router,
+    translation_router,
     wallet_router,
 ]
 
@@ -64,9 +65,8 @@ PERIODIC_JOBS = [
     *AUTH_JOBS,
     *BOOKING_JOBS,
     *CALL_JOBS,
-    *CHAT_JOBS,
     *MEDIA_JOBS,
-    *NOTE_JOBS,
     *PAYMENT_JOBS,
     *REPORT_JOBS,
+    *TRANSLATION_JOBS,
 ]

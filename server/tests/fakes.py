@@ -74,11 +74,13 @@ class FakeTranslator:
 
     def __init__(self):
         self.translations = {}
+        self.requested_texts = []
 
     def add_translation(self, text, *, source_language, target_language, translated_text):
         self.translations[text, target_language] = Translation(translated_text, source_language)
 
     async def translate(self, text, target_language, author_language):
+        self.requested_texts.append(text)
         if (text, target_language) not in self.translations:
             raise IntegrationError(f"no translation was added for {target_language=}")
         return self.translations[text, target_language]

@@ -32,6 +32,7 @@ from app.notifications.models import Notification
 from app.reports.service import erase_report_data
 from app.reviews.models import Review
 from app.runtime import Transaction
+from app.translation.cache import erase_author_translations
 from app.users.models import User
 from app.wallet.models import Withdrawal, WithdrawalState
 from app.wallet.withdrawals import erase_wallet_data
@@ -55,6 +56,7 @@ def delete_account(transaction: Transaction, user: User) -> None:
     erase_chat_data(transaction, user.id)
     erase_note_data(transaction, user.id)
     erase_report_data(transaction, user.id)
+    erase_author_translations(transaction, user.id)
     release_user_files(transaction, user.id)
 
     user.name = ""

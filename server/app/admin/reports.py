@@ -26,6 +26,8 @@ from app.reports.resolution import (
 )
 from app.reports.schemas import ReportSummary
 from app.runtime import Transaction
+from app.translation.service import load_translation
+from app.users.models import User
 from app.users.service import load_user_summaries
 
 OLDEST_FIRST = PageOrder(col(Report.created_at), col(Report.id), descending=False)
@@ -50,7 +52,7 @@ def build_staff_reports(transaction: Transaction, reports: list[Report]) -> list
     ]
 
 
-def get_report_detail(transaction: Transaction, report_id: str) -> StaffReportDetail:
+def get_report_detail(transaction: Transaction, admin: User, report_id: str) -> StaffReportDetail:
     report = get_entity(transaction.session, Report, report_id)
     booking = find_reported_booking(transaction, report)
     review = find_reported_review(transaction, report)
@@ -58,7 +60,7 @@ def get_report_detail(transaction: Transaction, report_id: str) -> StaffReportDe
         **dict(build_staff_reports(transaction, [report])[0]),
         content_text=report.content_text,
         booking=build_booking_detail(transaction, booking) if booking else None,
-        message=find_reported_message(transaction, report),
+        message=find_reported_message(transaction, admin, report),
         review=StaffReview.model_validate(review) if review else None,
         resolution_options=[
             build_resolution_option(resolution, booking)
@@ -73,7 +75,9 @@ def find_reported_booking(transaction: Transaction, report: Report) -> Booking |
     return transaction.session.get_one(Booking, report.target_id)
 
 
-def find_reported_message(transaction: Transaction, report: Report) -> ReportedMessage | None:
+def find_reported_message(
+    transaction: Transaction, admin: User, report: Report
+) -> ReportedMessage | None:
     """Staff see only the message that a participant reported, never the rest of the chat."""
     if report.target_kind != ReportTargetKind.MESSAGE:
         return None
@@ -82,7 +86,7 @@ def find_reported_message(transaction: Transaction, report: Report) -> ReportedM
     if message.file_key is not None:
         attachment = load_media_views(transaction, [message.file_key]).get(message.file_key)
     return ReportedMessage(
-        translated_text=message.translated_text,
+        translation=load_translation(transaction, admin, message.text, message.sender_id),
         attachment=attachment,
         created_at=message.created_at,
     )

@@ -98,7 +98,7 @@ def list_open_reports(
 def get_staff_report(
     admin: CurrentAdmin, transaction: TransactionDep, report_id: ReportIdPath
 ) -> StaffReportDetail:
-    return reports.get_report_detail(transaction, report_id)
+    return reports.get_report_detail(transaction, admin, report_id)
 
 
 @router.post("/reports/{reportId}/resolve")

@@ -9,6 +9,7 @@ from app.reports.models import ReportResolution
 from app.reports.schemas import ReportSummary
 from app.schemas import ApiModel
 from app.teachers.models import TeacherStatus
+from app.translation.schemas import TextTranslation
 from app.users.schemas import UserAccount, UserSummary
 from app.wallet.schemas import WalletSummary
 
@@ -77,7 +78,7 @@ class StaffReport(ReportSummary):
 
 
 class ReportedMessage(ApiModel):
-    translated_text: str | None
+    translation: TextTranslation
     attachment: MediaView | None
     created_at: datetime
 

@@ -111,7 +111,7 @@ def list_conversations(
     )
     members, next_cursor = fetch_page(transaction.session, statement, LATEST_ACTIVITY_FIRST, cursor)
     other_users = load_user_summaries(transaction, [member.other_user_id for member in members])
-    last_messages = load_last_messages(transaction, members)
+    last_messages = load_last_messages(transaction, user, members)
     items = [
         ConversationSummary(
             id=member.conversation_id,
@@ -125,10 +125,11 @@ def list_conversations(
 
 
 def load_last_messages(
-    transaction: Transaction, members: list[ConversationMember]
+    transaction: Transaction, reader: User, members: list[ConversationMember]
 ) -> dict[str, ChatMessage]:
     """Return the last message of each conversation, by conversation id."""
     keys = [(member.conversation_id, member.last_sequence) for member in members]
     key_columns = tuple_(col(Message.conversation_id), col(Message.sequence))
     messages = transaction.session.exec(select(Message).where(key_columns.in_(keys))).all()
-    return {view.conversation_id: view for view in build_chat_messages(transaction, messages)}
+    views = build_chat_messages(transaction, reader, messages)
+    return {view.conversation_id: view for view in views}

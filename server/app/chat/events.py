@@ -13,7 +13,7 @@ class NewMessageEvent(ServerEvent):
 
 
 class MessageTranslatedEvent(ServerEvent):
-    """Sent to both users when a pending translation reaches its final state."""
+    """Sent to both users with the first result of a new message's translation."""
 
     type: Literal["message.translated"] = "message.translated"
     conversation_id: str

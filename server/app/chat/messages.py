@@ -8,21 +8,21 @@ from sqlmodel import col, desc, select, update
 from app.chat.errors import MessageRateLimitedError
 from app.chat.events import NewMessageEvent
 from app.chat.frames import SendMessageFrame
-from app.chat.history import build_chat_messages
+from app.chat.history import build_chat_message, load_attachments
 from app.chat.membership import (
     ensure_contactable,
     get_own_conversation,
     load_members,
 )
 from app.chat.models import MISSED_CALL_OUTCOMES, Message
-from app.chat.translation import translate_message
+from app.chat.translation import start_message_translation
 from app.media.models import MediaPurpose
 from app.media.service import attach_file
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
 from app.runtime import Transaction
-from app.translation.models import TranslationState
-from app.translation.service import TranslationRequest, get_initial_state
+from app.translation.schemas import TextTranslation
+from app.translation.service import NO_TRANSLATION
 from app.users.models import User
 from app.users.service import lock_users
 
@@ -37,7 +37,8 @@ def send_message(transaction: Transaction, sender: User, frame: SendMessageFrame
     # This precedes every refusal: a message that was stored must never be reported as failed.
     stored_message = find_stored_message(transaction, sender, frame)
     if stored_message is not None:
-        transaction.publish_event(sender.id, build_message_event(transaction, stored_message))
+        event = build_message_event(transaction, stored_message, NO_TRANSLATION)
+        transaction.publish_event(sender.id, event)
         return stored_message
 
     ensure_contactable(transaction, sender, recipient)
@@ -45,7 +46,6 @@ def send_message(transaction: Transaction, sender: User, frame: SendMessageFrame
     if frame.file_key is not None:
         attach_file(transaction, sender.id, frame.file_key, MediaPurpose.CHAT)
 
-    translation_request = TranslationRequest(frame.text, recipient.language, sender.language)
     message = Message(
         conversation_id=conversation.id,
         sender_id=sender.id,
@@ -53,13 +53,9 @@ def send_message(transaction: Transaction, sender: User, frame: SendMessageFrame
         created_at=transaction.now,
         text=frame.text,
         file_key=frame.file_key,
-        translation_state=get_initial_state(transaction.runtime, translation_request),
     )
-    append_message(transaction, message)
-    if message.translation_state == TranslationState.PENDING:
-        transaction.add_background_task(
-            translate_message, conversation, message.id, translation_request
-        )
+    translation = start_message_translation(transaction, message, sender, recipient)
+    append_message(transaction, message, translation)
     notify_user(
         transaction,
         recipient.id,
@@ -97,14 +93,16 @@ def enforce_message_rate_limit(transaction: Transaction, sender_id: str) -> None
         )
 
 
-def append_message(transaction: Transaction, message: Message) -> None:
+def append_message(
+    transaction: Transaction, message: Message, translation: TextTranslation = NO_TRANSLATION
+) -> None:
     """Store `message` under the next sequence number. The caller has locked both members."""
     members = load_members(transaction, message.conversation_id)
     sender = members[message.sender_id]
     message.sequence = sender.last_sequence + 1
     transaction.session.add(message)
 
-    event = build_message_event(transaction, message)
+    event = build_message_event(transaction, message, translation)
     for member in members.values():
         member.last_sequence = message.sequence
         member.last_activity_at = message.created_at
@@ -113,20 +111,15 @@ def append_message(transaction: Transaction, message: Message) -> None:
         members[sender.other_user_id].unread_count += 1
 
 
-def build_message_event(transaction: Transaction, message: Message) -> NewMessageEvent:
-    return NewMessageEvent(message=build_chat_messages(transaction, [message])[0])
+def build_message_event(
+    transaction: Transaction, message: Message, translation: TextTranslation
+) -> NewMessageEvent:
+    attachments = load_attachments(transaction, [message])
+    return NewMessageEvent(message=build_chat_message(message, translation, attachments))
 
 
 def erase_chat_data(transaction: Transaction, user_id: str) -> None:
     """Remove the content of the user's messages. The rows stay, so sequences keep no gap."""
     transaction.session.exec(
-        update(Message)
-        .where(col(Message.sender_id) == user_id)
-        .values(
-            text="",
-            file_key=None,
-            translation_state=TranslationState.NOT_NEEDED,
-            translated_text=None,
-            source_language=None,
-        )
+        update(Message).where(col(Message.sender_id) == user_id).values(text="", file_key=None)
     )

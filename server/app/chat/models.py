@@ -7,14 +7,11 @@ from app.database import (
     ID_LENGTH,
     TABLE_OPTIONS,
     Entity,
-    OptionalTextColumn,
     TextColumn,
     TimestampColumn,
     create_enum_type,
 )
-from app.languages import Language
 from app.media.models import FILE_KEY_LENGTH
-from app.translation.models import TranslationState
 
 CLIENT_ID_MAX_LENGTH = 64
 
@@ -80,7 +77,6 @@ class Message(Entity, table=True):
         UniqueConstraint("conversation_id", "sequence"),
         UniqueConstraint("sender_id", "client_message_id", "conversation_id"),
         Index(None, "sender_id", "created_at"),
-        Index(None, "translation_state", "created_at"),
         TABLE_OPTIONS,
     )
 
@@ -93,12 +89,6 @@ class Message(Entity, table=True):
 
     text: TextColumn = ""
     file_key: str | None = Field(default=None, max_length=FILE_KEY_LENGTH)
-
-    translation_state: TranslationState = Field(
-        default=TranslationState.NOT_NEEDED, sa_type=create_enum_type(TranslationState)
-    )
-    translated_text: OptionalTextColumn = None
-    source_language: Language | None = Field(default=None, sa_type=create_enum_type(Language))
 
     call_kind: CallKind | None = Field(default=None, sa_type=create_enum_type(CallKind))
     call_outcome: CallOutcome | None = Field(default=None, sa_type=create_enum_type(CallOutcome))

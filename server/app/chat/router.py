@@ -56,7 +56,7 @@ def list_messages(
 ) -> Page[ChatMessage]:
     """Newest first."""
     conversation = get_own_conversation(transaction, user.id, conversation_id)
-    return history.list_messages(transaction, conversation, cursor)
+    return history.list_messages(transaction, user, conversation, cursor)
 
 
 @router.post("/conversations/{conversationId}/read", status_code=HTTPStatus.NO_CONTENT)

@@ -1,63 +1,46 @@
-"""Translates messages after their delivery."""
-
-from sqlmodel import col, select, update
+"""Translates a new message for its recipient, and reports the result to both users."""
 
 from app.chat.events import MessageTranslatedEvent
 from app.chat.membership import publish_to_members
 from app.chat.models import Conversation, Message
+from app.integrations.protocols import Translation
 from app.runtime import Runtime, Transaction
-from app.translation.models import TranslationState
+from app.translation.attempts import call_translator, store_result
+from app.translation.cache import SourceText, build_translation
+from app.translation.models import CachedTranslation
 from app.translation.schemas import TextTranslation
-from app.translation.service import (
-    ABANDONED_TRANSLATION_AGE,
-    RECOVERY_BATCH_SIZE,
-    TranslationRequest,
-    translate_text,
-)
-from app.users.service import get_user
-
-IS_PENDING = col(Message.translation_state) == TranslationState.PENDING
+from app.translation.service import NO_TRANSLATION, build_missing_translation, subscribe_reader
+from app.users.models import User
+from app.writing_systems import needs_translator
 
 
-async def translate_message(
-    runtime: Runtime, conversation: Conversation, message_id: str, request: TranslationRequest
+def start_message_translation(
+    transaction: Transaction, message: Message, sender: User, recipient: User
+) -> TextTranslation:
+    """Return the translation with which `message` is delivered."""
+    if not needs_translator(message.text, recipient.language, sender.language):
+        return NO_TRANSLATION
+    source = SourceText(message.text, sender.id, sender.language)
+    entries = subscribe_reader(transaction, recipient, [source])
+    if not entries:
+        return build_missing_translation(source, recipient.language)
+    transaction.add_background_task(translate_message, message, entries[0])
+    entries[0].attempted_at = transaction.now
+    return build_translation(entries[0])
+
+
+async def translate_message(runtime: Runtime, message: Message, entry: CachedTranslation) -> None:
+    result = None if entry.is_final else await call_translator(runtime, entry)
+    await runtime.run_transaction(publish_translation, message, entry, result)
+
+
+def publish_translation(
+    transaction: Transaction, message: Message, entry: CachedTranslation, result: Translation | None
 ) -> None:
-    translation = await translate_text(runtime, request)
-    await runtime.run_transaction(store_translation, conversation, message_id, translation)
-
-
-def store_translation(
-    transaction: Transaction,
-    conversation: Conversation,
-    message_id: str,
-    translation: TextTranslation,
-) -> None:
-    """Do nothing if another instance stored a translation first, or the message was erased."""
-    result = transaction.session.exec(
-        update(Message)
-        .where(col(Message.id) == message_id, IS_PENDING)
-        .values(
-            translation_state=translation.state,
-            translated_text=translation.text,
-            source_language=translation.source_language,
-        )
+    conversation = transaction.session.get_one(Conversation, message.conversation_id)
+    event = MessageTranslatedEvent(
+        conversation_id=conversation.id,
+        message_id=message.id,
+        translation=store_result(transaction, entry, result),
     )
-    if result.rowcount > 0:
-        event = MessageTranslatedEvent(
-            conversation_id=conversation.id, message_id=message_id, translation=translation
-        )
-        publish_to_members(transaction, conversation, event)
-
-
-def restart_abandoned_translations(transaction: Transaction) -> None:
-    statement = (
-        select(Message, Conversation)
-        .join(Conversation)
-        .where(IS_PENDING, Message.created_at <= transaction.now - ABANDONED_TRANSLATION_AGE)
-        .limit(RECOVERY_BATCH_SIZE)
-    )
-    for message, conversation in transaction.session.exec(statement).all():
-        sender = get_user(transaction, message.sender_id)
-        recipient = get_user(transaction, conversation.get_other_user_id(sender.id))
-        request = TranslationRequest(message.text, recipient.language, sender.language)
-        transaction.add_background_task(translate_message, conversation, message.id, request)
+    publish_to_members(transaction, conversation, event)

@@ -17,6 +17,7 @@ from app.ledger.events import EarningsUpdatedEvent, WalletUpdatedEvent
 from app.notes.events import LessonNoteUpdatedEvent
 from app.notifications.events import NotificationEvent
 from app.realtime.schemas import ClientFrame
+from app.translation.events import TranslationUpdatedEvent
 
 MAX_FRAME_BYTES = 64 * 1024
 
@@ -33,6 +34,7 @@ AnyServerEvent = (
     | ChatEvent
     | CallEvent
     | LessonNoteUpdatedEvent
+    | TranslationUpdatedEvent
 )
 
 

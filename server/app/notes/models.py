@@ -1,22 +1,13 @@
 from sqlalchemy import JSON, Index
 from sqlmodel import Field, SQLModel
 
-from app.database import (
-    ID_LENGTH,
-    TABLE_OPTIONS,
-    OptionalTextColumn,
-    TextColumn,
-    TimestampColumn,
-    create_enum_type,
-)
-from app.translation.models import TranslationState
+from app.database import ID_LENGTH, TABLE_OPTIONS, TextColumn, TimestampColumn
 
 
 class LessonNote(SQLModel, table=True):
     __tablename__ = "lesson_notes"
     __table_args__ = (
         Index(None, "learner_id", "created_at"),
-        Index(None, "translation_state", "updated_at"),
         TABLE_OPTIONS,
     )
 
@@ -26,12 +17,6 @@ class LessonNote(SQLModel, table=True):
     covered_text: TextColumn = ""
     practice_text: TextColumn = ""
     file_keys: list[str] = Field(default_factory=list, sa_type=JSON)
-
-    translation_state: TranslationState = Field(
-        default=TranslationState.NOT_NEEDED, sa_type=create_enum_type(TranslationState)
-    )
-    translated_covered_text: OptionalTextColumn = None
-    translated_practice_text: OptionalTextColumn = None
 
     created_at: TimestampColumn
     updated_at: TimestampColumn

@@ -6,7 +6,7 @@ from pydantic import Field, model_validator
 from app.media.schemas import FileKey, MediaView
 from app.schemas import ApiModel
 from app.teachers.models import Subject
-from app.translation.models import TranslationState
+from app.translation.schemas import TextTranslation
 from app.users.schemas import UserSummary
 
 NOTE_TEXT_MAX_LENGTH = 2000
@@ -31,14 +31,6 @@ class LessonNoteInput(ApiModel):
         return self
 
 
-class LessonNoteTranslation(ApiModel):
-    """The note in the learner's language. Where a text is null, the app shows the original."""
-
-    state: TranslationState
-    covered_text: str | None
-    practice_text: str | None
-
-
 class LessonNoteDetail(ApiModel):
     booking_id: str
     subject: Subject
@@ -46,7 +38,8 @@ class LessonNoteDetail(ApiModel):
     teacher: UserSummary
     covered_text: str
     practice_text: str
-    translation: LessonNoteTranslation
+    covered_translation: TextTranslation
+    practice_translation: TextTranslation
     attachments: list[MediaView]
 
 

@@ -11,12 +11,13 @@ from app.media.service import load_media_views, release_files, replace_files
 from app.notes.errors import LessonNoteNotAllowedError
 from app.notes.events import LessonNoteUpdatedEvent
 from app.notes.models import LessonNote
-from app.notes.schemas import BookingNote, LessonNoteDetail, LessonNoteInput, LessonNoteTranslation
-from app.notes.translation import start_translation
+from app.notes.schemas import BookingNote, LessonNoteDetail, LessonNoteInput
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
 from app.pagination import Page, PageOrder, fetch_page
 from app.runtime import Transaction
+from app.translation.cache import erase_text_translations
+from app.translation.service import AuthoredText, load_translations
 from app.users.models import User
 from app.users.service import load_user_summaries, lock_users
 
@@ -37,8 +38,7 @@ def save_lesson_note(
         raise LessonNoteNotAllowedError(f"status={booking.status} is not teaching or completed")
     ensure_contactable(transaction, teacher, users[booking.learner_id])
 
-    # The row lock excludes the translation task, which does not lock the users.
-    note = transaction.session.get(LessonNote, booking.id, with_for_update=True) or LessonNote(
+    note = transaction.session.get(LessonNote, booking.id) or LessonNote(
         booking_id=booking.id,
         learner_id=booking.learner_id,
         teacher_id=booking.teacher_id,
@@ -46,7 +46,9 @@ def save_lesson_note(
         updated_at=transaction.now,
     )
     update_note(transaction, note, note_input)
-    return BookingNote(note=build_note_details(transaction, [note])[0], can_edit=True)
+    # Fills the cache, so that the translation is ready when the learner opens the note.
+    load_translations(transaction, users[booking.learner_id], list_note_texts([note]))
+    return BookingNote(note=build_note_details(transaction, teacher, [note])[0], can_edit=True)
 
 
 def update_note(transaction: Transaction, note: LessonNote, note_input: LessonNoteInput) -> None:
@@ -64,9 +66,8 @@ def update_note(transaction: Transaction, note: LessonNote, note_input: LessonNo
     )
     note.file_keys = note_input.file_keys
     note.updated_at = transaction.now
-    if note.texts != new_texts:
-        note.covered_text, note.practice_text = new_texts
-        start_translation(transaction, note)
+    erase_text_translations(transaction, set(note.texts) - set(new_texts))
+    note.covered_text, note.practice_text = new_texts
     transaction.session.add(note)
 
     for user_id in (note.learner_id, note.teacher_id):
@@ -88,7 +89,7 @@ def get_booking_note(transaction: Transaction, user: User, booking_id: str) -> B
         and accepts_lesson_note(booking)
         and load_participant(transaction, user.id, booking.learner_id).is_reachable
     )
-    detail = build_note_details(transaction, [note])[0] if note else None
+    detail = build_note_details(transaction, user, [note])[0] if note else None
     return BookingNote(note=detail, can_edit=can_edit)
 
 
@@ -97,15 +98,22 @@ def list_lesson_notes(
 ) -> Page[LessonNoteDetail]:
     statement = select(LessonNote).where(LessonNote.learner_id == learner.id)
     notes, next_cursor = fetch_page(transaction.session, statement, NEWEST_FIRST, cursor)
-    return Page(items=build_note_details(transaction, notes), next_cursor=next_cursor)
+    return Page(items=build_note_details(transaction, learner, notes), next_cursor=next_cursor)
 
 
-def build_note_details(transaction: Transaction, notes: list[LessonNote]) -> list[LessonNoteDetail]:
+def list_note_texts(notes: list[LessonNote]) -> list[AuthoredText]:
+    return [AuthoredText(text, note.teacher_id) for note in notes for text in note.texts]
+
+
+def build_note_details(
+    transaction: Transaction, reader: User, notes: list[LessonNote]
+) -> list[LessonNoteDetail]:
     booking_ids = [note.booking_id for note in notes]
     rows = transaction.session.execute(LESSONS_STATEMENT, {"booking_ids": booking_ids})
     bookings = {row.id: row for row in rows}
     teachers = load_user_summaries(transaction, [note.teacher_id for note in notes])
     files = load_media_views(transaction, [key for note in notes for key in note.file_keys])
+    translations = load_translations(transaction, reader, list_note_texts(notes))
     return [
         LessonNoteDetail(
             booking_id=note.booking_id,
@@ -114,11 +122,8 @@ def build_note_details(transaction: Transaction, notes: list[LessonNote]) -> lis
             teacher=teachers[note.teacher_id],
             covered_text=note.covered_text,
             practice_text=note.practice_text,
-            translation=LessonNoteTranslation(
-                state=note.translation_state,
-                covered_text=note.translated_covered_text,
-                practice_text=note.translated_practice_text,
-            ),
+            covered_translation=translations[AuthoredText(note.covered_text, note.teacher_id)],
+            practice_translation=translations[AuthoredText(note.practice_text, note.teacher_id)],
             attachments=[files[key] for key in note.file_keys if key in files],
         )
         for note in notes
@@ -133,4 +138,5 @@ def erase_note_data(transaction: Transaction, user_id: str) -> None:
     notes = transaction.session.exec(statement).all()
     booking_ids = [note.booking_id for note in notes]
     release_files(transaction, [key for note in notes for key in note.file_keys])
+    erase_text_translations(transaction, [text for note in notes for text in note.texts])
     transaction.session.exec(delete(LessonNote).where(col(LessonNote.booking_id).in_(booking_ids)))

@@ -6,8 +6,11 @@ from app.translation.models import TranslationState
 
 
 class TextTranslation(ApiModel):
-    """A text in its recipient's language. The author's app shows neither it nor a badge."""
+    """A text in its reader's language."""
 
+    id: str | None = Field(
+        default=None, description="For events and retries. Null if `state` cannot change."
+    )
     state: TranslationState
     text: str | None = Field(default=None, description="Null unless `state` is `translated`.")
     source_language: Language | None = None

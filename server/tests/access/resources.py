@@ -17,6 +17,7 @@ from tests.payments.helpers import open_payment
 from tests.reports.helpers import create_report
 from tests.reviews.helpers import put_review
 from tests.teachers.helpers import add_portfolio_item
+from tests.translation.helpers import read_translation
 from tests.wallet.helpers import create_withdrawal, credit_wallet
 
 LEARNER_EMAIL = "learner@example.com"
@@ -73,6 +74,7 @@ def create_resources(client, users):
     return SimpleNamespace(
         **lesson_resources,
         conversation_id=conversation_id,
+        translation=read_translation(client, learner, "สวัสดี", teacher),
         address=read_json(save_address(client, learner)),
         learner_profile=create_profile(client, learner),
         notification=list_notifications(client, learner)[0],

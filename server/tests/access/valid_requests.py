@@ -41,6 +41,7 @@ def build_default_parameters(users, resources):
         "rescheduleId": resources.proposal["id"],
         "reviewId": resources.review["id"],
         "teacherId": users.teacher.id,
+        "translationId": resources.translation["id"],
         "userId": users.applicant.id,
         "withdrawalId": resources.withdrawal["id"],
         "durationMin": 60,

@@ -34,7 +34,7 @@ async def test_api_key_is_sent_when_configured(server):
 async def test_confident_detection_overrides_the_language_of_the_author(server, translator):
     server.detected_language = {"language": "fr", "confidence": 90}
 
-    translation = await translator.translate("Je suis arrivé", "th", author_language="en")
+    translation = await translator.translate("Je suis arrivé en bas", "th", author_language="en")
 
     assert translation == Translation("auto to th", "fr")
 
@@ -42,7 +42,7 @@ async def test_confident_detection_overrides_the_language_of_the_author(server, 
 async def test_zh_hans_is_chinese(server, translator):
     server.detected_language = {"language": "zh-Hans", "confidence": 100}
 
-    translation = await translator.translate("我到了", "en", author_language="ja")
+    translation = await translator.translate("我到了" * 7, "en", author_language="ja")
 
     assert translation.source_language == "zh"
 
@@ -57,9 +57,25 @@ async def test_unreliable_detection_falls_back_to_the_language_of_the_author(
 ):
     server.detected_language = {"language": language, "confidence": confidence}
 
-    translation = await translator.translate("Danke", "th", author_language="de")
+    translation = await translator.translate(
+        "Danke für die Stunde heute", "th", author_language="de"
+    )
 
     assert translation == Translation("de to th", "de")
+
+
+async def test_short_text_is_sent_in_the_language_of_the_author(server, translator):
+    server.detected_language = {"language": "en", "confidence": 90}
+
+    translation = await translator.translate("Bis bald", "th", author_language="de")
+
+    assert translation == Translation("de to th", "de")
+
+
+async def test_portuguese_is_requested_as_brazilian(server, translator):
+    await translator.translate("ครับ", "pt", author_language="th")
+
+    assert server.requests[0]["target"] == "pt-BR"
 
 
 async def test_undetected_text_in_the_target_language_is_returned_unchanged(translator):

@@ -10,6 +10,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLiveTranslation } from '@/store/translations';
 
 import { ReviewCard } from './ReviewCard';
 import { StaffBookingRow } from './StaffBookingRow';
@@ -27,13 +28,14 @@ interface ReportedReviewProps {
 function MessageCard({ message, text }: MessageCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  const translatedText = useLiveTranslation(message.translation).text;
   return (
     <Card>
       {message.attachment && <MediaGallery items={[{ media: message.attachment }]} />}
       {text ? <UserText selectable text={text} /> : null}
-      {message.translatedText !== null && (
+      {translatedText !== null && (
         <Text selectable color="textSecondary">
-          {t('admin.report.translation', { text: message.translatedText })}
+          {t('admin.report.translation', { text: translatedText })}
         </Text>
       )}
       <Text variant="caption" color="textSecondary">

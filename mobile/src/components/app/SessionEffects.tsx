@@ -9,6 +9,7 @@ import { useNotificationEvents } from '@/hooks/useNotificationEvents';
 import { useOfflinePreload } from '@/hooks/useOfflinePreload';
 import { useSessionSync } from '@/hooks/useSessionSync';
 import { useApplicationEvents } from '@/hooks/useTeacherApplication';
+import { useTranslationEvents } from '@/hooks/useTranslatedTexts';
 import { useWalletEvents } from '@/hooks/useWallet';
 
 /** What runs for the whole signed-in session, whichever screen is open. */
@@ -16,6 +17,7 @@ export function SessionEffects({ token }: { token: string }): ReactNode {
   useSessionSync(token);
   useApplicationEvents();
   useBookingEvents();
+  useTranslationEvents();
   useChatSync();
   useLessonNoteEvents();
   useCallEvents();

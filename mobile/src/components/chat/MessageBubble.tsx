@@ -1,16 +1,17 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ChatMessage } from '@/api/generated';
+import { TranslationBadge } from '@/components/translation/TranslationBadge';
 import { Row } from '@/components/ui/Stack';
 import { UserText } from '@/components/ui/UserText';
 import { SPACING } from '@/constants/theme';
+import { useTranslatedTexts } from '@/hooks/useTranslatedTexts';
 
 import { Bubble } from './Bubble';
 import { MessageAttachment } from './MessageAttachment';
 import { MessageStatus } from './MessageStatus';
 import { MessageTouchable } from './MessageTouchable';
-import { TranslationBadge } from './TranslationBadge';
 
 interface MessageBubbleProps {
   message: ChatMessage;
@@ -25,9 +26,9 @@ export function MessageBubble({
   isRead,
   onOpenOptions,
 }: MessageBubbleProps): ReactElement {
-  const [isOriginalShown, setIsOriginalShown] = useState(false);
   const { attachment, translation } = message;
-  const text = isOwn || isOriginalShown ? message.text : (translation.text ?? message.text);
+  const texts = useTranslatedTexts([translation]);
+  const text = isOwn ? message.text : texts.getShownText(message.text, translation);
 
   return (
     <Bubble
@@ -40,13 +41,7 @@ export function MessageBubble({
         </MessageTouchable>
       ) : null}
       <Row isWrapping style={styles.footer}>
-        {!isOwn && (
-          <TranslationBadge
-            state={translation.state}
-            isOriginalShown={isOriginalShown}
-            onToggle={() => setIsOriginalShown(!isOriginalShown)}
-          />
-        )}
+        {!isOwn && <TranslationBadge texts={texts} />}
         <MessageStatus createdAt={message.createdAt} isOwn={isOwn} isRead={isRead} />
       </Row>
     </Bubble>

@@ -1,14 +1,14 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LessonNoteDetail } from '@/api/generated';
-import { TranslationBadge } from '@/components/chat/TranslationBadge';
 import { MediaGallery } from '@/components/media/MediaGallery';
+import { TranslationBadge } from '@/components/translation/TranslationBadge';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useTranslatedTexts } from '@/hooks/useTranslatedTexts';
 
 interface NoteParagraphProps {
   icon: IconName;
@@ -34,29 +34,21 @@ function NoteParagraph({ icon, title, text }: NoteParagraphProps): ReactElement 
 /** The learner reads the translation, and the teacher what they wrote. */
 export function LessonNoteContent({ note }: { note: LessonNoteDetail }): ReactElement {
   const { t } = useTranslation();
-  const isAuthor = useCurrentUser().id === note.teacher.id;
-  const [isOriginalShown, setIsOriginalShown] = useState(false);
-  const texts = isAuthor || isOriginalShown ? note : note.translation;
+  const texts = useTranslatedTexts([note.coveredTranslation, note.practiceTranslation]);
 
   return (
     <Column gap="md">
       <NoteParagraph
         icon="checkmark-circle"
         title={t('notes.covered')}
-        text={texts.coveredText ?? note.coveredText}
+        text={texts.getShownText(note.coveredText, note.coveredTranslation)}
       />
       <NoteParagraph
         icon="musical-notes"
         title={t('notes.practice')}
-        text={texts.practiceText ?? note.practiceText}
+        text={texts.getShownText(note.practiceText, note.practiceTranslation)}
       />
-      {!isAuthor && (
-        <TranslationBadge
-          state={note.translation.state}
-          isOriginalShown={isOriginalShown}
-          onToggle={() => setIsOriginalShown(!isOriginalShown)}
-        />
-      )}
+      <TranslationBadge texts={texts} />
       {note.attachments.length > 0 && (
         <MediaGallery items={note.attachments.map((media) => ({ media }))} />
       )}

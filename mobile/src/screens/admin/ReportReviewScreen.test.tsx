@@ -94,7 +94,7 @@ it('leaves the viewer’s own report to a colleague', async () => {
 
 it('shows a reported message with its translation', async () => {
   const message = {
-    translatedText: 'Pay me directly',
+    translation: { state: 'translated', text: 'Pay me directly' },
     attachment: null,
     createdAt: '2027-02-25T03:00:00Z',
   };

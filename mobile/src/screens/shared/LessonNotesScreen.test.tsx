@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildLessonNote } from '@test/fixtures/notes';
+import { FAILED_TRANSLATION } from '@test/fixtures/translations';
 import { buildPage, mockApi } from '@test/mockApi';
 import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
@@ -29,8 +30,7 @@ it('switches a note to its original, also offline', async () => {
 });
 
 it('shows the original with a badge when the translation failed', async () => {
-  const translation = { state: 'unavailable', coveredText: null, practiceText: null };
-  await renderNotes([buildLessonNote({ translation })]);
+  await renderNotes([buildLessonNote({ practiceTranslation: FAILED_TRANSLATION })]);
 
   expect(await screen.findByText('ฝึกทุกวัน')).toBeOnTheScreen();
   expect(screen.getByText('Translation unavailable')).toBeOnTheScreen();

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import type { TextTranslation } from '@/api/generated';
+import { Column } from '@/components/ui/Stack';
+import { UserText } from '@/components/ui/UserText';
+import type { ColorName } from '@/constants/theme';
+import { useTranslatedTexts } from '@/hooks/useTranslatedTexts';
+
+import { TranslationBadge } from './TranslationBadge';
+
+interface TranslatedTextProps {
+  text: string;
+  translation: TextTranslation;
+  color?: ColorName;
+  selectable?: boolean;
+}
+
+/** What another user wrote: the original until its translation arrives, above the badge. */
+export function TranslatedText({
+  text,
+  translation,
+  ...textProps
+}: TranslatedTextProps): ReactElement {
+  const texts = useTranslatedTexts([translation]);
+  return (
+    <Column gap="xs">
+      <UserText text={texts.getShownText(text, translation)} {...textProps} />
+      <TranslationBadge texts={texts} />
+    </Column>
+  );
+}
