@@ -9,9 +9,16 @@ from fastapi import FastAPI
 from sqlmodel import col, func, select
 
 from app.bookings import rules
-from app.bookings.models import OPEN_STATUSES, Booking, BookingStatus, RescheduleRequest
+from app.bookings.answers import accept_booking, decline_booking
+from app.bookings.models import (
+    OPEN_STATUSES,
+    Booking,
+    BookingRequest,
+    BookingStatus,
+    RescheduleRequest,
+)
 from app.bookings.reschedules import accept_reschedule, decline_reschedule
-from app.bookings.service import accept_booking, advance_booking, decline_booking
+from app.bookings.service import advance_booking
 from app.chat.frames import SendMessageFrame
 from app.chat.messages import send_message
 from app.chat.models import Conversation, ConversationMember, Message
@@ -48,8 +55,8 @@ IS_SIMULATED = col(User.email).in_(SIMULATED_EMAILS) & col(User.suspended_at).is
 
 
 def list_due_bookings(transaction: Transaction) -> Sequence[tuple[User, Booking]]:
-    showcase_request_ids = select(Booking.request_id).where(
-        col(Booking.idempotency_key).startswith(SHOWCASE_KEY_PREFIX)
+    showcase_request_ids = select(BookingRequest.id).where(
+        col(BookingRequest.idempotency_key).startswith(SHOWCASE_KEY_PREFIX)
     )
     statement = select(User, Booking).where(
         IS_SIMULATED,

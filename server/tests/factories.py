@@ -4,7 +4,7 @@ from dataclasses import dataclass, replace
 
 from app.auth.sessions import issue_token
 from app.availability.models import AvailabilityRule
-from app.bookings.models import Booking, BookingStatus, PaymentMethod
+from app.bookings.models import Booking, BookingRequest, BookingStatus, PaymentMethod, RequestState
 from app.database import generate_id
 from app.languages import Language
 from app.teachers.models import Subject, TeacherProfile, TeacherStatus, TeacherSubject
@@ -114,26 +114,42 @@ def insert_booking(
     """Store a booking in any state, without the booking process, and return its id."""
 
     def add_booking(transaction):
-        booking = Booking(
+        state = RequestState.CONFIRMED
+        if status == "requested":
+            state = RequestState.AWAITING_ANSWER
+        elif status in ("declined", "expired"):
+            state = RequestState.CLOSED
+        elif expires_at is not None:
+            state = RequestState.AWAITING_PAYMENT
+        request = BookingRequest(
             learner_id=learner.id,
             teacher_id=teacher.id,
-            status=BookingStatus(status),
+            idempotency_key=generate_id(),
+            state=state,
+            expires_at=expires_at,
             subject_id=teacher.subject_id,
             subject=Subject.PIANO,
             price_per_hour_satang=60_000,
-            start_at=parse_bangkok_time(start),
-            duration_min=duration_min,
             learner_count=1,
             language=Language.ENGLISH,
             media_allowed=False,
             address="Tower B",
             distance_km=0,
             payment_method=PaymentMethod.QR,
+            created_at=transaction.now,
+            **BANGKOK_CENTER,
+        )
+        booking = Booking(
+            request=request,
+            learner_id=learner.id,
+            teacher_id=teacher.id,
+            status=BookingStatus(status),
+            start_at=parse_bangkok_time(start),
+            duration_min=duration_min,
             total_satang=60_000,
-            expires_at=expires_at,
+            confirmed_at=transaction.now if state == RequestState.CONFIRMED else None,
             created_at=transaction.now,
             updated_at=transaction.now,
-            **BANGKOK_CENTER,
         )
         transaction.session.add(booking)
         return booking.id

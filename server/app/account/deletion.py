@@ -17,11 +17,11 @@ from app.auth.sessions import revoke_user_sessions
 from app.availability.models import AvailabilityException, AvailabilityRule
 from app.blocks.models import Block
 from app.bookings.erasure import erase_booking_data
-from app.bookings.expiry import end_regeneration_period
+from app.bookings.expiry import close_overdue_request
 from app.bookings.locking import lock_upcoming_bookings
 from app.bookings.models import Booking
 from app.bookings.queries import build_party_condition
-from app.bookings.rules import is_regenerable
+from app.bookings.rules import is_payment_overdue
 from app.chat.messages import erase_chat_data
 from app.favourites.models import Favourite
 from app.learner_profiles.models import LearnerProfile
@@ -40,13 +40,15 @@ from app.wallet.withdrawals import erase_wallet_data
 
 def delete_account(transaction: Transaction, user: User) -> None:
     upcoming_bookings = lock_upcoming_bookings(transaction, user.id)
-    # A booking whose QR expired holds no money, and nobody can cancel it.
-    if not all(is_regenerable(booking) for booking in upcoming_bookings):
+    # A booking whose QR expired holds neither money nor a slot.
+    if not all(is_payment_overdue(booking) for booking in upcoming_bookings):
         raise AccountHasOpenLessonError(f"user_id={user.id} has an upcoming booking")
     ensure_reports_resolved(transaction, user.id)
     ensure_wallet_settled(transaction, user.id)
 
-    end_regeneration_period(transaction, upcoming_bookings)
+    for booking in upcoming_bookings:
+        if booking.is_pending:
+            close_overdue_request(transaction, booking.request)
     revoke_user_sessions(transaction, user.id)
     delete_personal_rows(transaction, user.id)
     erase_free_text(transaction, user.id)

@@ -3,7 +3,7 @@
 from typing import TypeVar
 
 import sqlalchemy
-from sqlmodel import SQLModel, select
+from sqlmodel import SQLModel, col, select
 
 from app.account.export_schemas import (
     AccountExport,
@@ -26,7 +26,7 @@ from app.addresses.service import list_saved_addresses
 from app.applications.service import get_own_application
 from app.availability.service import get_availability
 from app.blocks.models import Block
-from app.bookings.models import Booking
+from app.bookings.models import Booking, BookingRequest
 from app.chat.models import Message
 from app.favourites.models import Favourite
 from app.learner_profiles.service import list_learner_profiles
@@ -53,6 +53,15 @@ def export_account(transaction: Transaction, user: User) -> AccountExport:
         statement = sqlalchemy.select(*columns).filter_by(**filters).order_by("created_at")
         return [schema(**row) for row in transaction.session.execute(statement).mappings()]
 
+    def export_bookings(schema: type[RecordT], **filters: str) -> list[RecordT]:
+        columns = [
+            getattr(Booking if name in Booking.model_fields else BookingRequest, name)
+            for name in schema.model_fields
+        ]
+        statement = sqlalchemy.select(*columns).select_from(Booking).filter_by(**filters)
+        statement = statement.join(BookingRequest).order_by(col(Booking.created_at))
+        return [schema(**row) for row in transaction.session.execute(statement).mappings()]
+
     return AccountExport(
         exported_at=transaction.now,
         account=ExportedAccount.model_validate(user),
@@ -61,8 +70,8 @@ def export_account(transaction: Transaction, user: User) -> AccountExport:
         teacher_profile=get_own_application(transaction, user),
         portfolio=load_portfolio(transaction, user.id),
         availability=get_availability(transaction, user.id),
-        bookings_as_learner=export_rows(ExportedLearnerBooking, Booking, learner_id=user.id),
-        bookings_as_teacher=export_rows(ExportedBooking, Booking, teacher_id=user.id),
+        bookings_as_learner=export_bookings(ExportedLearnerBooking, learner_id=user.id),
+        bookings_as_teacher=export_bookings(ExportedBooking, teacher_id=user.id),
         payments=export_rows(ExportedPayment, Payment, payer_id=user.id),
         wallet_transactions=export_rows(ExportedWalletTxn, WalletTxn, user_id=user.id),
         withdrawals=export_rows(ExportedWithdrawal, Withdrawal, user_id=user.id),

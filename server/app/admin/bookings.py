@@ -5,10 +5,10 @@ from sqlmodel import select
 from app.admin.schemas import BookingSettlement, StaffBookingDetail, StaffReview
 from app.bookings.input_schemas import BookingListQuery
 from app.bookings.lists import list_bookings
-from app.bookings.locking import apply_booking_deadline
+from app.bookings.locking import apply_request_deadline
 from app.bookings.models import Booking
 from app.bookings.schemas import BookingSummary
-from app.bookings.summaries import build_booking_summaries, load_timeline
+from app.bookings.summaries import build_booking_summaries, build_timeline
 from app.database import get_entity
 from app.pagination import Page
 from app.reviews.models import Review
@@ -25,7 +25,7 @@ def list_user_bookings(
 
 def get_booking_detail(transaction: Transaction, booking_id: str) -> StaffBookingDetail:
     booking = get_entity(transaction.session, Booking, booking_id)
-    apply_booking_deadline(transaction, booking)
+    apply_request_deadline(transaction, booking.request)
     return build_booking_detail(transaction, booking)
 
 
@@ -33,11 +33,11 @@ def build_booking_detail(transaction: Transaction, booking: Booking) -> StaffBoo
     review = transaction.session.exec(select(Review).where(Review.booking_id == booking.id)).first()
     return StaffBookingDetail(
         summary=build_booking_summaries(transaction, [booking])[0],
-        address=booking.address,
+        address=booking.request.address,
         wallet_applied_satang=booking.wallet_applied_satang,
         qr_paid_satang=booking.qr_paid_satang,
         has_open_report=booking.has_open_report,
         settlement=BookingSettlement.model_validate(booking) if booking.settled_at else None,
-        timeline=load_timeline(transaction, booking.id),
+        timeline=build_timeline(booking),
         review=StaffReview.model_validate(review) if review else None,
     )

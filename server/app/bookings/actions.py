@@ -73,7 +73,7 @@ def get_learner_permissions(booking: Booking, teacher: Participant, now: datetim
     is_completed = booking.status == BookingStatus.COMPLETED
     return {
         BookingAction.PAY: rules.is_awaiting_payment(booking),
-        BookingAction.REGENERATE: rules.is_regenerable(booking) and teacher.is_reachable,
+        BookingAction.REGENERATE: rules.is_payment_overdue(booking) and teacher.is_reachable,
         BookingAction.REVIEW: is_completed and booking.reviewed_at is None,
         BookingAction.EDIT_REVIEW: is_completed and rules.is_review_editable(booking, now),
         BookingAction.BOOK_AGAIN: booking.status not in OPEN_STATUSES and teacher.is_reachable,

@@ -1,17 +1,17 @@
 """Cancellation by the learner or the teacher."""
 
 from app.bookings import rules
-from app.bookings.confirmation import pay_lessons, sum_due_satang
+from app.bookings.actors import get_party_actor
+from app.bookings.confirmation import reconcile_request
 from app.bookings.errors import InvalidTransitionError, RefundChangedError
 from app.bookings.escrow import settle_booking
 from app.bookings.locking import lock_request
 from app.bookings.models import ActorRole, Booking, BookingStatus, Party
+from app.bookings.notifications import notify_parties
 from app.bookings.queries import get_own_booking
 from app.bookings.transitions import (
     change_status,
     ensure_transition_allowed,
-    get_party_actor,
-    notify_parties,
 )
 from app.notifications.kinds import NotificationKind
 from app.runtime import Transaction
@@ -22,28 +22,12 @@ def cancel_booking(
     transaction: Transaction, user: User, booking_id: str, expected_refund_satang: int
 ) -> Booking:
     booking = get_own_booking(transaction, user, booking_id)
-    lessons = lock_request(transaction, booking)
+    request = lock_request(transaction, booking)
     role = ActorRole(booking.get_party(user.id))
     ensure_transition_allowed(booking, BookingStatus.CANCELLED, role)
     cancel_lessons(transaction, user, [booking], expected_refund_satang)
-    update_reply_deadline(lessons)
-    confirm_prepaid_lessons(transaction, lessons)
+    reconcile_request(transaction, request)
     return booking
-
-
-def update_reply_deadline(lessons: list[Booking]) -> None:
-    """An unanswered series expires at the start of its first remaining lesson at the latest."""
-    requested_lessons = [lesson for lesson in lessons if lesson.status == BookingStatus.REQUESTED]
-    for lesson in requested_lessons:
-        first_start_at = requested_lessons[0].start_at
-        lesson.expires_at = rules.get_reply_deadline(lesson.created_at, first_start_at)
-
-
-def confirm_prepaid_lessons(transaction: Transaction, lessons: list[Booking]) -> None:
-    """An accepted series needs no QR once wallet credit covers all of its remaining lessons."""
-    unpaid_lessons = [lesson for lesson in lessons if rules.is_awaiting_payment(lesson)]
-    if unpaid_lessons and sum_due_satang(unpaid_lessons) == 0:
-        pay_lessons(transaction, unpaid_lessons)
 
 
 def cancel_remaining_lessons(
@@ -51,10 +35,12 @@ def cancel_remaining_lessons(
 ) -> Booking:
     """Cancel every lesson of the booking's series that is yet to start."""
     booking = get_own_booking(transaction, user, booking_id)
-    lessons = rules.list_remaining_lessons(lock_request(transaction, booking), transaction.now)
+    request = lock_request(transaction, booking)
+    lessons = rules.list_remaining_lessons(request.lessons, transaction.now)
     if not lessons:
-        raise InvalidTransitionError(f"request_id={booking.request_id} has no remaining lesson")
+        raise InvalidTransitionError(f"request_id={request.id} has no remaining lesson")
     cancel_lessons(transaction, user, lessons, expected_refund_satang)
+    reconcile_request(transaction, request)
     return booking
 
 

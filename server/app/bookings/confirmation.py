@@ -1,82 +1,48 @@
-"""Takes the lessons of one request from acceptance to confirmation."""
+"""Confirms a request, and keeps it consistent when lessons leave it before that."""
 
-from app.blocks.service import ensure_not_blocked
-from app.bookings.errors import SlotTakenError
-from app.bookings.escrow import apply_qr_payment, apply_wallet_credit
-from app.bookings.expiry import end_regeneration_period
-from app.bookings.models import ActorRole, Booking, BookingStatus
+from app.bookings.actors import SYSTEM_ACTOR
+from app.bookings.models import (
+    PENDING_STATUS_BY_STATE,
+    Booking,
+    BookingRequest,
+    BookingStatus,
+    PaymentMethod,
+    RequestState,
+)
+from app.bookings.notifications import notify_parties
 from app.bookings.reminders import schedule_next_reminder
-from app.bookings.rules import PAYMENT_TIMEOUT
-from app.bookings.slots import filter_free_starts
-from app.bookings.transitions import SYSTEM_ACTOR, Actor, change_status, notify_parties
-from app.ledger.balances import get_spendable_satang
+from app.bookings.request_states import change_request_state, reset_deadline
+from app.bookings.transitions import change_status
 from app.notifications.kinds import NotificationKind
 from app.runtime import Transaction
 
 
-def split_by_availability(
-    transaction: Transaction, lessons: list[Booking]
-) -> tuple[list[Booking], list[Booking]]:
-    """Return the free and the taken lessons, or raise `SlotTakenError` if none is free."""
-    first_lesson = lessons[0]
-    start_times = [lesson.start_at for lesson in lessons]
-    free_starts = filter_free_starts(
-        transaction, first_lesson.teacher_id, start_times, first_lesson.duration_min
-    )
-    free_lessons = [lesson for lesson in lessons if lesson.start_at in free_starts]
-    if not free_lessons:
-        raise SlotTakenError(f"no start_at of request_id={first_lesson.request_id} is free")
-    return free_lessons, [lesson for lesson in lessons if lesson.start_at not in free_starts]
-
-
-def sum_due_satang(lessons: list[Booking]) -> int:
-    return sum(lesson.due_satang for lesson in lessons)
-
-
-def start_payment_timeout(transaction: Transaction, lessons: list[Booking]) -> None:
+def confirm_request(
+    transaction: Transaction, request: BookingRequest, lessons: list[Booking]
+) -> None:
+    """`lessons` are accepted, and either prepaid in full or to be paid in cash."""
     for lesson in lessons:
-        lesson.expires_at = transaction.now + PAYMENT_TIMEOUT
-
-
-def confirm_lessons(transaction: Transaction, lessons: list[Booking]) -> None:
-    for lesson in lessons:
+        if request.payment_method == PaymentMethod.QR:
+            change_status(transaction, lesson, BookingStatus.PAID, SYSTEM_ACTOR)
         lesson.confirmed_at = transaction.now
         schedule_next_reminder(transaction, lesson)
+    change_request_state(transaction, request, RequestState.CONFIRMED)
 
 
-def mark_lessons_paid(transaction: Transaction, lessons: list[Booking]) -> None:
-    """The caller has received `sum_due_satang(lessons)`."""
-    for lesson in lessons:
-        change_status(transaction, lesson, BookingStatus.PAID, SYSTEM_ACTOR)
-        apply_qr_payment(transaction, lesson)
-    confirm_lessons(transaction, lessons)
+def confirm_request_if_paid(transaction: Transaction, request: BookingRequest) -> None:
+    if request.state == RequestState.AWAITING_PAYMENT and request.due_satang == 0:
+        confirm_request(transaction, request, request.pending_lessons)
+        kind = NotificationKind.BOOKING_PAID
+        notify_parties(transaction, request.first_lesson, kind, SYSTEM_ACTOR)
 
 
-def pay_lessons(transaction: Transaction, lessons: list[Booking]) -> None:
-    mark_lessons_paid(transaction, lessons)
-    notify_parties(transaction, lessons[0], NotificationKind.BOOKING_PAID, SYSTEM_ACTOR)
-
-
-def reopen_lessons(
-    transaction: Transaction, expired_lessons: list[Booking], late_payment_satang: int
-) -> None:
-    """Give the lessons that are still free a new payment deadline, and close the others."""
-    learner_id = expired_lessons[0].learner_id
-    ensure_not_blocked(transaction, learner_id, expired_lessons[0].teacher_id)
-    lessons, taken_lessons = split_by_availability(transaction, expired_lessons)
-    end_regeneration_period(transaction, taken_lessons)
-
-    credit_satang = get_spendable_satang(transaction, learner_id)
-    if not lessons[0].apply_wallet_credit:
-        credit_satang = min(credit_satang, late_payment_satang)
-
-    actor = Actor(ActorRole.LEARNER, learner_id)
-    for lesson in lessons:
-        change_status(transaction, lesson, BookingStatus.ACCEPTED, actor)
-        # The refund at expiry stands. The booking starts again with an empty escrow.
-        lesson.settled_at = None
-        lesson.refund_satang = 0
-    start_payment_timeout(transaction, lessons)
-    apply_wallet_credit(transaction, lessons, credit_satang)
-    if sum_due_satang(lessons) > 0:
-        notify_parties(transaction, lessons[0], NotificationKind.BOOKING_REOPENED, actor)
+def reconcile_request(transaction: Transaction, request: BookingRequest) -> None:
+    """Update the state and the deadline after lessons were cancelled, declined or moved."""
+    if request.state not in PENDING_STATUS_BY_STATE:
+        return
+    if not request.pending_lessons:
+        change_request_state(transaction, request, RequestState.CLOSED)
+    elif request.state == RequestState.AWAITING_PAYMENT:
+        confirm_request_if_paid(transaction, request)
+    else:
+        reset_deadline(transaction, request)

@@ -7,10 +7,11 @@ from datetime import datetime, timedelta
 
 from sqlmodel import col, delete, update
 
-from app.bookings.models import Booking, BookingStatus
+from app.bookings.events import publish_booking_event
+from app.bookings.models import Booking, BookingRequest, BookingStatus
 from app.bookings.pricing import Settlement
-from app.bookings.transitions import publish_booking_event
 from app.clock import get_bangkok_date
+from app.ledger.balances import get_spendable_satang
 from app.ledger.events import WalletUpdatedEvent
 from app.ledger.models import EarningHold, EscrowEntry, FeeEntry
 from app.ledger.models import WalletTxnReason as Reason
@@ -20,21 +21,43 @@ from app.runtime import Transaction
 EARNING_HOLD_PERIOD = timedelta(hours=24)
 
 
-def apply_wallet_credit(
-    transaction: Transaction, lessons: list[Booking], credit_satang: int
-) -> None:
-    """Spend up to `credit_satang` on the lessons, earliest first."""
-    for lesson in lessons:
-        applied_satang = min(credit_satang, lesson.total_satang)
+def apply_wallet_credit(transaction: Transaction, request: BookingRequest) -> None:
+    """Spend the learner's credit on the pending lessons, earliest first.
+
+    Money that was transferred for the request is spent even if the learner chose no credit.
+    """
+    if not request.apply_wallet_credit and request.transfer_credit_satang == 0:
+        return
+    credit_satang = get_spendable_satang(transaction, request.learner_id)
+    if not request.apply_wallet_credit:
+        credit_satang = min(credit_satang, request.transfer_credit_satang)
+    for lesson in request.pending_lessons:
+        applied_satang = min(credit_satang, lesson.due_satang)
         credit_satang -= applied_satang
-        lesson.wallet_applied_satang = applied_satang
+        lesson.wallet_applied_satang += applied_satang
+        request.transfer_credit_satang = max(request.transfer_credit_satang - applied_satang, 0)
         post_txn(transaction, lesson, lesson.learner_id, Reason.LESSON_PAYMENT, -applied_satang)
         post_entry(transaction, lesson, EscrowEntry, "wallet_credit", applied_satang)
 
 
-def apply_qr_payment(transaction: Transaction, booking: Booking) -> None:
-    booking.qr_paid_satang = booking.due_satang
-    post_entry(transaction, booking, EscrowEntry, "qr_payment", booking.qr_paid_satang)
+def apply_transfer(transaction: Transaction, request: BookingRequest, amount_satang: int) -> int:
+    """Spend a bank transfer on the pending lessons, earliest first, and return the surplus."""
+    for lesson in request.pending_lessons:
+        applied_satang = min(amount_satang, lesson.due_satang)
+        amount_satang -= applied_satang
+        lesson.qr_paid_satang += applied_satang
+        post_entry(transaction, lesson, EscrowEntry, "qr_payment", applied_satang)
+    return amount_satang
+
+
+def return_prepayment(transaction: Transaction, booking: Booking) -> None:
+    """Empty the escrow into the learner's wallet without settling, so that it can fill again."""
+    amount_satang = booking.prepaid_satang
+    post_entry(transaction, booking, EscrowEntry, "return", -amount_satang)
+    post_txn(transaction, booking, booking.learner_id, Reason.LESSON_REFUND, amount_satang)
+    booking.request.transfer_credit_satang += booking.qr_paid_satang
+    booking.wallet_applied_satang = 0
+    booking.qr_paid_satang = 0
 
 
 def settle_booking(transaction: Transaction, booking: Booking, settlement: Settlement) -> None:
@@ -114,7 +137,8 @@ def get_earning_release_time(booking: Booking) -> datetime | None:
 
 
 def get_source_key(booking: Booking) -> str:
-    return f"booking:{booking.id}:{booking.transition_count}"
+    """`prepaid_satang` distinguishes the parts that are paid between two transitions."""
+    return f"booking:{booking.id}:{booking.transition_count}:{booking.prepaid_satang}"
 
 
 def post_txn(

@@ -1,7 +1,8 @@
 from typing import Literal
 
-from app.bookings.models import BookingStatus
+from app.bookings.models import Booking, BookingStatus
 from app.realtime.schemas import ServerEvent
+from app.runtime import Transaction
 
 
 class BookingStatusEvent(ServerEvent):
@@ -10,3 +11,9 @@ class BookingStatusEvent(ServerEvent):
     type: Literal["booking.status"] = "booking.status"
     booking_id: str
     status: BookingStatus
+
+
+def publish_booking_event(transaction: Transaction, booking: Booking) -> None:
+    event = BookingStatusEvent(booking_id=booking.id, status=booking.status)
+    transaction.publish_event(booking.learner_id, event)
+    transaction.publish_event(booking.teacher_id, event)

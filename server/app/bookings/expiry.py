@@ -1,52 +1,63 @@
-"""What happens to bookings whose `expires_at` has passed."""
+"""What happens to a request whose `expires_at` has passed, and how an overdue one reopens."""
 
-from itertools import groupby
-
-from app.bookings.escrow import settle_booking
-from app.bookings.models import Booking, BookingStatus, BookingTab
+from app.blocks.service import ensure_not_blocked
+from app.bookings.actors import SYSTEM_ACTOR, Actor
+from app.bookings.escrow import return_prepayment, settle_booking
+from app.bookings.events import publish_booking_event
+from app.bookings.models import ActorRole, BookingRequest, BookingStatus, RequestState
+from app.bookings.notifications import notify_parties
+from app.bookings.payment_notices import notify_payment_overdue
 from app.bookings.pricing import calculate_full_refund
-from app.bookings.rules import REGENERATION_PERIOD
-from app.bookings.transitions import (
-    SYSTEM_ACTOR,
-    change_status,
-    notify_parties,
-    publish_booking_event,
-)
+from app.bookings.request_slots import drop_taken_lessons
+from app.bookings.request_states import change_request_state
+from app.bookings.rules import get_last_payment_time
+from app.bookings.transitions import change_status
 from app.notifications.kinds import NotificationKind
 from app.runtime import Transaction
 
 
-def apply_deadlines(transaction: Transaction, overdue_bookings: list[Booking]) -> None:
-    """The overdue lessons of one request are adjacent, and share their status and deadline."""
-    for _, group in groupby(overdue_bookings, key=lambda booking: booking.request_id):
-        lessons = list(group)
-        if lessons[0].status == BookingStatus.EXPIRED:
-            end_regeneration_period(transaction, lessons)
-        else:
-            expire_lessons(transaction, lessons)
+def apply_deadline(transaction: Transaction, request: BookingRequest) -> None:
+    """The caller has locked both parties, and `request.expires_at` has passed."""
+    is_unpaid = request.state == RequestState.AWAITING_PAYMENT
+    if request.state == RequestState.PAYMENT_OVERDUE:
+        close_overdue_request(transaction, request)
+    elif is_unpaid and transaction.now < get_last_payment_time(request):
+        mark_payment_overdue(transaction, request)
+    else:
+        expire_request(transaction, request)
 
 
-def expire_lessons(transaction: Transaction, lessons: list[Booking]) -> None:
-    for lesson in lessons:
-        change_status(transaction, lesson, BookingStatus.EXPIRED, SYSTEM_ACTOR, lesson.expires_at)
+def expire_request(transaction: Transaction, request: BookingRequest) -> None:
+    kind = NotificationKind.BOOKING_EXPIRED
+    notify_parties(transaction, request.first_lesson, kind, SYSTEM_ACTOR)
+    for lesson in request.pending_lessons:
+        change_status(transaction, lesson, BookingStatus.EXPIRED, SYSTEM_ACTOR, request.expires_at)
         settle_booking(transaction, lesson, calculate_full_refund(lesson))
-    start_regeneration_period(transaction, lessons)
-    notify_parties(transaction, lessons[0], NotificationKind.BOOKING_EXPIRED, SYSTEM_ACTOR)
+    change_request_state(transaction, request, RequestState.CLOSED)
 
 
-def start_regeneration_period(transaction: Transaction, lessons: list[Booking]) -> None:
-    first_lesson = lessons[0]
-    if first_lesson.accepted_at is None:
-        return
-    deadline = min(first_lesson.accepted_at + REGENERATION_PERIOD, first_lesson.start_at)
-    if transaction.now < deadline:
-        for lesson in lessons:
-            lesson.expires_at = deadline
-            lesson.tab = BookingTab.UPCOMING
+def mark_payment_overdue(transaction: Transaction, request: BookingRequest) -> None:
+    for lesson in request.pending_lessons:
+        change_status(transaction, lesson, BookingStatus.EXPIRED, SYSTEM_ACTOR, request.expires_at)
+        return_prepayment(transaction, lesson)
+    change_request_state(transaction, request, RequestState.PAYMENT_OVERDUE)
+    notify_payment_overdue(transaction, request)
 
 
-def end_regeneration_period(transaction: Transaction, lessons: list[Booking]) -> None:
-    for lesson in lessons:
-        lesson.expires_at = None
-        lesson.tab = BookingTab.CANCELLED
+def close_overdue_request(transaction: Transaction, request: BookingRequest) -> None:
+    kind = NotificationKind.BOOKING_EXPIRED
+    notify_parties(transaction, request.first_lesson, kind, SYSTEM_ACTOR)
+    for lesson in request.pending_lessons:
         publish_booking_event(transaction, lesson)
+    change_request_state(transaction, request, RequestState.CLOSED)
+
+
+def reopen_request(transaction: Transaction, request: BookingRequest) -> None:
+    """Hold the lessons of an overdue request that are still free, and drop the others."""
+    ensure_not_blocked(transaction, request.learner_id, request.teacher_id)
+    for lesson in drop_taken_lessons(transaction, request):
+        publish_booking_event(transaction, lesson)
+    actor = Actor(ActorRole.LEARNER, request.learner_id)
+    for lesson in request.pending_lessons:
+        change_status(transaction, lesson, BookingStatus.ACCEPTED, actor)
+    change_request_state(transaction, request, RequestState.AWAITING_PAYMENT)

@@ -11,6 +11,7 @@ from app.bookings.locking import apply_user_deadlines
 from app.bookings.models import (
     SLOT_HOLDING_STATUSES,
     Booking,
+    BookingRequest,
     BookingStatus,
     BookingTab,
     Party,
@@ -82,7 +83,8 @@ def list_open_requests(transaction: Transaction, teacher: User) -> Sequence[tupl
     return transaction.session.exec(
         select(Booking, requests.c.lesson_count)
         .join(requests, requests.c.first_id == Booking.id)
-        .order_by(col(Booking.expires_at), col(Booking.id))
+        .join(BookingRequest, col(BookingRequest.id) == Booking.request_id)
+        .order_by(col(BookingRequest.expires_at), col(Booking.id))
         .limit(AGENDA_SECTION_SIZE)
     ).all()
 
@@ -121,13 +123,14 @@ def find_next_booking(
     end_at = func.timestampadd(text("MINUTE"), Booking.duration_min, Booking.start_at)
     return transaction.session.exec(
         select(Booking)
+        .join(BookingRequest)
         .where(
             condition,
             Booking.tab == BookingTab.UPCOMING,
             Booking.start_at > now - MAX_OCCUPIED_DURATION,
             col(Booking.status).in_(statuses),
             or_(end_at > now, col(Booking.status).in_(IN_PROGRESS_STATUSES)),
-            or_(col(Booking.expires_at).is_(None), col(Booking.expires_at) > now),
+            or_(col(BookingRequest.expires_at).is_(None), col(BookingRequest.expires_at) > now),
         )
         .order_by(col(Booking.start_at))
         .limit(1)

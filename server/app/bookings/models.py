@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 
 from sqlalchemy import Index, UniqueConstraint
-from sqlmodel import Field, SQLModel
+from sqlmodel import Field, Relationship, SQLModel
 
 from app.addresses.models import ADDRESS_MAX_LENGTH, ADDRESS_NAME_MAX_LENGTH
 from app.database import (
@@ -14,7 +14,6 @@ from app.database import (
     SatangColumn,
     TimestampColumn,
     create_enum_type,
-    generate_id,
 )
 from app.dependencies import IDEMPOTENCY_KEY_MAX_LENGTH
 from app.digests import SHA256_HEX_LENGTH
@@ -43,6 +42,25 @@ SLOT_HOLDING_STATUSES = (
     BookingStatus.TEACHING,
 )
 OPEN_STATUSES = (BookingStatus.REQUESTED, *SLOT_HOLDING_STATUSES)
+
+
+class RequestState(StrEnum):
+    AWAITING_ANSWER = "awaiting_answer"
+    AWAITING_PAYMENT = "awaiting_payment"
+    # The lessons are `expired` and hold no slot, but those that are still free can be paid.
+    PAYMENT_OVERDUE = "payment_overdue"
+    CONFIRMED = "confirmed"
+    # Declined, cancelled or expired before confirmation.
+    CLOSED = "closed"
+
+
+# Until a request is confirmed or closed, its lessons change status together.
+PENDING_STATUS_BY_STATE = {
+    RequestState.AWAITING_ANSWER: BookingStatus.REQUESTED,
+    RequestState.AWAITING_PAYMENT: BookingStatus.ACCEPTED,
+    RequestState.PAYMENT_OVERDUE: BookingStatus.EXPIRED,
+}
+PAYABLE_STATES = (RequestState.AWAITING_PAYMENT, RequestState.PAYMENT_OVERDUE)
 
 
 class PaymentMethod(StrEnum):
@@ -76,16 +94,14 @@ class RescheduleState(StrEnum):
     LAPSED = "lapsed"
 
 
-class Booking(Entity, table=True):
-    __tablename__ = "bookings"
+class BookingRequest(Entity, table=True):
+    """What the lessons of one request share. A single lesson is a weekly series of one."""
+
+    __tablename__ = "booking_requests"
     __table_args__ = (
-        Index(None, "teacher_id", "status", "start_at"),
-        Index(None, "teacher_id", "tab", "start_at"),
-        Index(None, "teacher_id", "start_at"),
-        Index(None, "learner_id", "tab", "start_at"),
-        Index(None, "learner_id", "start_at"),
-        Index(None, "learner_id", "teacher_id", "tab", "start_at"),
-        Index(None, "status", "start_at"),
+        Index(None, "learner_id", "expires_at"),
+        Index(None, "teacher_id", "expires_at"),
+        Index(None, "learner_id", "teacher_id", "accepted_at"),
         Index(None, "expires_at"),
         Index(None, "remind_at"),
         UniqueConstraint("learner_id", "idempotency_key"),
@@ -94,27 +110,25 @@ class Booking(Entity, table=True):
 
     learner_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH)
     teacher_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH)
-    status: BookingStatus = Field(sa_type=create_enum_type(BookingStatus))
-    # Stored, because a filter on several statuses could not read a page in index order.
-    tab: BookingTab = Field(default=BookingTab.UPCOMING, sa_type=create_enum_type(BookingTab))
-    # The request is the first transition.
-    transition_count: int = 1
-
-    # The id of the first lesson of the request. A single lesson is a weekly series of one.
-    request_id: str = Field(default_factory=generate_id, max_length=ID_LENGTH, index=True)
-    series_position: int = 1
-    series_length: int = 1
-    # Both are set on the first lesson of a request only.
-    idempotency_key: str | None = Field(default=None, max_length=IDEMPOTENCY_KEY_MAX_LENGTH)
+    idempotency_key: str = Field(max_length=IDEMPOTENCY_KEY_MAX_LENGTH)
+    # None once the learner's account is deleted.
     input_hash: str | None = Field(default=None, max_length=SHA256_HEX_LENGTH)
+    lesson_count: int = 1
 
-    # The subject and price are copied at request, because the teacher may edit or remove them.
+    # Only request_states.py writes these five.
+    state: RequestState = Field(
+        default=RequestState.AWAITING_ANSWER, sa_type=create_enum_type(RequestState)
+    )
+    # When the state ends. None once the request is confirmed or closed.
+    expires_at: OptionalTimestampColumn = None
+    accepted_at: OptionalTimestampColumn = None
+    remind_at: OptionalTimestampColumn = None
+    is_reminded: bool = False
+
+    # The subject and price are copied, because the teacher may edit or remove them.
     subject_id: str = Field(max_length=ID_LENGTH)
     subject: Subject = Field(sa_type=create_enum_type(Subject))
     price_per_hour_satang: SatangColumn
-
-    start_at: TimestampColumn
-    duration_min: int
     learner_count: int
     language: Language = Field(sa_type=create_enum_type(Language))
     media_allowed: bool
@@ -127,6 +141,67 @@ class Booking(Entity, table=True):
 
     payment_method: PaymentMethod = Field(sa_type=create_enum_type(PaymentMethod))
     apply_wallet_credit: bool = False
+    # Money that was transferred for this request and is in the learner's wallet instead.
+    transfer_credit_satang: SatangColumn = 0
+    # From the payments package: the payment that staff are checking, if any.
+    claimed_payment_id: str | None = Field(default=None, max_length=ID_LENGTH)
+    created_at: TimestampColumn
+
+    lessons: list["Booking"] = Relationship(
+        back_populates="request", sa_relationship_kwargs={"order_by": "Booking.series_position"}
+    )
+
+    @property
+    def pending_lessons(self) -> list["Booking"]:
+        return [lesson for lesson in self.lessons if lesson.is_pending]
+
+    @property
+    def first_lesson(self) -> "Booking":
+        """The lesson that a link to the request opens: the first that was not dropped from it."""
+        kept_lessons = (
+            lesson for lesson in self.lessons if lesson.is_pending or lesson.confirmed_at
+        )
+        return next(kept_lessons, self.lessons[0])
+
+    @property
+    def due_satang(self) -> int:
+        return sum(lesson.due_satang for lesson in self.pending_lessons)
+
+
+class Booking(Entity, table=True):
+    """One lesson. It repeats the parties of its request, so that one index serves each list."""
+
+    __tablename__ = "bookings"
+    __table_args__ = (
+        Index(None, "teacher_id", "status", "start_at"),
+        Index(None, "teacher_id", "tab", "start_at"),
+        Index(None, "teacher_id", "start_at"),
+        Index(None, "learner_id", "tab", "start_at"),
+        Index(None, "learner_id", "start_at"),
+        Index(None, "learner_id", "teacher_id", "tab", "start_at"),
+        Index(None, "status", "start_at"),
+        Index(None, "remind_at"),
+        TABLE_OPTIONS,
+    )
+
+    request_id: str = Field(
+        default=None, foreign_key="booking_requests.id", max_length=ID_LENGTH, index=True
+    )
+    series_position: int = 1
+    learner_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH)
+    teacher_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH)
+    status: BookingStatus = Field(sa_type=create_enum_type(BookingStatus))
+    # An index key that `update_tab` derives: a filter on several statuses could not read a page
+    # in index order. No rule reads it.
+    tab: BookingTab = Field(default=BookingTab.UPCOMING, sa_type=create_enum_type(BookingTab))
+    # The request is the first transition.
+    transition_count: int = 1
+    # Its time was taken, and the request went on without it.
+    is_slot_lost: bool = False
+
+    start_at: TimestampColumn
+    duration_min: int
+
     total_satang: SatangColumn
     wallet_applied_satang: SatangColumn = 0
     qr_paid_satang: SatangColumn = 0
@@ -138,11 +213,8 @@ class Booking(Entity, table=True):
     fee_satang: SatangColumn = 0
     cash_collected_satang: SatangColumn = 0
 
-    # The deadline of the reply, payment or regeneration that the booking waits for, if any.
-    expires_at: OptionalTimestampColumn = None
     remind_at: OptionalTimestampColumn = None
     pending_reschedule_id: str | None = Field(default=None, max_length=ID_LENGTH)
-    accepted_at: OptionalTimestampColumn = None
     # When a QR booking was paid or a cash booking was accepted.
     confirmed_at: OptionalTimestampColumn = None
     cancelled_by: Party | None = Field(default=None, sa_type=create_enum_type(Party))
@@ -152,6 +224,24 @@ class Booking(Entity, table=True):
     # Facts from the reviews and reports packages that decide the allowed actions.
     reviewed_at: OptionalTimestampColumn = None
     has_open_report: bool = False
+
+    request: BookingRequest = Relationship(
+        back_populates="lessons", sa_relationship_kwargs={"lazy": "joined"}
+    )
+    transitions: list["BookingTransition"] = Relationship(
+        back_populates="booking",
+        sa_relationship_kwargs={"order_by": "BookingTransition.sequence_number"},
+    )
+
+    @property
+    def is_pending(self) -> bool:
+        """Whether the lesson awaits the answer to its request, or the payment of it."""
+        pending_status = PENDING_STATUS_BY_STATE.get(self.request.state)
+        return self.status == pending_status and not self.is_slot_lost
+
+    @property
+    def is_final(self) -> bool:
+        return self.status not in OPEN_STATUSES and not self.is_pending
 
     @property
     def end_at(self) -> datetime:
@@ -164,9 +254,7 @@ class Booking(Entity, table=True):
     @property
     def due_satang(self) -> int:
         """What the learner has yet to pay, by QR or in cash."""
-        if self.tab != BookingTab.UPCOMING:
-            return 0
-        return self.total_satang - self.prepaid_satang
+        return 0 if self.is_final else self.total_satang - self.prepaid_satang
 
     def get_party(self, user_id: str) -> Party:
         return Party.LEARNER if user_id == self.learner_id else Party.TEACHER
@@ -186,6 +274,8 @@ class BookingTransition(SQLModel, table=True):
     # None for the system.
     actor_id: str | None = Field(default=None, max_length=ID_LENGTH)
     created_at: TimestampColumn
+
+    booking: Booking = Relationship(back_populates="transitions")
 
 
 class RescheduleRequest(Entity, table=True):

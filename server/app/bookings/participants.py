@@ -6,7 +6,7 @@ from sqlalchemy import String, bindparam, select
 from sqlmodel import and_, col, or_
 
 from app.blocks.models import Block
-from app.bookings.models import Booking
+from app.bookings.models import BookingRequest
 from app.runtime import Transaction
 from app.teachers.models import TeacherProfile
 from app.users.models import User
@@ -18,11 +18,13 @@ IS_BLOCKED_BY_VIEWER = select(Block).filter_by(blocker_id=VIEWER_ID, blocked_id=
 HAS_BLOCKED_VIEWER = select(Block).filter_by(blocker_id=User.id, blocked_id=VIEWER_ID).exists()
 IS_REACHABLE = and_(IS_ACTIVE, ~IS_BLOCKED_BY_VIEWER, ~HAS_BLOCKED_VIEWER)
 
-# One subquery for each direction: MySQL cannot use an index for a correlated OR.
-ACCEPTED_BOOKINGS = select(col(Booking.id)).where(col(Booking.accepted_at).is_not(None))
+# One subquery for each direction, because MySQL cannot use an index for a correlated OR. They
+# have LIMIT in place of EXISTS, which MySQL answers by materialising the viewer's whole history.
+ACCEPTED_AT = col(BookingRequest.accepted_at)
+ACCEPTANCE = select(ACCEPTED_AT).where(ACCEPTED_AT.is_not(None)).limit(1)
 HAS_ACCEPTED_BOOKING = or_(
-    ACCEPTED_BOOKINGS.filter_by(learner_id=VIEWER_ID, teacher_id=User.id).exists(),
-    ACCEPTED_BOOKINGS.filter_by(learner_id=User.id, teacher_id=VIEWER_ID).exists(),
+    ACCEPTANCE.filter_by(learner_id=VIEWER_ID, teacher_id=User.id).scalar_subquery().is_not(None),
+    ACCEPTANCE.filter_by(learner_id=User.id, teacher_id=VIEWER_ID).scalar_subquery().is_not(None),
 )
 
 # Built once, because every booking response runs it.

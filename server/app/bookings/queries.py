@@ -1,17 +1,23 @@
 """Lookups of bookings that several modules share."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 
-from sqlalchemy import BindParameter, ColumnElement, bindparam
+from sqlalchemy import ColumnElement, bindparam
+from sqlalchemy.orm import joinedload
 from sqlmodel import and_, col, or_, select
 
-from app.bookings.models import Booking, Party
+from app.bookings.models import Booking, BookingRequest, Party
 from app.errors import ForbiddenError, NotFoundError
 from app.runtime import Transaction
 from app.users.models import User
 
-RELOAD_BOOKINGS_STATEMENT = select(Booking).execution_options(populate_existing=True)
-REQUEST_LESSONS_STATEMENT = RELOAD_BOOKINGS_STATEMENT.filter_by(request_id=bindparam("request_id"))
+# `populate_existing` refreshes the rows that were loaded before a lock.
+RELOAD_REQUESTS_STATEMENT = (
+    select(BookingRequest)
+    .where(col(BookingRequest.id).in_(bindparam("request_ids")))
+    .options(joinedload(BookingRequest.lessons))  # type: ignore[arg-type]
+    .execution_options(populate_existing=True)
+)
 
 
 def get_own_booking(transaction: Transaction, user: User, booking_id: str) -> Booking:
@@ -26,25 +32,19 @@ def ensure_party(booking: Booking, user: User, party: Party) -> None:
         raise ForbiddenError(f"action requires party={party} of booking_id={booking.id}")
 
 
-def reload_bookings(transaction: Transaction, *conditions: ColumnElement[bool]) -> list[Booking]:
-    """Return the matching bookings in series order, refreshing those loaded before a lock."""
-    return sort_lessons(transaction.session.exec(RELOAD_BOOKINGS_STATEMENT.where(*conditions)))
+def reload_requests(transaction: Transaction, request_ids: list[str]) -> Sequence[BookingRequest]:
+    """Load the requests with their lessons, in one statement."""
+    parameters = {"request_ids": request_ids}
+    requests = transaction.session.exec(RELOAD_REQUESTS_STATEMENT, params=parameters).unique().all()
+    transaction.locked_rows.extend(requests)
+    return requests
 
 
-def list_request_lessons(transaction: Transaction, request_id: str) -> list[Booking]:
-    parameters = {"request_id": request_id}
-    return sort_lessons(transaction.session.exec(REQUEST_LESSONS_STATEMENT, params=parameters))
+def collect_party_ids(rows: Iterable[Booking | BookingRequest]) -> set[str]:
+    return {user_id for row in rows for user_id in (row.learner_id, row.teacher_id)}
 
 
-def sort_lessons(bookings: Iterable[Booking]) -> list[Booking]:
-    return sorted(bookings, key=lambda booking: (booking.request_id, booking.series_position))
-
-
-def collect_party_ids(bookings: Iterable[Booking]) -> set[str]:
-    return {user_id for booking in bookings for user_id in (booking.learner_id, booking.teacher_id)}
-
-
-def build_party_condition(user_ids: list[str] | BindParameter[str]) -> ColumnElement[bool]:
+def build_party_condition(user_ids: list[str]) -> ColumnElement[bool]:
     return or_(col(Booking.learner_id).in_(user_ids), col(Booking.teacher_id).in_(user_ids))
 
 

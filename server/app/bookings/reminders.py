@@ -2,9 +2,10 @@
 
 from datetime import timedelta
 
+from app.bookings.actors import SYSTEM_ACTOR
 from app.bookings.locking import lock_request
 from app.bookings.models import Booking
-from app.bookings.transitions import SYSTEM_ACTOR, notify_parties
+from app.bookings.notifications import notify_parties
 from app.notifications.kinds import NotificationKind
 from app.runtime import Transaction
 

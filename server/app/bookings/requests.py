@@ -1,29 +1,30 @@
 """Creates the bookings of a learner's request: one lesson, or a weekly series."""
 
 import hashlib
+from collections.abc import Sequence
 from datetime import datetime
 
 from sqlalchemy import bindparam
-from sqlmodel import col, func, select
+from sqlmodel import col, or_, select
 
 from app.blocks.service import ensure_not_blocked
 from app.bookings import errors
+from app.bookings.actors import Actor
 from app.bookings.escrow import apply_wallet_credit
 from app.bookings.input_schemas import BookingInput
 from app.bookings.locking import lock_user_with_deadlines
-from app.bookings.models import ActorRole, Booking, BookingStatus, BookingTab
+from app.bookings.models import ActorRole, Booking, BookingRequest, BookingStatus, RequestState
+from app.bookings.notifications import notify_party
 from app.bookings.quotes import (
     calculate_lesson_total_satang,
     get_offer,
     list_payment_methods,
     list_quoted_lessons,
 )
-from app.bookings.rules import get_reply_deadline
-from app.bookings.transitions import Actor, notify_parties, record_transition
-from app.database import generate_id
+from app.bookings.request_states import reset_deadline
+from app.bookings.transitions import record_transition
 from app.errors import IdempotencyKeyReusedError
 from app.geo import calculate_distance_km
-from app.ledger.balances import get_spendable_satang
 from app.notifications.kinds import NotificationKind
 from app.runtime import Transaction
 from app.teachers.models import TeacherProfile, TeacherSubject
@@ -32,13 +33,12 @@ from app.users.models import User
 MAX_OPEN_REQUESTS = 30
 MIN_DISPLAYED_DISTANCE_KM = 1
 
-REPEATED_REQUEST_STATEMENT = select(Booking.id).filter_by(
-    learner_id=bindparam("learner_id"), idempotency_key=bindparam("idempotency_key")
-)
-OPEN_REQUEST_COUNT_STATEMENT = select(func.count(col(Booking.request_id).distinct())).where(
-    Booking.learner_id == bindparam("learner_id"),
-    Booking.tab == BookingTab.UPCOMING,
-    Booking.status == BookingStatus.REQUESTED,
+EARLIER_REQUESTS_STATEMENT = select(BookingRequest).where(
+    BookingRequest.learner_id == bindparam("learner_id"),
+    or_(
+        col(BookingRequest.expires_at).is_not(None),
+        BookingRequest.idempotency_key == bindparam("idempotency_key"),
+    ),
 )
 
 
@@ -47,41 +47,67 @@ def create_booking(
 ) -> Booking:
     """Return the first lesson of the request."""
     lock_user_with_deadlines(transaction, learner.id, body.teacher_id)
-    input_hash = hashlib.sha256(body.model_dump_json().encode()).hexdigest()
-    existing_booking = find_repeated_request(transaction, learner, idempotency_key, input_hash)
-    if existing_booking is not None:
-        return existing_booking
+    earlier_requests = list_earlier_requests(transaction, learner, idempotency_key)
+    for request in earlier_requests:
+        if request.idempotency_key == idempotency_key:
+            ensure_same_input(request, body)
+            return request.first_lesson
 
     profile, subject = get_offer(transaction, learner, body)
     ensure_not_blocked(transaction, learner.id, profile.user_id)
     ensure_terms_offered(transaction, profile, body)
-    ensure_below_request_limit(transaction, learner)
-    lessons = build_lessons(transaction, learner, profile, subject, body)
+    ensure_below_request_limit(earlier_requests)
+    lessons = build_lessons(transaction, learner, subject, body)
     total_satang = sum(lesson.total_satang for lesson in lessons)
     if total_satang != body.expected_total_satang:
         raise errors.PriceChangedError(
             f"{total_satang=} differs from expected_total_satang={body.expected_total_satang}"
         )
 
-    lessons[0].idempotency_key = idempotency_key
-    lessons[0].input_hash = input_hash
-    submit_lessons(transaction, learner, lessons)
-    return lessons[0]
+    distance_km = round(calculate_distance_km(profile.location, body.location))
+    request = BookingRequest(
+        learner_id=learner.id,
+        teacher_id=profile.user_id,
+        idempotency_key=idempotency_key,
+        input_hash=hash_input(body),
+        lessons=lessons,
+        lesson_count=len(lessons),
+        subject_id=subject.id,
+        subject=subject.subject,
+        price_per_hour_satang=subject.price_per_hour_satang,
+        learner_count=body.learner_count,
+        language=body.language,
+        media_allowed=body.media_allowed,
+        address=body.address,
+        address_label=body.address_label or None,
+        lat=body.lat,
+        lng=body.lng,
+        distance_km=max(distance_km, MIN_DISPLAYED_DISTANCE_KM),
+        payment_method=body.payment_method,
+        apply_wallet_credit=body.apply_wallet_credit,
+        created_at=transaction.now,
+    )
+    submit_request(transaction, request)
+    return request.first_lesson
 
 
-def find_repeated_request(
-    transaction: Transaction, learner: User, idempotency_key: str, input_hash: str
-) -> Booking | None:
+def list_earlier_requests(
+    transaction: Transaction, learner: User, idempotency_key: str
+) -> Sequence[BookingRequest]:
+    """Return the learner's pending requests, and the request that `idempotency_key` created."""
     parameters = {"learner_id": learner.id, "idempotency_key": idempotency_key}
-    booking_id = transaction.session.exec(REPEATED_REQUEST_STATEMENT, params=parameters).first()
-    if booking_id is None:
-        return None
-    booking = transaction.session.get_one(Booking, booking_id)
-    if booking.input_hash != input_hash:
+    return transaction.session.exec(EARLIER_REQUESTS_STATEMENT, params=parameters).all()
+
+
+def hash_input(body: BookingInput) -> str:
+    return hashlib.sha256(body.model_dump_json().encode()).hexdigest()
+
+
+def ensure_same_input(request: BookingRequest, body: BookingInput) -> None:
+    if request.input_hash != hash_input(body):
         raise IdempotencyKeyReusedError(
-            f"{idempotency_key=} created booking_id={booking.id} from a different body"
+            f"the idempotency key created request_id={request.id} from a different body"
         )
-    return booking
 
 
 def ensure_terms_offered(
@@ -101,9 +127,8 @@ def ensure_terms_offered(
         )
 
 
-def ensure_below_request_limit(transaction: Transaction, learner: User) -> None:
-    parameters = {"learner_id": learner.id}
-    request_count = transaction.session.exec(OPEN_REQUEST_COUNT_STATEMENT, params=parameters).one()
+def ensure_below_request_limit(requests: Sequence[BookingRequest]) -> None:
+    request_count = sum(request.state == RequestState.AWAITING_ANSWER for request in requests)
     if request_count >= MAX_OPEN_REQUESTS:
         raise errors.OpenRequestLimitError(f"the caller has reached {MAX_OPEN_REQUESTS=}")
 
@@ -117,57 +142,34 @@ def list_requested_start_times(transaction: Transaction, body: BookingInput) -> 
 
 
 def build_lessons(
-    transaction: Transaction,
-    learner: User,
-    profile: TeacherProfile,
-    subject: TeacherSubject,
-    body: BookingInput,
+    transaction: Transaction, learner: User, subject: TeacherSubject, body: BookingInput
 ) -> list[Booking]:
-    start_times = list_requested_start_times(transaction, body)
-    request_id = generate_id()
-    distance_km = round(calculate_distance_km(profile.location, body.location))
     return [
         Booking(
-            id=request_id if position == 1 else generate_id(),
             learner_id=learner.id,
-            teacher_id=profile.user_id,
+            teacher_id=subject.teacher_id,
             status=BookingStatus.REQUESTED,
-            request_id=request_id,
             series_position=position,
-            series_length=len(start_times),
-            subject_id=subject.id,
-            subject=subject.subject,
-            price_per_hour_satang=subject.price_per_hour_satang,
             start_at=start_at,
             duration_min=body.duration_min,
-            learner_count=body.learner_count,
-            language=body.language,
-            media_allowed=body.media_allowed,
-            address=body.address,
-            address_label=body.address_label or None,
-            lat=body.lat,
-            lng=body.lng,
-            distance_km=max(distance_km, MIN_DISPLAYED_DISTANCE_KM),
-            payment_method=body.payment_method,
-            apply_wallet_credit=body.apply_wallet_credit,
             total_satang=calculate_lesson_total_satang(subject, body),
-            expires_at=get_reply_deadline(transaction.now, body.start_at),
             created_at=transaction.now,
             updated_at=transaction.now,
         )
-        for position, start_at in enumerate(start_times, start=1)
+        for position, start_at in enumerate(list_requested_start_times(transaction, body), start=1)
     ]
 
 
-def submit_lessons(transaction: Transaction, learner: User, lessons: list[Booking]) -> None:
-    transaction.session.add_all(lessons)
-    transaction.session.flush()
-    actor = Actor(ActorRole.LEARNER, learner.id)
-    for lesson in lessons:
+def submit_request(transaction: Transaction, request: BookingRequest) -> None:
+    transaction.session.add(request)
+    reset_deadline(transaction, request)
+    actor = Actor(ActorRole.LEARNER, request.learner_id)
+    for lesson in request.lessons:
         record_transition(transaction, lesson, actor, transaction.now)
-    if lessons[0].apply_wallet_credit:
-        apply_wallet_credit(transaction, lessons, get_spendable_satang(transaction, learner.id))
+    apply_wallet_credit(transaction, request)
 
-    is_series = len(lessons) > 1
+    is_series = request.lesson_count > 1
     kind = NotificationKind.SERIES_REQUESTED if is_series else NotificationKind.BOOKING_REQUESTED
-    notify_parties(transaction, lessons[0], kind, actor)
+    notify_party(
+        transaction, request.first_lesson, request.teacher_id, kind, deadline_at=request.expires_at
+    )

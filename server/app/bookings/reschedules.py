@@ -4,17 +4,17 @@ from datetime import datetime
 
 from app.blocks.service import ensure_not_blocked
 from app.bookings import errors
+from app.bookings.actors import get_party_actor
+from app.bookings.answers import accept_request, ensure_below_debt_limit
+from app.bookings.confirmation import reconcile_request
+from app.bookings.events import publish_booking_event
 from app.bookings.locking import lock_booking, lock_request
 from app.bookings.models import Booking, BookingStatus, RescheduleRequest, RescheduleState
+from app.bookings.notifications import notify_parties, notify_party
+from app.bookings.proposals import close_pending_reschedule, lapse_pending_reschedule
 from app.bookings.reminders import schedule_next_reminder
-from app.bookings.rules import get_reply_deadline, is_confirmed, is_reschedulable
+from app.bookings.rules import is_confirmed, is_reschedulable
 from app.bookings.slots import ensure_slot_free
-from app.bookings.transitions import (
-    close_pending_reschedule,
-    get_party_actor,
-    notify_parties,
-    publish_booking_event,
-)
 from app.database import get_entity
 from app.errors import ForbiddenError
 from app.notifications.kinds import NotificationKind
@@ -43,6 +43,8 @@ def propose_reschedule(
         raise errors.RescheduleSameTimeError("new_start_at equals the booking's start_at")
     ensure_not_blocked(transaction, booking.learner_id, booking.teacher_id)
     ensure_new_start_free(transaction, booking, new_start_at)
+    if is_counteroffer(booking, user.id):
+        ensure_below_debt_limit(transaction, booking.request)
 
     proposal = RescheduleRequest(
         booking_id=booking.id,
@@ -55,8 +57,14 @@ def propose_reschedule(
     transaction.session.add(proposal)
     booking.pending_reschedule_id = proposal.id
     publish_booking_event(transaction, booking)
-    actor = get_party_actor(booking, user.id)
-    notify_parties(transaction, booking, NotificationKind.RESCHEDULE_PROPOSED, actor, new_start_at)
+    notify_party(
+        transaction,
+        booking,
+        booking.get_other_user_id(user.id),
+        NotificationKind.RESCHEDULE_PROPOSED,
+        start_at=new_start_at,
+        deadline_at=min(proposal.expires_at, booking.request.expires_at or proposal.expires_at),
+    )
     return proposal
 
 
@@ -67,7 +75,14 @@ def accept_reschedule(
     ensure_not_proposer(proposal, user)
     move_booking(transaction, booking, proposal.new_start_at)
     close_proposal(transaction, user, booking, RescheduleState.ACCEPTED)
+    if is_counteroffer(booking, proposal.proposed_by):
+        accept_request(transaction, booking.request)
     return proposal
+
+
+def is_counteroffer(booking: Booking, proposer_id: str) -> bool:
+    """A teacher who proposes a time on a request accepts the request at that time."""
+    return booking.status == BookingStatus.REQUESTED and proposer_id == booking.teacher_id
 
 
 def decline_reschedule(
@@ -100,7 +115,7 @@ def apply_reschedule_deadline(transaction: Transaction, booking: Booking) -> Non
         return
     proposal = transaction.session.get_one(RescheduleRequest, booking.pending_reschedule_id)
     if proposal.expires_at <= transaction.now:
-        close_pending_reschedule(transaction, booking, RescheduleState.LAPSED)
+        lapse_pending_reschedule(transaction, booking)
         publish_booking_event(transaction, booking)
 
 
@@ -128,8 +143,7 @@ def move_booking(transaction: Transaction, booking: Booking, new_start_at: datet
     ensure_new_start_free(transaction, booking, new_start_at)
     booking.start_at = new_start_at
     booking.updated_at = transaction.now
-    if booking.status == BookingStatus.REQUESTED:
-        booking.expires_at = get_reply_deadline(booking.created_at, new_start_at)
+    reconcile_request(transaction, booking.request)
     if is_confirmed(booking):
         schedule_next_reminder(transaction, booking)
 

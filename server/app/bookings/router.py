@@ -4,7 +4,17 @@ from typing import Annotated
 from fastapi import APIRouter, Path, Query
 
 from app.auth.dependencies import CurrentUser
-from app.bookings import cancellation, lists, quotes, requests, reschedules, service, views
+from app.bookings import (
+    action_items,
+    answers,
+    cancellation,
+    lists,
+    quotes,
+    requests,
+    reschedules,
+    service,
+    views,
+)
 from app.bookings.input_schemas import (
     AdvanceInput,
     BookingInput,
@@ -14,6 +24,7 @@ from app.bookings.input_schemas import (
     RescheduleInput,
 )
 from app.bookings.schemas import (
+    ActionItems,
     BookingDetail,
     BookingListItem,
     BookingQuote,
@@ -65,6 +76,12 @@ def get_next_lesson(user: CurrentUser, transaction: TransactionDep) -> NextLesso
     return lists.get_next_lesson(transaction, user)
 
 
+@router.get("/me/action-items")
+def get_action_items(user: CurrentUser, transaction: TransactionDep) -> ActionItems:
+    """What awaits the caller as a learner."""
+    return action_items.get_action_items(transaction, user)
+
+
 @router.get("/bookings/{bookingId}")
 def get_booking(
     user: CurrentUser, transaction: TransactionDep, booking_id: BookingIdPath
@@ -77,7 +94,7 @@ def accept_booking(
     user: CurrentUser, transaction: TransactionDep, booking_id: BookingIdPath
 ) -> BookingDetail:
     """Accept every lesson of the booking's request whose time is still free."""
-    booking = service.accept_booking(transaction, user, booking_id)
+    booking = answers.accept_booking(transaction, user, booking_id)
     return views.build_booking_detail(transaction, user, booking)
 
 
@@ -86,7 +103,7 @@ def decline_booking(
     user: CurrentUser, transaction: TransactionDep, booking_id: BookingIdPath
 ) -> BookingDetail:
     """Decline every lesson of the booking's request."""
-    booking = service.decline_booking(transaction, user, booking_id)
+    booking = answers.decline_booking(transaction, user, booking_id)
     return views.build_booking_detail(transaction, user, booking)
 
 

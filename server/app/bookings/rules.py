@@ -3,7 +3,14 @@
 from datetime import datetime, timedelta
 from enum import StrEnum
 
-from app.bookings.models import OPEN_STATUSES, ActorRole, Booking, Party, PaymentMethod
+from app.bookings.models import (
+    OPEN_STATUSES,
+    ActorRole,
+    Booking,
+    BookingRequest,
+    Party,
+    PaymentMethod,
+)
 from app.bookings.models import BookingStatus as Status
 from app.bookings.pricing import Settlement, calculate_full_refund, calculate_late_cancellation
 from app.bookings.transitions import is_transition_allowed
@@ -41,8 +48,15 @@ class FreeCancellationChange(StrEnum):
     RESTORES = "restores"
 
 
-def get_reply_deadline(requested_at: datetime, start_at: datetime) -> datetime:
-    return min(requested_at + REPLY_TIMEOUT, start_at)
+def get_reply_deadline(request: BookingRequest) -> datetime:
+    return min(request.created_at + REPLY_TIMEOUT, request.first_lesson.start_at)
+
+
+def get_last_payment_time(request: BookingRequest) -> datetime:
+    """Return the time until which an accepted request can be paid, even if its QR has expired."""
+    if request.accepted_at is None:
+        raise ValueError(f"request_id={request.id} was never accepted")
+    return min(request.accepted_at + REGENERATION_PERIOD, request.first_lesson.start_at)
 
 
 def is_confirmed(booking: Booking) -> bool:
@@ -51,17 +65,17 @@ def is_confirmed(booking: Booking) -> bool:
 
 
 def is_awaiting_payment(booking: Booking) -> bool:
-    return booking.status == Status.ACCEPTED and booking.payment_method == PaymentMethod.QR
+    return booking.status == Status.ACCEPTED and booking.is_pending
 
 
-def is_regenerable(booking: Booking) -> bool:
-    return booking.status == Status.EXPIRED and booking.expires_at is not None
+def is_payment_overdue(booking: Booking) -> bool:
+    return booking.status == Status.EXPIRED and booking.is_pending
 
 
 def list_remaining_statuses(booking: Booking) -> list[Status]:
     if booking.status not in OPEN_STATUSES:
         return []
-    sequence = STATUS_SEQUENCES[booking.payment_method]
+    sequence = STATUS_SEQUENCES[booking.request.payment_method]
     return list(sequence[sequence.index(booking.status) + 1 :])
 
 
@@ -109,12 +123,15 @@ def is_awaiting_start(booking: Booking, now: datetime) -> bool:
 
 
 def list_remaining_lessons(lessons: list[Booking], now: datetime) -> list[Booking]:
-    return [lesson for lesson in lessons if is_awaiting_start(lesson, now)]
+    return [
+        lesson for lesson in lessons if is_awaiting_start(lesson, now) or is_payment_overdue(lesson)
+    ]
 
 
 def is_reschedulable(booking: Booking, now: datetime) -> bool:
     """A series is answered and paid as a whole, so its lessons move only once confirmed."""
-    return is_awaiting_start(booking, now) and (booking.series_length == 1 or is_confirmed(booking))
+    is_single_lesson = booking.request.lesson_count == 1
+    return is_awaiting_start(booking, now) and (is_single_lesson or is_confirmed(booking))
 
 
 def get_free_cancellation_change(

@@ -8,7 +8,7 @@ from sqlmodel import col, or_
 
 from app.availability.models import AvailabilityException, AvailabilityRule
 from app.availability.windows import WHOLE_DAY, Window, WorkingHours
-from app.bookings.models import SLOT_HOLDING_STATUSES, Booking, BookingTab
+from app.bookings.models import SLOT_HOLDING_STATUSES, Booking, BookingRequest, BookingTab
 from app.bookings.slot_rules import (
     BUFFER_MIN,
     MAX_DURATION_MIN,
@@ -37,6 +37,9 @@ EXCEPTIONS = select_child_rows(
     col(AvailabilityException.teacher_id) == User.id,
     col(AvailabilityException.date).between(bindparam("first_day"), bindparam("last_day")),
 )
+PAYMENT_DEADLINE = (
+    select(col(BookingRequest.expires_at)).filter_by(id=Booking.request_id).scalar_subquery()
+)
 LESSONS = select_child_rows(
     [col(Booking.start_at), col(Booking.duration_min)],
     col(Booking.teacher_id) == User.id,
@@ -45,7 +48,7 @@ LESSONS = select_child_rows(
     col(Booking.status).in_(SLOT_HOLDING_STATUSES),
     col(Booking.start_at).between(bindparam("min_start_at"), bindparam("max_start_at")),
     # A payment deadline releases the slot before the periodic job changes the status.
-    or_(col(Booking.expires_at).is_(None), col(Booking.expires_at) > bindparam("now")),
+    or_(col(Booking.confirmed_at).is_not(None), bindparam("now") < PAYMENT_DEADLINE),
     col(Booking.id).is_distinct_from(bindparam("ignored_booking_id")),
 )
 SCHEDULES_STATEMENT = select(

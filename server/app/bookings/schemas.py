@@ -81,6 +81,7 @@ class BookingListItem(BookingSummary):
     expires_at: datetime | None = Field(
         description="The deadline to reply (requested), pay (accepted) or regenerate (expired)."
     )
+    is_payment_overdue: bool = Field(description="Expired, but payable until expiresAt.")
     next_status: BookingStatus | None = Field(description="The targetStatus of the next advance.")
     next_status_unlocks_at: datetime | None = Field(description="Null once it has unlocked.")
     cancelled_by: Party | None
@@ -106,6 +107,24 @@ class BookingSeries(ApiModel):
     cancellation_refund_satang: int = Field(description="The sum over the remaining lessons.")
 
 
+class PaymentDue(ApiModel):
+    """What the learner has yet to pay by QR for a whole request."""
+
+    booking_id: str = Field(description="The first lesson that the payment covers.")
+    lesson_count: int = Field(description="0 if every time was taken after the QR expired.")
+    taken_start_times: list[datetime] = Field(description="The dates that paying leaves out.")
+    is_time_held: bool = Field(description="False once the QR has expired.")
+    expires_at: datetime
+    total_satang: int
+    wallet_applied_satang: int
+    transferred_satang: int = Field(description="The parts that have arrived from the bank.")
+    wallet_available_satang: int
+    apply_wallet_credit: bool = Field(description="The learner's last choice.")
+    due_with_wallet_satang: int
+    due_without_wallet_satang: int
+    claimed_payment_id: str | None = Field(description="The payment that staff are checking.")
+
+
 class BookingDetail(BookingListItem):
     learner_id: str
     teacher_id: str
@@ -120,6 +139,11 @@ class BookingDetail(BookingListItem):
     price_per_hour_satang: int
     wallet_applied_satang: int
     refunded_satang: int
+    transfer_credit_satang: int = Field(
+        description="Money transferred for the request that went to the wallet. Learner only."
+    )
+    payment_due: PaymentDue | None = Field(description="Learner only.")
+    is_slot_lost: bool = Field(description="Its time was taken, and the series went on without it.")
     cancellation_rule: CancellationRule | None
     free_cancellation_until: datetime | None = Field(description="Null once it has passed.")
     timeline: list[TimelineEntry]
@@ -142,3 +166,13 @@ class TeacherAgenda(ApiModel):
 
 class NextLesson(ApiModel):
     booking: BookingListItem | None
+
+
+class UnpaidRequest(ApiModel):
+    booking: BookingListItem
+    payment_due: PaymentDue
+
+
+class ActionItems(ApiModel):
+    unpaid_requests: list[UnpaidRequest] = Field(description="Nearest deadline first.")
+    proposals: list[BookingListItem] = Field(description="Lessons with a proposal to answer.")

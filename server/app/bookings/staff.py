@@ -1,14 +1,17 @@
 """Changes that staff make to bookings. The caller records the staff action."""
 
+from app.bookings.actors import Actor
+from app.bookings.confirmation import reconcile_request
 from app.bookings.errors import InvalidTransitionError
 from app.bookings.escrow import settle_booking
-from app.bookings.expiry import end_regeneration_period
+from app.bookings.expiry import close_overdue_request
 from app.bookings.locking import lock_request, lock_upcoming_bookings
 from app.bookings.models import ActorRole, Booking, BookingStatus, Party
+from app.bookings.notifications import notify_parties
 from app.bookings.pricing import Resolution, Settlement, calculate_full_refund, calculate_settlement
-from app.bookings.rules import is_confirmed, is_regenerable
+from app.bookings.rules import is_confirmed, is_payment_overdue
 from app.bookings.service import adjust_completed_lesson_count, complete_lesson
-from app.bookings.transitions import Actor, change_status, notify_parties
+from app.bookings.transitions import change_status
 from app.notifications.kinds import NotificationKind
 from app.runtime import Transaction
 from app.users.models import User
@@ -46,13 +49,16 @@ def cancel_bookings_on_suspension(transaction: Transaction, admin: User, user_id
     A confirmed lesson whose start has passed may have been taught, so staff resolve it separately.
     """
     actor = Actor(ActorRole.STAFF, admin.id)
-    for booking in lock_upcoming_bookings(transaction, user_id):
-        if is_regenerable(booking):
-            end_regeneration_period(transaction, [booking])
-        elif not is_confirmed(booking) or transaction.now < booking.start_at:
+    bookings = lock_upcoming_bookings(transaction, user_id)
+    for booking in bookings:
+        if is_payment_overdue(booking):
+            close_overdue_request(transaction, booking.request)
+        elif booking.is_pending or (is_confirmed(booking) and transaction.now < booking.start_at):
             party = booking.get_party(user_id)
             cancel_as_party(transaction, booking, actor, party, calculate_full_refund(booking))
             notify_parties(transaction, booking, NotificationKind.BOOKING_CANCELLED, actor)
+    for booking in bookings:
+        reconcile_request(transaction, booking.request)
 
 
 def cancel_as_party(

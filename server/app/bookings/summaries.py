@@ -2,21 +2,12 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import bindparam
-from sqlmodel import col, select
-
-from app.bookings.models import Booking, BookingTransition
+from app.bookings.models import Booking
 from app.bookings.queries import collect_party_ids
 from app.bookings.schemas import BookingSummary, TimelineEntry
 from app.runtime import Transaction
 from app.users.schemas import UserSummary
 from app.users.service import load_user_summaries
-
-TIMELINE_STATEMENT = (
-    select(BookingTransition)
-    .filter_by(booking_id=bindparam("booking_id"))
-    .order_by(col(BookingTransition.sequence_number))
-)
 
 
 def build_booking_summary(
@@ -27,11 +18,11 @@ def build_booking_summary(
         status=booking.status,
         learner=learner,
         teacher=teacher,
-        subject=booking.subject,
+        subject=booking.request.subject,
         start_at=booking.start_at,
         end_at=booking.end_at,
         duration_min=booking.duration_min,
-        payment_method=booking.payment_method,
+        payment_method=booking.request.payment_method,
         total_satang=booking.total_satang,
     )
 
@@ -48,6 +39,5 @@ def build_booking_summaries(
     ]
 
 
-def load_timeline(transaction: Transaction, booking_id: str) -> list[TimelineEntry]:
-    transitions = transaction.session.exec(TIMELINE_STATEMENT, params={"booking_id": booking_id})
-    return [TimelineEntry.model_validate(transition) for transition in transitions]
+def build_timeline(booking: Booking) -> list[TimelineEntry]:
+    return [TimelineEntry.model_validate(transition) for transition in booking.transitions]

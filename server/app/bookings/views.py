@@ -8,10 +8,10 @@ from sqlmodel import col, select
 
 from app.bookings import rules
 from app.bookings.actions import BookingAction, list_allowed_actions
-from app.bookings.confirmation import sum_due_satang
-from app.bookings.locking import apply_booking_deadline, list_current_lessons
+from app.bookings.locking import apply_request_deadline
 from app.bookings.models import OPEN_STATUSES, Booking, Party, RescheduleRequest
 from app.bookings.participants import Participant, load_participants
+from app.bookings.payment_views import build_payment_due
 from app.bookings.pricing import calculate_completion
 from app.bookings.queries import collect_party_ids, get_own_booking
 from app.bookings.schemas import (
@@ -22,7 +22,7 @@ from app.bookings.schemas import (
     ReschedulePreview,
     SeriesLesson,
 )
-from app.bookings.summaries import build_booking_summary, load_timeline
+from app.bookings.summaries import build_booking_summary, build_timeline
 from app.runtime import Transaction
 from app.users.models import User
 
@@ -39,7 +39,7 @@ class ViewContext:
 
 def get_booking_detail(transaction: Transaction, viewer: User, booking_id: str) -> BookingDetail:
     booking = get_own_booking(transaction, viewer, booking_id)
-    apply_booking_deadline(transaction, booking)
+    apply_request_deadline(transaction, booking.request)
     return build_booking_detail(transaction, viewer, booking)
 
 
@@ -63,15 +63,17 @@ def build_list_items(
 def build_booking_detail(transaction: Transaction, viewer: User, booking: Booking) -> BookingDetail:
     now = transaction.now
     party = booking.get_party(viewer.id)
-    is_series = booking.series_length > 1
-    lessons = list_current_lessons(transaction, booking.request_id) if is_series else []
+    request = booking.request
+    is_series = request.lesson_count > 1
+    lessons = request.lessons if is_series else []
     context = load_view_context(transaction, viewer, [booking])
     item = build_list_item(context, booking)
     if any(lesson.id != booking.id for lesson in rules.list_remaining_lessons(lessons, now)):
         item.allowed_actions.append(BookingAction.CANCEL_SERIES)
 
     teacher = context.participants[booking.teacher_id]
-    is_address_visible = party == Party.LEARNER or rules.is_confirmed(booking)
+    is_learner = party == Party.LEARNER
+    is_address_visible = is_learner or rules.is_confirmed(booking)
     can_cancel = rules.is_cancellable(booking, party)
     return BookingDetail(
         **vars(item),
@@ -79,18 +81,21 @@ def build_booking_detail(transaction: Transaction, viewer: User, booking: Bookin
         teacher_id=booking.teacher_id,
         teacher_rating_avg=teacher.rating_avg,
         teacher_rating_count=teacher.rating_count,
-        subject_id=booking.subject_id,
-        language=booking.language,
-        address=booking.address if is_address_visible else None,
-        address_label=booking.address_label if party == Party.LEARNER else None,
-        lat=booking.lat if is_address_visible else None,
-        lng=booking.lng if is_address_visible else None,
-        price_per_hour_satang=booking.price_per_hour_satang,
+        subject_id=request.subject_id,
+        language=request.language,
+        address=request.address if is_address_visible else None,
+        address_label=request.address_label if is_learner else None,
+        lat=request.lat if is_address_visible else None,
+        lng=request.lng if is_address_visible else None,
+        price_per_hour_satang=request.price_per_hour_satang,
         wallet_applied_satang=booking.wallet_applied_satang,
         refunded_satang=booking.refund_satang,
+        transfer_credit_satang=request.transfer_credit_satang if is_learner else 0,
+        payment_due=build_payment_due(transaction, request) if is_learner else None,
+        is_slot_lost=booking.is_slot_lost,
         cancellation_rule=rules.get_cancellation_rule(booking, party, now) if can_cancel else None,
         free_cancellation_until=get_free_cancellation_deadline(booking, now),
-        timeline=load_timeline(transaction, booking.id),
+        timeline=build_timeline(booking),
         remaining_statuses=rules.list_remaining_statuses(booking),
         series=build_series(lessons, party, now) if is_series else None,
         has_open_report=booking.has_open_report,
@@ -133,15 +138,16 @@ def build_list_item(context: ViewContext, booking: Booking) -> BookingListItem:
         **vars(build_booking_summary(booking, learner.summary, teacher.summary)),
         viewer_role=party,
         allowed_actions=list_allowed_actions(booking, party, other_user, proposer, now),
-        learner_count=booking.learner_count,
-        media_allowed=booking.media_allowed,
-        distance_km=booking.distance_km,
+        learner_count=booking.request.learner_count,
+        media_allowed=booking.request.media_allowed,
+        distance_km=booking.request.distance_km,
         series_position=booking.series_position,
-        series_length=booking.series_length,
+        series_length=booking.request.lesson_count,
         due_satang=booking.due_satang,
         cancellation_refund_satang=get_cancellation_refund_satang(booking, party, now),
         earning_satang=get_earning_satang(booking) if party == Party.TEACHER else None,
-        expires_at=booking.expires_at,
+        expires_at=booking.request.expires_at if booking.is_pending else None,
+        is_payment_overdue=rules.is_payment_overdue(booking),
         next_status=rules.get_next_advance_status(booking),
         next_status_unlocks_at=get_future_unlock_time(booking, now),
         cancelled_by=booking.cancelled_by,
@@ -167,7 +173,7 @@ def build_series(lessons: list[Booking], party: Party, now: datetime) -> Booking
     return BookingSeries(
         lessons=[SeriesLesson.model_validate(lesson) for lesson in lessons],
         remaining_count=len(remaining_lessons),
-        due_satang=sum_due_satang(lessons),
+        due_satang=sum(lesson.due_satang for lesson in lessons),
         cancellation_refund_satang=rules.calculate_refund_satang(remaining_lessons, party, now),
     )
 
@@ -179,9 +185,9 @@ def get_cancellation_refund_satang(booking: Booking, party: Party, now: datetime
 
 
 def get_earning_satang(booking: Booking) -> int:
-    if booking.status in OPEN_STATUSES:
-        return calculate_completion(booking).earning_satang
-    return booking.earning_satang
+    if booking.is_final:
+        return booking.earning_satang
+    return calculate_completion(booking).earning_satang
 
 
 def get_future_unlock_time(booking: Booking, now: datetime) -> datetime | None:

@@ -3,7 +3,7 @@
 from sqlmodel import col, exists, select, tuple_
 
 from app.bookings.lists import find_next_booking
-from app.bookings.models import OPEN_STATUSES
+from app.bookings.models import OPEN_STATUSES, Booking
 from app.bookings.participants import load_participant
 from app.bookings.queries import build_pair_condition
 from app.chat.errors import ConversationNotAllowedError
@@ -81,6 +81,16 @@ def insert_conversation(transaction: Transaction, conversation: Conversation) ->
     )
 
 
+def build_conversation_lesson(booking: Booking) -> ConversationLesson:
+    return ConversationLesson(
+        id=booking.id,
+        subject=booking.request.subject,
+        start_at=booking.start_at,
+        duration_min=booking.duration_min,
+        status=booking.status,
+    )
+
+
 def build_conversation_detail(
     transaction: Transaction, user: User, conversation: Conversation
 ) -> ConversationDetail:
@@ -93,7 +103,7 @@ def build_conversation_detail(
         id=conversation.id,
         other_user=ConversationPartner.model_validate(other_user),
         is_teacher=conversation.teacher_id == user.id,
-        next_lesson=ConversationLesson.model_validate(next_lesson) if next_lesson else None,
+        next_lesson=build_conversation_lesson(next_lesson) if next_lesson else None,
         can_send=participant.is_reachable,
         can_call=participant.is_callable,
         is_blocked_by_me=participant.is_blocked_by_viewer,

@@ -3,7 +3,6 @@
 import binascii
 
 from app.currency import SATANG_PER_BAHT
-from app.integrations.protocols import BankTransfer
 
 BILL_PAYMENT_APPLICATION_ID = "A000000677010112"
 CHECKSUM_FIELD_HEADER = "6304"
@@ -36,14 +35,13 @@ def build_promptpay_payload(biller_id: str, reference: str, amount_satang: int) 
 
 
 class PromptPayProvider:
-    """Issues QR codes that pay the operator's biller ID."""
+    """Issues QR codes that pay the operator's biller ID.
+
+    PromptPay has no status query. Transfers arrive by signed webhook or from staff.
+    """
 
     def __init__(self, biller_id: str) -> None:
         self._biller_id = biller_id
 
     def create_qr(self, reference: str, amount_satang: int) -> str:
         return build_promptpay_payload(self._biller_id, reference, amount_satang)
-
-    async def get_status(self, reference: str) -> list[BankTransfer]:
-        """PromptPay has no status query. Transfers arrive by signed webhook or from staff."""
-        return []

@@ -1,7 +1,7 @@
 """The interfaces to everything outside the server. An entry point supplies the implementations."""
 
 from dataclasses import dataclass
-from typing import Protocol
+from typing import Protocol, runtime_checkable
 
 from app.clock import Clock
 from app.languages import Language
@@ -29,10 +29,13 @@ class BankTransfer:
     amount_satang: int
 
 
-class PaymentProvider(Protocol):
+class QrIssuer(Protocol):
     def create_qr(self, reference: str, amount_satang: int) -> str:
         """Return the QR payload that pays `amount_satang` under `reference`."""
 
+
+@runtime_checkable
+class PaymentProvider(QrIssuer, Protocol):
     async def get_status(self, reference: str) -> list[BankTransfer]:
         """Return every transfer that the provider has seen under `reference`."""
 
@@ -59,5 +62,6 @@ class Integrations:
     email_sender: EmailSender
     sms_sender: SmsSender | None
     push_sender: PushSender | None
-    payment_provider: PaymentProvider | None
+    # Polled only if it is a `PaymentProvider`.
+    payment_provider: QrIssuer | None
     translator: Translator | None

@@ -1,7 +1,7 @@
 from sqlalchemy import bindparam
 from sqlmodel import col, delete, or_, select
 
-from app.bookings.models import Booking, Party
+from app.bookings.models import Booking, BookingRequest, Party
 from app.bookings.participants import load_participant
 from app.bookings.queries import ensure_party, get_own_booking
 from app.bookings.rules import accepts_lesson_note
@@ -22,8 +22,10 @@ from app.users.models import User
 from app.users.service import load_user_summaries, lock_users
 
 NEWEST_FIRST = PageOrder(col(LessonNote.created_at), col(LessonNote.booking_id), descending=True)
-LESSONS_STATEMENT = select(Booking.id, Booking.subject, Booking.start_at).where(
-    col(Booking.id).in_(bindparam("booking_ids"))
+LESSONS_STATEMENT = (
+    select(Booking.id, BookingRequest.subject, Booking.start_at)
+    .join(BookingRequest)
+    .where(col(Booking.id).in_(bindparam("booking_ids")))
 )
 
 

@@ -2,8 +2,9 @@ from datetime import datetime
 from enum import StrEnum
 
 from sqlalchemy import Index
-from sqlmodel import Field
+from sqlmodel import Field, Relationship
 
+from app.bookings.models import BookingRequest
 from app.database import (
     ID_LENGTH,
     TABLE_OPTIONS,
@@ -19,7 +20,7 @@ REFERENCE_LENGTH = 12
 class PaymentState(StrEnum):
     PENDING = "pending"
     SUCCEEDED = "succeeded"
-    # Its bookings were cancelled, or a payment of another amount replaced it.
+    # Its bookings were cancelled, or earnings cleared its debt.
     FAILED = "failed"
     EXPIRED = "expired"
     # The money arrived when no booking awaited it, and went to the payer's wallet.
@@ -36,17 +37,22 @@ class Payment(Entity, table=True):
     )
 
     payer_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH)
-    # The `request_id` of the bookings that it pays for, or None if it settles the payer's debt.
-    request_id: str | None = Field(default=None, max_length=ID_LENGTH)
+    # None if it settles the payer's debt.
+    request_id: str | None = Field(
+        default=None, foreign_key="booking_requests.id", max_length=ID_LENGTH, index=True
+    )
     reference: str = Field(max_length=REFERENCE_LENGTH, unique=True)
     # None if wallet credit left nothing to pay.
     qr_payload: str | None = None
+    # What the QR asks for. While the payment is pending, it follows the amount due.
     amount_satang: SatangColumn
     # Money that arrived under `reference` and went to the payer's wallet instead.
     wallet_credit_satang: SatangColumn = 0
     state: PaymentState = Field(sa_type=create_enum_type(PaymentState))
     expires_at: TimestampColumn
     created_at: TimestampColumn
+
+    request: BookingRequest | None = Relationship()
 
     def get_state(self, now: datetime) -> PaymentState:
         """Apply the deadline, which the periodic job may not have stored yet."""

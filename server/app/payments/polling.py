@@ -9,6 +9,7 @@ from sqlmodel import col, select
 from app.auth.sessions import authenticate_token
 from app.integrations.protocols import BankTransfer, IntegrationError
 from app.ledger.models import ReceivedTransfer
+from app.payments.providers import find_status_provider
 from app.payments.references import normalize_reference
 from app.payments.schemas import PaymentDetail
 from app.payments.transfers import receive_transfer
@@ -46,7 +47,7 @@ async def poll_payments(runtime: Runtime, references_by_payment_id: Mapping[str,
 
 async def fetch_transfers(runtime: Runtime, reference: str) -> list[BankTransfer]:
     """A failure is logged and reported as no transfers, because the next poll asks again."""
-    provider = runtime.integrations.payment_provider
+    provider = find_status_provider(runtime)
     if provider is None:
         return []
     try:

@@ -7,6 +7,7 @@ from app.auth.dependencies import BearerToken, CurrentUser
 from app.dependencies import BookingIdPath, RuntimeDep, TransactionDep
 from app.payments import admin_router, polling, service, views, webhook
 from app.payments.schemas import (
+    BookingPaymentInput,
     PaymentDetail,
     PaymentWebhookInput,
 )
@@ -19,10 +20,14 @@ PaymentIdPath = Annotated[str, Path(alias="paymentId")]
 
 @router.post("/bookings/{bookingId}/payments")
 def open_booking_payment(
-    user: CurrentUser, transaction: TransactionDep, booking_id: BookingIdPath
+    user: CurrentUser,
+    transaction: TransactionDep,
+    booking_id: BookingIdPath,
+    body: BookingPaymentInput | None = None,
 ) -> PaymentDetail:
     """Create, return or regenerate the payment of the booking, or of its whole series."""
-    payment = service.open_booking_payment(transaction, user, booking_id)
+    use_wallet = body.apply_wallet_credit if body else None
+    payment = service.open_booking_payment(transaction, user, booking_id, use_wallet)
     return views.build_payment_detail(transaction, payment)
 
 

@@ -39,8 +39,19 @@ class PaymentSummary(ApiModel):
 class PaymentDetail(PaymentSummary):
     qr_payload: str | None = Field(description="Null if wallet credit left nothing to pay.")
     remaining_seconds: int = Field(description="For a countdown that ignores the phone's clock.")
+    received_satang: int = Field(description="The sum of the transfers under this reference.")
+    is_confirmation_automatic: bool = Field(description="False if staff confirm each transfer.")
     can_regenerate: bool
-    bookings: list[BookingSummary]
+    bookings: list[BookingSummary] = Field(
+        description="Without the lessons that left the request, unless all of them did."
+    )
+    taken_start_times: list[datetime] = Field(description="The dates that the request lost.")
+
+
+class BookingPaymentInput(ApiModel):
+    apply_wallet_credit: bool | None = Field(
+        default=None, description="Omit it to keep the learner's last choice."
+    )
 
 
 class ReceivedTransferView(ApiModel):

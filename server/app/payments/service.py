@@ -1,18 +1,29 @@
 """Creates, returns and regenerates payments."""
 
 from collections.abc import Sequence
-from datetime import datetime
 
 from sqlmodel import col, select
 
-from app.bookings import confirmation
+from app.bookings.confirmation import confirm_request_if_paid
 from app.bookings.errors import BookingExpiredError, PaymentMethodUnavailableError
-from app.bookings.locking import lock_request, lock_user_with_deadlines
-from app.bookings.models import Booking, BookingStatus, Party
-from app.bookings.queries import ensure_party, get_own_booking
-from app.bookings.rules import PAYMENT_TIMEOUT, is_awaiting_payment, is_confirmed, is_regenerable
-from app.bookings.transitions import publish_booking_event
+from app.bookings.escrow import apply_wallet_credit
+from app.bookings.events import publish_booking_event
+from app.bookings.expiry import reopen_request
+from app.bookings.locking import lock_booking, lock_request_parties, lock_user_with_deadlines
+from app.bookings.models import (
+    PAYABLE_STATES,
+    Booking,
+    BookingRequest,
+    BookingStatus,
+    Party,
+    RequestState,
+)
+from app.bookings.notifications import notify_party
+from app.bookings.queries import ensure_party
+from app.bookings.request_states import reset_deadline
+from app.bookings.rules import PAYMENT_TIMEOUT
 from app.ledger.balances import get_debt_satang
+from app.notifications.kinds import NotificationKind
 from app.payments.errors import NothingDueError
 from app.payments.models import Payment, PaymentState
 from app.payments.references import generate_reference
@@ -20,31 +31,31 @@ from app.runtime import Transaction
 from app.users.models import User
 
 
-def open_booking_payment(transaction: Transaction, learner: User, booking_id: str) -> Payment:
-    """Return the payment of the booking's whole request, creating or regenerating it if needed."""
-    booking = get_own_booking(transaction, learner, booking_id)
+def open_booking_payment(
+    transaction: Transaction, learner: User, booking_id: str, use_wallet: bool | None = None
+) -> Payment:
+    """Return the payment of the booking's whole request, creating or regenerating it if needed.
+
+    `use_wallet` replaces the learner's earlier choice, unless it is None.
+    """
+    booking = lock_booking(transaction, learner, booking_id)
     ensure_party(booking, learner, Party.LEARNER)
-    lessons = lock_request(transaction, booking)
-    payments = list_payments(transaction, learner.id, booking.request_id)
+    request = booking.request
+    if request.state not in PAYABLE_STATES:
+        return get_succeeded_payment(transaction, booking)
 
-    if is_regenerable(booking):
-        expired_lessons = [lesson for lesson in lessons if is_regenerable(lesson)]
-        late_payment_satang = sum(payment.wallet_credit_satang for payment in payments)
-        confirmation.reopen_lessons(transaction, expired_lessons, late_payment_satang)
-    elif not is_awaiting_payment(booking):
-        return get_succeeded_payment(booking, payments)
-
-    unpaid_lessons = [lesson for lesson in lessons if is_awaiting_payment(lesson)]
-    due_satang = confirmation.sum_due_satang(unpaid_lessons)
-    payment = get_or_create_payment(transaction, learner, booking.request_id, due_satang, payments)
-    if due_satang == 0:
-        payment.state = PaymentState.SUCCEEDED
-        confirmation.pay_lessons(transaction, unpaid_lessons)
-    elif booking.expires_at != payment.expires_at:
-        # Booking and payment expire together, so the first visit to the QR restarts the timeout.
-        for lesson in unpaid_lessons:
-            lesson.expires_at = payment.expires_at
-        publish_booking_event(transaction, booking)
+    was_overdue = request.state == RequestState.PAYMENT_OVERDUE
+    if was_overdue:
+        reopen_request(transaction, request)
+    if use_wallet is not None:
+        request.apply_wallet_credit = use_wallet
+    apply_wallet_credit(transaction, request)
+    payment = get_or_create_request_payment(transaction, request)
+    confirm_request_if_paid(transaction, request)
+    update_pending_payment(transaction, payment)
+    if was_overdue and request.state == RequestState.AWAITING_PAYMENT:
+        kind = NotificationKind.BOOKING_REOPENED
+        notify_party(transaction, request.first_lesson, request.teacher_id, kind)
     return payment
 
 
@@ -53,61 +64,92 @@ def open_debt_payment(transaction: Transaction, user: User) -> Payment:
     debt_satang = get_debt_satang(transaction, user.id)
     if debt_satang == 0:
         raise NothingDueError(f"user_id={user.id} has no debt")
-    payments = list_payments(transaction, user.id, request_id=None)
-    return get_or_create_payment(transaction, user, None, debt_satang, payments)
+    payment = find_pending_payment(transaction, user.id, request_id=None)
+    if payment is None:
+        return create_payment(transaction, user.id, None, debt_satang)
+    update_pending_payment(transaction, payment)
+    return payment
+
+
+def lock_payment(transaction: Transaction, payment: Payment) -> None:
+    """Lock the affected users, and refresh `payment` and its request."""
+    if payment.request is None:
+        lock_user_with_deadlines(transaction, payment.payer_id)
+    else:
+        lock_request_parties(transaction, payment.request)
+    transaction.session.refresh(payment)
+
+
+def get_due_satang(transaction: Transaction, payment: Payment) -> int:
+    if payment.request is None:
+        return get_debt_satang(transaction, payment.payer_id)
+    return payment.request.due_satang
+
+
+def update_pending_payment(transaction: Transaction, payment: Payment) -> None:
+    """Make a pending payment ask for what is due now, or close it if nothing is."""
+    if payment.get_state(transaction.now) != PaymentState.PENDING:
+        return
+    due_satang = get_due_satang(transaction, payment)
+    if due_satang == 0:
+        is_paid = payment.request is not None and payment.request.state == RequestState.CONFIRMED
+        payment.state = PaymentState.SUCCEEDED if is_paid else PaymentState.FAILED
+    elif due_satang != payment.amount_satang:
+        payment.amount_satang = due_satang
+        payment.qr_payload = create_qr(transaction, payment.reference, due_satang)
 
 
 def list_payments(
-    transaction: Transaction, payer_id: str, request_id: str | None
+    transaction: Transaction, payer_id: str, request_id: str | None, state: PaymentState
 ) -> Sequence[Payment]:
     return transaction.session.exec(
         select(Payment)
-        .where(Payment.payer_id == payer_id, col(Payment.request_id) == request_id)
+        .filter_by(payer_id=payer_id, request_id=request_id, state=state)
+        .order_by(col(Payment.id))
         .execution_options(populate_existing=True)
     ).all()
 
 
-def find_pending_payment(payments: Sequence[Payment], now: datetime) -> Payment | None:
-    for payment in payments:
-        if payment.get_state(now) == PaymentState.PENDING:
-            return payment
-    return None
+def find_pending_payment(
+    transaction: Transaction, payer_id: str, request_id: str | None
+) -> Payment | None:
+    payments = list_payments(transaction, payer_id, request_id, PaymentState.PENDING)
+    return next((payment for payment in payments if transaction.now < payment.expires_at), None)
 
 
-def get_succeeded_payment(booking: Booking, payments: Sequence[Payment]) -> Payment:
+def get_succeeded_payment(transaction: Transaction, booking: Booking) -> Payment:
+    request = booking.request
+    payments = list_payments(transaction, request.learner_id, request.id, PaymentState.SUCCEEDED)
+    if payments and not all(lesson.is_final for lesson in request.lessons):
+        return payments[0]
     if booking.status == BookingStatus.EXPIRED:
         raise BookingExpiredError(f"booking_id={booking.id} can no longer be regenerated")
-    for payment in payments:
-        if is_confirmed(booking) and payment.state == PaymentState.SUCCEEDED:
-            return payment
     raise NothingDueError(f"booking_id={booking.id} with status={booking.status} awaits no QR")
 
 
-def get_or_create_payment(
-    transaction: Transaction,
-    payer: User,
-    request_id: str | None,
-    amount_satang: int,
-    earlier_payments: Sequence[Payment],
-) -> Payment:
-    """Reuse the pending payment. If the amount has changed, replace it and keep its deadline."""
-    expires_at = transaction.now + PAYMENT_TIMEOUT
-    pending_payment = find_pending_payment(earlier_payments, transaction.now)
-    if pending_payment is not None:
-        if pending_payment.amount_satang == amount_satang:
-            return pending_payment
-        pending_payment.state = PaymentState.FAILED
-        expires_at = pending_payment.expires_at
+def get_or_create_request_payment(transaction: Transaction, request: BookingRequest) -> Payment:
+    payment = find_pending_payment(transaction, request.learner_id, request.id)
+    if payment is not None:
+        return payment
+    # Request and payment expire together, so the first visit to the QR restarts the timeout.
+    reset_deadline(transaction, request)
+    publish_booking_event(transaction, request.first_lesson)
+    return create_payment(transaction, request.learner_id, request, request.due_satang)
 
+
+def create_payment(
+    transaction: Transaction, payer_id: str, request: BookingRequest | None, amount_satang: int
+) -> Payment:
     reference = generate_reference()
     payment = Payment(
-        payer_id=payer.id,
-        request_id=request_id,
+        payer_id=payer_id,
+        request_id=request.id if request else None,
+        request=request,
         reference=reference,
         qr_payload=create_qr(transaction, reference, amount_satang) if amount_satang else None,
         amount_satang=amount_satang,
         state=PaymentState.PENDING,
-        expires_at=expires_at,
+        expires_at=transaction.now + PAYMENT_TIMEOUT,
         created_at=transaction.now,
     )
     transaction.session.add(payment)

@@ -7,7 +7,6 @@ from sqlmodel import col, or_, select
 
 from app.audit.models import StaffActionKind
 from app.audit.service import ensure_not_self_decision, record_staff_action
-from app.bookings.models import Booking
 from app.database import get_entity
 from app.ledger.models import ReceivedTransfer
 from app.pagination import Page, PageOrder, fetch_page
@@ -61,9 +60,8 @@ def confirm_payment(
 
 def ensure_not_payer_or_teacher(transaction: Transaction, admin: User, payment: Payment) -> None:
     ensure_not_self_decision(admin, payment.payer_id)
-    if payment.request_id is not None:
-        first_lesson = transaction.session.get_one(Booking, payment.request_id)
-        ensure_not_self_decision(admin, first_lesson.teacher_id)
+    if payment.request is not None:
+        ensure_not_self_decision(admin, payment.request.teacher_id)
 
 
 def build_admin_payments(

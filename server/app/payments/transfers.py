@@ -3,30 +3,32 @@
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import select
 
-from app.bookings.confirmation import pay_lessons, sum_due_satang
-from app.bookings.locking import lock_request, lock_user_with_deadlines
-from app.bookings.models import Booking
-from app.bookings.queries import list_request_lessons
-from app.bookings.rules import is_awaiting_payment
+from app.bookings.confirmation import confirm_request_if_paid
+from app.bookings.escrow import apply_transfer, apply_wallet_credit
+from app.bookings.events import publish_booking_event
+from app.bookings.expiry import reopen_request
+from app.bookings.models import BookingRequest, RequestState
+from app.bookings.notifications import notify_party
+from app.bookings.payment_quotes import quote_payment
 from app.database import get_entity
 from app.integrations.protocols import BankTransfer
 from app.ledger.balances import get_debt_satang
 from app.ledger.models import ReceivedTransfer
 from app.ledger.models import WalletTxnReason as Reason
 from app.ledger.service import post_wallet_txn
-from app.notifications.kinds import NotificationKind
+from app.notifications.kinds import NotificationKind as Kind
 from app.notifications.service import notify_user
 from app.payments.errors import BankReferenceUsedError
 from app.payments.models import Payment, PaymentState
 from app.payments.references import normalize_reference
-from app.payments.service import find_pending_payment, list_payments
+from app.payments.service import find_pending_payment, lock_payment, update_pending_payment
 from app.runtime import Transaction
 
 
 def receive_transfer(transaction: Transaction, payment_id: str, transfer: BankTransfer) -> bool:
     """Apply the transfer and return True, or return False if it was applied before."""
     payment = get_entity(transaction.session, Payment, payment_id)
-    lessons = lock_payment(transaction, payment)
+    lock_payment(transaction, payment)
     received = ReceivedTransfer(
         bank_reference=normalize_reference(transfer.bank_reference),
         payment_id=payment.id,
@@ -37,23 +39,15 @@ def receive_transfer(transaction: Transaction, payment_id: str, transfer: BankTr
         return False
     record_transfer(transaction, received)
 
-    if payment.request_id is None:
+    if payment.request is None:
         apply_to_debt(transaction, payment, received)
     else:
-        apply_to_lessons(transaction, payment, received, lessons)
+        apply_to_request(transaction, payment, received, payment.request)
+    # An older QR can be paid while the app shows the regenerated one.
+    pending_payment = find_pending_payment(transaction, payment.payer_id, payment.request_id)
+    if pending_payment is not None:
+        update_pending_payment(transaction, pending_payment)
     return True
-
-
-def lock_payment(transaction: Transaction, payment: Payment) -> list[Booking]:
-    """Lock the affected users, refresh `payment` and return the lessons of its request."""
-    if payment.request_id is None:
-        lock_user_with_deadlines(transaction, payment.payer_id)
-        lessons = []
-    else:
-        first_lesson = list_request_lessons(transaction, payment.request_id)[0]
-        lessons = lock_request(transaction, first_lesson)
-    transaction.session.refresh(payment)
-    return lessons
 
 
 def is_repeated_transfer(transaction: Transaction, received: ReceivedTransfer) -> bool:
@@ -77,53 +71,100 @@ def record_transfer(transaction: Transaction, received: ReceivedTransfer) -> Non
         ) from error
 
 
-def apply_to_lessons(
-    transaction: Transaction, payment: Payment, received: ReceivedTransfer, lessons: list[Booking]
+def apply_to_request(
+    transaction: Transaction, payment: Payment, received: ReceivedTransfer, request: BookingRequest
 ) -> None:
-    unpaid_lessons = [lesson for lesson in lessons if is_awaiting_payment(lesson)]
-    surplus_satang = received.amount_satang - sum_due_satang(unpaid_lessons)
-    if unpaid_lessons and surplus_satang >= 0:
-        mark_request_paid(transaction, payment)
-        pay_lessons(transaction, unpaid_lessons)
-        credit_wallet(transaction, payment, received, Reason.SURPLUS_PAYMENT, surplus_satang)
+    match request.state:
+        case RequestState.AWAITING_PAYMENT:
+            pay_held_request(transaction, payment, received, request)
+        case RequestState.PAYMENT_OVERDUE:
+            pay_overdue_request(transaction, payment, received, request)
+        case RequestState.CONFIRMED:
+            if payment.state != PaymentState.SUCCEEDED:
+                payment.state = PaymentState.REFUNDED
+            credit_surplus(transaction, payment, received, received.amount_satang)
+        case _:
+            refund_late_transfer(transaction, payment, received, request)
+
+
+def pay_held_request(
+    transaction: Transaction, payment: Payment, received: ReceivedTransfer, request: BookingRequest
+) -> None:
+    surplus_satang = apply_transfer(transaction, request, received.amount_satang)
+    apply_wallet_credit(transaction, request)
+    if request.due_satang > 0:
+        notify_amount_due(transaction, request, request.due_satang)
         return
-
-    state = payment.get_state(transaction.now)
-    is_still_payable = state == PaymentState.PENDING and bool(unpaid_lessons)
-    if state != PaymentState.SUCCEEDED and not is_still_payable:
-        payment.state = PaymentState.REFUNDED
-    reason = get_credit_reason(lessons)
-    credit_wallet(transaction, payment, received, reason, received.amount_satang)
-
-
-def mark_request_paid(transaction: Transaction, payment: Payment) -> None:
-    """An older QR can pay for the lessons while the app polls the regenerated one."""
-    payments = list_payments(transaction, payment.payer_id, payment.request_id)
-    pending_payment = find_pending_payment(payments, transaction.now)
-    if pending_payment is not None:
-        pending_payment.state = PaymentState.SUCCEEDED
     payment.state = PaymentState.SUCCEEDED
+    confirm_request_if_paid(transaction, request)
+    credit_surplus(transaction, payment, received, surplus_satang)
 
 
-def get_credit_reason(lessons: list[Booking]) -> Reason:
-    if any(is_awaiting_payment(lesson) for lesson in lessons):
-        return Reason.PARTIAL_PAYMENT
-    if any(lesson.confirmed_at is not None for lesson in lessons):
-        return Reason.SURPLUS_PAYMENT
-    return Reason.LATE_PAYMENT
+def pay_overdue_request(
+    transaction: Transaction, payment: Payment, received: ReceivedTransfer, request: BookingRequest
+) -> None:
+    """A part holds no slot: it waits in the wallet, and counts when the rest arrives."""
+    quote = quote_payment(transaction, request)
+    due_satang = quote.calculate_due_satang(request.apply_wallet_credit)
+    if not quote.payable_lessons:
+        refund_late_transfer(transaction, payment, received, request)
+    elif received.amount_satang < due_satang:
+        reason = Reason.PARTIAL_PAYMENT
+        credit_wallet(transaction, payment, received, reason, received.amount_satang)
+        notify_amount_due(transaction, request, due_satang - received.amount_satang)
+    else:
+        reopen_request(transaction, request)
+        for lesson in quote.taken_lessons:
+            notify_party(transaction, lesson, request.learner_id, Kind.BOOKING_TIME_TAKEN)
+        pay_held_request(transaction, payment, received, request)
+
+
+def refund_late_transfer(
+    transaction: Transaction, payment: Payment, received: ReceivedTransfer, request: BookingRequest
+) -> None:
+    payment.state = PaymentState.REFUNDED
+    credit_wallet(transaction, payment, received, Reason.LATE_PAYMENT, received.amount_satang)
+    publish_booking_event(transaction, request.first_lesson)
+    notify_party(
+        transaction,
+        request.first_lesson,
+        request.learner_id,
+        Kind.BOOKING_PAYMENT_RETURNED,
+        amount_satang=received.amount_satang,
+    )
+
+
+def notify_amount_due(transaction: Transaction, request: BookingRequest, due_satang: int) -> None:
+    publish_booking_event(transaction, request.first_lesson)
+    notify_party(
+        transaction,
+        request.first_lesson,
+        request.learner_id,
+        Kind.BOOKING_PAYMENT_INCOMPLETE,
+        deadline_at=request.expires_at,
+        amount_satang=due_satang,
+    )
 
 
 def apply_to_debt(transaction: Transaction, payment: Payment, received: ReceivedTransfer) -> None:
     """A debt holds no slot, so a late or partial transfer still reduces it."""
-    settled_satang = min(received.amount_satang, get_debt_satang(transaction, payment.payer_id))
+    debt_satang = get_debt_satang(transaction, payment.payer_id)
+    settled_satang = min(received.amount_satang, debt_satang)
     source_key = get_source_key(received)
     post_wallet_txn(
         transaction, payment.payer_id, Reason.DEBT_SETTLEMENT, settled_satang, source_key=source_key
     )
-    surplus_satang = received.amount_satang - settled_satang
-    credit_wallet(transaction, payment, received, Reason.SURPLUS_PAYMENT, surplus_satang)
-    if received.amount_satang >= payment.amount_satang:
+    credit_surplus(transaction, payment, received, received.amount_satang - settled_satang)
+    if received.amount_satang >= min(payment.amount_satang, debt_satang):
         payment.state = PaymentState.SUCCEEDED
+
+
+def credit_surplus(
+    transaction: Transaction, payment: Payment, received: ReceivedTransfer, amount_satang: int
+) -> None:
+    if amount_satang > 0:
+        credit_wallet(transaction, payment, received, Reason.SURPLUS_PAYMENT, amount_satang)
+        notify_user(transaction, payment.payer_id, Kind.WALLET_CREDIT, amount_satang=amount_satang)
 
 
 def credit_wallet(
@@ -133,19 +174,17 @@ def credit_wallet(
     reason: Reason,
     amount_satang: int,
 ) -> None:
-    if amount_satang == 0:
-        return
     payment.wallet_credit_satang += amount_satang
+    if payment.request is not None:
+        payment.request.transfer_credit_satang += amount_satang
     post_wallet_txn(
         transaction,
         payment.payer_id,
         reason,
         amount_satang,
         source_key=get_source_key(received),
-        booking_id=payment.request_id,
+        booking_id=payment.request.first_lesson.id if payment.request else None,
     )
-    kind = NotificationKind.WALLET_CREDIT
-    notify_user(transaction, payment.payer_id, kind, amount_satang=amount_satang)
 
 
 def get_source_key(received: ReceivedTransfer) -> str:

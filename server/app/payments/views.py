@@ -3,24 +3,42 @@
 import math
 from datetime import datetime
 
-from app.bookings.locking import list_current_lessons
-from app.bookings.models import Booking, BookingStatus, BookingTab
-from app.bookings.rules import is_awaiting_payment, is_regenerable
+from sqlmodel import func, select
+
+from app.bookings.locking import apply_request_deadline
+from app.bookings.models import PAYABLE_STATES, Booking, BookingRequest
+from app.bookings.payment_quotes import split_payable_lessons
 from app.bookings.summaries import build_booking_summaries
 from app.errors import NotFoundError
-from app.ledger.balances import get_debt_satang
+from app.ledger.models import ReceivedTransfer
 from app.payments.models import Payment, PaymentState
+from app.payments.providers import is_confirmation_automatic
 from app.payments.schemas import PaymentDetail, PaymentPurpose, PaymentSummary
+from app.payments.service import get_due_satang, lock_payment, update_pending_payment
 from app.runtime import Transaction
 
-WITHDRAWN_STATUSES = (BookingStatus.DECLINED, BookingStatus.CANCELLED)
 
-
-def get_payment_detail(transaction: Transaction, payer_id: str, payment_id: str) -> PaymentDetail:
+def get_own_payment(transaction: Transaction, payer_id: str, payment_id: str) -> Payment:
     payment = transaction.session.get(Payment, payment_id)
     if payment is None or payment.payer_id != payer_id:
         raise NotFoundError(f"payment_id={payment_id!r} is not a payment of the caller")
+    return payment
+
+
+def get_payment_detail(transaction: Transaction, payer_id: str, payment_id: str) -> PaymentDetail:
+    payment = get_own_payment(transaction, payer_id, payment_id)
+    refresh_payment(transaction, payment)
     return build_payment_detail(transaction, payment)
+
+
+def refresh_payment(transaction: Transaction, payment: Payment) -> None:
+    """Apply the cancellations and earnings of the lower layers. It locks only if there are any."""
+    if payment.request is not None:
+        apply_request_deadline(transaction, payment.request)
+    is_pending = payment.get_state(transaction.now) == PaymentState.PENDING
+    if is_pending and payment.amount_satang != get_due_satang(transaction, payment):
+        lock_payment(transaction, payment)
+        update_pending_payment(transaction, payment)
 
 
 def build_payment_summary(payment: Payment, now: datetime) -> PaymentSummary:
@@ -37,12 +55,16 @@ def build_payment_summary(payment: Payment, now: datetime) -> PaymentSummary:
 
 
 def build_payment_detail(transaction: Transaction, payment: Payment) -> PaymentDetail:
-    lessons = list_covered_lessons(transaction, payment)
+    request = payment.request
     summary = build_payment_summary(payment, transaction.now)
-    # The bookings package cannot import this one, so a cancellation reaches the payment here.
-    is_withdrawn = bool(lessons) and all(lesson.status in WITHDRAWN_STATUSES for lesson in lessons)
-    if summary.state == PaymentState.PENDING and is_withdrawn:
-        summary.state = PaymentState.FAILED
+    if request is None:
+        lessons: list[Booking] = []
+        taken_lessons: list[Booking] = []
+        is_payable = get_due_satang(transaction, payment) > 0
+    else:
+        lessons, taken_lessons = split_covered_lessons(transaction, request)
+        is_payable = request.state in PAYABLE_STATES and bool(lessons)
+        lessons = lessons or request.pending_lessons or request.lessons
 
     is_closed = summary.state not in (PaymentState.PENDING, PaymentState.SUCCEEDED)
     remaining_seconds = math.ceil((payment.expires_at - transaction.now).total_seconds())
@@ -50,20 +72,25 @@ def build_payment_detail(transaction: Transaction, payment: Payment) -> PaymentD
         **vars(summary),
         qr_payload=payment.qr_payload,
         remaining_seconds=max(remaining_seconds, 0),
-        can_regenerate=is_closed and is_still_payable(transaction, payment, lessons),
+        received_satang=sum_received_satang(transaction, payment),
+        is_confirmation_automatic=is_confirmation_automatic(transaction.runtime),
+        can_regenerate=is_closed and is_payable,
         bookings=build_booking_summaries(transaction, lessons),
+        taken_start_times=sorted(lesson.start_at for lesson in taken_lessons),
     )
 
 
-def list_covered_lessons(transaction: Transaction, payment: Payment) -> list[Booking]:
-    """Leave out the lessons that were dropped from a series, unless all of them were."""
-    if payment.request_id is None:
-        return []
-    lessons = list_current_lessons(transaction, payment.request_id)
-    return [lesson for lesson in lessons if lesson.tab != BookingTab.CANCELLED] or lessons
+def split_covered_lessons(
+    transaction: Transaction, request: BookingRequest
+) -> tuple[list[Booking], list[Booking]]:
+    """Return the lessons that were paid or can be, and those whose time was taken."""
+    lost_lessons = [lesson for lesson in request.lessons if lesson.is_slot_lost]
+    if request.state not in PAYABLE_STATES:
+        return [lesson for lesson in request.lessons if lesson.confirmed_at], lost_lessons
+    payable_lessons, taken_lessons = split_payable_lessons(transaction, request)
+    return payable_lessons, lost_lessons + taken_lessons
 
 
-def is_still_payable(transaction: Transaction, payment: Payment, lessons: list[Booking]) -> bool:
-    if payment.request_id is None:
-        return get_debt_satang(transaction, payment.payer_id) > 0
-    return any(is_awaiting_payment(lesson) or is_regenerable(lesson) for lesson in lessons)
+def sum_received_satang(transaction: Transaction, payment: Payment) -> int:
+    statement = select(func.sum(ReceivedTransfer.amount_satang)).filter_by(payment_id=payment.id)
+    return int(transaction.session.exec(statement).one() or 0)

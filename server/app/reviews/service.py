@@ -63,7 +63,7 @@ def create_review(transaction: Transaction, booking: Booking, review_input: Revi
         booking_id=booking.id,
         learner_id=booking.learner_id,
         teacher_id=booking.teacher_id,
-        subject=booking.subject,
+        subject=booking.request.subject,
         stars=review_input.stars,
         text=review_input.text,
         created_at=transaction.now,

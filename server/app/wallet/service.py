@@ -4,7 +4,7 @@ from sqlalchemy import bindparam
 from sqlmodel import case, col, desc, select
 
 from app.bookings.locking import apply_user_deadlines
-from app.bookings.models import Booking
+from app.bookings.models import Booking, BookingRequest
 from app.ledger import balances
 from app.ledger.models import WalletTxn
 from app.pagination import Page, PageOrder, fetch_page
@@ -29,8 +29,9 @@ OTHER_PARTY_ID = case(
     (col(Booking.learner_id) == bindparam("user_id"), Booking.teacher_id), else_=Booking.learner_id
 )
 TXN_BOOKINGS_STATEMENT = (
-    select(col(Booking.id).label("booking_id"), col(Booking.subject), Booking.start_at)
+    select(col(Booking.id).label("booking_id"), BookingRequest.subject, Booking.start_at)
     .add_columns(col(User.id), col(User.name), col(User.avatar_url))
+    .join_from(Booking, BookingRequest)
     .join(User, col(User.id) == OTHER_PARTY_ID)
     .where(col(Booking.id).in_(bindparam("booking_ids")))
 )

@@ -3,15 +3,16 @@
 from datetime import datetime, time, timedelta
 
 from app.availability.windows import GRID_STEP_MIN
+from app.bookings.answers import accept_booking, decline_booking
 from app.bookings.cancellation import cancel_booking
 from app.bookings.input_schemas import BookingInput
-from app.bookings.locking import apply_booking_deadline
+from app.bookings.locking import apply_request_deadline
 from app.bookings.models import Booking, BookingStatus, PaymentMethod
 from app.bookings.pricing import calculate_total_satang
 from app.bookings.requests import create_booking
 from app.bookings.reschedules import propose_reschedule
 from app.bookings.rules import STATUS_SEQUENCES, calculate_refund_satang
-from app.bookings.service import accept_booking, advance_booking, decline_booking
+from app.bookings.service import advance_booking
 from app.database import generate_id
 from app.integrations.protocols import BankTransfer
 from app.media.models import MediaPurpose
@@ -133,7 +134,7 @@ def apply_status(
         case BookingStatus.DECLINED:
             decline_booking(transaction, teacher, booking.id)
         case BookingStatus.EXPIRED:
-            apply_booking_deadline(transaction, booking)
+            apply_request_deadline(transaction, booking.request)
         case BookingStatus.PAID:
             payment = open_booking_payment(transaction, context.users[record.learner], booking.id)
             transfer = BankTransfer(payment.reference, payment.amount_satang)

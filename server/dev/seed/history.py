@@ -4,21 +4,23 @@ from dataclasses import dataclass
 from datetime import datetime, time
 from random import Random
 
-from app.bookings.confirmation import mark_lessons_paid
-from app.bookings.models import Booking, BookingStatus, PaymentMethod
+from app.bookings.actors import get_party_actor
+from app.bookings.confirmation import confirm_request
+from app.bookings.escrow import apply_transfer
+from app.bookings.models import Booking, BookingRequest, BookingStatus, PaymentMethod, RequestState
 from app.bookings.pricing import calculate_total_satang
+from app.bookings.request_states import change_request_state
 from app.bookings.rules import IN_PROGRESS_STATUSES
 from app.bookings.service import complete_lesson
-from app.bookings.transitions import change_status, get_party_actor, record_transition
+from app.bookings.transitions import change_status, record_transition
 from app.database import generate_id
 from app.geo import calculate_distance_km
 from app.ledger.models import ReceivedTransfer
 from app.payments.models import PaymentState
-from app.payments.service import get_or_create_payment
+from app.payments.service import create_payment
 from app.reviews.schemas import ReviewInput
 from app.reviews.service import create_review
 from app.teachers.models import Subject
-from app.users.service import get_user
 from dev.data_files import load_records
 from dev.seed.context import SeedContext
 from dev.seed.lessons import (
@@ -79,18 +81,13 @@ def build_booking(
     subject = context.subjects[teacher.key][review.subject or next(iter(teacher.prices_baht))]
     address = get_lesson_address(context, review.author, teacher.key)
     duration_min = random_source.choice(DURATIONS_MIN)
-    booking_id = generate_id()
-    return Booking(
-        id=booking_id,
-        request_id=booking_id,
+    request = BookingRequest(
         learner_id=learner.id,
         teacher_id=profile.user_id,
-        status=BookingStatus.REQUESTED,
+        idempotency_key=generate_id(),
         subject_id=subject.id,
         subject=subject.subject,
         price_per_hour_satang=subject.price_per_hour_satang,
-        start_at=start_at,
-        duration_min=duration_min,
         learner_count=1,
         language=get_lesson_language(learner, profile),
         media_allowed=True,
@@ -99,6 +96,15 @@ def build_booking(
         lng=address.lng,
         distance_km=round(calculate_distance_km(profile.location, address)),
         payment_method=PaymentMethod.QR if profile.accepts_qr else PaymentMethod.CASH,
+        created_at=start_at - REQUEST_LEAD_TIME,
+    )
+    return Booking(
+        request=request,
+        learner_id=learner.id,
+        teacher_id=profile.user_id,
+        status=BookingStatus.REQUESTED,
+        start_at=start_at,
+        duration_min=duration_min,
         total_satang=calculate_total_satang(
             subject.price_per_hour_satang, duration_min, learner_count=1
         ),
@@ -131,10 +137,7 @@ def build_past_lessons(
 def record_payment(context: SeedContext, booking: Booking) -> None:
     transaction = context.transaction
     context.set_time(get_status_time(booking, BookingStatus.PAID))
-    learner = get_user(transaction, booking.learner_id)
-    payment = get_or_create_payment(
-        transaction, learner, booking.request_id, booking.total_satang, earlier_payments=[]
-    )
+    payment = create_payment(transaction, booking.learner_id, booking.request, booking.total_satang)
     payment.state = PaymentState.SUCCEEDED
     transaction.session.add(
         ReceivedTransfer(
@@ -144,7 +147,7 @@ def record_payment(context: SeedContext, booking: Booking) -> None:
             created_at=transaction.now,
         )
     )
-    mark_lessons_paid(transaction, [booking])
+    apply_transfer(transaction, booking.request, payment.amount_satang)
 
 
 def record_lesson(context: SeedContext, booking: Booking) -> None:
@@ -156,10 +159,10 @@ def record_lesson(context: SeedContext, booking: Booking) -> None:
 
     context.set_time(get_status_time(booking, BookingStatus.ACCEPTED))
     change_status(transaction, booking, BookingStatus.ACCEPTED, teacher)
-    booking.accepted_at = transaction.now
-    if booking.payment_method == PaymentMethod.QR:
+    if booking.request.payment_method == PaymentMethod.QR:
+        change_request_state(transaction, booking.request, RequestState.AWAITING_PAYMENT)
         record_payment(context, booking)
-    booking.confirmed_at = transaction.now
+    confirm_request(transaction, booking.request, [booking])
 
     for status in IN_PROGRESS_STATUSES:
         change_status(transaction, booking, status, teacher, get_status_time(booking, status))

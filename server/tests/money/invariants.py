@@ -61,12 +61,13 @@ def assert_escrow_holds_only_unfinished_bookings(snapshot):
 
 def assert_confirmed_qr_bookings_are_fully_prepaid(snapshot):
     for booking in snapshot.bookings:
-        if booking.payment_method == "qr" and booking.confirmed_at is not None:
+        if booking.request.payment_method == "qr" and booking.confirmed_at is not None:
             assert booking.prepaid_satang == booking.total_satang, booking
 
 
 def is_holding_slot(booking, now):
-    is_overdue = booking.expires_at is not None and booking.expires_at <= now
+    expires_at = booking.request.expires_at
+    is_overdue = expires_at is not None and expires_at <= now
     return booking.status not in ("requested", *FINAL_STATUSES) and not is_overdue
 
 

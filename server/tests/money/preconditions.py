@@ -2,7 +2,7 @@
 
 from hypothesis.stateful import precondition
 
-from app.bookings.rules import is_awaiting_payment, is_regenerable
+from app.bookings.rules import is_awaiting_payment, is_payment_overdue
 from tests.money.invariants import FINAL_STATUSES
 
 
@@ -15,7 +15,7 @@ def is_unfinished(booking):
 
 
 def is_payable(booking):
-    return is_awaiting_payment(booking) or is_regenerable(booking)
+    return is_awaiting_payment(booking) or is_payment_overdue(booking)
 
 
 def is_unreported_lesson(booking):

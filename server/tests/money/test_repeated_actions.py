@@ -73,7 +73,7 @@ def test_staff_confirmation_receives_a_transfer_once(client, learner, teacher, a
     assert get_amounts(client, learner, teacher) == Amounts(qr=60_000, escrow=60_000)
 
 
-def test_polling_credits_a_late_transfer_once(client, clock, learner, teacher):
+def test_polling_applies_a_late_transfer_once(client, clock, learner, teacher):
     booking = bookings.create_accepted_booking(client, learner, teacher)
     payment = read_json(open_payment(client, learner, booking))
     clock.advance_time(timedelta(minutes=16))
@@ -81,7 +81,7 @@ def test_polling_credits_a_late_transfer_once(client, clock, learner, teacher):
 
     repeat_call(client.get, f"/payments/{payment['id']}", headers=learner.headers)
 
-    assert get_amounts(client, learner, teacher) == Amounts(qr=60_000, learner=60_000)
+    assert get_amounts(client, learner, teacher) == Amounts(qr=60_000, escrow=60_000)
 
 
 def test_jobs_on_several_instances_expire_a_request_once(client, clock, learner, teacher):

@@ -6,8 +6,9 @@ from app.integrations.protocols import BankTransfer
 from tests.helpers import START_TIME, get_runtime, read_json, wait_for_background_tasks
 
 
-def open_payment(client, learner, booking):
-    return client.post(f"/bookings/{booking['id']}/payments", headers=learner.headers)
+def open_payment(client, learner, booking, **fields):
+    path = f"/bookings/{booking['id']}/payments"
+    return client.post(path, json=fields or None, headers=learner.headers)
 
 
 def open_debt_payment(client, user):

@@ -1,0 +1,39 @@
+"""Tells the parties of an overdue request whether, and until when, it can still be paid."""
+
+from app.bookings.models import BookingRequest
+from app.bookings.notifications import notify_party
+from app.bookings.payment_quotes import split_payable_lessons
+from app.bookings.request_states import mark_request_reminded
+from app.notifications.kinds import NotificationKind as Kind
+from app.runtime import Transaction
+
+
+def notify_payment_overdue(transaction: Transaction, request: BookingRequest) -> None:
+    notify_party(
+        transaction,
+        request.first_lesson,
+        request.teacher_id,
+        Kind.BOOKING_TIME_RELEASED,
+        deadline_at=request.expires_at,
+    )
+    notify_learner(transaction, request, Kind.BOOKING_PAYMENT_OVERDUE)
+
+
+def send_payment_reminder(transaction: Transaction, request: BookingRequest) -> None:
+    """The caller has locked both parties, and `request.remind_at` has passed."""
+    mark_request_reminded(request)
+    if request.expires_at is not None and transaction.now < request.expires_at:
+        notify_learner(transaction, request, Kind.BOOKING_PAYMENT_REMINDER)
+
+
+def notify_learner(transaction: Transaction, request: BookingRequest, kind: Kind) -> None:
+    """A learner whose transfer staff are checking is not asked to pay again."""
+    if request.claimed_payment_id is not None:
+        return
+    learner_id = request.learner_id
+    payable_lessons, _ = split_payable_lessons(transaction, request)
+    if payable_lessons:
+        deadline_at = request.expires_at
+        notify_party(transaction, payable_lessons[0], learner_id, kind, deadline_at=deadline_at)
+    else:
+        notify_party(transaction, request.first_lesson, learner_id, Kind.BOOKING_TIME_TAKEN)

@@ -1,0 +1,31 @@
+"""The amount due of a request, as its learner sees it."""
+
+from app.bookings.models import PAYABLE_STATES, BookingRequest, RequestState
+from app.bookings.payment_quotes import quote_payment
+from app.bookings.schemas import PaymentDue
+from app.runtime import Transaction
+
+
+def build_payment_due(transaction: Transaction, request: BookingRequest) -> PaymentDue | None:
+    if request.state not in PAYABLE_STATES or request.expires_at is None:
+        return None
+    quote = quote_payment(transaction, request)
+    lessons = quote.payable_lessons
+    total_satang = sum(lesson.total_satang for lesson in lessons)
+    wallet_applied_satang = sum(lesson.wallet_applied_satang for lesson in lessons)
+    due_satang = quote.calculate_due_satang(apply_wallet_credit=False)
+    return PaymentDue(
+        booking_id=(lessons[0] if lessons else request.first_lesson).id,
+        lesson_count=len(lessons),
+        taken_start_times=[lesson.start_at for lesson in quote.taken_lessons],
+        is_time_held=request.state == RequestState.AWAITING_PAYMENT,
+        expires_at=request.expires_at,
+        total_satang=total_satang,
+        wallet_applied_satang=wallet_applied_satang,
+        transferred_satang=total_satang - wallet_applied_satang - due_satang,
+        wallet_available_satang=quote.other_credit_satang,
+        apply_wallet_credit=request.apply_wallet_credit,
+        due_with_wallet_satang=quote.calculate_due_satang(apply_wallet_credit=True),
+        due_without_wallet_satang=due_satang,
+        claimed_payment_id=request.claimed_payment_id,
+    )

@@ -1,0 +1,30 @@
+"""Checks the times of a request that holds no slot: an unanswered or an overdue one."""
+
+from app.bookings.errors import SlotTakenError
+from app.bookings.models import Booking, BookingRequest
+from app.bookings.slots import filter_free_starts
+from app.runtime import Transaction
+
+
+def split_by_availability(
+    transaction: Transaction, request: BookingRequest
+) -> tuple[list[Booking], list[Booking]]:
+    """Return the pending lessons whose time is free, and those whose time is taken."""
+    lessons = request.pending_lessons
+    start_times = [lesson.start_at for lesson in lessons]
+    duration_min = request.first_lesson.duration_min
+    free_starts = filter_free_starts(transaction, request.teacher_id, start_times, duration_min)
+    return (
+        [lesson for lesson in lessons if lesson.start_at in free_starts],
+        [lesson for lesson in lessons if lesson.start_at not in free_starts],
+    )
+
+
+def drop_taken_lessons(transaction: Transaction, request: BookingRequest) -> list[Booking]:
+    """Mark and return the lessons whose time is taken. Raise `SlotTakenError` if all are."""
+    free_lessons, taken_lessons = split_by_availability(transaction, request)
+    if not free_lessons:
+        raise SlotTakenError(f"no start_at of request_id={request.id} is free")
+    for lesson in taken_lessons:
+        lesson.is_slot_lost = True
+    return taken_lessons
