@@ -4,6 +4,7 @@ import { createAcceptedBooking } from './support/bookings';
 import {
   connectCall,
   countReceivedBytes,
+  denyCapture,
   getRemotePort,
   listTrackStates,
   recordMedia,
@@ -89,6 +90,18 @@ test('the caller sees a declined call, then its entry in the thread', async ({
   await expect(findText(learnerPage, 'Call declined')).toBeVisible();
   await pressButton(learnerPage, 'Close');
   await expect(findText(learnerPage, /^Declined/)).toBeVisible();
+});
+
+test('accepting without a microphone is logged as not connected', async ({ server, openApp }) => {
+  const { learnerPage, teacherPage } = await openBothPhones(server, openApp);
+  await denyCapture(teacherPage, 'audio');
+  await pressButton(learnerPage, 'Voice call');
+
+  await pressButton(teacherPage, 'Accept');
+
+  await expect(findText(learnerPage, 'We could not connect the call')).toBeVisible();
+  await pressButton(learnerPage, 'Close');
+  await expect(findText(learnerPage, 'Did not connect')).toBeVisible();
 });
 
 test('a phone that starts during the ringing can answer, which silences the other', async ({

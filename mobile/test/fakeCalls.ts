@@ -1,5 +1,5 @@
 export function createFakeStream(kind) {
-  return { streamId: `${kind}-stream`, track: { kind, enabled: true }, release: jest.fn() };
+  return { streamId: `${kind}-stream`, track: { kind, enabled: true }, releaseStream: jest.fn() };
 }
 
 class FakePeerConnection {

@@ -13,7 +13,7 @@ function createMediaStream(track: MediaTrack): MediaStream {
 function wrapStream(stream: MediaStream): TrackStream {
   const [track] = stream.getTracks();
   if (!track) throw new Error(`streamId=${stream.id} has no track`);
-  return { streamId: stream.id, track, release: () => track.stop() };
+  return { streamId: stream.id, track, releaseStream: () => track.stop() };
 }
 
 async function captureStream(constraints: MediaStreamConstraints): Promise<TrackStream | null> {

@@ -15,7 +15,7 @@ async function openLatestThread(page, { server, user }) {
 const MESSAGE_OVERRIDES = [
   {
     text: 'هل يمكن أن نبدأ الساعة 10:30 بدلاً من العاشرة يوم الاثنين؟',
-    translation: { state: 'unavailable', text: null },
+    translation: { id: 'failed', state: 'unavailable', text: null },
   },
   {
     text: '',
@@ -25,7 +25,7 @@ const MESSAGE_OVERRIDES = [
     text: '',
     call: { kind: 'voice', outcome: 'completed', isMissed: false, durationSeconds: 134 },
   },
-  { text: '👍' },
+  { text: '👍 https://example.com/minuet-in-g', translation: { state: 'not_needed' } },
   { text: 'ได้เลยค่ะ', translation: { state: 'pending', text: null } },
 ];
 

@@ -44,7 +44,7 @@ function wrapStream(stream: MediaStream): TrackStream {
   const [track] = stream.getTracks();
   if (!track) throw new Error(`streamId=${stream.id} has no track`);
   // `track.stop()` only disables the track in this library; `release()` frees the device.
-  return { streamId: stream.toURL(), track, release: () => stream.release() };
+  return { streamId: stream.toURL(), track, releaseStream: () => stream.release() };
 }
 
 function NativeVideoView({ stream, isMirrored, isOverlay }: CallVideoProps): ReactElement {

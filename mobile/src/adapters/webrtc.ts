@@ -12,7 +12,7 @@ export interface TrackStream {
   streamId: string;
   track: MediaTrack;
   /** Frees the stream, and the microphone or camera that feeds it. */
-  release: () => void;
+  releaseStream: () => void;
 }
 
 export interface Transceiver {

@@ -11,6 +11,7 @@ import {
   markConversationRead,
 } from '@/api/generated';
 import { PERSISTED_QUERY } from '@/api/queryClient';
+import { useCurrentCallStore } from '@/store/calls/currentCall';
 import { useIsOffline } from '@/store/connectivity';
 import { type OutboxMessage, useOutboxStore } from '@/store/outbox';
 import { MINUTE_MS } from '@/utils/dates';
@@ -91,12 +92,14 @@ export function usePreloadedThreads(): void {
   }, [queryClient, conversations]);
 }
 
-/** Marks `messages` as read while their screen is focused and the app is in the foreground. */
+/** Marks `messages` as read while the user can see the newest of them. */
 export function useReadReceipt(
   conversation: ConversationDetail,
   messages: ChatMessage[] | undefined,
+  isNewestVisible: boolean,
 ): void {
   const isFocused = useIsFocused();
+  const isBehindCall = useCurrentCallStore((state) => state.isScreenOpen);
   const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const isOffline = useIsOffline();
   const { mutate: markRead } = useMutation({
@@ -110,7 +113,8 @@ export function useReadReceipt(
   const newestReceived = messages?.find(({ senderId }) => senderId === conversation.otherUser.id);
   const sequence = newestReceived?.sequence ?? 0;
   const hasUnread = sequence > conversation.lastReadSequence;
-  const shouldMarkRead = hasUnread && isFocused && isForeground && !isOffline;
+  const isSeen = isNewestVisible && isFocused && isForeground && !isBehindCall;
+  const shouldMarkRead = hasUnread && isSeen && !isOffline;
 
   useEffect(() => {
     if (shouldMarkRead) markRead(sequence);

@@ -26,6 +26,17 @@ export function listThreadMessages(
   return [...unsentMessages.reverse(), ...storedMessages];
 }
 
+/** The entry of a call counts only if it was missed, as on the server. */
+export function countUnreadMessages(
+  { otherUser, lastReadSequence }: ConversationDetail,
+  messages: ChatMessage[],
+): number {
+  return messages.filter(
+    ({ senderId, sequence, call }) =>
+      senderId === otherUser.id && sequence > lastReadSequence && (!call || call.isMissed),
+  ).length;
+}
+
 /** Returns the date to show above `message` if it begins a later day, and otherwise null. */
 export function getSeparatorDate(
   message: ThreadMessage,

@@ -23,7 +23,8 @@ it. No track is added later: negotiate audio and video in every call, and switch
 `replaceTrack`. A refusal is an `error` event with the frame's `frameId`: `call_not_allowed`,
 `user_blocked`, `recipient_unavailable`, `message_rate_limited` or `already_in_call`. The last also
 answers the later of two users who call each other at once; that user gets `call.incoming` too.
-If the callee is in another call, the answer is `call.ended` with the outcome `busy`.
+If the callee is in another call, the answer is `call.ended` with the outcome `busy`. Only the
+session that is in a call can replace it by calling again, as it does after an app restart.
 
 Answer: `call.answered` repeats the `deviceId` of the accepted answer. Any other device of the
 callee stops ringing and sends no hang-up, even if it has sent an answer of its own. Candidates are
@@ -38,7 +39,8 @@ End: `call.decline` ends only a ringing call. `call.hangup` ends any call: `canc
 while it rings, `completed` afterwards. The server ends a call with `no_answer` after 45 s of
 ringing, and with `connection_lost` when a side has sent no `call.pong` for 45 s. The server asks
 for the pong because a phone suspends an app's timers in the background. Any frame for an ended
-call is answered with `call.ended` again.
+call is answered with `call.ended` again. An accepted call ends as `failed`, without a duration,
+unless a pong or a hang-up has reported `hasConnected`.
 
 Reconnection: after every `auth.ok`, `GET /calls/current` returns the user's ringing or active call
 with everything that the events carried. Ring if it is incoming and not answered. If it is not the

@@ -1,6 +1,6 @@
 from typing import Literal
 
-from pydantic import PositiveInt
+from pydantic import Field, PositiveInt
 
 from app.calls.schemas import CallMediaState, IceCandidate, SessionDescription
 from app.chat.models import CallKind
@@ -11,6 +11,10 @@ from app.schemas import EntityId
 
 class BaseCallFrame(ClientFrame):
     call_id: ClientId
+
+
+class CallProgressFrame(BaseCallFrame):
+    has_connected: bool = Field(default=True, description="Whether media has ever flowed.")
 
 
 class CallOfferFrame(BaseCallFrame):
@@ -42,15 +46,18 @@ class CallMediaFrame(BaseCallFrame):
     media: CallMediaState
 
 
-class CallPongFrame(BaseCallFrame):
+class CallPongFrame(CallProgressFrame):
     type: Literal["call.pong"]
 
 
 class CallDeclineFrame(BaseCallFrame):
     type: Literal["call.decline"]
+    has_failed: bool = Field(
+        default=False, description="The user accepted, but the device could not answer."
+    )
 
 
-class CallHangUpFrame(BaseCallFrame):
+class CallHangUpFrame(CallProgressFrame):
     type: Literal["call.hangup"]
 
 

@@ -26,6 +26,7 @@ class Call(SQLModel, table=True):
     kind: CallKind = Field(sa_type=create_enum_type(CallKind))
     answered_at: OptionalTimestampColumn = None
     answering_device_id: str | None = Field(default=None, max_length=CLIENT_ID_MAX_LENGTH)
+    has_connected: bool = False
     # The deadline of the answer, then of the next pong. None once the call has ended.
     expires_at: OptionalTimestampColumn = None
     outcome: CallOutcome | None = Field(default=None, sa_type=create_enum_type(CallOutcome))
@@ -50,6 +51,8 @@ class CallParticipant(SQLModel, table=True):
 
     user_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH, primary_key=True)
     call_id: str = Field(foreign_key="calls.id", max_length=CLIENT_ID_MAX_LENGTH, index=True)
+    # Identifies the phone, also after an app restart. None until the callee answers.
+    auth_session_id: str | None = Field(default=None, max_length=ID_LENGTH)
     # The caller's offer or the callee's answer.
     sdp: OptionalTextColumn = None
     candidates: list[dict[str, JsonValue]] = Field(default_factory=list, sa_type=JSON)

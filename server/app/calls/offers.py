@@ -1,11 +1,12 @@
 """Starts calls."""
 
+from app.auth.sessions import Identity
 from app.bookings.participants import load_participant
 from app.calls.errors import AlreadyInCallError, CallNotAllowedError
 from app.calls.events import CallIncomingEvent, CallRingingEvent
 from app.calls.frames import CallOfferFrame
 from app.calls.models import Call, CallParticipant
-from app.calls.state import RING_TIMEOUT, apply_deadline, end_call, list_open_calls
+from app.calls.state import RING_TIMEOUT, apply_deadline, end_call, get_participant, list_open_calls
 from app.calls.views import build_call_detail
 from app.chat.membership import ensure_contactable, get_own_conversation
 from app.chat.messages import enforce_message_rate_limit
@@ -21,7 +22,8 @@ def ensure_call_allowed(transaction: Transaction, user: User, other_user_id: str
         raise CallNotAllowedError(f"no booking with user_id={other_user_id} was ever accepted")
 
 
-def start_call(transaction: Transaction, caller: User, frame: CallOfferFrame) -> None:
+def start_call(transaction: Transaction, identity: Identity, frame: CallOfferFrame) -> None:
+    caller, auth_session_id = identity.user, identity.auth_session.id
     conversation = get_own_conversation(transaction, caller.id, frame.conversation_id)
     call = Call(
         id=frame.call_id,
@@ -42,7 +44,7 @@ def start_call(transaction: Transaction, caller: User, frame: CallOfferFrame) ->
     for open_call in list_open_calls(transaction, *call.user_ids):
         # A call with an unlocked user began during the wait for the locks, so it is not stale.
         if open_call.user_ids <= locked_users.keys():
-            end_stale_call(transaction, open_call, call)
+            end_stale_call(transaction, open_call, call, auth_session_id)
         if open_call.outcome is None:
             busy_user_ids |= open_call.user_ids
     if caller.id in busy_user_ids:
@@ -53,7 +55,7 @@ def start_call(transaction: Transaction, caller: User, frame: CallOfferFrame) ->
     if call.callee_id in busy_user_ids:
         end_call(transaction, call, CallOutcome.BUSY, transaction.now)
     else:
-        ring_callee(transaction, call, frame.sdp)
+        ring_callee(transaction, call, frame.sdp, auth_session_id)
 
 
 def lock_affected_users(transaction: Transaction, call: Call) -> dict[str, User]:
@@ -63,20 +65,22 @@ def lock_affected_users(transaction: Transaction, call: Call) -> dict[str, User]
     return lock_users(transaction, *user_ids)
 
 
-def end_stale_call(transaction: Transaction, open_call: Call, new_call: Call) -> None:
-    """End `open_call` if it is overdue, or if `new_call` redials it after an app restart."""
+def end_stale_call(
+    transaction: Transaction, open_call: Call, new_call: Call, auth_session_id: str
+) -> None:
+    """End `open_call` if it is overdue, or if a phone that was in it redials after a restart."""
     apply_deadline(transaction, open_call)
     if open_call.outcome is not None or open_call.conversation_id != new_call.conversation_id:
         return
-    if open_call.answered_at is not None:
-        end_call(transaction, open_call, CallOutcome.CONNECTION_LOST, transaction.now)
-    elif open_call.caller_id == new_call.caller_id:
-        end_call(transaction, open_call, CallOutcome.CANCELLED, transaction.now)
+    if get_participant(transaction, new_call.caller_id).auth_session_id == auth_session_id:
+        outcome = CallOutcome.CONNECTION_LOST if open_call.answered_at else CallOutcome.CANCELLED
+        end_call(transaction, open_call, outcome, transaction.now)
 
 
-def ring_callee(transaction: Transaction, call: Call, offer_sdp: str) -> None:
+def ring_callee(transaction: Transaction, call: Call, offer_sdp: str, auth_session_id: str) -> None:
     caller = add_participant(transaction, call, call.caller_id)
     caller.sdp = offer_sdp
+    caller.auth_session_id = auth_session_id
     add_participant(transaction, call, call.callee_id)
 
     detail = build_call_detail(transaction, call, remote=caller)

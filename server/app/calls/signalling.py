@@ -1,5 +1,6 @@
 """Applies the call frames. The package's docstring describes their sequence."""
 
+from app.auth.sessions import Identity
 from app.blocks.service import ensure_not_blocked
 from app.calls.events import (
     CallAnsweredEvent,
@@ -17,6 +18,7 @@ from app.calls.frames import (
     CallMediaFrame,
     CallOfferFrame,
     CallPongFrame,
+    CallProgressFrame,
     CallRestartFrame,
 )
 from app.calls.models import Call
@@ -38,21 +40,24 @@ from app.users.models import User
 MAX_CANDIDATES_PER_PARTICIPANT = 200
 
 
-def handle_call_frame(transaction: Transaction, user: User, frame: CallFrame) -> None:
+def handle_call_frame(transaction: Transaction, identity: Identity, frame: CallFrame) -> None:
     if isinstance(frame, CallOfferFrame) and transaction.session.get(Call, frame.call_id) is None:
-        start_call(transaction, user, frame)
+        start_call(transaction, identity, frame)
         return
 
+    user = identity.user
     call = lock_call(transaction, user.id, frame.call_id)
     if call.outcome is not None:
         transaction.publish_event(user.id, build_ended_event(call, call.outcome))
         return
 
+    if isinstance(frame, CallProgressFrame) and call.answered_at is not None:
+        call.has_connected |= frame.has_connected
     match frame:
         case CallOfferFrame():
             acknowledge_resent_offer(transaction, call)
         case CallAnswerFrame():
-            answer_call(transaction, user, call, frame)
+            answer_call(transaction, identity, call, frame)
         case CallCandidateFrame():
             add_candidate(transaction, user, call, frame.candidate)
         case CallRestartFrame():
@@ -62,7 +67,7 @@ def handle_call_frame(transaction: Transaction, user: User, frame: CallFrame) ->
         case CallPongFrame():
             record_pong(transaction, user, call)
         case CallDeclineFrame():
-            decline_call(transaction, user, call)
+            decline_call(transaction, user, call, frame)
         case CallHangUpFrame():
             hang_up_call(transaction, user, call)
 
@@ -77,9 +82,11 @@ def acknowledge_resent_offer(transaction: Transaction, call: Call) -> None:
         transaction.publish_event(call.caller_id, CallRingingEvent(call_id=call.id))
 
 
-def answer_call(transaction: Transaction, user: User, call: Call, frame: CallAnswerFrame) -> None:
+def answer_call(
+    transaction: Transaction, identity: Identity, call: Call, frame: CallAnswerFrame
+) -> None:
     """Ignore a second answer: `call.answered` tells its device that another one was first."""
-    ensure_callee(user, call)
+    ensure_callee(identity.user, call)
     if call.answered_at is not None:
         return
     ensure_not_blocked(transaction, call.caller_id, call.callee_id)
@@ -87,6 +94,7 @@ def answer_call(transaction: Transaction, user: User, call: Call, frame: CallAns
     caller = get_participant(transaction, call.caller_id)
     callee = get_participant(transaction, call.callee_id)
     callee.sdp = frame.sdp
+    callee.auth_session_id = identity.auth_session.id
     call.answered_at = transaction.now
     call.answering_device_id = frame.device_id
     call.expires_at = transaction.now + PONG_TIMEOUT
@@ -151,11 +159,12 @@ def record_pong(transaction: Transaction, user: User, call: Call) -> None:
     call.expires_at = other_participant.last_seen_at + PONG_TIMEOUT
 
 
-def decline_call(transaction: Transaction, user: User, call: Call) -> None:
+def decline_call(transaction: Transaction, user: User, call: Call, frame: CallDeclineFrame) -> None:
     """A late decline does not end the call that another device has answered."""
     ensure_callee(user, call)
     if call.answered_at is None:
-        end_call(transaction, call, CallOutcome.DECLINED, transaction.now)
+        outcome = CallOutcome.FAILED if frame.has_failed else CallOutcome.DECLINED
+        end_call(transaction, call, outcome, transaction.now)
 
 
 def hang_up_call(transaction: Transaction, user: User, call: Call) -> None:

@@ -58,9 +58,11 @@ def apply_deadline(transaction: Transaction, call: Call) -> None:
 def end_call(
     transaction: Transaction, call: Call, outcome: CallOutcome, ended_at: datetime
 ) -> None:
+    if call.answered_at is not None and not call.has_connected:
+        outcome = CallOutcome.FAILED
     call.outcome = outcome
     call.expires_at = None
-    if call.answered_at is not None:
+    if call.answered_at is not None and call.has_connected:
         # The clocks of two instances may differ.
         call.duration_seconds = max(0, int((ended_at - call.answered_at).total_seconds()))
     transaction.session.exec(delete(CallParticipant).where(col(CallParticipant.call_id) == call.id))

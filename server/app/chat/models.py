@@ -24,6 +24,8 @@ class CallKind(StrEnum):
 class CallOutcome(StrEnum):
     COMPLETED = "completed"
     CONNECTION_LOST = "connection_lost"
+    # The callee accepted, but no media ever flowed.
+    FAILED = "failed"
     DECLINED = "declined"
     CANCELLED = "cancelled"
     NO_ANSWER = "no_answer"

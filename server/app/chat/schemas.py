@@ -38,7 +38,7 @@ class CallEntry(ApiModel):
     kind: CallKind
     outcome: CallOutcome
     is_missed: bool = Field(description="True if the callee neither answered nor declined.")
-    duration_seconds: int | None = Field(description="Null if the call was not answered.")
+    duration_seconds: int | None = Field(description="Null if the call never connected.")
 
 
 class ChatMessage(ApiModel):

@@ -119,11 +119,11 @@ async def handle_frame(runtime: Runtime, token: str, text: str | None) -> PongEv
 def dispatch_frame(
     transaction: Transaction, token: str, frame: SendMessageFrame | CallFrame
 ) -> None:
-    user = authenticate_token(transaction, token).user
+    identity = authenticate_token(transaction, token)
     if isinstance(frame, SendMessageFrame):
-        send_message(transaction, user, frame)
+        send_message(transaction, identity.user, frame)
     else:
-        handle_call_frame(transaction, user, frame)
+        handle_call_frame(transaction, identity, frame)
 
 
 async def refuse_frame(websocket: WebSocket, text: str | None, cause: Exception) -> None:

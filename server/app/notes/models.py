@@ -18,6 +18,7 @@ class LessonNote(SQLModel, table=True):
     practice_text: TextColumn = ""
     file_keys: list[str] = Field(default_factory=list, sa_type=JSON)
 
+    revision: int = 0
     created_at: TimestampColumn
     updated_at: TimestampColumn
 

@@ -21,6 +21,9 @@ class LessonNoteInput(ApiModel):
         max_length=MAX_NOTE_ATTACHMENTS,
         description="Every attachment to keep, in order: uploads with purpose `lesson_note`.",
     )
+    expected_revision: int | None = Field(
+        default=None, description="The `revision` that was edited, or 0 for a new note."
+    )
 
     @model_validator(mode="after")
     def validate_content(self) -> Self:
@@ -41,6 +44,7 @@ class LessonNoteDetail(ApiModel):
     covered_translation: TextTranslation
     practice_translation: TextTranslation
     attachments: list[MediaView]
+    revision: int
 
 
 class BookingNote(ApiModel):

@@ -8,7 +8,7 @@ from app.bookings.rules import accepts_lesson_note
 from app.chat.membership import ensure_contactable
 from app.media.models import MediaPurpose
 from app.media.service import load_media_views, release_files, replace_files
-from app.notes.errors import LessonNoteNotAllowedError
+from app.notes.errors import LessonNoteChangedError, LessonNoteNotAllowedError
 from app.notes.events import LessonNoteUpdatedEvent
 from app.notes.models import LessonNote
 from app.notes.schemas import BookingNote, LessonNoteDetail, LessonNoteInput
@@ -58,6 +58,10 @@ def update_note(transaction: Transaction, note: LessonNote, note_input: LessonNo
     new_texts = (note_input.covered_text, note_input.practice_text)
     if note.texts == new_texts and note.file_keys == note_input.file_keys:
         return
+    if note_input.expected_revision not in (None, note.revision):
+        raise LessonNoteChangedError(
+            f"expectedRevision={note_input.expected_revision} is not revision={note.revision}"
+        )
 
     replace_files(
         transaction,
@@ -67,6 +71,7 @@ def update_note(transaction: Transaction, note: LessonNote, note_input: LessonNo
         new_keys=note_input.file_keys,
     )
     note.file_keys = note_input.file_keys
+    note.revision += 1
     note.updated_at = transaction.now
     erase_text_translations(transaction, set(note.texts) - set(new_texts))
     note.covered_text, note.practice_text = new_texts
@@ -127,6 +132,7 @@ def build_note_details(
             covered_translation=translations[AuthoredText(note.covered_text, note.teacher_id)],
             practice_translation=translations[AuthoredText(note.practice_text, note.teacher_id)],
             attachments=[files[key] for key in note.file_keys if key in files],
+            revision=note.revision,
         )
         for note in notes
     ]

@@ -129,3 +129,26 @@ def test_call_ends_as_of_the_last_pong_of_a_disconnected_device(
 
     event = teacher_phone.take_event("call.ended")
     assert (event["outcome"], event["durationSeconds"]) == ("connection_lost", 10)
+
+
+def test_call_that_never_connected_fails_without_a_duration(clock, active_call, learner_phone):
+    clock.advance_time(timedelta(seconds=30))
+
+    learner_phone.send_frame("call.hangup", callId=CALL_ID, hasConnected=False)
+
+    event = learner_phone.take_event("call.ended")
+    assert (event["outcome"], event["durationSeconds"]) == ("failed", None)
+
+
+def test_one_side_reporting_media_completes_the_call(active_call, learner_phone, teacher_phone):
+    teacher_phone.send_frame("call.pong", callId=CALL_ID, hasConnected=True)
+
+    learner_phone.send_frame("call.hangup", callId=CALL_ID, hasConnected=False)
+
+    assert take_outcome(learner_phone) == "completed"
+
+
+def test_device_that_cannot_answer_has_not_declined(ringing_call, learner_phone, teacher_phone):
+    teacher_phone.send_frame("call.decline", callId=CALL_ID, hasFailed=True)
+
+    assert take_outcome(learner_phone) == "failed"

@@ -1,13 +1,15 @@
 from datetime import timedelta
 from functools import partial
+from types import SimpleNamespace
 
 import pytest
 
+from app.auth.sessions import issue_token
 from tests.blocks.helpers import block_user
 from tests.bookings.helpers import create_accepted_booking, create_booking
 from tests.calls.helpers import CALL_ID, OFFER_SDP, get_current_call, send_offer, take_outcome
 from tests.chat.helpers import insert_messages, open_conversation
-from tests.helpers import run_in_parallel
+from tests.helpers import run_in_parallel, run_transaction
 
 
 @pytest.fixture
@@ -138,6 +140,22 @@ def test_redial_after_an_app_restart_replaces_the_call(
     send_offer(connect_device(learner), conversation_id, call_id="call-2")
 
     assert get_current_call(client, teacher)["id"] == "call-2"
+
+
+@pytest.mark.parametrize("call_fixture", ["ringing_call", "active_call"])
+@pytest.mark.parametrize("user_fixture", ["learner", "teacher"])
+def test_second_phone_cannot_replace_the_call(
+    request, client, connect_device, conversation_id, call_fixture, user_fixture
+):
+    request.getfixturevalue(call_fixture)
+    user = request.getfixturevalue(user_fixture)
+    token = run_transaction(client, issue_token, user.id)
+    second_phone = connect_device(SimpleNamespace(id=user.id, token=token))
+
+    send_offer(second_phone, conversation_id, call_id="call-2")
+
+    assert second_phone.take_error_code() == "already_in_call"
+    assert get_current_call(client, user)["id"] == CALL_ID
 
 
 def test_users_who_call_each_other_at_once_get_one_call(

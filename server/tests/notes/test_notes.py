@@ -96,6 +96,20 @@ def test_removed_attachment_is_no_longer_served(client, teacher, lesson):
     assert [client.get(file["url"]).status_code for file in (kept, removed)] == [200, 404]
 
 
+def test_save_of_an_outdated_revision_is_refused(client, teacher, lesson):
+    save_note(client, teacher, lesson, coveredText="First phone", expectedRevision=0)
+
+    response = put_note(client, teacher, lesson, coveredText="Second phone", expectedRevision=0)
+
+    assert read_error(response) == (409, "lesson_note_changed")
+
+
+def test_retried_save_is_not_a_conflict(client, teacher, lesson):
+    save_note(client, teacher, lesson, expectedRevision=0)
+
+    assert save_note(client, teacher, lesson, expectedRevision=0)["revision"] == 1
+
+
 def test_list_gives_the_newest_note_first(client, learner, teacher, lesson):
     save_note(client, teacher, lesson, coveredText="Week 1")
     next_lesson = create_completed_booking(client, learner, teacher, "2027-03-08 10:00")

@@ -28,7 +28,7 @@ function IncomingControls({ call, session }: CallControlsProps): ReactElement {
         variant="accept"
         icon={call.kind === 'video' ? 'videocam' : 'call'}
         label={t('call.actions.accept')}
-        onPress={() => session.accept()}
+        onPress={() => session.acceptCall()}
       />
     </>
   );

@@ -75,7 +75,7 @@ it('releases the camera when it is turned off', async () => {
   await pressControl('switch', 'Camera');
 
   const [camera] = await listStreams(calls.captureCamera);
-  expect(camera.release).toHaveBeenCalledTimes(1);
+  expect(camera.releaseStream).toHaveBeenCalledTimes(1);
   expect(getPeerConnection().transceivers[0].sender.track).toBeNull();
 });
 
@@ -86,7 +86,7 @@ it('replaces the front camera with the back one on Flip camera', async () => {
 
   const [frontCamera, backCamera] = await listStreams(calls.captureCamera);
   expect(calls.captureCamera.mock.calls).toEqual([['user'], ['environment']]);
-  expect(frontCamera.release).toHaveBeenCalledTimes(1);
+  expect(frontCamera.releaseStream).toHaveBeenCalledTimes(1);
   expect(getPeerConnection().transceivers[0].sender.track).toBe(backCamera.track);
 });
 
@@ -122,8 +122,8 @@ it.each([
 
   const [microphone] = await listStreams(calls.captureMicrophone);
   const [camera] = await listStreams(calls.captureCamera);
-  expect(microphone.release).toHaveBeenCalledTimes(1);
-  expect(camera.release).toHaveBeenCalledTimes(1);
+  expect(microphone.releaseStream).toHaveBeenCalledTimes(1);
+  expect(camera.releaseStream).toHaveBeenCalledTimes(1);
   expect(getPeerConnection().close).toHaveBeenCalledTimes(1);
   expect(calls.audio.stopSession).toHaveBeenCalledTimes(1);
 });
@@ -141,7 +141,7 @@ it.each([
   resolveCapture(stream);
   await advanceTime(0);
 
-  expect(stream.release).toHaveBeenCalledTimes(1);
+  expect(stream.releaseStream).toHaveBeenCalledTimes(1);
   expect(listSentFrames('call.offer')).toEqual([]);
 });
 

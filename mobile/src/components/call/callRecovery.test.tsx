@@ -108,7 +108,15 @@ it('ends a call whose media does not connect within 30 seconds', async () => {
 
   await advanceTime(30_000);
 
-  expect(screen.getByText('Connection lost')).toBeOnTheScreen();
+  expect(screen.getByText('We could not connect the call')).toBeOnTheScreen();
+});
+
+it('tells the server that the media never connected', async () => {
+  await emitAnswer(await dialCall());
+
+  setConnectionState('failed');
+
+  expect(listSentFrames('call.hangup')).toMatchObject([{ hasConnected: false }]);
 });
 
 it('stops ringing when the server never reports an end', async () => {

@@ -59,7 +59,16 @@ it('tells the caller on Decline', async () => {
 
   await pressButton('Decline');
 
-  expect(listSentFrames('call.decline')).toMatchObject([{ callId: 'call-1' }]);
+  expect(listSentFrames('call.decline')).toMatchObject([{ callId: 'call-1', hasFailed: false }]);
+});
+
+it('reports a failure when Accept finds the microphone denied', async () => {
+  getAdapters().calls.captureMicrophone.mockResolvedValue(null);
+  await emitIncomingCall();
+
+  await pressButton('Accept');
+
+  expect(listSentFrames('call.decline')).toMatchObject([{ hasFailed: true }]);
 });
 
 it('closes at once on Decline', async () => {

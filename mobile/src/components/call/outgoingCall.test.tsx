@@ -57,7 +57,8 @@ it('replies to a ping', async () => {
 
   await emitSocketEvent({ type: 'call.ping', callId });
 
-  expect(listSentFrames('call.pong')).toEqual([{ type: 'call.pong', callId }]);
+  // The first pong reports the connection.
+  expect(listSentFrames('call.pong')[1]).toEqual({ type: 'call.pong', callId, hasConnected: true });
 });
 
 it('hangs up on End', async () => {
@@ -65,7 +66,7 @@ it('hangs up on End', async () => {
 
   await pressButton('End');
 
-  expect(listSentFrames('call.hangup')).toMatchObject([{ callId }]);
+  expect(listSentFrames('call.hangup')).toMatchObject([{ callId, hasConnected: true }]);
   expect(screen.getByText('Call ended')).toBeOnTheScreen();
 });
 

@@ -16,6 +16,7 @@ import { useOutboxMessages } from '@/hooks/useMessages';
 import { useNow } from '@/hooks/useNow';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useMessageDraft } from '@/store/messageDrafts';
+import { useLiveTranslation } from '@/store/translations';
 import { getBangkokDate } from '@/utils/dates';
 import { getMessagePreview } from '@/utils/messages';
 
@@ -48,7 +49,9 @@ function PreviewLine({ conversation }: ConversationRowProps): ReactElement {
   const outboxMessages = useOutboxMessages(conversation.id);
   const hasFailure = outboxMessages.some((message) => message.failureCode !== null);
   const queuedMessage = outboxMessages.findLast((message) => message.failureCode === null);
-  const { lastMessage, unreadCount } = conversation;
+  const { unreadCount } = conversation;
+  const translation = useLiveTranslation(conversation.lastMessage.translation);
+  const lastMessage = { ...conversation.lastMessage, translation };
   const preview =
     draft && unreadCount === 0
       ? t('chat.list.draft', { text: draft })

@@ -37,7 +37,12 @@ export function MessageBubble({
     >
       {text ? (
         <MessageTouchable onOpenOptions={onOpenOptions}>
-          <UserText text={text} color={isOwn ? 'onOwnMessage' : 'text'} />
+          <UserText
+            hasLinks
+            onLinkLongPress={onOpenOptions}
+            text={text}
+            color={isOwn ? 'onOwnMessage' : 'text'}
+          />
         </MessageTouchable>
       ) : null}
       <Row isWrapping style={styles.footer}>

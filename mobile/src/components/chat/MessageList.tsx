@@ -8,11 +8,18 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
+import { useReadReceipt } from '@/hooks/useMessages';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { getSeparatorDate, isOutboxMessage, type ThreadMessage } from '@/utils/messages';
+import {
+  countUnreadMessages,
+  getSeparatorDate,
+  isOutboxMessage,
+  type ThreadMessage,
+} from '@/utils/messages';
 
 import { MessageRow } from './MessageRow';
+import { UnreadBadge } from './UnreadBadge';
 
 interface MessageListProps {
   conversation: ConversationDetail;
@@ -26,6 +33,8 @@ interface MessageListProps {
 const MAX_VISIBLE_ROW_COUNT = 15;
 // Within this distance of the bottom the list follows new messages; beyond it, it holds still.
 const FOLLOW_DISTANCE = 160;
+// Scrolling this far hides only the time below the newest message.
+const BUBBLE_FOOTER_HEIGHT = 40;
 const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE };
 
 function EarlierMessages({ query }: Pick<MessageListProps, 'query'>): ReactElement | null {
@@ -59,6 +68,9 @@ export function MessageList({
   const styles = useStyles();
   const listRef = useRef<FlatList<ThreadMessage>>(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const [isNewestVisible, setIsNewestVisible] = useState(true);
+  const unreadCount = countUnreadMessages(conversation, query.data ?? []);
+  useReadReceipt(conversation, query.data, isNewestVisible);
 
   const newestQueuedId = messages.find(isOutboxMessage)?.clientMessageId;
   useEffect(() => {
@@ -106,22 +118,26 @@ export function MessageList({
         renderItem={renderRow}
         ListFooterComponent={<EarlierMessages query={query} />}
         onEndReached={handleEndReached}
-        onScroll={({ nativeEvent }) =>
-          setIsScrolledBack(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
-        }
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          setIsScrolledBack(contentOffset.y > FOLLOW_DISTANCE);
+          setIsNewestVisible(contentOffset.y <= BUBBLE_FOOTER_HEIGHT);
+        }}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {isScrolledBack && (
-        <IconButton
-          icon="chevron-down"
-          variant="outlined"
-          label={t('chat.thread.scrollToNewest')}
-          onPress={() => listRef.current?.scrollToOffset({ offset: 0 })}
-          style={styles.scrollButton}
-        />
+      {(isScrolledBack || (!isNewestVisible && unreadCount > 0)) && (
+        <Column style={styles.scrollControls}>
+          <UnreadBadge count={unreadCount} />
+          <IconButton
+            icon="chevron-down"
+            variant="outlined"
+            label={t('chat.thread.scrollToNewest')}
+            onPress={() => listRef.current?.scrollToOffset({ offset: 0 })}
+            style={styles.scrollButton}
+          />
+        </Column>
       )}
     </Column>
   );
@@ -130,10 +146,12 @@ export function MessageList({
 const useStyles = createThemedStyles((colors) => ({
   content: { paddingVertical: SPACING.sm },
   earlierMessages: { paddingHorizontal: SPACING.gutter },
-  scrollButton: {
+  scrollControls: {
     position: 'absolute',
     end: SPACING.lg,
     bottom: SPACING.md,
-    backgroundColor: colors.background,
+    alignItems: 'center',
+    gap: 2,
   },
+  scrollButton: { backgroundColor: colors.background },
 }));

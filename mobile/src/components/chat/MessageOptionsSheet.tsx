@@ -1,12 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 
+import { showError } from '@/api/errors';
 import { ReportSheet } from '@/components/safety/ReportSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { copyToClipboard } from '@/store/clipboard';
+import { useLiveTranslations } from '@/store/translations';
 import { isOutboxMessage, type ThreadMessage } from '@/utils/messages';
+import { listLinkUrls } from '@/utils/textLinks';
 
 interface MessageOptionsSheetProps {
   message: ThreadMessage;
@@ -18,11 +22,17 @@ export function MessageOptionsSheet({ message, onClose }: MessageOptionsSheetPro
   const userId = useCurrentUser().id;
   const [isReporting, setIsReporting] = useState(false);
   const isReceived = !isOutboxMessage(message) && message.senderId !== userId;
-  const translatedText = isReceived ? message.translation.text : null;
+  const [translation] = useLiveTranslations(isReceived ? [message.translation] : []);
+  const translatedText = translation?.text;
 
   function copyText(text: string): void {
     onClose();
     copyToClipboard(text, t('chat.message.copied'));
+  }
+
+  function openLink(url: string): void {
+    onClose();
+    Linking.openURL(url).catch(showError);
   }
 
   if (isReceived && isReporting) {
@@ -31,6 +41,16 @@ export function MessageOptionsSheet({ message, onClose }: MessageOptionsSheetPro
 
   return (
     <Sheet title={t('chat.message.options')} onClose={onClose}>
+      {listLinkUrls(message.text).map((url) => (
+        <ListRow
+          key={url}
+          icon="open-outline"
+          hasChevron={false}
+          title={t('chat.message.openLink')}
+          subtitle={url}
+          onPress={() => openLink(url)}
+        />
+      ))}
       {translatedText ? (
         <ListRow
           icon="language"

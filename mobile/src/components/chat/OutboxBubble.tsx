@@ -22,7 +22,7 @@ export function OutboxBubble({ message, canSend, onOpenOptions }: OutboxBubblePr
       <Bubble isOwn media={file && <OutboxAttachment message={message} file={file} />}>
         {text ? (
           <MessageTouchable onOpenOptions={onOpenOptions}>
-            <UserText text={text} color="onOwnMessage" />
+            <UserText hasLinks onLinkLongPress={onOpenOptions} text={text} color="onOwnMessage" />
           </MessageTouchable>
         ) : null}
         <OutboxStatus hasFailed={failureCode !== null} color="onOwnMessage" />

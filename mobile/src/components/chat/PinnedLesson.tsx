@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { ConversationLesson } from '@/api/generated';
 import { BookingStatusBadge } from '@/components/booking/BookingStatusBadge';
@@ -14,11 +16,18 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-export function PinnedLesson({ lesson }: { lesson: ConversationLesson }): ReactElement {
+// In points at the default text size. A lower window has no lines to spare for the bar.
+const MIN_FULL_WINDOW_HEIGHT = 560;
+
+export function PinnedLesson({ lesson }: { lesson: ConversationLesson }): ReactElement | null {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isCompact = height / fontScale < MIN_FULL_WINDOW_HEIGHT;
+  if (isCompact && isKeyboardVisible) return null;
 
   return (
     <Touchable
@@ -27,13 +36,15 @@ export function PinnedLesson({ lesson }: { lesson: ConversationLesson }): ReactE
     >
       <Artwork name={SUBJECT_ARTWORK[lesson.subject]} size={22} />
       <Row isFlexible isWrapping style={styles.texts}>
-        <Text variant="captionStrong">{t(`common.subjects.${lesson.subject}`)}</Text>
-        <Text variant="caption" color="textSecondary">
+        {!isCompact && (
+          <Text variant="captionStrong">{t(`common.subjects.${lesson.subject}`)}</Text>
+        )}
+        <Text variant="caption" color="textSecondary" style={styles.date}>
           {formatDateTime(lesson.startAt)}
         </Text>
+        <BookingStatusBadge booking={lesson} />
       </Row>
-      <BookingStatusBadge booking={lesson} />
-      <Chevron />
+      {!isCompact && <Chevron />}
     </Touchable>
   );
 }
@@ -49,5 +60,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.xs,
     backgroundColor: colors.surface,
   },
+  date: { flexGrow: 1, flexShrink: 1 },
   texts: { columnGap: SPACING.sm },
 }));

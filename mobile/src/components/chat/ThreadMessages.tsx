@@ -8,7 +8,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column } from '@/components/ui/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useOutboxMessages, useReadReceipt } from '@/hooks/useMessages';
+import { useOutboxMessages } from '@/hooks/useMessages';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { listThreadMessages, type ThreadMessage } from '@/utils/messages';
 
@@ -41,7 +41,6 @@ export function ThreadMessages({ conversation, query }: ThreadMessagesProps): Re
   const [selectedMessage, setSelectedMessage] = useState<ThreadMessage | null>(null);
   const outboxMessages = useOutboxMessages(conversation.id);
   const messages = listThreadMessages(query.data ?? [], outboxMessages);
-  useReadReceipt(conversation, query.data);
 
   return (
     <Column isFlexible>

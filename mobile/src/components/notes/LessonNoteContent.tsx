@@ -26,7 +26,7 @@ function NoteParagraph({ icon, title, text }: NoteParagraphProps): ReactElement 
           <Text variant="control">{title}</Text>
         </Column>
       </Row>
-      <UserText text={text} />
+      <UserText hasLinks text={text} />
     </Column>
   );
 }

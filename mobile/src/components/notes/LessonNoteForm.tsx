@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorCode, showError } from '@/api/errors';
 import type { LessonNoteDetail, MediaView } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
@@ -14,34 +15,42 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSaveLessonNoteMutation } from '@/hooks/useLessonNotes';
 import { useUploads } from '@/hooks/useUploads';
 import { showSnackbar } from '@/store/snackbar';
+import { mergeNotes, type NoteValues } from '@/utils/noteMerge';
 
-import { NoteAttachmentsField } from './NoteAttachmentsField';
+import { MAX_ATTACHMENT_COUNT, NoteAttachmentsField } from './NoteAttachmentsField';
 
 interface LessonNoteFormProps {
   bookingId: string;
   note: LessonNoteDetail | null;
+  fetchLatestNote: () => Promise<LessonNoteDetail | null>;
 }
 
-type NoteValues = Pick<LessonNoteDetail, 'coveredText' | 'practiceText' | 'attachments'>;
-
 const MAX_TEXT_LENGTH = 2000;
+
+function getNoteValues(note: LessonNoteDetail | null): NoteValues {
+  return {
+    coveredText: note?.coveredText ?? '',
+    practiceText: note?.practiceText ?? '',
+    attachments: note?.attachments ?? [],
+  };
+}
 
 function hasContent({ coveredText, practiceText, attachments }: NoteValues): boolean {
   return coveredText.trim() !== '' || practiceText.trim() !== '' || attachments.length > 0;
 }
 
-export function LessonNoteForm({ bookingId, note }: LessonNoteFormProps): ReactElement {
+export function LessonNoteForm({
+  bookingId,
+  note,
+  fetchLatestNote,
+}: LessonNoteFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const saveMutation = useSaveLessonNoteMutation(bookingId);
-  const { control, formState, clearErrors, getValues, setValue, handleSubmit } =
-    useForm<NoteValues>({
-      defaultValues: {
-        coveredText: note?.coveredText ?? '',
-        practiceText: note?.practiceText ?? '',
-        attachments: note?.attachments ?? [],
-      },
-    });
+  // The version that the user is editing, whereas `note` follows the server.
+  const [baseNote, setBaseNote] = useState(note);
+  const { control, formState, clearErrors, getValues, reset, setValue, handleSubmit } =
+    useForm<NoteValues>({ defaultValues: getNoteValues(note) });
   const attachments = useWatch({ control, name: 'attachments' });
 
   function setAttachments(newAttachments: MediaView[]): void {
@@ -62,9 +71,20 @@ export function LessonNoteForm({ bookingId, note }: LessonNoteFormProps): ReactE
     navigation.goBack();
   }
 
+  async function handleSaveError(error: Error): Promise<void> {
+    if (getErrorCode(error) !== 'lesson_note_changed') return;
+    const latestNote = await fetchLatestNote();
+    const values = mergeNotes(getNoteValues(baseNote), getValues(), getNoteValues(latestNote));
+    reset(values, { keepDefaultValues: true });
+    setBaseNote(latestNote);
+  }
+
   function saveNote({ coveredText, practiceText }: NoteValues): void {
     const fileKeys = attachments.map((media) => media.fileKey);
-    saveMutation.mutate({ coveredText, practiceText, fileKeys }, { onSuccess: handleSaved });
+    saveMutation.mutate(
+      { coveredText, practiceText, fileKeys, expectedRevision: baseNote?.revision ?? 0 },
+      { onSuccess: handleSaved, onError: (error) => void handleSaveError(error).catch(showError) },
+    );
   }
 
   return (
@@ -105,7 +125,7 @@ export function LessonNoteForm({ bookingId, note }: LessonNoteFormProps): ReactE
         <Button
           requiresNetwork
           label={note ? t('notes.editor.update') : t('notes.editor.send')}
-          disabled={hasUnfinishedUploads}
+          disabled={hasUnfinishedUploads || attachments.length > MAX_ATTACHMENT_COUNT}
           isLoading={saveMutation.isPending}
           onPress={handleSubmit(saveNote)}
         />

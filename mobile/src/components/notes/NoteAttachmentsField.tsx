@@ -18,7 +18,7 @@ interface NoteAttachmentsFieldProps {
   onChange: (attachments: MediaView[]) => void;
 }
 
-const MAX_ATTACHMENT_COUNT = 10;
+export const MAX_ATTACHMENT_COUNT = 10;
 
 export function NoteAttachmentsField({
   attachments,

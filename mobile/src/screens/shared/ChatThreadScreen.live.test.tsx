@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { UserText } from '@/components/ui/UserText';
+import { closeCallScreen, useCurrentCallStore } from '@/store/calls/currentCall';
 import { listSentFrames } from '@test/FakeWebSocket';
 import {
   buildAcknowledgement,
@@ -119,6 +120,13 @@ describe('read receipts', () => {
     return listRequests('post', `${CONVERSATION_PATH}/read`).map(({ body }) => body.sequence);
   }
 
+  function scrollToOffset(y) {
+    const size = { width: 390, height: 600 };
+    fireEvent.scroll(screen.getByTestId('message-list'), {
+      nativeEvent: { contentOffset: { x: 0, y }, contentSize: size, layoutMeasurement: size },
+    });
+  }
+
   it('marks each newly shown message as read', async () => {
     mockThread([buildMessage(1)]);
     await renderThread();
@@ -138,6 +146,32 @@ describe('read receipts', () => {
     await advanceTime(1);
 
     expect(listReadSequences()).toEqual([1]);
+  });
+
+  it('waits until the call screen has closed', async () => {
+    useCurrentCallStore.setState({ isScreenOpen: true });
+    mockThread([buildMessage(1)]);
+    await renderThread();
+    expect(listReadSequences()).toEqual([]);
+
+    act(closeCallScreen);
+    await advanceTime(1);
+
+    expect(listReadSequences()).toEqual([1]);
+  });
+
+  it('counts a message below the scroll position as unread until it is reached', async () => {
+    mockThread([buildMessage(1)], { lastReadSequence: 1 });
+    await renderThread();
+    scrollToOffset(100);
+    await receiveMessage(2);
+    expect(screen.getByLabelText('1 unread message')).toBeOnTheScreen();
+    expect(listReadSequences()).toEqual([]);
+
+    scrollToOffset(0);
+    await advanceTime(1);
+
+    expect(listReadSequences()).toEqual([2]);
   });
 
   it('marks nothing while another screen covers the thread', async () => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { Linking } from 'react-native';
 
 import { startCall } from '@/store/calls/currentCall';
 import { buildConversationLesson, buildMessage, TRANSLATED_GREETING } from '@test/fixtures/chat';
@@ -21,6 +22,10 @@ jest.mock('@/store/calls/currentCall', () => ({
   startCall: jest.fn(),
 }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
+beforeEach(() => {
+  Linking.openURL.mockResolvedValue(true);
+});
 
 describe('states', () => {
   it('shows a skeleton while the conversation loads', async () => {
@@ -158,6 +163,15 @@ describe('messages', () => {
     expect(screen.queryByText('Translated')).not.toBeOnTheScreen();
   });
 
+  it('opens a pressed link', async () => {
+    mockThread([buildMessage(1, { text: 'Listen to www.example.com/song.' })]);
+    await renderThread();
+
+    await userEvent.press(screen.getByText('www.example.com/song'));
+
+    expect(Linking.openURL).toHaveBeenCalledWith('https://www.example.com/song');
+  });
+
   it('shows Arabic right to left in the English interface', async () => {
     mockThread([buildMessage(1, { text: 'مرحبا!' })]);
     await renderThread();
@@ -211,6 +225,16 @@ describe('messages', () => {
 });
 
 describe('message options', () => {
+  it('offers each link, which a screen reader cannot press inside the bubble', async () => {
+    mockThread([buildMessage(1, { text: 'Listen to https://example.com/song' })]);
+    await renderThread();
+
+    await pressButton(/^Listen to/);
+    await pressButton(/^Open link/);
+
+    expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/song');
+  });
+
   it('copies the original after a long press', async () => {
     mockThread([buildMessage(1, TRANSLATED_GREETING)]);
     await renderThread();

@@ -4,7 +4,7 @@ import { getAdapters } from '@/adapters/registry';
 import { buildLocalFile, buildPdf, buildPhoto } from '@test/fixtures/media';
 import { buildLessonNote } from '@test/fixtures/notes';
 import { TEACHER } from '@test/fixtures/users';
-import { listRequests, mockApi, replyNever } from '@test/mockApi';
+import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
 import {
   advanceTime,
   disconnectNetwork,
@@ -45,6 +45,7 @@ it('sends the text and the uploaded file', async () => {
     coveredText: '',
     practiceText: 'Bars 1 to 8',
     fileKeys: ['photo-1'],
+    expectedRevision: 0,
   });
 });
 
@@ -87,6 +88,26 @@ it('removes an attachment and keeps the rest of the note', async () => {
     coveredText: 'สเกลซีเมเจอร์',
     practiceText: 'ฝึกทุกวัน',
     fileKeys: ['photo-1'],
+    expectedRevision: 1,
+  });
+});
+
+it('adds what another phone saved meanwhile, and saves again only when asked', async () => {
+  await renderEditor();
+  await fillField('What to practise', 'Bars 1 to 8');
+  const note = buildLessonNote({ practiceText: '', attachments: [buildPhoto()] });
+  mockApi.onGet(NOTE_PATH).reply(200, { note, canEdit: true });
+  mockApi.onPut(NOTE_PATH).reply(replyWithError(409, 'lesson_note_changed'));
+
+  await pressButton('Send note');
+  expect(screen.getByText(/changed on another device/)).toBeOnTheScreen();
+  await pressButton('Save changes');
+
+  expect(listRequests('put', NOTE_PATH)[1].body).toEqual({
+    coveredText: 'สเกลซีเมเจอร์',
+    practiceText: 'Bars 1 to 8',
+    fileKeys: ['photo-1'],
+    expectedRevision: 1,
   });
 });
 

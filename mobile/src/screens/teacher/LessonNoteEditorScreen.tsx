@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { LessonNoteDetail } from '@/api/generated';
 import { LessonNoteForm } from '@/components/notes/LessonNoteForm';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -34,11 +35,18 @@ export function LessonNoteEditorScreen({ route }: ScreenProps<'LessonNoteEditor'
     ? t('notes.editor.title', { name: getFirstName(learner) })
     : t('notes.noteTitle');
 
+  async function fetchLatestNote(): Promise<LessonNoteDetail | null> {
+    const { data } = await noteQuery.refetch({ throwOnError: true });
+    return data?.note ?? null;
+  }
+
   return (
     <Screen>
       <Header title={title} />
       <QueryContent query={noteQuery} skeleton={<FormSkeleton />}>
-        {({ note }) => <LessonNoteForm bookingId={bookingId} note={note} />}
+        {({ note }) => (
+          <LessonNoteForm bookingId={bookingId} note={note} fetchLatestNote={fetchLatestNote} />
+        )}
       </QueryContent>
     </Screen>
   );

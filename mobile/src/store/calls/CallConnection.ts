@@ -66,7 +66,7 @@ export class CallConnection {
 
   close(): void {
     // Closing disposes of the remote track, after which Android cannot release its stream.
-    this.store.getState().remoteVideo?.release();
+    this.store.getState().remoteVideo?.releaseStream();
     this.store.setState({ remoteVideo: null });
     this.peer.close();
   }

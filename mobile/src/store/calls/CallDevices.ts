@@ -10,17 +10,17 @@ export class CallDevices {
   private readonly store: CallStore;
   private microphone: TrackStream | null = null;
   private cameraUpdate = Promise.resolve();
-  private isReleased = false;
+  private isStopped = false;
 
   constructor(store: CallStore) {
     this.store = store;
   }
 
-  /** Returns the microphone, or null if its permission was denied or `release` was called. */
-  async open(): Promise<TrackStream | null> {
+  /** Returns the microphone, or null if its permission was denied or `stopCapture` was called. */
+  async startCapture(): Promise<TrackStream | null> {
     const microphone = await this.adapter.captureMicrophone();
-    if (this.isReleased) microphone?.release();
-    if (this.isReleased || !microphone) return null;
+    if (this.isStopped) microphone?.releaseStream();
+    if (this.isStopped || !microphone) return null;
     this.microphone = microphone;
 
     // The controls work from the first frame, so the user may have changed these already.
@@ -32,7 +32,7 @@ export class CallDevices {
     }
 
     await this.queueCameraUpdate();
-    return this.isReleased ? null : microphone;
+    return this.isStopped ? null : microphone;
   }
 
   toggleMute(): void {
@@ -59,10 +59,10 @@ export class CallDevices {
   }
 
   /** A capture whose permission prompt is still open is released as soon as it completes. */
-  release(): void {
-    this.isReleased = true;
+  stopCapture(): void {
+    this.isStopped = true;
     this.closeCamera();
-    this.microphone?.release();
+    this.microphone?.releaseStream();
     this.microphone = null;
     this.adapter.audio.stopSession();
   }
@@ -86,8 +86,8 @@ export class CallDevices {
     const camera = await this.adapter.captureCamera(facingMode);
     if (!camera) {
       this.store.setState({ isCameraOn: false, isCameraDenied: true });
-    } else if (this.isReleased) {
-      camera.release();
+    } else if (this.isStopped) {
+      camera.releaseStream();
     } else {
       this.store.setState({ localVideo: camera, isCameraDenied: false });
     }
@@ -96,6 +96,6 @@ export class CallDevices {
   private closeCamera(): void {
     const { localVideo } = this.store.getState();
     this.store.setState({ localVideo: null });
-    localVideo?.release();
+    localVideo?.releaseStream();
   }
 }

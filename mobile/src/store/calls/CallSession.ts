@@ -47,7 +47,7 @@ export class CallSession {
     return this.store.getState().endReason !== null;
   }
 
-  dial(): void {
+  startOutgoingCall(): void {
     this.runTask(async () => {
       const microphone = await this.openDevices();
       if (!microphone) return;
@@ -59,13 +59,13 @@ export class CallSession {
     });
   }
 
-  ring(offerSdp: string): void {
+  startRinging(offerSdp: string): void {
     this.offerSdp = offerSdp;
     this.adapter.audio.startRingtone();
     this.startTimeout(RING_TIMEOUT_MS);
   }
 
-  accept(): void {
+  acceptCall(): void {
     const { phase, conversationId } = this.store.getState();
     if (phase !== 'incoming' || conversationId === null) return;
     this.adapter.audio.stopTones();
@@ -134,7 +134,7 @@ export class CallSession {
   /** Ends a call that the server has ended or refused. */
   handleEnd(reason: CallEndReason, failureMessage: string | null = null): void {
     this.signalling.close();
-    this.finish(reason, failureMessage);
+    this.endCall(reason, failureMessage);
   }
 
   private async openDevices(): Promise<TrackStream | null> {
@@ -142,7 +142,7 @@ export class CallSession {
       this.endLocally('failed', this.adapter.unavailableMessage);
       return null;
     }
-    const microphone = await this.devices.open();
+    const microphone = await this.devices.startCapture();
     if (!microphone) this.endLocally('microphone_denied');
     return microphone;
   }
@@ -187,8 +187,9 @@ export class CallSession {
     if (state === 'connected') {
       clearTimeout(this.timeoutTimer);
       this.store.setState({ phase: 'connected', connectedAt: connectedAt ?? Date.now() });
+      this.signalling.reportConnection();
     } else if (state === 'failed' && connectedAt === null) {
-      this.endLocally('connection_lost');
+      this.endLocally('failed');
     } else if (isInterrupted && phase !== 'reconnecting') {
       this.store.setState({ phase: 'reconnecting' });
       this.startTimeout(CONNECT_TIMEOUT_MS);
@@ -213,16 +214,18 @@ export class CallSession {
 
   private startTimeout(delayMs: number): void {
     clearTimeout(this.timeoutTimer);
-    this.timeoutTimer = setTimeout(() => this.endLocally('connection_lost'), delayMs);
+    const reason = this.store.getState().connectedAt === null ? 'failed' : 'connection_lost';
+    this.timeoutTimer = setTimeout(() => this.endLocally(reason), delayMs);
   }
 
   private endLocally(reason: CallEndReason, failureMessage: string | null = null): void {
-    this.signalling.sendEnd(this.store.getState().isIncoming);
-    this.finish(reason, failureMessage);
+    const hasFailed = reason === 'failed' || reason === 'microphone_denied';
+    this.signalling.sendEnd(this.store.getState().isIncoming, hasFailed);
+    this.endCall(reason, failureMessage);
   }
 
   /** Every end passes through here. Only the first reason counts. */
-  private finish(endReason: CallEndReason, failureMessage: string | null): void {
+  private endCall(endReason: CallEndReason, failureMessage: string | null): void {
     if (this.hasEnded) return;
     this.store.setState({ endReason, failureMessage });
     clearTimeout(this.timeoutTimer);
@@ -230,6 +233,6 @@ export class CallSession {
     this.connection?.close();
     this.connection = null;
     this.iceRestarter = null;
-    this.devices.release();
+    this.devices.stopCapture();
   }
 }

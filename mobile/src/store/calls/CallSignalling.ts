@@ -12,6 +12,7 @@ export class CallSignalling {
   private readonly callId: string;
   private frames: SocketFrame[] = [];
   private hasSentDescription = false;
+  private hasConnected = false;
   private isClosed = false;
 
   constructor(callId: string) {
@@ -51,19 +52,26 @@ export class CallSignalling {
   }
 
   sendPong(): void {
-    socket.sendFrame({ type: 'call.pong', callId: this.callId });
+    const { callId, hasConnected } = this;
+    socket.sendFrame({ type: 'call.pong', callId, hasConnected });
+  }
+
+  /** The server cannot see the media, and logs a call as failed until it has this report. */
+  reportConnection(): void {
+    this.hasConnected = true;
+    this.sendPong();
   }
 
   /** Sends the last frame. It is resent until `close` records the server's confirmation. */
-  sendEnd(isIncoming: boolean): void {
+  sendEnd(isIncoming: boolean, hasFailed: boolean): void {
     if (this.isClosed) return;
-    const { callId } = this;
+    const { callId, hasConnected } = this;
     this.frames = [];
     if (this.hasSentDescription) {
-      this.sendFrame({ type: 'call.hangup', frameId: callId, callId });
+      this.sendFrame({ type: 'call.hangup', frameId: callId, callId, hasConnected });
     } else if (isIncoming) {
       // Unlike a hang-up, this cannot end a call that another device has just answered.
-      this.sendFrame({ type: 'call.decline', frameId: callId, callId });
+      this.sendFrame({ type: 'call.decline', frameId: callId, callId, hasFailed });
     }
     this.isClosed = true;
   }

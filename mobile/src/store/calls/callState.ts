@@ -5,7 +5,7 @@ import type { TrackStream } from '@/adapters/webrtc';
 import type { CallKind, CallMediaState, CallOutcome, UserSummary } from '@/api/generated';
 
 type CallPhase = 'incoming' | 'calling' | 'connecting' | 'connected' | 'reconnecting';
-export type CallEndReason = CallOutcome | 'answered_elsewhere' | 'microphone_denied' | 'failed';
+export type CallEndReason = CallOutcome | 'answered_elsewhere' | 'microphone_denied';
 
 export interface CallParameters {
   id: string;

@@ -38,14 +38,22 @@ export function startCall(otherUser: UserSummary, kind: CallKind): void {
   const session = getCallSession();
   if (session && !session.hasEnded) return;
   const id = randomUUID();
-  openCallSession({ id, conversationId: null, otherUser, kind, isIncoming: false }).dial();
+  openCallSession({
+    id,
+    conversationId: null,
+    otherUser,
+    kind,
+    isIncoming: false,
+  }).startOutgoingCall();
 }
 
 export function receiveCall({ id, conversationId, otherUser, kind, remoteSdp }: CallDetail): void {
   if (findCallSession(id) || remoteSdp === null) return;
   // The server rings only a user who has no other call, so it has ended or will refuse this one.
   getCallSession()?.handleEnd('cancelled');
-  openCallSession({ id, conversationId, otherUser, kind, isIncoming: true }).ring(remoteSdp);
+  openCallSession({ id, conversationId, otherUser, kind, isIncoming: true }).startRinging(
+    remoteSdp,
+  );
 }
 
 /** Applies the events of `call` that were missed while there was no socket. */

@@ -1,0 +1,26 @@
+import { mergeNotes } from './noteMerge';
+
+function buildValues(coveredText, fileKeys = []) {
+  return { coveredText, practiceText: '', attachments: fileKeys.map((fileKey) => ({ fileKey })) };
+}
+
+it.each([
+  ['Scales', 'Chords', 'Chords'],
+  ['Rhythm', 'Scales', 'Rhythm'],
+  ['Rhythm', 'Chords', 'Chords\n\nRhythm'],
+  ['Chords in G', 'Chords', 'Chords in G'],
+])('merges the local "%s" and the remote "%s"', (local, remote, expectedText) => {
+  const merged = mergeNotes(buildValues('Scales'), buildValues(local), buildValues(remote));
+
+  expect(merged.coveredText).toBe(expectedText);
+});
+
+it('applies the added and the removed files of both sides', () => {
+  const merged = mergeNotes(
+    buildValues('', ['kept', 'removed-locally', 'removed-remotely']),
+    buildValues('', ['kept', 'removed-remotely', 'local']),
+    buildValues('', ['kept', 'removed-locally', 'remote']),
+  );
+
+  expect(merged).toEqual(buildValues('', ['kept', 'remote', 'local']));
+});
