@@ -33,6 +33,7 @@ export function createFakeAdapters() {
     map: { isAvailable: jest.fn(() => true), MapView: FakeMapView },
     notifications: createFakeNotifications(),
     phoneSettings: nativePhoneSettings,
+    print: { sharePdf: jest.fn(async () => {}) },
     secureStorage: AsyncStorage,
   };
 }

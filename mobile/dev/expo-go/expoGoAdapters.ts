@@ -4,6 +4,7 @@ import { nativeDateTimePicker } from '@/adapters/dateTimePicker';
 import { nativeFiles } from '@/adapters/files';
 import { nativeMediaPicker } from '@/adapters/mediaPicker';
 import { nativePhoneSettings } from '@/adapters/phoneSettings';
+import { nativePrint } from '@/adapters/print';
 import type { DeviceAdapters } from '@/adapters/registry';
 import { nativeSecureStorage } from '@/adapters/secureStorage';
 import { nativeVideo } from '@/adapters/video';
@@ -28,6 +29,7 @@ export const expoGoAdapters: DeviceAdapters = {
   mediaPicker: nativeMediaPicker,
   notifications: localOnlyNotifications,
   phoneSettings: nativePhoneSettings,
+  print: nativePrint,
   secureStorage: nativeSecureStorage,
   video: nativeVideo,
 };

@@ -9,6 +9,7 @@ import { browserCalls } from '../fakes/browserCalls';
 import { browserDownloads } from '../fakes/browserDownloads';
 import { browserMediaPicker } from '../fakes/browserMediaPicker';
 import { browserNotifications } from '../fakes/browserNotifications';
+import { browserPrint } from '../fakes/browserPrint';
 import { fixedLocation } from '../fakes/fixedLocation';
 import { gridDateTimePicker } from '../fakes/gridDateTimePicker';
 import { drawnMap } from '../fakes/map/drawnMap';
@@ -29,6 +30,7 @@ export const previewAdapters: DeviceAdapters = {
   mediaPicker: browserMediaPicker,
   notifications: browserNotifications,
   phoneSettings: snackbarPhoneSettings,
+  print: browserPrint,
   secureStorage: AsyncStorage,
   video: nativeVideo,
 };

@@ -41,7 +41,7 @@ function deleteSharedFiles(): void {
 }
 
 /** Returns the file's URI. The file is kept, because Android's share target reads it later. */
-function writeCacheFile(name: string, content: string, encoding: 'base64' | 'utf8'): string {
+export function writeCacheFile(name: string, content: string, encoding: 'base64' | 'utf8'): string {
   const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, name);
   file.create({ intermediates: true, overwrite: true });
   file.write(content, { encoding });

@@ -10,6 +10,7 @@ import { nativeMap } from './map';
 import { nativeMediaPicker } from './mediaPicker';
 import { nativeNotifications } from './notifications';
 import { nativePhoneSettings } from './phoneSettings';
+import { nativePrint } from './print';
 import type { DeviceAdapters } from './registry';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeVideo } from './video';
@@ -27,6 +28,7 @@ export const nativeAdapters: DeviceAdapters = {
   mediaPicker: nativeMediaPicker,
   notifications: nativeNotifications,
   phoneSettings: nativePhoneSettings,
+  print: nativePrint,
   secureStorage: nativeSecureStorage,
   video: nativeVideo,
 };

@@ -10,6 +10,7 @@ import type { MapAdapter } from './map';
 import type { MediaPickerAdapter } from './mediaPicker';
 import type { NotificationsAdapter } from './notifications';
 import type { PhoneSettingsAdapter } from './phoneSettings';
+import type { PrintAdapter } from './print';
 import type { SecureStorageAdapter } from './secureStorage';
 import type { VideoAdapter } from './video';
 
@@ -27,6 +28,7 @@ export interface DeviceAdapters {
   mediaPicker: MediaPickerAdapter;
   notifications: NotificationsAdapter;
   phoneSettings: PhoneSettingsAdapter;
+  print: PrintAdapter;
   secureStorage: SecureStorageAdapter;
   video: VideoAdapter;
 }
