@@ -1,10 +1,13 @@
 import json
 
 import pytest
+from sqlalchemy import event
+from sqlmodel import Session
 from typer.testing import CliRunner
 
 from app.cli import cli
 from app.ledger.models import FeeEntry
+from app.search.indexing import index_flushed_rows
 from tests.account.helpers import get_account
 from tests.auth.helpers import EMAIL, sign_in
 from tests.bookings.helpers import create_completed_booking
@@ -53,3 +56,11 @@ def test_unbalanced_ledger_exits_with_1(client, run_command):
     insert_row(client, unfunded_fee)
 
     assert run_command("check-ledger").exit_code == 1
+
+
+def test_command_registers_search_indexing(run_command):
+    event.remove(Session, "after_flush", index_flushed_rows)
+
+    run_command("check-ledger")
+
+    assert event.contains(Session, "after_flush", index_flushed_rows)

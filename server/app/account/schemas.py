@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field
 from app.languages import Language
 from app.media.schemas import FileKey
 from app.schemas import ApiModel
+from app.search.name_keys import list_name_words
 from app.users.models import NAME_MAX_LENGTH
 
 # Embeddings, overrides and isolates. In a name they would reorder the sentence around it.
@@ -20,8 +21,8 @@ def is_control_character(character: str) -> bool:
 
 def normalize_name(name: str) -> str:
     """Return `name` on one line, without control characters."""
-    if not any(character.isalnum() for character in name):
-        raise ValueError("name has no letter or digit")
+    if not any(character.isalnum() for character in "".join(list_name_words(name))):
+        raise ValueError("name has no visible letter or digit")
     visible_name = "".join(character for character in name if not is_control_character(character))
     return " ".join(visible_name.split())
 

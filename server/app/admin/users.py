@@ -2,7 +2,7 @@
 
 import re
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, true
 from sqlmodel import and_, col, or_, select
 
 from app.admin.actions import list_staff_actions
@@ -13,6 +13,7 @@ from app.digits import extract_digits
 from app.pagination import PAGE_SIZE, Page, decode_cursor, encode_cursor
 from app.runtime import Transaction
 from app.schemas import ApiModel, EntityId
+from app.search.names import build_name_condition
 from app.teachers.models import TeacherProfile
 from app.users.models import User
 from app.users.service import get_user
@@ -55,7 +56,7 @@ def build_search_condition(query: str) -> ColumnElement[bool]:
         return col(User.email) == query.lower()
     if TYPED_PHONE_PATTERN.fullmatch(query):
         return col(User.phone) == convert_to_e164(query)
-    return col(User.name).startswith(query, autoescape=True)
+    return build_name_condition(col(User.id), query) if query else true()
 
 
 def convert_to_e164(typed_phone: str) -> str:

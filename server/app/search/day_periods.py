@@ -5,10 +5,11 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 
 from app.availability.windows import Window, generate_days
-from app.bookings.slot_rules import ONE_MINUTE, StartRange
+from app.bookings.slot_rules import MIN_DURATION_MIN, ONE_MINUTE, StartRange
 from app.clock import get_bangkok_date, get_bangkok_midnight
 
 SEARCH_HORIZON = timedelta(days=14)
+PERIOD_LENGTH_MIN = 6 * 60
 
 
 class DayPeriod(StrEnum):
@@ -23,6 +24,12 @@ WINDOWS_BY_PERIOD = {
     DayPeriod.AFTERNOON: Window(12 * 60, 18 * 60),
     DayPeriod.EVENING: Window(18 * 60, 24 * 60),
 }
+
+
+def list_period_starts(window: Window) -> range:
+    """Return the first minute of each period whose lessons can need `window`. 0 is the night."""
+    first_start_min = window.start_min - window.start_min % PERIOD_LENGTH_MIN
+    return range(first_start_min, window.end_min - MIN_DURATION_MIN + 1, PERIOD_LENGTH_MIN)
 
 
 def list_start_ranges(

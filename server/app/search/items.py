@@ -47,14 +47,21 @@ TEACHERS_STATEMENT = (
 
 
 def load_teacher_items(
-    transaction: Transaction, caller: User, teacher_ids: list[str], origin: GeoPoint | None
+    transaction: Transaction,
+    caller: User,
+    teacher_ids: list[str],
+    origin: GeoPoint | None,
+    start_ranges: list[StartRange] | None = None,
 ) -> list[TeacherListItem]:
-    """Return the rows of `teacher_ids`, in that order, each with the teacher's lowest price."""
+    """Return the rows of `teacher_ids`, in that order, each with the teacher's lowest price.
+
+    `next_slot_at` is sought in `start_ranges`, or else at any time that can be booked.
+    """
     if not teacher_ids:
         return []
     parameters = {"caller_id": caller.id, "teacher_ids": teacher_ids}
     rows = transaction.session.execute(TEACHERS_STATEMENT, parameters).all()
-    start_ranges = [StartRange(transaction.now, transaction.now + BOOKING_HORIZON)]
+    start_ranges = start_ranges or [StartRange(transaction.now, transaction.now + BOOKING_HORIZON)]
     notice_hours_by_teacher = {row.id: row.min_notice_hours for row in rows}
     next_slots = find_next_slots(transaction, notice_hours_by_teacher, start_ranges)
 

@@ -1,5 +1,6 @@
-"""Tables that `app.search.indexing` derives from users, profiles and subjects."""
+"""Tables that `app.search.indexing` derives from users, profiles, subjects and working hours."""
 
+from datetime import date
 from decimal import Decimal
 
 from sqlalchemy import Index
@@ -13,29 +14,31 @@ from app.database import (
     SatangColumn,
     create_enum_type,
 )
-from app.teachers.models import Subject
+from app.teachers.models import AgeGroup, Subject
 from app.users.models import NAME_MAX_LENGTH
 
 ANY_LANGUAGE = "any"
+AGE_GROUP_BITS = {AgeGroup.CHILDREN: 0b001, AgeGroup.TEENAGERS: 0b010, AgeGroup.ADULTS: 0b100}
 
 LOCATION = ("lat_band", "lng", "lat")
 PRICE = "price_per_hour_satang"
 RATING = "rating_avg"
+AGES = "age_group_mask"
 
 
 class TeacherListing(SQLModel, table=True):
     """Each subject of each bookable teacher, under each teaching language and `ANY_LANGUAGE`.
 
-    Every filter but the name is a column, so a search needs no join. Each index holds all the
+    Every filter but the name and the time is a column, and needs no join. Each index holds all the
     columns and is sorted for a different filter, and MySQL reads the most selective one.
     """
 
     __tablename__ = "teacher_listings"
     __table_args__ = (
-        Index("ix_teacher_listings_location", "language", *LOCATION, PRICE, RATING),
-        Index("ix_teacher_listings_subject", "language", "subject", *LOCATION, PRICE, RATING),
-        Index("ix_teacher_listings_price", "language", PRICE, *LOCATION, RATING),
-        Index("ix_teacher_listings_rating", "language", RATING, *LOCATION, PRICE),
+        Index("ix_teacher_listings_location", "language", *LOCATION, PRICE, RATING, AGES),
+        Index("ix_teacher_listings_subject", "language", "subject", *LOCATION, PRICE, RATING, AGES),
+        Index("ix_teacher_listings_price", "language", PRICE, *LOCATION, RATING, AGES),
+        Index("ix_teacher_listings_rating", "language", RATING, *LOCATION, PRICE, AGES),
         TABLE_OPTIONS,
     )
 
@@ -46,23 +49,39 @@ class TeacherListing(SQLModel, table=True):
     language: str = Field(max_length=ENUM_VALUE_MAX_LENGTH, primary_key=True)
     price_per_hour_satang: SatangColumn
     rating_avg: Decimal = Field(max_digits=3, decimal_places=2)
+    # The sum of the `AGE_GROUP_BITS` for which a search finds the teacher.
+    age_group_mask: int
     lat: CoordinateColumn
     lng: CoordinateColumn
     # The latitude in whole steps, because an index cannot scan a range in two dimensions.
     lat_band: int
 
 
-class TeacherNameSuffix(SQLModel, table=True):
-    """One row for each suffix of a teacher's normalised name.
+class TeacherWorkingPeriod(SQLModel, table=True):
+    """A six-hour period of a weekday in which a teacher has weekly or extra hours.
+
+    It narrows a search by time. Lessons and blocked time are left to the slot rule.
+    """
+
+    __tablename__ = "teacher_working_periods"
+    __table_args__ = (Index(None, "weekday", "start_min", "last_date"), TABLE_OPTIONS)
+
+    teacher_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH, primary_key=True)
+    weekday: int = Field(primary_key=True)
+    start_min: int = Field(primary_key=True)
+    # `date.max` for weekly hours.
+    last_date: date
+
+
+class UserNameSuffix(SQLModel, table=True):
+    """One row for each suffix of each word of a name's search key.
 
     Thai has no spaces between words, so a query must match in the middle of a name. No index serves
     `LIKE '%query%'`, but every substring is a prefix of a suffix.
     """
 
-    __tablename__ = "teacher_name_suffixes"
+    __tablename__ = "user_name_suffixes"
     __table_args__ = (TABLE_OPTIONS,)
 
-    teacher_id: str = Field(
-        foreign_key="teacher_profiles.user_id", max_length=ID_LENGTH, primary_key=True
-    )
+    user_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH, primary_key=True)
     suffix: str = Field(max_length=NAME_MAX_LENGTH, primary_key=True, index=True)

@@ -3,12 +3,15 @@ from typing import Annotated, Self
 
 from pydantic import Field, model_validator
 
+from app.availability.schemas import DAYS_PER_WEEK
+from app.availability.windows import WHOLE_DAY, Window
 from app.bookings.slot_rules import LessonDuration
 from app.geo import GeoPoint, Latitude, Longitude
 from app.languages import Language
 from app.pagination import CursorQuery
 from app.reviews.schemas import MAX_STARS
 from app.schemas import SUPPORTED_YEARS, ApiModel, EntityId
+from app.search.day_periods import WINDOWS_BY_PERIOD, DayPeriod
 from app.teachers.models import AgeGroup, Subject
 from app.users.models import NAME_MAX_LENGTH
 from app.users.schemas import UserSummary
@@ -19,6 +22,7 @@ MAX_PRICE_BOUND_SATANG = 1_000_000_000
 MAX_CALENDAR_DAY_COUNT = 366
 
 PriceBound = Annotated[int, Field(ge=0, le=MAX_PRICE_BOUND_SATANG)]
+Weekday = Annotated[int, Field(ge=0, lt=DAYS_PER_WEEK)]
 
 
 class TeacherSearchQuery(GeoPoint):
@@ -26,10 +30,39 @@ class TeacherSearchQuery(GeoPoint):
     subject: Subject | None = None
     min_price_satang: PriceBound = 0
     max_price_satang: PriceBound = MAX_PRICE_BOUND_SATANG
-    min_rating: float = Field(default=0, ge=0, le=MAX_STARS)
-    language: Language | None = None
-    query: str = Field(default="", max_length=NAME_MAX_LENGTH, description="Part of a name.")
+    min_rating: float = Field(
+        default=0, ge=0, le=MAX_STARS, description="Applies to the rating rounded to one decimal."
+    )
+    language: list[Language] = Field(
+        default=[], max_length=len(Language), description="The teacher teaches in any of them."
+    )
+    age_group: AgeGroup | None = None
+    weekdays: list[Weekday] = Field(
+        default=[],
+        max_length=DAYS_PER_WEEK,
+        description="An hour is free on any of them within 14 days. 0 is Monday.",
+    )
+    day_periods: list[DayPeriod] = Field(
+        default=[],
+        max_length=len(DayPeriod),
+        description="A free hour starts in any of them within 14 days: 6-12, 12-18 or 18-24.",
+    )
+    query: str = Field(
+        default="", max_length=NAME_MAX_LENGTH, description="Parts of a name, in any order."
+    )
     cursor: CursorQuery = None
+
+    @property
+    def has_time_filter(self) -> bool:
+        return bool(self.weekdays or self.day_periods)
+
+    @property
+    def matching_weekdays(self) -> list[int]:
+        return self.weekdays or list(range(DAYS_PER_WEEK))
+
+    @property
+    def windows(self) -> list[Window]:
+        return sorted(WINDOWS_BY_PERIOD[period] for period in self.day_periods) or [WHOLE_DAY]
 
     @model_validator(mode="after")
     def validate_price_order(self) -> Self:
@@ -108,7 +141,7 @@ class TeacherListItem(UserSummary):
     )
     is_favourite: bool
     next_slot_at: datetime.datetime | None = Field(
-        description="The first free start for one hour; null if the next 90 days have none."
+        description="The first free start for one hour that matches the search; null without one."
     )
 
 

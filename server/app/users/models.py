@@ -15,7 +15,7 @@ from app.languages import Language
 PHONE_MAX_LENGTH = 16
 EMAIL_MAX_LENGTH = 254
 NAME_MAX_LENGTH = 80
-# This collation ignores letter case but not Thai tone marks, so the index serves a name search.
+# This collation ignores letter case but not Thai tone marks, and orders the staff's look-up.
 NAME_COLUMN_TYPE = String(NAME_MAX_LENGTH, collation="utf8mb4_general_ci")
 
 

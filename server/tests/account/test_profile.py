@@ -22,7 +22,7 @@ def test_pasted_name_is_stored_on_one_line_without_control_characters(client, le
     assert get_account(client, learner)["name"] == "ครูพี่ปุ๊กกี้ S."
 
 
-@pytest.mark.parametrize("name", ["  ", "\u200b", "ก" * 81])
+@pytest.mark.parametrize("name", ["  ", "\u200b", "\u3164", "\uffa0 \u115f", "ก" * 81])
 def test_invisible_or_overlong_name_is_refused(client, learner, name):
     assert read_error(update_account(client, learner, name=name)) == (422, "invalid_input")
 

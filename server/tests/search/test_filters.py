@@ -47,12 +47,32 @@ def test_price_is_the_lowest_of_the_matching_subjects(
     assert [item["pricePerHourSatang"] for item in items] == expected_prices_satang
 
 
-def test_minimum_rating_is_inclusive(client, learner):
+def test_minimum_rating_applies_to_the_rating_as_shown(client, learner):
     create_teacher(client, name="Unrated")
-    create_teacher(client, name="4.29", rating_avg="4.29")
-    create_teacher(client, name="4.30", rating_avg="4.30")
+    create_teacher(client, name="Shown as 4.4", rating_avg="4.44")
+    create_teacher(client, name="Shown as 4.5", rating_avg="4.45")
 
-    assert search_names(client, learner, minRating=4.3) == ["4.30"]
+    assert search_names(client, learner, minRating=4.5) == ["Shown as 4.5"]
+
+
+def test_age_group_leaves_out_teachers_of_other_groups(client, learner):
+    create_teacher(client, name="Children and adults", age_groups=["children", "adults"])
+    create_teacher(client, name="Teenagers", age_groups=["teenagers"])
+
+    assert search_names(client, learner, ageGroup="children") == ["Children and adults"]
+
+
+@pytest.mark.parametrize("age_group", ["children", "teenagers", "adults"])
+def test_teacher_without_age_groups_matches_every_group(client, learner, teacher, age_group):
+    assert search_names(client, learner, ageGroup=age_group) == ["Ploy S."]
+
+
+def test_several_languages_list_each_teacher_of_any_of_them_once(client, learner):
+    create_teacher(client, name="Both", languages=["en", "ja"])
+    create_teacher(client, name="Japanese", languages=["ja"])
+    create_teacher(client, name="Thai", languages=["th"])
+
+    assert search_names(client, learner, language=["en", "ja"]) == ["Both", "Japanese"]
 
 
 def test_language_filter_matches_any_teaching_language(client, learner):
@@ -67,6 +87,9 @@ def test_language_filter_matches_any_teaching_language(client, learner):
     [
         {"lat": "nan"},
         {"radiusKm": 51},
+        {"weekdays": 7},
+        {"dayPeriods": "night"},
+        {"ageGroup": "infants"},
         {"minPriceSatang": 80_000, "maxPriceSatang": 40_000},
         {"maxPriceSatang": 10**30},
         {"query": "a" * 81},

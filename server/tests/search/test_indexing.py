@@ -25,6 +25,12 @@ def test_search_follows_a_change_of_languages(client, learner, teacher):
     assert search_names(client, learner, language="en") == []
 
 
+def test_search_follows_a_change_of_age_groups(client, learner, teacher):
+    change_profile_fields(client, teacher, ageGroups=["adults"])
+
+    assert search_names(client, learner, ageGroup="children") == []
+
+
 @pytest.mark.parametrize("new_coordinate", [{"lat": 14.5}, {"lng": 101.5}], ids=str)
 def test_search_follows_a_change_of_location(client, learner, teacher, new_coordinate):
     change_profile_fields(client, teacher, location=BANGKOK_CENTER | new_coordinate)

@@ -5,7 +5,7 @@ import pytest
 from app.geo import GeoPoint, calculate_distance_km
 from tests.factories import BANGKOK_CENTER, create_teacher, insert_teacher
 from tests.helpers import read_json, record_sql_statements, run_transaction
-from tests.search.helpers import search_teachers
+from tests.search.helpers import list_pages, search_teachers
 
 GRID_STEP_DEGREES = 0.005
 
@@ -18,13 +18,7 @@ def create_teachers_at(client, locations):
 
 
 def list_id_pages(client, user, **params):
-    id_pages = []
-    while True:
-        page = read_json(search_teachers(client, user, **params))
-        id_pages.append([item["id"] for item in page["items"]])
-        if page["nextCursor"] is None:
-            return id_pages
-        params["cursor"] = page["nextCursor"]
+    return [[item["id"] for item in page] for page in list_pages(client, user, **params)]
 
 
 def draw_location(generator):
