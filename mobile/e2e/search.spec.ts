@@ -8,7 +8,8 @@ import {
   restartApp,
   waitForStableFrame,
 } from './support/pageActions';
-import { denyLocationPermission, findTeacherRows } from './support/search';
+import { findRadio } from './support/requestForm';
+import { chooseFilters, denyLocationPermission, findTeacherRows } from './support/search';
 
 const PRICE_TRACK_END_BAHT = 2000;
 
@@ -74,6 +75,33 @@ test('acceptance check 4: a hearted teacher is in Favourites, also after a resta
   await restartApp(page);
   await openTab(page, 'Favourites');
   await expect(findTeacherRows(page)).toHaveText([/Ploy S\./]);
+});
+
+test('eight taps lead from Home to a request for a Saturday morning', async ({
+  server,
+  openApp,
+}) => {
+  const mondayMorning = { weekday: 0, startMin: 540, endMin: 720 };
+  const saturdayMorning = { ...mondayMorning, weekday: 5 };
+  const fridayEvening = { weekday: 4, startMin: 1080, endMin: 1260 };
+  await server.createTeacher({ name: 'Anan K.', rules: [mondayMorning] });
+  await server.createTeacher({ name: 'Mei L.', rules: [saturdayMorning], ageGroups: ['adults'] });
+  await server.createTeacher({
+    prices: { ukulele: 30_000, piano: 55_500 },
+    rules: [fridayEvening, saturdayMorning],
+  });
+  const page = await openApp(await server.createUser());
+
+  await page.getByRole('checkbox', { name: 'Piano' }).click();
+  await chooseFilters(page, ['Saturday', 'Morning', 'Children']);
+  await pressButton(page, 'Show teachers');
+  await expect(findTeacherRows(page)).toHaveText([/Ploy S\..*Free Sat 09:00.*฿555/]);
+  await findTeacherRows(page).click();
+  await pressButton(page, 'Request lesson');
+
+  await expect(page.getByRole('radio', { name: /^Saturday 27 February/ })).toBeChecked();
+  await expect(findRadio(page, '09:00')).toBeChecked();
+  await expect(page.getByRole('radio', { name: /Piano.*฿555/ })).toBeChecked();
 });
 
 test('a swipe removes a favourite, and Undo restores it', async ({ server, openApp }) => {

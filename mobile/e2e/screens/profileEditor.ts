@@ -10,6 +10,14 @@ export const screenCases: ScreenCase[] = [
     open: (page) => openScreen(page, 'TeacherProfileEditor'),
   },
   {
+    name: 'age-groups-and-notice',
+    account: 'teacher',
+    async open(page) {
+      await openScreen(page, 'TeacherProfileEditor');
+      await page.getByRole('radio', { name: '24 h' }).click();
+    },
+  },
+  {
     name: 'price-sheet',
     account: 'newTeacher',
     async open(page) {

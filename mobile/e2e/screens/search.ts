@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { findText, openScreen, pressButton, waitForContent } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
-import { denyLocationPermission, typeSearchText } from '../support/search';
+import { chooseFilters, denyLocationPermission, typeSearchText } from '../support/search';
 
 export const screenCases: ScreenCase[] = [
   {
@@ -34,7 +34,7 @@ export const screenCases: ScreenCase[] = [
     account: 'newLearner',
     async open(page) {
       await pressButton(page, 'Map');
-      await pressButton(page, 'More teachers');
+      await pressButton(page, /^\d+\+ more$/);
       await waitForContent(page);
       await page
         .getByRole('button', { name: /^\d+ teachers/ })
@@ -46,7 +46,25 @@ export const screenCases: ScreenCase[] = [
     name: 'filters',
     account: 'learner',
     hasVariants: true,
-    open: (page) => pressButton(page, 'Filters'),
+    open: (page) => chooseFilters(page, ['Saturday', 'Morning', 'Children']),
+  },
+  {
+    name: 'filtered',
+    account: 'learner',
+    hasVariants: true,
+    async open(page) {
+      await page.getByRole('checkbox', { name: 'Piano' }).click();
+      await chooseFilters(page, ['Saturday', 'Morning', 'Children', 'English', '日本語']);
+      await pressButton(page, 'Show teachers');
+    },
+  },
+  {
+    name: 'unmatched-name',
+    account: 'newLearner',
+    async open(page) {
+      await typeSearchText(page, 'jazz piano for kids');
+      await expect(findText(page, /No name matches “jazz”/)).toBeVisible();
+    },
   },
   { name: 'location-denied', account: 'newLearner', open: denyLocationPermission },
   {

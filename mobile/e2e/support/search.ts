@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { findText, restartApp } from './pageActions';
+import { findText, pressButton, restartApp } from './pageActions';
 
 /** Restarts the app with the location permission refused (see dev/fakes/fixedLocation.ts). */
 export async function denyLocationPermission(page) {
@@ -11,6 +11,12 @@ export async function denyLocationPermission(page) {
 
 export function typeSearchText(page, text) {
   return page.getByRole('textbox', { name: 'Instrument or teacher' }).fill(text);
+}
+
+/** Leaves the filter sheet open. */
+export async function chooseFilters(page, names) {
+  await pressButton(page, 'Filters');
+  for (const name of names) await page.getByRole('checkbox', { name }).click();
 }
 
 export function findTeacherRows(page) {

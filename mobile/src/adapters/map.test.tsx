@@ -98,6 +98,14 @@ it('zooms to a new radius', () => {
   });
 });
 
+it('returns to an unchanged viewport on a reset', () => {
+  render(<TestMap resetCount={0} />);
+
+  screen.rerender(<TestMap resetCount={1} />);
+
+  expect(mockCamera.animateToRegion).toHaveBeenCalledTimes(1);
+});
+
 it('does not animate to the centre that it has just reported', () => {
   render(<TestMap onCenterChange={jest.fn()} />);
   completeRegionChange({ isGesture: true });

@@ -5,7 +5,7 @@ import PlatformMapView, { Circle, type LatLng, Marker, type Region } from 'react
 
 import type { GeoPoint } from '@/api/generated';
 import { COLORS, type ColorScheme } from '@/constants/theme';
-import { isSamePoint, KM_PER_DEGREE, type MapArea } from '@/utils/maps';
+import { isSamePoint, KM_PER_DEGREE, type MapArea, type MapRegion } from '@/utils/maps';
 
 export interface MapMarker {
   id: string;
@@ -21,17 +21,19 @@ export interface MapMarker {
 export interface MapViewProps {
   /** A new centre pans the map and keeps the user's zoom. A new radius also zooms it. */
   viewport: MapArea;
+  /** A new value returns to `viewport`, wherever the user has moved the map. */
+  resetCount?: number;
   colorScheme: ColorScheme;
   markers?: MapMarker[];
   circle?: MapArea;
-  /** The height that other views cover. The centre and the map's attribution stay above it. */
+  /** The height that other views cover. `viewport` and the map's attribution stay above it. */
   bottomInset?: number;
   /** A picture of the map, without gestures. */
   isStatic?: boolean;
   /** Called after the user has moved the map, never after a change of `viewport`. */
   onCenterChange?: (center: GeoPoint) => void;
-  /** Receives the degrees of longitude that the map's width covers. */
-  onSpanChange?: (spanDegrees: number) => void;
+  /** Receives what is in view above `bottomInset`, after any movement. */
+  onRegionChange?: (region: MapRegion) => void;
   onPress?: (point: GeoPoint) => void;
 }
 
@@ -59,40 +61,43 @@ function convertToRegion({ center, radiusKm }: MapArea): Region {
 
 function NativeMapView({
   viewport,
+  resetCount,
   colorScheme,
   markers = [],
   circle,
   bottomInset = 0,
   isStatic = false,
   onCenterChange,
-  onSpanChange,
+  onRegionChange,
   onPress,
 }: MapViewProps): ReactElement {
   const mapRef = useRef<PlatformMapView>(null);
   const shownViewportRef = useRef(viewport);
+  const shownResetCountRef = useRef(resetCount);
   // Apple Maps does not report whether a gesture caused a region change.
   const wasTouchedRef = useRef(false);
 
   useEffect(() => {
     const shownViewport = shownViewportRef.current;
     shownViewportRef.current = viewport;
-    if (viewport.radiusKm !== shownViewport.radiusKm) {
+    if (viewport.radiusKm !== shownViewport.radiusKm || resetCount !== shownResetCountRef.current) {
+      shownResetCountRef.current = resetCount;
       wasTouchedRef.current = false;
       mapRef.current?.animateToRegion(convertToRegion(viewport));
     } else if (!isSamePoint(viewport.center, shownViewport.center)) {
       wasTouchedRef.current = false;
       mapRef.current?.animateCamera({ center: convertToLatLng(viewport.center) });
     }
-  }, [viewport]);
+  }, [viewport, resetCount]);
 
   function handleTouchStart(): void {
     wasTouchedRef.current = true;
   }
 
   function handleRegionChange(region: Region, { isGesture }: { isGesture?: boolean }): void {
-    onSpanChange?.(region.longitudeDelta);
-    if (!onCenterChange || !(isGesture || wasTouchedRef.current)) return;
     const center = convertToGeoPoint(region);
+    onRegionChange?.({ center, latSpan: region.latitudeDelta, lngSpan: region.longitudeDelta });
+    if (!onCenterChange || !(isGesture || wasTouchedRef.current)) return;
     shownViewportRef.current = { ...viewport, center };
     onCenterChange(center);
   }

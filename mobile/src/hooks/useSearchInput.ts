@@ -6,7 +6,7 @@ import { useSearchOrigin } from '@/store/searchArea';
 import { useSearchFilters } from '@/store/searchFilters';
 import { BANGKOK_CENTER } from '@/utils/maps';
 import type { SearchCriteria } from '@/utils/searchFilters';
-import { type ParsedSearchText, parseSearchText } from '@/utils/searchText';
+import { type Interpretation, interpretSearchText } from '@/utils/searchText';
 
 import { useDebouncedValue } from './useDebouncedValue';
 import { useIsSearchEmpty } from './useTeachers';
@@ -14,8 +14,8 @@ import { useIsSearchEmpty } from './useTeachers';
 interface SearchInput {
   text: string;
   criteria: SearchCriteria;
-  /** The subject that was recognised in `text`. It takes precedence over the selected chip. */
-  typedSubject: Subject | undefined;
+  /** What was recognised in `text`. It takes precedence over the chips and the filters. */
+  interpretation: Interpretation;
   setText: (text: string) => void;
   selectSubject: (subject: Subject | undefined) => void;
   /** For a name that is also a subject, such as "Bass". */
@@ -36,22 +36,26 @@ export function useSearchInput(): SearchInput {
   // Clearing the field is a single action, so it does not wait for the debounce.
   const searchText = text === '' ? '' : debouncedText;
   const isLiteral = searchText === literalText;
-  const parsedText: ParsedSearchText = isLiteral
-    ? { name: searchText }
-    : parseSearchText(searchText, language);
+  const [first = {}, second = first, third = second]: Interpretation[] = isLiteral
+    ? [{ name: searchText || undefined }]
+    : interpretSearchText(searchText, language);
 
-  function buildCriteria({ subject, name }: ParsedSearchText): SearchCriteria {
-    return { ...filters, subject: subject ?? selectedSubject, query: name || undefined };
+  function buildCriteria({ subject, ageGroup, name }: Interpretation): SearchCriteria {
+    return {
+      ...filters,
+      subject: subject ?? selectedSubject,
+      ageGroup: ageGroup ?? filters.ageGroup,
+      query: name,
+    };
   }
 
-  // A prefix counts as its subject only when no teacher has it as a name.
-  const hasNoMatch = useIsSearchEmpty(origin, buildCriteria(parsedText));
-  const { prefixSubject } = parsedText;
-  const resolvedText =
-    prefixSubject && hasNoMatch ? { subject: prefixSubject, name: '' } : parsedText;
+  const isFirstEmpty = useIsSearchEmpty(origin, buildCriteria(first));
+  const isSecondEmpty = useIsSearchEmpty(origin, buildCriteria(second));
+  const fallback = isSecondEmpty ? third : second;
+  const interpretation = isFirstEmpty ? fallback : first;
 
   function selectSubject(subject: Subject | undefined): void {
-    if (resolvedText.subject) setText(resolvedText.name);
+    if (interpretation.subject) setText(interpretation.name ?? '');
     setSelectedSubject(subject);
   }
 
@@ -67,8 +71,8 @@ export function useSearchInput(): SearchInput {
 
   return {
     text,
-    criteria: buildCriteria(resolvedText),
-    typedSubject: resolvedText.subject,
+    criteria: buildCriteria(interpretation),
+    interpretation,
     setText: changeText,
     selectSubject,
     searchAsName: () => setLiteralText(searchText),

@@ -1,17 +1,22 @@
-import type { Language, Subject } from '@/api/generated';
+import type { AgeGroup, DayPeriod, Language, Subject } from '@/api/generated';
 
-/** What the filter sheet sets. An absent field does not restrict the search. */
+/** What the filter sheet sets. An absent or empty field does not restrict the search. */
 export interface SearchFilters {
+  /** 0 is Monday. */
+  weekdays?: number[];
+  dayPeriods?: DayPeriod[];
+  ageGroup?: AgeGroup;
   radiusKm: number;
   minPriceSatang?: number;
   maxPriceSatang?: number;
   minRating?: number;
-  language?: Language;
+  /** Any of them. */
+  language?: Language[];
 }
 
 export interface SearchCriteria extends SearchFilters {
   subject?: Subject;
-  /** Part of a teacher's name. */
+  /** Parts of a teacher's name. */
   query?: string;
 }
 
@@ -21,18 +26,37 @@ export const DEFAULT_FILTERS: SearchFilters = { radiusKm: 10 };
 
 const WIDENING_RADII_KM = [DEFAULT_FILTERS.radiusKm, 25, MAX_SEARCH_RADIUS_KM];
 
-/** Counts the filters other than the distance. A price range is one filter. */
-export function countTeacherFilters(filters: SearchFilters): number {
-  const values = [
-    filters.minPriceSatang ?? filters.maxPriceSatang,
-    filters.minRating,
-    filters.language,
-  ];
-  return values.filter((value) => value !== undefined).length;
+const CLEARED_FIELDS = {
+  time: { weekdays: undefined, dayPeriods: undefined },
+  ageGroup: { ageGroup: undefined },
+  distance: { radiusKm: DEFAULT_FILTERS.radiusKm },
+  price: { minPriceSatang: undefined, maxPriceSatang: undefined },
+  rating: { minRating: undefined },
+  language: { language: undefined },
+};
+
+export type FilterName = keyof typeof CLEARED_FIELDS;
+
+export function listActiveFilters(filters: SearchFilters): FilterName[] {
+  const names: FilterName[] = [];
+  if (filters.weekdays?.length || filters.dayPeriods?.length) names.push('time');
+  if (filters.ageGroup) names.push('ageGroup');
+  if (filters.radiusKm !== DEFAULT_FILTERS.radiusKm) names.push('distance');
+  if (filters.minPriceSatang || filters.maxPriceSatang) names.push('price');
+  if (filters.minRating) names.push('rating');
+  if (filters.language?.length) names.push('language');
+  return names;
 }
 
-export function countActiveFilters(filters: SearchFilters): number {
-  return countTeacherFilters(filters) + (filters.radiusKm === DEFAULT_FILTERS.radiusKm ? 0 : 1);
+/** Whether the search has a subject, a name or any filter other than the distance. */
+export function isSearchRestricted({ subject, query, ...filters }: SearchCriteria): boolean {
+  return (
+    Boolean(subject ?? query) || listActiveFilters(filters).some((name) => name !== 'distance')
+  );
+}
+
+export function removeFilter(filters: SearchFilters, name: FilterName): SearchFilters {
+  return { ...filters, ...CLEARED_FIELDS[name] };
 }
 
 export function findWiderRadiusKm(radiusKm: number): number | undefined {

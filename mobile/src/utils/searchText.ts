@@ -1,69 +1,60 @@
-import type { Language, Subject } from '@/api/generated';
-import { SUBJECTS } from '@/constants/subjects';
-import { i18n } from '@/locales/i18n';
+import type { AgeGroup, Language, Subject } from '@/api/generated';
 
-export interface ParsedSearchText {
+import {
+  findSubjectByPrefix,
+  findTerm,
+  listWordTerms,
+  MIN_PREFIX_LENGTH,
+  splitWords,
+  type Term,
+} from './searchVocabulary';
+
+/** One meaning that the text of the search field can have. */
+export interface Interpretation {
   subject?: Subject;
-  /** What remains to be matched against teachers' names. */
-  name: string;
-  /** The subject that `name` is the beginning of: "gui" of guitar, but also "Theo" of theory. */
-  prefixSubject?: Subject;
+  ageGroup?: AgeGroup;
+  /** What is matched against teachers' names. */
+  name?: string;
+  /** What was left out because no teacher has it as a name. */
+  unmatchedName?: string;
 }
 
-interface Vocabulary {
-  /** Words such as "teacher" and "lessons", longest first. */
-  stopWords: string[];
-  terms: { subject: Subject; key: string }[];
+function classifyWords(words: string[]): { terms: Term[]; nameWords: string[] } {
+  const [word, ...laterWords] = words;
+  if (word === undefined) return { terms: [], nameWords: [] };
+
+  const twoWordTerm = laterWords[0] && findTerm(word + laterWords[0]);
+  const wordTerms = twoWordTerm ? [twoWordTerm] : listWordTerms(word);
+  const { terms, nameWords } = classifyWords(twoWordTerm ? laterWords.slice(1) : laterWords);
+  if (wordTerms.length === 0) return { terms, nameWords: [word, ...nameWords] };
+  return { terms: [...wordTerms, ...terms], nameWords };
 }
 
-const MIN_PREFIX_LENGTH = 3;
-// Latin accents, Arabic vowel marks and Thai tone marks, which people omit or vary.
-const IGNORED_CHARACTERS = /[\s\u0300-\u036f\u064b-\u0655\u0e47-\u0e4c]/g;
+/**
+ * Finds a subject and an age group named in any language; the other words are a name. Returns up
+ * to three interpretations, each of which applies if those before it find nobody.
+ */
+export function interpretSearchText(text: string, language: Language): Interpretation[] {
+  const { terms, nameWords } = classifyWords(splitWords(text));
+  const subject = terms.find((term) => term.subject)?.subject;
+  const ageGroup = terms.find((term) => term.ageGroup)?.ageGroup;
+  const name = nameWords.join(' ');
 
-function normalizeText(text: string): string {
-  return text.normalize('NFKD').toLowerCase().replace(IGNORED_CHARACTERS, '');
-}
+  if (!subject && !ageGroup) {
+    // "teacher near me" restricts nothing, but "Me" is the beginning of a name.
+    if (!name && text.length >= MIN_PREFIX_LENGTH) return [{}];
+    // "gui" is the beginning of guitar, but so is "Theo" of theory.
+    const prefixSubject = findSubjectByPrefix(name, [language, 'en', 'th']);
+    return prefixSubject ? [{ name: text }, { subject: prefixSubject }] : [{ name: text }];
+  }
+  if (!name) return [{ subject, ageGroup }];
 
-function buildKey(text: string, stopWords: string[]): string {
-  return stopWords.reduce((key, stopWord) => key.replace(stopWord, ''), normalizeText(text));
-}
-
-function buildVocabulary(language: Language): Vocabulary {
-  const translators = [i18n.getFixedT(language), i18n.getFixedT('en')];
-  const stopWords = translators
-    .flatMap((t) => t('search.vocabulary.stopWords').split(' '))
-    .map(normalizeText)
-    .sort((first, second) => second.length - first.length);
-  const terms = SUBJECTS.flatMap((subject) =>
-    translators
-      .flatMap((t) => [
-        t(`common.subjects.${subject}`),
-        ...t(`search.vocabulary.synonyms.${subject}`).split(' '),
-      ])
-      .map((name) => ({ subject, key: buildKey(name, stopWords) })),
-  );
-  return { stopWords, terms };
-}
-
-function findSubjectByName(text: string, { stopWords, terms }: Vocabulary): Subject | undefined {
-  const key = buildKey(text, stopWords);
-  return terms.find((term) => term.key === key)?.subject;
-}
-
-function findSubjectByPrefix(text: string, { stopWords, terms }: Vocabulary): Subject | undefined {
-  const key = buildKey(text, stopWords);
-  if (key.length < MIN_PREFIX_LENGTH) return undefined;
-  return terms.find((term) => term.key.startsWith(key))?.subject;
-}
-
-/** Finds a subject named in `language` or in English: "piano teacher Ploy" is piano and "Ploy". */
-export function parseSearchText(text: string, language: Language): ParsedSearchText {
-  const vocabulary = buildVocabulary(language);
-  const exactSubject = findSubjectByName(text, vocabulary);
-  if (exactSubject) return { subject: exactSubject, name: '' };
-
-  const words = text.split(/\s+/).filter((word) => buildKey(word, vocabulary.stopWords) !== '');
-  const subject = words.map((word) => findSubjectByName(word, vocabulary)).find(Boolean);
-  if (!subject) return { name: text.trim(), prefixSubject: findSubjectByPrefix(text, vocabulary) };
-  return { subject, name: words.filter((word) => !findSubjectByName(word, vocabulary)).join(' ') };
+  const interpretations = [
+    { subject, ageGroup, name },
+    { subject, ageGroup, unmatchedName: name },
+  ];
+  // A name can contain a subject: the Thai nickname "Best" starts with the word for bass.
+  const typedWords = text.normalize('NFKC').split(/\s+/);
+  const hasSplitWord = nameWords.some((word) => !typedWords.includes(word));
+  return hasSplitWord ? [{ name: text }, ...interpretations] : interpretations;
 }

@@ -19,7 +19,15 @@ def search_user_names(client, admin, query):
 @pytest.mark.usefixtures("learner")
 @pytest.mark.parametrize(
     "query",
-    ["mali mc", "McKay", "Kru Malí", " Mali@Example.com ", "081-234-5678", "+66 081 234 5678", "๐๘๑๒๓๔๕๖๗๘"],
+    [
+        "mali mc",
+        "McKay",
+        "Kru Malí",
+        " Mali@Example.com ",
+        "081-234-5678",
+        "+66 081 234 5678",
+        "๐๘๑๒๓๔๕๖๗๘",
+    ],
 )
 def test_user_is_found_as_staff_type_it(client, admin, query):
     create_user(client, name="Mali McKay", email="mali@example.com", phone="+66812345678")

@@ -33,7 +33,9 @@ def insert_random_teacher(transaction, generator, lat):
         rules=[draw_window(generator) | {"weekday": generator.randrange(7)} for _ in range(6)],
     )
     extra_hours = [
-        AvailabilityException(teacher_id=teacher.id, date=day, blocked=False, **draw_window(generator))
+        AvailabilityException(
+            teacher_id=teacher.id, date=day, blocked=False, **draw_window(generator)
+        )
         for day in generator.sample(DATES, k=3)
     ]
     days_off = [

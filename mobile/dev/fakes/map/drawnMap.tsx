@@ -12,37 +12,47 @@ import { isSamePoint } from '@/utils/maps';
 
 import { BangkokDrawing } from './BangkokDrawing';
 import { DrawnMarker } from './DrawnMarker';
-import { projectPoint, UNITS_PER_KM, UNITS_PER_LONGITUDE, unprojectOffset } from './projection';
+import {
+  projectPoint,
+  UNITS_PER_KM,
+  UNITS_PER_LATITUDE,
+  UNITS_PER_LONGITUDE,
+  unprojectOffset,
+} from './projection';
 
 const MIN_RADIUS_KM = 0.3;
 const MAX_RADIUS_KM = 60;
+const MIN_UNCOVERED_HEIGHT = 44;
 const ZOOM_STEP = 1.6;
 
 function DrawnMapView({
   viewport,
+  resetCount,
   colorScheme,
   markers = [],
   circle,
   bottomInset = 0,
   isStatic,
   onCenterChange,
-  onSpanChange,
+  onRegionChange,
   onPress,
 }: MapViewProps): ReactElement {
   const styles = useStyles();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [center, setCenter] = useState(viewport.center);
   const [radiusKm, setRadiusKm] = useState(viewport.radiusKm);
-  const [appliedViewport, setAppliedViewport] = useState(viewport);
+  const [appliedViewport, setAppliedViewport] = useState({ ...viewport, resetCount });
 
-  const hasNewRadius = viewport.radiusKm !== appliedViewport.radiusKm;
-  if (hasNewRadius || !isSamePoint(viewport.center, appliedViewport.center)) {
-    setAppliedViewport(viewport);
+  const needsZoom =
+    viewport.radiusKm !== appliedViewport.radiusKm || resetCount !== appliedViewport.resetCount;
+  if (needsZoom || !isSamePoint(viewport.center, appliedViewport.center)) {
+    setAppliedViewport({ ...viewport, resetCount });
     setCenter(viewport.center);
-    if (hasNewRadius) setRadiusKm(viewport.radiusKm);
+    if (needsZoom) setRadiusKm(viewport.radiusKm);
   }
 
-  const scale = Math.min(width, height) / (2 * radiusKm * UNITS_PER_KM);
+  const uncoveredHeight = Math.max(height - bottomInset, MIN_UNCOVERED_HEIGHT);
+  const scale = Math.min(width, uncoveredHeight) / (2 * radiusKm * UNITS_PER_KM);
   const camera = {
     center: unprojectOffset({ x: 0, y: bottomInset / 2 }, { center, scale }),
     scale,
@@ -52,8 +62,13 @@ function DrawnMapView({
     .filter(({ offset }) => Math.abs(offset.x) < width / 2 && Math.abs(offset.y) < height / 2);
 
   useEffect(() => {
-    if (scale > 0) onSpanChange?.(width / scale / UNITS_PER_LONGITUDE);
-  }, [width, scale, onSpanChange]);
+    if (scale === 0) return;
+    onRegionChange?.({
+      center,
+      latSpan: uncoveredHeight / scale / UNITS_PER_LATITUDE,
+      lngSpan: width / scale / UNITS_PER_LONGITUDE,
+    });
+  }, [center, width, uncoveredHeight, scale, onRegionChange]);
 
   function zoomMap(factor: number): void {
     setRadiusKm((previous) => clamp(previous / factor, MIN_RADIUS_KM, MAX_RADIUS_KM));

@@ -15,7 +15,7 @@ export interface Camera {
 
 export const UNITS_PER_KM = 100;
 
-const UNITS_PER_LATITUDE = KM_PER_DEGREE * UNITS_PER_KM;
+export const UNITS_PER_LATITUDE = KM_PER_DEGREE * UNITS_PER_KM;
 export const UNITS_PER_LONGITUDE =
   UNITS_PER_LATITUDE * Math.cos((BANGKOK_CENTER.lat * Math.PI) / 180);
 

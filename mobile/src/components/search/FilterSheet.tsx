@@ -7,10 +7,12 @@ import { Column, Row } from '@/components/ui/Stack';
 import { replaceSearchFilters, useSearchFilters } from '@/store/searchFilters';
 import { DEFAULT_FILTERS, type SearchFilters } from '@/utils/searchFilters';
 
+import { AgeGroupFilter } from './AgeGroupFilter';
 import { DistanceSlider } from './DistanceSlider';
 import { LanguageFilter } from './LanguageFilter';
 import { PriceFilter } from './PriceFilter';
 import { RatingFilter } from './RatingFilter';
+import { TimeFilter } from './TimeFilter';
 
 export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -41,10 +43,15 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
 
   return (
     <Sheet title={t('search.filters.title')} footer={footer} onClose={onClose}>
+      <TimeFilter value={draft} onChange={updateDraft} />
+      <AgeGroupFilter value={draft.ageGroup} onChange={(ageGroup) => updateDraft({ ageGroup })} />
       <DistanceSlider value={draft.radiusKm} onChange={(radiusKm) => updateDraft({ radiusKm })} />
       <PriceFilter value={draft} onChange={updateDraft} />
       <RatingFilter value={draft.minRating} onChange={(minRating) => updateDraft({ minRating })} />
-      <LanguageFilter value={draft.language} onChange={(language) => updateDraft({ language })} />
+      <LanguageFilter
+        value={draft.language ?? []}
+        onChange={(language) => updateDraft({ language })}
+      />
     </Sheet>
   );
 }

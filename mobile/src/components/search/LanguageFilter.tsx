@@ -6,10 +6,11 @@ import { Chip } from '@/components/ui/Chip';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Row } from '@/components/ui/Stack';
 import { LANGUAGES, NATIVE_LANGUAGE_NAMES } from '@/constants/languages';
+import { toggleOption } from '@/utils/arrays';
 
 interface LanguageFilterProps {
-  value: Language | undefined;
-  onChange: (language: Language | undefined) => void;
+  value: Language[];
+  onChange: (languages: Language[]) => void;
 }
 
 export function LanguageFilter({ value, onChange }: LanguageFilterProps): ReactElement {
@@ -22,8 +23,8 @@ export function LanguageFilter({ value, onChange }: LanguageFilterProps): ReactE
           <Chip
             key={language}
             label={NATIVE_LANGUAGE_NAMES[language]}
-            isSelected={language === value}
-            onPress={() => onChange(language === value ? undefined : language)}
+            isSelected={value.includes(language)}
+            onPress={() => onChange(toggleOption(LANGUAGES, value, language))}
           />
         ))}
       </Row>

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useFormatters } from '@/hooks/useFormatters';
 import { replaceSearchFilters, useSearchFilters } from '@/store/searchFilters';
-import { countTeacherFilters, findWiderRadiusKm, type SearchCriteria } from '@/utils/searchFilters';
+import { findWiderRadiusKm, isSearchRestricted, type SearchCriteria } from '@/utils/searchFilters';
 
 interface NoResultsProps {
   criteria: SearchCriteria;
@@ -18,10 +18,9 @@ export function NoResults({ criteria, onClearInput }: NoResultsProps): ReactElem
   const { formatDistance } = useFormatters();
   const navigation = useNavigation();
   const filters = useSearchFilters();
-  const { query: name, subject, radiusKm } = criteria;
+  const { query: name, radiusKm } = criteria;
   const distance = formatDistance(radiusKm);
   const widerRadiusKm = findWiderRadiusKm(radiusKm);
-  const isRestricted = Boolean(name || subject) || countTeacherFilters(filters) > 0;
 
   const action = widerRadiusKm
     ? {
@@ -47,7 +46,7 @@ export function NoResults({ criteria, onClearInput }: NoResultsProps): ReactElem
         }
         action={action}
       />
-      {isRestricted && (
+      {isSearchRestricted(criteria) && (
         <Button variant="link" isCompact label={t('search.empty.clear')} onPress={clearSearch} />
       )}
     </>

@@ -16,7 +16,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useHasPickedPoint, useSearchOrigin } from '@/store/searchArea';
 import { useSearchFilters } from '@/store/searchFilters';
-import { countActiveFilters } from '@/utils/searchFilters';
+import { listActiveFilters } from '@/utils/searchFilters';
 
 import { FilterSheet } from './FilterSheet';
 
@@ -48,7 +48,7 @@ function AreaButton(): ReactElement {
 function FilterButton(): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const count = useSearchFilters(countActiveFilters);
+  const count = listActiveFilters(useSearchFilters()).length;
   return (
     <>
       <IconButton

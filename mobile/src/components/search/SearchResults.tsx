@@ -13,7 +13,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Column } from '@/components/ui/Stack';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useTeacherSearchQuery } from '@/hooks/useTeachers';
-import type { SearchCriteria } from '@/utils/searchFilters';
+import { isSearchRestricted, type SearchCriteria } from '@/utils/searchFilters';
 
 import { NoResults } from './NoResults';
 import { TeacherMap } from './TeacherMap';
@@ -34,7 +34,7 @@ export function SearchResults({
   const listRef = useRef<FlashListRef<TeacherListItem>>(null);
   const [prefersMap, setPrefersMap] = useState(false);
   const hasTeachers = Boolean(query.data?.length);
-  const isBrowsing = !criteria.subject && !criteria.query;
+  const isBrowsing = !isSearchRestricted(criteria);
   const searchHash = hashKey([origin, criteria]);
 
   useEffect(() => {

@@ -1,20 +1,20 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { MapMarker } from '@/adapters/map';
 import { showError } from '@/api/errors';
 import type { GeoPoint, Subject, TeacherListItem } from '@/api/generated';
 import { MapSurface } from '@/components/map/MapSurface';
-import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
-import { createThemedStyles } from '@/hooks/useTheme';
 import { useHasPickedPoint } from '@/store/searchArea';
+import { calculateBoundingArea, isInRegion, type MapArea, type MapRegion } from '@/utils/maps';
 import { groupTeachersByMarker, type TeacherGroup } from '@/utils/teachers';
 
+import { MapButtons } from './MapButtons';
 import { MapCards } from './MapCards';
 import { OriginMarker, PriceMarker } from './MapMarkers';
 
@@ -29,35 +29,56 @@ interface TeacherMapProps {
 const MARKER_SIZE = { width: 76, height: 34 };
 // The map opens zoomed to this many of the nearest teachers.
 const FRAMED_TEACHER_COUNT = 4;
-const FRAME_MARGIN_FACTOR = 1.1;
-const MIN_FRAME_RADIUS_KM = 1;
-const CARDS_HEIGHT = 144;
+// Leaves room for the markers at the edges.
+const FRAME_MARGIN_FACTOR = 1.4;
+const MIN_FRAME_RADIUS_KM = 0.7;
+// In a shorter window a card would cover most of the map, so it waits for a press on a marker.
+const MIN_WINDOW_HEIGHT_FOR_CARD = 720;
 
-function calculateFrameRadiusKm(nearestFirst: TeacherListItem[]): number {
-  const distanceKm = nearestFirst.at(-1)?.distanceKm ?? 0;
-  return Math.max(MIN_FRAME_RADIUS_KM, distanceKm * FRAME_MARGIN_FACTOR);
+function calculateViewport(origin: GeoPoint, teachers: TeacherListItem[]): MapArea {
+  const { center, radiusKm } = calculateBoundingArea([
+    origin,
+    ...teachers.map(({ location }) => location),
+  ]);
+  return { center, radiusKm: Math.max(MIN_FRAME_RADIUS_KM, radiusKm * FRAME_MARGIN_FACTOR) };
 }
 
 export function TeacherMap({ origin, query, subject, onShowList }: TeacherMapProps): ReactElement {
   const { t } = useTranslation();
   const { formatBaht, getDisplayName } = useFormatters();
-  const styles = useStyles();
   const hasPickedPoint = useHasPickedPoint();
   const [selectedTeacherId, setSelectedTeacherId] = useState<string>();
-  const [spanDegrees, setSpanDegrees] = useState(0);
-  const [isZoomedOut, setIsZoomedOut] = useState(false);
+  const [region, setRegion] = useState<MapRegion>();
+  const [bottomInset, setBottomInset] = useState<number>();
+  const [zoomOutCount, setZoomOutCount] = useState(0);
+  const { width, height, fontScale } = useWindowDimensions();
   const teachers = query.data ?? [];
-  const framedTeachers = isZoomedOut ? teachers : teachers.slice(0, FRAMED_TEACHER_COUNT);
-  const degreesPerPoint = spanDegrees / useWindowDimensions().width;
+  const framedTeachers = zoomOutCount > 0 ? teachers : teachers.slice(0, FRAMED_TEACHER_COUNT);
+  const outsideCount = teachers.filter(
+    ({ location }) => region && !isInRegion(location, region),
+  ).length;
+  const degreesPerPoint = (region?.lngSpan ?? 0) / width;
   const groups = groupTeachersByMarker(teachers, {
-    width: MARKER_SIZE.width * degreesPerPoint,
-    height: MARKER_SIZE.height * degreesPerPoint,
+    width: MARKER_SIZE.width * fontScale * degreesPerPoint,
+    height: MARKER_SIZE.height * fontScale * degreesPerPoint,
   });
+  const hasRoomForCard = height / fontScale >= MIN_WINDOW_HEIGHT_FOR_CARD;
   const selectedGroup =
-    groups.find((group) => group.some(({ id }) => id === selectedTeacherId)) ?? groups[0];
+    groups.find((group) => group.some(({ id }) => id === selectedTeacherId)) ??
+    (hasRoomForCard ? groups[0] : undefined);
 
-  function showNextPage(): void {
-    query.fetchNextPage({ throwOnError: true }).then(() => setIsZoomedOut(true), showError);
+  function zoomOut(): void {
+    setZoomOutCount((count) => count + 1);
+  }
+
+  function showMoreTeachers(): void {
+    if (outsideCount > 0) zoomOut();
+    else query.fetchNextPage({ throwOnError: true }).then(zoomOut, showError);
+  }
+
+  function handleMapPress(): void {
+    Keyboard.dismiss();
+    if (!hasRoomForCard) setSelectedTeacherId(undefined);
   }
 
   function buildPriceMarker(group: TeacherGroup): MapMarker {
@@ -87,33 +108,28 @@ export function TeacherMap({ origin, query, subject, onShowList }: TeacherMapPro
 
   return (
     <Column isFlexible>
-      <MapSurface
-        viewport={{ center: origin, radiusKm: calculateFrameRadiusKm(framedTeachers) }}
-        markers={[originMarker, ...groups.map(buildPriceMarker)]}
-        bottomInset={CARDS_HEIGHT}
-        onSpanChange={setSpanDegrees}
-        onPress={Keyboard.dismiss}
-        unavailableHint={t('search.map.useListInstead')}
-      />
-      {query.hasNextPage && (
-        <Button
-          variant="secondary"
-          isCompact
-          requiresNetwork
-          icon="expand-outline"
-          label={t('search.map.loadMore')}
-          isLoading={query.isFetchingNextPage}
-          onPress={showNextPage}
-          style={styles.loadMoreButton}
+      {bottomInset !== undefined && (
+        <MapSurface
+          viewport={calculateViewport(origin, framedTeachers)}
+          resetCount={zoomOutCount}
+          markers={[originMarker, ...groups.map(buildPriceMarker)]}
+          bottomInset={bottomInset}
+          onRegionChange={setRegion}
+          onPress={handleMapPress}
+          unavailableHint={t('search.map.useListInstead')}
         />
       )}
-      <View style={styles.bottomLayer}>
-        <Button
-          isCompact
-          icon="list"
-          label={t('search.showList')}
-          onPress={onShowList}
-          style={styles.listButton}
+      <View
+        testID="map-overlay"
+        onLayout={({ nativeEvent }) => setBottomInset(nativeEvent.layout.height)}
+        style={[styles.overlay, !selectedGroup && styles.overlayWithoutCards]}
+      >
+        <MapButtons
+          outsideCount={outsideCount}
+          hasNextPage={query.hasNextPage}
+          isLoading={query.isFetchingNextPage}
+          onShowMore={showMoreTeachers}
+          onShowList={onShowList}
         />
         {selectedGroup && (
           <MapCards key={selectedGroup[0].id} teachers={selectedGroup} subject={subject} />
@@ -123,13 +139,7 @@ export function TeacherMap({ origin, query, subject, onShowList }: TeacherMapPro
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  loadMoreButton: {
-    position: 'absolute',
-    top: SPACING.md,
-    start: SPACING.md,
-    backgroundColor: colors.background,
-  },
-  bottomLayer: { position: 'absolute', start: 0, end: 0, bottom: 0, pointerEvents: 'box-none' },
-  listButton: { alignSelf: 'center' },
-}));
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', start: 0, end: 0, bottom: 0, pointerEvents: 'box-none' },
+  overlayWithoutCards: { paddingBottom: SPACING.md },
+});

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Subject, TeacherListItem } from '@/api/generated';
 import { Avatar } from '@/components/ui/Avatar';
@@ -16,7 +16,12 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNextSlotText } from '@/hooks/useNextSlotText';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { formatLanguages, formatSubjects, resolveLessonChoice } from '@/utils/teachers';
+import {
+  formatAgeGroups,
+  formatLanguages,
+  formatSubjects,
+  resolveLessonChoice,
+} from '@/utils/teachers';
 
 import { HeartButton } from './HeartButton';
 import { HourlyPrice } from './HourlyPrice';
@@ -32,6 +37,9 @@ interface TeacherRowProps {
 }
 
 const AVATAR_SIZE = 88;
+// Above this, the text takes the full width below the avatar, and no line is shortened.
+const MAX_ROW_FONT_SCALE = 1.3;
+const STACKED_AVATAR_SIZE = 56;
 const SKELETON_ROW_COUNT = 6;
 
 function AvailabilityBadge({ teacher }: { teacher: TeacherListItem }): ReactElement | null {
@@ -56,6 +64,12 @@ export const TeacherRow = memo(function TeacherRow({
   const navigation = useNavigation();
   const styles = useStyles();
   const isCurrentUser = useCurrentUser().id === teacher.id;
+  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
+  // Every result teaches a searched subject, so the age groups say more.
+  const offerText =
+    subject && teacher.ageGroups.length > 0
+      ? formatAgeGroups(teacher.ageGroups, t)
+      : formatSubjects(teacher, t);
   const details = joinDetails(
     teacher.distanceKm !== null && formatDistance(teacher.distanceKm),
     teacher.yearsTeaching > 0 && t('teacher.experience', { count: teacher.yearsTeaching }),
@@ -73,11 +87,19 @@ export const TeacherRow = memo(function TeacherRow({
 
   return (
     <View style={hasDivider && styles.divider}>
-      <Touchable testID="teacher-row" onPress={openProfile} style={styles.row}>
-        <Avatar user={teacher} size={AVATAR_SIZE} shape="square" />
-        <Column isFlexible>
-          <Row gap="xs" style={styles.nameRow}>
-            <Text variant="heading" numberOfLines={1} style={styles.name}>
+      <Touchable
+        testID="teacher-row"
+        onPress={openProfile}
+        style={[styles.row, isStacked && styles.stacked]}
+      >
+        <Avatar
+          user={teacher}
+          size={isStacked ? STACKED_AVATAR_SIZE : AVATAR_SIZE}
+          shape="square"
+        />
+        <Column isFlexible={!isStacked}>
+          <Row gap="xs" style={!isStacked && styles.nameRow}>
+            <Text variant="heading" style={styles.name}>
               {getDisplayName(teacher)}
             </Text>
             <Icon name="checkmark-circle" size={16} color="accentText" />
@@ -85,10 +107,10 @@ export const TeacherRow = memo(function TeacherRow({
           <RatingText
             ratingAvg={teacher.ratingAvg}
             ratingCount={teacher.ratingCount}
-            details={details}
+            details={isStacked ? undefined : details}
           />
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {joinDetails(formatSubjects(teacher, t), formatLanguages(teacher, t))}
+          <Text variant="caption" color="textSecondary" numberOfLines={isStacked ? undefined : 1}>
+            {joinDetails(isStacked && details, offerText, formatLanguages(teacher, t))}
           </Text>
           <Row isWrapping style={styles.offerRow}>
             <AvailabilityBadge teacher={teacher} />
@@ -122,6 +144,7 @@ export function TeacherRowsSkeleton(): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
+  stacked: { flexDirection: 'column', gap: SPACING.xs },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   // The negative margin aligns the name's letters with the top of the avatar.
   nameRow: { marginTop: -3, paddingEnd: SPACING.xxl },

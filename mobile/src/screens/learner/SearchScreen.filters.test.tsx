@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { replaceSearchFilters, useSearchFilters } from '@/store/searchFilters';
 import { getLastSearchQuery, renderSearch } from '@test/search';
 import { pressButton, pressControl } from '@test/userActions';
 
@@ -29,6 +30,38 @@ it('combines the filters in one request', async () => {
     minRating: '4.5',
     language: 'ja',
   });
+});
+
+it('searches by weekday, part of the day and age group', async () => {
+  await openFilters();
+  await pressControl('checkbox', 'Saturday');
+  await pressControl('checkbox', /Morning/);
+  await pressControl('checkbox', 'Children');
+
+  await pressButton('Show teachers');
+
+  expect(getLastSearchQuery()).toMatchObject({
+    weekdays: '5',
+    dayPeriods: 'morning',
+    ageGroup: 'children',
+  });
+});
+
+it.each([
+  [{ weekdays: [5, 6], dayPeriods: ['morning'] }, 'Sat, Sun · Morning'],
+  [{ ageGroup: 'children' }, 'Children'],
+  [{ radiusKm: 25 }, '25 km'],
+  [{ minPriceSatang: 40_000, maxPriceSatang: 70_000 }, '฿400–฿700'],
+  [{ maxPriceSatang: 70_000 }, 'Up to ฿700'],
+  [{ minRating: 4.5 }, '★ 4.5+'],
+  [{ language: ['en', 'ja'] }, 'English, 日本語'],
+])('removes %j with the chip "%s"', async (filters, label) => {
+  await renderSearch();
+  act(() => replaceSearchFilters({ radiusKm: 10, ...filters }));
+
+  await pressButton(`Remove filter: ${label}`);
+
+  expect(useSearchFilters.getState()).toEqual({ radiusKm: 10 });
 });
 
 it('sets no upper price while the thumb is at the end of the track', async () => {

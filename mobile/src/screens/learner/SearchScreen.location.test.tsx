@@ -1,8 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { getAdapters } from '@/adapters/registry';
-import { buildTeacher } from '@test/fixtures/teachers';
 import { getLastNavigation } from '@test/renderScreen';
 import { renderSearch } from '@test/search';
 import { pressButton } from '@test/userActions';
@@ -55,50 +54,5 @@ describe('permission', () => {
     await renderSearch();
 
     expect(screen.getByText('Where would you like lessons?')).toBeOnTheScreen();
-  });
-});
-
-describe('map', () => {
-  const location = { lat: 13.74, lng: 100.55 };
-  const teachers = [
-    buildTeacher(),
-    buildTeacher({ id: 'teacher-2', name: 'Anan K.', location, pricePerHourSatang: 75_000 }),
-    buildTeacher({ id: 'teacher-3', name: 'Mei L.', location, pricePerHourSatang: 50_000 }),
-  ];
-
-  it('starts with the card of the nearest teacher', async () => {
-    await renderSearch(teachers);
-
-    await pressButton('Map');
-
-    expect(screen.getByTestId('teacher-row')).toHaveTextContent(/Ploy S\./);
-  });
-
-  it('shows a card for each teacher of a shared marker', async () => {
-    await renderSearch(teachers);
-    await pressButton('Map');
-
-    await pressButton('2 teachers, from ฿500 an hour');
-
-    expect(screen.getByText('Anan K.')).toBeOnTheScreen();
-    expect(screen.getByText('Mei L.')).toBeOnTheScreen();
-  });
-
-  it('merges markers that would overlap after zooming out', async () => {
-    await renderSearch(teachers);
-    await pressButton('Map');
-
-    fireEvent(screen.getByTestId('map'), 'spanChange', 1);
-
-    expect(screen.getByRole('button', { name: '3 teachers, from ฿500 an hour' })).toBeOnTheScreen();
-  });
-
-  it('shows a message in a build without a map', async () => {
-    getAdapters().map.isAvailable.mockReturnValue(false);
-    await renderSearch();
-
-    await pressButton('Map');
-
-    expect(screen.getByText('The map is not available')).toBeOnTheScreen();
   });
 });

@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { useNextSlotText } from '@/hooks/useNextSlotText';
 import { buildTeacher } from '@test/fixtures/teachers';
-import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
+import { buildPage, listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
 import { disconnectNetwork, getLastNavigation } from '@test/renderScreen';
 import { getLastSearchQuery, renderSearch, waitForSearch } from '@test/search';
 import { pressButton, pressControl } from '@test/userActions';
@@ -66,6 +66,24 @@ describe('rows', () => {
     });
   });
 
+  it('opens the profile with the subject whose price the result shows', async () => {
+    const violin = { id: 'subject-2', subject: 'violin', pricePerHourSatang: 90_000 };
+    const subjects = [...buildTeacher().subjects, violin];
+    await renderSearch([buildTeacher({ subjects, pricePerHourSatang: 90_000 })]);
+
+    await pressButton('Ploy S.');
+
+    expect(getLastNavigation().params.subject).toBe('violin');
+  });
+
+  it('shows the age groups in a search by subject', async () => {
+    await renderSearch([buildTeacher({ ageGroups: ['children', 'adults'] })]);
+
+    await pressControl('checkbox', 'Piano');
+
+    expect(screen.getByText(/Children, Adults · Thai, English/)).toBeOnTheScreen();
+  });
+
   it('fills the heart before the server answers', async () => {
     mockApi.onPut('/favourites/teacher-1').reply(replyNever);
     await renderSearch();
@@ -111,6 +129,29 @@ describe('typing', () => {
       radiusKm: '10',
       subject: 'violin',
     });
+  });
+
+  it('searches a typed age group', async () => {
+    await renderSearch();
+
+    await typeSearchText('piano for kids');
+
+    expect(getLastSearchQuery()).toMatchObject({ subject: 'piano', ageGroup: 'children' });
+  });
+
+  it('lists the teachers of a subject when no name matches the other word', async () => {
+    await renderSearch();
+    mockApi
+      .onGet('/teachers')
+      .reply(({ params }) => [
+        200,
+        buildPage(params.query ? [] : [buildTeacher({ name: 'Mei L.' })]),
+      ]);
+
+    await typeSearchText('jazz piano');
+
+    expect(await screen.findByText('Mei L.')).toBeOnTheScreen();
+    expect(screen.getByText('Subject: Piano · No name matches “jazz”')).toBeOnTheScreen();
   });
 
   it('finds a teacher whose name is the beginning of a subject', async () => {

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { ActiveFilterChips } from '@/components/search/ActiveFilterChips';
+import { InterpretationBar } from '@/components/search/InterpretationBar';
 import { LocationPrompt } from '@/components/search/LocationPrompt';
 import { SearchHeader } from '@/components/search/SearchHeader';
 import { SearchResults } from '@/components/search/SearchResults';
 import { SubjectChips } from '@/components/search/SubjectChips';
-import { TypedSubjectBar } from '@/components/search/TypedSubjectBar';
 import { TeacherRowsSkeleton } from '@/components/teacher/TeacherRow';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -23,9 +24,11 @@ export function SearchScreen(): ReactElement {
     <Screen>
       <SearchHeader text={input.text} onChangeText={input.setText} />
       <SubjectChips value={input.criteria.subject} onChange={input.selectSubject} />
-      {input.typedSubject && (
-        <TypedSubjectBar subject={input.typedSubject} onSearchAsName={input.searchAsName} />
-      )}
+      <InterpretationBar
+        interpretation={input.interpretation}
+        onSearchAsName={input.searchAsName}
+      />
+      <ActiveFilterChips overriddenFilter={input.interpretation.ageGroup && 'ageGroup'} />
       {origin && (
         <SearchResults origin={origin} criteria={input.criteria} onClearInput={input.clearInput} />
       )}

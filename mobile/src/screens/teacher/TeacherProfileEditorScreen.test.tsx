@@ -10,7 +10,7 @@ import {
   getLastNavigation,
   renderScreen,
 } from '@test/renderScreen';
-import { fillField, pressButton, setSwitch } from '@test/userActions';
+import { fillField, pressButton, pressControl, setSwitch } from '@test/userActions';
 
 import { TeacherProfileEditorScreen } from './TeacherProfileEditorScreen';
 
@@ -47,6 +47,15 @@ it('saves an edit with the other fields unchanged', async () => {
   await fillField('About you', 'Jazz drummer.');
 
   expect(await saveProfile()).toEqual({ ...PROFILE_INPUT, bio: 'Jazz drummer.' });
+});
+
+it('saves the age groups and the minimum notice', async () => {
+  await renderEditor();
+
+  await pressControl('checkbox', 'Children');
+  await pressControl('radio', '24 h');
+
+  expect(await saveProfile()).toMatchObject({ ageGroups: ['children'], minNoticeHours: 24 });
 });
 
 it('has nothing to save after a save', async () => {

@@ -5,8 +5,8 @@ from alembic import op
 
 from app.search.name_keys import list_name_suffixes
 
-revision = "0008"
-down_revision = "0007"
+revision = "0010"
+down_revision = "0009"
 
 NAME_BATCH_SIZE = 5_000
 LOCATION = ["lat_band", "lng", "lat"]

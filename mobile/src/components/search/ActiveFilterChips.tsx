@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
+import { useFilterLabels } from '@/hooks/useFilterLabels';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { replaceSearchFilters, useSearchFilters } from '@/store/searchFilters';
+import { type FilterName, listActiveFilters, removeFilter } from '@/utils/searchFilters';
+
+interface ActiveFilterChipsProps {
+  /** The filter that the text of the search field replaces. */
+  overriddenFilter: FilterName | undefined;
+}
+
+export function ActiveFilterChips({
+  overriddenFilter,
+}: ActiveFilterChipsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const filters = useSearchFilters();
+  const labels = useFilterLabels(filters);
+  const names = listActiveFilters(filters).filter((name) => name !== overriddenFilter);
+  if (names.length === 0) return null;
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      {names.map((name) => (
+        <Touchable
+          key={name}
+          aria-label={t('search.filters.remove', { filter: labels[name] })}
+          onPress={() => replaceSearchFilters(removeFilter(filters, name))}
+          style={styles.touchArea}
+        >
+          <Row gap="xs" style={styles.pill}>
+            <Text variant="captionStrong" color="accentText">
+              {labels[name]}
+            </Text>
+            <Icon name="close" size={14} color="accentText" />
+          </Row>
+        </Touchable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  scrollView: { flexGrow: 0, flexShrink: 0, marginTop: -SPACING.sm },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
+  touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  pill: {
+    paddingStart: SPACING.md,
+    paddingEnd: 10,
+    paddingVertical: 6,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.accentContainer,
+  },
+}));
