@@ -11,6 +11,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
+# Comma-separated SHA-256 fingerprints, as keytool and the Play Console print them.
+FINGERPRINT_LIST_PATTERN = r"^(([0-9A-F]{2}:){31}[0-9A-F]{2}(, ?|$))+$"
 
 # Each setting is useless without the one that it maps to.
 REQUIRED_SETTING_BY_SETTING = {
@@ -19,6 +21,8 @@ REQUIRED_SETTING_BY_SETTING = {
     "turn_url": "turn_secret",
     "turn_secret": "turn_url",
     "libretranslate_api_key": "libretranslate_url",
+    "android_package": "android_cert_fingerprints",
+    "android_cert_fingerprints": "android_package",
 }
 
 
@@ -37,6 +41,12 @@ def validate_sender_address(sender: str) -> str:
     if "@" not in address:
         raise ValueError("must be an e-mail address, such as `Jangwa <no-reply@example.com>`")
     return sender
+
+
+def validate_origin(url: HttpUrl) -> HttpUrl:
+    if url.path != "/" or url.query or url.fragment or url.username:
+        raise ValueError("must be a scheme and a host only, such as `https://api.example.com`")
+    return url
 
 
 def require_url_prefix(*prefixes: str) -> AfterValidator:
@@ -75,6 +85,13 @@ class Settings(BaseSettings):
     turn_secret: StrongSecret | None = None
     redis_url: Annotated[SecretStr, require_url_prefix("redis://", "rediss://")] | None = None
 
+    public_url: Annotated[HttpUrl, AfterValidator(validate_origin)] | None = None
+    ios_app_id: str | None = Field(default=None, pattern=r"^[A-Z0-9]{10}\.[\w.-]+$")
+    android_package: str | None = None
+    android_cert_fingerprints: str | None = Field(default=None, pattern=FINGERPRINT_LIST_PATTERN)
+    app_store_url: HttpUrl | None = None
+    play_store_url: HttpUrl | None = None
+
     support_email: str | None = None
     terms_url: HttpUrl | None = None
     minimum_app_version: str | None = Field(default=None, pattern=r"^[0-9]+\.[0-9]+\.[0-9]+$")
@@ -89,6 +106,12 @@ class Settings(BaseSettings):
             if getattr(self, name) is not None and getattr(self, required_name) is None:
                 raise ValueError(f"{required_name.upper()}: required when {name.upper()} is set")
         return self
+
+    def build_public_url(self, path: str) -> str | None:
+        """Return the absolute URL of `path`, or None without PUBLIC_URL."""
+        if self.public_url is None:
+            return None
+        return str(self.public_url).removesuffix("/") + path
 
 
 def format_setting_error(error: ErrorDetails) -> str:

@@ -2,6 +2,7 @@
 
 from app.account.router import router as account_router
 from app.addresses.router import router as addresses_router
+from app.admin.queue_notices import QUEUE_NOTICE_JOBS
 from app.admin.router import router as admin_router
 from app.applications.router import router as applications_router
 from app.auth.jobs import AUTH_JOBS
@@ -20,9 +21,11 @@ from app.learner_profiles.router import router as learner_profiles_router
 from app.media.jobs import MEDIA_JOBS
 from app.media.router import router as media_router
 from app.notes.router import router as notes_router
+from app.notifications.jobs import NOTIFICATION_JOBS
 from app.notifications.router import router as notifications_router
 from app.payments.jobs import PAYMENT_JOBS
 from app.payments.router import router as payments_router
+from app.public_pages.router import router as public_pages_router
 from app.reports.jobs import REPORT_JOBS
 from app.reports.router import router as reports_router
 from app.reviews.router import router as reviews_router
@@ -32,6 +35,7 @@ from app.teachers.router import router as teachers_router
 from app.translation.jobs import TRANSLATION_JOBS
 from app.translation.router import router as translation_router
 from app.wallet.router import router as wallet_router
+from app.web.router import router as web_router
 
 ROUTERS = [
     account_router,
@@ -52,6 +56,7 @@ ROUTERS = [
     notes_router,
     notifications_router,
     payments_router,
+    public_pages_router,
     reports_router,
     reviews_router,
     search_router,
@@ -59,6 +64,7 @@ ROUTERS = [
     teachers_router,
     translation_router,
     wallet_router,
+    web_router,
 ]
 
 PERIODIC_JOBS = [
@@ -69,4 +75,6 @@ PERIODIC_JOBS = [
     *PAYMENT_JOBS,
     *REPORT_JOBS,
     *TRANSLATION_JOBS,
+    *QUEUE_NOTICE_JOBS,
+    *NOTIFICATION_JOBS,
 ]

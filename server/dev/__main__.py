@@ -6,11 +6,10 @@ import uvicorn
 
 from dev.database import SERVER_DIRECTORY, prepare_database
 from dev.reset import is_database_seeded, reset_dev_database
-from dev.settings import DEV_DATABASE_NAME
+from dev.settings import DEV_DATABASE_NAME, get_api_port
 
 # Every interface, so that a phone on the same network reaches the server.
 DEFAULT_HOST = "0.0.0.0"
-DEFAULT_PORT = 8000
 
 
 def run_dev_server() -> None:
@@ -22,7 +21,7 @@ def run_dev_server() -> None:
         "dev.factory:create_dev_app",
         factory=True,
         host=os.environ.get("API_HOST", DEFAULT_HOST),
-        port=int(os.environ.get("API_PORT", DEFAULT_PORT)),
+        port=get_api_port(),
         reload=True,
         reload_dirs=[str(SERVER_DIRECTORY / "app"), str(SERVER_DIRECTORY / "dev")],
         access_log=False,

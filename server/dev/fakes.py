@@ -9,13 +9,14 @@ import structlog
 
 from app.clock import Clock
 from app.integrations.promptpay import PromptPayProvider
-from app.integrations.protocols import BankTransfer, Integrations
+from app.integrations.protocols import BankTransfer, Email, Integrations
 from app.schemas import ApiModel
 from dev.translator import FixtureTranslator
 
 logger = structlog.get_logger()
 
-SIGN_IN_CODE_PATTERN = re.compile(r"[0-9]{6}")
+# Six digits that are not part of a hexadecimal id in a link.
+SIGN_IN_CODE_PATTERN = re.compile(r"(?<![0-9a-f])[0-9]{6}(?![0-9a-f])")
 MAX_RECORDED_PUSHES = 100
 # No bank has issued this biller ID, so a banking app refuses its QR codes.
 UNPAYABLE_BILLER_ID = "000000000000000"
@@ -28,7 +29,7 @@ class SentCode(ApiModel):
 
 
 class CodeLog:
-    """Logs each sign-in code and keeps the last one for the app's development screen."""
+    """Logs each message and keeps the last sign-in code for the app's development screen."""
 
     def __init__(self) -> None:
         self.last_code: SentCode | None = None
@@ -36,7 +37,8 @@ class CodeLog:
     def record_message(self, destination: str, text: str) -> None:
         match = SIGN_IN_CODE_PATTERN.search(text)
         if match is None:
-            raise ValueError(f"the message to {destination=} contains no sign-in code")
+            logger.info("notification_message", destination=destination, text=text)
+            return
         self.last_code = SentCode(destination=destination, code=match.group())
         logger.info("sign_in_code", destination=destination, code=match.group())
 
@@ -45,8 +47,8 @@ class LoggingEmailSender:
     def __init__(self, code_log: CodeLog) -> None:
         self._code_log = code_log
 
-    async def send(self, address: str, subject: str, body: str) -> None:
-        self._code_log.record_message(address, body)
+    async def send(self, address: str, email: Email) -> None:
+        self._code_log.record_message(address, email.text)
 
 
 class LoggingSmsSender:

@@ -1,5 +1,6 @@
 """The settings of the development server."""
 
+import os
 from pathlib import Path
 
 from pydantic import HttpUrl, SecretStr
@@ -12,6 +13,11 @@ DEV_DATABASE_NAME = "jangwa_dev"
 DEV_MEDIA_DIRECTORY = Path.home() / ".jangwa" / "dev-media"
 # Temporary files of the end-to-end server and the benchmarks. Git ignores it.
 DATA_DIRECTORY = SERVER_DIRECTORY / ".data"
+DEFAULT_API_PORT = 8000
+
+
+def get_api_port() -> int:
+    return int(os.environ.get("API_PORT", DEFAULT_API_PORT))
 
 
 def create_dev_settings() -> Settings:
@@ -21,6 +27,7 @@ def create_dev_settings() -> Settings:
         media_directory=DEV_MEDIA_DIRECTORY,
         smtp_host="127.0.0.1",
         smtp_from="no-reply@example.com",
+        public_url=HttpUrl(os.environ.get("PUBLIC_URL", f"http://localhost:{get_api_port()}")),
         support_email="help@example.com",
         terms_url=HttpUrl("https://example.com/terms"),
     )

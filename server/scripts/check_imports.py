@@ -37,6 +37,8 @@ PACKAGE_LAYERS = [
     "notes",
     "reports",
     "admin",
+    "public_pages",
+    "web",
     "account",
     "system",
     "gateway",

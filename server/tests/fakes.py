@@ -5,7 +5,7 @@ from collections import defaultdict, namedtuple
 from app.integrations.promptpay import build_promptpay_payload
 from app.integrations.protocols import BankTransfer, IntegrationError, Integrations, Translation
 
-SentEmail = namedtuple("SentEmail", ["address", "subject", "body"])
+SentEmail = namedtuple("SentEmail", ["address", "subject", "body", "html", "unsubscribe_url"])
 SentSms = namedtuple("SentSms", ["phone", "text"])
 SentPush = namedtuple("SentPush", ["token", "title", "body"])
 
@@ -36,6 +36,14 @@ class FakeSender:
         if self.error:
             raise self.error
         self.messages.append(self.message_class(*fields, **named_fields))
+
+
+class FakeEmailSender(FakeSender):
+    def __init__(self):
+        super().__init__(SentEmail)
+
+    async def send(self, address, email):
+        await super().send(address, email.subject, email.text, email.html, email.unsubscribe_url)
 
 
 class FakePaymentProvider:
@@ -89,7 +97,7 @@ class FakeTranslator:
 def create_fake_integrations(clock):
     return Integrations(
         clock=clock,
-        email_sender=FakeSender(SentEmail),
+        email_sender=FakeEmailSender(),
         sms_sender=FakeSender(SentSms),
         push_sender=FakeSender(SentPush),
         payment_provider=FakePaymentProvider(clock),

@@ -24,6 +24,7 @@ def create_test_settings(database_url, media_directory, **overrides):
         "payment_webhook_secret": "test-webhook-secret-0123456789-abcdefghij",
         "smtp_host": "127.0.0.1",
         "smtp_from": "no-reply@example.com",
+        "public_url": "https://jangwa.example.com",
         "support_email": "help@example.com",
         "terms_url": "https://example.com/terms",
         "run_periodic_jobs": False,

@@ -28,7 +28,8 @@ from app.learner_profiles.models import LearnerProfile
 from app.ledger.balances import get_balance_satang
 from app.media.service import release_user_files
 from app.notes.service import erase_note_data
-from app.notifications.models import Notification
+from app.notifications.models import Notification, NotificationOptOut
+from app.public_pages.models import PublicPage
 from app.reports.service import erase_report_data
 from app.reviews.models import Review
 from app.runtime import Transaction
@@ -97,6 +98,8 @@ def delete_personal_rows(transaction: Transaction, user_id: str) -> None:
         delete(LearnerProfile).filter_by(user_id=user_id),
         delete(Notification).filter_by(user_id=user_id),
         delete(Notification).filter_by(other_user_id=user_id),
+        delete(NotificationOptOut).filter_by(user_id=user_id),
+        delete(PublicPage).filter_by(teacher_id=user_id),
         delete(Favourite).filter_by(learner_id=user_id),
         delete(Favourite).filter_by(teacher_id=user_id),
         delete(Block).filter_by(blocker_id=user_id),

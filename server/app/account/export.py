@@ -36,7 +36,9 @@ from app.media.schemas import MediaView
 from app.media.service import load_media_views
 from app.notes.models import LessonNote
 from app.notifications.inbox import list_all_notifications
+from app.notifications.preferences import list_disabled_groups
 from app.payments.models import Payment
+from app.public_pages.service import has_public_page
 from app.reports.models import Report
 from app.reviews.models import Review
 from app.runtime import Transaction
@@ -86,6 +88,8 @@ def export_account(transaction: Transaction, user: User) -> AccountExport:
             ExportedNotification.model_validate(item)
             for item in list_all_notifications(transaction, user)
         ],
+        disabled_notification_groups=list_disabled_groups(transaction, user.id),
+        has_public_page=has_public_page(transaction, user.id),
         files=list_uploaded_files(transaction, user.id),
     )
 

@@ -13,6 +13,7 @@ from app.languages import Language
 from app.learner_profiles.schemas import LearnerProfileItem
 from app.ledger.models import WalletTxnReason
 from app.media.schemas import MediaView
+from app.notifications.kinds import NotificationGroup
 from app.payments.models import PaymentState
 from app.reports.models import ReportCategory, ReportState, ReportTargetKind
 from app.schemas import ApiModel
@@ -136,4 +137,6 @@ class AccountExport(ApiModel):
     blocks: list[ExportedBlock]
     reports_filed: list[ExportedReport]
     notifications: list[ExportedNotification]
+    disabled_notification_groups: list[NotificationGroup]
+    has_public_page: bool
     files: list[MediaView] = Field(description="The URL of a private file expires within an hour.")

@@ -15,9 +15,10 @@ from app.auth.identifiers import is_email_address, normalize_identifier
 from app.auth.rate_limits import RESEND_INTERVAL, release_code_request, reserve_code_request
 from app.auth.schemas import CodeReceipt, CodeRequestInput, CodeVerificationInput, SignInResult
 from app.auth.sessions import Identity, issue_token, lock_identity, revoke_session
-from app.integrations.protocols import IntegrationError, Integrations
+from app.integrations.protocols import Email, IntegrationError, Integrations
 from app.languages import Language
 from app.runtime import Runtime, Transaction
+from app.templating import render_html
 from app.texts import render_texts
 from app.users.models import User
 from app.users.schemas import UserAccount
@@ -60,9 +61,11 @@ async def send_code(
     values = {"code": code, "minutes": str(CODE_LIFETIME_MINUTES)}
     texts = render_texts(language, "sign_in_code", values)
     if is_email_address(identifier):
-        await integrations.email_sender.send(
-            identifier, texts["email_subject"], texts["email_body"]
+        subject, text = texts["email_subject"], texts["email_body"]
+        html = render_html(
+            "emails/sign_in_code.html", language, title=subject, text=text, code=code
         )
+        await integrations.email_sender.send(identifier, Email(subject, text, html))
     elif integrations.sms_sender is not None:
         await integrations.sms_sender.send(identifier, texts["sms"])
     else:

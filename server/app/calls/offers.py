@@ -6,6 +6,7 @@ from app.calls.errors import AlreadyInCallError, CallNotAllowedError
 from app.calls.events import CallIncomingEvent, CallRingingEvent
 from app.calls.frames import CallOfferFrame
 from app.calls.models import Call, CallParticipant
+from app.calls.pushes import push_incoming_call
 from app.calls.state import RING_TIMEOUT, apply_deadline, end_call, get_participant, list_open_calls
 from app.calls.views import build_call_detail
 from app.chat.membership import ensure_contactable, get_own_conversation
@@ -86,6 +87,7 @@ def ring_callee(transaction: Transaction, call: Call, offer_sdp: str, auth_sessi
     detail = build_call_detail(transaction, call, remote=caller)
     transaction.publish_event(call.caller_id, CallRingingEvent(call_id=call.id))
     transaction.publish_event(call.callee_id, CallIncomingEvent(call=detail))
+    push_incoming_call(transaction, call)
 
 
 def add_participant(transaction: Transaction, call: Call, user_id: str) -> CallParticipant:

@@ -11,8 +11,17 @@ class IntegrationError(Exception):
     """An external service refused a call, timed out or could not be reached."""
 
 
+@dataclass(frozen=True)
+class Email:
+    subject: str
+    text: str
+    html: str
+    # A POST to this URL unsubscribes, as RFC 8058 defines.
+    unsubscribe_url: str | None = None
+
+
 class EmailSender(Protocol):
-    async def send(self, address: str, subject: str, body: str) -> None: ...
+    async def send(self, address: str, email: Email) -> None: ...
 
 
 class SmsSender(Protocol):

@@ -9,10 +9,11 @@ import anyio
 from anyio import to_thread
 
 from app.config import Settings
-from app.integrations.protocols import IntegrationError
+from app.integrations.protocols import Email, IntegrationError
 
 SEND_TIMEOUT_SECONDS = 10
 MAX_CONNECTION_COUNT = 20
+MAX_HEADER_LINE_LENGTH = 998
 DEFAULT_PORT_BY_SECURITY = {"starttls": 587, "tls": 465, "none": 25}
 
 
@@ -24,8 +25,8 @@ class SmtpEmailSender:
         # A separate limiter keeps a hanging server from taking the threads that serve requests.
         self._thread_limiter = anyio.CapacityLimiter(MAX_CONNECTION_COUNT)
 
-    async def send(self, address: str, subject: str, body: str) -> None:
-        message = self._build_message(address, subject, body)
+    async def send(self, address: str, email: Email) -> None:
+        message = self._build_message(address, email)
         try:
             with anyio.fail_after(SEND_TIMEOUT_SECONDS):
                 await to_thread.run_sync(
@@ -39,15 +40,22 @@ class SmtpEmailSender:
         except OSError as error:
             raise IntegrationError(f"SMTP delivery failed: {type(error).__name__}") from error
 
-    def _build_message(self, address: str, subject: str, body: str) -> EmailMessage:
+    def _build_message(self, address: str, email: Email) -> EmailMessage:
         message = EmailMessage()
         message["From"] = self._settings.smtp_from
         message["To"] = address
-        message["Subject"] = subject
+        message["Subject"] = email.subject
         message["Date"] = formatdate(usegmt=True)
         message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
         message["Auto-Submitted"] = "auto-generated"
-        message.set_content(body, cte="quoted-printable")
+        if email.unsubscribe_url is not None:
+            message["List-Unsubscribe"] = f"<{email.unsubscribe_url}>"
+            message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
+        message.set_content(email.text, cte="quoted-printable")
+        message.add_alternative(email.html, subtype="html", cte="quoted-printable")
+        # At the default of 78 characters, a long URL is folded into encoded words, which mail
+        # services do not decode in List-Unsubscribe.
+        message.policy = message.policy.clone(max_line_length=MAX_HEADER_LINE_LENGTH)
         return message
 
     def _open_connection(self) -> smtplib.SMTP:

@@ -9,6 +9,7 @@ from app.counts import select_badge_count
 from app.errors import NotFoundError
 from app.languages import Language
 from app.notifications.events import NotificationReadEvent
+from app.notifications.kinds import NotificationTargetType
 from app.notifications.models import Notification
 from app.notifications.rendering import render_notification
 from app.notifications.rules import RULES
@@ -26,7 +27,7 @@ IS_UNREAD = col(Notification.is_read) == false()
 def build_notification_item(
     notification: Notification, other_user: UserSummary | None, language: Language
 ) -> NotificationItem:
-    text = render_notification(notification, other_user, language)
+    text = render_notification(notification, other_user.name if other_user else None, language)
     target_type = RULES[notification.kind].target_type
     return NotificationItem(
         id=notification.id,
@@ -81,9 +82,20 @@ def mark_notification_read(transaction: Transaction, user_id: str, notification_
     set_read_flags(transaction, user_id, col(Notification.id) == notification_id)
 
 
-def mark_all_notifications_read(transaction: Transaction, user_id: str) -> None:
+def mark_all_notifications_read(
+    transaction: Transaction,
+    user_id: str,
+    target_type: NotificationTargetType | None,
+    target_id: str | None,
+) -> None:
+    conditions: list[ColumnElement[bool]] = []
+    if target_type is not None:
+        kinds = [kind for kind, rule in RULES.items() if rule.target_type == target_type]
+        conditions.append(col(Notification.kind).in_(kinds))
+    if target_id is not None:
+        conditions.append(col(Notification.target_id) == target_id)
     lock_users(transaction, user_id)
-    set_read_flags(transaction, user_id)
+    set_read_flags(transaction, user_id, *conditions)
 
 
 def mark_conversation_notifications_read(

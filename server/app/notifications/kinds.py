@@ -44,6 +44,9 @@ class NotificationKind(StrEnum):
     APPLICATION_REJECTED = "application_rejected"
     BOOKING_REPORT_RESOLVED = "booking_report_resolved"
     REPORT_RESOLVED = "report_resolved"
+    APPLICATIONS_QUEUED = "applications_queued"
+    WITHDRAWALS_QUEUED = "withdrawals_queued"
+    REPORTS_QUEUED = "reports_queued"
 
 
 class NotificationTargetType(StrEnum):
@@ -52,6 +55,7 @@ class NotificationTargetType(StrEnum):
     WALLET = "wallet"
     APPLICATION = "application"
     HELP = "help"
+    STAFF_QUEUE = "staff_queue"
 
 
 class NotificationGroup(StrEnum):
@@ -72,6 +76,8 @@ class NotificationTopic(StrEnum):
     STATUS = "status"
     PROPOSAL = "proposal"
     START_TIME = "start_time"
+    REMINDER = "reminder"
+    QUEUE_SIZE = "queue_size"
 
 
 class Channel(StrEnum):

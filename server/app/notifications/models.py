@@ -1,7 +1,7 @@
 from enum import StrEnum
 
 from sqlalchemy import BigInteger, Index
-from sqlmodel import Field, SQLModel
+from sqlmodel import Field, Relationship, SQLModel
 
 from app.database import (
     ID_LENGTH,
@@ -12,7 +12,7 @@ from app.database import (
     TimestampColumn,
     create_enum_type,
 )
-from app.notifications.kinds import NotificationKind
+from app.notifications.kinds import Channel, NotificationGroup, NotificationKind
 
 DEVICE_TOKEN_MAX_LENGTH = 512
 
@@ -25,6 +25,7 @@ class Notification(Entity, table=True):
         Index(None, "user_id", "created_at"),
         Index(None, "user_id", "is_read", "target_id"),
         Index(None, "user_id", "target_id", "kind"),
+        Index(None, "created_at"),
         TABLE_OPTIONS,
     )
 
@@ -42,6 +43,41 @@ class Notification(Entity, table=True):
     body: OptionalTextColumn = None
     is_read: bool = False
     created_at: TimestampColumn
+
+
+class Delivery(Entity, table=True):
+    """One notification on one channel. The row is written in the notification's transaction."""
+
+    __tablename__ = "deliveries"
+    __table_args__ = (
+        Index(None, "due_at", "attempted_at"),
+        Index(None, "user_id", "channel", "attempted_at"),
+        TABLE_OPTIONS,
+    )
+
+    notification_id: str = Field(
+        foreign_key="notifications.id", ondelete="CASCADE", max_length=ID_LENGTH, index=True
+    )
+    notification: Notification = Relationship()
+    # A copy of the notification's, by which the SMS limit counts.
+    user_id: str = Field(max_length=ID_LENGTH)
+    channel: Channel = Field(sa_type=create_enum_type(Channel))
+    # Set for a push only. An e-mail or SMS goes to the address that the user has when it is sent.
+    device_token: str | None = Field(default=None, max_length=DEVICE_TOKEN_MAX_LENGTH)
+    # The time of the next attempt. None once an attempt has succeeded.
+    due_at: OptionalTimestampColumn = None
+    attempt_count: int = 0
+    attempted_at: OptionalTimestampColumn = None
+
+
+class NotificationOptOut(SQLModel, table=True):
+    """The user gets no e-mail or SMS of this group."""
+
+    __tablename__ = "notification_opt_outs"
+    __table_args__ = (TABLE_OPTIONS,)
+
+    user_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH, primary_key=True)
+    group: NotificationGroup = Field(sa_type=create_enum_type(NotificationGroup), primary_key=True)
 
 
 class DevicePlatform(StrEnum):

@@ -5,7 +5,6 @@ from typing import NamedTuple
 from app.languages import Language
 from app.notifications.models import Notification
 from app.texts import format_baht, format_bangkok_date, format_bangkok_time, render_texts
-from app.users.schemas import UserSummary
 
 
 class NotificationText(NamedTuple):
@@ -14,13 +13,13 @@ class NotificationText(NamedTuple):
 
 
 def render_notification(
-    notification: Notification, other_user: UserSummary | None, language: Language
+    notification: Notification, other_user_name: str | None, language: Language
 ) -> NotificationText:
     if notification.title is not None and notification.body is not None:
         return NotificationText(notification.title, notification.body)
     values = format_values(notification, language)
-    if other_user is not None:
-        values["name"] = other_user.name
+    if other_user_name is not None:
+        values["name"] = other_user_name
     texts = render_texts(language, notification.kind, values)
     return NotificationText(texts["title"], texts["body"])
 

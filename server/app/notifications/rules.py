@@ -48,8 +48,8 @@ RULES: dict[Kind, Rule] = {
     Kind.RESCHEDULE_DECLINED: Rule(Target.BOOKING, Group.BOOKINGS, ALL, Topic.PROPOSAL),
     Kind.RESCHEDULE_WITHDRAWN: Rule(Target.BOOKING, Group.BOOKINGS, NO_SMS, Topic.PROPOSAL),
     Kind.RESCHEDULE_LAPSED: Rule(Target.BOOKING, Group.BOOKINGS, ALL, Topic.PROPOSAL),
-    Kind.REMINDER_DAY: Rule(Target.BOOKING, Group.REMINDERS, NO_SMS, Topic.START_TIME),
-    Kind.REMINDER_HOUR: Rule(Target.BOOKING, Group.REMINDERS, NO_SMS, Topic.START_TIME),
+    Kind.REMINDER_DAY: Rule(Target.BOOKING, Group.REMINDERS, NO_SMS, Topic.REMINDER),
+    Kind.REMINDER_HOUR: Rule(Target.BOOKING, Group.REMINDERS, NO_SMS, Topic.REMINDER),
     Kind.MESSAGE: Rule(Target.CONVERSATION, Group.MESSAGES, NO_SMS),
     Kind.MISSED_CALL: Rule(Target.CONVERSATION, Group.MESSAGES, PUSH_ONLY),
     Kind.LESSON_NOTE: Rule(Target.BOOKING, Group.LESSON_DAY, PUSH_ONLY),
@@ -61,11 +61,14 @@ RULES: dict[Kind, Rule] = {
     Kind.APPLICATION_REJECTED: Rule(Target.APPLICATION, Group.DECISIONS, NO_SMS),
     Kind.BOOKING_REPORT_RESOLVED: Rule(Target.BOOKING, Group.DECISIONS, NO_SMS),
     Kind.REPORT_RESOLVED: Rule(Target.HELP, Group.DECISIONS, NO_SMS),
+    Kind.APPLICATIONS_QUEUED: Rule(Target.STAFF_QUEUE, Group.STAFF_QUEUES, ALL, Topic.QUEUE_SIZE),
+    Kind.WITHDRAWALS_QUEUED: Rule(Target.STAFF_QUEUE, Group.STAFF_QUEUES, ALL, Topic.QUEUE_SIZE),
+    Kind.REPORTS_QUEUED: Rule(Target.STAFF_QUEUE, Group.STAFF_QUEUES, ALL, Topic.QUEUE_SIZE),
 }
 
 # The topics whose earlier notifications become obsolete with a new one of the key's topic.
 SUPERSEDED_TOPICS = {
-    Topic.STATUS: {Topic.STATUS, Topic.START_TIME},
-    Topic.START_TIME: {Topic.START_TIME},
+    Topic.STATUS: {Topic.STATUS, Topic.START_TIME, Topic.REMINDER},
+    Topic.START_TIME: {Topic.START_TIME, Topic.REMINDER},
     Topic.PROPOSAL: {Topic.PROPOSAL},
 }

@@ -3,7 +3,12 @@ from datetime import datetime
 from pydantic import Field
 
 from app.counts import MAX_BADGE_COUNT
-from app.notifications.kinds import NotificationKind, NotificationTargetType
+from app.notifications.kinds import (
+    Channel,
+    NotificationGroup,
+    NotificationKind,
+    NotificationTargetType,
+)
 from app.notifications.models import DEVICE_TOKEN_MAX_LENGTH, DevicePlatform
 from app.schemas import ApiModel
 from app.users.schemas import UserSummary
@@ -11,7 +16,7 @@ from app.users.schemas import UserSummary
 
 class NotificationTarget(ApiModel):
     type: NotificationTargetType
-    id: str | None = Field(description="The booking or conversation id; null for other types.")
+    id: str | None = Field(description="Null where the user has only one, such as the wallet.")
 
 
 class NotificationItem(ApiModel):
@@ -32,3 +37,20 @@ class UnreadNotificationCount(ApiModel):
 class DeviceTokenInput(ApiModel):
     token: str = Field(min_length=1, max_length=DEVICE_TOKEN_MAX_LENGTH)
     platform: DevicePlatform
+
+
+class NotificationGroupInput(ApiModel):
+    is_enabled: bool
+
+
+class NotificationGroupSetting(NotificationGroupInput):
+    group: NotificationGroup
+
+
+class NotificationSettings(ApiModel):
+    channel: Channel | None = Field(
+        description="What carries unread notifications: `email`, `sms`, or null if neither can."
+    )
+    groups: list[NotificationGroupSetting] = Field(
+        description="The groups that `channel` carries for this user."
+    )

@@ -9,9 +9,14 @@ from app.notifications.events import NewNotificationEvent, NotificationReadEvent
 from app.notifications.inbox import IS_UNREAD, build_notification_item
 from app.notifications.kinds import NotificationKind, NotificationTopic
 from app.notifications.models import Notification
-from app.notifications.push import send_pushes
 from app.notifications.rules import RULES, SUPERSEDED_TOPICS
+from app.notifications.scheduling import (
+    delete_pending_deliveries,
+    schedule_fallback,
+    schedule_pushes,
+)
 from app.runtime import Transaction
+from app.users.models import User
 from app.users.schemas import UserSummary
 from app.users.service import get_user
 
@@ -39,7 +44,7 @@ def notify_user(
         return
 
     topic = RULES[kind].topic
-    if topic is not None and target_id is not None:
+    if topic is not None and topic in SUPERSEDED_TOPICS and target_id is not None:
         user_ids = [user_id, other_user_id] if other_user_id else [user_id]
         supersede_notifications(transaction, user_ids, [target_id], SUPERSEDED_TOPICS[topic])
 
@@ -54,33 +59,27 @@ def notify_user(
         lesson_count=lesson_count,
         created_at=transaction.now,
     )
-    notification = store_notification(transaction, notification)
+    stored_notification = find_message_notification(transaction, notification)
+    if stored_notification is None:
+        transaction.session.add(notification)
+        get_new_notifications(transaction).append(notification)
+        schedule_fallback(transaction, notification, recipient)
+    else:
+        notification = stored_notification
+        renew_message_notification(transaction, notification, recipient)
 
     other_user = None
     if other_user_id is not None:
         other_user = UserSummary.model_validate(get_user(transaction, other_user_id))
     item = build_notification_item(notification, other_user, recipient.language)
     transaction.publish_event(user_id, NewNotificationEvent(notification=item))
-    push_sender = transaction.runtime.integrations.push_sender
-    if push_sender is not None:
-        transaction.add_background_task(send_pushes, push_sender, user_id, item)
-
-
-def store_notification(transaction: Transaction, notification: Notification) -> Notification:
-    """Add the row, or reuse the one row that stands for all messages of a conversation."""
-    stored = find_message_notification(transaction, notification)
-    if stored is None:
-        transaction.session.add(notification)
-        get_new_notification_ids(transaction).append(notification.id)
-        return notification
-    stored.is_read = False
-    stored.created_at = transaction.now
-    return stored
+    schedule_pushes(transaction, notification, item.title, item.body)
 
 
 def find_message_notification(
     transaction: Transaction, notification: Notification
 ) -> Notification | None:
+    """One row stands for all messages of a conversation."""
     if notification.kind != NotificationKind.MESSAGE:
         return None
     statement = select(Notification).where(
@@ -91,10 +90,22 @@ def find_message_notification(
     return transaction.session.exec(statement).first()
 
 
-def get_new_notification_ids(transaction: Transaction) -> list[str]:
+def renew_message_notification(
+    transaction: Transaction, notification: Notification, recipient: User
+) -> None:
+    """Move the row to the top. Only the first unread message of a conversation gets an e-mail."""
+    if notification.is_read:
+        delete_pending_deliveries(transaction, notification)
+        schedule_fallback(transaction, notification, recipient)
+    notification.is_read = False
+    notification.created_at = transaction.now
+    notification.title = notification.body = None
+
+
+def get_new_notifications(transaction: Transaction) -> list[Notification]:
     """Return the mutable list of the notifications that this transaction has added."""
-    new_ids: list[str] = transaction.session.info.setdefault("new_notification_ids", [])
-    return new_ids
+    notifications: list[Notification] = transaction.session.info.setdefault("notifications", [])
+    return notifications
 
 
 def supersede_notifications(
@@ -105,6 +116,7 @@ def supersede_notifications(
 ) -> None:
     """Mark as read what earlier transactions said on `topics`, which also drops its deliveries."""
     kinds = [kind for kind, rule in RULES.items() if rule.topic in topics]
+    new_ids = [row.id for row in get_new_notifications(transaction) if row.target_id in target_ids]
     result = transaction.session.exec(
         update(Notification)
         .where(
@@ -112,7 +124,7 @@ def supersede_notifications(
             IS_UNREAD,
             col(Notification.target_id).in_(target_ids),
             col(Notification.kind).in_(kinds),
-            col(Notification.id).not_in(get_new_notification_ids(transaction)),
+            col(Notification.id).not_in(new_ids),
         )
         .values(is_read=True)
     )

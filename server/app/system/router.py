@@ -21,6 +21,7 @@ async def get_server_config(runtime: RuntimeDep) -> ServerConfig:
         payment_methods=[PaymentMethod.CASH],
         support_email=runtime.settings.support_email,
         terms_url=runtime.settings.terms_url,
+        public_url=runtime.settings.build_public_url(""),
         minimum_app_version=runtime.settings.minimum_app_version,
     )
     if runtime.integrations.sms_sender is not None:

@@ -15,6 +15,7 @@ class ServerConfig(ApiModel):
     payment_methods: list[PaymentMethod]
     support_email: str | None
     terms_url: HttpUrl | None
+    public_url: str | None = Field(description="The origin of shareable links, with no path.")
     minimum_app_version: str | None = Field(
         description="MAJOR.MINOR.PATCH. An older app shows only its update screen."
     )

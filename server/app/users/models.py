@@ -29,7 +29,7 @@ class User(Entity, table=True):
     __tablename__ = "users"
     __table_args__ = (TABLE_OPTIONS,)
 
-    role: Role = Field(default=Role.LEARNER, sa_type=create_enum_type(Role))
+    role: Role = Field(default=Role.LEARNER, sa_type=create_enum_type(Role), index=True)
     # Empty until the user finishes sign-up, and again after account deletion.
     name: str = Field(default="", sa_type=NAME_COLUMN_TYPE, index=True)
     phone: str | None = Field(default=None, max_length=PHONE_MAX_LENGTH, unique=True)

@@ -3,11 +3,11 @@
 from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
 
-from sqlmodel import col, update
+from sqlmodel import col, delete, update
 
 import app.registry  # noqa: F401  (defines every table)
 from app.config import Settings
-from app.notifications.models import Notification
+from app.notifications.models import Delivery, Notification
 from app.runtime import Runtime, Transaction
 from app.search.indexing import register_search_indexing
 from dev.fakes import CodeLog, create_dev_integrations
@@ -50,6 +50,8 @@ def insert_seed(transaction: Transaction) -> None:
     seed_withdrawals(context)
     seed_reports(context)
     mark_old_notifications_read(context)
+    # The seeded events are in the past, so nothing is left to send.
+    transaction.session.exec(delete(Delivery))
 
 
 async def seed_database(settings: Settings, seed_time: datetime) -> None:

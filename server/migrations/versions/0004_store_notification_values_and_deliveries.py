@@ -1,4 +1,4 @@
-"""Store notification values and deliveries."""
+"""Store notification values."""
 
 import sqlalchemy as sa
 from alembic import op

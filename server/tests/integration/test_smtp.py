@@ -5,12 +5,13 @@ import anyio
 import pytest
 
 from app.integrations import smtp
-from app.integrations.protocols import IntegrationError
+from app.integrations.protocols import Email, IntegrationError
 from tests.integration.mailpit import SMTP_PORT, get_latest_email, run_mailpit
 from tests.settings import create_test_settings
 
 pytestmark = [pytest.mark.integration, pytest.mark.anyio]
 
+EMAIL = Email(subject="รหัสของคุณ", text="012345", html="<p>012345</p>")
 TLS_MODES = [("starttls", "--smtp-require-starttls"), ("tls", "--smtp-require-tls")]
 
 
@@ -20,7 +21,7 @@ def send_email(tmp_path):
         settings = create_test_settings(
             "mysql+pymysql://", tmp_path, smtp_port=SMTP_PORT, **overrides
         )
-        await smtp.SmtpEmailSender(settings).send("hana@example.com", "รหัสของคุณ", "012345")
+        await smtp.SmtpEmailSender(settings).send("hana@example.com", EMAIL)
 
     return send_with_settings
 

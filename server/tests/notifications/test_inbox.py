@@ -146,6 +146,25 @@ def test_marking_all_affects_only_the_caller(client, learner, other_learner):
     ) == (0, 2)
 
 
+def test_marking_a_target_leaves_the_others_unread(client, learner, teacher):
+    notify_message(client, learner, teacher, "conversation-1")
+    notify_message(client, learner, teacher, "conversation-2")
+    notify_wallet_credits(client, learner)
+
+    target = {"targetType": "conversation", "targetId": "conversation-1"}
+    client.post("/notifications/read", params=target, headers=learner.headers)
+
+    assert get_unread_notification_count(client, learner) == 2
+
+
+def test_replaced_message_row_can_still_be_marked(client, learner, teacher):
+    notify_message(client, learner, teacher)
+    [first_notification] = list_notifications(client, learner)
+    notify_message(client, learner, teacher)
+
+    assert mark_notification_read(client, learner, first_notification).status_code == 204
+
+
 def test_marking_is_announced_to_other_devices(client, learner):
     notify_wallet_credits(client, learner)
 

@@ -4,8 +4,11 @@ from structlog.testing import capture_logs
 
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
+from tests.bookings.helpers import create_accepted_booking
+from tests.calls.helpers import send_offer
 from tests.helpers import run_transaction
 from tests.notifications.helpers import (
+    deliver_after,
     get_unread_notification_count,
     notify_wallet_credits,
     register_device_token,
@@ -86,10 +89,56 @@ def test_failed_push_is_logged_without_the_token(client, integrations, learner):
 
 def test_hanging_push_times_out(monkeypatch, client, integrations, learner):
     register_device_token(client, learner)
-    monkeypatch.setattr("app.runtime.BACKGROUND_TASK_TIMEOUT_SECONDS", 0.1)
+    monkeypatch.setattr("app.notifications.attempts.SEND_TIMEOUT_SECONDS", 0.1)
     monkeypatch.setattr(integrations.push_sender, "send", lambda *fields: anyio.sleep_forever())
 
     with capture_logs() as log_entries:
         notify_wallet_credits(client, learner)
 
-    assert [entry["event"] for entry in log_entries] == ["background_task_failed"]
+    assert [entry["event"] for entry in log_entries] == ["push_failed"]
+
+
+def test_sent_push_is_not_repeated(client, integrations, learner):
+    register_device_token(client, learner)
+    notify_wallet_credits(client, learner)
+
+    deliver_after(client, hours=1)
+
+    assert len(integrations.push_sender.messages) == 1
+
+
+def test_failed_push_is_retried(client, integrations, learner):
+    register_device_token(client, learner)
+    integrations.push_sender.error = RuntimeError("unavailable")
+    notify_wallet_credits(client, learner)
+    integrations.push_sender.error = None
+
+    deliver_after(client, seconds=30)
+
+    assert integrations.push_sender.messages == [
+        ("device-1", "Money added to your wallet", "฿1 was added to your wallet.")
+    ]
+
+
+def test_retry_skips_a_phone_that_changed_accounts(client, integrations, learner, other_learner):
+    register_device_token(client, learner)
+    integrations.push_sender.error = RuntimeError("unavailable")
+    notify_wallet_credits(client, learner)
+    integrations.push_sender.error = None
+    register_device_token(client, other_learner)
+
+    deliver_after(client, seconds=30)
+
+    assert integrations.push_sender.messages == []
+
+
+def test_incoming_call_is_pushed(
+    client, integrations, learner, teacher, learner_phone, conversation_id
+):
+    create_accepted_booking(client, learner, teacher, paymentMethod="cash")
+    register_device_token(client, teacher)
+
+    send_offer(learner_phone, conversation_id, kind="video")
+    learner_phone.take_event("call.ringing")
+
+    assert integrations.push_sender.messages == [("device-1", "Hana", "Incoming video call")]

@@ -44,6 +44,9 @@ const APPEARANCE_BY_KIND = createEnumTable<NotificationKind, IconCircleProps>({
   application_rejected: { icon: 'school-outline', tone: 'error' },
   booking_report_resolved: { icon: 'shield-checkmark-outline', tone: 'neutral' },
   report_resolved: { icon: 'shield-checkmark-outline', tone: 'neutral' },
+  applications_queued: { icon: 'school-outline', tone: 'warning' },
+  withdrawals_queued: { icon: 'business-outline', tone: 'warning' },
+  reports_queued: { icon: 'flag-outline', tone: 'warning' },
 });
 
 export function NotificationIcon({ kind }: { kind: NotificationKind }): ReactElement {

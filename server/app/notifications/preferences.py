@@ -1,0 +1,49 @@
+"""Which channel carries a user's unread notifications, and which groups they turned off."""
+
+from sqlmodel import delete, select
+
+from app.notifications.kinds import Channel, NotificationGroup
+from app.notifications.models import NotificationOptOut
+from app.notifications.rules import RULES
+from app.notifications.schemas import NotificationGroupSetting, NotificationSettings
+from app.runtime import Transaction
+from app.users.models import Role, User
+from app.users.service import lock_users
+
+
+def get_fallback_channel(transaction: Transaction, user: User) -> Channel | None:
+    """Return the channel for what stays unread in the app."""
+    if user.email is not None:
+        return Channel.EMAIL
+    if user.phone is not None and transaction.runtime.integrations.sms_sender is not None:
+        return Channel.SMS
+    return None
+
+
+def list_disabled_groups(transaction: Transaction, user_id: str) -> list[NotificationGroup]:
+    statement = select(NotificationOptOut).where(NotificationOptOut.user_id == user_id)
+    return [opt_out.group for opt_out in transaction.session.exec(statement)]
+
+
+def get_notification_settings(transaction: Transaction, user: User) -> NotificationSettings:
+    channel = get_fallback_channel(transaction, user)
+    carried_groups = {rule.group for rule in RULES.values() if channel in rule.channels}
+    if user.role != Role.ADMIN:
+        carried_groups.discard(NotificationGroup.STAFF_QUEUES)
+    disabled_groups = list_disabled_groups(transaction, user.id)
+    groups = [
+        NotificationGroupSetting(group=group, is_enabled=group not in disabled_groups)
+        for group in NotificationGroup
+        if group in carried_groups
+    ]
+    return NotificationSettings(channel=channel, groups=groups)
+
+
+def set_group_enabled(
+    transaction: Transaction, user_id: str, group: NotificationGroup, is_enabled: bool
+) -> None:
+    lock_users(transaction, user_id)
+    if is_enabled:
+        transaction.session.exec(delete(NotificationOptOut).filter_by(user_id=user_id, group=group))
+    else:
+        transaction.session.merge(NotificationOptOut(user_id=user_id, group=group))

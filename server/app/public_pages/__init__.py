@@ -1,0 +1,1 @@
+"""The page that a teacher can publish on the web."""
