@@ -29,7 +29,16 @@ export async function emitSocketEvent(event) {
 export async function openSocket() {
   socket.connect('test-token');
   FakeWebSocket.instances.at(-1).onopen();
-  await emitSocketEvent({ type: 'auth.ok' });
+  await emitSocketEvent({ type: 'auth.ok', versions: {} });
+}
+
+let versionCount = 0;
+
+/** Reports a change of `resources`, as the server does after a write. Call `openSocket` first. */
+export async function emitDataChange(...resources) {
+  versionCount += 1;
+  const versions = Object.fromEntries(resources.map((resource) => [resource, `v${versionCount}`]));
+  await emitSocketEvent({ type: 'data.changed', versions });
 }
 
 export async function dropSocket() {

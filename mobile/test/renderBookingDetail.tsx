@@ -1,16 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { useBookingEvents } from '@/hooks/useBookings';
 import { BookingDetailScreen } from '@/screens/shared/BookingDetailScreen';
 
 import { mockApi } from './mockApi';
 import { renderScreen } from './renderScreen';
 import { pressButton } from './userActions';
-
-function LiveBookingDetailScreen(props) {
-  useBookingEvents();
-  return <BookingDetailScreen {...props} />;
-}
 
 export function mockBooking(booking) {
   mockApi.onGet(`/bookings/${booking.id}`).reply(200, booking);
@@ -18,7 +12,7 @@ export function mockBooking(booking) {
 
 export async function renderBookingDetail(booking) {
   mockBooking(booking);
-  await renderScreen(LiveBookingDetailScreen, {
+  await renderScreen(BookingDetailScreen, {
     params: { bookingId: booking.id },
     user: booking[booking.viewerRole],
   });

@@ -8,6 +8,7 @@ import { createQueryClient } from '@/api/queryClient';
 import { OverlayHost } from '@/components/app/OverlayHost';
 import { UiProviders } from '@/components/app/UiProviders';
 import { CurrentUserContext } from '@/hooks/useCurrentUser';
+import { useDataSync } from '@/hooks/useDataSync';
 import { setOffline } from '@/store/connectivity';
 import { startSession, useSessionStore } from '@/store/session';
 
@@ -19,11 +20,17 @@ const Stack = createNativeStackNavigator();
 // The screen is alone in its navigator, so every action that leaves it arrives here.
 const handleNavigation = jest.fn();
 
+function DataSync() {
+  useDataSync();
+  return null;
+}
+
 function TestApp({ ScreenComponent, params, initialUser, queryClient }) {
   const user = useSessionStore((state) => state.session?.user ?? initialUser);
   return (
     <UiProviders>
       <QueryClientProvider client={queryClient}>
+        <DataSync />
         <CurrentUserContext value={user}>
           <NavigationContainer ref={navigationRef} onUnhandledAction={handleNavigation}>
             <OverlayHost>

@@ -80,8 +80,28 @@ def get_entity(session: Session, table: type[EntityT], entity_id: str) -> Entity
     return entity
 
 
+def clear_written_tables(connection: sqlalchemy.Connection) -> None:
+    connection.info["written_tables"] = set()
+
+
+def record_written_table(
+    conn: sqlalchemy.Connection,
+    clauseelement: sqlalchemy.Executable,
+    result: sqlalchemy.CursorResult[tuple[()]],
+    **other_arguments: object,
+) -> None:
+    if isinstance(clauseelement, sqlalchemy.UpdateBase) and result.rowcount > 0:
+        conn.info["written_tables"].add(clauseelement.table.description)
+
+
+def get_written_tables(session: Session) -> set[str]:
+    """Return the names of the tables that the open transaction has written, except as raw SQL."""
+    table_names: set[str] = session.connection().info["written_tables"]
+    return table_names
+
+
 def create_database_engine(database_url: str, pool_size: int) -> sqlalchemy.Engine:
-    return create_engine(
+    engine = create_engine(
         database_url,
         # Under REPEATABLE READ, a query after a row lock reads the snapshot from before the lock.
         isolation_level="READ COMMITTED",
@@ -96,3 +116,6 @@ def create_database_engine(database_url: str, pool_size: int) -> sqlalchemy.Engi
             "init_command": f"SET SESSION wait_timeout = {IDLE_TIMEOUT_SECONDS}",
         },
     )
+    sqlalchemy.event.listen(engine, "begin", clear_written_tables)
+    sqlalchemy.event.listen(engine, "after_execute", record_written_table, named=True)
+    return engine

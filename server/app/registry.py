@@ -16,6 +16,7 @@ from app.calls.router import router as calls_router
 from app.chat.router import router as chat_router
 from app.earnings.router import router as earnings_router
 from app.favourites.router import router as favourites_router
+from app.gateway.jobs import GATEWAY_JOBS
 from app.gateway.router import router as gateway_router
 from app.learner_profiles.router import router as learner_profiles_router
 from app.media.jobs import MEDIA_JOBS
@@ -71,6 +72,7 @@ PERIODIC_JOBS = [
     *AUTH_JOBS,
     *BOOKING_JOBS,
     *CALL_JOBS,
+    *GATEWAY_JOBS,
     *MEDIA_JOBS,
     *PAYMENT_JOBS,
     *REPORT_JOBS,

@@ -15,8 +15,10 @@ from app.config import Settings
 from app.database import create_database_engine
 from app.integrations.protocols import Integrations
 from app.realtime.bus import EventBus, get_user_topic
+from app.realtime.events import DataChangedEvent
 from app.realtime.redis_bus import RedisEventBus
 from app.realtime.schemas import ServerEvent
+from app.realtime.versions import renew_versions
 
 logger = structlog.get_logger()
 
@@ -38,11 +40,14 @@ class Transaction:
         self.caller_id: str | None = None
         # The session references rows weakly, so `session.get` would select a locked one again.
         self.locked_rows: list[SQLModel] = []
+        # These users' apps refetch what the transaction writes: see `app.realtime`.
+        self.affected_user_ids: set[str] = set()
         self.events: list[tuple[str, ServerEvent]] = []
         self.background_tasks: list[BackgroundTask] = []
 
     def publish_event(self, user_id: str, event: ServerEvent) -> None:
         """Send `event` to every socket of the user after the commit."""
+        self.affected_user_ids.add(user_id)
         self.publish_to_topic(get_user_topic(user_id), event)
 
     def publish_to_topic(self, topic: str, event: ServerEvent) -> None:
@@ -56,6 +61,13 @@ class Transaction:
     ) -> None:
         """Call `function(runtime, *args)` after the commit. A failure is logged, not raised."""
         self.background_tasks.append(partial(function, self.runtime, *args, **kwargs))
+
+    def commit(self) -> None:
+        user_ids = self.affected_user_ids
+        if user_ids and (versions := renew_versions(self.session, user_ids)):
+            event = DataChangedEvent(versions=versions)
+            self.events.extend((get_user_topic(user_id), event) for user_id in user_ids)
+        self.session.commit()
 
     async def run_background_tasks(self) -> None:
         await asyncio.gather(*(run_background_task(task) for task in self.background_tasks))
@@ -96,7 +108,7 @@ class Runtime:
             transaction = Transaction(self, session)
             try:
                 yield transaction
-                await to_thread.run_sync(session.commit)
+                await to_thread.run_sync(transaction.commit)
             except BaseException:
                 with anyio.CancelScope(shield=True):
                     await to_thread.run_sync(session.close)

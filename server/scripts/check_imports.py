@@ -33,6 +33,7 @@ PACKAGE_LAYERS = [
     "favourites",
     "search",
     "chat",
+    "contacts",
     "calls",
     "notes",
     "reports",

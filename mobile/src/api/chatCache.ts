@@ -20,6 +20,7 @@ export const CHAT_KEYS = {
   unreadCount: ['chat', 'summaries', 'unreadCount'],
   details: ['chat', 'detail'],
   detail: (conversationId: string): QueryKey => ['chat', 'detail', conversationId],
+  histories: ['chat', 'messages'],
   messages: (conversationId: string): QueryKey => ['chat', 'messages', conversationId],
 };
 

@@ -13,7 +13,8 @@ import { isClientError, isNetworkError, showError } from './errors';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { isPersisted?: boolean };
+    /** `routeKey` names the screen of an observer: see `useScreenQuery`. */
+    queryMeta: { isPersisted?: boolean; routeKey?: string };
     /** A failed mutation shows a snackbar unless its screen shows the error itself. */
     mutationMeta: { hasInlineError?: boolean };
   }
@@ -29,6 +30,9 @@ const MAX_OFFLINE_CACHE_CHARACTERS = 600_000;
 /** Spread into the options of a query whose data must be readable after an offline start. */
 export const PERSISTED_QUERY = { meta: { isPersisted: true }, gcTime: OFFLINE_CACHE_LIFETIME_MS };
 
+/** The versions are stored with the responses that they describe. */
+export const DATA_VERSIONS_KEY = ['dataVersions'];
+
 function shouldRetryQuery(failureCount: number, error: Error): boolean {
   // A network error sets the app offline, which pauses the retry until the server answers again.
   if (isNetworkError(error)) return failureCount < NETWORK_RETRY_COUNT;
@@ -36,9 +40,15 @@ function shouldRetryQuery(failureCount: number, error: Error): boolean {
 }
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
-      queries: { staleTime: STALE_TIME_MS, retry: shouldRetryQuery, retryDelay: RETRY_DELAY_MS },
+      queries: {
+        staleTime: STALE_TIME_MS,
+        retry: shouldRetryQuery,
+        retryDelay: RETRY_DELAY_MS,
+        // Every app reconnects after a restart of the server. `auth.ok` reports what has changed.
+        refetchOnReconnect: ({ state }) => state.isInvalidated,
+      },
       // The default would hold a mutation while offline and send it later, unasked.
       mutations: { networkMode: 'always' },
       hydrate: { queries: { gcTime: OFFLINE_CACHE_LIFETIME_MS } },
@@ -49,6 +59,8 @@ export function createQueryClient(): QueryClient {
       },
     }),
   });
+  queryClient.setQueryDefaults(DATA_VERSIONS_KEY, PERSISTED_QUERY);
+  return queryClient;
 }
 
 /** Keeps the most recently updated queries that fit in MAX_OFFLINE_CACHE_CHARACTERS. */

@@ -55,7 +55,7 @@ it('resets the reconnection delay after authentication', async () => {
   await openSocket();
   await measureReconnectDelayMs();
 
-  await emitSocketEvent({ type: 'auth.ok' });
+  await emitSocketEvent({ type: 'auth.ok', versions: {} });
 
   expect(await measureReconnectDelayMs()).toBe(250);
 });

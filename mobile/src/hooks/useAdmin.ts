@@ -1,9 +1,4 @@
-import {
-  keepPreviousData,
-  type QueryClient,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { getErrorCode } from '@/api/errors';
 import {
@@ -29,6 +24,7 @@ import { SECOND_MS } from '@/utils/dates';
 import { isEntityId } from '@/utils/lookup';
 
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { useScreenQuery } from './useScreenQuery';
 
 const QUEUE_SIZE_POLL_INTERVAL_MS = 30 * SECOND_MS;
 
@@ -38,7 +34,7 @@ export function invalidateStaffData(queryClient: QueryClient): Promise<void> {
 }
 
 export function useQueueSizesQuery(): UseQueryResult<StaffQueueSizes> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['admin', 'queueSizes'],
     queryFn: async ({ signal }) => (await getQueueSizes({ signal })).data,
     refetchInterval: QUEUE_SIZE_POLL_INTERVAL_MS,
@@ -69,7 +65,7 @@ async function findBooking(
 
 /** `data` is null unless `searchTerm` is the id of a booking. */
 export function useBookingSearchQuery(searchTerm: string): UseQueryResult<BookingSummary | null> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['admin', 'bookingSearch', searchTerm],
     queryFn: ({ signal }) => findBooking(searchTerm, signal),
     placeholderData: keepPreviousData,
@@ -77,7 +73,7 @@ export function useBookingSearchQuery(searchTerm: string): UseQueryResult<Bookin
 }
 
 export function useStaffUserQuery(userId: string): UseQueryResult<StaffUserDetail> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['admin', 'user', userId],
     queryFn: async ({ signal }) => (await getStaffUser({ path: { userId }, signal })).data,
   });
@@ -93,7 +89,7 @@ export function useUserBookingsQuery(userId: string, role?: Party): PagedQuery<B
 }
 
 export function useStaffBookingQuery(bookingId: string): UseQueryResult<StaffBookingDetail> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['admin', 'booking', bookingId],
     queryFn: async ({ signal }) => (await getStaffBooking({ path: { bookingId }, signal })).data,
   });
@@ -107,7 +103,7 @@ export function useReportQueueQuery(): PagedQuery<StaffReport> {
 }
 
 export function useStaffReportQuery(reportId: string): UseQueryResult<StaffReportDetail> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['admin', 'report', reportId],
     queryFn: async ({ signal }) => (await getStaffReport({ path: { reportId }, signal })).data,
   });

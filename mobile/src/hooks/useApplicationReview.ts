@@ -1,7 +1,6 @@
 import {
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -17,6 +16,7 @@ import {
 
 import { invalidateStaffData } from './useAdmin';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { useScreenQuery } from './useScreenQuery';
 
 export type ApplicationDecision = { action: 'approve' } | { action: 'reject'; reason: string };
 
@@ -34,7 +34,7 @@ export function useApplicationQueueQuery(): PagedQuery<ApplicationQueueItem & { 
 export function useApplicationReviewQuery(
   teacherId: string,
 ): UseQueryResult<ApplicationReviewDetail> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['admin', 'application', teacherId],
     queryFn: async ({ signal }) =>
       (await getApplicationReview({ path: { teacherId }, signal })).data,

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +7,7 @@ import { type Availability, getAvailability, replaceAvailability } from '@/api/g
 import { PERSISTED_QUERY } from '@/api/queryClient';
 import { showSnackbar } from '@/store/snackbar';
 
+import { useScreenQuery } from './useScreenQuery';
 import { invalidateSlots } from './useSlots';
 import { TEACHER_KEYS } from './useTeachers';
 
@@ -22,7 +23,7 @@ export interface AvailabilityEditor {
 const AVAILABILITY_KEY = ['availability'];
 
 export function useAvailabilityQuery(): UseQueryResult<Availability> {
-  return useQuery({
+  return useScreenQuery({
     ...PERSISTED_QUERY,
     queryKey: AVAILABILITY_KEY,
     queryFn: async ({ signal }) => (await getAvailability({ signal })).data,

@@ -3,7 +3,6 @@ import {
   skipToken,
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -22,6 +21,7 @@ import {
 
 import { cacheBooking } from './useBookings';
 import { useIdempotencyKeys } from './useIdempotencyKeys';
+import { useScreenQuery } from './useScreenQuery';
 import { invalidateSlots } from './useSlots';
 import { TEACHER_KEYS } from './useTeachers';
 
@@ -29,7 +29,7 @@ const QUOTES_KEY = ['quotes'];
 
 /** While the quote for a new `body` loads, `data` is the previous quote. */
 export function useQuoteQuery(body: QuoteInput): UseQueryResult<BookingQuote> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: [...QUOTES_KEY, body],
     queryFn: async ({ signal }) => (await quoteBooking({ body, signal })).data,
     placeholderData: keepPreviousData,
@@ -41,7 +41,7 @@ export function useQuoteQuery(body: QuoteInput): UseQueryResult<BookingQuote> {
 /** Keeps the previous result, at first false, until the server has measured the distance. */
 export function useIsOutsideTravelRadius(teacherId: string, point: GeoPoint | null): boolean {
   const query = point && { lat: point.lat, lng: point.lng };
-  const { data: isWithinRadius } = useQuery({
+  const { data: isWithinRadius } = useScreenQuery({
     queryKey: ['travelRadius', teacherId, query],
     queryFn: query
       ? async ({ signal }) =>

@@ -3,8 +3,6 @@ import {
   type QueryClient,
   skipToken,
   useQueries,
-  useQuery,
-  useQueryClient,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -24,7 +22,7 @@ import { PERSISTED_QUERY } from '@/api/queryClient';
 import { calculateRefetchDelayMs } from '@/utils/bookings';
 
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
-import { useSocketEvent } from './useSocketEvent';
+import { useScreenQuery } from './useScreenQuery';
 
 interface BookingFilters {
   role?: Party;
@@ -56,11 +54,6 @@ export function cacheBooking(queryClient: QueryClient, booking: BookingDetail): 
   });
 }
 
-export function useBookingEvents(): void {
-  const queryClient = useQueryClient();
-  useSocketEvent('booking.status', () => void invalidateBookings(queryClient));
-}
-
 function buildDetailOptions(bookingId: string | undefined): UseQueryOptions<BookingDetail> {
   return {
     ...PERSISTED_QUERY,
@@ -72,7 +65,7 @@ function buildDetailOptions(bookingId: string | undefined): UseQueryOptions<Book
 }
 
 export function useBookingQuery(bookingId: string | undefined): UseQueryResult<BookingDetail> {
-  return useQuery({
+  return useScreenQuery({
     ...buildDetailOptions(bookingId),
     refetchInterval: ({ state }) => state.data && calculateRefetchDelayMs([state.data], Date.now()),
   });
@@ -98,7 +91,7 @@ export function useBookingsQuery(filters: BookingFilters): PagedQuery<BookingLis
 }
 
 export function useAgendaQuery(): UseQueryResult<TeacherAgenda> {
-  return useQuery({
+  return useScreenQuery({
     ...PERSISTED_QUERY,
     queryKey: BOOKING_KEYS.agenda,
     queryFn: async ({ signal }) => (await getTeacherAgenda({ signal })).data,
@@ -111,7 +104,7 @@ export function useAgendaQuery(): UseQueryResult<TeacherAgenda> {
 }
 
 export function useNextLessonQuery(): UseQueryResult<BookingListItem | null> {
-  return useQuery({
+  return useScreenQuery({
     ...PERSISTED_QUERY,
     queryKey: BOOKING_KEYS.nextLesson,
     queryFn: async ({ signal }) => (await getNextLesson({ signal })).data.booking,

@@ -3,7 +3,6 @@ import {
   type FetchQueryOptions,
   type QueryClient,
   useMutation,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -20,6 +19,7 @@ import {
 import { PERSISTED_QUERY } from '@/api/queryClient';
 
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { useScreenQuery } from './useScreenQuery';
 
 interface ConversationOpener {
   openConversation: (userId: string) => void;
@@ -39,7 +39,7 @@ export function buildConversationOptions(
 
 export function useConversationQuery(conversationId: string): UseQueryResult<ConversationDetail> {
   // A read event marks the cached data as fresh, although the rest of it may be old.
-  return useQuery({ ...buildConversationOptions(conversationId), staleTime: 0 });
+  return useScreenQuery({ ...buildConversationOptions(conversationId), staleTime: 0 });
 }
 
 export function useConversationsQuery(): PagedQuery<ConversationSummary> {
@@ -51,7 +51,7 @@ export function useConversationsQuery(): PagedQuery<ConversationSummary> {
 }
 
 export function useUnreadMessageCount(): number {
-  const { data: unreadCount = 0 } = useQuery({
+  const { data: unreadCount = 0 } = useScreenQuery({
     ...PERSISTED_QUERY,
     queryKey: CHAT_KEYS.unreadCount,
     queryFn: async ({ signal }) => (await getUnreadMessageCount({ signal })).data.unreadCount,

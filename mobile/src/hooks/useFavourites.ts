@@ -17,8 +17,6 @@ import { useFormatters } from './useFormatters';
 import { type PagedData, type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { TEACHER_KEYS } from './useTeachers';
 
-const MUTATION_KEY = ['favourites'];
-
 export function useFavouritesQuery(): PagedQuery<TeacherListItem> {
   return usePagedQuery({
     ...PERSISTED_QUERY,
@@ -65,7 +63,7 @@ export function useToggleFavourite(): (teacher: TeacherListItem) => void {
   const { getDisplayName } = useFormatters();
   const queryClient = useQueryClient();
   const { mutate: saveFavourite } = useMutation({
-    mutationKey: MUTATION_KEY,
+    mutationKey: TEACHER_KEYS.all,
     // A scope sends the requests one at a time, so the last of several quick taps wins.
     scope: { id: 'favourites' },
     mutationFn({ id: teacherId, isFavourite }: TeacherListItem) {
@@ -83,7 +81,7 @@ export function useToggleFavourite(): (teacher: TeacherListItem) => void {
     onError: (_error, teacher) =>
       cacheFavourite(queryClient, { ...teacher, isFavourite: !teacher.isFavourite }),
     onSettled() {
-      const isLastMutation = queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 1;
+      const isLastMutation = queryClient.isMutating({ mutationKey: TEACHER_KEYS.all }) === 1;
       if (isLastMutation) void queryClient.invalidateQueries({ queryKey: TEACHER_KEYS.all });
     },
   });

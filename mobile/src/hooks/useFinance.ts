@@ -2,7 +2,6 @@ import {
   keepPreviousData,
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -23,6 +22,7 @@ import {
 
 import { invalidateStaffData } from './useAdmin';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { useScreenQuery } from './useScreenQuery';
 
 export type WithdrawalDecision =
   { action: 'approve'; bankReference: string } | { action: 'reject'; reason: string };
@@ -35,7 +35,7 @@ export function useWithdrawalQueueQuery(): PagedQuery<StaffWithdrawal> {
 }
 
 export function useStaffWithdrawalQuery(withdrawalId: string): UseQueryResult<StaffWithdrawal> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['admin', 'withdrawal', withdrawalId],
     queryFn: async ({ signal }) =>
       (await getStaffWithdrawal({ path: { withdrawalId }, signal })).data,
@@ -78,7 +78,7 @@ export function useTransferMutation(
 }
 
 export function useReconciliationQuery(): UseQueryResult<LedgerReconciliation> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['admin', 'reconciliation'],
     queryFn: async ({ signal }) => (await getLedgerReconciliation({ signal })).data,
   });

@@ -2,7 +2,6 @@ import {
   type QueryClient,
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -18,11 +17,12 @@ import {
 import { PERSISTED_QUERY } from '@/api/queryClient';
 
 import { invalidateBookings } from './useBookings';
+import { useScreenQuery } from './useScreenQuery';
 
 const PROFILES_KEY = ['learnerProfiles'];
 
 export function useLearnerProfilesQuery(): UseQueryResult<LearnerProfileItem[]> {
-  return useQuery({
+  return useScreenQuery({
     ...PERSISTED_QUERY,
     queryKey: PROFILES_KEY,
     queryFn: async ({ signal }) => (await listLearnerProfiles({ signal })).data.items,

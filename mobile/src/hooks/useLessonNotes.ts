@@ -1,7 +1,6 @@
 import {
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -18,24 +17,15 @@ import { PERSISTED_QUERY } from '@/api/queryClient';
 
 import { invalidateBookings } from './useBookings';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
-import { useSocketEvent } from './useSocketEvent';
+import { useScreenQuery } from './useScreenQuery';
 
 const NOTE_KEYS = {
-  all: ['lessonNotes'],
   list: ['lessonNotes', 'list'],
   detail: (bookingId: string): unknown[] => ['lessonNotes', 'detail', bookingId],
 };
 
-export function useLessonNoteEvents(): void {
-  const queryClient = useQueryClient();
-  useSocketEvent(
-    'note.updated',
-    () => void queryClient.invalidateQueries({ queryKey: NOTE_KEYS.all }),
-  );
-}
-
 export function useBookingNoteQuery(bookingId: string): UseQueryResult<BookingNote> {
-  return useQuery({
+  return useScreenQuery({
     ...PERSISTED_QUERY,
     queryKey: NOTE_KEYS.detail(bookingId),
     queryFn: async ({ signal }) => (await getBookingNote({ path: { bookingId }, signal })).data,

@@ -14,7 +14,6 @@ import { PERSISTED_QUERY } from '@/api/queryClient';
 import { useCurrentCallStore } from '@/store/calls/currentCall';
 import { useIsOffline } from '@/store/connectivity';
 import { type OutboxMessage, useOutboxStore } from '@/store/outbox';
-import { MINUTE_MS } from '@/utils/dates';
 import { dropOlderPages, type MessageHistory } from '@/utils/messageHistory';
 
 import { buildConversationOptions, useConversationsQuery } from './useConversations';
@@ -26,8 +25,6 @@ import {
 } from './usePagedQuery';
 
 const PRELOADED_THREAD_COUNT = 5;
-// An attachment's URL expires within an hour.
-const URL_RENEWAL_INTERVAL_MS = 20 * MINUTE_MS;
 const READ_RECEIPT_RETRY_COUNT = 2;
 
 function buildMessagesOptions(conversationId: string): PagedQueryOptions<ChatMessage> {
@@ -38,7 +35,6 @@ function buildMessagesOptions(conversationId: string): PagedQueryOptions<ChatMes
       listMessages({ path: { conversationId }, query: { cursor }, signal }),
     // An event marks the cached data as fresh, although its attachment URLs may have expired.
     staleTime: 0,
-    refetchInterval: URL_RENEWAL_INTERVAL_MS,
     // Sharing compares by index, so a new message would give every other one a new identity.
     structuralSharing: false,
   };

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
@@ -10,7 +10,6 @@ import { getSessionToken } from '@/store/session';
 import { INCOMING_CALL_TAG } from '@/utils/notifications';
 
 import { usePermissionPrompt } from './useNotificationPermission';
-import { invalidateNotifications } from './useNotifications';
 import { useOpenNotification } from './useOpenNotification';
 import { useSocketEvent } from './useSocketEvent';
 
@@ -51,14 +50,11 @@ function dismissAfterSignOut(): void {
 
 /** Keeps the inbox current, and connects it to the phone's notifications. */
 export function useNotificationEvents(): void {
-  const queryClient = useQueryClient();
   useDeviceTokenRegistration();
   useNotificationTaps();
   usePermissionPrompt();
 
-  useSocketEvent('notification.read', () => void invalidateNotifications(queryClient));
   useSocketEvent('notification.new', ({ notification }) => {
-    void invalidateNotifications(queryClient);
     if (AppState.currentState === 'background') presentLocalNotification(notification);
   });
 

@@ -2,7 +2,6 @@ import {
   type QueryClient,
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 
@@ -16,6 +15,7 @@ import {
 import { PERSISTED_QUERY } from '@/api/queryClient';
 
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { useScreenQuery } from './useScreenQuery';
 
 const NOTIFICATION_KEYS = {
   all: ['notifications'],
@@ -23,7 +23,7 @@ const NOTIFICATION_KEYS = {
   unreadCount: ['notifications', 'unreadCount'],
 };
 
-export function invalidateNotifications(queryClient: QueryClient): Promise<void> {
+function invalidateNotifications(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: NOTIFICATION_KEYS.all });
 }
 
@@ -36,7 +36,7 @@ export function useNotificationsQuery(): PagedQuery<NotificationItem> {
 }
 
 export function useUnreadNotificationCount(): number {
-  const { data } = useQuery({
+  const { data } = useScreenQuery({
     ...PERSISTED_QUERY,
     queryKey: NOTIFICATION_KEYS.unreadCount,
     queryFn: async ({ signal }) => (await getUnreadNotificationCount({ signal })).data,

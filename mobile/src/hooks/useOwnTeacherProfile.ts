@@ -2,7 +2,6 @@ import {
   type QueryClient,
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -19,6 +18,7 @@ import {
 } from '@/api/generated';
 import { PERSISTED_QUERY } from '@/api/queryClient';
 
+import { useScreenQuery } from './useScreenQuery';
 import { TEACHER_KEYS } from './useTeachers';
 
 const OWN_PROFILE_KEY = ['ownTeacherProfile'];
@@ -37,7 +37,7 @@ function updateCachedPortfolio(
 }
 
 export function useOwnTeacherProfileQuery(): UseQueryResult<OwnTeacherProfile> {
-  return useQuery({
+  return useScreenQuery({
     ...PERSISTED_QUERY,
     queryKey: OWN_PROFILE_KEY,
     queryFn: async ({ signal }) => (await getOwnTeacherProfile({ signal })).data,

@@ -6,6 +6,8 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
+import { useScreenMeta } from './useScreenQuery';
+
 interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
@@ -46,5 +48,5 @@ export function buildInfiniteOptions<Item>({
 
 /** Queries a `{items, nextCursor}` list. `data` holds the items of every loaded page. */
 export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): PagedQuery<Item> {
-  return useInfiniteQuery(buildInfiniteOptions(options));
+  return useInfiniteQuery({ ...buildInfiniteOptions(options), meta: useScreenMeta(options.meta) });
 }

@@ -1,4 +1,4 @@
-import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { skipToken, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { isNetworkError } from '@/api/errors';
@@ -7,6 +7,7 @@ import { useIsOffline } from '@/store/connectivity';
 import { SECOND_MS } from '@/utils/dates';
 
 import { invalidateBookings } from './useBookings';
+import { useScreenQuery } from './useScreenQuery';
 import { invalidateWallet } from './useWallet';
 
 export type PaymentRequest = () => Promise<{ data: PaymentDetail }>;
@@ -46,7 +47,7 @@ export function usePayment(requestPayment: PaymentRequest): PaymentControls {
     meta: { hasInlineError: true },
   });
 
-  const { data: payment } = useQuery({
+  const { data: payment } = useScreenQuery({
     queryKey: getPaymentKey(paymentId),
     queryFn: paymentId
       ? async ({ signal }) => (await getPayment({ path: { paymentId }, signal })).data

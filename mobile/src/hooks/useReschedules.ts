@@ -2,7 +2,6 @@ import {
   skipToken,
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -19,6 +18,7 @@ import {
 import { showSnackbar } from '@/store/snackbar';
 
 import { invalidateBookings } from './useBookings';
+import { useScreenQuery } from './useScreenQuery';
 import { invalidateSlots } from './useSlots';
 
 const REQUESTS_BY_DECISION = {
@@ -33,7 +33,7 @@ export function useReschedulePreviewQuery(
   bookingId: string,
   newStartAt: string | null,
 ): UseQueryResult<ReschedulePreview> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['reschedulePreview', bookingId, newStartAt],
     queryFn: newStartAt
       ? async ({ signal }) =>

@@ -1,7 +1,6 @@
 import {
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -18,6 +17,7 @@ import { PERSISTED_QUERY } from '@/api/queryClient';
 
 import { invalidateBookings } from './useBookings';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { useScreenQuery } from './useScreenQuery';
 import { TEACHER_KEYS } from './useTeachers';
 
 const REVIEW_KEYS = {
@@ -39,7 +39,7 @@ export function useBookingReviewQuery(
   bookingId: string,
   isReviewed: boolean,
 ): UseQueryResult<BookingReview | null> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: REVIEW_KEYS.booking(bookingId),
     queryFn: async ({ signal }) => (await getBookingReview({ path: { bookingId }, signal })).data,
     enabled: isReviewed,

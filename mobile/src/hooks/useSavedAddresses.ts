@@ -1,7 +1,6 @@
 import {
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -16,10 +15,12 @@ import {
 } from '@/api/generated';
 import { PERSISTED_QUERY } from '@/api/queryClient';
 
+import { useScreenQuery } from './useScreenQuery';
+
 const ADDRESSES_KEY = ['savedAddresses'];
 
 export function useSavedAddressesQuery(): UseQueryResult<SavedAddressItem[]> {
-  return useQuery({
+  return useScreenQuery({
     ...PERSISTED_QUERY,
     queryKey: ADDRESSES_KEY,
     queryFn: async ({ signal }) => (await listSavedAddresses({ signal })).data.items,

@@ -1,14 +1,15 @@
-import { type QueryClient, useQuery, useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { showError } from '@/api/errors';
 import { getMe, type UserAccount } from '@/api/generated';
 import { socket } from '@/api/socket';
-import { endSession, updateSessionUser } from '@/store/session';
+import { setLanguage } from '@/store/language';
+import { endSession, updateSessionUser, useSessionStore } from '@/store/session';
 
 import { useSocketEvent } from './useSocketEvent';
 
-export const CURRENT_USER_KEY = ['me'];
+const CURRENT_USER_KEY = ['me'];
 
 /** Stores the response of a mutation that changed the account. */
 export async function cacheCurrentUser(queryClient: QueryClient, user: UserAccount): Promise<void> {
@@ -19,13 +20,14 @@ export async function cacheCurrentUser(queryClient: QueryClient, user: UserAccou
 
 /** Keeps the socket open, and the stored user equal to the server's. */
 export function useSessionSync(token: string): void {
-  const queryClient = useQueryClient();
-
   useQuery({
     queryKey: CURRENT_USER_KEY,
     async queryFn({ signal }) {
       const { data: user } = await getMe({ signal });
+      const storedLanguage = useSessionStore.getState().session?.user.language;
       await updateSessionUser(user);
+      // The user changed it on another phone.
+      if (user.language !== storedLanguage) await setLanguage(user.language);
       return user;
     },
   });
@@ -35,7 +37,5 @@ export function useSessionSync(token: string): void {
     return () => socket.disconnect();
   }, [token]);
 
-  // Events are not replayed, so anything may have changed while there was no connection.
-  useSocketEvent('auth.ok', () => void queryClient.invalidateQueries());
   useSocketEvent('session.revoked', () => void endSession().catch(showError));
 }

@@ -1,12 +1,9 @@
-import {
-  keepPreviousData,
-  type QueryClient,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { getTeacherSlots, type SlotDay } from '@/api/generated';
 import { addDays, getBangkokDate, MINUTE_MS } from '@/utils/dates';
+
+import { useScreenQuery } from './useScreenQuery';
 
 export interface SlotCriteria {
   teacherId: string;
@@ -29,7 +26,7 @@ export function useSlotsQuery({
   durationMin,
   bookingId,
 }: SlotCriteria): UseQueryResult<SlotDay[]> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: [...SLOTS_KEY, teacherId, durationMin, bookingId],
     async queryFn({ signal }) {
       const fromDate = getBangkokDate(Date.now());

@@ -1,7 +1,6 @@
 import {
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -16,14 +15,13 @@ import {
 import { setPrefersLearning } from '@/store/appMode';
 import { updateSessionUser } from '@/store/session';
 
-import { CURRENT_USER_KEY } from './useSessionSync';
-import { useSocketEvent } from './useSocketEvent';
+import { useScreenQuery } from './useScreenQuery';
 
 const APPLICATION_KEY = ['teacherApplication'];
 
 /** `data` is null until the user has applied. It names documents, so it is never persisted. */
 export function useTeacherApplicationQuery(): UseQueryResult<TeacherApplication | null> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: APPLICATION_KEY,
     queryFn: async ({ signal }) => (await getTeacherApplication({ signal })).data.application,
   });
@@ -50,15 +48,5 @@ export function useStartTeachingMutation(): UseMutationResult<void, Error, void>
       setPrefersLearning(false);
       await updateSessionUser(user);
     },
-  });
-}
-
-/** Refreshes the application and the user's role as soon as staff decide. */
-export function useApplicationEvents(): void {
-  const queryClient = useQueryClient();
-  useSocketEvent('notification.new', ({ notification: { kind } }) => {
-    if (kind !== 'application_approved' && kind !== 'application_rejected') return;
-    void queryClient.invalidateQueries({ queryKey: APPLICATION_KEY });
-    void queryClient.invalidateQueries({ queryKey: CURRENT_USER_KEY });
   });
 }

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import {
@@ -14,6 +14,7 @@ import { getSearchOrigin, useSearchAreaStore } from '@/store/searchArea';
 import type { SearchCriteria } from '@/utils/searchFilters';
 
 import { type PagedQuery, type PagedQueryOptions, usePagedQuery } from './usePagedQuery';
+import { useScreenQuery } from './useScreenQuery';
 
 // Only the search's key holds the origin: profiles and favourites stay readable offline anywhere.
 export const TEACHER_KEYS = {
@@ -25,7 +26,7 @@ export const TEACHER_KEYS = {
 };
 
 export function useTeacherQuery(teacherId: string): UseQueryResult<TeacherDetail> {
-  return useQuery({
+  return useScreenQuery({
     ...PERSISTED_QUERY,
     queryKey: TEACHER_KEYS.detail(teacherId),
     queryFn: async ({ signal }) =>

@@ -2,7 +2,6 @@ import {
   type QueryClient,
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -19,7 +18,7 @@ import { PERSISTED_QUERY } from '@/api/queryClient';
 
 import { useIdempotencyKeys } from './useIdempotencyKeys';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
-import { useSocketEvent } from './useSocketEvent';
+import { useScreenQuery } from './useScreenQuery';
 
 const WALLET_KEYS = {
   all: ['wallet'],
@@ -31,13 +30,8 @@ export function invalidateWallet(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: WALLET_KEYS.all });
 }
 
-export function useWalletEvents(): void {
-  const queryClient = useQueryClient();
-  useSocketEvent('wallet.updated', () => void invalidateWallet(queryClient));
-}
-
 export function useWalletQuery(): UseQueryResult<WalletSummary> {
-  return useQuery({
+  return useScreenQuery({
     ...PERSISTED_QUERY,
     queryKey: WALLET_KEYS.summary,
     queryFn: async ({ signal }) => (await getWallet({ signal })).data,

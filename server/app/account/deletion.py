@@ -23,6 +23,7 @@ from app.bookings.models import Booking
 from app.bookings.queries import build_party_condition
 from app.bookings.rules import is_payment_overdue
 from app.chat.messages import erase_chat_data
+from app.contacts.service import mark_contacts_affected
 from app.favourites.models import Favourite
 from app.learner_profiles.models import LearnerProfile
 from app.ledger.balances import get_balance_satang
@@ -51,6 +52,7 @@ def delete_account(transaction: Transaction, user: User) -> None:
         if booking.is_pending:
             close_overdue_request(transaction, booking.request)
     revoke_user_sessions(transaction, user.id)
+    mark_contacts_affected(transaction, user.id)
     delete_personal_rows(transaction, user.id)
     erase_free_text(transaction, user.id)
     erase_teacher_data(transaction, user.id)

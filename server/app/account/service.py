@@ -1,4 +1,5 @@
 from app.account.schemas import AccountInput
+from app.contacts.service import mark_contacts_affected
 from app.media.service import replace_avatar
 from app.runtime import Transaction
 from app.users.models import User
@@ -10,6 +11,7 @@ def update_account(transaction: Transaction, user: User, changes: AccountInput) 
     lock_users(transaction, user.id)
     if changes.name is not None:
         user.name = changes.name
+        mark_contacts_affected(transaction, user.id)
     if changes.language is not None:
         user.language = changes.language
     return UserAccount.model_validate(user)
@@ -18,4 +20,5 @@ def update_account(transaction: Transaction, user: User, changes: AccountInput) 
 def update_avatar(transaction: Transaction, user: User, file_key: str | None) -> UserAccount:
     lock_users(transaction, user.id)
     replace_avatar(transaction, user, file_key)
+    mark_contacts_affected(transaction, user.id)
     return UserAccount.model_validate(user)

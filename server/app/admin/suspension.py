@@ -4,6 +4,7 @@ from app.audit.models import StaffActionKind
 from app.audit.service import ensure_not_self_decision, record_staff_action
 from app.auth.sessions import revoke_user_sessions
 from app.bookings.staff import cancel_bookings_on_suspension
+from app.contacts.service import mark_contacts_affected
 from app.runtime import Transaction
 from app.users.models import User
 from app.users.service import get_user, lock_users
@@ -16,6 +17,7 @@ def suspend_user(transaction: Transaction, admin: User, user_id: str, reason: st
     cancel_bookings_on_suspension(transaction, admin, user.id)
     if user.suspended_at is None:
         user.suspended_at = transaction.now
+        mark_contacts_affected(transaction, user.id)
         revoke_user_sessions(transaction, user.id)
         record_user_action(transaction, admin, StaffActionKind.SUSPEND_USER, user, reason)
     return user
@@ -26,6 +28,7 @@ def restore_user(transaction: Transaction, admin: User, user_id: str, reason: st
     user = get_user(transaction, user_id)
     if user.suspended_at is not None:
         user.suspended_at = None
+        mark_contacts_affected(transaction, user.id)
         record_user_action(transaction, admin, StaffActionKind.RESTORE_USER, user, reason)
     return user
 

@@ -28,6 +28,7 @@ from app.gateway.protocol import extract_frame_id, parse_frame
 from app.gateway.schemas import AuthenticatedEvent, AuthFrame, FrameErrorEvent, PingFrame, PongEvent
 from app.gateway.transport import close_socket, receive_text, send_payload
 from app.realtime.bus import get_revocation_topic, get_user_topic
+from app.realtime.versions import load_versions
 from app.runtime import Runtime, Transaction
 
 logger = structlog.get_logger()
@@ -55,20 +56,25 @@ async def serve_session(websocket: WebSocket, runtime: Runtime) -> None:
             identity = await runtime.run_transaction(authenticate_token, token)
             revocation_topic = get_revocation_topic(identity.auth_session.id)
             revocations = subscriptions.enter_context(runtime.event_bus.subscribe(revocation_topic))
-            # A revocation that preceded the subscription has sent no event to this socket.
-            await runtime.run_transaction(authenticate_token, token)
+            user_topic = get_user_topic(identity.user.id)
+            events = subscriptions.enter_context(runtime.event_bus.subscribe(user_topic))
+            # A revocation or a change that preceded the subscriptions has sent no event here.
+            greeting = await runtime.run_transaction(build_authenticated_event, token)
         except (ApiError, OperationalError) as error:
             await refuse_frame(websocket, text, error)
             await close_socket(websocket, status.WS_1008_POLICY_VIOLATION)
 
-        user_topic = get_user_topic(identity.user.id)
-        events = subscriptions.enter_context(runtime.event_bus.subscribe(user_topic))
-        await send_payload(websocket, AuthenticatedEvent().model_dump_json())
+        await send_payload(websocket, greeting.model_dump_json())
         # A task that closes or loses the socket raises, which cancels the other two.
         async with anyio.create_task_group() as task_group:
             task_group.start_soon(forward_events, websocket, events)
             task_group.start_soon(wait_for_revocation, websocket, revocations)
             task_group.start_soon(receive_frames, websocket, runtime, token)
+
+
+def build_authenticated_event(transaction: Transaction, token: str) -> AuthenticatedEvent:
+    user_id = authenticate_token(transaction, token).user.id
+    return AuthenticatedEvent(versions=load_versions(transaction.session, [user_id])[user_id])
 
 
 def parse_token(text: str | None) -> str:

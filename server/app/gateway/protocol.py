@@ -16,6 +16,7 @@ from app.gateway.schemas import AuthenticatedEvent, AuthFrame, FrameErrorEvent, 
 from app.ledger.events import EarningsUpdatedEvent, WalletUpdatedEvent
 from app.notes.events import LessonNoteUpdatedEvent
 from app.notifications.events import NotificationEvent
+from app.realtime.events import DataChangedEvent, DataVersionsEvent
 from app.realtime.schemas import ClientFrame
 from app.translation.events import TranslationUpdatedEvent
 
@@ -27,6 +28,8 @@ AnyServerEvent = (
     | PongEvent
     | FrameErrorEvent
     | SessionRevokedEvent
+    | DataChangedEvent
+    | DataVersionsEvent
     | BookingStatusEvent
     | WalletUpdatedEvent
     | EarningsUpdatedEvent

@@ -3,6 +3,7 @@
 from typing import Literal
 
 from app.error_handlers import ErrorResponse
+from app.realtime.events import Versions
 from app.realtime.schemas import ClientFrame, ServerEvent
 
 
@@ -17,6 +18,7 @@ class PingFrame(ClientFrame):
 
 class AuthenticatedEvent(ServerEvent):
     type: Literal["auth.ok"] = "auth.ok"
+    versions: Versions
 
 
 class PongEvent(ServerEvent):

@@ -11,11 +11,12 @@ from anyio.streams.memory import MemoryObjectReceiveStream, MemoryObjectSendStre
 logger = structlog.get_logger()
 
 SUBSCRIBER_BUFFER_SIZE = 1000
+USER_TOPIC_PREFIX = "user:"
 
 
 def get_user_topic(user_id: str) -> str:
     """Return the topic of the events that every socket of the user receives."""
-    return f"user:{user_id}"
+    return f"{USER_TOPIC_PREFIX}{user_id}"
 
 
 def get_revocation_topic(auth_session_id: str) -> str:
@@ -31,7 +32,17 @@ class EventBus:
         """Return the context in which the bus reaches other instances. This bus reaches none."""
         return nullcontext()
 
+    def list_subscribed_user_ids(self) -> list[str]:
+        return [
+            topic.removeprefix(USER_TOPIC_PREFIX)
+            for topic in self._subscribers
+            if topic.startswith(USER_TOPIC_PREFIX)
+        ]
+
     def publish(self, topic: str, payload: str) -> None:
+        self.publish_locally(topic, payload)
+
+    def publish_locally(self, topic: str, payload: str) -> None:
         for subscriber in list(self._subscribers.get(topic, [])):
             try:
                 subscriber.send_nowait(payload)

@@ -48,7 +48,7 @@ class RedisEventBus(EventBus):
         self._first_attempt_finished = asyncio.Event()
 
     def publish(self, topic: str, payload: str) -> None:
-        super().publish(topic, payload)
+        self.publish_locally(topic, payload)
         if self._outbox.full():
             self._has_lost_events = True
         else:
@@ -108,7 +108,7 @@ class RedisEventBus(EventBus):
             if envelope.topic == RESET_TOPIC:
                 self.close_subscriptions()
             elif envelope.instance_id != self._instance_id:
-                super().publish(envelope.topic, envelope.payload)
+                self.publish_locally(envelope.topic, envelope.payload)
 
     def _encode_envelope(self, topic: str, payload: str) -> str:
         envelope = Envelope(instance_id=self._instance_id, topic=topic, payload=payload)

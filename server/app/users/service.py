@@ -36,6 +36,7 @@ def lock_users(transaction: Transaction, *user_ids: str) -> dict[str, User]:
     users = transaction.session.exec(LOCK_STATEMENT, params={"user_ids": user_ids}).all()
     transaction.locked_rows.extend(users)
     users_by_id = {user.id: user for user in users}
+    transaction.affected_user_ids.update(users_by_id)
     caller_id = transaction.caller_id
     if caller_id in users_by_id and not users_by_id[caller_id].is_active:
         raise UnauthenticatedError(f"{caller_id=} was suspended or deleted before the lock")

@@ -8,7 +8,7 @@ from app.chat.messages import erase_chat_data
 from tests.blocks.helpers import block_user
 from tests.chat.helpers import insert_messages, list_messages, open_conversation, send_message
 from tests.factories import update_user
-from tests.helpers import START_TIME, run_in_parallel, run_transaction
+from tests.helpers import START_TIME, receive_event, run_in_parallel, run_transaction
 from tests.media.helpers import upload_photo
 
 
@@ -131,7 +131,7 @@ def test_invalid_text_is_refused(learner_phone, conversation_id, text):
 
     learner_phone.socket.send_text(json.dumps(frame | {"text": text}))
 
-    assert learner_phone.socket.receive_json()["code"] == "invalid_input"
+    assert receive_event(learner_phone.socket, "error")["code"] == "invalid_input"
 
 
 def test_4000_emoji_are_stored_unchanged(client, learner, learner_phone, conversation_id):

@@ -11,7 +11,7 @@ from app.gateway.connection import serve_connection
 from app.ledger.events import WalletUpdatedEvent
 from app.realtime.bus import SUBSCRIBER_BUFFER_SIZE
 from tests.chat.helpers import list_messages, send_message
-from tests.helpers import get_runtime, run_transaction
+from tests.helpers import get_runtime, receive_event, run_transaction
 
 
 def build_message_frame(conversation_id, text):
@@ -54,7 +54,7 @@ def test_database_outage_is_reported_for_the_frame(client, learner_phone, conver
 
     learner_phone.socket.send_json(build_message_frame(conversation_id, "first"))
 
-    error = learner_phone.socket.receive_json()
+    error = receive_event(learner_phone.socket, "error")
     assert (error["code"], error["frameId"]) == ("service_unavailable", "first")
 
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { emitSocketEvent, openSocket } from '@test/FakeWebSocket';
+import { emitDataChange, openSocket } from '@test/FakeWebSocket';
 import { buildBooking, buildJob, buildSeries } from '@test/fixtures/bookings';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { chooseMenuItem, mockBooking, renderBookingDetail } from '@test/renderBookingDetail';
@@ -110,7 +110,7 @@ it('closes when the other party cancels first', async () => {
   await openSocket();
   mockBooking(CANCELLED_BOOKING);
 
-  await emitSocketEvent({ type: 'booking.status', bookingId: 'booking-1', status: 'cancelled' });
+  await emitDataChange('bookings');
   await screen.findByText('Lesson cancelled');
 
   expect(screen.queryByText('Cancel this lesson?')).not.toBeOnTheScreen();

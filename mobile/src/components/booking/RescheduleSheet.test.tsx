@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { emitSocketEvent, openSocket } from '@test/FakeWebSocket';
+import { emitDataChange, openSocket } from '@test/FakeWebSocket';
 import { buildBooking } from '@test/fixtures/bookings';
 import { listRequests, mockApi, replyWithError } from '@test/mockApi';
 import { chooseMenuItem, mockBooking, renderBookingDetail } from '@test/renderBookingDetail';
@@ -92,7 +92,7 @@ it('closes when the teacher sets off', async () => {
   await openSocket();
   mockBooking(buildBooking({ status: 'travelling', allowedActions: ['cancel'] }));
 
-  await emitSocketEvent({ type: 'booking.status', bookingId: 'booking-1', status: 'travelling' });
+  await emitDataChange('bookings');
   await screen.findByText('Ploy is on the way');
 
   expect(screen.queryByText('Propose a new time')).not.toBeOnTheScreen();

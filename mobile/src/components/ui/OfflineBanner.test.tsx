@@ -1,35 +1,41 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { PERSISTED_QUERY } from '@/api/queryClient';
-import { setOffline } from '@/store/connectivity';
-import { renderScreen } from '@test/renderScreen';
+import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { advanceTime, disconnectNetwork, renderScreen } from '@test/renderScreen';
 
 import { Screen } from './Screen';
 
 let queryClient;
 
-function cacheQueryAt(time, options) {
-  jest.setSystemTime(Date.parse(`2027-02-26T${time}:00+07:00`));
-  return queryClient.prefetchQuery({ ...options, queryKey: [time], queryFn: () => 'data' });
+function LessonScreen() {
+  useScreenQuery({ queryKey: ['lesson'], queryFn: () => new Promise(() => {}) });
+  useScreenQuery({ queryKey: ['note'], queryFn: () => new Promise(() => {}) });
+  return <Screen />;
+}
+
+async function cacheResponse(queryName, time) {
+  const updatedAt = Date.parse(`2027-02-26T${time}:00+07:00`);
+  await act(async () => queryClient.setQueryData([queryName], 'data', { updatedAt }));
+  await advanceTime(0);
 }
 
 beforeEach(async () => {
-  ({ queryClient } = await renderScreen(Screen));
+  ({ queryClient } = await renderScreen(LessonScreen));
 });
 
-it('names the time of the newest cached response', async () => {
-  await cacheQueryAt('09:10', PERSISTED_QUERY);
-  await cacheQueryAt('09:20', PERSISTED_QUERY);
+it('names the time of the oldest response on the screen', async () => {
+  await cacheResponse('lesson', '08:10');
+  await cacheResponse('note', '08:20');
 
-  await act(async () => setOffline(true));
+  disconnectNetwork();
 
-  expect(screen.getByText('Offline · last updated 09:20')).toBeOnTheScreen();
+  expect(screen.getByText('Offline · last updated 08:10')).toBeOnTheScreen();
 });
 
-it('does not count a query that the phone answers itself', async () => {
-  await cacheQueryAt('09:10', { networkMode: 'always' });
+it('does not count the response of another screen', async () => {
+  await cacheResponse('wallet', '08:10');
 
-  await act(async () => setOffline(true));
+  disconnectNetwork();
 
   expect(screen.getByText('Offline')).toBeOnTheScreen();
 });

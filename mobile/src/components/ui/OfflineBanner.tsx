@@ -1,21 +1,31 @@
-import { type QueryClient, useQueryClient } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { notifyManager, useQueryClient } from '@tanstack/react-query';
+import { type ReactElement, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
+import { isOnScreen, useRouteKey } from '@/hooks/useScreenQuery';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-/** Returns 0 for an empty offline cache. Other queries include some that need no server. */
-function getLastUpdatedAt(queryClient: QueryClient): number {
-  const queries = queryClient.getQueryCache().getAll();
-  const persistedQueries = queries.filter((query) => query.meta?.isPersisted);
-  return Math.max(0, ...persistedQueries.map((query) => query.state.dataUpdatedAt));
+/** Returns the time of the oldest response that the screen shows, or null if it shows none. */
+function useScreenUpdatedAt(): number | null {
+  const queryCache = useQueryClient().getQueryCache();
+  const routeKey = useRouteKey();
+  return useSyncExternalStore(
+    (onChange) => queryCache.subscribe(notifyManager.batchCalls(onChange)),
+    () => {
+      const timestamps = queryCache
+        .findAll({ predicate: (query) => isOnScreen(query, routeKey) })
+        .filter(({ state }) => state.data !== undefined)
+        .map(({ state }) => state.dataUpdatedAt);
+      return timestamps.length > 0 ? Math.min(...timestamps) : null;
+    },
+  );
 }
 
 export function OfflineBanner(): ReactElement {
@@ -23,13 +33,13 @@ export function OfflineBanner(): ReactElement {
   const { formatTimestamp } = useFormatters();
   const styles = useStyles();
   const now = useNow();
-  const lastUpdatedAt = getLastUpdatedAt(useQueryClient());
+  const lastUpdatedAt = useScreenUpdatedAt();
 
   return (
     <Row role="alert" gap="sm" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} color="background" />
       <Text variant="captionStrong" color="background" style={styles.text}>
-        {lastUpdatedAt > 0
+        {lastUpdatedAt !== null
           ? t('common.offline.lastUpdated', { time: formatTimestamp(lastUpdatedAt, now) })
           : t('common.offline.title')}
       </Text>

@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { getAdapters } from '@/adapters/registry';
-import { emitSocketEvent, openSocket } from '@test/FakeWebSocket';
+import { emitDataChange, openSocket } from '@test/FakeWebSocket';
 import { buildBooking, buildIncomingRequest, buildJob, buildSeries } from '@test/fixtures/bookings';
 import { listRequests, mockApi } from '@test/mockApi';
 import { chooseMenuItem, mockBooking, renderBookingDetail } from '@test/renderBookingDetail';
@@ -30,7 +30,7 @@ describe('states', () => {
     await openSocket();
     mockBooking(buildBooking({ status: 'travelling' }));
 
-    await emitSocketEvent({ type: 'booking.status', bookingId: 'booking-1', status: 'travelling' });
+    await emitDataChange('bookings');
 
     expect(await screen.findByText('Ploy is on the way')).toBeOnTheScreen();
   });

@@ -5,14 +5,13 @@ import { Avatar } from '@/components/ui/Avatar';
 import { useChatSync } from '@/hooks/useChatSync';
 import { setMessageDraft } from '@/store/messageDrafts';
 import { enqueueMessage } from '@/store/outbox';
-import { emitSocketEvent, listSentFrames, openSocket } from '@test/FakeWebSocket';
+import { emitDataChange, emitSocketEvent, listSentFrames, openSocket } from '@test/FakeWebSocket';
 import {
   buildConversationSummary,
   buildMessage,
   buildRefusal,
   CONVERSATION_ID,
 } from '@test/fixtures/chat';
-import { LEARNER } from '@test/fixtures/users';
 import { buildPage, mockApi } from '@test/mockApi';
 import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
@@ -77,7 +76,7 @@ it('updates a row when a message arrives', async () => {
   await renderChatTab();
   mockConversation({ lastMessage: buildMessage(2) });
 
-  await emitSocketEvent({ type: 'message.new', message: buildMessage(2) });
+  await emitDataChange('messages');
 
   expect(await screen.findByText('Text 2')).toBeOnTheScreen();
 });
@@ -94,7 +93,7 @@ it('renders no other row when a message moves its conversation to the top', asyn
   mockApi.onGet('/conversations').reply(200, buildPage([updatedConversation, meiConversation]));
   Avatar.mockClear();
 
-  await emitSocketEvent({ type: 'message.new', message: buildMessage(2) });
+  await emitDataChange('messages');
   await screen.findByText('Text 2');
 
   expect(Avatar.mock.calls.map(([{ user }]) => user.name)).not.toContain('Mei L.');
@@ -106,12 +105,7 @@ it("clears the tab's badge when the user reads on another device", async () => {
   expect(screen.getByLabelText('3 unread messages')).toBeOnTheScreen();
   mockApi.onGet('/conversations/unread-count').reply(200, { unreadCount: 0 });
 
-  await emitSocketEvent({
-    type: 'conversation.read',
-    conversationId: CONVERSATION_ID,
-    userId: LEARNER.id,
-    lastReadSequence: 3,
-  });
+  await emitDataChange('messages');
 
   await waitFor(() => expect(screen.queryByLabelText('3 unread messages')).not.toBeOnTheScreen());
 });

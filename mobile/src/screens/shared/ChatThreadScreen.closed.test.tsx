@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
-import { listSentFrames } from '@test/FakeWebSocket';
+import { emitDataChange, listSentFrames } from '@test/FakeWebSocket';
 import { buildMessage, buildRefusal } from '@test/fixtures/chat';
 import { TEACHER } from '@test/fixtures/users';
 import { mockApi } from '@test/mockApi';
@@ -24,6 +24,7 @@ async function writeAfterBlock({ isBlockedByMe }) {
   await sendMessage('See you at ten');
   typeMessage('Bring the book');
   await receiveEvent(buildRefusal(listSentFrames('message.send')[0], 'user_blocked'));
+  await emitDataChange('account');
   await screen.findByText('Draft: Bring the book');
 }
 

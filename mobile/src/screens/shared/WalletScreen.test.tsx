@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { useWalletEvents } from '@/hooks/useWallet';
-import { emitSocketEvent, openSocket } from '@test/FakeWebSocket';
+import { emitDataChange, openSocket } from '@test/FakeWebSocket';
 import { buildTransaction, buildWallet, buildWithdrawal } from '@test/fixtures/wallet';
 import { buildPage, mockApi } from '@test/mockApi';
 import { describeQueryStates } from '@test/queryStates';
@@ -17,16 +16,11 @@ const PENDING_EARNING = {
   availableAt: '2027-02-27T04:00:00Z',
 };
 
-function LiveWalletScreen(screenProps) {
-  useWalletEvents();
-  return <WalletScreen {...screenProps} />;
-}
-
 function renderWallet({ wallet, transactions = [], paymentMethods = ['qr', 'cash'] } = {}) {
   mockApi.onGet('/config').reply(200, { paymentMethods });
   mockApi.onGet('/wallet').reply(200, buildWallet(wallet));
   mockApi.onGet('/wallet/transactions').reply(200, buildPage(transactions));
-  return renderScreen(LiveWalletScreen);
+  return renderScreen(WalletScreen);
 }
 
 describeQueryStates({ route: '/wallet', render: renderWallet, loadedText: '฿1,150.00' });
@@ -51,12 +45,12 @@ it('shows the withdrawals in review', async () => {
   expect(await screen.findByText('฿500.00 withdrawal in review')).toBeOnTheScreen();
 });
 
-it('updates the balance on wallet.updated', async () => {
+it('updates the balance when the wallet changes', async () => {
   await renderWallet();
   await openSocket();
   mockApi.onGet('/wallet').reply(200, buildWallet({ balanceSatang: 175_000 }));
 
-  await emitSocketEvent({ type: 'wallet.updated' });
+  await emitDataChange('wallet');
 
   expect(await screen.findByText('฿1,750.00')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { emitSocketEvent, openSocket } from '@test/FakeWebSocket';
+import { emitDataChange, openSocket } from '@test/FakeWebSocket';
 import { buildIncomingRequest, buildJob } from '@test/fixtures/bookings';
 import { TEACHER } from '@test/fixtures/users';
 import { buildWallet } from '@test/fixtures/wallet';
@@ -68,12 +68,12 @@ describe('states', () => {
 });
 
 describe('earnings', () => {
-  it('updates the totals after an earnings.updated event', async () => {
+  it('updates the totals when a lesson is credited', async () => {
     await renderDashboard();
     await openSocket();
     mockApi.onGet('/me/earnings').reply(200, { ...EARNINGS, monthSatang: 1_336_500 });
 
-    await emitSocketEvent({ type: 'earnings.updated' });
+    await emitDataChange('wallet');
 
     expect(await screen.findByText('฿13,365')).toBeOnTheScreen();
   });

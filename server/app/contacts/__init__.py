@@ -1,0 +1,1 @@
+"""The users whose screens show a given user."""
