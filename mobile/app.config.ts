@@ -14,6 +14,8 @@ const DARK_BACKGROUND_COLOR = '#0B0F12';
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 // The update screen links to the store. Apple assigns this number when the listing is created.
 const appStoreId = process.env.APP_STORE_ID;
+// The server's setting of the same name. Links to this host open in the app.
+const linkHosts = process.env.PUBLIC_URL ? [new URL(process.env.PUBLIC_URL).hostname] : [];
 
 const config: ExpoConfig = {
   name: 'Jangwa',
@@ -31,6 +33,7 @@ const config: ExpoConfig = {
   ios: {
     appStoreUrl: appStoreId && `https://apps.apple.com/app/id${appStoreId}`,
     bundleIdentifier: APPLICATION_ID,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     infoPlist: {
       // The plugins keep a prompt that is already set.
       ...permissionPrompts.en.ios,
@@ -41,6 +44,12 @@ const config: ExpoConfig = {
   android: {
     playStoreUrl: `https://play.google.com/store/apps/details?id=${APPLICATION_ID}`,
     package: APPLICATION_ID,
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: ['/open/', '/t/'].map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    })),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -51,7 +60,6 @@ const config: ExpoConfig = {
       'android.permission.READ_CALENDAR',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
-      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CALENDAR',
     ],
@@ -60,6 +68,7 @@ const config: ExpoConfig = {
   plugins: [
     '@config-plugins/react-native-webrtc',
     '@react-native-community/datetimepicker',
+    'expo-background-task',
     [
       'expo-calendar',
       // The system's event editor needs a permission only on iOS 16.

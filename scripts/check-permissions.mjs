@@ -12,6 +12,8 @@ const EXPECTED_IOS_PERMISSIONS = [
   'NSPhotoLibraryAddUsageDescription', // Save QR
   'NSPhotoLibraryUsageDescription',
   'UIBackgroundModes.audio', // Calls
+  'UIBackgroundModes.fetch', // The background task
+  'UIBackgroundModes.processing', // The background task
 ];
 
 const EXPECTED_ANDROID_PERMISSIONS = [
@@ -24,6 +26,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS', // The speaker in calls
   'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED', // The background task resumes after a restart
   'RECORD_AUDIO',
   'VIBRATE',
   'WAKE_LOCK', // The proximity sensor in calls

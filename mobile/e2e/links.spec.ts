@@ -4,7 +4,7 @@ import { signIn, signUpAsLearner } from './support/auth';
 import { requestBooking } from './support/bookings';
 import { createConversation } from './support/chat';
 import { test } from './support/fixtures';
-import { findText, pressButton } from './support/pageActions';
+import { findText, openTab, pressButton } from './support/pageActions';
 
 test('a link opens a chat, with the tabs behind it', async ({ server, openApp }) => {
   const learner = await server.createUser();
@@ -38,4 +38,17 @@ test('a link opens a teacher after sign-up', async ({ server, openApp }) => {
   await signUpAsLearner(page, 'Mali');
 
   await expect(page.getByRole('button', { name: 'Request lesson' })).toBeVisible();
+});
+
+test('a teacher publishes a page that opens without the app', async ({ server, openApp }) => {
+  const teacher = await server.createTeacher();
+  const page = await openApp(teacher);
+  await openTab(page, 'More');
+  await pressButton(page, 'Invite your students');
+  await page.getByRole('switch', { name: 'Public page' }).click();
+  await expect(findText(page, 'Works without the app too')).toBeVisible();
+
+  await page.goto(`/t/${teacher.id}`);
+
+  await expect(page.getByRole('heading', { name: 'Ploy S.' })).toBeVisible();
 });

@@ -13,6 +13,11 @@ export function createFakeAdapters() {
   return {
     ...createFakeMediaAdapters(),
     backButton: { subscribe: jest.fn(() => jest.fn()) },
+    backgroundTask: {
+      defineTask: jest.fn(),
+      scheduleTask: jest.fn(async () => {}),
+      cancelTask: jest.fn(async () => {}),
+    },
     calendar: { requestPermission: jest.fn(async () => true), openEventEditor: jest.fn() },
     calls: createFakeCalls(),
     dateTimePicker: createFakeDateTimePicker(),

@@ -10,6 +10,7 @@ import { nativeSecureStorage } from '@/adapters/secureStorage';
 import { nativeVideo } from '@/adapters/video';
 
 import { fixedLocation } from '../fakes/fixedLocation';
+import { idleBackgroundTask } from '../fakes/idleBackgroundTask';
 import { localOnlyNotifications } from '../fakes/localOnlyNotifications';
 import { drawnMap } from '../fakes/map/drawnMap';
 import { rootViewLayoutDirection } from '../fakes/rootViewLayoutDirection';
@@ -18,6 +19,7 @@ import { unavailableCalls } from '../fakes/unavailableCalls';
 
 export const expoGoAdapters: DeviceAdapters = {
   backButton: nativeBackButton,
+  backgroundTask: idleBackgroundTask,
   calendar: snackbarCalendar,
   calls: unavailableCalls,
   camera: nativeCamera,

@@ -12,6 +12,7 @@ import { browserNotifications } from '../fakes/browserNotifications';
 import { browserPrint } from '../fakes/browserPrint';
 import { fixedLocation } from '../fakes/fixedLocation';
 import { gridDateTimePicker } from '../fakes/gridDateTimePicker';
+import { idleBackgroundTask } from '../fakes/idleBackgroundTask';
 import { drawnMap } from '../fakes/map/drawnMap';
 import { rootViewLayoutDirection } from '../fakes/rootViewLayoutDirection';
 import { snackbarCalendar } from '../fakes/snackbarCalendar';
@@ -19,6 +20,7 @@ import { snackbarPhoneSettings } from '../fakes/snackbarPhoneSettings';
 
 export const previewAdapters: DeviceAdapters = {
   backButton: browserBackButton,
+  backgroundTask: idleBackgroundTask,
   calendar: snackbarCalendar,
   calls: browserCalls,
   camera: nativeCamera,

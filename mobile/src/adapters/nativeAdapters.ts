@@ -1,4 +1,5 @@
 import { nativeBackButton } from './backButton';
+import { nativeBackgroundTask } from './backgroundTask';
 import { nativeCalendar } from './calendar';
 import { nativeCalls } from './calls';
 import { nativeCamera } from './camera';
@@ -17,6 +18,7 @@ import { nativeVideo } from './video';
 
 export const nativeAdapters: DeviceAdapters = {
   backButton: nativeBackButton,
+  backgroundTask: nativeBackgroundTask,
   calendar: nativeCalendar,
   calls: nativeCalls,
   camera: nativeCamera,

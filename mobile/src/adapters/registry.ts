@@ -1,4 +1,5 @@
 import type { BackButtonAdapter } from './backButton';
+import type { BackgroundTaskAdapter } from './backgroundTask';
 import type { CalendarAdapter } from './calendar';
 import type { CallsAdapter } from './calls';
 import type { CameraAdapter } from './camera';
@@ -17,6 +18,7 @@ import type { VideoAdapter } from './video';
 /** The phone's capabilities that cannot run everywhere. The entry point passes them in. */
 export interface DeviceAdapters {
   backButton: BackButtonAdapter;
+  backgroundTask: BackgroundTaskAdapter;
   calendar: CalendarAdapter;
   calls: CallsAdapter;
   camera: CameraAdapter;

@@ -3,6 +3,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import { getAdapters } from '@/adapters/registry';
+import { presentUnreadNotifications } from '@/api/unreadNotifications';
 import { NotificationBannerHost } from '@/components/notifications/NotificationBannerHost';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { endSession } from '@/store/session';
@@ -10,7 +11,7 @@ import { useSnackbarStore } from '@/store/snackbar';
 import { setAppState } from '@test/appState';
 import { emitDataChange, emitSocketEvent, openSocket } from '@test/FakeWebSocket';
 import { buildNotification } from '@test/fixtures/notifications';
-import { listRequests, mockApi } from '@test/mockApi';
+import { buildPage, listRequests, mockApi, replyWithError } from '@test/mockApi';
 import { advanceTime, getLastNavigation, renderScreen } from '@test/renderScreen';
 
 import { useNotificationEvents } from './useNotificationEvents';
@@ -129,6 +130,14 @@ describe('local notification', () => {
     expect(listRequests('post', '/notifications/notification-1/read')).toHaveLength(1);
   });
 
+  it('opens its booking without an error after the server has deleted it', async () => {
+    mockApi.onPost('/notifications/notification-1/read').reply(replyWithError(404, 'not_found'));
+
+    await tapNotification({ tag: 'booking-1', link: LINK });
+
+    expect(useSnackbarStore.getState().message).toBeNull();
+  });
+
   it('opens the inbox when it has no link', async () => {
     await tapNotification({ tag: 'push-1', link: null });
 
@@ -141,6 +150,31 @@ describe('local notification', () => {
     await screen.unmountAsync();
 
     expect(getAdapters().notifications.dismissAllNotifications).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('background task', () => {
+  beforeEach(renderApp);
+
+  it('is scheduled when the session starts', () => {
+    expect(getAdapters().backgroundTask.scheduleTask).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not repeat a notification that the app showed', async () => {
+    mockApi.onGet('/notifications').reply(200, buildPage([buildNotification()]));
+    await emitNotification();
+
+    await act(presentUnreadNotifications);
+
+    expect(getAdapters().notifications.presentNotification).not.toHaveBeenCalled();
+  });
+
+  it('is cancelled at sign-out', async () => {
+    await act(() => endSession());
+
+    await screen.unmountAsync();
+
+    expect(getAdapters().backgroundTask.cancelTask).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -5,10 +5,13 @@ import { AppState } from 'react-native';
 
 import type { NotificationTap } from '@/adapters/notifications';
 import { getAdapters } from '@/adapters/registry';
-import { type NotificationItem, registerDeviceToken } from '@/api/generated';
-import { getSessionToken } from '@/store/session';
+import { registerDeviceToken } from '@/api/generated';
+import { useLinkedTargetStore } from '@/store/linkedTarget';
+import { markAnnounced, presentLocalNotification } from '@/store/localNotifications';
+import { getSessionToken, hasSignedUp } from '@/store/session';
 import { INCOMING_CALL_TAG } from '@/utils/notifications';
 
+import { useCurrentUser } from './useCurrentUser';
 import { usePermissionPrompt } from './useNotificationPermission';
 import { useOpenNotification } from './useOpenNotification';
 import { useSocketEvent } from './useSocketEvent';
@@ -36,29 +39,42 @@ function useNotificationTaps(): void {
   useEffect(() => getAdapters().notifications.subscribeToTaps((tap) => handleTap(tap)), []);
 }
 
-function presentLocalNotification({ id, title, body, target }: NotificationItem): void {
-  // A notification replaces the earlier ones of its booking or conversation.
-  const tag = target.id ?? id;
-  const { notifications } = getAdapters();
-  notifications.presentNotification({ tag, title, body, link: { id, target } }).catch(console.warn);
+function useLinkedTarget(): void {
+  const target = useLinkedTargetStore((state) => state.target);
+  const isSignedUp = hasSignedUp(useCurrentUser());
+  const openTarget = useEffectEvent(useOpenNotification().openTarget);
+
+  useEffect(() => {
+    if (!target || !isSignedUp) return;
+    useLinkedTargetStore.setState({ target: null });
+    openTarget(target);
+  }, [target, isSignedUp]);
 }
 
-function dismissAfterSignOut(): void {
+function stopAfterSignOut(): void {
   if (getSessionToken() !== undefined) return;
-  getAdapters().notifications.dismissAllNotifications().catch(console.warn);
+  const { backgroundTask, notifications } = getAdapters();
+  backgroundTask.cancelTask().catch(console.warn);
+  notifications.dismissAllNotifications().catch(console.warn);
 }
 
-/** Keeps the inbox current, and connects it to the phone's notifications. */
+/** Connects the inbox to the phone: its notifications, links and background task. */
 export function useNotificationEvents(): void {
   useDeviceTokenRegistration();
   useNotificationTaps();
+  useLinkedTarget();
   usePermissionPrompt();
 
   useSocketEvent('notification.new', ({ notification }) => {
-    if (AppState.currentState === 'background') presentLocalNotification(notification);
+    if (AppState.currentState === 'background') {
+      presentLocalNotification(notification).catch(console.warn);
+    } else {
+      markAnnounced(notification);
+    }
   });
 
   useEffect(() => {
-    return () => dismissAfterSignOut();
+    getAdapters().backgroundTask.scheduleTask().catch(console.warn);
+    return stopAfterSignOut;
   }, []);
 }

@@ -5,12 +5,14 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
+import { getErrorCode, showError } from '@/api/errors';
 import {
   getUnreadNotificationCount,
   listNotifications,
   markAllNotificationsRead,
   markNotificationRead,
   type NotificationItem,
+  type NotificationTarget,
 } from '@/api/generated';
 import { PERSISTED_QUERY } from '@/api/queryClient';
 
@@ -49,6 +51,21 @@ export function useMarkNotificationReadMutation(): UseMutationResult<unknown, Er
   return useMutation({
     mutationFn: (notificationId) => markNotificationRead({ path: { notificationId } }),
     // A notification can be opened offline. The request then waits for the connection.
+    networkMode: 'online',
+    meta: { hasInlineError: true },
+    onSuccess: () => invalidateNotifications(queryClient),
+    onError(error) {
+      // The phone may still show a notification that the server has deleted since.
+      if (getErrorCode(error) !== 'not_found') showError(error);
+    },
+  });
+}
+
+export function useMarkTargetReadMutation(): UseMutationResult<unknown, Error, NotificationTarget> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: ({ type, id }) =>
+      markAllNotificationsRead({ query: { targetType: type, targetId: id } }),
     networkMode: 'online',
     onSuccess: () => invalidateNotifications(queryClient),
   });

@@ -15,21 +15,21 @@ interface QrImageControls {
 }
 
 /** Saves or shares, as a PNG, the QR that is passed to `setQrSvg`. */
-export function useQrImage(reference: string): QrImageControls {
+export function useQrImage(fileName: string, savedMessage: string): QrImageControls {
   const { t } = useTranslation();
   const [qrSvg, setQrSvg] = useState<Svg | null>(null);
   const { files } = getAdapters();
 
   async function captureImage(): Promise<PngImage> {
-    if (!qrSvg) throw new Error(`The QR of reference=${reference} is not mounted`);
+    if (!qrSvg) throw new Error(`The QR of fileName=${fileName} is not mounted`);
     const base64 = await new Promise<string>((resolve) => qrSvg.toDataURL(resolve));
-    return { name: `jangwa-promptpay-${reference}.png`, base64 };
+    return { name: fileName, base64 };
   }
 
   async function saveImage(): Promise<void> {
     if (await files.requestSavePermission()) {
       await files.saveImage(await captureImage());
-      showSnackbar(t('payment.saved'));
+      showSnackbar(savedMessage);
       return;
     }
     offerPhoneSettings(t('payment.permissionTitle'), t('payment.permissionMessage'));

@@ -30,13 +30,17 @@ import { EditProfileScreen } from '@/screens/shared/EditProfileScreen';
 import { HelpScreen } from '@/screens/shared/HelpScreen';
 import { LessonNotesScreen } from '@/screens/shared/LessonNotesScreen';
 import { MediaViewerScreen } from '@/screens/shared/MediaViewerScreen';
+import { NotificationSettingsScreen } from '@/screens/shared/NotificationSettingsScreen';
 import { NotificationsScreen } from '@/screens/shared/NotificationsScreen';
 import { PrivacyScreen } from '@/screens/shared/PrivacyScreen';
+import { ReportDecisionScreen } from '@/screens/shared/ReportDecisionScreen';
 import { WalletScreen } from '@/screens/shared/WalletScreen';
 import { WithdrawScreen } from '@/screens/shared/WithdrawScreen';
 import { DebtPaymentScreen } from '@/screens/teacher/DebtPaymentScreen';
+import { InvitationScreen } from '@/screens/teacher/InvitationScreen';
 import { LessonNoteEditorScreen } from '@/screens/teacher/LessonNoteEditorScreen';
 import { PortfolioEditorScreen } from '@/screens/teacher/PortfolioEditorScreen';
+import { ReceivedReviewScreen } from '@/screens/teacher/ReceivedReviewScreen';
 import { TeacherApplicationScreen } from '@/screens/teacher/TeacherApplicationScreen';
 import { TeacherProfileEditorScreen } from '@/screens/teacher/TeacherProfileEditorScreen';
 import { hasSignedUp } from '@/store/session';
@@ -66,6 +70,8 @@ export function RootNavigator({ user }: { user: UserAccount | undefined }): Reac
           <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
           <Stack.Screen name="ChatThread" component={ChatThreadScreen} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
+          <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+          <Stack.Screen name="ReportDecision" component={ReportDecisionScreen} />
           <Stack.Screen name="LessonNotes" component={LessonNotesScreen} />
           <Stack.Screen
             name="MediaViewer"
@@ -88,6 +94,8 @@ export function RootNavigator({ user }: { user: UserAccount | undefined }): Reac
           <Stack.Screen name="TeacherApplication" component={TeacherApplicationScreen} />
           <Stack.Screen name="TeacherProfileEditor" component={TeacherProfileEditorScreen} />
           <Stack.Screen name="PortfolioEditor" component={PortfolioEditorScreen} />
+          <Stack.Screen name="Invitation" component={InvitationScreen} />
+          <Stack.Screen name="ReceivedReview" component={ReceivedReviewScreen} />
           <Stack.Screen name="LessonNoteEditor" component={LessonNoteEditorScreen} />
           <Stack.Screen name="DebtPayment" component={DebtPaymentScreen} />
         </Stack.Group>

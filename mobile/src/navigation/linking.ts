@@ -8,7 +8,9 @@ import { createURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
 
+import { useLinkedTargetStore } from '@/store/linkedTarget';
 import { hasSignedUp, useSessionStore } from '@/store/session';
+import { parseTargetPath } from '@/utils/notifications';
 
 import type { StackParamList } from './types';
 
@@ -17,13 +19,15 @@ let hasReadLaunchUrl = false;
 let pendingRoute: { name: string; params?: object } | undefined;
 
 export const LINKING_OPTIONS: LinkingOptions<StackParamList> = {
-  prefixes: [createURL('/'), 'jangwa://'],
+  // The phone hands over an HTTPS link only from the host that the build was given.
+  prefixes: [createURL('/'), 'jangwa://', 'https://*'],
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      TeacherProfile: 'teacher/:teacherId',
+      TeacherProfile: { path: 'teacher/:teacherId', alias: ['t/:teacherId'] },
       BookingDetail: 'booking/:bookingId',
       ChatThread: 'chat/:conversationId',
+      NotificationSettings: 'settings/notifications',
     },
   },
 
@@ -35,6 +39,11 @@ export const LINKING_OPTIONS: LinkingOptions<StackParamList> = {
   },
 
   getStateFromPath(path, config) {
+    const target = parseTargetPath(path);
+    if (target) {
+      useLinkedTargetStore.setState({ target });
+      return undefined;
+    }
     const state = getStateFromPath(path, config);
     if (!state || hasSignedUp(useSessionStore.getState().session?.user)) return state;
     pendingRoute = state.routes.at(-1);

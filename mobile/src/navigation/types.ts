@@ -34,6 +34,8 @@ export type StackParamList = {
   BookingDetail: { bookingId: string };
   ChatThread: { conversationId: string };
   Notifications: undefined;
+  NotificationSettings: undefined;
+  ReportDecision: { reportId: string };
   LessonNotes: undefined;
   MediaViewer: { items: GalleryItem[]; initialIndex: number };
   Wallet: undefined;
@@ -53,6 +55,8 @@ export type StackParamList = {
   TeacherApplication: undefined;
   TeacherProfileEditor: undefined;
   PortfolioEditor: undefined;
+  Invitation: undefined;
+  ReceivedReview: { bookingId: string };
   LessonNoteEditor: { bookingId: string };
   DebtPayment: undefined;
 

@@ -12,12 +12,29 @@ type CurrentRoute = { name: string; params?: object } | undefined;
 
 export const INCOMING_CALL_TAG = 'incoming-call';
 
+const STAFF_QUEUE_ROUTES = new Map<NotificationTarget['id'], StackRoute>([
+  ['applications', { name: 'ApplicationQueue' }],
+  ['withdrawals', { name: 'WithdrawalQueue' }],
+  ['reports', { name: 'ReportQueue' }],
+]);
+
+const TARGET_PATH_PATTERN = /^\/?open\/(\w+)(?:\/([\w-]+))?/;
+
+/** Reads the path of a link in an e-mail or SMS, such as `/open/booking/ID`. */
+export function parseTargetPath(path: string): NotificationTarget | null {
+  const [, type, id = null] = TARGET_PATH_PATTERN.exec(path) ?? [];
+  return type ? { type: type as NotificationTarget['type'], id } : null;
+}
+
 export function getTargetRoute({ type, id }: NotificationTarget): StackRoute {
   if (type === 'booking' && id) return { name: 'BookingDetail', params: { bookingId: id } };
   if (type === 'conversation' && id) return { name: 'ChatThread', params: { conversationId: id } };
   if (type === 'wallet') return { name: 'Wallet' };
   if (type === 'application') return { name: 'TeacherApplication' };
-  if (type === 'help') return { name: 'Help' };
+  if (type === 'review' && id) return { name: 'ReceivedReview', params: { bookingId: id } };
+  if (type === 'report' && id) return { name: 'ReportDecision', params: { reportId: id } };
+  const queueRoute = type === 'staff_queue' && STAFF_QUEUE_ROUTES.get(id);
+  if (queueRoute) return queueRoute;
   // A newer server may send a type that this release does not know.
   return { name: 'Notifications' };
 }

@@ -54,7 +54,8 @@ class NotificationTargetType(StrEnum):
     CONVERSATION = "conversation"
     WALLET = "wallet"
     APPLICATION = "application"
-    HELP = "help"
+    REVIEW = "review"
+    REPORT = "report"
     STAFF_QUEUE = "staff_queue"
 
 

@@ -16,7 +16,9 @@ from app.users.schemas import UserSummary
 
 class NotificationTarget(ApiModel):
     type: NotificationTargetType
-    id: str | None = Field(description="Null where the user has only one, such as the wallet.")
+    id: str | None = Field(
+        description="For a review, its booking's id. Null for the wallet and the application."
+    )
 
 
 class NotificationItem(ApiModel):

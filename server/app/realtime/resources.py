@@ -16,6 +16,7 @@ class Resource(StrEnum):
 
 # None marks a table that no screen shows, or that changes only together with another table.
 RESOURCE_BY_TABLE: dict[str, Resource | None] = {
+    "announced_queues": None,
     "application_documents": Resource.TEACHERS,
     "auth_sessions": None,
     "availability_exceptions": Resource.TEACHERS,
@@ -30,6 +31,7 @@ RESOURCE_BY_TABLE: dict[str, Resource | None] = {
     "conversations": Resource.MESSAGES,
     "daily_earnings": Resource.WALLET,
     "data_versions": None,
+    "deliveries": None,
     "device_tokens": None,
     "earning_holds": Resource.WALLET,
     "escrow_entries": None,
@@ -39,9 +41,11 @@ RESOURCE_BY_TABLE: dict[str, Resource | None] = {
     "lesson_notes": Resource.BOOKINGS,
     "media_files": None,
     "messages": Resource.MESSAGES,
+    "notification_opt_outs": Resource.NOTIFICATIONS,
     "notifications": Resource.NOTIFICATIONS,
     "payments": Resource.BOOKINGS,
     "portfolio_items": Resource.TEACHERS,
+    "public_pages": Resource.TEACHERS,
     "received_transfers": None,
     "reports": Resource.BOOKINGS,
     "request_logs": None,

@@ -108,7 +108,7 @@ def resolve_booking_report(
         release_earning(transaction, booking)
     for party_id in party_ids:
         notify_user(
-            transaction, party_id, NotificationKind.BOOKING_REPORT_RESOLVED, target_id=booking.id
+            transaction, party_id, NotificationKind.BOOKING_REPORT_RESOLVED, target_id=report.id
         )
 
 
@@ -172,8 +172,10 @@ def close_reports(
 
 
 def notify_reporters(transaction: Transaction, reports: list[Report]) -> None:
-    for reporter_id in list_reporter_ids(reports):
-        notify_user(transaction, reporter_id, NotificationKind.REPORT_RESOLVED)
+    for report in reports:
+        if report.reporter_id is not None:
+            kind = NotificationKind.REPORT_RESOLVED
+            notify_user(transaction, report.reporter_id, kind, target_id=report.id)
 
 
 def list_reporter_ids(reports: list[Report]) -> list[str]:

@@ -8,9 +8,11 @@ from sqlmodel import col, delete, update
 import app.registry  # noqa: F401  (defines every table)
 from app.config import Settings
 from app.notifications.models import Delivery, Notification
+from app.public_pages.service import set_page_enabled
 from app.runtime import Runtime, Transaction
 from app.search.indexing import register_search_indexing
 from dev.fakes import CodeLog, create_dev_integrations
+from dev.logins import TEACHER_LOGIN
 from dev.seed.availability import seed_availability
 from dev.seed.bookings import seed_bookings
 from dev.seed.chats import seed_chats
@@ -38,6 +40,11 @@ def mark_old_notifications_read(context: SeedContext) -> None:
     )
 
 
+def seed_public_page(context: SeedContext) -> None:
+    [teacher] = [user for user in context.users.values() if user.email == TEACHER_LOGIN]
+    set_page_enabled(context.transaction, teacher.id, is_enabled=True)
+
+
 def insert_seed(transaction: Transaction) -> None:
     context = SeedContext(transaction)
     seed_teachers(context)
@@ -49,6 +56,7 @@ def insert_seed(transaction: Transaction) -> None:
     seed_chats(context)
     seed_withdrawals(context)
     seed_reports(context)
+    seed_public_page(context)
     mark_old_notifications_read(context)
     # The seeded events are in the past, so nothing is left to send.
     transaction.session.exec(delete(Delivery))

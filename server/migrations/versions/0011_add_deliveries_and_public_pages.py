@@ -95,3 +95,22 @@ def upgrade() -> None:
         op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
     )
     op.create_index(op.f("ix_users_role"), "users", ["role"], unique=False)
+    # The notification of a decision now opens the report that was resolved at that instant.
+    op.execute(
+        """
+        UPDATE notifications
+        JOIN reports ON reports.target_id = notifications.target_id
+            AND reports.resolved_at = notifications.created_at
+        SET notifications.target_id = reports.id
+        WHERE notifications.kind = 'booking_report_resolved'
+        """
+    )
+    op.execute(
+        """
+        UPDATE notifications
+        JOIN reports ON reports.reporter_id = notifications.user_id
+            AND reports.resolved_at = notifications.created_at
+        SET notifications.target_id = reports.id
+        WHERE notifications.kind = 'report_resolved'
+        """
+    )

@@ -14,7 +14,7 @@ from tests.media.helpers import upload_photo
 from tests.notes.helpers import save_note
 from tests.notifications.helpers import list_notifications
 from tests.payments.helpers import open_payment
-from tests.reports.helpers import create_report
+from tests.reports.helpers import create_report, resolve_report
 from tests.reviews.helpers import put_review
 from tests.teachers.helpers import add_portfolio_item
 from tests.translation.helpers import read_translation
@@ -70,6 +70,8 @@ def create_resources(client, users):
     credit_wallet(client, teacher, -100_000)
     conversation_id = open_conversation(client, learner, teacher)
     insert_messages(client, learner, conversation_id, 1, text=MESSAGE_TEXT)
+    resolved_report = create_report(client, learner, "user", teacher.id)
+    read_json(resolve_report(client, users.admin, resolved_report, "dismiss"))
     portfolio_photo = upload_photo(client, teacher, "portfolio")
     return SimpleNamespace(
         **lesson_resources,
@@ -80,6 +82,7 @@ def create_resources(client, users):
         notification=list_notifications(client, learner)[0],
         withdrawal=create_withdrawal(client, learner, 10_000),
         report=create_report(client, learner, "user", teacher.id),
+        resolved_report=resolved_report,
         portfolio_item=read_json(add_portfolio_item(client, teacher, portfolio_photo)),
         portfolio_file=upload_photo(client, teacher, "portfolio"),
         avatar_file=upload_photo(client, learner, "avatar"),

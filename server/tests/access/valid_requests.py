@@ -66,6 +66,8 @@ def build_parameter_overrides(users, resources):
         "get_booking_note": completed_booking,
         "save_lesson_note": completed_booking,
         "get_booking_review": completed_booking,
+        "get_received_review": completed_booking,
+        "get_report_decision": {"reportId": resources.resolved_report["id"]},
         "save_booking_review": completed_booking,
         "get_application_review": {"teacherId": users.applicant.id},
         "approve_application": {"teacherId": users.applicant.id},

@@ -20,7 +20,7 @@ export function NotificationBannerHost(): ReactElement | null {
 
   if (!notification) return null;
   return (
-    <Portal key={notification.id}>
+    <Portal key={notification.id + notification.createdAt}>
       <NotificationBanner
         notification={notification}
         onDismiss={() => setNotification(null)}

@@ -26,7 +26,10 @@ export function PendingPayment({ payment }: { payment: PaymentDetail }): ReactEl
   const { t } = useTranslation();
   const { formatExactBaht } = useFormatters();
   const { qrPayload, reference, walletCreditSatang } = payment;
-  const { setQrSvg, saveMutation, shareMutation } = useQrImage(reference);
+  const { setQrSvg, saveMutation, shareMutation } = useQrImage(
+    `jangwa-promptpay-${reference}.png`,
+    t('payment.saved'),
+  );
   // Taken from the first response, so that the latency of a poll never shows.
   const [deadline] = useState(() => Date.now() + payment.remainingSeconds * SECOND_MS);
   const remainingSeconds = useRemainingSeconds(deadline);

@@ -1,9 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-import { showError } from '@/api/errors';
 import type { TeacherDetail } from '@/api/generated';
 import { UserSafetySheet } from '@/components/safety/UserSafetySheet';
 import { BackButton } from '@/components/ui/Header';
@@ -12,6 +10,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useProfileLink } from '@/hooks/useProfileLink';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { HeartButton } from './HeartButton';
@@ -24,14 +23,8 @@ interface ProfileBarProps {
 
 function ProfileActions({ teacher }: { teacher: TeacherDetail }): ReactElement {
   const { t } = useTranslation();
-  const { getDisplayName } = useFormatters();
+  const { shareLink } = useProfileLink(teacher);
   const [isSafetySheetOpen, setIsSafetySheetOpen] = useState(false);
-
-  function shareProfile(): void {
-    const introduction = t('teacher.profile.shareMessage', { name: getDisplayName(teacher) });
-    // Android ignores the `url` option, so the link is part of the message.
-    Share.share({ message: `${introduction}\njangwa://teacher/${teacher.id}` }).catch(showError);
-  }
 
   return (
     <>
@@ -39,7 +32,7 @@ function ProfileActions({ teacher }: { teacher: TeacherDetail }): ReactElement {
         variant="filled"
         icon="share-outline"
         label={t('teacher.profile.share')}
-        onPress={shareProfile}
+        onPress={shareLink}
       />
       <HeartButton variant="filled" teacher={teacher} />
       <IconButton

@@ -8,20 +8,12 @@ import { ProfileRow } from '@/components/account/ProfileRow';
 import { SignOutRow } from '@/components/account/SignOutRow';
 import { TeachingInvitationRow } from '@/components/account/TeachingInvitationRow';
 import { WalletRow } from '@/components/account/WalletRow';
-import { Badge } from '@/components/ui/Badge';
 import { TabHeader } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useAppMode } from '@/hooks/useAppMode';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useUnreadNotificationCount } from '@/hooks/useNotifications';
-
-function UnreadNotificationsBadge(): ReactElement | null {
-  const { t } = useTranslation();
-  const count = useUnreadNotificationCount();
-  return count > 0 ? <Badge tone="accent" label={t('account.unread', { count })} /> : null;
-}
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
@@ -67,13 +59,17 @@ export function MoreScreen(): ReactElement {
               title={t('application.portfolio.title')}
               onPress={() => navigation.navigate('PortfolioEditor')}
             />
+            <ListRow
+              icon="qr-code-outline"
+              title={t('teacher.invitation.title')}
+              onPress={() => navigation.navigate('Invitation')}
+            />
           </>
         )}
         <ListRow
           icon="notifications-outline"
           title={t('notifications.title')}
-          trailing={<UnreadNotificationsBadge />}
-          onPress={() => navigation.navigate('Notifications')}
+          onPress={() => navigation.navigate('NotificationSettings')}
         />
         <LanguageRow />
         <ListRow

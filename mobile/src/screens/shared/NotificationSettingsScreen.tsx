@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { NotificationSettings } from '@/api/generated';
+import { NotificationGroupRow } from '@/components/notifications/NotificationGroupRow';
+import { NotificationPermissionCard } from '@/components/notifications/NotificationPermissionCard';
+import { Header } from '@/components/ui/Header';
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SectionHeader } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { useNotificationSettingsQuery } from '@/hooks/useNotificationSettings';
+import { openPhoneSettings } from '@/store/phoneSettings';
+
+function PhoneSection(): ReactElement {
+  const { t } = useTranslation();
+  const permission = useNotificationPermission();
+  return (
+    <>
+      <SectionHeader title={t('notifications.settings.phone.title')} />
+      {permission?.granted ? (
+        <ListRow
+          icon="notifications-outline"
+          title={t('notifications.settings.phone.allowed')}
+          subtitle={t('notifications.settings.phone.hint')}
+          onPress={openPhoneSettings}
+        />
+      ) : (
+        <NotificationPermissionCard />
+      )}
+    </>
+  );
+}
+
+function GroupsSection({ channel, groups }: NotificationSettings): ReactElement {
+  const { t } = useTranslation();
+  const { isolateText } = useFormatters();
+  const { email, phone } = useCurrentUser();
+  const variant = channel === 'email' || channel === 'sms' ? channel : 'none';
+  return (
+    <>
+      <SectionHeader title={t(`notifications.settings.${variant}.title`)} />
+      <Text variant="caption" color="textSecondary">
+        {t(`notifications.settings.${variant}.hint`, {
+          address: isolateText(email ?? phone ?? ''),
+        })}
+      </Text>
+      {groups.map((setting) => (
+        <NotificationGroupRow key={setting.group} {...setting} />
+      ))}
+    </>
+  );
+}
+
+export function NotificationSettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const settingsQuery = useNotificationSettingsQuery();
+  return (
+    <Screen>
+      <Header title={t('notifications.title')} />
+      <QueryContent query={settingsQuery}>
+        {(settings) => (
+          <ScrollContent>
+            <PhoneSection />
+            <GroupsSection {...settings} />
+          </ScrollContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,135 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DecidedLesson, ReportDecision, ReportSummary, UserSummary } from '@/api/generated';
+import { Artwork } from '@/components/ui/Artwork';
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { Header } from '@/components/ui/Header';
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SectionHeader } from '@/components/ui/SectionLabel';
+import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { UserText } from '@/components/ui/UserText';
+import { RADIUS } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useReportDecisionQuery } from '@/hooks/useReportDecision';
+import type { ScreenProps } from '@/navigation/types';
+
+interface LessonRowsProps {
+  lesson: DecidedLesson;
+  otherUser: UserSummary;
+}
+
+const AVATAR_SIZE = 44;
+const SKELETON = (
+  <>
+    <SkeletonBlock height={140} borderRadius={RADIUS.lg} />
+    <SkeletonRows rowCount={2} />
+  </>
+);
+
+function OutcomeCard({ resolution, resolvedAt }: ReportDecision): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  return (
+    <Card variant="tinted">
+      <Row gap="md">
+        <Column isFlexible>
+          <Text role="heading" variant="heading">
+            {t(`safety.decision.titles.${resolution}`)}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {formatDateTime(resolvedAt)}
+          </Text>
+        </Column>
+        <Artwork name="shield" size={48} />
+      </Row>
+      <Text>{t(`safety.decision.messages.${resolution}`)}</Text>
+    </Card>
+  );
+}
+
+function LessonRows({ lesson, otherUser }: LessonRowsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatBaht, formatDateTime, formatLessonTitle } = useFormatters();
+  const { bookingId, subject, startAt, refundSatang, earningSatang } = lesson;
+  return (
+    <>
+      <ListRow
+        leading={<Avatar user={otherUser} size={AVATAR_SIZE} />}
+        title={formatLessonTitle(subject, otherUser)}
+        subtitle={formatDateTime(startAt)}
+        onPress={() => navigation.navigate('BookingDetail', { bookingId })}
+      />
+      {refundSatang > 0 && (
+        <ListRow
+          icon="arrow-undo-outline"
+          title={t('safety.decision.refund')}
+          value={formatBaht(refundSatang)}
+        />
+      )}
+      {earningSatang > 0 && (
+        <ListRow
+          icon="wallet-outline"
+          title={t('safety.decision.earning')}
+          value={formatBaht(earningSatang)}
+        />
+      )}
+    </>
+  );
+}
+
+function OwnReport({ category, description }: ReportSummary): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('safety.decision.ownReport')} />
+      <Card>
+        <Text variant="bodyStrong">{t(`safety.categories.${category}`)}</Text>
+        {description !== '' && <UserText text={description} color="textSecondary" />}
+      </Card>
+    </>
+  );
+}
+
+export function ReportDecisionScreen({
+  navigation,
+  route,
+}: ScreenProps<'ReportDecision'>): ReactElement {
+  const { t } = useTranslation();
+  const { getDisplayName } = useFormatters();
+  const decisionQuery = useReportDecisionQuery(route.params.reportId);
+  return (
+    <Screen>
+      <Header title={t('safety.decision.title')} />
+      <QueryContent query={decisionQuery} skeleton={SKELETON}>
+        {(decision) => (
+          <ScrollContent>
+            <OutcomeCard {...decision} />
+            {decision.lesson ? (
+              <LessonRows lesson={decision.lesson} otherUser={decision.otherUser} />
+            ) : (
+              <ListRow
+                leading={<Avatar user={decision.otherUser} size={AVATAR_SIZE} />}
+                title={getDisplayName(decision.otherUser)}
+              />
+            )}
+            {decision.ownReport && <OwnReport {...decision.ownReport} />}
+            <ListRow
+              icon="help-circle-outline"
+              title={t('account.help.link')}
+              onPress={() => navigation.navigate('Help')}
+            />
+          </ScrollContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PublicPageSetting, TeacherDetail } from '@/api/generated';
+import { InvitationCard } from '@/components/invitation/InvitationCard';
+import { PublicPageRow } from '@/components/invitation/PublicPageRow';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Footer } from '@/components/ui/Footer';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
+import { RADIUS } from '@/constants/theme';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useProfileLink } from '@/hooks/useProfileLink';
+import { usePublicPageQuery } from '@/hooks/usePublicPage';
+import { useQrImage } from '@/hooks/useQrImage';
+import { useTeacherQuery } from '@/hooks/useTeachers';
+import { copyToClipboard } from '@/store/clipboard';
+
+interface InvitationProps {
+  teacher: TeacherDetail;
+  page: PublicPageSetting;
+}
+
+const SKELETON = (
+  <>
+    <SkeletonBlock height={460} borderRadius={RADIUS.sheet} />
+    <SkeletonRows rowCount={2} />
+  </>
+);
+const VISIBLE_ID_LENGTH = 6;
+
+function abbreviateUrl(url: string, teacherId: string): string {
+  return url
+    .replace(/^https?:\/\//, '')
+    .replace(teacherId, `${teacherId.slice(0, VISIBLE_ID_LENGTH)}…`);
+}
+
+function Invitation({ teacher, page }: InvitationProps): ReactElement {
+  const { t } = useTranslation();
+  const { isolateText } = useFormatters();
+  const { url, shareLink } = useProfileLink(teacher);
+  const { setQrSvg, saveMutation } = useQrImage(
+    'jangwa-profile.png',
+    t('teacher.invitation.saved'),
+  );
+  const canPublish = page.url !== null;
+  const reach = canPublish && page.isEnabled ? 'worksAnywhere' : 'needsApp';
+
+  return (
+    <>
+      <ScrollContent>
+        <InvitationCard teacher={teacher} url={url} svgRef={setQrSvg} />
+        <ListRow
+          icon="link-outline"
+          title={isolateText(abbreviateUrl(url, teacher.id))}
+          subtitle={t(`teacher.invitation.${reach}`)}
+          trailing={
+            <IconButton
+              icon="copy-outline"
+              label={t('teacher.invitation.copy')}
+              onPress={() => copyToClipboard(url, t('teacher.invitation.copied'))}
+            />
+          }
+        />
+        {canPublish && <PublicPageRow isEnabled={page.isEnabled} />}
+      </ScrollContent>
+      <Footer>
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            icon="download-outline"
+            label={t('teacher.invitation.save')}
+            isLoading={saveMutation.isPending}
+            onPress={saveMutation.mutate}
+          />
+          <Button icon="share-outline" label={t('teacher.invitation.share')} onPress={shareLink} />
+        </ButtonRow>
+      </Footer>
+    </>
+  );
+}
+
+export function InvitationScreen(): ReactElement {
+  const { t } = useTranslation();
+  const teacherQuery = useTeacherQuery(useCurrentUser().id);
+  const pageQuery = usePublicPageQuery();
+  const query = {
+    data: teacherQuery.data &&
+      pageQuery.data && { teacher: teacherQuery.data, page: pageQuery.data },
+    error: teacherQuery.error ?? pageQuery.error,
+    refetch: () => Promise.all([teacherQuery.refetch(), pageQuery.refetch()]),
+  };
+  return (
+    <Screen>
+      <Header title={t('teacher.invitation.title')} />
+      <QueryContent query={query} skeleton={SKELETON}>
+        {(invitation) => <Invitation {...invitation} />}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+"""The review of one lesson, as its teacher sees it."""
+
+from pydantic import Field
+
+from app.bookings.models import Party
+from app.bookings.queries import ensure_party, get_own_booking
+from app.reviews.schemas import ReviewContent, TeacherReview
+from app.reviews.service import find_review
+from app.runtime import Transaction
+from app.schemas import ApiModel
+from app.users.models import User
+from app.users.schemas import UserSummary
+from app.users.service import get_user
+
+
+class ReceivedReview(ApiModel):
+    review: TeacherReview | None = Field(description="Null if none was written or staff hid it.")
+
+
+def find_received_review(
+    transaction: Transaction, teacher: User, booking_id: str
+) -> TeacherReview | None:
+    booking = get_own_booking(transaction, teacher, booking_id)
+    ensure_party(booking, teacher, Party.TEACHER)
+    review = find_review(transaction, booking)
+    if review is None or review.hidden_at is not None:
+        return None
+    author = UserSummary.model_validate(get_user(transaction, review.learner_id))
+    return TeacherReview(author=author, **vars(ReviewContent.model_validate(review)))
