@@ -4,6 +4,7 @@ from app.account.router import router as account_router
 from app.addresses.router import router as addresses_router
 from app.admin.queue_notices import QUEUE_NOTICE_JOBS
 from app.admin.router import router as admin_router
+from app.agenda.router import router as agenda_router
 from app.applications.router import router as applications_router
 from app.auth.jobs import AUTH_JOBS
 from app.auth.router import router as auth_router
@@ -33,6 +34,7 @@ from app.reviews.router import router as reviews_router
 from app.search.router import router as search_router
 from app.system.router import router as system_router
 from app.teachers.router import router as teachers_router
+from app.time_off.router import router as time_off_router
 from app.translation.jobs import TRANSLATION_JOBS
 from app.translation.router import router as translation_router
 from app.wallet.router import router as wallet_router
@@ -42,6 +44,7 @@ ROUTERS = [
     account_router,
     addresses_router,
     admin_router,
+    agenda_router,
     applications_router,
     auth_router,
     availability_router,
@@ -64,6 +67,7 @@ ROUTERS = [
     system_router,
     teachers_router,
     translation_router,
+    time_off_router,
     wallet_router,
     web_router,
 ]

@@ -1,6 +1,6 @@
 """The base class and field types of every request and response body."""
 
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from typing import Annotated
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field
@@ -26,10 +26,16 @@ class ApiModel(BaseModel):
 
 
 def normalize_instant(value: datetime) -> datetime:
-    if value.year not in SUPPORTED_YEARS:
-        raise ValueError(f"year={value.year} is outside SUPPORTED_YEARS={SUPPORTED_YEARS}")
+    validate_calendar_date(value)
     return value.astimezone(UTC)
 
 
+def validate_calendar_date(value: date) -> date:
+    if value.year not in SUPPORTED_YEARS:
+        raise ValueError(f"year={value.year} is outside SUPPORTED_YEARS={SUPPORTED_YEARS}")
+    return value
+
+
+CalendarDate = Annotated[date, AfterValidator(validate_calendar_date)]
 Instant = Annotated[AwareDatetime, AfterValidator(normalize_instant)]
 EntityId = Annotated[str, Field(min_length=1, max_length=ID_LENGTH)]

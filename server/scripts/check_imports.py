@@ -36,6 +36,8 @@ PACKAGE_LAYERS = [
     "contacts",
     "calls",
     "notes",
+    "agenda",
+    "time_off",
     "reports",
     "admin",
     "public_pages",

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from app.availability import service
-from app.availability.schemas import Availability, AvailabilityInput
+from app.availability.schemas import Availability
 from app.dependencies import TransactionDep
 from app.teachers.dependencies import CurrentTeacher
 
@@ -11,10 +11,3 @@ router = APIRouter(tags=["availability"])
 @router.get("/me/availability")
 def get_availability(teacher: CurrentTeacher, transaction: TransactionDep) -> Availability:
     return service.get_availability(transaction, teacher.id)
-
-
-@router.put("/me/availability")
-def replace_availability(
-    teacher: CurrentTeacher, transaction: TransactionDep, body: AvailabilityInput
-) -> Availability:
-    return service.replace_availability(transaction, teacher.id, body)

@@ -3,7 +3,7 @@ from typing import Annotated, Self
 
 from pydantic import Field, model_validator
 
-from app.availability.windows import GRID_STEP_MIN, MINUTES_PER_DAY
+from app.availability.windows import GRID_STEP_MIN, MINUTES_PER_DAY, Window
 from app.schemas import ApiModel
 
 DAYS_PER_WEEK = 7
@@ -37,11 +37,7 @@ class WeeklyRule(ApiModel):
         return self
 
 
-class DateException(ApiModel):
-    """Time added to or blocked on one date. Without minutes it covers the whole day."""
-
-    date: datetime.date
-    blocked: bool
+class OptionalWindow(ApiModel):
     start_min: MinuteOfDay | None = None
     end_min: MinuteOfDay | None = None
 
@@ -53,6 +49,17 @@ class DateException(ApiModel):
             raise ValueError("startMin and endMin must be both set or both null")
         ensure_start_before_end(self.start_min, self.end_min)
         return self
+
+    @property
+    def window(self) -> Window:
+        return Window(self.start_min or 0, self.end_min or MINUTES_PER_DAY)
+
+
+class DateException(OptionalWindow):
+    """Time added to or blocked on one date. Without minutes it covers the whole day."""
+
+    date: datetime.date
+    blocked: bool
 
 
 class AvailabilityInput(ApiModel):

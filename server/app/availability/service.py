@@ -1,16 +1,19 @@
+from collections.abc import Iterable
 from datetime import date
 
-from sqlmodel import delete, select
+from sqlmodel import col, delete, select
 
+from app.availability.errors import DateExceptionLimitError
 from app.availability.models import AvailabilityException, AvailabilityRule
 from app.availability.schemas import (
     DAYS_PER_WEEK,
+    MAX_EXCEPTION_COUNT,
     Availability,
     AvailabilityInput,
     DateException,
     WeeklyRule,
 )
-from app.availability.windows import Window, merge_windows
+from app.availability.windows import Window, WorkingHours, merge_windows, subtract_windows
 from app.clock import get_bangkok_date
 from app.runtime import Transaction
 from app.users.service import lock_users
@@ -43,6 +46,50 @@ def get_availability(transaction: Transaction, teacher_id: str) -> Availability:
         [DateException.model_validate(exception) for exception in exceptions],
         today=get_bangkok_date(transaction.now),
     )
+
+
+def build_working_hours(
+    rules: Iterable[WeeklyRule], exceptions: Iterable[DateException]
+) -> WorkingHours:
+    hours = WorkingHours()
+    for rule in rules:
+        hours.weekly[rule.weekday].append(Window(rule.start_min, rule.end_min))
+    for exception in exceptions:
+        windows_by_date = hours.blocked if exception.blocked else hours.added
+        windows_by_date[exception.date].append(exception.window)
+    return hours
+
+
+def load_working_hours(
+    transaction: Transaction, teacher_id: str, first_day: date, last_day: date
+) -> WorkingHours:
+    session = transaction.session
+    rules = session.exec(select(AvailabilityRule).filter_by(teacher_id=teacher_id))
+    exceptions = session.exec(
+        select(AvailabilityException)
+        .filter_by(teacher_id=teacher_id)
+        .where(col(AvailabilityException.date).between(first_day, last_day))
+    )
+    return build_working_hours(
+        map(WeeklyRule.model_validate, rules), map(DateException.model_validate, exceptions)
+    )
+
+
+def block_time(
+    transaction: Transaction, teacher_id: str, exceptions: list[DateException]
+) -> Availability:
+    """Add those of `exceptions` that are not blocked already. The caller has locked the teacher."""
+    saved = get_availability(transaction, teacher_id)
+    blocked_windows = build_working_hours([], saved.exceptions).blocked
+    all_exceptions = saved.exceptions + [
+        exception
+        for exception in exceptions
+        if subtract_windows([exception.window], blocked_windows[exception.date])
+    ]
+    if len(all_exceptions) > MAX_EXCEPTION_COUNT:
+        raise DateExceptionLimitError(f"{len(all_exceptions)=} is above {MAX_EXCEPTION_COUNT=}")
+    availability = AvailabilityInput(rules=saved.rules, exceptions=all_exceptions)
+    return replace_availability(transaction, teacher_id, availability)
 
 
 def replace_availability(

@@ -54,11 +54,15 @@ def subtract_window(windows: Iterable[Window], removed: Window) -> list[Window]:
     return [part for part in parts if part.start_min < part.end_min]
 
 
+def subtract_windows(windows: list[Window], removed_windows: Iterable[Window]) -> list[Window]:
+    for removed in removed_windows:
+        windows = subtract_window(windows, removed)
+    return windows
+
+
 def list_day_windows(hours: WorkingHours, day: date) -> list[Window]:
     windows = merge_windows(hours.weekly.get(day.weekday(), []) + hours.added.get(day, []))
-    for blocked_window in hours.blocked.get(day, []):
-        windows = subtract_window(windows, blocked_window)
-    return windows
+    return subtract_windows(windows, hours.blocked.get(day, []))
 
 
 def list_windows_starting_on(hours: WorkingHours, day: date) -> list[Window]:

@@ -1,7 +1,6 @@
-"""My bookings, the teacher's agenda and the next lesson."""
+"""My bookings and the next lesson."""
 
 from collections.abc import Sequence
-from datetime import timedelta
 
 from sqlalchemy import ColumnElement
 from sqlmodel import col, func, or_, select, text
@@ -16,21 +15,17 @@ from app.bookings.models import (
     BookingTab,
     Party,
 )
-from app.bookings.rules import IN_PROGRESS_STATUSES, TRAVEL_LEAD_TIME
+from app.bookings.rules import IN_PROGRESS_STATUSES
 from app.bookings.schedules import MAX_OCCUPIED_DURATION
 from app.bookings.schemas import (
-    AgendaRequest,
     BookingListItem,
     NextLesson,
-    TeacherAgenda,
 )
-from app.bookings.views import build_list_items, get_earning_satang
-from app.clock import get_bangkok_date, get_bangkok_midnight
+from app.bookings.views import build_list_items
 from app.pagination import Page, PageOrder, fetch_page
 from app.runtime import Transaction
 from app.users.models import Role, User
 
-AGENDA_SECTION_SIZE = 50
 EARLIEST_FIRST = PageOrder(col(Booking.start_at), col(Booking.id), descending=False)
 LATEST_FIRST = PageOrder(col(Booking.start_at), col(Booking.id), descending=True)
 
@@ -53,58 +48,6 @@ def list_bookings(
     order = EARLIEST_FIRST if query.tab == BookingTab.UPCOMING else LATEST_FIRST
     bookings, next_cursor = fetch_page(transaction.session, statement, order, query.cursor)
     return Page(items=build_list_items(transaction, user, bookings), next_cursor=next_cursor)
-
-
-def get_teacher_agenda(transaction: Transaction, teacher: User) -> TeacherAgenda:
-    apply_user_deadlines(transaction, teacher.id)
-    open_requests = list_open_requests(transaction, teacher)
-    jobs = list_due_jobs(transaction, teacher)
-    bookings = [*(booking for booking, _ in open_requests), *jobs]
-    items = {item.id: item for item in build_list_items(transaction, teacher, bookings)}
-    requests = [
-        AgendaRequest(
-            booking=items[booking.id],
-            lesson_count=lesson_count,
-            earning_satang=get_earning_satang(booking) * lesson_count,
-        )
-        for booking, lesson_count in open_requests
-    ]
-    return TeacherAgenda(requests=requests, jobs=[items[job.id] for job in jobs])
-
-
-def list_open_requests(transaction: Transaction, teacher: User) -> Sequence[tuple[Booking, int]]:
-    """Return the first lesson and the lesson count of each request. Ids sort by creation."""
-    requests = (
-        select(func.min(Booking.id).label("first_id"), func.count().label("lesson_count"))
-        .where(Booking.teacher_id == teacher.id, Booking.status == BookingStatus.REQUESTED)
-        .group_by(Booking.request_id)
-        .subquery()
-    )
-    return transaction.session.exec(
-        select(Booking, requests.c.lesson_count)
-        .join(requests, requests.c.first_id == Booking.id)
-        .join(BookingRequest, col(BookingRequest.id) == Booking.request_id)
-        .order_by(col(BookingRequest.expires_at), col(Booking.id))
-        .limit(AGENDA_SECTION_SIZE)
-    ).all()
-
-
-def list_due_jobs(transaction: Transaction, teacher: User) -> list[Booking]:
-    """Include a lesson just after midnight once the teacher can start travelling to it."""
-    tomorrow_start = get_bangkok_midnight(get_bangkok_date(transaction.now) + timedelta(days=1))
-    start_at = col(Booking.start_at)
-    latest_jobs = transaction.session.exec(
-        select(Booking)
-        .where(
-            Booking.teacher_id == teacher.id,
-            Booking.tab == BookingTab.UPCOMING,
-            col(Booking.status).in_(SLOT_HOLDING_STATUSES),
-            or_(start_at < tomorrow_start, start_at <= transaction.now + TRAVEL_LEAD_TIME),
-        )
-        .order_by(start_at.desc())
-        .limit(AGENDA_SECTION_SIZE)
-    ).all()
-    return list(reversed(latest_jobs))
 
 
 def get_next_lesson(transaction: Transaction, learner: User) -> NextLesson:

@@ -31,11 +31,9 @@ from app.bookings.schemas import (
     NextLesson,
     ReschedulePreview,
     RescheduleView,
-    TeacherAgenda,
 )
 from app.dependencies import BookingIdPath, IdempotencyKeyHeader, TransactionDep
 from app.pagination import Page
-from app.teachers.dependencies import CurrentTeacher
 
 router = APIRouter(tags=["bookings"])
 
@@ -64,11 +62,6 @@ def list_bookings(
     user: CurrentUser, transaction: TransactionDep, query: Annotated[BookingListQuery, Query()]
 ) -> Page[BookingListItem]:
     return lists.list_bookings(transaction, user, query)
-
-
-@router.get("/me/agenda")
-def get_teacher_agenda(teacher: CurrentTeacher, transaction: TransactionDep) -> TeacherAgenda:
-    return lists.get_teacher_agenda(transaction, teacher)
 
 
 @router.get("/me/next-lesson")

@@ -153,17 +153,6 @@ class BookingDetail(BookingListItem):
     updated_at: datetime
 
 
-class AgendaRequest(ApiModel):
-    booking: BookingListItem = Field(description="The first lesson of the request.")
-    lesson_count: int
-    earning_satang: int = Field(description="The sum over the lessons of the request.")
-
-
-class TeacherAgenda(ApiModel):
-    requests: list[AgendaRequest] = Field(description="Nearest deadline first.")
-    jobs: list[BookingListItem] = Field(description="Unfinished lessons, up to today's.")
-
-
 class NextLesson(ApiModel):
     booking: BookingListItem | None
 

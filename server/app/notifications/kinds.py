@@ -24,6 +24,8 @@ class NotificationKind(StrEnum):
     BOOKING_COMPLETED = "booking_completed"
     BOOKING_CANCELLED = "booking_cancelled"
     SERIES_CANCELLED = "series_cancelled"
+    TIME_OFF = "time_off"
+    TIME_OFF_REFUNDED = "time_off_refunded"
     BOOKING_EXPIRED = "booking_expired"
     BOOKING_REOPENED = "booking_reopened"
     RESCHEDULE_PROPOSED = "reschedule_proposed"

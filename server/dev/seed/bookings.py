@@ -56,6 +56,7 @@ class BookingRecord(Record):
     duration_min: int = 60
     learner_count: int = 1
     week_count: int = 1
+    skipped_start_times: tuple[datetime, ...] = ()
     media_allowed: bool = False
     payment_method: PaymentMethod = PaymentMethod.QR
     apply_wallet_credit: bool = False
@@ -88,6 +89,7 @@ def request_booking(context: SeedContext, record: BookingRecord) -> Booking:
     lesson_total_satang = calculate_total_satang(
         subject.price_per_hour_satang, record.duration_min, record.learner_count
     )
+    lesson_count = record.week_count - len(record.skipped_start_times)
     booking_input = BookingInput(
         teacher_id=profile.user_id,
         subject_id=subject.id,
@@ -95,6 +97,7 @@ def request_booking(context: SeedContext, record: BookingRecord) -> Booking:
         duration_min=record.duration_min,
         learner_count=record.learner_count,
         week_count=record.week_count,
+        skipped_start_times=list(record.skipped_start_times),
         language=get_lesson_language(learner, profile),
         media_allowed=record.media_allowed,
         address=address.address,
@@ -103,7 +106,7 @@ def request_booking(context: SeedContext, record: BookingRecord) -> Booking:
         lng=address.lng,
         payment_method=record.payment_method,
         apply_wallet_credit=record.apply_wallet_credit,
-        expected_total_satang=lesson_total_satang * record.week_count,
+        expected_total_satang=lesson_total_satang * lesson_count,
     )
     context.set_time(get_request_time(context, record))
     idempotency_key = SHOWCASE_KEY_PREFIX + generate_id()

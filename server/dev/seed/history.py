@@ -163,7 +163,13 @@ def record_lesson(context: SeedContext, booking: Booking) -> None:
         change_request_state(transaction, booking.request, RequestState.AWAITING_PAYMENT)
         record_payment(context, booking)
     confirm_request(transaction, booking.request, [booking])
+    record_teaching(context, booking)
 
+
+def record_teaching(context: SeedContext, booking: Booking) -> None:
+    """Take a confirmed lesson to its completion."""
+    transaction = context.transaction
+    teacher = get_party_actor(booking, booking.teacher_id)
     for status in IN_PROGRESS_STATUSES:
         change_status(transaction, booking, status, teacher, get_status_time(booking, status))
     context.set_time(booking.end_at)

@@ -80,6 +80,10 @@ def build_parameter_overrides(users, resources):
 def build_account_bodies(resources, sign_in_code):
     profile = PROFILE_FIELDS | {"teachingHistory": [HISTORY_ENTRY]}
     document = {"kind": "id", "fileKey": resources.document_file["fileKey"]}
+    availability = {
+        "rules": [build_rule(MONDAY, "10:00", "14:00")],
+        "exceptions": [build_extra_window("2027-03-02", "10:00", "14:00")],
+    }
     return {
         "request_code": {"identifier": "leo@example.com", "language": "th"},
         "verify_code": {"identifier": EMAIL, "code": sign_in_code, "language": "th"},
@@ -96,9 +100,13 @@ def build_account_bodies(resources, sign_in_code):
         "update_own_teacher_profile": profile,
         "add_portfolio_item": {"fileKey": resources.portfolio_file["fileKey"], "caption": "Gig"},
         "update_portfolio_caption": {"caption": "Recital"},
-        "replace_availability": {
-            "rules": [build_rule(MONDAY, "10:00", "14:00")],
-            "exceptions": [build_extra_window("2027-03-02", "10:00", "14:00")],
+        "replace_availability": availability,
+        "preview_availability": availability,
+        "take_time_off": {
+            "fromDate": "2027-03-01",
+            "toDate": "2027-03-02",
+            "cancelBookingIds": [resources.requested_booking["id"]],
+            "message": "Away",
         },
     }
 

@@ -28,6 +28,6 @@ def build_extra_window(date, start, end):
     return {"date": date, "blocked": False} | build_window(start, end)
 
 
-def put_availability(client, teacher, *, rules=(), exceptions=()):
-    body = {"rules": rules, "exceptions": exceptions}
+def put_availability(client, teacher, *, rules=(), exceptions=(), **fields):
+    body = {"rules": rules, "exceptions": exceptions} | fields
     return client.put("/me/availability", json=body, headers=teacher.headers)

@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from tests.agenda.helpers import create_cash_lesson
 from tests.bookings.helpers import (
     create_accepted_booking,
     create_booking,
@@ -7,20 +8,10 @@ from tests.bookings.helpers import (
     create_paid_booking,
     decline_booking,
     list_bookings,
-    list_start_dates,
     list_statuses,
 )
 from tests.factories import create_teacher
 from tests.helpers import format_instant, parse_bangkok_time, read_json, record_sql_statements
-from tests.wallet.helpers import credit_wallet
-
-
-def create_cash_lesson(client, learner, teacher, start, **fields):
-    return create_accepted_booking(client, learner, teacher, start, paymentMethod="cash", **fields)
-
-
-def get_agenda(client, teacher):
-    return read_json(client.get("/me/agenda", headers=teacher.headers))
 
 
 def get_next_lesson(client, learner):
@@ -78,41 +69,6 @@ def test_statement_count_does_not_grow_with_the_page(client, learner, other_lear
         list_bookings(client, teacher)
 
     assert len(long_page_statements) == len(short_page_statements)
-
-
-def test_agenda_shows_a_series_as_one_request_with_its_total_earning(client, learner, teacher):
-    booking = create_booking(client, learner, teacher, weekCount=4)
-
-    [request] = get_agenda(client, teacher)["requests"]
-
-    assert request["booking"]["id"] == booking["id"]
-    assert (request["lessonCount"], request["earningSatang"]) == (4, 216_000)
-
-
-def test_agenda_omits_an_overdue_request(client, clock, learner, teacher):
-    create_booking(client, learner, teacher)
-
-    clock.advance_time(timedelta(hours=24))
-
-    assert get_agenda(client, teacher)["requests"] == []
-
-
-def test_agenda_lists_overdue_and_todays_jobs_but_no_later_ones(client, clock, learner, teacher):
-    create_cash_lesson(client, learner, teacher, "2027-03-01 10:00", weekCount=3)
-
-    clock.set_time(parse_bangkok_time("2027-03-08 00:00"))
-
-    assert list_start_dates(get_agenda(client, teacher)["jobs"]) == ["2027-03-01", "2027-03-08"]
-
-
-def test_agenda_job_carries_the_next_step_and_the_cash_to_collect(client, clock, learner, teacher):
-    credit_wallet(client, learner, 20_000)
-    create_cash_lesson(client, learner, teacher, "2027-03-01 10:00", applyWalletCredit=True)
-    clock.set_time(parse_bangkok_time("2027-03-01 08:00"))
-
-    [job] = get_agenda(client, teacher)["jobs"]
-
-    assert (job["nextStatus"], job["dueSatang"]) == ("travelling", 40_000)
 
 
 def test_next_lesson_skips_requests_and_lessons_that_ended(client, clock, learner, teacher):

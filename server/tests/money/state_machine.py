@@ -10,6 +10,7 @@ from app.clock import get_bangkok_date
 from app.database import generate_id
 from app.wallet.withdrawals import MIN_WITHDRAWAL_SATANG
 from tests.admin.helpers import restore_user, suspend_user
+from tests.availability.helpers import put_availability
 from tests.bookings import helpers as bookings
 from tests.database import delete_all_rows
 from tests.factories import ALL_HOURS, create_teacher, create_user, renew_session
@@ -25,6 +26,7 @@ from tests.money.preconditions import (
 )
 from tests.payments.helpers import confirm_transfer, open_debt_payment, open_payment
 from tests.reports.helpers import post_report, resolve_report
+from tests.time_off import helpers as time_off
 from tests.wallet import helpers as wallet
 
 # Few distinct starts, so that requests, series and reschedules compete for the same slots.
@@ -217,6 +219,19 @@ class MoneyMachine(RuleBasedStateMachine):
             self.advance_clock_to_start(booking)
         response = bookings.cancel_booking(self.client, self.draw_item(parties), booking)
         self.record_outcome("cancel", response)
+
+    @require_booking(is_unfinished)
+    @rule(day_count=st.sampled_from([2, 9]), kept_count=st.integers(0, 1))
+    def take_time_off(self, day_count, kept_count):
+        """Send it twice, as a retry would. The hours then reopen, for the rules that follow."""
+        _, _, teacher = self.draw_booking(is_unfinished)
+        today = get_bangkok_date(self.clock.get_time())
+        arguments = (self.client, teacher, str(today), str(today + timedelta(day_count)))
+        lessons = time_off.list_covered_lessons(*arguments)[kept_count:]
+        for _ in range(2):
+            time_off.take_time_off(*arguments, cancel=lessons)
+        self.coverage.update(f"time_off_{lesson['status']}" for lesson in lessons)
+        read_json(put_availability(self.client, teacher, rules=ALL_HOURS))
 
     @require_booking(is_confirmed)
     @rule(is_completed=st.booleans())

@@ -19,6 +19,7 @@ REQUIRED_COVERAGE = {
     "late_payment",
     "regenerate",
     "reschedule",
+    "time_off_paid",
     "cancellation_earning",
     "lesson_earning",
     "cash_collected",

@@ -1,0 +1,1 @@
+"""A teacher's day and week, and the travel between their lessons."""

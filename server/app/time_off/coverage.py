@@ -1,0 +1,68 @@
+"""Which lessons a change of hours covers."""
+
+from datetime import date, datetime, timedelta
+
+from sqlmodel import col, select
+
+from app.availability.windows import (
+    Window,
+    WorkingHours,
+    generate_days,
+    list_day_windows,
+    subtract_windows,
+)
+from app.bookings.models import OPEN_STATUSES, Booking, BookingStatus
+from app.bookings.slot_rules import BOOKING_HORIZON, MAX_DURATION_MIN, ONE_MINUTE
+from app.clock import get_bangkok_date, get_bangkok_midnight
+from app.runtime import Transaction
+
+# A lesson that is being taught is finished or cancelled on its own.
+COVERABLE_STATUSES = [status for status in OPEN_STATUSES if status != BookingStatus.TEACHING]
+
+ClosedTime = dict[date, list[Window]]
+
+
+def find_closed_time(old_hours: WorkingHours, new_hours: WorkingHours, today: date) -> ClosedTime:
+    """Return the bookable time that stops being working hours, or becomes blocked."""
+    closed_time = {}
+    for day in generate_days(today, today + BOOKING_HORIZON):
+        removed_windows = subtract_windows(
+            list_day_windows(old_hours, day), list_day_windows(new_hours, day)
+        )
+        # A lesson that an earlier change kept lies outside the working hours already.
+        blocked_windows = subtract_windows(new_hours.blocked[day], old_hours.blocked[day])
+        if removed_windows or blocked_windows:
+            closed_time[day] = removed_windows + blocked_windows
+    return closed_time
+
+
+def is_covered(start_at: datetime, end_at: datetime, closed_time: ClosedTime) -> bool:
+    for day in generate_days(get_bangkok_date(start_at), get_bangkok_date(end_at)):
+        midnight = get_bangkok_midnight(day)
+        start_min, end_min = (start_at - midnight) // ONE_MINUTE, (end_at - midnight) // ONE_MINUTE
+        for window in closed_time.get(day, []):
+            if start_min < window.end_min and window.start_min < end_min:
+                return True
+    return False
+
+
+def list_covered_lessons(
+    transaction: Transaction, teacher_id: str, closed_time: ClosedTime
+) -> list[Booking]:
+    """Return the lessons and requests that overlap `closed_time`, by start."""
+    if not closed_time:
+        return []
+    bookings = transaction.session.exec(
+        select(Booking)
+        .where(
+            Booking.teacher_id == teacher_id,
+            col(Booking.status).in_(COVERABLE_STATUSES),
+            Booking.start_at
+            > get_bangkok_midnight(min(closed_time)) - MAX_DURATION_MIN * ONE_MINUTE,
+            Booking.start_at < get_bangkok_midnight(max(closed_time) + timedelta(days=1)),
+        )
+        .order_by(col(Booking.start_at), col(Booking.id))
+    )
+    return [
+        booking for booking in bookings if is_covered(booking.start_at, booking.end_at, closed_time)
+    ]
