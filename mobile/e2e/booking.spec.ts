@@ -92,7 +92,7 @@ test('acceptance check 10: the learner follows each step live, gets 4 pushes and
   await expect(findHeadline('Lesson finished')).toBeVisible();
 
   await expect.poll(() => server.callApi('GET', '/testing/pushes')).toHaveLength(4);
-  await expect(teacherPage.getByRole('img', { name: 'Monday 1 March · ฿540' })).toBeVisible();
+  await expect(findText(teacherPage, /^Today ฿540/)).toBeVisible();
 
   await pressButton(learnerPage, 'Rate lesson');
   await learnerPage.getByRole('radio', { name: '5 stars' }).click();

@@ -39,6 +39,7 @@ export function createFakeAdapters() {
     notifications: createFakeNotifications(),
     phoneSettings: nativePhoneSettings,
     print: { sharePdf: jest.fn(async () => {}) },
+    screenReader: { subscribe: jest.fn(() => jest.fn()) },
     secureStorage: AsyncStorage,
   };
 }

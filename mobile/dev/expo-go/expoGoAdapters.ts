@@ -6,6 +6,7 @@ import { nativeMediaPicker } from '@/adapters/mediaPicker';
 import { nativePhoneSettings } from '@/adapters/phoneSettings';
 import { nativePrint } from '@/adapters/print';
 import type { DeviceAdapters } from '@/adapters/registry';
+import { nativeScreenReader } from '@/adapters/screenReader';
 import { nativeSecureStorage } from '@/adapters/secureStorage';
 import { nativeVideo } from '@/adapters/video';
 
@@ -32,6 +33,7 @@ export const expoGoAdapters: DeviceAdapters = {
   notifications: localOnlyNotifications,
   phoneSettings: nativePhoneSettings,
   print: nativePrint,
+  screenReader: nativeScreenReader,
   secureStorage: nativeSecureStorage,
   video: nativeVideo,
 };

@@ -4,6 +4,7 @@ import { nativeCamera } from '@/adapters/camera';
 import type { DeviceAdapters } from '@/adapters/registry';
 import { nativeVideo } from '@/adapters/video';
 
+import { absentScreenReader } from '../fakes/absentScreenReader';
 import { browserBackButton } from '../fakes/browserBackButton';
 import { browserCalls } from '../fakes/browserCalls';
 import { browserDownloads } from '../fakes/browserDownloads';
@@ -33,6 +34,7 @@ export const previewAdapters: DeviceAdapters = {
   notifications: browserNotifications,
   phoneSettings: snackbarPhoneSettings,
   print: browserPrint,
+  screenReader: absentScreenReader,
   secureStorage: AsyncStorage,
   video: nativeVideo,
 };

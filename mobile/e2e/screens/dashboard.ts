@@ -1,5 +1,5 @@
 import { createAcceptedBooking, finishLesson } from '../support/bookings';
-import { findText, openTab, pressButton } from '../support/pageActions';
+import { findText, openScreen, openTab, pressButton } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
 
 export const screenCases: ScreenCase[] = [
@@ -11,14 +11,20 @@ export const screenCases: ScreenCase[] = [
     open: (page) => openTab(page, 'Dashboard'),
   },
   {
-    name: 'by-month',
+    name: 'earnings',
     account: 'teacher',
-    open: (page) => page.getByRole('radio', { name: 'By month' }).click(),
+    hasQueryStates: true,
+    hasVariants: true,
+    open: (page) => openScreen(page, 'Earnings'),
   },
   {
-    name: 'requests',
+    name: 'later-today',
     account: 'teacher',
-    open: (page) => findText(page, 'Accept all 4').scrollIntoViewIfNeeded(),
+    hasVariants: true,
+    open: (page) =>
+      findText(page, /^(No photos|Photos OK)$/)
+        .last()
+        .scrollIntoViewIfNeeded(),
   },
   {
     name: 'finish-lesson',

@@ -13,6 +13,7 @@ import { nativeNotifications } from './notifications';
 import { nativePhoneSettings } from './phoneSettings';
 import { nativePrint } from './print';
 import type { DeviceAdapters } from './registry';
+import { nativeScreenReader } from './screenReader';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeVideo } from './video';
 
@@ -31,6 +32,7 @@ export const nativeAdapters: DeviceAdapters = {
   notifications: nativeNotifications,
   phoneSettings: nativePhoneSettings,
   print: nativePrint,
+  screenReader: nativeScreenReader,
   secureStorage: nativeSecureStorage,
   video: nativeVideo,
 };

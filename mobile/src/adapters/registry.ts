@@ -12,6 +12,7 @@ import type { MediaPickerAdapter } from './mediaPicker';
 import type { NotificationsAdapter } from './notifications';
 import type { PhoneSettingsAdapter } from './phoneSettings';
 import type { PrintAdapter } from './print';
+import type { ScreenReaderAdapter } from './screenReader';
 import type { SecureStorageAdapter } from './secureStorage';
 import type { VideoAdapter } from './video';
 
@@ -31,6 +32,7 @@ export interface DeviceAdapters {
   notifications: NotificationsAdapter;
   phoneSettings: PhoneSettingsAdapter;
   print: PrintAdapter;
+  screenReader: ScreenReaderAdapter;
   secureStorage: SecureStorageAdapter;
   video: VideoAdapter;
 }

@@ -13,10 +13,8 @@ import {
   type BookingTab,
   getBooking,
   getNextLesson,
-  getTeacherAgenda,
   listBookings,
   type Party,
-  type TeacherAgenda,
 } from '@/api/generated';
 import { PERSISTED_QUERY } from '@/api/queryClient';
 import { calculateRefetchDelayMs } from '@/utils/bookings';
@@ -34,7 +32,6 @@ const PRELOADED_BOOKING_COUNT = 4;
 
 const BOOKING_KEYS = {
   all: ['bookings'],
-  agenda: ['bookings', 'agenda'],
   nextLesson: ['bookings', 'nextLesson'],
   list: (filters: BookingFilters): unknown[] => ['bookings', 'list', filters],
   detail: (bookingId: string | undefined): unknown[] => ['bookings', 'detail', bookingId],
@@ -86,19 +83,6 @@ export function useBookingsQuery(filters: BookingFilters): PagedQuery<BookingLis
     refetchInterval({ state }) {
       const bookings = state.data?.pages.flatMap((page) => page.items);
       return bookings && calculateRefetchDelayMs(bookings, Date.now());
-    },
-  });
-}
-
-export function useAgendaQuery(): UseQueryResult<TeacherAgenda> {
-  return useScreenQuery({
-    ...PERSISTED_QUERY,
-    queryKey: BOOKING_KEYS.agenda,
-    queryFn: async ({ signal }) => (await getTeacherAgenda({ signal })).data,
-    refetchInterval({ state }) {
-      if (!state.data) return false;
-      const requestedBookings = state.data.requests.map((request) => request.booking);
-      return calculateRefetchDelayMs([...requestedBookings, ...state.data.jobs], Date.now());
     },
   });
 }

@@ -38,6 +38,7 @@ import { WalletScreen } from '@/screens/shared/WalletScreen';
 import { WithdrawScreen } from '@/screens/shared/WithdrawScreen';
 import { DebtPaymentScreen } from '@/screens/teacher/DebtPaymentScreen';
 import { InvitationScreen } from '@/screens/teacher/InvitationScreen';
+import { EarningsScreen } from '@/screens/teacher/EarningsScreen';
 import { LessonNoteEditorScreen } from '@/screens/teacher/LessonNoteEditorScreen';
 import { PortfolioEditorScreen } from '@/screens/teacher/PortfolioEditorScreen';
 import { ReceivedReviewScreen } from '@/screens/teacher/ReceivedReviewScreen';
@@ -98,6 +99,7 @@ export function RootNavigator({ user }: { user: UserAccount | undefined }): Reac
           <Stack.Screen name="ReceivedReview" component={ReceivedReviewScreen} />
           <Stack.Screen name="LessonNoteEditor" component={LessonNoteEditorScreen} />
           <Stack.Screen name="DebtPayment" component={DebtPaymentScreen} />
+          <Stack.Screen name="Earnings" component={EarningsScreen} />
         </Stack.Group>
       )}
       {isSignedUp && user?.role === 'admin' && (

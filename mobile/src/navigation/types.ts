@@ -59,6 +59,7 @@ export type StackParamList = {
   ReceivedReview: { bookingId: string };
   LessonNoteEditor: { bookingId: string };
   DebtPayment: undefined;
+  Earnings: undefined;
 
   ApplicationQueue: undefined;
   ApplicationReview: { teacherId: string };

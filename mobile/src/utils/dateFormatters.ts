@@ -37,6 +37,8 @@ const TIME_FORMAT = 'HH:mm';
 export interface DateFormatters {
   /** "Tue 12 Jan" for `short`; the formats are listed under `common.dateFormats`. */
   formatDate: (date: CalendarDate, formatName: DateFormatName) => string;
+  /** "8 Mar – 14 Mar", or one date when both are equal. */
+  formatDateRange: (first: CalendarDate, last: CalendarDate, formatName: DateFormatName) => string;
   /** "Today", "Tomorrow" or "Yesterday", and otherwise as `formatDate`. */
   formatRelativeDate: (date: CalendarDate, formatName: DateFormatName, now: Instant) => string;
   /** "Today" or "Tuesday 12 January", with the year if that is not the current one. */
@@ -64,6 +66,16 @@ export function createDateFormatters(language: Language): DateFormatters {
     return parseCalendarDate(date)
       .locale(locale)
       .format(t(`common.dateFormats.${formatName}`));
+  }
+
+  function formatDateRange(
+    first: CalendarDate,
+    last: CalendarDate,
+    formatName: DateFormatName,
+  ): string {
+    const firstDate = formatDate(first, formatName);
+    if (first === last) return firstDate;
+    return t('availability.dates.range', { firstDate, lastDate: formatDate(last, formatName) });
   }
 
   function formatRelativeDate(
@@ -115,6 +127,7 @@ export function createDateFormatters(language: Language): DateFormatters {
 
   return {
     formatDate,
+    formatDateRange,
     formatRelativeDate,
     formatDayHeading,
     formatTime,

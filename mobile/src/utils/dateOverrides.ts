@@ -1,7 +1,16 @@
-import type { Availability, DateExceptionOutput } from '@/api/generated';
+import type { Availability, DateExceptionOutput, PreviewTimeOffData } from '@/api/generated';
 
-import { addDays, type CalendarDate, parseCalendarDate } from './dates';
-import { DEFAULT_WINDOW, MINUTES_PER_DAY, type TimeWindow } from './timeWindows';
+import { addDays, type CalendarDate, getWeekday, parseCalendarDate } from './dates';
+import {
+  areOverlapping,
+  DEFAULT_WINDOW,
+  isValidWindow,
+  mergeWindows,
+  MINUTES_PER_DAY,
+  subtractWindows,
+  type TimeWindow,
+} from './timeWindows';
+import { listWindows } from './weeklyHours';
 
 export type OverrideKind = 'dayOff' | 'blockedHours' | 'extraHours';
 
@@ -15,10 +24,28 @@ export interface DateOverride {
   window: TimeWindow;
 }
 
+export type DateRange = Pick<DateOverride, 'firstDate' | 'lastDate'>;
+
+export type TimeOffPeriod = PreviewTimeOffData['query'];
+
 export const OVERRIDE_KINDS: OverrideKind[] = ['dayOff', 'blockedHours', 'extraHours'];
 
 export function buildDayOff(date: CalendarDate): DateOverride {
   return { kind: 'dayOff', firstDate: date, lastDate: date, window: DEFAULT_WINDOW };
+}
+
+export function buildBlockedHours(date: CalendarDate, window: TimeWindow): DateOverride {
+  return { kind: 'blockedHours', firstDate: date, lastDate: date, window };
+}
+
+export function getTimeOffPeriod({
+  kind,
+  firstDate,
+  lastDate,
+  window,
+}: DateOverride): TimeOffPeriod {
+  if (kind === 'dayOff') return { fromDate: firstDate, toDate: lastDate };
+  return { fromDate: firstDate, toDate: firstDate, ...window };
 }
 
 export function countDays({ firstDate, lastDate }: DateOverride): number {
@@ -54,10 +81,10 @@ export function listOverrides({ exceptions }: Availability): DateOverride[] {
   );
   const overrides: DateOverride[] = [];
   for (const override of sortedExceptions.map(convertToOverride)) {
-    const previous = overrides.at(-1);
+    const previous = overrides.filter(({ kind }) => kind === 'dayOff').at(-1);
     const extendsDaysOff =
       override.kind === 'dayOff' &&
-      previous?.kind === 'dayOff' &&
+      previous !== undefined &&
       override.firstDate === addDays(previous.lastDate, 1);
     if (extendsDaysOff) previous.lastDate = override.lastDate;
     else overrides.push(override);
@@ -83,12 +110,52 @@ export function addOverride(availability: Availability, override: DateOverride):
   return { ...availability, exceptions: [...exceptions, ...convertToExceptions(override)] };
 }
 
-/** Blocked time takes precedence, so extra hours inside it would have no effect. */
-export function isOverrideBlocked({ exceptions }: Availability, override: DateOverride): boolean {
-  const { kind, firstDate, window } = override;
-  if (kind !== 'extraHours') return false;
+function listExceptionWindows(
+  { exceptions }: Availability,
+  { date, blocked }: Pick<DateExceptionOutput, 'date' | 'blocked'>,
+): TimeWindow[] {
   return exceptions
-    .filter((exception) => exception.blocked && exception.date === firstDate)
-    .map(getWindow)
-    .some(({ startMin, endMin }) => startMin <= window.startMin && window.endMin <= endMin);
+    .filter((exception) => exception.date === date && exception.blocked === blocked)
+    .map(getWindow);
+}
+
+/** Returns the working hours of `date`: its weekly and extra hours, without the blocked ones. */
+export function listDateWindows(availability: Availability, date: CalendarDate): TimeWindow[] {
+  const windows = mergeWindows([
+    ...listWindows(availability, getWeekday(date)),
+    ...listExceptionWindows(availability, { date, blocked: false }),
+  ]);
+  return subtractWindows(windows, listExceptionWindows(availability, { date, blocked: true }));
+}
+
+/** Blocked time takes precedence, so extra hours inside it have no effect. */
+export function isOverrideBlocked(availability: Availability, override: DateOverride): boolean {
+  const { kind, firstDate: date, window } = override;
+  if (kind !== 'extraHours' || !isValidWindow(window)) return false;
+  const blockedWindows = listExceptionWindows(availability, { date, blocked: true });
+  return subtractWindows([window], blockedWindows).length === 0;
+}
+
+export function coversExtraHours(availability: Availability, override: DateOverride): boolean {
+  if (override.kind === 'extraHours') return false;
+  return convertToExceptions(override).some((timeOff) =>
+    listExceptionWindows(availability, { date: timeOff.date, blocked: false }).some((window) =>
+      areOverlapping(window, getWindow(timeOff)),
+    ),
+  );
+}
+
+/** Returns the days off that contain `date`, or else its blocked hours that overlap `window`. */
+export function findTimeOff(
+  availability: Availability,
+  date: CalendarDate,
+  window: TimeWindow,
+): DateOverride | undefined {
+  const overrides = listOverrides(availability).filter(
+    ({ firstDate, lastDate }) => firstDate <= date && date <= lastDate,
+  );
+  return (
+    overrides.find(({ kind }) => kind === 'dayOff') ??
+    overrides.find((other) => other.kind === 'blockedHours' && areOverlapping(other.window, window))
+  );
 }

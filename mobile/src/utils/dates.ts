@@ -44,3 +44,16 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
 export function getTimestamp(instant: Instant): number {
   return dayjs.utc(instant).valueOf();
 }
+
+/** Monday is 0, as the server numbers weekdays. */
+export function getWeekday(date: CalendarDate): number {
+  return (parseCalendarDate(date).day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+}
+
+export function getWeekStart(date: CalendarDate): CalendarDate {
+  return addDays(date, -getWeekday(date));
+}
+
+export function getMonthStart(date: CalendarDate): CalendarDate {
+  return parseCalendarDate(date).startOf('month').format(CALENDAR_DATE_FORMAT);
+}

@@ -1,10 +1,12 @@
-import type { Language, LearnerProfileItem, Subject } from '@/api/generated';
+import type { BookingListItem, Language, LearnerProfileItem, Subject } from '@/api/generated';
 import { i18n } from '@/locales/i18n';
 
 import { getBangkokWallTime, type Instant } from './dates';
 import { createTextFormatters } from './textFormatters';
 
 export interface LessonFormatters {
+  /** "Piano for Mint" */
+  formatTeachingTitle: (booking: BookingListItem) => string;
   /** "Piano with Ploy" */
   formatLessonTitle: (subject: Subject, otherUser: { name: string }) => string;
   /** "Mint, 7 · Tae, 12", with the age that each reaches this year. Empty without profiles. */
@@ -27,6 +29,11 @@ export function createLessonFormatters(language: Language): LessonFormatters {
       t('booking.lessonWith', {
         subject: t(`common.subjects.${subject}`),
         name: getFirstName(otherUser),
+      }),
+    formatTeachingTitle: ({ subject, learner }) =>
+      t('dashboard.lessonFor', {
+        subject: t(`common.subjects.${subject}`),
+        name: getFirstName(learner),
       }),
   };
 }

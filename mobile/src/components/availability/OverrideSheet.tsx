@@ -1,123 +1,144 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { showError } from '@/api/errors';
 import type { Availability } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Chip } from '@/components/ui/Chip';
-import { FieldError } from '@/components/ui/FieldError';
+import { ErrorMessage, ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { Column, Row } from '@/components/ui/Stack';
-import { SPACING } from '@/constants/theme';
-import type { AvailabilityEditor } from '@/hooks/useAvailability';
-import { useNow } from '@/hooks/useNow';
+import { Column } from '@/components/ui/Stack';
+import {
+  hasUnreviewedLessons,
+  type HoursChange,
+  NO_DECISIONS,
+  useAvailabilityQuery,
+  useSaveHoursMutation,
+} from '@/hooks/useAvailability';
 import { showSnackbar } from '@/store/snackbar';
 import {
   addOverride,
-  buildDayOff,
+  coversExtraHours,
   type DateOverride,
+  getTimeOffPeriod,
   isOverrideBlocked,
-  OVERRIDE_KINDS,
+  listDateWindows,
   removeOverride,
 } from '@/utils/dateOverrides';
-import { getBangkokDate } from '@/utils/dates';
 import { isValidWindow } from '@/utils/timeWindows';
 
-import { OverrideDateFields } from './OverrideDateFields';
-import { WindowFields } from './WindowFields';
+import { CoveredLessonsSheet } from './CoveredLessonsSheet';
+import { OverrideFields } from './OverrideFields';
+import { ShortWindowNotice } from './ShortWindowNotice';
 
-interface OverrideSheetProps extends AvailabilityEditor {
-  /** Absent when adding one. */
-  savedOverride?: DateOverride;
-  onClose: () => void;
+export interface OverrideDraft {
+  initialOverride: DateOverride;
+  /** The sheet edits or removes `initialOverride`, instead of adding it. */
+  isSaved?: boolean;
 }
 
+const UNKNOWN_HOURS: Availability = { rules: [], exceptions: [] };
+
 export function OverrideSheet({
-  availability,
-  saveEdit,
-  savedOverride,
+  initialOverride,
+  isSaved,
   onClose,
-}: OverrideSheetProps): ReactElement {
+}: OverrideDraft & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const today = getBangkokDate(useNow());
-  const [editedOverride, setEditedOverride] = useState<DateOverride | null>(null);
-  const override = editedOverride ?? savedOverride ?? buildDayOff(today);
+  const savedAvailability = useAvailabilityQuery().data ?? UNKNOWN_HOURS;
+  const saveMutation = useSaveHoursMutation();
+  const [override, setOverride] = useState(initialOverride);
+
+  if (saveMutation.isError && hasUnreviewedLessons(saveMutation.error)) {
+    const { change } = saveMutation.variables;
+    return <CoveredLessonsSheet change={change} onSaved={onClose} onClose={saveMutation.reset} />;
+  }
 
   function applyOverride(current: Availability): Availability {
-    return addOverride(savedOverride ? removeOverride(current, savedOverride) : current, override);
+    return addOverride(isSaved ? removeOverride(current, initialOverride) : current, override);
+  }
+
+  function saveChange(change: HoursChange, showResult: () => void): void {
+    function handleSuccess(): void {
+      showResult();
+      onClose();
+    }
+    saveMutation.mutate({ change, decisions: NO_DECISIONS }, { onSuccess: handleSuccess });
   }
 
   function handleSave(): void {
-    saveEdit(applyOverride);
-    onClose();
+    const isNewTimeOff = !isSaved && override.kind !== 'extraHours';
+    const change = isNewTimeOff ? { timeOff: getTimeOffPeriod(override) } : { edit: applyOverride };
+    saveChange(change, () => showSnackbar(t('availability.saved')));
   }
 
-  function handleRemove(removedOverride: DateOverride): void {
-    saveEdit((current) => removeOverride(current, removedOverride));
-    showSnackbar(t('availability.dates.removed'), {
-      label: t('common.actions.undo'),
-      onPress: () => saveEdit((current) => addOverride(current, removedOverride)),
-    });
-    onClose();
+  function undoRemoval(): void {
+    const change: HoursChange = { edit: (current) => addOverride(current, initialOverride) };
+    saveMutation.mutateAsync({ change, decisions: {} }).catch(showError);
   }
 
-  const hasWindow = override.kind !== 'dayOff';
-  const hasNoEffect = isOverrideBlocked(applyOverride(availability), override);
+  function handleRemove(): void {
+    saveChange({ edit: (current) => removeOverride(current, initialOverride) }, () =>
+      showSnackbar(t('availability.dates.removed'), {
+        label: t('common.actions.undo'),
+        onPress: undoRemoval,
+      }),
+    );
+  }
+
+  const availability = applyOverride(savedAvailability);
+  const isValid = override.kind === 'dayOff' || isValidWindow(override.window);
+  const hasNoEffect = isOverrideBlocked(availability, override);
   const footer = (
-    <ButtonRow>
-      {savedOverride && (
+    <>
+      <ErrorNotice error={saveMutation.error} />
+      <ButtonRow>
+        {isSaved && (
+          <Button
+            variant="danger"
+            requiresNetwork
+            label={t('common.actions.remove')}
+            disabled={saveMutation.isPending}
+            onPress={handleRemove}
+          />
+        )}
         <Button
-          variant="danger"
           requiresNetwork
-          label={t('common.actions.remove')}
-          onPress={() => handleRemove(savedOverride)}
+          label={t('common.actions.save')}
+          disabled={hasNoEffect || !isValid}
+          isLoading={saveMutation.isPending}
+          onPress={handleSave}
         />
-      )}
-      <Button
-        requiresNetwork
-        label={t('common.actions.save')}
-        disabled={hasNoEffect || (hasWindow && !isValidWindow(override.window))}
-        onPress={handleSave}
-      />
-    </ButtonRow>
+      </ButtonRow>
+    </>
   );
 
   return (
     <Sheet
-      title={t(savedOverride ? 'availability.dates.editTitle' : 'availability.dates.addTitle')}
-      subtitle={t('availability.bookingsStay')}
+      title={t(
+        override.kind === 'extraHours'
+          ? 'availability.dates.kinds.extraHours'
+          : 'availability.timeOff.title',
+      )}
+      subtitle={t('availability.lessonsFirst')}
       footer={footer}
-      hasUnsavedChanges={editedOverride !== null}
+      hasUnsavedChanges={override !== initialOverride}
       onClose={onClose}
     >
-      <Row gap="sm" isWrapping style={styles.kinds}>
-        {OVERRIDE_KINDS.map((kind) => (
-          <Chip
-            key={kind}
-            role="radio"
-            label={t(`availability.dates.kinds.${kind}`)}
-            isSelected={kind === override.kind}
-            onPress={() => setEditedOverride({ ...override, kind })}
-            style={styles.kind}
-          />
-        ))}
-      </Row>
       <Column gap="sm">
-        <OverrideDateFields override={override} today={today} onChange={setEditedOverride} />
-        {hasWindow && (
-          <WindowFields
-            window={override.window}
-            onChange={(window) => setEditedOverride({ ...override, window })}
+        <OverrideFields override={override} onChange={setOverride} />
+        {hasNoEffect && <ErrorMessage message={t('availability.dates.extraHoursBlocked')} />}
+        {isValid && coversExtraHours(availability, override) && (
+          <Notice
+            tone="warning"
+            icon="alert-circle"
+            message={t('availability.dates.overridesExtraHours')}
           />
         )}
+        {isValid && (
+          <ShortWindowNotice windows={listDateWindows(availability, override.firstDate)} />
+        )}
       </Column>
-      {hasNoEffect && <FieldError message={t('availability.dates.extraHoursBlocked')} />}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  kinds: { marginTop: SPACING.sm, marginBottom: SPACING.lg },
-  kind: { flexGrow: 1, paddingHorizontal: SPACING.md },
-});

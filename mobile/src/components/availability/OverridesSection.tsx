@@ -2,24 +2,28 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 
+import type { Availability } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import type { AvailabilityEditor } from '@/hooks/useAvailability';
 import { useFormatters } from '@/hooks/useFormatters';
 import {
+  buildDayOff,
   countDays,
   type DateOverride,
+  isOverrideBlocked,
   listOverrides,
   type OverrideKind,
 } from '@/utils/dateOverrides';
+import { getBangkokDate } from '@/utils/dates';
 
-import { OverrideSheet } from './OverrideSheet';
+import { type OverrideDraft, OverrideSheet } from './OverrideSheet';
 
 interface OverrideRowProps {
   override: DateOverride;
+  isOverridden: boolean;
   onPress: () => void;
 }
 
@@ -29,10 +33,10 @@ const KIND_ICONS: Record<OverrideKind, IconName> = {
   extraHours: 'add-circle-outline',
 };
 
-function OverrideRow({ override, onPress }: OverrideRowProps): ReactElement {
+function OverrideRow({ override, isOverridden, onPress }: OverrideRowProps): ReactElement {
   const { kind, firstDate, lastDate, window } = override;
   const { t } = useTranslation();
-  const { formatDate, formatWindow, joinDetails } = useFormatters();
+  const { formatDate, formatDateRange, formatWindow, joinDetails } = useFormatters();
   const dayCount = countDays(override);
   const rowProps = { icon: KIND_ICONS[kind], onPress };
 
@@ -40,10 +44,7 @@ function OverrideRow({ override, onPress }: OverrideRowProps): ReactElement {
     return (
       <ListRow
         {...rowProps}
-        title={t('availability.dates.range', {
-          firstDate: formatDate(firstDate, 'short'),
-          lastDate: formatDate(lastDate, 'short'),
-        })}
+        title={formatDateRange(firstDate, lastDate, 'short')}
         subtitle={t('availability.dates.daysOff', { count: dayCount })}
       />
     );
@@ -55,15 +56,16 @@ function OverrideRow({ override, onPress }: OverrideRowProps): ReactElement {
       subtitle={joinDetails(
         t(`availability.dates.kinds.${kind}`),
         kind !== 'dayOff' && formatWindow(window),
+        isOverridden && t('availability.dates.overridden'),
       )}
     />
   );
 }
 
-export function OverridesSection(editor: AvailabilityEditor): ReactElement {
+export function OverridesSection({ availability }: { availability: Availability }): ReactElement {
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState<{ savedOverride?: DateOverride } | null>(null);
-  const overrides = listOverrides(editor.availability);
+  const [draft, setDraft] = useState<OverrideDraft | null>(null);
+  const overrides = listOverrides(availability);
   return (
     <>
       <SectionHeader
@@ -74,7 +76,7 @@ export function OverridesSection(editor: AvailabilityEditor): ReactElement {
             requiresNetwork
             label={t('availability.dates.add')}
             aria-label={t('availability.dates.addTitle')}
-            onPress={() => setOpenSheet({})}
+            onPress={() => setDraft({ initialOverride: buildDayOff(getBangkokDate(Date.now())) })}
           />
         }
       />
@@ -83,12 +85,13 @@ export function OverridesSection(editor: AvailabilityEditor): ReactElement {
         <OverrideRow
           key={index}
           override={override}
-          onPress={() => setOpenSheet({ savedOverride: override })}
+          isOverridden={isOverrideBlocked(availability, override)}
+          onPress={() => setDraft({ initialOverride: override, isSaved: true })}
         />
       ))}
-      {openSheet && (
+      {draft && (
         <Portal>
-          <OverrideSheet {...editor} {...openSheet} onClose={() => setOpenSheet(null)} />
+          <OverrideSheet {...draft} onClose={() => setDraft(null)} />
         </Portal>
       )}
     </>

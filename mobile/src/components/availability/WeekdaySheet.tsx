@@ -16,6 +16,7 @@ import { toggleItem } from '@/utils/arrays';
 import { appendWindow, isValidWindow, type TimeWindow } from '@/utils/timeWindows';
 import { getWeekdayDate, WEEKDAYS } from '@/utils/weeklyHours';
 
+import { ShortWindowNotice } from './ShortWindowNotice';
 import { WindowFields } from './WindowFields';
 
 export interface WeekdayHours {
@@ -43,7 +44,7 @@ export function WeekdaySheet({ initialHours, onSave, onClose }: WeekdaySheetProp
   return (
     <Sheet
       title={formatDate(getWeekdayDate(initialHours.weekday), 'longWeekday')}
-      subtitle={t('availability.bookingsStay')}
+      subtitle={t('availability.lessonsFirst')}
       hasUnsavedChanges={windows !== initialHours.windows || targetWeekdays.length > 0}
       footer={
         <Button
@@ -78,6 +79,7 @@ export function WeekdaySheet({ initialHours, onSave, onClose }: WeekdaySheetProp
             }
           />
         ))}
+        <ShortWindowNotice windows={windows} />
         <Row>
           <Button
             variant="link"

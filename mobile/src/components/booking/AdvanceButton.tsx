@@ -9,6 +9,7 @@ import { useAdvanceBookingMutation } from '@/hooks/useBookingMutations';
 import { useFormatters } from '@/hooks/useFormatters';
 import { requestConfirmation } from '@/store/confirmation';
 import { isActionAllowed } from '@/utils/bookings';
+import { getTimestamp, MINUTE_MS } from '@/utils/dates';
 
 interface AdvanceButtonProps {
   booking: BookingListItem;
@@ -16,20 +17,34 @@ interface AdvanceButtonProps {
 }
 
 const ADVANCE_STATUSES = ['travelling', 'arrived', 'teaching', 'completed'] as const;
+// A lesson may begin a little early. Any earlier, the tap was probably meant for another one.
+const MAX_EARLY_START_MS = 30 * MINUTE_MS;
 
 /** The teacher's next step. Renders nothing unless the booking is confirmed. */
 export function AdvanceButton({ booking, isCompact }: AdvanceButtonProps): ReactElement | null {
   const { t } = useTranslation();
-  const { formatBaht, formatDateTime } = useFormatters();
+  const { formatBaht, formatDateTime, formatTime } = useFormatters();
   const advanceMutation = useAdvanceBookingMutation(booking.id);
   const targetStatus = ADVANCE_STATUSES.find((status) => status === booking.nextStatus);
   const isAwaitingRefetch = advanceMutation.data?.data.status === targetStatus;
   if (!targetStatus) return null;
 
-  function confirmCompletion(): void {
+  function confirmEarlyStart(): void {
+    requestConfirmation({
+      title: t('booking.advance.earlyStartTitle', { time: formatTime(booking.startAt) }),
+      message: t('booking.advance.earlyStartMessage'),
+      confirmLabel: t('booking.advance.earlyStartConfirm'),
+      cancelLabel: t('booking.actions.notNow'),
+      onConfirm: () => advanceMutation.mutate('teaching'),
+    });
+  }
+
+  function confirmCompletion(isEarly: boolean): void {
     const earning = formatBaht(booking.earningSatang ?? 0);
     requestConfirmation({
-      title: t('booking.completion.title'),
+      title: isEarly
+        ? t('booking.completion.earlyTitle', { time: formatTime(booking.startAt) })
+        : t('booking.completion.title'),
       message:
         booking.dueSatang > 0
           ? t('booking.completion.cashMessage', { amount: formatBaht(booking.dueSatang), earning })
@@ -41,7 +56,9 @@ export function AdvanceButton({ booking, isCompact }: AdvanceButtonProps): React
   }
 
   function advanceToStatus(status: BookingStatus): void {
-    if (status === 'completed') confirmCompletion();
+    const isEarly = Date.now() < getTimestamp(booking.startAt) - MAX_EARLY_START_MS;
+    if (status === 'completed') confirmCompletion(isEarly);
+    else if (status === 'teaching' && isEarly) confirmEarlyStart();
     else advanceMutation.mutate(status);
   }
 

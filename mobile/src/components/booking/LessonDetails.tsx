@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { BookingAddressRow } from './BookingAddressRow';
+import { LessonTravelRow } from './LessonTravelRow';
 import { PriceBreakdown } from './PriceBreakdown';
 
 export function LessonDetails({ booking }: { booking: BookingDetail }): ReactElement {
@@ -16,6 +17,7 @@ export function LessonDetails({ booking }: { booking: BookingDetail }): ReactEle
   return (
     <>
       <BookingAddressRow booking={booking} />
+      {booking.viewerRole === 'teacher' && <LessonTravelRow booking={booking} />}
       <ListRow
         icon="people-outline"
         title={joinDetails(

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { BookingListItem } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { IconButton } from '@/components/ui/IconButton';
 import { useAcceptBookingMutation, useDeclineBookingMutation } from '@/hooks/useBookingMutations';
 import { useFormatters } from '@/hooks/useFormatters';
 import { requestConfirmation } from '@/store/confirmation';
@@ -13,10 +14,18 @@ interface ReplyButtonsProps {
   booking: BookingListItem;
   /** One reply answers every requested lesson of a series. */
   lessonCount: number;
+  /** False where the caller knows that an acceptance would be refused. */
+  canAccept?: boolean;
+  /** Fits beside a row's text. */
   isCompact?: boolean;
 }
 
-export function ReplyButtons({ booking, lessonCount, isCompact }: ReplyButtonsProps): ReactElement {
+export function ReplyButtons({
+  booking,
+  lessonCount,
+  canAccept = true,
+  isCompact,
+}: ReplyButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { getFirstName } = useFormatters();
   const acceptMutation = useAcceptBookingMutation(booking.id);
@@ -37,27 +46,37 @@ export function ReplyButtons({ booking, lessonCount, isCompact }: ReplyButtonsPr
     });
   }
 
+  const acceptLabel = t(`booking.reply.${scope}.accept`, { total: lessonCount });
+  const acceptButton = canAccept && isActionAllowed(booking, 'accept') && (
+    <Button
+      label={isCompact ? t('booking.reply.lesson.accept') : acceptLabel}
+      aria-label={acceptLabel}
+      isCompact={isCompact}
+      requiresNetwork
+      disabled={isDeclining}
+      isLoading={isAccepting}
+      onPress={() => acceptMutation.mutate()}
+    />
+  );
+  const declineProps = {
+    label: t('booking.reply.decline'),
+    requiresNetwork: true,
+    disabled: isAccepting || isDeclining,
+    onPress: confirmDecline,
+  };
+
+  if (isCompact) {
+    return (
+      <>
+        <IconButton icon="close" variant="outlined" {...declineProps} />
+        {acceptButton}
+      </>
+    );
+  }
   return (
     <ButtonRow>
-      <Button
-        variant="secondary"
-        label={t('booking.reply.decline')}
-        isCompact={isCompact}
-        requiresNetwork
-        disabled={isAccepting}
-        isLoading={isDeclining}
-        onPress={confirmDecline}
-      />
-      {isActionAllowed(booking, 'accept') && (
-        <Button
-          label={t(`booking.reply.${scope}.accept`, { total: lessonCount })}
-          isCompact={isCompact}
-          requiresNetwork
-          disabled={isDeclining}
-          isLoading={isAccepting}
-          onPress={() => acceptMutation.mutate()}
-        />
-      )}
+      <Button variant="secondary" isLoading={isDeclining} {...declineProps} />
+      {acceptButton}
     </ButtonRow>
   );
 }

@@ -1,34 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { BookingListItem } from '@/api/generated';
 import { Avatar } from '@/components/ui/Avatar';
-import { Chevron } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { getAttendee } from '@/utils/students';
 
-interface AgendaLinkProps extends PropsWithChildren {
+interface AgendaLinkProps {
   booking: BookingListItem;
   title: string;
   subtitle: string;
+  trailing?: ReactNode;
 }
 
-/** The summary of a job or request, which opens its booking. `children` go below the subtitle. */
-export function AgendaLink({ booking, title, subtitle, children }: AgendaLinkProps): ReactElement {
+/** The summary of a job, request or proposal, which opens its booking. */
+export function AgendaLink({ booking, title, subtitle, trailing }: AgendaLinkProps): ReactElement {
   const navigation = useNavigation();
   return (
     <Touchable onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}>
       <Row gap="md">
-        <Avatar user={booking.learner} size={44} />
+        <Avatar user={getAttendee(booking)} size={44} />
         <Column isFlexible>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption" color="textSecondary">
             {subtitle}
           </Text>
-          {children}
         </Column>
-        <Chevron />
+        {trailing}
       </Row>
     </Touchable>
   );

@@ -1,17 +1,21 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { EarningsSummary, TeacherAgenda } from '@/api/generated';
+import { Artwork } from '@/components/ui/Artwork';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
+import { ListRow } from '@/components/ui/ListRow';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column } from '@/components/ui/Stack';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { listPendingAnswers } from '@/utils/agenda';
 
-import { Agenda } from './Agenda';
+import { DaySchedule } from './DaySchedule';
 import { DebtWarning } from './DebtWarning';
 import { EarningsCard } from './EarningsCard';
+import { PendingAnswers } from './PendingAnswers';
 import { SetupChecklist } from './SetupChecklist';
 
 interface DashboardContentProps {
@@ -20,21 +24,29 @@ interface DashboardContentProps {
 }
 
 export function DashboardContent({ agenda, earningsQuery }: DashboardContentProps): ReactElement {
+  const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const refreshProps = usePullToRefresh(() => queryClient.refetchQueries({ type: 'active' }));
-  const requestIds = agenda.requests.map(({ booking }) => booking.id);
-  const isAgendaEmpty = agenda.jobs.length === 0 && agenda.requests.length === 0;
+  const answers = listPendingAnswers(agenda);
+  const isAgendaEmpty = agenda.jobs.length === 0 && answers.length === 0;
 
   return (
-    <ScrollContent ref={scrollRef} refreshControl={<RefreshControl {...refreshProps} />}>
-      <DoubleTapGuard contentKey={requestIds.join()}>
+    <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
+      <DoubleTapGuard contentKey={answers.map(({ booking }) => booking.id).join()}>
         <Column gap="md">
           <DebtWarning />
           <EarningsCard query={earningsQuery} />
         </Column>
         {isAgendaEmpty && <SetupChecklist />}
-        <Agenda agenda={agenda} onScrollTo={(y) => scrollRef.current?.scrollTo({ y })} />
+        {answers.length > 0 && <PendingAnswers answers={answers} />}
+        <DaySchedule jobs={agenda.jobs} />
+        {answers.length === 0 && (
+          <ListRow
+            leading={<Artwork name="emptyMailbox" size={40} />}
+            title={t('dashboard.requests.emptyTitle')}
+            subtitle={t('dashboard.requests.emptyMessage')}
+          />
+        )}
         {!isAgendaEmpty && <SetupChecklist />}
       </DoubleTapGuard>
     </ScrollContent>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,36 +11,19 @@ import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { RADIUS, SPACING } from '@/constants/theme';
 
-import { ChartUnitPicker } from './ChartUnitPicker';
-import { type ChartUnit, EarningsChart } from './EarningsChart';
-
-function SecondaryTotal({ label, amount }: { label: string; amount: string }): ReactElement {
-  return (
-    <Row accessible isWrapping style={styles.secondaryTotal}>
-      <Text variant="caption" color="onDarkSecondary">
-        {label}
-      </Text>
-      <Text variant="captionStrong" color="onDark">
-        {amount}
-      </Text>
-    </Row>
-  );
-}
+import { CompactEarningsChart } from './EarningsChart';
+import { EarningsTotals } from './EarningsTotals';
 
 export function EarningsSkeleton(): ReactElement {
-  return <SkeletonBlock height={220} borderRadius={RADIUS.sheet} />;
+  return <SkeletonBlock height={111} borderRadius={RADIUS.sheet} />;
 }
 
 export function EarningsCard({ query }: { query: UseQueryResult<EarningsSummary> }): ReactElement {
   const { t } = useTranslation();
-  const { formatBaht } = useFormatters();
   const navigation = useNavigation();
-  const [unit, setUnit] = useState<ChartUnit>('days');
   const { data: earnings, isError, refetch } = query;
 
   if (!earnings && isError) {
@@ -54,45 +37,22 @@ export function EarningsCard({ query }: { query: UseQueryResult<EarningsSummary>
   if (!earnings) return <EarningsSkeleton />;
 
   return (
-    <Card variant="totals" style={styles.card}>
-      <Row isWrapping style={styles.spreadRow}>
-        <Column accessible>
-          <Text variant="caption" color="onDarkSecondary">
-            {t('dashboard.earnings.month')}
-          </Text>
-          <Text variant="title" color="onDark">
-            {formatBaht(earnings.monthSatang)}
-          </Text>
-        </Column>
-        <Column style={styles.secondaryTotals}>
-          <SecondaryTotal
-            label={t('common.dates.today')}
-            amount={formatBaht(earnings.todaySatang)}
-          />
-          <SecondaryTotal
-            label={t('dashboard.earnings.total')}
-            amount={formatBaht(earnings.totalSatang)}
-          />
-        </Column>
-      </Row>
-      <EarningsChart unit={unit} periods={earnings[unit]} />
-      <Row isWrapping style={styles.spreadRow}>
-        <ChartUnitPicker selectedUnit={unit} onSelect={setUnit} />
-        <Touchable onPress={() => navigation.navigate('Wallet')} style={styles.walletLink}>
-          <Text variant="control" color="accent">
-            {t('dashboard.earnings.wallet')}
-          </Text>
-          <Icon name="chevron-forward" size={16} color="accent" />
-        </Touchable>
-      </Row>
-    </Card>
+    <Touchable
+      accessibilityHint={t('dashboard.earnings.title')}
+      onPress={() => navigation.navigate('Earnings')}
+    >
+      <Card variant="totals" style={styles.card}>
+        <EarningsTotals earnings={earnings}>
+          <Row gap="sm">
+            <CompactEarningsChart periods={earnings.days} />
+            <Icon name="chevron-forward" size={16} color="onDarkSecondary" />
+          </Row>
+        </EarningsTotals>
+      </Card>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
-  spreadRow: { alignItems: 'flex-start', justifyContent: 'space-between' },
-  secondaryTotals: { flex: 1, minWidth: 80 },
-  secondaryTotal: { justifyContent: 'flex-end', columnGap: SPACING.xs },
-  walletLink: { flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: MIN_TOUCH_SIZE },
+  card: { paddingVertical: SPACING.lg, paddingEnd: SPACING.md },
 });

@@ -23,7 +23,14 @@ const DATE_FORMATS = {
 } as const;
 
 const MIN_BAR_HEIGHT = 4;
-const MAX_BAR_HEIGHT = 48;
+const MAX_BAR_HEIGHT = 140;
+const MAX_COMPACT_BAR_HEIGHT = 48;
+
+function getBarHeight(amountSatang: number, periods: EarningsPeriod[], maxHeight: number): number {
+  // At least 1, so that a chart without earnings does not divide by zero.
+  const maxSatang = Math.max(1, ...periods.map((period) => period.amountSatang));
+  return Math.max(MIN_BAR_HEIGHT, (amountSatang / maxSatang) * maxHeight);
+}
 
 function ChartLabel({ text, isCurrent }: { text: string; isCurrent: boolean }): ReactElement {
   return (
@@ -42,12 +49,10 @@ function ChartLabel({ text, isCurrent }: { text: string; isCurrent: boolean }): 
 export function EarningsChart({ unit, periods }: EarningsChartProps): ReactElement {
   const { formatBaht, formatDate, formatNumber, joinDetails } = useFormatters();
   const styles = useStyles();
-  // At least 1, so that a chart without earnings does not divide by zero.
-  const maxSatang = Math.max(1, ...periods.map((period) => period.amountSatang));
 
   function renderBar({ startDate, amountSatang }: EarningsPeriod, index: number): ReactElement {
     const isCurrent = index === periods.length - 1;
-    const height = Math.max(MIN_BAR_HEIGHT, (amountSatang / maxSatang) * MAX_BAR_HEIGHT);
+    const height = getBarHeight(amountSatang, periods, MAX_BAR_HEIGHT);
     const periodName = formatDate(startDate, DATE_FORMATS[unit].spoken);
     return (
       <Column
@@ -72,8 +77,29 @@ export function EarningsChart({ unit, periods }: EarningsChartProps): ReactEleme
   return <Row style={styles.chart}>{periods.map(renderBar)}</Row>;
 }
 
+/** The bars alone. */
+export function CompactEarningsChart({ periods }: { periods: EarningsPeriod[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row aria-hidden gap="xs" style={styles.compactChart}>
+      {periods.map(({ startDate, amountSatang }, index) => (
+        <View
+          key={startDate}
+          style={[
+            styles.compactBar,
+            index === periods.length - 1 && styles.currentBar,
+            { height: getBarHeight(amountSatang, periods, MAX_COMPACT_BAR_HEIGHT) },
+          ]}
+        />
+      ))}
+    </Row>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
   chart: { alignItems: 'flex-end', marginHorizontal: -SPACING.xs },
   bar: { margin: SPACING.xs, marginTop: 2, borderRadius: 7, backgroundColor: colors.darkControl },
+  compactChart: { alignItems: 'flex-end', height: MAX_COMPACT_BAR_HEIGHT },
+  compactBar: { width: 11, borderRadius: 6, backgroundColor: colors.darkControl },
   currentBar: { backgroundColor: colors.accent },
 }));

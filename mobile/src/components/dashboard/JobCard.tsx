@@ -2,91 +2,81 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showError } from '@/api/errors';
-import type { BookingListItem, UserSummary } from '@/api/generated';
+import type { ScheduledLesson } from '@/api/generated';
 import { AdvanceButton } from '@/components/booking/AdvanceButton';
 import { BookingStatusBadge } from '@/components/booking/BookingStatusBadge';
 import { MediaPermissionNotice } from '@/components/booking/MediaPermissionNotice';
+import { OpenChatButton } from '@/components/student/OpenChatButton';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { Chevron } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { UserText } from '@/components/ui/UserText';
+import { useLessonBriefQuery } from '@/hooks/useAgenda';
 import { useBookingQuery } from '@/hooks/useBookings';
-import { useOpenConversation } from '@/hooks/useConversations';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { getLessonLocation } from '@/utils/bookings';
 import { openInMapsApp } from '@/utils/maps';
 
 import { AgendaLink } from './AgendaLink';
+import { TravelLegText } from './TravelLegs';
 
-function OpenChatButton({ learner }: { learner: UserSummary }): ReactElement {
+function LastNote({ bookingId }: { bookingId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const { getFirstName } = useFormatters();
-  const { openConversation, isOpening } = useOpenConversation();
-
+  const note = useLessonBriefQuery(bookingId).data?.lastNote;
+  const text = note?.practiceText || note?.coveredText;
+  if (!text) return null;
   return (
-    <IconButton
-      icon="chatbubble-outline"
-      variant="outlined"
-      label={t('booking.actions.message', { name: getFirstName(learner) })}
-      disabled={isOpening}
-      onPress={() => openConversation(learner.id)}
-    />
+    <Column>
+      <Text variant="captionStrong" color="accentText">
+        {t('dashboard.jobs.lastNote')}
+      </Text>
+      <UserText text={text} numberOfLines={2} />
+    </Column>
   );
 }
 
-function OpenMapButton({ bookingId }: { bookingId: string }): ReactElement {
-  const { t } = useTranslation();
-  const booking = useBookingQuery(bookingId).data;
-  const location = booking && getLessonLocation(booking);
-
-  function handlePress(): void {
-    if (location) openInMapsApp(location.point, location.address).catch(showError);
-  }
-
-  return (
-    <IconButton
-      icon="navigate-outline"
-      variant="outlined"
-      label={t('dashboard.jobs.openMap')}
-      disabled={!location}
-      onPress={handlePress}
-    />
-  );
-}
-
-export function JobCard({ job }: { job: BookingListItem }): ReactElement {
+/** The current or next lesson, with its next step. */
+export function JobCard({ job }: { job: ScheduledLesson }): ReactElement {
   const { t } = useTranslation();
   const {
     formatBaht,
     formatDistance,
     formatDuration,
+    formatTeachingTitle,
     formatTimestamp,
-    formatLessonTitle,
     joinDetails,
   } = useFormatters();
   const now = useNow();
+  const booking = useBookingQuery(job.id).data;
+  const location = booking && getLessonLocation(booking);
 
-  const title = joinDetails(
-    formatTimestamp(job.startAt, now),
-    formatLessonTitle(job.subject, job.learner),
-  );
+  const title = joinDetails(formatTimestamp(job.startAt, now), formatTeachingTitle(job));
   const hasCashDue = job.paymentMethod === 'cash' && job.dueSatang > 0;
   const subtitle = joinDetails(
+    location?.address,
+    !job.travel.fromPrevious && formatDistance(job.distanceKm),
     formatDuration(job.durationMin),
     job.learnerCount > 1 && t('booking.learnerCount', { count: job.learnerCount }),
-    formatDistance(job.distanceKm),
     hasCashDue && t('dashboard.jobs.collectCash', { amount: formatBaht(job.dueSatang) }),
     job.dueSatang === 0 && t('booking.statuses.paid'),
   );
 
+  function openMap(): void {
+    if (location) openInMapsApp(location.point, location.address).catch(showError);
+  }
+
   return (
     <Card>
-      <AgendaLink booking={job} title={title} subtitle={subtitle}>
-        {job.pendingReschedule && (
-          <Badge tone="warning" label={t('booking.badges.newTimeProposed')} />
-        )}
-      </AgendaLink>
+      <AgendaLink booking={job} title={title} subtitle={subtitle} trailing={<Chevron />} />
+      {job.pendingReschedule && (
+        <Badge tone="warning" label={t('booking.badges.newTimeProposed')} />
+      )}
+      <TravelLegText leg={job.travel.fromPrevious} direction="fromPrevious" />
+      <LastNote bookingId={job.id} />
       <MediaPermissionNotice isAllowed={job.mediaAllowed} />
       {job.nextStatus ? (
         <Row gap="sm">
@@ -94,7 +84,13 @@ export function JobCard({ job }: { job: BookingListItem }): ReactElement {
             <AdvanceButton booking={job} isCompact />
           </Column>
           <OpenChatButton learner={job.learner} />
-          <OpenMapButton bookingId={job.id} />
+          <IconButton
+            icon="navigate-outline"
+            variant="outlined"
+            label={t('dashboard.jobs.openMap')}
+            disabled={!location}
+            onPress={openMap}
+          />
         </Row>
       ) : (
         <BookingStatusBadge booking={job} />

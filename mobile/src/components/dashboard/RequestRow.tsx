@@ -2,64 +2,71 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AgendaRequest } from '@/api/generated';
-import { BookingStatusBadge } from '@/components/booking/BookingStatusBadge';
 import { ReplyButtons } from '@/components/booking/ReplyButtons';
 import { Badge } from '@/components/ui/Badge';
-import { Column, Row } from '@/components/ui/Stack';
-import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useWalletQuery } from '@/hooks/useWallet';
+import { isActionAllowed } from '@/utils/bookings';
 
-import { AgendaLink } from './AgendaLink';
+import { AnswerRow } from './AnswerRow';
 
 export function RequestRow({ request }: { request: AgendaRequest }): ReactElement {
   const { t } = useTranslation();
-  const { formatBaht, formatDateTime, formatDistance, formatDuration, getFirstName, joinDetails } =
+  const { formatBaht, formatDateTime, formatDistance, formatDuration, joinDetails } =
     useFormatters();
-  const styles = useStyles();
-  const { booking, lessonCount, earningSatang } = request;
+  const isCashBlocked = useWalletQuery().data?.isCashBlocked;
+  const { booking, lessonCount, freeLessonCount, travel } = request;
+  const isCash = booking.paymentMethod === 'cash';
+  const earningSatang = (booking.earningSatang ?? 0) * freeLessonCount;
 
-  const title = joinDetails(
-    formatDateTime(booking.startAt),
-    t(`common.subjects.${booking.subject}`),
-  );
+  function getObstacle(): string | undefined {
+    if (!isActionAllowed(booking, 'accept')) return t('dashboard.requests.blocked');
+    if (freeLessonCount === 0) return t('dashboard.requests.notFree');
+    return isCash && isCashBlocked ? t('dashboard.requests.cashPaused') : undefined;
+  }
+
+  const obstacle = getObstacle();
   const subtitle = joinDetails(
-    getFirstName(booking.learner),
+    formatDateTime(booking.startAt),
     formatDuration(booking.durationMin),
-    formatDistance(booking.distanceKm),
-    t('dashboard.requests.earning', { amount: formatBaht(earningSatang) }),
+    !obstacle && t('dashboard.requests.earning', { amount: formatBaht(earningSatang) }),
   );
 
   return (
-    <Column gap="md" style={styles.row}>
-      <AgendaLink booking={booking} title={title} subtitle={subtitle}>
-        <Row gap="xs" isWrapping style={styles.badges}>
-          <BookingStatusBadge booking={booking} />
-          {lessonCount > 1 && (
-            <Badge
-              tone="accent"
-              icon="repeat"
-              label={t('booking.weeklyLessonCount', { count: lessonCount })}
-            />
-          )}
-          {booking.learnerCount > 1 && (
-            <Badge
-              tone="accent"
-              icon="people"
-              label={t('booking.learnerCount', { count: booking.learnerCount })}
-            />
-          )}
-          {booking.paymentMethod === 'cash' && (
-            <Badge tone="neutral" icon="cash-outline" label={t('common.paymentMethods.cash')} />
-          )}
-        </Row>
-      </AgendaLink>
-      <ReplyButtons booking={booking} lessonCount={lessonCount} isCompact />
-    </Column>
+    <AnswerRow
+      answer={request}
+      subtitle={subtitle}
+      buttons={
+        <ReplyButtons booking={booking} lessonCount={lessonCount} canAccept={!obstacle} isCompact />
+      }
+    >
+      {obstacle && <Badge tone="error" label={obstacle} />}
+      {!obstacle && freeLessonCount < lessonCount && (
+        <Badge
+          tone="warning"
+          label={t('dashboard.requests.partlyFree', { free: freeLessonCount, total: lessonCount })}
+        />
+      )}
+      {lessonCount > 1 && (
+        <Badge
+          tone="accent"
+          icon="repeat"
+          label={t('booking.weeklyLessonCount', { count: lessonCount })}
+        />
+      )}
+      {booking.learnerCount > 1 && (
+        <Badge
+          tone="accent"
+          icon="people"
+          label={t('booking.learnerCount', { count: booking.learnerCount })}
+        />
+      )}
+      {isCash && (
+        <Badge tone="neutral" icon="cash-outline" label={t('common.paymentMethods.cash')} />
+      )}
+      {!travel.fromPrevious && (
+        <Badge tone="neutral" icon="home-outline" label={formatDistance(booking.distanceKm)} />
+      )}
+    </AnswerRow>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  row: { paddingBottom: SPACING.lg, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  badges: { marginTop: SPACING.xs },
-}));

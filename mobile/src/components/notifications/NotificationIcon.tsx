@@ -23,6 +23,8 @@ const APPEARANCE_BY_KIND = createEnumTable<NotificationKind, IconCircleProps>({
   booking_teaching: { icon: 'musical-notes-outline', tone: 'accent' },
   booking_completed: { icon: 'ribbon-outline', tone: 'success' },
   booking_cancelled: { icon: 'close-circle-outline', tone: 'error' },
+  time_off: { icon: 'close-circle-outline', tone: 'error' },
+  time_off_refunded: { icon: 'close-circle-outline', tone: 'error' },
   series_cancelled: { icon: 'close-circle-outline', tone: 'error' },
   booking_expired: { icon: 'hourglass-outline', tone: 'neutral' },
   booking_reopened: { icon: 'refresh', tone: 'warning' },

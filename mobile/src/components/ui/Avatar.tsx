@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { resolveApiUrl } from '@/api/client';
 import type { UserSummary } from '@/api/generated';
 import { RADIUS, TINTS } from '@/constants/theme';
+import { extractFirstName } from '@/utils/textFormatters';
 
 import { Text } from './Text';
 
@@ -20,7 +21,7 @@ const INITIAL_SIZE_RATIO = 0.4;
 const THAI_LEADING_VOWEL = /^[เแโใไ]/;
 
 function getInitial(name: string): string {
-  const [initial = ''] = name.replace(THAI_LEADING_VOWEL, '');
+  const [initial = ''] = extractFirstName(name).replace(THAI_LEADING_VOWEL, '');
   return initial.toUpperCase();
 }
 

@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Portal } from 'react-native-paper';
 
 import type { Availability } from '@/api/generated';
+import { CoveredLessonsSheet } from '@/components/availability/CoveredLessonsSheet';
 import { OverridesSection } from '@/components/availability/OverridesSection';
+import { TimeOffButton } from '@/components/availability/TimeOffButton';
 import { WeeklyHoursSection } from '@/components/availability/WeeklyHoursSection';
 import { TabHeader } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
@@ -14,7 +17,11 @@ import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useAvailabilityEditor, useAvailabilityQuery } from '@/hooks/useAvailability';
+import {
+  type HoursChange,
+  useAvailabilityEditor,
+  useAvailabilityQuery,
+} from '@/hooks/useAvailability';
 import { WEEKDAYS } from '@/utils/weeklyHours';
 
 function AvailabilitySkeleton(): ReactElement {
@@ -39,7 +46,15 @@ function AvailabilityContent({
   savedAvailability: Availability;
 }): ReactElement {
   const { t } = useTranslation();
-  const editor = useAvailabilityEditor(savedAvailability);
+  const [changeToReview, setChangeToReview] = useState<HoursChange | null>(null);
+  const editor = useAvailabilityEditor(savedAvailability, (change) =>
+    setChangeToReview((openChange) => openChange ?? change),
+  );
+
+  function closeReview(): void {
+    setChangeToReview(null);
+  }
+
   return (
     <ScrollContent>
       <Text variant="caption" color="textSecondary">
@@ -51,7 +66,16 @@ function AvailabilityContent({
           <Notice tone="accent" icon="information-circle" message={t('availability.noHours')} />
         </Column>
       )}
-      <OverridesSection {...editor} />
+      <OverridesSection availability={editor.availability} />
+      {changeToReview && (
+        <Portal>
+          <CoveredLessonsSheet
+            change={changeToReview}
+            onSaved={closeReview}
+            onClose={closeReview}
+          />
+        </Portal>
+      )}
     </ScrollContent>
   );
 }
@@ -61,7 +85,7 @@ export function AvailabilityScreen(): ReactElement {
   const availabilityQuery = useAvailabilityQuery();
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.Availability')} />
+      <TabHeader title={t('common.tabs.Availability')} trailing={<TimeOffButton />} />
       <QueryContent query={availabilityQuery} skeleton={<AvailabilitySkeleton />}>
         {(availability) => <AvailabilityContent savedAvailability={availability} />}
       </QueryContent>

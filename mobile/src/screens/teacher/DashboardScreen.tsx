@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { RADIUS } from '@/constants/theme';
-import { useAgendaQuery } from '@/hooks/useBookings';
+import { useAgendaQuery } from '@/hooks/useAgenda';
 import { useEarningsQuery } from '@/hooks/useEarnings';
 
 function DashboardSkeleton(): ReactElement {

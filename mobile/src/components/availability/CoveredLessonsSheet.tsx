@@ -1,0 +1,141 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
+import { InlineQueryState } from '@/components/ui/InlineQueryState';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import {
+  hasUnreviewedLessons,
+  type HoursChange,
+  useCoveredLessonsQuery,
+  useSaveHoursMutation,
+} from '@/hooks/useAvailability';
+import { useFormatters } from '@/hooks/useFormatters';
+import { showSnackbar } from '@/store/snackbar';
+
+import { CoveredLessonList } from './CoveredLessonList';
+
+interface CoveredLessonsSheetProps {
+  change: HoursChange;
+  onSaved: () => void;
+  onClose: () => void;
+}
+
+const MAX_MESSAGE_LENGTH = 300;
+
+/** Lists the lessons that `change` covers, and saves it with the cancellation of the ticked ones. */
+export function CoveredLessonsSheet({
+  change,
+  onSaved,
+  onClose,
+}: CoveredLessonsSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatBaht, formatDateRange } = useFormatters();
+  const lessonsQuery = useCoveredLessonsQuery(change);
+  const saveMutation = useSaveHoursMutation();
+  const [keptIds, setKeptIds] = useState<string[]>([]);
+  const [reviewedIds, setReviewedIds] = useState<string[] | null>(null);
+  const [message, setMessage] = useState('');
+
+  const lessons = lessonsQuery.data ?? [];
+  const lessonIds = lessons.map(({ id }) => id);
+  const tickedLessons = lessons.filter(({ id }) => !keptIds.includes(id));
+  const count = tickedLessons.length;
+  const refundSatang = tickedLessons.reduce(
+    (sum, lesson) => sum + lesson.cancellationRefundSatang,
+    0,
+  );
+  const isMessageTooLong = count > 0 && message.length > MAX_MESSAGE_LENGTH;
+  const kind = 'timeOff' in change ? 'timeOff' : 'hours';
+  const title =
+    'timeOff' in change
+      ? t('availability.covered.timeOff.title', {
+          dates: formatDateRange(change.timeOff.fromDate, change.timeOff.toDate, 'dayMonth'),
+        })
+      : t('availability.covered.hours.title');
+
+  function handleSuccess(): void {
+    showSnackbar(count > 0 ? t('availability.covered.done') : t('availability.saved'));
+    onSaved();
+  }
+
+  function handleError(error: Error): void {
+    if (!hasUnreviewedLessons(error)) return;
+    setReviewedIds(lessonIds);
+    void lessonsQuery.refetch();
+  }
+
+  function handleConfirm(): void {
+    const decisions = {
+      cancelBookingIds: tickedLessons.map(({ id }) => id),
+      keepBookingIds: keptIds,
+      message: count > 0 ? message : null,
+    };
+    saveMutation.mutate({ change, decisions }, { onSuccess: handleSuccess, onError: handleError });
+  }
+
+  const footer = (
+    <DoubleTapGuard contentKey={lessonIds.join()} gap="sm">
+      <ErrorNotice error={saveMutation.error} />
+      <Button
+        requiresNetwork
+        label={
+          count > 0
+            ? t(`availability.covered.${kind}.confirm`, { count })
+            : t('availability.covered.confirmKeep')
+        }
+        disabled={!lessonsQuery.data || isMessageTooLong}
+        isLoading={saveMutation.isPending || lessonsQuery.isRefetching}
+        onPress={handleConfirm}
+      />
+    </DoubleTapGuard>
+  );
+
+  return (
+    <Sheet
+      title={title}
+      subtitle={lessonsQuery.data && t('availability.covered.subtitle', { total: lessons.length })}
+      footer={footer}
+      hasUnsavedChanges={message !== '' || keptIds.length > 0}
+      onClose={onClose}
+    >
+      <InlineQueryState query={lessonsQuery} skeleton={<SkeletonRows rowCount={4} />} />
+      <Column gap="md">
+        {lessonsQuery.data && (
+          <CoveredLessonList
+            lessons={lessons}
+            newLessons={lessons.filter(({ id }) => reviewedIds && !reviewedIds.includes(id))}
+            keptIds={keptIds}
+            onKeptIdsChange={setKeptIds}
+          />
+        )}
+        {count > 0 && (
+          <>
+            <TextField
+              multiline
+              label={t('availability.covered.message')}
+              hint={t('availability.covered.messageHint')}
+              error={
+                isMessageTooLong ? t('common.tooLong', { limit: MAX_MESSAGE_LENGTH }) : undefined
+              }
+              characterLimit={MAX_MESSAGE_LENGTH}
+              value={message}
+              onChangeText={setMessage}
+            />
+            <Text variant="caption">
+              {refundSatang > 0
+                ? t('availability.covered.refund', { amount: formatBaht(refundSatang) })
+                : t('availability.covered.noRefund')}
+            </Text>
+          </>
+        )}
+      </Column>
+    </Sheet>
+  );
+}

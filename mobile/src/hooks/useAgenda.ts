@@ -1,0 +1,63 @@
+import { useQueries, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+
+import {
+  getLessonBrief,
+  getTeacherAgenda,
+  getTeacherWeek,
+  type LessonBrief,
+  type TeacherAgenda,
+  type TeacherWeek,
+} from '@/api/generated';
+import { PERSISTED_QUERY } from '@/api/queryClient';
+import { calculateRefetchDelayMs } from '@/utils/bookings';
+import { addDays, type CalendarDate, DAYS_PER_WEEK } from '@/utils/dates';
+
+import { useScreenQuery } from './useScreenQuery';
+
+// Under the key of the bookings, so that `invalidateBookings` includes them.
+const AGENDA_KEYS = {
+  agenda: ['bookings', 'agenda'],
+  week: (weekStart: CalendarDate): unknown[] => ['bookings', 'week', weekStart],
+  brief: (bookingId: string): unknown[] => ['bookings', 'brief', bookingId],
+};
+
+export function useAgendaQuery(): UseQueryResult<TeacherAgenda> {
+  return useScreenQuery({
+    ...PERSISTED_QUERY,
+    queryKey: AGENDA_KEYS.agenda,
+    queryFn: async ({ signal }) => (await getTeacherAgenda({ signal })).data,
+    refetchInterval({ state }) {
+      if (!state.data) return false;
+      const { requests, proposals, jobs } = state.data;
+      const bookings = [...requests, ...proposals].map(({ booking }) => booking);
+      return calculateRefetchDelayMs([...bookings, ...jobs], Date.now());
+    },
+  });
+}
+
+function buildWeekOptions(fromDate: CalendarDate): UseQueryOptions<TeacherWeek> {
+  return {
+    ...PERSISTED_QUERY,
+    queryKey: AGENDA_KEYS.week(fromDate),
+    queryFn: async ({ signal }) => (await getTeacherWeek({ query: { fromDate }, signal })).data,
+  };
+}
+
+/** Also loads both neighbouring weeks, so that a swipe shows one at once. */
+export function useWeekQuery(weekStart: CalendarDate): UseQueryResult<TeacherWeek> {
+  const weekQuery = useScreenQuery(buildWeekOptions(weekStart));
+  useQueries({
+    queries: [-DAYS_PER_WEEK, DAYS_PER_WEEK].map((dayCount) =>
+      buildWeekOptions(addDays(weekStart, dayCount)),
+    ),
+  });
+  return weekQuery;
+}
+
+export function useLessonBriefQuery(bookingId: string): UseQueryResult<LessonBrief> {
+  return useScreenQuery({
+    ...PERSISTED_QUERY,
+    queryKey: AGENDA_KEYS.brief(bookingId),
+    queryFn: async ({ signal }) => (await getLessonBrief({ path: { bookingId }, signal })).data,
+  });
+}

@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+
+import { EARNINGS } from '@test/fixtures/agenda';
+import { TEACHER } from '@test/fixtures/users';
+import { mockApi } from '@test/mockApi';
+import { describeQueryStates } from '@test/queryStates';
+import { getLastNavigation, renderScreen } from '@test/renderScreen';
+import { pressButton, pressControl } from '@test/userActions';
+
+import { EarningsScreen } from './EarningsScreen';
+
+function renderEarnings() {
+  mockApi.onGet('/me/earnings').reply(200, EARNINGS);
+  return renderScreen(EarningsScreen, { user: TEACHER });
+}
+
+describeQueryStates({ route: '/me/earnings', render: renderEarnings, loadedText: 'This month' });
+
+it('switches the chart to months', async () => {
+  await renderEarnings();
+
+  await pressControl('radio', 'By month');
+
+  expect(screen.getByLabelText('February 2027 · ฿12,825')).toBeOnTheScreen();
+});
+
+it('opens the wallet', async () => {
+  await renderEarnings();
+
+  await pressButton(/Wallet/);
+
+  expect(getLastNavigation().name).toBe('Wallet');
+});

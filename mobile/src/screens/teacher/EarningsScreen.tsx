@@ -1,0 +1,49 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet } from 'react-native';
+
+import { WalletRow } from '@/components/account/WalletRow';
+import { ChartUnitPicker } from '@/components/dashboard/ChartUnitPicker';
+import { type ChartUnit, EarningsChart } from '@/components/dashboard/EarningsChart';
+import { EarningsTotals } from '@/components/dashboard/EarningsTotals';
+import { Card } from '@/components/ui/Card';
+import { Header } from '@/components/ui/Header';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useEarningsQuery } from '@/hooks/useEarnings';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+
+export function EarningsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const earningsQuery = useEarningsQuery();
+  const refreshProps = usePullToRefresh(earningsQuery.refetch);
+  const [unit, setUnit] = useState<ChartUnit>('days');
+
+  return (
+    <Screen>
+      <Header title={t('dashboard.earnings.title')} />
+      <QueryContent
+        query={earningsQuery}
+        skeleton={<SkeletonBlock height={360} borderRadius={RADIUS.sheet} />}
+      >
+        {(earnings) => (
+          <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
+            <Card variant="totals" style={styles.card}>
+              <EarningsTotals earnings={earnings} />
+              <EarningsChart unit={unit} periods={earnings[unit]} />
+              <ChartUnitPicker selectedUnit={unit} onSelect={setUnit} />
+            </Card>
+            <WalletRow />
+          </ScrollContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACING.sm, paddingBottom: SPACING.sm },
+});
