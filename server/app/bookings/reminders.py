@@ -3,7 +3,6 @@
 from datetime import timedelta
 
 from app.bookings.actors import SYSTEM_ACTOR
-from app.bookings.locking import lock_request
 from app.bookings.models import Booking
 from app.bookings.notifications import notify_parties
 from app.notifications.kinds import NotificationKind
@@ -21,12 +20,8 @@ def schedule_next_reminder(transaction: Transaction, booking: Booking) -> None:
     booking.remind_at = next((time for time in reminder_times if time > transaction.now), None)
 
 
-def send_due_reminder(transaction: Transaction, booking_id: str) -> None:
+def send_lesson_reminder(transaction: Transaction, booking: Booking) -> None:
     """After an outage, only the latest reminder is sent, and none once the lesson has started."""
-    booking = transaction.session.get_one(Booking, booking_id)
-    lock_request(transaction, booking)
-    if booking.remind_at is None or booking.remind_at > transaction.now:
-        return
     schedule_next_reminder(transaction, booking)
     if transaction.now < booking.start_at - HOUR_REMINDER_LEAD_TIME:
         notify_parties(transaction, booking, NotificationKind.REMINDER_DAY, SYSTEM_ACTOR)

@@ -8,7 +8,7 @@ from app.bookings.actors import get_party_actor
 from app.bookings.answers import accept_request, ensure_below_debt_limit
 from app.bookings.confirmation import reconcile_request
 from app.bookings.events import publish_booking_event
-from app.bookings.locking import lock_booking, lock_request
+from app.bookings.locking import lock_booking
 from app.bookings.models import Booking, BookingStatus, RescheduleRequest, RescheduleState
 from app.bookings.notifications import notify_parties, notify_party
 from app.bookings.proposals import close_pending_reschedule, lapse_pending_reschedule
@@ -102,12 +102,6 @@ def withdraw_reschedule(
         raise ForbiddenError(f"only the proposer can withdraw reschedule_id={proposal.id}")
     close_proposal(transaction, user, booking, RescheduleState.WITHDRAWN)
     return proposal
-
-
-def lapse_overdue_reschedule(transaction: Transaction, booking_id: str) -> None:
-    booking = transaction.session.get_one(Booking, booking_id)
-    lock_request(transaction, booking)
-    apply_reschedule_deadline(transaction, booking)
 
 
 def apply_reschedule_deadline(transaction: Transaction, booking: Booking) -> None:

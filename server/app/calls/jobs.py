@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from datetime import timedelta
 
 from sqlmodel import col, select
@@ -6,22 +5,24 @@ from sqlmodel import col, select
 from app.calls.events import CallPingEvent
 from app.calls.models import Call
 from app.calls.state import lock_call, publish_to_participants
-from app.jobs import PeriodicJob, process_each_id
+from app.due_rows import DueRows, process_due_rows
+from app.jobs import PeriodicJob
 from app.runtime import Runtime, Transaction
 
 
-def list_overdue_call_ids(transaction: Transaction) -> Sequence[str]:
-    statement = select(Call.id).where(col(Call.expires_at) <= transaction.now)
-    return transaction.session.exec(statement).all()
-
-
-def end_overdue_call(transaction: Transaction, call_id: str) -> None:
+def end_overdue_call(transaction: Transaction, call: Call) -> None:
     """Locking a call applies its deadline."""
-    lock_call(transaction, transaction.session.get_one(Call, call_id).caller_id, call_id)
+    lock_call(transaction, call.caller_id, call.id)
 
 
 async def end_overdue_calls(runtime: Runtime) -> None:
-    await process_each_id(runtime, list_overdue_call_ids, end_overdue_call)
+    calls = DueRows(
+        select(Call),
+        due_at=col(Call.expires_at),
+        user_id_columns=(col(Call.caller_id), col(Call.callee_id)),
+        operation=end_overdue_call,
+    )
+    await process_due_rows(runtime, calls)
 
 
 def publish_pings(transaction: Transaction) -> None:

@@ -1,51 +1,42 @@
 """Sends confirmed lessons that nobody finished or cancelled to the staff queue."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 
-from sqlmodel import col, select
+from sqlmodel import col, func, select, text
 
 from app.bookings.escrow import hold_earning
-from app.bookings.locking import lock_request
+from app.bookings.jobs import BOOKING_PARTY_COLUMNS
 from app.bookings.models import SLOT_HOLDING_STATUSES, Booking
-from app.jobs import PeriodicJob, process_each_id
+from app.database import PreciseDateTime
+from app.due_rows import DueRows, process_due_rows
+from app.jobs import PeriodicJob
 from app.reports.models import Report, ReportCategory, ReportTargetKind
 from app.runtime import Runtime, Transaction
 
-COMPLETION_TIMEOUT = timedelta(hours=24)
-BATCH_SIZE = 500
+COMPLETION_TIMEOUT_MIN = 24 * 60
 
 
 async def report_unfinished_bookings(runtime: Runtime) -> None:
-    await process_each_id(runtime, list_unfinished_booking_ids, report_unfinished_booking)
-
-
-def list_unfinished_booking_ids(transaction: Transaction) -> list[str]:
-    candidates = transaction.session.exec(
-        select(Booking)
-        .where(
+    now = runtime.integrations.clock.get_time()
+    delay_min = Booking.duration_min + COMPLETION_TIMEOUT_MIN
+    bookings = DueRows(
+        select(Booking).where(
             col(Booking.status).in_(SLOT_HOLDING_STATUSES),
-            Booking.start_at < transaction.now - COMPLETION_TIMEOUT,
+            # `due_at` implies this, but has no index.
+            Booking.start_at < now - timedelta(minutes=COMPLETION_TIMEOUT_MIN),
+            col(Booking.confirmed_at).is_not(None),
             col(Booking.has_open_report).is_(False),
-        )
-        .order_by(col(Booking.start_at))
-        .limit(BATCH_SIZE)
+        ),
+        due_at=func.timestampadd(
+            text("MINUTE"), delay_min, Booking.start_at, type_=PreciseDateTime
+        ),
+        user_id_columns=BOOKING_PARTY_COLUMNS,
+        operation=report_unfinished_booking,
     )
-    return [booking.id for booking in candidates if needs_report(booking, transaction.now)]
+    await process_due_rows(runtime, bookings)
 
 
-def needs_report(booking: Booking, now: datetime) -> bool:
-    return (
-        booking.status in SLOT_HOLDING_STATUSES
-        and booking.end_at + COMPLETION_TIMEOUT <= now
-        and not booking.has_open_report
-    )
-
-
-def report_unfinished_booking(transaction: Transaction, booking_id: str) -> None:
-    booking = transaction.session.get_one(Booking, booking_id)
-    lock_request(transaction, booking)
-    if not needs_report(booking, transaction.now):
-        return
+def report_unfinished_booking(transaction: Transaction, booking: Booking) -> None:
     hold_earning(transaction, booking)
     transaction.session.add(
         Report(
