@@ -3,9 +3,10 @@
 from collections.abc import AsyncIterator
 from typing import Annotated
 
-from fastapi import BackgroundTasks, Depends, Header, Path
+from fastapi import BackgroundTasks, Depends, Header, Path, Request
 from fastapi.requests import HTTPConnection
 
+from app.errors import ServiceUnavailableError
 from app.runtime import Runtime, Transaction
 
 IDEMPOTENCY_KEY_MAX_LENGTH = 64
@@ -20,9 +21,12 @@ RuntimeDep = Annotated[Runtime, Depends(get_runtime)]
 
 
 async def open_request_transaction(
-    runtime: RuntimeDep, background_tasks: BackgroundTasks
+    request: Request, runtime: RuntimeDep, background_tasks: BackgroundTasks
 ) -> AsyncIterator[Transaction]:
     async with runtime.open_transaction() as transaction:
+        # A client can time out or leave the screen while its read waits for a connection.
+        if request.method == "GET" and await request.is_disconnected():
+            raise ServiceUnavailableError("client disconnected before the request began")
         yield transaction
     background_tasks.add_task(transaction.run_background_tasks)
 

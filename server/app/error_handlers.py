@@ -58,13 +58,17 @@ def build_error_response(
     return JSONResponse(ErrorResponse(code=code, message=message).model_dump(), status, headers)
 
 
+def build_api_error_response(error: ApiError) -> JSONResponse:
+    headers = {}
+    if error.retry_after_seconds is not None:
+        headers["Retry-After"] = str(error.retry_after_seconds)
+    return build_error_response(error.status, error.code, error.message, headers)
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
-        headers = {}
-        if error.retry_after_seconds is not None:
-            headers["Retry-After"] = str(error.retry_after_seconds)
-        return build_error_response(error.status, error.code, error.message, headers)
+        return build_api_error_response(error)
 
     @app.exception_handler(RequestValidationError)
     async def handle_invalid_input(request: Request, error: RequestValidationError) -> JSONResponse:

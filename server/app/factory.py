@@ -12,6 +12,7 @@ from app.error_handlers import ErrorResponse, register_error_handlers
 from app.gateway.router import frame_schema_router
 from app.integrations.protocols import Integrations
 from app.jobs import start_scheduler
+from app.load_shedding import LoadSheddingMiddleware
 from app.logs import RequestLogMiddleware
 from app.media.router import UPLOAD_PATH
 from app.metrics import serve_metrics
@@ -47,6 +48,7 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
     )
     app.state.runtime = Runtime(settings, integrations)
     app.add_middleware(JsonBodyLimitMiddleware, upload_path=UPLOAD_PATH)
+    app.add_middleware(LoadSheddingMiddleware)
     app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)

@@ -12,6 +12,7 @@ from anyio import to_thread
 from sqlmodel import Session, SQLModel
 
 from app.config import Settings
+from app.connection_queue import ConnectionQueue
 from app.database import create_database_engine
 from app.integrations.protocols import Integrations
 from app.realtime.bus import EventBus, get_user_topic
@@ -95,20 +96,19 @@ class Runtime:
         self.engine = create_database_engine(
             settings.database_url.get_secret_value(), settings.database_pool_size
         )
-        # Callers queue here rather than in the pool. A thread that blocks on the pool can starve
-        # the threads that would release a connection.
-        self._connection_semaphore = anyio.Semaphore(settings.database_pool_size)
+        self.connection_queue = ConnectionQueue(settings.database_pool_size)
         self._running_tasks: set[asyncio.Task[None]] = set()
 
     @asynccontextmanager
     async def open_transaction(self) -> AsyncIterator[Transaction]:
         """Commit and publish the events on success; roll back on an exception."""
-        async with self._connection_semaphore:
+        async with self.connection_queue.reserve_connection():
             session = Session(self.engine, expire_on_commit=False)
             transaction = Transaction(self, session)
             try:
                 yield transaction
-                await to_thread.run_sync(transaction.commit)
+                if session.in_transaction():
+                    await to_thread.run_sync(transaction.commit)
             except BaseException:
                 with anyio.CancelScope(shield=True):
                     await to_thread.run_sync(session.close)
@@ -123,10 +123,17 @@ class Runtime:
         **kwargs: Params.kwargs,
     ) -> ResultT:
         """Call `operation(transaction, *args)` from async code: a socket, a job or an upload."""
+
+        # One call saves a hand-off to a thread, during which the row locks would stay held.
+        def run_and_commit(transaction: Transaction) -> ResultT:
+            result = operation(transaction, *args, **kwargs)
+            transaction.commit()
+            return result
+
         # A caller that is cancelled after the commit must not lose the events and tasks.
         with anyio.CancelScope(shield=True):
             async with self.open_transaction() as transaction:
-                result = await to_thread.run_sync(partial(operation, transaction, *args, **kwargs))
+                result = await to_thread.run_sync(run_and_commit, transaction)
             if transaction.background_tasks:
                 task = asyncio.create_task(transaction.run_background_tasks())
                 self._running_tasks.add(task)

@@ -1,6 +1,6 @@
 from http import HTTPStatus
 
-from app.errors import ApiError
+from app.errors import ApiError, UnauthenticatedError
 
 
 class InvalidIdentifierError(ApiError):
@@ -36,3 +36,7 @@ class ExpiredCodeError(ApiError):
 class AccountSuspendedError(ApiError):
     status = HTTPStatus.FORBIDDEN
     code = "account_suspended"
+
+
+class SuspendedSessionError(UnauthenticatedError):
+    code = AccountSuspendedError.code

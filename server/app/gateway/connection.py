@@ -1,19 +1,21 @@
 """The life cycle of one WebSocket connection.
 
 The server closes with 1008 when the session is invalid, and with 1013 when the app should
-reconnect, refetch and resend.
+reconnect and resend.
 """
 
 from contextlib import ExitStack
 
 import anyio
 import structlog
+from anyio import to_thread
 from anyio.streams.memory import MemoryObjectReceiveStream
 from fastapi import WebSocket, WebSocketDisconnect, status
 from sqlalchemy.exc import OperationalError
 
-from app.auth.sessions import authenticate_token
+from app.auth.sessions import authenticate_token, decode_token
 from app.calls.frames import CallFrame
+from app.calls.models import CallParticipant
 from app.calls.signalling import handle_call_frame
 from app.chat.frames import SendMessageFrame
 from app.chat.messages import send_message
@@ -27,6 +29,7 @@ from app.errors import (
 from app.gateway.protocol import extract_frame_id, parse_frame
 from app.gateway.schemas import AuthenticatedEvent, AuthFrame, FrameErrorEvent, PingFrame, PongEvent
 from app.gateway.transport import close_socket, receive_text, send_payload
+from app.metrics import OPEN_SOCKETS
 from app.realtime.bus import get_revocation_topic, get_user_topic
 from app.realtime.versions import load_versions
 from app.runtime import Runtime, Transaction
@@ -39,7 +42,8 @@ AUTH_TIMEOUT_SECONDS = 10
 async def serve_connection(websocket: WebSocket, runtime: Runtime) -> None:
     await websocket.accept()
     try:
-        await serve_session(websocket, runtime)
+        with OPEN_SOCKETS.track_inprogress():
+            await serve_session(websocket, runtime)
     except* WebSocketDisconnect:
         logger.debug("socket_disconnected")
     except* TimeoutError:
@@ -53,18 +57,20 @@ async def serve_session(websocket: WebSocket, runtime: Runtime) -> None:
     with ExitStack() as subscriptions:
         try:
             token = parse_token(text)
-            identity = await runtime.run_transaction(authenticate_token, token)
-            revocation_topic = get_revocation_topic(identity.auth_session.id)
+            revocation_topic = get_revocation_topic(decode_token(runtime.settings, token)["sid"])
+            runtime.connection_queue.ensure_capacity()
+            # Each subscription precedes its read, so that no change falls between the two.
             revocations = subscriptions.enter_context(runtime.event_bus.subscribe(revocation_topic))
-            user_topic = get_user_topic(identity.user.id)
-            events = subscriptions.enter_context(runtime.event_bus.subscribe(user_topic))
-            # A revocation or a change that preceded the subscriptions has sent no event here.
-            greeting = await runtime.run_transaction(build_authenticated_event, token)
+            async with runtime.open_transaction() as transaction:
+                identity = await to_thread.run_sync(authenticate_token, transaction, token)
+                user_topic = get_user_topic(identity.user.id)
+                events = subscriptions.enter_context(runtime.event_bus.subscribe(user_topic))
+                reply = await to_thread.run_sync(build_auth_reply, transaction, identity.user.id)
         except (ApiError, OperationalError) as error:
             await refuse_frame(websocket, text, error)
             await close_socket(websocket, status.WS_1008_POLICY_VIOLATION)
 
-        await send_payload(websocket, greeting.model_dump_json())
+        await send_payload(websocket, reply.model_dump_json())
         # A task that closes or loses the socket raises, which cancels the other two.
         async with anyio.create_task_group() as task_group:
             task_group.start_soon(forward_events, websocket, events)
@@ -72,9 +78,11 @@ async def serve_session(websocket: WebSocket, runtime: Runtime) -> None:
             task_group.start_soon(receive_frames, websocket, runtime, token)
 
 
-def build_authenticated_event(transaction: Transaction, token: str) -> AuthenticatedEvent:
-    user_id = authenticate_token(transaction, token).user.id
-    return AuthenticatedEvent(versions=load_versions(transaction.session, [user_id])[user_id])
+def build_auth_reply(transaction: Transaction, user_id: str) -> AuthenticatedEvent:
+    return AuthenticatedEvent(
+        versions=load_versions(transaction.session, [user_id])[user_id],
+        has_call=transaction.session.get(CallParticipant, user_id) is not None,
+    )
 
 
 def parse_token(text: str | None) -> str:

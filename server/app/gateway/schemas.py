@@ -2,6 +2,8 @@
 
 from typing import Literal
 
+from pydantic import Field
+
 from app.error_handlers import ErrorResponse
 from app.realtime.events import Versions
 from app.realtime.schemas import ClientFrame, ServerEvent
@@ -19,6 +21,7 @@ class PingFrame(ClientFrame):
 class AuthenticatedEvent(ServerEvent):
     type: Literal["auth.ok"] = "auth.ok"
     versions: Versions
+    has_call: bool = Field(description="If true, GET /calls/current describes the call.")
 
 
 class PongEvent(ServerEvent):

@@ -25,7 +25,7 @@ OUTBOX_SIZE = 10_000
 HEARTBEAT_INTERVAL_SECONDS = 5
 IDLE_TIMEOUT_SECONDS = 15
 RECONNECT_DELAY_SECONDS = 1
-# During a long outage, apps refetch this often to see what the other instances have written.
+# During a long outage, sockets authenticate again this often, which ends those of revoked sessions.
 FAILURES_PER_LOCAL_RESET = 30
 
 
@@ -90,11 +90,16 @@ class RedisEventBus(EventBus):
 
     async def _send_events(self, redis: Redis) -> None:
         while True:
-            await redis.publish(CHANNEL, await self._take_next_envelope())
+            # A busy event loop completes few round trips, so each carries every queued event.
+            async with redis.pipeline(transaction=False) as pipeline:
+                pipeline.publish(CHANNEL, await self._take_next_envelope())
+                while not self._outbox.empty():
+                    pipeline.publish(CHANNEL, self._outbox.get_nowait())
+                await pipeline.execute()
 
     async def _take_next_envelope(self) -> str:
         if self._has_lost_events:
-            # The refetch that follows the reset covers the queued events, which are stale.
+            # The reconnection that follows the reset covers the queued events, which are stale.
             self._outbox = asyncio.Queue(OUTBOX_SIZE)
             self._has_lost_events = False
             return self._encode_envelope(RESET_TOPIC, "")

@@ -140,7 +140,7 @@ def test_deletion_revokes_open_sockets(client, learner):
     with open_socket(client, learner) as socket:
         delete_account(client, learner)
 
-        assert socket.receive_json() == {"type": "session.revoked"}
+        assert socket.receive_json() == {"type": "session.revoked", "code": "unauthenticated"}
 
 
 @pytest.mark.parametrize("identifier", [EMAIL, PHONE])

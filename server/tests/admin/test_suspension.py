@@ -9,7 +9,13 @@ def test_suspension_revokes_open_sockets(client, learner, admin):
     with open_socket(client, learner) as socket:
         read_json(suspend_user(client, admin, learner))
 
-        assert socket.receive_json() == {"type": "session.revoked"}
+        assert socket.receive_json() == {"type": "session.revoked", "code": "account_suspended"}
+
+
+def test_request_after_suspension_is_told_the_reason(client, learner, admin):
+    suspend_user(client, admin, learner)
+
+    assert read_error(client.get("/me", headers=learner.headers)) == (401, "account_suspended")
 
 
 def test_token_stays_revoked_after_restoration(client, learner, admin):

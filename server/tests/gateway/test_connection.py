@@ -3,6 +3,8 @@ from fastapi import WebSocketDisconnect
 
 from app.auth.sessions import revoke_user_sessions
 from app.ledger.events import WalletUpdatedEvent
+from tests.bookings.helpers import create_accepted_booking
+from tests.calls.helpers import send_offer
 from tests.helpers import open_socket, run_transaction
 
 
@@ -80,6 +82,16 @@ def test_revocation_closes_the_socket(client, learner):
     with open_socket(client, learner) as socket:
         run_transaction(client, revoke_user_sessions, learner.id)
 
-        assert socket.receive_json() == {"type": "session.revoked"}
+        assert socket.receive_json() == {"type": "session.revoked", "code": "unauthenticated"}
         with pytest.raises(WebSocketDisconnect):
             socket.receive_json()
+
+
+def test_connection_reports_a_ringing_call(client, learner, teacher, learner_phone, conversation_id):
+    create_accepted_booking(client, learner, teacher, paymentMethod="cash")
+    send_offer(learner_phone, conversation_id)
+
+    with client.websocket_connect("/ws") as socket:
+        socket.send_json({"type": "auth", "token": teacher.token})
+
+        assert socket.receive_json()["hasCall"] is True

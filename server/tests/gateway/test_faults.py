@@ -92,7 +92,7 @@ def test_revocation_during_authentication_is_not_missed(monkeypatch, client, lea
     with client.websocket_connect("/ws") as socket:
         socket.send_json({"type": "auth", "token": learner.token})
 
-        assert socket.receive_json().get("code") == "unauthenticated"
+        assert receive_event(socket, "session.revoked")["code"] == "unauthenticated"
 
 
 def test_socket_whose_buffer_overflows_is_closed(client, learner, learner_phone):
