@@ -82,7 +82,7 @@ test('messages queued offline survive a restart and arrive once each, in order',
 
   await restartApp(learnerPage);
   await expect(findText(learnerPage, /^Offline/)).toBeVisible();
-  restoreNetwork();
+  await restoreNetwork();
 
   // The inverted list has its newest message first in the document.
   await expect(findText(teacherPage, /^Queued \d$/)).toHaveText([
@@ -99,7 +99,7 @@ test('an open thread catches up on what it missed offline', async ({ server, ope
   await sendMessage(teacherPage, 'Monday at ten?');
   await expect(teacherPage.getByRole('img', { name: 'Sent', exact: true })).toBeVisible();
 
-  restoreNetwork();
+  await restoreNetwork();
 
   await expect(findText(learnerPage, 'Monday at ten?')).toBeVisible();
   await expect(teacherPage.getByRole('img', { name: 'Read', exact: true })).toBeVisible();

@@ -61,7 +61,7 @@ test('an open screen catches up by itself when the server returns', async ({ ser
   await expect(findText(page, /^Offline/)).toBeVisible();
   await fundWallet(server, learner, 45_000);
 
-  restoreNetwork();
+  await restoreNetwork();
 
   await expect(findText(page, '+฿450.00')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Withdraw' })).toBeEnabled();

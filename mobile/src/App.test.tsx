@@ -8,7 +8,7 @@ import { showSnackbar } from '@/store/snackbar';
 import { setAppState } from '@test/appState';
 import { emitSocketEvent, listSentFrames, openSocket } from '@test/FakeWebSocket';
 import { LEARNER } from '@test/fixtures/users';
-import { mockApi } from '@test/mockApi';
+import { listRequests, mockApi, replyWithError } from '@test/mockApi';
 import { listOpenRoutes, renderApp } from '@test/renderApp';
 import { advanceTime } from '@test/renderScreen';
 
@@ -49,9 +49,19 @@ it('hides the offline banner when the server answers again', async () => {
   await renderApp();
   await reportNetworkState({ isConnected: false });
 
-  await advanceTime(2000);
+  await advanceTime(6000);
 
   expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen();
+});
+
+it('probes an unreachable server less and less often', async () => {
+  mockApi.onGet('/health').networkError();
+  await renderApp();
+  await reportNetworkState({ isConnected: false });
+
+  await advanceTime(30_000);
+
+  expect(listRequests('get', '/health').length).toBeLessThanOrEqual(8);
 });
 
 it('pings the socket after a change of network', async () => {
@@ -72,13 +82,34 @@ it('pings the socket on return to the foreground', async () => {
   expect(listSentFrames('ping')).toHaveLength(1);
 });
 
-it('returns to sign-in when the server revokes the session', async () => {
+it.each([
+  ['session.revoked', 'unauthenticated', /^You have been signed out/],
+  ['session.revoked', 'account_suspended', /^This account is suspended/],
+  ['error', 'unauthenticated', /^You have been signed out/],
+])('explains the sign-in screen after the event %s with %s', async (type, code, expectedText) => {
   await renderApp();
 
-  await emitSocketEvent({ type: 'session.revoked' });
+  await emitSocketEvent({ type, code, frameId: null });
   await advanceTime(0);
 
   expect(listOpenRoutes()).toMatchObject([{ name: 'SignIn' }]);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('explains a suspension that happened while the app was closed', async () => {
+  mockApi.onGet('/me').reply(replyWithError(401, 'account_suspended'));
+
+  await renderApp();
+
+  expect(await screen.findByText(/^This account is suspended/)).toBeOnTheScreen();
+});
+
+it("gives no explanation after the user's own sign-out", async () => {
+  await renderApp();
+
+  await signOut();
+
+  expect(screen.queryByText(/^You have been signed out/)).not.toBeOnTheScreen();
 });
 
 it("closes the account's confirmation and snackbar at sign-out", async () => {

@@ -26,10 +26,10 @@ export async function emitSocketEvent(event) {
   await act(async () => FakeWebSocket.instances.at(-1).onmessage({ data: JSON.stringify(event) }));
 }
 
-export async function openSocket() {
+export async function openSocket({ hasCall = false } = {}) {
   socket.connect('test-token');
   FakeWebSocket.instances.at(-1).onopen();
-  await emitSocketEvent({ type: 'auth.ok', versions: {} });
+  await emitSocketEvent({ type: 'auth.ok', versions: {}, hasCall });
 }
 
 let versionCount = 0;

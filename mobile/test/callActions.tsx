@@ -35,15 +35,14 @@ export function buildCall(overrides) {
 }
 
 export async function renderCallLauncher() {
-  mockApi.onGet('/calls/current').reply(200, { call: null });
   mockApi.onPost('/conversations').reply(200, { id: 'conversation-1' });
   mockApi.onGet('/conversations/conversation-1/ice-servers').reply(200, { iceServers: [] });
   await renderScreen(CallLauncher);
   await connectSocket();
 }
 
-export async function connectSocket() {
-  await openSocket();
+export async function connectSocket(options) {
+  await openSocket(options);
   await advanceTime(0);
 }
 

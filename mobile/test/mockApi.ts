@@ -7,7 +7,7 @@ export const mockApi = new MockAdapter(client.instance);
 
 // The generated client puts the query in the URL, where the mock would match it as part of the path.
 client.instance.interceptors.request.use((config) => {
-  const url = new URL(config.url);
+  const url = new URL(config.url, 'https://api.example.com');
   return { ...config, url: url.pathname, params: Object.fromEntries(url.searchParams) };
 });
 

@@ -65,12 +65,20 @@ def test_socket_is_told_when_to_reconnect(client, learner):
         socket.send_json({"type": "auth", "token": learner.token})
 
         assert socket.receive_json()["retryAfterSeconds"] == 2
-        assert Device(client, learner, socket).wait_for_close_code() == status.WS_1013_TRY_AGAIN_LATER
+        assert (
+            Device(client, learner, socket).wait_for_close_code() == status.WS_1013_TRY_AGAIN_LATER
+        )
 
 
 def test_abandoned_read_runs_no_statement(client, learner):
     headers = [(b"authorization", f"Bearer {learner.token}".encode())]
-    scope = {"type": "http", "method": "GET", "path": "/me", "query_string": b"", "headers": headers}
+    scope = {
+        "type": "http",
+        "method": "GET",
+        "path": "/me",
+        "query_string": b"",
+        "headers": headers,
+    }
     receive = AsyncMock(return_value={"type": "http.disconnect"})
 
     with record_sql_statements(client) as statements:

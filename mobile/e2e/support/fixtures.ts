@@ -4,7 +4,6 @@ import { restartApp } from './pageActions';
 import { TestServer } from './TestServer';
 
 const BASE_PORT = Number(process.env.E2E_BASE_PORT ?? 8100);
-const APP_START_TIMEOUT_MS = 60_000;
 
 // Chromium itself logs every refused or failed request, including those that a test provokes.
 const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
@@ -18,9 +17,13 @@ async function buildStorageState(server, user) {
   return { cookies: [], origins: [{ origin: server.url, localStorage }] };
 }
 
-/** An earlier event would be missed. The app asks for the current call after `auth.ok`. */
+/** An earlier event would be missed. */
 function waitForSocket(page) {
-  return page.waitForResponse('**/calls/current', { timeout: APP_START_TIMEOUT_MS });
+  return new Promise((resolve) => {
+    page.on('websocket', (webSocket) =>
+      webSocket.on('framereceived', ({ payload }) => payload.includes('"auth.ok"') && resolve()),
+    );
+  });
 }
 
 function recordErrors(page, errors) {

@@ -8,8 +8,10 @@ export async function restartOffline(page) {
     isOnline ? route.connectToServer() : route.close(),
   );
   await restartApp(page);
-  return () => {
+  return async () => {
     isOnline = true;
+    // A return to the foreground skips the app's backoff.
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   };
 }
 

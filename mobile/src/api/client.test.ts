@@ -6,7 +6,7 @@ import { LEARNER, TEACHER } from '@test/fixtures/users';
 import { listRequests, mockApi, replyWithError } from '@test/mockApi';
 
 import { getErrorCode, getErrorMessage } from './errors';
-import { getMe } from './generated';
+import { getMe, updateMe } from './generated';
 
 beforeEach(() => startSession({ token: 'test-token', user: LEARNER }));
 
@@ -85,4 +85,58 @@ it('shows a general message for an unknown error code', async () => {
   mockApi.onGet('/me').reply(replyWithError(409, 'future_code'));
 
   expect(await getMe().catch(getErrorMessage)).toBe('Something went wrong. Please try again.');
+});
+
+describe('while the server is overloaded', () => {
+  const REFUSAL = [503, { code: 'service_unavailable' }, { 'retry-after': '2' }];
+
+  it('sends nothing before Retry-After has passed', async () => {
+    mockApi
+      .onGet('/me')
+      .replyOnce(...REFUSAL)
+      .onGet('/me')
+      .reply(200, LEARNER);
+
+    void getMe();
+    await jest.advanceTimersByTimeAsync(1999);
+
+    expect(listRequests('get', '/me')).toHaveLength(1);
+  });
+
+  it('repeats a write with the same body', async () => {
+    mockApi
+      .onPatch('/me')
+      .replyOnce(...REFUSAL)
+      .onPatch('/me', { name: 'Hana K.' })
+      .reply(200, LEARNER);
+
+    const response = updateMe({ body: { name: 'Hana K.' } });
+    await jest.advanceTimersByTimeAsync(4000);
+
+    expect((await response).status).toBe(200);
+  });
+
+  it('says that the server is busy after three attempts', async () => {
+    mockApi.onGet('/me').reply(...REFUSAL);
+
+    const message = getMe().catch(getErrorMessage);
+    await jest.advanceTimersByTimeAsync(12_000);
+
+    expect(await message).toBe('Jangwa is busy right now. Try again in a moment.');
+    expect(listRequests('get', '/me')).toHaveLength(3);
+  });
+
+  it('counts the refusal as being online', async () => {
+    setOffline(true);
+    mockApi
+      .onGet('/me')
+      .replyOnce(...REFUSAL)
+      .onGet('/me')
+      .reply(200, LEARNER);
+
+    void getMe();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(onlineManager.isOnline()).toBe(true);
+  });
 });

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import { i18n } from '@/locales/i18n';
 import { showSnackbar } from '@/store/snackbar';
+import { SECOND_MS } from '@/utils/dates';
 
 import type { ErrorResponse } from './generated';
 
@@ -16,6 +17,14 @@ export function isNetworkError(error: unknown): boolean {
 export function isClientError(error: unknown): boolean {
   const status = isAxiosError(error) ? error.response?.status : undefined;
   return status !== undefined && status < HttpStatusCode.InternalServerError;
+}
+
+/** Returns how long an overloaded server asks the app to wait, or null for any other error. */
+export function getOverloadDelayMs(error: unknown): number | null {
+  const response = isAxiosError(error) ? error.response : undefined;
+  if (response?.status !== HttpStatusCode.ServiceUnavailable) return null;
+  const delaySeconds = Number(response.headers['retry-after']);
+  return Number.isNaN(delaySeconds) ? null : delaySeconds * SECOND_MS;
 }
 
 export function getErrorCode(error: unknown): ErrorCode | undefined {

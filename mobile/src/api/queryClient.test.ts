@@ -5,7 +5,9 @@ import {
 
 import { activateAccountStorage } from '@/store/accountStorage';
 import { DAY_MS } from '@/utils/dates';
+import { mockApi, replyWithError } from '@test/mockApi';
 
+import { getTeacher } from './generated';
 import { createPersistOptions, createQueryClient, PERSISTED_QUERY } from './queryClient';
 
 let queryClient;
@@ -80,4 +82,25 @@ it('drops the oldest queries that exceed the size limit', async () => {
   await saveCache();
 
   expect(await restoreQueryNames()).toEqual(['newest', 'middle']);
+});
+
+it("drops a teacher's profile before an older booking", async () => {
+  for (const name of ['bookings', 'teachers']) {
+    await cacheQuery(name, 'ก'.repeat(400_000));
+    jest.advanceTimersByTime(1);
+  }
+
+  await saveCache();
+
+  expect(await restoreQueryNames()).toEqual(['bookings']);
+});
+
+it('forgets a record that the server no longer finds', async () => {
+  await cacheQuery('teachers', { name: 'Ploy S.' });
+  mockApi.onGet('/teachers/teacher-1').reply(replyWithError(404, 'not_found'));
+  const queryFn = () => getTeacher({ path: { teacherId: 'teacher-1' } });
+
+  await queryClient.prefetchQuery({ queryKey: ['teachers'], queryFn, staleTime: 0 });
+
+  expect(queryClient.getQueryData(['teachers'])).toBeUndefined();
 });

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientProviderProps,
@@ -9,7 +9,13 @@ import Constants from 'expo-constants';
 import { createAccountStorage } from '@/store/accountStorage';
 import { DAY_MS, SECOND_MS } from '@/utils/dates';
 
-import { isClientError, isNetworkError, showError } from './errors';
+import {
+  getErrorCode,
+  getOverloadDelayMs,
+  isClientError,
+  isNetworkError,
+  showError,
+} from './errors';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -36,6 +42,8 @@ export const DATA_VERSIONS_KEY = ['dataVersions'];
 function shouldRetryQuery(failureCount: number, error: Error): boolean {
   // A network error sets the app offline, which pauses the retry until the server answers again.
   if (isNetworkError(error)) return failureCount < NETWORK_RETRY_COUNT;
+  // The API client has already retried.
+  if (getOverloadDelayMs(error)) return false;
   return failureCount === 0 && !isClientError(error);
 }
 
@@ -53,6 +61,12 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
       hydrate: { queries: { gcTime: OFFLINE_CACHE_LIFETIME_MS } },
     },
+    queryCache: new QueryCache({
+      // The default keeps showing a record that is gone, such as a suspended teacher's profile.
+      onError(error, query) {
+        if (getErrorCode(error) === 'not_found') query.setState({ data: undefined });
+      },
+    }),
     mutationCache: new MutationCache({
       onError(error, _variables, _context, mutation) {
         if (!mutation.meta?.hasInlineError) showError(error);
@@ -63,14 +77,21 @@ export function createQueryClient(): QueryClient {
   return queryClient;
 }
 
-/** Keeps the most recently updated queries that fit in MAX_OFFLINE_CACHE_CHARACTERS. */
+/** Browsing many profiles must not push the user's own lessons and chats out of the cache. */
+function getEvictionRank({ queryKey: [root] }: { queryKey: QueryKey }): number {
+  return ['teachers', 'reviews'].findIndex((name) => name === root);
+}
+
+/** Keeps the queries that fit in MAX_OFFLINE_CACHE_CHARACTERS: by rank, then newest first. */
 function serializeCache(cache: PersistedClient): string {
-  const newestFirst = [...cache.clientState.queries].sort(
-    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  const rankedQueries = [...cache.clientState.queries].sort(
+    (first, second) =>
+      getEvictionRank(first) - getEvictionRank(second) ||
+      second.state.dataUpdatedAt - first.state.dataUpdatedAt,
   );
   const queries = [];
   let remainingCharacters = MAX_OFFLINE_CACHE_CHARACTERS;
-  for (const query of newestFirst) {
+  for (const query of rankedQueries) {
     const characterCount = JSON.stringify(query).length;
     if (characterCount <= remainingCharacters) {
       queries.push(query);

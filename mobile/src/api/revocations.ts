@@ -1,8 +1,7 @@
-import { isAxiosError } from 'axios';
+import { HttpStatusCode, isAxiosError } from 'axios';
 
 import { getAdapters } from '@/adapters/registry';
 
-import { getErrorCode } from './errors';
 import { signOut } from './generated';
 
 const STORAGE_KEY = 'tokensToRevoke';
@@ -23,7 +22,7 @@ async function revokeToken(token: string): Promise<boolean> {
     return true;
   } catch (error) {
     if (!isAxiosError(error)) throw error;
-    return getErrorCode(error) === 'unauthenticated';
+    return error.response?.status === HttpStatusCode.Unauthorized;
   }
 }
 

@@ -114,3 +114,11 @@ it('skips the reconnection delay on verifyConnection', async () => {
 
   expect(FakeWebSocket.instances).toHaveLength(2);
 });
+
+it('waits as long as an overloaded server asks before it reconnects', async () => {
+  socket.connect('test-token');
+
+  await emitSocketEvent({ type: 'error', code: 'service_unavailable', retryAfterSeconds: 2 });
+
+  expect(await measureReconnectDelayMs()).toBe(2000);
+});

@@ -1,8 +1,11 @@
+import { SECOND_MS } from '@/utils/dates';
+
+import { addJitter, calculateBackoffDelayMs } from './backoff';
 import { resolveApiUrl } from './client';
 import type { SocketEvent, SocketFrame } from './generated';
 
 /** The server's events, and a local event for the loss of the connection. */
-type AnyEvent = SocketEvent | { type: 'socket.closed' };
+type AnyEvent = SocketEvent | { type: 'socket.closed'; isServerBusy: boolean };
 export type EventType = AnyEvent['type'];
 export type EventOfType<Type extends EventType> = Extract<AnyEvent, { type: Type }>;
 
@@ -15,13 +18,6 @@ function hasType<Type extends EventType>(event: AnyEvent, type: Type): event is 
   return event.type === type;
 }
 
-/** Exponential backoff. The jitter spreads out the reconnections after a server restart. */
-function calculateReconnectDelayMs(failureCount: number): number {
-  const maxDelayMs = Math.min(BASE_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
-  const minDelayMs = maxDelayMs / 2;
-  return minDelayMs + Math.random() * (maxDelayMs - minDelayMs);
-}
-
 /** One authenticated WebSocket that reconnects until `disconnect` is called. */
 class SocketClient {
   private readonly listeners = new Set<(event: AnyEvent) => void>();
@@ -30,6 +26,7 @@ class SocketClient {
   private isAuthenticated = false;
   private isAwaitingReply = false;
   private failureCount = 0;
+  private retryAfterMs = 0;
   private reconnectTimer?: ReturnType<typeof setTimeout>;
   private heartbeatTimer?: ReturnType<typeof setTimeout>;
 
@@ -50,6 +47,7 @@ class SocketClient {
     const { token } = this;
     if (token === null || this.webSocket !== null) return;
     clearTimeout(this.reconnectTimer);
+    this.retryAfterMs = 0;
 
     const webSocket = new WebSocket(resolveApiUrl('/ws').replace(/^http/, 'ws'));
     webSocket.onopen = () => webSocket.send(JSON.stringify({ type: 'auth', token }));
@@ -94,6 +92,9 @@ class SocketClient {
       this.isAuthenticated = true;
       this.failureCount = 0;
     }
+    if (event.type === 'error' && !this.isAuthenticated) {
+      this.retryAfterMs = (event.retryAfterSeconds ?? 0) * SECOND_MS;
+    }
     this.emitEvent(event);
   }
 
@@ -116,10 +117,13 @@ class SocketClient {
 
   private handleConnectionLoss(): void {
     this.closeConnection();
-    const delayMs = calculateReconnectDelayMs(this.failureCount);
+    const delayMs = Math.max(
+      calculateBackoffDelayMs(this.failureCount, BASE_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS),
+      addJitter(this.retryAfterMs),
+    );
     this.failureCount += 1;
     this.reconnectTimer = setTimeout(() => this.ensureConnection(), delayMs);
-    this.emitEvent({ type: 'socket.closed' });
+    this.emitEvent({ type: 'socket.closed', isServerBusy: this.retryAfterMs > 0 });
   }
 
   private closeConnection(): void {

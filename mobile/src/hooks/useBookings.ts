@@ -2,7 +2,6 @@ import {
   matchQuery,
   type QueryClient,
   skipToken,
-  useQueries,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -28,12 +27,11 @@ interface BookingFilters {
   otherUserId?: string;
 }
 
-const PRELOADED_BOOKING_COUNT = 4;
-
-const BOOKING_KEYS = {
+export const BOOKING_KEYS = {
   all: ['bookings'],
   nextLesson: ['bookings', 'nextLesson'],
   list: (filters: BookingFilters): unknown[] => ['bookings', 'list', filters],
+  details: ['bookings', 'detail'],
   detail: (bookingId: string | undefined): unknown[] => ['bookings', 'detail', bookingId],
 };
 
@@ -51,7 +49,7 @@ export function cacheBooking(queryClient: QueryClient, booking: BookingDetail): 
   });
 }
 
-function buildDetailOptions(bookingId: string | undefined): UseQueryOptions<BookingDetail> {
+export function buildBookingOptions(bookingId: string | undefined): UseQueryOptions<BookingDetail> {
   return {
     ...PERSISTED_QUERY,
     queryKey: BOOKING_KEYS.detail(bookingId),
@@ -63,15 +61,8 @@ function buildDetailOptions(bookingId: string | undefined): UseQueryOptions<Book
 
 export function useBookingQuery(bookingId: string | undefined): UseQueryResult<BookingDetail> {
   return useScreenQuery({
-    ...buildDetailOptions(bookingId),
+    ...buildBookingOptions(bookingId),
     refetchInterval: ({ state }) => state.data && calculateRefetchDelayMs([state.data], Date.now()),
-  });
-}
-
-/** Keeps the details of the first bookings cached, so that their addresses are readable offline. */
-export function usePreloadedBookings(bookings: BookingListItem[]): void {
-  useQueries({
-    queries: bookings.slice(0, PRELOADED_BOOKING_COUNT).map(({ id }) => buildDetailOptions(id)),
   });
 }
 

@@ -25,9 +25,9 @@ function useCallRecovery(): void {
     },
   });
 
-  useSocketEvent('auth.ok', () => {
+  useSocketEvent('auth.ok', ({ hasCall }) => {
     getCallSession()?.resumeSignalling();
-    void currentCallQuery.refetch();
+    if (hasCall) void currentCallQuery.refetch();
   });
 }
 

@@ -4,13 +4,11 @@ import { useEffect } from 'react';
 import { cacheMessage, cacheReadPosition, cacheTranslation } from '@/api/chatCache';
 import { OutboxSender } from '@/api/OutboxSender';
 
-import { usePreloadedThreads } from './useMessages';
 import { useSocketEvent } from './useSocketEvent';
 
 /** Sends the outbox, and keeps the cached chats current, whichever screen is open. */
 export function useChatSync(): void {
   const queryClient = useQueryClient();
-  usePreloadedThreads();
 
   useEffect(() => {
     const sender = new OutboxSender();

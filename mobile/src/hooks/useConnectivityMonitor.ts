@@ -1,41 +1,67 @@
 import NetInfo from '@react-native-community/netinfo';
-import { focusManager, useQuery } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { calculateBackoffDelayMs } from '@/api/backoff';
+import { logUnexpectedError } from '@/api/errors';
 import { checkHealth } from '@/api/generated';
 import { socket } from '@/api/socket';
 import { setOffline, useIsOffline } from '@/store/connectivity';
 
 import { useSocketEvent } from './useSocketEvent';
 
-const HEALTH_POLL_INTERVAL_MS = 2000;
-const HEALTH_TIMEOUT_MS = 5000;
+const BASE_PROBE_DELAY_MS = 2000;
+const MAX_PROBE_DELAY_MS = 8000;
+const PROBE_TIMEOUT_MS = 10_000;
 
-/** Detects the loss and the return of the server. The API client records each request's outcome. */
+/** The API client records the outcome, as it does for every request. */
+async function probeServer(): Promise<void> {
+  await checkHealth({ timeout: PROBE_TIMEOUT_MS }).catch(logUnexpectedError);
+}
+
+/** Returns the function that stops the probes. */
+function startProbes(): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+
+  function scheduleProbe(failureCount: number): void {
+    const delayMs = calculateBackoffDelayMs(failureCount, BASE_PROBE_DELAY_MS, MAX_PROBE_DELAY_MS);
+    timer = setTimeout(() => {
+      void probeServer();
+      scheduleProbe(failureCount + 1);
+    }, delayMs);
+  }
+
+  scheduleProbe(0);
+  return () => clearTimeout(timer);
+}
+
+/** Skips the backoff, after a change of network or a return to the foreground. */
+function verifyConnectivity(): void {
+  socket.verifyConnection();
+  if (!onlineManager.isOnline()) void probeServer();
+}
+
+/** Detects the loss and the return of the server. */
 export function useConnectivityMonitor(): void {
   const isOffline = useIsOffline();
-  const healthQuery = useQuery({
-    queryKey: ['health'],
-    queryFn: async () => (await checkHealth({ timeout: HEALTH_TIMEOUT_MS })).data,
-    enabled: isOffline,
-    networkMode: 'always',
-    refetchInterval: HEALTH_POLL_INTERVAL_MS,
-    retry: false,
-  });
 
-  useSocketEvent('socket.closed', () => void healthQuery.refetch());
+  useSocketEvent('socket.closed', ({ isServerBusy }) => {
+    if (!isOffline && !isServerBusy) void probeServer();
+  });
   useSocketEvent('auth.ok', () => setOffline(false));
 
   useEffect(() => {
-    if (!isOffline) socket.ensureConnection();
+    if (isOffline) return startProbes();
+    socket.ensureConnection();
+    return undefined;
   }, [isOffline]);
 
   useEffect(
     () =>
       NetInfo.addEventListener(({ isConnected }) => {
         if (isConnected === false) setOffline(true);
-        else socket.verifyConnection();
+        else verifyConnectivity();
       }),
     [],
   );
@@ -43,7 +69,7 @@ export function useConnectivityMonitor(): void {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
       focusManager.setFocused(appState === 'active');
-      if (appState === 'active') socket.verifyConnection();
+      if (appState === 'active') verifyConnectivity();
     });
     return () => subscription.remove();
   }, []);

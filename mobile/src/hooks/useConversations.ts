@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  type FetchQueryOptions,
   type QueryClient,
   useMutation,
   useQueryClient,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -17,9 +17,13 @@ import {
   openConversation as postConversation,
 } from '@/api/generated';
 import { PERSISTED_QUERY } from '@/api/queryClient';
+import { useOutboxStore } from '@/store/outbox';
+import type { ThreadMessage } from '@/utils/messages';
 
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useScreenQuery } from './useScreenQuery';
+
+export type ChatRow = Omit<ConversationSummary, 'lastMessage'> & { lastMessage: ThreadMessage };
 
 interface ConversationOpener {
   openConversation: (userId: string) => void;
@@ -28,7 +32,7 @@ interface ConversationOpener {
 
 export function buildConversationOptions(
   conversationId: string,
-): FetchQueryOptions<ConversationDetail> {
+): UseQueryOptions<ConversationDetail> {
   return {
     ...PERSISTED_QUERY,
     queryKey: CHAT_KEYS.detail(conversationId),
@@ -48,6 +52,25 @@ export function useConversationsQuery(): PagedQuery<ConversationSummary> {
     queryKey: CHAT_KEYS.list,
     fetchPage: (cursor, signal) => listConversations({ query: { cursor }, signal }),
   });
+}
+
+/** The server lists a conversation only once it has a message, so a queued one adds its row. */
+export function useChatRows(
+  conversations: ConversationSummary[] | undefined,
+): ChatRow[] | undefined {
+  const queryClient = useQueryClient();
+  const queuedMessages = useOutboxStore((state) => state.messages);
+  if (!conversations) return undefined;
+
+  const rows: ChatRow[] = [...conversations];
+  for (const lastMessage of queuedMessages) {
+    const id = lastMessage.conversationId;
+    const otherUser = queryClient.getQueryData<ConversationDetail>(CHAT_KEYS.detail(id))?.otherUser;
+    if (otherUser && !rows.some((row) => row.id === id)) {
+      rows.unshift({ id, otherUser, lastMessage, unreadCount: 0 });
+    }
+  }
+  return rows;
 }
 
 export function useUnreadMessageCount(): number {

@@ -1,7 +1,9 @@
 import { act } from '@testing-library/react-native';
 
+import { getWallet } from '@/api/generated';
 import { setOffline } from '@/store/connectivity';
 import { emitDataChange, emitSocketEvent, openSocket } from '@test/FakeWebSocket';
+import { mockApi } from '@test/mockApi';
 import { advanceTime, disconnectNetwork, renderScreen } from '@test/renderScreen';
 
 import { useScreenQuery } from './useScreenQuery';
@@ -72,6 +74,20 @@ it('repeats once a request that was in flight during several changes', async () 
   await emitDataChange('wallet');
   await emitDataChange('wallet');
   await advanceTime(1000);
+
+  expect(queryFn).toHaveBeenCalledTimes(1);
+});
+
+it('retries a query that the server failed when the versions next arrive', async () => {
+  mockApi.onGet('/wallet').reply(502);
+  const queryFn = await renderQuery(
+    ['wallet'],
+    jest.fn(() => getWallet()),
+  );
+  await advanceTime(1000);
+  queryFn.mockClear();
+
+  await emitSocketEvent({ type: 'data.versions', versions: {} });
 
   expect(queryFn).toHaveBeenCalledTimes(1);
 });

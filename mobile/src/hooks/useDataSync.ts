@@ -1,10 +1,17 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { type Query, useQueryClient } from '@tanstack/react-query';
+import { isAxiosError } from 'axios';
 
 import { CHAT_KEYS } from '@/api/chatCache';
 import { applyVersions, invalidateChangedQueries } from '@/api/dataVersions';
+import { isClientError } from '@/api/errors';
 import type { EventOfType } from '@/api/socket';
 
 import { useSocketEvent } from './useSocketEvent';
+
+/** Such a query may have failed to load a change, which no later version reports again. */
+function hasServerFailure({ state: { error } }: Query): boolean {
+  return isAxiosError(error) && !isClientError(error);
+}
 
 /** Refetches what has changed on the server, by the rules in `api/freshness`. */
 export function useDataSync(): void {
@@ -17,6 +24,10 @@ export function useDataSync(): void {
       invalidateChangedQueries(queryClient, { queryKey: CHAT_KEYS.details });
       invalidateChangedQueries(queryClient, { queryKey: CHAT_KEYS.histories });
     }
+    void queryClient.refetchQueries(
+      { type: 'active', predicate: hasServerFailure },
+      { cancelRefetch: false },
+    );
   }
 
   useSocketEvent('data.changed', ({ versions }) => applyVersions(queryClient, versions));

@@ -16,18 +16,11 @@ import { useIsOffline } from '@/store/connectivity';
 import { type OutboxMessage, useOutboxStore } from '@/store/outbox';
 import { dropOlderPages, type MessageHistory } from '@/utils/messageHistory';
 
-import { buildConversationOptions, useConversationsQuery } from './useConversations';
-import {
-  buildInfiniteOptions,
-  type PagedQuery,
-  type PagedQueryOptions,
-  usePagedQuery,
-} from './usePagedQuery';
+import { type PagedQuery, type PagedQueryOptions, usePagedQuery } from './usePagedQuery';
 
-const PRELOADED_THREAD_COUNT = 5;
 const READ_RECEIPT_RETRY_COUNT = 2;
 
-function buildMessagesOptions(conversationId: string): PagedQueryOptions<ChatMessage> {
+export function buildMessagesOptions(conversationId: string): PagedQueryOptions<ChatMessage> {
   return {
     ...PERSISTED_QUERY,
     queryKey: CHAT_KEYS.messages(conversationId),
@@ -69,23 +62,6 @@ export function useOutboxMessages(conversationId: string): OutboxMessage[] {
       messages.filter((message) => message.conversationId === conversationId),
     ),
   );
-}
-
-/** Caches the most recent threads, so that they open at once and are readable offline. */
-export function usePreloadedThreads(): void {
-  const queryClient = useQueryClient();
-  const conversations = useConversationsQuery().data;
-
-  useEffect(() => {
-    for (const { id } of conversations?.slice(0, PRELOADED_THREAD_COUNT) ?? []) {
-      // Events keep a cached thread current until a reconnection invalidates it.
-      void queryClient.prefetchQuery({ ...buildConversationOptions(id), staleTime: Infinity });
-      void queryClient.prefetchInfiniteQuery({
-        ...buildInfiniteOptions(buildMessagesOptions(id)),
-        staleTime: Infinity,
-      });
-    }
-  }, [queryClient, conversations]);
 }
 
 /** Marks `messages` as read while the user can see the newest of them. */

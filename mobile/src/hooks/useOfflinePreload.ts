@@ -1,13 +1,79 @@
-import { useAppMode } from './useAppMode';
+import { type QueryClient, useQueries, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
+import type { Party } from '@/api/generated';
+import { type OfflineEntry, updateOfflineCopy } from '@/api/offlineCopy';
+import { useIsOffline } from '@/store/connectivity';
+
+import {
+  isWithinHorizon,
+  listBookingEntries,
+  listChatEntries,
+  listTeacherEntries,
+  RECENT_THREAD_COUNT,
+} from './offlineEntries';
 import { useBookingsQuery } from './useBookings';
+import { buildConversationOptions, useConversationsQuery } from './useConversations';
+import { useCurrentUser } from './useCurrentUser';
 import { useFavouritesQuery } from './useFavourites';
+import { useNotificationsQuery } from './useNotifications';
+import type { PagedQuery } from './usePagedQuery';
 import { useWalletQuery, useWalletTransactionsQuery } from './useWallet';
+
+/** Updates the entries after each response of `listQuery`, and when the connection returns. */
+function useOfflineEntries<Item>(
+  listQuery: PagedQuery<Item>,
+  listEntries: (queryClient: QueryClient, items: Item[]) => OfflineEntry[],
+): void {
+  const queryClient = useQueryClient();
+  const isOffline = useIsOffline();
+  const { data: items, dataUpdatedAt } = listQuery;
+  const updateEntries = useEffectEvent((signal: AbortSignal) => {
+    if (items) void updateOfflineCopy(queryClient, listEntries(queryClient, items), signal);
+  });
+
+  useEffect(() => {
+    const abortController = new AbortController();
+    if (!isOffline) updateEntries(abortController.signal);
+    return () => abortController.abort();
+  }, [dataUpdatedAt, isOffline]);
+}
+
+function useOfflineBookings(role: Party): void {
+  const bookingsQuery = useBookingsQuery({ role, tab: 'upcoming' });
+  const { data: bookings, hasNextPage, fetchNextPage, fetchStatus, isError } = bookingsQuery;
+  const canFetchNextPage = hasNextPage && fetchStatus === 'idle' && !isError;
+
+  useEffect(() => {
+    if (canFetchNextPage && bookings?.every(isWithinHorizon)) void fetchNextPage();
+  }, [canFetchNextPage, bookings, fetchNextPage]);
+
+  useOfflineEntries(bookingsQuery, (queryClient, items) =>
+    listBookingEntries(queryClient, items, role),
+  );
+}
+
+function useOfflineChats(): void {
+  const conversationsQuery = useConversationsQuery();
+  const recentConversations = conversationsQuery.data?.slice(0, RECENT_THREAD_COUNT) ?? [];
+  useOfflineEntries(conversationsQuery, listChatEntries);
+  // The list shows neither a chat's pinned lesson nor a block, so these follow each invalidation.
+  useQueries({
+    queries: recentConversations.map(({ id }) => ({
+      ...buildConversationOptions(id),
+      staleTime: Infinity,
+    })),
+  });
+}
 
 /** Keeps current what must be readable offline, even if its screen is never opened online. */
 export function useOfflinePreload(): void {
-  const role = useAppMode() === 'teaching' ? 'teacher' : 'learner';
-  useBookingsQuery({ role, tab: 'upcoming' });
-  useFavouritesQuery();
+  // A teacher can also take lessons. For other users, the two calls share their requests.
+  useOfflineBookings(useCurrentUser().role === 'teacher' ? 'teacher' : 'learner');
+  useOfflineBookings('learner');
+  useOfflineChats();
+  useOfflineEntries(useFavouritesQuery(), listTeacherEntries);
+  useNotificationsQuery();
   useWalletQuery();
   useWalletTransactionsQuery();
 }

@@ -37,5 +37,10 @@ export function useSessionSync(token: string): void {
     return () => socket.disconnect();
   }, [token]);
 
-  useSocketEvent('session.revoked', () => void endSession().catch(showError));
+  useSocketEvent('session.revoked', ({ code }) => void endSession(code).catch(showError));
+  useSocketEvent('error', ({ code }) => {
+    if (code === 'unauthenticated' || code === 'account_suspended') {
+      endSession(code).catch(showError);
+    }
+  });
 }

@@ -1,4 +1,4 @@
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import {
@@ -25,13 +25,17 @@ export const TEACHER_KEYS = {
   detail: (teacherId: string): string[] => ['teachers', 'detail', teacherId],
 };
 
-export function useTeacherQuery(teacherId: string): UseQueryResult<TeacherDetail> {
-  return useScreenQuery({
+export function buildTeacherOptions(teacherId: string): UseQueryOptions<TeacherDetail> {
+  return {
     ...PERSISTED_QUERY,
     queryKey: TEACHER_KEYS.detail(teacherId),
     queryFn: async ({ signal }) =>
       (await getTeacher({ path: { teacherId }, query: { ...getSearchOrigin() }, signal })).data,
-  });
+  };
+}
+
+export function useTeacherQuery(teacherId: string): UseQueryResult<TeacherDetail> {
+  return useScreenQuery(buildTeacherOptions(teacherId));
 }
 
 function buildSearchOptions(

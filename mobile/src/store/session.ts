@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { getAdapters } from '@/adapters/registry';
-import type { UserAccount } from '@/api/generated';
+import type { ErrorResponse, UserAccount } from '@/api/generated';
 
 import { activateAccountStorage, eraseAccountStorage } from './accountStorage';
 import { dismissConfirmation } from './confirmation';
@@ -14,9 +14,15 @@ export interface Session {
   user: UserAccount;
 }
 
+interface SessionState {
+  session: Session | null;
+  /** Why the server ended the last session. Undefined if the user ended it. */
+  revocationCode?: ErrorResponse['code'];
+}
+
 const STORAGE_KEY = 'session';
 
-export const useSessionStore = create<{ session: Session | null }>(() => ({ session: null }));
+export const useSessionStore = create<SessionState>(() => ({ session: null }));
 
 async function saveSession(session: Session): Promise<void> {
   useSessionStore.setState({ session });
@@ -52,8 +58,8 @@ export async function updateSessionUser(user: UserAccount): Promise<void> {
   if (session?.user.id === user.id) await saveSession({ ...session, user });
 }
 
-export async function endSession(): Promise<void> {
-  useSessionStore.setState({ session: null });
+export async function endSession(revocationCode?: ErrorResponse['code']): Promise<void> {
+  useSessionStore.setState({ session: null, revocationCode });
   // Both can show the account's data and hold one of its actions.
   dismissConfirmation();
   hideSnackbar();

@@ -87,7 +87,9 @@ def test_revocation_closes_the_socket(client, learner):
             socket.receive_json()
 
 
-def test_connection_reports_a_ringing_call(client, learner, teacher, learner_phone, conversation_id):
+def test_connection_reports_a_ringing_call(
+    client, learner, teacher, learner_phone, conversation_id
+):
     create_accepted_booking(client, learner, teacher, paymentMethod="cash")
     send_offer(learner_phone, conversation_id)
 

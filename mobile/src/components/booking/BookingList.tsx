@@ -5,7 +5,7 @@ import { Portal } from 'react-native-paper';
 import type { BookingListItem, BookingTab, Party } from '@/api/generated';
 import { ReviewSheet } from '@/components/review/ReviewSheet';
 import { PagedList } from '@/components/ui/PagedList';
-import { useBookingsQuery, usePreloadedBookings } from '@/hooks/useBookings';
+import { useBookingsQuery } from '@/hooks/useBookings';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { isActionAllowed } from '@/utils/bookings';
@@ -23,7 +23,6 @@ export function BookingList({ role }: { role: Party }): ReactElement {
   const [tab, setTab] = useState<BookingTab>('upcoming');
   const [bookingToReview, setBookingToReview] = useState<BookingListItem | null>(null);
   const bookingsQuery = useBookingsQuery({ role, tab });
-  usePreloadedBookings(bookingsQuery.data ?? []);
 
   function renderBooking(booking: BookingListItem): ReactElement {
     const hasActions = booking.status === 'completed' && isActionAllowed(booking, 'book_again');

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
 import { SPACING } from '@/constants/theme';
-import { useNextLessonQuery, usePreloadedBookings } from '@/hooks/useBookings';
+import { useNextLessonQuery } from '@/hooks/useBookings';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { type BookingStage, getBookingStage } from '@/utils/bookings';
@@ -28,7 +28,6 @@ export function NextLessonCard({ style }: { style?: StyleProp<ViewStyle> }): Rea
   const navigation = useNavigation();
   const now = useNow();
   const booking = useNextLessonQuery().data;
-  usePreloadedBookings(booking ? [booking] : []);
   if (!booking) return null;
 
   const stage = getBookingStage(booking);

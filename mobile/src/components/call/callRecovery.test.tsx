@@ -23,7 +23,7 @@ beforeEach(renderCallLauncher);
 
 async function reconnectWithCall(overrides) {
   mockApi.onGet('/calls/current').reply(200, { call: buildCall(overrides) });
-  await connectSocket();
+  await connectSocket({ hasCall: true });
 }
 
 it('rings for a call that began while there was no socket', async () => {

@@ -3,28 +3,28 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ConversationSummary } from '@/api/generated';
 import { Avatar } from '@/components/ui/Avatar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { UserText } from '@/components/ui/UserText';
 import { SPACING } from '@/constants/theme';
+import type { ChatRow } from '@/hooks/useConversations';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOutboxMessages } from '@/hooks/useMessages';
 import { useNow } from '@/hooks/useNow';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useMessageDraft } from '@/store/messageDrafts';
-import { useLiveTranslation } from '@/store/translations';
+import { useLiveTranslations } from '@/store/translations';
 import { getBangkokDate } from '@/utils/dates';
-import { getMessagePreview } from '@/utils/messages';
+import { getMessagePreview, isOutboxMessage, type ThreadMessage } from '@/utils/messages';
 
 import { OutboxStatus } from './MessageStatus';
 import { UnreadBadge } from './UnreadBadge';
 
 interface ConversationRowProps {
-  conversation: ConversationSummary;
+  conversation: ChatRow;
 }
 
 function ActivityTime({ conversation }: ConversationRowProps): ReactElement {
@@ -41,6 +41,11 @@ function ActivityTime({ conversation }: ConversationRowProps): ReactElement {
   );
 }
 
+function useTranslatedMessage(message: ThreadMessage): ThreadMessage {
+  const [translation] = useLiveTranslations(isOutboxMessage(message) ? [] : [message.translation]);
+  return translation ? { ...message, translation } : message;
+}
+
 function PreviewLine({ conversation }: ConversationRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -50,8 +55,7 @@ function PreviewLine({ conversation }: ConversationRowProps): ReactElement {
   const hasFailure = outboxMessages.some((message) => message.failureCode !== null);
   const queuedMessage = outboxMessages.findLast((message) => message.failureCode === null);
   const { unreadCount } = conversation;
-  const translation = useLiveTranslation(conversation.lastMessage.translation);
-  const lastMessage = { ...conversation.lastMessage, translation };
+  const lastMessage = useTranslatedMessage(conversation.lastMessage);
   const preview =
     draft && unreadCount === 0
       ? t('chat.list.draft', { text: draft })

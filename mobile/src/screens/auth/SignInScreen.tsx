@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { showError } from '@/api/errors';
+import { showError, translateErrorCode } from '@/api/errors';
 import { IdentifierForm } from '@/components/auth/IdentifierForm';
 import { InstrumentTiles } from '@/components/auth/InstrumentTiles';
 import { LanguagePill } from '@/components/auth/LanguagePill';
 import { Wordmark } from '@/components/auth/Wordmark';
 import { Button } from '@/components/ui/Button';
+import { ErrorMessage } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column, Row } from '@/components/ui/Stack';
@@ -15,10 +16,12 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import type { ScreenProps } from '@/navigation/types';
 import { setLanguage, useLanguage } from '@/store/language';
+import { useSessionStore } from '@/store/session';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const revocationCode = useSessionStore((state) => state.revocationCode);
   return (
     <Screen>
       <ScrollContent gap="xl" contentContainerStyle={styles.content}>
@@ -30,6 +33,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           </Text>
           <Text color="textSecondary">{t('auth.signIn.message')}</Text>
         </Column>
+        <ErrorMessage message={revocationCode && translateErrorCode(revocationCode, t)} />
         <IdentifierForm />
         <Row gap="md" isWrapping style={styles.links}>
           <LanguagePill

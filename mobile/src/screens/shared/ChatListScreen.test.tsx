@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { CHAT_KEYS } from '@/api/chatCache';
 import { ChatTabBadge } from '@/components/chat/UnreadBadge';
 import { Avatar } from '@/components/ui/Avatar';
 import { useChatSync } from '@/hooks/useChatSync';
@@ -7,6 +8,7 @@ import { setMessageDraft } from '@/store/messageDrafts';
 import { enqueueMessage } from '@/store/outbox';
 import { emitDataChange, emitSocketEvent, listSentFrames, openSocket } from '@test/FakeWebSocket';
 import {
+  buildConversation,
   buildConversationSummary,
   buildMessage,
   buildRefusal,
@@ -108,6 +110,17 @@ it("clears the tab's badge when the user reads on another device", async () => {
   await emitDataChange('messages');
 
   await waitFor(() => expect(screen.queryByLabelText('3 unread messages')).not.toBeOnTheScreen());
+});
+
+it('lists a chat whose first message is still queued', async () => {
+  mockApi.onGet('/conversations').reply(200, buildPage([]));
+  const { queryClient } = await renderScreen(ChatListScreen);
+  queryClient.setQueryData(CHAT_KEYS.detail(CONVERSATION_ID), buildConversation());
+
+  act(() => enqueueMessage(CONVERSATION_ID, { text: 'Do you teach children?' }));
+
+  expect(await screen.findByText('Ploy S.')).toBeOnTheScreen();
+  expect(screen.getByText(/Do you teach children\?/)).toBeOnTheScreen();
 });
 
 it('shows a draft', async () => {

@@ -8,7 +8,7 @@ import { TabHeader } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { useAppMode } from '@/hooks/useAppMode';
-import { useConversationsQuery } from '@/hooks/useConversations';
+import { useChatRows, useConversationsQuery } from '@/hooks/useConversations';
 
 function NoConversations(): ReactElement {
   const { t } = useTranslation();
@@ -32,12 +32,13 @@ function NoConversations(): ReactElement {
 export function ChatListScreen(): ReactElement {
   const { t } = useTranslation();
   const conversationsQuery = useConversationsQuery();
+  const rows = useChatRows(conversationsQuery.data);
 
   return (
     <Screen>
       <TabHeader title={t('chat.list.title')} />
       <PagedList
-        query={conversationsQuery}
+        query={{ ...conversationsQuery, data: rows }}
         renderItem={(conversation) => <ConversationRow conversation={conversation} />}
         emptyState={<NoConversations />}
       />

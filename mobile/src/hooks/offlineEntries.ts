@@ -1,0 +1,97 @@
+import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
+
+import { CHAT_KEYS } from '@/api/chatCache';
+import type {
+  BookingDetail,
+  BookingListItem,
+  ConversationSummary,
+  Party,
+  UserSummary,
+} from '@/api/generated';
+import type { OfflineEntry } from '@/api/offlineCopy';
+import { FAILED_STATUSES } from '@/utils/bookings';
+import { DAY_MS, getTimestamp } from '@/utils/dates';
+
+import { BOOKING_KEYS, buildBookingOptions } from './useBookings';
+import { buildConversationOptions } from './useConversations';
+import { buildMessagesOptions } from './useMessages';
+import { buildInfiniteOptions } from './usePagedQuery';
+import { buildTeacherOptions } from './useTeachers';
+
+export const RECENT_THREAD_COUNT = 5;
+const BOOKING_HORIZON_MS = 14 * DAY_MS;
+
+function buildEntry<Data>(
+  queryClient: QueryClient,
+  options: UseQueryOptions<Data>,
+  expectedFields?: object,
+): OfflineEntry {
+  return {
+    queryKey: options.queryKey,
+    fetchResponse: () => queryClient.query({ ...options, staleTime: 0 }),
+    expectedFields,
+  };
+}
+
+export function isWithinHorizon(booking: BookingListItem): boolean {
+  return getTimestamp(booking.startAt) < Date.now() + BOOKING_HORIZON_MS;
+}
+
+function isClosed({ status, isPaymentOverdue }: BookingDetail): boolean {
+  return status === 'completed' || (FAILED_STATUSES.includes(status) && !isPaymentOverdue);
+}
+
+export function listTeacherEntries(
+  queryClient: QueryClient,
+  teachers: UserSummary[],
+): OfflineEntry[] {
+  return teachers.map(({ id, name, avatarUrl }) =>
+    buildEntry(queryClient, buildTeacherOptions(id), { name, avatarUrl }),
+  );
+}
+
+/** The next bookings, every other one whose copy could show an old time or status, and teachers. */
+export function listBookingEntries(
+  queryClient: QueryClient,
+  upcomingBookings: BookingListItem[],
+  role: Party,
+): OfflineEntry[] {
+  const nextBookings = upcomingBookings.filter(isWithinHorizon);
+  const cachedBookings = queryClient
+    .getQueriesData<BookingDetail>({ queryKey: BOOKING_KEYS.details })
+    .flatMap(([, booking]) => (booking?.viewerRole === role && !isClosed(booking) ? booking : []));
+  const bookingIds = new Set([...cachedBookings, ...nextBookings].map(({ id }) => id));
+  const bookingEntries = [...bookingIds].map((bookingId) => {
+    const listItem = upcomingBookings.find(({ id }) => id === bookingId);
+    return buildEntry(queryClient, buildBookingOptions(bookingId), listItem);
+  });
+  const teachers = role === 'learner' ? nextBookings.map(({ teacher }) => teacher) : [];
+  return [...bookingEntries, ...listTeacherEntries(queryClient, teachers)];
+}
+
+function buildHistoryEntry(
+  queryClient: QueryClient,
+  { id, lastMessage, otherUser }: ConversationSummary,
+): OfflineEntry {
+  // The deletion of an account erases its messages, of which the last may not be one.
+  const isDeleted = otherUser.name === '';
+  return {
+    queryKey: CHAT_KEYS.messages(id),
+    fetchResponse: () => queryClient.infiniteQuery(buildInfiniteOptions(buildMessagesOptions(id))),
+    expectedFields: isDeleted ? undefined : { pages: [{ items: [{ id: lastMessage.id }] }] },
+  };
+}
+
+/** Every chat opens and takes a queued message. Recent and visited ones have their history. */
+export function listChatEntries(
+  queryClient: QueryClient,
+  conversations: ConversationSummary[],
+): OfflineEntry[] {
+  return conversations.flatMap((conversation, index) => {
+    const { id, otherUser } = conversation;
+    const detailEntry = buildEntry(queryClient, buildConversationOptions(id), { otherUser });
+    const isVisited = queryClient.getQueryData(CHAT_KEYS.messages(id)) !== undefined;
+    const needsHistory = index < RECENT_THREAD_COUNT || isVisited;
+    return needsHistory ? [detailEntry, buildHistoryEntry(queryClient, conversation)] : detailEntry;
+  });
+}
