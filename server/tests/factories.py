@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 from app.auth.sessions import issue_token
 from app.availability.models import AvailabilityRule
 from app.bookings.models import Booking, BookingRequest, BookingStatus, PaymentMethod, RequestState
+from app.bookings.transitions import update_tab
 from app.database import generate_id
 from app.languages import Language
 from app.teachers.models import Subject, TeacherProfile, TeacherStatus, TeacherSubject
@@ -151,6 +152,7 @@ def insert_booking(
             created_at=transaction.now,
             updated_at=transaction.now,
         )
+        update_tab(booking)
         transaction.session.add(booking)
         return booking.id
 

@@ -1,10 +1,22 @@
-import { openScreen, openTab } from '../support/pageActions';
+import { expect } from '@playwright/test';
+
+import { findText, openScreen, openTab } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
 import { findTeacherRows, typeSearchText } from '../support/search';
 
 async function openProfile(page, { server }) {
   const teacher = await server.getSeededUser('ploy@example.com');
   await openScreen(page, 'TeacherProfile', { teacherId: teacher.id });
+}
+
+/** Somchai writes in Thai. */
+async function openTranslatedProfile(page, headingName) {
+  await typeSearchText(page, 'Somchai');
+  await findTeacherRows(page).filter({ hasText: 'Somchai' }).click();
+  await expect(findText(page, 'Classical guitar teacher')).toBeVisible();
+  await page
+    .getByRole('heading', { name: headingName })
+    .evaluate((heading) => heading.scrollIntoView());
 }
 
 export const screenCases: ScreenCase[] = [
@@ -24,6 +36,18 @@ export const screenCases: ScreenCase[] = [
         .getByRole('heading', { name: 'Teaching history' })
         .evaluate((heading) => heading.scrollIntoView());
     },
+  },
+  {
+    name: 'profile-timetable',
+    account: 'learner',
+    hasVariants: true,
+    open: (page) => openTranslatedProfile(page, 'About'),
+  },
+  {
+    name: 'profile-translated-reviews',
+    account: 'learner',
+    hasVariants: true,
+    open: (page) => openTranslatedProfile(page, 'Teaching history'),
   },
   {
     name: 'profile-preview',

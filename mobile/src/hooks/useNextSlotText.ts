@@ -1,9 +1,35 @@
 import { useTranslation } from 'react-i18next';
 
-import { addDays, DAYS_PER_WEEK, getBangkokDate, getTimestamp } from '@/utils/dates';
+import {
+  addDays,
+  type CalendarDate,
+  DAYS_PER_WEEK,
+  getBangkokDate,
+  getTimestamp,
+} from '@/utils/dates';
 
 import { useFormatters } from './useFormatters';
 import { useNow } from './useNow';
+
+/** A weekday names one date only within the coming week. */
+function getDayFormat(date: CalendarDate, today: CalendarDate): 'weekday' | 'dayMonth' {
+  return date < addDays(today, DAYS_PER_WEEK) ? 'weekday' : 'dayMonth';
+}
+
+/** Returns "Today 16:00" or "Sun 10:00", or null for a cached slot that has passed. */
+export function useShortSlotText(startAt: string | undefined): string | null {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormatters();
+  const now = useNow();
+  if (startAt === undefined) return t('teacher.nextSlot.none');
+  if (getTimestamp(startAt) < now) return null;
+
+  const today = getBangkokDate(now);
+  const date = getBangkokDate(startAt);
+  const day =
+    date === today ? t('common.dates.today') : formatDate(date, getDayFormat(date, today));
+  return `${day} ${formatTime(startAt)}`;
+}
 
 /** Returns "Free today 16:00" or "Free Sun 10:00", or null for a cached slot that has passed. */
 export function useNextSlotText(nextSlotAt: string | null): string | null {
@@ -17,7 +43,6 @@ export function useNextSlotText(nextSlotAt: string | null): string | null {
   const date = getBangkokDate(nextSlotAt);
   const time = formatTime(nextSlotAt);
   if (date === today) return t('teacher.nextSlot.today', { time });
-  const isWeekdayUnique = date < addDays(today, DAYS_PER_WEEK);
-  const day = formatDate(date, isWeekdayUnique ? 'weekday' : 'dayMonth');
+  const day = formatDate(date, getDayFormat(date, today));
   return t('teacher.nextSlot.later', { day, time });
 }

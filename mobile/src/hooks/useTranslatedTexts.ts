@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,8 +20,24 @@ export interface TranslatedTexts {
 // The server waits up to 20 s for the translator.
 const RETRY_TIMEOUT_MS = 30 * SECOND_MS;
 
+/** Searches a response of any shape for a `TextTranslation` that an event would replace. */
+function hasUnfinishedTranslation(data: unknown): boolean {
+  if (typeof data !== 'object' || data === null) return false;
+  if ('sourceLanguage' in data && 'state' in data && 'id' in data) {
+    return data.id !== null && (data.state === 'pending' || data.state === 'unavailable');
+  }
+  return Object.values(data).some(hasUnfinishedTranslation);
+}
+
 export function useTranslationEvents(): void {
+  const queryClient = useQueryClient();
   useSocketEvent('translation.updated', ({ translation }) => storeTranslationUpdate(translation));
+  // A result that was sent while there was no socket is lost.
+  useSocketEvent('auth.ok', () => {
+    void queryClient.invalidateQueries({
+      predicate: (query) => hasUnfinishedTranslation(query.state.data),
+    });
+  });
 }
 
 export function useTranslatedTexts(fetchedTranslations: TextTranslation[]): TranslatedTexts {

@@ -1,11 +1,12 @@
 import type { LocalFile } from '@/adapters/mediaPicker';
-import type { MediaKind, MediaView } from '@/api/generated';
+import type { MediaKind, MediaView, TextTranslation } from '@/api/generated';
 import { MAX_MEGABYTES, MAX_VIDEO_SECONDS } from '@/constants/media';
 import { i18n } from '@/locales/i18n';
 
 export interface GalleryItem {
   media: MediaView;
   caption?: string;
+  captionTranslation?: TextTranslation;
   /** Keeps the file out of the disk cache. */
   isConfidential?: boolean;
 }

@@ -44,9 +44,9 @@ export function createTextFormatters(language: Language): TextFormatters {
     return isolateText(user.name || t('common.deletedUser'), language);
   }
 
-  function getItemLabel({ media, caption }: GalleryItem): string {
+  function getItemLabel({ media, caption, captionTranslation }: GalleryItem): string {
     const kind = t(`media.kinds.${media.kind}`);
-    const name = caption || media.fileName;
+    const name = captionTranslation?.text || caption || media.fileName;
     return name ? t('media.itemLabel', { kind, name }) : kind;
   }
 

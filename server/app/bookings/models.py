@@ -101,6 +101,7 @@ class BookingRequest(Entity, table=True):
     __table_args__ = (
         Index(None, "learner_id", "expires_at"),
         Index(None, "teacher_id", "expires_at"),
+        Index(None, "teacher_id", "created_at"),
         Index(None, "learner_id", "teacher_id", "accepted_at"),
         Index(None, "expires_at"),
         Index(None, "remind_at"),

@@ -10,6 +10,7 @@ from app.bookings.rules import CancellationRule, FreeCancellationChange
 from app.languages import Language
 from app.schemas import ApiModel
 from app.teachers.models import Subject
+from app.translation.schemas import TextTranslation
 from app.users.schemas import UserSummary
 
 
@@ -133,6 +134,7 @@ class BookingDetail(BookingListItem):
     subject_id: str
     language: Language
     address: str | None = Field(description="The teacher sees it only while it is confirmed.")
+    address_translation: TextTranslation
     address_label: str | None = Field(description="Learner only.")
     lat: float | None
     lng: float | None

@@ -24,6 +24,7 @@ from app.bookings.schemas import (
 )
 from app.bookings.summaries import build_booking_summary, build_timeline
 from app.runtime import Transaction
+from app.translation.service import load_translation
 from app.users.models import User
 
 
@@ -74,6 +75,7 @@ def build_booking_detail(transaction: Transaction, viewer: User, booking: Bookin
     teacher = context.participants[booking.teacher_id]
     is_learner = party == Party.LEARNER
     is_address_visible = is_learner or rules.is_confirmed(booking)
+    address = request.address if is_address_visible else None
     can_cancel = rules.is_cancellable(booking, party)
     return BookingDetail(
         **vars(item),
@@ -83,7 +85,8 @@ def build_booking_detail(transaction: Transaction, viewer: User, booking: Bookin
         teacher_rating_count=teacher.rating_count,
         subject_id=request.subject_id,
         language=request.language,
-        address=request.address if is_address_visible else None,
+        address=address,
+        address_translation=load_translation(transaction, viewer, address, booking.learner_id),
         address_label=request.address_label if is_learner else None,
         lat=request.lat if is_address_visible else None,
         lng=request.lng if is_address_visible else None,

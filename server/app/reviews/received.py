@@ -4,13 +4,11 @@ from pydantic import Field
 
 from app.bookings.models import Party
 from app.bookings.queries import ensure_party, get_own_booking
-from app.reviews.schemas import ReviewContent, TeacherReview
-from app.reviews.service import find_review
+from app.reviews.schemas import TeacherReview
+from app.reviews.service import build_teacher_reviews, find_review
 from app.runtime import Transaction
 from app.schemas import ApiModel
 from app.users.models import User
-from app.users.schemas import UserSummary
-from app.users.service import get_user
 
 
 class ReceivedReview(ApiModel):
@@ -25,5 +23,4 @@ def find_received_review(
     review = find_review(transaction, booking)
     if review is None or review.hidden_at is not None:
         return None
-    author = UserSummary.model_validate(get_user(transaction, review.learner_id))
-    return TeacherReview(author=author, **vars(ReviewContent.model_validate(review)))
+    return build_teacher_reviews(transaction, teacher, [review])[0]

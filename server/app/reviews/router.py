@@ -43,4 +43,4 @@ def list_teacher_reviews(
     cursor: CursorQuery = None,
 ) -> Page[TeacherReview]:
     profile = get_visible_teacher(transaction, user, teacher_id)
-    return service.list_teacher_reviews(transaction, profile.user_id, cursor)
+    return service.list_teacher_reviews(transaction, user, profile.user_id, cursor)

@@ -4,6 +4,7 @@ from pydantic import Field
 
 from app.schemas import ApiModel
 from app.teachers.models import Subject
+from app.translation.schemas import TextTranslation
 from app.users.schemas import UserSummary
 
 MAX_STARS = 5
@@ -29,3 +30,5 @@ class BookingReview(ReviewContent):
 
 class TeacherReview(ReviewContent):
     author: UserSummary
+    translation: TextTranslation
+    lesson_count: int = Field(description="The author's completed lessons with this teacher.")

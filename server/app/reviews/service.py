@@ -1,9 +1,10 @@
 from decimal import ROUND_HALF_UP, Decimal
 
-from sqlmodel import col, select
+from sqlalchemy import bindparam
+from sqlmodel import col, func, select
 
 from app.bookings.locking import lock_request
-from app.bookings.models import Booking, BookingStatus, Party
+from app.bookings.models import Booking, BookingStatus, BookingTab, Party
 from app.bookings.queries import ensure_party, get_own_booking
 from app.bookings.rules import is_review_editable
 from app.notifications.kinds import NotificationKind
@@ -18,11 +19,22 @@ from app.reviews.models import Review
 from app.reviews.schemas import ReviewContent, ReviewInput, TeacherReview
 from app.runtime import Transaction
 from app.teachers.models import TeacherProfile
+from app.translation.service import AuthoredText, load_translations
 from app.users.models import User
 from app.users.service import load_user_summaries
 
 RATING_PRECISION = Decimal("0.01")
 NEWEST_FIRST = PageOrder(col(Review.created_at), col(Review.id), descending=True)
+LESSON_COUNTS_STATEMENT = (
+    select(col(Booking.learner_id), func.count())
+    .where(
+        col(Booking.learner_id).in_(bindparam("learner_ids")),
+        Booking.teacher_id == bindparam("teacher_id"),
+        # Equal to the status `completed`, and part of the pair's index.
+        Booking.tab == BookingTab.PAST,
+    )
+    .group_by(col(Booking.learner_id))
+)
 
 
 def get_learner_booking(transaction: Transaction, user: User, booking_id: str) -> Booking:
@@ -70,7 +82,7 @@ def create_review(transaction: Transaction, booking: Booking, review_input: Revi
     )
     transaction.session.add(review)
     booking.reviewed_at = transaction.now
-    adjust_rating(transaction, review.teacher_id, sum_delta=review.stars, count_delta=1)
+    adjust_rating(transaction, review, count_delta=1)
     notify_user(
         transaction,
         booking.teacher_id,
@@ -84,17 +96,17 @@ def create_review(transaction: Transaction, booking: Booking, review_input: Revi
 def edit_review(transaction: Transaction, review: Review, review_input: ReviewInput) -> Review:
     if review.hidden_at is not None:
         raise ReviewHiddenError(f"review_id={review.id} was hidden by staff")
-    sum_delta = review_input.stars - review.stars
-    adjust_rating(transaction, review.teacher_id, sum_delta=sum_delta, count_delta=0)
+    adjust_rating(transaction, review, count_delta=-1)
     review.stars = review_input.stars
     review.text = review_input.text
+    adjust_rating(transaction, review, count_delta=1)
     return review
 
 
 def hide_review(transaction: Transaction, review: Review) -> None:
     """Remove a visible review from the list and rating of a teacher whom the caller has locked."""
     review.hidden_at = transaction.now
-    adjust_rating(transaction, review.teacher_id, sum_delta=-review.stars, count_delta=-1)
+    adjust_rating(transaction, review, count_delta=-1)
 
 
 def calculate_rating_avg(rating_sum: int, rating_count: int) -> Decimal:
@@ -103,26 +115,43 @@ def calculate_rating_avg(rating_sum: int, rating_count: int) -> Decimal:
     return (Decimal(rating_sum) / rating_count).quantize(RATING_PRECISION, ROUND_HALF_UP)
 
 
-def adjust_rating(
-    transaction: Transaction, teacher_id: str, *, sum_delta: int, count_delta: int
-) -> None:
-    """Derive the locked teacher's average from integer totals, so rounding never accumulates."""
-    profile = transaction.session.get_one(TeacherProfile, teacher_id, populate_existing=True)
-    profile.rating_sum += sum_delta
-    profile.rating_count += count_delta
-    profile.rating_avg = calculate_rating_avg(profile.rating_sum, profile.rating_count)
+def adjust_rating(transaction: Transaction, review: Review, count_delta: int) -> None:
+    """Derive the locked teacher's average from integer counts, so rounding never accumulates."""
+    profile = transaction.session.get_one(TeacherProfile, review.teacher_id, populate_existing=True)
+    star_counts = profile.star_counts.copy()
+    star_counts[review.stars - 1] += count_delta
+    rating_sum = sum(stars * count for stars, count in enumerate(star_counts, start=1))
+    profile.star_counts = star_counts
+    profile.rating_count = sum(star_counts)
+    profile.rating_avg = calculate_rating_avg(rating_sum, profile.rating_count)
 
 
 def list_teacher_reviews(
-    transaction: Transaction, teacher_id: str, cursor: str | None
+    transaction: Transaction, reader: User, teacher_id: str, cursor: str | None
 ) -> Page[TeacherReview]:
     statement = select(Review).filter_by(teacher_id=teacher_id, hidden_at=None)
     reviews, next_cursor = fetch_page(transaction.session, statement, NEWEST_FIRST, cursor)
-    authors = load_user_summaries(transaction, [review.learner_id for review in reviews])
-    items = [
+    return Page(items=build_teacher_reviews(transaction, reader, reviews), next_cursor=next_cursor)
+
+
+def build_teacher_reviews(
+    transaction: Transaction, reader: User, reviews: list[Review]
+) -> list[TeacherReview]:
+    """All of `reviews` are of one teacher."""
+    if not reviews:
+        return []
+    author_ids = [review.learner_id for review in reviews]
+    authors = load_user_summaries(transaction, author_ids)
+    params = {"teacher_id": reviews[0].teacher_id, "learner_ids": author_ids}
+    lesson_counts = dict(transaction.session.exec(LESSON_COUNTS_STATEMENT, params=params).all())
+    texts = [AuthoredText(review.text, review.learner_id) for review in reviews]
+    translations = load_translations(transaction, reader, texts)
+    return [
         TeacherReview(
-            author=authors[review.learner_id], **vars(ReviewContent.model_validate(review))
+            **vars(ReviewContent.model_validate(review)),
+            author=authors[review.learner_id],
+            translation=translations[text],
+            lesson_count=lesson_counts.get(review.learner_id, 0),
         )
-        for review in reviews
+        for review, text in zip(reviews, texts, strict=True)
     ]
-    return Page(items=items, next_cursor=next_cursor)

@@ -83,7 +83,8 @@ class TeacherProfile(SQLModel, table=True):
 
     rating_avg: Decimal = Field(default=Decimal(0), max_digits=3, decimal_places=2)
     rating_count: int = 0
-    rating_sum: int = 0
+    # The number of visible reviews with 1 to 5 stars, from which the two fields above derive.
+    star_counts: list[int] = Field(default_factory=lambda: [0] * 5, sa_type=JSON)
     completed_lesson_count: int = 0
 
     @property

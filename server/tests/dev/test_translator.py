@@ -5,6 +5,10 @@ from app.languages import Language
 from dev.data_files import load_records
 from dev.seed.bookings import BookingRecord
 from dev.seed.chats import ChatRecord
+from dev.seed.history import ReviewRecord
+from dev.seed.lessons import ADDRESS_NOTES
+from dev.seed.teachers import CaptionRecord, load_teacher_records
+from dev.seed.users import UserRecord
 from dev.simulator import GREETING, LESSON_NOTE, REPLIES
 from dev.translator import FixtureTranslator, Phrase
 
@@ -16,7 +20,22 @@ def list_fixture_texts():
     for booking in load_records("bookings/*.json", BookingRecord):
         if booking.note is not None:
             texts += [booking.note.covered_text, booking.note.practice_text]
+    return texts + list_profile_texts() + list_address_notes()
+
+
+def list_profile_texts():
+    texts = [record.caption for record in load_records("captions.json", CaptionRecord)]
+    texts += [review.text for review in load_records("reviews.json", ReviewRecord) if review.text]
+    for teacher in load_teacher_records():
+        texts.append(teacher.bio)
+        for position in teacher.positions:
+            texts += [position.title, position.organization]
     return texts
+
+
+def list_address_notes():
+    users = load_records("users.json", UserRecord)
+    return ADDRESS_NOTES + [saved.address for user in users for saved in user.addresses]
 
 
 @pytest.mark.anyio

@@ -7,6 +7,7 @@ from app.reviews.service import calculate_rating_avg
 from tests.factories import create_user, insert_booking
 from tests.helpers import run_in_parallel
 from tests.reviews.helpers import create_review, get_rating, hide_review, put_review
+from tests.search.helpers import get_teacher
 
 
 @pytest.mark.parametrize(
@@ -36,3 +37,15 @@ def test_hiding_a_review_twice_removes_it_from_the_rating_once(client, admin, le
     hide_review(client, admin, review)
 
     assert get_rating(client, teacher) == (5, 1)
+
+
+def test_star_counts_follow_edits_and_hiding(client, admin, learner, teacher):
+    booking_id = insert_booking(client, learner, teacher, status="completed")
+    put_review(client, learner, booking_id, stars=2)
+    create_review(client, learner, teacher, stars=5)
+    abusive_review = create_review(client, learner, teacher, stars=1)
+
+    put_review(client, learner, booking_id, stars=4)
+    hide_review(client, admin, abusive_review)
+
+    assert get_teacher(client, learner, teacher).json()["starCounts"] == [0, 0, 0, 1, 1]

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { ConversationLesson } from '@/api/generated';
@@ -14,19 +13,16 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsWindowShort } from '@/hooks/useIsWindowShort';
 import { createThemedStyles } from '@/hooks/useTheme';
-
-// In points at the default text size. A lower window has no lines to spare for the bar.
-const MIN_FULL_WINDOW_HEIGHT = 560;
 
 export function PinnedLesson({ lesson }: { lesson: ConversationLesson }): ReactElement | null {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
   const styles = useStyles();
-  const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const isCompact = height / fontScale < MIN_FULL_WINDOW_HEIGHT;
+  const isCompact = useIsWindowShort();
   if (isCompact && isKeyboardVisible) return null;
 
   return (

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsWindowShort } from '@/hooks/useIsWindowShort';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { startCall } from '@/store/calls/currentCall';
 import { showSnackbar } from '@/store/snackbar';
@@ -50,6 +51,7 @@ export function ThreadHeader({ conversation }: ThreadHeaderProps): ReactElement 
   const { getDisplayName } = useFormatters();
   const styles = useStyles();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isCompact = useIsWindowShort();
   const { otherUser } = conversation;
 
   return (
@@ -61,7 +63,7 @@ export function ThreadHeader({ conversation }: ThreadHeaderProps): ReactElement 
           <Text variant="bodyStrong" numberOfLines={1}>
             {getDisplayName(otherUser)}
           </Text>
-          {otherUser.isActive && (
+          {otherUser.isActive && !isCompact && (
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {t('chat.header.writesIn', { language: t(`common.languages.${otherUser.language}`) })}
             </Text>

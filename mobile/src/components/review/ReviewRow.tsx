@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TeacherReview } from '@/api/generated';
+import { TranslatedText } from '@/components/translation/TranslatedText';
 import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { UserText } from '@/components/ui/UserText';
 import { SPACING } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -27,6 +27,7 @@ export function ReviewRow({ review, onReport }: ReviewRowProps): ReactElement {
   const isOwnReview = useCurrentUser().id === review.author.id;
   const name = getDisplayName(review.author);
   const month = formatDate(getBangkokDate(review.createdAt), 'monthYear');
+  const lessons = review.lessonCount > 0 && t('review.lessonCount', { count: review.lessonCount });
   return (
     <Column gap="sm" style={styles.review}>
       <Row gap="md">
@@ -39,7 +40,7 @@ export function ReviewRow({ review, onReport }: ReviewRowProps): ReactElement {
             <Stars value={review.stars} />
           </Row>
           <Text variant="caption" color="textSecondary">
-            {joinDetails(t(`common.subjects.${review.subject}`), month)}
+            {joinDetails(t(`common.subjects.${review.subject}`), lessons, month)}
           </Text>
         </Column>
         {!isOwnReview && (
@@ -53,7 +54,10 @@ export function ReviewRow({ review, onReport }: ReviewRowProps): ReactElement {
           />
         )}
       </Row>
-      {review.text !== '' && <UserText text={review.text} />}
+      {review.text !== '' && (
+        // The list recycles rows, and the key resets "Show original".
+        <TranslatedText key={review.id} text={review.text} translation={review.translation} />
+      )}
     </Column>
   );
 }

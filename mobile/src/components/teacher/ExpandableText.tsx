@@ -1,15 +1,20 @@
-import { type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 
 const COLLAPSED_LINE_COUNT = 3;
 
-/** Shows the first lines of `text`, with a More button only if they do not hold all of it. */
-export function ExpandableText({ text }: { text: string }): ReactElement {
+interface ExpandableTextProps extends PropsWithChildren {
+  text: string;
+}
+
+/** Shows the first lines of `text`, above `children` and a More button if they are not all. */
+export function ExpandableText({ text, children }: ExpandableTextProps): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const [visibleHeight, setVisibleHeight] = useState(0);
@@ -36,15 +41,19 @@ export function ExpandableText({ text }: { text: string }): ReactElement {
           {text}
         </Text>
       </View>
-      {(isTruncated || isExpanded) && (
-        <Button
-          variant="link"
-          label={t(isExpanded ? 'teacher.profile.less' : 'teacher.profile.more')}
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-          style={styles.toggle}
-        />
-      )}
+      <Row isWrapping style={styles.footer}>
+        {children}
+        {(isTruncated || isExpanded) && (
+          <Button
+            variant="link"
+            isCompact
+            label={t(isExpanded ? 'teacher.profile.less' : 'teacher.profile.more')}
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+            style={styles.toggle}
+          />
+        )}
+      </Row>
     </View>
   );
 }
@@ -53,5 +62,11 @@ const styles = StyleSheet.create({
   text: { writingDirection: 'auto' },
   clip: { overflow: 'hidden' },
   measuredCopy: { position: 'absolute', start: 0, end: 0, opacity: 0 },
-  toggle: { alignSelf: 'flex-start', justifyContent: 'flex-start', marginVertical: -SPACING.sm },
+  footer: {
+    justifyContent: 'space-between',
+    marginTop: SPACING.xs,
+    columnGap: SPACING.lg,
+    rowGap: SPACING.md,
+  },
+  toggle: { justifyContent: 'flex-start', marginVertical: -SPACING.sm },
 });

@@ -12,7 +12,8 @@ import { Text } from '@/components/ui/Text';
 import { BUTTON_HEIGHT, SPACING } from '@/constants/theme';
 import { useOpenConversation } from '@/hooks/useConversations';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNextSlotText } from '@/hooks/useNextSlotText';
+import { useIsWindowShort } from '@/hooks/useIsWindowShort';
+import { useShortSlotText } from '@/hooks/useNextSlotText';
 import type { LessonChoice } from '@/navigation/types';
 import { resolveLessonChoice } from '@/utils/teachers';
 
@@ -30,15 +31,18 @@ export function ProfileFooter({ teacher, choice, isBlocked }: ProfileFooterProps
   const navigation = useNavigation();
   const { openConversation, isOpening } = useOpenConversation();
   const { subject, pricePerHourSatang, startAt } = resolveLessonChoice(teacher, choice);
-  const slotText = useNextSlotText(startAt ?? null);
+  const slotText = useShortSlotText(startAt);
+  const isCompact = useIsWindowShort();
   return (
     <Footer>
       <Row gap="sm" isWrapping>
         <Column style={styles.growing}>
           <HourlyPrice amountSatang={pricePerHourSatang} />
-          <Text variant="caption" color="textSecondary">
-            {joinDetails(subject && t(`common.subjects.${subject}`), slotText)}
-          </Text>
+          {!isCompact && (
+            <Text variant="caption" color="textSecondary">
+              {joinDetails(subject && t(`common.subjects.${subject}`), slotText)}
+            </Text>
+          )}
         </Column>
         <Row gap="sm" style={styles.growing}>
           <IconButton

@@ -10,20 +10,26 @@ import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
 import { RADIUS, SPACING } from '@/constants/theme';
+import type { LessonChoice } from '@/navigation/types';
 
-import { ExpandableText } from './ExpandableText';
+import { AboutSection } from './AboutSection';
+import { HistorySection } from './HistorySection';
 import { HourlyPrice } from './HourlyPrice';
-import { TeachingHistoryRows } from './TeachingHistoryRows';
+import { TimetableSection } from './TimetableSection';
 import { WorkSamples } from './WorkSamples';
 
-export function ProfileSections({ teacher }: { teacher: TeacherDetail }): ReactElement {
+interface ProfileSectionsProps {
+  teacher: TeacherDetail;
+  choice: LessonChoice;
+}
+
+export function ProfileSections({ teacher, choice }: ProfileSectionsProps): ReactElement {
   const { t } = useTranslation();
-  const { bio, portfolio, subjects, teachingHistory } = teacher;
+  const { portfolio, subjects, teachingHistory } = teacher;
   return (
     <>
-      <SectionHeader title={t('teacher.profile.about')} />
-      <ExpandableText text={bio} />
-
+      <AboutSection teacher={teacher} />
+      <TimetableSection teacher={teacher} choice={choice} />
       {portfolio.length > 0 && <WorkSamples items={portfolio} />}
 
       <SectionHeader title={t('teacher.profile.subjects')} />
@@ -36,8 +42,7 @@ export function ProfileSections({ teacher }: { teacher: TeacherDetail }): ReactE
         />
       ))}
 
-      {teachingHistory.length > 0 && <SectionHeader title={t('teacher.profile.history')} />}
-      <TeachingHistoryRows entries={teachingHistory} />
+      {teachingHistory.length > 0 && <HistorySection entries={teachingHistory} />}
     </>
   );
 }

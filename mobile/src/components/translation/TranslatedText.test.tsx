@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { useTeacherQuery } from '@/hooks/useTeachers';
 import { useTranslationEvents } from '@/hooks/useTranslatedTexts';
 import { emitSocketEvent, openSocket } from '@test/FakeWebSocket';
+import { buildTeacher } from '@test/fixtures/teachers';
 import {
   buildTranslation,
   FAILED_TRANSLATION,
@@ -18,6 +20,16 @@ const RETRY_PATH = '/translations/translation-1/retry';
 function Greeting({ route }) {
   useTranslationEvents();
   return <TranslatedText text="สวัสดี" translation={route.params.translation} />;
+}
+
+function Bio() {
+  useTranslationEvents();
+  const teacher = useTeacherQuery('teacher-1').data;
+  return teacher && <TranslatedText text={teacher.bio} translation={teacher.bioTranslation} />;
+}
+
+function mockBio(bioTranslation) {
+  mockApi.onGet('/teachers/teacher-1').reply(200, buildTeacher({ bioTranslation }));
 }
 
 async function renderGreeting(translation) {
@@ -49,6 +61,17 @@ it('keeps a fetched result although an earlier attempt failed', async () => {
   await emitSocketEvent({ type: 'translation.updated', translation: FAILED_TRANSLATION });
 
   expect(screen.getByText('Hello')).toBeOnTheScreen();
+});
+
+it('fetches a result that was sent while there was no socket', async () => {
+  mockBio(PENDING_TRANSLATION);
+  await renderScreen(Bio);
+  await screen.findByText('Translating');
+  mockBio(buildTranslation('Hello'));
+
+  await openSocket();
+
+  expect(await screen.findByText('Hello')).toBeOnTheScreen();
 });
 
 it('translates on Retry', async () => {

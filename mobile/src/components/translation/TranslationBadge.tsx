@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Stack';
@@ -8,6 +8,11 @@ import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { type TranslatedTexts, useRetryTranslationsMutation } from '@/hooks/useTranslatedTexts';
+
+interface TranslationBadgeProps {
+  texts: TranslatedTexts;
+  style?: StyleProp<ViewStyle>;
+}
 
 // Several texts show the first of these states that one of them has.
 const STATE_PRECEDENCE = ['pending', 'unavailable', 'translated'] as const;
@@ -44,7 +49,7 @@ function FailureBadge({ retryableIds }: { retryableIds: string[] }): ReactElemen
 }
 
 /** The state of the translation of `texts`, with Retry and the switch to the originals. */
-export function TranslationBadge({ texts }: { texts: TranslatedTexts }): ReactElement | null {
+export function TranslationBadge({ texts, style }: TranslationBadgeProps): ReactElement | null {
   const { t } = useTranslation();
   const { translations, isOriginalShown, toggleOriginal } = texts;
   const states = translations.map((translation) => translation.state);
@@ -55,7 +60,7 @@ export function TranslationBadge({ texts }: { texts: TranslatedTexts }): ReactEl
     id && state === 'unavailable' ? [id] : [],
   );
   return (
-    <Row isWrapping style={styles.row}>
+    <Row isWrapping style={[styles.row, style]}>
       {shownState === 'unavailable' && <FailureBadge retryableIds={retryableIds} />}
       {shownState !== 'unavailable' && !isOriginalShown && (
         <Badge tone="accent" icon="language" label={t(`chat.translation.${shownState}`)} />
@@ -75,7 +80,7 @@ export function TranslationBadge({ texts }: { texts: TranslatedTexts }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  row: { flexShrink: 1, columnGap: SPACING.sm, rowGap: SPACING.xs },
+  row: { flexShrink: 1, maxWidth: '100%', columnGap: SPACING.sm, rowGap: SPACING.xs },
   // A full-size touch target that takes only one line of the layout.
   action: {
     justifyContent: 'center',

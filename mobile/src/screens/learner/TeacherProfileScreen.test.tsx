@@ -91,7 +91,7 @@ it('shows the price of the searched subject', async () => {
 
   await renderScreen(TeacherProfileScreen, { params: { ...params, subject: 'violin' } });
 
-  expect(await screen.findByText('Violin · Free today 16:00')).toBeOnTheScreen();
+  expect(await screen.findByText('Violin · Today 16:00')).toBeOnTheScreen();
   expect(screen.getAllByText('฿900')).toHaveLength(2);
 });
 

@@ -1,10 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, View } from 'react-native';
 
 import { getErrorCode } from '@/api/errors';
 import type { TeacherReview } from '@/api/generated';
+import { RatingBreakdown } from '@/components/review/RatingBreakdown';
 import { ReviewList } from '@/components/review/ReviewList';
 import { ProfileBar } from '@/components/teacher/ProfileBar';
 import { ProfileFooter } from '@/components/teacher/ProfileFooter';
@@ -16,7 +16,6 @@ import { UnavailableProfile } from '@/components/teacher/UnavailableProfile';
 import { InlineQueryState } from '@/components/ui/InlineQueryState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { SectionHeader } from '@/components/ui/SectionLabel';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useListedTeacher } from '@/hooks/useListedTeacher';
 import { useTeacherReviewsQuery } from '@/hooks/useReviews';
@@ -31,7 +30,6 @@ export function TeacherProfileScreen({
   route,
 }: ScreenProps<'TeacherProfile'>): ReactElement {
   const { teacherId, ...choice } = route.params;
-  const { t } = useTranslation();
   const isOwnProfile = useCurrentUser().id === teacherId;
   const profileQuery = useTeacherQuery(teacherId);
   const reviewsQuery = useTeacherReviewsQuery(teacherId);
@@ -82,9 +80,9 @@ export function TeacherProfileScreen({
                       isOwnProfile={isOwnProfile}
                     />
                     <InlineQueryState query={profileQuery} skeleton={<ProfileSectionsSkeleton />} />
-                    {profile && <ProfileSections teacher={profile} />}
+                    {profile && <ProfileSections teacher={profile} choice={choice} />}
                   </View>
-                  {profile && <SectionHeader title={t('teacher.profile.reviews')} />}
+                  {profile && <RatingBreakdown teacher={profile} />}
                 </>
               }
               onScroll={({ nativeEvent }) =>

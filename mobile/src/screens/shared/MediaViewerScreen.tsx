@@ -4,18 +4,16 @@ import { StyleSheet } from 'react-native';
 
 import { DarkScreen } from '@/components/media/DarkScreen';
 import { Pager } from '@/components/media/Pager';
+import { ViewerCaption } from '@/components/media/ViewerCaption';
 import { ViewerPage } from '@/components/media/ViewerPage';
 import { MIN_ZOOM, toggleZoom } from '@/components/media/ZoomView';
 import { IconButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
 
 export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewer'>): ReactElement {
   const { t } = useTranslation();
-  const { isolateText } = useFormatters();
   const { items, initialIndex } = route.params;
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [zoom, setZoom] = useState(MIN_ZOOM);
@@ -73,9 +71,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
             onPress={() => showPage(currentIndex - 1)}
           />
         )}
-        <Column isFlexible>
-          <Text isCentered>{isolateText(currentItem.caption ?? '')}</Text>
-        </Column>
+        <ViewerCaption item={currentItem} />
         {hasPages && (
           <IconButton
             icon="chevron-forward"
