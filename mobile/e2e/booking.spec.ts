@@ -18,6 +18,11 @@ async function openListedBooking(page, name) {
   await page.getByRole('button', { name }).filter({ hasText: 'PromptPay' }).click();
 }
 
+async function openSeriesLesson(page, date) {
+  await page.getByRole('button', { name: '4 weekly lessons' }).click();
+  await page.getByRole('button', { name: `${date} 10:00` }).click();
+}
+
 async function proposeTime(page, date, time) {
   await chooseBookingMenuItem(page, 'Propose a new time');
   await page.getByRole('radio', { name: date }).click();
@@ -116,7 +121,7 @@ test('four weekly lessons are paid by one QR, then one moves and one is refunded
   await test.step('request and accept the series', async () => {
     await openRequestForm(learnerPage, teacher);
     await learnerPage.getByRole('radio', { name: '10:00' }).click();
-    await learnerPage.getByRole('switch', { name: 'Repeat weekly' }).click();
+    await learnerPage.getByRole('radio', { name: '4 weeks' }).click();
     await expect(findText(learnerPage, '฿2,400 to pay')).toBeVisible();
     await pressButton(learnerPage, 'Send request');
     await pressButton(teacherPage, 'Accept all 4');
@@ -131,7 +136,7 @@ test('four weekly lessons are paid by one QR, then one moves and one is refunded
   });
 
   await test.step('move the second lesson', async () => {
-    await learnerPage.getByRole('button', { name: 'Mon 8 Mar, 10:00 Paid' }).click();
+    await openSeriesLesson(learnerPage, 'Mar 8');
     await proposeTime(learnerPage, 'Monday 8 March', '12:00');
     await openListedBooking(teacherPage, 'New time proposed');
     await pressButton(teacherPage, 'Accept change');
@@ -139,7 +144,7 @@ test('four weekly lessons are paid by one QR, then one moves and one is refunded
   });
 
   await test.step('cancel the third lesson', async () => {
-    await learnerPage.getByRole('button', { name: 'Mon 15 Mar, 10:00 Paid' }).click();
+    await openSeriesLesson(learnerPage, 'Mar 15');
     await chooseBookingMenuItem(learnerPage, 'Cancel this lesson');
     await pressButton(learnerPage, 'Cancel lesson');
     await expect(findText(learnerPage, '฿600 is back in your wallet')).toBeVisible();

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { BookingRequestScreen } from '@/screens/learner/BookingRequestScreen';
+import { listWeeklyStartTimes } from '@/utils/series';
 
 import { buildBooking } from './fixtures/bookings';
 import { buildQuote, buildSavedAddress, buildSlotCalendar } from './fixtures/request';
@@ -15,6 +16,21 @@ export function mockRequestApi() {
   mockApi.onGet('/me/addresses').reply(200, buildPage([buildSavedAddress()]));
   mockApi.onPost('/bookings/quote').reply(200, buildQuote());
   mockApi.onPost('/bookings').reply(201, buildBooking({ id: 'booking-2', status: 'requested' }));
+}
+
+/** Quotes the requested weeks. `obstacles` holds the obstacle of each week, if any. */
+export function mockSeriesQuotes(obstacles = []) {
+  mockApi.onPost('/bookings/quote').reply(({ data }) => {
+    const { startAt: firstStartAt, weekCount, skippedStartTimes } = JSON.parse(data);
+    const startTimes = weekCount > 1 ? listWeeklyStartTimes(firstStartAt, weekCount) : [];
+    const lessons = startTimes.map((startAt, index) => ({
+      startAt,
+      obstacle: obstacles[index] ?? null,
+      isFree: !obstacles[index],
+      isIncluded: !obstacles[index] && !skippedStartTimes.includes(startAt),
+    }));
+    return [200, buildQuote({ lessons })];
+  });
 }
 
 export async function renderRequestForm(params) {

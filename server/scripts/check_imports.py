@@ -36,6 +36,7 @@ PACKAGE_LAYERS = [
     "contacts",
     "calls",
     "notes",
+    "series",
     "agenda",
     "time_off",
     "reports",

@@ -106,7 +106,7 @@ export const screenCases: ScreenCase[] = [
     chooseBookingMenuItem(page, 'Cancel this lesson'),
   ),
   buildDetailCase('learner', 'cancel-series', isSeriesLesson, (page) =>
-    chooseBookingMenuItem(page, 'Cancel the remaining lessons'),
+    chooseBookingMenuItem(page, 'Cancel several lessons'),
   ),
   buildDetailCase('learner', 'reschedule', isSeriesLesson, chooseNewTime),
   buildDetailCase('learner', 'proposal-sent', isSeriesLesson, async (page) => {

@@ -37,9 +37,9 @@ export const screenCases: ScreenCase[] = [
       await createAcceptedBooking(server, { learner, teacher, startAt: '2027-03-15T10:00+07:00' });
       await openRequestForm(page, teacher);
       await findRadio(page, '10:00').click();
-      await page.getByRole('switch', { name: 'Repeat weekly' }).click();
+      await findRadio(page, '4 weeks').click();
       await page.getByRole('switch', { name: 'Use wallet' }).click();
-      await findText(page, /1 date is not free/).waitFor();
+      await findText(page, /^Left out/).waitFor();
       await findText(page, /^Cancel more than/).scrollIntoViewIfNeeded();
     },
   },

@@ -14,15 +14,15 @@ import {
   type BookingDetail,
   type BookingStatus,
   cancelBooking,
+  type CancellationInput,
   cancelSeries,
   declineBooking,
+  type DeclineInput,
 } from '@/api/generated';
 import { showSnackbar } from '@/store/snackbar';
 import { isActionAllowed } from '@/utils/bookings';
 
 import { cacheBooking, invalidateBookings } from './useBookings';
-
-export type CancellationScope = 'lesson' | 'series';
 
 type BookingMutation<Variables = void> = UseMutationResult<
   { data: BookingDetail },
@@ -34,7 +34,7 @@ interface BookingMutationOptions<Variables> extends Pick<
   UseMutationOptions<{ data: BookingDetail }, Error, Variables>,
   'mutationFn' | 'meta'
 > {
-  onSuccess?: (booking: BookingDetail) => void;
+  onSuccess?: (booking: BookingDetail, variables: Variables) => void;
 }
 
 function useBookingMutation<Variables = void>({
@@ -44,9 +44,9 @@ function useBookingMutation<Variables = void>({
   const queryClient = useQueryClient();
   return useMutation({
     ...options,
-    onSuccess({ data: booking }) {
+    onSuccess({ data: booking }, variables) {
       cacheBooking(queryClient, booking);
-      onSuccess?.(booking);
+      onSuccess?.(booking, variables);
     },
     // A refusal means that the status, a deadline or the refund differs from the cached one.
     onError: () => void invalidateBookings(queryClient),
@@ -64,10 +64,11 @@ export function useAcceptBookingMutation(bookingId: string): BookingMutation {
   });
 }
 
-export function useDeclineBookingMutation(bookingId: string): BookingMutation {
+export function useDeclineBookingMutation(bookingId: string): BookingMutation<DeclineInput> {
   const { t } = useTranslation();
   return useBookingMutation({
-    mutationFn: () => declineBooking({ path: { bookingId } }),
+    mutationFn: (body) => declineBooking({ path: { bookingId }, body }),
+    meta: { hasInlineError: true },
     onSuccess: () => showSnackbar(t('booking.reply.declined')),
   });
 }
@@ -89,15 +90,45 @@ export function useAdvanceBookingMutation(bookingId: string): BookingMutation<Bo
   });
 }
 
-/** The mutation's variable is the refund that the user saw, in satang. */
-export function useCancelBookingMutation(
-  bookingId: string,
-  scope: CancellationScope,
-): BookingMutation<number> {
-  const sendCancellation = scope === 'series' ? cancelSeries : cancelBooking;
+function useCancellationSnackbar(): (
+  message: string,
+  booking: BookingDetail,
+  input: CancellationInput,
+) => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const walletAction = {
+    label: t('common.actions.openWallet'),
+    onPress: () => navigation.navigate('Wallet'),
+  };
+  return function showCancellation(message, booking, input) {
+    const isViewerRefunded = booking.viewerRole === 'learner' && input.expectedRefundSatang > 0;
+    showSnackbar(message, isViewerRefunded ? walletAction : undefined);
+  };
+}
+
+export function useCancelBookingMutation(bookingId: string): BookingMutation<CancellationInput> {
+  const { t } = useTranslation();
+  const showCancellation = useCancellationSnackbar();
   return useBookingMutation({
-    mutationFn: (expectedRefundSatang) =>
-      sendCancellation({ path: { bookingId }, body: { expectedRefundSatang } }),
+    mutationFn: (body) => cancelBooking({ path: { bookingId }, body }),
     meta: { hasInlineError: true },
+    onSuccess: (booking, body) =>
+      showCancellation(t('booking.cancellation.lesson.done'), booking, body),
+  });
+}
+
+export function useCancelLessonsMutation(
+  bookingId: string,
+): BookingMutation<CancellationInput & { bookingIds: string[] }> {
+  const { t } = useTranslation();
+  const showCancellation = useCancellationSnackbar();
+  return useBookingMutation({
+    mutationFn: (body) => cancelSeries({ path: { bookingId }, body }),
+    meta: { hasInlineError: true },
+    onSuccess(booking, body) {
+      const message = t('series.cancellation.done', { count: body.bookingIds.length });
+      showCancellation(message, booking, body);
+    },
   });
 }

@@ -11,7 +11,6 @@ import {
   type BookingListItem,
   type BookingTab,
   getBooking,
-  getNextLesson,
   listBookings,
   type Party,
 } from '@/api/generated';
@@ -29,7 +28,6 @@ interface BookingFilters {
 
 export const BOOKING_KEYS = {
   all: ['bookings'],
-  nextLesson: ['bookings', 'nextLesson'],
   list: (filters: BookingFilters): unknown[] => ['bookings', 'list', filters],
   details: ['bookings', 'detail'],
   detail: (bookingId: string | undefined): unknown[] => ['bookings', 'detail', bookingId],
@@ -78,10 +76,3 @@ export function useBookingsQuery(filters: BookingFilters): PagedQuery<BookingLis
   });
 }
 
-export function useNextLessonQuery(): UseQueryResult<BookingListItem | null> {
-  return useScreenQuery({
-    ...PERSISTED_QUERY,
-    queryKey: BOOKING_KEYS.nextLesson,
-    queryFn: async ({ signal }) => (await getNextLesson({ signal })).data.booking,
-  });
-}

@@ -20,7 +20,7 @@ import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useScreenQuery } from './useScreenQuery';
 
 const NOTE_KEYS = {
-  list: ['lessonNotes', 'list'],
+  list: (profileId: string | undefined): unknown[] => ['lessonNotes', 'list', profileId],
   detail: (bookingId: string): unknown[] => ['lessonNotes', 'detail', bookingId],
 };
 
@@ -32,12 +32,14 @@ export function useBookingNoteQuery(bookingId: string): UseQueryResult<BookingNo
   });
 }
 
-export function useLessonNotesQuery(): PagedQuery<LessonNoteDetail & { id: string }> {
+export function useLessonNotesQuery(
+  learnerProfileId?: string,
+): PagedQuery<LessonNoteDetail & { id: string }> {
   return usePagedQuery({
     ...PERSISTED_QUERY,
-    queryKey: NOTE_KEYS.list,
+    queryKey: NOTE_KEYS.list(learnerProfileId),
     async fetchPage(cursor, signal) {
-      const { data: page } = await listLessonNotes({ query: { cursor }, signal });
+      const { data: page } = await listLessonNotes({ query: { learnerProfileId, cursor }, signal });
       const items = page.items.map((note) => ({ ...note, id: note.bookingId }));
       return { data: { ...page, items } };
     },

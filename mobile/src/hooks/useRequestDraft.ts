@@ -1,12 +1,7 @@
 import { useState } from 'react';
 
-import type { BookingDetail, Subject, TeacherDetail } from '@/api/generated';
-import {
-  buildDefaultDraft,
-  copyBookingTerms,
-  type RequestDraft,
-  restrictToOffer,
-} from '@/utils/requestDraft';
+import type { BookingDetail, Continuation, Subject, TeacherDetail } from '@/api/generated';
+import { buildDefaultDraft, copyBookingTerms, type RequestDraft } from '@/utils/requestDraft';
 import { findWeeklySlot } from '@/utils/slots';
 
 import { useCurrentUser } from './useCurrentUser';
@@ -19,6 +14,8 @@ export interface DraftSources {
   startAt?: string;
   /** The lesson that is being booked again. */
   sourceBooking?: BookingDetail;
+  /** The term that follows the series of `sourceBooking`. */
+  continuation?: Continuation;
 }
 
 interface DraftState {
@@ -28,29 +25,29 @@ interface DraftState {
 }
 
 // A learner who has only compared prices and free times has nothing to discard.
-const BROWSING_FIELDS = ['subjectId', 'startAt', 'durationMin', 'skippedStartTimes'];
+const BROWSING_FIELDS = ['subjectId', 'startAt', 'durationMin'];
 
-/** The learner's edits over the defaults, which may arrive after the first render. */
-export function useRequestDraft({
-  teacher,
-  subject,
-  startAt,
-  sourceBooking,
-}: DraftSources): DraftState {
+/** The learner's edits over the defaults. Only the default address can arrive later. */
+export function useRequestDraft(sources: DraftSources): DraftState {
+  // Stored once, so that a refetch cannot replace a value that the learner has seen.
+  const [{ teacher, subject, startAt, sourceBooking, continuation }] = useState(sources);
   const { language } = useCurrentUser();
   const address = useSavedAddressesQuery().data?.[0] ?? null;
   const [edits, setEdits] = useState<Partial<RequestDraft>>({});
-  const defaults = buildDefaultDraft(teacher, { subject, startAt, language, address });
-  const sourceTerms = sourceBooking && copyBookingTerms(sourceBooking);
-  const draft = restrictToOffer({ ...defaults, ...sourceTerms, ...edits }, teacher);
+  const draft = {
+    ...buildDefaultDraft(teacher, { subject, startAt, language, address }),
+    ...(sourceBooking && copyBookingTerms(sourceBooking, teacher)),
+    ...(continuation && { startAt: continuation.startAt, weekCount: continuation.weekCount }),
+    ...edits,
+  };
 
   function updateDraft(changes: Partial<RequestDraft>): void {
     setEdits((currentEdits) => ({ ...currentEdits, ...changes }));
   }
 
-  // Stored once, so that a refreshed calendar cannot move the lesson to another week unnoticed.
   const { data: days, isFetchedAfterMount } = useSlotsQuery(draft);
-  if (sourceBooking && days && isFetchedAfterMount && edits.startAt === undefined) {
+  const needsStart = !draft.startAt && edits.startAt === undefined;
+  if (sourceBooking && needsStart && days && isFetchedAfterMount) {
     updateDraft({ startAt: findWeeklySlot(days, sourceBooking.startAt) ?? null });
   }
 

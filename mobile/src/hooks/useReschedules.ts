@@ -10,8 +10,11 @@ import { useTranslation } from 'react-i18next';
 import {
   acceptReschedule,
   declineReschedule,
+  type PendingReschedule,
+  previewProposal,
   previewReschedule,
   proposeReschedule,
+  type RescheduleInput,
   type ReschedulePreview,
   withdrawReschedule,
 } from '@/api/generated';
@@ -21,49 +24,64 @@ import { invalidateBookings } from './useBookings';
 import { useScreenQuery } from './useScreenQuery';
 import { invalidateSlots } from './useSlots';
 
-const REQUESTS_BY_DECISION = {
-  accept: acceptReschedule,
-  decline: declineReschedule,
-  withdraw: withdrawReschedule,
-};
+export type RescheduleDecision = 'accept' | 'decline' | 'withdraw';
 
-export type RescheduleDecision = keyof typeof REQUESTS_BY_DECISION;
+// Under 'bookings', so that `invalidateBookings` covers it.
+const PREVIEWS_KEY = ['bookings', 'reschedulePreview'];
 
 export function useReschedulePreviewQuery(
   bookingId: string,
-  newStartAt: string | null,
+  query: Pick<RescheduleInput, 'newStartAt' | 'includeFollowing'> | null,
 ): UseQueryResult<ReschedulePreview> {
   return useScreenQuery({
-    queryKey: ['reschedulePreview', bookingId, newStartAt],
-    queryFn: newStartAt
-      ? async ({ signal }) =>
-          (await previewReschedule({ path: { bookingId }, query: { newStartAt }, signal })).data
+    queryKey: [...PREVIEWS_KEY, bookingId, query],
+    queryFn: query
+      ? async ({ signal }) => (await previewReschedule({ path: { bookingId }, query, signal })).data
       : skipToken,
+    // It depends on the teacher's free dates, so it is never reused.
+    gcTime: 0,
+  });
+}
+
+export function useProposalPreviewQuery(rescheduleId: string): UseQueryResult<ReschedulePreview> {
+  return useScreenQuery({
+    queryKey: [...PREVIEWS_KEY, rescheduleId],
+    queryFn: async ({ signal }) => (await previewProposal({ path: { rescheduleId }, signal })).data,
+    staleTime: 0,
   });
 }
 
 export function useProposeRescheduleMutation(
   bookingId: string,
-): UseMutationResult<unknown, Error, string> {
+): UseMutationResult<unknown, Error, RescheduleInput> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (newStartAt) => proposeReschedule({ path: { bookingId }, body: { newStartAt } }),
+    mutationFn: (body) => proposeReschedule({ path: { bookingId }, body }),
     meta: { hasInlineError: true },
     onError: () => void invalidateSlots(queryClient),
     onSettled: () => void invalidateBookings(queryClient),
   });
 }
 
+/** `expectedBookingIds` are the lessons that the user was shown as moving. */
 export function useDecideRescheduleMutation(
-  rescheduleId: string,
+  proposal: PendingReschedule,
+  expectedBookingIds: string[] | undefined,
 ): UseMutationResult<unknown, Error, RescheduleDecision> {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
+  const path = { rescheduleId: proposal.id };
   return useMutation({
-    mutationFn: (decision: RescheduleDecision) =>
-      REQUESTS_BY_DECISION[decision]({ path: { rescheduleId } }),
+    mutationFn(decision: RescheduleDecision) {
+      if (decision === 'accept') return acceptReschedule({ path, body: { expectedBookingIds } });
+      return decision === 'decline' ? declineReschedule({ path }) : withdrawReschedule({ path });
+    },
     async onSuccess(_response, decision) {
-      showSnackbar(t(`booking.proposal.results.${decision}`));
+      showSnackbar(
+        proposal.lessonCount > 1 && decision !== 'withdraw'
+          ? t(`series.move.results.${decision}`)
+          : t(`booking.proposal.results.${decision}`),
+      );
       // The response is not the booking, so the mutation stays pending until that is refetched.
       await invalidateBookings(queryClient);
     },

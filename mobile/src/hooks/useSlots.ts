@@ -10,9 +10,11 @@ export interface SlotCriteria {
   durationMin: number;
   /** The booking that is being moved, whose own time counts as free. */
   bookingId?: string;
+  /** The times of its following lessons count as free too. */
+  includeFollowing?: boolean;
 }
 
-const CALENDAR_DAY_COUNT = 90;
+const CALENDAR_DAY_COUNT = 120;
 
 const SLOTS_KEY = ['slots'];
 
@@ -25,13 +27,14 @@ export function useSlotsQuery({
   teacherId,
   durationMin,
   bookingId,
+  includeFollowing,
 }: SlotCriteria): UseQueryResult<SlotDay[]> {
   return useScreenQuery({
-    queryKey: [...SLOTS_KEY, teacherId, durationMin, bookingId],
+    queryKey: [...SLOTS_KEY, teacherId, durationMin, bookingId, includeFollowing],
     async queryFn({ signal }) {
       const fromDate = getBangkokDate(Date.now());
       const toDate = addDays(fromDate, CALENDAR_DAY_COUNT - 1);
-      const query = { fromDate, toDate, durationMin, bookingId };
+      const query = { fromDate, toDate, durationMin, bookingId, includeFollowing };
       return (await getTeacherSlots({ path: { teacherId }, query, signal })).data.days;
     },
     placeholderData: keepPreviousData,

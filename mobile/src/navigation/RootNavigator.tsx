@@ -19,6 +19,7 @@ import { VerifyCodeScreen } from '@/screens/auth/VerifyCodeScreen';
 import { AddressEditorScreen } from '@/screens/learner/AddressEditorScreen';
 import { AreaPickerScreen } from '@/screens/learner/AreaPickerScreen';
 import { BookingRequestScreen } from '@/screens/learner/BookingRequestScreen';
+import { ContinueLessonsScreen } from '@/screens/learner/ContinueLessonsScreen';
 import { LearnerProfilesScreen } from '@/screens/learner/LearnerProfilesScreen';
 import { QrPaymentScreen } from '@/screens/learner/QrPaymentScreen';
 import { SavedAddressesScreen } from '@/screens/learner/SavedAddressesScreen';
@@ -34,6 +35,7 @@ import { NotificationSettingsScreen } from '@/screens/shared/NotificationSetting
 import { NotificationsScreen } from '@/screens/shared/NotificationsScreen';
 import { PrivacyScreen } from '@/screens/shared/PrivacyScreen';
 import { ReportDecisionScreen } from '@/screens/shared/ReportDecisionScreen';
+import { SeriesScreen } from '@/screens/shared/SeriesScreen';
 import { WalletScreen } from '@/screens/shared/WalletScreen';
 import { WithdrawScreen } from '@/screens/shared/WithdrawScreen';
 import { DebtPaymentScreen } from '@/screens/teacher/DebtPaymentScreen';
@@ -69,6 +71,7 @@ export function RootNavigator({ user }: { user: UserAccount | undefined }): Reac
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+          <Stack.Screen name="Series" component={SeriesScreen} />
           <Stack.Screen name="ChatThread" component={ChatThreadScreen} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
@@ -88,6 +91,7 @@ export function RootNavigator({ user }: { user: UserAccount | undefined }): Reac
           <Stack.Screen name="AreaPicker" component={AreaPickerScreen} />
           <Stack.Screen name="TeacherProfile" component={TeacherProfileScreen} />
           <Stack.Screen name="BookingRequest" component={BookingRequestScreen} />
+          <Stack.Screen name="ContinueLessons" component={ContinueLessonsScreen} />
           <Stack.Screen name="QrPayment" component={QrPaymentScreen} />
           <Stack.Screen name="LearnerProfiles" component={LearnerProfilesScreen} />
           <Stack.Screen name="SavedAddresses" component={SavedAddressesScreen} />

@@ -32,6 +32,7 @@ export type StackParamList = {
 
   Help: undefined;
   BookingDetail: { bookingId: string };
+  Series: { bookingId: string };
   ChatThread: { conversationId: string };
   Notifications: undefined;
   NotificationSettings: undefined;
@@ -47,6 +48,7 @@ export type StackParamList = {
   AreaPicker: undefined;
   TeacherProfile: LessonChoice & { teacherId: string };
   BookingRequest: LessonChoice & { teacherId: string; sourceBookingId?: string };
+  ContinueLessons: { bookingId: string };
   QrPayment: { bookingId: string };
   LearnerProfiles: undefined;
   SavedAddresses: undefined;

@@ -11,6 +11,7 @@ import { ReportQueueScreen } from './admin/ReportQueueScreen';
 import { ReportReviewScreen } from './admin/ReportReviewScreen';
 import { StaffLogScreen } from './admin/StaffLogScreen';
 import { BookingRequestScreen } from './learner/BookingRequestScreen';
+import { ContinueLessonsScreen } from './learner/ContinueLessonsScreen';
 import { FavouritesScreen } from './learner/FavouritesScreen';
 import { LearnerProfilesScreen } from './learner/LearnerProfilesScreen';
 import { SavedAddressesScreen } from './learner/SavedAddressesScreen';
@@ -21,6 +22,7 @@ import { BookingsScreen } from './shared/BookingsScreen';
 import { ChatListScreen } from './shared/ChatListScreen';
 import { LessonNotesScreen } from './shared/LessonNotesScreen';
 import { NotificationsScreen } from './shared/NotificationsScreen';
+import { SeriesScreen } from './shared/SeriesScreen';
 import { AvailabilityScreen } from './teacher/AvailabilityScreen';
 import { DashboardScreen } from './teacher/DashboardScreen';
 import { LessonNoteEditorScreen } from './teacher/LessonNoteEditorScreen';
@@ -33,6 +35,8 @@ const PARAMS = {
 };
 describe.each([
   ['BookingRequest', BookingRequestScreen, LEARNER],
+  ['ContinueLessons', ContinueLessonsScreen, LEARNER],
+  ['Series', SeriesScreen, LEARNER],
   ['Favourites', FavouritesScreen, LEARNER],
   ['LearnerProfiles', LearnerProfilesScreen, LEARNER],
   ['SavedAddresses', SavedAddressesScreen, LEARNER],

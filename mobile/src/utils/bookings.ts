@@ -17,12 +17,14 @@ type PrimaryAction = 'reply' | 'advance' | (typeof RANKED_ACTIONS)[number];
 
 export const FAILED_STATUSES: BookingStatus[] = ['declined', 'cancelled', 'expired'];
 
+export const MAX_CLOSING_REASON_LENGTH = 500;
+
 /** Most urgent first. */
 const RANKED_ACTIONS = ['pay', 'regenerate', 'review', 'book_again', 'chat'] as const;
 
 // The lower bound limits polling while the phone's clock is ahead of the server's.
 const MIN_REFETCH_DELAY_MS = 3 * SECOND_MS;
-// Timers overflow at 25 days, and a lesson can be 90 days ahead.
+// Timers overflow at 25 days, and a lesson can be 120 days ahead.
 const MAX_REFETCH_DELAY_MS = HOUR_MS;
 
 export function getBookingStage(booking: BookingListItem): BookingStage {
@@ -51,6 +53,11 @@ export function getPrimaryAction(booking: BookingListItem): PrimaryAction | unde
   // Before the step is allowed, its button says when it unlocks.
   if (booking.viewerRole === 'teacher' && booking.nextStatus) return 'advance';
   return RANKED_ACTIONS.find((action) => isActionAllowed(booking, action));
+}
+
+/** A learner's cancellation counts as the teacher's when the teacher did not arrive. */
+export function wasTeacherAbsent({ cancelledBy, timeline }: BookingDetail): boolean {
+  return cancelledBy === 'teacher' && timeline.at(-1)?.actorRole === 'learner';
 }
 
 /** Returns null while the server withholds the address from the teacher. */

@@ -1,7 +1,8 @@
 import type { BookingListItem, Language, LearnerProfileItem, Subject } from '@/api/generated';
 import { i18n } from '@/locales/i18n';
 
-import { getBangkokWallTime, type Instant } from './dates';
+import { createDateFormatters } from './dateFormatters';
+import { getBangkokDate, getBangkokWallTime, type Instant } from './dates';
 import { createTextFormatters } from './textFormatters';
 
 export interface LessonFormatters {
@@ -11,11 +12,33 @@ export interface LessonFormatters {
   formatLessonTitle: (subject: Subject, otherUser: { name: string }) => string;
   /** "Mint, 7 · Tae, 12", with the age that each reaches this year. Empty without profiles. */
   formatLearners: (profiles: LearnerProfileItem[], now: Instant) => string;
+  /** "Mint, Tae". Empty without profiles. */
+  formatLearnerNames: (profiles: LearnerProfileItem[]) => string;
+  /** "3 Apr, 10 Apr" */
+  formatLessonDates: (startTimes: Instant[]) => string;
+  /** "Saturdays", in the form that fits inside a sentence. */
+  formatWeeklyDay: (startAt: Instant) => string;
+  /** "Saturdays at 09:00" */
+  formatWeeklyTime: (startAt: Instant) => string;
 }
 
 export function createLessonFormatters(language: Language): LessonFormatters {
   const t = i18n.getFixedT(language);
   const { getDisplayName, getFirstName, joinDetails } = createTextFormatters(language);
+  const { formatDate, formatTime } = createDateFormatters(language);
+  const listSeparator = t('common.listSeparator');
+
+  function formatWeeklyDay(startAt: Instant): string {
+    return t(`series.weekdays.${getBangkokWallTime(startAt).day()}`);
+  }
+
+  function formatWeeklyTime(startAt: Instant): string {
+    const text = t('series.weeklyTime', {
+      days: formatWeeklyDay(startAt),
+      time: formatTime(startAt),
+    });
+    return text.charAt(0).toUpperCase() + text.slice(1);
+  }
 
   function formatLearner(profile: LearnerProfileItem, now: Instant): string {
     const age = getBangkokWallTime(now).year() - profile.birthYear;
@@ -23,6 +46,13 @@ export function createLessonFormatters(language: Language): LessonFormatters {
   }
 
   return {
+    formatWeeklyDay,
+    formatWeeklyTime,
+    formatLessonDates: (startTimes) =>
+      startTimes
+        .map((startAt) => formatDate(getBangkokDate(startAt), 'dayMonth'))
+        .join(listSeparator),
+    formatLearnerNames: (profiles) => profiles.map(getDisplayName).join(listSeparator),
     formatLearners: (profiles, now) =>
       joinDetails(...profiles.map((profile) => formatLearner(profile, now))),
     formatLessonTitle: (subject, otherUser) =>

@@ -5,7 +5,9 @@ import { MAX_NICKNAME_LENGTH, MIN_BIRTH_YEAR } from '@/constants/learnerProfiles
 import * as profile from '@/constants/teacherProfile';
 
 import { MAX_ADDRESS_NAME_LENGTH, MAX_ADDRESS_NOTE_LENGTH } from './addresses';
-import { DURATION_RANGE_MIN, LEARNER_COUNT_RANGE, WEEK_COUNT_RANGE } from './requestDraft';
+import { MAX_CLOSING_REASON_LENGTH } from './bookings';
+import { LEARNER_COUNT_RANGE } from './learnerSelection';
+import { DURATION_RANGE_MIN, MAX_REQUEST_MESSAGE_LENGTH, WEEK_COUNT_OPTIONS } from './requestDraft';
 import { MAX_SEARCH_RADIUS_KM, MIN_SEARCH_RADIUS_KM } from './searchFilters';
 import { GRID_STEP_MIN } from './timeWindows';
 import openApi from '../../../server/openapi.json';
@@ -16,7 +18,9 @@ it.each([
   ['BookingInput', 'durationMin', 'maximum', DURATION_RANGE_MIN.max],
   ['BookingInput', 'durationMin', 'multipleOf', DURATION_RANGE_MIN.step],
   ['BookingInput', 'learnerCount', 'maximum', LEARNER_COUNT_RANGE.max],
-  ['BookingInput', 'weekCount', 'maximum', WEEK_COUNT_RANGE.max],
+  ['BookingInput', 'message', 'maxLength', MAX_REQUEST_MESSAGE_LENGTH],
+  ['BookingInput', 'weekCount', 'maximum', WEEK_COUNT_OPTIONS.at(-1)],
+  ['CancellationInput', 'reason', 'maxLength', MAX_CLOSING_REASON_LENGTH],
   ['LearnerProfileInput', 'birthYear', 'minimum', MIN_BIRTH_YEAR],
   ['LearnerProfileInput', 'name', 'maxLength', MAX_NICKNAME_LENGTH],
   ['PortfolioItemInput', 'caption', 'maxLength', profile.MAX_CAPTION_LENGTH],

@@ -28,6 +28,7 @@ export function parseTargetPath(path: string): NotificationTarget | null {
 
 export function getTargetRoute({ type, id }: NotificationTarget): StackRoute {
   if (type === 'booking' && id) return { name: 'BookingDetail', params: { bookingId: id } };
+  if (type === 'continuation' && id) return { name: 'ContinueLessons', params: { bookingId: id } };
   if (type === 'conversation' && id) return { name: 'ChatThread', params: { conversationId: id } };
   if (type === 'wallet') return { name: 'Wallet' };
   if (type === 'application') return { name: 'TeacherApplication' };

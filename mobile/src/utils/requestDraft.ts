@@ -11,22 +11,26 @@ import type {
 
 import type { LessonAddress } from './addresses';
 import { getLessonLocation } from './bookings';
+import type { CalendarDate } from './dates';
+import { LEARNER_COUNT_RANGE, type LearnerSelection } from './learnerSelection';
+import { getWeekStart, listWeeklyStartTimes } from './series';
 
 /** The values of the booking request form. */
-export interface RequestDraft {
+export interface RequestDraft extends LearnerSelection {
   teacherId: string;
   subjectId: string;
   startAt: string | null;
   durationMin: number;
-  learnerCount: number;
   language: Language;
   mediaAllowed: boolean;
   address: LessonAddress | null;
+  message: string;
   paymentMethod: PaymentMethod;
   applyWalletCredit: boolean;
   /** 1 for a single lesson. */
   weekCount: number;
-  skippedStartTimes: string[];
+  /** The Monday of each skipped week, so that it stays skipped when `startAt` changes. */
+  skippedWeeks: CalendarDate[];
 }
 
 export interface DraftPreferences {
@@ -37,28 +41,39 @@ export interface DraftPreferences {
 }
 
 export const DURATION_RANGE_MIN = { min: 60, max: 240, step: 30 };
-export const LEARNER_COUNT_RANGE = { min: 1, max: 10 };
-export const WEEK_COUNT_RANGE = { min: 2, max: 12 };
-export const DEFAULT_WEEK_COUNT = 4;
+export const WEEK_COUNT_OPTIONS = [1, 4, 8, 12];
+export const MAX_REQUEST_MESSAGE_LENGTH = 500;
+
+function selectOfferedValue<Value>(preferredValue: Value, offeredValues: Value[]): Value {
+  const [firstValue = preferredValue] = offeredValues;
+  return offeredValues.includes(preferredValue) ? preferredValue : firstValue;
+}
+
+function findSubjectId(teacher: TeacherDetail, subject: Subject | undefined): string | undefined {
+  return teacher.subjects.find((offer) => offer.subject === subject)?.id;
+}
 
 export function buildDefaultDraft(
   teacher: TeacherDetail,
   { subject, startAt, language, address }: DraftPreferences,
 ): RequestDraft {
-  const preferredOffer = teacher.subjects.find((offer) => offer.subject === subject);
+  const { languages } = teacher;
   return {
     teacherId: teacher.id,
-    subjectId: preferredOffer?.id ?? '',
+    subjectId: findSubjectId(teacher, subject) ?? teacher.subjects[0]?.id ?? '',
     startAt: startAt ?? null,
     durationMin: DURATION_RANGE_MIN.min,
+    includesSelf: true,
+    learnerProfileIds: [],
     learnerCount: LEARNER_COUNT_RANGE.min,
-    language: teacher.languages.includes(language) ? language : 'en',
+    language: languages.includes(language) ? language : selectOfferedValue('en', languages),
     mediaAllowed: false,
     address,
-    paymentMethod: 'qr',
+    message: '',
+    paymentMethod: selectOfferedValue('qr', teacher.paymentMethods),
     applyWalletCredit: false,
     weekCount: 1,
-    skippedStartTimes: [],
+    skippedWeeks: [],
   };
 }
 
@@ -68,10 +83,16 @@ function getBookingAddress(booking: BookingDetail): LessonAddress | null {
   return { name: booking.addressLabel ?? '', address: location.address, ...location.point };
 }
 
-export function copyBookingTerms(booking: BookingDetail): Partial<RequestDraft> {
+/** A term that `teacher` no longer offers is copied too, so that the form can point it out. */
+export function copyBookingTerms(
+  booking: BookingDetail,
+  teacher: TeacherDetail,
+): Partial<RequestDraft> {
   return {
-    subjectId: booking.subjectId,
+    subjectId: findSubjectId(teacher, booking.subject) ?? booking.subjectId,
     durationMin: booking.durationMin,
+    includesSelf: booking.learnerProfiles.length === 0,
+    learnerProfileIds: booking.learnerProfiles.map(({ id }) => id),
     learnerCount: booking.learnerCount,
     language: booking.language,
     mediaAllowed: booking.mediaAllowed,
@@ -80,33 +101,22 @@ export function copyBookingTerms(booking: BookingDetail): Partial<RequestDraft> 
   };
 }
 
-function selectOfferedValue<Value>(preferredValue: Value, offeredValues: Value[]): Value {
-  const [firstValue = preferredValue] = offeredValues;
-  return offeredValues.includes(preferredValue) ? preferredValue : firstValue;
-}
-
-/** Replaces each choice that `teacher` does not offer with the first that they do. */
-export function restrictToOffer(draft: RequestDraft, teacher: TeacherDetail): RequestDraft {
-  const subjectIds = teacher.subjects.map((offer) => offer.id);
-  return {
-    ...draft,
-    subjectId: selectOfferedValue(draft.subjectId, subjectIds),
-    language: selectOfferedValue(draft.language, teacher.languages),
-    paymentMethod: selectOfferedValue(draft.paymentMethod, teacher.paymentMethods),
-  };
+/** The first lesson is the chosen start, which is never skipped. */
+export function isWeekSkipped(draft: RequestDraft, startAt: string): boolean {
+  return startAt !== draft.startAt && draft.skippedWeeks.includes(getWeekStart(startAt));
 }
 
 export function buildQuoteInput(draft: RequestDraft): QuoteInput {
+  const startTimes = draft.startAt ? listWeeklyStartTimes(draft.startAt, draft.weekCount) : [];
   return {
     teacherId: draft.teacherId,
     subjectId: draft.subjectId,
     durationMin: draft.durationMin,
     learnerCount: draft.learnerCount,
     applyWalletCredit: draft.applyWalletCredit,
-    // The price of a single lesson does not depend on its time.
-    startAt: draft.weekCount > 1 ? draft.startAt : null,
+    startAt: draft.startAt,
     weekCount: draft.weekCount,
-    skippedStartTimes: draft.skippedStartTimes,
+    skippedStartTimes: startTimes.filter((startAt) => isWeekSkipped(draft, startAt)),
   };
 }
 
@@ -117,15 +127,30 @@ export function buildBookingInput(draft: RequestDraft, quote: BookingQuote): Boo
   // A date that was shown as taken stays out even if it has become free since.
   const excludedLessons = quote.lessons.filter((lesson) => !lesson.isIncluded);
   return {
-    ...draft,
+    ...buildQuoteInput(draft),
     startAt,
+    skippedStartTimes: excludedLessons
+      .map((lesson) => lesson.startAt)
+      .filter((skippedStartAt) => skippedStartAt !== startAt),
+    learnerProfileIds: draft.learnerProfileIds,
+    language: draft.language,
+    mediaAllowed: draft.mediaAllowed,
     address: address.address,
     addressLabel: address.name || null,
     lat: address.lat,
     lng: address.lng,
-    skippedStartTimes: excludedLessons
-      .map((lesson) => lesson.startAt)
-      .filter((skippedStartAt) => skippedStartAt !== startAt),
+    message: draft.message.trim(),
+    paymentMethod: draft.paymentMethod,
     expectedTotalSatang: quote.totalSatang,
+    expectedDueSatang: quote.dueSatang,
   };
+}
+
+/** Returns the starts that `previousQuote` included and that are no longer free. */
+export function listLostStartTimes(previousQuote: BookingQuote, quote: BookingQuote): string[] {
+  const takenLessons = quote.lessons.filter((lesson) => !lesson.isFree);
+  return previousQuote.lessons
+    .filter((lesson) => lesson.isIncluded)
+    .map((lesson) => lesson.startAt)
+    .filter((startAt) => takenLessons.some((lesson) => lesson.startAt === startAt));
 }

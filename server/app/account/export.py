@@ -10,6 +10,7 @@ from app.account.export_schemas import (
     ExportedAccount,
     ExportedBlock,
     ExportedBooking,
+    ExportedClosingReason,
     ExportedFavourite,
     ExportedLearnerBooking,
     ExportedLessonNote,
@@ -64,6 +65,11 @@ def export_account(transaction: Transaction, user: User) -> AccountExport:
         statement = statement.join(BookingRequest).order_by(col(Booking.created_at))
         return [schema(**row) for row in transaction.session.execute(statement).mappings()]
 
+    def export_closing_reasons(**filters: str) -> list[ExportedClosingReason]:
+        return export_rows(
+            ExportedClosingReason, Booking, closing_reason_author_id=user.id, **filters
+        )
+
     return AccountExport(
         exported_at=transaction.now,
         account=ExportedAccount.model_validate(user),
@@ -74,6 +80,10 @@ def export_account(transaction: Transaction, user: User) -> AccountExport:
         availability=get_availability(transaction, user.id),
         bookings_as_learner=export_bookings(ExportedLearnerBooking, learner_id=user.id),
         bookings_as_teacher=export_bookings(ExportedBooking, teacher_id=user.id),
+        closing_reasons=[
+            *export_closing_reasons(learner_id=user.id),
+            *export_closing_reasons(teacher_id=user.id),
+        ],
         payments=export_rows(ExportedPayment, Payment, payer_id=user.id),
         wallet_transactions=export_rows(ExportedWalletTxn, WalletTxn, user_id=user.id),
         withdrawals=export_rows(ExportedWithdrawal, Withdrawal, user_id=user.id),

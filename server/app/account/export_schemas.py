@@ -51,6 +51,12 @@ class ExportedLearnerBooking(ExportedBooking):
     address_label: str | None
     lat: float
     lng: float
+    message: str | None
+
+
+class ExportedClosingReason(ExportedRecord):
+    id: str = Field(description="The booking that the user cancelled or declined.")
+    closing_reason: str
 
 
 class ExportedPayment(ExportedRecord):
@@ -126,6 +132,7 @@ class AccountExport(ApiModel):
     availability: Availability
     bookings_as_learner: list[ExportedLearnerBooking]
     bookings_as_teacher: list[ExportedBooking]
+    closing_reasons: list[ExportedClosingReason]
     payments: list[ExportedPayment]
     wallet_transactions: list[ExportedWalletTxn]
     withdrawals: list[ExportedWithdrawal]

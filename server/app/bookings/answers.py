@@ -34,13 +34,16 @@ def accept_booking(transaction: Transaction, teacher: User, booking_id: str) -> 
     return booking
 
 
-def decline_booking(transaction: Transaction, teacher: User, booking_id: str) -> Booking:
+def decline_booking(
+    transaction: Transaction, teacher: User, booking_id: str, reason: str = ""
+) -> Booking:
     booking = lock_requested_booking(transaction, teacher, booking_id, BookingStatus.DECLINED)
     actor = Actor(ActorRole.TEACHER, teacher.id)
     request = booking.request
     notify_parties(transaction, request.first_lesson, NotificationKind.BOOKING_DECLINED, actor)
     for lesson in request.pending_lessons:
         decline_lesson(transaction, lesson, actor)
+        lesson.set_closing_reason(reason, teacher.id)
     reconcile_request(transaction, request)
     return booking
 

@@ -5,62 +5,76 @@ from app.bookings.actors import get_party_actor
 from app.bookings.confirmation import reconcile_request
 from app.bookings.errors import InvalidTransitionError, RefundChangedError
 from app.bookings.escrow import settle_booking
-from app.bookings.locking import lock_request
+from app.bookings.input_schemas import CancellationInput, SeriesCancellationInput
+from app.bookings.locking import lock_booking
 from app.bookings.models import ActorRole, Booking, BookingStatus, Party
-from app.bookings.notifications import notify_parties
-from app.bookings.queries import get_own_booking
+from app.bookings.notifications import notify_party, supersede_lesson_notifications
 from app.bookings.transitions import (
     change_status,
     ensure_transition_allowed,
 )
-from app.notifications.kinds import NotificationKind
+from app.notifications.kinds import NotificationKind, NotificationTopic
 from app.runtime import Transaction
 from app.users.models import User
 
 
 def cancel_booking(
-    transaction: Transaction, user: User, booking_id: str, expected_refund_satang: int
+    transaction: Transaction, user: User, booking_id: str, body: CancellationInput
 ) -> Booking:
-    booking = get_own_booking(transaction, user, booking_id)
-    request = lock_request(transaction, booking)
+    booking = lock_booking(transaction, user, booking_id)
     role = ActorRole(booking.get_party(user.id))
     ensure_transition_allowed(booking, BookingStatus.CANCELLED, role)
-    cancel_lessons(transaction, user, [booking], expected_refund_satang)
-    reconcile_request(transaction, request)
+    cancel_lessons(transaction, user, [booking], body)
     return booking
 
 
-def cancel_remaining_lessons(
-    transaction: Transaction, user: User, booking_id: str, expected_refund_satang: int
+def cancel_series_lessons(
+    transaction: Transaction, user: User, booking_id: str, body: SeriesCancellationInput
 ) -> Booking:
-    """Cancel every lesson of the booking's series that is yet to start."""
-    booking = get_own_booking(transaction, user, booking_id)
-    request = lock_request(transaction, booking)
-    lessons = rules.list_remaining_lessons(request.lessons, transaction.now)
+    booking = lock_booking(transaction, user, booking_id)
+    lessons = rules.list_remaining_lessons(booking.request.lessons, transaction.now)
+    if body.booking_ids is not None:
+        lessons = [lesson for lesson in lessons if lesson.id in body.booking_ids]
+        if other_ids := set(body.booking_ids) - {lesson.id for lesson in lessons}:
+            raise InvalidTransitionError(f"{other_ids=} are not remaining lessons of the series")
     if not lessons:
-        raise InvalidTransitionError(f"request_id={request.id} has no remaining lesson")
-    cancel_lessons(transaction, user, lessons, expected_refund_satang)
-    reconcile_request(transaction, request)
+        raise InvalidTransitionError(f"request_id={booking.request_id} has no remaining lesson")
+    cancel_lessons(transaction, user, lessons, body)
     return booking
 
 
 def cancel_lessons(
-    transaction: Transaction, user: User, lessons: list[Booking], expected_refund_satang: int
+    transaction: Transaction, user: User, lessons: list[Booking], body: CancellationInput
 ) -> None:
+    """`lessons` belong to one request."""
     party = lessons[0].get_party(user.id)
     refund_satang = rules.calculate_refund_satang(lessons, party, transaction.now)
-    if refund_satang != expected_refund_satang:
-        raise RefundChangedError(f"{refund_satang=} differs from {expected_refund_satang=}")
-
-    actor = get_party_actor(lessons[0], user.id)
+    if refund_satang != body.expected_refund_satang:
+        raise RefundChangedError(
+            f"{refund_satang=} differs from expected_refund_satang={body.expected_refund_satang}"
+        )
     for lesson in lessons:
-        rule = rules.get_cancellation_rule(lesson, party, transaction.now)
-        settlement = rules.calculate_cancellation(lesson, party, transaction.now)
-        change_status(transaction, lesson, BookingStatus.CANCELLED, actor)
-        is_teacher_absent = rule == rules.CancellationRule.TEACHER_ABSENT
-        lesson.cancelled_by = Party.TEACHER if is_teacher_absent else party
-        settle_booking(transaction, lesson, settlement)
+        cancel_lesson(transaction, lesson, user.id, body.reason)
+    notify_cancellation(transaction, lessons, lessons[0].get_other_user_id(user.id))
+    reconcile_request(transaction, lessons[0].request)
 
-    is_series = len(lessons) > 1
-    kind = NotificationKind.SERIES_CANCELLED if is_series else NotificationKind.BOOKING_CANCELLED
-    notify_parties(transaction, lessons[0], kind, actor)
+
+def cancel_lesson(transaction: Transaction, lesson: Booking, user_id: str, reason: str) -> None:
+    """The caller has locked both parties, notifies the other one and reconciles the request."""
+    party = lesson.get_party(user_id)
+    rule = rules.get_cancellation_rule(lesson, party, transaction.now)
+    settlement = rules.calculate_cancellation(lesson, party, transaction.now)
+    change_status(transaction, lesson, BookingStatus.CANCELLED, get_party_actor(lesson, user_id))
+    is_teacher_absent = rule == rules.CancellationRule.TEACHER_ABSENT
+    lesson.cancelled_by = Party.TEACHER if is_teacher_absent else party
+    lesson.set_closing_reason(reason, user_id)
+    settle_booking(transaction, lesson, settlement)
+
+
+def notify_cancellation(transaction: Transaction, lessons: list[Booking], user_id: str) -> None:
+    first_lesson, *later_lessons = lessons
+    kind = (
+        NotificationKind.SERIES_CANCELLED if later_lessons else NotificationKind.BOOKING_CANCELLED
+    )
+    supersede_lesson_notifications(transaction, later_lessons, set(NotificationTopic))
+    notify_party(transaction, first_lesson, user_id, kind, lesson_count=len(lessons))

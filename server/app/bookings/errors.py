@@ -38,6 +38,26 @@ class SlotTakenError(ApiError):
     code = "slot_taken"
 
 
+class SlotPassedError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "slot_passed"
+
+
+class SlotTooFarError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "slot_too_far"
+
+
+class SlotOutsideHoursError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "slot_outside_hours"
+
+
+class DuplicateRequestError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "duplicate_request"
+
+
 class PriceChangedError(ApiError):
     status = HTTPStatus.CONFLICT
     code = "price_changed"
@@ -81,6 +101,11 @@ class ReschedulePendingError(ApiError):
 class RescheduleClosedError(ApiError):
     status = HTTPStatus.CONFLICT
     code = "reschedule_closed"
+
+
+class RescheduleChangedError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "reschedule_changed"
 
 
 class RescheduleSameTimeError(ApiError):

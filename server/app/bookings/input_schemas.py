@@ -5,7 +5,14 @@ from typing import Self
 from pydantic import Field, model_validator
 
 from app.addresses.models import ADDRESS_MAX_LENGTH, ADDRESS_NAME_MAX_LENGTH
-from app.bookings.models import BookingStatus, BookingTab, Party, PaymentMethod
+from app.bookings.models import (
+    CLOSING_REASON_MAX_LENGTH,
+    REQUEST_MESSAGE_MAX_LENGTH,
+    BookingStatus,
+    BookingTab,
+    Party,
+    PaymentMethod,
+)
 from app.bookings.slot_rules import LessonDuration, LessonStart
 from app.geo import GeoPoint, Latitude, Longitude
 from app.languages import Language
@@ -49,6 +56,19 @@ class BookingInput(QuoteInput):
     lng: Longitude
     payment_method: PaymentMethod
     expected_total_satang: int = Field(ge=0, description="The quote's totalSatang.")
+    expected_due_satang: int | None = Field(
+        default=None, ge=0, description="The quote's dueSatang."
+    )
+    learner_profile_ids: list[EntityId] = Field(default=[], max_length=MAX_LEARNER_COUNT)
+    message: str = Field(default="", max_length=REQUEST_MESSAGE_MAX_LENGTH)
+
+    @model_validator(mode="after")
+    def validate_learner_profiles(self) -> Self:
+        if len(set(self.learner_profile_ids)) < len(self.learner_profile_ids):
+            raise ValueError("learnerProfileIds contains a duplicate")
+        if self.learner_count < len(self.learner_profile_ids):
+            raise ValueError("learnerCount is less than the number of learnerProfileIds")
+        return self
 
     @property
     def location(self) -> GeoPoint:
@@ -66,9 +86,37 @@ class AdvanceInput(ApiModel):
     target_status: BookingStatus
 
 
-class CancellationInput(ApiModel):
+class DeclineInput(ApiModel):
+    reason: str = Field(default="", max_length=CLOSING_REASON_MAX_LENGTH)
+
+
+class CancellationInput(DeclineInput):
     expected_refund_satang: int = Field(ge=0)
 
 
-class RescheduleInput(ApiModel):
+class SeriesCancellationInput(CancellationInput):
+    booking_ids: list[EntityId] | None = Field(
+        default=None,
+        min_length=1,
+        max_length=MAX_WEEK_COUNT,
+        description="Defaults to every lesson of the series that is yet to start.",
+    )
+
+
+class RescheduleChoice(ApiModel):
     new_start_at: LessonStart
+    include_following: bool = Field(
+        default=False, description="Also move the following lessons to that weekday and time."
+    )
+
+
+class ExpectedMoves(ApiModel):
+    expected_booking_ids: list[EntityId] | None = Field(
+        default=None,
+        max_length=MAX_WEEK_COUNT,
+        description="The lessons that the preview showed without an obstacle.",
+    )
+
+
+class RescheduleInput(RescheduleChoice, ExpectedMoves):
+    pass

@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 from enum import StrEnum
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import JSON, Index, UniqueConstraint
 from sqlmodel import Field, Relationship, SQLModel
 
 from app.addresses.models import ADDRESS_MAX_LENGTH, ADDRESS_NAME_MAX_LENGTH
@@ -19,6 +19,9 @@ from app.dependencies import IDEMPOTENCY_KEY_MAX_LENGTH
 from app.digests import SHA256_HEX_LENGTH
 from app.languages import Language
 from app.teachers.models import Subject
+
+REQUEST_MESSAGE_MAX_LENGTH = 500
+CLOSING_REASON_MAX_LENGTH = 500
 
 
 class BookingStatus(StrEnum):
@@ -115,6 +118,9 @@ class BookingRequest(Entity, table=True):
     # None once the learner's account is deleted.
     input_hash: str | None = Field(default=None, max_length=SHA256_HEX_LENGTH)
     lesson_count: int = 1
+    # The first new start of the latest move that changed the series' weekday or time.
+    moved_weekly_start_at: OptionalTimestampColumn = None
+    continuation_offered_at: OptionalTimestampColumn = None
 
     # Only request_states.py writes these five.
     state: RequestState = Field(
@@ -133,6 +139,7 @@ class BookingRequest(Entity, table=True):
     learner_count: int
     language: Language = Field(sa_type=create_enum_type(Language))
     media_allowed: bool
+    message: str | None = Field(default=None, max_length=REQUEST_MESSAGE_MAX_LENGTH)
 
     address: str = Field(max_length=ADDRESS_MAX_LENGTH)
     address_label: str | None = Field(default=None, max_length=ADDRESS_NAME_MAX_LENGTH)
@@ -169,6 +176,24 @@ class BookingRequest(Entity, table=True):
         return sum(lesson.due_satang for lesson in self.pending_lessons)
 
 
+class RequestLearner(SQLModel, table=True):
+    """A learner profile that a request is for. Deleting the profile deletes the row."""
+
+    __tablename__ = "request_learners"
+    __table_args__ = (TABLE_OPTIONS,)
+
+    request_id: str = Field(
+        foreign_key="booking_requests.id", max_length=ID_LENGTH, primary_key=True
+    )
+    learner_profile_id: str = Field(
+        foreign_key="learner_profiles.id",
+        ondelete="CASCADE",
+        max_length=ID_LENGTH,
+        primary_key=True,
+        index=True,
+    )
+
+
 class Booking(Entity, table=True):
     """One lesson. It repeats the parties of its request, so that one index serves each list."""
 
@@ -202,6 +227,8 @@ class Booking(Entity, table=True):
 
     start_at: TimestampColumn
     duration_min: int
+    # None until the lesson is first moved.
+    original_start_at: OptionalTimestampColumn = None
 
     total_satang: SatangColumn
     wallet_applied_satang: SatangColumn = 0
@@ -219,6 +246,9 @@ class Booking(Entity, table=True):
     # When a QR booking was paid or a cash booking was accepted.
     confirmed_at: OptionalTimestampColumn = None
     cancelled_by: Party | None = Field(default=None, sa_type=create_enum_type(Party))
+    # What the party that cancelled or declined the lesson wrote.
+    closing_reason: str | None = Field(default=None, max_length=CLOSING_REASON_MAX_LENGTH)
+    closing_reason_author_id: str | None = Field(default=None, max_length=ID_LENGTH)
     created_at: TimestampColumn
     updated_at: TimestampColumn
 
@@ -245,6 +275,10 @@ class Booking(Entity, table=True):
         return self.status not in OPEN_STATUSES and not self.is_pending
 
     @property
+    def requested_start_at(self) -> datetime:
+        return self.original_start_at or self.start_at
+
+    @property
     def end_at(self) -> datetime:
         return self.start_at + timedelta(minutes=self.duration_min)
 
@@ -256,6 +290,11 @@ class Booking(Entity, table=True):
     def due_satang(self) -> int:
         """What the learner has yet to pay, by QR or in cash."""
         return 0 if self.is_final else self.total_satang - self.prepaid_satang
+
+    def set_closing_reason(self, reason: str, author_id: str) -> None:
+        if reason:
+            self.closing_reason = reason
+            self.closing_reason_author_id = author_id
 
     def get_party(self, user_id: str) -> Party:
         return Party.LEARNER if user_id == self.learner_id else Party.TEACHER
@@ -286,6 +325,10 @@ class RescheduleRequest(Entity, table=True):
     booking_id: str = Field(foreign_key="bookings.id", max_length=ID_LENGTH, index=True)
     proposed_by: str = Field(foreign_key="users.id", max_length=ID_LENGTH, index=True)
     new_start_at: TimestampColumn
+    include_following: bool = Field(default=False, sa_column_kwargs={"server_default": "0"})
+    # How many lessons the proposer saw moving, and why each of the others stays.
+    lesson_count: int = Field(default=1, sa_column_kwargs={"server_default": "1"})
+    obstacles_by_booking_id: dict[str, str] | None = Field(default=None, sa_type=JSON)
     state: RescheduleState = Field(sa_type=create_enum_type(RescheduleState))
     # The earlier of the current start and the proposed start.
     expires_at: TimestampColumn

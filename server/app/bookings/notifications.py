@@ -4,8 +4,8 @@ from datetime import datetime
 
 from app.bookings.actors import Actor
 from app.bookings.models import Booking
-from app.notifications.kinds import NotificationKind
-from app.notifications.service import notify_user
+from app.notifications.kinds import NotificationKind, NotificationTopic
+from app.notifications.service import notify_user, supersede_notifications
 from app.runtime import Transaction
 
 
@@ -18,6 +18,7 @@ def notify_party(
     start_at: datetime | None = None,
     deadline_at: datetime | None = None,
     amount_satang: int | None = None,
+    lesson_count: int | None = None,
 ) -> None:
     """`start_at` defaults to the booking's."""
     notify_user(
@@ -29,6 +30,7 @@ def notify_party(
         start_at=start_at or booking.start_at,
         deadline_at=deadline_at,
         amount_satang=amount_satang,
+        lesson_count=lesson_count,
     )
 
 
@@ -39,3 +41,12 @@ def notify_parties(
     for user_id in (booking.learner_id, booking.teacher_id):
         if user_id != actor.user_id:
             notify_party(transaction, booking, user_id, kind)
+
+
+def supersede_lesson_notifications(
+    transaction: Transaction, lessons: list[Booking], topics: set[NotificationTopic]
+) -> None:
+    """For lessons of one request that change without a notification of their own."""
+    if lessons:
+        party_ids = [lessons[0].learner_id, lessons[0].teacher_id]
+        supersede_notifications(transaction, party_ids, [lesson.id for lesson in lessons], topics)

@@ -1,14 +1,18 @@
 """The dates and price of a request, for the form and for the request itself."""
 
+from collections.abc import Collection
 from datetime import datetime, timedelta
 
+from app.blocks.service import ensure_not_blocked
 from app.bookings.errors import SelfBookingError, SubjectUnavailableError
 from app.bookings.input_schemas import QuoteInput
 from app.bookings.locking import apply_user_deadlines
 from app.bookings.models import PaymentMethod
+from app.bookings.overlaps import find_duplicate_request, list_overlapping_lessons
 from app.bookings.pricing import calculate_total_satang
 from app.bookings.schemas import BookingQuote, QuotedLesson
-from app.bookings.slots import filter_free_starts
+from app.bookings.slot_obstacles import load_obstacles
+from app.bookings.summaries import build_booking_summaries
 from app.ledger.balances import get_spendable_satang
 from app.runtime import Transaction
 from app.teachers.models import TeacherProfile, TeacherSubject
@@ -19,11 +23,12 @@ from app.users.models import User
 def quote_booking(transaction: Transaction, learner: User, body: QuoteInput) -> BookingQuote:
     apply_user_deadlines(transaction, learner.id)
     profile, subject = get_offer(transaction, learner, body)
-    lessons = []
-    lesson_count = body.week_count
-    if body.week_count > 1 and body.start_at is not None:
-        lessons = list_quoted_lessons(transaction, body, body.start_at)
-        lesson_count = sum(lesson.is_included for lesson in lessons)
+    lessons = list_quoted_lessons(transaction, profile, body)
+    start_times = [lesson.start_at for lesson in lessons if lesson.is_included]
+    series_lessons = lessons if body.week_count > 1 else []
+    lesson_count = len(start_times) if series_lessons else body.week_count
+    overlaps = list_overlapping_lessons(transaction, learner.id, start_times, body.duration_min)
+    duplicate = find_duplicate_request(overlaps, body, start_times)
 
     lesson_total_satang = calculate_lesson_total_satang(subject, body)
     total_satang = lesson_total_satang * lesson_count
@@ -38,7 +43,10 @@ def quote_booking(transaction: Transaction, learner: User, body: QuoteInput) -> 
         wallet_applied_satang=wallet_applied_satang,
         due_satang=total_satang - wallet_applied_satang,
         payment_methods=list_payment_methods(transaction, profile),
-        lessons=lessons,
+        lessons=series_lessons,
+        start_obstacle=lessons[0].obstacle if lessons else None,
+        overlaps=[] if duplicate else build_booking_summaries(transaction, overlaps),
+        duplicate_booking_id=duplicate.id if duplicate else None,
     )
 
 
@@ -48,6 +56,7 @@ def get_offer(
     profile = get_bookable_teacher(transaction, body.teacher_id)
     if profile.user_id == learner.id:
         raise SelfBookingError(f"teacher_id={profile.user_id} is the caller")
+    ensure_not_blocked(transaction, learner.id, profile.user_id)
     subject = transaction.session.get(TeacherSubject, body.subject_id)
     if subject is None or subject.teacher_id != profile.user_id:
         raise SubjectUnavailableError(
@@ -63,17 +72,41 @@ def calculate_lesson_total_satang(subject: TeacherSubject, body: QuoteInput) -> 
 
 
 def list_quoted_lessons(
-    transaction: Transaction, body: QuoteInput, first_start_at: datetime
+    transaction: Transaction, profile: TeacherProfile, body: QuoteInput
 ) -> list[QuotedLesson]:
-    start_times = [first_start_at + timedelta(weeks=index) for index in range(body.week_count)]
-    free_starts = filter_free_starts(transaction, body.teacher_id, start_times, body.duration_min)
+    if body.start_at is None:
+        return []
+    return quote_weekly_lessons(
+        transaction,
+        profile,
+        body.start_at,
+        week_count=body.week_count,
+        duration_min=body.duration_min,
+        skipped_start_times=body.skipped_start_times,
+    )
+
+
+def quote_weekly_lessons(
+    transaction: Transaction,
+    profile: TeacherProfile,
+    first_start_at: datetime,
+    *,
+    week_count: int,
+    duration_min: int,
+    skipped_start_times: Collection[datetime] = (),
+) -> list[QuotedLesson]:
+    start_times = [first_start_at + timedelta(weeks=index) for index in range(week_count)]
+    obstacles = load_obstacles(
+        transaction, profile.user_id, start_times, duration_min, profile.min_notice_hours
+    )
     return [
         QuotedLesson(
             start_at=start_at,
-            is_free=start_at in free_starts,
-            is_included=start_at in free_starts and start_at not in body.skipped_start_times,
+            is_free=obstacle is None,
+            is_included=obstacle is None and start_at not in skipped_start_times,
+            obstacle=obstacle,
         )
-        for start_at in start_times
+        for start_at, obstacle in obstacles.items()
     ]
 
 

@@ -1,7 +1,7 @@
 """Checks the times of a request that holds no slot: an unanswered or an overdue one."""
 
-from app.bookings.errors import SlotTakenError
 from app.bookings.models import Booking, BookingRequest
+from app.bookings.slot_obstacles import ensure_no_obstacle, load_obstacles
 from app.bookings.slots import filter_free_starts
 from app.runtime import Transaction
 
@@ -21,10 +21,12 @@ def split_by_availability(
 
 
 def drop_taken_lessons(transaction: Transaction, request: BookingRequest) -> list[Booking]:
-    """Mark and return the lessons whose time is taken. Raise `SlotTakenError` if all are."""
+    """Mark and return the lessons whose time is taken. If all are, raise the first one's cause."""
     free_lessons, taken_lessons = split_by_availability(transaction, request)
     if not free_lessons:
-        raise SlotTakenError(f"no start_at of request_id={request.id} is free")
+        start_at, duration_min = taken_lessons[0].start_at, taken_lessons[0].duration_min
+        obstacles = load_obstacles(transaction, request.teacher_id, [start_at], duration_min)
+        ensure_no_obstacle(start_at, obstacles[start_at])
     for lesson in taken_lessons:
         lesson.is_slot_lost = True
     return taken_lessons

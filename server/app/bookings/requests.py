@@ -7,14 +7,15 @@ from datetime import datetime
 from sqlalchemy import bindparam
 from sqlmodel import col, or_, select
 
-from app.blocks.service import ensure_not_blocked
 from app.bookings import errors
 from app.bookings.actors import Actor
 from app.bookings.escrow import apply_wallet_credit
 from app.bookings.input_schemas import BookingInput
+from app.bookings.learners import add_request_learners
 from app.bookings.locking import lock_user_with_deadlines
 from app.bookings.models import ActorRole, Booking, BookingRequest, BookingStatus, RequestState
 from app.bookings.notifications import notify_party
+from app.bookings.overlaps import find_duplicate_request, list_overlapping_lessons
 from app.bookings.quotes import (
     calculate_lesson_total_satang,
     get_offer,
@@ -22,6 +23,7 @@ from app.bookings.quotes import (
     list_quoted_lessons,
 )
 from app.bookings.request_states import reset_deadline
+from app.bookings.slot_obstacles import ensure_no_obstacle
 from app.bookings.transitions import record_transition
 from app.errors import IdempotencyKeyReusedError
 from app.geo import calculate_distance_km
@@ -54,15 +56,11 @@ def create_booking(
             return request.first_lesson
 
     profile, subject = get_offer(transaction, learner, body)
-    ensure_not_blocked(transaction, learner.id, profile.user_id)
     ensure_terms_offered(transaction, profile, body)
     ensure_below_request_limit(earlier_requests)
-    lessons = build_lessons(transaction, learner, subject, body)
-    total_satang = sum(lesson.total_satang for lesson in lessons)
-    if total_satang != body.expected_total_satang:
-        raise errors.PriceChangedError(
-            f"{total_satang=} differs from expected_total_satang={body.expected_total_satang}"
-        )
+    start_times = list_requested_start_times(transaction, profile, body)
+    ensure_not_duplicate(transaction, learner, body, start_times)
+    lessons = build_lessons(transaction, learner, subject, body, start_times)
 
     distance_km = round(calculate_distance_km(profile.location, body.location))
     request = BookingRequest(
@@ -78,6 +76,7 @@ def create_booking(
         learner_count=body.learner_count,
         language=body.language,
         media_allowed=body.media_allowed,
+        message=body.message or None,
         address=body.address,
         address_label=body.address_label or None,
         lat=body.lat,
@@ -88,6 +87,9 @@ def create_booking(
         created_at=transaction.now,
     )
     submit_request(transaction, request)
+    # Checked once the wallet credit is applied. A refusal rolls the request back.
+    ensure_expected_amounts(request, body)
+    add_request_learners(transaction, request, body.learner_profile_ids)
     return request.first_lesson
 
 
@@ -133,16 +135,42 @@ def ensure_below_request_limit(requests: Sequence[BookingRequest]) -> None:
         raise errors.OpenRequestLimitError(f"the caller has reached {MAX_OPEN_REQUESTS=}")
 
 
-def list_requested_start_times(transaction: Transaction, body: BookingInput) -> list[datetime]:
+def ensure_not_duplicate(
+    transaction: Transaction, learner: User, body: BookingInput, start_times: list[datetime]
+) -> None:
+    overlaps = list_overlapping_lessons(transaction, learner.id, start_times, body.duration_min)
+    if duplicate := find_duplicate_request(overlaps, body, start_times):
+        raise errors.DuplicateRequestError(f"booking_id={duplicate.id} is the same request")
+
+
+def ensure_expected_amounts(request: BookingRequest, body: BookingInput) -> None:
+    total_satang = sum(lesson.total_satang for lesson in request.lessons)
+    if total_satang != body.expected_total_satang:
+        raise errors.PriceChangedError(
+            f"{total_satang=} differs from expected_total_satang={body.expected_total_satang}"
+        )
+    if body.expected_due_satang not in (None, request.due_satang):
+        raise errors.PriceChangedError(
+            f"due_satang={request.due_satang} differs from "
+            f"expected_due_satang={body.expected_due_satang}"
+        )
+
+
+def list_requested_start_times(
+    transaction: Transaction, profile: TeacherProfile, body: BookingInput
+) -> list[datetime]:
     """Leave out the later dates of a series that are taken. The first date must be free."""
-    quoted_lessons = list_quoted_lessons(transaction, body, body.start_at)
-    if not quoted_lessons[0].is_free:
-        raise errors.SlotTakenError(f"start_at={body.start_at.isoformat()} is not free")
+    quoted_lessons = list_quoted_lessons(transaction, profile, body)
+    ensure_no_obstacle(body.start_at, quoted_lessons[0].obstacle)
     return [lesson.start_at for lesson in quoted_lessons if lesson.is_included]
 
 
 def build_lessons(
-    transaction: Transaction, learner: User, subject: TeacherSubject, body: BookingInput
+    transaction: Transaction,
+    learner: User,
+    subject: TeacherSubject,
+    body: BookingInput,
+    start_times: list[datetime],
 ) -> list[Booking]:
     return [
         Booking(
@@ -156,7 +184,7 @@ def build_lessons(
             created_at=transaction.now,
             updated_at=transaction.now,
         )
-        for position, start_at in enumerate(list_requested_start_times(transaction, body), start=1)
+        for position, start_at in enumerate(start_times, start=1)
     ]
 
 

@@ -11,6 +11,7 @@ from app.bookings import (
     lists,
     quotes,
     requests,
+    reschedule_previews,
     reschedules,
     service,
     views,
@@ -20,8 +21,12 @@ from app.bookings.input_schemas import (
     BookingInput,
     BookingListQuery,
     CancellationInput,
+    DeclineInput,
+    ExpectedMoves,
     QuoteInput,
+    RescheduleChoice,
     RescheduleInput,
+    SeriesCancellationInput,
 )
 from app.bookings.schemas import (
     ActionItems,
@@ -93,10 +98,13 @@ def accept_booking(
 
 @router.post("/bookings/{bookingId}/decline")
 def decline_booking(
-    user: CurrentUser, transaction: TransactionDep, booking_id: BookingIdPath
+    user: CurrentUser,
+    transaction: TransactionDep,
+    booking_id: BookingIdPath,
+    body: DeclineInput | None = None,
 ) -> BookingDetail:
     """Decline every lesson of the booking's request."""
-    booking = answers.decline_booking(transaction, user, booking_id)
+    booking = answers.decline_booking(transaction, user, booking_id, body.reason if body else "")
     return views.build_booking_detail(transaction, user, booking)
 
 
@@ -115,8 +123,7 @@ def cancel_booking(
     booking_id: BookingIdPath,
     body: CancellationInput,
 ) -> BookingDetail:
-    refund_satang = body.expected_refund_satang
-    booking = cancellation.cancel_booking(transaction, user, booking_id, refund_satang)
+    booking = cancellation.cancel_booking(transaction, user, booking_id, body)
     return views.build_booking_detail(transaction, user, booking)
 
 
@@ -125,11 +132,10 @@ def cancel_series(
     user: CurrentUser,
     transaction: TransactionDep,
     booking_id: BookingIdPath,
-    body: CancellationInput,
+    body: SeriesCancellationInput,
 ) -> BookingDetail:
-    """Cancel every lesson of the booking's series that is yet to start."""
-    refund_satang = body.expected_refund_satang
-    booking = cancellation.cancel_remaining_lessons(transaction, user, booking_id, refund_satang)
+    """Cancel several lessons of the booking's series, either all of them or none."""
+    booking = cancellation.cancel_series_lessons(transaction, user, booking_id, body)
     return views.build_booking_detail(transaction, user, booking)
 
 
@@ -138,24 +144,36 @@ def preview_reschedule(
     user: CurrentUser,
     transaction: TransactionDep,
     booking_id: BookingIdPath,
-    query: Annotated[RescheduleInput, Query()],
+    query: Annotated[RescheduleChoice, Query()],
 ) -> ReschedulePreview:
-    return views.preview_reschedule(transaction, user, booking_id, query.new_start_at)
+    return reschedule_previews.preview_reschedule(transaction, user, booking_id, query)
 
 
 @router.post("/bookings/{bookingId}/reschedules", status_code=HTTPStatus.CREATED)
 def propose_reschedule(
     user: CurrentUser, transaction: TransactionDep, booking_id: BookingIdPath, body: RescheduleInput
 ) -> RescheduleView:
-    proposal = reschedules.propose_reschedule(transaction, user, booking_id, body.new_start_at)
+    proposal = reschedules.propose_reschedule(transaction, user, booking_id, body)
     return RescheduleView.model_validate(proposal)
+
+
+@router.get("/reschedules/{rescheduleId}/preview")
+def preview_proposal(
+    user: CurrentUser, transaction: TransactionDep, reschedule_id: RescheduleIdPath
+) -> ReschedulePreview:
+    """What accepting the proposal would do now."""
+    return reschedule_previews.preview_proposal(transaction, user, reschedule_id)
 
 
 @router.post("/reschedules/{rescheduleId}/accept")
 def accept_reschedule(
-    user: CurrentUser, transaction: TransactionDep, reschedule_id: RescheduleIdPath
+    user: CurrentUser,
+    transaction: TransactionDep,
+    reschedule_id: RescheduleIdPath,
+    body: ExpectedMoves | None = None,
 ) -> RescheduleView:
-    proposal = reschedules.accept_reschedule(transaction, user, reschedule_id)
+    expected_ids = body.expected_booking_ids if body else None
+    proposal = reschedules.accept_reschedule(transaction, user, reschedule_id, expected_ids)
     return RescheduleView.model_validate(proposal)
 
 

@@ -96,6 +96,11 @@ def is_cancellation_free(start_at: datetime, now: datetime) -> bool:
     return now < start_at - FREE_CANCELLATION_NOTICE
 
 
+def is_always_free_to_cancel(booking: Booking) -> bool:
+    """A late cancellation costs half of what was prepaid, which for cash can be nothing."""
+    return booking.request.payment_method == PaymentMethod.CASH and booking.prepaid_satang == 0
+
+
 def get_cancellation_rule(booking: Booking, party: Party, now: datetime) -> CancellationRule:
     if party == Party.TEACHER:
         return CancellationRule.BY_TEACHER
@@ -138,7 +143,7 @@ def get_free_cancellation_change(
     booking: Booking, new_start_at: datetime, now: datetime
 ) -> FreeCancellationChange | None:
     is_free_now = is_cancellation_free(booking.start_at, now)
-    if is_free_now == is_cancellation_free(new_start_at, now):
+    if is_always_free_to_cancel(booking) or is_free_now == is_cancellation_free(new_start_at, now):
         return None
     return FreeCancellationChange.ENDS if is_free_now else FreeCancellationChange.RESTORES
 

@@ -49,7 +49,7 @@ LESSONS = select_child_rows(
     col(Booking.start_at).between(bindparam("min_start_at"), bindparam("max_start_at")),
     # A payment deadline releases the slot before the periodic job changes the status.
     or_(col(Booking.confirmed_at).is_not(None), bindparam("now") < PAYMENT_DEADLINE),
-    col(Booking.id).is_distinct_from(bindparam("ignored_booking_id")),
+    col(Booking.id).not_in(bindparam("ignored_booking_ids")),
 )
 SCHEDULES_STATEMENT = select(
     col(User.id), RULES.label("rules"), EXCEPTIONS.label("exceptions"), LESSONS.label("lessons")
@@ -76,7 +76,7 @@ def load_schedules(
     transaction: Transaction,
     teacher_ids: Collection[str],
     start_range: StartRange,
-    ignored_booking_id: str | None = None,
+    ignored_booking_ids: Collection[str] = (),
 ) -> dict[str, Schedule]:
     """Return the part of each teacher's schedule that can affect a start in `start_range`."""
     min_start_at = start_range.first - MAX_OCCUPIED_DURATION
@@ -88,7 +88,7 @@ def load_schedules(
         "min_start_at": min_start_at,
         "max_start_at": max_start_at,
         "now": transaction.now,
-        "ignored_booking_id": ignored_booking_id,
+        "ignored_booking_ids": list(ignored_booking_ids),
     }
     rows = transaction.session.execute(SCHEDULES_STATEMENT, parameters)
     return {row.id: build_schedule(row) for row in rows}

@@ -7,29 +7,13 @@ from pydantic import Field
 from app.bookings.actions import BookingAction
 from app.bookings.models import ActorRole, BookingStatus, Party, PaymentMethod, RescheduleState
 from app.bookings.rules import CancellationRule, FreeCancellationChange
+from app.bookings.slot_obstacles import SlotObstacle
 from app.languages import Language
+from app.learner_profiles.schemas import LearnerProfileItem
 from app.schemas import ApiModel
 from app.teachers.models import Subject
 from app.translation.schemas import TextTranslation
 from app.users.schemas import UserSummary
-
-
-class QuotedLesson(ApiModel):
-    start_at: datetime
-    is_free: bool
-    is_included: bool = Field(description="Free, and not in skippedStartTimes.")
-
-
-class BookingQuote(ApiModel):
-    price_per_hour_satang: int
-    lesson_total_satang: int
-    lesson_count: int
-    total_satang: int
-    wallet_spendable_satang: int
-    wallet_applied_satang: int
-    due_satang: int
-    payment_methods: list[PaymentMethod]
-    lessons: list[QuotedLesson] = Field(description="The dates of a series; otherwise empty.")
 
 
 class BookingSummary(ApiModel):
@@ -47,6 +31,36 @@ class BookingSummary(ApiModel):
     total_satang: int
 
 
+class QuotedLesson(ApiModel):
+    start_at: datetime
+    is_free: bool
+    is_included: bool = Field(description="Free, and not in skippedStartTimes.")
+    obstacle: SlotObstacle | None = Field(description="Why it is not free.")
+
+
+class BookingQuote(ApiModel):
+    price_per_hour_satang: int
+    lesson_total_satang: int
+    lesson_count: int
+    total_satang: int
+    wallet_spendable_satang: int
+    wallet_applied_satang: int
+    due_satang: int
+    payment_methods: list[PaymentMethod]
+    lessons: list[QuotedLesson] = Field(description="The dates of a series; otherwise empty.")
+    start_obstacle: SlotObstacle | None = Field(description="Why startAt would be refused.")
+    overlaps: list[BookingSummary] = Field(description="The caller's lessons at the same times.")
+    duplicate_booking_id: str | None = Field(description="An identical, unanswered request.")
+
+
+class Continuation(ApiModel):
+    start_at: datetime
+    week_count: int
+    unavailable_lessons: list[QuotedLesson] = Field(
+        description="The weeks before startAt that are not free."
+    )
+
+
 class RescheduleView(ApiModel):
     id: str
     booking_id: str
@@ -54,14 +68,28 @@ class RescheduleView(ApiModel):
     new_start_at: datetime
 
 
+class LessonMove(ApiModel):
+    booking_id: str
+    start_at: datetime
+    new_start_at: datetime
+    obstacle: SlotObstacle | None = Field(description="Why the lesson stays at startAt.")
+
+
 class ReschedulePreview(ApiModel):
     free_cancellation_change: FreeCancellationChange | None
+    moves: list[LessonMove] = Field(description="The booking itself, then the following lessons.")
+    overlaps: list[BookingSummary] = Field(
+        description="The caller's other lessons at the new times. Learner only."
+    )
 
 
-class PendingReschedule(ReschedulePreview):
+class PendingReschedule(ApiModel):
     id: str
     proposed_by: Party
     new_start_at: datetime
+    include_following: bool
+    lesson_count: int = Field(description="How many lessons it was proposed for.")
+    free_cancellation_change: FreeCancellationChange | None
 
 
 class BookingListItem(BookingSummary):
@@ -70,6 +98,7 @@ class BookingListItem(BookingSummary):
     viewer_role: Party
     allowed_actions: list[BookingAction]
     learner_count: int
+    learner_profiles: list[LearnerProfileItem] = Field(description="Empty if nobody was named.")
     media_allowed: bool
     distance_km: int
     series_position: int
@@ -106,6 +135,9 @@ class BookingSeries(ApiModel):
     remaining_count: int = Field(description="The lessons that are yet to start.")
     due_satang: int = Field(description="The sum over the lessons that are not final.")
     cancellation_refund_satang: int = Field(description="The sum over the remaining lessons.")
+    unconfirmed_count: int = Field(description="The lessons that await an answer or payment.")
+    unconfirmed_total_satang: int
+    unconfirmed_earning_satang: int | None = Field(description="Teacher only.")
 
 
 class PaymentDue(ApiModel):
@@ -148,6 +180,10 @@ class BookingDetail(BookingListItem):
     is_slot_lost: bool = Field(description="Its time was taken, and the series went on without it.")
     cancellation_rule: CancellationRule | None
     free_cancellation_until: datetime | None = Field(description="Null once it has passed.")
+    message: str = Field(description="What the learner wrote with the request.")
+    message_translation: TextTranslation
+    closing_reason: str = Field(description="What the party that cancelled or declined wrote.")
+    closing_reason_translation: TextTranslation
     timeline: list[TimelineEntry]
     remaining_statuses: list[BookingStatus]
     series: BookingSeries | None

@@ -3,6 +3,7 @@
 from sqlmodel import col, update
 
 from app.bookings.actors import Actor
+from app.bookings.continuation import offer_continuation_once
 from app.bookings.errors import AdvanceTooEarlyError, InvalidTransitionError
 from app.bookings.escrow import settle_booking
 from app.bookings.locking import lock_booking
@@ -45,6 +46,7 @@ def advance_booking(
     actor = Actor(ActorRole.TEACHER, teacher.id)
     if target_status == BookingStatus.COMPLETED:
         complete_lesson(transaction, booking, actor)
+        offer_continuation_once(transaction, booking)
     else:
         change_status(transaction, booking, target_status, actor)
     notify_parties(transaction, booking, NOTIFICATION_BY_ADVANCE_STATUS[target_status], actor)

@@ -22,7 +22,8 @@ MAX_DURATION_MIN = 240
 BUFFER_MIN = 30
 ONE_MINUTE = timedelta(minutes=1)
 GRID_STEP_SECONDS = GRID_STEP_MIN * ONE_MINUTE.seconds
-BOOKING_HORIZON = timedelta(days=90)
+# Long enough for a 12-week term that is requested before the current one has ended.
+BOOKING_HORIZON = timedelta(days=120)
 
 
 def validate_grid_alignment(start_at: datetime) -> datetime:

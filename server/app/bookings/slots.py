@@ -1,8 +1,8 @@
 """Free slots of stored schedules. Every answer comes from `generate_free_slots`."""
 
-from datetime import datetime, timedelta
+from collections.abc import Collection
+from datetime import datetime
 
-from app.bookings.errors import SlotTakenError
 from app.bookings.schedules import load_schedules
 from app.bookings.slot_rules import (
     MIN_DURATION_MIN,
@@ -12,8 +12,6 @@ from app.bookings.slot_rules import (
     generate_free_slots,
 )
 from app.runtime import Transaction
-from app.teachers.errors import NoticeTooShortError
-from app.teachers.models import TeacherProfile
 
 
 def list_free_slots(
@@ -21,10 +19,10 @@ def list_free_slots(
     teacher_id: str,
     start_range: StartRange,
     duration_min: int,
-    ignored_booking_id: str | None = None,
+    ignored_booking_ids: Collection[str] = (),
 ) -> list[datetime]:
-    """`ignored_booking_id` is the booking being moved: it cannot block itself."""
-    schedules = load_schedules(transaction, [teacher_id], start_range, ignored_booking_id)
+    """`ignored_booking_ids` are the bookings being moved: they cannot block themselves."""
+    schedules = load_schedules(transaction, [teacher_id], start_range, ignored_booking_ids)
     schedule = schedules[teacher_id]
     return list(generate_free_slots(schedule, start_range, duration_min, transaction.now))
 
@@ -39,28 +37,6 @@ def filter_free_starts(
         single_start = StartRange(start_at, start_at)
         free_starts += generate_free_slots(schedule, single_start, duration_min, transaction.now)
     return free_starts
-
-
-def ensure_slot_free(
-    transaction: Transaction,
-    teacher_id: str,
-    start_at: datetime,
-    duration_min: int,
-    ignored_booking_id: str | None = None,
-) -> None:
-    """The result holds until the commit only if the caller has locked the teacher."""
-    start_range = StartRange(start_at, start_at)
-    if not list_free_slots(transaction, teacher_id, start_range, duration_min, ignored_booking_id):
-        raise SlotTakenError(
-            f"start_at={start_at.isoformat()} is not free for {duration_min=} and {teacher_id=}"
-        )
-
-
-def ensure_notice_given(transaction: Transaction, teacher_id: str, start_at: datetime) -> None:
-    """For a start that a learner chooses. The teacher may still accept it at shorter notice."""
-    min_notice_hours = transaction.session.get_one(TeacherProfile, teacher_id).min_notice_hours
-    if transaction.now < start_at < transaction.now + timedelta(hours=min_notice_hours):
-        raise NoticeTooShortError(f"start_at={start_at.isoformat()} is within {min_notice_hours=}")
 
 
 def find_first_slot(

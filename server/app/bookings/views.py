@@ -8,6 +8,7 @@ from sqlmodel import col, select
 
 from app.bookings import rules
 from app.bookings.actions import BookingAction, list_allowed_actions
+from app.bookings.learners import load_learner_profiles
 from app.bookings.locking import apply_request_deadline
 from app.bookings.models import OPEN_STATUSES, Booking, Party, RescheduleRequest
 from app.bookings.participants import Participant, load_participants
@@ -19,10 +20,10 @@ from app.bookings.schemas import (
     BookingListItem,
     BookingSeries,
     PendingReschedule,
-    ReschedulePreview,
     SeriesLesson,
 )
 from app.bookings.summaries import build_booking_summary, build_timeline
+from app.learner_profiles.schemas import LearnerProfileItem
 from app.runtime import Transaction
 from app.translation.service import load_translation
 from app.users.models import User
@@ -36,20 +37,13 @@ class ViewContext:
     now: datetime
     participants: dict[str, Participant]
     proposals_by_booking_id: dict[str, RescheduleRequest]
+    profiles_by_request_id: dict[str, list[LearnerProfileItem]]
 
 
 def get_booking_detail(transaction: Transaction, viewer: User, booking_id: str) -> BookingDetail:
     booking = get_own_booking(transaction, viewer, booking_id)
     apply_request_deadline(transaction, booking.request)
     return build_booking_detail(transaction, viewer, booking)
-
-
-def preview_reschedule(
-    transaction: Transaction, viewer: User, booking_id: str, new_start_at: datetime
-) -> ReschedulePreview:
-    booking = get_own_booking(transaction, viewer, booking_id)
-    change = rules.get_free_cancellation_change(booking, new_start_at, transaction.now)
-    return ReschedulePreview(free_cancellation_change=change)
 
 
 def build_list_items(
@@ -98,6 +92,17 @@ def build_booking_detail(transaction: Transaction, viewer: User, booking: Bookin
         is_slot_lost=booking.is_slot_lost,
         cancellation_rule=rules.get_cancellation_rule(booking, party, now) if can_cancel else None,
         free_cancellation_until=get_free_cancellation_deadline(booking, now),
+        message=request.message or "",
+        message_translation=load_translation(
+            transaction, viewer, request.message, request.learner_id
+        ),
+        closing_reason=booking.closing_reason or "",
+        closing_reason_translation=load_translation(
+            transaction,
+            viewer,
+            booking.closing_reason,
+            booking.closing_reason_author_id or viewer.id,
+        ),
         timeline=build_timeline(booking),
         remaining_statuses=rules.list_remaining_statuses(booking),
         series=build_series(lessons, party, now) if is_series else None,
@@ -114,6 +119,9 @@ def load_view_context(
         now=transaction.now,
         participants=load_participants(transaction, viewer.id, collect_party_ids(bookings)),
         proposals_by_booking_id=load_pending_proposals(transaction, bookings),
+        profiles_by_request_id=load_learner_profiles(
+            transaction, (booking.request_id for booking in bookings)
+        ),
     )
 
 
@@ -142,6 +150,7 @@ def build_list_item(context: ViewContext, booking: Booking) -> BookingListItem:
         viewer_role=party,
         allowed_actions=list_allowed_actions(booking, party, other_user, proposer, now),
         learner_count=booking.request.learner_count,
+        learner_profiles=context.profiles_by_request_id[booking.request_id],
         media_allowed=booking.request.media_allowed,
         distance_km=booking.request.distance_km,
         series_position=booking.series_position,
@@ -167,17 +176,24 @@ def build_pending_reschedule(context: ViewContext, booking: Booking) -> PendingR
         id=proposal.id,
         proposed_by=booking.get_party(proposal.proposed_by),
         new_start_at=proposal.new_start_at,
+        include_following=proposal.include_following,
+        lesson_count=proposal.lesson_count,
         free_cancellation_change=change,
     )
 
 
 def build_series(lessons: list[Booking], party: Party, now: datetime) -> BookingSeries:
     remaining_lessons = rules.list_remaining_lessons(lessons, now)
+    pending_lessons = [lesson for lesson in lessons if lesson.is_pending]
+    earning_satang = sum(get_earning_satang(lesson) for lesson in pending_lessons)
     return BookingSeries(
         lessons=[SeriesLesson.model_validate(lesson) for lesson in lessons],
         remaining_count=len(remaining_lessons),
         due_satang=sum(lesson.due_satang for lesson in lessons),
         cancellation_refund_satang=rules.calculate_refund_satang(remaining_lessons, party, now),
+        unconfirmed_count=len(pending_lessons),
+        unconfirmed_total_satang=sum(lesson.total_satang for lesson in pending_lessons),
+        unconfirmed_earning_satang=earning_satang if party == Party.TEACHER else None,
     )
 
 
@@ -201,6 +217,8 @@ def get_future_unlock_time(booking: Booking, now: datetime) -> datetime | None:
 
 
 def get_free_cancellation_deadline(booking: Booking, now: datetime) -> datetime | None:
+    if rules.is_always_free_to_cancel(booking):
+        return None
     if booking.status in OPEN_STATUSES and rules.is_cancellation_free(booking.start_at, now):
         return booking.start_at - rules.FREE_CANCELLATION_NOTICE
     return None

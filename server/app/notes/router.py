@@ -1,10 +1,12 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query
 
 from app.auth.dependencies import CurrentUser
 from app.dependencies import BookingIdPath, TransactionDep
 from app.notes import service
-from app.notes.schemas import BookingNote, LessonNoteDetail, LessonNoteInput
-from app.pagination import CursorQuery, Page
+from app.notes.schemas import BookingNote, LessonNoteDetail, LessonNoteInput, LessonNoteQuery
+from app.pagination import Page
 
 router = APIRouter(tags=["notes"])
 
@@ -25,7 +27,7 @@ def save_lesson_note(
 
 @router.get("/lesson-notes")
 def list_lesson_notes(
-    user: CurrentUser, transaction: TransactionDep, cursor: CursorQuery = None
+    user: CurrentUser, transaction: TransactionDep, query: Annotated[LessonNoteQuery, Query()]
 ) -> Page[LessonNoteDetail]:
     """The notes that the caller has received as a learner, newest first."""
-    return service.list_lesson_notes(transaction, user, cursor)
+    return service.list_lesson_notes(transaction, user, query)

@@ -3,8 +3,10 @@ from typing import Self
 
 from pydantic import Field, model_validator
 
+from app.learner_profiles.schemas import LearnerProfileItem
 from app.media.schemas import FileKey, MediaView
-from app.schemas import ApiModel
+from app.pagination import CursorQuery
+from app.schemas import ApiModel, EntityId
 from app.teachers.models import Subject
 from app.translation.schemas import TextTranslation
 from app.users.schemas import UserSummary
@@ -34,11 +36,17 @@ class LessonNoteInput(ApiModel):
         return self
 
 
+class LessonNoteQuery(ApiModel):
+    learner_profile_id: EntityId | None = None
+    cursor: CursorQuery = None
+
+
 class LessonNoteDetail(ApiModel):
     booking_id: str
     subject: Subject
     lesson_start_at: datetime
     teacher: UserSummary
+    learner_profiles: list[LearnerProfileItem]
     covered_text: str
     practice_text: str
     covered_translation: TextTranslation

@@ -1,7 +1,8 @@
 from sqlalchemy import bindparam
 from sqlmodel import col, delete, or_, select
 
-from app.bookings.models import Booking, BookingRequest, Party
+from app.bookings.learners import load_learner_profiles
+from app.bookings.models import Booking, BookingRequest, Party, RequestLearner
 from app.bookings.participants import load_participant
 from app.bookings.queries import ensure_party, get_own_booking
 from app.bookings.rules import accepts_lesson_note
@@ -11,7 +12,7 @@ from app.media.service import load_media_views, release_files, replace_files
 from app.notes.errors import LessonNoteChangedError, LessonNoteNotAllowedError
 from app.notes.events import LessonNoteUpdatedEvent
 from app.notes.models import LessonNote
-from app.notes.schemas import BookingNote, LessonNoteDetail, LessonNoteInput
+from app.notes.schemas import BookingNote, LessonNoteDetail, LessonNoteInput, LessonNoteQuery
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
 from app.pagination import Page, PageOrder, fetch_page
@@ -23,7 +24,7 @@ from app.users.service import load_user_summaries, lock_users
 
 NEWEST_FIRST = PageOrder(col(LessonNote.created_at), col(LessonNote.booking_id), descending=True)
 LESSONS_STATEMENT = (
-    select(Booking.id, BookingRequest.subject, Booking.start_at)
+    select(Booking.id, Booking.request_id, BookingRequest.subject, Booking.start_at)
     .join(BookingRequest)
     .where(col(Booking.id).in_(bindparam("booking_ids")))
 )
@@ -101,10 +102,16 @@ def get_booking_note(transaction: Transaction, user: User, booking_id: str) -> B
 
 
 def list_lesson_notes(
-    transaction: Transaction, learner: User, cursor: str | None
+    transaction: Transaction, learner: User, query: LessonNoteQuery
 ) -> Page[LessonNoteDetail]:
     statement = select(LessonNote).where(LessonNote.learner_id == learner.id)
-    notes, next_cursor = fetch_page(transaction.session, statement, NEWEST_FIRST, cursor)
+    if query.learner_profile_id is not None:
+        statement = (
+            statement.join(Booking)
+            .join(RequestLearner, col(RequestLearner.request_id) == Booking.request_id)
+            .where(RequestLearner.learner_profile_id == query.learner_profile_id)
+        )
+    notes, next_cursor = fetch_page(transaction.session, statement, NEWEST_FIRST, query.cursor)
     return Page(items=build_note_details(transaction, learner, notes), next_cursor=next_cursor)
 
 
@@ -118,6 +125,7 @@ def build_note_details(
     booking_ids = [note.booking_id for note in notes]
     rows = transaction.session.execute(LESSONS_STATEMENT, {"booking_ids": booking_ids})
     bookings = {row.id: row for row in rows}
+    profiles = load_learner_profiles(transaction, (row.request_id for row in bookings.values()))
     teachers = load_user_summaries(transaction, [note.teacher_id for note in notes])
     files = load_media_views(transaction, [key for note in notes for key in note.file_keys])
     translations = load_translations(transaction, reader, list_note_texts(notes))
@@ -127,6 +135,7 @@ def build_note_details(
             subject=bookings[note.booking_id].subject,
             lesson_start_at=bookings[note.booking_id].start_at,
             teacher=teachers[note.teacher_id],
+            learner_profiles=profiles[bookings[note.booking_id].request_id],
             covered_text=note.covered_text,
             practice_text=note.practice_text,
             covered_translation=translations[AuthoredText(note.covered_text, note.teacher_id)],

@@ -48,6 +48,7 @@ RESOURCE_BY_TABLE: dict[str, Resource | None] = {
     "public_pages": Resource.TEACHERS,
     "received_transfers": None,
     "reports": Resource.BOOKINGS,
+    "request_learners": Resource.BOOKINGS,
     "request_logs": None,
     "reschedule_requests": Resource.BOOKINGS,
     "reviews": Resource.TEACHERS,

@@ -104,6 +104,9 @@ class SlotCalendarQuery(ApiModel):
     booking_id: EntityId | None = Field(
         default=None, description="The caller's booking that is being rescheduled."
     )
+    include_following: bool = Field(
+        default=False, description="The following lessons of its series move with it."
+    )
 
     @model_validator(mode="after")
     def validate_date_range(self) -> Self:

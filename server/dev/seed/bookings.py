@@ -5,7 +5,7 @@ from datetime import datetime, time, timedelta
 from app.availability.windows import GRID_STEP_MIN
 from app.bookings.answers import accept_booking, decline_booking
 from app.bookings.cancellation import cancel_booking
-from app.bookings.input_schemas import BookingInput
+from app.bookings.input_schemas import BookingInput, CancellationInput, RescheduleInput
 from app.bookings.locking import apply_request_deadline
 from app.bookings.models import Booking, BookingStatus, PaymentMethod
 from app.bookings.pricing import calculate_total_satang
@@ -146,7 +146,12 @@ def apply_status(
             user = context.users[record.cancelled_by or record.learner]
             party = booking.get_party(user.id)
             refund_satang = calculate_refund_satang([booking], party, transaction.now)
-            cancel_booking(transaction, user, booking.id, refund_satang)
+            cancel_booking(
+                transaction,
+                user,
+                booking.id,
+                CancellationInput(expected_refund_satang=refund_satang),
+            )
         case _:
             advance_booking(transaction, teacher, booking.id, status)
 
@@ -178,7 +183,12 @@ def create_showcase_booking(context: SeedContext, record: BookingRecord) -> None
     if record.reschedule_proposed_by is not None:
         context.set_time(context.seed_time - PROPOSAL_AGE)
         proposer = context.users[record.reschedule_proposed_by]
-        propose_reschedule(transaction, proposer, booking.id, booking.start_at + PROPOSED_DELAY)
+        propose_reschedule(
+            transaction,
+            proposer,
+            booking.id,
+            RescheduleInput(new_start_at=booking.start_at + PROPOSED_DELAY),
+        )
 
 
 def seed_bookings(context: SeedContext) -> None:

@@ -119,14 +119,20 @@ def build_lesson_bodies(users, resources):
         weekCount=3,
         skippedStartTimes=[format_instant("2027-03-10 10:00")],
         expectedTotalSatang=120_000,
+        expectedDueSatang=120_000,
+        learnerProfileIds=[resources.learner_profile["id"]],
+        message="Mint has never played.",
     )
     series = resources.paid_series
+    cancellation = {"expectedRefundSatang": series["cancellationRefundSatang"], "reason": "Fever"}
     return {
         "quote_booking": booking,
         "create_booking": booking,
         "advance_booking": {"targetStatus": "travelling"},
-        "cancel_booking": {"expectedRefundSatang": series["cancellationRefundSatang"]},
-        "cancel_series": {"expectedRefundSatang": series["series"]["cancellationRefundSatang"]},
+        "decline_booking": {"reason": "On tour"},
+        "cancel_booking": cancellation,
+        "cancel_series": cancellation | {"bookingIds": [series["id"]]},
+        "accept_reschedule": {"expectedBookingIds": [resources.proposal["bookingId"]]},
         "propose_reschedule": {"newStartAt": format_instant(FREE_TIME)},
         "save_lesson_note": {"coveredText": "Scales", "practiceText": "Chords", "fileKeys": []},
         "save_booking_review": {"stars": 4, "text": "Patient"},

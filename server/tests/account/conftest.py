@@ -1,11 +1,12 @@
 import pytest
 
 from tests.addresses.helpers import save_address
-from tests.bookings.helpers import create_completed_booking
+from tests.bookings.helpers import cancel_booking, create_booking, create_completed_booking
 from tests.chat.helpers import insert_messages, open_conversation
 from tests.factories import create_user
 from tests.favourites.helpers import add_favourite
 from tests.helpers import read_json
+from tests.learner_profiles.helpers import create_profile
 from tests.notes.helpers import save_note
 from tests.notifications.helpers import register_device_token
 from tests.reports.helpers import create_report
@@ -21,7 +22,20 @@ def learner_with_history(client, teacher, admin):
     read_json(save_address(client, learner, name="private label", address="private address"))
     add_favourite(client, learner, teacher)
 
-    booking = create_completed_booking(client, learner, teacher, address="private lesson address")
+    profile = create_profile(client, learner, name="private nickname")
+    read_json(
+        cancel_booking(
+            client, learner, create_booking(client, learner, teacher), reason="private reason"
+        )
+    )
+    booking = create_completed_booking(
+        client,
+        learner,
+        teacher,
+        address="private lesson address",
+        message="private request",
+        learnerProfileIds=[profile["id"]],
+    )
     read_json(put_review(client, learner, booking["id"], stars=4, text="private review"))
     save_note(client, teacher, booking, coveredText="private note")
 

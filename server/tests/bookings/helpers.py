@@ -5,6 +5,7 @@ is a Bangkok wall time such as "2027-03-01 10:00". Keyword arguments are JSON fi
 """
 
 from datetime import datetime
+from itertools import islice, product
 
 from app.clock import get_bangkok_date
 from app.database import generate_id
@@ -89,10 +90,12 @@ def advance_booking_to(client, teacher, booking, final_status):
     return booking
 
 
-def cancel_booking(client, user, booking):
+def cancel_booking(client, user, booking, **fields):
     """Cancel with the refund that the detail shows now."""
     refund_satang = get_booking(client, user, booking)["cancellationRefundSatang"]
-    return post_booking_action(client, user, booking, "cancel", expectedRefundSatang=refund_satang)
+    return post_booking_action(
+        client, user, booking, "cancel", expectedRefundSatang=refund_satang, **fields
+    )
 
 
 def cancel_series(client, user, booking):
@@ -100,9 +103,11 @@ def cancel_series(client, user, booking):
     return post_booking_action(client, user, booking, "cancel-series", expectedRefundSatang=refund)
 
 
-def propose_reschedule(client, user, booking, new_start):
+def propose_reschedule(client, user, booking, new_start, **fields):
     new_start_at = format_instant(new_start)
-    return post_booking_action(client, user, booking, "reschedules", newStartAt=new_start_at)
+    return post_booking_action(
+        client, user, booking, "reschedules", newStartAt=new_start_at, **fields
+    )
 
 
 def answer_reschedule(client, user, proposal, action):
@@ -110,13 +115,22 @@ def answer_reschedule(client, user, proposal, action):
     return client.post(f"/reschedules/{proposal['id']}/{action}", headers=user.headers)
 
 
-def move_booking(client, learner, teacher, booking, new_start):
-    proposal = read_json(propose_reschedule(client, learner, booking, new_start))
+def move_booking(client, learner, teacher, booking, new_start, **fields):
+    proposal = read_json(propose_reschedule(client, learner, booking, new_start, **fields))
     read_json(answer_reschedule(client, teacher, proposal, "accept"))
 
 
 def create_booking(client, learner, teacher, start=MONDAY_10, **fields):
     return read_json(request_booking(client, learner, teacher, start, **fields))
+
+
+def create_distinct_requests(client, learner, teacher, start, request_count):
+    """Vary the duration and the learner count, because an identical request is refused."""
+    terms = islice(product([60, 90, 120], range(1, 11)), request_count)
+    return [
+        create_booking(client, learner, teacher, start, durationMin=duration, learnerCount=count)
+        for duration, count in terms
+    ]
 
 
 def create_accepted_booking(client, learner, teacher, start=MONDAY_10, **fields):

@@ -9,6 +9,7 @@ from tests.bookings.helpers import (
     accept_booking,
     create_accepted_booking,
     create_booking,
+    create_distinct_requests,
     decline_booking,
 )
 from tests.factories import create_teacher
@@ -56,9 +57,8 @@ def test_decline_notifies_the_learner(client, learner, teacher):
 def test_fifty_parallel_acceptances_of_overlapping_requests_leave_one(
     client, learner, other_learner, teacher
 ):
-    create_request = partial(create_booking, client, expectedTotalSatang=60_000)
-    bookings = [create_request(learner, teacher, "2027-03-01 10:00") for _ in range(25)]
-    bookings += [create_request(other_learner, teacher, "2027-03-01 10:30") for _ in range(25)]
+    bookings = create_distinct_requests(client, learner, teacher, "2027-03-01 10:00", 25)
+    bookings += create_distinct_requests(client, other_learner, teacher, "2027-03-01 10:30", 25)
 
     responses = run_in_parallel(
         [partial(accept_booking, client, teacher, booking) for booking in bookings]
@@ -76,7 +76,7 @@ def test_request_on_a_day_blocked_since_cannot_be_accepted(client, learner, teac
     rules = [build_rule(MONDAY, "10:00", "14:00")]
     put_availability(client, teacher, rules=rules, exceptions=[build_blocked_day("2027-03-01")])
 
-    assert read_error(accept_booking(client, teacher, booking)) == (409, "slot_taken")
+    assert read_error(accept_booking(client, teacher, booking)) == (409, "slot_outside_hours")
 
 
 def test_declined_request_cannot_be_accepted(client, learner, teacher):

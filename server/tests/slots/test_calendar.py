@@ -92,11 +92,11 @@ def test_only_starts_after_the_current_time_are_offered(client, clock, learner, 
     assert list_slot_times(client, learner, teacher) == ["12:30", "13:00"]
 
 
-def test_last_start_is_90_days_ahead(client, clock, learner):
+def test_last_start_is_120_days_ahead(client, clock, learner):
     teacher = create_teacher(client, rules=ALL_HOURS)
     clock.set_time(parse_bangkok_time("2027-03-01 00:30"))
 
-    assert list_slot_times(client, learner, teacher, "2027-05-30") == ["00:00", "00:30"]
+    assert list_slot_times(client, learner, teacher, "2027-06-29") == ["00:00", "00:30"]
 
 
 def test_unapproved_teacher_has_no_calendar(client, learner):

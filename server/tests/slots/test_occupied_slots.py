@@ -2,16 +2,16 @@ from datetime import timedelta
 
 import pytest
 
-from app.bookings.errors import SlotTakenError
-from app.bookings.slots import ensure_slot_free
+from app.bookings.slot_obstacles import load_obstacles
 from tests.availability.helpers import MONDAY, build_blocked_day, build_rule, put_availability
 from tests.factories import ALL_HOURS, create_teacher, insert_booking
 from tests.helpers import START_TIME, parse_bangkok_time, read_error, run_transaction
 from tests.slots.helpers import get_slots, list_slot_times
 
 
-def check_one_hour_slot(client, teacher, start):
-    run_transaction(client, ensure_slot_free, teacher.id, parse_bangkok_time(start), 60)
+def get_obstacle(client, teacher, start):
+    start_at = parse_bangkok_time(start)
+    return run_transaction(client, load_obstacles, teacher.id, [start_at], 60)[start_at]
 
 
 @pytest.mark.parametrize("status", ["accepted", "paid", "travelling", "arrived", "teaching"])
@@ -91,9 +91,8 @@ def test_booking_id_of_another_teacher_is_not_found(client, learner, teacher):
 def test_slot_check_refuses_a_start_until_the_buffer_ends(client, learner, teacher):
     insert_booking(client, learner, teacher, start="2027-03-01 10:00")
 
-    with pytest.raises(SlotTakenError):
-        check_one_hour_slot(client, teacher, "2027-03-01 11:00")
-    check_one_hour_slot(client, teacher, "2027-03-01 11:30")
+    assert get_obstacle(client, teacher, "2027-03-01 11:00") == "slot_taken"
+    assert get_obstacle(client, teacher, "2027-03-01 11:30") is None
 
 
 def test_slot_check_refuses_a_blocked_bangkok_date(client, teacher):
@@ -104,10 +103,8 @@ def test_slot_check_refuses_a_blocked_bangkok_date(client, teacher):
         exceptions=[build_blocked_day("2027-03-01")],
     )
 
-    with pytest.raises(SlotTakenError):
-        check_one_hour_slot(client, teacher, "2027-03-01 05:00")
+    assert get_obstacle(client, teacher, "2027-03-01 05:00") == "slot_outside_hours"
 
 
 def test_slot_check_refuses_a_start_off_the_grid(client, teacher):
-    with pytest.raises(SlotTakenError):
-        check_one_hour_slot(client, teacher, "2027-03-01 10:15")
+    assert get_obstacle(client, teacher, "2027-03-01 10:15") == "slot_outside_hours"

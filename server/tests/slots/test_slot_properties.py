@@ -6,6 +6,9 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from app.availability.windows import WHOLE_DAY, Window, WorkingHours
+from app.bookings.models import Booking
+from app.bookings.moves import Move, mark_obstacles
+from app.bookings.slot_obstacles import find_obstacle
 from app.bookings.slot_rules import Schedule, StartRange, generate_free_slots, list_occupied_steps
 from app.clock import BANGKOK_TIMEZONE
 from tests.helpers import parse_bangkok_time
@@ -82,3 +85,31 @@ def test_check_of_one_start_equals_the_brute_force_result(hours, lessons, durati
     slots = list(generate_free_slots(schedule, StartRange(start_at, start_at), duration_min, now))
 
     assert bool(slots) == is_free(hours, lessons, start_at, duration_min)
+
+
+@given(working_hours, lesson_lists, durations, current_times)
+def test_exactly_the_free_slots_have_no_obstacle(hours, lessons, duration_min, now):
+    schedule = build_schedule(hours, lessons)
+    start_range = StartRange(CANDIDATES[0], CANDIDATES[-1])
+
+    slots = [at for at in CANDIDATES if find_obstacle(schedule, at, duration_min, now) is None]
+
+    assert slots == list(generate_free_slots(schedule, start_range, duration_min, now))
+
+
+@given(lesson_lists, st.lists(st.tuples(starts, starts), min_size=2, max_size=8), durations)
+def test_no_planned_move_ends_on_another_lesson(other_lessons, start_pairs, duration_min):
+    hours = WorkingHours(weekly={weekday: [WHOLE_DAY] for weekday in range(7)})
+    moves = [
+        Move(Booking(start_at=old, duration_min=duration_min), new) for old, new in start_pairs
+    ]
+
+    mark_obstacles(moves, build_schedule(hours, other_lessons), CANDIDATES[0], notice_hours=0)
+
+    final_lessons = [
+        (move.lesson.start_at if move.obstacle else move.new_start_at, duration_min)
+        for move in moves
+    ]
+    for index, move in enumerate(moves):
+        neighbours = other_lessons + final_lessons[:index] + final_lessons[index + 1 :]
+        assert move.obstacle or is_free(hours, neighbours, move.new_start_at, duration_min)

@@ -5,7 +5,10 @@ import { StyleSheet } from 'react-native';
 import type { BookingDetail } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
 import { isActionAllowed } from '@/utils/bookings';
 
 import type { BookingMenuItem } from './BookingMenuSheet';
@@ -15,38 +18,49 @@ interface BookingChangeButtonsProps {
   onSelect: (item: BookingMenuItem) => void;
 }
 
-/** The learner's shortcuts to two menu items, for as long as the lesson can be moved. */
+/** The learner's shortcuts to two menu items, and the end of free cancellation. */
 export function BookingChangeButtons({
   booking,
   onSelect,
 }: BookingChangeButtonsProps): ReactElement | null {
   const { t } = useTranslation();
-  if (booking.viewerRole !== 'learner' || !isActionAllowed(booking, 'propose_reschedule')) {
-    return null;
-  }
+  const { formatDateTime } = useFormatters();
+  if (booking.viewerRole !== 'learner') return null;
   return (
-    <ButtonRow>
-      <Button
-        variant="secondary"
-        isCompact
-        requiresNetwork
-        label={t('booking.actions.proposeTime')}
-        onPress={() => onSelect('reschedule')}
-        style={styles.button}
-      />
-      <Button
-        variant="secondary"
-        isCompact
-        requiresNetwork
-        label={t('booking.actions.cancel')}
-        onPress={() => onSelect('cancelLesson')}
-        style={styles.button}
-      />
-    </ButtonRow>
+    <Column gap="sm" style={styles.section}>
+      {isActionAllowed(booking, 'propose_reschedule') && (
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            isCompact
+            requiresNetwork
+            label={t('booking.actions.proposeTime')}
+            onPress={() => onSelect('reschedule')}
+            style={styles.button}
+          />
+          <Button
+            variant="secondary"
+            isCompact
+            requiresNetwork
+            label={t('booking.actions.cancel')}
+            onPress={() => onSelect('cancelLesson')}
+            style={styles.button}
+          />
+        </ButtonRow>
+      )}
+      {booking.freeCancellationUntil !== null && (
+        <Text variant="caption" color="textSecondary" isCentered>
+          {t('booking.detail.freeCancellationUntil', {
+            time: formatDateTime(booking.freeCancellationUntil),
+          })}
+        </Text>
+      )}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  section: { marginTop: SPACING.md },
   // Keeps both buttons on one line of a narrow phone.
   button: { paddingHorizontal: SPACING.xs },
 });

@@ -4,25 +4,34 @@ import { useTranslation } from 'react-i18next';
 import type { BookingDetail } from '@/api/generated';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
-import { FAILED_STATUSES } from '@/utils/bookings';
+import { useFormatters } from '@/hooks/useFormatters';
+import { FAILED_STATUSES, getOtherParty, wasTeacherAbsent } from '@/utils/bookings';
 
-import { BookingChangeButtons } from './BookingChangeButtons';
 import { BookingHeadline } from './BookingHeadline';
-import type { BookingSheetName } from './BookingSheet';
 import { MediaPermissionNotice } from './MediaPermissionNotice';
+import { PartyMessage } from './PartyMessage';
 import { ProposalCard } from './ProposalCard';
 
-interface BookingOverviewProps {
-  booking: BookingDetail;
-  onOpenSheet: (name: BookingSheetName) => void;
-}
-
 /** The booking's status, and whatever needs the viewer's attention first. */
-export function BookingOverview({ booking, onOpenSheet }: BookingOverviewProps): ReactElement {
+export function BookingOverview({ booking }: { booking: BookingDetail }): ReactElement {
   const { t } = useTranslation();
+  const { getFirstName } = useFormatters();
+  const name = getFirstName(getOtherParty(booking));
   return (
     <Column gap="sm">
       <BookingHeadline booking={booking} />
+      {wasTeacherAbsent(booking) && (
+        <Notice
+          tone="warning"
+          icon="time"
+          message={t(`booking.detail.teacherAbsent.${booking.viewerRole}`, { name })}
+        />
+      )}
+      <PartyMessage
+        label={t('booking.reason.title')}
+        text={booking.closingReason}
+        translation={booking.closingReasonTranslation}
+      />
       {booking.hasOpenReport && (
         <Notice tone="warning" icon="flag" message={t('booking.detail.openReport')} />
       )}
@@ -32,7 +41,6 @@ export function BookingOverview({ booking, onOpenSheet }: BookingOverviewProps):
       {booking.pendingReschedule && (
         <ProposalCard booking={booking} proposal={booking.pendingReschedule} />
       )}
-      <BookingChangeButtons booking={booking} onSelect={onOpenSheet} />
     </Column>
   );
 }

@@ -48,7 +48,8 @@ function BookingBadges({ booking }: Pick<BookingRowProps, 'booking'>): ReactElem
 
 export function BookingRow({ booking, onPress, actions }: BookingRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatBaht, formatTimeRange, formatLessonTitle, joinDetails } = useFormatters();
+  const { formatBaht, formatTimeRange, formatLearnerNames, formatLessonTitle, joinDetails } =
+    useFormatters();
   const styles = useStyles();
   const otherParty = getOtherParty(booking);
 
@@ -65,6 +66,7 @@ export function BookingRow({ booking, onPress, actions }: BookingRowProps): Reac
           </Row>
           <Text variant="caption" color="textSecondary">
             {joinDetails(
+              formatLearnerNames(booking.learnerProfiles),
               formatTimeRange(booking.startAt, booking.durationMin),
               t(`common.paymentMethods.${booking.paymentMethod}`),
             )}

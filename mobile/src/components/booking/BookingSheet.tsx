@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { BookingDetail } from '@/api/generated';
 import { ReviewSheet } from '@/components/review/ReviewSheet';
 import { ReportSheet } from '@/components/safety/ReportSheet';
+import { CancelLessonsSheet } from '@/components/series/CancelLessonsSheet';
 
 import { type BookingMenuItem, BookingMenuSheet } from './BookingMenuSheet';
 import { CancellationSheet } from './CancellationSheet';
@@ -25,12 +26,14 @@ export function BookingSheet({ name, booking, onOpen, onClose }: BookingSheetPro
     case 'review':
       return <ReviewSheet booking={booking} onClose={onClose} />;
     case 'reschedule':
-      return <RescheduleSheet booking={booking} onClose={onClose} />;
+      return <RescheduleSheet booking={booking} initialScope="lesson" onClose={onClose} />;
     case 'report':
       return <ReportSheet targetKind="booking" targetId={booking.id} onClose={onClose} />;
     case 'cancelLesson':
-      return <CancellationSheet booking={booking} scope="lesson" onClose={onClose} />;
+      return <CancellationSheet booking={booking} onClose={onClose} />;
     case 'cancelSeries':
-      return <CancellationSheet booking={booking} scope="series" onClose={onClose} />;
+      return (
+        <CancelLessonsSheet booking={booking} initialBookingIds={[booking.id]} onClose={onClose} />
+      );
   }
 }

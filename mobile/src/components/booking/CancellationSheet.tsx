@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,33 +12,22 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { type CancellationScope, useCancelBookingMutation } from '@/hooks/useBookingMutations';
+import { useCancelBookingMutation } from '@/hooks/useBookingMutations';
 import { useFormatters } from '@/hooks/useFormatters';
-import { showSnackbar } from '@/store/snackbar';
-import { getOtherParty, isActionAllowed } from '@/utils/bookings';
+import { getOtherParty, isActionAllowed, MAX_CLOSING_REASON_LENGTH } from '@/utils/bookings';
 
-interface RefundSummaryProps {
-  booking: BookingDetail;
-  scope: CancellationScope;
-  refundSatang: number;
-}
+import { ClosingReasonField } from './ClosingReasonField';
 
 interface CancellationSheetProps {
   booking: BookingDetail;
-  scope: CancellationScope;
   onClose: () => void;
 }
 
-function RefundSummary({ booking, scope, refundSatang }: RefundSummaryProps): ReactElement {
+function RefundSummary({ booking }: { booking: BookingDetail }): ReactElement {
   const { t } = useTranslation();
   const { formatBaht, getFirstName } = useFormatters();
   const name = getFirstName(getOtherParty(booking));
-
-  function getRuleText(): string | null {
-    if (booking.viewerRole === 'teacher') return t('booking.cancellation.rules.by_teacher');
-    const rule = scope === 'series' ? 'series' : booking.cancellationRule;
-    return rule && t(`booking.cancellation.rules.${rule}`);
-  }
+  const { cancellationRefundSatang: refundSatang, cancellationRule: rule } = booking;
 
   if (refundSatang === 0) {
     return <Text color="textSecondary">{t('booking.cancellation.nothingPaid', { name })}</Text>;
@@ -55,65 +43,37 @@ function RefundSummary({ booking, scope, refundSatang }: RefundSummaryProps): Re
         </Column>
         <Artwork name="purse" size={56} />
       </Card>
-      <Text color="textSecondary">{getRuleText()}</Text>
+      {rule && <Text color="textSecondary">{t(`booking.cancellation.rules.${rule}`)}</Text>}
     </>
   );
 }
 
-export function CancellationSheet({
-  booking,
-  scope,
-  onClose,
-}: CancellationSheetProps): ReactElement {
+export function CancellationSheet({ booking, onClose }: CancellationSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime, formatLessonTitle, joinDetails } = useFormatters();
-  const navigation = useNavigation();
-  const cancelMutation = useCancelBookingMutation(booking.id, scope);
-  const series = scope === 'series' ? booking.series : null;
-  const refundSatang = (series ?? booking).cancellationRefundSatang;
-
-  const subtitle = joinDetails(
-    formatLessonTitle(booking.subject, getOtherParty(booking)),
-    series
-      ? t('booking.weeklyLessonCount', { count: series.remainingCount })
-      : formatDateTime(booking.startAt),
-  );
+  const cancelMutation = useCancelBookingMutation(booking.id);
+  const [reason, setReason] = useState('');
+  const otherParty = getOtherParty(booking);
 
   // The other party can cancel, and the lesson can start, while the sheet is open.
-  const isAllowed = isActionAllowed(booking, scope === 'series' ? 'cancel_series' : 'cancel');
-  const isObsolete = !isAllowed && !cancelMutation.isPending;
+  const isObsolete = !isActionAllowed(booking, 'cancel') && !cancelMutation.isPending;
   useEffect(() => {
     if (isObsolete) onClose();
   }, [isObsolete, onClose]);
 
   function handleConfirm(): void {
-    const isViewerRefunded = booking.viewerRole === 'learner' && refundSatang > 0;
-    const walletAction = {
-      label: t('common.actions.openWallet'),
-      onPress: () => navigation.navigate('Wallet'),
-    };
-    cancelMutation.mutate(refundSatang, {
-      onSuccess() {
-        showSnackbar(
-          t(`booking.cancellation.${scope}.done`),
-          isViewerRefunded ? walletAction : undefined,
-        );
-        onClose();
-      },
-    });
+    const body = { expectedRefundSatang: booking.cancellationRefundSatang, reason };
+    cancelMutation.mutate(body, { onSuccess: onClose });
   }
 
   const footer = (
     <ButtonRow>
-      <Button
-        variant="secondary"
-        label={t(`booking.cancellation.${scope}.keep`)}
-        onPress={onClose}
-      />
+      <Button variant="secondary" label={t('booking.cancellation.lesson.keep')} onPress={onClose} />
       <Button
         variant="danger"
-        label={t(`booking.cancellation.${scope}.confirm`)}
+        label={t('booking.cancellation.lesson.confirm')}
         requiresNetwork
+        disabled={reason.length > MAX_CLOSING_REASON_LENGTH}
         isLoading={cancelMutation.isPending}
         onPress={handleConfirm}
       />
@@ -123,14 +83,19 @@ export function CancellationSheet({
   return (
     <>
       <Sheet
-        title={t(`booking.cancellation.${scope}.title`)}
-        subtitle={subtitle}
+        title={t('booking.cancellation.lesson.title')}
+        subtitle={joinDetails(
+          formatLessonTitle(booking.subject, otherParty),
+          formatDateTime(booking.startAt),
+        )}
+        hasUnsavedChanges={reason !== ''}
         footer={footer}
         onClose={onClose}
       >
         <Column gap="md">
           <ErrorNotice error={cancelMutation.error} />
-          <RefundSummary booking={booking} scope={scope} refundSatang={refundSatang} />
+          <RefundSummary booking={booking} />
+          <ClosingReasonField reader={otherParty} value={reason} onChange={setReason} />
         </Column>
       </Sheet>
       <DoubleTapOverlay />

@@ -2,40 +2,40 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BookingDetail } from '@/api/generated';
-import { ListRow } from '@/components/ui/ListRow';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { BookingAddressRow } from './BookingAddressRow';
 import { LessonTravelRow } from './LessonTravelRow';
+import { BookingSeriesRow } from './BookingSeriesRow';
+import { LearnersRow } from './LearnersRow';
+import { OtherPartyRow } from './OtherPartyRow';
+import { PartyMessage } from './PartyMessage';
 import { PriceBreakdown } from './PriceBreakdown';
 
+/** Who, where and how much. */
 export function LessonDetails({ booking }: { booking: BookingDetail }): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime, joinDetails } = useFormatters();
-  const isLearner = booking.viewerRole === 'learner';
-  const mediaText = t(booking.mediaAllowed ? 'booking.media.allowed' : 'booking.media.forbidden');
+  const { getFirstName } = useFormatters();
+  const isTeacher = booking.viewerRole === 'teacher';
+  const message = (
+    <PartyMessage
+      label={t(isTeacher ? 'booking.detail.messageFrom' : 'booking.detail.ownMessage', {
+        name: getFirstName(booking.learner),
+      })}
+      text={booking.message}
+      translation={booking.messageTranslation}
+    />
+  );
   return (
     <>
+      <OtherPartyRow booking={booking} />
+      {isTeacher && message}
+      <LearnersRow booking={booking} />
       <BookingAddressRow booking={booking} />
-      {booking.viewerRole === 'teacher' && <LessonTravelRow booking={booking} />}
-      <ListRow
-        icon="people-outline"
-        title={joinDetails(
-          t('booking.learnerCount', { count: booking.learnerCount }),
-          t(`common.languages.${booking.language}`),
-        )}
-        subtitle={isLearner ? mediaText : undefined}
-      />
+      {isTeacher && <LessonTravelRow booking={booking} />}
       <PriceBreakdown booking={booking} />
-      {isLearner && booking.freeCancellationUntil !== null && (
-        <ListRow
-          icon="shield-checkmark-outline"
-          title={t('booking.detail.freeCancellation')}
-          subtitle={t('booking.detail.freeCancellationUntil', {
-            time: formatDateTime(booking.freeCancellationUntil),
-          })}
-        />
-      )}
+      {booking.series && <BookingSeriesRow bookingId={booking.id} series={booking.series} />}
+      {!isTeacher && message}
     </>
   );
 }

@@ -34,7 +34,11 @@ function PartyIdentity({ booking }: { booking: BookingDetail }): ReactElement {
           />
         ) : (
           <Text variant="caption" color="textSecondary">
-            {t('booking.detail.learner')}
+            {t(
+              booking.learnerProfiles.length > 0
+                ? 'booking.detail.booker'
+                : 'booking.detail.learner',
+            )}
           </Text>
         )}
       </Column>

@@ -1,100 +1,114 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { BookingDetail } from '@/api/generated';
-import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { PAYMENT_METHOD_ICONS } from '@/constants/paymentMethods';
-import { type ColorName, SPACING } from '@/constants/theme';
+import { Column } from '@/components/ui/Stack';
+import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { FAILED_STATUSES } from '@/utils/bookings';
 
-interface PriceLineProps {
-  label: string;
-  amountSatang: number | null;
-  color?: ColorName;
+import { PriceLine } from './PriceLine';
+
+interface PriceProps {
+  booking: BookingDetail;
 }
 
-/** Renders nothing for an amount that is zero or does not apply. */
-function PriceLine({ label, amountSatang, color }: PriceLineProps): ReactElement | null {
-  const { formatBaht } = useFormatters();
-  if (!amountSatang) return null;
-  return (
-    <Row accessible gap="md">
-      <Column isFlexible>
-        <Text color="textSecondary">{label}</Text>
-      </Column>
-      <Text variant="bodyStrong" color={color}>
-        {formatBaht(amountSatang)}
-      </Text>
-    </Row>
-  );
-}
-
-export function PriceBreakdown({ booking }: { booking: BookingDetail }): ReactElement {
+function useRateText({ durationMin, pricePerHourSatang, learnerCount }: BookingDetail): string {
   const { t } = useTranslation();
   const { formatBaht, formatDuration, joinDetails } = useFormatters();
-  const styles = useStyles();
-  const { viewerRole, paymentMethod, learnerCount, totalSatang, dueSatang } = booking;
-
-  function getTitle(): string {
-    if (booking.walletAppliedSatang === totalSatang) return t('booking.price.title');
-    if (paymentMethod === 'cash' && dueSatang > 0) return t(`booking.price.${viewerRole}.cashDue`);
-    return t(`common.paymentMethods.${paymentMethod}`);
-  }
-
-  const rateText = t('booking.price.rate', {
-    duration: formatDuration(booking.durationMin),
-    price: formatBaht(booking.pricePerHourSatang),
-  });
-
-  return (
-    <Row gap="md" style={styles.container}>
-      <Column style={styles.icon}>
-        <Icon name={PAYMENT_METHOD_ICONS[paymentMethod]} />
-      </Column>
-      <Column gap="xs" isFlexible>
-        <Row accessible gap="md">
-          <Column isFlexible>
-            <Text variant="bodyStrong">{getTitle()}</Text>
-            <Text variant="caption" color="textSecondary">
-              {joinDetails(
-                rateText,
-                learnerCount > 1 && t('booking.price.extraLearners', { count: learnerCount - 1 }),
-              )}
-            </Text>
-          </Column>
-          <Text variant="heading">{formatBaht(totalSatang)}</Text>
-        </Row>
-        <PriceLine
-          label={t(`booking.price.${viewerRole}.walletCredit`)}
-          amountSatang={-booking.walletAppliedSatang}
-        />
-        {dueSatang < totalSatang && (
-          <PriceLine label={t('booking.price.due')} amountSatang={dueSatang} />
-        )}
-        <PriceLine
-          label={t(`booking.price.${viewerRole}.refund`)}
-          amountSatang={booking.refundedSatang}
-        />
-        <PriceLine
-          label={t('booking.price.earning')}
-          amountSatang={booking.earningSatang}
-          color="success"
-        />
-      </Column>
-    </Row>
+  return joinDetails(
+    t('booking.price.rate', {
+      duration: formatDuration(durationMin),
+      price: formatBaht(pricePerHourSatang),
+    }),
+    learnerCount > 1 && t('booking.price.extraLearners', { count: learnerCount - 1 }),
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  container: {
-    alignItems: 'flex-start',
-    paddingVertical: SPACING.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
-  // Centres the icon on the first two lines.
-  icon: { marginTop: 10 },
-}));
+function LearnerPrice({ booking }: PriceProps): ReactElement {
+  const { t } = useTranslation();
+  const { paymentMethod, totalSatang, walletAppliedSatang, dueSatang } = booking;
+  const state = dueSatang > 0 ? 'due' : 'paid';
+  return (
+    <>
+      <PriceLine label={useRateText(booking)} amountSatang={totalSatang} />
+      <PriceLine
+        label={t('booking.price.learner.walletCredit')}
+        amountSatang={-walletAppliedSatang}
+      />
+      {FAILED_STATUSES.includes(booking.status) ? (
+        <PriceLine
+          isTotal
+          label={t('booking.price.learner.refund')}
+          amountSatang={booking.refundedSatang}
+        />
+      ) : (
+        <PriceLine
+          isTotal
+          label={t(`booking.price.learner.${state}.${paymentMethod}`)}
+          amountSatang={dueSatang || totalSatang - walletAppliedSatang}
+        />
+      )}
+    </>
+  );
+}
+
+/** Until a series is confirmed, the amounts are those of all its lessons, as the answer is. */
+function TeacherPrice({ booking }: PriceProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatBaht, joinDetails } = useFormatters();
+  const rateText = useRateText(booking);
+  const series = booking.expiresAt === null ? null : booking.series;
+  const totalSatang = series?.unconfirmedTotalSatang ?? booking.totalSatang;
+  const earningSatang = series?.unconfirmedEarningSatang ?? booking.earningSatang ?? 0;
+  const seriesText =
+    series &&
+    t('request.quote.lessons', {
+      count: series.unconfirmedCount,
+      amount: formatBaht(booking.totalSatang),
+    });
+  const methodText = t(`common.paymentMethods.${booking.paymentMethod}`);
+  return (
+    <>
+      <PriceLine
+        label={joinDetails(seriesText ?? rateText, methodText)}
+        amountSatang={totalSatang}
+      />
+      {FAILED_STATUSES.includes(booking.status) && !booking.isPaymentOverdue ? (
+        <PriceLine
+          label={t('booking.price.teacher.refund')}
+          amountSatang={booking.refundedSatang}
+        />
+      ) : (
+        <PriceLine
+          label={t('booking.price.teacher.fee')}
+          amountSatang={earningSatang - totalSatang}
+        />
+      )}
+      <PriceLine isTotal label={t('booking.price.earning')} amountSatang={earningSatang} />
+      {booking.paymentMethod === 'cash' && booking.dueSatang > 0 && !series && (
+        <>
+          <PriceLine
+            label={t('booking.price.teacher.walletCredit')}
+            amountSatang={booking.walletAppliedSatang}
+          />
+          <PriceLine label={t('booking.price.teacher.cashDue')} amountSatang={booking.dueSatang} />
+        </>
+      )}
+    </>
+  );
+}
+
+export function PriceBreakdown({ booking }: PriceProps): ReactElement {
+  const Price = booking.viewerRole === 'teacher' ? TeacherPrice : LearnerPrice;
+  return (
+    <Column style={styles.lines}>
+      <Price booking={booking} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { paddingVertical: SPACING.sm },
+});

@@ -2,22 +2,31 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { BookingDetail, PendingReschedule } from '@/api/generated';
+import type { BookingListItem, PendingReschedule } from '@/api/generated';
+import { LessonMoves } from '@/components/series/LessonMoves';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { InlineQueryState } from '@/components/ui/InlineQueryState';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { type RescheduleDecision, useDecideRescheduleMutation } from '@/hooks/useReschedules';
+import {
+  type RescheduleDecision,
+  useDecideRescheduleMutation,
+  useProposalPreviewQuery,
+} from '@/hooks/useReschedules';
 import { getOtherParty, isActionAllowed } from '@/utils/bookings';
+import { listMovingBookingIds } from '@/utils/series';
 
 import { FreeCancellationNotice } from './FreeCancellationNotice';
+import { OverlapNotice } from './OverlapNotice';
 
 interface ProposalCardProps {
-  booking: BookingDetail;
+  booking: BookingListItem;
   proposal: PendingReschedule;
 }
 
@@ -25,15 +34,23 @@ const DECISIONS: RescheduleDecision[] = ['withdraw', 'decline', 'accept'];
 
 export function ProposalCard({ booking, proposal }: ProposalCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime, getFirstName } = useFormatters();
-  const decideMutation = useDecideRescheduleMutation(proposal.id);
+  const { formatDateTime, formatWeeklyTime, getFirstName } = useFormatters();
+  const previewQuery = useProposalPreviewQuery(proposal.id);
+  const moves = previewQuery.data?.moves;
+  const decideMutation = useDecideRescheduleMutation(
+    proposal,
+    moves && listMovingBookingIds(moves),
+  );
+  // Several lessons are accepted only once their dates are on screen.
+  const isAcceptable = !proposal.includeFollowing || moves !== undefined;
 
   const allowedDecisions = DECISIONS.filter((decision) =>
     isActionAllowed(booking, `${decision}_reschedule`),
   );
   const direction = proposal.proposedBy === booking.viewerRole ? 'outgoing' : 'incoming';
-  const oldTime = formatDateTime(booking.startAt);
-  const newTime = formatDateTime(proposal.newStartAt);
+  const formatStart = proposal.lessonCount > 1 ? formatWeeklyTime : formatDateTime;
+  const oldTime = formatStart(booking.startAt);
+  const newTime = formatStart(proposal.newStartAt);
 
   return (
     <Card>
@@ -59,6 +76,9 @@ export function ProposalCard({ booking, proposal }: ProposalCardProps): ReactEle
           </Text>
         </Row>
       </Column>
+      {proposal.includeFollowing && moves && <LessonMoves moves={moves} />}
+      {!isAcceptable && <InlineQueryState query={previewQuery} skeleton={<SkeletonBlock />} />}
+      <OverlapNotice overlaps={previewQuery.data?.overlaps ?? []} />
       {proposal.freeCancellationChange && (
         <FreeCancellationNotice change={proposal.freeCancellationChange} />
       )}
@@ -70,7 +90,7 @@ export function ProposalCard({ booking, proposal }: ProposalCardProps): ReactEle
             label={t(`booking.proposal.decisions.${decision}`)}
             isCompact
             requiresNetwork
-            disabled={decideMutation.isPending}
+            disabled={decideMutation.isPending || (decision === 'accept' && !isAcceptable)}
             isLoading={decideMutation.isPending && decideMutation.variables === decision}
             onPress={() => decideMutation.mutate(decision)}
           />

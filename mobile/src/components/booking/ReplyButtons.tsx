@@ -1,14 +1,15 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Portal } from 'react-native-paper';
 
 import type { BookingListItem } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { useAcceptBookingMutation, useDeclineBookingMutation } from '@/hooks/useBookingMutations';
-import { useFormatters } from '@/hooks/useFormatters';
-import { requestConfirmation } from '@/store/confirmation';
+import { useAcceptBookingMutation } from '@/hooks/useBookingMutations';
 import { isActionAllowed } from '@/utils/bookings';
+
+import { DeclineSheet } from './DeclineSheet';
 
 interface ReplyButtonsProps {
   booking: BookingListItem;
@@ -27,24 +28,12 @@ export function ReplyButtons({
   isCompact,
 }: ReplyButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const { getFirstName } = useFormatters();
   const acceptMutation = useAcceptBookingMutation(booking.id);
-  const declineMutation = useDeclineBookingMutation(booking.id);
+  const [declineStep, setDeclineStep] = useState<'confirming' | 'done' | null>(null);
   // After a success the buttons stay mounted until their list is refetched.
   const isAccepting = acceptMutation.isPending || acceptMutation.isSuccess;
-  const isDeclining = declineMutation.isPending || declineMutation.isSuccess;
+  const isDeclining = declineStep === 'done';
   const scope = lessonCount > 1 ? 'series' : 'lesson';
-
-  function confirmDecline(): void {
-    requestConfirmation({
-      title: t(`booking.reply.${scope}.declineTitle`),
-      message: t('booking.reply.declineMessage', { name: getFirstName(booking.learner) }),
-      confirmLabel: t('booking.reply.confirmDecline'),
-      cancelLabel: t('booking.actions.notNow'),
-      isDestructive: true,
-      onConfirm: () => declineMutation.mutate(),
-    });
-  }
 
   const acceptLabel = t(`booking.reply.${scope}.accept`, { total: lessonCount });
   const acceptButton = canAccept && isActionAllowed(booking, 'accept') && (
@@ -62,21 +51,32 @@ export function ReplyButtons({
     label: t('booking.reply.decline'),
     requiresNetwork: true,
     disabled: isAccepting || isDeclining,
-    onPress: confirmDecline,
+    onPress: () => setDeclineStep('confirming'),
   };
 
-  if (isCompact) {
-    return (
-      <>
-        <IconButton icon="close" variant="outlined" {...declineProps} />
-        {acceptButton}
-      </>
-    );
-  }
   return (
-    <ButtonRow>
-      <Button variant="secondary" isLoading={isDeclining} {...declineProps} />
-      {acceptButton}
-    </ButtonRow>
+    <>
+      {isCompact ? (
+        <>
+          <IconButton icon="close" variant="outlined" {...declineProps} />
+          {acceptButton}
+        </>
+      ) : (
+        <ButtonRow>
+          <Button variant="secondary" isLoading={isDeclining} {...declineProps} />
+          {acceptButton}
+        </ButtonRow>
+      )}
+      {declineStep === 'confirming' && (
+        <Portal>
+          <DeclineSheet
+            booking={booking}
+            scope={scope}
+            onDeclined={() => setDeclineStep('done')}
+            onClose={() => setDeclineStep(null)}
+          />
+        </Portal>
+      )}
+    </>
   );
 }

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { emitDataChange, openSocket } from '@test/FakeWebSocket';
 import { buildBooking } from '@test/fixtures/bookings';
+import { buildReschedulePreview } from '@test/fixtures/series';
 import { listRequests, mockApi, replyWithError } from '@test/mockApi';
 import { chooseMenuItem, mockBooking, renderBookingDetail } from '@test/renderBookingDetail';
 import { advanceTime, disconnectNetwork } from '@test/renderScreen';
@@ -15,9 +16,15 @@ function mockMondaySlots(startTimes) {
     .reply(200, { days: [{ date: '2027-03-01', startTimes }] });
 }
 
-async function chooseNewTime({ freeCancellationChange = null } = {}) {
+function mockPreview(obstacle, overrides) {
+  mockApi
+    .onGet('/bookings/booking-1/reschedule-preview')
+    .reply(200, buildReschedulePreview([obstacle], overrides));
+}
+
+async function chooseNewTime(previewOverrides) {
   mockMondaySlots(['2027-03-01T06:00:00Z']);
-  mockApi.onGet('/bookings/booking-1/reschedule-preview').reply(200, { freeCancellationChange });
+  mockPreview(null, previewOverrides);
   await renderBookingDetail(buildBooking());
   await chooseMenuItem('Propose a new time');
   await userEvent.press(await screen.findByText('13:00'));
@@ -28,7 +35,13 @@ function findProposeButton() {
 }
 
 it('proposes the chosen time', async () => {
-  mockApi.onPost(PROPOSALS_PATH, { newStartAt: '2027-03-01T06:00:00Z' }).reply(201, {});
+  mockApi
+    .onPost(PROPOSALS_PATH, {
+      newStartAt: '2027-03-01T06:00:00Z',
+      includeFollowing: false,
+      expectedBookingIds: ['booking-1'],
+    })
+    .reply(201, {});
   await chooseNewTime();
 
   await userEvent.press(await findProposeButton());
@@ -57,10 +70,17 @@ it('warns before proposing a time that ends free cancellation', async () => {
   expect(await screen.findByText(/moving ends free cancellation/)).toBeOnTheScreen();
 });
 
-it('refreshes the grid and clears the choice when the time was just taken', async () => {
+it("warns of the learner's other lesson at the new time", async () => {
+  await chooseNewTime({ overlaps: [buildBooking({ subject: 'guitar' })] });
+
+  expect(await screen.findByText(/You also have Guitar with Ploy/)).toBeOnTheScreen();
+});
+
+it('refreshes the grid and asks for another time when the time was just taken', async () => {
   await chooseNewTime();
   mockApi.onPost(PROPOSALS_PATH).reply(replyWithError(409, 'slot_taken'));
   mockMondaySlots(['2027-03-01T04:30:00Z']);
+  mockPreview('slot_taken');
 
   await userEvent.press(await findProposeButton());
 
@@ -69,16 +89,17 @@ it('refreshes the grid and clears the choice when the time was just taken', asyn
   expect(screen.getByRole('button', { name: 'Choose a time' })).toBeDisabled();
 });
 
-it('says when a refresh of the calendar takes the chosen time away', async () => {
+it('says why a refresh of the calendar takes the chosen time away', async () => {
   await chooseNewTime();
   mockMondaySlots(['2027-03-01T04:30:00Z']);
+  mockPreview('slot_outside_hours');
 
   await advanceTime(60_000);
 
-  expect(await screen.findByText('This time was just taken')).toBeOnTheScreen();
+  expect(await screen.findByText(/outside the teaching hours/)).toBeOnTheScreen();
 });
 
-it('opens from the button below the headline', async () => {
+it('opens from the button below the price', async () => {
   mockMondaySlots(['2027-03-01T06:00:00Z']);
   await renderBookingDetail(buildBooking());
 

@@ -1,33 +1,45 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { getErrorCode } from '@/api/errors';
-import type { BookingDetail } from '@/api/generated';
+import type { BookingListItem } from '@/api/generated';
+import { LessonMoves } from '@/components/series/LessonMoves';
 import { SlotPicker } from '@/components/slots/SlotPicker';
-import { Button } from '@/components/ui/Button';
-import { ErrorMessage, ErrorNotice } from '@/components/ui/Notice';
+import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
+import { Column, Row } from '@/components/ui/Stack';
+import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useProposeRescheduleMutation, useReschedulePreviewQuery } from '@/hooks/useReschedules';
 import { showSnackbar } from '@/store/snackbar';
 import { getOtherParty, isActionAllowed } from '@/utils/bookings';
 
-import { FreeCancellationNotice } from './FreeCancellationNotice';
+import { RescheduleFooter } from './RescheduleFooter';
+
+const SCOPES = ['following', 'lesson'] as const;
 
 interface RescheduleSheetProps {
-  booking: BookingDetail;
+  booking: BookingListItem;
+  initialScope: (typeof SCOPES)[number];
   onClose: () => void;
 }
 
-export function RescheduleSheet({ booking, onClose }: RescheduleSheetProps): ReactElement {
+export function RescheduleSheet({
+  booking,
+  initialScope,
+  onClose,
+}: RescheduleSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime, getFirstName } = useFormatters();
+  const [scope, setScope] = useState(initialScope);
   const [newStartAt, setNewStartAt] = useState<string | null>(null);
-  const [isSlotTaken, setIsSlotTaken] = useState(false);
-  const previewQuery = useReschedulePreviewQuery(booking.id, newStartAt);
+  const hasFollowing = booking.seriesPosition < booking.seriesLength;
+  const includeFollowing = hasFollowing && scope === 'following';
+  const choice = newStartAt ? { newStartAt, includeFollowing } : null;
+  const previewQuery = useReschedulePreviewQuery(booking.id, choice);
   const proposeMutation = useProposeRescheduleMutation(booking.id);
-  const freeCancellationChange = previewQuery.data?.freeCancellationChange;
   const name = getFirstName(getOtherParty(booking));
+  const moves = previewQuery.data?.moves ?? [];
 
   // The other party can cancel, set off or propose a time while the sheet is open.
   const isObsolete = !isActionAllowed(booking, 'propose_reschedule') && !proposeMutation.isPending;
@@ -36,50 +48,28 @@ export function RescheduleSheet({ booking, onClose }: RescheduleSheetProps): Rea
   }, [isObsolete, onClose]);
 
   function handleSlotChange(startAt: string | null): void {
-    if (startAt && proposeMutation.isError) proposeMutation.reset();
-    setIsSlotTaken(false);
+    if (proposeMutation.isError) proposeMutation.reset();
     setNewStartAt(startAt);
   }
 
-  function handleSlotTaken(): void {
-    setIsSlotTaken(true);
-    setNewStartAt(null);
+  function handleSuccess(): void {
+    showSnackbar(t('booking.reschedule.sent', { name }));
+    onClose();
   }
 
-  function handleSubmit(): void {
-    if (!newStartAt) return;
-    proposeMutation.mutate(newStartAt, {
-      onSuccess() {
-        showSnackbar(t('booking.reschedule.sent', { name }));
-        onClose();
-      },
-      onError(error) {
-        if (getErrorCode(error) === 'slot_taken') handleSlotTaken();
-      },
-    });
+  function handleSubmit(expectedBookingIds: string[]): void {
+    if (!choice) return;
+    proposeMutation.mutate({ ...choice, expectedBookingIds }, { onSuccess: handleSuccess });
   }
 
-  // The notices are in the footer because a short phone scrolls the top of the sheet away.
   const footer = (
-    <>
-      {isSlotTaken ? (
-        <ErrorMessage message={t('errors.slot_taken')} />
-      ) : (
-        <ErrorNotice error={proposeMutation.error ?? previewQuery.error} />
-      )}
-      {freeCancellationChange && <FreeCancellationNotice change={freeCancellationChange} />}
-      <Button
-        label={
-          newStartAt
-            ? t('booking.reschedule.submit', { time: formatDateTime(newStartAt) })
-            : t('booking.reschedule.chooseTime')
-        }
-        requiresNetwork
-        disabled={previewQuery.isPending}
-        isLoading={proposeMutation.isPending}
-        onPress={handleSubmit}
-      />
-    </>
+    <RescheduleFooter
+      newStartAt={newStartAt}
+      preview={previewQuery.data}
+      error={proposeMutation.error ?? previewQuery.error}
+      isSubmitting={proposeMutation.isPending}
+      onSubmit={handleSubmit}
+    />
   );
 
   return (
@@ -89,15 +79,38 @@ export function RescheduleSheet({ booking, onClose }: RescheduleSheetProps): Rea
       footer={footer}
       onClose={onClose}
     >
+      {hasFollowing && (
+        <Row gap="sm" isWrapping>
+          {SCOPES.map((option) => (
+            <Chip
+              key={option}
+              role="radio"
+              label={t(`series.move.scopes.${option}`)}
+              isSelected={option === scope}
+              onPress={() => setScope(option)}
+            />
+          ))}
+        </Row>
+      )}
       <SlotPicker
-        teacherId={booking.teacherId}
+        teacherId={booking.teacher.id}
         durationMin={booking.durationMin}
         bookingId={booking.id}
+        includeFollowing={includeFollowing}
         currentStartAt={booking.startAt}
         value={newStartAt}
         onChange={handleSlotChange}
-        onTaken={handleSlotTaken}
+        onUnavailable={() => void previewQuery.refetch()}
       />
+      {moves.length > 1 && (
+        <Column style={styles.moves}>
+          <LessonMoves moves={moves} />
+        </Column>
+      )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  moves: { marginTop: SPACING.md },
+});

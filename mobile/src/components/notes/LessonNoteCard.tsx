@@ -14,14 +14,17 @@ import { LessonNoteContent } from './LessonNoteContent';
 
 export function LessonNoteCard({ note }: { note: LessonNoteDetail }): ReactElement {
   const navigation = useNavigation();
-  const { formatDateTime, formatLessonTitle } = useFormatters();
+  const { formatDateTime, formatLearnerNames, formatLessonTitle, joinDetails } = useFormatters();
 
   return (
     <Card style={styles.card}>
       <ListRow
         leading={<Avatar user={note.teacher} size={44} />}
         title={formatLessonTitle(note.subject, note.teacher)}
-        subtitle={formatDateTime(note.lessonStartAt)}
+        subtitle={joinDetails(
+          formatLearnerNames(note.learnerProfiles),
+          formatDateTime(note.lessonStartAt),
+        )}
         onPress={() => navigation.navigate('BookingDetail', { bookingId: note.bookingId })}
       />
       {/* The key resets "Show original" when the list recycles this card for another note. */}

@@ -15,16 +15,14 @@ import { TravelRadiusError } from './TravelRadiusError';
 import type { RequestFieldProps } from './types';
 
 interface AddressFieldProps extends RequestFieldProps {
-  isReportedMissing: boolean;
-  /** The server refused the request because of the distance. */
-  isRefused: boolean;
+  /** The request could not be sent, because the address is missing or too far away. */
+  isInvalid: boolean;
 }
 
 export function AddressField({
   teacher,
   draft: { address },
-  isReportedMissing,
-  isRefused,
+  isInvalid,
   onChange,
 }: AddressFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -55,8 +53,8 @@ export function AddressField({
         subtitle={address?.address ?? t('request.address.prompt', { name: getFirstName(teacher) })}
         onPress={() => setOpenSheet(savedAddresses.length > 0 ? 'list' : 'pin')}
       />
-      {isReportedMissing && <FieldError message={t('request.address.required')} />}
-      {(isOutsideRadius || isRefused) && <TravelRadiusError teacher={teacher} />}
+      {isInvalid && !address && <FieldError message={t('request.address.required')} />}
+      {address && (isOutsideRadius || isInvalid) && <TravelRadiusError teacher={teacher} />}
       {openSheet === 'list' && (
         <Portal>
           <AddressListSheet

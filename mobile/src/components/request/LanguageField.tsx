@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 
 import type { Language } from '@/api/generated';
+import { FieldError } from '@/components/ui/FieldError';
 import { ListRow } from '@/components/ui/ListRow';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -14,6 +15,7 @@ export function LanguageField({ teacher, draft, onChange }: RequestFieldProps): 
   const { t } = useTranslation();
   const { getFirstName } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasAlternative = teacher.languages.some((language) => language !== draft.language);
 
   function selectLanguage(language: Language): void {
     onChange({ language });
@@ -26,8 +28,11 @@ export function LanguageField({ teacher, draft, onChange }: RequestFieldProps): 
         icon="language-outline"
         title={t('request.language')}
         value={t(`common.languages.${draft.language}`)}
-        onPress={teacher.languages.length > 1 ? () => setIsSheetOpen(true) : undefined}
+        onPress={hasAlternative ? () => setIsSheetOpen(true) : undefined}
       />
+      {!teacher.languages.includes(draft.language) && (
+        <FieldError message={t('errors.language_unavailable')} />
+      )}
       {isSheetOpen && (
         <Portal>
           <Sheet

@@ -52,8 +52,14 @@ export function PaymentFields({
           onSelect={() => onChange({ paymentMethod })}
         />
       ))}
-      {teacher.paymentMethods.length === 0 && (
-        <FieldError message={t('request.payment.none', { name })} />
+      {!teacher.paymentMethods.includes(draft.paymentMethod) && (
+        <FieldError
+          message={
+            teacher.paymentMethods.length > 0
+              ? t('errors.payment_method_unavailable')
+              : t('request.payment.none', { name })
+          }
+        />
       )}
       <Row gap="md" style={styles.cancellationRule}>
         <Icon name="shield-checkmark-outline" color="accentText" />

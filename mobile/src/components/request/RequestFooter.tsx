@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -9,51 +9,81 @@ import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useFormatters } from '@/hooks/useFormatters';
 
+import { QuoteChangeNotice } from './QuoteChangeNotice';
 import { QuotePlaceholder, QuoteSummary } from './QuoteSummary';
+
+export interface FailedSubmission {
+  error: Error;
+  quote: BookingQuote;
+}
 
 interface RequestFooterProps {
   startAt: string | null;
   quoteQuery: UseQueryResult<BookingQuote>;
-  submitError: Error | null;
+  failedSubmission: FailedSubmission | null;
   isSubmitting: boolean;
   onSubmit: (quote: BookingQuote) => void;
+  onOpenBooking: (bookingId: string) => void;
 }
 
 // Above this font scale, the quote and the button do not fit side by side.
 const MAX_ROW_FONT_SCALE = 1.3;
 
-function PriceChangeNotice({ totalSatang }: { totalSatang: number }): ReactElement {
+function RequestNotice({
+  quoteQuery: { data: quote, error: quoteError },
+  failedSubmission,
+}: Pick<RequestFooterProps, 'quoteQuery' | 'failedSubmission'>): ReactElement {
   const { t } = useTranslation();
-  const { formatBaht } = useFormatters();
-  const message = t('request.quote.changed', { total: formatBaht(totalSatang) });
-  useAnnouncement(message);
-  return <Notice message={message} tone="warning" icon="pricetag" />;
+  if (quote?.duplicateBookingId) {
+    return <Notice tone="accent" icon="paper-plane" message={t('errors.duplicate_request')} />;
+  }
+  const hasQuoteChanged = getErrorCode(failedSubmission?.error) === 'price_changed';
+  if (quote && !quoteError && failedSubmission && hasQuoteChanged) {
+    return <QuoteChangeNotice refusedQuote={failedSubmission.quote} quote={quote} />;
+  }
+  return <ErrorNotice error={failedSubmission?.error ?? quoteError} />;
 }
 
 export function RequestFooter({
   startAt,
   quoteQuery,
-  submitError,
+  failedSubmission,
   isSubmitting,
   onSubmit,
+  onOpenBooking,
 }: RequestFooterProps): ReactElement {
   const { t } = useTranslation();
   const { data: quote, error: quoteError, isFetching, isPlaceholderData, refetch } = quoteQuery;
-  const hasNewPrice = getErrorCode(submitError) === 'price_changed' && !quoteError;
   // Offline, the price of the previous choices would stay on screen.
   const isQuoteOutdated = isPlaceholderData && quoteQuery.isPaused;
   const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
 
+  function getButtonProps(): ComponentProps<typeof Button> {
+    const isLoading = isSubmitting || (isPlaceholderData && isFetching);
+    const duplicateId = quote?.duplicateBookingId;
+    if (quoteError) {
+      const label = t('request.quote.retry');
+      return { variant: 'secondary', label, isLoading: isFetching, onPress: () => void refetch() };
+    }
+    if (duplicateId) {
+      return {
+        label: t('request.viewFirst'),
+        isLoading,
+        onPress: () => onOpenBooking(duplicateId),
+      };
+    }
+    return {
+      label: t('request.send'),
+      disabled: !quote || quote.paymentMethods.length === 0,
+      isLoading,
+      onPress: () => quote && onSubmit(quote),
+    };
+  }
+
   return (
     <Footer>
-      {quote && hasNewPrice ? (
-        <PriceChangeNotice totalSatang={quote.totalSatang} />
-      ) : (
-        <ErrorNotice error={submitError ?? quoteError} />
-      )}
+      <RequestNotice quoteQuery={quoteQuery} failedSubmission={failedSubmission} />
       <Row gap="md" style={isStacked && styles.stacked}>
         <Column isFlexible={!isStacked}>
           {quote && !isQuoteOutdated ? (
@@ -62,25 +92,7 @@ export function RequestFooter({
             <QuotePlaceholder isLoading={isFetching} />
           )}
         </Column>
-        {quoteError ? (
-          <Button
-            variant="secondary"
-            requiresNetwork
-            label={t('request.quote.retry')}
-            isLoading={isFetching}
-            onPress={() => void refetch()}
-            style={!isStacked && styles.button}
-          />
-        ) : (
-          <Button
-            requiresNetwork
-            label={t('request.send')}
-            disabled={!quote || quote.paymentMethods.length === 0}
-            isLoading={isSubmitting || (isPlaceholderData && isFetching)}
-            onPress={() => quote && onSubmit(quote)}
-            style={!isStacked && styles.button}
-          />
-        )}
+        <Button requiresNetwork style={!isStacked && styles.button} {...getButtonProps()} />
       </Row>
     </Footer>
   );

@@ -5,44 +5,53 @@ import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { getErrorCode, translateErrorCode } from '@/api/errors';
+import { getErrorCode } from '@/api/errors';
 import type { BookingDetail, BookingQuote } from '@/api/generated';
-import { SlotPicker } from '@/components/slots/SlotPicker';
-import { FieldError } from '@/components/ui/FieldError';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SwitchRow } from '@/components/ui/Switch';
 import { useCreateBookingMutation, useQuoteQuery } from '@/hooks/useBookingRequest';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormatters } from '@/hooks/useFormatters';
 import { type DraftSources, useRequestDraft } from '@/hooks/useRequestDraft';
 import { showSnackbar } from '@/store/snackbar';
-import { buildBookingInput, buildQuoteInput, type RequestDraft } from '@/utils/requestDraft';
+import {
+  buildBookingInput,
+  buildQuoteInput,
+  MAX_REQUEST_MESSAGE_LENGTH,
+  type RequestDraft,
+} from '@/utils/requestDraft';
 
 import { AddressField } from './AddressField';
-import { LessonFields } from './LessonFields';
+import { BlockedRequest } from './BlockedRequest';
+import { ContinuationSummary } from './ContinuationSummary';
+import { LanguageField } from './LanguageField';
+import { LearnerFields } from './LearnerFields';
+import { MessageField } from './MessageField';
 import { PaymentFields } from './PaymentFields';
-import { RequestFooter } from './RequestFooter';
+import { type FailedSubmission, RequestFooter } from './RequestFooter';
 import { SeriesFields } from './SeriesFields';
 import { SubjectOfferChips } from './SubjectOfferChips';
-
-type FieldErrorCode = 'slot_missing' | 'slot_taken' | 'address_missing' | 'outside_travel_radius';
+import { TimeFields } from './TimeFields';
+import { FIELD_BY_ERROR_CODE, type ValidatedField } from './validatedFields';
 
 export function RequestForm(sources: DraftSources): ReactElement {
-  const { teacher } = sources;
+  const { teacher, sourceBooking, continuation } = sources;
   const { t } = useTranslation();
   const { getFirstName } = useFormatters();
   const navigation = useNavigation();
   const { draft, updateDraft, hasUnsavedChanges } = useRequestDraft(sources);
-  const { disableGuard } = useDiscardGuard(hasUnsavedChanges);
   const quoteQuery = useQuoteQuery(buildQuoteInput(draft));
+  const isBlocked = teacher.isBlocked || getErrorCode(quoteQuery.error) === 'user_blocked';
+  const { disableGuard } = useDiscardGuard(hasUnsavedChanges && !isBlocked);
   const createMutation = useCreateBookingMutation();
-  const [fieldError, setFieldError] = useState<FieldErrorCode | null>(null);
-  const [submitError, setSubmitError] = useState<Error | null>(null);
+  const [invalidField, setInvalidField] = useState<ValidatedField | null>(null);
+  const [failedSubmission, setFailedSubmission] = useState<FailedSubmission | null>(null);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const addressOffsetRef = useRef(0);
+  const fieldOffsetsRef = useRef({ time: 0, message: 0, address: 0 });
 
   function clearErrors(): void {
-    setFieldError(null);
-    setSubmitError(null);
+    setInvalidField(null);
+    setFailedSubmission(null);
   }
 
   function handleChange(changes: Partial<RequestDraft>): void {
@@ -50,73 +59,79 @@ export function RequestForm(sources: DraftSources): ReactElement {
     updateDraft(changes);
   }
 
-  function handleSlotChange(startAt: string | null): void {
-    // The picker itself clears a taken slot, whose error must stay.
-    if (startAt) clearErrors();
-    updateDraft({ startAt, skippedStartTimes: [] });
+  function revealField(field: ValidatedField): void {
+    setInvalidField(field);
+    scrollRef.current?.scrollTo({ y: fieldOffsetsRef.current[field] });
   }
 
-  function showFieldError(code: FieldErrorCode): void {
-    const isSlotError = code === 'slot_missing' || code === 'slot_taken';
-    setFieldError(code);
-    scrollRef.current?.scrollTo({ y: isSlotError ? 0 : addressOffsetRef.current });
+  function storeFieldOffset(field: ValidatedField, { nativeEvent }: LayoutChangeEvent): void {
+    fieldOffsetsRef.current[field] = nativeEvent.layout.y;
   }
 
-  function handleError(error: Error): void {
-    const code = getErrorCode(error);
-    if (code === 'slot_taken' || code === 'outside_travel_radius') showFieldError(code);
-    else setSubmitError(error);
+  function openBooking(bookingId: string): void {
+    disableGuard();
+    navigation.dispatch(StackActions.replace('BookingDetail', { bookingId }));
   }
 
   function handleSuccess(booking: BookingDetail): void {
     void notificationAsync();
     showSnackbar(t('request.sent', { name: getFirstName(teacher) }));
-    disableGuard();
-    navigation.dispatch(StackActions.replace('BookingDetail', { bookingId: booking.id }));
+    openBooking(booking.id);
   }
 
-  function handleSubmit(quote: BookingQuote): void {
+  function handleError(error: Error, sentQuote: BookingQuote): void {
+    const code = getErrorCode(error);
+    const field = code && FIELD_BY_ERROR_CODE[code];
+    if (field) revealField(field);
+    else setFailedSubmission({ error, quote: sentQuote });
+  }
+
+  function handleSubmit(sentQuote: BookingQuote): void {
     clearErrors();
-    const body = buildBookingInput(draft, quote);
-    if (body) createMutation.mutate(body, { onSuccess: handleSuccess, onError: handleError });
-    else showFieldError(draft.startAt ? 'address_missing' : 'slot_missing');
+    const body = buildBookingInput(draft, sentQuote);
+    if (!body) return revealField(draft.startAt ? 'address' : 'time');
+    if (draft.message.length > MAX_REQUEST_MESSAGE_LENGTH) return revealField('message');
+    createMutation.mutate(body, {
+      onSuccess: handleSuccess,
+      onError: (error) => handleError(error, sentQuote),
+    });
   }
 
-  function storeAddressOffset({ nativeEvent }: LayoutChangeEvent): void {
-    addressOffsetRef.current = nativeEvent.layout.y;
-  }
-
+  if (isBlocked) return <BlockedRequest teacher={teacher} />;
+  const quote = quoteQuery.data;
   const fieldProps = { teacher, draft, onChange: handleChange };
   return (
     <>
       <ScrollContent ref={scrollRef}>
+        {sourceBooking && continuation && (
+          <ContinuationSummary {...{ teacher, draft, sourceBooking, continuation, quote }} />
+        )}
         <SubjectOfferChips {...fieldProps} />
-        {fieldError === 'slot_missing' && <FieldError message={t('request.slots.required')} />}
-        {fieldError === 'slot_taken' && <FieldError message={translateErrorCode(fieldError, t)} />}
-        <SlotPicker
-          teacherId={teacher.id}
-          durationMin={draft.durationMin}
-          value={draft.startAt}
-          onChange={handleSlotChange}
-          onTaken={() => showFieldError('slot_taken')}
-        />
-        <LessonFields {...fieldProps} />
-        <View onLayout={storeAddressOffset}>
-          <AddressField
-            {...fieldProps}
-            isReportedMissing={fieldError === 'address_missing'}
-            isRefused={fieldError === 'outside_travel_radius'}
-          />
+        <TimeFields {...fieldProps} quoteQuery={quoteQuery} isInvalid={invalidField === 'time'} />
+        <LearnerFields {...fieldProps} />
+        <SeriesFields {...fieldProps} quote={quote} />
+        <View onLayout={(event) => storeFieldOffset('message', event)}>
+          <MessageField {...fieldProps} />
         </View>
-        <SeriesFields {...fieldProps} lessons={quoteQuery.data?.lessons ?? []} />
-        <PaymentFields {...fieldProps} quote={quoteQuery.data} />
+        <View onLayout={(event) => storeFieldOffset('address', event)}>
+          <AddressField {...fieldProps} isInvalid={invalidField === 'address'} />
+        </View>
+        <LanguageField {...fieldProps} />
+        <SwitchRow
+          icon="camera-outline"
+          title={t('request.mediaAllowed')}
+          isOn={draft.mediaAllowed}
+          onChange={(mediaAllowed) => handleChange({ mediaAllowed })}
+        />
+        <PaymentFields {...fieldProps} quote={quote} />
       </ScrollContent>
       <RequestFooter
         startAt={draft.startAt}
         quoteQuery={quoteQuery}
-        submitError={submitError}
+        failedSubmission={failedSubmission}
         isSubmitting={createMutation.isPending}
         onSubmit={handleSubmit}
+        onOpenBooking={openBooking}
       />
     </>
   );

@@ -11,8 +11,11 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { toggleItem } from '@/utils/arrays';
 import { getBangkokDate } from '@/utils/dates';
+import { isWeekSkipped } from '@/utils/requestDraft';
+import { getWeekStart } from '@/utils/series';
 
 import type { RequestFieldProps } from './types';
+import { UnavailableDates } from './UnavailableDates';
 
 interface SeriesDatesProps extends Pick<RequestFieldProps, 'draft' | 'onChange'> {
   lessons: QuotedLesson[];
@@ -26,14 +29,14 @@ interface SeriesDateProps {
 
 function SeriesDate({ lesson, isSkipped, onToggle }: SeriesDateProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, joinDetails } = useFormatters();
   const styles = useStyles();
   const date = formatDate(getBangkokDate(lesson.startAt), 'dayMonth');
   const isIncluded = lesson.isFree && !isSkipped;
   return (
     <Touchable
       role="checkbox"
-      aria-label={lesson.isFree ? date : t('request.series.takenDate', { date })}
+      aria-label={joinDetails(date, lesson.obstacle && t(`series.obstacles.${lesson.obstacle}`))}
       aria-checked={isIncluded}
       disabled={!lesson.isFree}
       onPress={onToggle}
@@ -57,13 +60,10 @@ function SeriesDate({ lesson, isSkipped, onToggle }: SeriesDateProps): ReactElem
 
 /** Each date of a weekly series. The learner can skip any free one but the first. */
 export function SeriesDates({ draft, lessons, onChange }: SeriesDatesProps): ReactElement {
-  const { t } = useTranslation();
-  const takenCount = lessons.filter((lesson) => !lesson.isFree).length;
-
   function toggleDate(startAt: string): void {
     // The first lesson is the slot chosen above, which a request always includes.
     if (startAt === draft.startAt) return;
-    onChange({ skippedStartTimes: toggleItem(draft.skippedStartTimes, startAt) });
+    onChange({ skippedWeeks: toggleItem(draft.skippedWeeks, getWeekStart(startAt)) });
   }
 
   return (
@@ -73,16 +73,12 @@ export function SeriesDates({ draft, lessons, onChange }: SeriesDatesProps): Rea
           <SeriesDate
             key={lesson.startAt}
             lesson={lesson}
-            isSkipped={draft.skippedStartTimes.includes(lesson.startAt)}
+            isSkipped={isWeekSkipped(draft, lesson.startAt)}
             onToggle={() => toggleDate(lesson.startAt)}
           />
         ))}
       </CellGrid>
-      {takenCount > 0 && (
-        <Text variant="caption" color="warning">
-          {t('request.series.takenHint', { count: takenCount })}
-        </Text>
-      )}
+      <UnavailableDates lessons={lessons.slice(1)} />
     </>
   );
 }

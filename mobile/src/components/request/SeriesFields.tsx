@@ -1,64 +1,59 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import type { QuotedLesson } from '@/api/generated';
-import { Icon } from '@/components/ui/Icon';
+import type { BookingQuote } from '@/api/generated';
+import { OverlapNotice } from '@/components/booking/OverlapNotice';
+import { Chip } from '@/components/ui/Chip';
+import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column, Row } from '@/components/ui/Stack';
-import { Stepper } from '@/components/ui/Stepper';
-import { SwitchRow } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
-import { DEFAULT_WEEK_COUNT, WEEK_COUNT_RANGE } from '@/utils/requestDraft';
+import { WEEK_COUNT_OPTIONS } from '@/utils/requestDraft';
 
 import { SeriesDates } from './SeriesDates';
 import type { RequestFieldProps } from './types';
 
 interface SeriesFieldsProps extends RequestFieldProps {
-  lessons: QuotedLesson[];
+  quote: BookingQuote | undefined;
 }
 
-export function SeriesFields({ draft, lessons, onChange }: SeriesFieldsProps): ReactElement {
+export function SeriesFields({ draft, quote, onChange }: SeriesFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isSeries = draft.weekCount > 1;
   return (
     <>
-      <SwitchRow
-        icon="repeat-outline"
-        title={t('request.series.title')}
-        subtitle={t('request.series.hint')}
-        isOn={isSeries}
-        onChange={(isOn) =>
-          onChange({ weekCount: isOn ? DEFAULT_WEEK_COUNT : 1, skippedStartTimes: [] })
-        }
-      />
-      {isSeries && (
-        <Column gap="md" style={styles.details}>
-          <Row gap="md">
-            <Icon name="calendar-number-outline" />
-            <Column isFlexible>
-              <Text variant="bodyStrong">{t('request.series.weeks')}</Text>
-            </Column>
-            <Stepper
-              {...WEEK_COUNT_RANGE}
-              label={t('request.series.weeks')}
-              value={draft.weekCount}
-              onChange={(weekCount) => onChange({ weekCount })}
+      <SectionHeader title={t('request.series.title')} />
+      <Column gap="sm">
+        <Row gap="sm" isWrapping>
+          {WEEK_COUNT_OPTIONS.map((count) => (
+            <Chip
+              key={count}
+              role="radio"
+              label={count > 1 ? t('request.series.weeks', { count }) : t('request.series.once')}
+              isSelected={count === draft.weekCount}
+              onPress={() => onChange({ weekCount: count })}
+              style={styles.chip}
             />
-          </Row>
+          ))}
+        </Row>
+        {isSeries && (
           <Text variant="caption" color="textSecondary">
             {t(draft.startAt ? 'request.series.skipHint' : 'request.series.needsTime')}
           </Text>
-          {draft.startAt !== null && (
-            <SeriesDates draft={draft} lessons={lessons} onChange={onChange} />
-          )}
-        </Column>
-      )}
+        )}
+        {isSeries && quote && draft.startAt !== null && (
+          <>
+            <SeriesDates draft={draft} lessons={quote.lessons} onChange={onChange} />
+            <OverlapNotice overlaps={quote.overlaps} />
+          </>
+        )}
+      </Column>
     </>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  details: { paddingVertical: SPACING.md, borderBottomWidth: 1, borderBottomColor: colors.divider },
-}));
+const styles = StyleSheet.create({
+  // Keeps the four chips on one line of a 360-point phone.
+  chip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+});

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Artwork } from '@/components/ui/Artwork';
 import { Avatar } from '@/components/ui/Avatar';
 import { Chip } from '@/components/ui/Chip';
+import { FieldError } from '@/components/ui/FieldError';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -22,29 +23,34 @@ export function SubjectOfferChips({ teacher, draft, onChange }: RequestFieldProp
   ];
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    >
-      <View accessible role="img" aria-label={getDisplayName(teacher)}>
-        <Avatar user={teacher} size={MIN_TOUCH_SIZE} />
-      </View>
-      {offers.map(({ id, subject, pricePerHourSatang }) => (
-        <Chip
-          key={id}
-          role="radio"
-          label={t('request.subjectOption', {
-            subject: t(`common.subjects.${subject}`),
-            price: formatBaht(pricePerHourSatang),
-          })}
-          leading={<Artwork name={SUBJECT_ARTWORK[subject]} size={20} />}
-          isSelected={id === draft.subjectId}
-          onPress={() => onChange({ subjectId: id })}
-        />
-      ))}
-    </ScrollView>
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      >
+        <View accessible role="img" aria-label={getDisplayName(teacher)}>
+          <Avatar user={teacher} size={MIN_TOUCH_SIZE} />
+        </View>
+        {offers.map(({ id, subject, pricePerHourSatang }) => (
+          <Chip
+            key={id}
+            role="radio"
+            label={t('request.subjectOption', {
+              subject: t(`common.subjects.${subject}`),
+              price: formatBaht(pricePerHourSatang),
+            })}
+            leading={<Artwork name={SUBJECT_ARTWORK[subject]} size={20} />}
+            isSelected={id === draft.subjectId}
+            onPress={() => onChange({ subjectId: id })}
+          />
+        ))}
+      </ScrollView>
+      {!offers.some(({ id }) => id === draft.subjectId) && (
+        <FieldError message={t('errors.subject_unavailable')} />
+      )}
+    </>
   );
 }
 

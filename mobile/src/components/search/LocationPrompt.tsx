@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NextLessonCard } from '@/components/booking/NextLessonCard';
+import { HomeSections } from '@/components/home/HomeSections';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -16,7 +16,7 @@ export function LocationPrompt(): ReactElement {
   const { requestPosition, isLocating } = usePositionRequest(followDevicePosition);
   return (
     <ScrollContent>
-      <NextLessonCard />
+      <HomeSections />
       <EmptyState
         artwork="map"
         title={t('search.location.missingTitle')}

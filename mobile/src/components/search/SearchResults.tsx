@@ -6,10 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
 import type { GeoPoint, TeacherListItem } from '@/api/generated';
-import { NextLessonCard } from '@/components/booking/NextLessonCard';
+import { HomeSections } from '@/components/home/HomeSections';
 import { TeacherRow, TeacherRowsSkeleton } from '@/components/teacher/TeacherRow';
 import { Button } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
+import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stack';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useTeacherSearchQuery } from '@/hooks/useTeachers';
@@ -55,7 +56,11 @@ export function SearchResults({
           listRef={listRef}
           query={query}
           renderItem={(teacher) => <TeacherRow teacher={teacher} subject={criteria.subject} />}
-          header={isBrowsing ? <NextLessonCard style={styles.nextLesson} /> : null}
+          header={
+            isBrowsing ? (
+              <HomeSections resultsHeader={<SectionHeader title={t('series.home.results')} />} />
+            ) : null
+          }
           skeleton={<TeacherRowsSkeleton />}
           emptyState={<NoResults criteria={criteria} onClearInput={onClearInput} />}
           bottomPadding={MIN_TOUCH_SIZE + SPACING.xl}
@@ -80,7 +85,6 @@ export function SearchResults({
 }
 
 const styles = StyleSheet.create({
-  nextLesson: { marginBottom: SPACING.xs },
   mapButton: { position: 'absolute', bottom: SPACING.md, alignSelf: 'center' },
   progress: { position: 'absolute', top: 0, start: 0, end: 0, height: 2, overflow: 'hidden' },
 });

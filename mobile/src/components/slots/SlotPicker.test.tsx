@@ -13,7 +13,7 @@ import { SlotPicker } from './SlotPicker';
 
 const SLOTS_PATH = '/teachers/teacher-1/slots';
 
-async function renderPicker({ language = 'en', currentStartAt, initialDurationMin = 60 } = {}) {
+async function renderPicker({ language = 'en', currentStartAt, initialDurationMin = 60, onUnavailable = jest.fn() } = {}) {
   const onChange = jest.fn();
 
   function PickerScreen() {
@@ -28,7 +28,7 @@ async function renderPicker({ language = 'en', currentStartAt, initialDurationMi
           currentStartAt={currentStartAt}
           value={value}
           onChange={onChange}
-          onTaken={jest.fn()}
+          onUnavailable={onUnavailable}
         />
         <Button label="Shorter" onPress={() => setDurationMin(durationMin - 30)} />
       </>
@@ -48,11 +48,11 @@ beforeEach(() => {
   mockApi.onGet(SLOTS_PATH).reply(200, buildSlotCalendar());
 });
 
-it('requests 90 Bangkok days', async () => {
+it('requests 120 Bangkok days', async () => {
   await renderPicker();
 
   const [{ query }] = listRequests('get', SLOTS_PATH);
-  expect(query).toEqual({ fromDate: '2027-02-26', toDate: '2027-05-26', durationMin: '60' });
+  expect(query).toEqual({ fromDate: '2027-02-26', toDate: '2027-06-25', durationMin: '60' });
 });
 
 it('shows a skeleton while loading', async () => {
@@ -88,7 +88,7 @@ it('explains a calendar without free time', async () => {
 
   await renderPicker();
 
-  expect(await screen.findByText(/1 h lesson in the next three months/)).toBeOnTheScreen();
+  expect(await screen.findByText(/1 h lesson in the next four months/)).toBeOnTheScreen();
 });
 
 it('preselects the first free day', async () => {
@@ -119,14 +119,15 @@ it('leads from a full day in the calendar to the next free one', async () => {
   expect(screen.getByRole('radio', { name: '13:00' })).toBeOnTheScreen();
 });
 
-it('clears a start that stops being free', async () => {
-  const onChange = await renderPicker();
+it('reports a start that stops being free', async () => {
+  const onUnavailable = jest.fn();
+  await renderPicker({ onUnavailable });
   await pressControl('radio', '10:00');
   mockApi.onGet(SLOTS_PATH).reply(200, buildSlotCalendar({ '2027-03-01': ['11:30'] }));
 
   await advanceTime(60_000);
 
-  expect(onChange).toHaveBeenLastCalledWith(null);
+  expect(onUnavailable).toHaveBeenCalledTimes(1);
 });
 
 it('shows the Buddhist year in Thai and reports the Gregorian one', async () => {

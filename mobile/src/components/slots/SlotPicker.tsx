@@ -22,10 +22,10 @@ interface SlotPickerProps extends SlotCriteria {
   currentStartAt?: string;
   /** One of the server's start times. */
   value: string | null;
-  /** Receives null when the user opens another day, and when `value` stops being free. */
+  /** Receives null when the user opens another day, and when a longer lesson does not fit. */
   onChange: (startAt: string | null) => void;
   /** Called when `value` stops being free for the duration that it was chosen with. */
-  onTaken: () => void;
+  onUnavailable: () => void;
 }
 
 function LoadedSlotPicker({
@@ -34,7 +34,7 @@ function LoadedSlotPicker({
   currentStartAt,
   value,
   onChange,
-  onTaken,
+  onUnavailable,
 }: SlotPickerProps & { days: SlotDay[] }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDuration, formatTime } = useFormatters();
@@ -45,13 +45,13 @@ function LoadedSlotPicker({
   const duration = formatDuration(durationMin);
 
   const unavailableValue = value && !isSlotFree(days, value) ? value : null;
-  const clearValue = useEffectEvent((startAt: string) => {
+  const reportUnavailableValue = useEffectEvent((startAt: string) => {
+    if (durationMin <= durationAtSelectionMin) return onUnavailable();
     onChange(null);
-    if (durationMin <= durationAtSelectionMin) onTaken();
-    else showSnackbar(t('request.slots.tooShort', { duration, time: formatTime(startAt) }));
+    showSnackbar(t('request.slots.tooShort', { duration, time: formatTime(startAt) }));
   });
   useEffect(() => {
-    if (unavailableValue) clearValue(unavailableValue);
+    if (unavailableValue) reportUnavailableValue(unavailableValue);
   }, [unavailableValue]);
 
   const freeDates = listFreeDates(days);

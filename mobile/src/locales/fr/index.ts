@@ -20,6 +20,7 @@ import request from './request.json';
 import review from './review.json';
 import safety from './safety.json';
 import search from './search.json';
+import series from './series.json';
 import teacher from './teacher.json';
 import wallet from './wallet.json';
 
@@ -46,6 +47,7 @@ export const fr = {
   review,
   safety,
   search,
+  series,
   teacher,
   wallet,
 };

@@ -54,6 +54,7 @@ describe('states', () => {
 describe('for the learner', () => {
   it('lists the past steps with their times, then the remaining steps', async () => {
     await renderBookingDetail(buildBooking());
+    await pressButton(/Next: On the way/);
 
     const steps = screen.getAllByRole('listitem');
 
@@ -81,14 +82,14 @@ describe('for the learner', () => {
     expect(getLastNavigation()).toEqual({ name: 'QrPayment', params: { bookingId: 'booking-1' } });
   });
 
-  it('opens another lesson of the series', async () => {
+  it('opens its series', async () => {
     await renderBookingDetail(buildBooking({ series: buildSeries() }));
 
-    await userEvent.press(screen.getByText('Mon 8 Mar, 10:00'));
+    await pressButton(/2 weekly lessons/);
 
     expect(getLastNavigation()).toEqual({
-      name: 'BookingDetail',
-      params: { bookingId: 'booking-2' },
+      name: 'Series',
+      params: { bookingId: 'booking-1' },
     });
   });
 
@@ -111,6 +112,7 @@ describe('for the learner', () => {
     }));
 
     await renderBookingDetail({ ...UNPAID_BOOKING, timeline });
+    await pressButton(/Next: /);
 
     const steps = screen.getAllByRole('listitem');
     expect(steps[2]).toHaveTextContent(/QR expired/);

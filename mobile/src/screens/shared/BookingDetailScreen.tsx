@@ -3,22 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { BookingChangeButtons } from '@/components/booking/BookingChangeButtons';
 import { BookingFooter } from '@/components/booking/BookingFooter';
 import { BookingOverview } from '@/components/booking/BookingOverview';
+import { BookingProgress } from '@/components/booking/BookingProgress';
 import { BookingSheet, type BookingSheetName } from '@/components/booking/BookingSheet';
 import { BookingSkeleton } from '@/components/booking/BookingSkeleton';
-import { BookingTimeline } from '@/components/booking/BookingTimeline';
 import { LessonDetails } from '@/components/booking/LessonDetails';
-import { OtherPartyRow } from '@/components/booking/OtherPartyRow';
 import { OwnReviewSection } from '@/components/booking/OwnReviewSection';
-import { SeriesLessons } from '@/components/booking/SeriesLessons';
 import { LessonNoteSection } from '@/components/notes/LessonNoteSection';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { Column } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
 import { useBookingQuery } from '@/hooks/useBookings';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -60,22 +58,15 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
         {(booking) => (
           <Fragment key={booking.id}>
             <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
-              <BookingOverview booking={booking} onOpenSheet={openSheet} />
+              <BookingOverview booking={booking} />
+              {booking.viewerRole === 'learner' && <BookingProgress booking={booking} />}
+              <LessonDetails booking={booking} />
+              {booking.viewerRole === 'teacher' && <BookingProgress booking={booking} />}
               <LessonNoteSection bookingId={booking.id} />
               {booking.viewerRole === 'learner' && booking.status === 'completed' && (
                 <OwnReviewSection booking={booking} onEdit={() => setSheetName('review')} />
               )}
-              <Column style={styles.timeline}>
-                <BookingTimeline
-                  timeline={booking.timeline}
-                  remainingStatuses={booking.remainingStatuses}
-                />
-              </Column>
-              <OtherPartyRow booking={booking} />
-              <LessonDetails booking={booking} />
-              {booking.series && (
-                <SeriesLessons series={booking.series} currentBookingId={booking.id} />
-              )}
+              <BookingChangeButtons booking={booking} onSelect={openSheet} />
             </ScrollContent>
             <BookingFooter booking={booking} onReview={() => setSheetName('review')} />
             {sheetName && (
@@ -97,5 +88,4 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
 
 const styles = StyleSheet.create({
   menuButton: { marginEnd: -SPACING.sm },
-  timeline: { marginTop: SPACING.gutter },
 });

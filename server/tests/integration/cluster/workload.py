@@ -139,7 +139,7 @@ class Workload:
 
     def record_booking_response(self, response):
         """Return False if another learner has taken the slot."""
-        if read_error(response) == (409, "slot_taken"):
+        if read_error(response) in [(409, "slot_taken"), (409, "duplicate_request")]:
             return False
         booking = read_json(response)
         self.acknowledged_writes.add(f"{booking['id']}:{booking['status']}")

@@ -1,0 +1,8 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { RegularTeachers } from './RegularTeachers';
+
+/** What Home shows above the results while there is no search or filter. */
+export function HomeSections({ resultsHeader }: { resultsHeader?: ReactNode }): ReactElement {
+  return <RegularTeachers footer={resultsHeader} />;
+}

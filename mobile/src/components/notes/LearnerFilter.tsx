@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { LearnerProfileItem } from '@/api/generated';
+import { LearnerChip } from '@/components/learners/LearnerChip';
+import { Chip } from '@/components/ui/Chip';
+import { SPACING } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+
+interface LearnerFilterProps {
+  profiles: LearnerProfileItem[];
+  /** Undefined for everyone. */
+  profileId: string | undefined;
+  onChange: (profileId: string | undefined) => void;
+}
+
+export function LearnerFilter({ profiles, profileId, onChange }: LearnerFilterProps): ReactElement {
+  const { t } = useTranslation();
+  const { getDisplayName } = useFormatters();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    >
+      <Chip
+        role="radio"
+        label={t('learners.everyone')}
+        isSelected={profileId === undefined}
+        onPress={() => onChange(undefined)}
+      />
+      {profiles.map((profile) => (
+        <LearnerChip
+          key={profile.id}
+          role="radio"
+          person={profile}
+          label={getDisplayName(profile)}
+          isSelected={profile.id === profileId}
+          onPress={() => onChange(profile.id)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0, flexShrink: 0, marginBottom: SPACING.xs },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
+});

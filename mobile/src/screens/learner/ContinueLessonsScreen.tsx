@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BookingDetail, Continuation } from '@/api/generated';
+import { RequestForm } from '@/components/request/RequestForm';
+import { RequestSkeleton } from '@/components/request/RequestSkeleton';
+import { Header } from '@/components/ui/Header';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { useBookingQuery } from '@/hooks/useBookings';
+import { useContinuationQuery } from '@/hooks/useSeries';
+import { useTeacherQuery } from '@/hooks/useTeachers';
+import type { ScreenProps } from '@/navigation/types';
+
+interface ContinuationFormProps {
+  sourceBooking: BookingDetail;
+  continuation: Continuation;
+}
+
+function ContinuationForm(props: ContinuationFormProps): ReactElement {
+  const teacherQuery = useTeacherQuery(props.sourceBooking.teacherId);
+  return (
+    <QueryContent query={teacherQuery} skeleton={<RequestSkeleton />}>
+      {(teacher) => <RequestForm teacher={teacher} {...props} />}
+    </QueryContent>
+  );
+}
+
+/** The request form, filled in for the term that follows a booking's series. */
+export function ContinueLessonsScreen({ route }: ScreenProps<'ContinueLessons'>): ReactElement {
+  const { t } = useTranslation();
+  const bookingQuery = useBookingQuery(route.params.bookingId);
+  const continuationQuery = useContinuationQuery(route.params.bookingId);
+  return (
+    <Screen>
+      <Header title={t('series.continueTitle')} />
+      <QueryContent query={bookingQuery} skeleton={<RequestSkeleton />}>
+        {(booking) => (
+          <QueryContent query={continuationQuery} skeleton={<RequestSkeleton />}>
+            {(continuation) => (
+              <ContinuationForm sourceBooking={booking} continuation={continuation} />
+            )}
+          </QueryContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

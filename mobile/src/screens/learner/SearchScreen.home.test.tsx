@@ -1,0 +1,58 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildRegularTeacher, buildSeriesLesson } from '@test/fixtures/series';
+import { buildTranslation } from '@test/fixtures/translations';
+import { buildPage, mockApi } from '@test/mockApi';
+import { getLastNavigation } from '@test/renderScreen';
+import { renderSearch, waitForSearch } from '@test/search';
+import { pressButton, pressControl } from '@test/userActions';
+
+async function renderHome(...regularTeachers) {
+  mockApi.onGet('/me/teachers').reply(200, buildPage(regularTeachers));
+  await renderSearch();
+}
+
+it('shows a newcomer only the results', async () => {
+  await renderHome();
+
+  expect(screen.queryByText('Your teachers')).not.toBeOnTheScreen();
+});
+
+it('shows the next lesson and what to practise', async () => {
+  const practice = { practiceText: 'สเกล', practiceTranslation: buildTranslation('Scales') };
+
+  await renderHome(buildRegularTeacher(practice));
+
+  expect(screen.getByRole('button', { name: /Piano with Ploy/ })).toHaveTextContent(
+    /Mon 1 Mar, 10:00.*Mint · 3 lessons left.*Scales/,
+  );
+});
+
+it('gives way to a search', async () => {
+  await renderHome(buildRegularTeacher());
+
+  await pressControl('checkbox', 'Guitar');
+  await waitForSearch();
+
+  expect(screen.queryByText('Your teachers')).not.toBeOnTheScreen();
+});
+
+it.each([
+  ['paid', 'Series'],
+  ['travelling', 'BookingDetail'],
+])('opens a %s weekly lesson in %s', async (status, expectedName) => {
+  const { booking } = buildSeriesLesson(1, { booking: { status } });
+  await renderHome(buildRegularTeacher({ booking }));
+
+  await pressButton(/Piano with Ploy/);
+
+  expect(getLastNavigation()).toEqual({ name: expectedName, params: { bookingId: 'booking-1' } });
+});
+
+it('offers the next term of an ending series', async () => {
+  await renderHome(buildRegularTeacher({ continuedStartAt: '2027-03-01T03:00:00Z' }));
+
+  await pressButton('Continue on Mondays');
+
+  expect(getLastNavigation().name).toBe('ContinueLessons');
+});

@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildBooking, buildIncomingRequest, buildJob, buildSeries } from '@test/fixtures/bookings';
+import { MINT } from '@test/fixtures/learnerProfiles';
+import { buildTranslation } from '@test/fixtures/translations';
+import { listRequests, mockApi } from '@test/mockApi';
+import { renderBookingDetail } from '@test/renderBookingDetail';
+import { fillField, pressButton } from '@test/userActions';
+
+describe('the timeline', () => {
+  it('is folded before the lesson day', async () => {
+    await renderBookingDetail(buildBooking());
+
+    expect(screen.getByRole('button', { name: /Next: On the way/ })).toBeCollapsed();
+    expect(screen.queryAllByRole('listitem')).toEqual([]);
+  });
+
+  it('is open on the lesson day', async () => {
+    await renderBookingDetail(buildJob());
+
+    expect(screen.getAllByRole('listitem')).toHaveLength(7);
+  });
+});
+
+describe('a request, for the teacher', () => {
+  it('says who it is for', async () => {
+    await renderBookingDetail(buildIncomingRequest({ learnerProfiles: [MINT] }));
+
+    expect(screen.getByText('Mint, 7')).toBeOnTheScreen();
+    expect(screen.getByText('Beginner · English')).toBeOnTheScreen();
+  });
+
+  it('shows its message translated', async () => {
+    const message = { message: 'ไม่เคยเล่น', messageTranslation: buildTranslation('Never played') };
+
+    await renderBookingDetail(buildIncomingRequest(message));
+
+    expect(screen.getByText('Never played')).toBeOnTheScreen();
+  });
+
+  it('shows the earning of the whole series', async () => {
+    const series = buildSeries({
+      unconfirmedCount: 12,
+      unconfirmedTotalSatang: 720_000,
+      unconfirmedEarningSatang: 648_000,
+    });
+
+    await renderBookingDetail(buildIncomingRequest({ series }));
+
+    expect(screen.getByText('฿6,480')).toBeOnTheScreen();
+    expect(screen.queryByText('฿540')).not.toBeOnTheScreen();
+  });
+
+  it('is declined with a reason', async () => {
+    mockApi.onPost('/bookings/booking-1/decline').reply(200, buildJob({ status: 'declined' }));
+    await renderBookingDetail(buildIncomingRequest());
+    await pressButton('Decline');
+    await fillField('Reason (optional)', 'On tour');
+
+    await pressButton('Yes, decline');
+
+    expect(listRequests('post', '/bookings/booking-1/decline')[0].body).toEqual({
+      reason: 'On tour',
+    });
+  });
+});
+
+it('shows the reason of a cancellation', async () => {
+  await renderBookingDetail(buildBooking({ status: 'cancelled', closingReason: 'Fever' }));
+
+  expect(screen.getByText('Fever')).toBeOnTheScreen();
+});
+
+it('tells the teacher that a cancellation was for their absence', async () => {
+  const timeline = [
+    { status: 'cancelled', actorRole: 'learner', createdAt: '2027-02-26T02:00:00Z' },
+  ];
+
+  await renderBookingDetail(buildJob({ status: 'cancelled', cancelledBy: 'teacher', timeline }));
+
+  expect(screen.getByText(/Hana cancelled because you had not arrived/)).toBeOnTheScreen();
+});

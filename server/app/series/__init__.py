@@ -1,0 +1,1 @@
+"""Views of regular lessons, which combine bookings with their notes."""

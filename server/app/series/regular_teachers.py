@@ -1,0 +1,146 @@
+"""The teachers with whom a learner has a confirmed lesson, or recently had one."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+from sqlmodel import col, func, or_, select, text
+
+from app.bookings.continuation import (
+    MAX_REMAINING_LESSON_COUNT,
+    filter_continuable_requests,
+    get_weekly_start,
+)
+from app.bookings.models import Booking, BookingTab
+from app.bookings.queries import reload_requests
+from app.bookings.rules import IN_PROGRESS_STATUSES
+from app.bookings.schedules import MAX_OCCUPIED_DURATION
+from app.bookings.schemas import BookingListItem
+from app.bookings.views import build_list_items
+from app.notes.models import LessonNote
+from app.runtime import Transaction
+from app.series.schemas import RegularTeacher
+from app.series.service import is_other_party_reachable
+from app.translation.service import AuthoredText, load_translations
+from app.users.models import User
+
+RECENT_PERIOD = timedelta(days=60)
+MAX_UPCOMING_LESSON_COUNT = 100
+MAX_RECENT_LESSON_COUNT = 30
+MAX_REQUEST_COUNT = 12
+
+
+@dataclass
+class Course:
+    """The lessons of one teacher, subject and set of learners, which may span several requests."""
+
+    # The next lesson, or else the last one.
+    booking: BookingListItem
+    request_id: str
+    remaining_count: int = 0
+    practice_text: str = ""
+
+
+def list_regular_teachers(transaction: Transaction, learner: User) -> list[RegularTeacher]:
+    """Return those with the soonest lesson first, then those with the most recent one."""
+    courses = [
+        course
+        for course in list_courses(transaction, learner)
+        if course.remaining_count > 0 or is_other_party_reachable(course.booking)
+    ]
+    texts = [AuthoredText(course.practice_text, course.booking.teacher.id) for course in courses]
+    translations = load_translations(transaction, learner, texts)
+    continued_starts = load_continued_starts(transaction, courses)
+    return [
+        RegularTeacher(
+            booking=course.booking,
+            remaining_count=course.remaining_count,
+            practice_text=course.practice_text,
+            practice_translation=translations[practice_text],
+            continued_start_at=continued_starts.get(course.request_id),
+        )
+        for course, practice_text in zip(courses, texts, strict=True)
+    ]
+
+
+def list_courses(transaction: Transaction, learner: User) -> list[Course]:
+    upcoming_lessons = list_upcoming_lessons(transaction, learner)
+    recent_lessons = list_recent_lessons(transaction, learner)
+    first_ids_by_request_id: dict[str, str] = {}
+    for booking_id, request_id in (*upcoming_lessons, *(row[:2] for row in recent_lessons)):
+        first_ids_by_request_id.setdefault(request_id, booking_id)
+    first_ids = list(first_ids_by_request_id.values())[:MAX_REQUEST_COUNT]
+    bookings = load_list_items(transaction, learner, first_ids)
+
+    courses: dict[tuple[str, ...], Course] = {}
+    courses_by_request_id = {}
+    for request_id, booking in zip(first_ids_by_request_id, bookings, strict=False):
+        profile_ids = (profile.id for profile in booking.learner_profiles)
+        key = (booking.teacher.id, booking.subject, *profile_ids)
+        courses_by_request_id[request_id] = courses.setdefault(key, Course(booking, request_id))
+
+    for _, request_id in upcoming_lessons:
+        if course := courses_by_request_id.get(request_id):
+            course.remaining_count += 1
+    for _, request_id, practice_text in reversed(recent_lessons):
+        if practice_text and (course := courses_by_request_id.get(request_id)):
+            course.practice_text = practice_text
+    return list(courses.values())
+
+
+def list_upcoming_lessons(transaction: Transaction, learner: User) -> Sequence[tuple[str, str]]:
+    """Return the id and request id of the confirmed lessons that have not ended, soonest first."""
+    end_at = func.timestampadd(text("MINUTE"), Booking.duration_min, Booking.start_at)
+    return transaction.session.exec(
+        select(Booking.id, Booking.request_id)
+        .where(
+            Booking.learner_id == learner.id,
+            Booking.tab == BookingTab.UPCOMING,
+            Booking.start_at > transaction.now - MAX_OCCUPIED_DURATION,
+            col(Booking.confirmed_at).is_not(None),
+            or_(end_at > transaction.now, col(Booking.status).in_(IN_PROGRESS_STATUSES)),
+        )
+        .order_by(col(Booking.start_at))
+        .limit(MAX_UPCOMING_LESSON_COUNT)
+    ).all()
+
+
+def list_recent_lessons(
+    transaction: Transaction, learner: User
+) -> Sequence[tuple[str, str, str | None]]:
+    """Return the id, request id and practice text of the completed lessons, latest first."""
+    return transaction.session.exec(
+        select(Booking.id, Booking.request_id, LessonNote.practice_text)
+        .outerjoin(LessonNote)
+        .where(
+            Booking.learner_id == learner.id,
+            Booking.tab == BookingTab.PAST,
+            Booking.start_at > transaction.now - RECENT_PERIOD,
+        )
+        .order_by(col(Booking.start_at).desc())
+        .limit(MAX_RECENT_LESSON_COUNT)
+    ).all()
+
+
+def load_list_items(
+    transaction: Transaction, learner: User, booking_ids: list[str]
+) -> list[BookingListItem]:
+    """Return the items in the order of `booking_ids`."""
+    bookings = transaction.session.exec(select(Booking).where(col(Booking.id).in_(booking_ids)))
+    ordered_bookings = sorted(bookings, key=lambda booking: booking_ids.index(booking.id))
+    return build_list_items(transaction, learner, ordered_bookings)
+
+
+def load_continued_starts(transaction: Transaction, courses: list[Course]) -> dict[str, datetime]:
+    """Return, by request id, the weekly start of each series that can be continued."""
+    request_ids = [
+        course.request_id
+        for course in courses
+        if course.booking.series_length > 1
+        and course.remaining_count <= MAX_REMAINING_LESSON_COUNT
+        and is_other_party_reachable(course.booking)
+    ]
+    if not request_ids:
+        return {}
+    requests = filter_continuable_requests(transaction, reload_requests(transaction, request_ids))
+    return {request.id: get_weekly_start(request) for request in requests}
