@@ -13,6 +13,11 @@ class VideoTooLongError(ApiError):
     code = "video_too_long"
 
 
+class VideoConversionTimeoutError(ApiError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "video_conversion_timeout"
+
+
 class TooManyPixelsError(ApiError):
     status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
     code = "too_many_pixels"

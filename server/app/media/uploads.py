@@ -2,7 +2,7 @@
 
 import math
 from datetime import timedelta
-from pathlib import PureWindowsPath
+from pathlib import Path, PureWindowsPath
 from typing import BinaryIO
 from urllib.parse import unquote
 
@@ -10,16 +10,18 @@ from anyio import CapacityLimiter, to_thread
 
 from app.auth.sessions import authenticate_token
 from app.clock import get_bangkok_date, get_bangkok_midnight
+from app.errors import ServiceUnavailableError
 from app.media.errors import UploadLimitError
 from app.media.formats import MediaProperties
 from app.media.models import (
     FILE_NAME_MAX_LENGTH,
     MediaFile,
+    MediaKind,
     MediaPurpose,
     UploadQuota,
     generate_file_key,
 )
-from app.media.processing import process_file
+from app.media.processing import detect_kind, process_file
 from app.media.schemas import MediaView
 from app.media.service import build_media_view
 from app.media.storage import create_staging_directory, publish_directory
@@ -29,10 +31,11 @@ from app.users.service import lock_users
 MAX_UPLOADS_PER_DAY = 200
 # Long enough for an unfinished application, or a message queued offline, to keep its files.
 UNATTACHED_FILE_LIFETIME = timedelta(days=7)
-# A decoded 50-megapixel image occupies 200 MB.
-MAX_CONCURRENT_PROCESSING = 2
+MAX_QUEUED_VIDEOS = 8
 
-processing_limiter = CapacityLimiter(MAX_CONCURRENT_PROCESSING)
+# These bound the decoders' memory. They are separate, so that no photo waits for a transcoding.
+photo_limiter = CapacityLimiter(1)
+video_limiter = CapacityLimiter(2)
 
 
 def authorize_upload(transaction: Transaction, token: str) -> str:
@@ -87,14 +90,22 @@ def record_file(
     return build_media_view(transaction, file)
 
 
+async def process_upload(
+    source: BinaryIO, purpose: MediaPurpose, output_directory: Path
+) -> MediaProperties:
+    kind = await to_thread.run_sync(detect_kind, source, purpose, limiter=photo_limiter)
+    limiter = video_limiter if kind == MediaKind.VIDEO else photo_limiter
+    if kind == MediaKind.VIDEO and limiter.statistics().tasks_waiting >= MAX_QUEUED_VIDEOS:
+        raise ServiceUnavailableError(f"the conversion queue has reached {MAX_QUEUED_VIDEOS=}")
+    return await to_thread.run_sync(process_file, source, kind, output_directory, limiter=limiter)
+
+
 async def store_upload(
     runtime: Runtime, owner_id: str, purpose: MediaPurpose, source: BinaryIO, file_name: str
 ) -> MediaView:
     media_directory = runtime.settings.media_directory
     with create_staging_directory(media_directory) as staging_directory:
-        properties = await to_thread.run_sync(
-            process_file, source, purpose, staging_directory, limiter=processing_limiter
-        )
+        properties = await process_upload(source, purpose, staging_directory)
         view = await runtime.run_transaction(record_file, owner_id, purpose, properties, file_name)
         # Publishing follows the commit, so the deletion job has a row for every published file.
         publish_directory(staging_directory, media_directory, view.file_key)

@@ -1,5 +1,6 @@
 from io import BytesIO
 
+import av
 from PIL import Image
 
 from tests.helpers import get_runtime, read_json
@@ -29,6 +30,10 @@ def upload_pdf(client, user, purpose):
 
 def download_image(client, url):
     return Image.open(BytesIO(client.get(url).content))
+
+
+def download_video(client, view):
+    return av.open(BytesIO(client.get(view["url"]).content))
 
 
 def list_stored_files(client):

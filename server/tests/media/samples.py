@@ -1,16 +1,18 @@
 """Builds small photos, videos and PDFs in memory."""
 
+import re
+import struct
 from io import BytesIO
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import av
-from PIL import Image
+from PIL import Image, ImageCms
 
-HEIC_CONTENT = b"\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic" + bytes(64)
 VIDEO_LOCATION = "+13.7450+100.5350/"
 FRAME_RATE = 5
 SAMPLE_RATE = 8000
+MOVIE_TIMESCALE = 1000
 
 
 def build_image(size=(80, 60), image_format="JPEG", mode="RGB", color="teal", **save_options):
@@ -26,6 +28,17 @@ def remove_png_chunk(content, chunk_type):
     return before_type[:-4] + after_type[data_length + 4 :]
 
 
+def build_heic():
+    """HEIC and AVIF share their container, and differ in the brand."""
+    return build_image(image_format="AVIF").replace(b"avif", b"heic")
+
+
+def build_swapped_profile():
+    """Return an ICC profile under which the red channel shows as blue, and the reverse."""
+    srgb_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    return srgb_profile.replace(b"rXYZ", b"tXYZ").replace(b"bXYZ", b"rXYZ").replace(b"tXYZ", b"bXYZ")
+
+
 def build_pdf():
     return build_image(image_format="PDF")
 
@@ -38,28 +51,49 @@ def build_silent_frame(duration_seconds):
     return frame
 
 
+def draw_teal_frame(time_seconds):
+    return Image.new("RGB", (64, 48), "teal")
+
+
 def build_video(
     duration_seconds=2,
     *,
+    draw_frame=draw_teal_frame,
     rotation=0,
+    is_mirrored=False,
     codec="h264",
+    encoder_settings=None,
     audio_codec="aac",
     extension="mp4",
     **muxer_options,
 ):
-    """Return a 64 by 48 video with sound and a location tag."""
+    """Return a video with sound and a location tag."""
+    width, height = draw_frame(0).size
     with TemporaryDirectory() as directory:
         path = Path(directory, f"video.{extension}")
         with av.open(str(path), "w", container_options=muxer_options) as container:
             container.metadata["location"] = VIDEO_LOCATION
-            video = container.add_stream(codec, FRAME_RATE, width=64, height=48)
-            video.set_display_rotation(rotation)
+            video = container.add_stream(
+                codec, FRAME_RATE, width=width, height=height, **(encoder_settings or {})
+            )
+            video.set_display_rotation(rotation, hflip=is_mirrored)
             audio = container.add_stream(audio_codec, SAMPLE_RATE, layout="mono")
 
-            for _ in range(round(duration_seconds * FRAME_RATE)):
-                frame = av.VideoFrame.from_image(Image.new("RGB", (64, 48), "teal"))
+            for frame_index in range(round(duration_seconds * FRAME_RATE)):
+                frame = av.VideoFrame.from_image(draw_frame(frame_index / FRAME_RATE))
                 container.mux(video.encode(frame))
             container.mux(video.encode())
             container.mux(audio.encode(build_silent_frame(duration_seconds)))
             container.mux(audio.encode())
         return path.read_bytes()
+
+
+def trim_by_edit_list(content, start_seconds, duration_seconds):
+    """Trim as a phone's editor does: every packet stays, and each track's edit list changes."""
+    trimmed_content = bytearray(content)
+    for match in re.finditer(b"elst", content):
+        [timescale] = struct.unpack_from(">I", content, content.index(b"mdhd", match.end()) + 16)
+        # The first entry follows the version and the entry count.
+        entry = (round(duration_seconds * MOVIE_TIMESCALE), round(start_seconds * timescale))
+        struct.pack_into(">II", trimmed_content, match.end() + 8, *entry)
+    return bytes(trimmed_content)

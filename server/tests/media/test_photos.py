@@ -3,13 +3,13 @@ from PIL import ExifTags, Image
 
 from tests.helpers import read_json
 from tests.media.helpers import download_image, post_file, upload_photo
-from tests.media.samples import build_image, remove_png_chunk
+from tests.media.samples import build_image, build_swapped_profile, remove_png_chunk
 
 EXIF_ROTATE_90_CLOCKWISE = 6
 MID_GREY_16_BIT = 0x8000
 
 
-@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "AVIF", "GIF"])
 def test_content_decides_the_kind_instead_of_the_name(client, learner, image_format):
     content = build_image(image_format=image_format)
 
@@ -24,6 +24,35 @@ def test_large_photo_is_served_in_two_sizes(client, learner):
     assert (view["width"], view["height"]) == (2560, 1920)
     assert download_image(client, view["url"]).size == (2560, 1920)
     assert download_image(client, view["thumbnailUrl"]).size == (640, 480)
+
+
+def test_long_screenshot_stays_legible(client, learner):
+    view = upload_photo(client, learner, "chat", size=(1080, 9600), image_format="PNG")
+
+    assert download_image(client, view["url"]).width == 744
+
+
+@pytest.mark.parametrize("url_field", ["url", "thumbnailUrl"])
+def test_photo_keeps_its_colour_profile(client, learner, url_field):
+    profile = build_swapped_profile()
+
+    view = upload_photo(client, learner, "chat", icc_profile=profile)
+
+    assert download_image(client, view[url_field]).info["icc_profile"] == profile
+
+
+def test_large_colour_profile_is_applied_to_the_pixels(client, learner):
+    profile = build_swapped_profile() + bytes(60_000)
+
+    view = upload_photo(client, learner, "chat", color="red", icc_profile=profile)
+
+    assert download_image(client, view["url"]).getpixel((0, 0)) == pytest.approx((0, 0, 255), abs=3)
+
+
+def test_malformed_colour_profile_is_ignored(client, learner):
+    view = upload_photo(client, learner, "chat", icc_profile=b"malformed")
+
+    assert "icc_profile" not in download_image(client, view["url"]).info
 
 
 def test_rotated_photo_is_served_upright(client, learner):

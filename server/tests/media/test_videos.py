@@ -3,12 +3,8 @@ from io import BytesIO
 import av
 import pytest
 
-from tests.media.helpers import download_image, upload_video
+from tests.media.helpers import download_image, download_video, upload_video
 from tests.media.samples import build_video
-
-
-def download_video(client, view):
-    return av.open(BytesIO(client.get(view["url"]).content))
 
 
 @pytest.mark.parametrize("extension", ["mp4", "mov"])
