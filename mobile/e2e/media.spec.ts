@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
-import { chooseFile, PHOTO_FILE, VIDEO_FILE } from './support/media';
+import { chooseFile, PHOTO_FILE, startRecording, VIDEO_FILE } from './support/media';
 import { findText, openScreen, pressButton, waitForStableFrame } from './support/pageActions';
 import { findTeacherRows } from './support/search';
 
@@ -58,6 +58,20 @@ test('a learner plays the video that a teacher added', async ({ server, openApp 
 
   const video = learnerPage.locator('video');
   await expect.poll(() => video.evaluate((element) => element.currentTime)).toBeGreaterThan(1);
+});
+
+test('a teacher records a work sample in the app', async ({ server, openApp }) => {
+  const page = await openApp(await server.createTeacher());
+  await openScreen(page, 'PortfolioEditor');
+  await pressButton(page, 'Add photos or videos');
+  await startRecording(page);
+  await pressButton(page, 'Stop recording');
+  await pressButton(page, 'Use video');
+
+  await pressButton(page, 'Video');
+
+  const video = page.locator('video');
+  await expect.poll(() => video.evaluate((element) => element.currentTime)).toBeGreaterThan(0.5);
 });
 
 test("a teacher's saved edits show in the preview", async ({ server, openApp }) => {

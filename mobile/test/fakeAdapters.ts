@@ -24,6 +24,7 @@ export function createFakeAdapters() {
     files: {
       requestSavePermission: jest.fn(async () => true),
       saveImage: jest.fn(),
+      saveVideo: jest.fn(),
       shareImage: jest.fn(),
       shareTextFile: jest.fn(),
       openPdf: jest.fn(async () => {}),

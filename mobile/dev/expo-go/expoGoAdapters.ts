@@ -9,6 +9,7 @@ import type { DeviceAdapters } from '@/adapters/registry';
 import { nativeScreenReader } from '@/adapters/screenReader';
 import { nativeSecureStorage } from '@/adapters/secureStorage';
 import { nativeVideo } from '@/adapters/video';
+import { nativeWakeLock } from '@/adapters/wakeLock';
 
 import { fixedLocation } from '../fakes/fixedLocation';
 import { idleBackgroundTask } from '../fakes/idleBackgroundTask';
@@ -36,4 +37,5 @@ export const expoGoAdapters: DeviceAdapters = {
   screenReader: nativeScreenReader,
   secureStorage: nativeSecureStorage,
   video: nativeVideo,
+  wakeLock: nativeWakeLock,
 };

@@ -15,6 +15,7 @@ async function downloadImage({ name, base64 }: PngImage): Promise<void> {
 export const browserDownloads: FilesAdapter = {
   requestSavePermission: async () => true,
   saveImage: downloadImage,
+  saveVideo: async (uri) => downloadFile('video.webm', uri),
   shareImage: downloadImage,
   openPdf: async (url) => window.open(url, '_blank', 'noopener'),
   clearCache: async () => {},

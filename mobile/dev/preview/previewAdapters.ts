@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { nativeCamera } from '@/adapters/camera';
 import type { DeviceAdapters } from '@/adapters/registry';
 import { nativeVideo } from '@/adapters/video';
 
 import { absentScreenReader } from '../fakes/absentScreenReader';
 import { browserBackButton } from '../fakes/browserBackButton';
 import { browserCalls } from '../fakes/browserCalls';
+import { browserCamera } from '../fakes/browserCamera';
 import { browserDownloads } from '../fakes/browserDownloads';
 import { browserMediaPicker } from '../fakes/browserMediaPicker';
 import { browserNotifications } from '../fakes/browserNotifications';
@@ -24,7 +24,7 @@ export const previewAdapters: DeviceAdapters = {
   backgroundTask: idleBackgroundTask,
   calendar: snackbarCalendar,
   calls: browserCalls,
-  camera: nativeCamera,
+  camera: browserCamera,
   dateTimePicker: gridDateTimePicker,
   files: browserDownloads,
   layoutDirection: rootViewLayoutDirection,
@@ -37,4 +37,6 @@ export const previewAdapters: DeviceAdapters = {
   screenReader: absentScreenReader,
   secureStorage: AsyncStorage,
   video: nativeVideo,
+  // A computer continues an upload while its display is off.
+  wakeLock: { acquire: () => () => {} },
 };

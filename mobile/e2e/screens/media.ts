@@ -1,5 +1,5 @@
-import { chooseFile } from '../support/media';
-import { findText, openScreen } from '../support/pageActions';
+import { chooseFile, startRecording } from '../support/media';
+import { findText, openScreen, pressButton } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
 
 async function pressInPortfolio(page, buttonName) {
@@ -33,6 +33,34 @@ export const screenCases: ScreenCase[] = [
       await pressInPortfolio(page, 'Add photos or videos');
       await chooseFile(page, 'Choose from library', corruptFile);
       await findText(page, 'could not be opened').waitFor();
+    },
+  },
+  {
+    name: 'recorder',
+    account: 'teacher',
+    hasVariants: true,
+    async open(page) {
+      await pressInPortfolio(page, 'Add photos or videos');
+      await pressButton(page, 'Record video');
+      await page.getByRole('button', { name: 'Start recording', disabled: false }).waitFor();
+    },
+  },
+  {
+    name: 'recorder-recording',
+    account: 'teacher',
+    async open(page) {
+      await pressInPortfolio(page, 'Add photos or videos');
+      await startRecording(page);
+    },
+  },
+  {
+    name: 'recorder-playback',
+    account: 'teacher',
+    async open(page) {
+      await pressInPortfolio(page, 'Add photos or videos');
+      await startRecording(page);
+      await pressButton(page, 'Stop recording');
+      await findText(page, 'Use video').waitFor();
     },
   },
   {

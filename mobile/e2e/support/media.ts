@@ -17,3 +17,10 @@ export async function chooseFile(page, buttonName, file) {
   ]);
   await fileChooser.setFiles(file);
 }
+
+/** Records Chromium's fake camera from an open source sheet, until the timer has started. */
+export async function startRecording(page) {
+  await pressButton(page, 'Record video');
+  await pressButton(page, 'Start recording');
+  await page.getByRole('timer').filter({ hasNotText: /^0?0:0[01]/ }).waitFor();
+}

@@ -23,6 +23,7 @@ export interface FilesAdapter {
   /** Asks to add photos, not to read them. Returns false when the user refuses. */
   requestSavePermission: () => Promise<boolean>;
   saveImage: (image: PngImage) => Promise<void>;
+  saveVideo: (uri: string) => Promise<void>;
   shareImage: (image: PngImage) => Promise<void>;
   shareTextFile: (file: TextFile) => Promise<void>;
   /** Avoids the phone's browser, which would keep an ID document in its history or downloads. */
@@ -72,6 +73,7 @@ export const nativeFiles: FilesAdapter = {
   async saveImage({ name, base64 }) {
     await saveToLibraryAsync(writeCacheFile(name, base64, 'base64'));
   },
+  saveVideo: saveToLibraryAsync,
   async shareImage({ name, base64 }) {
     const uri = writeCacheFile(name, base64, 'base64');
     await shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png' });

@@ -5,6 +5,7 @@ import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { buildLocalFile } from '@test/fixtures/media';
 
 import { nativeMediaPicker } from './mediaPicker';
+import { convertPhoto } from './photoConversion';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system/legacy', () => ({
@@ -13,7 +14,7 @@ jest.mock('expo-file-system/legacy', () => ({
   copyAsync: jest.fn(),
   deleteAsync: jest.fn(async () => {}),
 }));
-jest.mock('expo-image-manipulator', () => ({}));
+jest.mock('./photoConversion', () => ({ convertPhoto: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   launchCameraAsync: jest.fn(),
@@ -73,6 +74,17 @@ it.each([
   launchPicker.mockResolvedValue(CANCELLED_RESULT);
 
   expect(await nativeMediaPicker.pickFiles({ ...REQUEST, source })).toEqual([]);
+});
+
+it.each([
+  ['file:///cache/converted.jpg', 1],
+  ['file:///cache/photo.jpg', 0],
+])('deletes a picked photo only if %s is another file', async (uri, expectedDeletionCount) => {
+  convertPhoto.mockResolvedValue(buildLocalFile({ uri }));
+
+  await nativeMediaPicker.convertPhoto(buildLocalFile());
+
+  expect(deleteAsync).toHaveBeenCalledTimes(expectedDeletionCount);
 });
 
 it('moves a persisted file out of the cache', async () => {

@@ -3,11 +3,11 @@ import { cacheDirectory, copyAsync, deleteAsync, documentDirectory } from 'expo-
 import * as ImagePicker from 'expo-image-picker';
 
 import type { MediaKind } from '@/api/generated';
-import { MAX_VIDEO_SECONDS, MIME_TYPE_FILTERS } from '@/constants/media';
+import { MIME_TYPE_FILTERS } from '@/constants/media';
 import { SECOND_MS } from '@/utils/dates';
 import { getMediaKind } from '@/utils/media';
 
-import { convertPhoto } from './photoConversion';
+import { convertPhoto, type Photo } from './photoConversion';
 
 /** A file on the phone. A size or duration that the system does not report is null. */
 export interface LocalFile {
@@ -30,7 +30,7 @@ export interface PickRequest {
 export interface MediaPickerAdapter {
   /** Resolves to no files when the user cancels. The camera needs its permission first. */
   pickFiles: (request: PickRequest) => Promise<LocalFile[]>;
-  /** Replaces a picked photo with a JPEG that is within the upload limits. */
+  /** Replaces a picked photo with one that is within the upload limits. */
   convertPhoto: typeof convertPhoto;
   /** Moves a picked file out of the cache, which the system may clear at any time. */
   persistFile: (file: LocalFile) => Promise<LocalFile>;
@@ -94,7 +94,6 @@ async function pickPhotosAndVideos(request: PickRequest): Promise<LocalFile[]> {
     aspect: [1, 1],
     allowsMultipleSelection: request.maxCount > 1,
     selectionLimit: request.maxCount,
-    videoMaxDuration: MAX_VIDEO_SECONDS,
     // A minute of an iPhone's original video can exceed the size limit, and is HEVC.
     videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
   });
@@ -122,10 +121,20 @@ async function persistFile(file: LocalFile): Promise<LocalFile> {
   return { ...file, uri: relativeUri };
 }
 
+async function replacePhoto(photo: Photo): Promise<LocalFile> {
+  let convertedPhoto: LocalFile | undefined;
+  try {
+    convertedPhoto = await convertPhoto(photo);
+    return convertedPhoto;
+  } finally {
+    if (convertedPhoto?.uri !== photo.uri) releaseFile(photo.uri);
+  }
+}
+
 export const nativeMediaPicker: MediaPickerAdapter = {
   pickFiles: (request) =>
     request.source === 'files' ? pickDocuments(request) : pickPhotosAndVideos(request),
-  convertPhoto: (photo) => convertPhoto(photo).finally(() => releaseFile(photo.uri)),
+  convertPhoto: replacePhoto,
   persistFile,
   resolveFileUri,
   releaseFile,

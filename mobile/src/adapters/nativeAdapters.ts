@@ -16,6 +16,7 @@ import type { DeviceAdapters } from './registry';
 import { nativeScreenReader } from './screenReader';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeVideo } from './video';
+import { nativeWakeLock } from './wakeLock';
 
 export const nativeAdapters: DeviceAdapters = {
   backButton: nativeBackButton,
@@ -35,4 +36,5 @@ export const nativeAdapters: DeviceAdapters = {
   screenReader: nativeScreenReader,
   secureStorage: nativeSecureStorage,
   video: nativeVideo,
+  wakeLock: nativeWakeLock,
 };

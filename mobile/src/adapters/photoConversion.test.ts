@@ -4,10 +4,11 @@ import { convertPhoto } from './photoConversion';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
-const HEIC_FILE = { uri: 'file:///cache/a.heic', name: 'IMG_0001.HEIC' };
+const HEIC_FILE = { uri: 'file:///cache/a.heic', name: 'IMG_0001.HEIC', mimeType: 'image/heic' };
+const PNG_FILE = { uri: 'file:///cache/a.png', name: 'score.png', mimeType: 'image/png', sizeBytes: 900_000 };
 
 function mockImage(width, height) {
   const saveAsync = async ({ format }) => ({ uri: `file:///cache/b.${format}` });
@@ -28,14 +29,15 @@ it('converts HEIC to JPEG', async () => {
 });
 
 it.each([
-  [8064, 6048, { width: 2048 }],
-  [3024, 4032, { height: 2048 }],
-])('downsizes the longer edge of %i × %i', async (width, height, expectedSize) => {
+  [8064, 6048, 2560],
+  [3024, 4032, 1920],
+  [1080, 9600, 744],
+])('downsizes %i × %i to a width of %i', async (width, height, expectedWidth) => {
   const context = mockImage(width, height);
 
   await convertPhoto(HEIC_FILE);
 
-  expect(context.resize).toHaveBeenCalledWith(expectedSize);
+  expect(context.resize).toHaveBeenCalledWith({ width: expectedWidth });
 });
 
 it('does not enlarge a small photo', async () => {
@@ -44,4 +46,22 @@ it('does not enlarge a small photo', async () => {
   await convertPhoto(HEIC_FILE);
 
   expect(context.resize).not.toHaveBeenCalled();
+});
+
+it('leaves a PNG within the limits unchanged, so that it keeps its transparency', async () => {
+  mockImage(1080, 9600);
+
+  expect(await convertPhoto(PNG_FILE)).toMatchObject(PNG_FILE);
+});
+
+it.each([
+  [8000, 6000, 900_000],
+  [4000, 3000, 20_000_000],
+])('downsizes a PNG of %i × %i and %i bytes as a PNG', async (width, height, sizeBytes) => {
+  mockImage(width, height);
+
+  expect(await convertPhoto({ ...PNG_FILE, sizeBytes })).toMatchObject({
+    uri: 'file:///cache/b.png',
+    mimeType: 'image/png',
+  });
 });

@@ -15,6 +15,7 @@ import type { PrintAdapter } from './print';
 import type { ScreenReaderAdapter } from './screenReader';
 import type { SecureStorageAdapter } from './secureStorage';
 import type { VideoAdapter } from './video';
+import type { WakeLockAdapter } from './wakeLock';
 
 /** The phone's capabilities that cannot run everywhere. The entry point passes them in. */
 export interface DeviceAdapters {
@@ -35,6 +36,7 @@ export interface DeviceAdapters {
   screenReader: ScreenReaderAdapter;
   secureStorage: SecureStorageAdapter;
   video: VideoAdapter;
+  wakeLock: WakeLockAdapter;
 }
 
 let registeredAdapters: DeviceAdapters | null = null;

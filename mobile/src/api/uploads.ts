@@ -1,6 +1,9 @@
+import type { TFunction } from 'i18next';
 import type { LocalFile } from '@/adapters/mediaPicker';
 import { getAdapters } from '@/adapters/registry';
+import { FORMAT_NAMES, KINDS_BY_PURPOSE, MAX_MEGABYTES } from '@/constants/media';
 import { MINUTE_MS } from '@/utils/dates';
+import { type ErrorCode, translateErrorCode } from './errors';
 
 import { type MediaPurpose, type MediaView, uploadMedia as postMedia } from './generated';
 
@@ -10,15 +13,18 @@ interface UploadOptions {
   onProgress?: (progress: number) => void;
 }
 
-// Enough for the largest video at 1 Mbit/s.
-const UPLOAD_TIMEOUT_MS = 15 * MINUTE_MS;
+// Enough for the largest video at 1 Mbit/s, and for its conversion.
+const UPLOAD_TIMEOUT_MS = 20 * MINUTE_MS;
 
 export async function uploadMedia(
   file: LocalFile,
   purpose: MediaPurpose,
   { signal, onProgress }: UploadOptions = {},
 ): Promise<MediaView> {
-  const formData = await getAdapters().mediaPicker.buildFormData(file);
+  const { mediaPicker, wakeLock } = getAdapters();
+  const formData = await mediaPicker.buildFormData(file);
+  // The system suspends the app, and with it the upload, when the screen locks.
+  const releaseWakeLock = wakeLock.acquire();
   const response = await postMedia({
     query: { purpose },
     // The generated serializer would send a phone's file as JSON, so `formData` replaces `body`.
@@ -27,6 +33,23 @@ export async function uploadMedia(
     timeout: UPLOAD_TIMEOUT_MS,
     signal,
     onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
-  });
+  }).finally(releaseWakeLock);
   return response.data;
+}
+
+/** Explains the refusal of `file`, with only the formats or the limit that apply to it. */
+export function translateUploadRefusal(
+  code: ErrorCode,
+  file: LocalFile,
+  purpose: MediaPurpose,
+  t: TFunction,
+): string {
+  if (code === 'unsupported_file_type') {
+    const formats = KINDS_BY_PURPOSE[purpose].flatMap((kind) => FORMAT_NAMES[kind]).join(', ');
+    return t('media.errors.unsupported', { formats });
+  }
+  if (code === 'file_too_large') {
+    return t('media.errors.overLimit', { limit: MAX_MEGABYTES[file.kind] });
+  }
+  return translateErrorCode(code, t);
 }

@@ -22,6 +22,26 @@ export async function requestCameraAccess(): Promise<boolean> {
   return isGranted;
 }
 
+/** As `requestCameraAccess`, for the camera and the microphone. */
+export async function requestRecordingAccess(): Promise<boolean> {
+  if (!(await requestCameraAccess())) return false;
+  const isGranted = await getAdapters().camera.requestMicrophonePermission();
+  if (!isGranted) {
+    offerPhoneSettings(i18n.t('media.recorder.deniedTitle'), i18n.t('media.recorder.deniedMessage'));
+  }
+  return isGranted;
+}
+
+/** Copies a recording to the phone's photos, so that a failed upload cannot lose it. */
+export function useSaveRecordingMutation(): UseMutationResult<void, Error, LocalFile> {
+  return useMutation({
+    async mutationFn({ uri }) {
+      const { files } = getAdapters();
+      if (await files.requestSavePermission()) await files.saveVideo(uri);
+    },
+  });
+}
+
 async function prepareFile(file: LocalFile): Promise<{ file: LocalFile } | { error: string }> {
   const { mediaPicker } = getAdapters();
   if (file.kind === 'photo') {

@@ -10,6 +10,7 @@ import { uploadMedia } from '@/api/uploads';
 export interface Upload {
   id: string;
   file: LocalFile;
+  purpose: MediaPurpose;
   /** From 0 to 1. */
   progress: number;
   /** Null unless the last attempt failed. */
@@ -96,6 +97,7 @@ export function useUploads({ purpose, onUploaded }: UploadsOptions): UploadQueue
     const newUploads = files.map((file) => ({
       id: randomUUID(),
       file,
+      purpose,
       progress: 0,
       error: null,
       media: null,

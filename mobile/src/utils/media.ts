@@ -1,6 +1,6 @@
 import type { LocalFile } from '@/adapters/mediaPicker';
 import type { MediaKind, MediaView, TextTranslation } from '@/api/generated';
-import { MAX_MEGABYTES, MAX_VIDEO_SECONDS } from '@/constants/media';
+import { BYTES_PER_MEGABYTE, MAX_MEGABYTES, MAX_VIDEO_SECONDS } from '@/constants/media';
 import { i18n } from '@/locales/i18n';
 
 export interface GalleryItem {
@@ -11,7 +11,9 @@ export interface GalleryItem {
   isConfidential?: boolean;
 }
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+export function getAspectRatio({ width, height }: MediaView): number {
+  return (width ?? 1) / (height ?? 1);
+}
 
 /** An unknown type counts as a photo, whose conversion then checks the content. */
 export function getMediaKind(mimeType: string): MediaKind {

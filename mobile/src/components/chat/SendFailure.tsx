@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { translateErrorCode } from '@/api/errors';
+import { translateUploadRefusal } from '@/api/uploads';
 import { Button } from '@/components/ui/Button';
 import { ErrorMessage } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
@@ -36,16 +37,18 @@ const REFUSED_FILE_CODES: FailureCode[] = [
 export function SendFailure({ message, failureCode, canSend }: SendFailureProps): ReactElement {
   const { t } = useTranslation();
   const canRetry = canSend && !REFUSED_FILE_CODES.includes(failureCode);
-  const reason =
-    failureCode === 'upload_failed'
-      ? t('chat.message.uploadFailed')
-      : translateErrorCode(failureCode, t);
+
+  function getReason(): string {
+    if (failureCode === 'upload_failed') return t('chat.message.uploadFailed');
+    if (message.file) return translateUploadRefusal(failureCode, message.file, 'chat', t);
+    return translateErrorCode(failureCode, t);
+  }
 
   return (
     <>
       {canSend && (
         <Column style={styles.reason}>
-          <ErrorMessage message={reason} />
+          <ErrorMessage message={getReason()} />
         </Column>
       )}
       <Row gap="lg" isWrapping style={styles.actions}>

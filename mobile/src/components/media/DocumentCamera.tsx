@@ -12,13 +12,13 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useBackButton } from '@/hooks/useBackButton';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { registerOpenModal } from '@/store/modals';
 
 import { DarkScreen } from './DarkScreen';
+import { ShutterButton } from './ShutterButton';
 
 interface DocumentCameraProps {
   /** Also names the photo's file. */
@@ -43,7 +43,7 @@ export function DocumentCamera({
   const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
   const captureMutation = useMutation({
     mutationFn: async (viewfinder: ViewfinderHandle) =>
-      mediaPicker.convertPhoto({ uri: await viewfinder.takePhoto(), name: title }),
+      mediaPicker.convertPhoto({ uri: await viewfinder.takePhoto(), name: title, mimeType: 'image/jpeg', sizeBytes: null }),
   });
   const photo = captureMutation.data;
 
@@ -99,14 +99,10 @@ export function DocumentCamera({
               <Button label={t('media.camera.usePhoto')} onPress={() => onCapture(photo)} />
             </ButtonRow>
           ) : (
-            <Touchable
-              aria-label={t('media.sources.takePhoto')}
+            <ShutterButton variant="photo" label={t('media.sources.takePhoto')}
               disabled={status !== 'ready' || captureMutation.isPending}
               onPress={handleShutterPress}
-              style={styles.shutterRing}
-            >
-              <View style={styles.shutter} />
-            </Touchable>
+/>
           )}
         </Column>
       </DarkScreen>
@@ -127,12 +123,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   photo: { backgroundColor: colors.darkBackground },
   controls: { minHeight: 180, justifyContent: 'center', padding: SPACING.gutter },
-  shutterRing: {
-    alignSelf: 'center',
-    padding: SPACING.xs,
-    borderWidth: 3,
-    borderColor: colors.onDark,
-    borderRadius: RADIUS.pill,
-  },
-  shutter: { width: 58, height: 58, borderRadius: RADIUS.pill, backgroundColor: colors.onDark },
 }));

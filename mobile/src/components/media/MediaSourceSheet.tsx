@@ -1,16 +1,18 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
 import type { LocalFile, PickRequest } from '@/adapters/mediaPicker';
+import { showError } from '@/api/errors';
 import type { MediaKind, MediaPurpose } from '@/api/generated';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { ErrorMessage } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { KINDS_BY_PURPOSE, MAX_MEGABYTES, MAX_VIDEO_SECONDS } from '@/constants/media';
-import { type PickResult, usePickFilesMutation } from '@/hooks/useMediaPicker';
+import { type PickResult, requestRecordingAccess, usePickFilesMutation } from '@/hooks/useMediaPicker';
 import { showSnackbar } from '@/store/snackbar';
+import { VideoCamera } from './VideoCamera';
 
 interface MediaSourceSheetProps extends PropsWithChildren {
   purpose: MediaPurpose;
@@ -21,18 +23,11 @@ interface MediaSourceSheetProps extends PropsWithChildren {
 
 type OptionName = 'takePhoto' | 'recordVideo' | 'library' | 'files';
 
-interface SourceOption {
-  icon: IconName;
-  source: PickRequest['source'];
-  /** By default, every kind that the purpose accepts. */
-  kinds?: MediaKind[];
-}
-
-const OPTIONS: Record<OptionName, SourceOption> = {
-  takePhoto: { icon: 'camera-outline', source: 'camera', kinds: ['photo'] },
-  recordVideo: { icon: 'videocam-outline', source: 'camera', kinds: ['video'] },
-  library: { icon: 'images-outline', source: 'library' },
-  files: { icon: 'folder-open-outline', source: 'files' },
+const OPTION_ICONS: Record<OptionName, IconName> = {
+  takePhoto: 'camera-outline',
+  recordVideo: 'videocam-outline',
+  library: 'images-outline',
+  files: 'folder-open-outline',
 };
 
 const OPTION_NAMES_BY_PURPOSE: Record<MediaPurpose, OptionName[]> = {
@@ -54,6 +49,7 @@ export function MediaSourceSheet({
 }: MediaSourceSheetProps): ReactElement {
   const { t } = useTranslation();
   const pickMutation = usePickFilesMutation();
+  const [isRecorderOpen, setIsRecorderOpen] = useState(false);
   const errorMessage = pickMutation.data?.errorMessages.join('\n');
 
   function handleResult({ files, errorMessages }: PickResult): void {
@@ -63,10 +59,25 @@ export function MediaSourceSheet({
     onClose();
   }
 
-  function openSource({ source, kinds = KINDS_BY_PURPOSE[purpose] }: SourceOption): void {
-    if (pickMutation.isPending) return;
+  function openPicker(source: PickRequest['source'], kinds: MediaKind[]): void {
     const request = { source, kinds, maxCount, hasSquareCrop: purpose === 'avatar' };
     pickMutation.mutate(request, { onSuccess: handleResult });
+  }
+
+  function handleOptionPress(name: OptionName): void {
+    if (pickMutation.isPending) return;
+    if (name === 'recordVideo') requestRecordingAccess().then(setIsRecorderOpen, showError);
+    else if (name === 'takePhoto') openPicker('camera', ['photo']);
+    else openPicker(name, KINDS_BY_PURPOSE[purpose]);
+  }
+
+  if (isRecorderOpen) {
+    return (
+      <VideoCamera
+        onCapture={(file) => handleResult({ files: [file], errorMessages: [] })}
+        onClose={onClose}
+      />
+    );
   }
 
   const videoLimits = t('media.videoLimits', {
@@ -85,9 +96,9 @@ export function MediaSourceSheet({
       {OPTION_NAMES_BY_PURPOSE[purpose].map((name) => (
         <ListRow
           key={name}
-          icon={OPTIONS[name].icon}
+          icon={OPTION_ICONS[name]}
           title={t(`media.sources.${name}`)}
-          onPress={() => openSource(OPTIONS[name])}
+          onPress={() => handleOptionPress(name)}
         />
       ))}
       {children}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage, isClientError } from '@/api/errors';
+import { getErrorCode, isClientError } from '@/api/errors';
 import type { MediaKind } from '@/api/generated';
+import { translateUploadRefusal } from '@/api/uploads';
 import { Artwork } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -25,9 +26,10 @@ const KIND_ARTWORK = {
   pdf: 'scroll',
 } satisfies Record<MediaKind, ArtworkName>;
 
-function UploadError({ error }: { error: unknown }): ReactElement {
+function UploadError({ upload: { error, file, purpose } }: { upload: Upload }): ReactElement {
   const { t } = useTranslation();
-  const message = isClientError(error) ? getErrorMessage(error, t) : t('media.upload.failed');
+  const refusalCode = isClientError(error) && getErrorCode(error);
+  const message = refusalCode ? translateUploadRefusal(refusalCode, file, purpose, t) : t('media.upload.failed');
   useAnnouncement(message);
 
   return (
@@ -62,7 +64,7 @@ export function UploadRow({ upload, onRetry, onCancel }: UploadRowProps): ReactE
       {error === null ? (
         <UploadProgress name={file.name} progress={upload.progress} />
       ) : (
-        <UploadError error={error} />
+        <UploadError upload={upload} />
       )}
     </FileRow>
   );

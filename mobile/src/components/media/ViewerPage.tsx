@@ -11,7 +11,7 @@ import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenPdfMutation } from '@/hooks/useOpenPdf';
 import { useCurrentCallStore } from '@/store/calls/currentCall';
-import type { GalleryItem } from '@/utils/media';
+import { type GalleryItem, getAspectRatio } from '@/utils/media';
 
 import { MediaImage } from './MediaImage';
 import { MIN_ZOOM, ZoomView } from './ZoomView';
@@ -77,7 +77,7 @@ export function ViewerPage({ item, isCurrent, zoom, onZoomChange }: ViewerPagePr
   }
   return (
     <ZoomView
-      aspectRatio={(media.width ?? 1) / (media.height ?? 1)}
+      aspectRatio={getAspectRatio(media)}
       zoom={isCurrent ? zoom : MIN_ZOOM}
       onZoomChange={onZoomChange}
     >

@@ -19,10 +19,13 @@ interface ZoomViewProps extends PropsWithChildren {
 
 export const MIN_ZOOM = 1;
 const TOGGLED_ZOOM = 2.5;
-const MAX_ZOOM = 6;
+const MAX_ZOOM = 8;
+const TYPICAL_VIEW_ASPECT_RATIO = 0.56;
 
-export function toggleZoom(zoom: number): number {
-  return zoom > MIN_ZOOM ? MIN_ZOOM : TOGGLED_ZOOM;
+/** A long screenshot zooms further than a photo, so that it fills the width of the view. */
+export function toggleZoom(zoom: number, aspectRatio: number): number {
+  if (zoom > MIN_ZOOM) return MIN_ZOOM;
+  return clamp(TYPICAL_VIEW_ASPECT_RATIO / aspectRatio, TOGGLED_ZOOM, MAX_ZOOM);
 }
 
 /** Zooms by pinch and double tap, and pans while zoomed. */
@@ -34,7 +37,7 @@ export function ZoomView({
 }: ZoomViewProps): ReactElement {
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
   const contentWidth = Math.min(width, height * aspectRatio);
-  const toggledZoom = toggleZoom(zoom);
+  const toggledZoom = toggleZoom(zoom, aspectRatio);
   const scale = useSharedValue(zoom);
   const requestedOffset = useSharedValue({ x: 0, y: 0 });
 

@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
 import type { ScreenProps } from '@/navigation/types';
+import { getAspectRatio } from '@/utils/media';
 
 export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewer'>): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +43,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
           <IconButton
             icon={isZoomed ? 'contract-outline' : 'expand-outline'}
             label={isZoomed ? t('media.viewer.zoomOut') : t('media.viewer.zoomIn')}
-            onPress={() => setZoom(toggleZoom)}
+            onPress={() => setZoom(toggleZoom(zoom, getAspectRatio(currentItem.media)))}
           />
         )
       }
