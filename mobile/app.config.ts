@@ -17,6 +17,18 @@ const appStoreId = process.env.APP_STORE_ID;
 // The server's setting of the same name. Links to this host open in the app.
 const linkHosts = process.env.PUBLIC_URL ? [new URL(process.env.PUBLIC_URL).hostname] : [];
 
+// The calendar and location libraries link these APIs, so App Store Connect demands their purpose
+// strings. The app never requests them, which is why they are not translated.
+const CALENDAR_PROMPT = permissionPrompts.en.ios.NSCalendarsUsageDescription;
+const REMINDERS_PROMPT = 'Jangwa adds lessons to your calendar, and does not read your reminders.';
+const UNREQUESTED_PROMPTS = {
+  NSCalendarsFullAccessUsageDescription: CALENDAR_PROMPT,
+  NSCalendarsWriteOnlyAccessUsageDescription: CALENDAR_PROMPT,
+  NSMotionUsageDescription: 'Jangwa finds teachers near you, and does not read your motion data.',
+  NSRemindersFullAccessUsageDescription: REMINDERS_PROMPT,
+  NSRemindersUsageDescription: REMINDERS_PROMPT,
+};
+
 const config: ExpoConfig = {
   name: 'Jangwa',
   slug: 'jangwa',
@@ -37,6 +49,7 @@ const config: ExpoConfig = {
     infoPlist: {
       // The plugins keep a prompt that is already set.
       ...permissionPrompts.en.ios,
+      ...UNREQUESTED_PROMPTS,
       // A call continues while the screen is locked.
       UIBackgroundModes: ['audio'],
     },
@@ -55,6 +68,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: ICON_BACKGROUND_COLOR,
     },
+    permissions: ['android.permission.BLUETOOTH_CONNECT'],
     // Libraries declare these for features that the app does not use.
     blockedPermissions: [
       'android.permission.READ_CALENDAR',
@@ -68,12 +82,12 @@ const config: ExpoConfig = {
   plugins: [
     '@config-plugins/react-native-webrtc',
     '@react-native-community/datetimepicker',
+    // react-native-incall-manager finds the call tones by their file names.
+    ['expo-asset', { assets: ['./assets/sounds'] }],
     'expo-background-task',
-    [
-      'expo-calendar',
-      // The system's event editor needs a permission only on iOS 16.
-      { writeOnlyAccess: true, writeOnlyCalendarPermission: false, remindersPermission: false },
-    ],
+    // With the iOS 27 SDK, an app that has no scene manifest asserts at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    'expo-calendar',
     ['expo-camera', { barcodeScannerEnabled: false }],
     'expo-document-picker',
     'expo-font',
@@ -86,7 +100,6 @@ const config: ExpoConfig = {
       {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
       },
     ],
     ['expo-media-library', { granularPermissions: [] }],

@@ -5,12 +5,17 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const EXPECTED_IOS_PERMISSIONS = [
+  'NSCalendarsFullAccessUsageDescription', // Never requested
   'NSCalendarsUsageDescription', // Add to calendar, on iOS 16
+  'NSCalendarsWriteOnlyAccessUsageDescription', // Never requested
   'NSCameraUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSMicrophoneUsageDescription',
-  'NSPhotoLibraryAddUsageDescription', // Save QR
+  'NSMotionUsageDescription', // Never requested
+  'NSPhotoLibraryAddUsageDescription', // Save QR, and recordings
   'NSPhotoLibraryUsageDescription',
+  'NSRemindersFullAccessUsageDescription', // Never requested
+  'NSRemindersUsageDescription', // Never requested
   'UIBackgroundModes.audio', // Calls
   'UIBackgroundModes.fetch', // The background task
   'UIBackgroundModes.processing', // The background task
@@ -22,6 +27,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_NETWORK_STATE', // Offline detection
   'ACCESS_WIFI_STATE', // Offline detection
   'BLUETOOTH', // Headsets in calls, up to Android 11
+  'BLUETOOTH_CONNECT', // Headsets in calls, since Android 12
   'CAMERA',
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS', // The speaker in calls

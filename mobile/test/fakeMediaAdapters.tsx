@@ -23,7 +23,12 @@ function FakeVideoPlayer(props) {
 
 export function createFakeMediaAdapters() {
   return {
-    camera: { requestPermission: jest.fn(async () => true), requestMicrophonePermission: jest.fn(async () => true), Viewfinder: FakeViewfinder, Recorder: FakeRecorder },
+    camera: {
+      requestPermission: jest.fn(async () => true),
+      requestMicrophonePermission: jest.fn(async () => true),
+      Viewfinder: FakeViewfinder,
+      Recorder: FakeRecorder,
+    },
     mediaPicker: {
       pickFiles: jest.fn(async () => []),
       convertPhoto: jest.fn(async (file) => buildLocalFile(file)),

@@ -22,5 +22,8 @@ export async function chooseFile(page, buttonName, file) {
 export async function startRecording(page) {
   await pressButton(page, 'Record video');
   await pressButton(page, 'Start recording');
-  await page.getByRole('timer').filter({ hasNotText: /^0?0:0[01]/ }).waitFor();
+  await page
+    .getByRole('timer')
+    .filter({ hasNotText: /^0?0:0[01]/ })
+    .waitFor();
 }

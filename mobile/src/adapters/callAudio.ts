@@ -1,3 +1,4 @@
+import { PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 
 import type { CallKind } from '@/api/generated';
@@ -20,16 +21,22 @@ const VIBRATION_PATTERN = Array.from({ length: VIBRATION_STEP_COUNT }, () => SEC
 // Unlike 'playback', this category obeys the iPhone's silent switch.
 const IOS_RINGTONE_CATEGORY = 'default';
 const NO_TIME_LIMIT = -1;
+// iOS apps may not play the system's tones, so there the library plays those of assets/sounds.
+const RINGTONE = Platform.OS === 'ios' ? '_BUNDLE_' : '_DEFAULT_';
+const RINGBACK_TONE = Platform.OS === 'ios' ? '_BUNDLE_' : '_DTMF_';
+const ANDROID_12_API_LEVEL = 31;
+
+/** The library checks this when a session starts. Without it, the call ignores Bluetooth headsets. */
+export async function requestHeadsetPermission(): Promise<void> {
+  if (Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL) {
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
+  }
+}
 
 export const nativeCallAudio: CallAudio = {
   startRingtone: () =>
-    InCallManager.startRingtone(
-      '_DEFAULT_',
-      VIBRATION_PATTERN,
-      IOS_RINGTONE_CATEGORY,
-      NO_TIME_LIMIT,
-    ),
-  startRingback: () => InCallManager.startRingback('_DTMF_'),
+    InCallManager.startRingtone(RINGTONE, VIBRATION_PATTERN, IOS_RINGTONE_CATEGORY, NO_TIME_LIMIT),
+  startRingback: () => InCallManager.startRingback(RINGBACK_TONE),
   startSession: (kind) => InCallManager.start({ media: kind === 'video' ? 'video' : 'audio' }),
   stopSession: () => InCallManager.stop(),
 

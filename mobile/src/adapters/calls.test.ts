@@ -1,3 +1,4 @@
+import { PermissionsAndroid, Platform } from 'react-native';
 import { mediaDevices, permissions } from 'react-native-webrtc';
 
 import { nativeCalls } from './calls';
@@ -33,4 +34,16 @@ it('omits the null candidate that ends gathering', () => {
   connection.onicecandidate({ candidate: null });
 
   expect(onCandidate.mock.calls).toEqual([[{ candidate: 'host' }]]);
+});
+
+it('asks only Android for Bluetooth access, and continues when it is denied', async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(31);
+  const request = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+
+  const microphone = await nativeCalls.captureMicrophone();
+
+  expect(request.mock.calls).toEqual(
+    Platform.select({ android: [['android.permission.BLUETOOTH_CONNECT']], ios: [] }),
+  );
+  expect(microphone).not.toBeNull();
 });

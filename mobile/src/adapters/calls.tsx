@@ -11,7 +11,7 @@ import {
 
 import type { IceCandidateInput, IceServer } from '@/api/generated';
 
-import { type CallAudio, nativeCallAudio } from './callAudio';
+import { type CallAudio, nativeCallAudio, requestHeadsetPermission } from './callAudio';
 import type { MediaTrack, PeerConnection, PeerConnectionListeners, TrackStream } from './webrtc';
 
 export type FacingMode = 'user' | 'environment';
@@ -65,6 +65,7 @@ export const nativeCalls: CallsAdapter = {
 
   async captureMicrophone() {
     if (!(await permissions.request({ name: 'microphone' }))) return null;
+    await requestHeadsetPermission();
     return wrapStream(await mediaDevices.getUserMedia({ audio: true }));
   },
 

@@ -8,6 +8,7 @@ import {
   useRef,
 } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { BYTES_PER_MEGABYTE, MAX_MEGABYTES, MAX_VIDEO_SECONDS } from '@/constants/media';
 
 export interface ViewfinderHandle {
@@ -104,7 +105,8 @@ function NativeRecorder({ ref, facing, onReady, onError }: RecorderProps): React
 export const nativeCamera: CameraAdapter = {
   // The image picker's request also covers the storage access that it needs before Android 10.
   requestPermission: async () => (await requestCameraPermissionsAsync()).granted,
-  requestMicrophonePermission: async () => (await Camera.requestMicrophonePermissionsAsync()).granted,
+  requestMicrophonePermission: async () =>
+    (await Camera.requestMicrophonePermissionsAsync()).granted,
   Viewfinder: NativeViewfinder,
   Recorder: NativeRecorder,
 };

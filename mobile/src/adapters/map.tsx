@@ -14,7 +14,6 @@ export interface MapMarker {
   label: string;
   /** Drawn centred on `point`. */
   content: ReactElement;
-  isSelected?: boolean;
   onPress?: () => void;
 }
 
@@ -136,7 +135,6 @@ function NativeMapView({
             coordinate={convertToLatLng(marker.point)}
             anchor={CENTER_ANCHOR}
             accessibilityLabel={marker.label}
-            zIndex={marker.isSelected ? 1 : 0}
             stopPropagation
             onPress={marker.onPress}
           >

@@ -8,7 +8,12 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 
 const HEIC_FILE = { uri: 'file:///cache/a.heic', name: 'IMG_0001.HEIC', mimeType: 'image/heic' };
-const PNG_FILE = { uri: 'file:///cache/a.png', name: 'score.png', mimeType: 'image/png', sizeBytes: 900_000 };
+const PNG_FILE = {
+  uri: 'file:///cache/a.png',
+  name: 'score.png',
+  mimeType: 'image/png',
+  sizeBytes: 900_000,
+};
 
 function mockImage(width, height) {
   const saveAsync = async ({ format }) => ({ uri: `file:///cache/b.${format}` });

@@ -23,6 +23,7 @@ const fixedColors = {
   onDark: '#FFFFFF',
   onDarkSecondary: '#A9B4BD',
   hangUp: '#D92D20',
+  recording: '#F04438',
   // Bank apps scan dark modules on white.
   qrBackground: '#FFFFFF',
   qrForeground: '#0F1419',

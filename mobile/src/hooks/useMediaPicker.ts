@@ -27,7 +27,10 @@ export async function requestRecordingAccess(): Promise<boolean> {
   if (!(await requestCameraAccess())) return false;
   const isGranted = await getAdapters().camera.requestMicrophonePermission();
   if (!isGranted) {
-    offerPhoneSettings(i18n.t('media.recorder.deniedTitle'), i18n.t('media.recorder.deniedMessage'));
+    offerPhoneSettings(
+      i18n.t('media.recorder.deniedTitle'),
+      i18n.t('media.recorder.deniedMessage'),
+    );
   }
   return isGranted;
 }

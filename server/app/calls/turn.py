@@ -13,6 +13,13 @@ from app.users.models import User
 TURN_CREDENTIAL_LIFETIME = timedelta(hours=1)
 
 
+def list_turn_urls(turn_url: str) -> list[str]:
+    """A plain `turn:` URL means UDP, which some hotel and office networks block."""
+    if turn_url.startswith("turn:") and "?transport=" not in turn_url:
+        return [turn_url, f"{turn_url}?transport=tcp"]
+    return [turn_url]
+
+
 def list_ice_servers(transaction: Transaction, user: User, conversation_id: str) -> list[IceServer]:
     """Only a user who may call gets credentials, because they spend the operator's bandwidth."""
     conversation = get_own_conversation(transaction, user.id, conversation_id)
@@ -26,4 +33,6 @@ def list_ice_servers(transaction: Transaction, user: User, conversation_id: str)
     secret = settings.turn_secret.get_secret_value()
     signature = hmac.digest(secret.encode(), username.encode(), "sha1")
     credential = base64.b64encode(signature).decode()
-    return [IceServer(urls=[settings.turn_url], username=username, credential=credential)]
+    return [
+        IceServer(urls=list_turn_urls(settings.turn_url), username=username, credential=credential)
+    ]

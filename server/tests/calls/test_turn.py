@@ -1,5 +1,6 @@
 import pytest
 
+from app.calls.turn import list_turn_urls
 from tests.calls.helpers import get_ice_servers
 from tests.factories import create_user
 from tests.helpers import read_error, read_json
@@ -28,12 +29,17 @@ def test_credentials_are_signed_and_expire_after_an_hour(
 
     assert read_json(response)["iceServers"] == [
         {
-            "urls": ["turn:turn.example.com:3478"],
+            "urls": ["turn:turn.example.com:3478", "turn:turn.example.com:3478?transport=tcp"],
             # The Unix time of 10:00 in Bangkok, an hour after START_TIME.
             "username": "1803610800:learner-1",
             "credential": "wbR4VWmzdcNBdm+sWDaal/XCsyI=",
         }
     ]
+
+
+@pytest.mark.parametrize("url", ["turns:example.com:443", "turn:example.com?transport=udp"])
+def test_url_that_determines_its_transport_gets_no_fallback(url):
+    assert list_turn_urls(url) == [url]
 
 
 def test_user_who_may_not_call_gets_no_credentials(client, learner, conversation_id):

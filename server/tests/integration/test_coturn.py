@@ -29,6 +29,8 @@ def coturn(tmp_path):
         *("-n", "--no-cli", "--no-tls", "--no-dtls", "--no-rfc5780", "--log-file=stdout"),
         *("--listening-ip=127.0.0.1", f"--listening-port={TURN_PORT}", "--allow-loopback-peers"),
         "--relay-ip=127.0.0.1",
+        # As behind NAT: the relay has a public alias, and its own network is denied to users.
+        *("--external-ip=127.0.0.2/127.0.0.1", "--denied-peer-ip=127.0.0.0-127.255.255.255"),
         *("--use-auth-secret", f"--static-auth-secret={TURN_SECRET}", "--realm=example.com"),
         *(f"--pidfile={tmp_path / 'coturn.pid'}", f"--userdb={tmp_path / 'coturn.db'}"),
     ]
@@ -50,13 +52,14 @@ def issue_credentials(client, clock, learner, teacher, conversation_id):
     return get_ice_server
 
 
-def relay_packets(ice_server):
+def relay_packets(ice_server, *options):
     """Send packets through coturn with these credentials, and return the client's report."""
     command = [
         "turnutils_uclient",
         # Between two clients, without RTCP, one message each.
         *("-y", "-c", "-n", "1"),
         *("-u", ice_server["username"], "-w", ice_server["credential"]),
+        *options,
         *("-L", "127.0.0.1", "-p", str(TURN_PORT), "127.0.0.1"),
     ]
     result = subprocess.run(command, capture_output=True, text=True, timeout=WAIT_TIMEOUT_SECONDS)
@@ -67,6 +70,12 @@ def test_coturn_relays_with_the_issued_credentials(issue_credentials):
     ice_server = issue_credentials(age=timedelta(0))
 
     assert "Total lost packets 0" in relay_packets(ice_server)
+
+
+def test_coturn_relays_over_tcp(issue_credentials):
+    ice_server = issue_credentials(age=timedelta(0))
+
+    assert "Total lost packets 0" in relay_packets(ice_server, "-t")
 
 
 def test_coturn_refuses_credentials_older_than_an_hour(issue_credentials):

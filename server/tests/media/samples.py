@@ -36,7 +36,9 @@ def build_heic():
 def build_swapped_profile():
     """Return an ICC profile under which the red channel shows as blue, and the reverse."""
     srgb_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
-    return srgb_profile.replace(b"rXYZ", b"tXYZ").replace(b"bXYZ", b"rXYZ").replace(b"tXYZ", b"bXYZ")
+    return (
+        srgb_profile.replace(b"rXYZ", b"tXYZ").replace(b"bXYZ", b"rXYZ").replace(b"tXYZ", b"bXYZ")
+    )
 
 
 def build_pdf():

@@ -13,10 +13,9 @@ interface DrawnMarkerProps {
 }
 
 export function DrawnMarker({ marker, offset }: DrawnMarkerProps): ReactElement {
-  const { label, content, isSelected, onPress } = marker;
+  const { label, content, onPress } = marker;
   const style = [
     styles.marker,
-    isSelected && styles.selected,
     { transform: [{ translateX: offset.x }, { translateY: offset.y }] },
   ];
   return onPress ? (
@@ -32,6 +31,5 @@ export function DrawnMarker({ marker, offset }: DrawnMarkerProps): ReactElement 
 
 const styles = StyleSheet.create({
   marker: { position: 'absolute' },
-  selected: { zIndex: 1 },
   passive: { pointerEvents: 'none' },
 });

@@ -43,7 +43,12 @@ export function DocumentCamera({
   const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
   const captureMutation = useMutation({
     mutationFn: async (viewfinder: ViewfinderHandle) =>
-      mediaPicker.convertPhoto({ uri: await viewfinder.takePhoto(), name: title, mimeType: 'image/jpeg', sizeBytes: null }),
+      mediaPicker.convertPhoto({
+        uri: await viewfinder.takePhoto(),
+        name: title,
+        mimeType: 'image/jpeg',
+        sizeBytes: null,
+      }),
   });
   const photo = captureMutation.data;
 
@@ -99,10 +104,12 @@ export function DocumentCamera({
               <Button label={t('media.camera.usePhoto')} onPress={() => onCapture(photo)} />
             </ButtonRow>
           ) : (
-            <ShutterButton variant="photo" label={t('media.sources.takePhoto')}
+            <ShutterButton
+              variant="photo"
+              label={t('media.sources.takePhoto')}
               disabled={status !== 'ready' || captureMutation.isPending}
               onPress={handleShutterPress}
-/>
+            />
           )}
         </Column>
       </DarkScreen>

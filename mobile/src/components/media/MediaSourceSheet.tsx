@@ -10,8 +10,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ErrorMessage } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { KINDS_BY_PURPOSE, MAX_MEGABYTES, MAX_VIDEO_SECONDS } from '@/constants/media';
-import { type PickResult, requestRecordingAccess, usePickFilesMutation } from '@/hooks/useMediaPicker';
+import {
+  type PickResult,
+  requestRecordingAccess,
+  usePickFilesMutation,
+} from '@/hooks/useMediaPicker';
 import { showSnackbar } from '@/store/snackbar';
+
 import { VideoCamera } from './VideoCamera';
 
 interface MediaSourceSheetProps extends PropsWithChildren {

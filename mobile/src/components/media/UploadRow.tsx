@@ -29,7 +29,9 @@ const KIND_ARTWORK = {
 function UploadError({ upload: { error, file, purpose } }: { upload: Upload }): ReactElement {
   const { t } = useTranslation();
   const refusalCode = isClientError(error) && getErrorCode(error);
-  const message = refusalCode ? translateUploadRefusal(refusalCode, file, purpose, t) : t('media.upload.failed');
+  const message = refusalCode
+    ? translateUploadRefusal(refusalCode, file, purpose, t)
+    : t('media.upload.failed');
   useAnnouncement(message);
 
   return (

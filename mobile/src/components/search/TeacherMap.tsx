@@ -94,7 +94,6 @@ export function TeacherMap({ origin, query, subject, onShowList }: TeacherMapPro
           ? t('search.map.sharedMarker', { count, price })
           : t('search.map.marker', { name: getDisplayName(teacher), price }),
       content: <PriceMarker price={price} teacherCount={count} isSelected={isSelected} />,
-      isSelected,
       onPress: () => setSelectedTeacherId(teacher.id),
     };
   }

@@ -43,7 +43,8 @@ def get_pixel_aspect_ratio(stream: av.VideoStream) -> Fraction:
 
 
 def read_geometry(stream: av.VideoStream, frame: av.VideoFrame) -> Geometry:
-    side_data = frame.side_data.get("DISPLAYMATRIX")
+    # PyAV declares no type for this entry.
+    side_data: Any = frame.side_data.get("DISPLAYMATRIX")
     matrix = memoryview(bytes(side_data)).cast("i") if side_data else IDENTITY_MATRIX
     # The matrix maps the stored point (x, y) to (x * xx + y * yx, x * xy + y * yy).
     xx, xy, _, yx, yy = matrix[:5]
