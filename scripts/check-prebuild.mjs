@@ -34,6 +34,7 @@ const PURPOSE_KEY_BY_API = {
   SFSpeechRecognizer: 'NSSpeechRecognitionUsageDescription',
 };
 
+const LINK_HOST = 'jangwa.example.com';
 const INFO_PLIST = 'ios/Jangwa/Info.plist';
 const XCODE_PROJECT = 'ios/Jangwa.xcodeproj/project.pbxproj';
 const ANDROID_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
@@ -43,10 +44,13 @@ const REQUIREMENTS = [
   [INFO_PLIST, 'UIApplicationSceneManifest', 'the launch, with the iOS 27 SDK'],
   ['ios/Jangwa/AppDelegate.swift', 'ExpoReactNativeFactoryProvider', "Expo's scene delegate"],
   [INFO_PLIST, '<string>jangwa</string>', 'deep links'],
+  ['ios/Jangwa/Jangwa.entitlements', `applinks:${LINK_HOST}`, 'universal links'],
+  [INFO_PLIST, 'BGTaskSchedulerPermittedIdentifiers', 'the background task'],
   [XCODE_PROJECT, 'incallmanager_ringback.mp3 in Resources', "the caller's tone"],
   [XCODE_PROJECT, 'incallmanager_ringtone.mp3 in Resources', 'the ringtone'],
   ['ios/Jangwa/Supporting/th.lproj/InfoPlist.strings', 'NSCamera', 'translated prompts'],
   [ANDROID_MANIFEST, 'android:scheme="jangwa"', 'deep links'],
+  [ANDROID_MANIFEST, `android:host="${LINK_HOST}"`, 'app links'],
   [ANDROID_MANIFEST, 'android:supportsRtl="true"', 'the Arabic layout'],
   [ANDROID_MANIFEST, 'android.permission.BLUETOOTH_CONNECT"/>', 'headsets since Android 12'],
 ];
@@ -78,7 +82,7 @@ function generateProjects(outputDirectory) {
   symlinkSync(path.resolve('node_modules'), path.join(outputDirectory, 'node_modules'), 'junction');
   execFileSync(process.execPath, ['node_modules/expo/bin/cli', 'prebuild', '--no-install'], {
     cwd: outputDirectory,
-    env: { ...process.env, EXPO_OFFLINE: '1' },
+    env: { ...process.env, EXPO_OFFLINE: '1', PUBLIC_URL: `https://${LINK_HOST}` },
     stdio: 'pipe',
   });
 }

@@ -1,7 +1,13 @@
 import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
-import { chooseFile, PHOTO_FILE, startRecording, VIDEO_FILE } from './support/media';
+import {
+  chooseFile,
+  PHOTO_FILE,
+  startRecording,
+  TRANSPARENT_FILE,
+  VIDEO_FILE,
+} from './support/media';
 import { findText, openScreen, pressButton, waitForStableFrame } from './support/pageActions';
 import { findTeacherRows } from './support/search';
 
@@ -72,6 +78,21 @@ test('a teacher records a work sample in the app', async ({ server, openApp }) =
 
   const video = page.locator('video');
   await expect.poll(() => video.evaluate((element) => element.currentTime)).toBeGreaterThan(0.5);
+});
+
+test('a transparent PNG arrives on a white background', async ({ server, openApp }) => {
+  const page = await openApp(await server.createTeacher());
+
+  await addWorkSamples(page, [TRANSPARENT_FILE]);
+
+  const image = page.getByRole('button', { name: 'Photo', exact: true }).locator('img');
+  const cornerColor = await image.evaluate(async (element) => {
+    await element.decode();
+    const context = new OffscreenCanvas(1, 1).getContext('2d');
+    context.drawImage(element, 0, 0);
+    return [...context.getImageData(0, 0, 1, 1).data];
+  });
+  expect(cornerColor).toEqual([255, 255, 255, 255]);
 });
 
 test("a teacher's saved edits show in the preview", async ({ server, openApp }) => {

@@ -6,6 +6,7 @@ const ASSET_DIRECTORY = path.resolve(__dirname, '../../../server/dev/assets');
 
 export const PHOTO_FILE = path.join(ASSET_DIRECTORY, 'portfolio/drums-stage.jpg');
 export const VIDEO_FILE = path.join(ASSET_DIRECTORY, 'portfolio/drums.mp4');
+export const TRANSPARENT_FILE = path.resolve(__dirname, '../../assets/splash-icon.png');
 export const ID_FILE = path.join(ASSET_DIRECTORY, 'documents/krit-id.jpg');
 export const CERTIFICATE_FILE = path.join(ASSET_DIRECTORY, 'documents/krit-certificate.jpg');
 

@@ -26,7 +26,8 @@ it('names an unknown subject as music', async () => {
 });
 
 it('lists a booking with an unknown status', async () => {
-  mockApi.onGet('/bookings').reply(200, buildPage([buildBooking({ status: 'disputed' })]));
+  const booking = buildBooking({ status: 'disputed', expiresAt: '2027-02-27T04:00:00Z' });
+  mockApi.onGet('/bookings').reply(200, buildPage([booking]));
 
   await renderScreen(BookingsScreen);
 

@@ -74,6 +74,14 @@
       div:has(> input[role='switch']:checked) > div:nth-child(2) {
         inset-inline-start: 22px !important;
       }
+      /* A phone swaps `left` and `right` in a right-to-left layout, which a slider's fill relies on. */
+      [dir='rtl'] div:has(> div > [role='slider']) {
+        direction: ltr;
+        scale: -1 1;
+      }
+      [dir='rtl'] div:has(> [role='slider']) {
+        scale: -1 1;
+      }
     </style>
   </head>
   <body>

@@ -23,6 +23,8 @@ const STATUS_TONES = createEnumTable<BookingStatus, Tone>({
   expired: 'neutral',
 });
 
+const PENDING_STATUSES: BookingStatus[] = ['requested', 'accepted', 'expired'];
+
 /** Says which party has to act before the booking's deadline. */
 function DeadlineBadge({ booking }: { booking: BookingListItem }): ReactElement {
   const { t } = useTranslation();
@@ -50,7 +52,9 @@ export function BookingStatusBadge({
   booking: Pick<BookingSummary, 'status'> | BookingListItem;
 }): ReactElement {
   const { t } = useTranslation();
-  if ('expiresAt' in booking && booking.expiresAt) return <DeadlineBadge booking={booking} />;
+  if ('expiresAt' in booking && booking.expiresAt && PENDING_STATUSES.includes(booking.status)) {
+    return <DeadlineBadge booking={booking} />;
+  }
   return (
     <Badge tone={STATUS_TONES[booking.status]} label={t(`booking.statuses.${booking.status}`)} />
   );

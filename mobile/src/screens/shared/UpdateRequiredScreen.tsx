@@ -25,7 +25,7 @@ export function UpdateRequiredScreen(): ReactElement {
   return (
     <>
       <MessageScreen
-        artwork="musicNotes"
+        artwork="trumpet"
         title={t('common.update.title')}
         message={t('common.update.message')}
         action={action}
