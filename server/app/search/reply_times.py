@@ -10,7 +10,7 @@ from app.bookings.models import ActorRole, Booking, BookingRequest, BookingTrans
 from app.runtime import Transaction
 
 MIN_ANSWER_COUNT = 5
-RECENT_ANSWER_COUNT = 20
+RECENT_REQUEST_COUNT = 30
 # The request itself is a booking's first transition.
 ANSWER_SEQUENCE_NUMBER = 2
 
@@ -25,18 +25,20 @@ ANSWERED_AT = (
     .limit(1)
     .scalar_subquery()
 )
-RECENT_ANSWERS_STATEMENT = (
+RECENT_REQUESTS_STATEMENT = (
     select(col(BookingRequest.created_at), ANSWERED_AT)
-    .where(BookingRequest.teacher_id == bindparam("teacher_id"), ANSWERED_AT.is_not(None))
+    .where(BookingRequest.teacher_id == bindparam("teacher_id"))
     .order_by(desc(BookingRequest.created_at))
-    .limit(RECENT_ANSWER_COUNT)
+    .limit(RECENT_REQUEST_COUNT)
 )
 
 
 def calculate_reply_time_min(transaction: Transaction, teacher_id: str) -> int | None:
     """Return the median delay of the recent answers, or None below `MIN_ANSWER_COUNT`."""
-    rows = transaction.session.exec(RECENT_ANSWERS_STATEMENT, params={"teacher_id": teacher_id})
-    delays: list[timedelta] = sorted(answered_at - created_at for created_at, answered_at in rows)
+    rows = transaction.session.exec(RECENT_REQUESTS_STATEMENT, params={"teacher_id": teacher_id})
+    delays: list[timedelta] = sorted(
+        answered_at - created_at for created_at, answered_at in rows if answered_at
+    )
     if len(delays) < MIN_ANSWER_COUNT:
         return None
     return math.ceil(delays[len(delays) // 2] / timedelta(minutes=1))
