@@ -28,6 +28,7 @@ from app.notifications.router import router as notifications_router
 from app.payments.jobs import PAYMENT_JOBS
 from app.payments.router import router as payments_router
 from app.public_pages.router import router as public_pages_router
+from app.receipts.router import router as receipts_router
 from app.reports.jobs import REPORT_JOBS
 from app.reports.router import router as reports_router
 from app.reviews.router import router as reviews_router
@@ -62,6 +63,7 @@ ROUTERS = [
     notifications_router,
     payments_router,
     public_pages_router,
+    receipts_router,
     reports_router,
     reviews_router,
     search_router,

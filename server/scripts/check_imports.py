@@ -27,6 +27,7 @@ PACKAGE_LAYERS = [
     "ledger",
     "bookings",
     "payments",
+    "receipts",
     "wallet",
     "earnings",
     "reviews",

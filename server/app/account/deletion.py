@@ -30,6 +30,7 @@ from app.ledger.balances import get_balance_satang
 from app.media.service import release_user_files
 from app.notes.service import erase_note_data
 from app.notifications.models import Notification, NotificationOptOut
+from app.payments.claims import erase_claim_data
 from app.public_pages.models import PublicPage
 from app.reports.service import erase_report_data
 from app.reviews.models import Review
@@ -57,6 +58,7 @@ def delete_account(transaction: Transaction, user: User) -> None:
     erase_free_text(transaction, user.id)
     erase_teacher_data(transaction, user.id)
     erase_booking_data(transaction, user.id)
+    erase_claim_data(transaction, user.id)
     erase_wallet_data(transaction, user.id)
     erase_chat_data(transaction, user.id)
     erase_note_data(transaction, user.id)

@@ -17,6 +17,8 @@ from app.account.export_schemas import (
     ExportedMessage,
     ExportedNotification,
     ExportedPayment,
+    ExportedPaymentClaim,
+    ExportedReceipt,
     ExportedRecord,
     ExportedReport,
     ExportedReview,
@@ -32,13 +34,14 @@ from app.chat.models import Message
 from app.favourites.models import Favourite
 from app.learner_profiles.service import list_learner_profiles
 from app.ledger.models import WalletTxn
+from app.ledger.receipts import Receipt
 from app.media.models import MediaFile
 from app.media.schemas import MediaView
 from app.media.service import load_media_views
 from app.notes.models import LessonNote
 from app.notifications.inbox import list_all_notifications
 from app.notifications.preferences import list_disabled_groups
-from app.payments.models import Payment
+from app.payments.models import Payment, PaymentClaim
 from app.public_pages.service import has_public_page
 from app.reports.models import Report
 from app.reviews.models import Review
@@ -85,6 +88,8 @@ def export_account(transaction: Transaction, user: User) -> AccountExport:
             *export_closing_reasons(teacher_id=user.id),
         ],
         payments=export_rows(ExportedPayment, Payment, payer_id=user.id),
+        payment_claims=export_rows(ExportedPaymentClaim, PaymentClaim, payer_id=user.id),
+        receipts=export_rows(ExportedReceipt, Receipt, payer_id=user.id),
         wallet_transactions=export_rows(ExportedWalletTxn, WalletTxn, user_id=user.id),
         withdrawals=export_rows(ExportedWithdrawal, Withdrawal, user_id=user.id),
         reviews_written=export_rows(ExportedReview, Review, learner_id=user.id),

@@ -14,7 +14,7 @@ from app.learner_profiles.schemas import LearnerProfileItem
 from app.ledger.models import WalletTxnReason
 from app.media.schemas import MediaView
 from app.notifications.kinds import NotificationGroup
-from app.payments.models import PaymentState
+from app.payments.models import PaymentClaimState, PaymentState
 from app.reports.models import ReportCategory, ReportState, ReportTargetKind
 from app.schemas import ApiModel
 from app.teachers.models import Subject
@@ -63,6 +63,18 @@ class ExportedPayment(ExportedRecord):
     reference: str
     amount_satang: int
     state: PaymentState
+
+
+class ExportedPaymentClaim(ExportedRecord):
+    amount_satang: int
+    state: PaymentClaimState
+    slip_file_key: str | None
+    reject_reason: str | None
+
+
+class ExportedReceipt(ExportedRecord):
+    number: int
+    amount_satang: int
 
 
 class ExportedWalletTxn(ExportedRecord):
@@ -134,6 +146,8 @@ class AccountExport(ApiModel):
     bookings_as_teacher: list[ExportedBooking]
     closing_reasons: list[ExportedClosingReason]
     payments: list[ExportedPayment]
+    payment_claims: list[ExportedPaymentClaim]
+    receipts: list[ExportedReceipt]
     wallet_transactions: list[ExportedWalletTxn]
     withdrawals: list[ExportedWithdrawal]
     reviews_written: list[ExportedReview]

@@ -2,6 +2,7 @@ from sqlmodel import col, select
 
 from app.admin.schemas import StaffQueueSizes
 from app.counts import select_badge_count
+from app.payments.models import PaymentClaim, PaymentClaimState
 from app.reports.models import Report, ReportState
 from app.runtime import Transaction
 from app.teachers.models import TeacherProfile, TeacherStatus
@@ -9,15 +10,17 @@ from app.wallet.models import Withdrawal, WithdrawalState
 
 
 def get_queue_sizes(transaction: Transaction) -> StaffQueueSizes:
-    application_count, withdrawal_count, report_count = transaction.session.exec(
+    application_count, withdrawal_count, report_count, claim_count = transaction.session.exec(
         select(
             select_badge_count(col(TeacherProfile.status) == TeacherStatus.PENDING),
             select_badge_count(col(Withdrawal.state) == WithdrawalState.REQUESTED),
             select_badge_count(col(Report.state) == ReportState.OPEN),
+            select_badge_count(col(PaymentClaim.state) == PaymentClaimState.PENDING),
         )
     ).one()
     return StaffQueueSizes(
         application_count=application_count,
         withdrawal_count=withdrawal_count,
         report_count=report_count,
+        payment_claim_count=claim_count,
     )

@@ -20,6 +20,7 @@ class StaffQueueSizes(ApiModel):
     application_count: int
     withdrawal_count: int
     report_count: int
+    payment_claim_count: int
 
 
 class StaffActionItem(ApiModel):

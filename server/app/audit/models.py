@@ -20,6 +20,7 @@ class StaffActionKind(StrEnum):
     REJECT_WITHDRAWAL = "reject_withdrawal"
     PAY_OUT_BALANCE = "pay_out_balance"
     CONFIRM_PAYMENT = "confirm_payment"
+    REJECT_PAYMENT_CLAIM = "reject_payment_claim"
     RESOLVE_REPORT = "resolve_report"
     HIDE_REVIEW = "hide_review"
     SUSPEND_USER = "suspend_user"

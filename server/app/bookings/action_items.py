@@ -42,7 +42,11 @@ def list_unpaid_requests(transaction: Transaction, learner: User) -> list[Unpaid
         .order_by(col(BookingRequest.expires_at))
         .limit(MAX_ITEM_COUNT)
     ).all()
-    amounts_due = [due for request in requests if (due := build_payment_due(transaction, request))]
+    amounts_due = []
+    for request in requests:
+        due = build_payment_due(transaction, request)
+        if due is not None and (due.lesson_count > 0 or not is_rebooked(transaction, request)):
+            amounts_due.append(due)
     lessons = [transaction.session.get_one(Booking, due.booking_id) for due in amounts_due]
     return [
         UnpaidRequest(booking=item, payment_due=due)
@@ -50,6 +54,16 @@ def list_unpaid_requests(transaction: Transaction, learner: User) -> list[Unpaid
             build_list_items(transaction, learner, lessons), amounts_due, strict=True
         )
     ]
+
+
+def is_rebooked(transaction: Transaction, request: BookingRequest) -> bool:
+    """Whether the learner has sent the teacher a later request. Ids sort by creation."""
+    statement = select(BookingRequest.id).where(
+        BookingRequest.learner_id == request.learner_id,
+        BookingRequest.teacher_id == request.teacher_id,
+        BookingRequest.id > request.id,
+    )
+    return transaction.session.exec(statement.limit(1)).first() is not None
 
 
 def list_proposed_lessons(transaction: Transaction, learner: User) -> Sequence[Booking]:

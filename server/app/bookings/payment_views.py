@@ -1,5 +1,6 @@
 """The amount due of a request, as its learner sees it."""
 
+from app.bookings.actions import BookingAction
 from app.bookings.models import PAYABLE_STATES, BookingRequest, RequestState
 from app.bookings.payment_quotes import quote_payment
 from app.bookings.schemas import PaymentDue
@@ -29,3 +30,15 @@ def build_payment_due(transaction: Transaction, request: BookingRequest) -> Paym
         due_without_wallet_satang=due_satang,
         claimed_payment_id=request.claimed_payment_id,
     )
+
+
+def update_payment_actions(
+    actions: list[BookingAction], payment_due: PaymentDue
+) -> list[BookingAction]:
+    """Offer the payment on any lesson of the request, and only while it would confirm one."""
+    payment_actions = (BookingAction.PAY, BookingAction.REGENERATE)
+    other_actions = [action for action in actions if action not in payment_actions]
+    if payment_due.lesson_count == 0:
+        return other_actions
+    action = BookingAction.PAY if payment_due.is_time_held else BookingAction.REGENERATE
+    return [action, *other_actions]

@@ -14,6 +14,7 @@ from app.bookings.proposals import lapse_pending_reschedule
 from app.bookings.queries import ensure_party
 from app.bookings.rules import get_advance_unlock_time, get_next_advance_status
 from app.bookings.transitions import change_status
+from app.ledger.receipts import issue_cash_receipt
 from app.notifications.kinds import NotificationKind
 from app.runtime import Transaction
 from app.teachers.models import TeacherProfile
@@ -57,6 +58,9 @@ def complete_lesson(transaction: Transaction, booking: Booking, actor: Actor) ->
     change_status(transaction, booking, BookingStatus.COMPLETED, actor)
     settle_booking(transaction, booking, calculate_completion(booking))
     adjust_completed_lesson_count(transaction, booking.teacher_id, 1)
+    cash_satang = booking.cash_collected_satang
+    if cash_satang > 0:
+        issue_cash_receipt(transaction, booking.learner_id, booking.id, cash_satang)
 
 
 def adjust_completed_lesson_count(transaction: Transaction, teacher_id: str, delta: int) -> None:

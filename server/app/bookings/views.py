@@ -12,7 +12,7 @@ from app.bookings.learners import load_learner_profiles
 from app.bookings.locking import apply_request_deadline
 from app.bookings.models import OPEN_STATUSES, Booking, Party, RescheduleRequest
 from app.bookings.participants import Participant, load_participants
-from app.bookings.payment_views import build_payment_due
+from app.bookings.payment_views import build_payment_due, update_payment_actions
 from app.bookings.pricing import calculate_completion
 from app.bookings.queries import collect_party_ids, get_own_booking
 from app.bookings.schemas import (
@@ -68,6 +68,9 @@ def build_booking_detail(transaction: Transaction, viewer: User, booking: Bookin
 
     teacher = context.participants[booking.teacher_id]
     is_learner = party == Party.LEARNER
+    payment_due = build_payment_due(transaction, request) if is_learner else None
+    if payment_due is not None:
+        item.allowed_actions = update_payment_actions(item.allowed_actions, payment_due)
     is_address_visible = is_learner or rules.is_confirmed(booking)
     address = request.address if is_address_visible else None
     can_cancel = rules.is_cancellable(booking, party)
@@ -88,7 +91,7 @@ def build_booking_detail(transaction: Transaction, viewer: User, booking: Bookin
         wallet_applied_satang=booking.wallet_applied_satang,
         refunded_satang=booking.refund_satang,
         transfer_credit_satang=request.transfer_credit_satang if is_learner else 0,
-        payment_due=build_payment_due(transaction, request) if is_learner else None,
+        payment_due=payment_due,
         is_slot_lost=booking.is_slot_lost,
         cancellation_rule=rules.get_cancellation_rule(booking, party, now) if can_cancel else None,
         free_cancellation_until=get_free_cancellation_deadline(booking, now),

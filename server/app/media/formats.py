@@ -58,6 +58,7 @@ KINDS_BY_PURPOSE = {
     MediaPurpose.AVATAR: [MediaKind.PHOTO],
     MediaPurpose.PORTFOLIO: [MediaKind.PHOTO, MediaKind.VIDEO],
     MediaPurpose.DOCUMENT: [MediaKind.PHOTO, MediaKind.PDF],
+    MediaPurpose.PAYMENT_SLIP: [MediaKind.PHOTO],
     MediaPurpose.CHAT: [MediaKind.PHOTO, MediaKind.VIDEO],
     MediaPurpose.LESSON_NOTE: [MediaKind.PHOTO, MediaKind.VIDEO, MediaKind.PDF],
 }

@@ -23,6 +23,7 @@ class MediaPurpose(StrEnum):
     DOCUMENT = "document"
     CHAT = "chat"
     LESSON_NOTE = "lesson_note"
+    PAYMENT_SLIP = "payment_slip"
 
     @property
     def is_public(self) -> bool:

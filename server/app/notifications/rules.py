@@ -60,6 +60,8 @@ RULES: dict[Kind, Rule] = {
     Kind.MISSED_CALL: Rule(Target.CONVERSATION, Group.MESSAGES, PUSH_ONLY),
     Kind.LESSON_NOTE: Rule(Target.BOOKING, Group.LESSON_DAY, PUSH_ONLY),
     Kind.NEW_REVIEW: Rule(Target.REVIEW, Group.LESSON_DAY, PUSH_ONLY),
+    Kind.PAYMENT_NOT_FOUND: Rule(Target.PAYMENT, Group.PAYMENTS, ALL, Topic.STATUS),
+    Kind.FEES_PAID: Rule(Target.WALLET, Group.PAYMENTS, NO_SMS),
     Kind.WALLET_CREDIT: Rule(Target.WALLET, Group.PAYMENTS, NO_SMS),
     Kind.WITHDRAWAL_PAID: Rule(Target.WALLET, Group.DECISIONS, NO_SMS),
     Kind.WITHDRAWAL_REJECTED: Rule(Target.WALLET, Group.DECISIONS, NO_SMS),

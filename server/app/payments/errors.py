@@ -16,3 +16,13 @@ class BankReferenceUsedError(ApiError):
 class InvalidSignatureError(ApiError):
     status = HTTPStatus.UNAUTHORIZED
     code = "invalid_signature"
+
+
+class PaymentClaimLimitError(ApiError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "payment_claim_limit"
+
+
+class PaymentClaimClosedError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "payment_claim_closed"

@@ -9,10 +9,12 @@ from app.database import (
     ID_LENGTH,
     TABLE_OPTIONS,
     Entity,
+    OptionalTextColumn,
     SatangColumn,
     TimestampColumn,
     create_enum_type,
 )
+from app.media.models import FILE_KEY_LENGTH
 
 REFERENCE_LENGTH = 12
 
@@ -59,3 +61,33 @@ class Payment(Entity, table=True):
         if self.state == PaymentState.PENDING and self.expires_at <= now:
             return PaymentState.EXPIRED
         return self.state
+
+
+class PaymentClaimState(StrEnum):
+    PENDING = "pending"
+    CONFIRMED = "confirmed"
+    NOT_FOUND = "not_found"
+    WITHDRAWN = "withdrawn"
+
+
+class PaymentClaim(Entity, table=True):
+    """A payer's "I have paid", for staff to check. It confirms and holds nothing."""
+
+    __tablename__ = "payment_claims"
+    __table_args__ = (
+        Index(None, "state", "created_at"),
+        Index(None, "payer_id", "state"),
+        TABLE_OPTIONS,
+    )
+
+    payment_id: str = Field(foreign_key="payments.id", max_length=ID_LENGTH, index=True)
+    payer_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH)
+    # What the QR asked for at the time of the claim.
+    amount_satang: SatangColumn
+    slip_file_key: str | None = Field(default=None, max_length=FILE_KEY_LENGTH)
+    state: PaymentClaimState = Field(sa_type=create_enum_type(PaymentClaimState))
+    reject_reason: OptionalTextColumn = None
+    rejected_by: str | None = Field(default=None, max_length=ID_LENGTH)
+    created_at: TimestampColumn
+
+    payment: Payment = Relationship(sa_relationship_kwargs={"lazy": "joined"})

@@ -5,9 +5,10 @@ from fastapi import APIRouter, Depends, Path
 
 from app.auth.dependencies import BearerToken, CurrentUser
 from app.dependencies import BookingIdPath, RuntimeDep, TransactionDep
-from app.payments import admin_router, polling, service, views, webhook
+from app.payments import admin_router, claims, polling, service, views, webhook
 from app.payments.schemas import (
     BookingPaymentInput,
+    PaymentClaimInput,
     PaymentDetail,
     PaymentWebhookInput,
 )
@@ -56,3 +57,24 @@ async def get_payment(
     token: BearerToken, runtime: RuntimeDep, payment_id: PaymentIdPath
 ) -> PaymentDetail:
     return await polling.poll_own_payment(runtime, token, payment_id)
+
+
+@router.put("/payments/{paymentId}/claim")
+def claim_payment(
+    user: CurrentUser,
+    transaction: TransactionDep,
+    payment_id: PaymentIdPath,
+    body: PaymentClaimInput,
+) -> PaymentDetail:
+    """Ask staff to look for the caller's transfer. This confirms nothing and holds no time."""
+    payment = views.get_own_payment(transaction, user.id, payment_id)
+    claims.claim_payment(transaction, payment, body.slip_file_key)
+    return views.build_payment_detail(transaction, payment)
+
+
+@router.delete("/payments/{paymentId}/claim")
+def withdraw_payment_claim(
+    user: CurrentUser, transaction: TransactionDep, payment_id: PaymentIdPath
+) -> PaymentDetail:
+    claims.withdraw_claim(transaction, views.get_own_payment(transaction, user.id, payment_id))
+    return views.get_payment_detail(transaction, user.id, payment_id)

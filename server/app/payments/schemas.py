@@ -7,9 +7,11 @@ from pydantic import Field
 from app.bookings.schemas import BookingSummary
 from app.integrations.protocols import BankTransfer
 from app.ledger.models import BANK_REFERENCE_MAX_LENGTH
+from app.media.schemas import FileKey, MediaView
 from app.pagination import CursorQuery
-from app.payments.models import PaymentState
+from app.payments.models import PaymentClaimState, PaymentState
 from app.schemas import ApiModel
+from app.translation.schemas import TextTranslation
 from app.users.schemas import UserSummary
 
 # ฿10,000,000 is above the total of the most expensive series.
@@ -36,6 +38,19 @@ class PaymentSummary(ApiModel):
     expires_at: datetime
 
 
+class PaymentClaimView(ApiModel):
+    id: str
+    state: PaymentClaimState
+    amount_satang: int
+    slip: MediaView | None
+    reject_reason: str | None
+    created_at: datetime
+
+
+class OwnPaymentClaim(PaymentClaimView):
+    reason_translation: TextTranslation
+
+
 class PaymentDetail(PaymentSummary):
     qr_payload: str | None = Field(description="Null if wallet credit left nothing to pay.")
     remaining_seconds: int = Field(description="For a countdown that ignores the phone's clock.")
@@ -46,6 +61,12 @@ class PaymentDetail(PaymentSummary):
         description="Without the lessons that left the request, unless all of them did."
     )
     taken_start_times: list[datetime] = Field(description="The dates that the request lost.")
+    claim: OwnPaymentClaim | None = Field(description='The latest "I have paid".')
+    receipt_id: str | None
+
+
+class PaymentClaimInput(ApiModel):
+    slip_file_key: FileKey | None = None
 
 
 class BookingPaymentInput(ApiModel):
@@ -64,6 +85,29 @@ class AdminPayment(PaymentSummary):
     payer: UserSummary
     transfers: list[ReceivedTransferView]
     created_at: datetime
+
+
+class TransferEffect(StrEnum):
+    """What a transfer of the full amount would do now."""
+
+    CONFIRMS_LESSONS = "confirms_lessons"
+    REDUCES_DEBT = "reduces_debt"
+    CREDITS_WALLET = "credits_wallet"
+
+
+class QueuedPaymentClaim(ApiModel):
+    id: str
+    payer: UserSummary
+    amount_satang: int
+    reference: str
+    created_at: datetime
+
+
+class StaffPaymentClaim(PaymentClaimView):
+    payment: AdminPayment
+    other_references: list[str] = Field(description="Of the other QRs of the same request.")
+    booking: BookingSummary | None
+    transfer_effect: TransferEffect
 
 
 class AdminPaymentQuery(ApiModel):

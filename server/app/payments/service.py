@@ -9,7 +9,7 @@ from app.bookings.errors import BookingExpiredError, PaymentMethodUnavailableErr
 from app.bookings.escrow import apply_wallet_credit
 from app.bookings.events import publish_booking_event
 from app.bookings.expiry import reopen_request
-from app.bookings.locking import lock_booking, lock_request_parties, lock_user_with_deadlines
+from app.bookings.locking import lock_booking, lock_user_with_deadlines
 from app.bookings.models import (
     PAYABLE_STATES,
     Booking,
@@ -24,6 +24,7 @@ from app.bookings.request_states import reset_deadline
 from app.bookings.rules import PAYMENT_TIMEOUT
 from app.ledger.balances import get_debt_satang
 from app.notifications.kinds import NotificationKind
+from app.payments.claims import list_pending_claims
 from app.payments.errors import NothingDueError
 from app.payments.models import Payment, PaymentState
 from app.payments.references import generate_reference
@@ -64,20 +65,15 @@ def open_debt_payment(transaction: Transaction, user: User) -> Payment:
     debt_satang = get_debt_satang(transaction, user.id)
     if debt_satang == 0:
         raise NothingDueError(f"user_id={user.id} has no debt")
+    # A new QR would invite a second transfer while staff look for the first.
+    for claim in list_pending_claims(transaction, user.id):
+        if claim.payment.request_id is None:
+            return claim.payment
     payment = find_pending_payment(transaction, user.id, request_id=None)
     if payment is None:
         return create_payment(transaction, user.id, None, debt_satang)
     update_pending_payment(transaction, payment)
     return payment
-
-
-def lock_payment(transaction: Transaction, payment: Payment) -> None:
-    """Lock the affected users, and refresh `payment` and its request."""
-    if payment.request is None:
-        lock_user_with_deadlines(transaction, payment.payer_id)
-    else:
-        lock_request_parties(transaction, payment.request)
-    transaction.session.refresh(payment)
 
 
 def get_due_satang(transaction: Transaction, payment: Payment) -> int:

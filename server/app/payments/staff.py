@@ -45,7 +45,7 @@ def confirm_payment(
     transaction: Transaction, admin: User, payment_id: str, body: BankTransferInput
 ) -> AdminPayment:
     payment = get_entity(transaction.session, Payment, payment_id)
-    ensure_not_payer_or_teacher(transaction, admin, payment)
+    ensure_not_payer_or_teacher(admin, payment)
     is_new_transfer = receive_transfer(transaction, payment.id, body.transfer)
     if is_new_transfer:
         record_staff_action(
@@ -58,7 +58,7 @@ def confirm_payment(
     return build_admin_payments(transaction, [payment])[0]
 
 
-def ensure_not_payer_or_teacher(transaction: Transaction, admin: User, payment: Payment) -> None:
+def ensure_not_payer_or_teacher(admin: User, payment: Payment) -> None:
     ensure_not_self_decision(admin, payment.payer_id)
     if payment.request is not None:
         ensure_not_self_decision(admin, payment.request.teacher_id)

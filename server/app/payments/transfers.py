@@ -15,13 +15,16 @@ from app.integrations.protocols import BankTransfer
 from app.ledger.balances import get_debt_satang
 from app.ledger.models import ReceivedTransfer
 from app.ledger.models import WalletTxnReason as Reason
+from app.ledger.receipts import add_transfer_to_receipt
 from app.ledger.service import post_wallet_txn
 from app.notifications.kinds import NotificationKind as Kind
 from app.notifications.service import notify_user
+from app.payments.claims import confirm_claims, supersede_payment_prompts
 from app.payments.errors import BankReferenceUsedError
+from app.payments.locking import lock_payment
 from app.payments.models import Payment, PaymentState
 from app.payments.references import normalize_reference
-from app.payments.service import find_pending_payment, lock_payment, update_pending_payment
+from app.payments.service import find_pending_payment, update_pending_payment
 from app.runtime import Transaction
 
 
@@ -38,6 +41,9 @@ def receive_transfer(transaction: Transaction, payment_id: str, transfer: BankTr
     if is_repeated_transfer(transaction, received):
         return False
     record_transfer(transaction, received)
+    add_transfer_to_receipt(transaction, payment.payer_id, received)
+    confirm_claims(transaction, payment)
+    supersede_payment_prompts(transaction, payment)
 
     if payment.request is None:
         apply_to_debt(transaction, payment, received)
@@ -154,6 +160,8 @@ def apply_to_debt(transaction: Transaction, payment: Payment, received: Received
     post_wallet_txn(
         transaction, payment.payer_id, Reason.DEBT_SETTLEMENT, settled_satang, source_key=source_key
     )
+    if settled_satang > 0:
+        notify_user(transaction, payment.payer_id, Kind.FEES_PAID, amount_satang=settled_satang)
     credit_surplus(transaction, payment, received, received.amount_satang - settled_satang)
     if received.amount_satang >= min(payment.amount_satang, debt_satang):
         payment.state = PaymentState.SUCCEEDED

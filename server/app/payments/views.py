@@ -3,19 +3,28 @@
 import math
 from datetime import datetime
 
-from sqlmodel import func, select
-
 from app.bookings.locking import apply_request_deadline
 from app.bookings.models import PAYABLE_STATES, Booking, BookingRequest
 from app.bookings.payment_quotes import split_payable_lessons
 from app.bookings.summaries import build_booking_summaries
 from app.errors import NotFoundError
-from app.ledger.models import ReceivedTransfer
-from app.payments.models import Payment, PaymentState
+from app.ledger.receipts import find_payment_receipt
+from app.media.service import load_media_views
+from app.payments.claims import find_latest_claim
+from app.payments.locking import lock_payment
+from app.payments.models import Payment, PaymentClaim, PaymentState
 from app.payments.providers import is_confirmation_automatic
-from app.payments.schemas import PaymentDetail, PaymentPurpose, PaymentSummary
-from app.payments.service import get_due_satang, lock_payment, update_pending_payment
+from app.payments.schemas import (
+    OwnPaymentClaim,
+    PaymentClaimView,
+    PaymentDetail,
+    PaymentPurpose,
+    PaymentSummary,
+)
+from app.payments.service import get_due_satang, update_pending_payment
 from app.runtime import Transaction
+from app.translation.service import load_translation
+from app.users.service import get_user
 
 
 def get_own_payment(transaction: Transaction, payer_id: str, payment_id: str) -> Payment:
@@ -68,15 +77,19 @@ def build_payment_detail(transaction: Transaction, payment: Payment) -> PaymentD
 
     is_closed = summary.state not in (PaymentState.PENDING, PaymentState.SUCCEEDED)
     remaining_seconds = math.ceil((payment.expires_at - transaction.now).total_seconds())
+    receipt = find_payment_receipt(transaction, payment.id)
+    claim = find_latest_claim(transaction, payment)
     return PaymentDetail(
         **vars(summary),
         qr_payload=payment.qr_payload,
         remaining_seconds=max(remaining_seconds, 0),
-        received_satang=sum_received_satang(transaction, payment),
+        received_satang=receipt.amount_satang if receipt else 0,
         is_confirmation_automatic=is_confirmation_automatic(transaction.runtime),
         can_regenerate=is_closed and is_payable,
         bookings=build_booking_summaries(transaction, lessons),
         taken_start_times=sorted(lesson.start_at for lesson in taken_lessons),
+        claim=build_own_claim(transaction, claim) if claim else None,
+        receipt_id=receipt.id if receipt else None,
     )
 
 
@@ -91,6 +104,24 @@ def split_covered_lessons(
     return payable_lessons, lost_lessons + taken_lessons
 
 
-def sum_received_satang(transaction: Transaction, payment: Payment) -> int:
-    statement = select(func.sum(ReceivedTransfer.amount_satang)).filter_by(payment_id=payment.id)
-    return int(transaction.session.exec(statement).one() or 0)
+def build_claim_view(transaction: Transaction, claim: PaymentClaim) -> PaymentClaimView:
+    file_key = claim.slip_file_key
+    return PaymentClaimView(
+        id=claim.id,
+        state=claim.state,
+        amount_satang=claim.amount_satang,
+        slip=load_media_views(transaction, [file_key]).get(file_key) if file_key else None,
+        reject_reason=claim.reject_reason,
+        created_at=claim.created_at,
+    )
+
+
+def build_own_claim(transaction: Transaction, claim: PaymentClaim) -> OwnPaymentClaim:
+    payer = get_user(transaction, claim.payer_id)
+    author_id = claim.rejected_by or payer.id
+    return OwnPaymentClaim(
+        **vars(build_claim_view(transaction, claim)),
+        reason_translation=load_translation(
+            transaction, payer, claim.reject_reason or "", author_id
+        ),
+    )

@@ -3,11 +3,11 @@
 import calendar
 from datetime import datetime, timedelta
 
-from sqlmodel import select
+from sqlmodel import col, select
 
 from app.availability.schemas import DAYS_PER_WEEK, AvailabilityInput, DateException, WeeklyRule
 from app.availability.service import replace_availability
-from app.bookings.models import Booking, BookingStatus, RescheduleRequest
+from app.bookings.models import Booking, BookingTab, RescheduleRequest
 from app.clock import get_bangkok_date, get_bangkok_midnight
 from dev.data_files import Record, load_records
 from dev.logins import TEACHER_LOGIN
@@ -59,9 +59,11 @@ def build_extra_hours(start_at: datetime, duration_min: int) -> DateException:
 
 
 def list_pending_times(context: SeedContext, teacher_id: str) -> list[tuple[datetime, int]]:
-    """Return the start and `duration_min` of each unanswered request and proposal."""
+    """Return the start and `duration_min` of each unconfirmed lesson and proposal."""
     requests = select(Booking.start_at, Booking.duration_min).where(
-        Booking.teacher_id == teacher_id, Booking.status == BookingStatus.REQUESTED
+        Booking.teacher_id == teacher_id,
+        Booking.tab == BookingTab.UPCOMING,
+        col(Booking.confirmed_at).is_(None),
     )
     proposals = select(RescheduleRequest.new_start_at, Booking.duration_min).where(
         Booking.teacher_id == teacher_id, Booking.pending_reschedule_id == RescheduleRequest.id

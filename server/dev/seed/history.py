@@ -16,6 +16,7 @@ from app.bookings.transitions import change_status, record_transition
 from app.database import generate_id
 from app.geo import calculate_distance_km
 from app.ledger.models import ReceivedTransfer
+from app.ledger.receipts import Receipt
 from app.payments.models import PaymentState
 from app.payments.service import create_payment
 from app.reviews.schemas import ReviewInput
@@ -142,6 +143,14 @@ def record_payment(context: SeedContext, booking: Booking) -> None:
     transaction.session.add(
         ReceivedTransfer(
             bank_reference=payment.reference,
+            payment_id=payment.id,
+            amount_satang=payment.amount_satang,
+            created_at=transaction.now,
+        )
+    )
+    transaction.session.add(
+        Receipt(
+            payer_id=payment.payer_id,
             payment_id=payment.id,
             amount_satang=payment.amount_satang,
             created_at=transaction.now,

@@ -13,7 +13,8 @@ from tests.learner_profiles.helpers import create_profile
 from tests.media.helpers import upload_photo
 from tests.notes.helpers import save_note
 from tests.notifications.helpers import list_notifications
-from tests.payments.helpers import open_payment
+from tests.payments.helpers import claim_payment, list_queued_claims, open_payment
+from tests.receipts.helpers import list_receipts
 from tests.reports.helpers import create_report, resolve_report
 from tests.reviews.helpers import put_review
 from tests.teachers.helpers import add_portfolio_item
@@ -67,6 +68,7 @@ def create_resources(client, users):
     """The teacher owns the portfolio and a debt. The learner owns or shares everything else."""
     learner, teacher = users.learner, users.teacher
     lesson_resources = create_lesson_resources(client, learner, teacher)
+    read_json(claim_payment(client, learner, lesson_resources["payment"]))
     credit_wallet(client, teacher, -100_000)
     conversation_id = open_conversation(client, learner, teacher)
     insert_messages(client, learner, conversation_id, 1, text=MESSAGE_TEXT)
@@ -80,6 +82,8 @@ def create_resources(client, users):
         address=read_json(save_address(client, learner)),
         learner_profile=create_profile(client, learner),
         notification=list_notifications(client, learner)[0],
+        claim=list_queued_claims(client, users.admin)[0],
+        receipt=list_receipts(client, learner)[0],
         withdrawal=create_withdrawal(client, learner, 10_000),
         report=create_report(client, learner, "user", teacher.id),
         resolved_report=resolved_report,

@@ -31,6 +31,7 @@ def build_default_parameters(users, resources):
     return BANGKOK_CENTER | {
         "addressId": resources.address["id"],
         "bookingId": resources.paid_series["id"],
+        "claimId": resources.claim["id"],
         "conversationId": resources.conversation_id,
         "group": "reminders",
         "itemId": resources.portfolio_item["id"],
@@ -38,6 +39,7 @@ def build_default_parameters(users, resources):
         "notificationId": resources.notification["id"],
         "paymentId": resources.payment["id"],
         "profileId": resources.learner_profile["id"],
+        "receiptId": resources.receipt["id"],
         "reportId": resources.report["id"],
         "rescheduleId": resources.proposal["id"],
         "reviewId": resources.review["id"],
@@ -154,6 +156,10 @@ def build_money_and_staff_bodies(resources):
     return {
         "receive_payment_webhook": transfer | {"reference": resources.payment["reference"]},
         "confirm_payment": transfer,
+        "open_booking_payment": {"applyWalletCredit": False},
+        "claim_payment": {"slipFileKey": None},
+        "confirm_payment_claim": transfer,
+        "reject_payment_claim": reason,
         "request_withdrawal": withdrawal,
         "pay_out_suspended_account": withdrawal,
         "approve_withdrawal": {"bankReference": "KB2"},

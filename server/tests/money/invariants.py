@@ -9,6 +9,7 @@ from sqlmodel import select
 
 from app.bookings.models import Booking
 from app.ledger.models import DailyEarning, EscrowEntry, Wallet, WalletTxn
+from app.ledger.receipts import Receipt
 from app.reports.models import Report
 from app.wallet.reconciliation import reconcile_ledger
 from app.wallet.schemas import LedgerReconciliation
@@ -27,6 +28,7 @@ class Snapshot:
     escrow_entries: list[EscrowEntry]
     daily_earnings: list[DailyEarning]
     open_reports: list[Report]
+    receipts: list[Receipt]
 
 
 def load_snapshot(transaction):
@@ -37,6 +39,7 @@ def load_snapshot(transaction):
         now=transaction.now,
         ledger=reconcile_ledger(transaction),
         bookings=list_rows(select(Booking).order_by(Booking.id)),
+        receipts=list_rows(select(Receipt)),
         wallets=list_rows(select(Wallet)),
         wallet_txns=list_rows(select(WalletTxn)),
         escrow_entries=list_rows(select(EscrowEntry)),
@@ -121,12 +124,28 @@ def assert_open_reports_match_the_held_bookings(snapshot):
     assert held_ids == {report.target_id for report in snapshot.open_reports}
 
 
+def assert_receipts_match_the_transfers(snapshot):
+    qr_satang = sum(receipt.amount_satang for receipt in snapshot.receipts if receipt.payment_id)
+    assert qr_satang == snapshot.ledger.qr_received_satang
+
+
+def assert_request_states_match_their_lessons(snapshot):
+    pending_request_ids = {lesson.request_id for lesson in snapshot.bookings if lesson.is_pending}
+    for booking in snapshot.bookings:
+        request = booking.request
+        assert (request.expires_at is not None) == (request.id in pending_request_ids), request
+        assert booking.confirmed_at is None or request.state == "confirmed", booking
+        assert (booking.tab == "upcoming") != booking.is_final, booking
+
+
 def assert_invariants(snapshot, bank_balance_satang):
     """`bank_balance_satang` is the test's own count of the transfers in and out."""
     assert snapshot.ledger.is_balanced, snapshot.ledger
     assert snapshot.ledger.allocated_satang == bank_balance_satang
     assert_escrow_holds_only_unfinished_bookings(snapshot)
     assert_confirmed_qr_bookings_are_fully_prepaid(snapshot)
+    assert_receipts_match_the_transfers(snapshot)
+    assert_request_states_match_their_lessons(snapshot)
     assert_lessons_never_overlap(snapshot)
     assert_balances_match_their_rows(snapshot)
     assert_debt_comes_only_from_cash_or_a_reversal(snapshot)

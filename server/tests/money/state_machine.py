@@ -24,7 +24,15 @@ from tests.money.preconditions import (
     is_unreported_lesson,
     require_booking,
 )
-from tests.payments.helpers import confirm_transfer, open_debt_payment, open_payment
+from tests.payments.helpers import (
+    claim_payment,
+    confirm_claim,
+    confirm_transfer,
+    list_queued_claims,
+    open_debt_payment,
+    open_payment,
+    reject_claim,
+)
 from tests.reports.helpers import post_report, resolve_report
 from tests.time_off import helpers as time_off
 from tests.wallet import helpers as wallet
@@ -118,8 +126,9 @@ class MoneyMachine(RuleBasedStateMachine):
 
     def open_payment(self, action, learner, booking):
         """Return the payment, or None if it was refused or wallet credit covered it."""
-        response = open_payment(self.client, learner, booking)
-        if not self.record_outcome(action, response) or response.json()["amountSatang"] == 0:
+        use_wallet = self.data.draw(st.sampled_from([None, True, False]), label="use wallet")
+        response = open_payment(self.client, learner, booking, applyWalletCredit=use_wallet)
+        if not self.record_outcome(action, response) or response.json()["state"] != "pending":
             return None
         self.payments.append(response.json())
         return response.json()
@@ -136,15 +145,16 @@ class MoneyMachine(RuleBasedStateMachine):
         response = bookings.accept_booking(self.client, teacher, booking)
         if self.record_outcome("accept", response) and response.json()["nextStatus"] is None:
             payment = self.open_payment("open_qr", learner, booking)
-            if stage == "confirmed":
+            if payment and stage == "confirmed":
                 self.send_transfer(payment)
-            elif stage == "regenerated":
+            elif payment and stage == "regenerated":
                 self.regenerate_payment(learner, booking, payment)
 
     def regenerate_payment(self, learner, booking, payment):
         self.clock.advance_time(timedelta(minutes=15))
-        if self.data.draw(st.booleans(), label="pay late"):
-            self.send_transfer(payment)
+        difference_satang = self.data.draw(st.sampled_from([None, 0, -100]), label="pay late")
+        if difference_satang is not None:
+            self.send_transfer(payment, difference_satang)
         self.open_payment("regenerate", learner, booking)
 
     @rule(fields=BOOKING_FIELDS, stage=st.sampled_from(STAGES), request_count=st.integers(1, 2))
@@ -172,6 +182,30 @@ class MoneyMachine(RuleBasedStateMachine):
         booking, learner, _ = self.draw_booking(is_awaiting_payment)
         if payment := self.open_payment("pay", learner, booking):
             self.send_transfer(payment, difference_satang)
+
+    @require_booking(is_payable)
+    @rule(delay_min=st.sampled_from([0, 40]), is_found=st.booleans())
+    def claim_and_check_payment(self, delay_min, is_found):
+        booking, learner, _ = self.draw_booking(is_payable)
+        if not (payment := self.open_payment("open_qr", learner, booking)):
+            return
+        read_json(claim_payment(self.client, learner, payment))
+        self.clock.advance_time(timedelta(minutes=delay_min))
+        [claim] = list_queued_claims(self.client, self.admin)
+        if is_found:
+            read_json(confirm_claim(self.client, self.admin, claim, generate_id()))
+            self.bank_balance_satang += claim["amountSatang"]
+        else:
+            read_json(reject_claim(self.client, self.admin, claim))
+        self.coverage["check_claim"] += 1
+
+    @require_booking(is_payable)
+    @rule()
+    def cancel_overdue_booking(self):
+        booking, *parties = self.draw_booking(is_payable)
+        self.clock.advance_time(timedelta(minutes=15))
+        response = bookings.cancel_booking(self.client, self.draw_item(parties), booking)
+        self.record_outcome("cancel_overdue", response)
 
     @precondition(lambda self: self.payments)
     @rule()

@@ -55,3 +55,36 @@ def sign_body(settings, body, signed_at=START_TIME):
 def post_webhook(client, body, signature_headers):
     headers = signature_headers | {"Content-Type": "application/json"}
     return client.post("/payments/webhook", content=body, headers=headers)
+
+
+def claim_payment(client, payer, payment, **fields):
+    return client.put(f"/payments/{payment['id']}/claim", json=fields, headers=payer.headers)
+
+
+def withdraw_claim(client, payer, payment):
+    return client.delete(f"/payments/{payment['id']}/claim", headers=payer.headers)
+
+
+def list_queued_claims(client, admin):
+    return read_json(client.get("/admin/payment-claims", headers=admin.headers))["items"]
+
+
+def get_staff_claim(client, admin, claim):
+    return read_json(client.get(f"/admin/payment-claims/{claim['id']}", headers=admin.headers))
+
+
+def confirm_claim(client, admin, claim, bank_reference="BANK1"):
+    body = {"bankReference": bank_reference, "amountSatang": claim["amountSatang"]}
+    path = f"/admin/payment-claims/{claim['id']}/confirm"
+    return client.post(path, json=body, headers=admin.headers)
+
+
+def reject_claim(client, admin, claim):
+    path = f"/admin/payment-claims/{claim['id']}/reject"
+    return client.post(path, json={"reason": "Not in the statement."}, headers=admin.headers)
+
+
+def receive_transfer(client, payer, payment, amount_satang=None):
+    """Pay the QR at the bank and poll it. Return the payment's JSON."""
+    send_transfer(client, payment, amount_satang=amount_satang)
+    return get_payment(client, payer, payment)

@@ -2,7 +2,7 @@ import pytest
 
 from tests.bookings.helpers import create_completed_booking
 from tests.helpers import read_error, read_json, replace_integrations, run_periodic_jobs
-from tests.payments.helpers import get_payment, open_debt_payment, send_transfer
+from tests.payments.helpers import get_payment, open_debt_payment, receive_transfer, send_transfer
 from tests.wallet.helpers import credit_wallet, get_balance_satang, list_wallet_rows
 
 
@@ -29,12 +29,22 @@ def test_money_beyond_the_debt_is_credited_as_surplus(client, teacher, debt_paym
     assert list_wallet_rows(client, teacher)[-2:] == expected_rows
 
 
-def test_partial_transfer_lowers_the_next_qr(client, teacher, debt_payment):
-    send_transfer(client, debt_payment, amount_satang=1_000)
+def test_qr_asks_for_the_rest_of_the_debt(client, teacher, debt_payment):
+    assert receive_transfer(client, teacher, debt_payment, 1_000)["amountSatang"] == 5_000
 
-    run_periodic_jobs(client)
 
-    assert read_json(open_debt_payment(client, teacher))["amountSatang"] == 5_000
+def test_parts_clear_the_debt(client, teacher, debt_payment):
+    receive_transfer(client, teacher, debt_payment, 1_000)
+
+    assert receive_transfer(client, teacher, debt_payment, 5_000)["state"] == "succeeded"
+
+
+def test_qr_closes_when_other_money_clears_the_debt(client, teacher, debt_payment):
+    credit_wallet(client, teacher, 54_000)
+
+    payment = get_payment(client, teacher, debt_payment)
+
+    assert (payment["state"], payment["canRegenerate"]) == ("failed", False)
 
 
 def test_teacher_without_debt_gets_no_qr(client, teacher):

@@ -1,4 +1,6 @@
+from app.integrations.promptpay import PromptPayProvider
 from app.integrations.protocols import IntegrationError
+from app.payments.jobs import poll_pending_payments
 from tests.bookings.helpers import (
     cancel_booking,
     create_accepted_booking,
@@ -11,9 +13,12 @@ from tests.helpers import (
     parse_bangkok_time,
     read_error,
     read_json,
+    record_sql_statements,
+    replace_integrations,
     run_periodic_jobs,
 )
 from tests.payments.helpers import get_payment, open_payment, pay_booking, send_transfer
+from tests.wallet.helpers import credit_wallet, get_balance_satang
 
 
 def test_payment_says_what_it_pays_for(payment):
@@ -98,3 +103,36 @@ def test_poll_holds_no_connection_while_the_provider_answers(
     get_payment(client, learner, payment)
 
     assert connection_counts == [0]
+
+
+def test_wallet_credit_that_the_request_left_off_can_be_used(client, learner, booking):
+    credit_wallet(client, learner, 20_000)
+
+    payment = read_json(open_payment(client, learner, booking, applyWalletCredit=True))
+
+    assert (payment["amountSatang"], get_balance_satang(client, learner)) == (40_000, 0)
+
+
+def test_wallet_credit_that_covers_an_open_qr_pays_the_lesson(client, learner, booking, payment):
+    credit_wallet(client, learner, 70_000)
+
+    payment = read_json(open_payment(client, learner, booking, applyWalletCredit=True))
+
+    assert (payment["state"], get_balance_satang(client, learner)) == ("succeeded", 10_000)
+
+
+def test_provider_without_a_status_query_is_not_polled(client, payment):
+    replace_integrations(client, payment_provider=PromptPayProvider("000000000000000"))
+
+    with record_sql_statements(client) as statements:
+        client.portal.call(poll_pending_payments, get_runtime(client))
+
+    assert statements == []
+
+
+def test_confirmation_is_manual_without_a_status_query_or_webhook(client, learner, payment):
+    runtime = get_runtime(client)
+    runtime.settings = runtime.settings.model_copy(update={"payment_webhook_secret": None})
+    replace_integrations(client, payment_provider=PromptPayProvider("000000000000000"))
+
+    assert get_payment(client, learner, payment)["isConfirmationAutomatic"] is False

@@ -1,0 +1,12 @@
+from app.bookings.locking import lock_request_parties, lock_user_with_deadlines
+from app.payments.models import Payment
+from app.runtime import Transaction
+
+
+def lock_payment(transaction: Transaction, payment: Payment) -> None:
+    """Lock the affected users, and refresh `payment` and its request."""
+    if payment.request is None:
+        lock_user_with_deadlines(transaction, payment.payer_id)
+    else:
+        lock_request_parties(transaction, payment.request)
+    transaction.session.refresh(payment)

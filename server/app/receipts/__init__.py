@@ -1,0 +1,1 @@
+"""The QR and cash payments of a user, with their lessons and refunds."""
