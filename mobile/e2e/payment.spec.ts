@@ -6,7 +6,7 @@ import { parse } from 'promptparse';
 import { createAcceptedBooking, createPaidBooking } from './support/bookings';
 import { test } from './support/fixtures';
 import { findText, openScreen, openTab, pressButton } from './support/pageActions';
-import { createCashDebt, findQr } from './support/wallet';
+import { addSlip, createCashDebt, findQr } from './support/wallet';
 
 /** Opens the QR of an accepted ฿600 lesson from My bookings. */
 async function openQr(server, openApp) {
@@ -72,7 +72,7 @@ test('the QR is saved as a PNG', async ({ server, openApp }) => {
   expect(image.toString('latin1', 1, 4)).toBe('PNG');
 });
 
-test('late money goes to the wallet and then pays the lesson', async ({
+test('a transfer after the QR has expired confirms the lesson', async ({
   server,
   openApp,
   setTime,
@@ -81,28 +81,62 @@ test('late money goes to the wallet and then pays the lesson', async ({
   await setTime(payment.expiresAt);
 
   await server.payLatestQr(learner);
-  await expect(findText(page, '฿600.00 was added to your wallet')).toBeVisible();
-  await pressButton(page, 'Pay from wallet');
 
-  await expect(findText(page, 'Paid from your wallet')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Payment received' })).toBeVisible();
   expect(await getBookingStatus()).toBe('paid');
 });
 
-test('regenerating for a taken slot leads to a prefilled request', async ({
+test('an expired QR whose time is taken leads to a prefilled request', async ({
   server,
   openApp,
   setTime,
 }) => {
   const { page, teacher, payment } = await openQr(server, openApp);
   await setTime(payment.expiresAt);
-  await expect(findQr(page)).toBeHidden();
   await createPaidBooking(server, { learner: await server.createUser({ name: 'Leo' }), teacher });
 
-  await pressButton(page, 'Regenerate QR');
-  await pressButton(page, 'Send a new request');
+  await pressButton(page, 'Choose another time');
 
   await expect(page.getByRole('heading', { name: 'Request a lesson' })).toBeVisible();
   await expect(findText(page, 'Tower B, floor 12, room 1204')).toBeVisible();
+});
+
+test('a learner pays from Home two hours late, and staff confirm the slip', async ({
+  server,
+  openApp,
+}) => {
+  const learner = await server.createUser();
+  await createAcceptedBooking(server, { learner, teacher: await server.createTeacher() });
+  await server.setTime('2027-02-26T11:00:00+07:00');
+  const page = await openApp(learner);
+  await pressButton(page, 'Pay ฿600');
+  await addSlip(page);
+  await pressButton(page, 'Check my payment');
+  await expect(page.getByRole('heading', { name: 'We are checking your payment' })).toBeVisible();
+
+  const staffPage = await openApp(await server.createAdmin());
+  await staffPage.getByRole('button', { name: /Payments to check/ }).click();
+  await staffPage.getByRole('button', { name: /Hana/ }).click();
+  await staffPage.getByLabel('Bank reference', { exact: true }).fill('KB-20270226-001');
+  await staffPage.getByLabel('Amount received in baht').fill('600');
+  await pressButton(staffPage, 'Confirm');
+  await pressButton(staffPage, 'Record');
+
+  await expect(page.getByRole('heading', { name: 'Payment received' })).toBeVisible();
+});
+
+test('the wallet leads to a receipt that can be printed', async ({ server, openApp }) => {
+  const learner = await server.createUser();
+  await createPaidBooking(server, { learner, teacher: await server.createTeacher(), weekCount: 4 });
+  const page = await openApp(learner);
+  await openScreen(page, 'Wallet');
+  await page.getByRole('button', { name: /4 weekly lessons/ }).click();
+
+  const popupPromise = page.waitForEvent('popup');
+  await pressButton(page, 'Share PDF');
+
+  const documentPage = await popupPromise;
+  await expect(documentPage.getByRole('row', { name: 'Total paid ฿2,400.00' })).toBeVisible();
 });
 
 test('staff confirm a transfer that the bank did not report', async ({ server, openApp }) => {

@@ -1,7 +1,7 @@
 import { createAcceptedBooking, createPaidBooking } from '../support/bookings';
-import { findText, openScreen, restartApp } from '../support/pageActions';
+import { findText, openScreen, pressButton, restartApp } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
-import { findQr } from '../support/wallet';
+import { addSlip, findQr } from '../support/wallet';
 
 const TIME_AFTER_EXPIRY = '2027-02-26T09:30:00+07:00';
 
@@ -45,12 +45,101 @@ export const screenCases: ScreenCase[] = [
   },
   { name: 'expired', account: 'newLearner', open: openExpiredQr },
   {
-    name: 'paid-late',
+    name: 'qr-320x568',
     account: 'newLearner',
     async open(page, context) {
-      await openExpiredQr(page, context);
-      await context.server.payLatestQr(context.user);
-      await findText(page, 'Pay from wallet').waitFor();
+      await page.setViewportSize({ width: 320, height: 568 });
+      await openQr(page, context);
+    },
+  },
+  {
+    name: 'qr-rest-of-series',
+    account: 'newLearner',
+    async open(page, { server, user }) {
+      const teacher = await server.createTeacher();
+      const booking = await createAcceptedBooking(server, { learner: user, teacher, weekCount: 4 });
+      await server.setTime(TIME_AFTER_EXPIRY);
+      await createPaidBooking(server, { learner: await server.createUser(), teacher });
+      const payment = await server.callApi('POST', `/bookings/${booking.id}/payments`, { user });
+      await server.callApi('POST', `/admin/payments/${payment.id}/confirm`, {
+        user: await server.createAdmin(),
+        body: { bankReference: 'KB1', amountSatang: 50_000 },
+      });
+      await restartApp(page);
+      await pressButton(page, 'Pay ฿1,300');
+    },
+  },
+  {
+    name: 'home-overdue',
+    account: 'learner',
+    hasVariants: true,
+    open: (page) => findText(page, 'Mei said yes').waitFor(),
+  },
+  {
+    name: 'booking-overdue',
+    account: 'learner',
+    hasVariants: true,
+    open: (page) => page.getByRole('button', { name: /Mei said yes/ }).click(),
+  },
+  {
+    name: 'claim-sheet',
+    account: 'newLearner',
+    async open(page, context) {
+      await openQr(page, context);
+      await addSlip(page);
+    },
+  },
+  {
+    name: 'checking',
+    account: 'newLearner',
+    hasVariants: true,
+    async open(page, context) {
+      await openQr(page, context);
+      await addSlip(page);
+      await pressButton(page, 'Check my payment');
+      await findText(page, 'Your money is safe').waitFor();
+    },
+  },
+  {
+    name: 'not-found',
+    account: 'newLearner',
+    async open(page, { server, user }) {
+      const booking = await createAcceptedBooking(server, {
+        learner: user,
+        teacher: await server.createTeacher(),
+      });
+      const { id } = await server.callApi('POST', `/bookings/${booking.id}/payments`, { user });
+      const { claim } = await server.callApi('PUT', `/payments/${id}/claim`, { user, body: {} });
+      await server.setTime(TIME_AFTER_EXPIRY);
+      await server.callApi('POST', `/admin/payment-claims/${claim.id}/reject`, {
+        user: await server.createAdmin(),
+        body: { reason: 'Nothing with this reference has arrived. Please check your bank app.' },
+      });
+      await restartApp(page);
+      await openScreen(page, 'Payment', { paymentId: id });
+    },
+  },
+  { name: 'staff-queue', account: 'admin', open: (page) => openScreen(page, 'PaymentClaimQueue') },
+  {
+    name: 'staff-review',
+    account: 'admin',
+    hasVariants: true,
+    async open(page) {
+      await openScreen(page, 'PaymentClaimQueue');
+      await page.getByRole('button', { name: /Emma/ }).click();
+    },
+  },
+  { name: 'receipts', account: 'learner', open: (page) => openScreen(page, 'Receipts') },
+  {
+    name: 'receipt',
+    account: 'learner',
+    hasVariants: true,
+    async open(page) {
+      await openScreen(page, 'Receipts');
+      await page
+        .getByRole('button', { name: /PromptPay.*weekly lessons/ })
+        .first()
+        .click();
     },
   },
   {

@@ -1,5 +1,9 @@
+import path from 'node:path';
+
 import { createAcceptedBooking, createPaidBooking, finishLesson } from './bookings';
 import { pressButton } from './pageActions';
+
+const SLIP_PATH = path.resolve(__dirname, '../../../server/dev/assets/documents/transfer-slip.jpg');
 
 /** Credits the wallet with the refund of a paid lesson that its teacher cancels. */
 export async function fundWallet(server, learner, amountSatang) {
@@ -30,6 +34,15 @@ export function requestWithdrawal(server, user) {
 
 export function findQr(page) {
   return page.getByRole('img', { name: 'PromptPay QR code' });
+}
+
+/** Opens "I have paid" and uploads a slip. */
+export async function addSlip(page) {
+  await pressButton(page, 'I have paid');
+  const chooserPromise = page.waitForEvent('filechooser');
+  await pressButton(page, 'Add the slip (optional)');
+  await (await chooserPromise).setFiles(SLIP_PATH);
+  await page.getByText('Uploaded').waitFor();
 }
 
 export async function fillWithdrawalForm(page, amount) {

@@ -27,6 +27,7 @@ import construction from '@lobehub/fluent-emoji-3d/assets/1f6a7.webp';
 import shield from '@lobehub/fluent-emoji-3d/assets/1f6e1-fe0f.webp';
 import scooter from '@lobehub/fluent-emoji-3d/assets/1f6f5.webp';
 import drum from '@lobehub/fluent-emoji-3d/assets/1f941.webp';
+import receipt from '@lobehub/fluent-emoji-3d/assets/1f9fe.webp';
 import flute from '@lobehub/fluent-emoji-3d/assets/1fa88.webp';
 import banjo from '@lobehub/fluent-emoji-3d/assets/1fa95.webp';
 import longDrum from '@lobehub/fluent-emoji-3d/assets/1fa98.webp';
@@ -63,6 +64,7 @@ export const ARTWORK = {
   picture,
   pin,
   purse,
+  receipt,
   satellite,
   saxophone,
   scooter,

@@ -4,6 +4,7 @@ export const KINDS_BY_PURPOSE: Record<MediaPurpose, MediaKind[]> = {
   avatar: ['photo'],
   portfolio: ['photo', 'video'],
   document: ['photo', 'pdf'],
+  payment_slip: ['photo'],
   chat: ['photo', 'video'],
   lesson_note: ['photo', 'video', 'pdf'],
 };

@@ -16,7 +16,9 @@ import { useIdempotencyKeys } from './useIdempotencyKeys';
 
 export type StaffMutation<Body> = UseMutationResult<unknown, Error, Body>;
 
-function useStaffMutation<Body>(mutationFn: (body: Body) => Promise<unknown>): StaffMutation<Body> {
+export function useStaffMutation<Body>(
+  mutationFn: (body: Body) => Promise<unknown>,
+): StaffMutation<Body> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,

@@ -1,10 +1,22 @@
-import { skipToken, useMutation, useQueryClient } from '@tanstack/react-query';
+import {
+  skipToken,
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { isNetworkError } from '@/api/errors';
-import { getPayment, type PaymentDetail } from '@/api/generated';
+import {
+  claimPayment,
+  getPayment,
+  type PaymentClaimInput,
+  type PaymentDetail,
+  withdrawPaymentClaim,
+} from '@/api/generated';
 import { useIsOffline } from '@/store/connectivity';
 import { SECOND_MS } from '@/utils/dates';
+import { isAwaitingTransfer } from '@/utils/payments';
 
 import { invalidateBookings } from './useBookings';
 import { useScreenQuery } from './useScreenQuery';
@@ -14,8 +26,8 @@ export type PaymentRequest = () => Promise<{ data: PaymentDetail }>;
 
 interface PaymentControls {
   payment: PaymentDetail | undefined;
-  /** Creates the payment, returns the pending one, or regenerates a closed one. */
-  openPayment: () => void;
+  /** Shows the payment that `request` creates, regenerates or returns. */
+  openPayment: (request: PaymentRequest) => void;
   isOpening: boolean;
   openError: Error | null;
 }
@@ -26,11 +38,6 @@ function getPaymentKey(paymentId: string | undefined): unknown[] {
   return ['payments', paymentId];
 }
 
-/** A saved QR never expires at the bank, so money can still arrive for an expired payment. */
-function isAwaitingTransfer(payment: PaymentDetail | undefined): boolean {
-  return payment?.state !== 'succeeded' && payment?.state !== 'refunded';
-}
-
 /** Opens a payment once and polls it. Opening is a mutation, so no refetch can create a new QR. */
 export function usePayment(requestPayment: PaymentRequest): PaymentControls {
   const queryClient = useQueryClient();
@@ -38,7 +45,7 @@ export function usePayment(requestPayment: PaymentRequest): PaymentControls {
   const [paymentId, setPaymentId] = useState<string>();
 
   const openMutation = useMutation({
-    mutationFn: requestPayment,
+    mutationFn: (request: PaymentRequest) => request(),
     onSuccess({ data: openedPayment }) {
       queryClient.setQueryData(getPaymentKey(openedPayment.id), openedPayment);
       setPaymentId(openedPayment.id);
@@ -58,7 +65,7 @@ export function usePayment(requestPayment: PaymentRequest): PaymentControls {
 
   const openFirstPayment = useEffectEvent(() => {
     const isUnanswered = openMutation.isIdle || isNetworkError(openMutation.error);
-    if (paymentId === undefined && isUnanswered) openMutation.mutate();
+    if (paymentId === undefined && isUnanswered) openMutation.mutate(requestPayment);
   });
 
   useEffect(() => {
@@ -71,12 +78,41 @@ export function usePayment(requestPayment: PaymentRequest): PaymentControls {
     if (paymentState === undefined) return;
     void invalidateBookings(queryClient);
     void invalidateWallet(queryClient);
-  }, [paymentState, queryClient]);
+  }, [paymentState, payment?.amountSatang, queryClient]);
 
   return {
     payment,
-    openPayment: () => openMutation.mutate(),
+    openPayment: openMutation.mutate,
     isOpening: openMutation.isPending,
     openError: openMutation.error,
   };
+}
+
+function usePaymentMutation<Variables>(
+  mutationFn: (variables: Variables) => ReturnType<PaymentRequest>,
+): UseMutationResult<unknown, Error, Variables> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    async onSuccess({ data: payment }) {
+      const queryKey = getPaymentKey(payment.id);
+      // A poll that started before the mutation would restore the previous state.
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, payment);
+      void invalidateBookings(queryClient);
+    },
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useClaimMutation(
+  paymentId: string,
+): UseMutationResult<unknown, Error, PaymentClaimInput> {
+  return usePaymentMutation((body) => claimPayment({ path: { paymentId }, body }));
+}
+
+export function useClaimWithdrawalMutation(
+  paymentId: string,
+): UseMutationResult<unknown, Error, void> {
+  return usePaymentMutation(() => withdrawPaymentClaim({ path: { paymentId } }));
 }

@@ -8,7 +8,7 @@ import { getAdapters } from '@/adapters/registry';
 import { offerPhoneSettings } from '@/store/phoneSettings';
 import { showSnackbar } from '@/store/snackbar';
 
-interface QrImageControls {
+export interface QrImageControls {
   setQrSvg: (svg: Svg | null) => void;
   saveMutation: UseMutationResult<void, Error, void>;
   shareMutation: UseMutationResult<void, Error, void>;

@@ -7,6 +7,8 @@ import { AdminBookingScreen } from '@/screens/admin/AdminBookingScreen';
 import { AdminUserScreen } from '@/screens/admin/AdminUserScreen';
 import { ApplicationQueueScreen } from '@/screens/admin/ApplicationQueueScreen';
 import { ApplicationReviewScreen } from '@/screens/admin/ApplicationReviewScreen';
+import { PaymentClaimQueueScreen } from '@/screens/admin/PaymentClaimQueueScreen';
+import { PaymentClaimReviewScreen } from '@/screens/admin/PaymentClaimReviewScreen';
 import { PaymentLookupScreen } from '@/screens/admin/PaymentLookupScreen';
 import { ReportQueueScreen } from '@/screens/admin/ReportQueueScreen';
 import { ReportReviewScreen } from '@/screens/admin/ReportReviewScreen';
@@ -33,14 +35,17 @@ import { LessonNotesScreen } from '@/screens/shared/LessonNotesScreen';
 import { MediaViewerScreen } from '@/screens/shared/MediaViewerScreen';
 import { NotificationSettingsScreen } from '@/screens/shared/NotificationSettingsScreen';
 import { NotificationsScreen } from '@/screens/shared/NotificationsScreen';
+import { PaymentScreen } from '@/screens/shared/PaymentScreen';
 import { PrivacyScreen } from '@/screens/shared/PrivacyScreen';
+import { ReceiptScreen } from '@/screens/shared/ReceiptScreen';
+import { ReceiptsScreen } from '@/screens/shared/ReceiptsScreen';
 import { ReportDecisionScreen } from '@/screens/shared/ReportDecisionScreen';
 import { SeriesScreen } from '@/screens/shared/SeriesScreen';
 import { WalletScreen } from '@/screens/shared/WalletScreen';
 import { WithdrawScreen } from '@/screens/shared/WithdrawScreen';
 import { DebtPaymentScreen } from '@/screens/teacher/DebtPaymentScreen';
-import { InvitationScreen } from '@/screens/teacher/InvitationScreen';
 import { EarningsScreen } from '@/screens/teacher/EarningsScreen';
+import { InvitationScreen } from '@/screens/teacher/InvitationScreen';
 import { LessonNoteEditorScreen } from '@/screens/teacher/LessonNoteEditorScreen';
 import { PortfolioEditorScreen } from '@/screens/teacher/PortfolioEditorScreen';
 import { ReceivedReviewScreen } from '@/screens/teacher/ReceivedReviewScreen';
@@ -93,6 +98,9 @@ export function RootNavigator({ user }: { user: UserAccount | undefined }): Reac
           <Stack.Screen name="BookingRequest" component={BookingRequestScreen} />
           <Stack.Screen name="ContinueLessons" component={ContinueLessonsScreen} />
           <Stack.Screen name="QrPayment" component={QrPaymentScreen} />
+          <Stack.Screen name="Payment" component={PaymentScreen} />
+          <Stack.Screen name="Receipts" component={ReceiptsScreen} />
+          <Stack.Screen name="Receipt" component={ReceiptScreen} />
           <Stack.Screen name="LearnerProfiles" component={LearnerProfilesScreen} />
           <Stack.Screen name="SavedAddresses" component={SavedAddressesScreen} />
           <Stack.Screen name="AddressEditor" component={AddressEditorScreen} />
@@ -113,6 +121,8 @@ export function RootNavigator({ user }: { user: UserAccount | undefined }): Reac
           <Stack.Screen name="WithdrawalQueue" component={WithdrawalQueueScreen} />
           <Stack.Screen name="WithdrawalReview" component={WithdrawalReviewScreen} />
           <Stack.Screen name="PaymentLookup" component={PaymentLookupScreen} />
+          <Stack.Screen name="PaymentClaimQueue" component={PaymentClaimQueueScreen} />
+          <Stack.Screen name="PaymentClaimReview" component={PaymentClaimReviewScreen} />
           <Stack.Screen name="ReportQueue" component={ReportQueueScreen} />
           <Stack.Screen name="ReportReview" component={ReportReviewScreen} />
           <Stack.Screen name="AdminUser" component={AdminUserScreen} />

@@ -49,7 +49,10 @@ export type StackParamList = {
   TeacherProfile: LessonChoice & { teacherId: string };
   BookingRequest: LessonChoice & { teacherId: string; sourceBookingId?: string };
   ContinueLessons: { bookingId: string };
-  QrPayment: { bookingId: string };
+  QrPayment: { bookingId: string; applyWalletCredit?: boolean };
+  Payment: { paymentId: string };
+  Receipts: undefined;
+  Receipt: { receiptId: string };
   LearnerProfiles: undefined;
   SavedAddresses: undefined;
   AddressEditor: { addressId?: string };
@@ -68,6 +71,8 @@ export type StackParamList = {
   WithdrawalQueue: undefined;
   WithdrawalReview: { withdrawalId: string };
   PaymentLookup: undefined;
+  PaymentClaimQueue: undefined;
+  PaymentClaimReview: { claimId: string };
   ReportQueue: undefined;
   ReportReview: { reportId: string };
   AdminUser: { userId: string };

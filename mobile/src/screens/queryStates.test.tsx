@@ -7,6 +7,8 @@ import { disconnectNetwork, renderScreen } from '@test/renderScreen';
 import { AdminBookingScreen } from './admin/AdminBookingScreen';
 import { AdminHomeScreen } from './admin/AdminHomeScreen';
 import { AdminUserScreen } from './admin/AdminUserScreen';
+import { PaymentClaimQueueScreen } from './admin/PaymentClaimQueueScreen';
+import { PaymentClaimReviewScreen } from './admin/PaymentClaimReviewScreen';
 import { ReportQueueScreen } from './admin/ReportQueueScreen';
 import { ReportReviewScreen } from './admin/ReportReviewScreen';
 import { StaffLogScreen } from './admin/StaffLogScreen';
@@ -23,6 +25,8 @@ import { ChatListScreen } from './shared/ChatListScreen';
 import { LessonNotesScreen } from './shared/LessonNotesScreen';
 import { NotificationsScreen } from './shared/NotificationsScreen';
 import { SeriesScreen } from './shared/SeriesScreen';
+import { ReceiptScreen } from './shared/ReceiptScreen';
+import { ReceiptsScreen } from './shared/ReceiptsScreen';
 import { AvailabilityScreen } from './teacher/AvailabilityScreen';
 import { DashboardScreen } from './teacher/DashboardScreen';
 import { LessonNoteEditorScreen } from './teacher/LessonNoteEditorScreen';
@@ -31,6 +35,8 @@ const PARAMS = {
   teacherId: 'teacher-1',
   userId: 'teacher-1',
   bookingId: 'booking-1',
+  claimId: 'claim-1',
+  receiptId: 'receipt-1',
   reportId: 'report-1',
 };
 describe.each([
@@ -47,12 +53,16 @@ describe.each([
   ['ChatList', ChatListScreen, LEARNER],
   ['LessonNotes', LessonNotesScreen, LEARNER],
   ['Notifications', NotificationsScreen, LEARNER],
+  ['Receipt', ReceiptScreen, LEARNER],
+  ['Receipts', ReceiptsScreen, LEARNER],
   ['Availability', AvailabilityScreen, TEACHER],
   ['Dashboard', DashboardScreen, TEACHER],
   ['LessonNoteEditor', LessonNoteEditorScreen, TEACHER],
   ['AdminBooking', AdminBookingScreen, ADMIN],
   ['AdminHome', AdminHomeScreen, ADMIN],
   ['AdminUser', AdminUserScreen, ADMIN],
+  ['PaymentClaimQueue', PaymentClaimQueueScreen, ADMIN],
+  ['PaymentClaimReview', PaymentClaimReviewScreen, ADMIN],
   ['ReportQueue', ReportQueueScreen, ADMIN],
   ['ReportReview', ReportReviewScreen, ADMIN],
   ['StaffLog', StaffLogScreen, ADMIN],

@@ -9,8 +9,8 @@ describe('getBookingStage', () => {
     [{ status: 'accepted', paymentMethod: 'qr' }, 'awaitingPayment'],
     [{ status: 'accepted', paymentMethod: 'cash' }, 'confirmed'],
     [{ status: 'paid' }, 'confirmed'],
-    [{ status: 'expired', expiresAt: '2027-02-27T01:20:00Z' }, 'paymentExpired'],
-    [{ status: 'expired', expiresAt: null }, 'expired'],
+    [{ status: 'expired', isPaymentOverdue: true }, 'paymentOverdue'],
+    [{ status: 'expired' }, 'expired'],
   ])('maps %j to %s', (overrides, expectedStage) => {
     expect(getBookingStage(buildBooking(overrides))).toBe(expectedStage);
   });

@@ -11,7 +11,7 @@ import { getTimestamp, HOUR_MS, SECOND_MS } from './dates';
 
 /** What a status means to the parties: `accepted` and `expired` each have two meanings. */
 export type BookingStage =
-  Exclude<BookingStatus, 'accepted' | 'paid'> | 'awaitingPayment' | 'confirmed' | 'paymentExpired';
+  Exclude<BookingStatus, 'accepted' | 'paid'> | 'awaitingPayment' | 'confirmed' | 'paymentOverdue';
 
 type PrimaryAction = 'reply' | 'advance' | (typeof RANKED_ACTIONS)[number];
 
@@ -26,6 +26,8 @@ const RANKED_ACTIONS = ['pay', 'regenerate', 'review', 'book_again', 'chat'] as 
 const MIN_REFETCH_DELAY_MS = 3 * SECOND_MS;
 // Timers overflow at 25 days, and a lesson can be 120 days ahead.
 const MAX_REFETCH_DELAY_MS = HOUR_MS;
+// No event reports that a stranger has taken the time of an overdue booking.
+const OVERDUE_POLL_INTERVAL_MS = 30 * SECOND_MS;
 
 export function getBookingStage(booking: BookingListItem): BookingStage {
   switch (booking.status) {
@@ -34,7 +36,7 @@ export function getBookingStage(booking: BookingListItem): BookingStage {
     case 'paid':
       return 'confirmed';
     case 'expired':
-      return booking.expiresAt ? 'paymentExpired' : 'expired';
+      return booking.isPaymentOverdue ? 'paymentOverdue' : 'expired';
     default:
       return booking.status;
   }
@@ -79,6 +81,7 @@ function listDeadlines(booking: BookingListItem | BookingDetail, now: number): n
   const deadlines = [
     booking.expiresAt,
     booking.nextStatusUnlocksAt,
+    booking.isPaymentOverdue ? now + OVERDUE_POLL_INTERVAL_MS : null,
     'freeCancellationUntil' in booking ? booking.freeCancellationUntil : null,
     getTimestamp(booking.startAt) > now ? booking.startAt : null,
   ];

@@ -14,6 +14,7 @@ export const INCOMING_CALL_TAG = 'incoming-call';
 
 const STAFF_QUEUE_ROUTES = new Map<NotificationTarget['id'], StackRoute>([
   ['applications', { name: 'ApplicationQueue' }],
+  ['payments', { name: 'PaymentClaimQueue' }],
   ['withdrawals', { name: 'WithdrawalQueue' }],
   ['reports', { name: 'ReportQueue' }],
 ]);
@@ -30,6 +31,7 @@ export function getTargetRoute({ type, id }: NotificationTarget): StackRoute {
   if (type === 'booking' && id) return { name: 'BookingDetail', params: { bookingId: id } };
   if (type === 'continuation' && id) return { name: 'ContinueLessons', params: { bookingId: id } };
   if (type === 'conversation' && id) return { name: 'ChatThread', params: { conversationId: id } };
+  if (type === 'payment' && id) return { name: 'Payment', params: { paymentId: id } };
   if (type === 'wallet') return { name: 'Wallet' };
   if (type === 'application') return { name: 'TeacherApplication' };
   if (type === 'review' && id) return { name: 'ReceivedReview', params: { bookingId: id } };

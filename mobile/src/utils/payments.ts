@@ -5,6 +5,7 @@ import type { ArtworkName } from '@/constants/artwork';
 export const PAYMENT_OUTCOMES = {
   paid: { artwork: 'celebration', action: 'exit' },
   paidFromWallet: { artwork: 'celebration', action: 'exit' },
+  cancelledAfterPayment: { artwork: 'calendar', action: 'exit' },
   debtSettled: { artwork: 'checkMark', action: 'exit' },
   nothingDue: { artwork: 'purse', action: 'exit' },
   expired: { artwork: 'hourglass', action: 'regenerate' },
@@ -34,12 +35,20 @@ export function getPaymentOutcome(payment: PaymentDetail): PaymentOutcome | unde
   if (payment.state === 'pending') return undefined;
   if (payment.state === 'succeeded') {
     if (payment.purpose === 'debt_settlement') return 'debtSettled';
+    const isCancelled = payment.bookings.every(({ status }) => status === 'cancelled');
+    if (isCancelled) return 'cancelledAfterPayment';
     return payment.qrPayload === null ? 'paidFromWallet' : 'paid';
   }
   if (!payment.canRegenerate) {
-    const hasExpiredLesson = payment.bookings.some(({ status }) => status === 'expired');
-    return hasExpiredLesson ? 'bookingExpired' : 'nothingDue';
+    const lesson = payment.bookings.find(({ status }) => status === 'expired');
+    if (!lesson) return 'nothingDue';
+    return payment.takenStartTimes.includes(lesson.startAt) ? 'slotTaken' : 'bookingExpired';
   }
   if (payment.state === 'refunded') return 'paidLate';
   return payment.state === 'failed' ? 'amountChanged' : 'expired';
+}
+
+/** A saved QR never expires at the bank, so money can still arrive for an expired payment. */
+export function isAwaitingTransfer(payment: PaymentDetail | undefined): boolean {
+  return payment?.state !== 'succeeded' && payment?.state !== 'refunded';
 }

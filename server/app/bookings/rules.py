@@ -73,10 +73,11 @@ def is_payment_overdue(booking: Booking) -> bool:
 
 
 def list_remaining_statuses(booking: Booking) -> list[Status]:
-    if booking.status not in OPEN_STATUSES:
+    if booking.is_final:
         return []
+    status = Status.ACCEPTED if is_payment_overdue(booking) else booking.status
     sequence = STATUS_SEQUENCES[booking.request.payment_method]
-    return list(sequence[sequence.index(booking.status) + 1 :])
+    return list(sequence[sequence.index(status) + 1 :])
 
 
 def get_next_advance_status(booking: Booking) -> Status | None:

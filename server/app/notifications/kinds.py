@@ -53,6 +53,7 @@ class NotificationKind(StrEnum):
     BOOKING_REPORT_RESOLVED = "booking_report_resolved"
     REPORT_RESOLVED = "report_resolved"
     APPLICATIONS_QUEUED = "applications_queued"
+    PAYMENTS_QUEUED = "payments_queued"
     WITHDRAWALS_QUEUED = "withdrawals_queued"
     REPORTS_QUEUED = "reports_queued"
 

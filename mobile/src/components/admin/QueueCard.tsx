@@ -12,6 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING, TINTS } from '@/constants/theme';
 
 const QUEUES = {
+  payments: { routeName: 'PaymentClaimQueue', artwork: 'receipt', tint: TINTS.mint },
   applications: { routeName: 'ApplicationQueue', artwork: 'idCard', tint: TINTS.sky },
   withdrawals: { routeName: 'WithdrawalQueue', artwork: 'purse', tint: TINTS.lemon },
   reports: { routeName: 'ReportQueue', artwork: 'shield', tint: TINTS.peach },

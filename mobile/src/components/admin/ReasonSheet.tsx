@@ -16,6 +16,7 @@ interface ReasonSheetProps extends PropsWithChildren {
   confirmLabel: string;
   successMessage: string;
   isDestructive?: boolean;
+  audience?: 'staff' | 'payee';
   mutation: StaffMutation<ReasonInput>;
   onClose: () => void;
 }
@@ -26,6 +27,7 @@ export function ReasonSheet({
   confirmLabel,
   successMessage,
   isDestructive,
+  audience = 'staff',
   mutation,
   onClose,
   children,
@@ -54,7 +56,7 @@ export function ReasonSheet({
     <Sheet title={title} footer={footer} hasUnsavedChanges={formState.isDirty} onClose={onClose}>
       <Column gap="lg">
         {children}
-        <ReasonField control={control} name="reason" audience="staff" />
+        <ReasonField control={control} name="reason" audience={audience} />
       </Column>
     </Sheet>
   );

@@ -19,6 +19,7 @@ const ACTION_ICONS = createEnumTable<StaffActionKind, IconCircleProps>({
   reject_withdrawal: { icon: 'cash-outline', tone: 'error' },
   pay_out_balance: { icon: 'wallet-outline', tone: 'accent' },
   confirm_payment: { icon: 'qr-code-outline', tone: 'accent' },
+  reject_payment_claim: { icon: 'qr-code-outline', tone: 'error' },
   resolve_report: { icon: 'flag-outline', tone: 'accent' },
   hide_review: { icon: 'eye-off-outline', tone: 'warning' },
   suspend_user: { icon: 'ban-outline', tone: 'error' },

@@ -26,7 +26,7 @@ export function BookAgainButton({ booking, ...buttonProps }: BookAgainButtonProp
   return (
     <Button
       icon="repeat"
-      label={t('booking.actions.bookAgain')}
+      label={t(booking.isPaymentOverdue ? 'payment.rebook' : 'booking.actions.bookAgain')}
       requiresNetwork
       onPress={openPrefilledRequest}
       {...buttonProps}

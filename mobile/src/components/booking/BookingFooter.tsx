@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BookingDetail } from '@/api/generated';
+import { ClaimedPaymentButton, PayButton } from '@/components/payment/PayButton';
 import { Button } from '@/components/ui/Button';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Footer } from '@/components/ui/Footer';
@@ -21,17 +21,22 @@ interface BookingFooterProps {
 
 export function BookingFooter({ booking, onReview }: BookingFooterProps): ReactElement | null {
   const { t } = useTranslation();
-  const { formatBaht, getFirstName } = useFormatters();
-  const navigation = useNavigation();
+  const { getFirstName } = useFormatters();
   const { openConversation, isOpening } = useOpenConversation();
+  const { paymentDue } = booking;
+  if (paymentDue?.claimedPaymentId) {
+    return (
+      <Footer>
+        <ClaimedPaymentButton paymentId={paymentDue.claimedPaymentId} />
+      </Footer>
+    );
+  }
   const action = getPrimaryAction(booking);
   if (!action) return null;
 
   const otherParty = getOtherParty(booking);
   const lessons = booking.series?.lessons ?? [booking];
   const requestedLessonCount = lessons.filter(({ status }) => status === 'requested').length;
-  // One QR pays for every lesson of a series.
-  const { dueSatang } = booking.series ?? booking;
 
   return (
     <Footer>
@@ -40,13 +45,8 @@ export function BookingFooter({ booking, onReview }: BookingFooterProps): ReactE
           <ReplyButtons booking={booking} lessonCount={requestedLessonCount} />
         )}
         {action === 'advance' && <AdvanceButton booking={booking} />}
-        {(action === 'pay' || action === 'regenerate') && (
-          <Button
-            icon="qr-code-outline"
-            label={t(`booking.actions.${action}`, { amount: formatBaht(dueSatang) })}
-            requiresNetwork
-            onPress={() => navigation.navigate('QrPayment', { bookingId: booking.id })}
-          />
+        {(action === 'pay' || action === 'regenerate') && paymentDue && (
+          <PayButton paymentDue={paymentDue} />
         )}
         {action === 'review' && (
           <Button

@@ -38,7 +38,7 @@ function DeadlineBadge({ booking }: { booking: BookingListItem }): ReactElement 
     return <Badge tone="warning" label={t('booking.badges.replyWithin', { time })} />;
   }
   if (isActionAllowed(booking, 'regenerate')) {
-    return <Badge tone="warning" label={t('booking.badges.qrExpired')} />;
+    return <Badge tone="warning" label={t('booking.badges.unpaid')} />;
   }
   if (booking.status === 'requested') {
     return <Badge tone="neutral" label={t('booking.badges.awaitingReply')} />;

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BookingDetail } from '@/api/generated';
+import { BookingPaymentRows } from '@/components/payment/BookingPaymentRows';
+import { PaymentDueSection } from '@/components/payment/PaymentDueSection';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { BookingAddressRow } from './BookingAddressRow';
@@ -33,7 +35,12 @@ export function LessonDetails({ booking }: { booking: BookingDetail }): ReactEle
       <LearnersRow booking={booking} />
       <BookingAddressRow booking={booking} />
       {isTeacher && <LessonTravelRow booking={booking} />}
-      <PriceBreakdown booking={booking} />
+      {booking.paymentDue?.lessonCount ? (
+        <PaymentDueSection booking={booking} paymentDue={booking.paymentDue} />
+      ) : (
+        <PriceBreakdown booking={booking} />
+      )}
+      {!isTeacher && <BookingPaymentRows bookingId={booking.id} />}
       {booking.series && <BookingSeriesRow bookingId={booking.id} series={booking.series} />}
       {!isTeacher && message}
     </>

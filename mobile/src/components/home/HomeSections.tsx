@@ -1,8 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { ActionCards } from './ActionCards';
 import { RegularTeachers } from './RegularTeachers';
 
 /** What Home shows above the results while there is no search or filter. */
 export function HomeSections({ resultsHeader }: { resultsHeader?: ReactNode }): ReactElement {
-  return <RegularTeachers footer={resultsHeader} />;
+  return (
+    <>
+      <ActionCards />
+      <RegularTeachers footer={resultsHeader} />
+    </>
+  );
 }

@@ -19,8 +19,11 @@ import { showSnackbar } from '@/store/snackbar';
 
 import { VideoCamera } from './VideoCamera';
 
+// A slip is always in the photo library, where the bank's app saved it.
+type SourcePurpose = Exclude<MediaPurpose, 'payment_slip'>;
+
 interface MediaSourceSheetProps extends PropsWithChildren {
-  purpose: MediaPurpose;
+  purpose: SourcePurpose;
   maxCount?: number;
   onPick: (files: LocalFile[]) => void;
   onClose: () => void;
@@ -35,7 +38,7 @@ const OPTION_ICONS: Record<OptionName, IconName> = {
   files: 'folder-open-outline',
 };
 
-const OPTION_NAMES_BY_PURPOSE: Record<MediaPurpose, OptionName[]> = {
+const OPTION_NAMES_BY_PURPOSE: Record<SourcePurpose, OptionName[]> = {
   avatar: ['takePhoto', 'library'],
   portfolio: ['takePhoto', 'recordVideo', 'library'],
   // `DocumentCamera` takes the photos of documents.

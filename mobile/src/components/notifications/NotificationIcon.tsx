@@ -43,6 +43,8 @@ const APPEARANCE_BY_KIND = createEnumTable<NotificationKind, IconCircleProps>({
   missed_call: { icon: 'call-outline', tone: 'error' },
   lesson_note: { icon: 'book-outline', tone: 'accent' },
   new_review: { icon: 'star-outline', tone: 'warning' },
+  payment_not_found: { icon: 'alert-circle-outline', tone: 'error' },
+  fees_paid: { icon: 'checkmark-circle-outline', tone: 'success' },
   wallet_credit: { icon: 'wallet-outline', tone: 'success' },
   withdrawal_paid: { icon: 'business-outline', tone: 'success' },
   withdrawal_rejected: { icon: 'business-outline', tone: 'error' },
@@ -51,6 +53,7 @@ const APPEARANCE_BY_KIND = createEnumTable<NotificationKind, IconCircleProps>({
   booking_report_resolved: { icon: 'shield-checkmark-outline', tone: 'neutral' },
   report_resolved: { icon: 'shield-checkmark-outline', tone: 'neutral' },
   applications_queued: { icon: 'school-outline', tone: 'warning' },
+  payments_queued: { icon: 'receipt-outline', tone: 'warning' },
   withdrawals_queued: { icon: 'business-outline', tone: 'warning' },
   reports_queued: { icon: 'flag-outline', tone: 'warning' },
 });

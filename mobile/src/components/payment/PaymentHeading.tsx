@@ -6,14 +6,23 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 
+interface PaymentHeadingProps {
+  payment: PaymentDetail;
+  amountSatang: number;
+}
+
 /** What a payment is for, above its amount. */
-export function PaymentHeading({ payment }: { payment: PaymentDetail }): ReactElement {
+export function PaymentHeading({ payment, amountSatang }: PaymentHeadingProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime, formatExactBaht, formatLessonTitle, joinDetails } = useFormatters();
 
   function describePurpose(): string {
     const [firstLesson] = payment.bookings;
-    if (!firstLesson) return t('payment.debtPurpose');
+    if (!firstLesson) {
+      return t(
+        payment.state === 'pending' ? 'payment.debtPurpose' : 'wallet.reasons.debt_settlement',
+      );
+    }
     const count = payment.bookings.length;
     const time = formatDateTime(firstLesson.startAt);
     return joinDetails(
@@ -27,9 +36,9 @@ export function PaymentHeading({ payment }: { payment: PaymentDetail }): ReactEl
       <Text variant="caption" color="textSecondary" isCentered>
         {describePurpose()}
       </Text>
-      {payment.amountSatang > 0 && (
+      {amountSatang > 0 && (
         <Text variant="display" isCentered numberOfLines={1} adjustsFontSizeToFit>
-          {formatExactBaht(payment.amountSatang)}
+          {formatExactBaht(amountSatang)}
         </Text>
       )}
     </Column>

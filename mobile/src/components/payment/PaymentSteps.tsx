@@ -7,14 +7,29 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-const STEPS = ['save', 'scan', 'return'] as const;
+interface PaymentStepsProps {
+  /** False when staff confirm each transfer. */
+  isAutomatic: boolean;
+  /** One sentence in place of the list. */
+  isCompact: boolean;
+}
 
-export function PaymentSteps(): ReactElement {
+export function PaymentSteps({ isAutomatic, isCompact }: PaymentStepsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const lastStep = isAutomatic ? 'return' : 'claim';
+  if (isCompact) {
+    return (
+      <Text variant="caption" color="textSecondary" isCentered>
+        {t(`payment.shortSteps.${lastStep}`)}
+      </Text>
+    );
+  }
+
+  const steps = ['save', 'scan', lastStep] as const;
   return (
     <Column gap="md">
-      {STEPS.map((step, index) => (
+      {steps.map((step, index) => (
         <Row key={step} gap="md" accessible>
           <View style={styles.number}>
             <Text variant="captionStrong" color="accentText" allowFontScaling={false}>

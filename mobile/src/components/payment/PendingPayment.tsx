@@ -1,35 +1,59 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { PaymentDetail } from '@/api/generated';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Footer } from '@/components/ui/Footer';
-import { Notice } from '@/components/ui/Notice';
+import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useQrImage } from '@/hooks/useQrImage';
+import type { QrImageControls } from '@/hooks/useQrImage';
 import { useRemainingSeconds } from '@/hooks/useRemainingSeconds';
 import { SECOND_MS } from '@/utils/dates';
 import { formatMinutesAndSeconds } from '@/utils/numberFormatters';
 
 import { PaymentHeading } from './PaymentHeading';
 import { PaymentSteps } from './PaymentSteps';
-import { PromptPayCard, QR_SIZE } from './PromptPayCard';
+import { MAX_QR_SIZE, PromptPayCard } from './PromptPayCard';
+import { RejectedClaimCard } from './RejectedClaimCard';
+import { TakenDatesNotice } from './TakenDatesNotice';
+import { WalletCreditButton } from './WalletCreditButton';
 
-export function PendingPayment({ payment }: { payment: PaymentDetail }): ReactElement {
+interface PendingPaymentProps {
+  payment: PaymentDetail;
+  qrImage: QrImageControls;
+  error: Error | null;
+  onUseWallet: () => void;
+  onClaim: () => void;
+}
+
+// Below this window height the numbered steps do not fit under a full-size QR.
+const MIN_REGULAR_HEIGHT = 780;
+// The height of everything but the QR in the compact layout, with the status bar.
+const COMPACT_CONTENT_HEIGHT = 392;
+const MIN_QR_SIZE = 160;
+
+export function PendingPayment({
+  payment,
+  qrImage,
+  error,
+  onUseWallet,
+  onClaim,
+}: PendingPaymentProps): ReactElement {
   const { t } = useTranslation();
   const { formatExactBaht } = useFormatters();
-  const { qrPayload, reference, walletCreditSatang } = payment;
-  const { setQrSvg, saveMutation, shareMutation } = useQrImage(
-    `jangwa-promptpay-${reference}.png`,
-    t('payment.saved'),
-  );
+  const { qrPayload, reference, receivedSatang } = payment;
+  const { setQrSvg, saveMutation } = qrImage;
+  const { height } = useWindowDimensions();
+  const isCompact = height < MIN_REGULAR_HEIGHT;
+  const qrSize = Math.min(Math.max(height - COMPACT_CONTENT_HEIGHT, MIN_QR_SIZE), MAX_QR_SIZE);
+
   // Taken from the first response, so that the latency of a poll never shows.
   const [deadline] = useState(() => Date.now() + payment.remainingSeconds * SECOND_MS);
   const remainingSeconds = useRemainingSeconds(deadline);
@@ -41,17 +65,24 @@ export function PendingPayment({ payment }: { payment: PaymentDetail }): ReactEl
 
   return (
     <>
-      <ScrollContent gap="lg">
-        {walletCreditSatang > 0 && (
+      <ScrollContent gap={isCompact ? 'sm' : 'lg'} contentContainerStyle={styles.content}>
+        <TakenDatesNotice startTimes={payment.takenStartTimes} />
+        <RejectedClaimCard payment={payment} />
+        {receivedSatang > 0 && (
           <Notice
-            tone="warning"
-            icon="wallet-outline"
-            message={t('payment.partialCredit', { amount: formatExactBaht(walletCreditSatang) })}
+            tone="accent"
+            icon="checkmark-circle"
+            message={t('payment.partReceived', { amount: formatExactBaht(receivedSatang) })}
           />
         )}
-        <PaymentHeading payment={payment} />
+        <PaymentHeading payment={payment} amountSatang={payment.amountSatang} />
         {qrPayload && (
-          <PromptPayCard qrPayload={qrPayload} reference={reference} svgRef={setQrSvg} />
+          <PromptPayCard
+            qrPayload={qrPayload}
+            reference={reference}
+            size={qrSize}
+            svgRef={setQrSvg}
+          />
         )}
         <Badge
           tone={isExpired ? 'error' : 'warning'}
@@ -59,24 +90,26 @@ export function PendingPayment({ payment }: { payment: PaymentDetail }): ReactEl
           label={countdownLabel}
           style={styles.countdown}
         />
-        <PaymentSteps />
+        <PaymentSteps isAutomatic={payment.isConfirmationAutomatic} isCompact={isCompact} />
+        <WalletCreditButton bookingId={payment.bookings[0]?.id} onConfirm={onUseWallet} />
       </ScrollContent>
       <Footer>
+        <ErrorNotice error={error} />
         <ButtonRow>
           <Button
             variant="secondary"
-            icon="share-outline"
-            label={t('payment.share')}
-            disabled={isExpired}
-            isLoading={shareMutation.isPending}
-            onPress={shareMutation.mutate}
+            label={t('payment.claim.open')}
+            requiresNetwork
+            onPress={onClaim}
+            style={styles.button}
           />
           <Button
-            icon="download-outline"
+            icon={isCompact ? undefined : 'download-outline'}
             label={t('payment.save')}
             disabled={isExpired}
             isLoading={saveMutation.isPending}
             onPress={saveMutation.mutate}
+            style={styles.button}
           />
         </ButtonRow>
       </Footer>
@@ -89,13 +122,16 @@ export function PendingPaymentSkeleton(): ReactElement {
     <Column gap="lg" style={styles.skeleton}>
       <SkeletonBlock width={200} />
       <SkeletonBlock width={150} height={32} />
-      <SkeletonBlock width={QR_SIZE} height={334} borderRadius={RADIUS.lg} />
+      <SkeletonBlock width={MAX_QR_SIZE} height={314} borderRadius={RADIUS.lg} />
       <SkeletonBlock width={130} height={22} />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.sm },
   countdown: { flexShrink: 0, justifyContent: 'center' },
+  // Keeps both buttons on one line of a narrow phone.
+  button: { paddingHorizontal: SPACING.sm },
   skeleton: { alignItems: 'center', paddingTop: SPACING.xs },
 });

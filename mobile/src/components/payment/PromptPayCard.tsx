@@ -11,16 +11,22 @@ import { createThemedStyles, useColors } from '@/hooks/useTheme';
 interface PromptPayCardProps {
   qrPayload: string;
   reference: string;
+  size: number;
   svgRef: (svg: Svg | null) => void;
 }
 
-export const QR_SIZE = 256;
+export const MAX_QR_SIZE = 256;
 // Scanners need a white margin of four modules, so it is drawn inside the image that is saved.
-const QUIET_ZONE_SIZE = 32;
+const QUIET_ZONE_RATIO = 1 / 8;
 // The scheme's mark is the same in every language.
 const SCHEME_NAME = 'THAI QR PAYMENT · PromptPay';
 
-export function PromptPayCard({ qrPayload, reference, svgRef }: PromptPayCardProps): ReactElement {
+export function PromptPayCard({
+  qrPayload,
+  reference,
+  size,
+  svgRef,
+}: PromptPayCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -35,11 +41,11 @@ export function PromptPayCard({ qrPayload, reference, svgRef }: PromptPayCardPro
       >
         {SCHEME_NAME}
       </Text>
-      <View accessible role="img" aria-label={t('payment.qrLabel')}>
+      <View accessible role="img" aria-label={t('payment.qrLabel')} style={styles.qr}>
         <QRCode
           value={qrPayload}
-          size={QR_SIZE}
-          quietZone={QUIET_ZONE_SIZE}
+          size={size}
+          quietZone={size * QUIET_ZONE_RATIO}
           color={colors.qrForeground}
           backgroundColor={colors.qrBackground}
           getRef={svgRef}
@@ -61,6 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.lg,
     backgroundColor: colors.qrBackground,
   },
-  scheme: { paddingVertical: SPACING.md, backgroundColor: colors.promptPay },
-  reference: { width: QR_SIZE, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.md },
+  scheme: { paddingVertical: 6, backgroundColor: colors.promptPay },
+  qr: { alignSelf: 'center' },
+  reference: { width: MAX_QR_SIZE, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
 }));

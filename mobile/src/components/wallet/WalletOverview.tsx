@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { WalletSummary } from '@/api/generated';
+import { RecentReceipts } from '@/components/payment/RecentReceipts';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -23,6 +24,7 @@ export function WalletOverview({ wallet }: { wallet: WalletSummary }): ReactElem
         />
       )}
       {wallet.pendingEarnings.length > 0 && <PendingEarnings wallet={wallet} />}
+      <RecentReceipts />
     </Column>
   );
 }

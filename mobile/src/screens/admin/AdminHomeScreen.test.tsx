@@ -8,9 +8,13 @@ import { pressButton } from '@test/userActions';
 import { AdminHomeScreen } from './AdminHomeScreen';
 
 function mockQueueSizes(overrides) {
-  mockApi
-    .onGet('/admin/queues')
-    .reply(200, { applicationCount: 3, withdrawalCount: 100, reportCount: 0, ...overrides });
+  mockApi.onGet('/admin/queues').reply(200, {
+    applicationCount: 3,
+    withdrawalCount: 100,
+    reportCount: 0,
+    paymentClaimCount: 2,
+    ...overrides,
+  });
 }
 
 beforeEach(() => mockQueueSizes());

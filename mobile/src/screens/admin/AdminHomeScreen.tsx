@@ -43,6 +43,7 @@ export function AdminHomeScreen(): ReactElement {
           <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
             <SectionHeader title={t('admin.home.queues')} />
             <Column gap="md">
+              <QueueCard name="payments" count={sizes.paymentClaimCount} />
               <QueueCard name="applications" count={sizes.applicationCount} />
               <QueueCard name="withdrawals" count={sizes.withdrawalCount} />
               <QueueCard name="reports" count={sizes.reportCount} />

@@ -1,12 +1,9 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
-import { Svg } from 'react-native-svg';
 
-import { getAdapters } from '@/adapters/registry';
 import { setOffline } from '@/store/connectivity';
 import { buildBooking } from '@test/fixtures/bookings';
-import { buildPayment } from '@test/fixtures/payments';
+import { buildPayment, buildPaymentDue } from '@test/fixtures/payments';
 import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
 import {
   advanceTime,
@@ -21,7 +18,6 @@ import { QrPaymentScreen } from './QrPaymentScreen';
 const OPEN_ROUTE = '/bookings/booking-1/payments';
 const POLL_ROUTE = '/payments/payment-1';
 const EXPIRED = { state: 'expired', canRegenerate: true };
-const QR_IMAGE = { name: 'jangwa-promptpay-JW7K2M9Q.png', base64: 'iVBORw0KGgo=' };
 
 function mockPoll(overrides) {
   mockApi.onGet(POLL_ROUTE).reply(200, buildPayment(overrides));
@@ -33,8 +29,8 @@ async function pollPayment(overrides) {
   await advanceTime(1);
 }
 
-function renderPayment(overrides) {
-  mockApi.onGet('/bookings/booking-1').reply(200, buildBooking());
+function renderPayment(overrides, booking = buildBooking()) {
+  mockApi.onGet('/bookings/booking-1').reply(200, booking);
   mockApi.onPost(OPEN_ROUTE).replyOnce(200, buildPayment(overrides));
   mockPoll(overrides);
   return renderScreen(QrPaymentScreen, { params: { bookingId: 'booking-1' } });
@@ -109,10 +105,39 @@ describe('while pending', () => {
     expect(listRequests('get', POLL_ROUTE)).toHaveLength(1);
   });
 
-  it('explains a transfer that was too small', async () => {
-    await renderPayment({ walletCreditSatang: 10_000 });
+  it('asks for the rest after a part has arrived', async () => {
+    await renderPayment();
 
-    expect(await screen.findByText(/We received ฿100.00/)).toBeOnTheScreen();
+    await pollPayment({ receivedSatang: 50_000, amountSatang: 10_000 });
+
+    expect(screen.getByText('We received ฿500.00. This QR is for the rest.')).toBeOnTheScreen();
+    expect(screen.getByText('฿100.00')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [true, /We confirm in a few seconds/],
+    [false, /tap “I have paid”/],
+  ])(
+    'describes the confirmation when isConfirmationAutomatic is %s',
+    async (isConfirmationAutomatic, expectedText) => {
+      await renderPayment({ isConfirmationAutomatic });
+
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
+  it('spends wallet credit on the open QR', async () => {
+    const paymentDue = buildPaymentDue({
+      walletAvailableSatang: 20_000,
+      dueWithWalletSatang: 40_000,
+    });
+    await renderPayment({}, buildBooking({ paymentDue }));
+    mockApi.onPost(OPEN_ROUTE).reply(200, buildPayment({ amountSatang: 40_000 }));
+
+    await pressButton('Use ฿200 from your wallet');
+    await pressButton('Pay ฿200');
+
+    expect(await screen.findByText('฿400.00')).toBeOnTheScreen();
   });
 
   it('disables saving when the deadline passes offline', async () => {
@@ -125,45 +150,6 @@ describe('while pending', () => {
   });
 });
 
-describe('the image', () => {
-  beforeEach(async () => {
-    await renderPayment();
-    // The native view that renders the PNG does not exist in Jest.
-    screen.UNSAFE_getByType(Svg).instance.toDataURL = (callback) => callback(QR_IMAGE.base64);
-  });
-
-  it('is saved to photos', async () => {
-    await pressButton('Save QR');
-
-    expect(getAdapters().files.saveImage).toHaveBeenCalledWith(QR_IMAGE);
-    expect(screen.getByText('QR saved. Now open your bank app.')).toBeOnTheScreen();
-  });
-
-  it('is shared', async () => {
-    await pressButton('Share');
-
-    expect(getAdapters().files.shareImage).toHaveBeenCalledWith(QR_IMAGE);
-  });
-
-  it('is not saved without permission', async () => {
-    getAdapters().files.requestSavePermission.mockResolvedValue(false);
-
-    await pressButton('Save QR');
-
-    expect(getAdapters().files.saveImage).not.toHaveBeenCalled();
-  });
-
-  it('leads to Settings when the permission is refused', async () => {
-    getAdapters().files.requestSavePermission.mockResolvedValue(false);
-    Linking.openSettings.mockResolvedValue();
-    await pressButton('Save QR');
-
-    await pressButton('Open Settings');
-
-    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
-  });
-});
-
 describe('the outcome', () => {
   it.each([
     ['Payment received', 'View booking', { state: 'succeeded' }],
@@ -171,10 +157,24 @@ describe('the outcome', () => {
     ['This QR has expired', 'Regenerate QR', EXPIRED],
     ['The amount has changed', 'Regenerate QR', { state: 'failed', canRegenerate: true }],
     ['Your payment arrived late', 'Pay from wallet', { state: 'refunded', canRegenerate: true }],
+    [
+      'This booking was cancelled',
+      'View booking',
+      { state: 'succeeded', bookings: [buildBooking({ status: 'cancelled' })] },
+    ],
+    [
+      'This time was just taken',
+      'Choose another time',
+      {
+        state: 'expired',
+        bookings: [buildBooking({ status: 'expired' })],
+        takenStartTimes: ['2027-03-01T03:00:00Z'],
+      },
+    ],
     ['Nothing to pay', 'View booking', { state: 'failed' }],
     [
       'It is too late to pay',
-      'Send a new request',
+      'Choose another time',
       { state: 'expired', bookings: [buildBooking({ status: 'expired' })] },
     ],
   ])('%j offers %j', async (expectedTitle, expectedAction, overrides) => {
@@ -202,6 +202,30 @@ describe('the outcome', () => {
     await pollPayment({ state: 'refunded', canRegenerate: true, walletCreditSatang: 60_000 });
 
     expect(screen.getByText('฿600.00 was added to your wallet')).toBeOnTheScreen();
+  });
+});
+
+describe('a series that lost its first date', () => {
+  const SERIES = {
+    takenStartTimes: ['2027-03-01T03:00:00Z'],
+    bookings: [buildBooking({ id: 'booking-2' })],
+  };
+
+  it('names the date above the QR', async () => {
+    await renderPayment(SERIES);
+
+    expect(await screen.findByText('No longer free, so left out: Mon 1 Mar')).toBeOnTheScreen();
+  });
+
+  it('leads to a paid lesson', async () => {
+    await renderPayment({ ...SERIES, state: 'succeeded' });
+
+    await pressButton('View booking');
+
+    expect(getLastNavigation()).toMatchObject({
+      name: 'BookingDetail',
+      params: { bookingId: 'booking-2' },
+    });
   });
 });
 
@@ -238,7 +262,7 @@ describe('regeneration', () => {
     mockApi.onPost(OPEN_ROUTE).reply(replyWithError(409, code));
 
     await pressButton('Regenerate QR');
-    await pressButton('Send a new request');
+    await pressButton('Choose another time');
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
     expect(getLastNavigation()).toEqual({

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
+import { BookingPaymentRows } from '@/components/payment/BookingPaymentRows';
 import { SeriesActions } from '@/components/series/SeriesActions';
 import { SeriesCard } from '@/components/series/SeriesCard';
 import { SeriesLessonRow } from '@/components/series/SeriesLessonRow';
@@ -63,7 +64,14 @@ export function SeriesScreen({ route }: ScreenProps<'Series'>): ReactElement {
               {series.lessons.map((lesson) => (
                 <SeriesLessonRow key={lesson.booking.id} lesson={lesson} />
               ))}
-              <SeriesPaymentRow series={series} />
+              {series.booking.viewerRole === 'learner' && series.booking.paymentMethod === 'qr' ? (
+                <BookingPaymentRows
+                  bookingId={bookingId}
+                  fallback={<SeriesPaymentRow series={series} />}
+                />
+              ) : (
+                <SeriesPaymentRow series={series} />
+              )}
             </ScrollContent>
             {series.continuation && (
               <Footer>

@@ -19,16 +19,6 @@ it('shows the QR of the debt', async () => {
   expect(screen.getByText('฿60.00')).toBeOnTheScreen();
 });
 
-it('confirms the settlement', async () => {
-  mockApi.onPost(ROUTE).reply(200, PAYMENT);
-  mockApi.onGet('/payments/payment-1').reply(200, { ...PAYMENT, state: 'succeeded' });
-  await renderScreen(DebtPaymentScreen, { user: TEACHER });
-
-  await advanceTime(3000);
-
-  expect(await screen.findByText('Fees paid')).toBeOnTheScreen();
-});
-
 it('leads back when there is no debt', async () => {
   mockApi.onPost(ROUTE).reply(replyWithError(409, 'nothing_due'));
   await renderScreen(DebtPaymentScreen, { user: TEACHER });
@@ -36,4 +26,18 @@ it('leads back when there is no debt', async () => {
   await pressButton('Done');
 
   expect(getLastNavigation()).toBe('back');
+});
+
+it.each([
+  ['succeeded', 'Fees paid'],
+  ['failed', 'Nothing to pay'],
+])('no longer shows the debt once the payment has %s', async (state, expectedTitle) => {
+  mockApi.onPost(ROUTE).reply(200, PAYMENT);
+  mockApi.onGet('/payments/payment-1').reply(200, { ...PAYMENT, state });
+  await renderScreen(DebtPaymentScreen, { user: TEACHER });
+
+  await advanceTime(3000);
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  expect(screen.queryByText('Fees you owe Jangwa')).toBeNull();
 });

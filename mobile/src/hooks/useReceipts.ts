@@ -1,0 +1,37 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import {
+  type BookingPayments,
+  getBookingPayments,
+  getReceipt,
+  listReceipts,
+  type ReceiptView,
+} from '@/api/generated';
+import { PERSISTED_QUERY } from '@/api/queryClient';
+
+import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { useScreenQuery } from './useScreenQuery';
+
+export function useReceiptsQuery(): PagedQuery<ReceiptView> {
+  return usePagedQuery({
+    ...PERSISTED_QUERY,
+    queryKey: ['bookings', 'receipts'],
+    fetchPage: (cursor, signal) => listReceipts({ query: { cursor }, signal }),
+  });
+}
+
+export function useReceiptQuery(receiptId: string): UseQueryResult<ReceiptView> {
+  return useScreenQuery({
+    ...PERSISTED_QUERY,
+    queryKey: ['bookings', 'receipt', receiptId],
+    queryFn: async ({ signal }) => (await getReceipt({ path: { receiptId }, signal })).data,
+  });
+}
+
+export function useBookingPaymentsQuery(bookingId: string): UseQueryResult<BookingPayments> {
+  return useScreenQuery({
+    ...PERSISTED_QUERY,
+    queryKey: ['bookings', 'payments', bookingId],
+    queryFn: async ({ signal }) => (await getBookingPayments({ path: { bookingId }, signal })).data,
+  });
+}

@@ -1,0 +1,56 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildBooking } from '@test/fixtures/bookings';
+import { buildAdminPayment, buildClaim } from '@test/fixtures/payments';
+import { ADMIN } from '@test/fixtures/users';
+import { mockApi } from '@test/mockApi';
+import { getLastNavigation, renderScreen } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
+
+import { PaymentClaimReviewScreen } from './PaymentClaimReviewScreen';
+
+const ROUTE = '/admin/payment-claims/claim-1';
+
+async function renderClaim(overrides) {
+  const claim = buildClaim({
+    payment: buildAdminPayment(),
+    otherReferences: [],
+    booking: buildBooking(),
+    transferEffect: 'confirms_lessons',
+    ...overrides,
+  });
+  mockApi.onGet(ROUTE).reply(200, claim);
+  await renderScreen(PaymentClaimReviewScreen, { user: ADMIN, params: { claimId: 'claim-1' } });
+  await screen.findByText('JW7K2M9Q');
+}
+
+it('records the amount from the statement and returns to the queue', async () => {
+  await renderClaim();
+  mockApi.onPost(`${ROUTE}/confirm`, { bankReference: 'KB1', amountSatang: 50_000 }).reply(200, {});
+  fireEvent.changeText(screen.getByLabelText('Bank reference'), 'KB1');
+  fireEvent.changeText(screen.getByLabelText('Amount received in baht'), '500');
+
+  await pressButton('Confirm');
+  await pressButton('Record');
+
+  expect(await screen.findByText('Transfer of ฿500.00 recorded')).toBeOnTheScreen();
+  expect(getLastNavigation()).toBe('back');
+});
+
+it('needs a reason to mark a payment as not found', async () => {
+  await renderClaim();
+
+  await pressButton('Not found');
+  await pressButton('Mark as not found');
+
+  expect(await screen.findByText('Say why, so that they can put it right')).toBeOnTheScreen();
+});
+
+it.each([
+  ['a colleague has decided it', { state: 'confirmed' }],
+  ['it is the admin’s own', { payment: buildAdminPayment({ payer: ADMIN }) }],
+])('offers no decision when %s', async (_condition, overrides) => {
+  await renderClaim(overrides);
+
+  expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
+});
