@@ -11,12 +11,13 @@ import { getAttendee } from '@/utils/students';
 interface AgendaLinkProps {
   booking: BookingListItem;
   title: string;
-  subtitle: string;
+  /** One line each. */
+  details: (string | false | undefined)[];
   trailing?: ReactNode;
 }
 
 /** The summary of a job, request or proposal, which opens its booking. */
-export function AgendaLink({ booking, title, subtitle, trailing }: AgendaLinkProps): ReactElement {
+export function AgendaLink({ booking, title, details, trailing }: AgendaLinkProps): ReactElement {
   const navigation = useNavigation();
   return (
     <Touchable onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}>
@@ -24,9 +25,11 @@ export function AgendaLink({ booking, title, subtitle, trailing }: AgendaLinkPro
         <Avatar user={getAttendee(booking)} size={44} />
         <Column isFlexible>
           <Text variant="bodyStrong">{title}</Text>
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
+          {details.filter(Boolean).map((detail, index) => (
+            <Text key={index} variant="caption" color="textSecondary">
+              {detail}
+            </Text>
+          ))}
         </Column>
         {trailing}
       </Row>

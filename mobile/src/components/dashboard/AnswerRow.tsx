@@ -15,44 +15,47 @@ import { TravelLegs } from './TravelLegs';
 
 interface AnswerRowProps extends PropsWithChildren {
   answer: PendingAnswer;
-  subtitle: string;
+  details: (string | false)[];
   buttons: ReactNode;
 }
 
-// With less room than this, the buttons move below the summary.
-const MIN_SUMMARY_WIDTH = 200;
+// On a narrower screen, or with larger text, the buttons move to the bottom of the row.
+const MIN_INLINE_WIDTH = 360;
 
 /** The layout of a request or a proposal. `children` are its badges. */
-export function AnswerRow({ answer, subtitle, buttons, children }: AnswerRowProps): ReactElement {
+export function AnswerRow({ answer, details, buttons, children }: AnswerRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatTeachingTitle, formatTimeSpan } = useFormatters();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const styles = useStyles();
   const time = formatTimeSpan(getAnswerDeadline(answer) - useNow());
   const { booking, travel } = answer;
+  const hasInlineButtons = width >= MIN_INLINE_WIDTH * fontScale;
 
   return (
     <Column gap="xs" style={styles.row}>
-      <Row gap="sm" isWrapping style={styles.mainLine}>
-        <Column style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>
-          <AgendaLink booking={booking} title={formatTeachingTitle(booking)} subtitle={subtitle} />
+      <Row gap="sm">
+        <Column isFlexible>
+          <AgendaLink booking={booking} title={formatTeachingTitle(booking)} details={details} />
         </Column>
-        <Row gap="sm" style={styles.buttons}>
-          {buttons}
-        </Row>
+        {hasInlineButtons && buttons}
       </Row>
-      <Row gap="xs" isWrapping>
+      <Row gap="xs" isWrapping style={styles.badges}>
         <Badge tone="warning" label={t('booking.badges.replyWithin', { time })} />
         {children}
       </Row>
       <TravelLegs travel={travel} />
+      {!hasInlineButtons && (
+        <Row gap="sm" isWrapping style={styles.buttons}>
+          {buttons}
+        </Row>
+      )}
     </Column>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { paddingVertical: SPACING.sm, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  mainLine: { justifyContent: 'flex-end' },
-  summary: { flexGrow: 1, flexShrink: 1 },
-  buttons: { maxWidth: '100%', flexWrap: 'wrap' },
+  row: { paddingBottom: SPACING.md, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  badges: { marginTop: SPACING.xs },
+  buttons: { justifyContent: 'flex-end' },
 }));

@@ -43,7 +43,7 @@ export function EarningsCard({ query }: { query: UseQueryResult<EarningsSummary>
     >
       <Card variant="totals" style={styles.card}>
         <EarningsTotals earnings={earnings}>
-          <Row gap="sm">
+          <Row gap="xs" style={styles.chart}>
             <CompactEarningsChart periods={earnings.days} />
             <Icon name="chevron-forward" size={16} color="onDarkSecondary" />
           </Row>
@@ -55,4 +55,5 @@ export function EarningsCard({ query }: { query: UseQueryResult<EarningsSummary>
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.lg, paddingEnd: SPACING.md },
+  chart: { flexGrow: 1, flexBasis: 80, maxWidth: 128, marginStart: SPACING.sm },
 });

@@ -81,7 +81,7 @@ export function EarningsChart({ unit, periods }: EarningsChartProps): ReactEleme
 export function CompactEarningsChart({ periods }: { periods: EarningsPeriod[] }): ReactElement {
   const styles = useStyles();
   return (
-    <Row aria-hidden gap="xs" style={styles.compactChart}>
+    <Row aria-hidden gap="xs" isFlexible style={styles.compactChart}>
       {periods.map(({ startDate, amountSatang }, index) => (
         <View
           key={startDate}
@@ -100,6 +100,6 @@ const useStyles = createThemedStyles((colors) => ({
   chart: { alignItems: 'flex-end', marginHorizontal: -SPACING.xs },
   bar: { margin: SPACING.xs, marginTop: 2, borderRadius: 7, backgroundColor: colors.darkControl },
   compactChart: { alignItems: 'flex-end', height: MAX_COMPACT_BAR_HEIGHT },
-  compactBar: { width: 11, borderRadius: 6, backgroundColor: colors.darkControl },
+  compactBar: { flex: 1, borderRadius: 6, backgroundColor: colors.darkControl },
   currentBar: { backgroundColor: colors.accent },
 }));

@@ -56,8 +56,7 @@ export function JobCard({ job }: { job: ScheduledLesson }): ReactElement {
 
   const title = joinDetails(formatTimestamp(job.startAt, now), formatTeachingTitle(job));
   const hasCashDue = job.paymentMethod === 'cash' && job.dueSatang > 0;
-  const subtitle = joinDetails(
-    location?.address,
+  const terms = joinDetails(
     !job.travel.fromPrevious && formatDistance(job.distanceKm),
     formatDuration(job.durationMin),
     job.learnerCount > 1 && t('booking.learnerCount', { count: job.learnerCount }),
@@ -71,7 +70,7 @@ export function JobCard({ job }: { job: ScheduledLesson }): ReactElement {
 
   return (
     <Card>
-      <AgendaLink booking={job} title={title} subtitle={subtitle} trailing={<Chevron />} />
+      <AgendaLink booking={job} title={title} details={[location?.address, terms]} trailing={<Chevron />} />
       {job.pendingReschedule && (
         <Badge tone="warning" label={t('booking.badges.newTimeProposed')} />
       )}

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/SectionLabel';
+import { Column } from '@/components/ui/Stack';
 import type { PendingAnswer } from '@/utils/agenda';
 
 import { ProposalRow } from './ProposalRow';
 import { RequestRow } from './RequestRow';
 
-// More would push the next lesson far below the screen.
-const COLLAPSED_ROW_COUNT = 3;
+// More would push the next lesson off the screen.
+const COLLAPSED_ROW_COUNT = 2;
 
 function renderAnswer(answer: PendingAnswer): ReactElement | null {
   if ('lessonCount' in answer) return <RequestRow key={answer.booking.id} request={answer} />;
@@ -26,7 +27,7 @@ export function PendingAnswers({ answers }: { answers: PendingAnswer[] }): React
   return (
     <>
       <SectionHeader title={t('dashboard.requests.titleWithTotal', { total: answers.length })} />
-      {visibleAnswers.map(renderAnswer)}
+      <Column gap="md">{visibleAnswers.map(renderAnswer)}</Column>
       {visibleAnswers.length < answers.length && (
         <Button
           variant="link"

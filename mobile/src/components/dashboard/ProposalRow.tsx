@@ -24,10 +24,10 @@ export function ProposalRow({ proposal, reschedule }: ProposalRowProps): ReactEl
   return (
     <AnswerRow
       answer={proposal}
-      subtitle={t('booking.proposal.timesLabel', {
+      details={[t('booking.proposal.timesLabel', {
         oldTime: formatDateTime(booking.startAt),
         newTime: formatDateTime(reschedule.newStartAt),
-      })}
+      })]}
       buttons={
         <Button
           variant="secondary"

@@ -26,16 +26,15 @@ export function RequestRow({ request }: { request: AgendaRequest }): ReactElemen
   }
 
   const obstacle = getObstacle();
-  const subtitle = joinDetails(
-    formatDateTime(booking.startAt),
-    formatDuration(booking.durationMin),
+  const details = [
+    joinDetails(formatDateTime(booking.startAt), formatDuration(booking.durationMin)),
     !obstacle && t('dashboard.requests.earning', { amount: formatBaht(earningSatang) }),
-  );
+  ];
 
   return (
     <AnswerRow
       answer={request}
-      subtitle={subtitle}
+      details={details}
       buttons={
         <ReplyButtons booking={booking} lessonCount={lessonCount} canAccept={!obstacle} isCompact />
       }

@@ -6,6 +6,7 @@ import type { Travel, TravelLeg } from '@/api/generated';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 
 interface TravelLegTextProps {
@@ -31,7 +32,7 @@ export function TravelLegText({ leg, direction }: TravelLegTextProps): ReactElem
   }
   const gap = t('common.units.minutes', { value: leg.gapMin });
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.warningRow}>
       <Icon name="warning" size={14} color="warning" />
       <Text variant="captionStrong" color="warning" style={styles.warning}>
         {joinDetails(text, t('dashboard.travel.tight', { gap }))}
@@ -43,13 +44,15 @@ export function TravelLegText({ leg, direction }: TravelLegTextProps): ReactElem
 /** The distance from the day's previous lesson and to its next one. */
 export function TravelLegs({ travel }: { travel: Travel }): ReactElement {
   return (
-    <>
+    <Row isWrapping style={styles.legs}>
       <TravelLegText leg={travel.fromPrevious} direction="fromPrevious" />
       <TravelLegText leg={travel.toNext} direction="toNext" />
-    </>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  legs: { columnGap: SPACING.md },
+  warningRow: { width: '100%' },
   warning: { flex: 1 },
 });

@@ -39,7 +39,7 @@ it('opens the booking of a proposal to answer it', async () => {
   expect(getLastNavigation().params).toEqual({ bookingId: 'booking-2' });
 });
 
-it('shows more than three requests on demand', async () => {
+it('shows more than two requests on demand', async () => {
   const requests = ['a', 'b', 'c', 'd'].map((id) =>
     buildAgendaRequest({ booking: buildIncomingRequest({ id }) }),
   );
