@@ -6,8 +6,8 @@ import { getBangkokDate, getBangkokWallTime, type Instant } from './dates';
 import { createTextFormatters } from './textFormatters';
 
 export interface LessonFormatters {
-  /** "Piano for Mint" */
-  formatTeachingTitle: (booking: BookingListItem) => string;
+  /** "Piano for Mint, 7" */
+  formatTeachingTitle: (booking: BookingListItem, now: Instant) => string;
   /** "Piano with Ploy" */
   formatLessonTitle: (subject: Subject, otherUser: { name: string }) => string;
   /** "Mint, 7 · Tae, 12", with the age that each reaches this year. Empty without profiles. */
@@ -60,10 +60,10 @@ export function createLessonFormatters(language: Language): LessonFormatters {
         subject: t(`common.subjects.${subject}`),
         name: getFirstName(otherUser),
       }),
-    formatTeachingTitle: ({ subject, learner }) =>
+    formatTeachingTitle: ({ subject, learner, learnerProfiles }, now) =>
       t('dashboard.lessonFor', {
         subject: t(`common.subjects.${subject}`),
-        name: getFirstName(learner),
+        name: formatLearners(learnerProfiles, now) || getFirstName(learner),
       }),
   };
 }

@@ -1,5 +1,5 @@
 from collections.abc import Iterable
-from datetime import date
+from datetime import date, datetime
 
 from sqlmodel import col, delete, select
 
@@ -13,7 +13,7 @@ from app.availability.schemas import (
     DateException,
     WeeklyRule,
 )
-from app.availability.windows import Window, WorkingHours, merge_windows, subtract_windows
+from app.availability.windows import Window, WorkingHours, merge_windows, split_by_day, subtract_windows
 from app.clock import get_bangkok_date
 from app.runtime import Transaction
 from app.users.service import lock_users
@@ -90,6 +90,16 @@ def block_time(
         raise DateExceptionLimitError(f"{len(all_exceptions)=} is above {MAX_EXCEPTION_COUNT=}")
     availability = AvailabilityInput(rules=saved.rules, exceptions=all_exceptions)
     return replace_availability(transaction, teacher_id, availability)
+
+
+def block_interval(
+    transaction: Transaction, teacher_id: str, start_at: datetime, end_at: datetime
+) -> None:
+    exceptions = [
+        DateException(date=day, blocked=True, start_min=start_min, end_min=end_min)
+        for day, (start_min, end_min) in split_by_day(start_at, end_at)
+    ]
+    block_time(transaction, teacher_id, exceptions)
 
 
 def replace_availability(

@@ -3,8 +3,10 @@
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass, field
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
 from typing import NamedTuple
+
+from app.clock import get_bangkok_date, get_bangkok_midnight
 
 GRID_STEP_MIN = 30
 MINUTES_PER_DAY = 24 * 60
@@ -33,6 +35,15 @@ def generate_days(first_day: date, last_day: date) -> Iterator[date]:
     """Yield the dates from `first_day` to `last_day`, inclusive."""
     for ordinal in range(first_day.toordinal(), last_day.toordinal() + 1):
         yield date.fromordinal(ordinal)
+
+
+def split_by_day(start_at: datetime, end_at: datetime) -> Iterator[tuple[date, Window]]:
+    """Yield each Bangkok date that the interval touches, with its part of the interval."""
+    minute = timedelta(minutes=1)
+    for day in generate_days(get_bangkok_date(start_at), get_bangkok_date(end_at - minute)):
+        midnight = get_bangkok_midnight(day)
+        start_min, end_min = (start_at - midnight) // minute, (end_at - midnight) // minute
+        yield day, Window(max(start_min, 0), min(end_min, MINUTES_PER_DAY))
 
 
 def merge_windows(windows: Iterable[Window]) -> list[Window]:

@@ -1,5 +1,6 @@
 """Cancellation by the learner or the teacher."""
 
+from app.availability.service import block_interval
 from app.bookings import rules
 from app.bookings.actors import get_party_actor
 from app.bookings.confirmation import reconcile_request
@@ -55,6 +56,8 @@ def cancel_lessons(
         )
     for lesson in lessons:
         cancel_lesson(transaction, lesson, user.id, body.reason)
+        if body.block_time and party == Party.TEACHER:
+            block_interval(transaction, user.id, lesson.start_at, lesson.end_at)
     notify_cancellation(transaction, lessons, lessons[0].get_other_user_id(user.id))
     reconcile_request(transaction, lessons[0].request)
 

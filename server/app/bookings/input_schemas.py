@@ -92,6 +92,7 @@ class DeclineInput(ApiModel):
 
 class CancellationInput(DeclineInput):
     expected_refund_satang: int = Field(ge=0)
+    block_time: bool = Field(default=False, description="Teacher only: nobody else can book it.")
 
 
 class SeriesCancellationInput(CancellationInput):

@@ -3,19 +3,18 @@
 from collections import defaultdict
 
 from app.bookings.actors import get_party_actor
+from app.bookings.answers import decline_lesson
+from app.bookings.cancellation import cancel_lesson
 from app.bookings.confirmation import reconcile_request
-from app.bookings.escrow import settle_booking
-from app.bookings.models import Booking, BookingStatus, Party
-from app.bookings.pricing import calculate_full_refund
+from app.bookings.models import Booking, BookingStatus
 from app.bookings.queries import reload_requests
-from app.bookings.transitions import change_status
 from app.notifications.kinds import NotificationKind, NotificationTopic
 from app.notifications.service import notify_user, supersede_notifications
 from app.runtime import Transaction
 
 
 def cancel_covered_lessons(
-    transaction: Transaction, lessons: list[Booking], message: str | None
+    transaction: Transaction, lessons: list[Booking], message: str
 ) -> None:
     """`lessons` are ordered by start, and their parties are locked."""
     if not lessons:
@@ -32,15 +31,13 @@ def cancel_covered_lessons(
 
 
 def cancel_or_decline_lesson(
-    transaction: Transaction, lesson: Booking, message: str | None
+    transaction: Transaction, lesson: Booking, message: str
 ) -> None:
-    actor = get_party_actor(lesson, lesson.teacher_id)
     if lesson.status == BookingStatus.REQUESTED:
-        change_status(transaction, lesson, BookingStatus.DECLINED, actor)
+        decline_lesson(transaction, lesson, get_party_actor(lesson, lesson.teacher_id))
+        lesson.set_closing_reason(message, lesson.teacher_id)
     else:
-        change_status(transaction, lesson, BookingStatus.CANCELLED, actor)
-        lesson.cancelled_by = Party.TEACHER
-    settle_booking(transaction, lesson, calculate_full_refund(lesson))
+        cancel_lesson(transaction, lesson, lesson.teacher_id, message)
 
 
 def notify_learner(transaction: Transaction, lessons: list[Booking]) -> None:

@@ -9,11 +9,12 @@ from app.availability.windows import (
     WorkingHours,
     generate_days,
     list_day_windows,
+    split_by_day,
     subtract_windows,
 )
 from app.bookings.models import OPEN_STATUSES, Booking, BookingStatus
 from app.bookings.slot_rules import BOOKING_HORIZON, MAX_DURATION_MIN, ONE_MINUTE
-from app.clock import get_bangkok_date, get_bangkok_midnight
+from app.clock import get_bangkok_midnight
 from app.runtime import Transaction
 
 # A lesson that is being taught is finished or cancelled on its own.
@@ -37,13 +38,11 @@ def find_closed_time(old_hours: WorkingHours, new_hours: WorkingHours, today: da
 
 
 def is_covered(start_at: datetime, end_at: datetime, closed_time: ClosedTime) -> bool:
-    for day in generate_days(get_bangkok_date(start_at), get_bangkok_date(end_at)):
-        midnight = get_bangkok_midnight(day)
-        start_min, end_min = (start_at - midnight) // ONE_MINUTE, (end_at - midnight) // ONE_MINUTE
-        for window in closed_time.get(day, []):
-            if start_min < window.end_min and window.start_min < end_min:
-                return True
-    return False
+    return any(
+        window.start_min < closed_window.end_min and closed_window.start_min < window.end_min
+        for day, window in split_by_day(start_at, end_at)
+        for closed_window in closed_time.get(day, [])
+    )
 
 
 def list_covered_lessons(

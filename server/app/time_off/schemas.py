@@ -10,11 +10,11 @@ from app.availability.schemas import (
     OptionalWindow,
 )
 from app.availability.windows import generate_days
+from app.bookings.models import CLOSING_REASON_MAX_LENGTH
 from app.bookings.schemas import BookingListItem
 from app.schemas import ApiModel, CalendarDate, EntityId
 
 MAX_BOOKING_ID_COUNT = 1500
-MESSAGE_MAX_LENGTH = 300
 
 
 class LessonDecisions(ApiModel):
@@ -30,7 +30,7 @@ class LessonDecisions(ApiModel):
         max_length=MAX_BOOKING_ID_COUNT,
         description="When set, a covered lesson that is in neither list refuses the change.",
     )
-    message: str | None = Field(default=None, max_length=MESSAGE_MAX_LENGTH)
+    message: str = Field(default="", max_length=CLOSING_REASON_MAX_LENGTH)
 
 
 class TimeOffPeriod(OptionalWindow):

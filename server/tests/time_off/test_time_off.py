@@ -11,6 +11,7 @@ from tests.bookings.helpers import (
     create_booking,
     create_paid_booking,
     get_booking,
+    list_bookings,
     list_start_dates,
     list_statuses,
     move_booking,
@@ -117,6 +118,16 @@ def test_learner_gets_one_notice_for_several_requests(client, learner, teacher):
         "Ploy S. is taking time off. Lessons cancelled: 3, starting with Mon 1 Mar at 10:00. "
         "฿1,200 is back in your wallet."
     )
+
+
+def test_cancelled_and_declined_lessons_carry_the_message(client, learner, teacher):
+    create_paid_booking(client, learner, teacher, "2027-03-01 10:00")
+    create_booking(client, learner, teacher, "2027-03-08 10:00")
+
+    cancel_covered_lessons(client, teacher, *TWO_WEEKS, message="Away for Songkran")
+
+    lessons = [get_booking(client, learner, item) for item in list_bookings(client, learner)]
+    assert [lesson["closingReason"] for lesson in lessons] == ["Away for Songkran"] * 2
 
 
 def test_unticked_lesson_stays_and_is_returned(client, learner, teacher):

@@ -18,6 +18,7 @@ import {
 } from '@/hooks/useAvailability';
 import { useFormatters } from '@/hooks/useFormatters';
 import { showSnackbar } from '@/store/snackbar';
+import { MAX_CLOSING_REASON_LENGTH } from '@/utils/bookings';
 
 import { CoveredLessonList } from './CoveredLessonList';
 
@@ -26,8 +27,6 @@ interface CoveredLessonsSheetProps {
   onSaved: () => void;
   onClose: () => void;
 }
-
-const MAX_MESSAGE_LENGTH = 300;
 
 /** Lists the lessons that `change` covers, and saves it with the cancellation of the ticked ones. */
 export function CoveredLessonsSheet({
@@ -51,7 +50,7 @@ export function CoveredLessonsSheet({
     (sum, lesson) => sum + lesson.cancellationRefundSatang,
     0,
   );
-  const isMessageTooLong = count > 0 && message.length > MAX_MESSAGE_LENGTH;
+  const isMessageTooLong = count > 0 && message.length > MAX_CLOSING_REASON_LENGTH;
   const kind = 'timeOff' in change ? 'timeOff' : 'hours';
   const title =
     'timeOff' in change
@@ -75,7 +74,7 @@ export function CoveredLessonsSheet({
     const decisions = {
       cancelBookingIds: tickedLessons.map(({ id }) => id),
       keepBookingIds: keptIds,
-      message: count > 0 ? message : null,
+      message: count > 0 ? message : '',
     };
     saveMutation.mutate({ change, decisions }, { onSuccess: handleSuccess, onError: handleError });
   }
@@ -122,9 +121,9 @@ export function CoveredLessonsSheet({
               label={t('availability.covered.message')}
               hint={t('availability.covered.messageHint')}
               error={
-                isMessageTooLong ? t('common.tooLong', { limit: MAX_MESSAGE_LENGTH }) : undefined
+                isMessageTooLong ? t('common.tooLong', { limit: MAX_CLOSING_REASON_LENGTH }) : undefined
               }
-              characterLimit={MAX_MESSAGE_LENGTH}
+              characterLimit={MAX_CLOSING_REASON_LENGTH}
               value={message}
               onChangeText={setMessage}
             />

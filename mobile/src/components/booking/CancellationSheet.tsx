@@ -11,6 +11,7 @@ import { DoubleTapOverlay } from '@/components/ui/DoubleTapOverlay';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
+import { SwitchRow } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 import { useCancelBookingMutation } from '@/hooks/useBookingMutations';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -53,6 +54,8 @@ export function CancellationSheet({ booking, onClose }: CancellationSheetProps):
   const { formatDateTime, formatLessonTitle, joinDetails } = useFormatters();
   const cancelMutation = useCancelBookingMutation(booking.id);
   const [reason, setReason] = useState('');
+  const isTeacher = booking.viewerRole === 'teacher';
+  const [blockTime, setBlockTime] = useState(booking.nextStatus !== null);
   const otherParty = getOtherParty(booking);
 
   // The other party can cancel, and the lesson can start, while the sheet is open.
@@ -62,7 +65,7 @@ export function CancellationSheet({ booking, onClose }: CancellationSheetProps):
   }, [isObsolete, onClose]);
 
   function handleConfirm(): void {
-    const body = { expectedRefundSatang: booking.cancellationRefundSatang, reason };
+    const body = { expectedRefundSatang: booking.cancellationRefundSatang, reason, ...(isTeacher && { blockTime }) };
     cancelMutation.mutate(body, { onSuccess: onClose });
   }
 
@@ -95,6 +98,14 @@ export function CancellationSheet({ booking, onClose }: CancellationSheetProps):
         <Column gap="md">
           <ErrorNotice error={cancelMutation.error} />
           <RefundSummary booking={booking} />
+          {isTeacher && (
+            <SwitchRow
+              title={t('booking.cancellation.blockTime')}
+              subtitle={t('booking.cancellation.blockTimeHint')}
+              isOn={blockTime}
+              onChange={setBlockTime}
+            />
+          )}
           <ClosingReasonField reader={otherParty} value={reason} onChange={setReason} />
         </Column>
       </Sheet>

@@ -28,7 +28,8 @@ export function AnswerRow({ answer, details, buttons, children }: AnswerRowProps
   const { formatTeachingTitle, formatTimeSpan } = useFormatters();
   const { width, fontScale } = useWindowDimensions();
   const styles = useStyles();
-  const time = formatTimeSpan(getAnswerDeadline(answer) - useNow());
+  const now = useNow();
+  const time = formatTimeSpan(getAnswerDeadline(answer) - now);
   const { booking, travel } = answer;
   const hasInlineButtons = width >= MIN_INLINE_WIDTH * fontScale;
 
@@ -36,7 +37,7 @@ export function AnswerRow({ answer, details, buttons, children }: AnswerRowProps
     <Column gap="xs" style={styles.row}>
       <Row gap="sm">
         <Column isFlexible>
-          <AgendaLink booking={booking} title={formatTeachingTitle(booking)} details={details} />
+          <AgendaLink booking={booking} title={formatTeachingTitle(booking, now)} details={details} />
         </Column>
         {hasInlineButtons && buttons}
       </Row>

@@ -45,14 +45,14 @@ export function DaySchedule({ jobs }: { jobs: ScheduledLesson[] }): ReactElement
       {laterJobs.map((job) => (
         <LessonRow
           key={job.id}
-          lesson={job}
+          lesson={job} now={now}
           hasDate={getBangkokDate(job.startAt) !== getBangkokDate(now)}
         />
       ))}
 
       {overdueJobs.length > 0 && <SectionHeader title={t('dashboard.jobs.overdue')} />}
       {overdueJobs.map((job) => (
-        <LessonRow key={job.id} lesson={job} hasDate />
+        <LessonRow key={job.id} lesson={job} now={now} hasDate />
       ))}
     </DoubleTapGuard>
   );

@@ -54,7 +54,7 @@ export function JobCard({ job }: { job: ScheduledLesson }): ReactElement {
   const booking = useBookingQuery(job.id).data;
   const location = booking && getLessonLocation(booking);
 
-  const title = joinDetails(formatTimestamp(job.startAt, now), formatTeachingTitle(job));
+  const title = joinDetails(formatTimestamp(job.startAt, now), formatTeachingTitle(job, now));
   const hasCashDue = job.paymentMethod === 'cash' && job.dueSatang > 0;
   const terms = joinDetails(
     !job.travel.fromPrevious && formatDistance(job.distanceKm),

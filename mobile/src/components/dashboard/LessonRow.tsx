@@ -19,6 +19,7 @@ import { TravelLegText } from './TravelLegs';
 
 interface LessonRowProps {
   lesson: ScheduledLesson;
+  now: number;
   /** For a lesson that is not on the day of the list. */
   hasDate?: boolean;
 }
@@ -35,7 +36,7 @@ function MediaPermissionBadge({ isAllowed }: { isAllowed: boolean }): ReactEleme
 }
 
 /** A lesson in a day's list. */
-export function LessonRow({ lesson, hasDate }: LessonRowProps): ReactElement {
+export function LessonRow({ lesson, now, hasDate }: LessonRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatBaht, formatDate, formatTeachingTitle, formatTime } = useFormatters();
   const { fontScale } = useWindowDimensions();
@@ -52,7 +53,7 @@ export function LessonRow({ lesson, hasDate }: LessonRowProps): ReactElement {
         {formatTime(lesson.startAt)}
       </Text>
       <Column style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-        <Text variant="bodyStrong">{formatTeachingTitle(lesson)}</Text>
+        <Text variant="bodyStrong">{formatTeachingTitle(lesson, now)}</Text>
         {hasDate && (
           <Text variant="captionStrong" color="warning">
             {formatDate(getBangkokDate(lesson.startAt), 'long')}

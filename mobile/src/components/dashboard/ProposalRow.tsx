@@ -38,6 +38,9 @@ export function ProposalRow({ proposal, reschedule }: ProposalRowProps): ReactEl
       }
     >
       <Badge tone="accent" icon="swap-horizontal" label={t('booking.badges.newTimeProposed')} />
+      {reschedule.lessonCount > 1 && (
+        <Badge tone="accent" icon="repeat" label={t('booking.weeklyLessonCount', { count: reschedule.lessonCount })} />
+      )}
     </AnswerRow>
   );
 }

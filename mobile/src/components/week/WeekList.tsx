@@ -54,7 +54,7 @@ function DaySection({ day, now, onBlock, onEditTimeOff }: DaySectionProps): Reac
         />
       ))}
       {day.lessons.map((lesson) => (
-        <LessonRow key={lesson.id} lesson={lesson} />
+        <LessonRow key={lesson.id} lesson={lesson} now={now} />
       ))}
       {hours !== '' && day.date >= getBangkokDate(now) && (
         <Row>
