@@ -34,6 +34,7 @@ from app.reports.router import router as reports_router
 from app.reviews.router import router as reviews_router
 from app.search.router import router as search_router
 from app.series.router import router as series_router
+from app.students.router import router as students_router
 from app.system.router import router as system_router
 from app.teachers.router import router as teachers_router
 from app.time_off.router import router as time_off_router
@@ -68,6 +69,7 @@ ROUTERS = [
     reviews_router,
     search_router,
     series_router,
+    students_router,
     system_router,
     teachers_router,
     translation_router,

@@ -38,6 +38,7 @@ PACKAGE_LAYERS = [
     "calls",
     "notes",
     "series",
+    "students",
     "agenda",
     "time_off",
     "reports",

@@ -49,6 +49,9 @@ import { InvitationScreen } from '@/screens/teacher/InvitationScreen';
 import { LessonNoteEditorScreen } from '@/screens/teacher/LessonNoteEditorScreen';
 import { PortfolioEditorScreen } from '@/screens/teacher/PortfolioEditorScreen';
 import { ReceivedReviewScreen } from '@/screens/teacher/ReceivedReviewScreen';
+import { StudentNotesScreen } from '@/screens/teacher/StudentNotesScreen';
+import { StudentScreen } from '@/screens/teacher/StudentScreen';
+import { StudentsScreen } from '@/screens/teacher/StudentsScreen';
 import { TeacherApplicationScreen } from '@/screens/teacher/TeacherApplicationScreen';
 import { TeacherProfileEditorScreen } from '@/screens/teacher/TeacherProfileEditorScreen';
 import { hasSignedUp } from '@/store/session';
@@ -112,6 +115,9 @@ export function RootNavigator({ user }: { user: UserAccount | undefined }): Reac
           <Stack.Screen name="LessonNoteEditor" component={LessonNoteEditorScreen} />
           <Stack.Screen name="DebtPayment" component={DebtPaymentScreen} />
           <Stack.Screen name="Earnings" component={EarningsScreen} />
+          <Stack.Screen name="Students" component={StudentsScreen} />
+          <Stack.Screen name="Student" component={StudentScreen} />
+          <Stack.Screen name="StudentNotes" component={StudentNotesScreen} />
         </Stack.Group>
       )}
       {isSignedUp && user?.role === 'admin' && (

@@ -65,6 +65,9 @@ export type StackParamList = {
   LessonNoteEditor: { bookingId: string };
   DebtPayment: undefined;
   Earnings: undefined;
+  Students: undefined;
+  Student: { studentId: string };
+  StudentNotes: { studentId: string };
 
   ApplicationQueue: undefined;
   ApplicationReview: { teacherId: string };

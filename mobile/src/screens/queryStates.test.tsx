@@ -30,10 +30,14 @@ import { ReceiptsScreen } from './shared/ReceiptsScreen';
 import { AvailabilityScreen } from './teacher/AvailabilityScreen';
 import { DashboardScreen } from './teacher/DashboardScreen';
 import { LessonNoteEditorScreen } from './teacher/LessonNoteEditorScreen';
+import { StudentNotesScreen } from './teacher/StudentNotesScreen';
+import { StudentScreen } from './teacher/StudentScreen';
+import { StudentsScreen } from './teacher/StudentsScreen';
 
 const PARAMS = {
   teacherId: 'teacher-1',
   userId: 'teacher-1',
+  studentId: 'learner-1',
   bookingId: 'booking-1',
   claimId: 'claim-1',
   receiptId: 'receipt-1',
@@ -58,6 +62,9 @@ describe.each([
   ['Availability', AvailabilityScreen, TEACHER],
   ['Dashboard', DashboardScreen, TEACHER],
   ['LessonNoteEditor', LessonNoteEditorScreen, TEACHER],
+  ['StudentNotes', StudentNotesScreen, TEACHER],
+  ['Student', StudentScreen, TEACHER],
+  ['Students', StudentsScreen, TEACHER],
   ['AdminBooking', AdminBookingScreen, ADMIN],
   ['AdminHome', AdminHomeScreen, ADMIN],
   ['AdminUser', AdminUserScreen, ADMIN],

@@ -45,6 +45,10 @@ export function createLessonFormatters(language: Language): LessonFormatters {
     return t('learners.nameAndAge', { name: getDisplayName(profile), age });
   }
 
+  function formatLearners(profiles: LearnerProfileItem[], now: Instant): string {
+    return joinDetails(...profiles.map((profile) => formatLearner(profile, now)));
+  }
+
   return {
     formatWeeklyDay,
     formatWeeklyTime,
@@ -53,8 +57,7 @@ export function createLessonFormatters(language: Language): LessonFormatters {
         .map((startAt) => formatDate(getBangkokDate(startAt), 'dayMonth'))
         .join(listSeparator),
     formatLearnerNames: (profiles) => profiles.map(getDisplayName).join(listSeparator),
-    formatLearners: (profiles, now) =>
-      joinDetails(...profiles.map((profile) => formatLearner(profile, now))),
+    formatLearners,
     formatLessonTitle: (subject, otherUser) =>
       t('booking.lessonWith', {
         subject: t(`common.subjects.${subject}`),

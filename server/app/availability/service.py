@@ -13,7 +13,13 @@ from app.availability.schemas import (
     DateException,
     WeeklyRule,
 )
-from app.availability.windows import Window, WorkingHours, merge_windows, split_by_day, subtract_windows
+from app.availability.windows import (
+    Window,
+    WorkingHours,
+    merge_windows,
+    split_by_day,
+    subtract_windows,
+)
 from app.clock import get_bangkok_date
 from app.runtime import Transaction
 from app.users.service import lock_users

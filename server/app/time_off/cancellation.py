@@ -13,9 +13,7 @@ from app.notifications.service import notify_user, supersede_notifications
 from app.runtime import Transaction
 
 
-def cancel_covered_lessons(
-    transaction: Transaction, lessons: list[Booking], message: str
-) -> None:
+def cancel_covered_lessons(transaction: Transaction, lessons: list[Booking], message: str) -> None:
     """`lessons` are ordered by start, and their parties are locked."""
     if not lessons:
         return
@@ -30,9 +28,7 @@ def cancel_covered_lessons(
         notify_learner(transaction, learner_lessons)
 
 
-def cancel_or_decline_lesson(
-    transaction: Transaction, lesson: Booking, message: str
-) -> None:
+def cancel_or_decline_lesson(transaction: Transaction, lesson: Booking, message: str) -> None:
     if lesson.status == BookingStatus.REQUESTED:
         decline_lesson(transaction, lesson, get_party_actor(lesson, lesson.teacher_id))
         lesson.set_closing_reason(message, lesson.teacher_id)

@@ -43,6 +43,7 @@ def build_default_parameters(users, resources):
         "reportId": resources.report["id"],
         "rescheduleId": resources.proposal["id"],
         "reviewId": resources.review["id"],
+        "studentId": users.learner.id,
         "teacherId": users.teacher.id,
         "translationId": resources.translation["id"],
         "userId": users.applicant.id,

@@ -121,7 +121,9 @@ export function CoveredLessonsSheet({
               label={t('availability.covered.message')}
               hint={t('availability.covered.messageHint')}
               error={
-                isMessageTooLong ? t('common.tooLong', { limit: MAX_CLOSING_REASON_LENGTH }) : undefined
+                isMessageTooLong
+                  ? t('common.tooLong', { limit: MAX_CLOSING_REASON_LENGTH })
+                  : undefined
               }
               characterLimit={MAX_CLOSING_REASON_LENGTH}
               value={message}

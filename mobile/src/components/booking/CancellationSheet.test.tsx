@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { emitDataChange, openSocket } from '@test/FakeWebSocket';
 import { buildBooking, buildJob, buildSeries } from '@test/fixtures/bookings';
 import { buildSeriesDetail } from '@test/fixtures/series';
-import { mockApi, replyWithError } from '@test/mockApi';
+import { listRequests, mockApi, replyWithError } from '@test/mockApi';
 import { chooseMenuItem, mockBooking, renderBookingDetail } from '@test/renderBookingDetail';
 import { disconnectNetwork, getLastNavigation } from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
@@ -52,6 +52,15 @@ it('tells a teacher who receives the refund', async () => {
   await openCancellation(buildJob());
 
   expect(screen.getByText('Refund to Hana')).toBeOnTheScreen();
+});
+
+it("keeps the time of a teacher's cancellation blocked by default", async () => {
+  mockApi.onPost(CANCEL_PATH).reply(200, CANCELLED_BOOKING);
+  await openCancellation(buildJob());
+
+  await pressButton('Cancel lesson');
+
+  expect(listRequests('post', CANCEL_PATH)[0].body.blockTime).toBe(true);
 });
 
 it('cancels with the refund that it showed', async () => {

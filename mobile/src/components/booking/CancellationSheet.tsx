@@ -65,7 +65,11 @@ export function CancellationSheet({ booking, onClose }: CancellationSheetProps):
   }, [isObsolete, onClose]);
 
   function handleConfirm(): void {
-    const body = { expectedRefundSatang: booking.cancellationRefundSatang, reason, ...(isTeacher && { blockTime }) };
+    const body = {
+      expectedRefundSatang: booking.cancellationRefundSatang,
+      reason,
+      ...(isTeacher && { blockTime }),
+    };
     cancelMutation.mutate(body, { onSuccess: onClose });
   }
 

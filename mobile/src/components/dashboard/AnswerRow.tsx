@@ -37,7 +37,11 @@ export function AnswerRow({ answer, details, buttons, children }: AnswerRowProps
     <Column gap="xs" style={styles.row}>
       <Row gap="sm">
         <Column isFlexible>
-          <AgendaLink booking={booking} title={formatTeachingTitle(booking, now)} details={details} />
+          <AgendaLink
+            booking={booking}
+            title={formatTeachingTitle(booking, now)}
+            details={details}
+          />
         </Column>
         {hasInlineButtons && buttons}
       </Row>

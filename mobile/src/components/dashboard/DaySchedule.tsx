@@ -45,7 +45,8 @@ export function DaySchedule({ jobs }: { jobs: ScheduledLesson[] }): ReactElement
       {laterJobs.map((job) => (
         <LessonRow
           key={job.id}
-          lesson={job} now={now}
+          lesson={job}
+          now={now}
           hasDate={getBangkokDate(job.startAt) !== getBangkokDate(now)}
         />
       ))}

@@ -70,7 +70,12 @@ export function JobCard({ job }: { job: ScheduledLesson }): ReactElement {
 
   return (
     <Card>
-      <AgendaLink booking={job} title={title} details={[location?.address, terms]} trailing={<Chevron />} />
+      <AgendaLink
+        booking={job}
+        title={title}
+        details={[location?.address, terms]}
+        trailing={<Chevron />}
+      />
       {job.pendingReschedule && (
         <Badge tone="warning" label={t('booking.badges.newTimeProposed')} />
       )}

@@ -24,10 +24,12 @@ export function ProposalRow({ proposal, reschedule }: ProposalRowProps): ReactEl
   return (
     <AnswerRow
       answer={proposal}
-      details={[t('booking.proposal.timesLabel', {
-        oldTime: formatDateTime(booking.startAt),
-        newTime: formatDateTime(reschedule.newStartAt),
-      })]}
+      details={[
+        t('booking.proposal.timesLabel', {
+          oldTime: formatDateTime(booking.startAt),
+          newTime: formatDateTime(reschedule.newStartAt),
+        }),
+      ]}
       buttons={
         <Button
           variant="secondary"
@@ -39,7 +41,11 @@ export function ProposalRow({ proposal, reschedule }: ProposalRowProps): ReactEl
     >
       <Badge tone="accent" icon="swap-horizontal" label={t('booking.badges.newTimeProposed')} />
       {reschedule.lessonCount > 1 && (
-        <Badge tone="accent" icon="repeat" label={t('booking.weeklyLessonCount', { count: reschedule.lessonCount })} />
+        <Badge
+          tone="accent"
+          icon="repeat"
+          label={t('booking.weeklyLessonCount', { count: reschedule.lessonCount })}
+        />
       )}
     </AnswerRow>
   );

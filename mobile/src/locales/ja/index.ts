@@ -21,6 +21,7 @@ import review from './review.json';
 import safety from './safety.json';
 import search from './search.json';
 import series from './series.json';
+import students from './students.json';
 import teacher from './teacher.json';
 import wallet from './wallet.json';
 
@@ -48,6 +49,7 @@ export const ja = {
   safety,
   search,
   series,
+  students,
   teacher,
   wallet,
 };

@@ -12,6 +12,7 @@ import { BookingSkeleton } from '@/components/booking/BookingSkeleton';
 import { LessonDetails } from '@/components/booking/LessonDetails';
 import { OwnReviewSection } from '@/components/booking/OwnReviewSection';
 import { LessonNoteSection } from '@/components/notes/LessonNoteSection';
+import { StudentSection } from '@/components/student/StudentSection';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -63,6 +64,7 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
               <LessonDetails booking={booking} />
               {booking.viewerRole === 'teacher' && <BookingProgress booking={booking} />}
               <LessonNoteSection bookingId={booking.id} />
+              {booking.viewerRole === 'teacher' && <StudentSection booking={booking} />}
               {booking.viewerRole === 'learner' && booking.status === 'completed' && (
                 <OwnReviewSection booking={booking} onEdit={() => setSheetName('review')} />
               )}

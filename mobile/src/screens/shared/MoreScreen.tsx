@@ -50,6 +50,11 @@ export function MoreScreen(): ReactElement {
         {mode === 'teaching' && (
           <>
             <ListRow
+              icon="people-outline"
+              title={t('students.list.title')}
+              onPress={() => navigation.navigate('Students')}
+            />
+            <ListRow
               icon="musical-notes-outline"
               title={t('application.editor.title')}
               onPress={() => navigation.navigate('TeacherProfileEditor')}
