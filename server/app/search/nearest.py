@@ -20,12 +20,13 @@ from app.search.models import TeacherListing
 from app.search.schemas import MAX_SEARCH_RADIUS_KM, TeacherSearchQuery
 
 MAX_SEARCH_RADIUS_M = MAX_SEARCH_RADIUS_KM * METRES_PER_KM
-FIRST_RING_RADIUS_M = 600
+# In a city this fills a page of one subject, and a further ring costs more than the extra rows.
+FIRST_RING_RADIUS_M = 1_500
 # The ratio of one ring's radius to that of the previous ring.
-GROWTH_BEFORE_FIRST_MATCH = 6
+GROWTH_BEFORE_FIRST_MATCH = 7
 GROWTH_AFTER_FIRST_MATCH = 2.5
 # Bounds the rows read when a ring around an empty area reaches a city.
-MAX_RING_WIDTH_M = 20_000
+MAX_RING_WIDTH_M = 25_000
 
 # The formula of `calculate_distance_km`. ST_Distance_Sphere takes several times as long per row.
 HAVERSINE_SQL = f"""

@@ -46,6 +46,19 @@ def test_name_search_distinguishes_thai_tone_marks(client, admin):
     assert search_user_names(client, admin, "ข้า") == ["ข้าว"]
 
 
+def test_name_that_contains_the_query_twice_is_listed_once(client, admin):
+    create_user(client, name="Anan K.")
+
+    assert search_user_names(client, admin, "an") == ["Anan K."]
+
+
+def test_every_word_must_be_in_the_name(client, admin):
+    create_user(client, name="Ploy Srisuk")
+    create_user(client, name="Anan Srisuk")
+
+    assert search_user_names(client, admin, "Srisuk Ploy") == ["Ploy Srisuk"]
+
+
 def test_percent_sign_is_not_a_wildcard(client, admin):
     assert search_user_names(client, admin, "%") == []
 

@@ -48,6 +48,7 @@ export function InterpretationBar({
 const styles = StyleSheet.create({
   bar: {
     justifyContent: 'space-between',
+    alignContent: 'center',
     columnGap: SPACING.md,
     minHeight: MIN_TOUCH_SIZE,
     marginTop: -SPACING.sm,
