@@ -44,6 +44,8 @@ from app.wallet.router import router as wallet_router
 from app.web.router import router as web_router
 
 ROUTERS = [
+    # FastAPI tries the routes in order, and these receive most of the requests.
+    search_router,
     account_router,
     addresses_router,
     admin_router,
@@ -67,7 +69,6 @@ ROUTERS = [
     receipts_router,
     reports_router,
     reviews_router,
-    search_router,
     series_router,
     students_router,
     system_router,

@@ -41,7 +41,7 @@ def search_users(
     query: Annotated[str, Query(min_length=1, max_length=IDENTIFIER_MAX_LENGTH)],
     cursor: CursorQuery = None,
 ) -> Page[StaffUser]:
-    """`query` is the start of a name, or a whole e-mail address, phone number or id."""
+    """`query` holds parts of a name, or a whole e-mail address, phone number or id."""
     return users.search_users(transaction, query, cursor)
 
 

@@ -1,6 +1,5 @@
 from enum import StrEnum
 
-from sqlalchemy import String
 from sqlmodel import Field
 
 from app.database import (
@@ -15,8 +14,6 @@ from app.languages import Language
 PHONE_MAX_LENGTH = 16
 EMAIL_MAX_LENGTH = 254
 NAME_MAX_LENGTH = 80
-# This collation ignores letter case but not Thai tone marks, and orders the staff's look-up.
-NAME_COLUMN_TYPE = String(NAME_MAX_LENGTH, collation="utf8mb4_general_ci")
 
 
 class Role(StrEnum):
@@ -31,7 +28,7 @@ class User(Entity, table=True):
 
     role: Role = Field(default=Role.LEARNER, sa_type=create_enum_type(Role), index=True)
     # Empty until the user finishes sign-up, and again after account deletion.
-    name: str = Field(default="", sa_type=NAME_COLUMN_TYPE, index=True)
+    name: str = Field(default="", max_length=NAME_MAX_LENGTH)
     phone: str | None = Field(default=None, max_length=PHONE_MAX_LENGTH, unique=True)
     email: str | None = Field(default=None, max_length=EMAIL_MAX_LENGTH, unique=True)
     language: Language = Field(sa_type=create_enum_type(Language))

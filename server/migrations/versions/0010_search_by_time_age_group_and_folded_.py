@@ -85,6 +85,10 @@ def rebuild_name_suffixes() -> None:
         op.bulk_insert(suffixes, rows)
     op.create_index("ix_user_name_suffixes_suffix", "user_name_suffixes", ["suffix"])
 
+    # The index and its case-insensitive collation served only the staff's look-up.
+    op.drop_index("ix_users_name", "users")
+    op.alter_column("users", "name", type_=sa.String(length=80), existing_nullable=False)
+
 
 def add_age_groups_to_listings() -> None:
     op.add_column("teacher_listings", sa.Column("age_group_mask", sa.Integer(), nullable=False))
