@@ -1,6 +1,7 @@
-import type { AgeGroup } from '@/api/generated';
+import type { AgeGroup, DayPeriod } from '@/api/generated';
 
 export const AGE_GROUPS: AgeGroup[] = ['children', 'teenagers', 'adults'];
+export const DAY_PERIODS: DayPeriod[] = ['morning', 'afternoon', 'evening'];
 export const DEFAULT_NOTICE_HOURS = 1;
 export const MAX_BIO_LENGTH = 2000;
 export const MAX_YEARS_TEACHING = 80;

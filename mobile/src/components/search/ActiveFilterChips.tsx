@@ -57,7 +57,7 @@ export function ActiveFilterChips({
 const useStyles = createThemedStyles((colors) => ({
   scrollView: { flexGrow: 0, flexShrink: 0, marginTop: -SPACING.sm },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
-  touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: SPACING.xs },
   pill: {
     paddingStart: SPACING.md,
     paddingEnd: 10,

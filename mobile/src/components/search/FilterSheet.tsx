@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { Column, Row } from '@/components/ui/Stack';
 import { replaceSearchFilters, useSearchFilters } from '@/store/searchFilters';
 import { DEFAULT_FILTERS, type SearchFilters } from '@/utils/searchFilters';
 
@@ -29,16 +29,14 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
   }
 
   const footer = (
-    <Row gap="md">
+    <ButtonRow>
       <Button
         variant="secondary"
         label={t('search.filters.clear')}
         onPress={() => setDraft(DEFAULT_FILTERS)}
       />
-      <Column isFlexible>
-        <Button label={t('search.filters.apply')} onPress={applyDraft} />
-      </Column>
-    </Row>
+      <Button label={t('search.filters.apply')} onPress={applyDraft} />
+    </ButtonRow>
   );
 
   return (

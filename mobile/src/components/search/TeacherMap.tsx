@@ -17,6 +17,7 @@ import { groupTeachersByMarker, type TeacherGroup } from '@/utils/teachers';
 import { MapButtons } from './MapButtons';
 import { MapCards } from './MapCards';
 import { OriginMarker, PriceMarker } from './MapMarkers';
+import { MarkerSheet } from './MarkerSheet';
 
 interface TeacherMapProps {
   origin: GeoPoint;
@@ -32,7 +33,7 @@ const FRAMED_TEACHER_COUNT = 4;
 // Leaves room for the markers at the edges.
 const FRAME_MARGIN_FACTOR = 1.4;
 const MIN_FRAME_RADIUS_KM = 0.7;
-// In a shorter window a card would cover most of the map, so it waits for a press on a marker.
+// In a shorter window a card would cover most of the map, so a marker opens a sheet instead.
 const MIN_WINDOW_HEIGHT_FOR_CARD = 720;
 
 function calculateViewport(origin: GeoPoint, teachers: TeacherListItem[]): MapArea {
@@ -76,11 +77,6 @@ export function TeacherMap({ origin, query, subject, onShowList }: TeacherMapPro
     else query.fetchNextPage({ throwOnError: true }).then(zoomOut, showError);
   }
 
-  function handleMapPress(): void {
-    Keyboard.dismiss();
-    if (!hasRoomForCard) setSelectedTeacherId(undefined);
-  }
-
   function buildPriceMarker(group: TeacherGroup): MapMarker {
     const [teacher] = group;
     const count = group.length;
@@ -114,14 +110,14 @@ export function TeacherMap({ origin, query, subject, onShowList }: TeacherMapPro
           markers={[originMarker, ...groups.map(buildPriceMarker)]}
           bottomInset={bottomInset}
           onRegionChange={setRegion}
-          onPress={handleMapPress}
+          onPress={Keyboard.dismiss}
           unavailableHint={t('search.map.useListInstead')}
         />
       )}
       <View
         testID="map-overlay"
         onLayout={({ nativeEvent }) => setBottomInset(nativeEvent.layout.height)}
-        style={[styles.overlay, !selectedGroup && styles.overlayWithoutCards]}
+        style={[styles.overlay, !hasRoomForCard && styles.overlayWithoutCards]}
       >
         <MapButtons
           outsideCount={outsideCount}
@@ -130,10 +126,17 @@ export function TeacherMap({ origin, query, subject, onShowList }: TeacherMapPro
           onShowMore={showMoreTeachers}
           onShowList={onShowList}
         />
-        {selectedGroup && (
+        {hasRoomForCard && selectedGroup && (
           <MapCards key={selectedGroup[0].id} teachers={selectedGroup} subject={subject} />
         )}
       </View>
+      {!hasRoomForCard && selectedGroup && (
+        <MarkerSheet
+          teachers={selectedGroup}
+          subject={subject}
+          onClose={() => setSelectedTeacherId(undefined)}
+        />
+      )}
     </Column>
   );
 }

@@ -7,6 +7,7 @@ import { SlotCell } from '@/components/slots/SlotCell';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { DAY_PERIODS } from '@/constants/teacherProfile';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { toggleOption } from '@/utils/arrays';
@@ -21,8 +22,6 @@ interface TimeFilterProps {
   /** Receives only the field that changed. */
   onChange: (change: TimeChoice) => void;
 }
-
-const DAY_PERIODS: DayPeriod[] = ['morning', 'afternoon', 'evening'];
 
 export function TimeFilter({ value, onChange }: TimeFilterProps): ReactElement {
   const { t } = useTranslation();

@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { DAY_PERIODS } from '@/constants/teacherProfile';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -20,7 +21,6 @@ interface TimetableProps {
   onSelect: ((startAt: string) => void) | undefined;
 }
 
-const DAY_PERIODS: DayPeriod[] = ['morning', 'afternoon', 'evening'];
 // In points at the default text size. In a narrower window each label is above its row.
 const MIN_SIDE_LABEL_WINDOW_WIDTH = 375;
 // Seven names have to fit on one line.

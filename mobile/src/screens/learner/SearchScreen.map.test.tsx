@@ -42,6 +42,15 @@ it.each([
   expect(screen.queryByTestId('teacher-row')).not.toBeOnTheScreen();
 });
 
+it('opens a marker in a sheet on a small phone', async () => {
+  await openMap({ width: 320, height: 568, fontScale: 1 });
+
+  await pressButton('2 teachers, from ฿500 an hour');
+
+  expect(screen.getByRole('heading', { name: 'In this area' })).toBeOnTheScreen();
+  expect(screen.getAllByTestId('teacher-row')).toHaveLength(2);
+});
+
 it('frames the markers above the buttons and the cards', async () => {
   await openMap();
 
