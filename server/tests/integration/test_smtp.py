@@ -6,12 +6,13 @@ import pytest
 
 from app.integrations import smtp
 from app.integrations.protocols import Email, IntegrationError
-from tests.integration.mailpit import SMTP_PORT, get_latest_email, run_mailpit
+from tests.integration.mailpit import SMTP_PORT, fetch_json, get_latest_email, run_mailpit
 from tests.settings import create_test_settings
 
 pytestmark = [pytest.mark.integration, pytest.mark.anyio]
 
-EMAIL = Email(subject="รหัสของคุณ", text="012345", html="<p>012345</p>")
+UNSUBSCRIBE_URL = f"https://example.com/unsubscribe/{'a' * 100}"
+EMAIL = Email("รหัสของคุณ", text="012345", html="<p>012345</p>", unsubscribe_url=UNSUBSCRIBE_URL)
 TLS_MODES = [("starttls", "--smtp-require-starttls"), ("tls", "--smtp-require-tls")]
 
 
@@ -87,3 +88,13 @@ async def test_hanging_server_holds_no_request_thread(send_email, hanging_server
 
         assert anyio.to_thread.current_default_thread_limiter().borrowed_tokens == 0
         task_group.cancel_scope.cancel()
+
+
+async def test_long_unsubscribe_url_arrives_unencoded(send_email, tmp_path):
+    with run_mailpit(tmp_path):
+        await send_email(smtp_security="none")
+
+        headers = fetch_json("/message/latest/headers")
+
+    assert headers["List-Unsubscribe"] == [f"<{UNSUBSCRIBE_URL}>"]
+    assert headers["List-Unsubscribe-Post"] == ["List-Unsubscribe=One-Click"]

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { NotificationSettings } from '@/api/generated';
 import { NotificationGroupRow } from '@/components/notifications/NotificationGroupRow';
@@ -11,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
@@ -45,7 +47,7 @@ function GroupsSection({ channel, groups }: NotificationSettings): ReactElement 
   return (
     <>
       <SectionHeader title={t(`notifications.settings.${variant}.title`)} />
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" style={styles.hint}>
         {t(`notifications.settings.${variant}.hint`, {
           address: isolateText(email ?? phone ?? ''),
         })}
@@ -74,3 +76,7 @@ export function NotificationSettingsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { marginBottom: SPACING.sm },
+});

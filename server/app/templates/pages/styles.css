@@ -40,7 +40,7 @@ body {
 
 header { display: flex; align-items: center; justify-content: center; gap: 8px; padding: 16px 0; font-size: 1.25rem; font-weight: 700; }
 main { display: flex; flex: 1; flex-direction: column; padding-bottom: 24px; }
-footer { position: sticky; bottom: 0; display: grid; gap: 12px; padding: 12px 0 24px; background: var(--background); text-align: center; }
+footer { display: grid; gap: 12px; padding: 12px 0 24px; border-top: 1px solid var(--divider); background: var(--background); text-align: center; }
 h1 { font-size: 1.625rem; line-height: 1.4; }
 h2 { margin: 24px 0 4px; font-size: 1.0625rem; }
 
@@ -68,3 +68,8 @@ h2 { margin: 24px 0 4px; font-size: 1.0625rem; }
 .button { display: block; flex: 1 1 7em; width: 100%; padding: 13px 16px; border: 1px solid var(--text); border-radius: 26px; background: var(--text); color: var(--background); font: inherit; font-weight: 700; text-decoration: none; cursor: pointer; }
 .button.outlined { border-color: var(--outline); background: none; color: var(--text); }
 .button:active { opacity: 0.7; }
+
+/* On a short screen or with large text, fixed buttons would cover the page. */
+@media (min-height: 40em) {
+  footer { position: sticky; bottom: 0; }
+}
