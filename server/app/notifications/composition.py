@@ -13,19 +13,15 @@ from app.runtime import Transaction
 from app.templating import render_html
 from app.texts import load_templates, render_texts
 from app.users.models import User
-from app.users.service import get_user
 
 SMS_NAME_MAX_LENGTH = 24
 # What joins the parts of a URL, an e-mail address or an encoded word of a mail header.
 LINK_SEPARATOR_PATTERN = re.compile(r"([.:@=])(?=\S)")
 
 
-def load_plain_name(transaction: Transaction, notification: Notification) -> str | None:
-    """Return the other user's name in a form that no mail or SMS app turns into a link."""
-    if notification.other_user_id is None:
-        return None
-    name = get_user(transaction, notification.other_user_id).name
-    return LINK_SEPARATOR_PATTERN.sub(r"\1 ", name)
+def escape_links(name: str | None) -> str | None:
+    """Return `name` in a form that no mail or SMS app turns into a link."""
+    return name and LINK_SEPARATOR_PATTERN.sub(r"\1 ", name)
 
 
 def render_deadline(notification: Notification, language: Language) -> str | None:
@@ -38,8 +34,13 @@ def render_deadline(notification: Notification, language: Language) -> str | Non
     return texts["payment" if is_payment else "answer"]
 
 
-def compose_sms(transaction: Transaction, notification: Notification, recipient: User) -> str:
-    name = load_plain_name(transaction, notification)
+def compose_sms(
+    transaction: Transaction,
+    notification: Notification,
+    recipient: User,
+    other_user_name: str | None,
+) -> str:
+    name = escape_links(other_user_name)
     if name is not None and len(name) > SMS_NAME_MAX_LENGTH:
         name = f"{name[:SMS_NAME_MAX_LENGTH]}…"
     parts = [
@@ -50,10 +51,15 @@ def compose_sms(transaction: Transaction, notification: Notification, recipient:
     return " ".join(part for part in parts if part)
 
 
-def compose_email(transaction: Transaction, notification: Notification, recipient: User) -> Email:
+def compose_email(
+    transaction: Transaction,
+    notification: Notification,
+    recipient: User,
+    other_user_name: str | None,
+) -> Email:
     language = recipient.language
     group = RULES[notification.kind].group
-    name = load_plain_name(transaction, notification)
+    name = escape_links(other_user_name)
     title, body = render_notification(notification, name, language)
     deadline = render_deadline(notification, language)
     values = format_values(notification, language)

@@ -1,6 +1,8 @@
 """Which channel carries a user's unread notifications, and which groups they turned off."""
 
-from sqlmodel import delete, select
+from collections.abc import Collection
+
+from sqlmodel import col, delete, select
 
 from app.notifications.kinds import Channel, NotificationGroup
 from app.notifications.models import NotificationOptOut
@@ -20,9 +22,15 @@ def get_fallback_channel(transaction: Transaction, user: User) -> Channel | None
     return None
 
 
+def load_opt_outs(
+    transaction: Transaction, user_ids: Collection[str]
+) -> set[tuple[str, NotificationGroup]]:
+    statement = select(NotificationOptOut).where(col(NotificationOptOut.user_id).in_(user_ids))
+    return {(opt_out.user_id, opt_out.group) for opt_out in transaction.session.exec(statement)}
+
+
 def list_disabled_groups(transaction: Transaction, user_id: str) -> list[NotificationGroup]:
-    statement = select(NotificationOptOut).where(NotificationOptOut.user_id == user_id)
-    return [opt_out.group for opt_out in transaction.session.exec(statement)]
+    return sorted(group for _, group in load_opt_outs(transaction, [user_id]))
 
 
 def get_notification_settings(transaction: Transaction, user: User) -> NotificationSettings:
