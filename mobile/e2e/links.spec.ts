@@ -4,7 +4,7 @@ import { signIn, signUpAsLearner } from './support/auth';
 import { requestBooking } from './support/bookings';
 import { createConversation } from './support/chat';
 import { test } from './support/fixtures';
-import { findText, openTab, pressButton } from './support/pageActions';
+import { findText, openTab, pressButton, waitForRoute } from './support/pageActions';
 
 test('a link opens a chat, with the tabs behind it', async ({ server, openApp }) => {
   const learner = await server.createUser();
@@ -29,6 +29,22 @@ test('a link opens a booking after sign-in', async ({ server, openApp }) => {
   await expect(findText(page, 'Tower B, floor 12, room 1204')).toBeVisible();
 });
 
+test('the link of an e-mail starts the app on its booking', async ({ server, openApp }) => {
+  const teacher = await server.createTeacher();
+  const booking = await requestBooking(server, { learner: await server.createUser(), teacher });
+  const page = await openApp(teacher);
+  // A phone hands the link to the app, and never requests the server's fallback page.
+  await page.route('**/open/**', async (route) =>
+    route.fulfill({ response: await route.fetch({ url: server.url }) }),
+  );
+
+  await page.goto(`/open/booking/${booking.id}`);
+
+  await waitForRoute(page, 'BookingDetail');
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
+});
+
 test('a link opens a teacher after sign-up', async ({ server, openApp }) => {
   const teacher = await server.createTeacher();
   const page = await openApp();
@@ -51,4 +67,15 @@ test('a teacher publishes a page that opens without the app', async ({ server, o
   await page.goto(`/t/${teacher.id}`);
 
   await expect(page.getByRole('heading', { name: 'Ploy S.' })).toBeVisible();
+});
+
+test('a teacher saves the QR of their profile', async ({ server, openApp }) => {
+  const page = await openApp(await server.createTeacher());
+  await openTab(page, 'More');
+  await pressButton(page, 'Invite your students');
+  const downloadPromise = page.waitForEvent('download');
+
+  await pressButton(page, 'Save picture');
+
+  expect((await downloadPromise).suggestedFilename()).toBe('jangwa-profile.png');
 });

@@ -40,6 +40,7 @@ def test_weak_secret_is_refused_without_being_printed(name, secret):
         ("SMTP_PASSWORD", STRONG_SECRET, "SMTP_USERNAME"),
         ("TURN_URL", "turn:127.0.0.1:3478", "TURN_SECRET"),
         ("TURN_SECRET", STRONG_SECRET, "TURN_URL"),
+        ("ANDROID_CERT_FINGERPRINTS", ":".join(["AB"] * 32), "ANDROID_PACKAGE"),
         ("LIBRETRANSLATE_API_KEY", STRONG_SECRET, "LIBRETRANSLATE_URL"),
     ],
 )
@@ -57,6 +58,9 @@ def test_half_configured_service_is_refused(name, value, missing_name):
         ("REDIS_URL", "127.0.0.1:6379"),
         ("TURN_URL", "127.0.0.1:3478"),
         ("SMTP_FROM", "Jangwa"),
+        ("PUBLIC_URL", "https://example.com/api"),
+        ("IOS_APP_ID", "com.jangwa.app"),
+        ("ANDROID_CERT_FINGERPRINTS", "AB:CD"),
         ("MINIMUM_APP_VERSION", "v1.2"),
         ("PROMPTPAY_BILLER_ID", "0812345678"),
     ],
