@@ -10,6 +10,7 @@ from app.account.export_schemas import (
     ExportedAccount,
     ExportedBlock,
     ExportedBooking,
+    ExportedBookingLearner,
     ExportedClosingReason,
     ExportedFavourite,
     ExportedLearnerBooking,
@@ -29,7 +30,7 @@ from app.addresses.service import list_saved_addresses
 from app.applications.service import get_own_application
 from app.availability.service import get_availability
 from app.blocks.models import Block
-from app.bookings.models import Booking, BookingRequest
+from app.bookings.models import Booking, BookingRequest, RequestLearner
 from app.chat.models import Message
 from app.favourites.models import Favourite
 from app.learner_profiles.service import list_learner_profiles
@@ -83,6 +84,7 @@ def export_account(transaction: Transaction, user: User) -> AccountExport:
         availability=get_availability(transaction, user.id),
         bookings_as_learner=export_bookings(ExportedLearnerBooking, learner_id=user.id),
         bookings_as_teacher=export_bookings(ExportedBooking, teacher_id=user.id),
+        booking_learners=list_booking_learners(transaction, user.id),
         closing_reasons=[
             *export_closing_reasons(learner_id=user.id),
             *export_closing_reasons(teacher_id=user.id),
@@ -107,6 +109,18 @@ def export_account(transaction: Transaction, user: User) -> AccountExport:
         has_public_page=has_public_page(transaction, user.id),
         files=list_uploaded_files(transaction, user.id),
     )
+
+
+def list_booking_learners(transaction: Transaction, user_id: str) -> list[ExportedBookingLearner]:
+    rows = transaction.session.exec(
+        select(Booking.id, RequestLearner.learner_profile_id)
+        .join(RequestLearner, col(RequestLearner.request_id) == Booking.request_id)
+        .where(Booking.learner_id == user_id)
+    )
+    return [
+        ExportedBookingLearner(booking_id=booking_id, learner_profile_id=profile_id)
+        for booking_id, profile_id in rows
+    ]
 
 
 def list_uploaded_files(transaction: Transaction, user_id: str) -> list[MediaView]:

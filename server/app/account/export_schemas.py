@@ -54,6 +54,11 @@ class ExportedLearnerBooking(ExportedBooking):
     message: str | None
 
 
+class ExportedBookingLearner(ApiModel):
+    booking_id: str
+    learner_profile_id: str
+
+
 class ExportedClosingReason(ExportedRecord):
     id: str = Field(description="The booking that the user cancelled or declined.")
     closing_reason: str
@@ -144,6 +149,7 @@ class AccountExport(ApiModel):
     availability: Availability
     bookings_as_learner: list[ExportedLearnerBooking]
     bookings_as_teacher: list[ExportedBooking]
+    booking_learners: list[ExportedBookingLearner]
     closing_reasons: list[ExportedClosingReason]
     payments: list[ExportedPayment]
     payment_claims: list[ExportedPaymentClaim]

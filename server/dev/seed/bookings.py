@@ -11,10 +11,11 @@ from app.bookings.models import Booking, BookingStatus, PaymentMethod
 from app.bookings.pricing import calculate_total_satang
 from app.bookings.requests import create_booking
 from app.bookings.reschedules import propose_reschedule
-from app.bookings.rules import STATUS_SEQUENCES, calculate_refund_satang
+from app.bookings.rules import ADVANCE_STATUSES, STATUS_SEQUENCES, calculate_refund_satang
 from app.bookings.service import advance_booking
 from app.database import generate_id
 from app.integrations.protocols import BankTransfer
+from app.learner_profiles.service import list_learner_profiles
 from app.media.models import MediaPurpose
 from app.notes.schemas import LessonNoteInput
 from app.notes.service import save_lesson_note
@@ -55,6 +56,8 @@ class BookingRecord(Record):
     start: tuple[int, time] | int
     duration_min: int = 60
     learner_count: int = 1
+    children: tuple[str, ...] = ()
+    message: str = ""
     week_count: int = 1
     skipped_start_times: tuple[datetime, ...] = ()
     media_allowed: bool = False
@@ -62,9 +65,12 @@ class BookingRecord(Record):
     apply_wallet_credit: bool = False
     requested_minutes_ago: int | None = None
     cancelled_by: str | None = None
+    reason: str = ""
     reschedule_proposed_by: str | None = None
     review: ReviewInput | None = None
     note: NoteRecord | None = None
+    # One for each lesson of a series that has been taught.
+    series_notes: tuple[NoteRecord, ...] = ()
 
 
 def get_start_time(context: SeedContext, record: BookingRecord) -> datetime:
@@ -90,12 +96,15 @@ def request_booking(context: SeedContext, record: BookingRecord) -> Booking:
         subject.price_per_hour_satang, record.duration_min, record.learner_count
     )
     lesson_count = record.week_count - len(record.skipped_start_times)
+    children = list_learner_profiles(context.transaction, learner.id)
     booking_input = BookingInput(
         teacher_id=profile.user_id,
         subject_id=subject.id,
         start_at=get_start_time(context, record),
         duration_min=record.duration_min,
         learner_count=record.learner_count,
+        learner_profile_ids=[child.id for child in children if child.name in record.children],
+        message=record.message,
         week_count=record.week_count,
         skipped_start_times=list(record.skipped_start_times),
         language=get_lesson_language(learner, profile),
@@ -135,7 +144,7 @@ def apply_status(
         case BookingStatus.ACCEPTED:
             accept_booking(transaction, teacher, booking.id)
         case BookingStatus.DECLINED:
-            decline_booking(transaction, teacher, booking.id)
+            decline_booking(transaction, teacher, booking.id, record.reason)
         case BookingStatus.EXPIRED:
             apply_request_deadline(transaction, booking.request)
         case BookingStatus.PAID:
@@ -150,7 +159,7 @@ def apply_status(
                 transaction,
                 user,
                 booking.id,
-                CancellationInput(expected_refund_satang=refund_satang),
+                CancellationInput(expected_refund_satang=refund_satang, reason=record.reason),
             )
         case _:
             advance_booking(transaction, teacher, booking.id, status)
@@ -167,6 +176,14 @@ def write_note(context: SeedContext, teacher: User, booking: Booking, note: Note
     save_lesson_note(context.transaction, teacher, booking.id, note_input)
 
 
+def teach_series_lessons(context: SeedContext, record: BookingRecord, booking: Booking) -> None:
+    for lesson, note in zip(booking.request.lessons, record.series_notes, strict=False):
+        for status in ADVANCE_STATUSES:
+            apply_status(context, record, lesson, status)
+        context.set_time(lesson.end_at + FEEDBACK_DELAY)
+        write_note(context, context.users[record.teacher], lesson, note)
+
+
 def create_showcase_booking(context: SeedContext, record: BookingRecord) -> None:
     transaction = context.transaction
     booking = request_booking(context, record)
@@ -174,6 +191,7 @@ def create_showcase_booking(context: SeedContext, record: BookingRecord) -> None
         # Acceptance alone makes a booking `paid` when wallet credit covers it.
         if booking.status != status:
             apply_status(context, record, booking, status)
+    teach_series_lessons(context, record, booking)
 
     context.set_time(booking.end_at + FEEDBACK_DELAY)
     if record.note is not None:

@@ -52,7 +52,8 @@ def load_occupied_steps(context: SeedContext) -> set[int]:
 
 def book_free_weeks(
     context: SeedContext, regular: RegularRecord, occupied_steps: set[int]
-) -> Booking:
+) -> list[Booking]:
+    """Return no lesson if a showcase series has the time in every week."""
     day_offset = regular.weekday - context.get_date(0).weekday()
 
     def get_start(week_offset: int) -> datetime:
@@ -63,6 +64,8 @@ def book_free_weeks(
         for week in WEEK_OFFSETS
         if occupied_steps.isdisjoint(list_occupied_steps(get_start(week), duration_min=60))
     ]
+    if not free_weeks:
+        return []
     weeks = range(free_weeks[0], free_weeks[-1] + 1)
     is_cash = regular.payment_method == PaymentMethod.CASH
     record = BookingRecord(
@@ -79,13 +82,13 @@ def book_free_weeks(
     booking = request_booking(context, record)
     for status in list_statuses_after_request(record):
         apply_status(context, record, booking, status)
-    return booking
+    return booking.request.lessons
 
 
 def seed_regulars(context: SeedContext) -> None:
     occupied_steps = load_occupied_steps(context)
     for regular in load_records("regulars.json", RegularRecord):
-        lessons = book_free_weeks(context, regular, occupied_steps).request.lessons
+        lessons = book_free_weeks(context, regular, occupied_steps)
         past_lessons = [lesson for lesson in lessons if lesson.end_at <= context.seed_time]
         for lesson in past_lessons:
             record_teaching(context, lesson)

@@ -6,6 +6,9 @@ from app.addresses.schemas import SavedAddressInput
 from app.addresses.service import create_saved_address
 from app.favourites.service import add_favourite
 from app.languages import Language
+from app.learner_profiles.models import LearnerLevel
+from app.learner_profiles.schemas import LearnerProfileInput
+from app.learner_profiles.service import create_learner_profile
 from app.media.models import MediaPurpose
 from app.media.service import replace_avatar
 from app.users.models import Role, User
@@ -15,6 +18,12 @@ from dev.seed.context import SeedContext
 ACCOUNT_AGE = timedelta(days=400)
 
 
+class ChildRecord(Record):
+    name: str
+    age: int
+    level: LearnerLevel
+
+
 class UserRecord(Record):
     key: str
     name: str
@@ -22,6 +31,7 @@ class UserRecord(Record):
     role: Role = Role.LEARNER
     email: str | None = None
     addresses: tuple[SavedAddressInput, ...] = ()
+    children: tuple[ChildRecord, ...] = ()
     favourites: tuple[str, ...] = ()
 
     @property
@@ -48,6 +58,10 @@ def create_user(context: SeedContext, record: UserRecord) -> User:
     replace_avatar(transaction, user, avatar.key)
     for address in record.addresses:
         create_saved_address(transaction, user.id, address)
+    for child in record.children:
+        birth_year = context.get_date(0).year - child.age
+        profile = LearnerProfileInput(name=child.name, birth_year=birth_year, level=child.level)
+        create_learner_profile(transaction, user.id, profile)
     for teacher_key in record.favourites:
         add_favourite(transaction, user, context.users[teacher_key].id)
     return user

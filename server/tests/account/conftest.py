@@ -23,11 +23,8 @@ def learner_with_history(client, teacher, admin):
     add_favourite(client, learner, teacher)
 
     profile = create_profile(client, learner, name="private nickname")
-    read_json(
-        cancel_booking(
-            client, learner, create_booking(client, learner, teacher), reason="private reason"
-        )
-    )
+    request = create_booking(client, learner, teacher)
+    read_json(cancel_booking(client, learner, request, reason="private reason"))
     booking = create_completed_booking(
         client,
         learner,

@@ -14,6 +14,10 @@ def is_unfinished(booking):
     return booking.status not in FINAL_STATUSES
 
 
+def is_unfinished_series_lesson(booking):
+    return is_unfinished(booking) and booking.request.lesson_count > 1
+
+
 def is_payable(booking):
     return is_awaiting_payment(booking) or is_payment_overdue(booking)
 

@@ -21,6 +21,7 @@ from tests.money.preconditions import (
     is_payable,
     is_requested,
     is_unfinished,
+    is_unfinished_series_lesson,
     is_unreported_lesson,
     require_booking,
 )
@@ -34,6 +35,7 @@ from tests.payments.helpers import (
     reject_claim,
 )
 from tests.reports.helpers import post_report, resolve_report
+from tests.series.helpers import cancel_lessons, list_lessons
 from tests.time_off import helpers as time_off
 from tests.wallet import helpers as wallet
 
@@ -52,7 +54,7 @@ BOOKING_FIELDS = st.fixed_dictionaries(
         "paymentMethod": st.sampled_from(["qr", "cash"]),
         "applyWalletCredit": st.booleans(),
         "durationMin": st.sampled_from([60, 90]),
-        "weekCount": st.sampled_from([1, 2]),
+        "weekCount": st.sampled_from([1, 3]),
     }
 )
 
@@ -110,6 +112,14 @@ class MoneyMachine(RuleBasedStateMachine):
         has_proposal = booking.pending_reschedule_id is not None
         return is_reschedulable(booking, self.clock.get_time()) and not has_proposal
 
+    def has_movable_following(self, booking):
+        return self.is_movable(booking) and any(
+            row.request_id == booking.request_id
+            and row.series_position > booking.series_position
+            and self.is_movable(row)
+            for row in self.snapshot.bookings
+        )
+
     def draw_start(self):
         day = get_bangkok_date(self.clock.get_time()) + timedelta(self.draw_item(DAY_OFFSETS))
         return f"{day} {self.draw_item(WALL_TIMES)}"
@@ -163,7 +173,10 @@ class MoneyMachine(RuleBasedStateMachine):
         teacher = self.users[self.draw_item(self.teacher_ids)]
         learner = self.draw_item([user for user in self.users.values() if user != teacher])
         arguments = (self.client, learner, teacher, self.draw_start())
-        responses = [bookings.request_booking(*arguments, **fields) for _ in range(request_count)]
+        responses = [
+            bookings.request_booking(*arguments, learnerCount=index + 1, **fields)
+            for index in range(request_count)
+        ]
         action = "request_series" if fields["weekCount"] > 1 else "request"
         for response in responses:
             if self.record_outcome(action, response) and stage != "requested":
@@ -236,6 +249,35 @@ class MoneyMachine(RuleBasedStateMachine):
             self.proposals.append((teacher.id, response.json()))
             if not is_answer_delayed:
                 self.accept_reschedule()
+
+    @precondition(lambda self: any(map(self.has_movable_following, self.snapshot.bookings)))
+    @rule(is_answer_delayed=st.booleans())
+    def move_following_lessons(self, is_answer_delayed):
+        booking, learner, teacher = self.draw_booking(self.has_movable_following)
+        arguments = (self.client, learner, booking, self.draw_start())
+        response = bookings.propose_reschedule(*arguments, includeFollowing=True)
+        if not self.record_outcome("propose_series", response):
+            return
+        if is_answer_delayed:
+            self.proposals.append((teacher.id, response.json()))
+        else:
+            answer = bookings.answer_reschedule(self.client, teacher, response.json(), "accept")
+            self.record_outcome("move_series", answer)
+
+    @require_booking(is_unfinished_series_lesson)
+    @rule()
+    def cancel_ticked_lessons(self):
+        booking, *parties = self.draw_booking(is_unfinished_series_lesson)
+        user = self.draw_item(parties)
+        lessons = [
+            lesson
+            for lesson in list_lessons(self.client, user, booking)
+            if lesson["id"] == booking["id"] or self.data.draw(st.booleans(), label="tick")
+        ]
+        refund_satang = sum(lesson["cancellationRefundSatang"] for lesson in lessons)
+        self.record_outcome(
+            "cancel_ticked", cancel_lessons(self.client, user, lessons, refund_satang)
+        )
 
     @precondition(lambda self: self.proposals)
     @rule()

@@ -22,6 +22,8 @@ REQUIRED_COVERAGE = {
     "check_claim",
     "cancel_overdue",
     "reschedule",
+    "move_series",
+    "cancel_ticked",
     "time_off_paid",
     "cancellation_earning",
     "lesson_earning",

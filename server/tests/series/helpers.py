@@ -1,7 +1,7 @@
 from datetime import datetime
 
 from app.clock import BANGKOK_TIMEZONE
-from tests.bookings.helpers import advance_booking_to
+from tests.bookings.helpers import advance_booking_to, post_booking_action
 from tests.helpers import format_instant, read_json
 
 
@@ -24,6 +24,14 @@ def list_start_times(client, user, booking):
 def complete_lessons(client, teacher, booking, lesson_count):
     for lesson in booking["series"]["lessons"][:lesson_count]:
         advance_booking_to(client, teacher, lesson, "completed")
+
+
+def cancel_lessons(client, user, lessons, refund_satang, **fields):
+    fields |= {
+        "bookingIds": [item["id"] for item in lessons],
+        "expectedRefundSatang": refund_satang,
+    }
+    return post_booking_action(client, user, lessons[0], "cancel-series", **fields)
 
 
 def preview_move(client, user, booking, new_start, **params):

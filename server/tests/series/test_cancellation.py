@@ -2,20 +2,11 @@ from tests.bookings.helpers import (
     cancel_booking,
     create_booking,
     get_booking,
-    post_booking_action,
 )
 from tests.helpers import parse_bangkok_time, read_error
 from tests.notifications.helpers import list_notifications
-from tests.series.helpers import list_lessons
+from tests.series.helpers import cancel_lessons, list_lessons
 from tests.wallet.helpers import get_balance_satang
-
-
-def cancel_lessons(client, user, lessons, refund_satang, **fields):
-    fields |= {
-        "bookingIds": [item["id"] for item in lessons],
-        "expectedRefundSatang": refund_satang,
-    }
-    return post_booking_action(client, user, lessons[0], "cancel-series", **fields)
 
 
 def list_statuses(client, user, series):
