@@ -30,3 +30,10 @@ export function isSwitchOn(label) {
   const { props } = screen.getByLabelText(label);
   return Platform.OS === 'android' ? props.on : props.value;
 }
+
+/** Opens the picker of a form's map, moves the pin and confirms it. */
+export async function pickMapPoint(point) {
+  await pressButton(/(Set|Move) the pin/);
+  fireEvent(await screen.findByTestId('map'), 'centerChange', point);
+  await pressButton('Confirm location');
+}

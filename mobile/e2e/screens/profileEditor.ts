@@ -18,6 +18,14 @@ export const screenCases: ScreenCase[] = [
     },
   },
   {
+    name: 'location-picker',
+    account: 'teacher',
+    async open(page) {
+      await openScreen(page, 'TeacherProfileEditor');
+      await pressButton(page, 'Move the pin');
+    },
+  },
+  {
     name: 'price-sheet',
     account: 'newTeacher',
     async open(page) {

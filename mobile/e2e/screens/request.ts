@@ -91,12 +91,14 @@ export const screenCases: ScreenCase[] = [
     async open(page, context) {
       await openSeededForm(page, context);
       await page.getByRole('button', { name: /^Lesson address/ }).click();
+      await pressButton(page, 'Set the pin');
       await page.getByRole('button', { name: 'Zoom out' }).click({ clickCount: 7 });
       await waitForContent(page);
       await page
-        .getByRole('dialog')
+        .getByRole('dialog', { name: 'Choose the location' })
         .getByTestId('map')
         .click({ position: { x: 30, y: 130 } });
+      await pressButton(page, 'Confirm location');
       await findText(page, /travels up to/).waitFor();
     },
   },

@@ -3,7 +3,7 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { LocationPicker } from '@/components/map/LocationPicker';
+import { LocationField } from '@/components/map/LocationField';
 import { FieldError } from '@/components/ui/FieldError';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Column } from '@/components/ui/Stack';
@@ -40,7 +40,11 @@ export function AddressFields({
   return (
     <Column gap="lg">
       <Column style={isMapCollapsed ? styles.collapsedMap : styles.map}>
-        <LocationPicker value={pointField.value} area={area} onChange={pointField.onChange} />
+        <LocationField
+          value={pointField.value}
+          getArea={() => area}
+          onChange={pointField.onChange}
+        />
         <FieldError message={pointState.error?.message} />
       </Column>
       <FormTextField

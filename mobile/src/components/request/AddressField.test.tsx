@@ -5,7 +5,7 @@ import { buildTeacher } from '@test/fixtures/teachers';
 import { buildPage, listRequests, mockApi, replyWithError } from '@test/mockApi';
 import { advanceTime } from '@test/renderScreen';
 import { mockRequestApi, renderRequestForm, sendRequest } from '@test/requestForm';
-import { pressButton, pressControl } from '@test/userActions';
+import { pickMapPoint, pressButton, pressControl } from '@test/userActions';
 
 const SCHOOL = buildSavedAddress({ id: 'address-2', name: 'School', address: 'Music room' });
 
@@ -17,7 +17,7 @@ async function renderWithAddresses(addresses) {
 
 async function enterPin({ name = '' } = {}) {
   await pressButton(/Lesson address/);
-  fireEvent(screen.getByTestId('map'), 'centerChange', { lat: 13.7, lng: 100.5 });
+  await pickMapPoint({ lat: 13.7, lng: 100.5 });
   fireEvent.changeText(screen.getByLabelText('Address details'), ' Soi 5 ');
   fireEvent.changeText(screen.getByLabelText('Save as (optional)'), name);
   await advanceTime(10);

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { PaymentMethod } from '@/api/generated';
-import { LocationPicker } from '@/components/map/LocationPicker';
+import { LocationField } from '@/components/map/LocationField';
 import { Artwork } from '@/components/ui/Artwork';
 import { FieldError } from '@/components/ui/FieldError';
 import { SectionHeader } from '@/components/ui/SectionLabel';
@@ -64,15 +64,14 @@ function AreaFields(): ReactElement {
     name: 'location',
     rules: { required: t('application.area.required') },
   });
-  const center = locationField.value;
 
   return (
     <>
       <SectionHeader title={t('application.area.title')} />
       <Column gap="sm">
-        <LocationPicker
-          value={center}
-          area={center ? { center, radiusKm: radiusField.value } : undefined}
+        <LocationField
+          value={locationField.value}
+          getArea={(center) => (center ? { center, radiusKm: radiusField.value } : undefined)}
           onChange={locationField.onChange}
         />
         <Text variant="caption" color="textSecondary">

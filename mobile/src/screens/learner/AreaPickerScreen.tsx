@@ -48,7 +48,6 @@ export function AreaPickerScreen({ navigation }: ScreenProps<'AreaPicker'>): Rea
         area={{ center: point, radiusKm }}
         onChange={setPoint}
         onLocate={searchAroundDevice}
-        style={styles.map}
       />
       <Footer>
         <DistanceSlider value={radiusKm} onChange={setRadiusKm} />
@@ -60,5 +59,4 @@ export function AreaPickerScreen({ navigation }: ScreenProps<'AreaPicker'>): Rea
 
 const styles = StyleSheet.create({
   explanation: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
-  map: { flex: 1, minHeight: 0, borderRadius: 0 },
 });
