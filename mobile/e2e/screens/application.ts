@@ -99,6 +99,17 @@ const applicantCases = [
     },
   },
   {
+    name: 'unsent-changes',
+    async open(page) {
+      await openStep(page, 1);
+      await submitApplication(page);
+      await pressButton(page, 'Edit application');
+      await page.getByRole('textbox', { name: 'About you' }).fill('Jazz drummer.');
+      await pressButton(page, 'Back');
+      await findText(page, 'You have unsent changes').waitFor();
+    },
+  },
+  {
     name: 'rejected',
     hasVariants: true,
     open: (page, context) =>

@@ -6,7 +6,9 @@ import {
 } from '@tanstack/react-query';
 
 import {
+  type ApplicationApprovalInput,
   type ApplicationQueueItem,
+  type ApplicationRejectionInput,
   type ApplicationReviewDetail,
   approveApplication,
   getApplicationReview,
@@ -18,7 +20,9 @@ import { invalidateStaffData } from './useAdmin';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useScreenQuery } from './useScreenQuery';
 
-export type ApplicationDecision = { action: 'approve' } | { action: 'reject'; reason: string };
+export type ApplicationDecision =
+  | { action: 'approve'; body: ApplicationApprovalInput }
+  | { action: 'reject'; body: ApplicationRejectionInput };
 
 export function useApplicationQueueQuery(): PagedQuery<ApplicationQueueItem & { id: string }> {
   return usePagedQuery({
@@ -44,15 +48,15 @@ export function useApplicationReviewQuery(
 }
 
 export function useApplicationDecisionMutation(
-  application: ApplicationReviewDetail,
+  teacherId: string,
 ): UseMutationResult<unknown, Error, ApplicationDecision> {
   const queryClient = useQueryClient();
-  const path = { teacherId: application.applicant.id };
+  const path = { teacherId };
   return useMutation({
     mutationFn: (decision) =>
       decision.action === 'approve'
-        ? approveApplication({ path, body: { expectedRevision: application.revision } })
-        : rejectApplication({ path, body: { reason: decision.reason } }),
+        ? approveApplication({ path, body: decision.body })
+        : rejectApplication({ path, body: decision.body }),
     // A failure can mean that a colleague decided first, or that the applicant edited it.
     onSettled: () => void invalidateStaffData(queryClient),
   });

@@ -58,7 +58,7 @@ export type StackParamList = {
   AddressEditor: { addressId?: string };
 
   TeacherApplication: undefined;
-  TeacherProfileEditor: undefined;
+  TeacherProfileEditor: { appliesDraft: boolean } | undefined;
   PortfolioEditor: undefined;
   Invitation: undefined;
   ReceivedReview: { bookingId: string };

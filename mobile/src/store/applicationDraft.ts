@@ -1,4 +1,10 @@
-import type { ApplicationDocumentInput, TeacherApplication } from '@/api/generated';
+import { hashKey } from '@tanstack/react-query';
+
+import type {
+  ApplicationDocumentInput,
+  TeacherApplication,
+  TeacherProfileInput,
+} from '@/api/generated';
 import { DEFAULT_NOTICE_HOURS } from '@/constants/teacherProfile';
 import { buildFormValues, type TeacherFormValues } from '@/utils/teacherForm';
 
@@ -53,6 +59,32 @@ export function prefillApplicationDraft(application: TeacherApplication): void {
       fileName: media.fileName,
     })),
   });
+}
+
+function differsFromApplication(
+  { values, documents }: ApplicationDraft,
+  application: TeacherApplication,
+): boolean {
+  if (values === null) return false;
+  const draftKeys = documents.map(({ fileKey }) => fileKey);
+  const sentKeys = application.documents.map(({ fileKey }) => fileKey);
+  return hashKey([values, draftKeys]) !== hashKey([buildFormValues(application), sentKeys]);
+}
+
+export function useHasUnsentChanges(application: TeacherApplication): boolean {
+  return useApplicationDraftStore((draft) => differsFromApplication(draft, application));
+}
+
+/** An unedited copy would count as a change once another phone has edited the application. */
+export function clearUneditedDraft(application: TeacherApplication): void {
+  const draft = useApplicationDraftStore.getState();
+  if (!differsFromApplication(draft, application)) clearApplicationDraft();
+}
+
+/** Returns the answers that were still unsent at the approval, or null if `profile` has them. */
+export function useUnsentValues(profile: TeacherProfileInput): TeacherFormValues | null {
+  const values = useApplicationDraftStore((draft) => draft.values);
+  return hashKey([values]) === hashKey([buildFormValues(profile)]) ? null : values;
 }
 
 export function addDraftDocument(document: DraftDocument): void {

@@ -4,9 +4,9 @@ from app.applications import staff
 from app.applications.schemas import (
     ApplicationApprovalInput,
     ApplicationQueueItem,
+    ApplicationRejectionInput,
     ApplicationReviewDetail,
 )
-from app.audit.schemas import ReasonInput
 from app.auth.dependencies import CurrentAdmin
 from app.dependencies import TeacherIdPath, TransactionDep
 from app.pagination import CursorQuery, Page
@@ -41,6 +41,11 @@ def approve_application(
 
 @router.post("/applications/{teacherId}/reject")
 def reject_application(
-    admin: CurrentAdmin, transaction: TransactionDep, teacher_id: TeacherIdPath, body: ReasonInput
+    admin: CurrentAdmin,
+    transaction: TransactionDep,
+    teacher_id: TeacherIdPath,
+    body: ApplicationRejectionInput,
 ) -> ApplicationReviewDetail:
-    return staff.reject_application(transaction, admin, teacher_id, body.reason)
+    return staff.reject_application(
+        transaction, admin, teacher_id, body.reason, body.expected_revision
+    )

@@ -1,6 +1,7 @@
 from pydantic import Field, field_validator
 
 from app.applications.models import DocumentKind
+from app.audit.schemas import ReasonInput
 from app.digests import SHA256_HEX_LENGTH
 from app.media.schemas import FileKey, MediaView
 from app.schemas import ApiModel, Instant
@@ -59,6 +60,10 @@ class ApplicationApprovalInput(ApiModel):
     expected_revision: str | None = Field(
         default=None, max_length=SHA256_HEX_LENGTH, description="The revision that staff have read."
     )
+
+
+class ApplicationRejectionInput(ApplicationApprovalInput, ReasonInput):
+    pass
 
 
 class ApplicationQueueItem(ApiModel):

@@ -104,12 +104,14 @@ def ensure_unchanged(application: TeacherApplication, expected_revision: str) ->
 
 
 def lock_pending_applicant(
-    transaction: Transaction, teacher_id: str
+    transaction: Transaction, teacher_id: str, expected_revision: str | None
 ) -> tuple[User, TeacherProfile]:
     lock_users(transaction, teacher_id)
     applicant, profile = get_applicant(transaction, teacher_id)
     if profile.status != TeacherStatus.PENDING:
         raise ApplicationAlreadyDecidedError(f"{teacher_id=} has status={profile.status}")
+    if expected_revision is not None:
+        ensure_unchanged(load_application(transaction, applicant, profile), expected_revision)
     return applicant, profile
 
 
@@ -131,9 +133,7 @@ def record_decision(
 def approve_application(
     transaction: Transaction, admin: User, teacher_id: str, expected_revision: str | None
 ) -> ApplicationReviewDetail:
-    applicant, profile = lock_pending_applicant(transaction, teacher_id)
-    if expected_revision is not None:
-        ensure_unchanged(load_application(transaction, applicant, profile), expected_revision)
+    applicant, profile = lock_pending_applicant(transaction, teacher_id, expected_revision)
     record_decision(transaction, admin, profile, StaffActionKind.APPROVE_APPLICATION)
     profile.status = TeacherStatus.APPROVED
     profile.approved_name = applicant.name
@@ -144,9 +144,13 @@ def approve_application(
 
 
 def reject_application(
-    transaction: Transaction, admin: User, teacher_id: str, reason: str
+    transaction: Transaction,
+    admin: User,
+    teacher_id: str,
+    reason: str,
+    expected_revision: str | None,
 ) -> ApplicationReviewDetail:
-    applicant, profile = lock_pending_applicant(transaction, teacher_id)
+    applicant, profile = lock_pending_applicant(transaction, teacher_id, expected_revision)
     record_decision(transaction, admin, profile, StaffActionKind.REJECT_APPLICATION, reason)
     profile.status = TeacherStatus.REJECTED
     profile.reject_reason = reason

@@ -26,10 +26,9 @@ def approve_application(client, admin, applicant, **fields):
     return client.post(path, json=fields or None, headers=admin.headers)
 
 
-def reject_application(client, admin, applicant, reason="The ID is blurred."):
-    return client.post(
-        f"/admin/applications/{applicant.id}/reject", json={"reason": reason}, headers=admin.headers
-    )
+def reject_application(client, admin, applicant, reason="The ID is blurred.", **fields):
+    path = f"/admin/applications/{applicant.id}/reject"
+    return client.post(path, json={"reason": reason} | fields, headers=admin.headers)
 
 
 def list_queued_names(client, admin):

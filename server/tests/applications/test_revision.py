@@ -3,7 +3,12 @@ from datetime import timedelta
 import pytest
 
 from tests.account.helpers import update_account
-from tests.applications.helpers import approve_application, get_review_detail, submit_application
+from tests.applications.helpers import (
+    approve_application,
+    get_review_detail,
+    reject_application,
+    submit_application,
+)
 from tests.helpers import read_error, read_json
 
 
@@ -45,5 +50,13 @@ def test_name_changed_during_the_review_is_not_approved(client, admin, applicant
     update_account(client, applicant, name="Mali")
 
     response = approve_application(client, admin, applicant, expectedRevision=revision)
+
+    assert read_error(response) == (409, "application_changed")
+
+
+def test_documents_replaced_during_the_review_are_not_rejected(client, admin, applicant, revision):
+    submit_application(client, applicant)
+
+    response = reject_application(client, admin, applicant, expectedRevision=revision)
 
     assert read_error(response) == (409, "application_changed")

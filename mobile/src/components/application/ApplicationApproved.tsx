@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { TeacherApplication } from '@/api/generated';
 import { Artwork } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,6 +11,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { useStartTeachingMutation } from '@/hooks/useTeacherApplication';
+import { useUnsentValues } from '@/store/applicationDraft';
+
+import { UnsentChangesCard } from './UnsentChangesCard';
 
 const NEXT_STEPS = [
   { name: 'hours', artwork: 'calendar' },
@@ -17,10 +21,15 @@ const NEXT_STEPS = [
   { name: 'requests', artwork: 'bell' },
 ] as const;
 
-export function ApplicationApproved(): ReactElement {
+export function ApplicationApproved({
+  application,
+}: {
+  application: TeacherApplication;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const startTeachingMutation = useStartTeachingMutation();
+  const unsentValues = useUnsentValues(application);
 
   function startTeaching(): void {
     startTeachingMutation.mutate(undefined, {
@@ -36,6 +45,12 @@ export function ApplicationApproved(): ReactElement {
           title={t('application.status.approved.title')}
           message={t('application.status.approved.message')}
         />
+        {unsentValues && (
+          <UnsentChangesCard
+            target="profile"
+            onReview={() => navigation.navigate('TeacherProfileEditor', { appliesDraft: true })}
+          />
+        )}
         <SectionHeader title={t('application.nextSteps.title')} />
         {NEXT_STEPS.map(({ name, artwork }) => (
           <ListRow

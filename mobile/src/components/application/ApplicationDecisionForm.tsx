@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import type { ApplicationReviewDetail } from '@/api/generated';
 import { DecisionFooter } from '@/components/admin/DecisionFooter';
 import { ReasonField } from '@/components/admin/ReasonField';
+import { Button } from '@/components/ui/Button';
+import { Footer } from '@/components/ui/Footer';
+import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SPACING } from '@/constants/theme';
 import {
@@ -30,7 +33,9 @@ export function ApplicationDecisionForm({
   const { t } = useTranslation();
   const { getDisplayName } = useFormatters();
   const navigation = useNavigation();
-  const decisionMutation = useApplicationDecisionMutation(application);
+  const decisionMutation = useApplicationDecisionMutation(application.applicant.id);
+  // The screen refetches while it is open, so staff may not have read what it shows.
+  const [expectedRevision, setExpectedRevision] = useState(application.revision);
   const { control, handleSubmit, formState } = useForm({ defaultValues: { reason: '' } });
   const { disableGuard } = useDiscardGuard(formState.isDirty);
   const pendingAction = decisionMutation.isPending ? decisionMutation.variables.action : null;
@@ -65,13 +70,26 @@ export function ApplicationDecisionForm({
           <ReasonField control={control} name="reason" audience="applicant" />
         </View>
       </ScrollContent>
-      <DecisionFooter
-        approveLabel={t('application.review.approve')}
-        rejectLabel={t('application.review.reject')}
-        pendingAction={pendingAction}
-        onApprove={() => confirmDecision({ action: 'approve' })}
-        onReject={handleSubmit(({ reason }) => confirmDecision({ action: 'reject', reason }))}
-      />
+      {application.revision === expectedRevision ? (
+        <DecisionFooter
+          approveLabel={t('application.review.approve')}
+          rejectLabel={t('application.review.reject')}
+          pendingAction={pendingAction}
+          onApprove={() => confirmDecision({ action: 'approve', body: { expectedRevision } })}
+          onReject={handleSubmit(({ reason }) =>
+            confirmDecision({ action: 'reject', body: { expectedRevision, reason } }),
+          )}
+        />
+      ) : (
+        <Footer>
+          <Notice tone="warning" icon="create-outline" message={t('errors.application_changed')} />
+          <Button
+            variant="secondary"
+            label={t('application.review.acknowledgeChange')}
+            onPress={() => setExpectedRevision(application.revision)}
+          />
+        </Footer>
+      )}
     </>
   );
 }

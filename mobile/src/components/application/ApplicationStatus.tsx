@@ -14,9 +14,11 @@ import { UserText } from '@/components/ui/UserText';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useColors } from '@/hooks/useTheme';
+import { useHasUnsentChanges } from '@/store/applicationDraft';
 
 import { DocumentGallery } from './DocumentGallery';
 import { AboutSummary, LessonsSummary } from './ProfileSummary';
+import { UnsentChangesCard } from './UnsentChangesCard';
 
 interface ApplicationStatusProps {
   /** Pending or rejected. */
@@ -28,6 +30,7 @@ export function ApplicationStatus({ application, onEdit }: ApplicationStatusProp
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const colors = useColors();
+  const hasUnsentChanges = useHasUnsentChanges(application);
   const isRejected = application.status === 'rejected';
   const status = isRejected ? 'rejected' : 'pending';
   const time = formatDateTime(application.decidedAt ?? application.submittedAt);
@@ -35,6 +38,7 @@ export function ApplicationStatus({ application, onEdit }: ApplicationStatusProp
   return (
     <>
       <ScrollContent>
+        {hasUnsentChanges && <UnsentChangesCard target="application" onReview={onEdit} />}
         <Card
           variant="tinted"
           style={[styles.banner, isRejected && { backgroundColor: colors.warningContainer }]}

@@ -10,7 +10,6 @@ import { type UploadQueue, useUploads } from '@/hooks/useUploads';
 import {
   addDraftDocument,
   APPLICATION_STEPS,
-  type ApplicationStep,
   removeDraftDocument,
   updateApplicationDraft,
   useApplicationDraftStore,
@@ -28,6 +27,7 @@ interface ApplicationWizardProps {
   submittedApplication: TeacherApplication | null;
   offeredMethods: PaymentMethod[];
   onSubmitted: () => void;
+  onStopEditing: (submittedApplication: TeacherApplication) => void;
 }
 
 function useDocumentUploads(kind: DocumentKind): UploadQueue {
@@ -37,14 +37,13 @@ function useDocumentUploads(kind: DocumentKind): UploadQueue {
   });
 }
 
-/** Makes "back" open the previous step, and asks before leaving would cancel an upload. */
-function useStepBackNavigation(step: ApplicationStep, hasUploads: boolean): void {
+/** Makes "back" call `onBack`, if given, and asks before leaving would cancel an upload. */
+function useBackNavigation(onBack: (() => void) | null, hasUploads: boolean): void {
   const navigation = useNavigation();
-  const previousStep = APPLICATION_STEPS[APPLICATION_STEPS.indexOf(step) - 1];
 
-  usePreventRemove(previousStep !== undefined || hasUploads, ({ data: { action } }) => {
+  usePreventRemove(onBack !== null || hasUploads, ({ data: { action } }) => {
     const isBackAction = action.type === 'GO_BACK' || action.type === 'POP';
-    if (isBackAction && previousStep) updateApplicationDraft({ step: previousStep });
+    if (isBackAction && onBack) onBack();
     else if (hasUploads) confirmDiscard(() => navigation.dispatch(action));
     else navigation.dispatch(action);
   });
@@ -54,6 +53,7 @@ export function ApplicationWizard({
   submittedApplication,
   offeredMethods,
   onSubmitted,
+  onStopEditing,
 }: ApplicationWizardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -62,7 +62,17 @@ export function ApplicationWizard({
   const [restoredDocuments] = useState(documents);
   const idQueue = useDocumentUploads('id');
   const certificateQueue = useDocumentUploads('certificate');
-  useStepBackNavigation(step, idQueue.uploads.length + certificateQueue.uploads.length > 0);
+  const hasUploads = idQueue.uploads.length + certificateQueue.uploads.length > 0;
+
+  // An edit ends on the application's status, which says whether any change is unsent.
+  function getBackHandler(): (() => void) | null {
+    const previousStep = APPLICATION_STEPS[APPLICATION_STEPS.indexOf(step) - 1];
+    if (previousStep) return () => updateApplicationDraft({ step: previousStep });
+    if (submittedApplication && !hasUploads) return () => onStopEditing(submittedApplication);
+    return null;
+  }
+
+  useBackNavigation(getBackHandler(), hasUploads);
 
   // The server deletes a file that stays unsubmitted for 7 days, and does not say which one.
   function removeExpiredDocuments(): void {

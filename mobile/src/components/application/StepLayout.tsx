@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTeacherApplicationQuery } from '@/hooks/useTeacherApplication';
 import { createThemedStyles } from '@/hooks/useTheme';
 import {
   APPLICATION_STEPS,
@@ -40,6 +41,10 @@ export function StepLayout({ step, footer, children }: StepLayoutProps): ReactEl
   const styles = useStyles();
   const stepIndex = APPLICATION_STEPS.indexOf(step);
   const title = t(`application.steps.${step}.title`);
+  const isEditingSentApplication = Boolean(useTeacherApplicationQuery().data);
+  const subtitle = isEditingSentApplication
+    ? t('application.unsent.application')
+    : t(`application.steps.${step}.subtitle`);
   useAnnouncement(title);
 
   return (
@@ -53,7 +58,7 @@ export function StepLayout({ step, footer, children }: StepLayoutProps): ReactEl
         <Text role="heading" variant="title" style={styles.title}>
           {title}
         </Text>
-        <Text color="textSecondary">{t(`application.steps.${step}.subtitle`)}</Text>
+        <Text color="textSecondary">{subtitle}</Text>
         <RejectionReminder />
         {children}
       </ScrollContent>

@@ -4,6 +4,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { OwnTeacherProfile, PaymentMethod } from '@/api/generated';
+import { UnsentChangesCard } from '@/components/application/UnsentChangesCard';
 import { AvatarEditor } from '@/components/media/AvatarEditor';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
@@ -13,6 +14,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useUpdateTeacherProfileMutation } from '@/hooks/useOwnTeacherProfile';
+import { clearApplicationDraft, useUnsentValues } from '@/store/applicationDraft';
 import { showSnackbar } from '@/store/snackbar';
 import { buildFormValues, buildProfileInput, type TeacherFormValues } from '@/utils/teacherForm';
 
@@ -23,27 +25,35 @@ import { OfferFields } from './OfferFields';
 interface TeacherProfileFormProps {
   profile: OwnTeacherProfile;
   offeredMethods: PaymentMethod[];
+  /** Fills the form with the application's unsent answers. */
+  appliesDraft: boolean;
+  onApplyDraft: () => void;
 }
 
 export function TeacherProfileForm({
   profile,
   offeredMethods,
+  appliesDraft,
+  onApplyDraft,
 }: TeacherProfileFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
   const updateMutation = useUpdateTeacherProfileMutation();
+  const unsentValues = useUnsentValues(profile);
+  const draftValues = appliesDraft ? unsentValues : null;
   // A refetch replaces the values from the offline cache, except those that the user has edited.
   const form = useForm({
-    values: buildFormValues(profile),
+    values: draftValues ?? buildFormValues(profile),
     resetOptions: { keepDirtyValues: true },
   });
-  const { isDirty } = form.formState;
+  const isDirty = form.formState.isDirty || draftValues !== null;
   useDiscardGuard(isDirty);
 
   function saveProfile(values: TeacherFormValues): void {
     updateMutation.mutate(buildProfileInput(values), {
       onSuccess(savedProfile) {
+        clearApplicationDraft();
         form.reset(buildFormValues(savedProfile), { keepDirtyValues: false });
         showSnackbar(t('application.editor.saved'));
       },
@@ -53,6 +63,9 @@ export function TeacherProfileForm({
   return (
     <FormProvider {...form}>
       <ScrollContent>
+        {unsentValues && !appliesDraft && (
+          <UnsentChangesCard target="profile" onReview={onApplyDraft} />
+        )}
         <AvatarEditor />
         <ListRow
           icon="images-outline"

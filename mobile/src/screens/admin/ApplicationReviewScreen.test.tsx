@@ -70,14 +70,17 @@ it('requires a reason to reject', async () => {
   expect(await screen.findByText('Tell the applicant what to change')).toBeOnTheScreen();
 });
 
-it('sends the reason with a rejection', async () => {
+it('sends the reason and the revision with a rejection', async () => {
   mockApi.onPost(`${ROUTE}/reject`).reply(200);
-  await renderReview();
+  await renderReview({ revision: 'a1b2' });
   await fillField('Reason (needed to reject)', 'The ID is blurred.');
 
   await confirmDecision('Reject');
 
-  expect(listRequests('post', `${ROUTE}/reject`)[0].body).toEqual({ reason: 'The ID is blurred.' });
+  expect(listRequests('post', `${ROUTE}/reject`)[0].body).toEqual({
+    reason: 'The ID is blurred.',
+    expectedRevision: 'a1b2',
+  });
 });
 
 it('shows the decision of a colleague who was faster', async () => {
@@ -101,4 +104,15 @@ it("offers no decision on the admin's own application", async () => {
 
   expect(await screen.findByText(/a colleague must decide/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Approve' })).not.toBeOnTheScreen();
+});
+
+it('offers no decision until a change during the review is acknowledged', async () => {
+  mockApi.onGet(ROUTE).replyOnce(200, buildApplication({ revision: 'a1b2' }));
+  mockApi.onPost(`${ROUTE}/approve`).reply(replyWithError(409, 'application_changed'));
+  await renderReview({ revision: 'c3d4' });
+
+  await confirmDecision('Approve');
+
+  expect(await screen.findByRole('button', { name: 'I have read it again' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Reject' })).not.toBeOnTheScreen();
 });

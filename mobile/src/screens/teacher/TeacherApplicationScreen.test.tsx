@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import { updateApplicationDraft } from '@/store/applicationDraft';
@@ -16,7 +16,7 @@ import {
   getLastNavigation,
   renderScreen,
 } from '@test/renderScreen';
-import { fillField, pressButton, pressControl } from '@test/userActions';
+import { fillField, pickMapPoint, pressButton, pressControl } from '@test/userActions';
 
 import { TeacherApplicationScreen } from './TeacherApplicationScreen';
 
@@ -70,7 +70,7 @@ it('submits the answers of every step', async () => {
   await pressControl('radio', 'Drums');
   await fillField('Price per hour (฿)', '450');
   await pressButton('Done');
-  fireEvent(screen.getByTestId('map'), 'centerChange', { lat: 13.755, lng: 100.535 });
+  await pickMapPoint({ lat: 13.755, lng: 100.535 });
   await pressContinue();
   await uploadId();
   await pressContinue();

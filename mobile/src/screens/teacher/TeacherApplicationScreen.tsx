@@ -12,7 +12,11 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { useServerConfigQuery } from '@/hooks/useServerConfig';
 import { useTeacherApplicationQuery } from '@/hooks/useTeacherApplication';
-import { clearApplicationDraft, prefillApplicationDraft } from '@/store/applicationDraft';
+import {
+  clearApplicationDraft,
+  clearUneditedDraft,
+  prefillApplicationDraft,
+} from '@/store/applicationDraft';
 
 export function TeacherApplicationScreen(): ReactElement {
   const { t } = useTranslation();
@@ -27,13 +31,20 @@ export function TeacherApplicationScreen(): ReactElement {
     setIsEditing(true);
   }
 
+  function stopEditing(submittedApplication: TeacherApplication): void {
+    setIsEditing(false);
+    clearUneditedDraft(submittedApplication);
+  }
+
   function handleSubmitted(): void {
     setIsEditing(false);
     clearApplicationDraft();
   }
 
   function renderContent(submittedApplication: TeacherApplication | null): ReactElement {
-    if (submittedApplication?.status === 'approved') return <ApplicationApproved />;
+    if (submittedApplication?.status === 'approved') {
+      return <ApplicationApproved application={submittedApplication} />;
+    }
     if (submittedApplication && !isEditing) {
       return (
         <ApplicationStatus
@@ -49,6 +60,7 @@ export function TeacherApplicationScreen(): ReactElement {
             submittedApplication={submittedApplication}
             offeredMethods={paymentMethods}
             onSubmitted={handleSubmitted}
+            onStopEditing={stopEditing}
           />
         )}
       </QueryContent>

@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { updateApplicationDraft } from '@/store/applicationDraft';
+import { buildFormValues } from '@/utils/teacherForm';
 import { PROFILE_INPUT } from '@test/fixtures/applications';
 import { TEACHER } from '@test/fixtures/users';
 import { listRequests, mockApi } from '@test/mockApi';
@@ -10,7 +12,7 @@ import {
   getLastNavigation,
   renderScreen,
 } from '@test/renderScreen';
-import { fillField, pressButton, pressControl, setSwitch } from '@test/userActions';
+import { fillField, pickMapPoint, pressButton, pressControl, setSwitch } from '@test/userActions';
 
 import { TeacherProfileEditorScreen } from './TeacherProfileEditorScreen';
 
@@ -148,5 +150,43 @@ it('opens the profile that learners see', async () => {
   expect(getLastNavigation()).toEqual({
     name: 'TeacherProfile',
     params: { teacherId: 'teacher-1' },
+  });
+});
+
+it('saves the answers that were unsent when the application was approved', async () => {
+  await renderEditor();
+  const values = { ...buildFormValues(PROFILE_INPUT), bio: 'Jazz drummer.' };
+  act(() => updateApplicationDraft({ values }));
+
+  await pressButton('Review changes');
+
+  expect((await saveProfile()).bio).toBe('Jazz drummer.');
+});
+
+describe('the map', () => {
+  it('takes no gestures inside the form', async () => {
+    await renderEditor();
+
+    const map = await screen.findByTestId('map', { includeHiddenElements: true });
+
+    expect(map).toHaveProp('isStatic', true);
+  });
+
+  it('changes the base through its picker', async () => {
+    await renderEditor();
+
+    await pickMapPoint({ lat: 13.8, lng: 100.55 });
+
+    expect((await saveProfile()).location).toEqual({ lat: 13.8, lng: 100.55 });
+  });
+
+  it('keeps the base when its picker is cancelled', async () => {
+    await renderEditor();
+    await pressButton('Move the pin');
+    fireEvent(await screen.findByTestId('map'), 'centerChange', { lat: 13.8, lng: 100.55 });
+
+    await pressButton('Cancel');
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 });

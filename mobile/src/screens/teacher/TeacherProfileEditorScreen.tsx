@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TeacherFormSkeleton } from '@/components/teacherForm/TeacherFormSkeleton';
@@ -8,9 +8,13 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { useOwnTeacherProfileQuery } from '@/hooks/useOwnTeacherProfile';
 import { useServerConfigQuery } from '@/hooks/useServerConfig';
+import type { ScreenProps } from '@/navigation/types';
 
-export function TeacherProfileEditorScreen(): ReactElement {
+export function TeacherProfileEditorScreen({
+  route,
+}: ScreenProps<'TeacherProfileEditor'>): ReactElement {
   const { t } = useTranslation();
+  const [appliesDraft, setAppliesDraft] = useState(route.params?.appliesDraft ?? false);
   const profileQuery = useOwnTeacherProfileQuery();
   const configQuery = useServerConfigQuery();
 
@@ -21,7 +25,12 @@ export function TeacherProfileEditorScreen(): ReactElement {
         {(profile) => (
           <QueryContent query={configQuery} skeleton={<TeacherFormSkeleton />}>
             {({ paymentMethods }) => (
-              <TeacherProfileForm profile={profile} offeredMethods={paymentMethods} />
+              <TeacherProfileForm
+                appliesDraft={appliesDraft}
+                onApplyDraft={() => setAppliesDraft(true)}
+                profile={profile}
+                offeredMethods={paymentMethods}
+              />
             )}
           </QueryContent>
         )}
