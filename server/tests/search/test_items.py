@@ -54,9 +54,9 @@ def test_next_slot_follows_each_teachers_own_lessons(client, learner, teacher):
 
 @pytest.mark.parametrize(
     ("date", "expected_next_slot_at"),
-    [("2027-05-26", "2027-05-26T03:00:00Z"), ("2027-05-27", None)],
+    [("2027-06-25", "2027-06-25T03:00:00Z"), ("2027-06-26", None)],
 )
-def test_next_slot_is_sought_90_days_ahead(client, learner, teacher, date, expected_next_slot_at):
+def test_next_slot_is_sought_120_days_ahead(client, learner, teacher, date, expected_next_slot_at):
     put_availability(client, teacher, exceptions=[build_extra_window(date, "10:00", "11:00")])
 
     [item] = search_items(client, learner)
