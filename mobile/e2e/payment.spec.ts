@@ -159,7 +159,7 @@ test('a teacher settles a debt by QR', async ({ server, openApp }) => {
   await createCashDebt(server, teacher);
   const page = await openApp(teacher);
   await openScreen(page, 'Wallet');
-  await pressButton(page, 'Pay fees');
+  await pressButton(page, 'Pay what you owe');
   await expect(findQr(page)).toBeVisible();
 
   await server.payLatestQr(teacher);

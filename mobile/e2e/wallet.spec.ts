@@ -1,8 +1,10 @@
+import { readFile } from 'node:fs/promises';
+
 import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
 import { findText, openScreen, openTab, pressButton } from './support/pageActions';
-import { fillWithdrawalForm, fundWallet } from './support/wallet';
+import { createCashDebt, fillWithdrawalForm, fundWallet } from './support/wallet';
 
 async function openWithdrawalForm(server, openApp, balanceSatang) {
   const learner = await server.createUser();
@@ -45,4 +47,38 @@ test('a withdrawal that staff reject returns to the wallet', async ({ server, op
   await expect(findText(page, /^฿1,150\.00$/)).toBeVisible();
   await page.getByRole('button', { name: /^Withdrawal returned \+/ }).click();
   await expect(page.getByRole('dialog').getByText('The account is closed')).toBeVisible();
+});
+
+test('a withdrawal whose response is lost is made once', async ({ server, openApp }) => {
+  const page = await openWithdrawalForm(server, openApp, 240_000);
+  await page.route('**/withdrawals', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await fillWithdrawalForm(page, '1500');
+  await pressButton(page, 'Request withdrawal');
+  await pressButton(page, 'Withdraw');
+
+  await pressButton(page, 'Retry');
+
+  await expect(findText(page, '฿1,500.00 withdrawal in review')).toBeVisible();
+  await expect(findText(page, /^฿900\.00$/)).toBeVisible();
+});
+
+test('a teacher shares a month as a spreadsheet and a PDF', async ({ server, openApp }) => {
+  const teacher = await server.createTeacher();
+  await createCashDebt(server, teacher);
+  const page = await openApp(teacher);
+  await openScreen(page, 'Earnings');
+  await page.getByRole('button', { name: /^Statements/ }).click();
+  await page.getByRole('button', { name: /^March 2027/ }).click();
+  await expect(findText(page, /฿600 in cash/)).toBeVisible();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, 'Spreadsheet'),
+  ]);
+  const [document] = await Promise.all([page.waitForEvent('popup'), pressButton(page, 'PDF')]);
+
+  expect(await readFile(await download.path(), 'utf8')).toContain('0.00,600.00,-60.00,540.00,0.00');
+  await expect(document.getByRole('row', { name: 'Earned ฿540.00' })).toBeVisible();
 });

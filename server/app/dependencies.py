@@ -34,9 +34,10 @@ async def open_request_transaction(
 # With scope="function" the commit precedes the response, so a failed commit is reported.
 TransactionDep = Annotated[Transaction, Depends(open_request_transaction, scope="function")]
 
-IdempotencyKeyHeader = Annotated[
-    str, Header(alias="Idempotency-Key", min_length=1, max_length=IDEMPOTENCY_KEY_MAX_LENGTH)
-]
+IDEMPOTENCY_KEY_HEADER = Header(
+    alias="Idempotency-Key", min_length=1, max_length=IDEMPOTENCY_KEY_MAX_LENGTH
+)
+IdempotencyKeyHeader = Annotated[str, IDEMPOTENCY_KEY_HEADER]
 
 
 # The path parameters that the routers of several domains use.

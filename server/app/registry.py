@@ -34,12 +34,14 @@ from app.reports.router import router as reports_router
 from app.reviews.router import router as reviews_router
 from app.search.router import router as search_router
 from app.series.router import router as series_router
+from app.statements.router import router as statements_router
 from app.students.router import router as students_router
 from app.system.router import router as system_router
 from app.teachers.router import router as teachers_router
 from app.time_off.router import router as time_off_router
 from app.translation.jobs import TRANSLATION_JOBS
 from app.translation.router import router as translation_router
+from app.wallet.ledger_checks import LEDGER_JOBS
 from app.wallet.router import router as wallet_router
 from app.web.router import router as web_router
 
@@ -70,6 +72,7 @@ ROUTERS = [
     reports_router,
     reviews_router,
     series_router,
+    statements_router,
     students_router,
     system_router,
     teachers_router,
@@ -84,6 +87,7 @@ PERIODIC_JOBS = [
     *BOOKING_JOBS,
     *CALL_JOBS,
     *GATEWAY_JOBS,
+    *LEDGER_JOBS,
     *MEDIA_JOBS,
     *PAYMENT_JOBS,
     *REPORT_JOBS,

@@ -41,13 +41,32 @@ export const screenCases: ScreenCase[] = [
       await findText(page, /^฿.+ pending$/).click();
     },
   },
+  {
+    name: 'statements',
+    account: 'teacher',
+    hasQueryStates: true,
+    hasVariants: true,
+    open: (page) => openScreen(page, 'Statements'),
+  },
+  {
+    name: 'statements-empty',
+    account: 'newTeacher',
+    open: (page) => openScreen(page, 'Statements'),
+  },
+  {
+    name: 'statement-month',
+    account: 'teacher',
+    hasQueryStates: true,
+    hasVariants: true,
+    open: (page) => openScreen(page, 'MonthStatement', { startDate: '2027-02-01' }),
+  },
   { name: 'debt', account: 'newTeacher', open: openWalletWithDebt },
   {
     name: 'debt-payment',
     account: 'newTeacher',
     async open(page, context) {
       await openWalletWithDebt(page, context);
-      await pressButton(page, 'Pay fees');
+      await pressButton(page, 'Pay what you owe');
     },
   },
   {

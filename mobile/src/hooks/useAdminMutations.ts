@@ -12,7 +12,7 @@ import {
 } from '@/api/generated';
 
 import { invalidateStaffData } from './useAdmin';
-import { useIdempotencyKeys } from './useIdempotencyKeys';
+import { useIdempotentRequest } from './useIdempotentRequest';
 
 export type StaffMutation<Body> = UseMutationResult<unknown, Error, Body>;
 
@@ -45,12 +45,8 @@ export function useResolveReportMutation(reportId: string): StaffMutation<Report
 }
 
 export function usePayoutMutation(userId: string): StaffMutation<WithdrawalInput> {
-  const getIdempotencyKey = useIdempotencyKeys();
+  const sendOnce = useIdempotentRequest();
   return useStaffMutation((body) =>
-    payOutSuspendedAccount({
-      path: { userId },
-      body,
-      headers: { 'Idempotency-Key': getIdempotencyKey(body) },
-    }),
+    sendOnce((headers) => payOutSuspendedAccount({ path: { userId }, body, headers })),
   );
 }

@@ -20,7 +20,7 @@ import {
 } from '@/api/generated';
 
 import { cacheBooking } from './useBookings';
-import { useIdempotencyKeys } from './useIdempotencyKeys';
+import { useIdempotentRequest } from './useIdempotentRequest';
 import { useScreenQuery } from './useScreenQuery';
 import { invalidateSlots } from './useSlots';
 import { TEACHER_KEYS } from './useTeachers';
@@ -54,12 +54,11 @@ export function useIsOutsideTravelRadius(teacherId: string, point: GeoPoint | nu
 
 export function useCreateBookingMutation(): UseMutationResult<BookingDetail, Error, BookingInput> {
   const queryClient = useQueryClient();
-  const getIdempotencyKey = useIdempotencyKeys();
+  const sendOnce = useIdempotentRequest();
   return useMutation({
     meta: { hasInlineError: true },
     async mutationFn(body) {
-      const headers = { 'Idempotency-Key': getIdempotencyKey(body) };
-      return (await createBooking({ body, headers })).data;
+      return (await sendOnce((headers) => createBooking({ body, headers }))).data;
     },
     onSuccess: (booking) => cacheBooking(queryClient, booking),
     // A refusal means that the form is out of date. The error is shown once it has reloaded.

@@ -10,10 +10,11 @@ import {
   type AdminPayment,
   approveWithdrawal,
   type BankTransferInput,
+  checkLedger,
   confirmPayment,
   getLedgerReconciliation,
   getStaffWithdrawal,
-  type LedgerReconciliation,
+  type LedgerReport,
   listRequestedWithdrawals,
   rejectWithdrawal,
   searchPayments,
@@ -26,6 +27,8 @@ import { useScreenQuery } from './useScreenQuery';
 
 export type WithdrawalDecision =
   { action: 'approve'; bankReference: string } | { action: 'reject'; reason: string };
+
+const RECONCILIATION_KEY = ['admin', 'reconciliation'];
 
 export function useWithdrawalQueueQuery(): PagedQuery<StaffWithdrawal> {
   return usePagedQuery({
@@ -77,9 +80,17 @@ export function useTransferMutation(
   });
 }
 
-export function useReconciliationQuery(): UseQueryResult<LedgerReconciliation> {
+export function useReconciliationQuery(): UseQueryResult<LedgerReport> {
   return useScreenQuery({
-    queryKey: ['admin', 'reconciliation'],
+    queryKey: RECONCILIATION_KEY,
     queryFn: async ({ signal }) => (await getLedgerReconciliation({ signal })).data,
+  });
+}
+
+export function useLedgerCheckMutation(): UseMutationResult<LedgerReport, Error, void> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async () => (await checkLedger()).data,
+    onSuccess: (report) => queryClient.setQueryData(RECONCILIATION_KEY, report),
   });
 }

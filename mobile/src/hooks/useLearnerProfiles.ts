@@ -17,6 +17,7 @@ import {
 import { PERSISTED_QUERY } from '@/api/queryClient';
 
 import { invalidateBookings } from './useBookings';
+import { useIdempotentRequest } from './useIdempotentRequest';
 import { useScreenQuery } from './useScreenQuery';
 
 const PROFILES_KEY = ['learnerProfiles'];
@@ -40,11 +41,12 @@ export function useSaveLearnerProfileMutation(
   profileId: string | undefined,
 ): UseMutationResult<LearnerProfileItem, Error, LearnerProfileInput> {
   const queryClient = useQueryClient();
+  const sendOnce = useIdempotentRequest();
   return useMutation({
     meta: { hasInlineError: true },
     async mutationFn(body) {
       if (profileId) return (await updateLearnerProfile({ path: { profileId }, body })).data;
-      return (await createLearnerProfile({ body })).data;
+      return (await sendOnce((headers) => createLearnerProfile({ body, headers }))).data;
     },
     onSuccess: () => invalidateProfiles(queryClient),
   });

@@ -3,11 +3,13 @@ import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/r
 import { createReport, type ReportInput } from '@/api/generated';
 
 import { invalidateBookings } from './useBookings';
+import { useIdempotentRequest } from './useIdempotentRequest';
 
 export function useCreateReportMutation(): UseMutationResult<unknown, Error, ReportInput> {
   const queryClient = useQueryClient();
+  const sendOnce = useIdempotentRequest();
   return useMutation({
-    mutationFn: (body) => createReport({ body }),
+    mutationFn: (body) => sendOnce((headers) => createReport({ body, headers })),
     meta: { hasInlineError: true },
     onSuccess(_response, { targetKind }) {
       if (targetKind === 'booking') void invalidateBookings(queryClient);

@@ -21,6 +21,7 @@ import {
 import { showSnackbar } from '@/store/snackbar';
 
 import { invalidateBookings } from './useBookings';
+import { useIdempotentRequest } from './useIdempotentRequest';
 import { useScreenQuery } from './useScreenQuery';
 import { invalidateSlots } from './useSlots';
 
@@ -55,8 +56,10 @@ export function useProposeRescheduleMutation(
   bookingId: string,
 ): UseMutationResult<unknown, Error, RescheduleInput> {
   const queryClient = useQueryClient();
+  const sendOnce = useIdempotentRequest();
   return useMutation({
-    mutationFn: (body) => proposeReschedule({ path: { bookingId }, body }),
+    mutationFn: (body) =>
+      sendOnce((headers) => proposeReschedule({ path: { bookingId }, body, headers })),
     meta: { hasInlineError: true },
     onError: () => void invalidateSlots(queryClient),
     onSettled: () => void invalidateBookings(queryClient),

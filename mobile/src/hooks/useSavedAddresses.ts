@@ -15,6 +15,7 @@ import {
 } from '@/api/generated';
 import { PERSISTED_QUERY } from '@/api/queryClient';
 
+import { useIdempotentRequest } from './useIdempotentRequest';
 import { useScreenQuery } from './useScreenQuery';
 
 const ADDRESSES_KEY = ['savedAddresses'];
@@ -32,16 +33,19 @@ export function useSaveAddressMutation(
   addressId?: string,
 ): UseMutationResult<SavedAddressItem, Error, SavedAddressInput> {
   const queryClient = useQueryClient();
+  const sendOnce = useIdempotentRequest();
   return useMutation({
     meta: { hasInlineError: true },
     async mutationFn(body) {
       if (addressId) return (await updateSavedAddress({ path: { addressId }, body })).data;
-      return (await createSavedAddress({ body })).data;
+      return (await sendOnce((headers) => createSavedAddress({ body, headers }))).data;
     },
     onSuccess(savedAddress) {
       queryClient.setQueryData<SavedAddressItem[]>(ADDRESSES_KEY, (addresses = []) => {
-        if (!addressId) return [...addresses, savedAddress];
-        return addresses.map((address) => (address.id === addressId ? savedAddress : address));
+        // After a lost response, a refetch may have delivered a new address already.
+        const { id } = savedAddress;
+        if (!addresses.some((address) => address.id === id)) return [...addresses, savedAddress];
+        return addresses.map((address) => (address.id === id ? savedAddress : address));
       });
       void queryClient.invalidateQueries({ queryKey: ADDRESSES_KEY });
     },

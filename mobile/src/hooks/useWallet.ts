@@ -16,7 +16,7 @@ import {
 } from '@/api/generated';
 import { PERSISTED_QUERY } from '@/api/queryClient';
 
-import { useIdempotencyKeys } from './useIdempotencyKeys';
+import { useIdempotentRequest } from './useIdempotentRequest';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useScreenQuery } from './useScreenQuery';
 
@@ -48,10 +48,9 @@ export function useWalletTransactionsQuery(): PagedQuery<WalletTxnItem> {
 
 export function useWithdrawalMutation(): UseMutationResult<unknown, Error, WithdrawalInput> {
   const queryClient = useQueryClient();
-  const getIdempotencyKey = useIdempotencyKeys();
+  const sendOnce = useIdempotentRequest();
   return useMutation({
-    mutationFn: (body) =>
-      requestWithdrawal({ body, headers: { 'Idempotency-Key': getIdempotencyKey(body) } }),
+    mutationFn: (body) => sendOnce((headers) => requestWithdrawal({ body, headers })),
     // A refusal can mean that the balance on screen is out of date.
     onSettled: () => void invalidateWallet(queryClient),
     meta: { hasInlineError: true },

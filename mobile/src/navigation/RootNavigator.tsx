@@ -47,8 +47,10 @@ import { DebtPaymentScreen } from '@/screens/teacher/DebtPaymentScreen';
 import { EarningsScreen } from '@/screens/teacher/EarningsScreen';
 import { InvitationScreen } from '@/screens/teacher/InvitationScreen';
 import { LessonNoteEditorScreen } from '@/screens/teacher/LessonNoteEditorScreen';
+import { MonthStatementScreen } from '@/screens/teacher/MonthStatementScreen';
 import { PortfolioEditorScreen } from '@/screens/teacher/PortfolioEditorScreen';
 import { ReceivedReviewScreen } from '@/screens/teacher/ReceivedReviewScreen';
+import { StatementsScreen } from '@/screens/teacher/StatementsScreen';
 import { StudentNotesScreen } from '@/screens/teacher/StudentNotesScreen';
 import { StudentScreen } from '@/screens/teacher/StudentScreen';
 import { StudentsScreen } from '@/screens/teacher/StudentsScreen';
@@ -115,6 +117,8 @@ export function RootNavigator({ user }: { user: UserAccount | undefined }): Reac
           <Stack.Screen name="LessonNoteEditor" component={LessonNoteEditorScreen} />
           <Stack.Screen name="DebtPayment" component={DebtPaymentScreen} />
           <Stack.Screen name="Earnings" component={EarningsScreen} />
+          <Stack.Screen name="Statements" component={StatementsScreen} />
+          <Stack.Screen name="MonthStatement" component={MonthStatementScreen} />
           <Stack.Screen name="Students" component={StudentsScreen} />
           <Stack.Screen name="Student" component={StudentScreen} />
           <Stack.Screen name="StudentNotes" component={StudentNotesScreen} />

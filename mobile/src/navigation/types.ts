@@ -65,6 +65,8 @@ export type StackParamList = {
   LessonNoteEditor: { bookingId: string };
   DebtPayment: undefined;
   Earnings: undefined;
+  Statements: undefined;
+  MonthStatement: { startDate: string };
   Students: undefined;
   Student: { studentId: string };
   StudentNotes: { studentId: string };

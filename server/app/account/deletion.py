@@ -25,6 +25,7 @@ from app.bookings.rules import is_payment_overdue
 from app.chat.messages import erase_chat_data
 from app.contacts.service import mark_contacts_affected
 from app.favourites.models import Favourite
+from app.idempotency.models import RequestKey
 from app.learner_profiles.models import LearnerProfile
 from app.ledger.balances import get_balance_satang
 from app.media.service import release_user_files
@@ -103,6 +104,7 @@ def delete_personal_rows(transaction: Transaction, user_id: str) -> None:
         delete(Notification).filter_by(user_id=user_id),
         delete(Notification).filter_by(other_user_id=user_id),
         delete(NotificationOptOut).filter_by(user_id=user_id),
+        delete(RequestKey).filter_by(user_id=user_id),
         delete(PublicPage).filter_by(teacher_id=user_id),
         delete(Favourite).filter_by(learner_id=user_id),
         delete(Favourite).filter_by(teacher_id=user_id),

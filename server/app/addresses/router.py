@@ -1,12 +1,16 @@
+from functools import partial
 from http import HTTPStatus
 from typing import Annotated
 
 from fastapi import APIRouter, Path
 
 from app.addresses import service
+from app.addresses.models import SavedAddress
 from app.addresses.schemas import SavedAddressInput, SavedAddressItem
 from app.auth.dependencies import CurrentUser
 from app.dependencies import TransactionDep
+from app.idempotency.dependencies import OptionalRequestKey
+from app.idempotency.service import create_once
 from app.pagination import Page
 
 router = APIRouter(tags=["addresses"])
@@ -22,9 +26,14 @@ def list_saved_addresses(user: CurrentUser, transaction: TransactionDep) -> Page
 
 @router.post("/me/addresses", status_code=HTTPStatus.CREATED)
 def create_saved_address(
-    user: CurrentUser, transaction: TransactionDep, address_input: SavedAddressInput
+    user: CurrentUser,
+    transaction: TransactionDep,
+    address_input: SavedAddressInput,
+    request_key: OptionalRequestKey,
 ) -> SavedAddressItem:
-    return service.create_saved_address(transaction, user.id, address_input)
+    create_address = partial(service.create_saved_address, transaction, user.id, address_input)
+    address = create_once(transaction, request_key, SavedAddress, create_address)
+    return SavedAddressItem.model_validate(address)
 
 
 @router.put("/me/addresses/{addressId}")

@@ -19,7 +19,7 @@ def list_saved_addresses(transaction: Transaction, user_id: str) -> list[SavedAd
 
 def create_saved_address(
     transaction: Transaction, user_id: str, address_input: SavedAddressInput
-) -> SavedAddressItem:
+) -> SavedAddress:
     lock_users(transaction, user_id)
     if len(list_saved_addresses(transaction, user_id)) >= MAX_SAVED_ADDRESS_COUNT:
         raise SavedAddressLimitError(
@@ -27,7 +27,7 @@ def create_saved_address(
         )
     address = SavedAddress(user_id=user_id, **address_input.model_dump(by_alias=False))
     transaction.session.add(address)
-    return SavedAddressItem.model_validate(address)
+    return address
 
 
 def update_saved_address(

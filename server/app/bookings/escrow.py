@@ -15,6 +15,7 @@ from app.ledger.balances import get_spendable_satang
 from app.ledger.events import WalletUpdatedEvent
 from app.ledger.models import EarningHold, EscrowEntry, FeeEntry
 from app.ledger.models import WalletTxnReason as Reason
+from app.ledger.sales import NO_SALE, Sale
 from app.ledger.service import add_daily_earning, post_wallet_txn, publish_event_once
 from app.runtime import Transaction
 
@@ -81,7 +82,7 @@ def credit_earning(transaction: Transaction, booking: Booking) -> None:
     cash_satang = booking.cash_collected_satang
     is_completed = booking.status == BookingStatus.COMPLETED
     reason = Reason.LESSON_EARNING if is_completed else Reason.CANCELLATION_EARNING
-    post_txn(transaction, booking, teacher_id, reason, booking.earning_satang)
+    post_txn(transaction, booking, teacher_id, reason, booking.earning_satang, build_sale(booking))
     post_txn(transaction, booking, teacher_id, Reason.CASH_COLLECTED, -cash_satang)
     today = get_bangkok_date(transaction.now)
     add_daily_earning(transaction, teacher_id, today, booking.earning_satang)
@@ -97,6 +98,16 @@ def credit_earning(transaction: Transaction, booking: Booking) -> None:
         )
 
 
+def build_sale(booking: Booking) -> Sale:
+    """Describe the current settlement. A late cancellation keeps only a part, and is no lesson."""
+    is_whole_price = booking.earning_satang + booking.fee_satang == booking.total_satang
+    return Sale(
+        lesson_count=1 if is_whole_price else 0,
+        fee_satang=booking.fee_satang,
+        cash_satang=booking.cash_collected_satang,
+    )
+
+
 def reverse_settlement(transaction: Transaction, booking: Booking, settled_at: datetime) -> None:
     """A wallet whose money was already spent or withdrawn goes into debt."""
     learner_id = booking.learner_id
@@ -104,7 +115,14 @@ def reverse_settlement(transaction: Transaction, booking: Booking, settled_at: d
     post_entry(transaction, booking, EscrowEntry, "reversal", booking.prepaid_satang)
     post_entry(transaction, booking, FeeEntry, "reversal", -booking.fee_satang)
     post_txn(transaction, booking, learner_id, Reason.REFUND_REVERSAL, -booking.refund_satang)
-    post_txn(transaction, booking, teacher_id, Reason.EARNING_REVERSAL, -booking.earning_satang)
+    post_txn(
+        transaction,
+        booking,
+        teacher_id,
+        Reason.EARNING_REVERSAL,
+        -booking.earning_satang,
+        -build_sale(booking),
+    )
     post_txn(transaction, booking, teacher_id, Reason.CASH_REVERSAL, booking.cash_collected_satang)
     settlement_date = get_bangkok_date(settled_at)
     add_daily_earning(transaction, teacher_id, settlement_date, -booking.earning_satang)
@@ -142,11 +160,22 @@ def get_source_key(booking: Booking) -> str:
 
 
 def post_txn(
-    transaction: Transaction, booking: Booking, user_id: str, reason: Reason, amount_satang: int
+    transaction: Transaction,
+    booking: Booking,
+    user_id: str,
+    reason: Reason,
+    amount_satang: int,
+    sale: Sale = NO_SALE,
 ) -> None:
     source_key = get_source_key(booking)
     post_wallet_txn(
-        transaction, user_id, reason, amount_satang, source_key=source_key, booking_id=booking.id
+        transaction,
+        user_id,
+        reason,
+        amount_satang,
+        source_key=source_key,
+        booking_id=booking.id,
+        sale=sale,
     )
 
 

@@ -1,3 +1,4 @@
+from functools import partial
 from http import HTTPStatus
 from typing import Annotated
 
@@ -28,6 +29,7 @@ from app.bookings.input_schemas import (
     RescheduleInput,
     SeriesCancellationInput,
 )
+from app.bookings.models import RescheduleRequest
 from app.bookings.schemas import (
     ActionItems,
     BookingDetail,
@@ -38,6 +40,8 @@ from app.bookings.schemas import (
     RescheduleView,
 )
 from app.dependencies import BookingIdPath, IdempotencyKeyHeader, TransactionDep
+from app.idempotency.dependencies import OptionalRequestKey
+from app.idempotency.service import create_once
 from app.pagination import Page
 
 router = APIRouter(tags=["bookings"])
@@ -151,9 +155,14 @@ def preview_reschedule(
 
 @router.post("/bookings/{bookingId}/reschedules", status_code=HTTPStatus.CREATED)
 def propose_reschedule(
-    user: CurrentUser, transaction: TransactionDep, booking_id: BookingIdPath, body: RescheduleInput
+    user: CurrentUser,
+    transaction: TransactionDep,
+    booking_id: BookingIdPath,
+    body: RescheduleInput,
+    request_key: OptionalRequestKey,
 ) -> RescheduleView:
-    proposal = reschedules.propose_reschedule(transaction, user, booking_id, body)
+    create_proposal = partial(reschedules.propose_reschedule, transaction, user, booking_id, body)
+    proposal = create_once(transaction, request_key, RescheduleRequest, create_proposal)
     return RescheduleView.model_validate(proposal)
 
 

@@ -1,3 +1,4 @@
+from functools import partial
 from http import HTTPStatus
 from typing import Annotated
 
@@ -5,7 +6,10 @@ from fastapi import APIRouter, Path
 
 from app.auth.dependencies import CurrentUser
 from app.dependencies import TransactionDep
+from app.idempotency.dependencies import OptionalRequestKey
+from app.idempotency.service import create_once
 from app.learner_profiles import service
+from app.learner_profiles.models import LearnerProfile
 from app.learner_profiles.schemas import LearnerProfileInput, LearnerProfileItem
 from app.pagination import Page
 
@@ -24,9 +28,14 @@ def list_learner_profiles(
 
 @router.post("/me/learner-profiles", status_code=HTTPStatus.CREATED)
 def create_learner_profile(
-    user: CurrentUser, transaction: TransactionDep, body: LearnerProfileInput
+    user: CurrentUser,
+    transaction: TransactionDep,
+    body: LearnerProfileInput,
+    request_key: OptionalRequestKey,
 ) -> LearnerProfileItem:
-    return service.create_learner_profile(transaction, user.id, body)
+    create_profile = partial(service.create_learner_profile, transaction, user.id, body)
+    profile = create_once(transaction, request_key, LearnerProfile, create_profile)
+    return LearnerProfileItem.model_validate(profile)
 
 
 @router.put("/me/learner-profiles/{profileId}")

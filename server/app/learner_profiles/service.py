@@ -18,20 +18,15 @@ def list_learner_profiles(transaction: Transaction, user_id: str) -> list[Learne
 
 def create_learner_profile(
     transaction: Transaction, user_id: str, profile_input: LearnerProfileInput
-) -> LearnerProfileItem:
-    """Return an equal profile if the user has one, so that a retry creates nothing."""
+) -> LearnerProfile:
     validate_birth_year(transaction, profile_input.birth_year)
     lock_users(transaction, user_id)
-    existing_profiles = list_learner_profiles(transaction, user_id)
-    for existing_profile in existing_profiles:
-        if existing_profile.model_dump(exclude={"id"}) == profile_input.model_dump():
-            return existing_profile
-    if len(existing_profiles) >= MAX_LEARNER_PROFILE_COUNT:
+    if len(list_learner_profiles(transaction, user_id)) >= MAX_LEARNER_PROFILE_COUNT:
         raise LearnerProfileLimitError(f"{user_id=} has reached {MAX_LEARNER_PROFILE_COUNT=}")
 
     profile = LearnerProfile(user_id=user_id, **profile_input.model_dump(by_alias=False))
     transaction.session.add(profile)
-    return LearnerProfileItem.model_validate(profile)
+    return profile
 
 
 def update_learner_profile(

@@ -65,6 +65,11 @@ class WalletTxn(LedgerEntry, table=True):
     reason: WalletTxnReason = Field(sa_type=create_enum_type(WalletTxnReason))
     withdrawal_id: str | None = Field(default=None, max_length=ID_LENGTH)
 
+    # The sale behind an earning. They are negative on its reversal, and zero on any other row.
+    lesson_count: int = 0
+    fee_satang: SatangColumn = 0
+    cash_satang: SatangColumn = 0
+
 
 class EscrowEntry(LedgerEntry, table=True):
     """Money prepaid for a booking. The rows of a settled booking sum to zero."""

@@ -1,11 +1,13 @@
 """Postings to wallets. The caller has locked the wallet's user."""
 
+from dataclasses import asdict
 from datetime import date
 
 from sqlalchemy import text
 
 from app.ledger.events import EarningsUpdatedEvent, WalletUpdatedEvent
 from app.ledger.models import WalletTxn, WalletTxnReason, WalletTxnType
+from app.ledger.sales import NO_SALE, Sale
 from app.realtime.bus import get_user_topic
 from app.realtime.schemas import ServerEvent
 from app.runtime import Transaction
@@ -51,6 +53,7 @@ def post_wallet_txn(
     source_key: str,
     booking_id: str | None = None,
     withdrawal_id: str | None = None,
+    sale: Sale = NO_SALE,
 ) -> None:
     """Append a signed row and update the running sums. An amount of zero posts nothing.
 
@@ -69,6 +72,7 @@ def post_wallet_txn(
             booking_id=booking_id,
             withdrawal_id=withdrawal_id,
             created_at=transaction.now,
+            **asdict(sale),
         )
     )
     earned_satang = amount_satang if txn_type == WalletTxnType.EARNING else 0

@@ -1,3 +1,4 @@
+from functools import partial
 from http import HTTPStatus
 from typing import Annotated
 
@@ -5,12 +6,15 @@ from fastapi import APIRouter, Path
 
 from app.audit.schemas import ReasonInput
 from app.auth.dependencies import CurrentAdmin
-from app.dependencies import IdempotencyKeyHeader, TransactionDep, UserIdPath
+from app.dependencies import TransactionDep, UserIdPath
+from app.idempotency.dependencies import RequiredRequestKey
+from app.idempotency.service import create_once
 from app.pagination import CursorQuery, Page
 from app.wallet import staff
-from app.wallet.reconciliation import reconcile_ledger
+from app.wallet.ledger_checks import find_latest_report, run_ledger_check
+from app.wallet.models import Withdrawal
 from app.wallet.schemas import (
-    LedgerReconciliation,
+    LedgerReport,
     StaffWithdrawal,
     WithdrawalApprovalInput,
     WithdrawalInput,
@@ -64,14 +68,20 @@ def pay_out_suspended_account(
     transaction: TransactionDep,
     user_id: UserIdPath,
     body: WithdrawalInput,
-    idempotency_key: IdempotencyKeyHeader,
+    request_key: RequiredRequestKey,
 ) -> WithdrawalSummary:
-    withdrawal = staff.pay_out_suspended_account(transaction, admin, user_id, body, idempotency_key)
+    queue_payout = partial(staff.pay_out_suspended_account, transaction, admin, user_id, body)
+    withdrawal = create_once(transaction, request_key, Withdrawal, queue_payout)
     return WithdrawalSummary.model_validate(withdrawal)
 
 
 @router.get("/reconciliation")
-def get_ledger_reconciliation(
-    admin: CurrentAdmin, transaction: TransactionDep
-) -> LedgerReconciliation:
-    return reconcile_ledger(transaction)
+def get_ledger_reconciliation(admin: CurrentAdmin, transaction: TransactionDep) -> LedgerReport:
+    """The latest check, which a job repeats every five minutes."""
+    return find_latest_report(transaction) or run_ledger_check(transaction)
+
+
+@router.post("/reconciliation")
+def check_ledger(admin: CurrentAdmin, transaction: TransactionDep) -> LedgerReport:
+    """Sum every ledger row now."""
+    return run_ledger_check(transaction)

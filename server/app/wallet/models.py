@@ -1,6 +1,6 @@
 from enum import StrEnum
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import Index
 from sqlmodel import Field
 
 from app.database import (
@@ -13,7 +13,6 @@ from app.database import (
     TimestampColumn,
     create_enum_type,
 )
-from app.dependencies import IDEMPOTENCY_KEY_MAX_LENGTH
 from app.ledger.models import BANK_REFERENCE_MAX_LENGTH
 from app.users.models import NAME_MAX_LENGTH
 
@@ -53,7 +52,6 @@ class WithdrawalState(StrEnum):
 class Withdrawal(Entity, table=True):
     __tablename__ = "withdrawals"
     __table_args__ = (
-        UniqueConstraint("user_id", "idempotency_key"),
         Index(None, "user_id", "state"),
         Index(None, "user_id", "created_at"),
         Index(None, "state", "created_at"),
@@ -61,7 +59,6 @@ class Withdrawal(Entity, table=True):
     )
 
     user_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH)
-    idempotency_key: str = Field(max_length=IDEMPOTENCY_KEY_MAX_LENGTH)
     bank_code: BankCode = Field(sa_type=create_enum_type(BankCode))
     account_name: str = Field(max_length=NAME_MAX_LENGTH)
     account_number: str = Field(max_length=ACCOUNT_NUMBER_MAX_LENGTH)

@@ -1,11 +1,15 @@
+from functools import partial
 from http import HTTPStatus
 
 from fastapi import APIRouter
 
 from app.auth.dependencies import CurrentUser
-from app.dependencies import IdempotencyKeyHeader, TransactionDep
+from app.dependencies import TransactionDep
+from app.idempotency.dependencies import RequiredRequestKey
+from app.idempotency.service import create_once
 from app.pagination import CursorQuery, Page
 from app.wallet import admin_router, service, withdrawals
+from app.wallet.models import Withdrawal
 from app.wallet.schemas import WalletSummary, WalletTxnItem, WithdrawalInput, WithdrawalSummary
 
 router = APIRouter(tags=["wallet"])
@@ -29,7 +33,8 @@ def request_withdrawal(
     user: CurrentUser,
     transaction: TransactionDep,
     body: WithdrawalInput,
-    idempotency_key: IdempotencyKeyHeader,
+    request_key: RequiredRequestKey,
 ) -> WithdrawalSummary:
-    withdrawal = withdrawals.request_withdrawal(transaction, user, body, idempotency_key)
+    create_withdrawal = partial(withdrawals.request_withdrawal, transaction, user, body)
+    withdrawal = create_once(transaction, request_key, Withdrawal, create_withdrawal)
     return WithdrawalSummary.model_validate(withdrawal)

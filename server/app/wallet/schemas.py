@@ -1,5 +1,5 @@
 import re
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated
 
 from pydantic import AfterValidator, Field
@@ -84,7 +84,7 @@ class PendingEarning(ApiModel):
 class WalletSummary(ApiModel):
     balance_satang: int
     spendable_satang: int
-    pending_satang: int
+    pending_satang: int = Field(description="The part of the balance that is not yet spendable.")
     pending_earnings: list[PendingEarning]
     withdrawals_in_review_satang: int
     debt_satang: int
@@ -106,6 +106,9 @@ class WalletTxnItem(ApiModel):
     type: WalletTxnType
     reason: WalletTxnReason
     amount_satang: int
+    cash_satang: int = Field(
+        description="On an earning, the cash collected. A `payout` row debits the same amount."
+    )
     created_at: datetime
     booking_id: str | None
     booking: WalletTxnBooking | None = None
@@ -126,3 +129,15 @@ class LedgerReconciliation(LedgerTotals):
     net_received_satang: int = Field(description="QR received less withdrawals paid.")
     allocated_satang: int = Field(description="Balances, escrow, pending withdrawals and fees.")
     is_balanced: bool
+
+
+class SalesMonth(ApiModel):
+    start_date: date
+    lesson_count: int
+    sales_satang: int = Field(description="What learners paid and were not refunded, with cash.")
+    fee_satang: int
+
+
+class LedgerReport(LedgerReconciliation):
+    checked_at: datetime
+    months: list[SalesMonth] = Field(description="The last 24 months with sales, newest first.")

@@ -6,7 +6,7 @@ from sqlmodel import case, col, desc, select
 from app.bookings.locking import apply_user_deadlines
 from app.bookings.models import Booking, BookingRequest
 from app.ledger import balances
-from app.ledger.models import WalletTxn
+from app.ledger.models import EarningHold, WalletTxn
 from app.pagination import Page, PageOrder, fetch_page
 from app.runtime import Transaction
 from app.users.models import User
@@ -40,15 +40,16 @@ TXN_BOOKINGS_STATEMENT = (
 def get_wallet_summary(transaction: Transaction, user_id: str) -> WalletSummary:
     apply_user_deadlines(transaction, user_id)
     balance_satang = balances.get_balance_satang(transaction, user_id)
-    earning_holds = balances.list_pending_earnings(transaction, user_id)
-    pending_satang = sum(hold.amount_satang for hold in earning_holds)
+    holds = balances.list_pending_earnings(transaction, user_id)
+    pending_earnings = limit_holds_to_balance(holds, balance_satang)
+    pending_satang = sum(earning.amount_satang for earning in pending_earnings)
     debt_satang = balances.calculate_debt_satang(balance_satang)
     last_bank_account, in_review_satang = load_withdrawal_overview(transaction, user_id)
     return WalletSummary(
         balance_satang=balance_satang,
         spendable_satang=balances.calculate_spendable_satang(balance_satang, pending_satang),
         pending_satang=pending_satang,
-        pending_earnings=[PendingEarning.model_validate(hold) for hold in earning_holds],
+        pending_earnings=pending_earnings,
         withdrawals_in_review_satang=in_review_satang,
         debt_satang=debt_satang,
         max_cash_debt_satang=balances.MAX_CASH_DEBT_SATANG,
@@ -56,6 +57,22 @@ def get_wallet_summary(transaction: Transaction, user_id: str) -> WalletSummary:
         min_withdrawal_satang=MIN_WITHDRAWAL_SATANG,
         last_bank_account=last_bank_account,
     )
+
+
+def limit_holds_to_balance(holds: list[EarningHold], balance_satang: int) -> list[PendingEarning]:
+    """Omit what went to a debt, which takes the earnings that are released first."""
+    reported_holds = [hold for hold in holds if hold.available_at is None]
+    timed_holds = [hold for hold in holds if hold.available_at is not None]
+    shortfall_satang = max(sum(hold.amount_satang for hold in holds) - balance_satang, 0)
+    earnings = []
+    for hold in [*timed_holds, *reported_holds]:
+        deducted_satang = min(hold.amount_satang, shortfall_satang)
+        shortfall_satang -= deducted_satang
+        earning = PendingEarning.model_validate(hold)
+        earning.amount_satang -= deducted_satang
+        if earning.amount_satang > 0:
+            earnings.append(earning)
+    return earnings
 
 
 def load_withdrawal_overview(
@@ -83,7 +100,7 @@ def list_wallet_txns(
     apply_user_deadlines(transaction, user_id)
     statement = select(WalletTxn).where(WalletTxn.user_id == user_id)
     txns, next_cursor = fetch_page(transaction.session, statement, NEWEST_FIRST, cursor)
-    bookings = load_txn_bookings(transaction, user_id, txns)
+    bookings = load_txn_bookings(transaction, user_id, [txn.booking_id for txn in txns])
     withdrawals = load_txn_withdrawals(transaction, txns)
 
     items = []
@@ -98,9 +115,9 @@ def list_wallet_txns(
 
 
 def load_txn_bookings(
-    transaction: Transaction, user_id: str, txns: list[WalletTxn]
+    transaction: Transaction, user_id: str, txn_booking_ids: list[str | None]
 ) -> dict[str, WalletTxnBooking]:
-    booking_ids = {txn.booking_id for txn in txns if txn.booking_id is not None}
+    booking_ids = set(txn_booking_ids) - {None}
     if not booking_ids:
         return {}
     parameters = {"user_id": user_id, "booking_ids": list(booking_ids)}

@@ -19,7 +19,7 @@ from app.users.service import get_user, lock_users
 from app.wallet.errors import AccountNotSuspendedError, WithdrawalAlreadyDecidedError
 from app.wallet.models import Withdrawal, WithdrawalState
 from app.wallet.schemas import StaffWithdrawal, WithdrawalInput, WithdrawalSummary
-from app.wallet.withdrawals import find_replayed_withdrawal, insert_withdrawal, post_withdrawal_txn
+from app.wallet.withdrawals import insert_withdrawal, post_withdrawal_txn
 
 OLDEST_FIRST = PageOrder(col(Withdrawal.created_at), col(Withdrawal.id), descending=False)
 
@@ -95,26 +95,17 @@ def reject_withdrawal(
 
 
 def pay_out_suspended_account(
-    transaction: Transaction,
-    admin: User,
-    user_id: str,
-    withdrawal_input: WithdrawalInput,
-    idempotency_key: str,
+    transaction: Transaction, admin: User, user_id: str, withdrawal_input: WithdrawalInput
 ) -> Withdrawal:
     """Queue a withdrawal for a user who cannot sign in. No minimum applies, so nothing is left.
 
     That includes a deleted account, which a late transfer or a resolved report can still credit.
     """
     lock_user_with_deadlines(transaction, user_id)
-    earlier_withdrawal = find_replayed_withdrawal(
-        transaction, user_id, withdrawal_input, idempotency_key
-    )
-    if earlier_withdrawal is not None:
-        return earlier_withdrawal
     if get_user(transaction, user_id).is_active:
         raise AccountNotSuspendedError(f"{user_id=} is neither suspended nor deleted")
 
-    withdrawal = insert_withdrawal(transaction, user_id, withdrawal_input, idempotency_key)
+    withdrawal = insert_withdrawal(transaction, user_id, withdrawal_input)
     record_withdrawal_action(transaction, admin, StaffActionKind.PAY_OUT_BALANCE, withdrawal)
     return withdrawal
 

@@ -1,9 +1,8 @@
 """Withdrawal requests, which debit the wallet at once."""
 
-from sqlmodel import col, select, update
+from sqlmodel import col, update
 
 from app.bookings.locking import lock_user_with_deadlines
-from app.errors import IdempotencyKeyReusedError
 from app.ledger.balances import get_spendable_satang
 from app.ledger.models import WalletTxnReason
 from app.ledger.service import post_wallet_txn
@@ -17,37 +16,17 @@ MIN_WITHDRAWAL_SATANG = 10_000
 
 
 def request_withdrawal(
-    transaction: Transaction, user: User, withdrawal_input: WithdrawalInput, idempotency_key: str
+    transaction: Transaction, user: User, withdrawal_input: WithdrawalInput
 ) -> Withdrawal:
     amount_satang = withdrawal_input.amount_satang
     if amount_satang < MIN_WITHDRAWAL_SATANG:
         raise WithdrawalBelowMinimumError(f"{amount_satang=} is below {MIN_WITHDRAWAL_SATANG=}")
     lock_user_with_deadlines(transaction, user.id)
-    earlier_withdrawal = find_replayed_withdrawal(
-        transaction, user.id, withdrawal_input, idempotency_key
-    )
-    if earlier_withdrawal is not None:
-        return earlier_withdrawal
-    return insert_withdrawal(transaction, user.id, withdrawal_input, idempotency_key)
-
-
-def find_replayed_withdrawal(
-    transaction: Transaction, user_id: str, withdrawal_input: WithdrawalInput, idempotency_key: str
-) -> Withdrawal | None:
-    withdrawal = transaction.session.exec(
-        select(Withdrawal).where(
-            Withdrawal.user_id == user_id, Withdrawal.idempotency_key == idempotency_key
-        )
-    ).first()
-    if withdrawal is not None and WithdrawalInput.model_validate(withdrawal) != withdrawal_input:
-        raise IdempotencyKeyReusedError(
-            f"Idempotency-Key created withdrawal_id={withdrawal.id} from a different body"
-        )
-    return withdrawal
+    return insert_withdrawal(transaction, user.id, withdrawal_input)
 
 
 def insert_withdrawal(
-    transaction: Transaction, user_id: str, withdrawal_input: WithdrawalInput, idempotency_key: str
+    transaction: Transaction, user_id: str, withdrawal_input: WithdrawalInput
 ) -> Withdrawal:
     """Debit the wallet of a user whom the caller has locked."""
     amount_satang = withdrawal_input.amount_satang
@@ -55,12 +34,7 @@ def insert_withdrawal(
     if amount_satang > spendable_satang:
         raise InsufficientBalanceError(f"{amount_satang=} exceeds {spendable_satang=}")
 
-    withdrawal = Withdrawal(
-        **dict(withdrawal_input),
-        user_id=user_id,
-        idempotency_key=idempotency_key,
-        created_at=transaction.now,
-    )
+    withdrawal = Withdrawal(**dict(withdrawal_input), user_id=user_id, created_at=transaction.now)
     transaction.session.add(withdrawal)
     post_withdrawal_txn(transaction, withdrawal, WalletTxnReason.WITHDRAWAL, -amount_satang)
     return withdrawal

@@ -5,7 +5,6 @@ from datetime import timedelta
 from sqlmodel import desc, select
 
 from app.bookings.models import Booking
-from app.database import generate_id
 from app.reports.models import ReportCategory, ReportTargetKind
 from app.reports.schemas import ReportInput
 from app.reports.service import create_report
@@ -42,7 +41,7 @@ def seed_withdrawals(context: SeedContext) -> None:
     for record in load_records("withdrawals.json", WithdrawalRecord):
         context.set_time(context.seed_time - timedelta(hours=record.hours_ago))
         user = context.users[record.user]
-        withdrawal = request_withdrawal(transaction, user, record, generate_id())
+        withdrawal = request_withdrawal(transaction, user, record)
         if record.bank_reference is not None:
             context.set_time(transaction.now + APPROVAL_DELAY)
             approve_withdrawal(transaction, admin, withdrawal.id, record.bank_reference)

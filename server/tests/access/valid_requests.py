@@ -49,6 +49,8 @@ def build_default_parameters(users, resources):
         "userId": users.applicant.id,
         "withdrawalId": resources.withdrawal["id"],
         "durationMin": 60,
+        "year": 2027,
+        "month": 2,
         "fromDate": "2027-03-01",
         "toDate": "2027-03-02",
         "newStartAt": format_instant(FREE_TIME),

@@ -15,14 +15,6 @@ def test_profiles_are_listed_in_creation_order(client, learner):
     assert [profile["name"] for profile in list_profiles(client, learner)] == ["Tae", "มิ้นท์"]
 
 
-def test_retried_creation_stores_one_profile(client, learner):
-    profile = create_profile(client, learner)
-
-    create_profile(client, learner)
-
-    assert list_profiles(client, learner) == [profile]
-
-
 def test_eleventh_profile_is_refused(client, learner):
     for index in range(10):
         create_profile(client, learner, name=f"Child {index}")

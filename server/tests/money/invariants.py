@@ -8,11 +8,16 @@ from itertools import combinations
 from sqlmodel import select
 
 from app.bookings.models import Booking
-from app.ledger.models import DailyEarning, EscrowEntry, Wallet, WalletTxn
+from app.clock import get_bangkok_date
+from app.ledger.models import DailyEarning, EscrowEntry, FeeEntry, Wallet, WalletTxn
 from app.ledger.receipts import Receipt
 from app.reports.models import Report
+from app.statements.schemas import YearSummary
+from app.statements.service import get_year_summary
+from app.teachers.models import TeacherProfile
 from app.wallet.reconciliation import reconcile_ledger
 from app.wallet.schemas import LedgerReconciliation
+from tests.helpers import START_TIME
 
 FINAL_STATUSES = ("completed", "declined", "cancelled", "expired")
 LESSON_BUFFER = timedelta(minutes=30)
@@ -26,6 +31,8 @@ class Snapshot:
     wallets: list[Wallet]
     wallet_txns: list[WalletTxn]
     escrow_entries: list[EscrowEntry]
+    fee_entries: list[FeeEntry]
+    summaries_by_teacher: dict[str, YearSummary]
     daily_earnings: list[DailyEarning]
     open_reports: list[Report]
     receipts: list[Receipt]
@@ -43,6 +50,11 @@ def load_snapshot(transaction):
         wallets=list_rows(select(Wallet)),
         wallet_txns=list_rows(select(WalletTxn)),
         escrow_entries=list_rows(select(EscrowEntry)),
+        fee_entries=list_rows(select(FeeEntry)),
+        summaries_by_teacher={
+            teacher_id: get_year_summary(transaction, teacher_id, START_TIME.year)
+            for teacher_id in list_rows(select(TeacherProfile.user_id))
+        },
         daily_earnings=list_rows(select(DailyEarning)),
         open_reports=list_rows(select(Report).where(Report.state == "open").order_by(Report.id)),
     )
@@ -119,6 +131,40 @@ def assert_earnings_and_fees_match_the_bookings(snapshot):
     assert sum_satang_by(snapshot.daily_earnings, "teacher_id") == expected_earned_satang
 
 
+def sum_satang_by_month(rows, sign=1):
+    totals = Counter()
+    for row in rows:
+        totals[get_bangkok_date(row.created_at).replace(day=1)] += sign * row.amount_satang
+    return totals
+
+
+def assert_statement_matches_the_ledger(snapshot, teacher_id, summary):
+    def get_monthly_values(name):
+        return Counter({month.start_date: getattr(month.totals, name) for month in summary.months})
+
+    def list_txns(txn_type):
+        return [
+            row for row in snapshot.wallet_txns if (row.user_id, row.type) == (teacher_id, txn_type)
+        ]
+
+    bookings = {row.id: row for row in snapshot.bookings if row.teacher_id == teacher_id}
+    fee_entries = [row for row in snapshot.fee_entries if row.booking_id in bookings]
+    assert get_monthly_values("fee_satang") == sum_satang_by_month(fee_entries)
+    assert get_monthly_values("earned_satang") == sum_satang_by_month(list_txns("earning"))
+    assert get_monthly_values("cash_collected_satang") == sum_satang_by_month(
+        list_txns("payout"), -1
+    )
+    assert get_monthly_values("withdrawn_satang") == sum_satang_by_month(
+        list_txns("withdrawal"), -1
+    )
+
+    settled = [row for row in bookings.values() if row.status in ("completed", "cancelled")]
+    assert summary.totals.lesson_count == sum(row.status == "completed" for row in settled)
+    assert summary.totals.prepaid_satang == sum(
+        row.prepaid_satang - row.refund_satang for row in settled
+    )
+
+
 def assert_open_reports_match_the_held_bookings(snapshot):
     held_ids = {booking.id for booking in snapshot.bookings if booking.has_open_report}
     assert held_ids == {report.target_id for report in snapshot.open_reports}
@@ -151,3 +197,5 @@ def assert_invariants(snapshot, bank_balance_satang):
     assert_debt_comes_only_from_cash_or_a_reversal(snapshot)
     assert_earnings_and_fees_match_the_bookings(snapshot)
     assert_open_reports_match_the_held_bookings(snapshot)
+    for teacher_id, summary in snapshot.summaries_by_teacher.items():
+        assert_statement_matches_the_ledger(snapshot, teacher_id, summary)

@@ -63,6 +63,40 @@ def test_cash_lesson_shows_its_fee_as_debt(client, learner, teacher):
     assert (wallet["debtSatang"], wallet["spendableSatang"]) == (6_000, 0)
 
 
+@pytest.mark.parametrize(("debt_satang", "expected_satang"), [(72_000, []), (30_000, [24_000])])
+def test_earning_that_went_to_a_debt_is_not_pending(
+    client, learner, teacher, debt_satang, expected_satang
+):
+    credit_wallet(client, teacher, -debt_satang)
+
+    create_completed_booking(client, learner, teacher)
+
+    wallet = get_wallet(client, teacher)
+    assert [earning["amountSatang"] for earning in wallet["pendingEarnings"]] == expected_satang
+    assert wallet["pendingSatang"] == sum(expected_satang)
+
+
+def test_debt_takes_the_earning_that_is_released_first(client, learner, teacher):
+    credit_wallet(client, teacher, -72_000)
+    create_completed_booking(client, learner, teacher, "2027-03-01 10:00")
+    create_completed_booking(client, learner, teacher, "2027-03-01 13:00")
+
+    [earning] = get_wallet(client, teacher)["pendingEarnings"]
+
+    assert (earning["amountSatang"], earning["availableAt"]) == (36_000, "2027-03-02T07:00:00Z")
+
+
+def test_earning_of_a_cash_lesson_names_the_cash(client, learner, teacher):
+    create_completed_booking(client, learner, teacher, paymentMethod="cash")
+
+    txns = list_wallet_txns(client, teacher)
+
+    assert [(txn["type"], txn["amountSatang"], txn["cashSatang"]) for txn in txns] == [
+        ("payout", -60_000, 0),
+        ("earning", 54_000, 60_000),
+    ]
+
+
 @pytest.mark.parametrize(("debt_satang", "expected"), [(200_000, False), (200_001, True)])
 def test_debt_above_the_limit_blocks_cash(client, teacher, debt_satang, expected):
     credit_wallet(client, teacher, -debt_satang)

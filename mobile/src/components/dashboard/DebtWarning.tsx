@@ -30,7 +30,7 @@ export function DebtWarning(): ReactElement | null {
       </Column>
       <Button
         isCompact
-        label={t('dashboard.debt.settle')}
+        label={t('wallet.debt.settle')}
         requiresNetwork
         onPress={() => navigation.navigate('DebtPayment')}
       />

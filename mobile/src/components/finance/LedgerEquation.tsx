@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LedgerReconciliation } from '@/api/generated';
+import type { LedgerReport } from '@/api/generated';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { AmountRow } from '@/components/wallet/AmountRow';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -9,7 +9,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { AmountLine } from './AmountLine';
 
 /** The two sides that must be equal: the money at the bank, and whom it belongs to. */
-export function LedgerEquation({ ledger }: { ledger: LedgerReconciliation }): ReactElement {
+export function LedgerEquation({ ledger }: { ledger: LedgerReport }): ReactElement {
   const { t } = useTranslation();
   const { formatExactBaht } = useFormatters();
   return (

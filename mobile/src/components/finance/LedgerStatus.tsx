@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { LedgerReconciliation } from '@/api/generated';
+import type { LedgerReport } from '@/api/generated';
 import { Badge } from '@/components/ui/Badge';
 import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
@@ -11,12 +11,7 @@ import { AmountCard } from '@/components/wallet/AmountCard';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 
-interface LedgerStatusProps {
-  ledger: LedgerReconciliation;
-  checkedAt: number;
-}
-
-export function LedgerStatus({ ledger, checkedAt }: LedgerStatusProps): ReactElement {
+export function LedgerStatus({ ledger }: { ledger: LedgerReport }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime, formatExactBaht } = useFormatters();
   const sideDifferenceSatang = Math.abs(ledger.netReceivedSatang - ledger.allocatedSatang);
@@ -31,7 +26,7 @@ export function LedgerStatus({ ledger, checkedAt }: LedgerStatusProps): ReactEle
             <Badge tone="error" icon="alert-circle" label={t('finance.ledger.unbalanced')} />
           )}
           <Text variant="caption" color="onDarkSecondary">
-            {t('finance.ledger.checkedAt', { time: formatDateTime(checkedAt) })}
+            {t('finance.ledger.checkedAt', { time: formatDateTime(ledger.checkedAt) })}
           </Text>
         </Row>
       </AmountCard>

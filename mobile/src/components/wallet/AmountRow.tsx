@@ -10,6 +10,7 @@ interface AmountRowProps extends PropsWithChildren {
   amount: string;
   amountColor?: ColorName;
   leading?: ReactNode;
+  trailing?: ReactNode;
 }
 
 /** A list row whose amount moves below its title, whole, when the two do not fit on one line. */
@@ -18,6 +19,7 @@ export function AmountRow({
   amount,
   amountColor,
   leading,
+  trailing,
   children,
 }: AmountRowProps): ReactElement {
   const styles = useStyles();
@@ -35,6 +37,7 @@ export function AmountRow({
         </Row>
         {children}
       </Column>
+      {trailing}
     </Row>
   );
 }

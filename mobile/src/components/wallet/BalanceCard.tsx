@@ -7,6 +7,7 @@ import type { WalletSummary } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServerConfigQuery } from '@/hooks/useServerConfig';
 
@@ -33,6 +34,7 @@ export function BalanceCard({ wallet }: { wallet: WalletSummary }): ReactElement
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatExactBaht } = useFormatters();
+  const isLearner = useCurrentUser().role === 'learner';
 
   function listNotes(): string[] {
     const notes = [];
@@ -44,7 +46,9 @@ export function BalanceCard({ wallet }: { wallet: WalletSummary }): ReactElement
         t('wallet.inReview', { amount: formatExactBaht(wallet.withdrawalsInReviewSatang) }),
       );
     }
-    if (wallet.debtSatang > 0) notes.push(t('wallet.debt.hint'));
+    if (wallet.debtSatang > 0) {
+      notes.push(t(isLearner ? 'wallet.debt.reversedRefund' : 'wallet.debt.hint'));
+    }
     if (notes.length > 0) return notes;
     return [t(wallet.balanceSatang > 0 ? 'wallet.balanceHint' : 'wallet.zeroBalanceHint')];
   }

@@ -35,13 +35,17 @@ const REASON_ICONS = createEnumTable<WalletTxnReason, IconName>({
   debt_settlement: 'qr-code-outline',
 });
 
+/** An earning is shown net of the cash that the teacher kept. */
 export function TransactionRow({ transaction, onPress }: TransactionRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatLessonTitle, formatSignedBaht, joinDetails } = useFormatters();
-  const { reason, amountSatang, booking, withdrawal, createdAt } = transaction;
+  const { formatBaht, formatDate, formatLessonTitle, formatSignedBaht, joinDetails } =
+    useFormatters();
+  const { reason, cashSatang, booking, withdrawal, createdAt } = transaction;
+  const amountSatang = transaction.amountSatang - cashSatang;
   const isCredit = amountSatang > 0;
   const details = joinDetails(
     booking && formatLessonTitle(booking.subject, booking.otherUser),
+    cashSatang > 0 && t('wallet.inCash', { amount: formatBaht(cashSatang) }),
     withdrawal &&
       t('wallet.maskedAccount', {
         bank: t(`wallet.banks.${withdrawal.bankCode}`),
@@ -51,10 +55,18 @@ export function TransactionRow({ transaction, onPress }: TransactionRowProps): R
     formatDate(getBangkokDate(createdAt), 'dayMonth'),
   );
 
+  function getTitle(): string {
+    if (cashSatang > 0 && !isCredit) return t('wallet.cashFee');
+    if (cashSatang < 0 && isCredit) return t('wallet.cashFeeReturned');
+    return t(`wallet.reasons.${reason}`);
+  }
+
   const row = (
     <AmountRow
-      leading={<IconCircle icon={REASON_ICONS[reason]} tone="neutral" />}
-      title={t(`wallet.reasons.${reason}`)}
+      leading={
+        <IconCircle icon={cashSatang > 0 ? 'cash-outline' : REASON_ICONS[reason]} tone="neutral" />
+      }
+      title={getTitle()}
       amount={formatSignedBaht(amountSatang)}
       amountColor={isCredit ? 'success' : 'text'}
     >

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { notificationAsync } from 'expo-haptics';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorCode, getErrorMessage } from '@/api/errors';
+import { getErrorCode, getErrorMessage, isClientError } from '@/api/errors';
 import type { WalletSummary, WithdrawalInput } from '@/api/generated';
 import { AmountField } from '@/components/ui/AmountField';
 import { Button } from '@/components/ui/Button';
@@ -26,6 +26,7 @@ import {
 
 import { BankAccountFields } from './BankAccountFields';
 import { SpendableCard } from './SpendableCard';
+import { UnconfirmedWithdrawal } from './UnconfirmedWithdrawal';
 
 function isAmountError(error: Error | null): boolean {
   const code = getErrorCode(error);
@@ -40,7 +41,8 @@ export function WithdrawForm({ wallet }: { wallet: WalletSummary }): ReactElemen
   const { control, handleSubmit, setError, setValue, formState } = useForm({
     defaultValues: buildWithdrawalDefaults(wallet.lastBankAccount),
   });
-  const { disableGuard } = useDiscardGuard(formState.isDirty);
+  const [unconfirmedInput, setUnconfirmedInput] = useState<WithdrawalInput | null>(null);
+  const { disableGuard } = useDiscardGuard(formState.isDirty && !unconfirmedInput);
 
   function validateAmount(amountSatang: number): string | true {
     if (amountSatang < wallet.minWithdrawalSatang) return t('errors.withdrawal_below_minimum');
@@ -61,6 +63,7 @@ export function WithdrawForm({ wallet }: { wallet: WalletSummary }): ReactElemen
         navigation.goBack();
       },
       onError(error) {
+        setUnconfirmedInput(isClientError(error) ? null : input);
         if (isAmountError(error)) {
           setError('amount', { message: getErrorMessage(error) }, { shouldFocus: true });
         }
@@ -81,6 +84,16 @@ export function WithdrawForm({ wallet }: { wallet: WalletSummary }): ReactElemen
       confirmLabel: t('wallet.withdraw.confirm'),
       onConfirm: () => sendWithdrawal(input),
     });
+  }
+
+  if (unconfirmedInput) {
+    return (
+      <UnconfirmedWithdrawal
+        amountSatang={unconfirmedInput.amountSatang}
+        isRetrying={withdrawalMutation.isPending}
+        onRetry={() => sendWithdrawal(unconfirmedInput)}
+      />
+    );
   }
 
   return (

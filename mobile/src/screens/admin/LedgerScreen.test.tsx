@@ -20,6 +20,8 @@ const LEDGER = {
   platformFeesSatang: 24_000,
   allocatedSatang: 250_000,
   isBalanced: true,
+  checkedAt: '2027-02-26T08:57:00+07:00',
+  months: [{ startDate: '2027-02-01', lessonCount: 4, salesSatang: 240_000, feeSatang: 24_000 }],
 };
 
 function renderLedger(overrides) {
@@ -47,9 +49,22 @@ it.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
+it('gives the time of the server’s check', async () => {
+  await renderLedger();
+
+  expect(await screen.findByText('Checked Fri 26 Feb, 08:57')).toBeOnTheScreen();
+});
+
+it('lists the sales, lessons and fees of each month', async () => {
+  await renderLedger();
+
+  expect(await screen.findByText('฿2,400.00')).toBeOnTheScreen();
+  expect(screen.getByText('4 lessons · ฿240.00 in fees')).toBeOnTheScreen();
+});
+
 it('reloads the totals on Check again', async () => {
   await renderLedger();
-  mockApi.onGet(ROUTE).reply(200, { ...LEDGER, escrowSatang: 70_000 });
+  mockApi.onPost(ROUTE).reply(200, { ...LEDGER, escrowSatang: 70_000 });
 
   await pressButton('Check again');
 

@@ -86,7 +86,7 @@ describe('deletion', () => {
     ['account_has_pending_withdrawal', /withdrawal is still in review/, 'Open wallet'],
     ['account_has_balance', /wallet still holds money/, 'Open wallet'],
     ['account_has_balance', /under ฿100 cannot be withdrawn/, 'Contact us'],
-    ['account_has_debt', /still owe fees/, 'Open wallet'],
+    ['account_has_debt', /balance is below zero/, 'Open wallet'],
   ])('answers %s with %s and the button %j', async (code, expectedReason, expectedButton) => {
     mockApi.onDelete('/me').reply(replyWithError(409, code));
 

@@ -29,7 +29,7 @@ it('lists a refund', async () => {
 });
 
 it.each([
-  ['Fee payment', { purpose: 'debt_settlement' }],
+  ['Repayment', { purpose: 'debt_settlement' }],
   ['Part payment', {}],
   ['Added to your wallet', { walletCreditSatang: 100_000 }],
 ])('names a payment without lessons %j', async (expectedLabel, overrides) => {

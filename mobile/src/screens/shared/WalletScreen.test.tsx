@@ -118,7 +118,7 @@ it('opens the booking of a pending earning', async () => {
 it('offers to settle a debt by QR', async () => {
   await renderWallet({ wallet: DEBT });
 
-  await pressButton('Pay fees');
+  await pressButton('Pay what you owe');
 
   expect(getLastNavigation().name).toBe('DebtPayment');
 });
@@ -127,7 +127,7 @@ it('offers no QR when the server takes only cash', async () => {
   await renderWallet({ wallet: DEBT, paymentMethods: ['cash'] });
 
   expect(await screen.findByText('−฿60.00')).toBeOnTheScreen();
-  expect(screen.queryByText('Pay fees')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Pay what you owe')).not.toBeOnTheScreen();
 });
 
 it('warns when the debt blocks cash bookings', async () => {
@@ -135,3 +135,28 @@ it('warns when the debt blocks cash bookings', async () => {
 
   expect(await screen.findByText(/You owe more than ฿2,000/)).toBeOnTheScreen();
 });
+
+it('tells a learner in debt that a refund was reversed', async () => {
+  await renderWallet({ wallet: DEBT });
+
+  expect(await screen.findByText(/A refund was reversed/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['Cash lesson fee', '−฿60.00', 'lesson_earning', 54_000, 60_000],
+  ['Lesson earning', '+฿140.00', 'lesson_earning', 54_000, 40_000],
+  ['Cash lesson fee returned', '+฿60.00', 'earning_reversal', -54_000, -60_000],
+])(
+  'shows one row, %j %s, for a cash lesson',
+  async (title, amount, reason, amountSatang, cashSatang) => {
+    await renderWallet({
+      transactions: [
+        buildTransaction({ id: 'cash', type: 'payout', amountSatang: -cashSatang }),
+        buildTransaction({ type: 'earning', reason, amountSatang, cashSatang }),
+      ],
+    });
+
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+    expect(screen.getByText(/^[+−]฿/)).toHaveTextContent(amount);
+  },
+);

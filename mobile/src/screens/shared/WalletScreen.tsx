@@ -22,10 +22,10 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactElemen
   const { formatDate } = useFormatters();
   const walletQuery = useWalletQuery();
   const transactionsQuery = useWalletTransactionsQuery();
+  // A `payout` debits the cash of a lesson, which the row of its earning includes.
+  const transactions = transactionsQuery.data?.filter(({ type }) => type !== 'payout');
   const [openTransactionId, setOpenTransactionId] = useState<string | null>(null);
-  const openWithdrawal = transactionsQuery.data?.find(
-    ({ id }) => id === openTransactionId,
-  )?.withdrawal;
+  const openWithdrawal = transactions?.find(({ id }) => id === openTransactionId)?.withdrawal;
 
   function refetchWallet(): ReturnType<typeof transactionsQuery.refetch> {
     void walletQuery.refetch();
@@ -46,7 +46,7 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactElemen
       >
         {(wallet) => (
           <PagedList
-            query={{ ...transactionsQuery, refetch: refetchWallet }}
+            query={{ ...transactionsQuery, data: transactions, refetch: refetchWallet }}
             skeleton={<AmountCardSkeleton />}
             header={<WalletOverview wallet={wallet} />}
             getSectionTitle={({ createdAt }) => formatDate(getBangkokDate(createdAt), 'monthYear')}

@@ -75,7 +75,7 @@ describe('earnings', () => {
     mockApi.onGet('/wallet').reply(200, buildWallet({ isCashBlocked: true, debtSatang: 210_000 }));
     await renderDashboard();
 
-    await pressButton('Pay fees');
+    await pressButton('Pay what you owe');
 
     expect(getLastNavigation().name).toBe('DebtPayment');
   });

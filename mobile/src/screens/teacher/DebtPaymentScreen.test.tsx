@@ -15,7 +15,7 @@ it('shows the QR of the debt', async () => {
   mockApi.onPost(ROUTE).reply(200, PAYMENT);
   await renderScreen(DebtPaymentScreen, { user: TEACHER });
 
-  expect(await screen.findByText('Fees you owe Jangwa')).toBeOnTheScreen();
+  expect(await screen.findByText('What you owe Jangwa')).toBeOnTheScreen();
   expect(screen.getByText('฿60.00')).toBeOnTheScreen();
 });
 
@@ -29,7 +29,7 @@ it('leads back when there is no debt', async () => {
 });
 
 it.each([
-  ['succeeded', 'Fees paid'],
+  ['succeeded', 'Payment received'],
   ['failed', 'Nothing to pay'],
 ])('no longer shows the debt once the payment has %s', async (state, expectedTitle) => {
   mockApi.onPost(ROUTE).reply(200, PAYMENT);
@@ -39,5 +39,5 @@ it.each([
   await advanceTime(3000);
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
-  expect(screen.queryByText('Fees you owe Jangwa')).toBeNull();
+  expect(screen.queryByText('What you owe Jangwa')).toBeNull();
 });

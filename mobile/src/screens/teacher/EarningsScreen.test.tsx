@@ -24,10 +24,10 @@ it('switches the chart to months', async () => {
   expect(screen.getByLabelText('February 2027 · ฿12,825')).toBeOnTheScreen();
 });
 
-it('opens the wallet', async () => {
+it.each(['Wallet', 'Statements'])('opens %s', async (name) => {
   await renderEarnings();
 
-  await pressButton(/Wallet/);
+  await pressButton(new RegExp(name));
 
-  expect(getLastNavigation().name).toBe('Wallet');
+  expect(getLastNavigation().name).toBe(name);
 });

@@ -8,6 +8,7 @@ import { type ChartUnit, EarningsChart } from '@/components/dashboard/EarningsCh
 import { EarningsTotals } from '@/components/dashboard/EarningsTotals';
 import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
+import { ListRow } from '@/components/ui/ListRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -15,8 +16,9 @@ import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useEarningsQuery } from '@/hooks/useEarnings';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import type { ScreenProps } from '@/navigation/types';
 
-export function EarningsScreen(): ReactElement {
+export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>): ReactElement {
   const { t } = useTranslation();
   const earningsQuery = useEarningsQuery();
   const refreshProps = usePullToRefresh(earningsQuery.refetch);
@@ -37,6 +39,12 @@ export function EarningsScreen(): ReactElement {
               <ChartUnitPicker selectedUnit={unit} onSelect={setUnit} />
             </Card>
             <WalletRow />
+            <ListRow
+              icon="document-text-outline"
+              title={t('wallet.statement.title')}
+              subtitle={t('wallet.statement.hint')}
+              onPress={() => navigation.navigate('Statements')}
+            />
           </ScrollContent>
         )}
       </QueryContent>
