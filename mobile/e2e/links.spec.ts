@@ -4,7 +4,7 @@ import { signIn, signUpAsLearner } from './support/auth';
 import { requestBooking } from './support/bookings';
 import { createConversation } from './support/chat';
 import { test } from './support/fixtures';
-import { findText, openTab, pressButton, waitForRoute } from './support/pageActions';
+import { findText, openTab, pressButton } from './support/pageActions';
 
 test('a link opens a chat, with the tabs behind it', async ({ server, openApp }) => {
   const learner = await server.createUser();
@@ -40,7 +40,7 @@ test('the link of an e-mail starts the app on its booking', async ({ server, ope
 
   await page.goto(`/open/booking/${booking.id}`);
 
-  await waitForRoute(page, 'BookingDetail');
+  await expect(page).toHaveURL(`${server.url}/booking/${booking.id}`);
   await pressButton(page, 'Back');
   await expect(page.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
 });
