@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Artwork } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
@@ -14,9 +14,13 @@ import {
 } from '@/hooks/useNotificationPermission';
 import { openPhoneSettings } from '@/store/phoneSettings';
 
+// Larger text needs the card's whole width to keep its words whole.
+const MAX_ARTWORK_FONT_SCALE = 1.3;
+
 /** Renders nothing while notifications are allowed. */
 export function NotificationPermissionCard(): ReactElement | null {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const permission = useNotificationPermission();
   const requestMutation = useRequestPermissionMutation();
   if (!permission || permission.granted) return null;
@@ -34,7 +38,7 @@ export function NotificationPermissionCard(): ReactElement | null {
         </Text>
         <Button {...action} isCompact style={styles.button} />
       </Column>
-      <Artwork name="bell" size={56} />
+      {fontScale <= MAX_ARTWORK_FONT_SCALE && <Artwork name="bell" size={56} />}
     </Card>
   );
 }
