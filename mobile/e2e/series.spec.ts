@@ -35,8 +35,8 @@ test('ten weeks move in six taps and one answer', async ({ server, openApp }) =>
   await findRadio(page, '16:00').click();
   await pressButton(page, 'Propose Tuesdays at 16:00');
 
-  await teacherPage.getByRole('button', { name: /Mint|Hana/ }).first().click();
-  await expect(findText(teacherPage, /^At the new time: 2 Mar, .* 4 May$/)).toBeVisible();
+  await pressButton(teacherPage, 'Answer');
+  await expect(findText(teacherPage, /^At the new time: 2\sMar, .* 4\sMay$/)).toBeVisible();
   await pressButton(teacherPage, 'Accept change');
 
   await expect(page.getByRole('heading', { name: 'Tuesdays at 16:00' })).toBeVisible();

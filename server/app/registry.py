@@ -1,5 +1,6 @@
 """The routers and periodic jobs of every domain. Importing this module defines every table."""
 
+from app.account.learner_profiles_router import router as learner_profiles_router
 from app.account.router import router as account_router
 from app.addresses.router import router as addresses_router
 from app.admin.queue_notices import QUEUE_NOTICE_JOBS
@@ -19,7 +20,6 @@ from app.earnings.router import router as earnings_router
 from app.favourites.router import router as favourites_router
 from app.gateway.jobs import GATEWAY_JOBS
 from app.gateway.router import router as gateway_router
-from app.learner_profiles.router import router as learner_profiles_router
 from app.media.jobs import MEDIA_JOBS
 from app.media.router import router as media_router
 from app.notes.router import router as notes_router

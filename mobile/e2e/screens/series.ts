@@ -1,5 +1,5 @@
 import { createPaidBooking } from '../support/bookings';
-import { findText, openScreen, pressButton } from '../support/pageActions';
+import { findText, openScreen, pressButton, restartApp } from '../support/pageActions';
 import { findRadio, openRequestForm } from '../support/requestForm';
 import type { ScreenCase } from '../support/screenCases';
 
@@ -51,6 +51,7 @@ export const screenCases: ScreenCase[] = [
     hasVariants: true,
     async open(page, { server, user }) {
       const { booking } = await createTermWithTakenWeek(server, user);
+      await restartApp(page);
       await openScreen(page, 'Series', { bookingId: booking.id });
       await pressButton(page, 'Change the time');
       await findRadio(page, '12:00').click();
@@ -64,6 +65,7 @@ export const screenCases: ScreenCase[] = [
       const { teacher, booking } = await createTermWithTakenWeek(server, user);
       const body = { newStartAt: '2027-03-01T12:00:00+07:00', includeFollowing: true };
       await server.callApi('POST', `/bookings/${booking.id}/reschedules`, { user: teacher, body });
+      await restartApp(page);
       await openScreen(page, 'BookingDetail', { bookingId: booking.id });
     },
   },

@@ -6,6 +6,7 @@ import type {
   BookingListItem,
   ConversationSummary,
   Party,
+  RegularTeacher,
   UserSummary,
 } from '@/api/generated';
 import type { OfflineEntry } from '@/api/offlineCopy';
@@ -16,6 +17,7 @@ import { BOOKING_KEYS, buildBookingOptions } from './useBookings';
 import { buildConversationOptions } from './useConversations';
 import { buildMessagesOptions } from './useMessages';
 import { buildInfiniteOptions } from './usePagedQuery';
+import { buildSeriesOptions } from './useSeries';
 import { buildTeacherOptions } from './useTeachers';
 
 export const RECENT_THREAD_COUNT = 5;
@@ -48,6 +50,15 @@ export function listTeacherEntries(
   return teachers.map(({ id, name, avatarUrl }) =>
     buildEntry(queryClient, buildTeacherOptions(id), { name, avatarUrl }),
   );
+}
+
+export function listSeriesEntries(
+  queryClient: QueryClient,
+  items: RegularTeacher[],
+): OfflineEntry[] {
+  return items
+    .filter(({ booking }) => booking.seriesLength > 1)
+    .map(({ booking }) => buildEntry(queryClient, buildSeriesOptions(booking.id)));
 }
 
 /** The next bookings, every other one whose copy could show an old time or status, and teachers. */

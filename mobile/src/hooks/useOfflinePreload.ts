@@ -21,8 +21,8 @@ import type { PagedQuery } from './usePagedQuery';
 import { useWalletQuery, useWalletTransactionsQuery } from './useWallet';
 
 /** Updates the entries after each response of `listQuery`, and when the connection returns. */
-function useOfflineEntries<Item>(
-  listQuery: PagedQuery<Item>,
+export function useOfflineEntries<Item>(
+  listQuery: Pick<PagedQuery<Item>, 'data' | 'dataUpdatedAt'>,
   listEntries: (queryClient: QueryClient, items: Item[]) => OfflineEntry[],
 ): void {
   const queryClient = useQueryClient();

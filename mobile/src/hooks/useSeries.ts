@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 
 import {
   type Continuation,
@@ -21,11 +21,17 @@ const SERIES_KEYS = {
 };
 
 /** `bookingId` is any lesson of the series. */
-export function useSeriesQuery(bookingId: string): UseQueryResult<SeriesDetail> {
-  return useScreenQuery({
+export function buildSeriesOptions(bookingId: string): UseQueryOptions<SeriesDetail> {
+  return {
     ...PERSISTED_QUERY,
     queryKey: SERIES_KEYS.detail(bookingId),
     queryFn: async ({ signal }) => (await getSeries({ path: { bookingId }, signal })).data,
+  };
+}
+
+export function useSeriesQuery(bookingId: string): UseQueryResult<SeriesDetail> {
+  return useScreenQuery({
+    ...buildSeriesOptions(bookingId),
     refetchInterval({ state }) {
       const bookings = state.data?.lessons.map((lesson) => lesson.booking);
       return bookings && calculateRefetchDelayMs(bookings, Date.now());

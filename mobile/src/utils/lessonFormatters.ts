@@ -2,7 +2,7 @@ import type { BookingListItem, Language, LearnerProfileItem, Subject } from '@/a
 import { i18n } from '@/locales/i18n';
 
 import { createDateFormatters } from './dateFormatters';
-import { getBangkokDate, getBangkokWallTime, type Instant } from './dates';
+import { getBangkokDate, getBangkokWallTime, getTimestamp, type Instant } from './dates';
 import { createTextFormatters } from './textFormatters';
 
 export interface LessonFormatters {
@@ -16,6 +16,10 @@ export interface LessonFormatters {
   formatLearnerNames: (profiles: LearnerProfileItem[]) => string;
   /** "3 Apr, 10 Apr" */
   formatLessonDates: (startTimes: Instant[]) => string;
+  /** "3 Apr to 19 Jun" */
+  formatLessonDateRange: (startTimes: Instant[]) => string;
+  /** "Piano with Ploy, for Mint" */
+  appendLearnerNames: (lessonTitle: string, profiles: LearnerProfileItem[]) => string;
   /** "Saturdays", in the form that fits inside a sentence. */
   formatWeeklyDay: (startAt: Instant) => string;
   /** "Saturdays at 09:00" */
@@ -27,6 +31,28 @@ export function createLessonFormatters(language: Language): LessonFormatters {
   const { getDisplayName, getFirstName, joinDetails } = createTextFormatters(language);
   const { formatDate, formatTime } = createDateFormatters(language);
   const listSeparator = t('common.listSeparator');
+
+  function formatLessonDate(startAt: Instant): string {
+    // No-break spaces keep a day with its month in a list of dates.
+    return formatDate(getBangkokDate(startAt), 'dayMonth').replaceAll(' ', '\u00a0');
+  }
+
+  function formatLessonDateRange(startTimes: Instant[]): string {
+    const timestamps = startTimes.map(getTimestamp);
+    return t('series.dateRange', {
+      first: formatLessonDate(Math.min(...timestamps)),
+      last: formatLessonDate(Math.max(...timestamps)),
+    });
+  }
+
+  function formatLearnerNames(profiles: LearnerProfileItem[]): string {
+    return profiles.map(getDisplayName).join(listSeparator);
+  }
+
+  function appendLearnerNames(lesson: string, profiles: LearnerProfileItem[]): string {
+    if (profiles.length === 0) return lesson;
+    return t('series.lessonFor', { lesson, names: formatLearnerNames(profiles) });
+  }
 
   function formatWeeklyDay(startAt: Instant): string {
     return t(`series.weekdays.${getBangkokWallTime(startAt).day()}`);
@@ -52,11 +78,10 @@ export function createLessonFormatters(language: Language): LessonFormatters {
   return {
     formatWeeklyDay,
     formatWeeklyTime,
-    formatLessonDates: (startTimes) =>
-      startTimes
-        .map((startAt) => formatDate(getBangkokDate(startAt), 'dayMonth'))
-        .join(listSeparator),
-    formatLearnerNames: (profiles) => profiles.map(getDisplayName).join(listSeparator),
+    formatLessonDates: (startTimes) => startTimes.map(formatLessonDate).join(listSeparator),
+    formatLessonDateRange,
+    formatLearnerNames,
+    appendLearnerNames,
     formatLearners,
     formatLessonTitle: (subject, otherUser) =>
       t('booking.lessonWith', {

@@ -43,6 +43,7 @@ EXEMPT_FROM_EXPORT = EXEMPT_FROM_BOTH | {
 }
 EXEMPT_FROM_DELETION = EXEMPT_FROM_BOTH | {
     "payments": LEDGER,
+    "receipts": LEDGER,
     "wallet_txns": LEDGER,
 }
 

@@ -53,6 +53,17 @@ def test_deleted_profile_leaves_its_bookings(client, learner, teacher, mint, com
     assert get_booking(client, teacher, completed_booking)["learnerProfiles"] == []
 
 
+def test_teachers_app_hears_of_a_deleted_profile(
+    client, learner, teacher, mint, completed_booking, connect_device
+):
+    phone = connect_device(teacher)
+
+    delete_profile(client, learner, mint)
+
+    [event] = phone.take_events("data.changed")
+    assert "bookings" in event["versions"]
+
+
 def test_no_review_or_notification_names_a_profile(client, learner, teacher, completed_booking):
     read_json(put_review(client, learner, completed_booking["id"]))
 

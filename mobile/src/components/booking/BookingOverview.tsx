@@ -5,12 +5,18 @@ import type { BookingDetail } from '@/api/generated';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
-import { FAILED_STATUSES, getOtherParty, wasTeacherAbsent } from '@/utils/bookings';
+import {
+  FAILED_STATUSES,
+  getOtherParty,
+  isActionAllowed,
+  wasTeacherAbsent,
+} from '@/utils/bookings';
 
 import { BookingHeadline } from './BookingHeadline';
 import { MediaPermissionNotice } from './MediaPermissionNotice';
 import { PartyMessage } from './PartyMessage';
 import { ProposalCard } from './ProposalCard';
+import { SeriesRequestHeadline } from './SeriesRequestHeadline';
 
 /** The booking's status, and whatever needs the viewer's attention first. */
 export function BookingOverview({ booking }: { booking: BookingDetail }): ReactElement {
@@ -19,7 +25,11 @@ export function BookingOverview({ booking }: { booking: BookingDetail }): ReactE
   const name = getFirstName(getOtherParty(booking));
   return (
     <Column gap="sm">
-      <BookingHeadline booking={booking} />
+      {booking.series && isActionAllowed(booking, 'decline') ? (
+        <SeriesRequestHeadline booking={booking} series={booking.series} />
+      ) : (
+        <BookingHeadline booking={booking} />
+      )}
       {wasTeacherAbsent(booking) && (
         <Notice
           tone="warning"

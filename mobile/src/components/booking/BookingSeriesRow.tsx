@@ -13,17 +13,13 @@ interface BookingSeriesRowProps {
 
 export function BookingSeriesRow({ bookingId, series }: BookingSeriesRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatLessonDates } = useFormatters();
+  const { formatLessonDateRange } = useFormatters();
   const navigation = useNavigation();
-  const startTimes = series.lessons.map((lesson) => lesson.startAt).sort();
   return (
     <ListRow
       icon="repeat"
       title={t('booking.weeklyLessonCount', { count: series.lessons.length })}
-      subtitle={t('series.dateRange', {
-        first: formatLessonDates(startTimes.slice(0, 1)),
-        last: formatLessonDates(startTimes.slice(-1)),
-      })}
+      subtitle={formatLessonDateRange(series.lessons.map(({ startAt }) => startAt))}
       onPress={() => navigation.navigate('Series', { bookingId }, { pop: true })}
     />
   );

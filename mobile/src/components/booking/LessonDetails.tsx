@@ -7,9 +7,9 @@ import { PaymentDueSection } from '@/components/payment/PaymentDueSection';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { BookingAddressRow } from './BookingAddressRow';
-import { LessonTravelRow } from './LessonTravelRow';
 import { BookingSeriesRow } from './BookingSeriesRow';
 import { LearnersRow } from './LearnersRow';
+import { LessonTravelRow } from './LessonTravelRow';
 import { OtherPartyRow } from './OtherPartyRow';
 import { PartyMessage } from './PartyMessage';
 import { PriceBreakdown } from './PriceBreakdown';
@@ -31,8 +31,7 @@ export function LessonDetails({ booking }: { booking: BookingDetail }): ReactEle
   return (
     <>
       <OtherPartyRow booking={booking} />
-      {isTeacher && message}
-      <LearnersRow booking={booking} />
+      {isTeacher ? message : <LearnersRow booking={booking} />}
       <BookingAddressRow booking={booking} />
       {isTeacher && <LessonTravelRow booking={booking} />}
       {booking.paymentDue?.lessonCount ? (

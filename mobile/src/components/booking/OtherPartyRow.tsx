@@ -12,35 +12,46 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import { useOpenConversation } from '@/hooks/useConversations';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLearnerTexts } from '@/hooks/useLearnerTexts';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { startCall } from '@/store/calls/currentCall';
 import { getOtherParty, isActionAllowed } from '@/utils/bookings';
 
-function PartyIdentity({ booking }: { booking: BookingDetail }): ReactElement {
-  const { t } = useTranslation();
+function TeacherIdentity({ booking }: { booking: BookingDetail }): ReactElement {
   const { getDisplayName } = useFormatters();
-  const otherParty = getOtherParty(booking);
   return (
     <Row gap="md">
-      <Avatar user={otherParty} size={48} />
+      <Avatar user={booking.teacher} size={48} />
       <Column isFlexible>
         <Text variant="bodyStrong" numberOfLines={2}>
-          {getDisplayName(otherParty)}
+          {getDisplayName(booking.teacher)}
         </Text>
-        {booking.viewerRole === 'learner' ? (
-          <RatingText
-            ratingAvg={booking.teacherRatingAvg}
-            ratingCount={booking.teacherRatingCount}
-          />
-        ) : (
-          <Text variant="caption" color="textSecondary">
-            {t(
-              booking.learnerProfiles.length > 0
-                ? 'booking.detail.booker'
-                : 'booking.detail.learner',
-            )}
-          </Text>
-        )}
+        <RatingText ratingAvg={booking.teacherRatingAvg} ratingCount={booking.teacherRatingCount} />
+      </Column>
+    </Row>
+  );
+}
+
+/** The learners that the request names, or else the user who booked. */
+function LearnerIdentity({ booking }: { booking: BookingDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { getDisplayName, joinDetails } = useFormatters();
+  const { title, details } = useLearnerTexts(booking);
+  const [profile] = booking.learnerProfiles;
+  const name = getDisplayName(booking.learner);
+  return (
+    <Row gap="md">
+      <Avatar
+        user={profile ? { name: profile.name, avatarUrl: null } : booking.learner}
+        size={48}
+      />
+      <Column isFlexible>
+        <Text variant="bodyStrong">{profile ? title : name}</Text>
+        <Text variant="caption" color="textSecondary">
+          {profile
+            ? joinDetails(...details, t('booking.detail.bookedBy', { name }))
+            : joinDetails(title, ...details)}
+        </Text>
       </Column>
     </Row>
   );
@@ -62,10 +73,10 @@ export function OtherPartyRow({ booking }: { booking: BookingDetail }): ReactEle
           <Touchable
             onPress={() => navigation.navigate('TeacherProfile', { teacherId: otherParty.id })}
           >
-            <PartyIdentity booking={booking} />
+            <TeacherIdentity booking={booking} />
           </Touchable>
         ) : (
-          <PartyIdentity booking={booking} />
+          <LearnerIdentity booking={booking} />
         )}
       </Column>
       {isActionAllowed(booking, 'chat') && (

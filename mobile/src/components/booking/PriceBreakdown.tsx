@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { BookingDetail } from '@/api/generated';
 import { Column } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { createThemedStyles } from '@/hooks/useTheme';
 import { FAILED_STATUSES } from '@/utils/bookings';
 
 import { PriceLine } from './PriceLine';
@@ -101,6 +101,7 @@ function TeacherPrice({ booking }: PriceProps): ReactElement {
 }
 
 export function PriceBreakdown({ booking }: PriceProps): ReactElement {
+  const styles = useStyles();
   const Price = booking.viewerRole === 'teacher' ? TeacherPrice : LearnerPrice;
   return (
     <Column style={styles.lines}>
@@ -109,6 +110,6 @@ export function PriceBreakdown({ booking }: PriceProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  lines: { paddingVertical: SPACING.sm },
-});
+const useStyles = createThemedStyles((colors) => ({
+  lines: { paddingVertical: SPACING.sm, borderBottomWidth: 1, borderBottomColor: colors.divider },
+}));

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBooking } from '@test/fixtures/bookings';
+import { buildReschedulePreview } from '@test/fixtures/series';
 import { mockApi, replyWithError } from '@test/mockApi';
 import { mockBooking, renderBookingDetail } from '@test/renderBookingDetail';
 import { pressButton } from '@test/userActions';
@@ -50,6 +51,16 @@ it('reports a proposed time that was taken meanwhile', async () => {
   await pressButton('Accept change');
 
   expect(await screen.findByText('This time was just taken')).toBeOnTheScreen();
+});
+
+it('says why a proposed time can no longer be accepted', async () => {
+  const preview = buildReschedulePreview(['slot_outside_hours']);
+  mockApi.onGet('/reschedules/reschedule-1/preview').reply(200, preview);
+
+  await renderIncomingProposal();
+
+  expect(await screen.findByText(/outside the teaching hours/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Accept change' })).toBeDisabled();
 });
 
 it('declines the change', async () => {

@@ -9,6 +9,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { InlineQueryState } from '@/components/ui/InlineQueryState';
+import { ErrorMessage } from '@/components/ui/Notice';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -42,7 +43,9 @@ export function ProposalCard({ booking, proposal }: ProposalCardProps): ReactEle
     moves && listMovingBookingIds(moves),
   );
   // Several lessons are accepted only once their dates are on screen.
-  const isAcceptable = !proposal.includeFollowing || moves !== undefined;
+  const isAwaitingDates = proposal.includeFollowing && !moves;
+  const obstacle = moves?.[0]?.obstacle;
+  const isAcceptable = !isAwaitingDates && !obstacle;
 
   const allowedDecisions = DECISIONS.filter((decision) =>
     isActionAllowed(booking, `${decision}_reschedule`),
@@ -76,8 +79,9 @@ export function ProposalCard({ booking, proposal }: ProposalCardProps): ReactEle
           </Text>
         </Row>
       </Column>
-      {proposal.includeFollowing && moves && <LessonMoves moves={moves} />}
-      {!isAcceptable && <InlineQueryState query={previewQuery} skeleton={<SkeletonBlock />} />}
+      {obstacle && <ErrorMessage message={t(`errors.${obstacle}`)} />}
+      {proposal.includeFollowing && moves && !obstacle && <LessonMoves moves={moves} />}
+      {isAwaitingDates && <InlineQueryState query={previewQuery} skeleton={<SkeletonBlock />} />}
       <OverlapNotice overlaps={previewQuery.data?.overlaps ?? []} />
       {proposal.freeCancellationChange && (
         <FreeCancellationNotice change={proposal.freeCancellationChange} />

@@ -35,10 +35,12 @@ export function RescheduleFooter({
 
   function getLabel(): string {
     if (!newStartAt || obstacle) return t('booking.reschedule.chooseTime');
-    const weeklyValues = { days: formatWeeklyDay(newStartAt), time: formatTime(newStartAt) };
-    const time =
-      moves.length > 1 ? t('series.weeklyTime', weeklyValues) : formatDateTime(newStartAt);
-    return t('booking.reschedule.submit', { time });
+    if (moves.length === 1)
+      {return t('booking.reschedule.submit', { time: formatDateTime(newStartAt) });}
+    return t('series.move.submit', {
+      days: formatWeeklyDay(newStartAt),
+      time: formatTime(newStartAt),
+    });
   }
 
   return (

@@ -102,7 +102,7 @@ export function RescheduleSheet({
         onChange={handleSlotChange}
         onUnavailable={() => void previewQuery.refetch()}
       />
-      {moves.length > 1 && (
+      {moves.length > 1 && !moves[0]?.obstacle && (
         <Column style={styles.moves}>
           <LessonMoves moves={moves} />
         </Column>

@@ -4,6 +4,8 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { SPACING } from '@/constants/theme';
+import { listSeriesEntries } from '@/hooks/offlineEntries';
+import { useOfflineEntries } from '@/hooks/useOfflinePreload';
 import { useRegularTeachersQuery } from '@/hooks/useSeries';
 
 import { RegularTeacherCard } from './RegularTeacherCard';
@@ -15,7 +17,9 @@ const NEXT_CARD_VISIBLE_WIDTH = 40;
 export function RegularTeachers({ footer }: { footer: ReactNode }): ReactElement | null {
   const { t } = useTranslation();
   const contentWidth = useWindowDimensions().width - 2 * SPACING.gutter;
-  const regularTeachers = useRegularTeachersQuery().data ?? [];
+  const query = useRegularTeachersQuery();
+  useOfflineEntries(query, listSeriesEntries);
+  const regularTeachers = query.data ?? [];
   if (regularTeachers.length === 0) return null;
 
   const width = contentWidth - (regularTeachers.length > 1 ? NEXT_CARD_VISIBLE_WIDTH : 0);

@@ -11,6 +11,7 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { LEARNER_LEVELS, MAX_NICKNAME_LENGTH, MIN_BIRTH_YEAR } from '@/constants/learnerProfiles';
 import { useFormatters } from '@/hooks/useFormatters';
 import {
@@ -129,7 +130,6 @@ export function LearnerProfileSheet({
   return (
     <Sheet
       title={profile ? getDisplayName(profile) : t('learners.add')}
-      subtitle={t('learners.privacy')}
       hasUnsavedChanges={formState.isDirty}
       footer={footer}
       onClose={onClose}
@@ -157,6 +157,9 @@ export function LearnerProfileSheet({
           name="level"
           render={({ field }) => <LevelChips value={field.value} onChange={field.onChange} />}
         />
+        <Text variant="caption" color="textSecondary">
+          {t('learners.privacy')}
+        </Text>
       </Column>
     </Sheet>
   );

@@ -29,8 +29,10 @@ export function ContinuationSummary({
   quote,
 }: ContinuationSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { formatBaht, formatDate, joinDetails } = useFormatters();
+  const { appendLearnerNames, formatBaht, formatDate, formatLessonTitle, joinDetails } =
+    useFormatters();
   const profiles = useLearnerProfilesQuery().data ?? sourceBooking.learnerProfiles;
+  const selectedProfiles = profiles.filter(({ id }) => draft.learnerProfileIds.includes(id));
   const { subject } = teacher.subjects.find(({ id }) => id === draft.subjectId) ?? sourceBooking;
   const startAt = draft.startAt ?? continuation.startAt;
   const passedOverLessons = startAt === continuation.startAt ? continuation.unavailableLessons : [];
@@ -41,8 +43,7 @@ export function ContinuationSummary({
       <SeriesCard
         weeklyStartAt={startAt}
         subject={subject}
-        otherUser={teacher}
-        learnerProfiles={profiles.filter(({ id }) => draft.learnerProfileIds.includes(id))}
+        description={appendLearnerNames(formatLessonTitle(subject, teacher), selectedProfiles)}
         hint={joinDetails(
           t('series.startsOn', { date: formatDate(getBangkokDate(startAt), 'dayMonth') }),
           t('request.series.weeks', { count: draft.weekCount }),

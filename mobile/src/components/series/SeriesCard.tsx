@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { LearnerProfileItem, Subject } from '@/api/generated';
+import type { Subject } from '@/api/generated';
 import { Artwork } from '@/components/ui/Artwork';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Stack';
@@ -14,31 +13,24 @@ import { useFormatters } from '@/hooks/useFormatters';
 interface SeriesCardProps {
   weeklyStartAt: string;
   subject: Subject;
-  otherUser: { name: string };
-  learnerProfiles: LearnerProfileItem[];
+  description: string;
   hint: string;
 }
 
 export function SeriesCard({
   weeklyStartAt,
   subject,
-  otherUser,
-  learnerProfiles,
+  description,
   hint,
 }: SeriesCardProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatLearnerNames, formatLessonTitle, formatWeeklyTime } = useFormatters();
-  const lesson = formatLessonTitle(subject, otherUser);
-  const names = formatLearnerNames(learnerProfiles);
+  const { formatWeeklyTime } = useFormatters();
   return (
     <Card variant="tinted" style={styles.card}>
       <Column isFlexible>
         <Text role="heading" variant="subtitle">
           {formatWeeklyTime(weeklyStartAt)}
         </Text>
-        <Text color="textSecondary">
-          {names ? t('series.lessonFor', { lesson, names }) : lesson}
-        </Text>
+        <Text color="textSecondary">{description}</Text>
         <Text variant="captionStrong" color="accentText" style={styles.hint}>
           {hint}
         </Text>

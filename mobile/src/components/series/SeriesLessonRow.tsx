@@ -18,12 +18,12 @@ import { getBangkokDate } from '@/utils/dates';
 /** The lesson's note, or else where it was moved from, or else its day. */
 function useLessonCaption(lesson: SeriesLessonItem): string {
   const { t } = useTranslation();
-  const { formatDateTime, formatRelativeDate, formatTime } = useFormatters();
+  const { formatDateTime, formatRelativeDate, formatTime, isolateText } = useFormatters();
   const now = useNow();
   const noteText = useLiveTranslation(lesson.noteTranslation).text ?? lesson.noteText;
   const date = getBangkokDate(lesson.booking.startAt);
 
-  if (noteText) return noteText;
+  if (noteText) return isolateText(noteText);
   if (!lesson.movedFromAt) return formatRelativeDate(date, 'longWeekday', now);
   const format = getBangkokDate(lesson.movedFromAt) === date ? formatTime : formatDateTime;
   return t('series.movedFrom', { time: format(lesson.movedFromAt) });

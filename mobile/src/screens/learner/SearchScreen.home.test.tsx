@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildRegularTeacher, buildSeriesLesson } from '@test/fixtures/series';
 import { buildTranslation } from '@test/fixtures/translations';
-import { buildPage, mockApi } from '@test/mockApi';
+import { buildPage, listRequests, mockApi } from '@test/mockApi';
 import { getLastNavigation } from '@test/renderScreen';
 import { renderSearch, waitForSearch } from '@test/search';
 import { pressButton, pressControl } from '@test/userActions';
@@ -26,6 +26,12 @@ it('shows the next lesson and what to practise', async () => {
   expect(screen.getByRole('button', { name: /Piano with Ploy/ })).toHaveTextContent(
     /Mon 1 Mar, 10:00.*Mint · 3 lessons left.*Scales/,
   );
+});
+
+it('loads each series for the offline copy', async () => {
+  await renderHome(buildRegularTeacher());
+
+  expect(listRequests('get', '/bookings/booking-1/series')).toHaveLength(1);
 });
 
 it('gives way to a search', async () => {

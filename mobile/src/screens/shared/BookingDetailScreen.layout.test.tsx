@@ -27,7 +27,7 @@ describe('a request, for the teacher', () => {
     await renderBookingDetail(buildIncomingRequest({ learnerProfiles: [MINT] }));
 
     expect(screen.getByText('Mint, 7')).toBeOnTheScreen();
-    expect(screen.getByText('Beginner · English')).toBeOnTheScreen();
+    expect(screen.getByText('Beginner · English · Booked by Hana')).toBeOnTheScreen();
   });
 
   it('shows its message translated', async () => {
@@ -40,6 +40,7 @@ describe('a request, for the teacher', () => {
 
   it('shows the earning of the whole series', async () => {
     const series = buildSeries({
+      lessons: buildSeries().lessons.map((lesson) => ({ ...lesson, status: 'requested' })),
       unconfirmedCount: 12,
       unconfirmedTotalSatang: 720_000,
       unconfirmedEarningSatang: 648_000,

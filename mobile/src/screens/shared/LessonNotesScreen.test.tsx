@@ -1,10 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { MINT } from '@test/fixtures/learnerProfiles';
 import { buildLessonNote } from '@test/fixtures/notes';
 import { FAILED_TRANSLATION } from '@test/fixtures/translations';
-import { buildPage, mockApi } from '@test/mockApi';
+import { buildPage, listRequests, mockApi } from '@test/mockApi';
 import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
-import { pressButton } from '@test/userActions';
+import { pressButton, pressControl } from '@test/userActions';
 
 import { LessonNotesScreen } from './LessonNotesScreen';
 
@@ -45,4 +46,13 @@ it("opens a note's booking", async () => {
     name: 'BookingDetail',
     params: { bookingId: 'booking-1' },
   });
+});
+
+it('filters the notes by learner', async () => {
+  mockApi.onGet('/me/learner-profiles').reply(200, buildPage([MINT]));
+  await renderNotes([buildLessonNote({ learnerProfiles: [MINT] })]);
+
+  await pressControl('radio', 'Mint');
+
+  expect(listRequests('get', '/lesson-notes').at(-1).query.learnerProfileId).toBe('profile-1');
 });

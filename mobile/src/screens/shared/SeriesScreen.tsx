@@ -37,7 +37,7 @@ function SeriesSkeleton(): ReactElement {
 export function SeriesScreen({ route }: ScreenProps<'Series'>): ReactElement {
   const { bookingId } = route.params;
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { appendLearnerNames, formatDate, formatLessonTitle } = useFormatters();
   const navigation = useNavigation();
   const seriesQuery = useSeriesQuery(bookingId);
   const refreshProps = usePullToRefresh(seriesQuery.refetch);
@@ -52,8 +52,10 @@ export function SeriesScreen({ route }: ScreenProps<'Series'>): ReactElement {
               <SeriesCard
                 weeklyStartAt={series.weeklyStartAt}
                 subject={series.booking.subject}
-                otherUser={getOtherParty(series.booking)}
-                learnerProfiles={series.booking.learnerProfiles}
+                description={appendLearnerNames(
+                  formatLessonTitle(series.booking.subject, getOtherParty(series.booking)),
+                  series.booking.learnerProfiles,
+                )}
                 hint={t('series.remaining', {
                   remaining: series.remainingCount,
                   total: series.lessons.length,

@@ -1,3 +1,5 @@
+"""These routes are in this layer because a profile also appears on its teachers' screens."""
+
 from functools import partial
 from http import HTTPStatus
 from typing import Annotated
@@ -5,6 +7,7 @@ from typing import Annotated
 from fastapi import APIRouter, Path
 
 from app.auth.dependencies import CurrentUser
+from app.contacts.service import mark_contacts_affected
 from app.dependencies import TransactionDep
 from app.idempotency.dependencies import OptionalRequestKey
 from app.idempotency.service import create_once
@@ -45,6 +48,7 @@ def update_learner_profile(
     profile_id: ProfileIdPath,
     body: LearnerProfileInput,
 ) -> LearnerProfileItem:
+    mark_contacts_affected(transaction, user.id)
     return service.update_learner_profile(transaction, user.id, profile_id, body)
 
 
@@ -53,4 +57,5 @@ def delete_learner_profile(
     user: CurrentUser, transaction: TransactionDep, profile_id: ProfileIdPath
 ) -> None:
     """Bookings and notes stay, and no longer name the learner."""
+    mark_contacts_affected(transaction, user.id)
     service.delete_learner_profile(transaction, user.id, profile_id)
