@@ -59,7 +59,7 @@ test('a holiday over 50 lessons takes 7 taps, and reaches a learner', async ({
   expect(tapCount).toBe(7);
   const learnerPage = await openApp(learners[0]);
   await openScreen(learnerPage, 'Notifications');
-  await findText(learnerPage, /Lessons cancelled: 2.*฿1,200/).click();
+  await expect(findText(learnerPage, /Lessons cancelled: 2.*฿1,200/)).toBeVisible();
   await expect(findText(learnerPage, 'I am away for two weeks.')).toBeVisible();
 });
 

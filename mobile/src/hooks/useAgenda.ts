@@ -1,17 +1,19 @@
-import { useQueries, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
 import {
   getLessonBrief,
   getTeacherAgenda,
   getTeacherWeek,
   type LessonBrief,
+  type ScheduledLesson,
   type TeacherAgenda,
   type TeacherWeek,
 } from '@/api/generated';
 import { PERSISTED_QUERY } from '@/api/queryClient';
 import { calculateRefetchDelayMs } from '@/utils/bookings';
-import { addDays, type CalendarDate, DAYS_PER_WEEK } from '@/utils/dates';
+import { addDays, type CalendarDate, DAYS_PER_WEEK, getBangkokDate, getWeekStart } from '@/utils/dates';
 
+import { useNow } from './useNow';
 import { useScreenQuery } from './useScreenQuery';
 
 // Under the key of the bookings, so that `invalidateBookings` includes them.
@@ -52,6 +54,19 @@ export function useWeekQuery(weekStart: CalendarDate): UseQueryResult<TeacherWee
     ),
   });
   return weekQuery;
+}
+
+/** An agenda from before midnight lacks today's lessons, which the cached week then supplies. */
+export function useDueJobs({ data, dataUpdatedAt }: UseQueryResult<TeacherAgenda>): ScheduledLesson[] {
+  const today = getBangkokDate(useNow());
+  const week = useQuery({ ...buildWeekOptions(getWeekStart(today)), enabled: false }).data;
+  const jobs = data?.jobs ?? [];
+  const day = week?.days.find(({ date }) => date === today);
+  if (!day || getBangkokDate(dataUpdatedAt) >= today) return jobs;
+  return [
+    ...jobs.filter(({ startAt }) => getBangkokDate(startAt) < today),
+    ...day.lessons.filter(({ nextStatus }) => nextStatus !== null),
+  ];
 }
 
 export function useLessonBriefQuery(bookingId: string): UseQueryResult<LessonBrief> {

@@ -46,11 +46,16 @@ def build_availability(
 def get_availability(transaction: Transaction, teacher_id: str) -> Availability:
     session = transaction.session
     rules = session.exec(select(AvailabilityRule).filter_by(teacher_id=teacher_id))
-    exceptions = session.exec(select(AvailabilityException).filter_by(teacher_id=teacher_id))
+    today = get_bangkok_date(transaction.now)
+    exceptions = session.exec(
+        select(AvailabilityException)
+        .filter_by(teacher_id=teacher_id)
+        .where(AvailabilityException.date >= today)
+    )
     return build_availability(
         [WeeklyRule.model_validate(rule) for rule in rules],
         [DateException.model_validate(exception) for exception in exceptions],
-        today=get_bangkok_date(transaction.now),
+        today,
     )
 
 
@@ -112,15 +117,14 @@ def replace_availability(
     transaction: Transaction, teacher_id: str, availability_input: AvailabilityInput
 ) -> Availability:
     """Replace every rule and exception. Bookings outside the new hours stay as they are."""
-    availability = build_availability(
-        availability_input.rules,
-        availability_input.exceptions,
-        today=get_bangkok_date(transaction.now),
-    )
+    today = get_bangkok_date(transaction.now)
+    availability = build_availability(availability_input.rules, availability_input.exceptions, today)
     lock_users(transaction, teacher_id)
     session = transaction.session
     session.exec(delete(AvailabilityRule).filter_by(teacher_id=teacher_id))
-    session.exec(delete(AvailabilityException).filter_by(teacher_id=teacher_id))
+    # Past time off stays, so that the week still shows it.
+    is_past_time_off = col(AvailabilityException.blocked) & (col(AvailabilityException.date) < today)
+    session.exec(delete(AvailabilityException).filter_by(teacher_id=teacher_id).where(~is_past_time_off))
     for rule in availability.rules:
         session.add(AvailabilityRule(teacher_id=teacher_id, **dict(rule)))
     for exception in availability.exceptions:

@@ -2,7 +2,7 @@ from tests.agenda.helpers import create_cash_lesson, list_week_days
 from tests.availability.helpers import build_window
 from tests.bookings.helpers import cancel_booking, create_booking, create_completed_booking
 from tests.factories import ALL_HOURS, create_teacher
-from tests.helpers import record_sql_statements
+from tests.helpers import parse_bangkok_time, record_sql_statements
 from tests.time_off.helpers import take_time_off
 
 
@@ -45,6 +45,16 @@ def test_blocked_hours_split_the_working_hours(client, teacher):
         build_window("10:00", "11:00"),
         build_window("12:00", "14:00"),
     ]
+
+
+def test_past_day_off_outlasts_a_later_change(client, clock, teacher):
+    take_time_off(client, teacher, "2027-03-01")
+    clock.set_time(parse_bangkok_time("2027-03-02 08:00"))
+
+    take_time_off(client, teacher, "2027-03-02")
+
+    monday, *_ = list_week_days(client, teacher)
+    assert monday["blockedWindows"] == [build_window("00:00", "24:00")]
 
 
 def test_statement_count_does_not_grow_with_the_lessons(client, learner, other_learner, teacher):

@@ -11,6 +11,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { NotificationIcon } from './NotificationIcon';
+import { TimeOffMessage } from './TimeOffMessage';
 
 interface NotificationRowProps {
   notification: NotificationItem;
@@ -45,6 +46,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
           </Text>
           <View style={[styles.mark, !isRead && styles.unreadMark]} />
         </Row>
+        <TimeOffMessage notification={notification} />
       </Column>
     </Touchable>
   );

@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { RADIUS } from '@/constants/theme';
-import { useAgendaQuery } from '@/hooks/useAgenda';
+import { useAgendaQuery, useDueJobs } from '@/hooks/useAgenda';
 import { useEarningsQuery } from '@/hooks/useEarnings';
 
 function DashboardSkeleton(): ReactElement {
@@ -24,13 +24,14 @@ function DashboardSkeleton(): ReactElement {
 
 export function DashboardScreen(): ReactElement {
   const agendaQuery = useAgendaQuery();
+  const jobs = useDueJobs(agendaQuery);
   const earningsQuery = useEarningsQuery();
 
   return (
     <Screen>
       <DashboardHeader />
       <QueryContent query={agendaQuery} skeleton={<DashboardSkeleton />}>
-        {(agenda) => <DashboardContent agenda={agenda} earningsQuery={earningsQuery} />}
+        {(agenda) => <DashboardContent agenda={{ ...agenda, jobs }} earningsQuery={earningsQuery} />}
       </QueryContent>
     </Screen>
   );
