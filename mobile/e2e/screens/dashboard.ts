@@ -1,6 +1,18 @@
-import { createAcceptedBooking, finishLesson } from '../support/bookings';
-import { findText, openScreen, openTab, pressButton } from '../support/pageActions';
+import { createAcceptedBooking, finishLesson, requestBooking } from '../support/bookings';
+import { findText, openScreen, openTab, pressButton, restartApp } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
+
+/** Returns a request that follows a lesson 16 km away. Today's early lesson is overdue. */
+async function arrangeTightTravel({ server, user: teacher }) {
+  const rules = [0, 4].map((weekday) => ({ weekday, startMin: 420, endMin: 840 }));
+  await server.callApi('PUT', '/me/availability', { user: teacher, body: { rules, exceptions: [] } });
+  const options = { learner: await server.createUser(), teacher, paymentMethod: 'cash' };
+  await server.setTime('2027-02-26T06:00:00+07:00');
+  await createAcceptedBooking(server, { ...options, startAt: '2027-02-26T07:00:00+07:00' });
+  await server.setTime('2027-02-26T09:00:00+07:00');
+  await createAcceptedBooking(server, { ...options, lat: 13.817 });
+  return requestBooking(server, { ...options, lat: 13.673, startAt: '2027-03-01T11:30:00+07:00' });
+}
 
 export const screenCases: ScreenCase[] = [
   {
@@ -30,6 +42,26 @@ export const screenCases: ScreenCase[] = [
     name: 'finish-lesson',
     account: 'teacher',
     open: (page) => pressButton(page, 'Finish the lesson'),
+  },
+  {
+    name: 'tight-travel',
+    account: 'newTeacher',
+    hasVariants: true,
+    async open(page, context) {
+      await arrangeTightTravel(context);
+      await restartApp(page);
+      await findText(page, /only 30 min/).waitFor();
+    },
+  },
+  {
+    name: 'tight-travel-request',
+    account: 'newTeacher',
+    async open(page, context) {
+      const request = await arrangeTightTravel(context);
+      await restartApp(page);
+      await openScreen(page, 'BookingDetail', { bookingId: request.id });
+      await findText(page, /only 30 min/).waitFor();
+    },
   },
   {
     name: 'setup',
