@@ -33,7 +33,11 @@ test('the open dashboard starts a new month at midnight', async ({ server, openA
   await expect(findText(page, /^฿0$/)).toBeVisible();
 });
 
-test("the week and the day's lessons are readable offline the next morning", async ({ server, openApp, setTime }) => {
+test("the week and the day's lessons are readable offline the next morning", async ({
+  server,
+  openApp,
+  setTime,
+}) => {
   const teacher = await server.createTeacher();
   await createPaidBooking(server, { learner: await server.createUser(), teacher });
   await server.setTime('2027-02-28T21:00:00+07:00');

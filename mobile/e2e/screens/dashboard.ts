@@ -5,7 +5,10 @@ import type { ScreenCase } from '../support/screenCases';
 /** Returns a request that follows a lesson 16 km away. Today's early lesson is overdue. */
 async function arrangeTightTravel({ server, user: teacher }) {
   const rules = [0, 4].map((weekday) => ({ weekday, startMin: 420, endMin: 840 }));
-  await server.callApi('PUT', '/me/availability', { user: teacher, body: { rules, exceptions: [] } });
+  await server.callApi('PUT', '/me/availability', {
+    user: teacher,
+    body: { rules, exceptions: [] },
+  });
   const options = { learner: await server.createUser(), teacher, paymentMethod: 'cash' };
   await server.setTime('2027-02-26T06:00:00+07:00');
   await createAcceptedBooking(server, { ...options, startAt: '2027-02-26T07:00:00+07:00' });

@@ -7,9 +7,7 @@ function openStudents(page) {
 
 async function openStudent(page, { server, user }) {
   const { items } = await server.callApi('GET', '/me/students', { user });
-  const student = items.find(
-    ({ learner, nextLessonAt }) => learner.name === 'Emma' && nextLessonAt,
-  );
+  const student = items.find(({ learnerProfiles }) => learnerProfiles[0]?.name === 'Lily');
   await openScreen(page, 'Student', { studentId: student.id });
 }
 

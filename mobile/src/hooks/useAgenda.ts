@@ -1,4 +1,9 @@
-import { useQueries, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQueries,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import {
   getLessonBrief,
@@ -11,7 +16,13 @@ import {
 } from '@/api/generated';
 import { PERSISTED_QUERY } from '@/api/queryClient';
 import { calculateRefetchDelayMs } from '@/utils/bookings';
-import { addDays, type CalendarDate, DAYS_PER_WEEK, getBangkokDate, getWeekStart } from '@/utils/dates';
+import {
+  addDays,
+  type CalendarDate,
+  DAYS_PER_WEEK,
+  getBangkokDate,
+  getWeekStart,
+} from '@/utils/dates';
 
 import { useNow } from './useNow';
 import { useScreenQuery } from './useScreenQuery';
@@ -57,7 +68,10 @@ export function useWeekQuery(weekStart: CalendarDate): UseQueryResult<TeacherWee
 }
 
 /** An agenda from before midnight lacks today's lessons, which the cached week then supplies. */
-export function useDueJobs({ data, dataUpdatedAt }: UseQueryResult<TeacherAgenda>): ScheduledLesson[] {
+export function useDueJobs({
+  data,
+  dataUpdatedAt,
+}: UseQueryResult<TeacherAgenda>): ScheduledLesson[] {
   const today = getBangkokDate(useNow());
   const week = useQuery({ ...buildWeekOptions(getWeekStart(today)), enabled: false }).data;
   const jobs = data?.jobs ?? [];

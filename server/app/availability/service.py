@@ -118,13 +118,19 @@ def replace_availability(
 ) -> Availability:
     """Replace every rule and exception. Bookings outside the new hours stay as they are."""
     today = get_bangkok_date(transaction.now)
-    availability = build_availability(availability_input.rules, availability_input.exceptions, today)
+    availability = build_availability(
+        availability_input.rules, availability_input.exceptions, today
+    )
     lock_users(transaction, teacher_id)
     session = transaction.session
     session.exec(delete(AvailabilityRule).filter_by(teacher_id=teacher_id))
     # Past time off stays, so that the week still shows it.
-    is_past_time_off = col(AvailabilityException.blocked) & (col(AvailabilityException.date) < today)
-    session.exec(delete(AvailabilityException).filter_by(teacher_id=teacher_id).where(~is_past_time_off))
+    is_past_time_off = col(AvailabilityException.blocked) & (
+        col(AvailabilityException.date) < today
+    )
+    session.exec(
+        delete(AvailabilityException).filter_by(teacher_id=teacher_id).where(~is_past_time_off)
+    )
     for rule in availability.rules:
         session.add(AvailabilityRule(teacher_id=teacher_id, **dict(rule)))
     for exception in availability.exceptions:

@@ -30,6 +30,7 @@ WEEK_OFFSETS = range(-1, 4)
 
 class RegularRecord(Record):
     learner: str
+    children: tuple[str, ...] = ()
     subject: Subject
     weekday: int
     start_time: time
@@ -70,6 +71,7 @@ def book_free_weeks(
     is_cash = regular.payment_method == PaymentMethod.CASH
     record = BookingRecord(
         learner=regular.learner,
+        children=regular.children,
         teacher=TEACHER_KEY,
         subject=regular.subject,
         status=BookingStatus.ACCEPTED if is_cash else BookingStatus.PAID,

@@ -80,7 +80,6 @@ export function JobCard({ job }: { job: ScheduledLesson }): ReactElement {
         <Badge tone="warning" label={t('booking.badges.newTimeProposed')} />
       )}
       <TravelLegText leg={job.travel.fromPrevious} direction="fromPrevious" />
-      <LastNote bookingId={job.id} />
       <MediaPermissionNotice isAllowed={job.mediaAllowed} />
       {job.nextStatus ? (
         <Row gap="sm">
@@ -99,6 +98,7 @@ export function JobCard({ job }: { job: ScheduledLesson }): ReactElement {
       ) : (
         <BookingStatusBadge booking={job} />
       )}
+      <LastNote bookingId={job.id} />
     </Card>
   );
 }

@@ -24,19 +24,22 @@ export function PendingAnswers({ answers }: { answers: PendingAnswer[] }): React
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleAnswers = isExpanded ? answers : answers.slice(0, COLLAPSED_ROW_COUNT);
+  const expandButton = visibleAnswers.length < answers.length && (
+    <Button
+      variant="link"
+      isCompact
+      label={t('common.actions.showAllOf', { total: answers.length })}
+      onPress={() => setIsExpanded(true)}
+    />
+  );
+
   return (
     <>
-      <SectionHeader title={t('dashboard.requests.titleWithTotal', { total: answers.length })} />
+      <SectionHeader
+        title={t('dashboard.requests.titleWithTotal', { total: answers.length })}
+        action={expandButton}
+      />
       <Column gap="md">{visibleAnswers.map(renderAnswer)}</Column>
-      {visibleAnswers.length < answers.length && (
-        <Button
-          variant="link"
-          isCompact
-          icon="chevron-down"
-          label={t('common.actions.showAllOf', { total: answers.length })}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
     </>
   );
 }

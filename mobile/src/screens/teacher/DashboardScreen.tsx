@@ -31,7 +31,9 @@ export function DashboardScreen(): ReactElement {
     <Screen>
       <DashboardHeader />
       <QueryContent query={agendaQuery} skeleton={<DashboardSkeleton />}>
-        {(agenda) => <DashboardContent agenda={{ ...agenda, jobs }} earningsQuery={earningsQuery} />}
+        {(agenda) => (
+          <DashboardContent agenda={{ ...agenda, jobs }} earningsQuery={earningsQuery} />
+        )}
       </QueryContent>
     </Screen>
   );
