@@ -77,6 +77,7 @@ def build_parameter_overrides(users, resources):
         "get_application_review": {"teacherId": users.applicant.id},
         "approve_application": {"teacherId": users.applicant.id},
         "reject_application": {"teacherId": users.applicant.id},
+        "list_students": {"group": "current"},
         "restore_user": {"userId": users.suspended.id},
         "pay_out_suspended_account": {"userId": users.suspended.id},
     }
