@@ -5,7 +5,7 @@ import { chooseBookingMenuItem, createPaidBooking } from './support/bookings';
 import { openThread, sendMessage } from './support/chat';
 import { test } from './support/fixtures';
 import { findText, openScreen, pressButton } from './support/pageActions';
-import { blockTeacher, openSafetySheet } from './support/safety';
+import { blockTeacher, openSafetySheet, openWorkSample } from './support/safety';
 import { findTeacherRows } from './support/search';
 
 test('a reported no-show is resolved by staff and refunded to the wallet', async ({
@@ -34,6 +34,30 @@ test('a reported no-show is resolved by staff and refunded to the wallet', async
 
   await openScreen(learnerPage, 'Wallet');
   await expect(findText(learnerPage, /^฿600\.00$/)).toBeVisible();
+});
+
+test('a reported work sample is removed, and its owner reads why', async ({ server, openApp }) => {
+  await server.resetData({ seed: true });
+  const learnerPage = await openApp(await server.createUser());
+  await openWorkSample(learnerPage, server);
+  await pressButton(learnerPage, 'Report this work sample');
+  await learnerPage.getByRole('radio', { name: 'Inappropriate content' }).click();
+  await pressButton(learnerPage, 'Send report');
+  await expect(findText(learnerPage, /^Report sent/)).toBeVisible();
+
+  const staffPage = await openApp(await server.getSeededUser('admin@example.com'));
+  await openScreen(staffPage, 'ReportQueue');
+  await staffPage.getByRole('button', { name: /Inappropriate content/ }).click();
+  await staffPage.getByRole('radio', { name: /Remove work sample/ }).click();
+  await fillReason(staffPage, 'It shows a child without consent.');
+  await pressButton(staffPage, 'Resolve report');
+  await pressButton(staffPage, 'Confirm');
+  await expect(findText(staffPage, 'Report resolved')).toBeVisible();
+
+  const teacherPage = await openApp(await server.getSeededUser('teacher@example.com'));
+  await openScreen(teacherPage, 'Notifications');
+  await teacherPage.getByRole('button', { name: /We removed something you shared/ }).click();
+  await expect(findText(teacherPage, /It shows a child without consent/)).toBeVisible();
 });
 
 test('a block stops messages in both directions', async ({ server, openApp }) => {

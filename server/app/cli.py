@@ -8,16 +8,20 @@ from typing import TypeVar
 
 import typer
 from sqlalchemy.exc import OperationalError
+from sqlmodel import select
 
 from app.auth.identifiers import normalize_email_address
 from app.auth.service import get_or_create_user
+from app.auth.sessions import revoke_user_sessions
 from app.config import load_settings
-from app.errors import ApiError
+from app.errors import ApiError, NotFoundError
 from app.integrations.production import create_production_integrations
 from app.languages import Language
 from app.runtime import Runtime, Transaction
 from app.search.indexing import register_search_indexing
-from app.users.models import Role
+from app.teachers.models import TeacherProfile, TeacherStatus
+from app.users.models import Role, User
+from app.users.service import lock_users
 from app.wallet.reconciliation import reconcile_ledger
 
 ResultT = TypeVar("ResultT")
@@ -46,11 +50,31 @@ def grant_admin_role(transaction: Transaction, email: str) -> None:
     user.role = Role.ADMIN
 
 
+def revoke_admin_role(transaction: Transaction, email: str) -> None:
+    statement = select(User.id).filter_by(email=normalize_email_address(email), role=Role.ADMIN)
+    user_id = transaction.session.exec(statement).first()
+    if user_id is None:
+        raise NotFoundError(f"{email=} is not the address of an admin")
+    user = lock_users(transaction, user_id)[user_id]
+    profile = transaction.session.get(TeacherProfile, user.id)
+    is_teacher = profile is not None and profile.status == TeacherStatus.APPROVED
+    user.role = Role.TEACHER if is_teacher else Role.LEARNER
+    # Signing out also clears the staff data that the app holds.
+    revoke_user_sessions(transaction, user.id)
+
+
 @cli.command()
 def create_admin(email: str) -> None:
     """Make EMAIL a staff account, creating it if needed. It signs in with a code like any other."""
     run_operation(partial(grant_admin_role, email=email.strip()))
     typer.echo(f"{email} is an admin.")
+
+
+@cli.command()
+def revoke_admin(email: str) -> None:
+    """Make the staff account EMAIL an ordinary one, and sign it out on every device."""
+    run_operation(partial(revoke_admin_role, email=email.strip()))
+    typer.echo(f"{email} is no longer an admin.")
 
 
 @cli.command()

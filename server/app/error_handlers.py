@@ -41,6 +41,7 @@ def add_error_code_enum(schema: JsonDict) -> None:
 class ErrorResponse(ApiModel):
     code: str = Field(json_schema_extra=add_error_code_enum)
     message: str
+    reason: str | None = Field(default=None, description="What staff wrote for the user to read.")
 
 
 def format_validation_errors(errors: Sequence[ErrorDetails]) -> str:
@@ -55,14 +56,17 @@ def format_validation_errors(errors: Sequence[ErrorDetails]) -> str:
 def build_error_response(
     status: int, code: str, message: str, headers: Mapping[str, str] | None = None
 ) -> JSONResponse:
-    return JSONResponse(ErrorResponse(code=code, message=message).model_dump(), status, headers)
+    return JSONResponse(
+        ErrorResponse(code=code, message=message).model_dump(exclude_none=True), status, headers
+    )
 
 
 def build_api_error_response(error: ApiError) -> JSONResponse:
     headers = {}
     if error.retry_after_seconds is not None:
         headers["Retry-After"] = str(error.retry_after_seconds)
-    return build_error_response(error.status, error.code, error.message, headers)
+    body = ErrorResponse(code=error.code, message=error.message, reason=error.reason)
+    return JSONResponse(body.model_dump(exclude_none=True), error.status, headers)
 
 
 def register_error_handlers(app: FastAPI) -> None:

@@ -38,7 +38,7 @@ class TimeCursor(ApiModel):
 class PageOrder:
     """A sort by time with ties broken by id. The table needs an index that ends in `time`."""
 
-    time: Mapped[datetime]
+    time: Mapped[datetime | None]
     id: Mapped[str]
     descending: bool
 

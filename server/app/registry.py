@@ -1,6 +1,7 @@
 """The routers and periodic jobs of every domain. Importing this module defines every table."""
 
 from app.account.learner_profiles_router import router as learner_profiles_router
+from app.account.blocks_router import router as blocks_router
 from app.account.router import router as account_router
 from app.addresses.router import router as addresses_router
 from app.admin.queue_notices import QUEUE_NOTICE_JOBS
@@ -10,7 +11,6 @@ from app.applications.router import router as applications_router
 from app.auth.jobs import AUTH_JOBS
 from app.auth.router import router as auth_router
 from app.availability.router import router as availability_router
-from app.blocks.router import router as blocks_router
 from app.bookings.jobs import BOOKING_JOBS
 from app.bookings.router import router as bookings_router
 from app.calls.jobs import CALL_JOBS

@@ -11,7 +11,7 @@ from app.search.indexing import index_flushed_rows
 from tests.account.helpers import get_account
 from tests.auth.helpers import EMAIL, sign_in
 from tests.bookings.helpers import create_completed_booking
-from tests.factories import create_user
+from tests.factories import create_teacher, create_user, update_user
 from tests.helpers import START_TIME, insert_row
 from tests.settings import REQUIRED_VARIABLES
 
@@ -35,6 +35,35 @@ def test_existing_account_becomes_an_admin(client, run_command, role):
     run_command("create-admin", EMAIL)
 
     assert get_account(client, user)["role"] == "admin"
+
+
+def test_revoked_admin_is_signed_out(client, run_command):
+    admin = create_user(client, email=EMAIL, role="admin")
+
+    run_command("revoke-admin", EMAIL)
+
+    assert client.get("/admin/queues", headers=admin.headers).status_code == 401
+
+
+@pytest.mark.parametrize(
+    ("create_account", "expected_role"), [(create_user, "learner"), (create_teacher, "teacher")]
+)
+def test_revoked_admin_returns_to_their_earlier_role(
+    client, run_command, create_account, expected_role
+):
+    update_user(client, create_account(client), email=EMAIL)
+    run_command("create-admin", EMAIL)
+
+    run_command("revoke-admin", EMAIL)
+
+    assert sign_in(client)["user"]["role"] == expected_role
+
+
+def test_revoking_an_unknown_admin_is_refused_with_one_line(run_command):
+    result = run_command("revoke-admin", "mali@example.com")
+
+    expected_output = "email='mali@example.com' is not the address of an admin\n"
+    assert (result.exit_code, result.output) == (1, expected_output)
 
 
 def test_invalid_email_is_refused_with_one_line(run_command):

@@ -1,5 +1,5 @@
 import { openThread } from './chat';
-import { pressButton } from './pageActions';
+import { openScreen, pressButton } from './pageActions';
 
 export async function openSafetySheet(page, server, user, otherUser) {
   await openThread(page, server, user, otherUser);
@@ -10,4 +10,14 @@ export async function openSafetySheet(page, server, user, otherUser) {
 export async function blockTeacher(page) {
   await pressButton(page, 'Block Ploy');
   await pressButton(page, 'Block');
+}
+
+/** Opens the seeded teacher's first work sample in the viewer. */
+export async function openWorkSample(page, server) {
+  const teacher = await server.getSeededUser('teacher@example.com');
+  await openScreen(page, 'TeacherProfile', { teacherId: teacher.id });
+  await page
+    .getByRole('button', { name: /^Photo/ })
+    .first()
+    .click();
 }

@@ -44,7 +44,9 @@ export function translateErrorCode(code: ErrorCode, t: TFunction = i18n.t): stri
 export function getErrorMessage(error: unknown, t: TFunction = i18n.t): string {
   if (isNetworkError(error)) return t('common.offline.error');
   const code = getErrorCode(error);
-  return code ? translateErrorCode(code, t) : t('common.error.unknown');
+  const message = code ? translateErrorCode(code, t) : t('common.error.unknown');
+  const reason = isAxiosError<ErrorResponse | undefined>(error) && error.response?.data?.reason;
+  return reason ? `${message}\n${t('safety.staffReason', { reason })}` : message;
 }
 
 /** A failed request is expected on a phone. Any other error points to a defect. */

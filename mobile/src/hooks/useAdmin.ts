@@ -1,6 +1,5 @@
 import { keepPreviousData, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 
-import { getErrorCode } from '@/api/errors';
 import {
   type BookingSummary,
   getQueueSizes,
@@ -11,6 +10,8 @@ import {
   listStaffActions,
   listUserBookings,
   type Party,
+  type ReferenceMatches,
+  searchReferences,
   searchUsers,
   type StaffActionItem,
   type StaffBookingDetail,
@@ -21,7 +22,6 @@ import {
   type StaffUserDetail,
 } from '@/api/generated';
 import { SECOND_MS } from '@/utils/dates';
-import { isEntityId } from '@/utils/lookup';
 
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useScreenQuery } from './useScreenQuery';
@@ -49,25 +49,11 @@ export function useUserSearchQuery(searchTerm: string): PagedQuery<StaffUser> {
   });
 }
 
-async function findBooking(
-  searchTerm: string,
-  signal: AbortSignal,
-): Promise<BookingSummary | null> {
-  if (!isEntityId(searchTerm)) return null;
-  try {
-    const response = await getStaffBooking({ path: { bookingId: searchTerm }, signal });
-    return response.data.summary;
-  } catch (error) {
-    if (getErrorCode(error) === 'not_found') return null;
-    throw error;
-  }
-}
-
-/** `data` is null unless `searchTerm` is the id of a booking. */
-export function useBookingSearchQuery(searchTerm: string): UseQueryResult<BookingSummary | null> {
+export function useReferenceSearchQuery(searchTerm: string): UseQueryResult<ReferenceMatches> {
   return useScreenQuery({
-    queryKey: ['admin', 'bookingSearch', searchTerm],
-    queryFn: ({ signal }) => findBooking(searchTerm, signal),
+    queryKey: ['admin', 'referenceSearch', searchTerm],
+    queryFn: async ({ signal }) =>
+      (await searchReferences({ query: { query: searchTerm }, signal })).data,
     placeholderData: keepPreviousData,
   });
 }

@@ -61,10 +61,14 @@ export function useWithdrawalDecisionMutation(
   });
 }
 
-export function usePaymentSearchQuery(reference: string): PagedQuery<AdminPayment> {
+export function usePaymentSearchQuery(
+  reference: string,
+  payerId?: string,
+): PagedQuery<AdminPayment> {
   return usePagedQuery<AdminPayment>({
-    queryKey: ['admin', 'payments', reference],
-    fetchPage: (cursor, signal) => searchPayments({ query: { reference, cursor }, signal }),
+    queryKey: ['admin', 'payments', reference, payerId],
+    fetchPage: (cursor, signal) =>
+      searchPayments({ query: { reference, payerId, cursor }, signal }),
     placeholderData: keepPreviousData,
   });
 }

@@ -7,6 +7,8 @@ import { AdminBookingScreen } from '@/screens/admin/AdminBookingScreen';
 import { AdminUserScreen } from '@/screens/admin/AdminUserScreen';
 import { ApplicationQueueScreen } from '@/screens/admin/ApplicationQueueScreen';
 import { ApplicationReviewScreen } from '@/screens/admin/ApplicationReviewScreen';
+import { NameChangeQueueScreen } from '@/screens/admin/NameChangeQueueScreen';
+import { NameChangeReviewScreen } from '@/screens/admin/NameChangeReviewScreen';
 import { PaymentClaimQueueScreen } from '@/screens/admin/PaymentClaimQueueScreen';
 import { PaymentClaimReviewScreen } from '@/screens/admin/PaymentClaimReviewScreen';
 import { PaymentLookupScreen } from '@/screens/admin/PaymentLookupScreen';
@@ -133,6 +135,8 @@ export function RootNavigator({ user }: { user: UserAccount | undefined }): Reac
           <Stack.Screen name="PaymentLookup" component={PaymentLookupScreen} />
           <Stack.Screen name="PaymentClaimQueue" component={PaymentClaimQueueScreen} />
           <Stack.Screen name="PaymentClaimReview" component={PaymentClaimReviewScreen} />
+          <Stack.Screen name="NameChangeQueue" component={NameChangeQueueScreen} />
+          <Stack.Screen name="NameChangeReview" component={NameChangeReviewScreen} />
           <Stack.Screen name="ReportQueue" component={ReportQueueScreen} />
           <Stack.Screen name="ReportReview" component={ReportReviewScreen} />
           <Stack.Screen name="AdminUser" component={AdminUserScreen} />

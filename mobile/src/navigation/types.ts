@@ -75,9 +75,11 @@ export type StackParamList = {
   ApplicationReview: { teacherId: string };
   WithdrawalQueue: undefined;
   WithdrawalReview: { withdrawalId: string };
-  PaymentLookup: undefined;
+  PaymentLookup: { payerId: string } | undefined;
   PaymentClaimQueue: undefined;
   PaymentClaimReview: { claimId: string };
+  NameChangeQueue: undefined;
+  NameChangeReview: { teacherId: string };
   ReportQueue: undefined;
   ReportReview: { reportId: string };
   AdminUser: { userId: string };

@@ -7,6 +7,8 @@ import { disconnectNetwork, renderScreen } from '@test/renderScreen';
 import { AdminBookingScreen } from './admin/AdminBookingScreen';
 import { AdminHomeScreen } from './admin/AdminHomeScreen';
 import { AdminUserScreen } from './admin/AdminUserScreen';
+import { NameChangeQueueScreen } from './admin/NameChangeQueueScreen';
+import { NameChangeReviewScreen } from './admin/NameChangeReviewScreen';
 import { PaymentClaimQueueScreen } from './admin/PaymentClaimQueueScreen';
 import { PaymentClaimReviewScreen } from './admin/PaymentClaimReviewScreen';
 import { ReportQueueScreen } from './admin/ReportQueueScreen';
@@ -24,9 +26,9 @@ import { BookingsScreen } from './shared/BookingsScreen';
 import { ChatListScreen } from './shared/ChatListScreen';
 import { LessonNotesScreen } from './shared/LessonNotesScreen';
 import { NotificationsScreen } from './shared/NotificationsScreen';
-import { SeriesScreen } from './shared/SeriesScreen';
 import { ReceiptScreen } from './shared/ReceiptScreen';
 import { ReceiptsScreen } from './shared/ReceiptsScreen';
+import { SeriesScreen } from './shared/SeriesScreen';
 import { AvailabilityScreen } from './teacher/AvailabilityScreen';
 import { DashboardScreen } from './teacher/DashboardScreen';
 import { LessonNoteEditorScreen } from './teacher/LessonNoteEditorScreen';
@@ -70,6 +72,8 @@ describe.each([
   ['AdminUser', AdminUserScreen, ADMIN],
   ['PaymentClaimQueue', PaymentClaimQueueScreen, ADMIN],
   ['PaymentClaimReview', PaymentClaimReviewScreen, ADMIN],
+  ['NameChangeQueue', NameChangeQueueScreen, ADMIN],
+  ['NameChangeReview', NameChangeReviewScreen, ADMIN],
   ['ReportQueue', ReportQueueScreen, ADMIN],
   ['ReportReview', ReportReviewScreen, ADMIN],
   ['StaffLog', StaffLogScreen, ADMIN],

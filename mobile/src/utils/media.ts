@@ -9,6 +9,8 @@ export interface GalleryItem {
   captionTranslation?: TextTranslation;
   /** Keeps the file out of the disk cache. */
   isConfidential?: boolean;
+  /** Lets the viewer report the item. */
+  workSampleId?: string;
 }
 
 export function getAspectRatio({ width, height }: MediaView): number {

@@ -14,6 +14,7 @@ export const INCOMING_CALL_TAG = 'incoming-call';
 
 const STAFF_QUEUE_ROUTES = new Map<NotificationTarget['id'], StackRoute>([
   ['applications', { name: 'ApplicationQueue' }],
+  ['names', { name: 'NameChangeQueue' }],
   ['payments', { name: 'PaymentClaimQueue' }],
   ['withdrawals', { name: 'WithdrawalQueue' }],
   ['reports', { name: 'ReportQueue' }],
@@ -34,6 +35,7 @@ export function getTargetRoute({ type, id }: NotificationTarget): StackRoute {
   if (type === 'payment' && id) return { name: 'Payment', params: { paymentId: id } };
   if (type === 'wallet') return { name: 'Wallet' };
   if (type === 'application') return { name: 'TeacherApplication' };
+  if (type === 'name') return { name: 'EditProfile' };
   if (type === 'review' && id) return { name: 'ReceivedReview', params: { bookingId: id } };
   if (type === 'report' && id) return { name: 'ReportDecision', params: { reportId: id } };
   const queueRoute = type === 'staff_queue' && STAFF_QUEUE_ROUTES.get(id);

@@ -12,10 +12,10 @@ from app.account.errors import (
 )
 from app.addresses.models import SavedAddress
 from app.applications.service import erase_teacher_data
-from app.audit.models import StaffAction
 from app.auth.sessions import revoke_user_sessions
 from app.availability.models import AvailabilityException, AvailabilityRule
-from app.blocks.models import Block
+from app.blocks.carry_over import retain_blocks
+from app.blocks.models import Block, RetainedBlock
 from app.bookings.erasure import erase_booking_data
 from app.bookings.expiry import close_overdue_request
 from app.bookings.locking import lock_upcoming_bookings
@@ -55,8 +55,10 @@ def delete_account(transaction: Transaction, user: User) -> None:
             close_overdue_request(transaction, booking.request)
     revoke_user_sessions(transaction, user.id)
     mark_contacts_affected(transaction, user.id)
+    for identifier in filter(None, [user.email, user.phone]):
+        retain_blocks(transaction, user, identifier)
     delete_personal_rows(transaction, user.id)
-    erase_free_text(transaction, user.id)
+    erase_review_texts(transaction, user.id)
     erase_teacher_data(transaction, user.id)
     erase_booking_data(transaction, user.id)
     erase_claim_data(transaction, user.id)
@@ -110,6 +112,7 @@ def delete_personal_rows(transaction: Transaction, user_id: str) -> None:
         delete(Favourite).filter_by(teacher_id=user_id),
         delete(Block).filter_by(blocker_id=user_id),
         delete(Block).filter_by(blocked_id=user_id),
+        delete(RetainedBlock).filter_by(blocker_id=user_id),
         delete(AvailabilityRule).filter_by(teacher_id=user_id),
         delete(AvailabilityException).filter_by(teacher_id=user_id),
     ]
@@ -117,8 +120,6 @@ def delete_personal_rows(transaction: Transaction, user_id: str) -> None:
         transaction.session.exec(statement)
 
 
-def erase_free_text(transaction: Transaction, user_id: str) -> None:
-    """Blank the text of rows that stay: stars count in a rating, and staff actions are audited."""
-    session = transaction.session
-    session.exec(update(Review).filter_by(learner_id=user_id).values(text=""))
-    session.exec(update(StaffAction).filter_by(affected_user_id=user_id).values(reason=None))
+def erase_review_texts(transaction: Transaction, user_id: str) -> None:
+    """The rows stay, because their stars count in a rating."""
+    transaction.session.exec(update(Review).filter_by(learner_id=user_id).values(text=""))

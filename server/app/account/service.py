@@ -1,4 +1,5 @@
 from app.account.schemas import AccountInput
+from app.admin.name_changes import queue_name_change
 from app.contacts.service import mark_contacts_affected
 from app.media.service import replace_avatar
 from app.runtime import Transaction
@@ -9,8 +10,9 @@ from app.users.service import lock_users
 
 def update_account(transaction: Transaction, user: User, changes: AccountInput) -> UserAccount:
     lock_users(transaction, user.id)
-    if changes.name is not None:
+    if changes.name is not None and changes.name != user.name:
         user.name = changes.name
+        queue_name_change(transaction, user)
         mark_contacts_affected(transaction, user.id)
     if changes.language is not None:
         user.language = changes.language

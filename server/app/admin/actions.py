@@ -5,6 +5,7 @@ from sqlmodel import col, select
 from app.admin.schemas import StaffActionItem
 from app.audit.models import StaffAction
 from app.pagination import Page, PageOrder, fetch_page
+from app.reports.models import Report
 from app.runtime import Transaction
 from app.users.service import load_user_summaries
 
@@ -22,13 +23,17 @@ def list_staff_actions(
     actor_ids = [action.actor_id for action in actions]
     affected_user_ids = [action.affected_user_id for action in actions]
     users = load_user_summaries(transaction, [*actor_ids, *affected_user_ids])
+    target_ids = [action.target_id for action in actions]
+    reports = transaction.session.exec(select(Report).where(col(Report.id).in_(target_ids)))
+    resolutions = {report.id: report.resolution for report in reports}
     items = [
         StaffActionItem(
             id=action.id,
             kind=action.kind,
-            actor=users[action.actor_id],
-            affected_user=users[action.affected_user_id],
+            actor=users[action.actor_id].replace_name(action.actor_name),
+            affected_user=users[action.affected_user_id].replace_name(action.affected_user_name),
             target_id=action.target_id,
+            resolution=resolutions.get(action.target_id),
             reason=action.reason,
             created_at=action.created_at,
         )

@@ -1,6 +1,6 @@
 """Staff look-up of bookings."""
 
-from sqlmodel import select
+from sqlmodel import desc, select
 
 from app.admin.schemas import BookingSettlement, StaffBookingDetail, StaffReview
 from app.bookings.input_schemas import BookingListQuery
@@ -11,6 +11,8 @@ from app.bookings.schemas import BookingSummary
 from app.bookings.summaries import build_booking_summaries, build_timeline
 from app.database import get_entity
 from app.pagination import Page
+from app.payments.models import Payment
+from app.payments.staff import build_admin_payments
 from app.reviews.models import Review
 from app.runtime import Transaction
 from app.users.service import get_user
@@ -31,6 +33,9 @@ def get_booking_detail(transaction: Transaction, booking_id: str) -> StaffBookin
 
 def build_booking_detail(transaction: Transaction, booking: Booking) -> StaffBookingDetail:
     review = transaction.session.exec(select(Review).where(Review.booking_id == booking.id)).first()
+    payments = transaction.session.exec(
+        select(Payment).filter_by(request_id=booking.request_id).order_by(desc(Payment.id))
+    ).all()
     return StaffBookingDetail(
         summary=build_booking_summaries(transaction, [booking])[0],
         address=booking.request.address,
@@ -38,6 +43,7 @@ def build_booking_detail(transaction: Transaction, booking: Booking) -> StaffBoo
         qr_paid_satang=booking.qr_paid_satang,
         has_open_report=booking.has_open_report,
         settlement=BookingSettlement.model_validate(booking) if booking.settled_at else None,
+        payments=build_admin_payments(transaction, payments),
         timeline=build_timeline(booking),
         review=StaffReview.model_validate(review) if review else None,
     )

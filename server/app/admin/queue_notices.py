@@ -31,6 +31,7 @@ def update_announcements(transaction: Transaction) -> None:
     sizes = get_queue_sizes(transaction)
     queues = [
         ("applications", sizes.application_count, NotificationKind.APPLICATIONS_QUEUED),
+        ("names", sizes.name_change_count, NotificationKind.NAMES_QUEUED),
         ("payments", sizes.payment_claim_count, NotificationKind.PAYMENTS_QUEUED),
         ("withdrawals", sizes.withdrawal_count, NotificationKind.WITHDRAWALS_QUEUED),
         ("reports", sizes.report_count, NotificationKind.REPORTS_QUEUED),

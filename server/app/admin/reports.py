@@ -6,6 +6,7 @@ from app.admin.bookings import build_booking_detail
 from app.admin.schemas import (
     BookingSettlement,
     ReportedMessage,
+    ReportedProfile,
     ResolutionOption,
     StaffReport,
     StaffReportDetail,
@@ -25,7 +26,10 @@ from app.reports.resolution import (
     list_reporter_ids,
 )
 from app.reports.schemas import ReportSummary
+from app.reports.service import load_content_media
+from app.reports.targets import find_published_bio
 from app.runtime import Transaction
+from app.teachers.portfolio import load_portfolio
 from app.translation.service import load_translation
 from app.users.models import User
 from app.users.service import load_user_summaries
@@ -46,7 +50,7 @@ def build_staff_reports(transaction: Transaction, reports: list[Report]) -> list
         StaffReport(
             **dict(ReportSummary.model_validate(report)),
             reporter=users[report.reporter_id] if report.reporter_id else None,
-            reported_user=users[report.reported_user_id],
+            reported_user=users[report.reported_user_id].replace_name(report.reported_name),
         )
         for report in reports
     ]
@@ -59,6 +63,8 @@ def get_report_detail(transaction: Transaction, admin: User, report_id: str) -> 
     return StaffReportDetail(
         **dict(build_staff_reports(transaction, [report])[0]),
         content_text=report.content_text,
+        content_media=load_content_media(transaction, report),
+        profile=find_reported_profile(transaction, report),
         booking=build_booking_detail(transaction, booking) if booking else None,
         message=find_reported_message(transaction, admin, report),
         review=StaffReview.model_validate(review) if review else None,
@@ -73,6 +79,15 @@ def find_reported_booking(transaction: Transaction, report: Report) -> Booking |
     if report.target_kind != ReportTargetKind.BOOKING:
         return None
     return transaction.session.get_one(Booking, report.target_id)
+
+
+def find_reported_profile(transaction: Transaction, report: Report) -> ReportedProfile | None:
+    if report.target_kind != ReportTargetKind.USER:
+        return None
+    return ReportedProfile(
+        bio=find_published_bio(transaction, report.target_id),
+        work_samples=load_portfolio(transaction, report.target_id),
+    )
 
 
 def find_reported_message(

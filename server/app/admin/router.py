@@ -3,8 +3,19 @@ from typing import Annotated
 
 from fastapi import APIRouter, Path, Query
 
-from app.admin import actions, bookings, queues, reports, suspension, users
+from app.admin import (
+    actions,
+    bookings,
+    moderation,
+    name_changes,
+    queues,
+    references,
+    reports,
+    suspension,
+    users,
+)
 from app.admin.schemas import (
+    ReferenceMatches,
     StaffActionItem,
     StaffBookingDetail,
     StaffQueueSizes,
@@ -13,20 +24,21 @@ from app.admin.schemas import (
     StaffUser,
     StaffUserDetail,
 )
+from app.applications.schemas import NameApprovalInput, NameChange, NameRejectionInput
 from app.audit.schemas import ReasonInput
 from app.auth.dependencies import CurrentAdmin
 from app.auth.schemas import IDENTIFIER_MAX_LENGTH
 from app.bookings.input_schemas import BookingListQuery
 from app.bookings.schemas import BookingSummary
 from app.database import ID_LENGTH
-from app.dependencies import BookingIdPath, TransactionDep, UserIdPath
+from app.dependencies import BookingIdPath, TeacherIdPath, TransactionDep, UserIdPath
 from app.pagination import CursorQuery, Page
-from app.reports import resolution
 from app.reports.schemas import ReportResolutionInput, ReportSummary
 
 router = APIRouter(prefix="/admin", tags=["admin"])
 
 ReportIdPath = Annotated[str, Path(alias="reportId")]
+SearchQuery = Annotated[str, Query(min_length=1, max_length=IDENTIFIER_MAX_LENGTH)]
 
 
 @router.get("/queues")
@@ -34,11 +46,19 @@ def get_queue_sizes(admin: CurrentAdmin, transaction: TransactionDep) -> StaffQu
     return queues.get_queue_sizes(transaction)
 
 
+@router.get("/references")
+def search_references(
+    admin: CurrentAdmin, transaction: TransactionDep, query: SearchQuery
+) -> ReferenceMatches:
+    """`query` is a booking's or payment's id, a QR or bank reference, or a receipt number."""
+    return references.search_references(transaction, query)
+
+
 @router.get("/users")
 def search_users(
     admin: CurrentAdmin,
     transaction: TransactionDep,
-    query: Annotated[str, Query(min_length=1, max_length=IDENTIFIER_MAX_LENGTH)],
+    query: SearchQuery,
     cursor: CursorQuery = None,
 ) -> Page[StaffUser]:
     """`query` holds parts of a name, or a whole e-mail address, phone number or id."""
@@ -108,7 +128,7 @@ def resolve_report(
     report_id: ReportIdPath,
     body: ReportResolutionInput,
 ) -> ReportSummary:
-    report = resolution.resolve_report(transaction, admin, report_id, body)
+    report = moderation.resolve_report(transaction, admin, report_id, body)
     return ReportSummary.model_validate(report)
 
 
@@ -119,7 +139,34 @@ def hide_review(
     review_id: Annotated[str, Path(alias="reviewId")],
     body: ReasonInput,
 ) -> None:
-    resolution.hide_review_and_close_reports(transaction, admin, review_id, body.reason)
+    moderation.hide_review_and_close_reports(transaction, admin, review_id, body.reason)
+
+
+@router.get("/name-changes")
+def list_name_changes(
+    admin: CurrentAdmin, transaction: TransactionDep, cursor: CursorQuery = None
+) -> Page[NameChange]:
+    return name_changes.list_name_changes(transaction, cursor)
+
+
+@router.post("/name-changes/{teacherId}/approve", status_code=HTTPStatus.NO_CONTENT)
+def approve_name_change(
+    admin: CurrentAdmin,
+    transaction: TransactionDep,
+    teacher_id: TeacherIdPath,
+    body: NameApprovalInput,
+) -> None:
+    name_changes.approve_name_change(transaction, admin, teacher_id, body.expected_name)
+
+
+@router.post("/name-changes/{teacherId}/reject", status_code=HTTPStatus.NO_CONTENT)
+def reject_name_change(
+    admin: CurrentAdmin,
+    transaction: TransactionDep,
+    teacher_id: TeacherIdPath,
+    body: NameRejectionInput,
+) -> None:
+    name_changes.reject_name_change(transaction, admin, teacher_id, body.expected_name, body.reason)
 
 
 @router.get("/actions")

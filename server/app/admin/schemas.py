@@ -5,10 +5,12 @@ from pydantic import Field
 from app.audit.models import StaffActionKind
 from app.bookings.schemas import BookingSummary, TimelineEntry
 from app.media.schemas import MediaView
+from app.payments.schemas import AdminPayment
 from app.reports.models import ReportResolution
 from app.reports.schemas import ReportSummary
 from app.schemas import ApiModel
 from app.teachers.models import TeacherStatus
+from app.teachers.schemas import PortfolioItemView
 from app.translation.schemas import TextTranslation
 from app.users.schemas import UserAccount, UserSummary
 from app.wallet.schemas import WalletSummary
@@ -21,6 +23,7 @@ class StaffQueueSizes(ApiModel):
     withdrawal_count: int
     report_count: int
     payment_claim_count: int
+    name_change_count: int
 
 
 class StaffActionItem(ApiModel):
@@ -29,6 +32,7 @@ class StaffActionItem(ApiModel):
     actor: UserSummary
     affected_user: UserSummary
     target_id: str
+    resolution: ReportResolution | None = Field(description="Set if the target is a report.")
     reason: str | None
     created_at: datetime
 
@@ -69,8 +73,14 @@ class StaffBookingDetail(ApiModel):
     qr_paid_satang: int
     has_open_report: bool
     settlement: BookingSettlement | None = Field(description="Null until the booking is settled.")
+    payments: list[AdminPayment] = Field(description="Of the whole request, newest first.")
     timeline: list[TimelineEntry]
     review: StaffReview | None
+
+
+class ReferenceMatches(ApiModel):
+    bookings: list[BookingSummary]
+    payments: list[AdminPayment]
 
 
 class StaffReport(ReportSummary):
@@ -84,6 +94,13 @@ class ReportedMessage(ApiModel):
     created_at: datetime
 
 
+class ReportedProfile(ApiModel):
+    """What the profile of a reported user shows now."""
+
+    bio: str | None
+    work_samples: list[PortfolioItemView]
+
+
 class ResolutionOption(ApiModel):
     resolution: ReportResolution
     settlement: BookingSettlement | None = Field(
@@ -92,7 +109,11 @@ class ResolutionOption(ApiModel):
 
 
 class StaffReportDetail(StaffReport):
-    content_text: str | None = Field(description="The message or review as it was reported.")
+    content_text: str | None = Field(description="The message, review, caption or bio as reported.")
+    content_media: MediaView | None = Field(
+        description="The attachment, sample or avatar as reported."
+    )
+    profile: ReportedProfile | None
     booking: StaffBookingDetail | None
     message: ReportedMessage | None
     review: StaffReview | None

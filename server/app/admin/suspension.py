@@ -17,6 +17,7 @@ def suspend_user(transaction: Transaction, admin: User, user_id: str, reason: st
     cancel_bookings_on_suspension(transaction, admin, user.id)
     if user.suspended_at is None:
         user.suspended_at = transaction.now
+        user.suspension_reason = reason
         mark_contacts_affected(transaction, user.id)
         revoke_user_sessions(transaction, user.id)
         record_user_action(transaction, admin, StaffActionKind.SUSPEND_USER, user, reason)
@@ -28,6 +29,7 @@ def restore_user(transaction: Transaction, admin: User, user_id: str, reason: st
     user = get_user(transaction, user_id)
     if user.suspended_at is not None:
         user.suspended_at = None
+        user.suspension_reason = None
         mark_contacts_affected(transaction, user.id)
         record_user_action(transaction, admin, StaffActionKind.RESTORE_USER, user, reason)
     return user

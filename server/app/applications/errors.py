@@ -21,3 +21,13 @@ class ApplicationAlreadyDecidedError(ApiError):
 class ApplicationChangedError(ApiError):
     status = HTTPStatus.CONFLICT
     code = "application_changed"
+
+
+class ApplicantSuspendedError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "applicant_suspended"
+
+
+class NameChangeOutdatedError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "name_change_outdated"

@@ -6,7 +6,8 @@ from app.digests import SHA256_HEX_LENGTH
 from app.media.schemas import FileKey, MediaView
 from app.schemas import ApiModel, Instant
 from app.teachers.models import Subject, TeacherStatus
-from app.teachers.schemas import TeacherProfileInput
+from app.teachers.schemas import TeacherProfileFields, TeacherProfileInput
+from app.users.models import NAME_MAX_LENGTH
 from app.users.schemas import UserAccount, UserSummary
 
 MAX_DOCUMENTS = 10
@@ -35,7 +36,7 @@ class ApplicationDocumentView(ApplicationDocumentInput):
     media: MediaView
 
 
-class TeacherApplication(TeacherProfileInput):
+class TeacherApplication(TeacherProfileFields):
     """Also a valid `TeacherApplicationInput`, so it can prefill a resubmission."""
 
     applicant: UserAccount
@@ -45,6 +46,9 @@ class TeacherApplication(TeacherProfileInput):
     submission_count: int
     submitted_at: Instant
     decided_at: Instant | None
+    approved_name: str | None
+    renamed_at: Instant | None = Field(description="Set while a changed name waits for staff.")
+    name_reject_reason: str | None = Field(description="Why staff restored `approvedName`.")
 
 
 class OwnApplicationResponse(ApiModel):
@@ -53,6 +57,7 @@ class OwnApplicationResponse(ApiModel):
 
 class ApplicationReviewDetail(TeacherApplication):
     last_reject_reason: str | None = Field(description="Kept after a resubmission.")
+    is_suspended: bool
     revision: str = Field(description="Changes with the answers, documents and applicant's name.")
 
 
@@ -68,7 +73,24 @@ class ApplicationRejectionInput(ApplicationApprovalInput, ReasonInput):
 
 class ApplicationQueueItem(ApiModel):
     applicant: UserSummary
+    is_suspended: bool
     subjects: list[Subject]
     years_teaching: int
     submission_count: int
     submitted_at: Instant
+
+
+class NameChange(ApiModel):
+    teacher: UserSummary
+    approved_name: str | None
+    renamed_at: Instant
+
+
+class NameApprovalInput(ApiModel):
+    expected_name: str = Field(
+        max_length=NAME_MAX_LENGTH, description="The new name that staff have read."
+    )
+
+
+class NameRejectionInput(NameApprovalInput, ReasonInput):
+    pass

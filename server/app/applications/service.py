@@ -31,6 +31,9 @@ def load_application(
         submission_count=profile.submission_count,
         submitted_at=profile.submitted_at,
         decided_at=profile.decided_at,
+        approved_name=profile.approved_name,
+        renamed_at=profile.renamed_at,
+        name_reject_reason=profile.name_reject_reason,
     )
 
 
@@ -85,10 +88,12 @@ def erase_teacher_data(transaction: Transaction, user_id: str) -> None:
     replace_documents(transaction, user_id, [])
     replace_subjects(transaction, user_id, [])
     transaction.session.exec(delete(PortfolioItem).where(col(PortfolioItem.teacher_id) == user_id))
-    # This status excludes the profile from both search and the review queue.
-    profile.status = TeacherStatus.REJECTED
+    if profile.status == TeacherStatus.PENDING:
+        profile.status = TeacherStatus.WITHDRAWN
     profile.reject_reason = None
     profile.approved_name = None
+    profile.renamed_at = None
+    profile.name_reject_reason = None
     profile.bio = ""
     profile.teaching_history = []
     profile.languages = []

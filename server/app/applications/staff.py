@@ -6,7 +6,11 @@ from collections import defaultdict
 from sqlmodel import col, desc, select
 
 from app.applications.documents import start_id_retention_period
-from app.applications.errors import ApplicationAlreadyDecidedError, ApplicationChangedError
+from app.applications.errors import (
+    ApplicantSuspendedError,
+    ApplicationAlreadyDecidedError,
+    ApplicationChangedError,
+)
 from app.applications.schemas import (
     ApplicationQueueItem,
     ApplicationReviewDetail,
@@ -22,7 +26,8 @@ from app.pagination import Page, PageOrder, fetch_page
 from app.runtime import Transaction
 from app.teachers.models import Subject, TeacherProfile, TeacherStatus, TeacherSubject
 from app.users.models import Role, User
-from app.users.service import get_user, load_user_summaries, lock_users
+from app.users.schemas import UserSummary
+from app.users.service import get_user, lock_users
 
 OLDEST_FIRST = PageOrder(
     col(TeacherProfile.submitted_at), col(TeacherProfile.user_id), descending=False
@@ -49,11 +54,13 @@ def list_pending_applications(
     statement = select(TeacherProfile).where(TeacherProfile.status == TeacherStatus.PENDING)
     profiles, next_cursor = fetch_page(transaction.session, statement, OLDEST_FIRST, cursor)
     teacher_ids = [profile.user_id for profile in profiles]
-    applicants = load_user_summaries(transaction, teacher_ids)
+    users = transaction.session.exec(select(User).where(col(User.id).in_(teacher_ids)))
+    applicants = {user.id: user for user in users}
     subjects = load_subjects_by_teacher(transaction, teacher_ids)
     items = [
         ApplicationQueueItem(
-            applicant=applicants[profile.user_id],
+            applicant=UserSummary.model_validate(applicants[profile.user_id]),
+            is_suspended=applicants[profile.user_id].suspended_at is not None,
             subjects=subjects[profile.user_id],
             years_teaching=profile.years_teaching,
             submission_count=profile.submission_count,
@@ -87,6 +94,7 @@ def get_review_detail(transaction: Transaction, teacher_id: str) -> ApplicationR
     return ApplicationReviewDetail(
         **dict(application),
         last_reject_reason=last_reject_reason,
+        is_suspended=applicant.suspended_at is not None,
         revision=calculate_revision(application),
     )
 
@@ -134,6 +142,8 @@ def approve_application(
     transaction: Transaction, admin: User, teacher_id: str, expected_revision: str | None
 ) -> ApplicationReviewDetail:
     applicant, profile = lock_pending_applicant(transaction, teacher_id, expected_revision)
+    if applicant.suspended_at is not None:
+        raise ApplicantSuspendedError(f"{teacher_id=} is suspended")
     record_decision(transaction, admin, profile, StaffActionKind.APPROVE_APPLICATION)
     profile.status = TeacherStatus.APPROVED
     profile.approved_name = applicant.name

@@ -11,11 +11,14 @@ from app.database import (
     TimestampColumn,
     create_enum_type,
 )
+from app.users.models import NAME_MAX_LENGTH
 
 
 class StaffActionKind(StrEnum):
     APPROVE_APPLICATION = "approve_application"
     REJECT_APPLICATION = "reject_application"
+    APPROVE_NAME_CHANGE = "approve_name_change"
+    REJECT_NAME_CHANGE = "reject_name_change"
     APPROVE_WITHDRAWAL = "approve_withdrawal"
     REJECT_WITHDRAWAL = "reject_withdrawal"
     PAY_OUT_BALANCE = "pay_out_balance"
@@ -38,6 +41,9 @@ class StaffAction(Entity, table=True):
     # No foreign key: its check would lock the admin after the affected users, out of id order.
     actor_id: str = Field(max_length=ID_LENGTH)
     affected_user_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH)
+    # The names at the time of the action, which a later change or deletion leaves as they are.
+    actor_name: str = Field(max_length=NAME_MAX_LENGTH)
+    affected_user_name: str = Field(max_length=NAME_MAX_LENGTH)
     kind: StaffActionKind = Field(sa_type=create_enum_type(StaffActionKind))
     # The id of the application, withdrawal, payment, report, review or user; `kind` says which.
     target_id: str = Field(max_length=ID_LENGTH)

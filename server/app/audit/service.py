@@ -2,6 +2,7 @@ from app.audit.errors import SelfDecisionError
 from app.audit.models import StaffAction, StaffActionKind
 from app.runtime import Transaction
 from app.users.models import User
+from app.users.service import get_user
 
 
 def ensure_not_self_decision(admin: User, affected_user_id: str) -> None:
@@ -24,6 +25,8 @@ def record_staff_action(
         StaffAction(
             actor_id=admin.id,
             affected_user_id=affected_user_id,
+            actor_name=admin.name,
+            affected_user_name=get_user(transaction, affected_user_id).name,
             kind=kind,
             target_id=target_id,
             reason=reason,

@@ -15,6 +15,7 @@ from app.auth.identifiers import is_email_address, normalize_identifier
 from app.auth.rate_limits import RESEND_INTERVAL, release_code_request, reserve_code_request
 from app.auth.schemas import CodeReceipt, CodeRequestInput, CodeVerificationInput, SignInResult
 from app.auth.sessions import Identity, issue_token, lock_identity, revoke_session
+from app.blocks.carry_over import restore_blocks
 from app.integrations.protocols import Email, IntegrationError, Integrations
 from app.languages import Language
 from app.runtime import Runtime, Transaction
@@ -88,7 +89,9 @@ def attempt_sign_in(
         return None
     user = get_or_create_user(transaction, identifier, verification.language)
     if user.suspended_at is not None:
-        raise AccountSuspendedError(f"user_id={user.id} is suspended")
+        raise AccountSuspendedError(
+            f"user_id={user.id} is suspended", reason=user.suspension_reason
+        )
     token = issue_token(transaction, user.id)
     return SignInResult(token=token, user=UserAccount.model_validate(user))
 
@@ -107,6 +110,7 @@ def get_or_create_user(transaction: Transaction, identifier: str, language: Lang
         user.phone = identifier
     transaction.session.add(user)
     transaction.session.flush()
+    restore_blocks(transaction, user, identifier)
     return user
 
 

@@ -1,8 +1,8 @@
 from sqlalchemy import bindparam
-from sqlmodel import col, select
+from sqlmodel import col, delete, select
 
 from app.blocks.errors import UserBlockedError
-from app.blocks.models import Block
+from app.blocks.models import Block, RetainedBlock
 from app.errors import InvalidInputError
 from app.pagination import Page, PageOrder, fetch_page
 from app.runtime import Transaction
@@ -23,9 +23,13 @@ def block_user(transaction: Transaction, blocker: User, blocked_id: str) -> None
     if blocked.id == blocker.id:
         raise InvalidInputError(f"user_id={blocked.id} is the caller")
     lock_users(transaction, blocker.id, blocked.id)
-    if transaction.session.get(Block, (blocker.id, blocked.id)) is None:
+    insert_block(transaction, blocker.id, blocked.id)
+
+
+def insert_block(transaction: Transaction, blocker_id: str, blocked_id: str) -> None:
+    if transaction.session.get(Block, (blocker_id, blocked_id)) is None:
         transaction.session.add(
-            Block(blocker_id=blocker.id, blocked_id=blocked.id, created_at=transaction.now)
+            Block(blocker_id=blocker_id, blocked_id=blocked_id, created_at=transaction.now)
         )
 
 
@@ -34,6 +38,9 @@ def unblock_user(transaction: Transaction, blocker: User, blocked_id: str) -> No
     block = transaction.session.get(Block, (blocker.id, blocked_id))
     if block is not None:
         transaction.session.delete(block)
+        transaction.session.exec(
+            delete(RetainedBlock).filter_by(blocker_id=blocker.id, blocked_id=blocked_id)
+        )
 
 
 def list_blocked_users(

@@ -66,6 +66,13 @@ def lock_booking(transaction: Transaction, user: User, booking_id: str) -> Booki
     return booking
 
 
+def list_upcoming_party_ids(transaction: Transaction, user_id: str) -> list[str]:
+    statement = select(Booking.learner_id, Booking.teacher_id).where(
+        build_party_condition([user_id]), Booking.tab == BookingTab.UPCOMING
+    )
+    return list({party_id for row in transaction.session.exec(statement) for party_id in row})
+
+
 def lock_upcoming_bookings(transaction: Transaction, user_id: str) -> Sequence[Booking]:
     """Lock the user and the other party of each of their bookings that is not final."""
     statement = (

@@ -23,6 +23,7 @@ FREE_CANCELLATION_NOTICE = timedelta(hours=24)
 ARRIVAL_TIMEOUT = timedelta(minutes=30)
 TRAVEL_LEAD_TIME = timedelta(hours=3)
 REVIEW_EDIT_PERIOD = timedelta(days=7)
+REPORT_PERIOD = timedelta(days=30)
 
 PRE_TRAVEL_STATUSES = (Status.REQUESTED, Status.ACCEPTED, Status.PAID)
 IN_PROGRESS_STATUSES = (Status.TRAVELLING, Status.ARRIVED, Status.TEACHING)
@@ -149,9 +150,15 @@ def get_free_cancellation_change(
     return FreeCancellationChange.ENDS if is_free_now else FreeCancellationChange.RESTORES
 
 
+def is_report_period_over(booking: Booking, now: datetime) -> bool:
+    return now >= booking.end_at + REPORT_PERIOD
+
+
 def is_reportable(booking: Booking, now: datetime) -> bool:
     has_started = booking.status in ADVANCE_STATUSES or now >= booking.start_at
-    return booking.confirmed_at is not None and has_started
+    return (
+        booking.confirmed_at is not None and has_started and not is_report_period_over(booking, now)
+    )
 
 
 def is_review_editable(booking: Booking, now: datetime) -> bool:

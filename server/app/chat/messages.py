@@ -17,10 +17,11 @@ from app.chat.membership import (
 from app.chat.models import MISSED_CALL_OUTCOMES, Message
 from app.chat.translation import start_message_translation
 from app.media.models import MediaPurpose
-from app.media.service import attach_file
+from app.media.service import attach_file, release_files
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
 from app.runtime import Transaction
+from app.translation.cache import erase_text_translations
 from app.translation.schemas import TextTranslation
 from app.translation.service import NO_TRANSLATION
 from app.users.models import User
@@ -116,6 +117,14 @@ def build_message_event(
 ) -> NewMessageEvent:
     attachments = load_attachments(transaction, [message])
     return NewMessageEvent(message=build_chat_message(message, translation, attachments))
+
+
+def erase_message(transaction: Transaction, message: Message) -> None:
+    if message.file_key is not None:
+        release_files(transaction, [message.file_key])
+    erase_text_translations(transaction, [message.text])
+    message.text = ""
+    message.file_key = None
 
 
 def erase_chat_data(transaction: Transaction, user_id: str) -> None:

@@ -52,7 +52,7 @@ class ChatMessage(ApiModel):
     translation: TextTranslation
     attachment: MediaView | None
     call: CallEntry | None
-    is_deleted: bool = Field(description="The content went with the sender's account.")
+    is_deleted: bool = Field(description="By staff, or with the sender's account.")
 
 
 class ConversationSummary(ApiModel):

@@ -57,7 +57,8 @@ class MediaFile(SQLModel, table=True):
     )
 
     key: str = Field(primary_key=True, max_length=FILE_KEY_LENGTH)
-    owner_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH)
+    # None for a copy that staff keep, which no user can attach, export or release.
+    owner_id: str | None = Field(foreign_key="users.id", max_length=ID_LENGTH)
     purpose: MediaPurpose = Field(sa_type=create_enum_type(MediaPurpose))
     kind: MediaKind = Field(sa_type=create_enum_type(MediaKind))
     width: int | None = None

@@ -9,8 +9,9 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from app.errors import NotFoundError
 from app.media.errors import FileUnavailableError
-from app.media.models import MediaFile, MediaKind, MediaPurpose, MediaVariant
+from app.media.models import MediaFile, MediaKind, MediaPurpose, MediaVariant, generate_file_key
 from app.media.schemas import DownloadQuery, MediaView
+from app.media.storage import link_file_directory
 from app.media.urls import build_file_url, verify_signature
 from app.runtime import Transaction
 from app.users.models import User
@@ -83,15 +84,31 @@ def replace_files(
     release_files(transaction, set(old_keys) - set(new_keys))
 
 
+def copy_file_privately(transaction: Transaction, source_key: str) -> str | None:
+    """Return the key of a copy that has no owner, or None if the source is already released."""
+    source = transaction.session.exec(select_unexpired_files(transaction, [source_key])).first()
+    if source is None:
+        return None
+    columns = {"key": generate_file_key(), "owner_id": None, "purpose": MediaPurpose.DOCUMENT}
+    copy = MediaFile(**source.model_dump() | columns)
+    transaction.session.add(copy)
+    link_file_directory(transaction.runtime.settings.media_directory, source.key, copy.key)
+    return copy.key
+
+
+def list_avatar_keys(transaction: Transaction, user_id: str) -> list[str]:
+    """Return the key of the user's avatar, if they have one."""
+    statement = select(MediaFile.key).where(
+        MediaFile.owner_id == user_id,
+        MediaFile.purpose == MediaPurpose.AVATAR,
+        col(MediaFile.expires_at).is_(None),
+    )
+    return list(transaction.session.exec(statement))
+
+
 def replace_avatar(transaction: Transaction, user: User, file_key: str | None) -> None:
     """Set `user.avatar_url` to the upload, or clear it, and release the previous avatar."""
-    old_keys = transaction.session.exec(
-        select(MediaFile.key).where(
-            MediaFile.owner_id == user.id,
-            MediaFile.purpose == MediaPurpose.AVATAR,
-            col(MediaFile.expires_at).is_(None),
-        )
-    ).all()
+    old_keys = list_avatar_keys(transaction, user.id)
     if file_key is None:
         release_files(transaction, old_keys)
         user.avatar_url = None

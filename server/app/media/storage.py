@@ -1,6 +1,7 @@
 """The layout of the media directory: one directory per file key, holding the file's variants."""
 
 import errno
+import os
 import shutil
 import time
 from collections.abc import Iterator
@@ -48,6 +49,15 @@ def publish_directory(staging_directory: Path, media_directory: Path, file_key: 
     file_directory = get_file_directory(media_directory, file_key)
     file_directory.parent.mkdir(exist_ok=True)
     staging_directory.rename(file_directory)
+
+
+def link_file_directory(media_directory: Path, source_key: str, file_key: str) -> None:
+    """Hard links take no time or space, and keep the content when the source is deleted."""
+    shutil.copytree(
+        get_file_directory(media_directory, source_key),
+        get_file_directory(media_directory, file_key),
+        copy_function=os.link,
+    )
 
 
 def delete_file_directory(media_directory: Path, file_key: str) -> None:

@@ -33,6 +33,7 @@ class Payment(Entity, table=True):
     __tablename__ = "payments"
     __table_args__ = (
         Index(None, "payer_id", "request_id"),
+        Index(None, "payer_id", "created_at"),
         Index(None, "state", "expires_at"),
         Index(None, "created_at"),
         TABLE_OPTIONS,

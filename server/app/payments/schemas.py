@@ -10,7 +10,7 @@ from app.ledger.models import BANK_REFERENCE_MAX_LENGTH
 from app.media.schemas import FileKey, MediaView
 from app.pagination import CursorQuery
 from app.payments.models import PaymentClaimState, PaymentState
-from app.schemas import ApiModel
+from app.schemas import ApiModel, EntityId
 from app.translation.schemas import TextTranslation
 from app.users.schemas import UserSummary
 
@@ -81,8 +81,14 @@ class ReceivedTransferView(ApiModel):
     created_at: datetime
 
 
+class LessonLink(ApiModel):
+    booking_id: str
+    start_at: datetime
+
+
 class AdminPayment(PaymentSummary):
     payer: UserSummary
+    lessons: list[LessonLink] = Field(description="Of its request. Empty for a fee payment.")
     transfers: list[ReceivedTransferView]
     created_at: datetime
 
@@ -116,6 +122,7 @@ class AdminPaymentQuery(ApiModel):
         max_length=BANK_REFERENCE_MAX_LENGTH,
         description="The reference of a QR or of a bank transfer. Omit it for every payment.",
     )
+    payer_id: EntityId | None = None
     cursor: CursorQuery = None
 
 

@@ -7,6 +7,7 @@ from sqlmodel import col, or_, select
 
 from app.audit.models import StaffActionKind
 from app.audit.service import ensure_not_self_decision, record_staff_action
+from app.bookings.models import Booking
 from app.database import get_entity
 from app.ledger.models import ReceivedTransfer
 from app.pagination import Page, PageOrder, fetch_page
@@ -16,6 +17,7 @@ from app.payments.schemas import (
     AdminPayment,
     AdminPaymentQuery,
     BankTransferInput,
+    LessonLink,
     ReceivedTransferView,
 )
 from app.payments.transfers import receive_transfer
@@ -29,6 +31,8 @@ NEWEST_FIRST = PageOrder(col(Payment.created_at), col(Payment.id), descending=Tr
 
 def search_payments(transaction: Transaction, query: AdminPaymentQuery) -> Page[AdminPayment]:
     statement = select(Payment)
+    if query.payer_id:
+        statement = statement.where(Payment.payer_id == query.payer_id)
     if query.reference:
         reference = normalize_reference(query.reference)
         transfer_payment_id = select(ReceivedTransfer.payment_id).where(
@@ -64,10 +68,26 @@ def ensure_not_payer_or_teacher(admin: User, payment: Payment) -> None:
         ensure_not_self_decision(admin, payment.request.teacher_id)
 
 
+def load_lesson_links(
+    transaction: Transaction, payments: Sequence[Payment]
+) -> dict[str | None, list[LessonLink]]:
+    """Return the lessons of the payments' requests, by request id."""
+    rows = transaction.session.exec(
+        select(Booking.request_id, Booking.id, Booking.start_at)
+        .where(col(Booking.request_id).in_([payment.request_id for payment in payments]))
+        .order_by(col(Booking.start_at))
+    )
+    links: dict[str | None, list[LessonLink]] = defaultdict(list)
+    for request_id, booking_id, start_at in rows:
+        links[request_id].append(LessonLink(booking_id=booking_id, start_at=start_at))
+    return links
+
+
 def build_admin_payments(
     transaction: Transaction, payments: Sequence[Payment]
 ) -> list[AdminPayment]:
     payers = load_user_summaries(transaction, [payment.payer_id for payment in payments])
+    lessons = load_lesson_links(transaction, payments)
     transfers = transaction.session.exec(
         select(ReceivedTransfer)
         .where(col(ReceivedTransfer.payment_id).in_([payment.id for payment in payments]))
@@ -81,6 +101,7 @@ def build_admin_payments(
         AdminPayment(
             **vars(build_payment_summary(payment, transaction.now)),
             payer=payers[payment.payer_id],
+            lessons=lessons[payment.request_id],
             transfers=transfers_by_payment_id[payment.id],
             created_at=payment.created_at,
         )

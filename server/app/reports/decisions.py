@@ -1,4 +1,4 @@
-"""The outcome of a report, as its reporter and the parties of a reported booking see it."""
+"""The outcome of a report, for its reporter, a booking's parties and removed content's owner."""
 
 from datetime import datetime
 
@@ -9,9 +9,11 @@ from app.bookings.pricing import Settlement, calculate_settlement
 from app.bookings.queries import get_own_booking
 from app.database import get_entity
 from app.errors import NotFoundError
+from app.media.schemas import MediaView
 from app.reports.models import Report, ReportResolution, ReportTargetKind
 from app.reports.resolution import BOOKING_RESOLUTIONS
 from app.reports.schemas import ReportSummary
+from app.reports.service import load_content_media
 from app.runtime import Transaction
 from app.schemas import ApiModel
 from app.teachers.models import Subject
@@ -28,19 +30,28 @@ class DecidedLesson(ApiModel):
     earning_satang: int = Field(description="What it gives the caller as the teacher.")
 
 
+class RemovedContent(ApiModel):
+    reason: str
+    text: str | None = Field(description="Null for a part of a profile, or once the copy is gone.")
+    media: MediaView | None
+
+
 class ReportDecision(ApiModel):
     resolution: ReportResolution
     resolved_at: datetime
     other_user: UserSummary = Field(description="The booking's other party, or the reported user.")
     lesson: DecidedLesson | None
     own_report: ReportSummary | None = Field(description="Null if the caller did not file it.")
+    removed_content: RemovedContent | None = Field(description="Null unless the caller owned it.")
 
 
 def get_report_decision(transaction: Transaction, user: User, report_id: str) -> ReportDecision:
     report = get_entity(transaction.session, Report, report_id)
     is_reporter = report.reporter_id == user.id
     is_on_booking = report.target_kind == ReportTargetKind.BOOKING
-    if not (report.resolution and report.resolved_at and (is_reporter or is_on_booking)):
+    removed_content = find_removed_content(transaction, user, report)
+    is_concerned = is_reporter or is_on_booking or removed_content is not None
+    if not (report.resolution and report.resolved_at and is_concerned):
         raise NotFoundError(f"{report_id=} has no decision that concerns the caller")
 
     booking = get_own_booking(transaction, user, report.target_id) if is_on_booking else None
@@ -51,7 +62,20 @@ def get_report_decision(transaction: Transaction, user: User, report_id: str) ->
         other_user=UserSummary.model_validate(get_user(transaction, other_user_id)),
         lesson=build_decided_lesson(booking, user, report.resolution) if booking else None,
         own_report=ReportSummary.model_validate(report) if is_reporter else None,
+        removed_content=removed_content,
     )
+
+
+def find_removed_content(
+    transaction: Transaction, user: User, report: Report
+) -> RemovedContent | None:
+    reason = report.removal_reason
+    if reason is None or user.id != report.reported_user_id:
+        return None
+    if report.target_kind == ReportTargetKind.USER:
+        return RemovedContent(reason=reason, text=None, media=None)
+    media = load_content_media(transaction, report)
+    return RemovedContent(reason=reason, text=report.content_text, media=media)
 
 
 def build_decided_lesson(

@@ -8,6 +8,11 @@ class BookingNotReportableError(ApiError):
     code = "booking_not_reportable"
 
 
+class ReportPeriodOverError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "report_period_over"
+
+
 class AlreadyReportedError(ApiError):
     status = HTTPStatus.CONFLICT
     code = "already_reported"

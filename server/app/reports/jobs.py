@@ -10,6 +10,7 @@ from app.bookings.models import SLOT_HOLDING_STATUSES, Booking
 from app.database import PreciseDateTime
 from app.due_rows import DueRows, process_due_rows
 from app.jobs import PeriodicJob
+from app.media.service import release_files
 from app.reports.models import Report, ReportCategory, ReportTargetKind
 from app.runtime import Runtime, Transaction
 
@@ -50,4 +51,26 @@ def report_unfinished_booking(transaction: Transaction, booking: Booking) -> Non
     )
 
 
-REPORT_JOBS = [PeriodicJob(report_unfinished_bookings, timedelta(minutes=5))]
+async def erase_expired_evidence(runtime: Runtime) -> None:
+    reports = DueRows(
+        select(Report),
+        due_at=col(Report.evidence_expires_at),
+        user_id_columns=[],
+        operation=erase_evidence,
+    )
+    await process_due_rows(runtime, reports)
+
+
+def erase_evidence(transaction: Transaction, report: Report) -> None:
+    if report.content_file_key is not None:
+        release_files(transaction, [report.content_file_key])
+    report.reported_name = None
+    report.content_text = None
+    report.content_file_key = None
+    report.evidence_expires_at = None
+
+
+REPORT_JOBS = [
+    PeriodicJob(report_unfinished_bookings, timedelta(minutes=5)),
+    PeriodicJob(erase_expired_evidence, timedelta(minutes=5)),
+]

@@ -13,6 +13,8 @@ from app.database import (
     TimestampColumn,
     create_enum_type,
 )
+from app.media.models import FILE_KEY_LENGTH
+from app.users.models import NAME_MAX_LENGTH
 
 
 class ReportTargetKind(StrEnum):
@@ -20,6 +22,7 @@ class ReportTargetKind(StrEnum):
     USER = "user"
     MESSAGE = "message"
     REVIEW = "review"
+    WORK_SAMPLE = "work_sample"
 
 
 class ReportCategory(StrEnum):
@@ -42,6 +45,11 @@ class ReportResolution(StrEnum):
     LATE_LEARNER_CANCELLATION = "late_learner_cancellation"
     COMPLETION = "completion"
     HIDE_REVIEW = "hide_review"
+    REMOVE_MESSAGE = "remove_message"
+    REMOVE_WORK_SAMPLE = "remove_work_sample"
+    REMOVE_AVATAR = "remove_avatar"
+    REMOVE_BIO = "remove_bio"
+    SUSPEND_USER = "suspend_user"
     DISMISS = "dismiss"
 
 
@@ -51,6 +59,7 @@ class Report(Entity, table=True):
         Index(None, "state", "created_at"),
         Index(None, "target_id", "state"),
         Index(None, "reporter_id", "state"),
+        Index(None, "evidence_expires_at"),
         TABLE_OPTIONS,
     )
 
@@ -61,12 +70,18 @@ class Report(Entity, table=True):
     target_id: str = Field(max_length=ID_LENGTH)
     category: ReportCategory = Field(sa_type=create_enum_type(ReportCategory))
     description: TextColumn = ""
-    # A copy of the reported message's or review's text, which its author may change afterwards.
-    content_text: OptionalTextColumn = None
     created_at: TimestampColumn
+
+    # The evidence: copies of what the reported user can change or delete afterwards.
+    reported_name: str | None = Field(default=None, max_length=NAME_MAX_LENGTH)
+    content_text: OptionalTextColumn = None
+    content_file_key: str | None = Field(default=None, max_length=FILE_KEY_LENGTH)
+    evidence_expires_at: OptionalTimestampColumn = None
 
     state: ReportState = Field(default=ReportState.OPEN, sa_type=create_enum_type(ReportState))
     resolution: ReportResolution | None = Field(
         default=None, sa_type=create_enum_type(ReportResolution)
     )
     resolved_at: OptionalTimestampColumn = None
+    # Set if the decision removed content: the reason that its owner can read.
+    removal_reason: OptionalTextColumn = None

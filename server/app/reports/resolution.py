@@ -1,17 +1,13 @@
-"""Staff decisions on reports.
+"""Closes reports, and settles those on bookings. `app.admin.moderation` decides the others."""
 
-A dismissal closes one report. Any other decision changes the target itself, and so closes every
-open report on that target.
-"""
+from datetime import timedelta
 
-from app.audit.models import StaffActionKind
-from app.audit.service import ensure_not_self_decision, record_staff_action
+from app.audit.service import ensure_not_self_decision
 from app.bookings.escrow import release_earning
 from app.bookings.locking import lock_request
 from app.bookings.models import OPEN_STATUSES, Booking
 from app.bookings.pricing import Resolution
 from app.bookings.staff import resolve_booking
-from app.database import get_entity
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
 from app.reports.errors import ReportAlreadyResolvedError, ResolutionNotAllowedError
@@ -22,38 +18,19 @@ from app.reports.models import (
     ReportState,
     ReportTargetKind,
 )
-from app.reports.schemas import ReportResolutionInput
+from app.reports.removal import list_removals
 from app.reports.service import list_open_reports_on
 from app.reviews.models import Review
-from app.reviews.service import hide_review
 from app.runtime import Transaction
 from app.users.models import User
-from app.users.service import lock_users
+from app.users.service import get_user
 
+EVIDENCE_RETENTION_PERIOD = timedelta(days=90)
 BOOKING_RESOLUTIONS = {
     ReportResolution.TEACHER_CANCELLATION: Resolution.TEACHER_CANCELLATION,
     ReportResolution.LATE_LEARNER_CANCELLATION: Resolution.LATE_LEARNER_CANCELLATION,
     ReportResolution.COMPLETION: Resolution.COMPLETION,
 }
-
-
-def resolve_report(
-    transaction: Transaction, admin: User, report_id: str, decision: ReportResolutionInput
-) -> Report:
-    report = get_entity(transaction.session, Report, report_id)
-    if report.target_kind == ReportTargetKind.BOOKING:
-        resolve_booking_report(transaction, admin, report, decision.resolution)
-    else:
-        resolve_content_report(transaction, admin, report, decision)
-    record_staff_action(
-        transaction,
-        admin,
-        StaffActionKind.RESOLVE_REPORT,
-        affected_user_id=report.reported_user_id,
-        target_id=report.id,
-        reason=decision.reason,
-    )
-    return report
 
 
 def list_allowed_resolutions(transaction: Transaction, report: Report) -> list[ReportResolution]:
@@ -65,9 +42,10 @@ def list_allowed_resolutions(transaction: Transaction, report: Report) -> list[R
             # A dismissal would leave the learner's money in escrow indefinitely.
             return [*BOOKING_RESOLUTIONS]
         return [*BOOKING_RESOLUTIONS, ReportResolution.DISMISS]
-    if find_reported_review(transaction, report) is not None:
-        return [ReportResolution.HIDE_REVIEW, ReportResolution.DISMISS]
-    return [ReportResolution.DISMISS]
+    resolutions = list_removals(transaction, report)
+    if get_user(transaction, report.reported_user_id).is_active:
+        resolutions.append(ReportResolution.SUSPEND_USER)
+    return [*resolutions, ReportResolution.DISMISS]
 
 
 def find_reported_review(transaction: Transaction, report: Report) -> Review | None:
@@ -112,51 +90,6 @@ def resolve_booking_report(
         )
 
 
-def resolve_content_report(
-    transaction: Transaction, admin: User, report: Report, decision: ReportResolutionInput
-) -> None:
-    review = find_reported_review(transaction, report)
-    owner_ids = [review.learner_id, review.teacher_id] if review else [report.reported_user_id]
-    lock_content_parties(transaction, admin, report.target_id, owner_ids)
-    ensure_resolvable(transaction, report, decision.resolution)
-
-    if decision.resolution == ReportResolution.HIDE_REVIEW:
-        hide_review_and_close_reports(transaction, admin, report.target_id, decision.reason)
-    else:
-        close_reports(transaction, [report], decision.resolution)
-        notify_reporters(transaction, [report])
-
-
-def hide_review_and_close_reports(
-    transaction: Transaction, admin: User, review_id: str, reason: str
-) -> None:
-    review = get_entity(transaction.session, Review, review_id)
-    lock_content_parties(transaction, admin, review.id, [review.learner_id, review.teacher_id])
-    transaction.session.refresh(review)
-    if review.hidden_at is None:
-        hide_review(transaction, review)
-        record_staff_action(
-            transaction,
-            admin,
-            StaffActionKind.HIDE_REVIEW,
-            affected_user_id=review.learner_id,
-            target_id=review.id,
-            reason=reason,
-        )
-    reports = list_open_reports_on(transaction, review.id)
-    close_reports(transaction, reports, ReportResolution.HIDE_REVIEW)
-    notify_reporters(transaction, reports)
-
-
-def lock_content_parties(
-    transaction: Transaction, admin: User, target_id: str, owner_ids: list[str]
-) -> None:
-    """Lock the target's owners and reporters, none of whom may be `admin`."""
-    party_ids = [*owner_ids, *list_reporter_ids(list_open_reports_on(transaction, target_id))]
-    ensure_not_party(admin, party_ids)
-    lock_users(transaction, *party_ids)
-
-
 def ensure_not_party(admin: User, party_ids: list[str]) -> None:
     for party_id in party_ids:
         ensure_not_self_decision(admin, party_id)
@@ -169,6 +102,7 @@ def close_reports(
         report.state = ReportState.RESOLVED
         report.resolution = resolution
         report.resolved_at = transaction.now
+        report.evidence_expires_at = transaction.now + EVIDENCE_RETENTION_PERIOD
 
 
 def notify_reporters(transaction: Transaction, reports: list[Report]) -> None:

@@ -26,6 +26,7 @@ CATEGORIES_BY_TARGET_KIND = {
     ReportTargetKind.USER: CONTENT_CATEGORIES,
     ReportTargetKind.MESSAGE: CONTENT_CATEGORIES,
     ReportTargetKind.REVIEW: CONTENT_CATEGORIES,
+    ReportTargetKind.WORK_SAMPLE: CONTENT_CATEGORIES,
 }
 
 
@@ -50,7 +51,12 @@ class ReportInput(ApiModel):
 
 
 class ReportResolutionInput(ReasonInput):
+    """The reported user can read `reason` if the resolution removes content or suspends them."""
+
     resolution: ReportResolution
+    work_sample_id: EntityId | None = Field(
+        default=None, description="The sample that remove_work_sample removes from a reported user."
+    )
 
 
 class ReportSummary(ApiModel):

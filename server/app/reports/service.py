@@ -4,11 +4,14 @@ from sqlmodel import col, select, update
 
 from app.bookings.escrow import hold_earning
 from app.bookings.models import Booking
-from app.bookings.rules import is_reportable
+from app.bookings.rules import REPORT_PERIOD, is_report_period_over, is_reportable
 from app.errors import InvalidInputError
+from app.media.schemas import MediaView
+from app.media.service import copy_file_privately, load_media_views
 from app.reports.errors import (
     AlreadyReportedError,
     BookingNotReportableError,
+    ReportPeriodOverError,
     TooManyOpenReportsError,
 )
 from app.reports.models import Report, ReportState
@@ -16,6 +19,7 @@ from app.reports.schemas import ReportInput
 from app.reports.targets import lock_report_target
 from app.runtime import Transaction
 from app.users.models import User
+from app.users.service import get_user
 
 MAX_OPEN_REPORT_COUNT = 20
 
@@ -33,7 +37,9 @@ def create_report(transaction: Transaction, reporter: User, report_input: Report
         **dict(report_input),
         reporter_id=reporter.id,
         reported_user_id=target.reported_user_id,
+        reported_name=get_user(transaction, target.reported_user_id).name,
         content_text=target.content_text,
+        content_file_key=target.file_key and copy_file_privately(transaction, target.file_key),
         created_at=transaction.now,
     )
     transaction.session.add(report)
@@ -53,6 +59,10 @@ def ensure_report_allowed(transaction: Transaction, reporter: User, target_id: s
 
 
 def hold_reported_booking(transaction: Transaction, booking: Booking) -> None:
+    if is_report_period_over(booking, transaction.now):
+        raise ReportPeriodOverError(
+            f"booking_id={booking.id} ended more than {REPORT_PERIOD.days} days ago"
+        )
     if not is_reportable(booking, transaction.now):
         raise BookingNotReportableError(
             f"booking_id={booking.id} with status={booking.status} is not reportable"
@@ -67,11 +77,13 @@ def list_open_reports_on(transaction: Transaction, target_id: str) -> list[Repor
     return list(transaction.session.exec(statement))
 
 
+def load_content_media(transaction: Transaction, report: Report) -> MediaView | None:
+    file_key = report.content_file_key
+    return load_media_views(transaction, [file_key]).get(file_key) if file_key else None
+
+
 def erase_report_data(transaction: Transaction, user_id: str) -> None:
-    """Blank what the user wrote: their descriptions and the copies of their reported content."""
+    """Blank the descriptions that the user wrote. Evidence against them has its own expiry."""
     transaction.session.exec(
         update(Report).where(col(Report.reporter_id) == user_id).values(description="")
-    )
-    transaction.session.exec(
-        update(Report).where(col(Report.reported_user_id) == user_id).values(content_text=None)
     )

@@ -9,9 +9,11 @@ from app.bookings.models import Booking
 from app.chat.models import ConversationMember, Message
 from app.database import get_entity
 from app.errors import NotFoundError
+from app.media.service import list_avatar_keys
 from app.reports.models import ReportTargetKind
 from app.reviews.models import Review
 from app.runtime import Transaction
+from app.teachers.models import PortfolioItem, TeacherProfile, TeacherStatus
 from app.users.models import User
 from app.users.service import get_user, lock_users
 
@@ -20,6 +22,7 @@ from app.users.service import get_user, lock_users
 class ReportTarget:
     reported_user_id: str
     content_text: str | None = None
+    file_key: str | None = None
     booking: Booking | None = None
 
 
@@ -31,15 +34,28 @@ def lock_report_target(
             booking = lock_booking(transaction, reporter, target_id)
             return ReportTarget(booking.get_other_user_id(reporter.id), booking=booking)
         case ReportTargetKind.USER:
-            target = ReportTarget(get_user(transaction, target_id).id)
+            target = load_profile_target(transaction, get_user(transaction, target_id))
         case ReportTargetKind.MESSAGE:
             message = get_own_message(transaction, reporter, target_id)
-            target = ReportTarget(message.sender_id, content_text=message.text)
+            target = ReportTarget(message.sender_id, message.text, message.file_key)
         case ReportTargetKind.REVIEW:
             review = get_entity(transaction.session, Review, target_id)
-            target = ReportTarget(review.learner_id, content_text=review.text)
+            target = ReportTarget(review.learner_id, review.text)
+        case ReportTargetKind.WORK_SAMPLE:
+            sample = get_entity(transaction.session, PortfolioItem, target_id)
+            target = ReportTarget(sample.teacher_id, sample.caption, sample.file_key)
     lock_users(transaction, reporter.id, target.reported_user_id)
     return target
+
+
+def load_profile_target(transaction: Transaction, user: User) -> ReportTarget:
+    avatar_key = next(iter(list_avatar_keys(transaction, user.id)), None)
+    return ReportTarget(user.id, find_published_bio(transaction, user.id), avatar_key)
+
+
+def find_published_bio(transaction: Transaction, user_id: str) -> str | None:
+    statement = select(TeacherProfile.bio).filter_by(user_id=user_id, status=TeacherStatus.APPROVED)
+    return transaction.session.exec(statement).first() or None
 
 
 def get_own_message(transaction: Transaction, user: User, message_id: str) -> Message:

@@ -11,6 +11,7 @@ from app.runtime import Transaction
 from app.search.schemas import OfferedSubject, TeacherListItem
 from app.subqueries import select_child_rows
 from app.teachers.models import TeacherProfile, TeacherSubject
+from app.teachers.service import IS_ID_CHECKED
 from app.users.models import User
 
 SUBJECTS = select_child_rows(
@@ -39,6 +40,7 @@ TEACHERS_STATEMENT = (
         col(TeacherProfile.lng),
         col(TeacherProfile.radius_km),
         SUBJECTS.label("subject_rows"),
+        IS_ID_CHECKED.label("is_id_checked"),
         IS_FAVOURITE.label("is_favourite"),
     )
     .join_from(User, TeacherProfile)

@@ -142,6 +142,7 @@ class TeacherListItem(UserSummary):
     is_within_travel_radius: bool | None = Field(
         default=None, description="Null if distanceKm is null."
     )
+    is_id_checked: bool = Field(description="False while a changed name waits for staff.")
     is_favourite: bool
     next_slot_at: datetime.datetime | None = Field(
         description="The first free start for one hour that matches the search; null without one."

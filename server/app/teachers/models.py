@@ -30,6 +30,8 @@ class TeacherStatus(StrEnum):
     PENDING = "pending"
     APPROVED = "approved"
     REJECTED = "rejected"
+    # The applicant deleted the account before a decision.
+    WITHDRAWN = "withdrawn"
 
 
 class Subject(StrEnum):
@@ -56,7 +58,11 @@ class AgeGroup(StrEnum):
 
 class TeacherProfile(SQLModel, table=True):
     __tablename__ = "teacher_profiles"
-    __table_args__ = (Index(None, "status", "submitted_at"), TABLE_OPTIONS)
+    __table_args__ = (
+        Index(None, "status", "submitted_at"),
+        Index(None, "renamed_at"),
+        TABLE_OPTIONS,
+    )
 
     user_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH, primary_key=True)
     status: TeacherStatus = Field(sa_type=create_enum_type(TeacherStatus))
@@ -66,6 +72,9 @@ class TeacherProfile(SQLModel, table=True):
     decided_at: OptionalTimestampColumn = None
     # The user's name at approval, which staff compare with a withdrawal's account holder.
     approved_name: str | None = Field(default=None, max_length=NAME_MAX_LENGTH)
+    # Set while the user's name differs from `approved_name` and waits for staff.
+    renamed_at: OptionalTimestampColumn = None
+    name_reject_reason: OptionalTextColumn = None
 
     bio: TextColumn
     years_teaching: int

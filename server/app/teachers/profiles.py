@@ -8,6 +8,7 @@ from app.teachers.portfolio import load_portfolio
 from app.teachers.schemas import (
     OwnTeacherProfile,
     SubjectPrice,
+    TeacherProfileFields,
     TeacherProfileInput,
     TeachingHistoryEntry,
 )
@@ -63,9 +64,9 @@ def load_teaching_history(profile: TeacherProfile) -> list[TeachingHistoryEntry]
     return [TeachingHistoryEntry.model_validate(entry) for entry in profile.teaching_history]
 
 
-def load_profile_fields(transaction: Transaction, profile: TeacherProfile) -> TeacherProfileInput:
+def load_profile_fields(transaction: Transaction, profile: TeacherProfile) -> TeacherProfileFields:
     subjects = list_subjects(transaction, profile.user_id)
-    return TeacherProfileInput(
+    return TeacherProfileFields(
         bio=profile.bio,
         years_teaching=profile.years_teaching,
         teaching_history=load_teaching_history(profile),

@@ -96,6 +96,10 @@ class TeacherProfileInput(ApiModel):
         return self
 
 
+class TeacherProfileFields(TeacherProfileInput):
+    bio: str = Field(description="Empty after staff have removed it.")
+
+
 class PortfolioItemInput(ApiModel):
     file_key: FileKey
     caption: Caption = ""
@@ -111,5 +115,5 @@ class PortfolioItemView(ApiModel):
     media: MediaView
 
 
-class OwnTeacherProfile(TeacherProfileInput):
+class OwnTeacherProfile(TeacherProfileFields):
     portfolio: list[PortfolioItemView]

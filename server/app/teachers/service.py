@@ -1,5 +1,5 @@
 from sqlalchemy import bindparam
-from sqlmodel import and_, select
+from sqlmodel import and_, col, select
 
 from app.errors import NotFoundError
 from app.runtime import Transaction
@@ -8,6 +8,9 @@ from app.users.models import User
 from app.users.service import IS_ACTIVE
 
 IS_BOOKABLE = and_(TeacherProfile.status == TeacherStatus.APPROVED, IS_ACTIVE)
+IS_ID_CHECKED = and_(
+    TeacherProfile.status == TeacherStatus.APPROVED, col(TeacherProfile.renamed_at).is_(None)
+)
 BOOKABLE_TEACHER_STATEMENT = (
     select(TeacherProfile).filter_by(user_id=bindparam("teacher_id")).join(User).where(IS_BOOKABLE)
 )

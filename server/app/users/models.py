@@ -5,6 +5,7 @@ from sqlmodel import Field
 from app.database import (
     TABLE_OPTIONS,
     Entity,
+    OptionalTextColumn,
     OptionalTimestampColumn,
     TimestampColumn,
     create_enum_type,
@@ -35,6 +36,8 @@ class User(Entity, table=True):
     avatar_url: str | None = None
     created_at: TimestampColumn
     suspended_at: OptionalTimestampColumn = None
+    # Shown to the user when they try to sign in.
+    suspension_reason: OptionalTextColumn = None
     deleted_at: OptionalTimestampColumn = None
 
     @property

@@ -1,3 +1,5 @@
+from typing import Self
+
 from app.languages import Language
 from app.schemas import ApiModel
 from app.users.models import Role
@@ -9,6 +11,10 @@ class UserSummary(ApiModel):
     id: str
     name: str
     avatar_url: str | None
+
+    def replace_name(self, recorded_name: str | None) -> Self:
+        """Return a copy under the name that a record kept, if it kept one."""
+        return self.model_copy(update={"name": recorded_name or self.name})
 
 
 class UserAccount(UserSummary):

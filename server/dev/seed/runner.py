@@ -20,7 +20,7 @@ from dev.seed.context import SeedContext
 from dev.seed.history import seed_history
 from dev.seed.payments import seed_unpaid_bookings
 from dev.seed.regulars import seed_regulars
-from dev.seed.staff_queues import seed_reports, seed_withdrawals
+from dev.seed.staff_queues import seed_name_change, seed_reports, seed_withdrawals
 from dev.seed.teachers import seed_applicants, seed_teachers
 from dev.seed.users import seed_users
 
@@ -60,6 +60,7 @@ def insert_seed(transaction: Transaction) -> None:
     seed_chats(context)
     seed_withdrawals(context)
     seed_reports(context)
+    seed_name_change(context)
     seed_public_page(context)
     mark_old_notifications_read(context)
     # The seeded events are in the past, so nothing is left to send.

@@ -1,14 +1,17 @@
-"""Withdrawals and reports, most of which wait for staff."""
+"""Withdrawals, reports and a name change, most of which wait for staff."""
 
 from datetime import timedelta
 
 from sqlmodel import desc, select
 
+from app.account.schemas import AccountInput
+from app.account.service import update_account
 from app.bookings.models import Booking
 from app.reports.models import ReportCategory, ReportTargetKind
 from app.reports.schemas import ReportInput
 from app.reports.service import create_report
 from app.reviews.models import Review
+from app.teachers.models import PortfolioItem
 from app.wallet.schemas import WithdrawalInput
 from app.wallet.staff import approve_withdrawal
 from app.wallet.withdrawals import request_withdrawal
@@ -48,7 +51,7 @@ def seed_withdrawals(context: SeedContext) -> None:
 
 
 def get_report_target_id(context: SeedContext, record: ReportRecord) -> str:
-    """Return the id of the reported user, or of their latest lesson or review for the reporter."""
+    """Return the id of the reported user, their photo, or their latest lesson or review."""
     reporter_id = context.users[record.reporter].id
     reported_user_id = context.users[record.reported_user].id
     match record.target_kind:
@@ -63,6 +66,10 @@ def get_report_target_id(context: SeedContext, record: ReportRecord) -> str:
                 select(Review.id)
                 .filter_by(learner_id=reported_user_id, teacher_id=reporter_id)
                 .order_by(desc(Review.created_at))
+            )
+        case ReportTargetKind.WORK_SAMPLE:
+            statement = select(PortfolioItem.id).filter_by(
+                teacher_id=reported_user_id, kind="photo"
             )
         case _:
             return reported_user_id
@@ -79,3 +86,10 @@ def seed_reports(context: SeedContext) -> None:
             description=record.description,
         )
         create_report(context.transaction, context.users[record.reporter], report_input)
+
+
+def seed_name_change(context: SeedContext) -> None:
+    context.set_time(context.seed_time - timedelta(hours=5))
+    update_account(
+        context.transaction, context.users["marcus"], AccountInput(name="Marcus Johnson")
+    )

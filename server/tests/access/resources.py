@@ -2,6 +2,7 @@
 
 from types import SimpleNamespace
 
+from tests.account.helpers import update_account
 from tests.addresses.helpers import save_address
 from tests.admin.helpers import suspend_user
 from tests.applications.helpers import submit_application
@@ -38,6 +39,7 @@ def create_users(client):
         suspended=create_user(client, role="admin"),
     )
     read_json(submit_application(client, users.applicant))
+    read_json(update_account(client, users.teacher, name="Ploy Srisuk"))
     credit_wallet(client, users.learner, 100_000)
     credit_wallet(client, users.suspended, 100_000)
     read_json(suspend_user(client, users.admin, users.suspended))

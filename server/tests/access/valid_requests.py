@@ -169,6 +169,8 @@ def build_money_and_staff_bodies(resources):
         "approve_withdrawal": {"bankReference": "KB2"},
         "reject_withdrawal": reason,
         "reject_application": reason,
+        "approve_name_change": {"expectedName": "Ploy Srisuk"},
+        "reject_name_change": reason | {"expectedName": "Ploy Srisuk"},
         "suspend_user": reason,
         "restore_user": reason,
         "hide_review": reason,

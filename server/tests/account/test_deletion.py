@@ -82,20 +82,20 @@ def test_cash_fee_debt_prevents_deletion(client, learner, teacher):
     assert read_error(request_deletion(client, teacher)) == (409, "account_has_debt")
 
 
-def test_no_table_keeps_the_texts_of_a_deleted_learner(client, learner_with_history):
+def test_only_the_staff_log_keeps_texts_of_a_deleted_learner(client, learner_with_history):
     delete_account(client, learner_with_history)
 
-    assert list_tables_containing(client, "private") == []
+    assert list_tables_containing(client, "private") == ["staff_actions"]
 
 
-def test_no_table_keeps_the_texts_of_a_deleted_teacher(client, admin):
+def test_only_the_staff_log_keeps_texts_of_a_deleted_teacher(client, admin):
     teacher = create_user(client, name="private name")
     read_json(submit_application(client, teacher, bio="A private biography of a drum teacher."))
     read_json(approve_application(client, admin, teacher))
 
     delete_account(client, teacher)
 
-    assert list_tables_containing(client, "private") == []
+    assert list_tables_containing(client, "private") == ["staff_actions"]
 
 
 def test_deletion_keeps_the_ledger_totals(client, learner_with_history):

@@ -28,6 +28,7 @@ EXEMPT_FROM_BOTH = {
     "fee_entries": LEDGER,
     "received_transfers": LEDGER,
     "reschedule_requests": BOOKING_HISTORY,
+    "staff_actions": "The staff's own audit log.",
     "upload_quotas": TECHNICAL,
     "wallets": LEDGER,
 }
@@ -35,7 +36,7 @@ EXEMPT_FROM_EXPORT = EXEMPT_FROM_BOTH | {
     "data_versions": TECHNICAL,
     "deliveries": TECHNICAL,
     "device_tokens": "A credential.",
-    "staff_actions": "The staff's own audit log.",
+    "retained_blocks": "A keyed hash of another person's identifier.",
     "teacher_listings": DERIVED,
     "teacher_working_periods": DERIVED,
     "translations": DERIVED,

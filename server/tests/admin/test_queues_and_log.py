@@ -25,7 +25,13 @@ def test_queue_sizes_count_only_what_is_undecided(client, learner, teacher, admi
 
     sizes = get_queue_sizes(client, admin)
 
-    assert sizes == {"applicationCount": 1, "withdrawalCount": 2, "reportCount": 1}
+    assert sizes == {
+        "applicationCount": 1,
+        "withdrawalCount": 2,
+        "reportCount": 1,
+        "paymentClaimCount": 0,
+        "nameChangeCount": 0,
+    }
 
 
 def test_queue_size_stops_at_100(client, admin):

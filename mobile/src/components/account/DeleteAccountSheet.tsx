@@ -59,6 +59,11 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
           title={t('account.deletion.keptTitle')}
           subtitle={t('account.deletion.kept')}
         />
+        <ListRow
+          icon="shield-outline"
+          title={t('safety.retention.title')}
+          subtitle={t('safety.retention.summary')}
+        />
       </Sheet>
       <DoubleTapOverlay />
     </>

@@ -9,12 +9,13 @@ import { useTeacherApplicationQuery } from '@/hooks/useTeacherApplication';
 export function TeachingInvitationRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const status = useTeacherApplicationQuery().data?.status ?? 'notApplied';
+  const status = useTeacherApplicationQuery().data?.status;
+  const stage = status === undefined || status === 'withdrawn' ? 'notApplied' : status;
   return (
     <ListRow
       icon="musical-notes-outline"
       title={t('account.teach.title')}
-      subtitle={t(`account.teach.${status}`)}
+      subtitle={t(`account.teach.${stage}`)}
       onPress={() => navigation.navigate('TeacherApplication')}
     />
   );

@@ -59,7 +59,11 @@ function ApplicationRow({ user }: AccountProps): ReactElement | null {
       title={t('admin.user.application')}
       subtitle={isRenamed ? t('admin.user.approvedName', { name: approvedName }) : undefined}
       value={t(`admin.user.applicationStatuses.${teacherStatus}`)}
-      onPress={() => navigation.navigate('ApplicationReview', { teacherId: user.id })}
+      onPress={
+        user.deletedAt
+          ? undefined
+          : () => navigation.navigate('ApplicationReview', { teacherId: user.id })
+      }
     />
   );
 }
@@ -83,6 +87,18 @@ function WalletCard({ wallet }: { wallet: WalletSummary }): ReactElement {
         </Text>
       </AmountCard>
     </View>
+  );
+}
+
+function PaymentsRow({ user }: AccountProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon="qr-code-outline"
+      title={t('finance.payments.title')}
+      onPress={() => navigation.navigate('PaymentLookup', { payerId: user.id })}
+    />
   );
 }
 
@@ -122,6 +138,7 @@ export function AccountOverview({ user }: AccountProps): ReactElement {
       )}
       <ApplicationRow user={user} />
       <WalletCard wallet={user.wallet} />
+      <PaymentsRow user={user} />
       <RecentActions user={user} />
     </>
   );

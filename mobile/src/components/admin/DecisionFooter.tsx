@@ -9,6 +9,7 @@ interface DecisionFooterProps {
   rejectLabel: string;
   /** The decision that is being sent. */
   pendingAction: 'approve' | 'reject' | null;
+  isApprovalDisabled?: boolean;
   onApprove: () => void;
   onReject: () => void;
 }
@@ -17,6 +18,7 @@ export function DecisionFooter({
   approveLabel,
   rejectLabel,
   pendingAction,
+  isApprovalDisabled = false,
   onApprove,
   onReject,
 }: DecisionFooterProps): ReactElement {
@@ -34,7 +36,7 @@ export function DecisionFooter({
         <Button
           label={approveLabel}
           requiresNetwork
-          disabled={pendingAction === 'reject'}
+          disabled={isApprovalDisabled || pendingAction === 'reject'}
           isLoading={pendingAction === 'approve'}
           onPress={onApprove}
         />

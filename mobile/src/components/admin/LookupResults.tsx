@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { StaffUser } from '@/api/generated';
+import { StaffPaymentList } from '@/components/finance/StaffPaymentList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useBookingSearchQuery, useUserSearchQuery } from '@/hooks/useAdmin';
+import { useReferenceSearchQuery, useUserSearchQuery } from '@/hooks/useAdmin';
 import { useFormatters } from '@/hooks/useFormatters';
 import { formatIdentifier } from '@/utils/identifiers';
+import { normalizeLookupTerm } from '@/utils/lookup';
 
 import { AccountStatusBadge } from './AccountStatusBadge';
 import { StaffBookingRow } from './StaffBookingRow';
@@ -18,8 +19,9 @@ import { UserRow } from './UserRow';
 export function LookupResults({ searchTerm }: { searchTerm: string }): ReactElement {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
-  const usersQuery = useUserSearchQuery(searchTerm);
-  const bookingQuery = useBookingSearchQuery(searchTerm);
+  const usersQuery = useUserSearchQuery(normalizeLookupTerm(searchTerm));
+  // Not normalised, because a bank reference can look like a phone number.
+  const referencesQuery = useReferenceSearchQuery(searchTerm);
 
   function renderUser(user: StaffUser): ReactElement {
     const identifier = user.email ?? user.phone;
@@ -40,26 +42,30 @@ export function LookupResults({ searchTerm }: { searchTerm: string }): ReactElem
   }
 
   return (
-    <QueryContent query={bookingQuery}>
-      {(booking) =>
-        booking ? (
-          <ScrollContent>
-            <StaffBookingRow booking={booking} />
-          </ScrollContent>
-        ) : (
-          <PagedList
-            query={usersQuery}
-            renderItem={renderUser}
-            emptyState={
+    <QueryContent query={referencesQuery}>
+      {({ bookings, payments }) => (
+        <PagedList
+          query={usersQuery}
+          header={
+            <>
+              {bookings.map((booking) => (
+                <StaffBookingRow key={booking.id} booking={booking} />
+              ))}
+              <StaffPaymentList payments={payments} />
+            </>
+          }
+          renderItem={renderUser}
+          emptyState={
+            bookings.length + payments.length > 0 ? null : (
               <EmptyState
                 artwork="magnifier"
                 title={t('admin.lookup.noMatchTitle')}
                 message={t('admin.lookup.noMatchMessage')}
               />
-            }
-          />
-        )
-      }
+            )
+          }
+        />
+      )}
     </QueryContent>
   );
 }

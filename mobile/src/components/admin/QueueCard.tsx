@@ -16,6 +16,7 @@ const QUEUES = {
   applications: { routeName: 'ApplicationQueue', artwork: 'idCard', tint: TINTS.sky },
   withdrawals: { routeName: 'WithdrawalQueue', artwork: 'purse', tint: TINTS.lemon },
   reports: { routeName: 'ReportQueue', artwork: 'shield', tint: TINTS.peach },
+  names: { routeName: 'NameChangeQueue', artwork: 'notebook', tint: TINTS.lavender },
 } as const;
 
 interface QueueCardProps {

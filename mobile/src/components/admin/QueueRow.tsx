@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { UserSummary } from '@/api/generated';
 import { Avatar } from '@/components/ui/Avatar';
@@ -17,10 +17,18 @@ interface QueueRowProps {
   user: UserSummary;
   details: string;
   waitingSince: Instant;
+  /** Shown instead of the waiting time. */
+  badge?: ReactNode;
   onPress: () => void;
 }
 
-export function QueueRow({ user, details, waitingSince, onPress }: QueueRowProps): ReactElement {
+export function QueueRow({
+  user,
+  details,
+  waitingSince,
+  badge,
+  onPress,
+}: QueueRowProps): ReactElement {
   const { getDisplayName } = useFormatters();
   const styles = useStyles();
 
@@ -32,7 +40,7 @@ export function QueueRow({ user, details, waitingSince, onPress }: QueueRowProps
           <Text variant="bodyStrong" style={styles.name}>
             {getDisplayName(user)}
           </Text>
-          <WaitingBadge since={waitingSince} />
+          {badge ?? <WaitingBadge since={waitingSince} />}
         </Row>
         <Text variant="caption" color="textSecondary">
           {details}

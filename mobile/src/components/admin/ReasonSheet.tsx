@@ -16,7 +16,7 @@ interface ReasonSheetProps extends PropsWithChildren {
   confirmLabel: string;
   successMessage: string;
   isDestructive?: boolean;
-  audience?: 'staff' | 'payee';
+  audience?: 'staff' | 'payee' | 'owner';
   mutation: StaffMutation<ReasonInput>;
   onClose: () => void;
 }

@@ -11,6 +11,7 @@ import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { ReportedContent } from './ReportedContent';
+import { ReportedProfileSection } from './ReportedProfileSection';
 import { UserRow } from './UserRow';
 
 export function ReportDetails({ report }: { report: StaffReportDetail }): ReactElement {
@@ -45,7 +46,9 @@ export function ReportDetails({ report }: { report: StaffReportDetail }): ReactE
         user={reportedUser}
         subtitle={joinDetails(t('admin.report.reportedUser'), getBookingRoleLabel(reportedUser))}
       />
-      {targetKind !== 'user' && (
+      {report.profile ? (
+        <ReportedProfileSection report={report} profile={report.profile} />
+      ) : (
         <>
           <SectionHeader title={t(`admin.report.targets.${targetKind}`)} />
           <ReportedContent report={report} />

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ReportedMessage, StaffReportDetail, StaffReview } from '@/api/generated';
+import type { MediaView, ReportedMessage, StaffReportDetail, StaffReview } from '@/api/generated';
 import { BookingTimeline } from '@/components/booking/BookingTimeline';
-import { MediaGallery } from '@/components/media/MediaGallery';
-import { Card } from '@/components/ui/Card';
+import { ContentCopyCard } from '@/components/safety/ContentCopyCard';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { UserText } from '@/components/ui/UserText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLiveTranslation } from '@/store/translations';
 
@@ -18,6 +16,7 @@ import { StaffBookingRow } from './StaffBookingRow';
 interface MessageCardProps {
   message: ReportedMessage;
   text: string | null;
+  media: MediaView | null;
 }
 
 interface ReportedReviewProps {
@@ -25,14 +24,12 @@ interface ReportedReviewProps {
   reportedText: string;
 }
 
-function MessageCard({ message, text }: MessageCardProps): ReactElement {
+function MessageCard({ message, text, media }: MessageCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const translatedText = useLiveTranslation(message.translation).text;
   return (
-    <Card>
-      {message.attachment && <MediaGallery items={[{ media: message.attachment }]} />}
-      {text ? <UserText selectable text={text} /> : null}
+    <ContentCopyCard text={text} media={media ?? message.attachment}>
       {translatedText !== null && (
         <Text selectable color="textSecondary">
           {t('admin.report.translation', { text: translatedText })}
@@ -41,7 +38,7 @@ function MessageCard({ message, text }: MessageCardProps): ReactElement {
       <Text variant="caption" color="textSecondary">
         {formatDateTime(message.createdAt)}
       </Text>
-    </Card>
+    </ContentCopyCard>
   );
 }
 
@@ -62,9 +59,9 @@ function ReportedReview({ review, reportedText }: ReportedReviewProps): ReactEle
   );
 }
 
-/** The booking, message or review that a report is about. */
-export function ReportedContent({ report }: { report: StaffReportDetail }): ReactElement | null {
-  const { booking, message, review, contentText } = report;
+/** The booking, message, review or work sample that a report is about. */
+export function ReportedContent({ report }: { report: StaffReportDetail }): ReactElement {
+  const { booking, message, review, contentText, contentMedia } = report;
 
   if (booking) {
     return (
@@ -74,6 +71,7 @@ export function ReportedContent({ report }: { report: StaffReportDetail }): Reac
       </Column>
     );
   }
-  if (message) return <MessageCard message={message} text={contentText} />;
-  return review && <ReportedReview review={review} reportedText={contentText ?? ''} />;
+  if (message) return <MessageCard message={message} text={contentText} media={contentMedia} />;
+  if (review) return <ReportedReview review={review} reportedText={contentText ?? ''} />;
+  return <ContentCopyCard text={contentText} media={contentMedia} />;
 }

@@ -4,7 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { showError } from '@/api/errors';
-import type { ResolutionOption, StaffReportDetail } from '@/api/generated';
+import type { ReportResolution, ResolutionOption, StaffReportDetail } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Footer } from '@/components/ui/Footer';
@@ -21,9 +21,12 @@ import { showSnackbar } from '@/store/snackbar';
 
 import { ReasonField } from './ReasonField';
 import { ReportDetails } from './ReportDetails';
+import { SuspendUserRow } from './SuspendUserRow';
+import { WorkSamplePicker } from './WorkSamplePicker';
 
 interface ResolutionFormValues {
-  option: ResolutionOption;
+  resolution: ReportResolution;
+  workSampleId?: string;
   reason: string;
 }
 
@@ -35,16 +38,32 @@ export function ResolutionForm({ report }: { report: StaffReportDetail }): React
   const { control, handleSubmit, formState } = useForm<ResolutionFormValues>({
     defaultValues: { reason: '' },
   });
+  // The options and their amounts can change while the form is open.
+  const findOption = (resolution: ReportResolution): ResolutionOption | undefined =>
+    report.resolutionOptions.find((option) => option.resolution === resolution);
   const selection = useController({
     control,
-    name: 'option',
-    rules: { required: t('admin.report.decisionRequired') },
+    name: 'resolution',
+    rules: {
+      validate: (value) => findOption(value) !== undefined || t('admin.report.decisionRequired'),
+    },
   });
+  const samples =
+    selection.field.value === 'remove_work_sample' ? report.profile?.workSamples : undefined;
+  const sampleSelection = useController({
+    control,
+    name: 'workSampleId',
+    rules: { validate: (id) => !samples || id !== undefined || t('admin.report.sampleRequired') },
+  });
+  const selectionError =
+    selection.fieldState.error ?? (samples && sampleSelection.fieldState.error);
+  const isReasonInternal = report.booking !== null || selection.field.value === 'dismiss';
   const { disableGuard } = useDiscardGuard(formState.dirtyFields.reason === true);
 
   function describeOption({ resolution, settlement }: ResolutionOption): string {
-    if (resolution === 'hide_review') return t('admin.hideReview.message');
-    if (!settlement) return t('admin.report.dismissal');
+    if (resolution === 'dismiss') return t('admin.report.dismissal');
+    if (resolution === 'suspend_user') return t('admin.report.suspension');
+    if (!settlement) return t('admin.report.removal');
 
     const fee = formatBaht(settlement.feeSatang);
     const summary = t('admin.settlement.summary', {
@@ -64,18 +83,17 @@ export function ResolutionForm({ report }: { report: StaffReportDetail }): React
     navigation.goBack();
   }
 
-  function confirmResolution({ option, reason }: ResolutionFormValues): void {
-    const { resolution } = option;
+  function confirmResolution(decision: ResolutionFormValues): void {
+    const { resolution } = decision;
+    const option = findOption(resolution);
+    if (!option) throw new Error(`resolution=${resolution} is not an option of the report`);
     requestConfirmation({
       title: t(`admin.report.resolutions.${resolution}`),
       message: describeOption(option),
       confirmLabel: t('admin.report.confirm'),
       // The error is a snackbar, because this form unmounts if a colleague has decided first.
       onConfirm: () =>
-        resolveMutation.mutate(
-          { resolution, reason },
-          { onSuccess: handleResolved, onError: showError },
-        ),
+        resolveMutation.mutate(decision, { onSuccess: handleResolved, onError: showError }),
     });
   }
 
@@ -98,16 +116,28 @@ export function ResolutionForm({ report }: { report: StaffReportDetail }): React
                 key={option.resolution}
                 title={t(`admin.report.resolutions.${option.resolution}`)}
                 subtitle={describeOption(option)}
-                isSelected={option.resolution === selection.field.value?.resolution}
-                onSelect={() => selection.field.onChange(option)}
+                isSelected={option.resolution === selection.field.value}
+                onSelect={() => selection.field.onChange(option.resolution)}
               />
             ))}
           </Column>
-          <ReasonField control={control} name="reason" audience="staff" />
+          {samples && (
+            <WorkSamplePicker
+              samples={samples}
+              selectedId={sampleSelection.field.value}
+              onSelect={sampleSelection.field.onChange}
+            />
+          )}
+          <ReasonField
+            control={control}
+            name="reason"
+            audience={isReasonInternal ? 'staff' : 'owner'}
+          />
         </Column>
+        {report.booking && <SuspendUserRow userId={report.reportedUser.id} />}
       </ScrollContent>
       <Footer>
-        <FieldError message={selection.fieldState.error?.message} />
+        <FieldError message={selectionError?.message} />
         <Button
           label={t('admin.report.submit')}
           requiresNetwork

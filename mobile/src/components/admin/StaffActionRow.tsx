@@ -15,6 +15,8 @@ const ACTION_ICONS = createEnumTable<StaffActionKind, IconCircleProps>({
   unknown: { icon: 'ellipsis-horizontal', tone: 'neutral' },
   approve_application: { icon: 'school-outline', tone: 'success' },
   reject_application: { icon: 'school-outline', tone: 'error' },
+  approve_name_change: { icon: 'id-card-outline', tone: 'success' },
+  reject_name_change: { icon: 'id-card-outline', tone: 'error' },
   approve_withdrawal: { icon: 'cash-outline', tone: 'success' },
   reject_withdrawal: { icon: 'cash-outline', tone: 'error' },
   pay_out_balance: { icon: 'wallet-outline', tone: 'accent' },
@@ -38,6 +40,9 @@ export function StaffActionRow({ action }: { action: StaffActionItem }): ReactEl
         <Text variant="bodyStrong">
           {joinDetails(t(`admin.log.kinds.${action.kind}`), getDisplayName(action.affectedUser))}
         </Text>
+        {action.resolution && (
+          <Text variant="control">{t(`safety.decision.titles.${action.resolution}`)}</Text>
+        )}
         {action.reason !== null && <UserText text={action.reason} />}
         <Text variant="caption" color="textSecondary">
           {joinDetails(

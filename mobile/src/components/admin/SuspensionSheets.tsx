@@ -38,6 +38,7 @@ export function SuspendSheet({ user, onClose }: SuspensionSheetProps): ReactElem
       confirmLabel={t('admin.suspend.confirm')}
       successMessage={t('admin.suspend.success', { name })}
       isDestructive
+      audience="owner"
       mutation={suspendMutation}
       onClose={onClose}
     >

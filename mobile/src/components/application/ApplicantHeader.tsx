@@ -28,6 +28,9 @@ export function ApplicantHeader({
         user={applicant}
         subtitle={joinDetails(attempt, identifier && formatIdentifier(identifier))}
       />
+      {application.isSuspended && application.status === 'pending' && (
+        <Notice tone="error" icon="ban" message={t('errors.applicant_suspended')} />
+      )}
       {lastRejectReason !== null && (
         <Notice
           tone="warning"

@@ -75,6 +75,7 @@ export function ApplicationDecisionForm({
           approveLabel={t('application.review.approve')}
           rejectLabel={t('application.review.reject')}
           pendingAction={pendingAction}
+          isApprovalDisabled={application.isSuspended}
           onApprove={() => confirmDecision({ action: 'approve', body: { expectedRevision } })}
           onReject={handleSubmit(({ reason }) =>
             confirmDecision({ action: 'reject', body: { expectedRevision, reason } }),

@@ -11,7 +11,7 @@ import { getBookingStage, getOtherParty, isActionAllowed } from '@/utils/booking
 import { AddToCalendarRow } from './AddToCalendarRow';
 import { BookingReferenceRow } from './BookingReferenceRow';
 
-export type BookingMenuItem = 'reschedule' | 'report' | 'cancelLesson' | 'cancelSeries';
+export type BookingMenuItem = 'reschedule' | 'report' | 'safety' | 'cancelLesson' | 'cancelSeries';
 
 interface BookingMenuSheetProps {
   booking: BookingDetail;
@@ -25,7 +25,7 @@ export function BookingMenuSheet({
   onClose,
 }: BookingMenuSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime, formatLessonTitle } = useFormatters();
+  const { formatDateTime, formatLessonTitle, getFirstName } = useFormatters();
   const navigation = useNavigation();
   return (
     <Sheet
@@ -71,6 +71,12 @@ export function BookingMenuSheet({
           onPress={() => onSelect('report')}
         />
       )}
+      <ListRow
+        icon="shield-outline"
+        title={t('safety.user.menu', { name: getFirstName(getOtherParty(booking)) })}
+        requiresNetwork
+        onPress={() => onSelect('safety')}
+      />
       {isActionAllowed(booking, 'cancel') && (
         <ListRow
           icon="close-circle-outline"

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 
 import type { BookingDetail } from '@/api/generated';
 import { ReviewSheet } from '@/components/review/ReviewSheet';
+import { PartySafetySheet } from '@/components/safety/PartySafetySheet';
 import { ReportSheet } from '@/components/safety/ReportSheet';
 import { CancelLessonsSheet } from '@/components/series/CancelLessonsSheet';
+import { getOtherParty } from '@/utils/bookings';
 
 import { type BookingMenuItem, BookingMenuSheet } from './BookingMenuSheet';
 import { CancellationSheet } from './CancellationSheet';
@@ -29,6 +31,8 @@ export function BookingSheet({ name, booking, onOpen, onClose }: BookingSheetPro
       return <RescheduleSheet booking={booking} initialScope="lesson" onClose={onClose} />;
     case 'report':
       return <ReportSheet targetKind="booking" targetId={booking.id} onClose={onClose} />;
+    case 'safety':
+      return <PartySafetySheet user={getOtherParty(booking)} onClose={onClose} />;
     case 'cancelLesson':
       return <CancellationSheet booking={booking} onClose={onClose} />;
     case 'cancelSeries':

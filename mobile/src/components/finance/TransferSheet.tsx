@@ -9,6 +9,7 @@ import { Column } from '@/components/ui/Stack';
 import { useTransferMutation } from '@/hooks/useFinance';
 import { useTransferForm } from '@/hooks/useTransferForm';
 
+import { PaymentLinks } from './PaymentLinks';
 import { StaffPaymentRow } from './StaffPaymentRow';
 import { RecordedTransfers, TransferFields } from './TransferFields';
 
@@ -45,6 +46,7 @@ export function TransferSheet({ payment, onClose }: TransferSheetProps): ReactEl
     >
       <Column gap="lg">
         <StaffPaymentRow payment={payment} />
+        <PaymentLinks payment={payment} />
         <RecordedTransfers payment={payment} />
         <TransferFields control={control} />
       </Column>

@@ -2,18 +2,18 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { ColorSchemeContext } from '@/hooks/useTheme';
 
 interface DarkScreenProps extends PropsWithChildren {
   title: string;
-  /** An `IconButton`. */
+  /** One `IconButton`, or two beside a short title. */
   action?: ReactNode;
   onClose: () => void;
 }
@@ -29,13 +29,19 @@ export function DarkScreen({ title, action, onClose, children }: DarkScreenProps
       {isFocused && <StatusBar style="light" />}
       <Screen>
         <Row style={styles.bar}>
-          <IconButton icon="close" label={t('common.actions.close')} onPress={onClose} />
-          <Column isFlexible>
-            <Text role="heading" aria-live="polite" variant="bodyStrong" isCentered>
-              {title}
-            </Text>
-          </Column>
-          <View style={styles.action}>{action}</View>
+          <Row style={styles.side}>
+            <IconButton icon="close" label={t('common.actions.close')} onPress={onClose} />
+          </Row>
+          <Text
+            role="heading"
+            aria-live="polite"
+            variant="bodyStrong"
+            isCentered
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          <Row style={[styles.side, styles.actions]}>{action}</Row>
         </Row>
         {children}
       </Screen>
@@ -45,5 +51,7 @@ export function DarkScreen({ title, action, onClose, children }: DarkScreenProps
 
 const styles = StyleSheet.create({
   bar: { minHeight: 56, paddingHorizontal: SPACING.sm },
-  action: { width: MIN_TOUCH_SIZE },
+  side: { flex: 1, minWidth: MIN_TOUCH_SIZE },
+  title: { flexShrink: 1 },
+  actions: { justifyContent: 'flex-end' },
 });

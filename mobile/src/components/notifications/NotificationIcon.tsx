@@ -50,11 +50,15 @@ const APPEARANCE_BY_KIND = createEnumTable<NotificationKind, IconCircleProps>({
   withdrawal_rejected: { icon: 'business-outline', tone: 'error' },
   application_approved: { icon: 'school-outline', tone: 'success' },
   application_rejected: { icon: 'school-outline', tone: 'error' },
+  name_approved: { icon: 'id-card-outline', tone: 'success' },
+  name_rejected: { icon: 'id-card-outline', tone: 'error' },
+  content_removed: { icon: 'eye-off-outline', tone: 'error' },
   booking_report_resolved: { icon: 'shield-checkmark-outline', tone: 'neutral' },
   report_resolved: { icon: 'shield-checkmark-outline', tone: 'neutral' },
   applications_queued: { icon: 'school-outline', tone: 'warning' },
   payments_queued: { icon: 'receipt-outline', tone: 'warning' },
   withdrawals_queued: { icon: 'business-outline', tone: 'warning' },
+  names_queued: { icon: 'id-card-outline', tone: 'warning' },
   reports_queued: { icon: 'flag-outline', tone: 'warning' },
 });
 

@@ -12,18 +12,21 @@ import { MINUTES_PER_HOUR } from '@/utils/timeWindows';
 
 import { ExpandableText } from './ExpandableText';
 
-export function AboutSection({ teacher }: { teacher: TeacherDetail }): ReactElement {
+export function AboutSection({ teacher }: { teacher: TeacherDetail }): ReactElement | null {
   const { t } = useTranslation();
   const { bio, bioTranslation, ageGroups, replyTimeMin } = teacher;
   const texts = useTranslatedTexts([bioTranslation]);
+  if (bio === '' && ageGroups.length === 0 && replyTimeMin === null) return null;
 
   return (
     <>
       <SectionHeader title={t('teacher.profile.about')} />
       <Column gap="sm">
-        <ExpandableText text={texts.getShownText(bio, bioTranslation)}>
-          <TranslationBadge texts={texts} />
-        </ExpandableText>
+        {bio !== '' && (
+          <ExpandableText text={texts.getShownText(bio, bioTranslation)}>
+            <TranslationBadge texts={texts} />
+          </ExpandableText>
+        )}
         <Row gap="sm" isWrapping>
           {ageGroups.length > 0 && (
             <Badge tone="neutral" icon="people-outline" label={formatAgeGroups(ageGroups, t)} />

@@ -31,11 +31,11 @@ export function ProfileHero({ teacher }: { teacher: TeacherListItem }): ReactEle
         <Text role="heading" variant="title" isCentered style={styles.name}>
           {getDisplayName(teacher)}
         </Text>
-        <Icon name="checkmark-circle" color="accentText" />
+        {teacher.isIdChecked && <Icon name="checkmark-circle" color="accentText" />}
       </Row>
       <Text variant="caption" color="textSecondary" isCentered>
         {joinDetails(
-          t('teacher.profile.idChecked'),
+          teacher.isIdChecked && t('teacher.profile.idChecked'),
           t('teacher.profile.languages', { languages: formatLanguages(teacher, t) }),
         )}
       </Text>

@@ -30,7 +30,7 @@ export function ProfileSections({ teacher, choice }: ProfileSectionsProps): Reac
     <>
       <AboutSection teacher={teacher} />
       <TimetableSection teacher={teacher} choice={choice} />
-      {portfolio.length > 0 && <WorkSamples items={portfolio} />}
+      {portfolio.length > 0 && <WorkSamples teacher={teacher} />}
 
       <SectionHeader title={t('teacher.profile.subjects')} />
       {subjects.map(({ id, subject, pricePerHourSatang }) => (

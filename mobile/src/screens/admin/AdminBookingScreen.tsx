@@ -10,6 +10,7 @@ import { UserRow } from '@/components/admin/UserRow';
 import { BookingReferenceRow } from '@/components/booking/BookingReferenceRow';
 import { BookingStatusBadge } from '@/components/booking/BookingStatusBadge';
 import { BookingTimeline } from '@/components/booking/BookingTimeline';
+import { StaffPaymentList } from '@/components/finance/StaffPaymentList';
 import { Header } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -41,6 +42,8 @@ function BookingContent({ booking }: { booking: StaffBookingDetail }): ReactElem
       <SectionHeader title={t('admin.booking.timeline')} />
       <BookingTimeline timeline={booking.timeline} />
       <BookingMoneySection booking={booking} />
+      {booking.payments.length > 0 && <SectionHeader title={t('finance.payments.title')} />}
+      <StaffPaymentList payments={booking.payments} />
       {booking.review && <BookingReviewSection review={booking.review} />}
     </>
   );

@@ -47,6 +47,9 @@ export function AdminHomeScreen(): ReactElement {
               <QueueCard name="applications" count={sizes.applicationCount} />
               <QueueCard name="withdrawals" count={sizes.withdrawalCount} />
               <QueueCard name="reports" count={sizes.reportCount} />
+              {sizes.nameChangeCount > 0 && (
+                <QueueCard name="names" count={sizes.nameChangeCount} />
+              )}
             </Column>
             <SectionHeader title={t('admin.home.tools')} />
             <ListRow

@@ -10,7 +10,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SearchField } from '@/components/ui/SearchField';
 import { SPACING } from '@/constants/theme';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { normalizeLookupTerm } from '@/utils/lookup';
+import { trimLookupText } from '@/utils/lookup';
 
 // The length of the longest e-mail address.
 const MAX_SEARCH_TEXT_LENGTH = 254;
@@ -18,7 +18,7 @@ const MAX_SEARCH_TEXT_LENGTH = 254;
 export function AdminLookupScreen(): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const searchTerm = normalizeLookupTerm(useDebouncedValue(searchText));
+  const searchTerm = trimLookupText(useDebouncedValue(searchText));
 
   return (
     <Screen>

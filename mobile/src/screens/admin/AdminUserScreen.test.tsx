@@ -57,7 +57,7 @@ it('requires a reason to suspend', async () => {
 
   await pressButton('Suspend');
 
-  expect(screen.getByText('Say why, so that your colleagues can follow')).toBeOnTheScreen();
+  expect(screen.getByText('Tell them why')).toBeOnTheScreen();
 });
 
 it('suspends with the reason', async () => {

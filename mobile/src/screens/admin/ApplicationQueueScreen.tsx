@@ -1,8 +1,10 @@
+
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ApplicationQueueItem } from '@/api/generated';
 import { QueueRow } from '@/components/admin/QueueRow';
+import { Badge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
@@ -40,6 +42,11 @@ export function ApplicationQueueScreen({
             user={item.applicant}
             details={describeApplication(item)}
             waitingSince={item.submittedAt}
+            badge={
+              item.isSuspended ? (
+                <Badge tone="error" icon="ban" label={t('admin.user.suspended')} />
+              ) : null
+            }
             onPress={() => navigation.navigate('ApplicationReview', { teacherId: item.id })}
           />
         )}

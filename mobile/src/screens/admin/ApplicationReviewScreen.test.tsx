@@ -116,3 +116,9 @@ it('offers no decision until a change during the review is acknowledged', async 
   expect(await screen.findByRole('button', { name: 'I have read it again' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Reject' })).not.toBeOnTheScreen();
 });
+
+it('does not let staff approve a suspended applicant', async () => {
+  await renderReview({ isSuspended: true });
+
+  expect(await screen.findByRole('button', { name: 'Approve' })).toBeDisabled();
+});

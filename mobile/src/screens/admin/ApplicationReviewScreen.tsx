@@ -30,7 +30,7 @@ function StatusBadge({ application: { status, submittedAt } }: ApplicationProps)
   return (
     <Badge
       tone={status === 'approved' ? 'success' : 'error'}
-      label={t(`application.review.${status}`)}
+      label={t(`admin.user.applicationStatuses.${status}`)}
     />
   );
 }

@@ -16,13 +16,17 @@ import { MAX_BANK_REFERENCE_LENGTH } from '@/constants/banks';
 import { SPACING } from '@/constants/theme';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePaymentSearchQuery } from '@/hooks/useFinance';
+import type { ScreenProps } from '@/navigation/types';
 
-export function PaymentLookupScreen(): ReactElement {
+export function PaymentLookupScreen({ route }: ScreenProps<'PaymentLookup'>): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [selectedPayment, setSelectedPayment] = useState<AdminPayment | null>(null);
   const reference = useDebouncedValue(searchText.trim());
-  const paymentsQuery = usePaymentSearchQuery(reference);
+  const paymentsQuery = usePaymentSearchQuery(reference, route.params?.payerId);
+  // A transfer can arrive while its sheet is open.
+  const openPayment =
+    paymentsQuery.data?.find(({ id }) => id === selectedPayment?.id) ?? selectedPayment;
   const emptyStateName = reference ? 'noMatch' : 'empty';
 
   return (
@@ -51,9 +55,9 @@ export function PaymentLookupScreen(): ReactElement {
           />
         }
       />
-      {selectedPayment && (
+      {openPayment && (
         <Portal>
-          <TransferSheet payment={selectedPayment} onClose={() => setSelectedPayment(null)} />
+          <TransferSheet payment={openPayment} onClose={() => setSelectedPayment(null)} />
         </Portal>
       )}
     </Screen>

@@ -3,11 +3,13 @@ import { screen } from '@testing-library/react-native';
 import {
   buildStaffBooking,
   buildStaffReport,
+  buildStaffUser,
   FULL_EARNING,
   STAFF_REVIEW,
 } from '@test/fixtures/admin';
+import { buildPhoto } from '@test/fixtures/media';
 import { ADMIN } from '@test/fixtures/users';
-import { mockApi, replyWithError } from '@test/mockApi';
+import { listRequests, mockApi, replyWithError } from '@test/mockApi';
 import { getLastNavigation, renderScreen } from '@test/renderScreen';
 import { fillField, pressButton, pressControl } from '@test/userActions';
 
@@ -16,6 +18,7 @@ import { ReportReviewScreen } from './ReportReviewScreen';
 const REPORT_PATH = '/admin/reports/report-1';
 
 async function renderReport(overrides) {
+  mockApi.onGet('/admin/users/teacher-1').reply(200, buildStaffUser());
   mockApi.onGet(REPORT_PATH).reply(200, buildStaffReport(overrides));
   await renderScreen(ReportReviewScreen, { user: ADMIN, params: { reportId: 'report-1' } });
   await screen.findByText('We waited for an hour.');
@@ -114,4 +117,47 @@ it('shows what an edited review said when it was reported', async () => {
   });
 
   expect(screen.getByText('Edited since the report. It said: A fraud')).toBeOnTheScreen();
+});
+
+it('offers a suspension beside the decision on a booking', async () => {
+  await renderReport();
+
+  await pressButton(/Suspend account/);
+
+  expect(await screen.findByText('Suspend Ploy S.?')).toBeOnTheScreen();
+});
+
+describe('removing a work sample of a reported user', () => {
+  async function selectRemoval() {
+    mockApi.onPost(`${REPORT_PATH}/resolve`).reply(200);
+    await renderReport({
+      targetKind: 'user',
+      booking: null,
+      profile: {
+        bio: null,
+        workSamples: [{ id: 'sample-1', caption: 'Recital', media: buildPhoto() }],
+      },
+      resolutionOptions: [{ resolution: 'remove_work_sample', settlement: null }],
+    });
+    await pressControl('radio', /Remove work sample/);
+    await fillField('Reason', 'It shows a child');
+  }
+
+  it('requires choosing the sample', async () => {
+    await selectRemoval();
+
+    await pressButton('Resolve report');
+
+    expect(screen.getByText('Choose the work sample to remove')).toBeOnTheScreen();
+  });
+
+  it('sends the chosen sample', async () => {
+    await selectRemoval();
+    await pressControl('radio', /Recital/);
+
+    await pressButton('Resolve report');
+    await pressButton('Confirm');
+
+    expect(listRequests('post', `${REPORT_PATH}/resolve`)[0].body.workSampleId).toBe('sample-1');
+  });
 });

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { NameField } from '@/components/account/NameField';
+import { NameReviewNotice } from '@/components/account/NameReviewNotice';
 import { AvatarEditor } from '@/components/media/AvatarEditor';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
@@ -25,7 +26,10 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const { t } = useTranslation();
   const { isolateText } = useFormatters();
   const user = useCurrentUser();
-  const { control, handleSubmit, formState } = useForm({ defaultValues: { name: user.name } });
+  const { control, handleSubmit, formState } = useForm({
+    values: { name: user.name },
+    resetOptions: { keepDirtyValues: true },
+  });
   const { disableGuard } = useDiscardGuard(formState.isDirty);
   const accountMutation = useUpdateAccountMutation();
   const identifier = user.phone ?? user.email;
@@ -46,6 +50,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       <ScrollContent gap="xl">
         <AvatarEditor />
         <NameField control={control} />
+        {user.role !== 'learner' && <NameReviewNotice />}
         {identifier !== null && (
           <Column>
             <SectionLabel text={t('account.profile.signInTitle')} role="heading" />

@@ -7,6 +7,7 @@ import { Pager } from '@/components/media/Pager';
 import { ViewerCaption } from '@/components/media/ViewerCaption';
 import { ViewerPage } from '@/components/media/ViewerPage';
 import { MIN_ZOOM, toggleZoom } from '@/components/media/ZoomView';
+import { ReportSampleButton } from '@/components/safety/ReportSampleButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
@@ -39,13 +40,16 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
       title={title}
       onClose={() => navigation.goBack()}
       action={
-        currentItem.media.kind === 'photo' && (
-          <IconButton
-            icon={isZoomed ? 'contract-outline' : 'expand-outline'}
-            label={isZoomed ? t('media.viewer.zoomOut') : t('media.viewer.zoomIn')}
-            onPress={() => setZoom(toggleZoom(zoom, getAspectRatio(currentItem.media)))}
-          />
-        )
+        <>
+          {currentItem.media.kind === 'photo' && (
+            <IconButton
+              icon={isZoomed ? 'contract-outline' : 'expand-outline'}
+              label={isZoomed ? t('media.viewer.zoomOut') : t('media.viewer.zoomIn')}
+              onPress={() => setZoom(toggleZoom(zoom, getAspectRatio(currentItem.media)))}
+            />
+          )}
+          {currentItem.workSampleId && <ReportSampleButton sampleId={currentItem.workSampleId} />}
+        </>
       }
     >
       <Pager

@@ -5,6 +5,7 @@ import { ActivityIndicator, Portal } from 'react-native-paper';
 import { DeleteAccountSheet } from '@/components/account/DeleteAccountSheet';
 import { FeatureCard } from '@/components/account/FeatureCard';
 import { HelpTopicSheet } from '@/components/help/HelpTopicSheet';
+import { RetentionSection } from '@/components/safety/RetentionSection';
 import { Header } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -60,6 +61,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
           requiresNetwork
           onPress={() => setOpenSheet('deletion')}
         />
+        <RetentionSection />
       </ScrollContent>
       {openSheet === 'help' && (
         <Portal>

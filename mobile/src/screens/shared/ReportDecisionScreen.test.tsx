@@ -44,3 +44,13 @@ it('repeats what the reporter wrote', async () => {
 
   expect(await screen.findByText('Sends adverts')).toBeOnTheScreen();
 });
+
+it('tells the owner of removed content what it was and why', async () => {
+  await renderDecision({
+    resolution: 'remove_message',
+    removedContent: { reason: 'No advertising', text: 'Buy followers', media: null },
+  });
+
+  expect(await screen.findByText('From our team: No advertising')).toBeOnTheScreen();
+  expect(screen.getByText('Buy followers')).toBeOnTheScreen();
+});

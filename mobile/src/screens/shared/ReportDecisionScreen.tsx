@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { DecidedLesson, ReportDecision, ReportSummary, UserSummary } from '@/api/generated';
+import { ContentCopyCard } from '@/components/safety/ContentCopyCard';
 import { Artwork } from '@/components/ui/Artwork';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
@@ -16,7 +18,7 @@ import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
-import { RADIUS } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useReportDecisionQuery } from '@/hooks/useReportDecision';
 import type { ScreenProps } from '@/navigation/types';
@@ -34,7 +36,7 @@ const SKELETON = (
   </>
 );
 
-function OutcomeCard({ resolution, resolvedAt }: ReportDecision): ReactElement {
+function OutcomeCard({ resolution, resolvedAt, removedContent }: ReportDecision): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   return (
@@ -50,7 +52,11 @@ function OutcomeCard({ resolution, resolvedAt }: ReportDecision): ReactElement {
         </Column>
         <Artwork name="shield" size={48} />
       </Row>
-      <Text>{t(`safety.decision.messages.${resolution}`)}</Text>
+      <Text>
+        {removedContent
+          ? t('safety.staffReason', { reason: removedContent.reason })
+          : t(`safety.decision.messages.${resolution}`)}
+      </Text>
     </Card>
   );
 }
@@ -86,6 +92,24 @@ function LessonRows({ lesson, otherUser }: LessonRowsProps): ReactElement {
   );
 }
 
+function DecisionSubject({ lesson, otherUser, removedContent }: ReportDecision): ReactElement {
+  const { getDisplayName } = useFormatters();
+  if (lesson) return <LessonRows lesson={lesson} otherUser={otherUser} />;
+  if (removedContent) {
+    return (
+      <View style={styles.removedContent}>
+        <ContentCopyCard text={removedContent.text} media={removedContent.media} />
+      </View>
+    );
+  }
+  return (
+    <ListRow
+      leading={<Avatar user={otherUser} size={AVATAR_SIZE} />}
+      title={getDisplayName(otherUser)}
+    />
+  );
+}
+
 function OwnReport({ category, description }: ReportSummary): ReactElement {
   const { t } = useTranslation();
   return (
@@ -104,7 +128,6 @@ export function ReportDecisionScreen({
   route,
 }: ScreenProps<'ReportDecision'>): ReactElement {
   const { t } = useTranslation();
-  const { getDisplayName } = useFormatters();
   const decisionQuery = useReportDecisionQuery(route.params.reportId);
   return (
     <Screen>
@@ -113,14 +136,7 @@ export function ReportDecisionScreen({
         {(decision) => (
           <ScrollContent>
             <OutcomeCard {...decision} />
-            {decision.lesson ? (
-              <LessonRows lesson={decision.lesson} otherUser={decision.otherUser} />
-            ) : (
-              <ListRow
-                leading={<Avatar user={decision.otherUser} size={AVATAR_SIZE} />}
-                title={getDisplayName(decision.otherUser)}
-              />
-            )}
+            <DecisionSubject {...decision} />
             {decision.ownReport && <OwnReport {...decision.ownReport} />}
             <ListRow
               icon="help-circle-outline"
@@ -133,3 +149,7 @@ export function ReportDecisionScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  removedContent: { marginTop: SPACING.md },
+});

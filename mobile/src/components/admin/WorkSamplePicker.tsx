@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { PortfolioItemView } from '@/api/generated';
+import { MediaGrid } from '@/components/media/MediaGrid';
+import { MediaThumbnail } from '@/components/media/MediaThumbnail';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+interface WorkSamplePickerProps {
+  samples: PortfolioItemView[];
+  selectedId: string | undefined;
+  onSelect: (sampleId: string) => void;
+}
+
+export function WorkSamplePicker({
+  samples,
+  selectedId,
+  onSelect,
+}: WorkSamplePickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { getItemLabel } = useFormatters();
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={t('admin.report.sampleRequired')}>
+      <MediaGrid columnCount={3}>
+        {samples.map((sample) => (
+          <Touchable
+            key={sample.id}
+            role="radio"
+            aria-label={getItemLabel(sample)}
+            aria-checked={sample.id === selectedId}
+            onPress={() => onSelect(sample.id)}
+            style={[styles.sample, sample.id === selectedId && styles.selectedSample]}
+          >
+            <MediaThumbnail media={sample.media} />
+          </Touchable>
+        ))}
+      </MediaGrid>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  sample: { padding: 2, borderWidth: 3, borderColor: colors.background, borderRadius: RADIUS.lg },
+  selectedSample: { borderColor: colors.error },
+}));

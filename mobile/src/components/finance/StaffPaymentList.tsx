@@ -1,0 +1,28 @@
+import { type ReactElement, useState } from 'react';
+import { Portal } from 'react-native-paper';
+
+import type { AdminPayment } from '@/api/generated';
+import { Touchable } from '@/components/ui/Touchable';
+
+import { StaffPaymentRow } from './StaffPaymentRow';
+import { TransferSheet } from './TransferSheet';
+
+/** A few payments, each of which opens its sheet. */
+export function StaffPaymentList({ payments }: { payments: AdminPayment[] }): ReactElement {
+  const [openPaymentId, setOpenPaymentId] = useState<string | null>(null);
+  const openPayment = payments.find(({ id }) => id === openPaymentId);
+  return (
+    <>
+      {payments.map((payment) => (
+        <Touchable key={payment.id} onPress={() => setOpenPaymentId(payment.id)}>
+          <StaffPaymentRow payment={payment} />
+        </Touchable>
+      ))}
+      {openPayment && (
+        <Portal>
+          <TransferSheet payment={openPayment} onClose={() => setOpenPaymentId(null)} />
+        </Portal>
+      )}
+    </>
+  );
+}
