@@ -13,6 +13,8 @@ MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
 # Comma-separated SHA-256 fingerprints, as keytool and the Play Console print them.
 FINGERPRINT_LIST_PATTERN = r"^(([0-9A-F]{2}:){31}[0-9A-F]{2}(, ?|$))+$"
+# Comma-separated starts of E.164 numbers. A lone "+" matches every number.
+PHONE_PREFIX_LIST_PATTERN = r"^\+[0-9]*(, ?\+[0-9]+)*$"
 
 # Each setting is useless without the one that it maps to.
 REQUIRED_SETTING_BY_SETTING = {
@@ -79,6 +81,7 @@ class Settings(BaseSettings):
     payment_webhook_secret: StrongSecret | None = None
 
     kannel_url: Annotated[SecretStr, require_url_prefix("http://", "https://")] | None = None
+    phone_prefixes: str = Field(default="+66", pattern=PHONE_PREFIX_LIST_PATTERN)
     libretranslate_url: HttpUrl | None = None
     libretranslate_api_key: SecretStr | None = None
     turn_url: str | None = Field(default=None, pattern=r"^turns?:")
@@ -106,6 +109,9 @@ class Settings(BaseSettings):
             if getattr(self, name) is not None and getattr(self, required_name) is None:
                 raise ValueError(f"{required_name.upper()}: required when {name.upper()} is set")
         return self
+
+    def list_phone_prefixes(self) -> list[str]:
+        return [prefix.strip() for prefix in self.phone_prefixes.split(",")]
 
     def build_public_url(self, path: str) -> str | None:
         """Return the absolute URL of `path`, or None without PUBLIC_URL."""

@@ -29,6 +29,8 @@ from app.payments.jobs import PAYMENT_JOBS
 from app.payments.router import router as payments_router
 from app.public_pages.router import router as public_pages_router
 from app.receipts.router import router as receipts_router
+from app.recovery.notices import RECOVERY_JOBS
+from app.recovery.router import router as recovery_router
 from app.reports.jobs import REPORT_JOBS
 from app.reports.router import router as reports_router
 from app.reviews.router import router as reviews_router
@@ -69,6 +71,7 @@ ROUTERS = [
     payments_router,
     public_pages_router,
     receipts_router,
+    recovery_router,
     reports_router,
     reviews_router,
     series_router,
@@ -90,6 +93,7 @@ PERIODIC_JOBS = [
     *LEDGER_JOBS,
     *MEDIA_JOBS,
     *PAYMENT_JOBS,
+    *RECOVERY_JOBS,
     *REPORT_JOBS,
     *TRANSLATION_JOBS,
     *QUEUE_NOTICE_JOBS,

@@ -12,7 +12,7 @@ from dev.simulator import run_simulator
 
 # 127.0.0.0/8, 10.0.0.0/8, 192.168.0.0/16 and 172.16.0.0/12.
 PRIVATE_ADDRESS_PATTERN = r"(127|10|192\.168|172\.(1[6-9]|2[0-9]|3[01]))(\.[0-9]+)+"
-# The preview on this computer or on the local network. A public site gets no test login.
+# The preview on this computer or on the local network.
 PREVIEW_ORIGIN_PATTERN = rf"http://(localhost|{PRIVATE_ADDRESS_PATTERN}):[0-9]+"
 
 

@@ -1,6 +1,6 @@
 """The routes behind the app's test-login picker."""
 
-from fastapi import APIRouter, Request
+from fastapi import APIRouter, Depends, Request
 from sqlmodel import col, select
 
 from app.auth.schemas import SignInResult
@@ -12,6 +12,7 @@ from app.schemas import ApiModel
 from app.users.models import Role, User
 from app.users.schemas import UserAccount
 from dev.fakes import CodeLog, SentCode
+from dev.local_requests import is_local_request, require_local_request
 from dev.logins import TEST_LOGINS
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
@@ -25,6 +26,7 @@ class Login(LoginInput):
     name: str
     role: Role
     avatar_url: str | None
+    requires_code: bool
 
 
 def load_login_users(transaction: Transaction) -> dict[str, User]:
@@ -35,14 +37,14 @@ def load_login_users(transaction: Transaction) -> dict[str, User]:
 
 
 @router.get("/logins")
-def list_logins(transaction: TransactionDep) -> list[Login]:
+def list_logins(request: Request, transaction: TransactionDep) -> list[Login]:
     return [
-        Login(identifier=identifier, name=user.name, role=user.role, avatar_url=user.avatar_url)
+        Login(identifier=identifier, name=user.name, role=user.role, avatar_url=user.avatar_url, requires_code=not is_local_request(request))
         for identifier, user in load_login_users(transaction).items()
     ]
 
 
-@router.post("/logins")
+@router.post("/logins", dependencies=[Depends(require_local_request)])
 def create_login_session(transaction: TransactionDep, body: LoginInput) -> SignInResult:
     user = load_login_users(transaction).get(body.identifier)
     if user is None:
@@ -51,7 +53,7 @@ def create_login_session(transaction: TransactionDep, body: LoginInput) -> SignI
     return SignInResult(token=token, user=UserAccount.model_validate(user))
 
 
-@router.get("/last-code")
+@router.get("/last-code", dependencies=[Depends(require_local_request)])
 def get_last_code(request: Request) -> SentCode | None:
     code_log: CodeLog = request.app.state.code_log
     return code_log.last_code

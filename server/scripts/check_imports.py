@@ -32,6 +32,7 @@ PACKAGE_LAYERS = [
     "wallet",
     "earnings",
     "statements",
+    "recovery",
     "reviews",
     "favourites",
     "search",

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { isClientError } from '@/api/errors';
 import { Badge } from '@/components/ui/Badge';
 import { SPACING } from '@/constants/theme';
 import { SECOND_MS } from '@/utils/dates';
@@ -12,19 +13,20 @@ import { getLastCode } from './devApi';
 /** The development server delivers no code, so this shows the last one that it logged. */
 export function LastCodePill(): ReactElement | null {
   const insets = useSafeAreaInsets();
-  const { data: sentCode } = useQuery({
+  const { data: sentCode, error } = useQuery({
     queryKey: ['lastCode'],
     queryFn: getLastCode,
-    refetchInterval: SECOND_MS,
+    refetchInterval: ({ state }) => !isClientError(state.error) && SECOND_MS,
     gcTime: 0,
   });
 
-  if (!sentCode) return null;
+  // The server refuses any device but its own computer.
+  if (!sentCode && !isClientError(error)) return null;
   return (
     <Badge
       tone="warning"
       icon="flask"
-      label={`Test code ${sentCode.code}`}
+      label={sentCode ? `Test code ${sentCode.code}` : 'The code is in the terminal'}
       style={[styles.pill, { top: insets.top + SPACING.gutter }]}
     />
   );

@@ -16,6 +16,6 @@ function getRouteName(): string | undefined {
 export function SignInShortcuts(): ReactElement | null {
   const routeName = useSyncExternalStore(subscribeToRoute, getRouteName);
   if (routeName === 'SignIn') return <TestLoginBar />;
-  if (routeName === 'VerifyCode') return <LastCodePill />;
+  if (routeName === 'VerifyCode' || routeName === 'VerifyIdentifier') return <LastCodePill />;
   return null;
 }

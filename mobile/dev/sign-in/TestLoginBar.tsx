@@ -12,10 +12,15 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { startSession } from '@/store/session';
 
+import { navigationRef } from '../navigationRef';
 import { createTestSession, listTestLogins, type TestLogin } from './devApi';
 
 const ROLE_LABELS = { learner: 'Learner', teacher: 'Teacher', admin: 'Staff' };
 const AVATAR_SIZE = 24;
+
+function fillSignInForm(identifier: string): void {
+  navigationRef.reset({ routes: [{ name: 'SignIn', params: { identifier } }] });
+}
 
 function TestLoginButton({ login }: { login: TestLogin }): ReactElement {
   const styles = useStyles();
@@ -26,7 +31,7 @@ function TestLoginButton({ login }: { login: TestLogin }): ReactElement {
     <Touchable
       aria-label={`${ROLE_LABELS[login.role]}: ${login.name}`}
       disabled={loginMutation.isPending}
-      onPress={() => loginMutation.mutate()}
+      onPress={() => (login.requiresCode ? fillSignInForm(login.identifier) : loginMutation.mutate())}
       style={styles.button}
     >
       {loginMutation.isPending ? (
@@ -39,7 +44,7 @@ function TestLoginButton({ login }: { login: TestLogin }): ReactElement {
   );
 }
 
-/** Signs in to a seeded account with one tap. It sits below the screen, so it covers nothing. */
+/** Offers the seeded accounts. It sits below the screen, so it covers nothing. */
 export function TestLoginBar(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

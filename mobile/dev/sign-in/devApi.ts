@@ -7,6 +7,8 @@ import type { Session } from '@/store/session';
 
 export interface TestLogin extends Pick<UserAccount, 'name' | 'role' | 'avatarUrl'> {
   identifier: string;
+  /** True on any device but the computer that runs the server. */
+  requiresCode: boolean;
 }
 
 interface SentCode {

@@ -34,3 +34,12 @@ export async function signOut(page) {
   await pressButton(page, 'Sign out');
   await pressButton(page.getByRole('dialog'), 'Sign out');
 }
+
+/** Goes from the sign-in settings to the code screen, and returns the code that the server sent. */
+export async function requestPhoneAddition(page, server, typedText) {
+  await pressButton(page, 'Add a phone number');
+  await page.getByRole('textbox', { name: 'Phone number' }).fill(typedText);
+  await pressButton(page, 'Send code');
+  await page.getByLabel('6-digit code').waitFor();
+  return (await server.callApi('GET', '/dev/last-code')).code;
+}

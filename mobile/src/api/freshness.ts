@@ -23,6 +23,7 @@ const FRESHNESS_RULES: FreshnessRule[] = [
   { queryKey: ['chat', 'summaries'], resources: ['messages'] },
   { queryKey: ['me'], resources: [] },
   { queryKey: ['notifications'], resources: ['notifications'] },
+  { queryKey: ['otherSessions'], resources: [], isPolled: true },
   { queryKey: ['reviews'], resources: ['teachers'], isPolled: true },
   { queryKey: ['serverConfig'], resources: [] },
   { queryKey: ['teachers'], resources: ['teachers'], isPolled: true },

@@ -4,6 +4,7 @@ export const HELP_ARTICLES = {
   payments: ['promptPay', 'cash', 'wallet'],
   teaching: ['earnings', 'cashFees'],
   safety: ['approval', 'reports', 'blocks'],
+  signIn: ['recovery'],
   privacy: ['contactDetails', 'address', 'documents', 'data'],
 } as const;
 

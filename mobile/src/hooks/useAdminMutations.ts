@@ -2,8 +2,10 @@ import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/r
 
 import {
   hideReview,
+  type IdentifierReplacementInput,
   payOutSuspendedAccount,
   type ReasonInput,
+  replaceUserIdentifier,
   type ReportResolutionInput,
   resolveReport,
   restoreUser,
@@ -34,6 +36,10 @@ export function useSuspendUserMutation(userId: string): StaffMutation<ReasonInpu
 
 export function useRestoreUserMutation(userId: string): StaffMutation<ReasonInput> {
   return useStaffMutation((body) => restoreUser({ path: { userId }, body }));
+}
+
+export function useReplaceIdentifierMutation(userId: string): StaffMutation<IdentifierReplacementInput> {
+  return useStaffMutation((body) => replaceUserIdentifier({ path: { userId }, body }));
 }
 
 export function useHideReviewMutation(reviewId: string): StaffMutation<ReasonInput> {

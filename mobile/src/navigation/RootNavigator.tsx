@@ -30,6 +30,7 @@ import { SavedAddressesScreen } from '@/screens/learner/SavedAddressesScreen';
 import { TeacherProfileScreen } from '@/screens/learner/TeacherProfileScreen';
 import { BlockedUsersScreen } from '@/screens/shared/BlockedUsersScreen';
 import { BookingDetailScreen } from '@/screens/shared/BookingDetailScreen';
+import { ChangeIdentifierScreen } from '@/screens/shared/ChangeIdentifierScreen';
 import { ChatThreadScreen } from '@/screens/shared/ChatThreadScreen';
 import { EditProfileScreen } from '@/screens/shared/EditProfileScreen';
 import { HelpScreen } from '@/screens/shared/HelpScreen';
@@ -38,11 +39,14 @@ import { MediaViewerScreen } from '@/screens/shared/MediaViewerScreen';
 import { NotificationSettingsScreen } from '@/screens/shared/NotificationSettingsScreen';
 import { NotificationsScreen } from '@/screens/shared/NotificationsScreen';
 import { PaymentScreen } from '@/screens/shared/PaymentScreen';
+import { PrivacyNoticeScreen } from '@/screens/shared/PrivacyNoticeScreen';
 import { PrivacyScreen } from '@/screens/shared/PrivacyScreen';
 import { ReceiptScreen } from '@/screens/shared/ReceiptScreen';
 import { ReceiptsScreen } from '@/screens/shared/ReceiptsScreen';
 import { ReportDecisionScreen } from '@/screens/shared/ReportDecisionScreen';
+import { SecurityScreen } from '@/screens/shared/SecurityScreen';
 import { SeriesScreen } from '@/screens/shared/SeriesScreen';
+import { VerifyIdentifierScreen } from '@/screens/shared/VerifyIdentifierScreen';
 import { WalletScreen } from '@/screens/shared/WalletScreen';
 import { WithdrawScreen } from '@/screens/shared/WithdrawScreen';
 import { DebtPaymentScreen } from '@/screens/teacher/DebtPaymentScreen';
@@ -99,6 +103,9 @@ export function RootNavigator({ user }: { user: UserAccount | undefined }): Reac
           <Stack.Screen name="Withdraw" component={WithdrawScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
+<Stack.Screen name="Security" component={SecurityScreen} />
+<Stack.Screen name="ChangeIdentifier" component={ChangeIdentifierScreen} />
+<Stack.Screen name="VerifyIdentifier" component={VerifyIdentifierScreen} />
           <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
           <Stack.Screen name="AreaPicker" component={AreaPickerScreen} />
           <Stack.Screen name="TeacherProfile" component={TeacherProfileScreen} />
@@ -145,6 +152,7 @@ export function RootNavigator({ user }: { user: UserAccount | undefined }): Reac
         </Stack.Group>
       )}
       <Stack.Screen name="Help" component={HelpScreen} />
+<Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Subject } from '@/api/generated';
+import type { IdentifierKind, Subject } from '@/api/generated';
 import type { GalleryItem } from '@/utils/media';
 
 export type TabParamList = {
@@ -23,11 +23,17 @@ export interface LessonChoice {
   startAt?: string;
 }
 
+export interface CodeRequest {
+  identifier: string;
+  /** When the server accepts the next request, in milliseconds since the epoch. */
+  resendAt: number;
+}
+
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
-  SignIn: undefined;
-  VerifyCode: { identifier: string; resendAt: number };
+  SignIn: { identifier: string } | undefined;
+  VerifyCode: CodeRequest;
   SignUp: undefined;
 
   Help: undefined;
@@ -43,6 +49,10 @@ export type StackParamList = {
   Withdraw: undefined;
   EditProfile: undefined;
   Privacy: undefined;
+  PrivacyNotice: undefined;
+  Security: undefined;
+  ChangeIdentifier: { kind: IdentifierKind };
+  VerifyIdentifier: CodeRequest;
   BlockedUsers: undefined;
 
   AreaPicker: undefined;

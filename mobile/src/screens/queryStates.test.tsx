@@ -28,6 +28,7 @@ import { LessonNotesScreen } from './shared/LessonNotesScreen';
 import { NotificationsScreen } from './shared/NotificationsScreen';
 import { ReceiptScreen } from './shared/ReceiptScreen';
 import { ReceiptsScreen } from './shared/ReceiptsScreen';
+import { SecurityScreen } from './shared/SecurityScreen';
 import { SeriesScreen } from './shared/SeriesScreen';
 import { AvailabilityScreen } from './teacher/AvailabilityScreen';
 import { DashboardScreen } from './teacher/DashboardScreen';
@@ -48,6 +49,7 @@ const PARAMS = {
 describe.each([
   ['BookingRequest', BookingRequestScreen, LEARNER],
   ['ContinueLessons', ContinueLessonsScreen, LEARNER],
+  ['Security', SecurityScreen, LEARNER],
   ['Series', SeriesScreen, LEARNER],
   ['Favourites', FavouritesScreen, LEARNER],
   ['LearnerProfiles', LearnerProfilesScreen, LEARNER],

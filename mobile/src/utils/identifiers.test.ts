@@ -15,13 +15,13 @@ describe('parseIdentifier', () => {
     '＋６６８１２３４５６７８',
     '\u202A+66\u00A081\u2011234\u20115678\u202C',
   ])('converts %j to E.164', (typedText) => {
-    expect(parseIdentifier(typedText, { allowsPhone: true })).toEqual({
+    expect(parseIdentifier(typedText, 'phoneOrEmail')).toEqual({
       identifier: '+66812345678',
     });
   });
 
   it.each(['+49 1512 3456789', '0049 1512 3456789'])('keeps the country of %j', (typedText) => {
-    expect(parseIdentifier(typedText, { allowsPhone: true })).toEqual({
+    expect(parseIdentifier(typedText, 'phoneOrEmail')).toEqual({
       identifier: '+4915123456789',
     });
   });
@@ -29,7 +29,7 @@ describe('parseIdentifier', () => {
   it.each([' Hana@Example.COM ', 'ｈａｎａ＠example.com'])(
     'converts %j to a lower-case e-mail address',
     (typedText) => {
-      expect(parseIdentifier(typedText, { allowsPhone: true })).toEqual({
+      expect(parseIdentifier(typedText, 'phoneOrEmail')).toEqual({
         identifier: 'hana@example.com',
       });
     },
@@ -43,11 +43,11 @@ describe('parseIdentifier', () => {
     ['081 234 567', 'invalidPhone'],
     ['02 123 4567', 'invalidPhone'],
   ])('refuses %j as %s', (typedText, error) => {
-    expect(parseIdentifier(typedText, { allowsPhone: true })).toEqual({ error });
+    expect(parseIdentifier(typedText, 'phoneOrEmail')).toEqual({ error });
   });
 
   it('expects an e-mail address when phones are not allowed', () => {
-    expect(parseIdentifier('0812345678', { allowsPhone: false })).toEqual({
+    expect(parseIdentifier('0812345678', 'email')).toEqual({
       error: 'invalidEmail',
     });
   });

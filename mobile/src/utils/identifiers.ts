@@ -1,8 +1,12 @@
 // This metadata accepts only mobile numbers: a landline cannot receive a code.
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 
+import type { IdentifierKind } from '@/api/generated';
+
 import { normalizeDigits } from './digits';
 
+/** What a field accepts. */
+export type IdentifierFieldKind = IdentifierKind | 'phoneOrEmail';
 type IdentifierError = 'empty' | 'invalidEmail' | 'invalidPhone';
 type ParsedIdentifier = { identifier: string } | { error: IdentifierError };
 
@@ -27,13 +31,17 @@ function parsePhoneNumber(text: string): ParsedIdentifier {
 /** Converts typed text to a lower-case e-mail address or an E.164 phone number. */
 export function parseIdentifier(
   typedText: string,
-  { allowsPhone }: { allowsPhone: boolean },
+  fieldKind: IdentifierFieldKind,
 ): ParsedIdentifier {
   // NFKC converts the full-width letters and symbols of Chinese and Japanese keyboards.
   const text = normalizeDigits(typedText.normalize('NFKC')).trim();
   if (text === '') return { error: 'empty' };
-  if (!allowsPhone || EMAIL_CHARACTER.test(text)) return parseEmailAddress(text);
-  return parsePhoneNumber(text);
+  const isEmail = fieldKind === 'phoneOrEmail' ? EMAIL_CHARACTER.test(text) : fieldKind === 'email';
+  return isEmail ? parseEmailAddress(text) : parsePhoneNumber(text);
+}
+
+export function getIdentifierKind(identifier: string): IdentifierKind {
+  return identifier.includes('@') ? 'email' : 'phone';
 }
 
 /** Returns "+66 81 234 5678", with no-break spaces. An e-mail address is returned as it is. */

@@ -1,6 +1,6 @@
 """The data export. Its fields are an allow-list, so a new column is never exported by accident."""
 
-from datetime import datetime
+from datetime import date, datetime
 
 from pydantic import Field
 
@@ -28,7 +28,8 @@ class ExportedRecord(ApiModel):
 
 
 class ExportedAccount(UserAccount, ExportedRecord):
-    pass
+    accepted_terms_version: date | None
+    terms_accepted_at: datetime | None
 
 
 class ExportedBooking(ExportedRecord):

@@ -5,7 +5,7 @@ from pydantic import AfterValidator, Field
 
 from app.languages import Language
 from app.media.schemas import FileKey
-from app.schemas import ApiModel
+from app.schemas import ApiModel, CalendarDate
 from app.search.name_keys import list_name_words
 from app.users.models import NAME_MAX_LENGTH
 
@@ -37,6 +37,9 @@ class AccountInput(ApiModel):
 
     name: UserName | None = None
     language: Language | None = None
+    accepted_terms_version: CalendarDate | None = Field(
+        default=None, description="The date of the terms and privacy notice that the user accepts."
+    )
 
 
 class AvatarInput(ApiModel):

@@ -16,6 +16,9 @@ def update_account(transaction: Transaction, user: User, changes: AccountInput) 
         mark_contacts_affected(transaction, user.id)
     if changes.language is not None:
         user.language = changes.language
+    if changes.accepted_terms_version not in (None, user.accepted_terms_version):
+        user.accepted_terms_version = changes.accepted_terms_version
+        user.terms_accepted_at = transaction.now
     return UserAccount.model_validate(user)
 
 

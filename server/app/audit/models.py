@@ -28,6 +28,7 @@ class StaffActionKind(StrEnum):
     HIDE_REVIEW = "hide_review"
     SUSPEND_USER = "suspend_user"
     RESTORE_USER = "restore_user"
+    REPLACE_IDENTIFIER = "replace_identifier"
 
 
 class StaffAction(Entity, table=True):

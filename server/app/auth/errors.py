@@ -13,6 +13,11 @@ class PhoneSignInUnavailableError(ApiError):
     code = "phone_sign_in_unavailable"
 
 
+class PhoneCountryUnsupportedError(ApiError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "phone_country_unsupported"
+
+
 class CodeRateLimitError(ApiError):
     status = HTTPStatus.TOO_MANY_REQUESTS
     code = "code_rate_limited"

@@ -9,10 +9,13 @@ IDENTIFIER_MAX_LENGTH = EMAIL_MAX_LENGTH
 TYPED_CODE_MAX_LENGTH = 32
 
 
-class CodeRequestInput(ApiModel):
+class IdentifierInput(ApiModel):
     identifier: str = Field(
         max_length=IDENTIFIER_MAX_LENGTH, description="An e-mail address or an E.164 phone number."
     )
+
+
+class CodeRequestInput(IdentifierInput):
     language: Language = Field(
         default=Language.ENGLISH, description="The language of the message and of a new account."
     )

@@ -9,9 +9,8 @@ from app.auth.errors import (
     CodeDeliveryError,
     CodeRateLimitError,
     IncorrectCodeError,
-    PhoneSignInUnavailableError,
 )
-from app.auth.identifiers import is_email_address, normalize_identifier
+from app.auth.identifiers import ensure_new_identifier_allowed, ensure_sender_exists, get_sms_sender, is_email_address, is_unlisted_phone, normalize_identifier
 from app.auth.rate_limits import RESEND_INTERVAL, release_code_request, reserve_code_request
 from app.auth.schemas import CodeReceipt, CodeRequestInput, CodeVerificationInput, SignInResult
 from app.auth.sessions import Identity, issue_token, lock_identity, revoke_session
@@ -31,8 +30,9 @@ logger = structlog.get_logger()
 async def request_code(
     runtime: Runtime, code_request: CodeRequestInput, client_address: str
 ) -> CodeReceipt:
-    """Send a code. No account is read, so neither the answer nor its timing reveals one."""
+    """Send a code. No account is read before the answer, so not even its timing reveals one."""
     identifier = normalize_identifier(code_request.identifier)
+    ensure_sender_exists(runtime.integrations, identifier)
     wait_seconds = await runtime.run_transaction(reserve_code_request, identifier, client_address)
     if wait_seconds > 0:
         raise CodeRateLimitError(
@@ -40,12 +40,17 @@ async def request_code(
             retry_after_seconds=wait_seconds,
         )
 
+    if is_unlisted_phone(runtime.settings, identifier):
+        await runtime.run_transaction(queue_unlisted_phone_code, identifier, code_request.language)
+    else:
+        await deliver_code(runtime, identifier, code_request.language)
+    return CodeReceipt(resend_after_seconds=RESEND_INTERVAL.seconds)
+
+
+async def deliver_code(runtime: Runtime, identifier: str, language: Language) -> None:
     code = generate_code()
     try:
-        await send_code(runtime.integrations, identifier, code, code_request.language)
-    except PhoneSignInUnavailableError:
-        await runtime.run_transaction(release_code_request, identifier)
-        raise
+        await send_code(runtime.integrations, identifier, code, language)
     except IntegrationError as error:
         logger.error("code_delivery_failed", cause=str(error))
         await runtime.run_transaction(release_code_request, identifier)
@@ -53,7 +58,24 @@ async def request_code(
 
     # Stored only after delivery, so that an uncounted request yields no code to guess at.
     await runtime.run_transaction(store_code, identifier, code)
-    return CodeReceipt(resend_after_seconds=RESEND_INTERVAL.seconds)
+
+
+def queue_unlisted_phone_code(transaction: Transaction, phone: str, language: Language) -> None:
+    """Store a code with or without an account, so that a wrong guess gets the same refusal."""
+    code = generate_code()
+    store_code(transaction, phone, code)
+    transaction.add_background_task(send_code_if_registered, phone, code, language)
+
+
+async def send_code_if_registered(
+    runtime: Runtime, phone: str, code: str, language: Language
+) -> None:
+    if await runtime.run_transaction(find_user_id, phone) is None:
+        return
+    try:
+        await send_code(runtime.integrations, phone, code, language)
+    except IntegrationError as error:
+        logger.error("code_delivery_failed", cause=str(error))
 
 
 async def send_code(
@@ -67,10 +89,8 @@ async def send_code(
             "emails/sign_in_code.html", language, title=subject, text=text, code=code
         )
         await integrations.email_sender.send(identifier, Email(subject, text, html))
-    elif integrations.sms_sender is not None:
-        await integrations.sms_sender.send(identifier, texts["sms"])
     else:
-        raise PhoneSignInUnavailableError("identifier is a phone number, but KANNEL_URL is unset")
+        await get_sms_sender(integrations).send(identifier, texts["sms"])
 
 
 async def verify_code(runtime: Runtime, verification: CodeVerificationInput) -> SignInResult:
@@ -96,13 +116,20 @@ def attempt_sign_in(
     return SignInResult(token=token, user=UserAccount.model_validate(user))
 
 
+def find_user_id(transaction: Transaction, identifier: str) -> str | None:
+    column = User.email if is_email_address(identifier) else User.phone
+    return transaction.session.exec(select(User.id).where(column == identifier)).first()
+
+
 def get_or_create_user(transaction: Transaction, identifier: str, language: Language) -> User:
     """Return the locked account of a normalised identifier. `language` applies to a new one."""
-    column = User.email if is_email_address(identifier) else User.phone
-    user_id = transaction.session.exec(select(User.id).where(column == identifier)).first()
-    if user_id is not None:
-        return lock_users(transaction, user_id)[user_id]
+    if user_id := find_user_id(transaction, identifier):
+        user = lock_users(transaction, user_id)[user_id]
+        # The identifier may have been replaced before the lock was granted.
+        if identifier in user.identifiers:
+            return user
 
+    ensure_new_identifier_allowed(transaction.runtime, identifier)
     user = User(language=language, created_at=transaction.now)
     if is_email_address(identifier):
         user.email = identifier

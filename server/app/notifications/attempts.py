@@ -32,16 +32,26 @@ class Attempt:
     send: SendFunction
 
 
+def calculate_retry_delay(attempt_count: int) -> timedelta:
+    backoff_factor: int = 2**attempt_count
+    return min(FIRST_RETRY_DELAY * backoff_factor, MAX_RETRY_DELAY)
+
+
 def start_attempt(transaction: Transaction, delivery: Delivery, send: SendFunction) -> Attempt:
     """Schedule the retry in advance, so that a failure and a crash need no further write."""
-    retry_delay = min(FIRST_RETRY_DELAY * 2**delivery.attempt_count, MAX_RETRY_DELAY)
-    delivery.due_at = transaction.now + retry_delay
+    delivery.due_at = transaction.now + calculate_retry_delay(delivery.attempt_count)
     delivery.attempt_count += 1
     delivery.attempted_at = transaction.now
     return Attempt(delivery.id, delivery.channel, send)
 
 
 async def run_attempt(runtime: Runtime, attempt: Attempt) -> None:
+    if await send_attempt(attempt):
+        await runtime.run_transaction(mark_delivery_sent, attempt.delivery_id)
+
+
+async def send_attempt(attempt: Attempt) -> bool:
+    """Return whether the sender accepted the message."""
     try:
         with anyio.fail_after(SEND_TIMEOUT_SECONDS):
             await attempt.send()
@@ -50,8 +60,8 @@ async def run_attempt(runtime: Runtime, attempt: Attempt) -> None:
         # Only the type is logged: the operator's sender may put the address in the message.
         cause = type(error).__name__
         logger.error(f"{attempt.channel}_failed", delivery_id=attempt.delivery_id, cause=cause)
-    else:
-        await runtime.run_transaction(mark_delivery_sent, attempt.delivery_id)
+        return False
+    return True
 
 
 def mark_delivery_sent(transaction: Transaction, delivery_id: str) -> None:

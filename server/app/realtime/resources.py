@@ -37,6 +37,7 @@ RESOURCE_BY_TABLE: dict[str, Resource | None] = {
     "escrow_entries": None,
     "favourites": Resource.TEACHERS,
     "fee_entries": None,
+    "identifier_change_notices": None,
     "learner_profiles": Resource.BOOKINGS,
     "ledger_checks": None,
     "lesson_notes": Resource.BOOKINGS,

@@ -18,6 +18,7 @@ def check_health(transaction: TransactionDep) -> Health:
 async def get_server_config(runtime: RuntimeDep) -> ServerConfig:
     config = ServerConfig(
         sign_in_methods=["email"],
+        phone_prefixes=runtime.settings.list_phone_prefixes(),
         payment_methods=[PaymentMethod.CASH],
         support_email=runtime.settings.support_email,
         terms_url=runtime.settings.terms_url,

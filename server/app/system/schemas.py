@@ -12,6 +12,9 @@ class Health(ApiModel):
 
 class ServerConfig(ApiModel):
     sign_in_methods: list[Literal["email", "phone"]]
+    phone_prefixes: list[str] = Field(
+        description="A number that starts with none of these gets a code only if it has an account."
+    )
     payment_methods: list[PaymentMethod]
     support_email: str | None
     terms_url: HttpUrl | None

@@ -1,3 +1,4 @@
+from datetime import date
 from enum import StrEnum
 
 from sqlmodel import Field
@@ -34,6 +35,10 @@ class User(Entity, table=True):
     email: str | None = Field(default=None, max_length=EMAIL_MAX_LENGTH, unique=True)
     language: Language = Field(sa_type=create_enum_type(Language))
     avatar_url: str | None = None
+    # The date of the terms and privacy notice that the user accepted. None if none is recorded.
+    accepted_terms_version: date | None = None
+    terms_accepted_at: OptionalTimestampColumn = None
+    withdrawals_held_until: OptionalTimestampColumn = None
     created_at: TimestampColumn
     suspended_at: OptionalTimestampColumn = None
     # Shown to the user when they try to sign in.
@@ -43,3 +48,7 @@ class User(Entity, table=True):
     @property
     def is_active(self) -> bool:
         return self.suspended_at is None and self.deleted_at is None
+
+    @property
+    def identifiers(self) -> list[str]:
+        return [identifier for identifier in (self.email, self.phone) if identifier is not None]

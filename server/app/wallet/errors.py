@@ -8,6 +8,11 @@ class WithdrawalBelowMinimumError(ApiError):
     code = "withdrawal_below_minimum"
 
 
+class WithdrawalsHeldError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "withdrawals_held"
+
+
 class InsufficientBalanceError(ApiError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
     code = "insufficient_balance"

@@ -91,6 +91,9 @@ class WalletSummary(ApiModel):
     max_cash_debt_satang: int
     is_cash_blocked: bool = Field(description="The debt prevents accepting cash bookings.")
     min_withdrawal_satang: int
+    withdrawals_held_until: datetime | None = Field(
+        description="Set for 72 hours after a change of e-mail address or phone number."
+    )
     last_bank_account: BankAccount | None
 
 

@@ -11,6 +11,7 @@ from app.pagination import Page, PageOrder, fetch_page
 from app.runtime import Transaction
 from app.users.models import User
 from app.users.schemas import UserSummary
+from app.wallet.holds import get_withdrawal_hold_end
 from app.wallet.models import Withdrawal, WithdrawalState
 from app.wallet.reconciliation import select_withdrawal_sum
 from app.wallet.schemas import (
@@ -55,6 +56,7 @@ def get_wallet_summary(transaction: Transaction, user_id: str) -> WalletSummary:
         max_cash_debt_satang=balances.MAX_CASH_DEBT_SATANG,
         is_cash_blocked=balances.is_cash_blocked(debt_satang),
         min_withdrawal_satang=MIN_WITHDRAWAL_SATANG,
+        withdrawals_held_until=get_withdrawal_hold_end(transaction, user_id),
         last_bank_account=last_bank_account,
     )
 

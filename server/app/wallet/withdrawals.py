@@ -9,6 +9,7 @@ from app.ledger.service import post_wallet_txn
 from app.runtime import Transaction
 from app.users.models import User
 from app.wallet.errors import InsufficientBalanceError, WithdrawalBelowMinimumError
+from app.wallet.holds import ensure_withdrawals_not_held
 from app.wallet.models import Withdrawal
 from app.wallet.schemas import WithdrawalInput
 
@@ -22,6 +23,7 @@ def request_withdrawal(
     if amount_satang < MIN_WITHDRAWAL_SATANG:
         raise WithdrawalBelowMinimumError(f"{amount_satang=} is below {MIN_WITHDRAWAL_SATANG=}")
     lock_user_with_deadlines(transaction, user.id)
+    ensure_withdrawals_not_held(transaction, user.id)
     return insert_withdrawal(transaction, user.id, withdrawal_input)
 
 

@@ -36,6 +36,7 @@ def build_default_parameters(users, resources):
         "group": "reminders",
         "itemId": resources.portfolio_item["id"],
         "key": resources.avatar_file["fileKey"],
+        "kind": "phone",
         "notificationId": resources.notification["id"],
         "paymentId": resources.payment["id"],
         "profileId": resources.learner_profile["id"],
@@ -93,7 +94,9 @@ def build_account_bodies(resources, sign_in_code):
     return {
         "request_code": {"identifier": "leo@example.com", "language": "th"},
         "verify_code": {"identifier": EMAIL, "code": sign_in_code, "language": "th"},
-        "update_me": {"name": "Hana", "language": "ja"},
+        "update_me": {"name": "Hana", "language": "ja", "acceptedTermsVersion": "2027-01-09"},
+        "change_identifier": {"identifier": EMAIL, "code": sign_in_code},
+        "replace_user_identifier": {"identifier": "new@example.com", "reason": "Lost SIM"},
         "set_avatar": {"fileKey": resources.avatar_file["fileKey"]},
         "create_saved_address": HOME,
         "update_saved_address": HOME,

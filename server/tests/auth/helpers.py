@@ -1,9 +1,10 @@
 import re
 
-from tests.helpers import get_runtime, read_json
+from tests.helpers import get_runtime, read_json, wait_for_background_tasks
 
 EMAIL = "hana@example.com"
 PHONE = "+66812345678"
+JAPANESE_PHONE = "+819012345678"
 
 
 def request_code(client, identifier=EMAIL, **fields):
@@ -21,6 +22,7 @@ def extract_code(text):
 def receive_code(client, identifier=EMAIL):
     """Request a code and return it from the fake sender."""
     read_json(request_code(client, identifier))
+    wait_for_background_tasks(client)
     integrations = get_runtime(client).integrations
     if "@" in identifier:
         return extract_code(integrations.email_sender.messages[-1].body)

@@ -11,11 +11,12 @@ import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { AmountCard } from '@/components/wallet/AmountCard';
+import { WithdrawalHoldNotice } from '@/components/wallet/WithdrawalHoldNotice';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getBangkokDate } from '@/utils/dates';
-import { formatIdentifier } from '@/utils/identifiers';
 
+import { AccountIdentifiers } from './AccountIdentifiers';
 import { StaffActionRow } from './StaffActionRow';
 
 interface AccountProps {
@@ -86,6 +87,7 @@ function WalletCard({ wallet }: { wallet: WalletSummary }): ReactElement {
           {lines.join('\n')}
         </Text>
       </AmountCard>
+      <WithdrawalHoldNotice heldUntil={wallet.withdrawalsHeldUntil} />
     </View>
   );
 }
@@ -128,14 +130,10 @@ function RecentActions({ user }: AccountProps): ReactElement | null {
 }
 
 export function AccountOverview({ user }: AccountProps): ReactElement {
-  const { isolateText } = useFormatters();
   return (
     <>
       <AccountHeading user={user} />
-      {user.email !== null && <ListRow icon="mail-outline" title={isolateText(user.email)} />}
-      {user.phone !== null && (
-        <ListRow icon="call-outline" title={isolateText(formatIdentifier(user.phone))} />
-      )}
+      <AccountIdentifiers user={user} />
       <ApplicationRow user={user} />
       <WalletCard wallet={user.wallet} />
       <PaymentsRow user={user} />
@@ -146,5 +144,5 @@ export function AccountOverview({ user }: AccountProps): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { paddingVertical: SPACING.sm },
-  wallet: { marginTop: SPACING.lg },
+  wallet: { gap: SPACING.md, marginTop: SPACING.lg },
 });

@@ -26,6 +26,7 @@ const ACTION_ICONS = createEnumTable<StaffActionKind, IconCircleProps>({
   hide_review: { icon: 'eye-off-outline', tone: 'warning' },
   suspend_user: { icon: 'ban-outline', tone: 'error' },
   restore_user: { icon: 'lock-open-outline', tone: 'success' },
+  replace_identifier: { icon: 'key-outline', tone: 'warning' },
 });
 
 export function StaffActionRow({ action }: { action: StaffActionItem }): ReactElement {

@@ -1,30 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { StaffUserDetail } from '@/api/generated';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useRestoreUserMutation, useSuspendUserMutation } from '@/hooks/useAdminMutations';
 import { useFormatters } from '@/hooks/useFormatters';
 
+import { Consequence } from './Consequence';
 import { ReasonSheet } from './ReasonSheet';
 
 interface SuspensionSheetProps {
   user: StaffUserDetail;
   onClose: () => void;
-}
-
-function Consequence({ icon, text }: { icon: IconName; text: string }): ReactElement {
-  return (
-    <Row gap="md" style={styles.consequence}>
-      <Icon name={icon} color="textSecondary" />
-      <Column isFlexible>
-        <Text>{text}</Text>
-      </Column>
-    </Row>
-  );
 }
 
 export function SuspendSheet({ user, onClose }: SuspensionSheetProps): ReactElement {
@@ -69,7 +56,3 @@ export function RestoreSheet({ user, onClose }: SuspensionSheetProps): ReactElem
     </ReasonSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  consequence: { alignItems: 'flex-start' },
-});

@@ -64,7 +64,7 @@ export function BalanceCard({ wallet }: { wallet: WalletSummary }): ReactElement
           ))}
         </Column>
         {wallet.debtSatang > 0 && <SettleButton />}
-        {wallet.spendableSatang > 0 && (
+        {wallet.spendableSatang > 0 && !wallet.withdrawalsHeldUntil && (
           <Button
             variant="accent"
             label={t('wallet.withdraw.title')}

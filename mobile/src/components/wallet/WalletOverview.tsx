@@ -9,6 +9,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 
 import { BalanceCard } from './BalanceCard';
 import { PendingEarnings } from './PendingEarnings';
+import { WithdrawalHoldNotice } from './WithdrawalHoldNotice';
 
 export function WalletOverview({ wallet }: { wallet: WalletSummary }): ReactElement {
   const { t } = useTranslation();
@@ -16,6 +17,7 @@ export function WalletOverview({ wallet }: { wallet: WalletSummary }): ReactElem
   return (
     <Column gap="md">
       <BalanceCard wallet={wallet} />
+      <WithdrawalHoldNotice heldUntil={wallet.withdrawalsHeldUntil} />
       {wallet.isCashBlocked && (
         <Notice
           tone="error"

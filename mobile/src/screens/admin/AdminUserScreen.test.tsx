@@ -130,3 +130,23 @@ it.each([
 
   expect(screen.queryByRole('button', { name: 'Suspend account' })).not.toBeOnTheScreen();
 });
+
+it('replaces the phone number with a reason', async () => {
+  mockApi.onPost(`${USER_PATH}/identifiers`).reply(204);
+  await renderAccount({ phone: '+66812345678' });
+  await pressButton(/^Phone number/);
+  await fillField('Phone number', '089-876-5432');
+  await fillField(/^Reason/, 'Lost SIM');
+
+  await pressButton('Save and sign them out');
+
+  expect(listRequests('post', `${USER_PATH}/identifiers`)).toMatchObject([
+    { body: { identifier: '+66898765432', reason: 'Lost SIM' } },
+  ]);
+});
+
+it("offers no change of an admin's identifiers", async () => {
+  await renderAccount({ role: 'admin' });
+
+  expect(screen.queryByRole('button', { name: /e-mail address|phone number/i })).not.toBeOnTheScreen();
+});

@@ -14,13 +14,15 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
+import { useIdentifierRules } from '@/hooks/useIdentifierRules';
 import type { ScreenProps } from '@/navigation/types';
 import { setLanguage, useLanguage } from '@/store/language';
 import { useSessionStore } from '@/store/session';
 
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { allowsPhone } = useIdentifierRules();
   const revocationCode = useSessionStore((state) => state.revocationCode);
   return (
     <Screen>
@@ -34,7 +36,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           <Text color="textSecondary">{t('auth.signIn.message')}</Text>
         </Column>
         <ErrorMessage message={revocationCode && translateErrorCode(revocationCode, t)} />
-        <IdentifierForm />
+        <IdentifierForm kind={allowsPhone ? 'phoneOrEmail' : 'email'} defaultText={route.params?.identifier} onCodeRequested={(codeRequest) => navigation.navigate('VerifyCode', codeRequest)} />
         <Row gap="md" isWrapping style={styles.links}>
           <LanguagePill
             language={language}

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters/registry';
+import { TERMS_VERSION } from '@/constants/terms';
 import { useOnboardingStore } from '@/store/onboarding';
 import { getSessionToken, useSessionStore } from '@/store/session';
 import { LEARNER } from '@test/fixtures/users';
 import { listRequests, mockApi, replyWithError } from '@test/mockApi';
-import { disconnectNetwork, renderScreen } from '@test/renderScreen';
+import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
 import { fillField, pressButton, pressControl } from '@test/userActions';
 
 import { SignUpScreen } from './SignUpScreen';
@@ -16,6 +17,7 @@ async function selectLanguage(name) {
 }
 
 beforeEach(async () => {
+  mockApi.onGet('/config').reply(200, { termsUrl: null });
   mockApi.onPatch('/me').reply(({ data }) => [200, { ...LEARNER, ...JSON.parse(data) }]);
   await renderScreen(SignUpScreen, { user: { ...LEARNER, name: '' } });
 });
@@ -80,4 +82,21 @@ it('ends the session on going back', async () => {
   await pressButton('Back to sign-in');
 
   expect(getSessionToken()).toBeUndefined();
+});
+
+it('sends the version of the terms that it states', async () => {
+  await fillField('Your name', 'Mali');
+
+  await pressButton('Find a teacher');
+
+  expect(listRequests('patch', '/me')).toMatchObject([{ body: { acceptedTermsVersion: TERMS_VERSION } }]);
+});
+
+it.each([
+  ['Privacy notice', 'PrivacyNotice'],
+  ['Terms of use', 'Help'],
+])('opens %j in the app when the server names no terms', async (label, expectedRoute) => {
+  await pressButton(label);
+
+  expect(getLastNavigation().name).toBe(expectedRoute);
 });

@@ -7,6 +7,7 @@ import { showError } from '@/api/errors';
 import type { Language } from '@/api/generated';
 import { NameField } from '@/components/account/NameField';
 import { AuthHeading } from '@/components/auth/AuthHeading';
+import { ConsentStatement } from '@/components/auth/ConsentStatement';
 import { LanguagePill } from '@/components/auth/LanguagePill';
 import { RolePicker, type SignUpRole } from '@/components/auth/RolePicker';
 import { Button } from '@/components/ui/Button';
@@ -16,12 +17,14 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { getLanguageDirection } from '@/constants/languages';
+import { TERMS_VERSION } from '@/constants/terms';
 import { SPACING } from '@/constants/theme';
 import { useUpdateAccountMutation } from '@/hooks/useAccount';
 import { useSignOutMutation } from '@/hooks/useAuth';
 import { useDirection } from '@/hooks/useDirection';
+import { useIsWindowShort } from '@/hooks/useIsWindowShort';
 import type { ScreenProps } from '@/navigation/types';
 import { setLanguage, useLanguage } from '@/store/language';
 import { setOpensApplication } from '@/store/onboarding';
@@ -29,6 +32,7 @@ import { setOpensApplication } from '@/store/onboarding';
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
   const { t } = useTranslation();
   const direction = useDirection();
+  const isWindowShort = useIsWindowShort();
   const currentLanguage = useLanguage();
   const { control, handleSubmit } = useForm({ defaultValues: { name: '' } });
   const [role, setRole] = useState<SignUpRole>('learner');
@@ -45,8 +49,21 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
 
   const submitForm = handleSubmit(({ name }) => {
     setOpensApplication(role === 'teacher');
-    accountMutation.mutate({ name, language: selectedLanguage });
+    accountMutation.mutate({ name, language: selectedLanguage, acceptedTermsVersion: TERMS_VERSION });
   });
+
+  const submission = (
+    <Column gap="xs">
+      <ConsentStatement />
+      <ErrorNotice error={accountMutation.error} />
+      <Button
+        label={t(`auth.signUp.${role}.submit`)}
+        requiresNetwork
+        isLoading={accountMutation.isPending}
+        onPress={submitForm}
+      />
+    </Column>
+  );
 
   return (
     <Screen>
@@ -77,21 +94,15 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
           subtitle={t('account.language.subtitle')}
           trailing={<LanguagePill language={selectedLanguage} onChange={handleLanguageChange} />}
         />
+        {isWindowShort && <Column style={styles.submission}>{submission}</Column>}
       </ScrollContent>
-      <Footer>
-        <ErrorNotice error={accountMutation.error} />
-        <Button
-          label={t(`auth.signUp.${role}.submit`)}
-          requiresNetwork
-          isLoading={accountMutation.isPending}
-          onPress={submitForm}
-        />
-      </Footer>
+      {!isWindowShort && <Footer>{submission}</Footer>}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   topBar: { justifyContent: 'space-between', padding: SPACING.sm },
+  submission: { marginTop: SPACING.lg },
   helpLink: { flexShrink: 1, marginEnd: SPACING.md },
 });

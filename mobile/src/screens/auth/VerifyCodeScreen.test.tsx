@@ -108,3 +108,12 @@ it('takes the countdown from Retry-After when rate limited', async () => {
 
   expect(await screen.findByText('You can ask for a new code in 30:00')).toBeOnTheScreen();
 });
+
+it('tells a number from an unlisted country to join by e-mail', async () => {
+  mockApi.onGet('/config').reply(200, { phonePrefixes: ['+66'] });
+  const params = { identifier: '+819012345678', resendAt: 0 };
+
+  await renderScreen(VerifyCodeScreen, { user: null, params });
+
+  expect(await screen.findByText(/join with your e-mail address/)).toBeOnTheScreen();
+});

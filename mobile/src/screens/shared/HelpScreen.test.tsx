@@ -28,7 +28,7 @@ it('opens a topic while signed out and offline', async () => {
 
 it.each([
   ['Contact us', 'mailto:help@example.com'],
-  ['Terms and privacy policy', 'https://example.com/terms'],
+  ['Terms of use', 'https://example.com/terms'],
 ])('opens %j at %s', async (name, expectedUrl) => {
   mockApi.onGet('/config').reply(200, CONFIG);
   Linking.openURL.mockResolvedValueOnce();

@@ -15,16 +15,18 @@ import { SectionHeader } from '@/components/ui/SectionLabel';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import type { HelpTopic } from '@/constants/helpTopics';
 import { useServerConfigQuery } from '@/hooks/useServerConfig';
+import type { ScreenProps } from '@/navigation/types';
 
 const TOPIC_ROWS: { topic: HelpTopic; icon: IconName }[] = [
   { topic: 'prices', icon: 'pricetag-outline' },
   { topic: 'payments', icon: 'wallet-outline' },
   { topic: 'safety', icon: 'shield-checkmark-outline' },
+  { topic: 'signIn', icon: 'key-outline' },
   { topic: 'privacy', icon: 'lock-closed-outline' },
   { topic: 'teaching', icon: 'musical-notes-outline' },
 ];
 
-export function HelpScreen(): ReactElement {
+export function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactElement {
   const { t } = useTranslation();
   const configQuery = useServerConfigQuery();
   const [openTopic, setOpenTopic] = useState<HelpTopic | null>(null);
@@ -43,6 +45,7 @@ export function HelpScreen(): ReactElement {
             onPress={() => setOpenTopic(topic)}
           />
         ))}
+<ListRow icon="document-lock-outline" title={t('account.notice.title')} onPress={() => navigation.navigate('PrivacyNotice')} />
         <InlineQueryState query={configQuery} skeleton={<SkeletonRows rowCount={2} />} />
         {configQuery.data && <OperatorLinks termsUrl={configQuery.data.termsUrl} />}
       </ScrollContent>

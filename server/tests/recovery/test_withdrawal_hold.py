@@ -1,0 +1,39 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.helpers import read_error
+from tests.factories import renew_session
+from tests.recovery.helpers import NEW_PHONE, change_identifier, replace_identifier
+from tests.wallet.helpers import credit_wallet, get_wallet, post_withdrawal
+
+
+@pytest.fixture
+def payee(client, user):
+    credit_wallet(client, user, 50_000)
+    return user
+
+
+def test_withdrawal_is_refused_until_72_hours_after_a_change(client, clock, payee):
+    change_identifier(client, payee, NEW_PHONE)
+
+    clock.advance_time(timedelta(hours=72, seconds=-1))
+
+    assert read_error(post_withdrawal(client, payee, 10_000)) == (409, "withdrawals_held")
+
+
+def test_hold_ends_after_72_hours(client, clock, payee):
+    change_identifier(client, payee, NEW_PHONE)
+
+    clock.advance_time(timedelta(hours=72))
+
+    assert get_wallet(client, payee)["withdrawalsHeldUntil"] is None
+    assert post_withdrawal(client, payee, 10_000).status_code == 201
+
+
+def test_wallet_names_the_end_of_the_hold_after_a_staff_replacement(client, admin, payee):
+    replace_identifier(client, admin, payee, NEW_PHONE)
+
+    wallet = get_wallet(client, renew_session(client, payee))
+
+    assert wallet["withdrawalsHeldUntil"] == "2027-03-01T02:00:00Z"
