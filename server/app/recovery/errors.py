@@ -5,14 +5,12 @@ from app.errors import ApiError
 
 
 # These two are not 401 as at sign-in, because a client ends its session on that status.
-class IncorrectChangeCodeError(ApiError):
+class IncorrectChangeCodeError(IncorrectCodeError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
-    code = IncorrectCodeError.code
 
 
-class ExpiredChangeCodeError(ApiError):
+class ExpiredChangeCodeError(ExpiredCodeError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
-    code = ExpiredCodeError.code
 
 
 class IdentifierInUseError(ApiError):

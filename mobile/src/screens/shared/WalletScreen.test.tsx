@@ -160,3 +160,10 @@ it.each([
     expect(screen.getByText(/^[+−]฿/)).toHaveTextContent(amount);
   },
 );
+
+it('replaces Withdraw with the end of a hold', async () => {
+  await renderWallet({ wallet: { withdrawalsHeldUntil: '2027-03-01T02:00:00Z' } });
+
+  expect(await screen.findByText(/Withdrawals are paused until Mon.1.Mar/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Withdraw' })).not.toBeOnTheScreen();
+});
