@@ -138,10 +138,18 @@ test('a test login signs in with one tap', async ({ server, openApp }) => {
 });
 
 test('a test login that requires a code fills in its address', async ({ openApp }) => {
-  const login = { identifier: 'admin@example.com', name: 'Nok', role: 'admin', avatarUrl: null, requiresCode: true };
+  const login = {
+    identifier: 'admin@example.com',
+    name: 'Nok',
+    role: 'admin',
+    avatarUrl: null,
+    requiresCode: true,
+  };
   const page = await openApp();
   await page.route('**/dev/logins', (route) => route.fulfill({ json: [login] }));
-  await page.route('**/dev/last-code', (route) => route.fulfill({ status: 403, json: { code: 'forbidden' } }));
+  await page.route('**/dev/last-code', (route) =>
+    route.fulfill({ status: 403, json: { code: 'forbidden' } }),
+  );
   await restartApp(page);
 
   await page.getByRole('button', { name: /^Staff:/ }).click();

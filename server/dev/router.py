@@ -39,7 +39,13 @@ def load_login_users(transaction: Transaction) -> dict[str, User]:
 @router.get("/logins")
 def list_logins(request: Request, transaction: TransactionDep) -> list[Login]:
     return [
-        Login(identifier=identifier, name=user.name, role=user.role, avatar_url=user.avatar_url, requires_code=not is_local_request(request))
+        Login(
+            identifier=identifier,
+            name=user.name,
+            role=user.role,
+            avatar_url=user.avatar_url,
+            requires_code=not is_local_request(request),
+        )
         for identifier, user in load_login_users(transaction).items()
     ]
 

@@ -31,7 +31,9 @@ function TestLoginButton({ login }: { login: TestLogin }): ReactElement {
     <Touchable
       aria-label={`${ROLE_LABELS[login.role]}: ${login.name}`}
       disabled={loginMutation.isPending}
-      onPress={() => (login.requiresCode ? fillSignInForm(login.identifier) : loginMutation.mutate())}
+      onPress={() =>
+        login.requiresCode ? fillSignInForm(login.identifier) : loginMutation.mutate()
+      }
       style={styles.button}
     >
       {loginMutation.isPending ? (

@@ -38,7 +38,9 @@ export function useRestoreUserMutation(userId: string): StaffMutation<ReasonInpu
   return useStaffMutation((body) => restoreUser({ path: { userId }, body }));
 }
 
-export function useReplaceIdentifierMutation(userId: string): StaffMutation<IdentifierReplacementInput> {
+export function useReplaceIdentifierMutation(
+  userId: string,
+): StaffMutation<IdentifierReplacementInput> {
   return useStaffMutation((body) => replaceUserIdentifier({ path: { userId }, body }));
 }
 

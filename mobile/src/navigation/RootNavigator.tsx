@@ -103,9 +103,9 @@ export function RootNavigator({ user }: { user: UserAccount | undefined }): Reac
           <Stack.Screen name="Withdraw" component={WithdrawScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
-<Stack.Screen name="Security" component={SecurityScreen} />
-<Stack.Screen name="ChangeIdentifier" component={ChangeIdentifierScreen} />
-<Stack.Screen name="VerifyIdentifier" component={VerifyIdentifierScreen} />
+          <Stack.Screen name="Security" component={SecurityScreen} />
+          <Stack.Screen name="ChangeIdentifier" component={ChangeIdentifierScreen} />
+          <Stack.Screen name="VerifyIdentifier" component={VerifyIdentifierScreen} />
           <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
           <Stack.Screen name="AreaPicker" component={AreaPickerScreen} />
           <Stack.Screen name="TeacherProfile" component={TeacherProfileScreen} />
@@ -152,7 +152,7 @@ export function RootNavigator({ user }: { user: UserAccount | undefined }): Reac
         </Stack.Group>
       )}
       <Stack.Screen name="Help" component={HelpScreen} />
-<Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
+      <Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
     </Stack.Navigator>
   );
 }

@@ -4,7 +4,11 @@ import re
 
 from email_validator import EmailNotValidError, validate_email
 
-from app.auth.errors import InvalidIdentifierError, PhoneCountryUnsupportedError, PhoneSignInUnavailableError
+from app.auth.errors import (
+    InvalidIdentifierError,
+    PhoneCountryUnsupportedError,
+    PhoneSignInUnavailableError,
+)
 from app.config import Settings
 from app.integrations.protocols import Integrations, SmsSender
 from app.runtime import Runtime

@@ -10,7 +10,14 @@ from app.auth.errors import (
     CodeRateLimitError,
     IncorrectCodeError,
 )
-from app.auth.identifiers import ensure_new_identifier_allowed, ensure_sender_exists, get_sms_sender, is_email_address, is_unlisted_phone, normalize_identifier
+from app.auth.identifiers import (
+    ensure_new_identifier_allowed,
+    ensure_sender_exists,
+    get_sms_sender,
+    is_email_address,
+    is_unlisted_phone,
+    normalize_identifier,
+)
 from app.auth.rate_limits import RESEND_INTERVAL, release_code_request, reserve_code_request
 from app.auth.schemas import CodeReceipt, CodeRequestInput, CodeVerificationInput, SignInResult
 from app.auth.sessions import Identity, issue_token, lock_identity, revoke_session

@@ -8,6 +8,7 @@ from sqlmodel import col, delete, select
 
 from app.auth.identifiers import is_email_address
 from app.config import Settings
+from app.integrations.protocols import Email
 from app.jobs import PeriodicJob
 from app.notifications.attempts import (
     MAX_ATTEMPT_COUNT,
@@ -17,7 +18,6 @@ from app.notifications.attempts import (
 )
 from app.notifications.claims import BATCH_SIZE
 from app.notifications.kinds import Channel
-from app.integrations.protocols import Email
 from app.recovery.models import IdentifierChangeNotice, IdentifierKind
 from app.runtime import Runtime, Transaction
 from app.templating import render_html

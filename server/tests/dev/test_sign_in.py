@@ -79,7 +79,8 @@ def test_another_device_is_told_that_a_login_requires_a_code(dev_app):
 
 
 @pytest.mark.parametrize(
-    "headers", [{"Origin": f"http://{PHONE_ADDRESS}:8081"}, {"Origin": "null"}, {"Host": "example.com"}]
+    "headers",
+    [{"Origin": f"http://{PHONE_ADDRESS}:8081"}, {"Origin": "null"}, {"Host": "example.com"}],
 )
 def test_page_of_another_host_in_a_local_browser_cannot_sign_in(dev_app, headers):
     client = create_client(dev_app, "127.0.0.1", "127.0.0.1")

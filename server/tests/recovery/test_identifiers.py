@@ -1,5 +1,6 @@
 import pytest
 
+from app.auth.rate_limits import RESEND_INTERVAL
 from tests.auth.helpers import EMAIL, JAPANESE_PHONE, PHONE, receive_code, sign_in
 from tests.factories import create_user
 from tests.helpers import read_error, read_json, replace_integrations
@@ -10,7 +11,6 @@ from tests.recovery.helpers import (
     post_identifier,
     remove_identifier,
 )
-from app.auth.rate_limits import RESEND_INTERVAL
 
 
 def test_added_email_and_existing_phone_reach_one_account(client, clock):

@@ -2,8 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.helpers import read_error
 from tests.factories import renew_session
+from tests.helpers import read_error
 from tests.recovery.helpers import NEW_PHONE, change_identifier, replace_identifier
 from tests.wallet.helpers import credit_wallet, get_wallet, post_withdrawal
 

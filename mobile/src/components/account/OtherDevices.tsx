@@ -37,11 +37,19 @@ export function OtherDevices(): ReactElement {
   }
   return (
     <>
-      <ListRow icon="phone-portrait-outline" title={t('account.devices.others')} value={String(sessionCount)} />
+      <ListRow
+        icon="phone-portrait-outline"
+        title={t('account.devices.others')}
+        value={String(sessionCount)}
+      />
       <ListRow
         icon="log-out-outline"
         title={t('account.devices.signOut')}
-        trailing={revokeMutation.isPending && <ActivityIndicator size={18} aria-label={t('common.loading')} />}
+        trailing={
+          revokeMutation.isPending && (
+            <ActivityIndicator size={18} aria-label={t('common.loading')} />
+          )
+        }
         isDestructive
         requiresNetwork
         onPress={handleSignOut}

@@ -37,7 +37,9 @@ export function RemoveIdentifierRow({ kind }: { kind: IdentifierKind }): ReactEl
     <ListRow
       icon="trash-outline"
       title={t('account.security.remove')}
-      trailing={removeMutation.isPending && <ActivityIndicator size={18} aria-label={t('common.loading')} />}
+      trailing={
+        removeMutation.isPending && <ActivityIndicator size={18} aria-label={t('common.loading')} />
+      }
       isDestructive
       requiresNetwork
       onPress={handlePress}

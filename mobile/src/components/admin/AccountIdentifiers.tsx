@@ -14,7 +14,11 @@ export function AccountIdentifiers({ user }: { user: StaffUserDetail }): ReactEl
       <IdentifierRows user={user} onSelect={canReplace ? setSelectedKind : undefined} />
       {selectedKind && (
         <Portal>
-          <IdentifierReplacementSheet user={user} kind={selectedKind} onClose={() => setSelectedKind(null)} />
+          <IdentifierReplacementSheet
+            user={user}
+            kind={selectedKind}
+            onClose={() => setSelectedKind(null)}
+          />
         </Portal>
       )}
     </>

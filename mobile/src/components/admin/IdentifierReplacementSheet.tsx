@@ -79,7 +79,12 @@ export function IdentifierReplacementSheet({
         <Notice tone="warning" icon="warning" message={t('admin.identifier.warning')} />
         <Consequence icon="log-out-outline" text={t('admin.identifier.signOut')} />
         <Consequence icon="wallet-outline" text={t('admin.identifier.safeguards')} />
-        <IdentifierField control={control} name="typedText" kind={kind} rules={{ required: t('admin.identifier.required') }} />
+        <IdentifierField
+          control={control}
+          name="typedText"
+          kind={kind}
+          rules={{ required: t('admin.identifier.required') }}
+        />
         <ReasonField control={control} name="reason" audience="staff" />
       </Column>
     </Sheet>

@@ -75,7 +75,9 @@ export function CodeForm({ codeRequest, verifyMutation, onVerified }: CodeFormPr
         <AuthHeading
           artwork="key"
           title={t('auth.verify.title')}
-          message={t(requiresAccount ? 'auth.verify.conditionalMessage' : 'auth.verify.message', { destination: formatIdentifier(identifier) })}
+          message={t(requiresAccount ? 'auth.verify.conditionalMessage' : 'auth.verify.message', {
+            destination: formatIdentifier(identifier),
+          })}
         />
         <Column gap="md">
           <CodeInput
@@ -84,7 +86,9 @@ export function CodeForm({ codeRequest, verifyMutation, onVerified }: CodeFormPr
             onChange={handleCodeChange}
           />
           <ErrorNotice error={verifyMutation.error ?? resendMutation.error} />
-          {requiresAccount && <Notice tone="warning" icon="mail" message={t('auth.verify.useEmail')} />}
+          {requiresAccount && (
+            <Notice tone="warning" icon="mail" message={t('auth.verify.useEmail')} />
+          )}
           <ResendButton
             key={resendAt}
             resendAt={resendAt}

@@ -28,7 +28,12 @@ export function ConsentStatement(): ReactElement {
       </Text>
       <Row isWrapping style={styles.links}>
         <Button variant="link" isCompact label={t('account.help.terms')} onPress={openTerms} />
-        <Button variant="link" isCompact label={t('account.notice.title')} onPress={() => navigation.navigate('PrivacyNotice')} />
+        <Button
+          variant="link"
+          isCompact
+          label={t('account.notice.title')}
+          onPress={() => navigation.navigate('PrivacyNotice')}
+        />
       </Row>
     </Column>
   );

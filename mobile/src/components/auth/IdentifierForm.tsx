@@ -30,7 +30,9 @@ export function IdentifierForm({
   onCodeRequested,
 }: IdentifierFormProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, setError } = useForm({ defaultValues: { typedText: defaultText } });
+  const { control, handleSubmit, setError } = useForm({
+    defaultValues: { typedText: defaultText },
+  });
   const codeMutation = useRequestCodeMutation();
   const canRetry = isNetworkError(codeMutation.error);
 
@@ -75,7 +77,10 @@ export function IdentifierForm({
         <RateLimitNotice
           resendAt={codeMutation.data.resendAt}
           onEnterCode={() =>
-            onCodeRequested({ identifier: codeMutation.variables, resendAt: codeMutation.data.resendAt })
+            onCodeRequested({
+              identifier: codeMutation.variables,
+              resendAt: codeMutation.data.resendAt,
+            })
           }
         />
       )}

@@ -148,5 +148,7 @@ it('replaces the phone number with a reason', async () => {
 it("offers no change of an admin's identifiers", async () => {
   await renderAccount({ role: 'admin' });
 
-  expect(screen.queryByRole('button', { name: /e-mail address|phone number/i })).not.toBeOnTheScreen();
+  expect(
+    screen.queryByRole('button', { name: /e-mail address|phone number/i }),
+  ).not.toBeOnTheScreen();
 });

@@ -36,7 +36,11 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): Reac
           <Text color="textSecondary">{t('auth.signIn.message')}</Text>
         </Column>
         <ErrorMessage message={revocationCode && translateErrorCode(revocationCode, t)} />
-        <IdentifierForm kind={allowsPhone ? 'phoneOrEmail' : 'email'} defaultText={route.params?.identifier} onCodeRequested={(codeRequest) => navigation.navigate('VerifyCode', codeRequest)} />
+        <IdentifierForm
+          kind={allowsPhone ? 'phoneOrEmail' : 'email'}
+          defaultText={route.params?.identifier}
+          onCodeRequested={(codeRequest) => navigation.navigate('VerifyCode', codeRequest)}
+        />
         <Row gap="md" isWrapping style={styles.links}>
           <LanguagePill
             language={language}

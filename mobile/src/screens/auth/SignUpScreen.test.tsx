@@ -89,7 +89,9 @@ it('sends the version of the terms that it states', async () => {
 
   await pressButton('Find a teacher');
 
-  expect(listRequests('patch', '/me')).toMatchObject([{ body: { acceptedTermsVersion: TERMS_VERSION } }]);
+  expect(listRequests('patch', '/me')).toMatchObject([
+    { body: { acceptedTermsVersion: TERMS_VERSION } },
+  ]);
 });
 
 it.each([

@@ -49,7 +49,11 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
 
   const submitForm = handleSubmit(({ name }) => {
     setOpensApplication(role === 'teacher');
-    accountMutation.mutate({ name, language: selectedLanguage, acceptedTermsVersion: TERMS_VERSION });
+    accountMutation.mutate({
+      name,
+      language: selectedLanguage,
+      acceptedTermsVersion: TERMS_VERSION,
+    });
   });
 
   const submission = (

@@ -11,7 +11,9 @@ import { ChangeIdentifierScreen } from './ChangeIdentifierScreen';
 const USER = { ...LEARNER, phone: '+66812345678' };
 
 async function renderPhoneForm(user = USER) {
-  mockApi.onGet('/config').reply(200, { signInMethods: ['email', 'phone'], phonePrefixes: ['+66'] });
+  mockApi
+    .onGet('/config')
+    .reply(200, { signInMethods: ['email', 'phone'], phonePrefixes: ['+66'] });
   mockApi.onPost('/auth/request-code').reply(200, { resendAfterSeconds: 30 });
   await renderScreen(ChangeIdentifierScreen, { user, params: { kind: 'phone' } });
 }
@@ -26,7 +28,10 @@ it('opens the code screen for the new number', async () => {
 
   await submitPhone('๐๘๙-๘๗๖-๕๔๓๒');
 
-  expect(getLastNavigation()).toMatchObject({ name: 'VerifyIdentifier', params: { identifier: '+66898765432' } });
+  expect(getLastNavigation()).toMatchObject({
+    name: 'VerifyIdentifier',
+    params: { identifier: '+66898765432' },
+  });
 });
 
 it.each([

@@ -41,7 +41,11 @@ export function ChangeIdentifierScreen({
           validateIdentifier={validateIdentifier}
           onCodeRequested={(codeRequest) => navigation.navigate('VerifyIdentifier', codeRequest)}
         />
-        <Notice tone="neutral" icon="shield-checkmark-outline" message={t('account.security.safeguards')} />
+        <Notice
+          tone="neutral"
+          icon="shield-checkmark-outline"
+          message={t('account.security.safeguards')}
+        />
         <RemoveIdentifierRow kind={kind} />
       </ScrollContent>
     </Screen>

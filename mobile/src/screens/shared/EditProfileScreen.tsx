@@ -58,7 +58,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
               icon={user.phone ? 'call-outline' : 'mail-outline'}
               title={isolateText(formatIdentifier(identifier))}
               subtitle={t('account.profile.signInHint')}
- onPress={() => navigation.navigate('Security')}
+              onPress={() => navigation.navigate('Security')}
             />
           </Column>
         )}

@@ -45,7 +45,11 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactElement {
             onPress={() => setOpenTopic(topic)}
           />
         ))}
-<ListRow icon="document-lock-outline" title={t('account.notice.title')} onPress={() => navigation.navigate('PrivacyNotice')} />
+        <ListRow
+          icon="document-lock-outline"
+          title={t('account.notice.title')}
+          onPress={() => navigation.navigate('PrivacyNotice')}
+        />
         <InlineQueryState query={configQuery} skeleton={<SkeletonRows rowCount={2} />} />
         {configQuery.data && <OperatorLinks termsUrl={configQuery.data.termsUrl} />}
       </ScrollContent>

@@ -77,7 +77,11 @@ export function MoreScreen(): ReactElement {
           onPress={() => navigation.navigate('NotificationSettings')}
         />
         <LanguageRow />
-        <ListRow icon="key-outline" title={t('account.security.title')} onPress={() => navigation.navigate('Security')} />
+        <ListRow
+          icon="key-outline"
+          title={t('account.security.title')}
+          onPress={() => navigation.navigate('Security')}
+        />
         <ListRow
           icon="shield-checkmark-outline"
           title={t('account.privacy.title')}

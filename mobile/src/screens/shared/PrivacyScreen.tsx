@@ -41,7 +41,11 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
           onPress={() => navigation.navigate('BlockedUsers')}
         />
         <SectionHeader title={t('account.privacy.dataTitle')} />
-<ListRow icon="document-lock-outline" title={t('account.notice.title')} onPress={() => navigation.navigate('PrivacyNotice')} />
+        <ListRow
+          icon="document-lock-outline"
+          title={t('account.notice.title')}
+          onPress={() => navigation.navigate('PrivacyNotice')}
+        />
         <ListRow
           icon="download-outline"
           title={t('account.privacy.export')}

@@ -30,7 +30,10 @@ export function SecurityScreen({ navigation }: ScreenProps<'Security'>): ReactEl
           />
         )}
         <SectionHeader title={t('account.profile.signInTitle')} />
-        <IdentifierRows user={user} onSelect={(kind) => navigation.navigate('ChangeIdentifier', { kind })} />
+        <IdentifierRows
+          user={user}
+          onSelect={(kind) => navigation.navigate('ChangeIdentifier', { kind })}
+        />
         <SectionHeader title={t('account.devices.title')} />
         <OtherDevices />
       </ScrollContent>

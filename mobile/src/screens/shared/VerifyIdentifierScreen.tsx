@@ -23,7 +23,11 @@ export function VerifyIdentifierScreen({
 
   return (
     <Screen>
-      <CodeForm codeRequest={route.params} verifyMutation={changeMutation} onVerified={handleVerified} />
+      <CodeForm
+        codeRequest={route.params}
+        verifyMutation={changeMutation}
+        onVerified={handleVerified}
+      />
     </Screen>
   );
 }
