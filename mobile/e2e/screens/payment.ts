@@ -1,7 +1,7 @@
 import { createAcceptedBooking, createPaidBooking } from '../support/bookings';
 import { findText, openScreen, pressButton, restartApp } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
-import { addSlip, findQr } from '../support/wallet';
+import { addSlip, findQr, fundWallet } from '../support/wallet';
 
 const TIME_AFTER_EXPIRY = '2027-02-26T09:30:00+07:00';
 
@@ -17,6 +17,13 @@ async function openExpiredQr(page, context) {
   await findQr(page).waitFor();
   await context.server.setTime(TIME_AFTER_EXPIRY);
   await findText(page, 'Regenerate QR').waitFor();
+}
+
+async function openOverdueHome(page, { server, user }) {
+  await createAcceptedBooking(server, { learner: user, teacher: await server.createTeacher() });
+  await server.setTime(TIME_AFTER_EXPIRY);
+  await restartApp(page);
+  await findText(page, /Still free, not held/).waitFor();
 }
 
 export const screenCases: ScreenCase[] = [
@@ -69,18 +76,44 @@ export const screenCases: ScreenCase[] = [
       await pressButton(page, 'Pay ฿1,300');
     },
   },
-  {
-    name: 'home-overdue',
-    account: 'learner',
-    hasVariants: true,
-    open: (page) => findText(page, 'Mei said yes').waitFor(),
-  },
+  { name: 'home-overdue', account: 'newLearner', hasVariants: true, open: openOverdueHome },
   {
     name: 'booking-overdue',
-    account: 'learner',
+    account: 'newLearner',
     hasVariants: true,
-    open: (page) => page.getByRole('button', { name: /Mei said yes/ }).click(),
+    async open(page, context) {
+      await fundWallet(context.server, context.user, 20_000);
+      await openOverdueHome(page, context);
+      await page.getByRole('button', { name: /Ploy said yes/ }).click();
+    },
   },
+  {
+    name: 'booking-time-taken',
+    account: 'newLearner',
+    async open(page, { server, user }) {
+      const teacher = await server.createTeacher();
+      const booking = await createAcceptedBooking(server, { learner: user, teacher });
+      await server.callApi('POST', `/bookings/${booking.id}/payments`, { user });
+      await server.setTime(TIME_AFTER_EXPIRY);
+      await createPaidBooking(server, { learner: await server.createUser(), teacher });
+      await server.payLatestQr(user);
+      await restartApp(page);
+      await openScreen(page, 'BookingDetail', { bookingId: booking.id });
+    },
+  },
+  {
+    name: 'booking-cancelled-week',
+    account: 'newLearner',
+    async open(page, { server, user }) {
+      const teacher = await server.createTeacher();
+      const booking = await createAcceptedBooking(server, { learner: user, teacher, weekCount: 4 });
+      const body = { expectedRefundSatang: 0 };
+      await server.callApi('POST', `/bookings/${booking.id}/cancel`, { user, body });
+      await restartApp(page);
+      await openScreen(page, 'BookingDetail', { bookingId: booking.id });
+    },
+  },
+  { name: 'wallet-receipts', account: 'learner', open: (page) => openScreen(page, 'Wallet') },
   {
     name: 'claim-sheet',
     account: 'newLearner',

@@ -9,6 +9,7 @@ export const PAYMENT_OUTCOMES = {
   debtSettled: { artwork: 'checkMark', action: 'exit' },
   nothingDue: { artwork: 'purse', action: 'exit' },
   expired: { artwork: 'hourglass', action: 'regenerate' },
+  expiredUnpaid: { artwork: 'hourglass', action: 'regenerate' },
   amountChanged: { artwork: 'scroll', action: 'regenerate' },
   paidLate: { artwork: 'purse', action: 'payFromWallet' },
   slotTaken: { artwork: 'calendar', action: 'rebook' },
@@ -20,6 +21,7 @@ export type PaymentOutcome = keyof typeof PAYMENT_OUTCOMES;
 const OUTCOMES_BY_ERROR_CODE: Partial<Record<ErrorResponse['code'], PaymentOutcome>> = {
   booking_expired: 'bookingExpired',
   nothing_due: 'nothingDue',
+  slot_outside_hours: 'slotTaken',
   slot_taken: 'slotTaken',
 };
 
@@ -45,7 +47,8 @@ export function getPaymentOutcome(payment: PaymentDetail): PaymentOutcome | unde
     return payment.takenStartTimes.includes(lesson.startAt) ? 'slotTaken' : 'bookingExpired';
   }
   if (payment.state === 'refunded') return 'paidLate';
-  return payment.state === 'failed' ? 'amountChanged' : 'expired';
+  if (payment.state === 'failed') return 'amountChanged';
+  return payment.claim?.state === 'not_found' ? 'expiredUnpaid' : 'expired';
 }
 
 /** A saved QR never expires at the bank, so money can still arrive for an expired payment. */

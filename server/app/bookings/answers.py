@@ -16,6 +16,7 @@ from app.bookings.models import (
     RequestState,
 )
 from app.bookings.notifications import notify_parties, notify_party
+from app.bookings.payment_notices import schedule_taken_time_notices
 from app.bookings.pricing import calculate_full_refund
 from app.bookings.queries import ensure_party
 from app.bookings.request_slots import drop_taken_lessons
@@ -65,6 +66,7 @@ def accept_request(transaction: Transaction, request: BookingRequest) -> None:
         kind = NotificationKind.BOOKING_PAYMENT_DUE
     else:
         confirm_request(transaction, request, lessons)
+        schedule_taken_time_notices(transaction, request)
         kind = NotificationKind.BOOKING_ACCEPTED
     notify_party(
         transaction, request.first_lesson, request.learner_id, kind, deadline_at=request.expires_at

@@ -10,6 +10,7 @@ from app.bookings.models import (
     RequestState,
 )
 from app.bookings.notifications import notify_parties
+from app.bookings.payment_notices import schedule_taken_time_notices
 from app.bookings.reminders import schedule_next_reminder
 from app.bookings.request_states import change_request_state, reset_deadline
 from app.bookings.transitions import change_status
@@ -32,6 +33,7 @@ def confirm_request(
 def confirm_request_if_paid(transaction: Transaction, request: BookingRequest) -> None:
     if request.state == RequestState.AWAITING_PAYMENT and request.due_satang == 0:
         confirm_request(transaction, request, request.pending_lessons)
+        schedule_taken_time_notices(transaction, request)
         kind = NotificationKind.BOOKING_PAID
         notify_parties(transaction, request.first_lesson, kind, SYSTEM_ACTOR)
 

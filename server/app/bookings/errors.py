@@ -33,6 +33,11 @@ class OpenRequestLimitError(ApiError):
     code = "open_request_limit"
 
 
+class RequestRateLimitError(ApiError):
+    status = HTTPStatus.TOO_MANY_REQUESTS
+    code = "request_rate_limited"
+
+
 class SlotTakenError(ApiError):
     status = HTTPStatus.CONFLICT
     code = "slot_taken"

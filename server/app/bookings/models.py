@@ -102,6 +102,7 @@ class BookingRequest(Entity, table=True):
 
     __tablename__ = "booking_requests"
     __table_args__ = (
+        Index(None, "learner_id", "created_at"),
         Index(None, "learner_id", "expires_at"),
         Index(None, "teacher_id", "expires_at"),
         Index(None, "teacher_id", "created_at"),

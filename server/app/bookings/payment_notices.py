@@ -1,9 +1,12 @@
 """Tells the parties of an overdue request whether, and until when, it can still be paid."""
 
-from app.bookings.models import BookingRequest
+from sqlmodel import col, select
+
+from app.bookings.models import Booking, BookingRequest, RequestState
 from app.bookings.notifications import notify_party
 from app.bookings.payment_quotes import split_payable_lessons
-from app.bookings.request_states import mark_request_reminded
+from app.bookings.request_states import mark_request_reminded, schedule_reminder_now
+from app.bookings.slot_rules import list_occupied_steps
 from app.notifications.kinds import NotificationKind as Kind
 from app.runtime import Transaction
 
@@ -24,6 +27,27 @@ def send_payment_reminder(transaction: Transaction, request: BookingRequest) -> 
     mark_request_reminded(request)
     if request.expires_at is not None and transaction.now < request.expires_at:
         notify_learner(transaction, request, Kind.BOOKING_PAYMENT_REMINDER)
+
+
+def schedule_taken_time_notices(transaction: Transaction, confirmed: BookingRequest) -> None:
+    """Find the overdue single lessons whose time `confirmed` has taken. The reminder says so."""
+    occupied_steps = {
+        step
+        for lesson in confirmed.lessons
+        if lesson.confirmed_at is not None
+        for step in list_occupied_steps(lesson.start_at, lesson.duration_min)
+    }
+    overdue_lessons = transaction.session.exec(
+        select(Booking)
+        .join(BookingRequest)
+        .filter_by(
+            teacher_id=confirmed.teacher_id, state=RequestState.PAYMENT_OVERDUE, lesson_count=1
+        )
+        .where(col(BookingRequest.expires_at) > transaction.now)
+    )
+    for lesson in overdue_lessons:
+        if not occupied_steps.isdisjoint(list_occupied_steps(lesson.start_at, lesson.duration_min)):
+            schedule_reminder_now(transaction, lesson.request)
 
 
 def notify_learner(transaction: Transaction, request: BookingRequest, kind: Kind) -> None:

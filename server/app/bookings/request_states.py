@@ -37,6 +37,11 @@ def reset_deadline(transaction: Transaction, request: BookingRequest) -> None:
     request.remind_at = calculate_reminder_time(request, transaction.now)
 
 
+def schedule_reminder_now(transaction: Transaction, request: BookingRequest) -> None:
+    """The teacher's lock suffices. The job that sends the reminder locks the learner too."""
+    request.remind_at = transaction.now
+
+
 def mark_request_reminded(request: BookingRequest) -> None:
     request.is_reminded = True
     request.remind_at = None

@@ -1,11 +1,7 @@
 """Creates the bookings of a learner's request: one lesson, or a weekly series."""
 
 import hashlib
-from collections.abc import Sequence
 from datetime import datetime
-
-from sqlalchemy import bindparam
-from sqlmodel import col, or_, select
 
 from app.bookings import errors
 from app.bookings.actors import Actor
@@ -13,7 +9,7 @@ from app.bookings.escrow import apply_wallet_credit
 from app.bookings.input_schemas import BookingInput
 from app.bookings.learners import add_request_learners
 from app.bookings.locking import lock_user_with_deadlines
-from app.bookings.models import ActorRole, Booking, BookingRequest, BookingStatus, RequestState
+from app.bookings.models import ActorRole, Booking, BookingRequest, BookingStatus
 from app.bookings.notifications import notify_party
 from app.bookings.overlaps import find_duplicate_request, list_overlapping_lessons
 from app.bookings.quotes import (
@@ -22,6 +18,7 @@ from app.bookings.quotes import (
     list_payment_methods,
     list_quoted_lessons,
 )
+from app.bookings.recent_requests import ensure_below_request_limits, list_recent_requests
 from app.bookings.request_states import reset_deadline
 from app.bookings.slot_obstacles import ensure_no_obstacle
 from app.bookings.transitions import record_transition
@@ -32,16 +29,7 @@ from app.runtime import Transaction
 from app.teachers.models import TeacherProfile, TeacherSubject
 from app.users.models import User
 
-MAX_OPEN_REQUESTS = 30
 MIN_DISPLAYED_DISTANCE_KM = 1
-
-EARLIER_REQUESTS_STATEMENT = select(BookingRequest).where(
-    BookingRequest.learner_id == bindparam("learner_id"),
-    or_(
-        col(BookingRequest.expires_at).is_not(None),
-        BookingRequest.idempotency_key == bindparam("idempotency_key"),
-    ),
-)
 
 
 def create_booking(
@@ -49,17 +37,19 @@ def create_booking(
 ) -> Booking:
     """Return the first lesson of the request."""
     lock_user_with_deadlines(transaction, learner.id, body.teacher_id)
-    earlier_requests = list_earlier_requests(transaction, learner, idempotency_key)
-    for request in earlier_requests:
-        if request.idempotency_key == idempotency_key:
+    recent_requests = list_recent_requests(transaction, learner.id, idempotency_key)
+    for recent_request in recent_requests:
+        if recent_request.idempotency_key == idempotency_key:
+            request = transaction.session.get_one(BookingRequest, recent_request.id)
             ensure_same_input(request, body)
             return request.first_lesson
 
     profile, subject = get_offer(transaction, learner, body)
     ensure_terms_offered(transaction, profile, body)
-    ensure_below_request_limit(earlier_requests)
+    ensure_below_request_limits(recent_requests, transaction.now)
     start_times = list_requested_start_times(transaction, profile, body)
-    ensure_not_duplicate(transaction, learner, body, start_times)
+    if any(recent_request.subject_id == subject.id for recent_request in recent_requests):
+        ensure_not_duplicate(transaction, learner, body, start_times)
     lessons = build_lessons(transaction, learner, subject, body, start_times)
 
     distance_km = round(calculate_distance_km(profile.location, body.location))
@@ -93,14 +83,6 @@ def create_booking(
     return request.first_lesson
 
 
-def list_earlier_requests(
-    transaction: Transaction, learner: User, idempotency_key: str
-) -> Sequence[BookingRequest]:
-    """Return the learner's pending requests, and the request that `idempotency_key` created."""
-    parameters = {"learner_id": learner.id, "idempotency_key": idempotency_key}
-    return transaction.session.exec(EARLIER_REQUESTS_STATEMENT, params=parameters).all()
-
-
 def hash_input(body: BookingInput) -> str:
     return hashlib.sha256(body.model_dump_json().encode()).hexdigest()
 
@@ -127,12 +109,6 @@ def ensure_terms_offered(
         raise errors.OutsideTravelRadiusError(
             f"lat and lng are outside the teacher's radius_km={profile.radius_km}"
         )
-
-
-def ensure_below_request_limit(requests: Sequence[BookingRequest]) -> None:
-    request_count = sum(request.state == RequestState.AWAITING_ANSWER for request in requests)
-    if request_count >= MAX_OPEN_REQUESTS:
-        raise errors.OpenRequestLimitError(f"the caller has reached {MAX_OPEN_REQUESTS=}")
 
 
 def ensure_not_duplicate(

@@ -79,6 +79,9 @@ RULES: dict[Kind, Rule] = {
     Kind.REPORTS_QUEUED: Rule(Target.STAFF_QUEUE, Group.STAFF_QUEUES, ALL, Topic.QUEUE_SIZE),
 }
 
+# The first notification of a new booking, which has none to supersede.
+INITIAL_KINDS = {Kind.BOOKING_REQUESTED, Kind.SERIES_REQUESTED}
+
 # The topics whose earlier notifications become obsolete with a new one of the key's topic.
 SUPERSEDED_TOPICS = {
     Topic.STATUS: {Topic.STATUS, Topic.START_TIME, Topic.REMINDER},

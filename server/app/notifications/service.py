@@ -9,7 +9,7 @@ from app.notifications.events import NewNotificationEvent, NotificationReadEvent
 from app.notifications.inbox import IS_UNREAD, build_notification_item
 from app.notifications.kinds import NotificationKind, NotificationTopic
 from app.notifications.models import Notification
-from app.notifications.rules import RULES, SUPERSEDED_TOPICS
+from app.notifications.rules import INITIAL_KINDS, RULES, SUPERSEDED_TOPICS
 from app.notifications.scheduling import (
     delete_pending_deliveries,
     schedule_fallback,
@@ -44,9 +44,10 @@ def notify_user(
         return
 
     topic = RULES[kind].topic
-    if topic is not None and topic in SUPERSEDED_TOPICS and target_id is not None:
+    if topic and topic in SUPERSEDED_TOPICS and target_id and kind not in INITIAL_KINDS:
         user_ids = [user_id, other_user_id] if other_user_id else [user_id]
         supersede_notifications(transaction, user_ids, [target_id], SUPERSEDED_TOPICS[topic])
+        supersede_new_notifications(transaction, user_id, target_id, topic)
 
     notification = Notification(
         user_id=user_id,
@@ -106,6 +107,15 @@ def get_new_notifications(transaction: Transaction) -> list[Notification]:
     """Return the mutable list of the notifications that this transaction has added."""
     notifications: list[Notification] = transaction.session.info.setdefault("notifications", [])
     return notifications
+
+
+def supersede_new_notifications(
+    transaction: Transaction, user_id: str, target_id: str, topic: NotificationTopic
+) -> None:
+    """One transaction can apply a passed deadline, and then the payment that makes it obsolete."""
+    for row in get_new_notifications(transaction):
+        if (row.user_id, row.target_id, RULES[row.kind].topic) == (user_id, target_id, topic):
+            row.is_read = True
 
 
 def supersede_notifications(

@@ -1,4 +1,4 @@
-"""Accepted bookings whose QR has expired: one to pay, and one whose slip waits for staff."""
+"""Overdue bookings whose slip waits for staff."""
 
 from datetime import timedelta
 
@@ -15,21 +15,20 @@ from dev.seed.context import SeedContext
 TRANSFER_DURATION = timedelta(minutes=8)
 
 
-class UnpaidBookingRecord(BookingRecord):
-    slip: str | None = None
+class ClaimedBookingRecord(BookingRecord):
+    slip: str
 
 
-def seed_unpaid_bookings(context: SeedContext) -> None:
+def seed_claimed_bookings(context: SeedContext) -> None:
     transaction = context.transaction
-    for record in load_records("unpaid_bookings.json", UnpaidBookingRecord):
+    for record in load_records("claimed_bookings.json", ClaimedBookingRecord):
         learner = context.users[record.learner]
         set_unrestricted_availability(context, record.teacher)
         booking = request_booking(context, record)
         apply_status(context, record, booking, BookingStatus.ACCEPTED)
         payment = open_booking_payment(transaction, learner, booking.id)
-        if record.slip is not None:
-            context.set_time(transaction.now + TRANSFER_DURATION)
-            slip = context.upload_asset(learner, MediaPurpose.PAYMENT_SLIP, record.slip)
-            claim_payment(transaction, payment, slip.key)
+        context.set_time(transaction.now + TRANSFER_DURATION)
+        slip = context.upload_asset(learner, MediaPurpose.PAYMENT_SLIP, record.slip)
+        claim_payment(transaction, payment, slip.key)
         context.set_time(payment.expires_at)
         apply_request_deadline(transaction, booking.request)

@@ -18,7 +18,7 @@ from dev.seed.bookings import seed_bookings
 from dev.seed.chats import seed_chats
 from dev.seed.context import SeedContext
 from dev.seed.history import seed_history
-from dev.seed.payments import seed_unpaid_bookings
+from dev.seed.payments import seed_claimed_bookings
 from dev.seed.regulars import seed_regulars
 from dev.seed.staff_queues import seed_name_change, seed_reports, seed_withdrawals
 from dev.seed.teachers import seed_applicants, seed_teachers
@@ -55,7 +55,7 @@ def insert_seed(transaction: Transaction) -> None:
     seed_history(context)
     seed_bookings(context)
     seed_regulars(context)
-    seed_unpaid_bookings(context)
+    seed_claimed_bookings(context)
     seed_availability(context)
     seed_chats(context)
     seed_withdrawals(context)

@@ -103,6 +103,7 @@ def create_requests_table() -> None:
         mysql_collate="utf8mb4_bin",
     )
     for columns in (
+        ["learner_id", "created_at"],
         ["learner_id", "expires_at"],
         ["teacher_id", "expires_at"],
         ["learner_id", "teacher_id", "accepted_at"],

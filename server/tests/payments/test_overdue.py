@@ -20,7 +20,7 @@ from tests.helpers import (
     run_periodic_jobs,
 )
 from tests.notifications.helpers import list_notification_kinds, list_notifications
-from tests.payments.helpers import open_payment, receive_transfer
+from tests.payments.helpers import confirm_transfer, open_payment, receive_transfer
 from tests.wallet.helpers import credit_wallet, get_balance_satang
 
 
@@ -64,6 +64,28 @@ def test_regeneration_brings_no_second_reminder(client, clock, learner, booking)
     run_jobs_at(client, clock, "2027-02-27 07:15", "2027-02-27 08:59")
 
     assert list_notification_kinds(client, learner).count("booking_payment_reminder") == 1
+
+
+def test_learner_is_told_when_another_learner_confirms_the_time(
+    client, clock, learner, other_learner, teacher, booking
+):
+    clock.advance_time(timedelta(minutes=15))
+    create_paid_booking(client, other_learner, teacher, "2027-03-01 11:00")
+
+    run_periodic_jobs(client)
+
+    assert list_notification_kinds(client, learner)[-1] == "booking_time_taken"
+
+
+def test_transfer_that_precedes_the_expiry_job_leaves_no_prompt_to_pay(
+    client, clock, learner, admin, payment
+):
+    clock.advance_time(timedelta(minutes=15))
+
+    confirm_transfer(client, admin, payment)
+
+    notifications = list_notifications(client, learner)
+    assert [item["kind"] for item in notifications if not item["isRead"]] == ["booking_paid"]
 
 
 def test_transfer_at_minute_16_confirms_the_lesson(client, clock, learner, payment):

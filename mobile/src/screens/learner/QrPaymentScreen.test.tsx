@@ -163,7 +163,7 @@ describe('the outcome', () => {
       { state: 'succeeded', bookings: [buildBooking({ status: 'cancelled' })] },
     ],
     [
-      'This time was just taken',
+      'This time is no longer free',
       'Choose another time',
       {
         state: 'expired',
@@ -254,7 +254,7 @@ describe('regeneration', () => {
   });
 
   it.each([
-    ['slot_taken', 'This time was just taken'],
+    ['slot_taken', 'This time is no longer free'],
     ['booking_expired', 'It is too late to pay'],
   ])('leads to a prefilled request after %s', async (code, expectedTitle) => {
     await renderPayment();

@@ -139,7 +139,11 @@ class Workload:
 
     def record_booking_response(self, response):
         """Return False if another learner has taken the slot."""
-        if read_error(response) in [(409, "slot_taken"), (409, "duplicate_request")]:
+        if read_error(response) in [
+            (409, "slot_taken"),
+            (409, "duplicate_request"),
+            (429, "request_rate_limited"),
+        ]:
             return False
         booking = read_json(response)
         self.acknowledged_writes.add(f"{booking['id']}:{booking['status']}")
