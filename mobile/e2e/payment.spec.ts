@@ -16,7 +16,9 @@ async function openQr(server, openApp) {
   const page = await openApp(learner);
   await openTab(page, 'Bookings');
   await page.getByRole('button', { name: /Piano with Ploy/ }).click();
-  const responsePromise = page.waitForResponse(`**/bookings/${booking.id}/payments`);
+  const responsePromise = page.waitForResponse(
+    (response) => response.url().endsWith('/payments') && response.request().method() === 'POST',
+  );
   await pressButton(page, 'Pay ฿600');
   const payment = await (await responsePromise).json();
   await expect(findQr(page)).toBeVisible();

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from sqlalchemy import String, bindparam, select
-from sqlmodel import and_, col, or_
+from sqlmodel import and_, col, func, or_
 
 from app.blocks.models import Block
 from app.bookings.models import BookingRequest
@@ -18,10 +18,10 @@ IS_BLOCKED_BY_VIEWER = select(Block).filter_by(blocker_id=VIEWER_ID, blocked_id=
 HAS_BLOCKED_VIEWER = select(Block).filter_by(blocker_id=User.id, blocked_id=VIEWER_ID).exists()
 IS_REACHABLE = and_(IS_ACTIVE, ~IS_BLOCKED_BY_VIEWER, ~HAS_BLOCKED_VIEWER)
 
-# One subquery for each direction, because MySQL cannot use an index for a correlated OR. They
-# have LIMIT in place of EXISTS, which MySQL answers by materialising the viewer's whole history.
+# Each subquery reads one index entry of the pair. With a correlated OR, with EXISTS or with
+# IS NOT NULL, MySQL may instead scan every request of the viewer.
 ACCEPTED_AT = col(BookingRequest.accepted_at)
-ACCEPTANCE = select(ACCEPTED_AT).where(ACCEPTED_AT.is_not(None)).limit(1)
+ACCEPTANCE = select(ACCEPTED_AT).where(func.isnull(ACCEPTED_AT) == 0).limit(1)
 HAS_ACCEPTED_BOOKING = or_(
     ACCEPTANCE.filter_by(learner_id=VIEWER_ID, teacher_id=User.id).scalar_subquery().is_not(None),
     ACCEPTANCE.filter_by(learner_id=User.id, teacher_id=VIEWER_ID).scalar_subquery().is_not(None),

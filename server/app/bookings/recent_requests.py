@@ -4,8 +4,8 @@ import math
 from datetime import datetime
 from typing import NamedTuple
 
-from sqlalchemy import bindparam, select
-from sqlmodel import col, or_
+from sqlalchemy import bindparam, select, union
+from sqlmodel import col
 
 from app.bookings.errors import OpenRequestLimitError, RequestRateLimitError
 from app.bookings.models import BookingRequest, RequestState
@@ -26,14 +26,13 @@ class RecentRequest(NamedTuple):
     created_at: datetime
 
 
-RECENT_REQUESTS_STATEMENT = select(
-    *(getattr(BookingRequest, name) for name in RecentRequest._fields)
-).where(
-    col(BookingRequest.learner_id) == bindparam("learner_id"),
-    or_(
-        col(BookingRequest.created_at) > bindparam("created_after"),
-        col(BookingRequest.idempotency_key) == bindparam("idempotency_key"),
-    ),
+OWN_REQUESTS = select(*(getattr(BookingRequest, name) for name in RecentRequest._fields)).where(
+    col(BookingRequest.learner_id) == bindparam("learner_id")
+)
+# With OR in place of the union, MySQL scans every request of the learner.
+RECENT_REQUESTS_STATEMENT = union(
+    OWN_REQUESTS.where(col(BookingRequest.created_at) > bindparam("created_after")),
+    OWN_REQUESTS.where(col(BookingRequest.idempotency_key) == bindparam("idempotency_key")),
 )
 
 
