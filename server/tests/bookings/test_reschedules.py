@@ -33,6 +33,11 @@ def booking(client, learner, teacher):
 
 
 @pytest.fixture
+def paid_booking(client, learner, teacher):
+    return create_paid_booking(client, learner, teacher)
+
+
+@pytest.fixture
 def proposal(client, learner, booking):
     return read_json(propose_reschedule(client, learner, booking, MONDAY_13))
 
@@ -173,18 +178,20 @@ def test_moved_request_expires_at_its_new_start(client, clock, learner, teacher)
     assert get_booking(client, learner, booking)["expiresAt"] == format_instant(MONDAY_10)
 
 
-def test_proposal_says_that_it_restores_free_cancellation(client, clock, learner, teacher, booking):
+def test_proposal_says_that_it_restores_free_cancellation(
+    client, clock, learner, teacher, paid_booking
+):
     clock.set_time(parse_bangkok_time("2027-03-01 08:00"))
 
-    propose_reschedule(client, learner, booking, "2027-03-08 10:00")
+    propose_reschedule(client, learner, paid_booking, "2027-03-08 10:00")
 
-    pending_reschedule = get_booking(client, teacher, booking)["pendingReschedule"]
+    pending_reschedule = get_booking(client, teacher, paid_booking)["pendingReschedule"]
     assert pending_reschedule["freeCancellationChange"] == "restores"
 
 
-def test_preview_says_that_a_move_ends_free_cancellation(client, learner, booking):
+def test_preview_says_that_a_move_ends_free_cancellation(client, learner, paid_booking):
     response = client.get(
-        f"/bookings/{booking['id']}/reschedule-preview",
+        f"/bookings/{paid_booking['id']}/reschedule-preview",
         params={"newStartAt": format_instant("2027-02-27 09:00")},
         headers=learner.headers,
     )
