@@ -68,7 +68,7 @@ const CASE_NAMES_BY_ROUTE = {
   Wallet: ['wallet/teacher'],
   Withdraw: ['wallet/withdraw'],
   WithdrawalQueue: ['finance/withdrawal-queue'],
-  WithdrawalReview: ['finance/withdrawal-review'],
+  WithdrawalReview: ['finance/withdrawal-review', 'finance/withdrawal-decision'],
 };
 
 test('every screen has an accessibility case', () => {

@@ -4,7 +4,14 @@ import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
 import { findText, openScreen, openTab, pressButton } from './support/pageActions';
-import { createCashDebt, fillWithdrawalForm, fundWallet } from './support/wallet';
+import {
+  createCashDebt,
+  fillBankAccount,
+  fillWithdrawalForm,
+  fundWallet,
+  requestDeletion,
+  requestWithdrawal,
+} from './support/wallet';
 
 async function openWithdrawalForm(server, openApp, balanceSatang) {
   const learner = await server.createUser();
@@ -39,6 +46,7 @@ test('a withdrawal that staff reject returns to the wallet', async ({ server, op
   const staffPage = await openApp(await server.createAdmin());
   await openScreen(staffPage, 'WithdrawalQueue');
   await staffPage.getByRole('button', { name: /Hana/ }).click();
+  await pressButton(staffPage, 'Take this withdrawal');
   await staffPage.getByLabel('Reason (needed to reject)').fill('The account is closed');
   await pressButton(staffPage, 'Reject');
   await pressButton(staffPage.getByRole('dialog'), 'Reject');
@@ -81,4 +89,44 @@ test('a teacher shares a month as a spreadsheet and a PDF', async ({ server, ope
 
   expect(await readFile(await download.path(), 'utf8')).toContain('0.00,600.00,-60.00,540.00,0.00');
   await expect(document.getByRole('row', { name: 'Earned ฿540.00' })).toBeVisible();
+});
+
+test('a takeover removes the account number from the first admin’s screen', async ({
+  server,
+  openApp,
+}) => {
+  const learner = await server.createUser();
+  await fundWallet(server, learner, 60_000);
+  const { id: withdrawalId } = await requestWithdrawal(server, learner);
+  const page = await openApp(await server.createAdmin());
+  await openScreen(page, 'WithdrawalReview', { withdrawalId });
+  await pressButton(page, 'Take this withdrawal');
+  await expect(findText(page, '123-4-56789-0')).toBeVisible();
+
+  const colleaguePage = await openApp(await server.createUser({ name: 'Som', role: 'admin' }));
+  await openScreen(colleaguePage, 'WithdrawalReview', { withdrawalId });
+  await pressButton(colleaguePage, 'Take over');
+  await pressButton(colleaguePage.getByRole('dialog'), 'Take over');
+
+  await expect(findText(colleaguePage, '123-4-56789-0')).toBeVisible();
+  await expect(findText(page, /^Taken by Som/)).toBeVisible();
+  await expect(findText(page, '123-4-56789-0')).toBeHidden();
+});
+
+test('an account with ฿80 is deleted after its closing payout', async ({ server, openApp }) => {
+  const learner = await server.createUser();
+  await fundWallet(server, learner, 8000);
+  const page = await openApp(learner);
+  await requestDeletion(page);
+  await fillBankAccount(page);
+  await pressButton(page, 'Pay out ฿80.00');
+  await expect(findText(page, /^฿80.00 is in review/)).toBeVisible();
+
+  const user = await server.createAdmin();
+  const { items } = await server.callApi('GET', '/admin/withdrawals', { user });
+  const body = { bankReference: 'KB001' };
+  await server.callApi('POST', `/admin/withdrawals/${items[0].id}/approve`, { user, body });
+  await requestDeletion(page);
+
+  await expect(findText(page, 'Your account has been deleted')).toBeVisible();
 });

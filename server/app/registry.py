@@ -1,7 +1,7 @@
 """The routers and periodic jobs of every domain. Importing this module defines every table."""
 
-from app.account.learner_profiles_router import router as learner_profiles_router
 from app.account.blocks_router import router as blocks_router
+from app.account.learner_profiles_router import router as learner_profiles_router
 from app.account.router import router as account_router
 from app.addresses.router import router as addresses_router
 from app.admin.queue_notices import QUEUE_NOTICE_JOBS

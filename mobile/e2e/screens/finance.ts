@@ -1,5 +1,6 @@
-import { findText, openScreen, openTab } from '../support/pageActions';
+import { findText, openScreen, openTab, pressButton } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
+import { createCashDebt } from '../support/wallet';
 
 async function getOldestWithdrawalId({ server, user }) {
   const { items } = await server.callApi('GET', '/admin/withdrawals', { user });
@@ -21,6 +22,36 @@ export const screenCases: ScreenCase[] = [
     async open(page, context) {
       const withdrawalId = await getOldestWithdrawalId(context);
       await openScreen(page, 'WithdrawalReview', { withdrawalId });
+    },
+  },
+  {
+    name: 'withdrawal-decision',
+    account: 'admin',
+    async open(page, context) {
+      const withdrawalId = await getOldestWithdrawalId(context);
+      await openScreen(page, 'WithdrawalReview', { withdrawalId });
+      await pressButton(page, 'Take this withdrawal');
+      await page.getByLabel('Copy account number').waitFor();
+    },
+  },
+  {
+    name: 'withdrawal-taken',
+    account: 'admin',
+    async open(page, { server }) {
+      const user = await server.createUser({ name: 'Som', role: 'admin' });
+      const withdrawalId = await getOldestWithdrawalId({ server, user });
+      await server.callApi('POST', `/admin/withdrawals/${withdrawalId}/take`, { user, body: {} });
+      await openScreen(page, 'WithdrawalReview', { withdrawalId });
+    },
+  },
+  {
+    name: 'debt-transfer',
+    account: 'admin',
+    async open(page, { server }) {
+      const teacher = await server.createTeacher();
+      await createCashDebt(server, teacher);
+      await openScreen(page, 'AdminUser', { userId: teacher.id });
+      await pressButton(page, 'Record a repayment');
     },
   },
   {

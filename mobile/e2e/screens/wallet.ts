@@ -4,6 +4,7 @@ import {
   createCashDebt,
   fillWithdrawalForm,
   fundWallet,
+  requestDeletion,
   requestWithdrawal,
 } from '../support/wallet';
 
@@ -87,6 +88,28 @@ export const screenCases: ScreenCase[] = [
     async open(page, context) {
       await openWithdrawalForm(page, context);
       await fillWithdrawalForm(page, '500');
+    },
+  },
+  {
+    name: 'withdraw-unconfirmed',
+    account: 'newLearner',
+    async open(page, context) {
+      await openWithdrawalForm(page, context);
+      await page.route('**/withdrawals', (route) => route.fulfill({ status: 504 }));
+      await fillWithdrawalForm(page, '500');
+      await pressButton(page, 'Request withdrawal');
+      await pressButton(page, 'Withdraw');
+      await findText(page, 'Retry').last().waitFor();
+    },
+  },
+  {
+    name: 'closing-payout',
+    account: 'newLearner',
+    async open(page, { server, user }) {
+      await fundWallet(server, user, 8000);
+      await restartApp(page);
+      await requestDeletion(page);
+      await findText(page, 'Choose a bank').waitFor();
     },
   },
   {

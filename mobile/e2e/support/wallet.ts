@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { createAcceptedBooking, createPaidBooking, finishLesson } from './bookings';
-import { pressButton } from './pageActions';
+import { openScreen, pressButton } from './pageActions';
 
 const SLIP_PATH = path.resolve(__dirname, '../../../server/dev/assets/documents/transfer-slip.jpg');
 
@@ -47,6 +47,16 @@ export async function addSlip(page) {
 
 export async function fillWithdrawalForm(page, amount) {
   await page.getByLabel('Amount in baht').fill(amount);
+  await fillBankAccount(page);
+}
+
+export async function requestDeletion(page) {
+  await openScreen(page, 'Privacy');
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await pressButton(page, 'Delete for good');
+}
+
+export async function fillBankAccount(page) {
   await pressButton(page, 'Choose a bank');
   await page.getByRole('radio', { name: 'Kasikornbank' }).click();
   await page.getByLabel('Account number').fill('123-4-56789-0');

@@ -16,7 +16,7 @@ interface FreshnessRule {
 const DEFAULT_RULE: FreshnessRule = { queryKey: [], resources: ['bookings', 'wallet', 'teachers'] };
 
 const FRESHNESS_RULES: FreshnessRule[] = [
-  { queryKey: ['admin'], resources: ['notifications'], isPolled: true },
+  { queryKey: ['admin'], resources: ['notifications', 'wallet'], isPolled: true },
   { queryKey: ['chat', 'detail'], resources: ['bookings'] },
   // Socket events carry the messages themselves.
   { queryKey: ['chat', 'messages'], resources: [] },

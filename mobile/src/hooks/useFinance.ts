@@ -16,17 +16,23 @@ import {
   getStaffWithdrawal,
   type LedgerReport,
   listRequestedWithdrawals,
+  recordDebtTransfer,
   rejectWithdrawal,
   searchPayments,
   type StaffWithdrawal,
+  takeWithdrawal,
+  type WithdrawalApprovalInput,
+  type WithdrawalTakeInput,
 } from '@/api/generated';
 
 import { invalidateStaffData } from './useAdmin';
+import { type StaffMutation, useStaffMutation } from './useAdminMutations';
+import { useIdempotentRequest } from './useIdempotentRequest';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useScreenQuery } from './useScreenQuery';
 
 export type WithdrawalDecision =
-  { action: 'approve'; bankReference: string } | { action: 'reject'; reason: string };
+  { action: 'approve'; approval: WithdrawalApprovalInput } | { action: 'reject'; reason: string };
 
 const RECONCILIATION_KEY = ['admin', 'reconciliation'];
 
@@ -47,18 +53,32 @@ export function useStaffWithdrawalQuery(withdrawalId: string): UseQueryResult<St
   });
 }
 
+export function useTakeWithdrawalMutation(
+  withdrawalId: string,
+): StaffMutation<WithdrawalTakeInput> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => takeWithdrawal({ path: { withdrawalId }, body }),
+    onSettled: () => invalidateStaffData(queryClient),
+  });
+}
+
 export function useWithdrawalDecisionMutation(
   withdrawalId: string,
-): UseMutationResult<unknown, Error, WithdrawalDecision> {
-  const queryClient = useQueryClient();
+): StaffMutation<WithdrawalDecision> {
   const path = { withdrawalId };
-  return useMutation({
-    mutationFn: (decision) =>
-      decision.action === 'approve'
-        ? approveWithdrawal({ path, body: { bankReference: decision.bankReference } })
-        : rejectWithdrawal({ path, body: { reason: decision.reason } }),
-    onSettled: () => void invalidateStaffData(queryClient),
-  });
+  return useStaffMutation((decision) =>
+    decision.action === 'approve'
+      ? approveWithdrawal({ path, body: decision.approval })
+      : rejectWithdrawal({ path, body: { reason: decision.reason } }),
+  );
+}
+
+export function useDebtTransferMutation(userId: string): StaffMutation<BankTransferInput> {
+  const sendOnce = useIdempotentRequest();
+  return useStaffMutation((body) =>
+    sendOnce((headers) => recordDebtTransfer({ path: { userId }, body, headers })),
+  );
 }
 
 export function usePaymentSearchQuery(

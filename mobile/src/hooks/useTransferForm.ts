@@ -21,9 +21,12 @@ interface TransferForm {
   submitTransfer: (onRecorded: () => void) => void;
 }
 
+type ConfirmationMessageKey = `finance.${'transfer' | 'debtTransfer'}.confirmMessage`;
+
 export function useTransferForm(
-  payment: AdminPayment,
+  payment: Pick<AdminPayment, 'payer' | 'amountSatang'>,
   mutation: StaffMutation<BankTransferInput>,
+  messageKey: ConfirmationMessageKey = 'finance.transfer.confirmMessage',
 ): TransferForm {
   const { t } = useTranslation();
   const { formatExactBaht, getDisplayName } = useFormatters();
@@ -44,9 +47,7 @@ export function useTransferForm(
 
     requestConfirmation({
       title: t('finance.transfer.confirmTitle', { amount, name: getDisplayName(payment.payer) }),
-      message: t('finance.transfer.confirmMessage', {
-        amount: formatExactBaht(payment.amountSatang),
-      }),
+      message: t(messageKey, { amount: formatExactBaht(payment.amountSatang) }),
       confirmLabel: t('finance.transfer.confirm'),
       onConfirm: () => mutation.mutate(transfer, { onSuccess: handleRecorded }),
     });

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import {
+  createClosingPayout,
   getWallet,
   listWalletTransactions,
   requestWithdrawal,
@@ -46,13 +47,23 @@ export function useWalletTransactionsQuery(): PagedQuery<WalletTxnItem> {
   });
 }
 
-export function useWithdrawalMutation(): UseMutationResult<unknown, Error, WithdrawalInput> {
+type DebitMutation = UseMutationResult<unknown, Error, WithdrawalInput>;
+
+function useDebitMutation(sendRequest: typeof requestWithdrawal): DebitMutation {
   const queryClient = useQueryClient();
   const sendOnce = useIdempotentRequest();
   return useMutation({
-    mutationFn: (body) => sendOnce((headers) => requestWithdrawal({ body, headers })),
+    mutationFn: (body) => sendOnce((headers) => sendRequest({ body, headers })),
     // A refusal can mean that the balance on screen is out of date.
     onSettled: () => void invalidateWallet(queryClient),
     meta: { hasInlineError: true },
   });
+}
+
+export function useWithdrawalMutation(): DebitMutation {
+  return useDebitMutation(requestWithdrawal);
+}
+
+export function useClosingPayoutMutation(): DebitMutation {
+  return useDebitMutation(createClosingPayout);
 }

@@ -1,5 +1,7 @@
 """Deletes an account. Its row stays without personal data, because the ledger refers to it."""
 
+from collections.abc import Sequence
+
 from sqlalchemy import ColumnElement
 from sqlmodel import col, delete, exists, select, true, update
 
@@ -44,9 +46,7 @@ from app.wallet.withdrawals import erase_wallet_data
 
 def delete_account(transaction: Transaction, user: User) -> None:
     upcoming_bookings = lock_upcoming_bookings(transaction, user.id)
-    # A booking whose QR expired holds neither money nor a slot.
-    if not all(is_payment_overdue(booking) for booking in upcoming_bookings):
-        raise AccountHasOpenLessonError(f"user_id={user.id} has an upcoming booking")
+    ensure_lessons_closed(user.id, upcoming_bookings)
     ensure_reports_resolved(transaction, user.id)
     ensure_wallet_settled(transaction, user.id)
 
@@ -78,6 +78,12 @@ def delete_account(transaction: Transaction, user: User) -> None:
 
 def has_row(transaction: Transaction, *conditions: ColumnElement[bool]) -> bool:
     return transaction.session.exec(select(exists().where(*conditions))).one()
+
+
+def ensure_lessons_closed(user_id: str, upcoming_bookings: Sequence[Booking]) -> None:
+    """A booking whose QR expired holds neither money nor a slot."""
+    if not all(is_payment_overdue(booking) for booking in upcoming_bookings):
+        raise AccountHasOpenLessonError(f"{user_id=} has an upcoming booking")
 
 
 def ensure_reports_resolved(transaction: Transaction, user_id: str) -> None:

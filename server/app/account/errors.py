@@ -23,6 +23,11 @@ class AccountHasBalanceError(ApiError):
     code = "account_has_balance"
 
 
+class BalanceChangedError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "balance_changed"
+
+
 class AccountHasDebtError(ApiError):
     status = HTTPStatus.CONFLICT
     code = "account_has_debt"

@@ -1,8 +1,10 @@
+from functools import partial
 from http import HTTPStatus
 
 from fastapi import APIRouter, Depends
 
 from app.account import service
+from app.account.closing_payout import request_closing_payout
 from app.account.deletion import delete_account
 from app.account.export import export_account
 from app.account.export_limits import hold_export_lock, reserve_export
@@ -10,7 +12,11 @@ from app.account.export_schemas import AccountExport
 from app.account.schemas import AccountInput, AvatarInput
 from app.auth.dependencies import CurrentUser
 from app.dependencies import TransactionDep
+from app.idempotency.dependencies import RequiredRequestKey
+from app.idempotency.service import create_once
 from app.users.schemas import UserAccount
+from app.wallet.models import Withdrawal
+from app.wallet.schemas import WithdrawalInput, WithdrawalSummary
 
 router = APIRouter(tags=["account"])
 
@@ -39,6 +45,19 @@ def delete_avatar(user: CurrentUser, transaction: TransactionDep) -> UserAccount
 def export_my_data(user: CurrentUser, transaction: TransactionDep) -> AccountExport:
     reserve_export(transaction, user.id)
     return export_account(transaction, user)
+
+
+@router.post("/me/closing-payout", status_code=HTTPStatus.CREATED)
+def create_closing_payout(
+    user: CurrentUser,
+    transaction: TransactionDep,
+    body: WithdrawalInput,
+    request_key: RequiredRequestKey,
+) -> WithdrawalSummary:
+    """Withdraw the whole balance, with no minimum. Once it is paid, the account can be deleted."""
+    request_payout = partial(request_closing_payout, transaction, user, body)
+    withdrawal = create_once(transaction, request_key, Withdrawal, request_payout)
+    return WithdrawalSummary.model_validate(withdrawal)
 
 
 @router.delete("/me", status_code=HTTPStatus.NO_CONTENT)

@@ -16,7 +16,7 @@ from app.search.names import find_users_by_name
 from app.teachers.models import TeacherProfile
 from app.users.models import User
 from app.users.service import get_user
-from app.wallet.service import get_wallet_summary
+from app.wallet.service import get_staff_wallet_summary
 
 ID_PATTERN = re.compile(rf"[0-9a-f]{{{ID_LENGTH}}}")
 TYPED_PHONE_PATTERN = re.compile(r"\+?[\d\s().-]{7,}")
@@ -56,6 +56,6 @@ def get_user_detail(transaction: Transaction, user_id: str) -> StaffUserDetail:
         **dict(StaffUser.model_validate(user)),
         teacher_status=profile.status if profile else None,
         approved_name=profile.approved_name if profile else None,
-        wallet=get_wallet_summary(transaction, user.id),
+        wallet=get_staff_wallet_summary(transaction, user.id),
         recent_actions=list_staff_actions(transaction, user.id, cursor=None).items,
     )

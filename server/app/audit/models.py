@@ -19,6 +19,8 @@ class StaffActionKind(StrEnum):
     REJECT_APPLICATION = "reject_application"
     APPROVE_NAME_CHANGE = "approve_name_change"
     REJECT_NAME_CHANGE = "reject_name_change"
+    TAKE_WITHDRAWAL = "take_withdrawal"
+    TAKE_OVER_WITHDRAWAL = "take_over_withdrawal"
     APPROVE_WITHDRAWAL = "approve_withdrawal"
     REJECT_WITHDRAWAL = "reject_withdrawal"
     PAY_OUT_BALANCE = "pay_out_balance"

@@ -91,5 +91,5 @@ def ensure_below_debt_limit(transaction: Transaction, request: BookingRequest) -
     if request.payment_method != PaymentMethod.CASH:
         return
     debt_satang = get_debt_satang(transaction, request.teacher_id)
-    if is_cash_blocked(debt_satang):
+    if is_cash_blocked(transaction, debt_satang):
         raise CashDebtLimitError(f"{debt_satang=} is above {MAX_CASH_DEBT_SATANG=}")

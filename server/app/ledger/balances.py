@@ -18,8 +18,10 @@ def calculate_spendable_satang(balance_satang: int, pending_satang: int) -> int:
     return max(balance_satang - pending_satang, 0)
 
 
-def is_cash_blocked(debt_satang: int) -> bool:
-    return debt_satang > MAX_CASH_DEBT_SATANG
+def is_cash_blocked(transaction: Transaction, debt_satang: int) -> bool:
+    """The limit applies only where the app offers a way to pay."""
+    can_pay_by_qr = transaction.runtime.integrations.payment_provider is not None
+    return can_pay_by_qr and debt_satang > MAX_CASH_DEBT_SATANG
 
 
 def get_balance_satang(transaction: Transaction, user_id: str) -> int:

@@ -1,12 +1,16 @@
+from functools import partial
 from typing import Annotated
 
 from fastapi import APIRouter, Path, Query
 
 from app.audit.schemas import ReasonInput
 from app.auth.dependencies import CurrentAdmin
-from app.dependencies import TransactionDep
+from app.dependencies import TransactionDep, UserIdPath
+from app.idempotency.dependencies import RequiredRequestKey
+from app.idempotency.service import create_once
 from app.pagination import CursorQuery, Page
-from app.payments import claim_queue, staff
+from app.payments import claim_queue, debt_transfers, staff
+from app.payments.models import Payment
 from app.payments.schemas import (
     AdminPayment,
     AdminPaymentQuery,
@@ -35,6 +39,20 @@ def confirm_payment(
     body: BankTransferInput,
 ) -> AdminPayment:
     return staff.confirm_payment(transaction, admin, payment_id, body)
+
+
+@router.post("/users/{userId}/debt-transfers")
+def record_debt_transfer(
+    admin: CurrentAdmin,
+    transaction: TransactionDep,
+    user_id: UserIdPath,
+    body: BankTransferInput,
+    request_key: RequiredRequestKey,
+) -> AdminPayment:
+    """Reduce the user's debt. A surplus stays in their wallet."""
+    record = partial(debt_transfers.record_debt_transfer, transaction, admin, user_id, body)
+    payment = create_once(transaction, request_key, Payment, record)
+    return staff.build_admin_payments(transaction, [payment])[0]
 
 
 @router.get("/payment-claims")

@@ -45,7 +45,7 @@ class Payment(Entity, table=True):
         default=None, foreign_key="booking_requests.id", max_length=ID_LENGTH, index=True
     )
     reference: str = Field(max_length=REFERENCE_LENGTH, unique=True)
-    # None if wallet credit left nothing to pay.
+    # None if wallet credit left nothing to pay, or if staff recorded an ordinary transfer.
     qr_payload: str | None = None
     # What the QR asks for. While the payment is pending, it follows the amount due.
     amount_satang: SatangColumn

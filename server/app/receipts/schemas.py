@@ -1,13 +1,21 @@
 from datetime import datetime
+from enum import StrEnum
 
 from pydantic import Field
 
-from app.bookings.models import BookingStatus, PaymentMethod
+from app.bookings.models import BookingStatus
 from app.payments.models import PaymentClaimState
 from app.payments.schemas import PaymentPurpose
 from app.schemas import ApiModel
 from app.teachers.models import Subject
 from app.users.schemas import UserSummary
+
+
+class ReceiptMethod(StrEnum):
+    QR = "qr"
+    CASH = "cash"
+    # A repayment that staff recorded, without a QR.
+    TRANSFER = "transfer"
 
 
 class ReceiptLesson(ApiModel):
@@ -25,7 +33,7 @@ class ReceiptView(ApiModel):
     id: str
     number: str
     purpose: PaymentPurpose
-    payment_method: PaymentMethod
+    payment_method: ReceiptMethod
     reference: str | None = Field(description="Null for cash.")
     payer: UserSummary
     teacher: UserSummary | None

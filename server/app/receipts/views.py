@@ -4,12 +4,12 @@ from collections.abc import Sequence
 
 from sqlmodel import col, select
 
-from app.bookings.models import Booking, PaymentMethod
+from app.bookings.models import Booking
 from app.bookings.queries import reload_requests
 from app.ledger.receipts import Receipt
 from app.payments.models import Payment, PaymentState
 from app.payments.schemas import PaymentPurpose
-from app.receipts.schemas import ReceiptLesson, ReceiptView
+from app.receipts.schemas import ReceiptLesson, ReceiptMethod, ReceiptView
 from app.runtime import Transaction
 from app.users.schemas import UserSummary
 from app.users.service import load_user_summaries
@@ -42,6 +42,12 @@ def load_sources(transaction: Transaction, receipts: Sequence[Receipt]) -> dict[
     return {source.id: source for source in sources}
 
 
+def get_receipt_method(payment: Payment | None) -> ReceiptMethod:
+    if payment is None:
+        return ReceiptMethod.CASH
+    return ReceiptMethod.QR if payment.qr_payload else ReceiptMethod.TRANSFER
+
+
 def build_receipt_view(
     receipt: Receipt, source: Source, users: dict[str, UserSummary]
 ) -> ReceiptView:
@@ -59,7 +65,7 @@ def build_receipt_view(
         id=receipt.id,
         number=f"R-{receipt.number:06d}",
         purpose=PaymentPurpose.LESSONS if request else PaymentPurpose.DEBT_SETTLEMENT,
-        payment_method=PaymentMethod.QR if payment else PaymentMethod.CASH,
+        payment_method=get_receipt_method(payment),
         reference=payment.reference if payment else None,
         payer=users[receipt.payer_id],
         teacher=users[request.teacher_id] if request else None,

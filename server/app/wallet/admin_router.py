@@ -10,7 +10,7 @@ from app.dependencies import TransactionDep, UserIdPath
 from app.idempotency.dependencies import RequiredRequestKey
 from app.idempotency.service import create_once
 from app.pagination import CursorQuery, Page
-from app.wallet import staff
+from app.wallet import queue, staff
 from app.wallet.ledger_checks import find_latest_report, run_ledger_check
 from app.wallet.models import Withdrawal
 from app.wallet.schemas import (
@@ -19,6 +19,7 @@ from app.wallet.schemas import (
     WithdrawalApprovalInput,
     WithdrawalInput,
     WithdrawalSummary,
+    WithdrawalTakeInput,
 )
 
 router = APIRouter(prefix="/admin")
@@ -30,14 +31,26 @@ WithdrawalIdPath = Annotated[str, Path(alias="withdrawalId")]
 def list_requested_withdrawals(
     admin: CurrentAdmin, transaction: TransactionDep, cursor: CursorQuery = None
 ) -> Page[StaffWithdrawal]:
-    return staff.list_requested_withdrawals(transaction, cursor)
+    return queue.list_requested_withdrawals(transaction, admin, cursor)
 
 
 @router.get("/withdrawals/{withdrawalId}")
 def get_staff_withdrawal(
     admin: CurrentAdmin, transaction: TransactionDep, withdrawal_id: WithdrawalIdPath
 ) -> StaffWithdrawal:
-    return staff.get_staff_withdrawal(transaction, withdrawal_id)
+    return queue.get_staff_withdrawal(transaction, admin, withdrawal_id)
+
+
+@router.post("/withdrawals/{withdrawalId}/take")
+def take_withdrawal(
+    admin: CurrentAdmin,
+    transaction: TransactionDep,
+    withdrawal_id: WithdrawalIdPath,
+    body: WithdrawalTakeInput,
+) -> StaffWithdrawal:
+    """Reveal the account number to the caller, and keep colleagues from deciding."""
+    staff.take_withdrawal(transaction, admin, withdrawal_id, body.expected_assignee_id)
+    return queue.get_staff_withdrawal(transaction, admin, withdrawal_id)
 
 
 @router.post("/withdrawals/{withdrawalId}/approve")
@@ -47,7 +60,7 @@ def approve_withdrawal(
     withdrawal_id: WithdrawalIdPath,
     body: WithdrawalApprovalInput,
 ) -> WithdrawalSummary:
-    withdrawal = staff.approve_withdrawal(transaction, admin, withdrawal_id, body.bank_reference)
+    withdrawal = staff.approve_withdrawal(transaction, admin, withdrawal_id, body)
     return WithdrawalSummary.model_validate(withdrawal)
 
 

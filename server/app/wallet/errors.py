@@ -26,3 +26,18 @@ class WithdrawalAlreadyDecidedError(ApiError):
 class AccountNotSuspendedError(ApiError):
     status = HTTPStatus.CONFLICT
     code = "account_not_suspended"
+
+
+class WithdrawalTakenError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "withdrawal_taken"
+
+
+class WithdrawalReferenceUsedError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "withdrawal_reference_used"
+
+
+class SecondApprovalRequiredError(ApiError):
+    status = HTTPStatus.FORBIDDEN
+    code = "second_approval_required"

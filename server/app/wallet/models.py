@@ -65,10 +65,19 @@ class Withdrawal(Entity, table=True):
     amount_satang: SatangColumn
     created_at: TimestampColumn
 
+    # The admins have no foreign key: its check would lock them after the owner, out of id order.
+    queued_by_id: str | None = Field(default=None, max_length=ID_LENGTH)
+    assignee_id: str | None = Field(default=None, max_length=ID_LENGTH)
+    assigned_at: OptionalTimestampColumn = None
+
     state: WithdrawalState = Field(
         default=WithdrawalState.REQUESTED, sa_type=create_enum_type(WithdrawalState)
     )
     bank_reference: str | None = Field(default=None, max_length=BANK_REFERENCE_MAX_LENGTH)
+    # `bank_reference` without spaces and letter case, by which a second use is found.
+    normalized_reference: str | None = Field(
+        default=None, max_length=BANK_REFERENCE_MAX_LENGTH, index=True
+    )
     reject_reason: OptionalTextColumn = None
     decided_at: OptionalTimestampColumn = None
 

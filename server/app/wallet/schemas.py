@@ -6,7 +6,7 @@ from pydantic import AfterValidator, Field
 
 from app.digits import extract_digits
 from app.ledger.models import BANK_REFERENCE_MAX_LENGTH, WalletTxnReason, WalletTxnType
-from app.schemas import ApiModel
+from app.schemas import ApiModel, EntityId
 from app.teachers.models import Subject
 from app.users.models import NAME_MAX_LENGTH
 from app.users.schemas import UserSummary
@@ -45,8 +45,17 @@ class WithdrawalInput(ApiModel):
     amount_satang: int = Field(gt=0)
 
 
+class WithdrawalTakeInput(ApiModel):
+    expected_assignee_id: EntityId | None = Field(
+        default=None, description="The colleague from whom the caller takes it over."
+    )
+
+
 class WithdrawalApprovalInput(ApiModel):
     bank_reference: str = Field(min_length=1, max_length=BANK_REFERENCE_MAX_LENGTH)
+    allow_used_reference: bool = Field(
+        default=False, description="Confirms that one transfer paid several withdrawals."
+    )
 
 
 class BankAccount(ApiModel):
@@ -69,10 +78,15 @@ class WithdrawalSummary(ApiModel):
 
 class StaffWithdrawal(WithdrawalSummary):
     account_name: str
-    account_number: str
+    account_number: str | None = Field(description="Null unless the caller is the assignee.")
     user: UserSummary
     approved_name: str | None = Field(description="The user's name when approved as a teacher.")
     is_user_suspended: bool
+    user_debt_satang: int
+    assignee: UserSummary | None = Field(description="The admin who has taken it.")
+    assigned_at: datetime | None
+    queued_by: UserSummary | None = Field(description="Null if the user requested it.")
+    needs_other_approver: bool = Field(description="The caller queued it, and has a colleague.")
 
 
 class PendingEarning(ApiModel):

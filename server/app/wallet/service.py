@@ -54,11 +54,19 @@ def get_wallet_summary(transaction: Transaction, user_id: str) -> WalletSummary:
         withdrawals_in_review_satang=in_review_satang,
         debt_satang=debt_satang,
         max_cash_debt_satang=balances.MAX_CASH_DEBT_SATANG,
-        is_cash_blocked=balances.is_cash_blocked(debt_satang),
+        is_cash_blocked=balances.is_cash_blocked(transaction, debt_satang),
         min_withdrawal_satang=MIN_WITHDRAWAL_SATANG,
         withdrawals_held_until=get_withdrawal_hold_end(transaction, user_id),
         last_bank_account=last_bank_account,
     )
+
+
+def get_staff_wallet_summary(transaction: Transaction, user_id: str) -> WalletSummary:
+    """Staff see the account number of a withdrawal in review only by taking it."""
+    summary = get_wallet_summary(transaction, user_id)
+    if summary.withdrawals_in_review_satang > 0:
+        summary.last_bank_account = None
+    return summary
 
 
 def limit_holds_to_balance(holds: list[EarningHold], balance_satang: int) -> list[PendingEarning]:

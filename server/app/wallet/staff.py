@@ -1,76 +1,66 @@
-"""The withdrawal queue and its decisions."""
+"""What staff do with withdrawals."""
 
-from sqlmodel import col, select
+from sqlmodel import col, exists, select
 
 from app.audit.models import StaffActionKind
 from app.audit.service import record_staff_action
 from app.bookings.locking import lock_user_with_deadlines
 from app.database import get_entity
 from app.ledger.events import WalletUpdatedEvent
-from app.ledger.models import WalletTxnReason
+from app.ledger.models import BANK_REFERENCE_MAX_LENGTH, WalletTxnReason
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
-from app.pagination import Page, PageOrder, fetch_page
+from app.payments.references import normalize_reference
 from app.runtime import Transaction
-from app.teachers.models import TeacherProfile
-from app.users.models import User
-from app.users.schemas import UserSummary
+from app.users.models import Role, User
 from app.users.service import get_user, lock_users
-from app.wallet.errors import AccountNotSuspendedError, WithdrawalAlreadyDecidedError
+from app.wallet.errors import (
+    AccountNotSuspendedError,
+    SecondApprovalRequiredError,
+    WithdrawalAlreadyDecidedError,
+    WithdrawalReferenceUsedError,
+    WithdrawalTakenError,
+)
 from app.wallet.models import Withdrawal, WithdrawalState
-from app.wallet.schemas import StaffWithdrawal, WithdrawalInput, WithdrawalSummary
+from app.wallet.schemas import WithdrawalApprovalInput, WithdrawalInput
 from app.wallet.withdrawals import insert_withdrawal, post_withdrawal_txn
 
-OLDEST_FIRST = PageOrder(col(Withdrawal.created_at), col(Withdrawal.id), descending=False)
 
+def take_withdrawal(
+    transaction: Transaction, admin: User, withdrawal_id: str, expected_assignee_id: str | None
+) -> None:
+    """Reserve the decision for `admin`, so that no colleague pays or rejects it meanwhile."""
+    withdrawal = lock_requested_withdrawal(transaction, withdrawal_id)
+    ensure_approver_allowed(transaction, admin, withdrawal)
+    if withdrawal.assignee_id == admin.id:
+        return
+    if withdrawal.assignee_id != expected_assignee_id:
+        ensure_not_taken_by_colleague(admin, withdrawal)
 
-def list_requested_withdrawals(
-    transaction: Transaction, cursor: str | None
-) -> Page[StaffWithdrawal]:
-    statement = select(Withdrawal).where(Withdrawal.state == WithdrawalState.REQUESTED)
-    withdrawals, next_cursor = fetch_page(transaction.session, statement, OLDEST_FIRST, cursor)
-    return Page(items=build_staff_withdrawals(transaction, withdrawals), next_cursor=next_cursor)
-
-
-def get_staff_withdrawal(transaction: Transaction, withdrawal_id: str) -> StaffWithdrawal:
-    return build_staff_withdrawals(
-        transaction, [get_entity(transaction.session, Withdrawal, withdrawal_id)]
-    )[0]
-
-
-def build_staff_withdrawals(
-    transaction: Transaction, withdrawals: list[Withdrawal]
-) -> list[StaffWithdrawal]:
-    rows = transaction.session.exec(
-        select(User, TeacherProfile.approved_name)
-        .outerjoin(TeacherProfile)
-        .where(col(User.id).in_({withdrawal.user_id for withdrawal in withdrawals}))
-    )
-    owners = {user.id: (user, approved_name) for user, approved_name in rows}
-
-    items = []
-    for withdrawal in withdrawals:
-        user, approved_name = owners[withdrawal.user_id]
-        items.append(
-            StaffWithdrawal(
-                **dict(WithdrawalSummary.model_validate(withdrawal)),
-                account_name=withdrawal.account_name,
-                account_number=withdrawal.account_number,
-                user=UserSummary.model_validate(user),
-                approved_name=approved_name,
-                is_user_suspended=user.suspended_at is not None,
-            )
-        )
-    return items
+    kind = StaffActionKind.TAKE_WITHDRAWAL
+    if withdrawal.assignee_id is not None:
+        kind = StaffActionKind.TAKE_OVER_WITHDRAWAL
+        transaction.affected_user_ids.add(withdrawal.assignee_id)
+    record_withdrawal_action(transaction, admin, kind, withdrawal)
+    withdrawal.assignee_id = admin.id
+    withdrawal.assigned_at = transaction.now
 
 
 def approve_withdrawal(
-    transaction: Transaction, admin: User, withdrawal_id: str, bank_reference: str
+    transaction: Transaction, admin: User, withdrawal_id: str, approval: WithdrawalApprovalInput
 ) -> Withdrawal:
     withdrawal = lock_requested_withdrawal(transaction, withdrawal_id)
+    ensure_not_taken_by_colleague(admin, withdrawal)
+    ensure_approver_allowed(transaction, admin, withdrawal)
+    # Upper case can be longer: "ß" becomes "SS".
+    normalized_reference = normalize_reference(approval.bank_reference)[:BANK_REFERENCE_MAX_LENGTH]
+    if not approval.allow_used_reference:
+        ensure_reference_unused(transaction, normalized_reference)
+
     record_withdrawal_action(transaction, admin, StaffActionKind.APPROVE_WITHDRAWAL, withdrawal)
     withdrawal.state = WithdrawalState.PAID
-    withdrawal.bank_reference = bank_reference
+    withdrawal.bank_reference = approval.bank_reference
+    withdrawal.normalized_reference = normalized_reference
     withdrawal.decided_at = transaction.now
     transaction.publish_event(withdrawal.user_id, WalletUpdatedEvent())
     notify_owner(transaction, withdrawal, NotificationKind.WITHDRAWAL_PAID)
@@ -81,6 +71,7 @@ def reject_withdrawal(
     transaction: Transaction, admin: User, withdrawal_id: str, reason: str
 ) -> Withdrawal:
     withdrawal = lock_requested_withdrawal(transaction, withdrawal_id)
+    ensure_not_taken_by_colleague(admin, withdrawal)
     record_withdrawal_action(
         transaction, admin, StaffActionKind.REJECT_WITHDRAWAL, withdrawal, reason
     )
@@ -106,6 +97,7 @@ def pay_out_suspended_account(
         raise AccountNotSuspendedError(f"{user_id=} is neither suspended nor deleted")
 
     withdrawal = insert_withdrawal(transaction, user_id, withdrawal_input)
+    withdrawal.queued_by_id = admin.id
     record_withdrawal_action(transaction, admin, StaffActionKind.PAY_OUT_BALANCE, withdrawal)
     return withdrawal
 
@@ -117,6 +109,35 @@ def lock_requested_withdrawal(transaction: Transaction, withdrawal_id: str) -> W
     if withdrawal.state != WithdrawalState.REQUESTED:
         raise WithdrawalAlreadyDecidedError(f"{withdrawal_id=} has state={withdrawal.state}")
     return withdrawal
+
+
+def ensure_not_taken_by_colleague(admin: User, withdrawal: Withdrawal) -> None:
+    assignee_id = withdrawal.assignee_id
+    if assignee_id not in (None, admin.id):
+        raise WithdrawalTakenError(f"withdrawal_id={withdrawal.id} has {assignee_id=}")
+
+
+def needs_other_approver(transaction: Transaction, admin: User, withdrawal: Withdrawal) -> bool:
+    """A suspended colleague counts, because `admin` could have suspended them for this."""
+    if withdrawal.queued_by_id != admin.id:
+        return False
+    has_colleague = exists().where(
+        col(User.role) == Role.ADMIN,
+        col(User.deleted_at).is_(None),
+        col(User.id).not_in([admin.id, withdrawal.user_id]),
+    )
+    return transaction.session.exec(select(has_colleague)).one()
+
+
+def ensure_approver_allowed(transaction: Transaction, admin: User, withdrawal: Withdrawal) -> None:
+    if needs_other_approver(transaction, admin, withdrawal):
+        raise SecondApprovalRequiredError(f"the caller queued withdrawal_id={withdrawal.id}")
+
+
+def ensure_reference_unused(transaction: Transaction, normalized_reference: str) -> None:
+    statement = select(Withdrawal.id).filter_by(normalized_reference=normalized_reference).limit(1)
+    if withdrawal_id := transaction.session.exec(statement).first():
+        raise WithdrawalReferenceUsedError(f"bankReference is recorded for {withdrawal_id=}")
 
 
 def record_withdrawal_action(

@@ -12,7 +12,7 @@ from app.reports.schemas import ReportInput
 from app.reports.service import create_report
 from app.reviews.models import Review
 from app.teachers.models import PortfolioItem
-from app.wallet.schemas import WithdrawalInput
+from app.wallet.schemas import WithdrawalApprovalInput, WithdrawalInput
 from app.wallet.staff import approve_withdrawal
 from app.wallet.withdrawals import request_withdrawal
 from dev.data_files import Record, load_records
@@ -47,7 +47,8 @@ def seed_withdrawals(context: SeedContext) -> None:
         withdrawal = request_withdrawal(transaction, user, record)
         if record.bank_reference is not None:
             context.set_time(transaction.now + APPROVAL_DELAY)
-            approve_withdrawal(transaction, admin, withdrawal.id, record.bank_reference)
+            approval = WithdrawalApprovalInput(bank_reference=record.bank_reference)
+            approve_withdrawal(transaction, admin, withdrawal.id, approval)
 
 
 def get_report_target_id(context: SeedContext, record: ReportRecord) -> str:

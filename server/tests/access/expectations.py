@@ -23,5 +23,5 @@ EXPECTED_STATUSES = load_expected_statuses()
 
 def get_permitted_caller(route):
     statuses = EXPECTED_STATUSES[str(route)]
-    callers = ("learner", "teacher", "admin")
+    callers = ("learner", "teacher", "admin", "unrelated")
     return next(caller for caller in callers if statuses[caller] < HTTPStatus.BAD_REQUEST)

@@ -41,6 +41,7 @@ def create_users(client):
     read_json(submit_application(client, users.applicant))
     read_json(update_account(client, users.teacher, name="Ploy Srisuk"))
     credit_wallet(client, users.learner, 100_000)
+    credit_wallet(client, users.unrelated, 8_000)
     credit_wallet(client, users.suspended, 100_000)
     read_json(suspend_user(client, users.admin, users.suspended))
     return users

@@ -81,6 +81,7 @@ def build_parameter_overrides(users, resources):
         "list_students": {"group": "current"},
         "restore_user": {"userId": users.suspended.id},
         "pay_out_suspended_account": {"userId": users.suspended.id},
+        "record_debt_transfer": {"userId": users.teacher.id},
     }
 
 
@@ -169,6 +170,9 @@ def build_money_and_staff_bodies(resources):
         "reject_payment_claim": reason,
         "request_withdrawal": withdrawal,
         "pay_out_suspended_account": withdrawal,
+        "create_closing_payout": BANK_ACCOUNT | {"amountSatang": 8_000},
+        "record_debt_transfer": transfer,
+        "take_withdrawal": {"expectedAssigneeId": "colleague"},
         "approve_withdrawal": {"bankReference": "KB2"},
         "reject_withdrawal": reason,
         "reject_application": reason,

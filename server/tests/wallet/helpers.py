@@ -40,9 +40,18 @@ def post_payout(client, admin, user, amount_satang, *, idempotency_key=None):
     )
 
 
-def approve_withdrawal(client, admin, withdrawal):
+def get_staff_withdrawal(client, admin, withdrawal):
+    return read_json(client.get(f"/admin/withdrawals/{withdrawal['id']}", headers=admin.headers))
+
+
+def take_withdrawal(client, admin, withdrawal, **fields):
+    path = f"/admin/withdrawals/{withdrawal['id']}/take"
+    return client.post(path, json=fields, headers=admin.headers)
+
+
+def approve_withdrawal(client, admin, withdrawal, **fields):
     path = f"/admin/withdrawals/{withdrawal['id']}/approve"
-    return client.post(path, json={"bankReference": "KB20270226"}, headers=admin.headers)
+    return client.post(path, json={"bankReference": generate_id()} | fields, headers=admin.headers)
 
 
 def reject_withdrawal(client, admin, withdrawal):

@@ -8,15 +8,26 @@ import { DoubleTapOverlay } from '@/components/ui/DoubleTapOverlay';
 import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { ClosingPayoutSheet } from '@/components/wallet/ClosingPayoutSheet';
 import { useDeleteAccountMutation } from '@/hooks/useAccount';
+import { useWalletQuery } from '@/hooks/useWallet';
 
 import { DeletionRefusal, isDeletionRefusal } from './DeletionRefusal';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const deleteMutation = useDeleteAccountMutation();
-  const errorCode = getErrorCode(deleteMutation.error);
+  const wallet = useWalletQuery().data;
+  const serverErrorCode = getErrorCode(deleteMutation.error);
+  // The wallet shows a closing payout whose response was lost.
+  const isBeingPaidOut =
+    serverErrorCode === 'account_has_balance' && wallet?.withdrawalsInReviewSatang;
+  const errorCode = isBeingPaidOut ? 'account_has_pending_withdrawal' : serverErrorCode;
+  const canPayOut = wallet && wallet.balanceSatang > 0 && wallet.pendingSatang === 0;
 
+  if (errorCode === 'account_has_balance' && canPayOut) {
+    return <ClosingPayoutSheet wallet={wallet} onClose={onClose} />;
+  }
   if (isDeletionRefusal(errorCode)) {
     return (
       <Sheet title={t('account.deletion.refusedTitle')} onClose={onClose}>

@@ -19,7 +19,7 @@ const ACTIONS_BY_REFUSAL: Record<RefusalCode, ('bookings' | 'wallet' | 'support'
   account_has_open_lesson: ['bookings'],
   account_has_open_report: ['support'],
   account_has_pending_withdrawal: ['wallet'],
-  account_has_balance: ['support', 'wallet'],
+  account_has_balance: ['wallet'],
   account_has_debt: ['wallet'],
 };
 
@@ -47,7 +47,7 @@ export function DeletionRefusal({ code }: { code: RefusalCode }): ReactElement {
     <Column gap="lg">
       <Notice tone="warning" icon="alert-circle" message={reason} />
       {code === 'account_has_balance' && (
-        <Text color="textSecondary">{t('account.deletion.smallBalance')}</Text>
+        <Text color="textSecondary">{t('account.deletion.pendingBalance')}</Text>
       )}
       <ButtonRow>
         {actions.includes('support') && supportContact && (

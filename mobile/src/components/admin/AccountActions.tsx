@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 
 import type { StaffUserDetail } from '@/api/generated';
+import { DebtTransferSheet } from '@/components/finance/DebtTransferSheet';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Footer } from '@/components/ui/Footer';
@@ -10,7 +11,7 @@ import { Footer } from '@/components/ui/Footer';
 import { PayoutSheet } from './PayoutSheet';
 import { RestoreSheet, SuspendSheet } from './SuspensionSheets';
 
-type SheetName = 'suspend' | 'restore' | 'payout';
+type SheetName = 'suspend' | 'restore' | 'payout' | 'debtTransfer';
 
 export function AccountActions({ user }: { user: StaffUserDetail }): ReactElement | null {
   const { t } = useTranslation();
@@ -19,7 +20,8 @@ export function AccountActions({ user }: { user: StaffUserDetail }): ReactElemen
   const isDeleted = user.deletedAt !== null;
   const isActive = !isDeleted && user.suspendedAt === null;
   const canPayOut = !isActive && user.wallet.spendableSatang > 0;
-  if (isDeleted && !canPayOut) return null;
+  const hasDebt = user.wallet.debtSatang > 0;
+  if (isDeleted && !canPayOut && !hasDebt) return null;
 
   return (
     <>
@@ -41,6 +43,14 @@ export function AccountActions({ user }: { user: StaffUserDetail }): ReactElemen
               onPress={() => setSheetName('payout')}
             />
           )}
+          {hasDebt && (
+            <Button
+              variant="secondary"
+              label={t('finance.debtTransfer.label')}
+              requiresNetwork
+              onPress={() => setSheetName('debtTransfer')}
+            />
+          )}
           {!isActive && !isDeleted && (
             <Button
               label={t('admin.restore.label')}
@@ -55,6 +65,7 @@ export function AccountActions({ user }: { user: StaffUserDetail }): ReactElemen
           {sheetName === 'suspend' && <SuspendSheet {...sheetProps} />}
           {sheetName === 'restore' && <RestoreSheet {...sheetProps} />}
           {sheetName === 'payout' && <PayoutSheet {...sheetProps} />}
+          {sheetName === 'debtTransfer' && <DebtTransferSheet {...sheetProps} />}
         </Portal>
       )}
     </>

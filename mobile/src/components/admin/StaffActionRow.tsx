@@ -19,6 +19,8 @@ const ACTION_ICONS = createEnumTable<StaffActionKind, IconCircleProps>({
   reject_name_change: { icon: 'id-card-outline', tone: 'error' },
   approve_withdrawal: { icon: 'cash-outline', tone: 'success' },
   reject_withdrawal: { icon: 'cash-outline', tone: 'error' },
+  take_withdrawal: { icon: 'hand-left-outline', tone: 'neutral' },
+  take_over_withdrawal: { icon: 'swap-horizontal-outline', tone: 'warning' },
   pay_out_balance: { icon: 'wallet-outline', tone: 'accent' },
   confirm_payment: { icon: 'qr-code-outline', tone: 'accent' },
   reject_payment_claim: { icon: 'qr-code-outline', tone: 'error' },

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { StaffWithdrawal } from '@/api/generated';
+import { getErrorCode, showError } from '@/api/errors';
+import type { StaffWithdrawal, WithdrawalApprovalInput } from '@/api/generated';
 import { DecisionFooter } from '@/components/admin/DecisionFooter';
 import { ReasonField } from '@/components/admin/ReasonField';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -40,6 +41,28 @@ export function WithdrawalDecisionForm({
     navigation.goBack();
   }
 
+  function confirmUsedReference(approval: WithdrawalApprovalInput): void {
+    requestConfirmation({
+      title: t('finance.approve.usedTitle'),
+      message: t('finance.approve.usedMessage', { reference: approval.bankReference }),
+      confirmLabel: t('finance.approve.usedConfirm'),
+      onConfirm: () =>
+        sendDecision({ action: 'approve', approval: { ...approval, allowUsedReference: true } }),
+    });
+  }
+
+  function sendDecision(decision: WithdrawalDecision): void {
+    decisionMutation.mutate(decision, {
+      onSuccess: () => handleDecided(decision),
+      onError(error) {
+        const isReferenceUsed = getErrorCode(error) === 'withdrawal_reference_used';
+        if (isReferenceUsed && decision.action === 'approve') {
+          confirmUsedReference(decision.approval);
+        } else showError(error);
+      },
+    });
+  }
+
   function confirmDecision(decision: WithdrawalDecision): void {
     const { action } = decision;
     requestConfirmation({
@@ -47,13 +70,12 @@ export function WithdrawalDecisionForm({
       message: t(`finance.${action}.message`, { name: getDisplayName(withdrawal.user) }),
       confirmLabel: t(`finance.${action}.label`),
       isDestructive: action === 'reject',
-      onConfirm: () =>
-        decisionMutation.mutate(decision, { onSuccess: () => handleDecided(decision) }),
+      onConfirm: () => sendDecision(decision),
     });
   }
 
   const submitApproval = approvalForm.handleSubmit(({ bankReference }) =>
-    confirmDecision({ action: 'approve', bankReference: bankReference.trim() }),
+    confirmDecision({ action: 'approve', approval: { bankReference: bankReference.trim() } }),
   );
   const submitRejection = rejectionForm.handleSubmit(({ reason }) =>
     confirmDecision({ action: 'reject', reason }),

@@ -31,6 +31,7 @@ const MATCH_NOTICES: Record<NameMatch, { tone: Tone; icon: IconName }> = {
 function TransferCard({ withdrawal }: WithdrawalProps): ReactElement {
   const { t } = useTranslation();
   const { isolateText } = useFormatters();
+  const { accountNumber, accountLastDigits } = withdrawal;
 
   return (
     <AmountCard label={t('finance.review.amount')} amountSatang={withdrawal.amountSatang}>
@@ -41,15 +42,19 @@ function TransferCard({ withdrawal }: WithdrawalProps): ReactElement {
             {t(`wallet.banks.${withdrawal.bankCode}`)}
           </Text>
           <Text variant="heading" color="onDark">
-            {isolateText(formatAccountNumber(withdrawal.accountNumber))}
+            {isolateText(
+              accountNumber ? formatAccountNumber(accountNumber) : `••••••${accountLastDigits}`,
+            )}
           </Text>
         </Column>
-        <IconButton
-          variant="accent"
-          icon="copy-outline"
-          label={t('finance.review.copy')}
-          onPress={() => copyToClipboard(withdrawal.accountNumber, t('finance.review.copied'))}
-        />
+        {accountNumber ? (
+          <IconButton
+            variant="accent"
+            icon="copy-outline"
+            label={t('finance.review.copy')}
+            onPress={() => copyToClipboard(accountNumber, t('finance.review.copied'))}
+          />
+        ) : null}
       </Row>
     </AmountCard>
   );
@@ -93,11 +98,27 @@ function NameComparison({ withdrawal }: WithdrawalProps): ReactElement {
 
 export function WithdrawalDetails({ withdrawal }: WithdrawalProps): ReactElement {
   const { t } = useTranslation();
+  const { formatExactBaht, getDisplayName } = useFormatters();
+  const { state, userDebtSatang, queuedBy } = withdrawal;
   return (
     <Column gap="md">
+      {state === 'requested' && userDebtSatang > 0 && (
+        <Notice
+          tone="error"
+          icon="alert-circle"
+          message={t('finance.review.debt', { amount: formatExactBaht(userDebtSatang) })}
+        />
+      )}
       <UserRow user={withdrawal.user} subtitle={t('finance.review.viewUser')} />
       {withdrawal.isUserSuspended && (
         <Notice tone="error" icon="ban" message={t('finance.review.suspended')} />
+      )}
+      {queuedBy && (
+        <Notice
+          tone="neutral"
+          icon="people"
+          message={t('finance.review.queuedBy', { name: getDisplayName(queuedBy) })}
+        />
       )}
       <TransferCard withdrawal={withdrawal} />
       <NameComparison withdrawal={withdrawal} />

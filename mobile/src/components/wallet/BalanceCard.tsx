@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServerConfigQuery } from '@/hooks/useServerConfig';
+import { useSupportContact } from '@/hooks/useSupportContact';
 
 import { AmountCard } from './AmountCard';
 
@@ -17,7 +18,20 @@ function SettleButton(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: config } = useServerConfigQuery();
-  if (!config?.paymentMethods.includes('qr')) return null;
+  const supportContact = useSupportContact();
+  if (!config?.paymentMethods.includes('qr')) {
+    return (
+      supportContact && (
+        <Button
+          variant="accent"
+          icon="mail-outline"
+          label={t('wallet.debt.askHowToPay')}
+          isCompact
+          onPress={supportContact.composeEmail}
+        />
+      )
+    );
+  }
   return (
     <Button
       variant="accent"

@@ -29,6 +29,21 @@ it('shows the wallet balance', async () => {
   expect(screen.getByText('฿1,150.00')).toBeOnTheScreen();
 });
 
+it('records a repayment that arrived by bank transfer', async () => {
+  await renderAccount({ wallet: buildWallet({ debtSatang: 6000 }) });
+  await pressButton('Record a repayment');
+  await fillField('Bank reference', 'KB001');
+  await fillField('Amount received in baht', '60');
+
+  await pressButton('Confirm transfer');
+  await pressButton('Record');
+
+  expect(listRequests('post', `${USER_PATH}/debt-transfers`)[0].body).toEqual({
+    bankReference: 'KB001',
+    amountSatang: 6000,
+  });
+});
+
 it('shows the approved name of a teacher who has changed it', async () => {
   await renderAccount({ approvedName: 'Somchai P.' });
 

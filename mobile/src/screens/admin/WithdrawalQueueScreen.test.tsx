@@ -16,7 +16,11 @@ function renderQueue(withdrawals = [buildStaffWithdrawal()]) {
   return renderScreen(WithdrawalQueueScreen, { user: ADMIN });
 }
 
-describeQueryStates({ route: ROUTE, render: renderQueue, loadedText: '฿500.00 · Kasikornbank' });
+describeQueryStates({
+  route: ROUTE,
+  render: renderQueue,
+  loadedText: '฿500.00 · Kasikornbank · Taken by Nok',
+});
 
 it('says so when no withdrawal is waiting', async () => {
   await renderQueue([]);
@@ -28,6 +32,12 @@ it('marks an account in another name', async () => {
   await renderQueue([buildStaffWithdrawal({ accountName: 'Somchai Dee' })]);
 
   expect(await screen.findByText(/Names differ/)).toBeOnTheScreen();
+});
+
+it('names a debt first', async () => {
+  await renderQueue([buildStaffWithdrawal({ userDebtSatang: 54_000 })]);
+
+  expect(await screen.findByText(/^Owes ฿540.00/)).toBeOnTheScreen();
 });
 
 it('opens the review of a withdrawal', async () => {

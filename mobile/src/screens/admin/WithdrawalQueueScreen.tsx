@@ -16,14 +16,17 @@ export function WithdrawalQueueScreen({
   navigation,
 }: ScreenProps<'WithdrawalQueue'>): ReactElement {
   const { t } = useTranslation();
-  const { formatExactBaht, joinDetails } = useFormatters();
+  const { formatExactBaht, getFirstName, joinDetails } = useFormatters();
   const queueQuery = useWithdrawalQueueQuery();
 
   function describeWithdrawal(withdrawal: StaffWithdrawal): string {
+    const { userDebtSatang, assignee } = withdrawal;
     return joinDetails(
+      userDebtSatang > 0 && t('finance.queue.debt', { amount: formatExactBaht(userDebtSatang) }),
       formatExactBaht(withdrawal.amountSatang),
       t(`wallet.banks.${withdrawal.bankCode}`),
       compareAccountName(withdrawal) === 'none' && t('finance.queue.nameMismatch'),
+      assignee && t('finance.queue.takenBy', { name: getFirstName(assignee) }),
     );
   }
 

@@ -120,3 +120,59 @@ it('leaves the reviewer’s own withdrawal to a colleague', async () => {
   expect(await screen.findByText(/your own withdrawal/)).toBeOnTheScreen();
   expect(screen.queryByText('Approve')).not.toBeOnTheScreen();
 });
+
+it('leaves a payout that the reviewer queued to a colleague', async () => {
+  await renderReview({ assignee: null, queuedBy: ADMIN, needsOtherApprover: true });
+
+  expect(await screen.findByText(/a colleague must approve it/)).toBeOnTheScreen();
+  expect(screen.queryByText('Take this withdrawal')).not.toBeOnTheScreen();
+});
+
+it('warns of the payee’s debt', async () => {
+  await renderReview({ userDebtSatang: 54_000 });
+
+  expect(await screen.findByText(/now owes ฿540.00/)).toBeOnTheScreen();
+});
+
+it('shows the account number and the decision once the withdrawal is taken', async () => {
+  await renderReview({ assignee: null, accountNumber: null });
+  await screen.findByText('••••••7890');
+  mockApi.onPost(`${ROUTE}/take`).reply(200, {});
+  mockApi.onGet(ROUTE).reply(200, buildStaffWithdrawal());
+
+  await pressButton('Take this withdrawal');
+
+  expect(await screen.findByText('123-4-56789-0')).toBeOnTheScreen();
+  expect(screen.getByText(/Make the transfer first/)).toBeOnTheScreen();
+});
+
+describe('taken by a colleague', () => {
+  beforeEach(() => renderReview({ assignee: { id: 'admin-2', name: 'Som' }, accountNumber: null }));
+
+  it('names them and offers no decision', async () => {
+    expect(await screen.findByText(/Taken by Som on Fri 26 Feb, 08:30/)).toBeOnTheScreen();
+    expect(screen.queryByText('Approve')).not.toBeOnTheScreen();
+  });
+
+  it('takes it over after a confirmation', async () => {
+    await confirmDecision('Take over');
+
+    expect(listRequests('post', `${ROUTE}/take`)[0].body).toEqual({
+      expectedAssigneeId: 'admin-2',
+    });
+  });
+});
+
+it('approves with a used reference after a second confirmation', async () => {
+  mockApi.onPost(`${ROUTE}/approve`).replyOnce(replyWithError(409, 'withdrawal_reference_used'));
+  await renderReview();
+  await fillField(/^Bank reference/, 'KB-001');
+  await confirmDecision('Approve');
+
+  await pressButton('Use it again');
+
+  expect(listRequests('post', `${ROUTE}/approve`)[1].body).toEqual({
+    bankReference: 'KB-001',
+    allowUsedReference: true,
+  });
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { StaffWithdrawal } from '@/api/generated';
 import { WaitingBadge } from '@/components/admin/WaitingBadge';
+import { WithdrawalAssignment } from '@/components/finance/WithdrawalAssignment';
 import { WithdrawalDecisionForm } from '@/components/finance/WithdrawalDecisionForm';
 import { WithdrawalDetails } from '@/components/finance/WithdrawalDetails';
 import { Header } from '@/components/ui/Header';
@@ -37,18 +38,20 @@ function ReviewContent({ withdrawal }: WithdrawalProps): ReactElement {
       </ScrollContent>
     );
   }
-  if (withdrawal.user.id === user.id) {
+  const isOwn = withdrawal.user.id === user.id;
+  if (isOwn || withdrawal.needsOtherApprover) {
     return (
       <ScrollContent gap="md">
         <WithdrawalDetails withdrawal={withdrawal} />
         <Notice
           tone="neutral"
           icon="information-circle"
-          message={t('finance.review.ownWithdrawal')}
+          message={t(isOwn ? 'finance.review.ownWithdrawal' : 'errors.second_approval_required')}
         />
       </ScrollContent>
     );
   }
+  if (withdrawal.assignee?.id !== user.id) return <WithdrawalAssignment withdrawal={withdrawal} />;
   return <WithdrawalDecisionForm withdrawal={withdrawal} />;
 }
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import { getSessionToken } from '@/store/session';
+import { BANK_ACCOUNT, buildWallet } from '@test/fixtures/wallet';
 import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
 import { disconnectNetwork, renderScreen } from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
@@ -85,7 +86,6 @@ describe('deletion', () => {
     ['account_has_open_report', /still looking into a problem/, 'Contact us'],
     ['account_has_pending_withdrawal', /withdrawal is still in review/, 'Open wallet'],
     ['account_has_balance', /wallet still holds money/, 'Open wallet'],
-    ['account_has_balance', /under ฿100 cannot be withdrawn/, 'Contact us'],
     ['account_has_debt', /balance is below zero/, 'Open wallet'],
   ])('answers %s with %s and the button %j', async (code, expectedReason, expectedButton) => {
     mockApi.onDelete('/me').reply(replyWithError(409, code));
@@ -94,5 +94,45 @@ describe('deletion', () => {
 
     expect(await screen.findByText(expectedReason)).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: expectedButton })).toBeOnTheScreen();
+  });
+});
+
+describe('deletion with a balance', () => {
+  const wallet = buildWallet({ balanceSatang: 8000, lastBankAccount: BANK_ACCOUNT });
+
+  beforeEach(() => {
+    mockApi.onDelete('/me').reply(replyWithError(409, 'account_has_balance'));
+    mockApi.onGet('/wallet').reply(200, wallet);
+  });
+
+  it('pays out a balance below the minimum', async () => {
+    await confirmDeletion();
+
+    await pressButton('Pay out ฿80.00');
+
+    expect(listRequests('post', '/me/closing-payout')[0].body).toEqual({
+      ...BANK_ACCOUNT,
+      amountSatang: 8000,
+    });
+  });
+
+  it('shows a payout whose response was lost as in review', async () => {
+    await confirmDeletion();
+    mockApi.onPost('/me/closing-payout').reply(504);
+    mockApi
+      .onGet('/wallet')
+      .reply(200, { ...wallet, balanceSatang: 0, withdrawalsInReviewSatang: 8000 });
+
+    await pressButton('Pay out ฿80.00');
+
+    expect(await screen.findByText(/withdrawal is still in review/)).toBeOnTheScreen();
+  });
+
+  it('waits for a pending earning', async () => {
+    mockApi.onGet('/wallet').reply(200, { ...wallet, pendingSatang: 8000 });
+
+    await confirmDeletion();
+
+    expect(await screen.findByText(/once none of it is pending/)).toBeOnTheScreen();
   });
 });
