@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { PortfolioItemView } from '@/api/generated';
 import { MediaGrid } from '@/components/media/MediaGrid';
 import { MediaThumbnail } from '@/components/media/MediaThumbnail';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Column } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -24,8 +25,10 @@ export function WorkSamplePicker({
   const { t } = useTranslation();
   const { getItemLabel } = useFormatters();
   const styles = useStyles();
+  const label = t('admin.report.sampleRequired');
   return (
-    <View role="radiogroup" aria-label={t('admin.report.sampleRequired')}>
+    <Column gap="sm" role="radiogroup" aria-label={label}>
+      <SectionLabel text={label} />
       <MediaGrid columnCount={3}>
         {samples.map((sample) => (
           <Touchable
@@ -40,7 +43,7 @@ export function WorkSamplePicker({
           </Touchable>
         ))}
       </MediaGrid>
-    </View>
+    </Column>
   );
 }
 

@@ -39,5 +39,9 @@ export function UnsentChangesCard({ target, onReview }: UnsentChangesCardProps):
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { marginBottom: SPACING.md, backgroundColor: colors.warningContainer },
+  card: {
+    marginBottom: SPACING.md,
+    padding: SPACING.gutter,
+    backgroundColor: colors.warningContainer,
+  },
 }));

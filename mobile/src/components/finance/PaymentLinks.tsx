@@ -6,12 +6,13 @@ import type { AdminPayment } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
+import { getBangkokDate } from '@/utils/dates';
 
 /** Opens the payer's account, or any lesson of the payment. */
 export function PaymentLinks({ payment }: { payment: AdminPayment }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDateTime } = useFormatters();
+  const { formatDate } = useFormatters();
   return (
     <Row gap="sm" isWrapping>
       <Button
@@ -27,7 +28,7 @@ export function PaymentLinks({ payment }: { payment: AdminPayment }): ReactEleme
           variant="secondary"
           isCompact
           icon="calendar-outline"
-          label={formatDateTime(startAt)}
+          label={formatDate(getBangkokDate(startAt), 'dayMonth')}
           onPress={() => navigation.navigate('AdminBooking', { bookingId })}
         />
       ))}

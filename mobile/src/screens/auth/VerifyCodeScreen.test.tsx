@@ -54,6 +54,17 @@ it('starts the session with the right code', async () => {
   expect(getSessionToken()).toBe('new-token');
 });
 
+it('tells a suspended user why', async () => {
+  mockApi
+    .onPost('/auth/verify')
+    .reply(403, { code: 'account_suspended', reason: 'Three no-shows' });
+  await renderVerifyCode();
+
+  await fillField('6-digit code', '012345');
+
+  expect(await screen.findByText(/From our team: Three no-shows/)).toBeOnTheScreen();
+});
+
 describe('after a wrong code', () => {
   beforeEach(async () => {
     mockApi.onPost('/auth/verify').reply(replyWithError(401, 'code_incorrect'));

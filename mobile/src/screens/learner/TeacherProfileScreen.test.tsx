@@ -35,6 +35,14 @@ async function renderProfile(user = LEARNER) {
 }
 
 describe('states', () => {
+  it('has no ID badge while a changed name waits for staff', async () => {
+    mockApi.onGet(PROFILE_PATH).reply(200, buildTeacher({ isIdChecked: false }));
+
+    await renderProfile();
+
+    expect(screen.queryByText(/ID checked/)).not.toBeOnTheScreen();
+  });
+
   it('says that a removed teacher is not available', async () => {
     mockApi.onGet(PROFILE_PATH).reply(replyWithError(404, 'not_found'));
 
