@@ -22,6 +22,17 @@ export const screenCases: ScreenCase[] = [
     open: (page) => submitIdentifier(page, '081 234'),
   },
   {
+    name: 'sign-in-suspended',
+    account: 'newLearner',
+    async open(page, { server, user }) {
+      await server.callApi('POST', `/admin/users/${user.id}/suspend`, {
+        user: await server.createAdmin(),
+        body: { reason: 'Under review' },
+      });
+      await findText(page, /^This account is suspended/).waitFor();
+    },
+  },
+  {
     name: 'sign-in-offline',
     account: 'signedOut',
     async open(page) {

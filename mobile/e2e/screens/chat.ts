@@ -74,6 +74,19 @@ export const screenCases: ScreenCase[] = [
     },
   },
   {
+    name: 'list-first-message-queued',
+    account: 'learner',
+    async open(page, { server, user }) {
+      await openTab(page, 'Chat');
+      await openThread(page, server, user, await server.createTeacher({ name: 'Beam T.' }));
+      await findText(page, 'Say hello to Beam').waitFor();
+      await page.context().setOffline(true);
+      await sendMessage(page, 'Do you teach children?');
+      await pressButton(page, 'Back');
+      await expect(findText(page, 'Beam T.')).toBeVisible();
+    },
+  },
+  {
     name: 'thread-queued',
     account: 'learner',
     async open(page) {

@@ -9,11 +9,14 @@ interface FreshnessRule {
   queryKey: QueryKey;
   /** A new version of one of these, or of `account`, invalidates the query. */
   resources: Resource[];
-  /** Strangers or the clock also change the data, which no version reports. */
+  /** Strangers also change the data, which no version reports. */
   isPolled?: boolean;
 }
 
-const DEFAULT_RULE: FreshnessRule = { queryKey: [], resources: ['bookings', 'wallet', 'teachers'] };
+const DEFAULT_RULE: FreshnessRule = {
+  queryKey: [],
+  resources: ['bookings', 'notes', 'wallet', 'teachers'],
+};
 
 const FRESHNESS_RULES: FreshnessRule[] = [
   { queryKey: ['admin'], resources: ['notifications', 'wallet'], isPolled: true },
@@ -21,13 +24,15 @@ const FRESHNESS_RULES: FreshnessRule[] = [
   // Socket events carry the messages themselves.
   { queryKey: ['chat', 'messages'], resources: [] },
   { queryKey: ['chat', 'summaries'], resources: ['messages'] },
+  { queryKey: ['lessonNotes', 'detail'], resources: ['bookings', 'notes'] },
+  { queryKey: ['lessonNotes', 'list'], resources: ['notes'] },
   { queryKey: ['me'], resources: [] },
   { queryKey: ['notifications'], resources: ['notifications'] },
   { queryKey: ['otherSessions'], resources: [], isPolled: true },
   { queryKey: ['reviews'], resources: ['teachers'], isPolled: true },
   { queryKey: ['serverConfig'], resources: [] },
   { queryKey: ['teachers'], resources: ['teachers'], isPolled: true },
-  { queryKey: ['wallet'], resources: ['wallet'], isPolled: true },
+  { queryKey: ['wallet'], resources: ['wallet'] },
 ];
 
 function getRule(query: Query): FreshnessRule {

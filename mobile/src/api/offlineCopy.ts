@@ -23,7 +23,7 @@ function isCurrent(queryClient: QueryClient, { queryKey, expectedFields }: Offli
   return expectedFields ? partialMatchKey([state.data], [expectedFields]) : !state.isInvalidated;
 }
 
-/** Sends one request at a time, which leaves the connection free for the screen. */
+/** Fetches one entry at a time, which leaves the connection free for the screen. */
 export async function updateOfflineCopy(
   queryClient: QueryClient,
   entries: OfflineEntry[],

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@/utils/dates';
 
-import { addJitter, calculateBackoffDelayMs } from './backoff';
+import { calculateBackoffDelayMs } from './backoff';
 import { resolveApiUrl } from './client';
 import type { SocketEvent, SocketFrame } from './generated';
 
@@ -16,6 +16,13 @@ const VERIFICATION_TIMEOUT_MS = 4000;
 
 function hasType<Type extends EventType>(event: AnyEvent, type: Type): event is EventOfType<Type> {
   return event.type === type;
+}
+
+/** A server that asks for `retryAfterMs` is running, so the delays of a long outage do not apply. */
+function calculateReconnectDelayMs(failureCount: number, retryAfterMs: number): number {
+  return retryAfterMs > 0
+    ? calculateBackoffDelayMs(failureCount, 2 * retryAfterMs, 4 * retryAfterMs)
+    : calculateBackoffDelayMs(failureCount, BASE_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS);
 }
 
 /** One authenticated WebSocket that reconnects until `disconnect` is called. */
@@ -117,10 +124,7 @@ class SocketClient {
 
   private handleConnectionLoss(): void {
     this.closeConnection();
-    const delayMs = Math.max(
-      calculateBackoffDelayMs(this.failureCount, BASE_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS),
-      addJitter(this.retryAfterMs),
-    );
+    const delayMs = calculateReconnectDelayMs(this.failureCount, this.retryAfterMs);
     this.failureCount += 1;
     this.reconnectTimer = setTimeout(() => this.ensureConnection(), delayMs);
     this.emitEvent({ type: 'socket.closed', isServerBusy: this.retryAfterMs > 0 });

@@ -5,6 +5,7 @@ import type {
   BookingDetail,
   BookingListItem,
   ConversationSummary,
+  LessonNoteDetail,
   Party,
   RegularTeacher,
   UserSummary,
@@ -15,8 +16,10 @@ import { DAY_MS, getTimestamp } from '@/utils/dates';
 
 import { BOOKING_KEYS, buildBookingOptions } from './useBookings';
 import { buildConversationOptions } from './useConversations';
+import { buildNoteOptions } from './useLessonNotes';
 import { buildMessagesOptions } from './useMessages';
 import { buildInfiniteOptions } from './usePagedQuery';
+import { buildBookingPaymentsOptions } from './useReceipts';
 import { buildSeriesOptions } from './useSeries';
 import { buildTeacherOptions } from './useTeachers';
 
@@ -39,8 +42,9 @@ export function isWithinHorizon(booking: BookingListItem): boolean {
   return getTimestamp(booking.startAt) < Date.now() + BOOKING_HORIZON_MS;
 }
 
-function isClosed({ status, isPaymentOverdue }: BookingDetail): boolean {
-  return status === 'completed' || (FAILED_STATUSES.includes(status) && !isPaymentOverdue);
+function isClosed({ status, isPaymentOverdue, hasOpenReport }: BookingDetail): boolean {
+  if (isPaymentOverdue || hasOpenReport) return false;
+  return status === 'completed' || FAILED_STATUSES.includes(status);
 }
 
 export function listTeacherEntries(
@@ -61,6 +65,19 @@ export function listSeriesEntries(
     .map(({ booking }) => buildEntry(queryClient, buildSeriesOptions(booking.id)));
 }
 
+/** A learner's booking shows its receipts, which change together with it. */
+function includePayments(
+  queryClient: QueryClient,
+  bookingEntry: OfflineEntry,
+  bookingId: string,
+): OfflineEntry {
+  const paymentsEntry = buildEntry(queryClient, buildBookingPaymentsOptions(bookingId));
+  return {
+    ...bookingEntry,
+    fetchResponse: () => Promise.all([bookingEntry.fetchResponse(), paymentsEntry.fetchResponse()]),
+  };
+}
+
 /** The next bookings, every other one whose copy could show an old time or status, and teachers. */
 export function listBookingEntries(
   queryClient: QueryClient,
@@ -74,10 +91,23 @@ export function listBookingEntries(
   const bookingIds = new Set([...cachedBookings, ...nextBookings].map(({ id }) => id));
   const bookingEntries = [...bookingIds].map((bookingId) => {
     const listItem = upcomingBookings.find(({ id }) => id === bookingId);
-    return buildEntry(queryClient, buildBookingOptions(bookingId), listItem);
+    const entry = buildEntry(queryClient, buildBookingOptions(bookingId), listItem);
+    return role === 'learner' ? includePayments(queryClient, entry, bookingId) : entry;
   });
   const teachers = role === 'learner' ? nextBookings.map(({ teacher }) => teacher) : [];
   return [...bookingEntries, ...listTeacherEntries(queryClient, teachers)];
+}
+
+/** The list holds every note. A cached booking shows its own note through a separate query. */
+export function listNoteEntries(
+  queryClient: QueryClient,
+  notes: LessonNoteDetail[],
+): OfflineEntry[] {
+  return notes
+    .filter(({ bookingId }) => queryClient.getQueryData(BOOKING_KEYS.detail(bookingId)))
+    .map(({ bookingId, revision }) =>
+      buildEntry(queryClient, buildNoteOptions(bookingId), { note: { revision } }),
+    );
 }
 
 function buildHistoryEntry(

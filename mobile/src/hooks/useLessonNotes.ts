@@ -2,6 +2,7 @@ import {
   useMutation,
   type UseMutationResult,
   useQueryClient,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -24,12 +25,16 @@ const NOTE_KEYS = {
   detail: (bookingId: string): unknown[] => ['lessonNotes', 'detail', bookingId],
 };
 
-export function useBookingNoteQuery(bookingId: string): UseQueryResult<BookingNote> {
-  return useScreenQuery({
+export function buildNoteOptions(bookingId: string): UseQueryOptions<BookingNote> {
+  return {
     ...PERSISTED_QUERY,
     queryKey: NOTE_KEYS.detail(bookingId),
     queryFn: async ({ signal }) => (await getBookingNote({ path: { bookingId }, signal })).data,
-  });
+  };
+}
+
+export function useBookingNoteQuery(bookingId: string): UseQueryResult<BookingNote> {
+  return useScreenQuery(buildNoteOptions(bookingId));
 }
 
 export function useLessonNotesQuery(

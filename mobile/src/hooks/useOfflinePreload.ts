@@ -9,6 +9,7 @@ import {
   isWithinHorizon,
   listBookingEntries,
   listChatEntries,
+  listNoteEntries,
   listTeacherEntries,
   RECENT_THREAD_COUNT,
 } from './offlineEntries';
@@ -16,6 +17,7 @@ import { useBookingsQuery } from './useBookings';
 import { buildConversationOptions, useConversationsQuery } from './useConversations';
 import { useCurrentUser } from './useCurrentUser';
 import { useFavouritesQuery } from './useFavourites';
+import { useLessonNotesQuery } from './useLessonNotes';
 import { useNotificationsQuery } from './useNotifications';
 import type { PagedQuery } from './usePagedQuery';
 import { useWalletQuery, useWalletTransactionsQuery } from './useWallet';
@@ -73,6 +75,7 @@ export function useOfflinePreload(): void {
   useOfflineBookings('learner');
   useOfflineChats();
   useOfflineEntries(useFavouritesQuery(), listTeacherEntries);
+  useOfflineEntries(useLessonNotesQuery(), listNoteEntries);
   useNotificationsQuery();
   useWalletQuery();
   useWalletTransactionsQuery();

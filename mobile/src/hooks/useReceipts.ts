@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 
 import {
   type BookingPayments,
@@ -28,10 +28,14 @@ export function useReceiptQuery(receiptId: string): UseQueryResult<ReceiptView> 
   });
 }
 
-export function useBookingPaymentsQuery(bookingId: string): UseQueryResult<BookingPayments> {
-  return useScreenQuery({
+export function buildBookingPaymentsOptions(bookingId: string): UseQueryOptions<BookingPayments> {
+  return {
     ...PERSISTED_QUERY,
     queryKey: ['bookings', 'payments', bookingId],
     queryFn: async ({ signal }) => (await getBookingPayments({ path: { bookingId }, signal })).data,
-  });
+  };
+}
+
+export function useBookingPaymentsQuery(bookingId: string): UseQueryResult<BookingPayments> {
+  return useScreenQuery(buildBookingPaymentsOptions(bookingId));
 }

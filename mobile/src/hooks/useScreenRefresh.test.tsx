@@ -22,7 +22,7 @@ function Tabs() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false, lazy: false }} tabBar={() => null}>
       <Tab.Screen name="earnings" component={QueryScreen} />
-      <Tab.Screen name="wallet" component={QueryScreen} />
+      <Tab.Screen name="teachers" component={QueryScreen} />
     </Tab.Navigator>
   );
 }
@@ -40,17 +40,17 @@ beforeEach(async () => {
 it('refetches only the tab that the user returns to', async () => {
   await advanceTime(15_000);
 
-  await openTab('wallet');
+  await openTab('teachers');
 
-  expect(fetchedQueryNames).toEqual(['wallet']);
+  expect(fetchedQueryNames).toEqual(['teachers']);
 });
 
-it('polls the open wallet, whose earnings are released by the clock', async () => {
-  await openTab('wallet');
+it('polls an open search, which strangers change', async () => {
+  await openTab('teachers');
 
   await advanceTime(MINUTE_MS);
 
-  expect(fetchedQueryNames).toEqual(['wallet']);
+  expect(fetchedQueryNames).toEqual(['teachers']);
 });
 
 it('polls neither a hidden tab nor data that has a version', async () => {

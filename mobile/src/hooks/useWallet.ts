@@ -16,6 +16,8 @@ import {
   type WithdrawalInput,
 } from '@/api/generated';
 import { PERSISTED_QUERY } from '@/api/queryClient';
+import { getTimestamp } from '@/utils/dates';
+import { calculateDeadlineDelayMs } from '@/utils/deadlines';
 
 import { useIdempotentRequest } from './useIdempotentRequest';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
@@ -36,6 +38,12 @@ export function useWalletQuery(): UseQueryResult<WalletSummary> {
     ...PERSISTED_QUERY,
     queryKey: WALLET_KEYS.summary,
     queryFn: async ({ signal }) => (await getWallet({ signal })).data,
+    refetchInterval({ state }) {
+      const releaseTimes = state.data?.pendingEarnings.flatMap(({ availableAt }) =>
+        availableAt ? getTimestamp(availableAt) : [],
+      );
+      return calculateDeadlineDelayMs(releaseTimes ?? [], Date.now());
+    },
   });
 }
 

@@ -7,7 +7,8 @@ import type {
   UserSummary,
 } from '@/api/generated';
 
-import { getTimestamp, HOUR_MS, SECOND_MS } from './dates';
+import { getTimestamp, SECOND_MS } from './dates';
+import { calculateDeadlineDelayMs } from './deadlines';
 
 /** What a status means to the parties: `accepted` and `expired` each have two meanings. */
 export type BookingStage =
@@ -22,10 +23,6 @@ export const MAX_CLOSING_REASON_LENGTH = 500;
 /** Most urgent first. */
 const RANKED_ACTIONS = ['pay', 'regenerate', 'review', 'book_again', 'chat'] as const;
 
-// The lower bound limits polling while the phone's clock is ahead of the server's.
-const MIN_REFETCH_DELAY_MS = 3 * SECOND_MS;
-// Timers overflow at 25 days, and a lesson can be 120 days ahead.
-const MAX_REFETCH_DELAY_MS = HOUR_MS;
 // No event reports that a stranger has taken the time of an overdue booking.
 const OVERDUE_POLL_INTERVAL_MS = 30 * SECOND_MS;
 
@@ -90,8 +87,6 @@ function listDeadlines(booking: BookingListItem | BookingDetail, now: number): n
 
 /** Returns the delay until time alone changes the status, actions or refund of a booking. */
 export function calculateRefetchDelayMs(bookings: BookingListItem[], now: number): number {
-  const delaysMs = bookings
-    .flatMap((booking) => listDeadlines(booking, now))
-    .map((deadline) => Math.max(deadline - now, MIN_REFETCH_DELAY_MS));
-  return Math.min(MAX_REFETCH_DELAY_MS, ...delaysMs);
+  const deadlines = bookings.flatMap((booking) => listDeadlines(booking, now));
+  return calculateDeadlineDelayMs(deadlines, now);
 }

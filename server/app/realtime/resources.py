@@ -8,6 +8,7 @@ class Resource(StrEnum):
     # Any response can embed a name, a block or the user's language, so apps refetch everything.
     ACCOUNT = "account"
     BOOKINGS = "bookings"
+    NOTES = "notes"
     WALLET = "wallet"
     TEACHERS = "teachers"
     MESSAGES = "messages"
@@ -40,7 +41,7 @@ RESOURCE_BY_TABLE: dict[str, Resource | None] = {
     "identifier_change_notices": None,
     "learner_profiles": Resource.BOOKINGS,
     "ledger_checks": None,
-    "lesson_notes": Resource.BOOKINGS,
+    "lesson_notes": Resource.NOTES,
     "media_files": None,
     "messages": Resource.MESSAGES,
     "notification_opt_outs": Resource.NOTIFICATIONS,

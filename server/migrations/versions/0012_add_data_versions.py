@@ -16,6 +16,7 @@ def upgrade() -> None:
             sa.Enum(
                 "account",
                 "bookings",
+                "notes",
                 "wallet",
                 "teachers",
                 "messages",

@@ -36,7 +36,7 @@ export function OfflineBanner(): ReactElement {
   const lastUpdatedAt = useScreenUpdatedAt();
 
   return (
-    <Row role="alert" gap="sm" style={styles.banner}>
+    <Row testID="offline-banner" role="alert" gap="sm" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} color="background" />
       <Text variant="captionStrong" color="background" style={styles.text}>
         {lastUpdatedAt !== null
