@@ -49,7 +49,7 @@ it('hides the offline banner when the server answers again', async () => {
   await renderApp();
   await reportNetworkState({ isConnected: false });
 
-  await advanceTime(6000);
+  await advanceTime(12_000);
 
   expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen();
 });
@@ -61,7 +61,7 @@ it('probes an unreachable server less and less often', async () => {
 
   await advanceTime(30_000);
 
-  expect(listRequests('get', '/health').length).toBeLessThanOrEqual(8);
+  expect(listRequests('get', '/health').length).toBeLessThanOrEqual(4);
 });
 
 it('pings the socket after a change of network', async () => {

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@/utils/dates';
 
-import { calculateBackoffDelayMs } from './backoff';
+import { addJitter, calculateBackoffDelayMs } from './backoff';
 import { resolveApiUrl } from './client';
 import type { SocketEvent, SocketFrame } from './generated';
 
@@ -10,19 +10,12 @@ export type EventType = AnyEvent['type'];
 export type EventOfType<Type extends EventType> = Extract<AnyEvent, { type: Type }>;
 
 const BASE_RECONNECT_DELAY_MS = 500;
-const MAX_RECONNECT_DELAY_MS = 30_000;
+const MAX_RECONNECT_DELAY_MS = 8000;
 const HEARTBEAT_INTERVAL_MS = 15_000;
 const VERIFICATION_TIMEOUT_MS = 4000;
 
 function hasType<Type extends EventType>(event: AnyEvent, type: Type): event is EventOfType<Type> {
   return event.type === type;
-}
-
-/** A server that asks for `retryAfterMs` is running, so the delays of a long outage do not apply. */
-function calculateReconnectDelayMs(failureCount: number, retryAfterMs: number): number {
-  return retryAfterMs > 0
-    ? calculateBackoffDelayMs(failureCount, 2 * retryAfterMs, 4 * retryAfterMs)
-    : calculateBackoffDelayMs(failureCount, BASE_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS);
 }
 
 /** One authenticated WebSocket that reconnects until `disconnect` is called. */
@@ -124,7 +117,7 @@ class SocketClient {
 
   private handleConnectionLoss(): void {
     this.closeConnection();
-    const delayMs = calculateReconnectDelayMs(this.failureCount, this.retryAfterMs);
+    const delayMs = Math.max(calculateBackoffDelayMs(this.failureCount, BASE_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS), addJitter(this.retryAfterMs));
     this.failureCount += 1;
     this.reconnectTimer = setTimeout(() => this.ensureConnection(), delayMs);
     this.emitEvent({ type: 'socket.closed', isServerBusy: this.retryAfterMs > 0 });

@@ -11,8 +11,9 @@ import { setOffline, useIsOffline } from '@/store/connectivity';
 
 import { useSocketEvent } from './useSocketEvent';
 
-const BASE_PROBE_DELAY_MS = 2000;
-const MAX_PROBE_DELAY_MS = 8000;
+// Slower than the socket's attempts, so that most apps return from an outage without a request.
+const BASE_PROBE_DELAY_MS = 4000;
+const MAX_PROBE_DELAY_MS = 30_000;
 const PROBE_TIMEOUT_MS = 10_000;
 
 /** The API client records the outcome, as it does for every request. */

@@ -8,7 +8,6 @@ from contextlib import ExitStack
 
 import anyio
 import structlog
-from anyio import to_thread
 from anyio.streams.memory import MemoryObjectReceiveStream
 from fastapi import WebSocket, WebSocketDisconnect, status
 from sqlalchemy.exc import OperationalError
@@ -57,15 +56,14 @@ async def serve_session(websocket: WebSocket, runtime: Runtime) -> None:
     with ExitStack() as subscriptions:
         try:
             token = parse_token(text)
-            revocation_topic = get_revocation_topic(decode_token(runtime.settings, token)["sid"])
+            claims = decode_token(runtime.settings, token)
             runtime.connection_queue.ensure_capacity()
-            # Each subscription precedes its read, so that no change falls between the two.
-            revocations = subscriptions.enter_context(runtime.event_bus.subscribe(revocation_topic))
-            async with runtime.open_transaction() as transaction:
-                identity = await to_thread.run_sync(authenticate_token, transaction, token)
-                user_topic = get_user_topic(identity.user.id)
-                events = subscriptions.enter_context(runtime.event_bus.subscribe(user_topic))
-                reply = await to_thread.run_sync(build_auth_reply, transaction, identity.user.id)
+            user_id = claims.get("sub") or await runtime.run_transaction(get_user_id, token)
+            # The subscriptions precede the reads, so that no change falls between the two.
+            subscribe = runtime.event_bus.subscribe
+            revocations = subscriptions.enter_context(subscribe(get_revocation_topic(claims["sid"])))
+            events = subscriptions.enter_context(subscribe(get_user_topic(user_id)))
+            reply = await runtime.run_transaction(build_auth_reply, token)
         except (ApiError, OperationalError) as error:
             await refuse_frame(websocket, text, error)
             await close_socket(websocket, status.WS_1008_POLICY_VIOLATION)
@@ -78,7 +76,12 @@ async def serve_session(websocket: WebSocket, runtime: Runtime) -> None:
             task_group.start_soon(receive_frames, websocket, runtime, token)
 
 
-def build_auth_reply(transaction: Transaction, user_id: str) -> AuthenticatedEvent:
+def get_user_id(transaction: Transaction, token: str) -> str:
+    return authenticate_token(transaction, token).user.id
+
+
+def build_auth_reply(transaction: Transaction, token: str) -> AuthenticatedEvent:
+    user_id = get_user_id(transaction, token)
     return AuthenticatedEvent(
         versions=load_versions(transaction.session, [user_id])[user_id],
         has_call=transaction.session.get(CallParticipant, user_id) is not None,

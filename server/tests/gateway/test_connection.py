@@ -1,7 +1,10 @@
+from dataclasses import replace
+
+import jwt
 import pytest
 from fastapi import WebSocketDisconnect
 
-from app.auth.sessions import revoke_user_sessions
+from app.auth.sessions import TOKEN_ALGORITHM, decode_token, revoke_user_sessions
 from app.ledger.events import WalletUpdatedEvent
 from tests.bookings.helpers import create_accepted_booking
 from tests.calls.helpers import send_offer
@@ -31,6 +34,16 @@ def test_event_reaches_every_socket_of_the_user(client, learner):
         run_transaction(client, publish_wallet_event, learner)
 
         assert phone.receive_json() == tablet.receive_json() == {"type": "wallet.updated"}
+
+
+def test_token_without_a_subject_receives_events(client, settings, learner):
+    claims = {"sid": decode_token(settings, learner.token)["sid"]}
+    token = jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+    with open_socket(client, replace(learner, token=token)) as socket:
+        run_transaction(client, publish_wallet_event, learner)
+
+        assert socket.receive_json() == {"type": "wallet.updated"}
 
 
 def test_event_of_a_rolled_back_transaction_is_not_sent(client, learner):
