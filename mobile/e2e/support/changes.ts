@@ -9,7 +9,8 @@ const getThreadRoute = ({ conversation }) => ['ChatThread', { conversationId: co
 
 /**
  * One story, in order. `apply` makes a change through the API, and may return records for the later
- * rows. `learner` and `teacher` give a screen on which that user must see the change.
+ * rows. `learner` and `teacher` give a screen on which that user must see the change, also offline
+ * unless the screen `needsConnection`.
  */
 export const CHANGES = [
   {
@@ -67,8 +68,8 @@ export const CHANGES = [
   },
   {
     name: 'the teacher finishes the lesson',
-    learner: getBookingRoute,
-    teacher: buildTabRoute('Dashboard'),
+    teacher: getBookingRoute,
+    needsConnection: true,
     async apply({ server, teacher, booking, advanceClock }) {
       await advanceClock(booking.endAt);
       await finishLesson(server, booking, teacher);
@@ -84,7 +85,8 @@ export const CHANGES = [
   },
   {
     name: 'the learner writes a review',
-    teacher: buildTabRoute('More'),
+    teacher: ({ teacher }) => ['TeacherProfile', { teacherId: teacher.id }],
+    needsConnection: true,
     async apply({ server, learner, booking }) {
       const body = { stars: 4, text: 'Patient and clear' };
       await server.callApi('PUT', `/bookings/${booking.id}/review`, { user: learner, body });

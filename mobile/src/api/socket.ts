@@ -117,7 +117,10 @@ class SocketClient {
 
   private handleConnectionLoss(): void {
     this.closeConnection();
-    const delayMs = Math.max(calculateBackoffDelayMs(this.failureCount, BASE_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS), addJitter(this.retryAfterMs));
+    const delayMs = Math.max(
+      calculateBackoffDelayMs(this.failureCount, BASE_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS),
+      addJitter(this.retryAfterMs),
+    );
     this.failureCount += 1;
     this.reconnectTimer = setTimeout(() => this.ensureConnection(), delayMs);
     this.emitEvent({ type: 'socket.closed', isServerBusy: this.retryAfterMs > 0 });

@@ -48,7 +48,7 @@ export function useAgendaQuery(): UseQueryResult<TeacherAgenda> {
   });
 }
 
-function buildWeekOptions(fromDate: CalendarDate): UseQueryOptions<TeacherWeek> {
+export function buildWeekOptions(fromDate: CalendarDate): UseQueryOptions<TeacherWeek> {
   return {
     ...PERSISTED_QUERY,
     queryKey: AGENDA_KEYS.week(fromDate),

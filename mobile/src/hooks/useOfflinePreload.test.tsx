@@ -1,4 +1,7 @@
+import { act } from '@testing-library/react-native';
+
 import { CHAT_KEYS } from '@/api/chatCache';
+import { setBookingsView } from '@/store/bookingsView';
 import { emitDataChange, openSocket } from '@test/FakeWebSocket';
 import { buildBooking } from '@test/fixtures/bookings';
 import { buildConversation, buildConversationSummary } from '@test/fixtures/chat';
@@ -81,6 +84,15 @@ it('refetches a cached booking that has left the list', async () => {
   await reportBookingChange();
 
   expect(getCachedBooking('first').status).toBe('cancelled');
+});
+
+it('caches three weeks for a teacher who uses the week view', async () => {
+  await renderPreload();
+
+  await act(async () => setBookingsView('week'));
+
+  const weekStarts = listRequests('get', '/me/week').map(({ query }) => query.fromDate);
+  expect(weekStarts).toEqual(['2027-02-22', '2027-03-01', '2027-03-08']);
 });
 
 it('caches a chat far down the list, without its history', async () => {

@@ -3,7 +3,9 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { Party } from '@/api/generated';
 import { type OfflineEntry, updateOfflineCopy } from '@/api/offlineCopy';
+import { useBookingsViewStore } from '@/store/bookingsView';
 import { useIsOffline } from '@/store/connectivity';
+import { addDays, DAYS_PER_WEEK, getBangkokDate, getWeekStart, HOUR_MS } from '@/utils/dates';
 
 import {
   isWithinHorizon,
@@ -13,12 +15,14 @@ import {
   listTeacherEntries,
   RECENT_THREAD_COUNT,
 } from './offlineEntries';
+import { buildWeekOptions } from './useAgenda';
 import { useBookingsQuery } from './useBookings';
 import { buildConversationOptions, useConversationsQuery } from './useConversations';
 import { useCurrentUser } from './useCurrentUser';
 import { useFavouritesQuery } from './useFavourites';
 import { useLessonNotesQuery } from './useLessonNotes';
 import { useNotificationsQuery } from './useNotifications';
+import { useNow } from './useNow';
 import type { PagedQuery } from './usePagedQuery';
 import { useWalletQuery, useWalletTransactionsQuery } from './useWallet';
 
@@ -55,6 +59,18 @@ function useOfflineBookings(role: Party): void {
   );
 }
 
+/** For a teacher who sees the bookings by week. Three weeks cover any 14 days. */
+function useOfflineWeeks(): void {
+  const weekOffsets = useBookingsViewStore(({ view }) => view === 'week') ? [0, 1, 2] : [];
+  const weekStart = getWeekStart(getBangkokDate(useNow(HOUR_MS)));
+  useQueries({
+    queries: weekOffsets.map((offset) => ({
+      ...buildWeekOptions(addDays(weekStart, offset * DAYS_PER_WEEK)),
+      staleTime: Infinity,
+    })),
+  });
+}
+
 function useOfflineChats(): void {
   const conversationsQuery = useConversationsQuery();
   const recentConversations = conversationsQuery.data?.slice(0, RECENT_THREAD_COUNT) ?? [];
@@ -73,6 +89,7 @@ export function useOfflinePreload(): void {
   // A teacher can also take lessons. For other users, the two calls share their requests.
   useOfflineBookings(useCurrentUser().role === 'teacher' ? 'teacher' : 'learner');
   useOfflineBookings('learner');
+  useOfflineWeeks();
   useOfflineChats();
   useOfflineEntries(useFavouritesQuery(), listTeacherEntries);
   useOfflineEntries(useLessonNotesQuery(), listNoteEntries);

@@ -58,11 +58,14 @@ async def serve_session(websocket: WebSocket, runtime: Runtime) -> None:
             token = parse_token(text)
             claims = decode_token(runtime.settings, token)
             runtime.connection_queue.ensure_capacity()
-            user_id = claims.get("sub") or await runtime.run_transaction(get_user_id, token)
+            if "sub" not in claims:
+                claims["sub"] = await runtime.run_transaction(get_user_id, token)
             # The subscriptions precede the reads, so that no change falls between the two.
             subscribe = runtime.event_bus.subscribe
-            revocations = subscriptions.enter_context(subscribe(get_revocation_topic(claims["sid"])))
-            events = subscriptions.enter_context(subscribe(get_user_topic(user_id)))
+            revocations = subscriptions.enter_context(
+                subscribe(get_revocation_topic(claims["sid"]))
+            )
+            events = subscriptions.enter_context(subscribe(get_user_topic(claims["sub"])))
             reply = await runtime.run_transaction(build_auth_reply, token)
         except (ApiError, OperationalError) as error:
             await refuse_frame(websocket, text, error)
