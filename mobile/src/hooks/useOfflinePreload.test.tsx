@@ -1,11 +1,9 @@
-import { act } from '@testing-library/react-native';
-
 import { CHAT_KEYS } from '@/api/chatCache';
-import { setBookingsView } from '@/store/bookingsView';
 import { emitDataChange, openSocket } from '@test/FakeWebSocket';
 import { buildBooking } from '@test/fixtures/bookings';
 import { buildConversation, buildConversationSummary } from '@test/fixtures/chat';
 import { buildTeacher } from '@test/fixtures/teachers';
+import { TEACHER } from '@test/fixtures/users';
 import { buildPage, listRequests, mockApi } from '@test/mockApi';
 import { advanceTime, renderScreen } from '@test/renderScreen';
 
@@ -24,11 +22,13 @@ function mockUpcomingBookings(bookings) {
   for (const booking of bookings) mockApi.onGet(`/bookings/${booking.id}`).reply(200, booking);
 }
 
-async function renderPreload() {
-  ({ queryClient } = await renderScreen(function Preload() {
-    useOfflinePreload();
-    return null;
-  }));
+function Preload() {
+  useOfflinePreload();
+  return null;
+}
+
+async function renderPreload(options) {
+  ({ queryClient } = await renderScreen(Preload, options));
   await openSocket();
   await advanceTime(100);
 }
@@ -86,10 +86,8 @@ it('refetches a cached booking that has left the list', async () => {
   expect(getCachedBooking('first').status).toBe('cancelled');
 });
 
-it('caches three weeks for a teacher who uses the week view', async () => {
-  await renderPreload();
-
-  await act(async () => setBookingsView('week'));
+it('caches three weeks for a teacher', async () => {
+  await renderPreload({ user: TEACHER });
 
   const weekStarts = listRequests('get', '/me/week').map(({ query }) => query.fromDate);
   expect(weekStarts).toEqual(['2027-02-22', '2027-03-01', '2027-03-08']);

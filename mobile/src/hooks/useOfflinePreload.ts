@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { Party } from '@/api/generated';
 import { type OfflineEntry, updateOfflineCopy } from '@/api/offlineCopy';
-import { useBookingsViewStore } from '@/store/bookingsView';
 import { useIsOffline } from '@/store/connectivity';
 import { addDays, DAYS_PER_WEEK, getBangkokDate, getWeekStart, HOUR_MS } from '@/utils/dates';
 
@@ -59,9 +58,9 @@ function useOfflineBookings(role: Party): void {
   );
 }
 
-/** For a teacher who sees the bookings by week. Three weeks cover any 14 days. */
+/** For the week view, and the dashboard after midnight. Three weeks cover any 14 days. */
 function useOfflineWeeks(): void {
-  const weekOffsets = useBookingsViewStore(({ view }) => view === 'week') ? [0, 1, 2] : [];
+  const weekOffsets = useCurrentUser().role === 'teacher' ? [0, 1, 2] : [];
   const weekStart = getWeekStart(getBangkokDate(useNow(HOUR_MS)));
   useQueries({
     queries: weekOffsets.map((offset) => ({
