@@ -4,6 +4,7 @@ import { expect } from '@playwright/test';
 
 import { listSeriousViolations } from './support/accessibility';
 import { test } from './support/fixtures';
+import { listSplitWords, listUnreachableControls, setFontScale } from './support/largeText';
 import {
   findText,
   holdRequest,
@@ -68,8 +69,26 @@ for (const screenCase of SCREEN_CASES) {
     }
   });
 
-  if (!screenCase.hasQueryStates) continue;
+}
 
+for (const screenCase of SCREEN_CASES.filter(({ hasVariants }) => hasVariants)) {
+  test(`${screenCase.name} with large text`, async ({ server, openApp }) => {
+    const user = await prepareCaseUser(server, screenCase);
+    const page = await openApp(user);
+    await screenCase.open(page, { server, user, openApp });
+
+    await page.setViewportSize({ width: 320, height: 640 });
+    await setInterfaceLanguage(page, 'de');
+    await setFontScale(page, 2);
+    await waitForContent(page);
+    await saveScreenshot(page, `${screenCase.name}.de-320-large`);
+
+    expect.soft(await listSplitWords(page), 'split words').toEqual([]);
+    expect.soft(await listUnreachableControls(page), 'unreachable controls').toEqual([]);
+  });
+}
+
+for (const screenCase of SCREEN_CASES.filter(({ hasQueryStates }) => hasQueryStates)) {
   test(`${screenCase.name} without data`, async ({ server, openApp }) => {
     const user = await prepareCaseUser(server, screenCase);
     const page = await openApp(user);

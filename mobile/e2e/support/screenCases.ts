@@ -17,7 +17,7 @@ export interface ScreenCase {
   ) => Promise<unknown>;
   /** Also captures the loading, error and offline states. `open` must then need no response. */
   hasQueryStates?: boolean;
-  /** Also captures the dark, Thai, Arabic, German and narrow variants. */
+  /** Also captures the dark, Thai, Arabic, narrow German and large text variants. */
   hasVariants?: boolean;
 }
 

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { UserSummary } from '@/api/generated';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Chevron } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
@@ -34,8 +35,7 @@ export function QueueRow({
 
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <Avatar user={user} size={48} />
-      <Column gap="xs" isFlexible>
+<AdaptiveRow isFlexible leading={<Avatar user={user} size={48} />}>
         <Row isWrapping style={styles.titleLine}>
           <Text variant="bodyStrong" style={styles.name}>
             {getDisplayName(user)}
@@ -45,7 +45,7 @@ export function QueueRow({
         <Text variant="caption" color="textSecondary">
           {details}
         </Text>
-      </Column>
+      </AdaptiveRow>
       <Chevron />
     </Touchable>
   );
@@ -60,6 +60,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  titleLine: { justifyContent: 'space-between', columnGap: SPACING.sm },
+  titleLine: { justifyContent: 'space-between', columnGap: SPACING.sm, marginBottom: SPACING.xs },
   name: { flexShrink: 1 },
 }));

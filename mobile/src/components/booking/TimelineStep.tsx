@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import type { ColorName } from '@/constants/theme';
+import { type ColorName, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 export type StepState = 'done' | 'current' | 'failed' | 'future';
@@ -42,16 +42,15 @@ export function TimelineStep({ step, nextStep }: { step: Step; nextStep?: Step }
           <View style={[styles.line, nextStep.state === 'future' && styles.futureLine]} />
         )}
       </Column>
-      <Text
+      <Row isFlexible isWrapping style={styles.texts}>
+<Text
         variant={state === 'current' ? 'bodyStrong' : 'body'}
         color={isFuture ? 'textSecondary' : 'text'}
         style={styles.label}
       >
         {label}
       </Text>
-      <Text variant="caption" color="textSecondary">
-        {time}
-      </Text>
+{time ? <Text variant="caption" color="textSecondary">{time}</Text> : null}</Row>
     </Row>
   );
 }
@@ -62,5 +61,6 @@ const useStyles = createThemedStyles((colors) => ({
   // The negative margin closes the gap that the icon's own padding leaves.
   line: { flex: 1, width: 2, marginVertical: -2, backgroundColor: colors.accentText },
   futureLine: { backgroundColor: colors.divider },
-  label: { flex: 1 },
+  texts: { alignItems: 'flex-start', justifyContent: 'space-between', columnGap: SPACING.md },
+  label: { flexShrink: 1 },
 }));

@@ -95,7 +95,7 @@ export function PaymentFlow({ title, requestPayment, bookingId }: PaymentFlowPro
 
   return (
     <Screen>
-      <Header title={title} trailing={payment && !outcome && !pendingClaim && shareButton} />
+      <Header title={title} action={payment && !outcome && !pendingClaim && shareButton} />
       {renderContent()}
       {payment && isClaimSheetOpen && isAwaitingTransfer(payment) && (
         <Portal>

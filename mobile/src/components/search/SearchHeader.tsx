@@ -71,7 +71,7 @@ export function SearchHeader({ text, onChangeText }: SearchHeaderProps): ReactEl
   const { t } = useTranslation();
   return (
     <>
-      <TabHeader title={t('search.title')} trailing={<NotificationBell />} />
+      <TabHeader title={t('search.title')} action={<NotificationBell />} />
       <AreaButton />
       <Row gap="sm" style={styles.searchRow}>
         <Column isFlexible>

@@ -2,8 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useIsWindowNarrow } from '@/hooks/useIsWindowNarrow';
 import { createThemedStyles } from '@/hooks/useTheme';
 
+import { AdaptiveRow } from './AdaptiveRow';
 import { Chevron, Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -12,12 +14,16 @@ import { Touchable } from './Touchable';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Decorative: large text takes its space. */
   icon?: IconName;
   /** An avatar or artwork, instead of `icon`. */
   leading?: ReactNode;
   /** The current value of the setting that the row opens. */
   value?: string;
+  /** A badge or control. Like `value`, it drops below the title at large text sizes. */
   trailing?: ReactNode;
+  /** An icon that stays at the end of the row at every text size. */
+  indicator?: ReactNode;
   onPress?: () => void;
   isDestructive?: boolean;
   /** False for a row that acts at once instead of opening something. */
@@ -33,6 +39,7 @@ export function ListRow({
   leading,
   value,
   trailing,
+  indicator,
   onPress,
   isDestructive,
   hasChevron = !isDestructive,
@@ -40,25 +47,36 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const color = isDestructive ? 'error' : 'text';
+  const isNarrow = useIsWindowNarrow();
   const content = (
     <>
-      {icon ? <Icon name={icon} color={color} /> : leading}
-      <Column isFlexible style={styles.texts}>
-        <Text variant="bodyStrong" color={color}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
+      <AdaptiveRow
+        isFlexible
+        style={isNarrow && styles.padded}
+        leading={icon && !isNarrow ? <Icon name={icon} color={color} /> : leading}
+        trailing={
+          <>
+            {value ? (
+              <Text color="textSecondary" style={!isNarrow && styles.inlineValue}>
+                {value}
+              </Text>
+            ) : null}
+            {trailing}
+          </>
+        }
+      >
+        <Column style={styles.padded}>
+          <Text variant="bodyStrong" color={color}>
+            {title}
           </Text>
-        ) : null}
-      </Column>
-      {value ? (
-        <Text color="textSecondary" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {trailing}
+          {subtitle ? (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+      </AdaptiveRow>
+      {indicator}
     </>
   );
 
@@ -81,6 +99,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  texts: { paddingVertical: SPACING.xs },
-  value: { maxWidth: '45%' },
+  padded: { paddingVertical: SPACING.xs },
+  inlineValue: { maxWidth: '45%' },
 }));

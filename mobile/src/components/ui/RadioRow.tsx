@@ -31,7 +31,7 @@ export function RadioRow({
       onPress={onSelect}
       requiresNetwork={requiresNetwork}
     >
-      <ListRow {...rowProps} trailing={indicator} />
+      <ListRow {...rowProps} indicator={indicator} />
     </Touchable>
   );
 }

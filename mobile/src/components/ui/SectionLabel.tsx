@@ -16,6 +16,7 @@ interface SectionLabelProps {
 
 interface SectionHeaderProps {
   title: string;
+  /** Drops below the title when the two do not fit on one line. */
   action?: ReactNode;
 }
 
@@ -43,8 +44,8 @@ export function SectionLabel({
 /** The heading of a section of a screen, with the space above and below it. */
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactElement {
   return (
-    <Row gap="sm" style={styles.header}>
-      <Column isFlexible>
+    <Row isWrapping style={styles.header}>
+      <Column style={styles.title}>
         <SectionLabel text={title} role="heading" />
       </Column>
       {action}
@@ -55,5 +56,6 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactEleme
 const styles = StyleSheet.create({
   capitals: { letterSpacing: 0.6, textTransform: 'uppercase' },
   caseless: { fontSize: 13, lineHeight: 20 },
-  header: { minHeight: MIN_TOUCH_SIZE, marginTop: SPACING.sm },
+  header: { alignContent: 'center', columnGap: SPACING.sm, minHeight: MIN_TOUCH_SIZE, marginTop: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -8,6 +8,7 @@ import { useRouteChange } from '@/hooks/useRouteChange';
 import { confirmDiscard } from '@/store/confirmation';
 import { registerOpenModal } from '@/store/modals';
 
+import { MAX_HEADER_FONT_SCALE } from './Header';
 import { IconButton } from './IconButton';
 import { SheetBody } from './SheetBody';
 import { SheetFrame } from './SheetFrame';
@@ -53,11 +54,11 @@ export function Sheet({
   const header = (
     <Row style={styles.header}>
       <Column isFlexible style={styles.titles}>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

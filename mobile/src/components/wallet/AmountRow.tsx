@@ -1,8 +1,10 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
-import { Column, Row } from '@/components/ui/Stack';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { type ColorName, SPACING } from '@/constants/theme';
+import { useIsWindowNarrow } from '@/hooks/useIsWindowNarrow';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 interface AmountRowProps extends PropsWithChildren {
@@ -23,12 +25,12 @@ export function AmountRow({
   children,
 }: AmountRowProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsWindowNarrow();
   return (
     <Row gap="md" style={styles.row}>
-      {leading}
-      <Column isFlexible>
+<AdaptiveRow isFlexible leading={leading}>
         <Row isWrapping style={styles.titleLine}>
-          <Text variant="bodyStrong" style={styles.title}>
+          <Text variant="bodyStrong" style={isNarrow ? styles.fullWidthTitle : styles.title}>
             {title}
           </Text>
           <Text variant="bodyStrong" color={amountColor}>
@@ -36,7 +38,7 @@ export function AmountRow({
           </Text>
         </Row>
         {children}
-      </Column>
+      </AdaptiveRow>
       {trailing}
     </Row>
   );
@@ -46,4 +48,5 @@ const useStyles = createThemedStyles((colors) => ({
   row: { paddingVertical: SPACING.md, borderBottomWidth: 1, borderBottomColor: colors.divider },
   titleLine: { columnGap: SPACING.sm },
   title: { flexGrow: 1, flexBasis: '50%' },
+  fullWidthTitle: { flexBasis: '100%' },
 }));

@@ -37,7 +37,7 @@ export function AdminHomeScreen(): ReactElement {
 
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.AdminHome')} trailing={<NotificationBell />} />
+      <TabHeader title={t('common.tabs.AdminHome')} action={<NotificationBell />} />
       <QueryContent query={sizesQuery} skeleton={<HomeSkeleton />}>
         {(sizes) => (
           <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>

@@ -44,7 +44,7 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
     <Screen>
       <Header
         title={title}
-        trailing={
+        action={
           bookingQuery.data && (
             <IconButton
               icon="ellipsis-horizontal"

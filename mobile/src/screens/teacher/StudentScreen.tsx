@@ -44,7 +44,7 @@ export function StudentScreen({ route }: ScreenProps<'Student'>): ReactElement {
     <Screen>
       <Header
         title={name ?? t('booking.detail.learner')}
-        trailing={
+        action={
           studentQuery.data && (
             <IconButton
               icon="ellipsis-horizontal"
