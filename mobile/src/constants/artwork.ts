@@ -29,7 +29,6 @@ import scooter from '@lobehub/fluent-emoji-3d/assets/1f6f5.webp';
 import drum from '@lobehub/fluent-emoji-3d/assets/1f941.webp';
 import receipt from '@lobehub/fluent-emoji-3d/assets/1f9fe.webp';
 import flute from '@lobehub/fluent-emoji-3d/assets/1fa88.webp';
-import banjo from '@lobehub/fluent-emoji-3d/assets/1fa95.webp';
 import longDrum from '@lobehub/fluent-emoji-3d/assets/1fa98.webp';
 import idCard from '@lobehub/fluent-emoji-3d/assets/1faaa.webp';
 import hourglass from '@lobehub/fluent-emoji-3d/assets/23f3.webp';
@@ -37,12 +36,17 @@ import checkMark from '@lobehub/fluent-emoji-3d/assets/2705.webp';
 import heart from '@lobehub/fluent-emoji-3d/assets/2764-fe0f.webp';
 import star from '@lobehub/fluent-emoji-3d/assets/2b50.webp';
 
+import bass from '@/assets/instruments/bass.png';
+import cello from '@/assets/instruments/cello.png';
+import ukulele from '@/assets/instruments/ukulele.png';
+
 export const ARTWORK = {
-  banjo,
+  bass,
   bell,
   calendar,
   camera,
   celebration,
+  cello,
   checkMark,
   construction,
   drum,
@@ -74,6 +78,7 @@ export const ARTWORK = {
   speechBubble,
   star,
   trumpet,
+  ukulele,
   violin,
   wavingHand,
 };
