@@ -68,7 +68,6 @@ for (const screenCase of SCREEN_CASES) {
       await saveScreenshot(page, `${screenCase.name}.${suffix}`);
     }
   });
-
 }
 
 for (const screenCase of SCREEN_CASES.filter(({ hasVariants }) => hasVariants)) {

@@ -1,9 +1,8 @@
-import { notifyManager } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 /**
- * Ignores further presses until React Query has reported any mutation that `onPress` starts.
- * It reports through a timer, which the second tap of a double tap can precede on a busy thread.
+ * Counts the presses of one task as one: a busy thread receives both taps of a double tap together.
+ * By the next task, a mutation that `onPress` started has rendered as pending.
  */
 export function useSinglePress(onPress: () => void): () => void {
   const isLockedRef = useRef(false);
@@ -15,8 +14,7 @@ export function useSinglePress(onPress: () => void): () => void {
   return function handlePress() {
     if (isLockedRef.current) return;
     isLockedRef.current = true;
-    // A form starts its mutation after asynchronous validation, which ends before this timer fires.
-    setTimeout(() => notifyManager.schedule(releaseLock));
+    setTimeout(releaseLock);
     onPress();
   };
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '@/api/errors';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { DoubleTapOverlay } from '@/components/ui/DoubleTapOverlay';
 import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -53,30 +52,28 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
   );
 
   return (
-    <>
-      <Sheet
-        title={t('account.deletion.title')}
-        subtitle={t('account.deletion.hint')}
-        footer={footer}
-        onClose={onClose}
-      >
-        <ListRow
-          icon="trash-outline"
-          title={t('account.deletion.erasedTitle')}
-          subtitle={t('account.deletion.erased')}
-        />
-        <ListRow
-          icon="receipt-outline"
-          title={t('account.deletion.keptTitle')}
-          subtitle={t('account.deletion.kept')}
-        />
-        <ListRow
-          icon="shield-outline"
-          title={t('safety.retention.title')}
-          subtitle={t('safety.retention.summary')}
-        />
-      </Sheet>
-      <DoubleTapOverlay />
-    </>
+    <Sheet
+      isConfirmation
+      title={t('account.deletion.title')}
+      subtitle={t('account.deletion.hint')}
+      footer={footer}
+      onClose={onClose}
+    >
+      <ListRow
+        icon="trash-outline"
+        title={t('account.deletion.erasedTitle')}
+        subtitle={t('account.deletion.erased')}
+      />
+      <ListRow
+        icon="receipt-outline"
+        title={t('account.deletion.keptTitle')}
+        subtitle={t('account.deletion.kept')}
+      />
+      <ListRow
+        icon="shield-outline"
+        title={t('safety.retention.title')}
+        subtitle={t('safety.retention.summary')}
+      />
+    </Sheet>
   );
 }

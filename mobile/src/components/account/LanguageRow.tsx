@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import type { Language } from '@/api/generated';
 import { ListRow } from '@/components/ui/ListRow';
@@ -44,11 +43,7 @@ export function LanguageRow(): ReactElement {
         value={NATIVE_LANGUAGE_NAMES[language]}
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && (
-        <Portal>
-          <AccountLanguageSheet onClose={() => setIsSheetOpen(false)} />
-        </Portal>
-      )}
+      {isSheetOpen && <AccountLanguageSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

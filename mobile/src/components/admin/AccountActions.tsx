@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import type { StaffUserDetail } from '@/api/generated';
 import { DebtTransferSheet } from '@/components/finance/DebtTransferSheet';
@@ -60,14 +59,10 @@ export function AccountActions({ user }: { user: StaffUserDetail }): ReactElemen
           )}
         </ButtonRow>
       </Footer>
-      {sheetName && (
-        <Portal>
-          {sheetName === 'suspend' && <SuspendSheet {...sheetProps} />}
-          {sheetName === 'restore' && <RestoreSheet {...sheetProps} />}
-          {sheetName === 'payout' && <PayoutSheet {...sheetProps} />}
-          {sheetName === 'debtTransfer' && <DebtTransferSheet {...sheetProps} />}
-        </Portal>
-      )}
+      {sheetName === 'suspend' && <SuspendSheet {...sheetProps} />}
+      {sheetName === 'restore' && <RestoreSheet {...sheetProps} />}
+      {sheetName === 'payout' && <PayoutSheet {...sheetProps} />}
+      {sheetName === 'debtTransfer' && <DebtTransferSheet {...sheetProps} />}
     </>
   );
 }

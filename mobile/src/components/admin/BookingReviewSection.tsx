@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import type { StaffReview } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
@@ -51,9 +50,7 @@ export function BookingReviewSection({ review }: { review: StaffReview }): React
       <SectionHeader title={t('admin.booking.review')} action={hideButton} />
       <ReviewCard review={review} />
       {isSheetOpen && (
-        <Portal>
-          <HideReviewSheet reviewId={review.id} onClose={() => setIsSheetOpen(false)} />
-        </Portal>
+        <HideReviewSheet reviewId={review.id} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );

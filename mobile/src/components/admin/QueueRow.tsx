@@ -35,7 +35,7 @@ export function QueueRow({
 
   return (
     <Touchable onPress={onPress} style={styles.row}>
-<AdaptiveRow isFlexible leading={<Avatar user={user} size={48} />}>
+      <AdaptiveRow isFlexible leading={<Avatar user={user} size={48} />}>
         <Row isWrapping style={styles.titleLine}>
           <Text variant="bodyStrong" style={styles.name}>
             {getDisplayName(user)}

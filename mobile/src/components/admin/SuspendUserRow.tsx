@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { useStaffUserQuery } from '@/hooks/useAdmin';
@@ -26,11 +25,7 @@ export function SuspendUserRow({ userId }: { userId: string }): ReactElement | n
         requiresNetwork
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && (
-        <Portal>
-          <SuspendSheet user={user} onClose={() => setIsSheetOpen(false)} />
-        </Portal>
-      )}
+      {isSheetOpen && <SuspendSheet user={user} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { DoubleTapOverlay } from '@/components/ui/DoubleTapOverlay';
-import { Sheet } from '@/components/ui/Sheet';
+import { InlineSheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { dismissConfirmation, useConfirmationStore } from '@/store/confirmation';
 
@@ -36,11 +35,14 @@ export function ConfirmationHost(): ReactElement | null {
   );
 
   return (
-    <>
-      <Sheet title={title} footer={footer} onClose={dismissConfirmation}>
-        <Text color="textSecondary">{message}</Text>
-      </Sheet>
-      <DoubleTapOverlay key={title} />
-    </>
+    <InlineSheet
+      key={title}
+      isConfirmation
+      title={title}
+      footer={footer}
+      onClose={dismissConfirmation}
+    >
+      <Text color="textSecondary">{message}</Text>
+    </InlineSheet>
   );
 }

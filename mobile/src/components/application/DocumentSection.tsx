@@ -96,14 +96,12 @@ export function DocumentSection({ kind, documents, queue }: DocumentSectionProps
         </Portal>
       )}
       {openSource === 'picker' && (
-        <Portal>
-          <MediaSourceSheet
-            purpose="document"
-            maxCount={remainingCount}
-            onPick={queue.startUploads}
-            onClose={() => setOpenSource(null)}
-          />
-        </Portal>
+        <MediaSourceSheet
+          purpose="document"
+          maxCount={remainingCount}
+          onPick={queue.startUploads}
+          onClose={() => setOpenSource(null)}
+        />
       )}
     </Column>
   );

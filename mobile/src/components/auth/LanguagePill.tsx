@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import type { Language } from '@/api/generated';
 import { LanguageSheet } from '@/components/account/LanguageSheet';
@@ -33,13 +32,11 @@ export function LanguagePill({ language, onChange }: LanguagePillProps): ReactEl
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Portal>
-          <LanguageSheet
-            selectedLanguage={language}
-            onSelect={handleSelect}
-            onClose={() => setIsSheetOpen(false)}
-          />
-        </Portal>
+        <LanguageSheet
+          selectedLanguage={language}
+          onSelect={handleSelect}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

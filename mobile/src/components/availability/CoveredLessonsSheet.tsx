@@ -6,10 +6,10 @@ import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { InlineQueryState } from '@/components/ui/InlineQueryState';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetTextField } from '@/components/ui/SheetTextField';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import {
   hasUnreviewedLessons,
   type HoursChange,
@@ -116,7 +116,7 @@ export function CoveredLessonsSheet({
         )}
         {count > 0 && (
           <>
-            <TextField
+            <SheetTextField
               multiline
               label={t('availability.covered.message')}
               hint={t('availability.covered.messageHint')}
@@ -126,7 +126,7 @@ export function CoveredLessonsSheet({
                   : undefined
               }
               characterLimit={MAX_CLOSING_REASON_LENGTH}
-              value={message}
+              initialValue={message}
               onChangeText={setMessage}
             />
             <Text variant="caption">

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import type { Availability } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
@@ -89,11 +88,7 @@ export function OverridesSection({ availability }: { availability: Availability 
           onPress={() => setDraft({ initialOverride: override, isSaved: true })}
         />
       ))}
-      {draft && (
-        <Portal>
-          <OverrideSheet {...draft} onClose={() => setDraft(null)} />
-        </Portal>
-      )}
+      {draft && <OverrideSheet {...draft} onClose={() => setDraft(null)} />}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import { Button } from '@/components/ui/Button';
 import { buildDayOff, type DateOverride } from '@/utils/dateOverrides';
@@ -21,11 +20,7 @@ export function TimeOffButton(): ReactElement {
         label={t('availability.timeOff.take')}
         onPress={() => setDayOff(buildDayOff(getBangkokDate(Date.now())))}
       />
-      {dayOff && (
-        <Portal>
-          <OverrideSheet initialOverride={dayOff} onClose={() => setDayOff(null)} />
-        </Portal>
-      )}
+      {dayOff && <OverrideSheet initialOverride={dayOff} onClose={() => setDayOff(null)} />}
     </>
   );
 }

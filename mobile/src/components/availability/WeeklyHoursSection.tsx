@@ -1,6 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import type { AvailabilityEditor } from '@/hooks/useAvailability';
@@ -60,13 +59,11 @@ export function WeeklyHoursSection({ availability, saveEdit }: AvailabilityEdito
         />
       ))}
       {editedHours && (
-        <Portal>
-          <WeekdaySheet
-            initialHours={editedHours}
-            onSave={handleSheetSave}
-            onClose={() => setEditedHours(null)}
-          />
-        </Portal>
+        <WeekdaySheet
+          initialHours={editedHours}
+          onSave={handleSheetSave}
+          onClose={() => setEditedHours(null)}
+        />
       )}
     </>
   );

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { Portal } from 'react-native-paper';
 
 import type { BookingListItem, BookingTab, Party } from '@/api/generated';
 import { ReviewSheet } from '@/components/review/ReviewSheet';
@@ -49,9 +48,7 @@ export function BookingList({ role }: { role: Party }): ReactElement {
         emptyState={<BookingsEmptyState party={role} tab={tab} />}
       />
       {bookingToReview && (
-        <Portal>
-          <ReviewSheet booking={bookingToReview} onClose={() => setBookingToReview(null)} />
-        </Portal>
+        <ReviewSheet booking={bookingToReview} onClose={() => setBookingToReview(null)} />
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { emitDataChange, openSocket } from '@test/FakeWebSocket';
 import { buildBooking, buildJob, buildSeries } from '@test/fixtures/bookings';
@@ -26,12 +26,12 @@ it('shows the exact refund and its rule before sending anything', async () => {
   expect(mockApi.history.post).toEqual([]);
 });
 
-it('opens covered, so that a double tap on the menu item does not confirm', async () => {
+it('does not cancel on the second tap of a double tap on the menu item', async () => {
   await openCancellation(buildBooking());
 
-  expect(
-    screen.getByTestId('double-tap-overlay', { includeHiddenElements: true }),
-  ).toBeOnTheScreen();
+  await userEvent.press(screen.getByRole('button', { name: 'Cancel lesson' }));
+
+  expect(listRequests('post', CANCEL_PATH)).toEqual([]);
 });
 
 it('disables the cancellation while offline', async () => {

@@ -7,7 +7,6 @@ import { Artwork } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
-import { DoubleTapOverlay } from '@/components/ui/DoubleTapOverlay';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
@@ -88,33 +87,31 @@ export function CancellationSheet({ booking, onClose }: CancellationSheetProps):
   );
 
   return (
-    <>
-      <Sheet
-        title={t('booking.cancellation.lesson.title')}
-        subtitle={joinDetails(
-          formatLessonTitle(booking.subject, otherParty),
-          formatDateTime(booking.startAt),
+    <Sheet
+      isConfirmation
+      title={t('booking.cancellation.lesson.title')}
+      subtitle={joinDetails(
+        formatLessonTitle(booking.subject, otherParty),
+        formatDateTime(booking.startAt),
+      )}
+      hasUnsavedChanges={reason !== ''}
+      footer={footer}
+      onClose={onClose}
+    >
+      <Column gap="md">
+        <ErrorNotice error={cancelMutation.error} />
+        <RefundSummary booking={booking} />
+        {isTeacher && (
+          <SwitchRow
+            title={t('booking.cancellation.blockTime')}
+            subtitle={t('booking.cancellation.blockTimeHint')}
+            isOn={blockTime}
+            onChange={setBlockTime}
+          />
         )}
-        hasUnsavedChanges={reason !== ''}
-        footer={footer}
-        onClose={onClose}
-      >
-        <Column gap="md">
-          <ErrorNotice error={cancelMutation.error} />
-          <RefundSummary booking={booking} />
-          {isTeacher && (
-            <SwitchRow
-              title={t('booking.cancellation.blockTime')}
-              subtitle={t('booking.cancellation.blockTimeHint')}
-              isOn={blockTime}
-              onChange={setBlockTime}
-            />
-          )}
-          <ClosingReasonField reader={otherParty} value={reason} onChange={setReason} />
-        </Column>
-      </Sheet>
-      <DoubleTapOverlay />
-    </>
+        <ClosingReasonField reader={otherParty} value={reason} onChange={setReason} />
+      </Column>
+    </Sheet>
   );
 }
 

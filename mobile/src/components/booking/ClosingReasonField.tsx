@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '@/components/ui/TextField';
+import { SheetTextField } from '@/components/ui/SheetTextField';
 import { useFormatters } from '@/hooks/useFormatters';
 import { MAX_CLOSING_REASON_LENGTH } from '@/utils/bookings';
 
@@ -21,13 +21,13 @@ export function ClosingReasonField({
   const { getFirstName } = useFormatters();
   const limit = MAX_CLOSING_REASON_LENGTH;
   return (
-    <TextField
+    <SheetTextField
       label={t('booking.reason.label')}
       hint={t('booking.reason.hint', { name: getFirstName(reader) })}
       error={value.length > limit ? t('common.tooLong', { limit }) : undefined}
       characterLimit={limit}
       returnKeyType="done"
-      value={value}
+      initialValue={value}
       onChangeText={onChange}
     />
   );

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { BookingListItem } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { DoubleTapOverlay } from '@/components/ui/DoubleTapOverlay';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
@@ -48,22 +47,20 @@ export function DeclineSheet({
   );
 
   return (
-    <>
-      <Sheet
-        title={t(`booking.reply.${scope}.declineTitle`)}
-        hasUnsavedChanges={reason !== ''}
-        footer={footer}
-        onClose={onClose}
-      >
-        <Column gap="lg">
-          <ErrorNotice error={declineMutation.error} />
-          <Text color="textSecondary">
-            {t('booking.reply.declineMessage', { name: getFirstName(booking.learner) })}
-          </Text>
-          <ClosingReasonField reader={booking.learner} value={reason} onChange={setReason} />
-        </Column>
-      </Sheet>
-      <DoubleTapOverlay />
-    </>
+    <Sheet
+      isConfirmation
+      title={t(`booking.reply.${scope}.declineTitle`)}
+      hasUnsavedChanges={reason !== ''}
+      footer={footer}
+      onClose={onClose}
+    >
+      <Column gap="lg">
+        <ErrorNotice error={declineMutation.error} />
+        <Text color="textSecondary">
+          {t('booking.reply.declineMessage', { name: getFirstName(booking.learner) })}
+        </Text>
+        <ClosingReasonField reader={booking.learner} value={reason} onChange={setReason} />
+      </Column>
+    </Sheet>
   );
 }

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import type { BookingListItem } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
@@ -68,14 +67,12 @@ export function ReplyButtons({
         </ButtonRow>
       )}
       {declineStep === 'confirming' && (
-        <Portal>
-          <DeclineSheet
-            booking={booking}
-            scope={scope}
-            onDeclined={() => setDeclineStep('done')}
-            onClose={() => setDeclineStep(null)}
-          />
-        </Portal>
+        <DeclineSheet
+          booking={booking}
+          scope={scope}
+          onDeclined={() => setDeclineStep('done')}
+          onClose={() => setDeclineStep(null)}
+        />
       )}
     </>
   );

@@ -43,14 +43,19 @@ export function TimelineStep({ step, nextStep }: { step: Step; nextStep?: Step }
         )}
       </Column>
       <Row isFlexible isWrapping style={styles.texts}>
-<Text
-        variant={state === 'current' ? 'bodyStrong' : 'body'}
-        color={isFuture ? 'textSecondary' : 'text'}
-        style={styles.label}
-      >
-        {label}
-      </Text>
-{time ? <Text variant="caption" color="textSecondary">{time}</Text> : null}</Row>
+        <Text
+          variant={state === 'current' ? 'bodyStrong' : 'body'}
+          color={isFuture ? 'textSecondary' : 'text'}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        {time ? (
+          <Text variant="caption" color="textSecondary">
+            {time}
+          </Text>
+        ) : null}
+      </Row>
     </Row>
   );
 }

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import type { LocalFile } from '@/adapters/mediaPicker';
 import { showError } from '@/api/errors';
@@ -74,14 +73,12 @@ export function Composer({ conversation }: { conversation: ConversationDetail })
         </Row>
       </Column>
       {isPickerOpen && (
-        <Portal>
-          <MediaSourceSheet
-            purpose="chat"
-            maxCount={MAX_FILES_PER_PICK}
-            onPick={sendFiles}
-            onClose={() => setIsPickerOpen(false)}
-          />
-        </Portal>
+        <MediaSourceSheet
+          purpose="chat"
+          maxCount={MAX_FILES_PER_PICK}
+          onPick={sendFiles}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </>
   );

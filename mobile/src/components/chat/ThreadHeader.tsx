@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import type { CallKind, ConversationDetail } from '@/api/generated';
 import { Avatar } from '@/components/ui/Avatar';
@@ -77,9 +76,7 @@ export function ThreadHeader({ conversation }: ThreadHeaderProps): ReactElement 
         </>
       )}
       {isSheetOpen && (
-        <Portal>
-          <ContactSheet conversation={conversation} onClose={() => setIsSheetOpen(false)} />
-        </Portal>
+        <ContactSheet conversation={conversation} onClose={() => setIsSheetOpen(false)} />
       )}
     </Row>
   );

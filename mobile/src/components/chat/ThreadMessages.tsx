@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import type { ChatMessage, ConversationDetail, UserSummary } from '@/api/generated';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -57,9 +56,7 @@ export function ThreadMessages({ conversation, query }: ThreadMessagesProps): Re
         </QueryContent>
       )}
       {selectedMessage && (
-        <Portal>
-          <MessageOptionsSheet message={selectedMessage} onClose={() => setSelectedMessage(null)} />
-        </Portal>
+        <MessageOptionsSheet message={selectedMessage} onClose={() => setSelectedMessage(null)} />
       )}
     </Column>
   );

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { BookingListItem } from '@/api/generated';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Avatar } from '@/components/ui/Avatar';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { getAttendee } from '@/utils/students';
@@ -22,15 +23,14 @@ export function AgendaLink({ booking, title, details, trailing }: AgendaLinkProp
   return (
     <Touchable onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}>
       <Row gap="md">
-        <Avatar user={getAttendee(booking)} size={44} />
-        <Column isFlexible>
+        <AdaptiveRow isFlexible leading={<Avatar user={getAttendee(booking)} size={44} />}>
           <Text variant="bodyStrong">{title}</Text>
           {details.filter(Boolean).map((detail, index) => (
             <Text key={index} variant="caption" color="textSecondary">
               {detail}
             </Text>
           ))}
-        </Column>
+        </AdaptiveRow>
         {trailing}
       </Row>
     </Touchable>

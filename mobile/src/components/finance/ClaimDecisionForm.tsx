@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import type { StaffPaymentClaim } from '@/api/generated';
 import { DecisionFooter } from '@/components/admin/DecisionFooter';
@@ -47,17 +46,15 @@ export function ClaimDecisionForm({ claim }: { claim: StaffPaymentClaim }): Reac
         onReject={() => setIsRejecting(true)}
       />
       {isRejecting && (
-        <Portal>
-          <ReasonSheet
-            title={t('finance.claims.rejectTitle', { name: getDisplayName(claim.payment.payer) })}
-            confirmLabel={t('finance.claims.reject')}
-            successMessage={t('finance.claims.rejected')}
-            isDestructive
-            audience="payee"
-            mutation={rejectMutation}
-            onClose={() => setIsRejecting(false)}
-          />
-        </Portal>
+        <ReasonSheet
+          title={t('finance.claims.rejectTitle', { name: getDisplayName(claim.payment.payer) })}
+          confirmLabel={t('finance.claims.reject')}
+          successMessage={t('finance.claims.rejected')}
+          isDestructive
+          audience="payee"
+          mutation={rejectMutation}
+          onClose={() => setIsRejecting(false)}
+        />
       )}
     </>
   );

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { Portal } from 'react-native-paper';
 
 import type { AdminPayment } from '@/api/generated';
 import { Touchable } from '@/components/ui/Touchable';
@@ -19,9 +18,7 @@ export function StaffPaymentList({ payments }: { payments: AdminPayment[] }): Re
         </Touchable>
       ))}
       {openPayment && (
-        <Portal>
-          <TransferSheet payment={openPayment} onClose={() => setOpenPaymentId(null)} />
-        </Portal>
+        <TransferSheet payment={openPayment} onClose={() => setOpenPaymentId(null)} />
       )}
     </>
   );

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import type { LocalFile } from '@/adapters/mediaPicker';
 import { showError } from '@/api/errors';
@@ -64,22 +63,20 @@ export function AvatarEditor(): ReactElement {
       </Touchable>
       <UploadList queue={uploadQueue} />
       {isSheetOpen && (
-        <Portal>
-          <MediaSourceSheet
-            purpose="avatar"
-            onPick={handlePick}
-            onClose={() => setIsSheetOpen(false)}
-          >
-            {user.avatarUrl !== null && (
-              <ListRow
-                icon="trash-outline"
-                title={t('media.avatar.remove')}
-                isDestructive
-                onPress={handleRemove}
-              />
-            )}
-          </MediaSourceSheet>
-        </Portal>
+        <MediaSourceSheet
+          purpose="avatar"
+          onPick={handlePick}
+          onClose={() => setIsSheetOpen(false)}
+        >
+          {user.avatarUrl !== null && (
+            <ListRow
+              icon="trash-outline"
+              title={t('media.avatar.remove')}
+              isDestructive
+              onPress={handleRemove}
+            />
+          )}
+        </MediaSourceSheet>
       )}
     </Column>
   );

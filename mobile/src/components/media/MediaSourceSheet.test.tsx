@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Linking } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import { getAdapters } from '@/adapters/registry';
 import { buildLocalFile } from '@test/fixtures/media';
@@ -18,14 +17,12 @@ function SheetScreen() {
   const [isOpen, setIsOpen] = useState(true);
   if (!isOpen) return null;
   return (
-    <Portal>
-      <MediaSourceSheet
-        purpose="chat"
-        maxCount={2}
-        onPick={onPick}
-        onClose={() => setIsOpen(false)}
-      />
-    </Portal>
+    <MediaSourceSheet
+      purpose="chat"
+      maxCount={2}
+      onPick={onPick}
+      onClose={() => setIsOpen(false)}
+    />
   );
 }
 

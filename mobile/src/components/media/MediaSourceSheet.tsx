@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, Portal } from 'react-native-paper';
 
 import type { LocalFile, PickRequest } from '@/adapters/mediaPicker';
 import { showError } from '@/api/errors';
@@ -81,10 +81,12 @@ export function MediaSourceSheet({
 
   if (isRecorderOpen) {
     return (
-      <VideoCamera
-        onCapture={(file) => handleResult({ files: [file], errorMessages: [] })}
-        onClose={onClose}
-      />
+      <Portal>
+        <VideoCamera
+          onCapture={(file) => handleResult({ files: [file], errorMessages: [] })}
+          onClose={onClose}
+        />
+      </Portal>
     );
   }
 

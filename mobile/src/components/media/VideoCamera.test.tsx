@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Portal } from 'react-native-paper';
 
 import { getAdapters } from '@/adapters/registry';
 import { advanceTime, renderScreen } from '@test/renderScreen';
@@ -12,11 +11,7 @@ const onPick = jest.fn();
 const onClose = jest.fn();
 
 async function openCamera() {
-  await renderScreen(() => (
-    <Portal>
-      <MediaSourceSheet purpose="chat" onPick={onPick} onClose={onClose} />
-    </Portal>
-  ));
+  await renderScreen(() => <MediaSourceSheet purpose="chat" onPick={onPick} onClose={onClose} />);
   await pressButton('Record video');
 }
 

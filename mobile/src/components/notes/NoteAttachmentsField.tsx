@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import type { MediaView } from '@/api/generated';
 import { AttachmentRow } from '@/components/media/AttachmentRow';
@@ -54,14 +53,12 @@ export function NoteAttachmentsField({
         </Text>
       )}
       {isPickerOpen && (
-        <Portal>
-          <MediaSourceSheet
-            purpose="lesson_note"
-            maxCount={remainingCount}
-            onPick={uploadQueue.startUploads}
-            onClose={() => setIsPickerOpen(false)}
-          />
-        </Portal>
+        <MediaSourceSheet
+          purpose="lesson_note"
+          maxCount={remainingCount}
+          onPick={uploadQueue.startUploads}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </Column>
   );

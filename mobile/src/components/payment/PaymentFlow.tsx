@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import { getErrorCode } from '@/api/errors';
 import { openBookingPayment, openDebtPayment } from '@/api/generated';
@@ -98,9 +97,7 @@ export function PaymentFlow({ title, requestPayment, bookingId }: PaymentFlowPro
       <Header title={title} action={payment && !outcome && !pendingClaim && shareButton} />
       {renderContent()}
       {payment && isClaimSheetOpen && isAwaitingTransfer(payment) && (
-        <Portal>
-          <ClaimSheet payment={payment} onClose={() => setIsClaimSheetOpen(false)} />
-        </Portal>
+        <ClaimSheet payment={payment} onClose={() => setIsClaimSheetOpen(false)} />
       )}
     </Screen>
   );

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import type { PortfolioItemView } from '@/api/generated';
 import { MediaGallery } from '@/components/media/MediaGallery';
@@ -43,11 +42,7 @@ export function PortfolioGrid({ items }: { items: PortfolioItemView[] }): ReactE
   return (
     <>
       <MediaGallery items={items} renderCaption={renderCaption} />
-      {editedItem && (
-        <Portal>
-          <PortfolioItemSheet item={editedItem} onClose={() => setEditedItem(null)} />
-        </Portal>
-      )}
+      {editedItem && <PortfolioItemSheet item={editedItem} onClose={() => setEditedItem(null)} />}
     </>
   );
 }

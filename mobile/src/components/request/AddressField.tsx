@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import { FieldError } from '@/components/ui/FieldError';
 import { ListRow } from '@/components/ui/ListRow';
@@ -56,27 +55,23 @@ export function AddressField({
       {isInvalid && !address && <FieldError message={t('request.address.required')} />}
       {address && (isOutsideRadius || isInvalid) && <TravelRadiusError teacher={teacher} />}
       {openSheet === 'list' && (
-        <Portal>
-          <AddressListSheet
-            teacher={teacher}
-            savedAddresses={savedAddresses}
-            unsavedAddress={unsavedAddress}
-            value={address}
-            onSelect={selectAddress}
-            onOpenMap={() => setOpenSheet('pin')}
-            onClose={() => setOpenSheet(null)}
-          />
-        </Portal>
+        <AddressListSheet
+          teacher={teacher}
+          savedAddresses={savedAddresses}
+          unsavedAddress={unsavedAddress}
+          value={address}
+          onSelect={selectAddress}
+          onOpenMap={() => setOpenSheet('pin')}
+          onClose={() => setOpenSheet(null)}
+        />
       )}
       {openSheet === 'pin' && (
-        <Portal>
-          <AddressPinSheet
-            teacher={teacher}
-            initialAddress={unsavedAddress}
-            onSelect={selectTypedAddress}
-            onClose={() => setOpenSheet(null)}
-          />
-        </Portal>
+        <AddressPinSheet
+          teacher={teacher}
+          initialAddress={unsavedAddress}
+          onSelect={selectTypedAddress}
+          onClose={() => setOpenSheet(null)}
+        />
       )}
     </>
   );

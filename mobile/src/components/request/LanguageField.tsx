@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import type { Language } from '@/api/generated';
 import { FieldError } from '@/components/ui/FieldError';
@@ -34,22 +33,20 @@ export function LanguageField({ teacher, draft, onChange }: RequestFieldProps): 
         <FieldError message={t('errors.language_unavailable')} />
       )}
       {isSheetOpen && (
-        <Portal>
-          <Sheet
-            title={t('request.language')}
-            subtitle={t('request.languageHint', { name: getFirstName(teacher) })}
-            onClose={() => setIsSheetOpen(false)}
-          >
-            {teacher.languages.map((language) => (
-              <RadioRow
-                key={language}
-                title={t(`common.languages.${language}`)}
-                isSelected={language === draft.language}
-                onSelect={() => selectLanguage(language)}
-              />
-            ))}
-          </Sheet>
-        </Portal>
+        <Sheet
+          title={t('request.language')}
+          subtitle={t('request.languageHint', { name: getFirstName(teacher) })}
+          onClose={() => setIsSheetOpen(false)}
+        >
+          {teacher.languages.map((language) => (
+            <RadioRow
+              key={language}
+              title={t(`common.languages.${language}`)}
+              isSelected={language === draft.language}
+              onSelect={() => selectLanguage(language)}
+            />
+          ))}
+        </Sheet>
       )}
     </>
   );

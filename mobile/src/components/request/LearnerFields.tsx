@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import { LearnerChip } from '@/components/learners/LearnerChip';
 import { LearnerProfileSheet } from '@/components/learners/LearnerProfileSheet';
@@ -76,12 +75,10 @@ function LearnerChips({ draft, onChange }: RequestFieldProps): ReactElement {
         <IconButton variant="outlined" {...addProps} />
       )}
       {isSheetOpen && (
-        <Portal>
-          <LearnerProfileSheet
-            onSaved={({ id }) => onChange(toggleProfile(selection, id))}
-            onClose={() => setIsSheetOpen(false)}
-          />
-        </Portal>
+        <LearnerProfileSheet
+          onSaved={({ id }) => onChange(toggleProfile(selection, id))}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </Row>
   );

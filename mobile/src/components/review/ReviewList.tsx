@@ -2,7 +2,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type RefObject, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollViewProps } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import type { TeacherReview } from '@/api/generated';
 import { ReportSheet } from '@/components/safety/ReportSheet';
@@ -45,13 +44,11 @@ export function ReviewList({ query, isHeaderLoaded, ...listProps }: ReviewListPr
         {...listProps}
       />
       {reportedReviewId !== null && (
-        <Portal>
-          <ReportSheet
-            targetKind="review"
-            targetId={reportedReviewId}
-            onClose={() => setReportedReviewId(null)}
-          />
-        </Portal>
+        <ReportSheet
+          targetKind="review"
+          targetId={reportedReviewId}
+          onClose={() => setReportedReviewId(null)}
+        />
       )}
     </>
   );

@@ -1,5 +1,4 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { Portal } from 'react-native-paper';
 
 import { buildReview } from '@test/fixtures/teachers';
 import { TEACHER } from '@test/fixtures/users';
@@ -15,11 +14,7 @@ const SAVED_REVIEW = buildReview({ editableUntil: '2027-03-03T18:00:00+07:00' })
 
 function renderSheet(allowedAction) {
   const booking = { id: 'booking-1', teacher: TEACHER, allowedActions: [allowedAction] };
-  return renderScreen(() => (
-    <Portal>
-      <ReviewSheet booking={booking} onClose={jest.fn()} />
-    </Portal>
-  ));
+  return renderScreen(() => <ReviewSheet booking={booking} onClose={jest.fn()} />);
 }
 
 async function submitReview(text) {

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import { IconButton } from '@/components/ui/IconButton';
 
@@ -17,13 +16,11 @@ export function ReportSampleButton({ sampleId }: { sampleId: string }): ReactEle
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Portal>
-          <ReportSheet
-            targetKind="work_sample"
-            targetId={sampleId}
-            onClose={() => setIsSheetOpen(false)}
-          />
-        </Portal>
+        <ReportSheet
+          targetKind="work_sample"
+          targetId={sampleId}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

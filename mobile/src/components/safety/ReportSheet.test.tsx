@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { Portal } from 'react-native-paper';
 
 import { mockApi, replyWithError } from '@test/mockApi';
 import { disconnectNetwork, renderScreen } from '@test/renderScreen';
@@ -10,9 +9,7 @@ import { ReportSheet } from './ReportSheet';
 async function renderSheet(targetKind = 'booking') {
   const onClose = jest.fn();
   await renderScreen(() => (
-    <Portal>
-      <ReportSheet targetKind={targetKind} targetId="target-1" onClose={onClose} />
-    </Portal>
+    <ReportSheet targetKind={targetKind} targetId="target-1" onClose={onClose} />
   ));
   return { onClose };
 }

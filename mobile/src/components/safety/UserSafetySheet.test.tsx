@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { Portal } from 'react-native-paper';
 
 import { buildBooking } from '@test/fixtures/bookings';
 import { TEACHER } from '@test/fixtures/users';
@@ -13,9 +12,7 @@ const BLOCK_PATH = '/blocks/teacher-1';
 
 function renderSheet({ isBlocked }) {
   return renderScreen(() => (
-    <Portal>
-      <UserSafetySheet user={TEACHER} isBlocked={isBlocked} onClose={jest.fn()} />
-    </Portal>
+    <UserSafetySheet user={TEACHER} isBlocked={isBlocked} onClose={jest.fn()} />
   ));
 }
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import type { Subject, TeacherListItem } from '@/api/generated';
 import { TeacherRow } from '@/components/teacher/TeacherRow';
@@ -16,12 +15,10 @@ interface MarkerSheetProps {
 export function MarkerSheet({ teachers, subject, onClose }: MarkerSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Portal>
-      <Sheet title={t('search.map.markerTitle')} onClose={onClose}>
-        {teachers.map((teacher) => (
-          <TeacherRow key={teacher.id} teacher={teacher} subject={subject} />
-        ))}
-      </Sheet>
-    </Portal>
+    <Sheet title={t('search.map.markerTitle')} onClose={onClose}>
+      {teachers.map((teacher) => (
+        <TeacherRow key={teacher.id} teacher={teacher} subject={subject} />
+      ))}
+    </Sheet>
   );
 }

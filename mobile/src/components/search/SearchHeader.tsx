@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { TabHeader } from '@/components/ui/Header';
@@ -58,11 +57,7 @@ function FilterButton(): ReactElement {
         badgeCount={count}
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && (
-        <Portal>
-          <FilterSheet onClose={() => setIsSheetOpen(false)} />
-        </Portal>
-      )}
+      {isSheetOpen && <FilterSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { BookingListItem } from '@/api/generated';
 import { ClosingReasonField } from '@/components/booking/ClosingReasonField';
 import { Button } from '@/components/ui/Button';
-import { DoubleTapOverlay } from '@/components/ui/DoubleTapOverlay';
 import { InlineQueryState } from '@/components/ui/InlineQueryState';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -82,28 +81,22 @@ export function CancelLessonsSheet({
   );
 
   return (
-    <>
-      <Sheet
-        title={t('series.cancellation.title')}
-        subtitle={formatLessonTitle(booking.subject, otherParty)}
-        hasUnsavedChanges={reason !== ''}
-        footer={footer}
-        onClose={onClose}
-      >
-        <Column gap="lg">
-          {seriesQuery.data ? (
-            <LessonChecklist
-              lessons={lessons}
-              selectedIds={selectedIds}
-              onChange={setSelectedIds}
-            />
-          ) : (
-            <InlineQueryState query={seriesQuery} />
-          )}
-          <ClosingReasonField reader={otherParty} value={reason} onChange={setReason} />
-        </Column>
-      </Sheet>
-      <DoubleTapOverlay />
-    </>
+    <Sheet
+      isConfirmation
+      title={t('series.cancellation.title')}
+      subtitle={formatLessonTitle(booking.subject, otherParty)}
+      hasUnsavedChanges={reason !== ''}
+      footer={footer}
+      onClose={onClose}
+    >
+      <Column gap="lg">
+        {seriesQuery.data ? (
+          <LessonChecklist lessons={lessons} selectedIds={selectedIds} onChange={setSelectedIds} />
+        ) : (
+          <InlineQueryState query={seriesQuery} />
+        )}
+        <ClosingReasonField reader={otherParty} value={reason} onChange={setReason} />
+      </Column>
+    </Sheet>
   );
 }

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import type { SeriesDetail } from '@/api/generated';
 import { ProposalCard } from '@/components/booking/ProposalCard';
@@ -54,22 +53,18 @@ export function SeriesActions({ series }: { series: SeriesDetail }): ReactElemen
         )}
       </ButtonRow>
       {movedBooking && (
-        <Portal>
-          <RescheduleSheet
-            booking={movedBooking}
-            initialScope="following"
-            onClose={() => setMovedBookingId(null)}
-          />
-        </Portal>
+        <RescheduleSheet
+          booking={movedBooking}
+          initialScope="following"
+          onClose={() => setMovedBookingId(null)}
+        />
       )}
       {isCancelling && (
-        <Portal>
-          <CancelLessonsSheet
-            booking={series.booking}
-            initialBookingIds={[]}
-            onClose={() => setIsCancelling(false)}
-          />
-        </Portal>
+        <CancelLessonsSheet
+          booking={series.booking}
+          initialBookingIds={[]}
+          onClose={() => setIsCancelling(false)}
+        />
       )}
     </View>
   );

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import type { TeacherDetail } from '@/api/generated';
 import { UserSafetySheet } from '@/components/safety/UserSafetySheet';
@@ -42,13 +41,11 @@ function ProfileActions({ teacher }: { teacher: TeacherDetail }): ReactElement {
         onPress={() => setIsSafetySheetOpen(true)}
       />
       {isSafetySheetOpen && (
-        <Portal>
-          <UserSafetySheet
-            user={teacher}
-            isBlocked={teacher.isBlocked}
-            onClose={() => setIsSafetySheetOpen(false)}
-          />
-        </Portal>
+        <UserSafetySheet
+          user={teacher}
+          isBlocked={teacher.isBlocked}
+          onClose={() => setIsSafetySheetOpen(false)}
+        />
       )}
     </>
   );

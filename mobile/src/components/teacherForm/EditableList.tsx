@@ -1,6 +1,5 @@
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import { Button } from '@/components/ui/Button';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
@@ -60,15 +59,13 @@ export function EditableList<Item>({
         />
       )}
       {editedIndex !== null && (
-        <Portal>
-          <ItemSheet
-            item={items[editedIndex]}
-            items={items}
-            onSave={(item) => applyChange(setItemAt(items, editedIndex, item))}
-            onRemove={() => applyChange(removeItemAt(items, editedIndex))}
-            onClose={() => setEditedIndex(null)}
-          />
-        </Portal>
+        <ItemSheet
+          item={items[editedIndex]}
+          items={items}
+          onSave={(item) => applyChange(setItemAt(items, editedIndex, item))}
+          onRemove={() => applyChange(removeItemAt(items, editedIndex))}
+          onClose={() => setEditedIndex(null)}
+        />
       )}
     </Column>
   );

@@ -48,7 +48,13 @@ export function Header({ title, trailing, action }: HeaderProps): ReactElement {
     <Row style={styles.header}>
       <BackButton />
       <TitleLine>
-        <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} style={styles.title}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         {trailing}
@@ -63,7 +69,13 @@ export function TabHeader({ title, trailing, action }: HeaderProps): ReactElemen
   return (
     <Row gap="md" style={styles.tabHeader}>
       <TitleLine>
-        <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={MAX_TAB_HEADER_FONT_SCALE} style={styles.title}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TAB_HEADER_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         {trailing}
@@ -74,7 +86,12 @@ export function TabHeader({ title, trailing, action }: HeaderProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, paddingVertical: SPACING.xs, paddingStart: SPACING.sm, paddingEnd: SPACING.gutter },
+  header: {
+    minHeight: 56,
+    paddingVertical: SPACING.xs,
+    paddingStart: SPACING.sm,
+    paddingEnd: SPACING.gutter,
+  },
   tabHeader: { minHeight: 52, paddingTop: SPACING.sm, paddingHorizontal: SPACING.gutter },
   titleLine: { justifyContent: 'space-between', columnGap: SPACING.sm },
   title: { flexShrink: 1 },

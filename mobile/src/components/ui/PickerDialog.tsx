@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import type { PickerOptions } from '@/adapters/dateTimePicker';
 import { getAdapters } from '@/adapters/registry';
@@ -64,11 +63,9 @@ function PickerDialog({
 
   const footer = <Button label={t('common.actions.done')} onPress={() => confirmValue(value)} />;
   return (
-    <Portal>
-      <Sheet title={title} footer={footer} onClose={onClose}>
-        {picker}
-      </Sheet>
-    </Portal>
+    <Sheet title={title} footer={footer} onClose={onClose}>
+      {picker}
+    </Sheet>
   );
 }
 

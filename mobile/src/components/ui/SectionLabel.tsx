@@ -56,6 +56,11 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactEleme
 const styles = StyleSheet.create({
   capitals: { letterSpacing: 0.6, textTransform: 'uppercase' },
   caseless: { fontSize: 13, lineHeight: 20 },
-  header: { alignContent: 'center', columnGap: SPACING.sm, minHeight: MIN_TOUCH_SIZE, marginTop: SPACING.sm },
+  header: {
+    alignContent: 'center',
+    columnGap: SPACING.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    marginTop: SPACING.sm,
+  },
   title: { flexGrow: 1, flexShrink: 1 },
 });

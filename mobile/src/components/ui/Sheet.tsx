@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { Portal } from 'react-native-paper';
 
 import { SPACING } from '@/constants/theme';
 import { useBackButton } from '@/hooks/useBackButton';
@@ -22,18 +23,18 @@ interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Asks before the user dismisses the sheet. */
   hasUnsavedChanges?: boolean;
+  /** Keeps the double tap that opens the sheet from answering it. */
+  isConfirmation?: boolean;
   onClose: () => void;
 }
 
-/**
- * A bottom sheet, open while it is mounted. Put Paper's `Portal` around the component that holds
- * the sheet's state: a text field whose state is outside the portal loses its cursor position.
- */
-export function Sheet({
+/** A `Sheet` that covers its parent, for a caller that is already above every screen. */
+export function InlineSheet({
   title,
   subtitle,
   footer,
   hasUnsavedChanges,
+  isConfirmation,
   onClose,
   children,
 }: SheetProps): ReactElement {
@@ -58,7 +59,11 @@ export function Sheet({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -68,7 +73,12 @@ export function Sheet({
   );
 
   return (
-    <SheetFrame label={title} header={header} onDismiss={handleDismiss}>
+    <SheetFrame
+      label={title}
+      header={header}
+      isConfirmation={isConfirmation}
+      onDismiss={handleDismiss}
+    >
       <SheetBody>{children}</SheetBody>
       {footer ? (
         <Column gap="sm" style={styles.footer}>
@@ -76,6 +86,15 @@ export function Sheet({
         </Column>
       ) : null}
     </SheetFrame>
+  );
+}
+
+/** A bottom sheet above every screen, open while it is mounted. */
+export function Sheet(props: SheetProps): ReactElement {
+  return (
+    <Portal>
+      <InlineSheet {...props} />
+    </Portal>
   );
 }
 

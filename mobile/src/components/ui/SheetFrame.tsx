@@ -17,10 +17,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
+
 interface SheetFrameProps extends PropsWithChildren {
   label: string;
   /** Dragging it down dismisses the sheet. */
   header: ReactNode;
+  isConfirmation?: boolean;
   onDismiss: () => void;
 }
 
@@ -28,7 +31,13 @@ const TRANSITION_DURATION_MS = 200;
 const DISMISS_DRAG_DISTANCE = 80;
 
 /** The backdrop, motion and keyboard handling of a `Sheet`. Paper has no bottom sheet. */
-export function SheetFrame({ label, header, onDismiss, children }: SheetFrameProps): ReactElement {
+export function SheetFrame({
+  label,
+  header,
+  isConfirmation,
+  onDismiss,
+  children,
+}: SheetFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dragDistance = useSharedValue(0);
@@ -49,39 +58,45 @@ export function SheetFrame({ label, header, onDismiss, children }: SheetFramePro
         exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={styles.fill}
+      <DoubleTapGuard
+        isFlexible
+        isActiveOnMount={isConfirmation}
+        testID={isConfirmation ? 'confirmation' : undefined}
       >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onDismiss}
-          style={[styles.dismissArea, { minHeight: insets.top + SPACING.xl }]}
-        />
-        <Animated.View
-          entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
-          exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
-          style={styles.shrinkable}
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.fill}
         >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onDismiss}
+            style={[styles.dismissArea, { minHeight: insets.top + SPACING.xl }]}
+          />
           <Animated.View
-            role="dialog"
-            aria-modal
-            aria-label={label}
-            onAccessibilityEscape={onDismiss}
-            style={[styles.sheet, styles.shrinkable, { paddingBottom: insets.bottom }, dragStyle]}
+            entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
+            exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
+            style={styles.shrinkable}
           >
-            <GestureDetector gesture={dragGesture}>
-              <View>
-                <View style={styles.handle} />
-                {header}
-              </View>
-            </GestureDetector>
-            {children}
+            <Animated.View
+              role="dialog"
+              aria-modal
+              aria-label={label}
+              onAccessibilityEscape={onDismiss}
+              style={[styles.sheet, styles.shrinkable, { paddingBottom: insets.bottom }, dragStyle]}
+            >
+              <GestureDetector gesture={dragGesture}>
+                <View>
+                  <View style={styles.handle} />
+                  {header}
+                </View>
+              </GestureDetector>
+              {children}
+            </Animated.View>
           </Animated.View>
-        </Animated.View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </DoubleTapGuard>
     </View>
   );
 }

@@ -13,7 +13,7 @@ interface TextProps extends NativeTextProps {
 
 const MAX_FONT_SCALE = 2;
 // Text that is already large grows less, as it does in the phone's own apps.
-const MAX_TITLE_FONT_SCALE = 1.5;
+const MAX_TITLE_FONT_SCALE = 1.35;
 const TITLE_VARIANTS: TextVariant[] = ['display', 'title'];
 
 export function Text({

@@ -28,7 +28,7 @@ export function AmountRow({
   const isNarrow = useIsWindowNarrow();
   return (
     <Row gap="md" style={styles.row}>
-<AdaptiveRow isFlexible leading={leading}>
+      <AdaptiveRow isFlexible leading={leading}>
         <Row isWrapping style={styles.titleLine}>
           <Text variant="bodyStrong" style={isNarrow ? styles.fullWidthTitle : styles.title}>
             {title}

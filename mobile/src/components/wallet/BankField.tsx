@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import type { BankCode } from '@/api/generated';
 import { FieldError } from '@/components/ui/FieldError';
@@ -39,19 +38,17 @@ export function BankField({ control }: { control: Control<WithdrawalFormValues> 
       />
       <FieldError message={fieldState.error?.message} />
       {isSheetOpen && (
-        <Portal>
-          <Sheet title={t('wallet.account.chooseBank')} onClose={() => setIsSheetOpen(false)}>
-            {BANK_CODES.map((bankCode) => (
-              <RadioRow
-                key={bankCode}
-                leading={<BankIcon bankCode={bankCode} />}
-                title={t(`wallet.banks.${bankCode}`)}
-                isSelected={bankCode === field.value}
-                onSelect={() => selectBank(bankCode)}
-              />
-            ))}
-          </Sheet>
-        </Portal>
+        <Sheet title={t('wallet.account.chooseBank')} onClose={() => setIsSheetOpen(false)}>
+          {BANK_CODES.map((bankCode) => (
+            <RadioRow
+              key={bankCode}
+              leading={<BankIcon bankCode={bankCode} />}
+              title={t(`wallet.banks.${bankCode}`)}
+              isSelected={bankCode === field.value}
+              onSelect={() => selectBank(bankCode)}
+            />
+          ))}
+        </Sheet>
       )}
     </Column>
   );

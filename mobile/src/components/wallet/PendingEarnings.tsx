@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import type { WalletSummary } from '@/api/generated';
 import { IconCircle } from '@/components/ui/IconCircle';
@@ -39,23 +38,21 @@ export function PendingEarnings({ wallet }: { wallet: WalletSummary }): ReactEle
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Portal>
-          <Sheet
-            title={t('wallet.pending.sheetTitle')}
-            subtitle={t('wallet.pending.explanation')}
-            onClose={() => setIsSheetOpen(false)}
-          >
-            {earnings.map(({ bookingId, amountSatang, availableAt }) => (
-              <ListRow
-                key={bookingId}
-                icon={availableAt ? 'time-outline' : 'pause-circle-outline'}
-                title={formatExactBaht(amountSatang)}
-                subtitle={describeAvailability(availableAt)}
-                onPress={() => navigation.navigate('BookingDetail', { bookingId })}
-              />
-            ))}
-          </Sheet>
-        </Portal>
+        <Sheet
+          title={t('wallet.pending.sheetTitle')}
+          subtitle={t('wallet.pending.explanation')}
+          onClose={() => setIsSheetOpen(false)}
+        >
+          {earnings.map(({ bookingId, amountSatang, availableAt }) => (
+            <ListRow
+              key={bookingId}
+              icon={availableAt ? 'time-outline' : 'pause-circle-outline'}
+              title={formatExactBaht(amountSatang)}
+              subtitle={describeAvailability(availableAt)}
+              onPress={() => navigation.navigate('BookingDetail', { bookingId })}
+            />
+          ))}
+        </Sheet>
       )}
     </>
   );

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { RefreshControl, useWindowDimensions } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import { type OverrideDraft, OverrideSheet } from '@/components/availability/OverrideSheet';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -69,11 +68,7 @@ export function WeekView(): ReactElement {
           )}
         </QueryContent>
       </WeekSwipe>
-      {draft && (
-        <Portal>
-          <OverrideSheet {...draft} onClose={() => setDraft(null)} />
-        </Portal>
-      )}
+      {draft && <OverrideSheet {...draft} onClose={() => setDraft(null)} />}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import type { AdminPayment } from '@/api/generated';
 import { StaffPaymentRow } from '@/components/finance/StaffPaymentRow';
@@ -56,9 +55,7 @@ export function PaymentLookupScreen({ route }: ScreenProps<'PaymentLookup'>): Re
         }
       />
       {openPayment && (
-        <Portal>
-          <TransferSheet payment={openPayment} onClose={() => setSelectedPayment(null)} />
-        </Portal>
+        <TransferSheet payment={openPayment} onClose={() => setSelectedPayment(null)} />
       )}
     </Screen>
   );

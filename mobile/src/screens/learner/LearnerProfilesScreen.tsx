@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import type { LearnerProfileItem } from '@/api/generated';
 import { LearnerProfileList } from '@/components/learners/LearnerProfileList';
@@ -26,11 +25,7 @@ export function LearnerProfilesScreen(): ReactElement {
           />
         )}
       </QueryContent>
-      {sheet && (
-        <Portal>
-          <LearnerProfileSheet profile={sheet.profile} onClose={() => setSheet(null)} />
-        </Portal>
-      )}
+      {sheet && <LearnerProfileSheet profile={sheet.profile} onClose={() => setSheet(null)} />}
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import { BookingChangeButtons } from '@/components/booking/BookingChangeButtons';
 import { BookingFooter } from '@/components/booking/BookingFooter';
@@ -72,14 +71,12 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
             </ScrollContent>
             <BookingFooter booking={booking} onReview={() => setSheetName('review')} />
             {sheetName && (
-              <Portal>
-                <BookingSheet
-                  name={sheetName}
-                  booking={booking}
-                  onOpen={setSheetName}
-                  onClose={() => setSheetName(null)}
-                />
-              </Portal>
+              <BookingSheet
+                name={sheetName}
+                booking={booking}
+                onOpen={setSheetName}
+                onClose={() => setSheetName(null)}
+              />
             )}
           </Fragment>
         )}

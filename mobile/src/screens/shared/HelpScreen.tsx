@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import { CancellationRules } from '@/components/help/CancellationRules';
 import { HelpTopicSheet } from '@/components/help/HelpTopicSheet';
@@ -53,11 +52,7 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactElement {
         <InlineQueryState query={configQuery} skeleton={<SkeletonRows rowCount={2} />} />
         {configQuery.data && <OperatorLinks termsUrl={configQuery.data.termsUrl} />}
       </ScrollContent>
-      {openTopic && (
-        <Portal>
-          <HelpTopicSheet topic={openTopic} onClose={() => setOpenTopic(null)} />
-        </Portal>
-      )}
+      {openTopic && <HelpTopicSheet topic={openTopic} onClose={() => setOpenTopic(null)} />}
     </Screen>
   );
 }

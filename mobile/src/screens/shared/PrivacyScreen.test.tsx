@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import { getSessionToken } from '@/store/session';
@@ -56,12 +56,12 @@ describe('export', () => {
 });
 
 describe('deletion', () => {
-  it('opens covered, so that a double tap does not confirm', async () => {
+  it('does not confirm on the second tap of a double tap', async () => {
     await pressButton('Delete my account');
 
-    expect(
-      screen.getByTestId('double-tap-overlay', { includeHiddenElements: true }),
-    ).toBeOnTheScreen();
+    await userEvent.press(screen.getByRole('button', { name: 'Delete for good' }));
+
+    expect(listRequests('delete', '/me')).toEqual([]);
   });
 
   it('sends nothing when the user keeps the account', async () => {

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Portal } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { DeleteAccountSheet } from '@/components/account/DeleteAccountSheet';
 import { FeatureCard } from '@/components/account/FeatureCard';
@@ -69,15 +69,9 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
         <RetentionSection />
       </ScrollContent>
       {openSheet === 'help' && (
-        <Portal>
-          <HelpTopicSheet topic="privacy" onClose={() => setOpenSheet(null)} />
-        </Portal>
+        <HelpTopicSheet topic="privacy" onClose={() => setOpenSheet(null)} />
       )}
-      {openSheet === 'deletion' && (
-        <Portal>
-          <DeleteAccountSheet onClose={() => setOpenSheet(null)} />
-        </Portal>
-      )}
+      {openSheet === 'deletion' && <DeleteAccountSheet onClose={() => setOpenSheet(null)} />}
     </Screen>
   );
 }

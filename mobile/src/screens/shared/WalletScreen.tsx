@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import type { WalletTxnItem } from '@/api/generated';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -67,9 +66,7 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactElemen
         )}
       </QueryContent>
       {openWithdrawal && (
-        <Portal>
-          <WithdrawalSheet withdrawal={openWithdrawal} onClose={() => setOpenTransactionId(null)} />
-        </Portal>
+        <WithdrawalSheet withdrawal={openWithdrawal} onClose={() => setOpenTransactionId(null)} />
       )}
     </Screen>
   );

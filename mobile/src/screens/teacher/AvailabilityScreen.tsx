@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import type { Availability } from '@/api/generated';
 import { CoveredLessonsSheet } from '@/components/availability/CoveredLessonsSheet';
@@ -68,13 +67,7 @@ function AvailabilityContent({
       )}
       <OverridesSection availability={editor.availability} />
       {changeToReview && (
-        <Portal>
-          <CoveredLessonsSheet
-            change={changeToReview}
-            onSaved={closeReview}
-            onClose={closeReview}
-          />
-        </Portal>
+        <CoveredLessonsSheet change={changeToReview} onSaved={closeReview} onClose={closeReview} />
       )}
     </ScrollContent>
   );

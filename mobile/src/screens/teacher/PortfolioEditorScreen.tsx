@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import type { PortfolioItemView } from '@/api/generated';
 import { MediaGrid } from '@/components/media/MediaGrid';
@@ -80,14 +79,12 @@ function PortfolioContent({ items }: { items: PortfolioItemView[] }): ReactEleme
         />
       </Footer>
       {isSheetOpen && (
-        <Portal>
-          <MediaSourceSheet
-            purpose="portfolio"
-            maxCount={MAX_PORTFOLIO_ITEMS - totalCount}
-            onPick={uploadQueue.startUploads}
-            onClose={() => setIsSheetOpen(false)}
-          />
-        </Portal>
+        <MediaSourceSheet
+          purpose="portfolio"
+          maxCount={MAX_PORTFOLIO_ITEMS - totalCount}
+          onPick={uploadQueue.startUploads}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import { FeatureCard } from '@/components/account/FeatureCard';
 import { ReviewRow } from '@/components/review/ReviewRow';
@@ -68,13 +67,11 @@ export function ReceivedReviewScreen({
         }
       </QueryContent>
       {reportedReviewId !== null && (
-        <Portal>
-          <ReportSheet
-            targetKind="review"
-            targetId={reportedReviewId}
-            onClose={() => setReportedReviewId(null)}
-          />
-        </Portal>
+        <ReportSheet
+          targetKind="review"
+          targetId={reportedReviewId}
+          onClose={() => setReportedReviewId(null)}
+        />
       )}
     </Screen>
   );

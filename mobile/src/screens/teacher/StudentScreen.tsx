@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import { UserSafetySheet } from '@/components/safety/UserSafetySheet';
 import { LastNoteSection } from '@/components/student/LastNoteSection';
@@ -67,13 +66,11 @@ export function StudentScreen({ route }: ScreenProps<'Student'>): ReactElement {
             </ScrollContent>
             {student.isReachable && <SuggestionFooter student={student} />}
             {isMenuOpen && (
-              <Portal>
-                <UserSafetySheet
-                  user={student.learner}
-                  isBlocked={student.isBlockedByViewer}
-                  onClose={() => setIsMenuOpen(false)}
-                />
-              </Portal>
+              <UserSafetySheet
+                user={student.learner}
+                isBlocked={student.isBlockedByViewer}
+                onClose={() => setIsMenuOpen(false)}
+              />
             )}
           </>
         )}
