@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Artwork } from '@/components/ui/Artwork';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ArtworkName } from '@/constants/artwork';
@@ -20,15 +20,12 @@ export function FeatureCard({ title, subtitle, artwork, onPress }: FeatureCardPr
   return (
     <Touchable onPress={onPress} style={styles.button}>
       <Card variant="tinted">
-        <Row gap="md">
-          <Column isFlexible>
-            <Text variant="bodyStrong">{title}</Text>
-            <Text variant="caption" color="textSecondary">
-              {subtitle}
-            </Text>
-          </Column>
-          <Artwork name={artwork} size={48} />
-        </Row>
+        <AdaptiveRow illustration={<Artwork name={artwork} size={48} />}>
+          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        </AdaptiveRow>
       </Card>
     </Touchable>
   );

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Artwork } from '@/components/ui/Artwork';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING, TINTS } from '@/constants/theme';
@@ -37,22 +37,25 @@ export function QueueCard({ name, count }: QueueCardProps): ReactElement {
   return (
     <Touchable onPress={() => navigation.navigate(routeName)}>
       <Card>
-        <Row gap="md">
-          <View style={[styles.tile, { backgroundColor: tint }]}>
-            <Artwork name={artwork} size={40} />
-          </View>
-          <Column isFlexible>
-            <Text variant="bodyStrong">{t(`admin.home.${name}.title`)}</Text>
-            <Text variant="caption" color="textSecondary">
-              {isEmpty ? t('admin.home.emptyQueue') : t(`admin.home.${name}.subtitle`)}
-            </Text>
-          </Column>
-          {isEmpty ? (
-            <Icon name="checkmark-circle" size={26} color="success" />
-          ) : (
-            <Text variant="title">{countText}</Text>
-          )}
-        </Row>
+        <AdaptiveRow
+          leading={
+            <View style={[styles.tile, { backgroundColor: tint }]}>
+              <Artwork name={artwork} size={40} />
+            </View>
+          }
+          trailing={
+            isEmpty ? (
+              <Icon name="checkmark-circle" size={26} color="success" />
+            ) : (
+              <Text variant="title">{countText}</Text>
+            )
+          }
+        >
+          <Text variant="bodyStrong">{t(`admin.home.${name}.title`)}</Text>
+          <Text variant="caption" color="textSecondary">
+            {isEmpty ? t('admin.home.emptyQueue') : t(`admin.home.${name}.subtitle`)}
+          </Text>
+        </AdaptiveRow>
       </Card>
     </Touchable>
   );

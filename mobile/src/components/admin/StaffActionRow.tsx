@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StaffActionItem, StaffActionKind } from '@/api/generated';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { IconCircle, type IconCircleProps } from '@/components/ui/IconCircle';
-import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
 import { createEnumTable } from '@/constants/enumTable';
@@ -37,24 +37,21 @@ export function StaffActionRow({ action }: { action: StaffActionItem }): ReactEl
   const styles = useStyles();
 
   return (
-    <Row gap="md" style={styles.row}>
-      <IconCircle {...ACTION_ICONS[action.kind]} />
-      <Column isFlexible>
-        <Text variant="bodyStrong">
-          {joinDetails(t(`admin.log.kinds.${action.kind}`), getDisplayName(action.affectedUser))}
-        </Text>
-        {action.resolution && (
-          <Text variant="control">{t(`safety.decision.titles.${action.resolution}`)}</Text>
+    <AdaptiveRow style={styles.row} leading={<IconCircle {...ACTION_ICONS[action.kind]} />}>
+      <Text variant="bodyStrong">
+        {joinDetails(t(`admin.log.kinds.${action.kind}`), getDisplayName(action.affectedUser))}
+      </Text>
+      {action.resolution && (
+        <Text variant="control">{t(`safety.decision.titles.${action.resolution}`)}</Text>
+      )}
+      {action.reason !== null && <UserText text={action.reason} />}
+      <Text variant="caption" color="textSecondary">
+        {joinDetails(
+          t('admin.log.actor', { name: getDisplayName(action.actor) }),
+          formatDateTime(action.createdAt),
         )}
-        {action.reason !== null && <UserText text={action.reason} />}
-        <Text variant="caption" color="textSecondary">
-          {joinDetails(
-            t('admin.log.actor', { name: getDisplayName(action.actor) }),
-            formatDateTime(action.createdAt),
-          )}
-        </Text>
-      </Column>
-    </Row>
+      </Text>
+    </AdaptiveRow>
   );
 }
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { TeacherApplication } from '@/api/generated';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Artwork } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Footer } from '@/components/ui/Footer';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
 import { SPACING } from '@/constants/theme';
@@ -43,17 +43,16 @@ export function ApplicationStatus({ application, onEdit }: ApplicationStatusProp
           variant="tinted"
           style={[styles.banner, isRejected && { backgroundColor: colors.warningContainer }]}
         >
-          <Row gap="md">
-            <Column isFlexible>
-              <Text role="heading" variant="subtitle">
-                {t(`application.status.${status}.title`)}
-              </Text>
-              <Text variant="caption" color="textSecondary">
-                {t(`application.status.${status}.time`, { time })}
-              </Text>
-            </Column>
-            <Artwork name={isRejected ? 'notebook' : 'hourglass'} size={52} />
-          </Row>
+          <AdaptiveRow
+            illustration={<Artwork name={isRejected ? 'notebook' : 'hourglass'} size={52} />}
+          >
+            <Text role="heading" variant="subtitle">
+              {t(`application.status.${status}.title`)}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {t(`application.status.${status}.time`, { time })}
+            </Text>
+          </AdaptiveRow>
           <UserText text={application.rejectReason ?? t('application.status.pending.message')} />
         </Card>
         <AboutSummary profile={application} />

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Artwork } from '@/components/ui/Artwork';
 import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { ArtworkName } from '@/constants/artwork';
-import { SPACING } from '@/constants/theme';
 
 interface DocumentPlaceholderProps {
   artwork: ArtworkName;
@@ -16,16 +15,15 @@ interface DocumentPlaceholderProps {
 export function DocumentPlaceholder({ artwork, hint }: DocumentPlaceholderProps): ReactElement {
   return (
     <Card style={styles.card}>
-      <Artwork name={artwork} size={52} />
-      <Column isFlexible>
+      <AdaptiveRow leading={<Artwork name={artwork} size={52} />}>
         <Text variant="caption" color="textSecondary">
           {hint}
         </Text>
-      </Column>
+      </AdaptiveRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, borderStyle: 'dashed' },
+  card: { borderStyle: 'dashed' },
 });

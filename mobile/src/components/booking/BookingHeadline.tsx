@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { BookingDetail } from '@/api/generated';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Artwork } from '@/components/ui/Artwork';
 import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING, TONES } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -25,11 +25,8 @@ export function BookingHeadline({ booking }: { booking: BookingDetail }): ReactE
   useAnnouncement(title);
 
   return (
-    <Card
-      variant="tinted"
-      style={[styles.card, { backgroundColor: colors[TONES[tone].background] }]}
-    >
-      <Column isFlexible>
+    <Card variant="tinted" style={{ backgroundColor: colors[TONES[tone].background] }}>
+      <AdaptiveRow illustration={<Artwork name={artwork} size={60} />}>
         {booking.series && (
           <SectionLabel
             color={TONES[tone].foreground}
@@ -58,13 +55,11 @@ export function BookingHeadline({ booking }: { booking: BookingDetail }): ReactE
             {hint}
           </Text>
         ))}
-      </Column>
-      <Artwork name={artwork} size={60} />
+      </AdaptiveRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
   hint: { marginTop: SPACING.xs },
 });

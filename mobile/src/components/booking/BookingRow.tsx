@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BookingListItem } from '@/api/generated';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Stack';
@@ -9,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsWindowNarrow } from '@/hooks/useIsWindowNarrow';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { getOtherParty } from '@/utils/bookings';
 
@@ -51,19 +53,22 @@ export function BookingRow({ booking, onPress, actions }: BookingRowProps): Reac
   const { formatBaht, formatTimeRange, formatLearnerNames, formatLessonTitle, joinDetails } =
     useFormatters();
   const styles = useStyles();
+  const isNarrow = useIsWindowNarrow();
   const otherParty = getOtherParty(booking);
 
   return (
     <Column style={styles.container}>
       <Touchable onPress={onPress} style={[styles.summary, actions && styles.summaryAboveActions]}>
-        <Avatar user={otherParty} size={AVATAR_SIZE} />
-        <Column isFlexible>
-          <Row gap="sm" style={styles.titleRow}>
-            <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
+        <AdaptiveRow leading={<Avatar user={otherParty} size={AVATAR_SIZE} />}>
+          <AdaptiveRow
+            gap="sm"
+            style={styles.titleRow}
+            trailing={<Text variant="bodyStrong">{formatBaht(booking.totalSatang)}</Text>}
+          >
+            <Text variant="bodyStrong" numberOfLines={2}>
               {formatLessonTitle(booking.subject, otherParty)}
             </Text>
-            <Text variant="bodyStrong">{formatBaht(booking.totalSatang)}</Text>
-          </Row>
+          </AdaptiveRow>
           <Text variant="caption" color="textSecondary">
             {joinDetails(
               formatLearnerNames(booking.learnerProfiles),
@@ -72,24 +77,18 @@ export function BookingRow({ booking, onPress, actions }: BookingRowProps): Reac
             )}
           </Text>
           {!actions && <BookingBadges booking={booking} />}
-        </Column>
+        </AdaptiveRow>
       </Touchable>
-      {actions && <Column style={styles.actions}>{actions}</Column>}
+      {actions && <Column style={!isNarrow && styles.indented}>{actions}</Column>}
     </Column>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   container: { borderBottomWidth: 1, borderBottomColor: colors.divider },
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
-  },
+  summary: { paddingVertical: SPACING.md },
   summaryAboveActions: { paddingBottom: 0 },
   titleRow: { alignItems: 'flex-start' },
-  title: { flex: 1 },
   badges: { marginTop: SPACING.xs },
-  actions: { marginStart: AVATAR_SIZE + SPACING.md },
+  indented: { marginStart: AVATAR_SIZE + SPACING.md },
 }));

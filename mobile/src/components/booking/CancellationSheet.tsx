@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { BookingDetail } from '@/api/generated';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Artwork } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -34,14 +34,13 @@ function RefundSummary({ booking }: { booking: BookingDetail }): ReactElement {
   }
   return (
     <>
-      <Card variant="tinted" style={styles.card}>
-        <Column accessible isFlexible>
+      <Card variant="tinted">
+        <AdaptiveRow accessible illustration={<Artwork name="purse" size={56} />}>
           <Text variant="caption" color="textSecondary">
             {t(`booking.cancellation.refundLabels.${booking.viewerRole}`, { name })}
           </Text>
           <Text variant="display">{formatBaht(refundSatang)}</Text>
-        </Column>
-        <Artwork name="purse" size={56} />
+        </AdaptiveRow>
       </Card>
       {rule && <Text color="textSecondary">{t(`booking.cancellation.rules.${rule}`)}</Text>}
     </>
@@ -114,7 +113,3 @@ export function CancellationSheet({ booking, onClose }: CancellationSheetProps):
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
-});

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { BookingDetail } from '@/api/generated';
 import { RatingText } from '@/components/teacher/RatingText';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
@@ -20,15 +21,12 @@ import { getOtherParty, isActionAllowed } from '@/utils/bookings';
 function TeacherIdentity({ booking }: { booking: BookingDetail }): ReactElement {
   const { getDisplayName } = useFormatters();
   return (
-    <Row gap="md">
-      <Avatar user={booking.teacher} size={48} />
-      <Column isFlexible>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {getDisplayName(booking.teacher)}
-        </Text>
-        <RatingText ratingAvg={booking.teacherRatingAvg} ratingCount={booking.teacherRatingCount} />
-      </Column>
-    </Row>
+    <AdaptiveRow leading={<Avatar user={booking.teacher} size={48} />}>
+      <Text variant="bodyStrong" numberOfLines={2}>
+        {getDisplayName(booking.teacher)}
+      </Text>
+      <RatingText ratingAvg={booking.teacherRatingAvg} ratingCount={booking.teacherRatingCount} />
+    </AdaptiveRow>
   );
 }
 
@@ -40,20 +38,21 @@ function LearnerIdentity({ booking }: { booking: BookingDetail }): ReactElement 
   const [profile] = booking.learnerProfiles;
   const name = getDisplayName(booking.learner);
   return (
-    <Row gap="md">
-      <Avatar
-        user={profile ? { name: profile.name, avatarUrl: null } : booking.learner}
-        size={48}
-      />
-      <Column isFlexible>
-        <Text variant="bodyStrong">{profile ? title : name}</Text>
-        <Text variant="caption" color="textSecondary">
-          {profile
-            ? joinDetails(...details, t('booking.detail.bookedBy', { name }))
-            : joinDetails(title, ...details)}
-        </Text>
-      </Column>
-    </Row>
+    <AdaptiveRow
+      leading={
+        <Avatar
+          user={profile ? { name: profile.name, avatarUrl: null } : booking.learner}
+          size={48}
+        />
+      }
+    >
+      <Text variant="bodyStrong">{profile ? title : name}</Text>
+      <Text variant="caption" color="textSecondary">
+        {profile
+          ? joinDetails(...details, t('booking.detail.bookedBy', { name }))
+          : joinDetails(title, ...details)}
+      </Text>
+    </AdaptiveRow>
   );
 }
 
@@ -67,37 +66,42 @@ export function OtherPartyRow({ booking }: { booking: BookingDetail }): ReactEle
   const name = getFirstName(otherParty);
 
   return (
-    <Row gap="sm" style={styles.row}>
-      <Column isFlexible>
-        {booking.viewerRole === 'learner' ? (
-          <Touchable
-            onPress={() => navigation.navigate('TeacherProfile', { teacherId: otherParty.id })}
-          >
-            <TeacherIdentity booking={booking} />
-          </Touchable>
-        ) : (
-          <LearnerIdentity booking={booking} />
-        )}
-      </Column>
-      {isActionAllowed(booking, 'chat') && (
-        <IconButton
-          icon="chatbubble-outline"
-          variant="outlined"
-          label={t('booking.actions.chat', { name })}
-          disabled={isOpening}
-          onPress={() => openConversation(otherParty.id)}
-        />
+    <AdaptiveRow
+      gap="sm"
+      style={styles.row}
+      trailing={
+        <Row gap="sm">
+          {isActionAllowed(booking, 'chat') && (
+            <IconButton
+              icon="chatbubble-outline"
+              variant="outlined"
+              label={t('booking.actions.chat', { name })}
+              disabled={isOpening}
+              onPress={() => openConversation(otherParty.id)}
+            />
+          )}
+          {isActionAllowed(booking, 'call') && (
+            <IconButton
+              icon="call-outline"
+              variant="outlined"
+              label={t('booking.actions.call', { name })}
+              requiresNetwork
+              onPress={() => startCall(otherParty, 'voice')}
+            />
+          )}
+        </Row>
+      }
+    >
+      {booking.viewerRole === 'learner' ? (
+        <Touchable
+          onPress={() => navigation.navigate('TeacherProfile', { teacherId: otherParty.id })}
+        >
+          <TeacherIdentity booking={booking} />
+        </Touchable>
+      ) : (
+        <LearnerIdentity booking={booking} />
       )}
-      {isActionAllowed(booking, 'call') && (
-        <IconButton
-          icon="call-outline"
-          variant="outlined"
-          label={t('booking.actions.call', { name })}
-          requiresNetwork
-          onPress={() => startCall(otherParty, 'voice')}
-        />
-      )}
-    </Row>
+    </AdaptiveRow>
   );
 }
 

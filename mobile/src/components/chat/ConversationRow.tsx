@@ -3,6 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -99,14 +100,11 @@ export const ConversationRow = memo(function ConversationRow({
     >
       <Avatar user={conversation.otherUser} size={52} />
       <Column isFlexible>
-        <Row gap="sm">
-          <Column isFlexible>
-            <Text variant="bodyStrong" numberOfLines={1}>
-              {getDisplayName(conversation.otherUser)}
-            </Text>
-          </Column>
-          <ActivityTime conversation={conversation} />
-        </Row>
+        <AdaptiveRow gap="sm" trailing={<ActivityTime conversation={conversation} />}>
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {getDisplayName(conversation.otherUser)}
+          </Text>
+        </AdaptiveRow>
         <PreviewLine conversation={conversation} />
       </Column>
     </Touchable>

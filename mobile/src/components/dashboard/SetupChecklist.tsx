@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Artwork } from '@/components/ui/Artwork';
 import { Card } from '@/components/ui/Card';
 import { Chevron, Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
@@ -70,17 +71,14 @@ export function SetupChecklist(): ReactElement | null {
 
   return (
     <Card variant="tinted" style={styles.card}>
-      <Row gap="md">
-        <Column isFlexible>
-          <Text role="heading" variant="heading">
-            {t('dashboard.setup.title')}
-          </Text>
-          <Text variant="captionStrong" color="accentText">
-            {t('dashboard.setup.progress', { done: doneCount, total: steps.length })}
-          </Text>
-        </Column>
-        <Artwork name="celebration" size={44} />
-      </Row>
+      <AdaptiveRow illustration={<Artwork name="celebration" size={44} />}>
+        <Text role="heading" variant="heading">
+          {t('dashboard.setup.title')}
+        </Text>
+        <Text variant="captionStrong" color="accentText">
+          {t('dashboard.setup.progress', { done: doneCount, total: steps.length })}
+        </Text>
+      </AdaptiveRow>
       {steps.map((step) => (
         <SetupStepRow key={step.name} {...step} />
       ))}

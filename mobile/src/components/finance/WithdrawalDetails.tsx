@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { StaffWithdrawal } from '@/api/generated';
 import { UserRow } from '@/components/admin/UserRow';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -36,8 +37,7 @@ function TransferCard({ withdrawal }: WithdrawalProps): ReactElement {
   return (
     <AmountCard label={t('finance.review.amount')} amountSatang={withdrawal.amountSatang}>
       <Row gap="md">
-        <BankIcon bankCode={withdrawal.bankCode} />
-        <Column isFlexible>
+        <AdaptiveRow isFlexible leading={<BankIcon bankCode={withdrawal.bankCode} />}>
           <Text variant="caption" color="onDarkSecondary">
             {t(`wallet.banks.${withdrawal.bankCode}`)}
           </Text>
@@ -46,7 +46,7 @@ function TransferCard({ withdrawal }: WithdrawalProps): ReactElement {
               accountNumber ? formatAccountNumber(accountNumber) : `••••••${accountLastDigits}`,
             )}
           </Text>
-        </Column>
+        </AdaptiveRow>
         {accountNumber ? (
           <IconButton
             variant="accent"

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -22,17 +23,20 @@ export function CancellationRules(): ReactElement {
         {t('account.help.cancellation.title')}
       </Text>
       {RULES.map(({ situation, refund }) => (
-        <Row key={situation} accessible gap="md">
-          <Column isFlexible>
-            <Text variant="bodyStrong">{t(`account.help.cancellation.${situation}.title`)}</Text>
-            <Text variant="caption" color="textSecondary">
-              {t(`account.help.cancellation.${situation}.detail`)}
+        <AdaptiveRow
+          key={situation}
+          accessible
+          trailing={
+            <Text variant="subtitle" color="accentText">
+              {t(`account.help.cancellation.${refund}`)}
             </Text>
-          </Column>
-          <Text variant="subtitle" color="accentText">
-            {t(`account.help.cancellation.${refund}`)}
+          }
+        >
+          <Text variant="bodyStrong">{t(`account.help.cancellation.${situation}.title`)}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t(`account.help.cancellation.${situation}.detail`)}
           </Text>
-        </Row>
+        </AdaptiveRow>
       ))}
       <Column style={styles.note}>
         <Text variant="caption" color="textSecondary">

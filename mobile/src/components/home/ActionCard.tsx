@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Artwork } from '@/components/ui/Artwork';
 import { Chevron } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
@@ -30,8 +31,7 @@ export function ActionCard({
   return (
     <Row gap="sm" isWrapping style={styles.card}>
       <Touchable onPress={onPress} style={styles.summary}>
-        <Artwork name={artwork} size={40} />
-        <Column isFlexible>
+        <AdaptiveRow isFlexible leading={<Artwork name={artwork} size={40} />}>
           <Text variant="bodyStrong">{title}</Text>
           {detail !== undefined && (
             <Text variant="caption" color="textSecondary">
@@ -43,7 +43,7 @@ export function ActionCard({
               {hint}
             </Text>
           )}
-        </Column>
+        </AdaptiveRow>
         {!children && <Chevron />}
       </Touchable>
       {children && <Column style={styles.action}>{children}</Column>}

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { BookingStatus, RegularTeacher } from '@/api/generated';
 import { BookAgainButton } from '@/components/booking/BookAgainButton';
 import { BookingStatusBadge } from '@/components/booking/BookingStatusBadge';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -40,22 +41,19 @@ function LessonSummary({ item }: Pick<RegularTeacherCardProps, 'item'>): ReactEl
     hasNextLesson && booking.seriesLength > 1 && t('series.home.left', { count: remainingCount }),
   );
   return (
-    <Row gap="md">
-      <Avatar user={booking.teacher} size={44} />
-      <Column isFlexible>
-        <Text variant="bodyStrong">{formatLessonTitle(booking.subject, booking.teacher)}</Text>
-        <Text variant="captionStrong" color={hasNextLesson ? 'accentText' : 'textSecondary'}>
-          {hasNextLesson
-            ? t('common.dates.dateAndTime', { date, time: formatTime(booking.startAt) })
-            : t('series.home.lastLesson', { date })}
+    <AdaptiveRow leading={<Avatar user={booking.teacher} size={44} />}>
+      <Text variant="bodyStrong">{formatLessonTitle(booking.subject, booking.teacher)}</Text>
+      <Text variant="captionStrong" color={hasNextLesson ? 'accentText' : 'textSecondary'}>
+        {hasNextLesson
+          ? t('common.dates.dateAndTime', { date, time: formatTime(booking.startAt) })
+          : t('series.home.lastLesson', { date })}
+      </Text>
+      {details !== '' && (
+        <Text variant="caption" color="textSecondary">
+          {details}
         </Text>
-        {details !== '' && (
-          <Text variant="caption" color="textSecondary">
-            {details}
-          </Text>
-        )}
-      </Column>
-    </Row>
+      )}
+    </AdaptiveRow>
   );
 }
 

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { NotificationItem } from '@/api/generated';
-import { Column, Row } from '@/components/ui/Stack';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -30,16 +31,18 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       onPress={onPress}
       style={styles.row}
     >
-      <NotificationIcon kind={kind} />
-      <Column isFlexible>
-        <Row gap="sm" style={styles.titleLine}>
-          <Text variant={isRead ? 'body' : 'bodyStrong'} style={styles.text}>
-            {isolateText(title)}
-          </Text>
-          <Text variant="caption" color={isRead ? 'textSecondary' : 'accentText'}>
-            {time}
-          </Text>
-        </Row>
+      <AdaptiveRow style={styles.content} leading={<NotificationIcon kind={kind} />}>
+        <AdaptiveRow
+          gap="sm"
+          style={styles.titleLine}
+          trailing={
+            <Text variant="caption" color={isRead ? 'textSecondary' : 'accentText'}>
+              {time}
+            </Text>
+          }
+        >
+          <Text variant={isRead ? 'body' : 'bodyStrong'}>{isolateText(title)}</Text>
+        </AdaptiveRow>
         <Row gap="lg">
           <Text variant="caption" color="textSecondary" style={styles.text}>
             {isolateText(body)}
@@ -47,19 +50,18 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
           <View style={[styles.mark, !isRead && styles.unreadMark]} />
         </Row>
         <TimeOffMessage notification={notification} />
-      </Column>
+      </AdaptiveRow>
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   row: {
-    flexDirection: 'row',
-    gap: SPACING.md,
     paddingVertical: SPACING.md,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
+  content: { alignItems: 'flex-start' },
   titleLine: { alignItems: 'baseline' },
   text: { flex: 1 },
   mark: {

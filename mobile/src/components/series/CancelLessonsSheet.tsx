@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { BookingListItem } from '@/api/generated';
 import { ClosingReasonField } from '@/components/booking/ClosingReasonField';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Button } from '@/components/ui/Button';
 import { InlineQueryState } from '@/components/ui/InlineQueryState';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useCancelLessonsMutation } from '@/hooks/useBookingMutations';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -56,16 +57,17 @@ export function CancelLessonsSheet({
     <>
       <ErrorNotice error={cancelMutation.error} />
       {refundSatang > 0 && (
-        <Row accessible aria-live="polite" gap="md">
-          <Column isFlexible>
-            <Text color="textSecondary">
-              {t(`booking.cancellation.refundLabels.${booking.viewerRole}`, {
-                name: getFirstName(otherParty),
-              })}
-            </Text>
-          </Column>
-          <Text variant="heading">{formatBaht(refundSatang)}</Text>
-        </Row>
+        <AdaptiveRow
+          accessible
+          aria-live="polite"
+          trailing={<Text variant="heading">{formatBaht(refundSatang)}</Text>}
+        >
+          <Text color="textSecondary">
+            {t(`booking.cancellation.refundLabels.${booking.viewerRole}`, {
+              name: getFirstName(otherParty),
+            })}
+          </Text>
+        </AdaptiveRow>
       )}
       <Button
         variant="danger"

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Subject } from '@/api/generated';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Artwork } from '@/components/ui/Artwork';
 import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
 import { SPACING } from '@/constants/theme';
@@ -25,8 +25,8 @@ export function SeriesCard({
 }: SeriesCardProps): ReactElement {
   const { formatWeeklyTime } = useFormatters();
   return (
-    <Card variant="tinted" style={styles.card}>
-      <Column isFlexible>
+    <Card variant="tinted">
+      <AdaptiveRow illustration={<Artwork name={SUBJECT_ARTWORK[subject]} size={60} />}>
         <Text role="heading" variant="subtitle">
           {formatWeeklyTime(weeklyStartAt)}
         </Text>
@@ -34,13 +34,11 @@ export function SeriesCard({
         <Text variant="captionStrong" color="accentText" style={styles.hint}>
           {hint}
         </Text>
-      </Column>
-      <Artwork name={SUBJECT_ARTWORK[subject]} size={60} />
+      </AdaptiveRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
   hint: { marginTop: SPACING.xs },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Artwork } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/SectionLabel';
@@ -22,15 +23,12 @@ interface SlotMessageProps {
 export function SlotMessage({ artwork, message, action }: SlotMessageProps): ReactElement {
   const styles = useStyles();
   return (
-    <Row gap="lg" style={styles.message}>
-      <Artwork name={artwork} size={44} />
-      <Column isFlexible>
-        <Text color="textSecondary" aria-live="polite">
-          {message}
-        </Text>
-        {action && <Button {...action} variant="link" isCompact style={styles.action} />}
-      </Column>
-    </Row>
+    <AdaptiveRow gap="lg" style={styles.message} leading={<Artwork name={artwork} size={44} />}>
+      <Text color="textSecondary" aria-live="polite">
+        {message}
+      </Text>
+      {action && <Button {...action} variant="link" isCompact style={styles.action} />}
+    </AdaptiveRow>
   );
 }
 

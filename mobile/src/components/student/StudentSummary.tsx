@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StudentDetail } from '@/api/generated';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -37,22 +38,21 @@ export function StudentSummary({ student }: { student: StudentDetail }): ReactEl
 
   return (
     <Column gap="lg" style={styles.summary}>
-      <Row gap="md">
-        <Avatar user={getAttendee(student)} size={64} />
-        <Column isFlexible>
-          <Text variant="title">
-            {formatLearners(learnerProfiles, now) || getDisplayName(learner)}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {joinDetails(
-              ...subjects.map((subject) => t(`common.subjects.${subject}`)),
-              profile && t(`learners.levels.${profile.level}`),
-              profile && t('students.bookedBy', { name: getDisplayName(learner) }),
-            )}
-          </Text>
-        </Column>
-        {student.isReachable && <OpenChatButton learner={learner} />}
-      </Row>
+      <AdaptiveRow
+        leading={<Avatar user={getAttendee(student)} size={64} />}
+        trailing={student.isReachable && <OpenChatButton learner={learner} />}
+      >
+        <Text variant="title">
+          {formatLearners(learnerProfiles, now) || getDisplayName(learner)}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {joinDetails(
+            ...subjects.map((subject) => t(`common.subjects.${subject}`)),
+            profile && t(`learners.levels.${profile.level}`),
+            profile && t('students.bookedBy', { name: getDisplayName(learner) }),
+          )}
+        </Text>
+      </AdaptiveRow>
       <Row gap="md" isWrapping style={styles.statistics}>
         <Statistic value={formatNumber(student.taughtCount)} caption={t('students.taught')} />
         <Statistic value={formatNumber(student.bookedCount)} caption={t('students.booked')} />

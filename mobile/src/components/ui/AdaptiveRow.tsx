@@ -11,12 +11,15 @@ interface AdaptiveRowProps extends ComponentProps<typeof Column> {
   leading?: ReactNode;
   /** A value, badge or control. */
   trailing?: ReactNode;
+  /** Decorative: large text takes its space. */
+  illustration?: ReactNode;
 }
 
 /** Text between `leading` and `trailing`, which move above and below it at large text sizes. */
 export function AdaptiveRow({
   leading,
   trailing,
+  illustration,
   children,
   style,
   ...rowProps
@@ -29,6 +32,7 @@ export function AdaptiveRow({
         {children}
       </Column>
       {trailing}
+      {!isStacked && illustration}
     </Row>
   );
 }

@@ -14,7 +14,7 @@ import { Touchable } from './Touchable';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
-  /** Decorative: large text takes its space. */
+  /** Decorative, like the chevron: large text takes its space. */
   icon?: IconName;
   /** An avatar or artwork, instead of `icon`. */
   leading?: ReactNode;
@@ -84,7 +84,7 @@ export function ListRow({
   return (
     <Touchable onPress={onPress} requiresNetwork={requiresNetwork} style={styles.row}>
       {content}
-      {hasChevron && <Chevron />}
+      {hasChevron && !isNarrow && <Chevron />}
     </Touchable>
   );
 }

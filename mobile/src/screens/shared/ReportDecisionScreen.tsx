@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DecidedLesson, ReportDecision, ReportSummary, UserSummary } from '@/api/generated';
 import { ContentCopyCard } from '@/components/safety/ContentCopyCard';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Artwork } from '@/components/ui/Artwork';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
@@ -15,7 +16,6 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
-import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -41,17 +41,14 @@ function OutcomeCard({ resolution, resolvedAt, removedContent }: ReportDecision)
   const { formatDateTime } = useFormatters();
   return (
     <Card variant="tinted">
-      <Row gap="md">
-        <Column isFlexible>
-          <Text role="heading" variant="heading">
-            {t(`safety.decision.titles.${resolution}`)}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {formatDateTime(resolvedAt)}
-          </Text>
-        </Column>
-        <Artwork name="shield" size={48} />
-      </Row>
+      <AdaptiveRow illustration={<Artwork name="shield" size={48} />}>
+        <Text role="heading" variant="heading">
+          {t(`safety.decision.titles.${resolution}`)}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {formatDateTime(resolvedAt)}
+        </Text>
+      </AdaptiveRow>
       <Text>
         {removedContent
           ? t('safety.staffReason', { reason: removedContent.reason })
