@@ -1,4 +1,5 @@
 // react-native-web has no text size setting: it reports `fontScale` 1 and ignores the scaling props.
+// `adjustsFontSizeToFit` stays ignored, so text that a phone would shrink is truncated.
 import type { ReactNode } from 'react';
 import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
 import { create } from 'zustand';
@@ -17,7 +18,6 @@ function scaleTextProps(props: TextProps, fontScale: number): TextProps {
   const scaledStyle = {
     fontSize: fontSize && fontSize * multiplier,
     lineHeight: lineHeight && lineHeight * multiplier,
-    textFit: props.adjustsFontSizeToFit ? 'shrink' : undefined,
   };
   return { ...props, style: [props.style, scaledStyle] };
 }

@@ -6,6 +6,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useIsWindowNarrow } from '@/hooks/useIsWindowNarrow';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 interface PickerFieldProps {
@@ -15,15 +16,19 @@ interface PickerFieldProps {
   onPress: () => void;
 }
 
-/** Shows a date or a time, and opens its picker. Fields in a row share its width. */
+/**
+ * Shows a date or a time, and opens its picker. Fields in a wrapping row share its width, or take
+ * a line each at large text sizes.
+ */
 export function PickerField({ label, value, isInvalid, onPress }: PickerFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsWindowNarrow();
   return (
     <Touchable
       aria-label={t('availability.window.fieldLabel', { label, value })}
       onPress={onPress}
-      style={[styles.field, isInvalid && styles.invalid]}
+      style={[styles.field, isNarrow && styles.fullRow, isInvalid && styles.invalid]}
     >
       <Column isFlexible>
         <Text variant="caption" color={isInvalid ? 'error' : 'textSecondary'}>
@@ -48,5 +53,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.outline,
     borderRadius: RADIUS.md,
   },
+  fullRow: { minWidth: '60%' },
   invalid: { borderColor: colors.error },
 }));

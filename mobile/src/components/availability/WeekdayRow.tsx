@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { Switch } from '@/components/ui/Switch';
@@ -32,11 +33,18 @@ export function WeekdayRow({ weekday, windows, onToggle, onEdit }: WeekdayRowPro
 
   return (
     <Row gap="md" style={styles.row}>
-      <Switch label={name} isOn={isTeaching} disabled={isOffline} onChange={onToggle} />
-      <Row isFlexible>
-        <Text aria-hidden variant="bodyStrong" style={styles.name}>
-          {formatDate(getWeekdayDate(weekday), 'weekday')}
-        </Text>
+      <AdaptiveRow
+        isFlexible
+        gap="sm"
+        leading={
+          <Row gap="md">
+            <Switch label={name} isOn={isTeaching} disabled={isOffline} onChange={onToggle} />
+            <Text aria-hidden variant="bodyStrong" style={styles.name}>
+              {formatDate(getWeekdayDate(weekday), 'weekday')}
+            </Text>
+          </Row>
+        }
+      >
         <Row isFlexible isWrapping style={styles.windows}>
           {!isTeaching && <Text color="textSecondary">{t('availability.weekly.notTeaching')}</Text>}
           {windows.map(formatWindow).map((hours, index) => (
@@ -55,7 +63,7 @@ export function WeekdayRow({ weekday, windows, onToggle, onEdit }: WeekdayRowPro
             </Touchable>
           ))}
         </Row>
-      </Row>
+      </AdaptiveRow>
       <IconButton
         icon="add-circle-outline"
         color="textSecondary"
@@ -70,7 +78,7 @@ export function WeekdayRow({ weekday, windows, onToggle, onEdit }: WeekdayRowPro
 
 const useStyles = createThemedStyles((colors) => ({
   row: { paddingVertical: SPACING.xs, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  name: { minWidth: MIN_TOUCH_SIZE, marginEnd: SPACING.sm },
+  name: { minWidth: MIN_TOUCH_SIZE },
   windows: { columnGap: SPACING.xs },
   windowButton: { justifyContent: 'center', maxWidth: '100%', minHeight: MIN_TOUCH_SIZE },
   windowPill: {

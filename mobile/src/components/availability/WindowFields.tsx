@@ -32,7 +32,7 @@ export function WindowFields({ window, trailing, onChange }: WindowFieldsProps):
 
   return (
     <Column>
-      <Row gap="sm">
+      <Row gap="sm" isWrapping>
         <PickerField
           label={t('availability.window.start')}
           value={start}

@@ -2,10 +2,11 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING, TINTS } from '@/constants/theme';
 
@@ -33,16 +34,20 @@ export function FileRow({
 
   return (
     <Card style={styles.card}>
-      <View aria-hidden style={[styles.preview, { backgroundColor: TINTS[tint] }]}>
-        {preview}
-      </View>
-      <Column isFlexible>
+      <AdaptiveRow
+        isFlexible
+        trailing={action}
+        leading={
+          <View aria-hidden style={[styles.preview, { backgroundColor: TINTS[tint] }]}>
+            {preview}
+          </View>
+        }
+      >
         <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
           {name}
         </Text>
         {children}
-      </Column>
-      {action}
+      </AdaptiveRow>
       <IconButton
         icon="close"
         color="textSecondary"
@@ -77,7 +82,6 @@ const styles = StyleSheet.create({
   preview: {
     width: 72,
     height: 56,
-    marginEnd: SPACING.sm,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { OwnPaymentClaim, PaymentDetail } from '@/api/generated';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -41,20 +42,21 @@ export function ClaimedPayment({ payment, claim, bookingId }: ClaimedPaymentProp
     <>
       <ScrollContent>
         <EmptyState artwork="receipt" title={title} message={t('payment.claim.checkingMessage')} />
-        <Card style={styles.card}>
-          <SlipThumbnail slip={claim.slip} width={52} />
-          <Row isFlexible isWrapping style={styles.details}>
-            <Column style={styles.texts}>
-              <Text variant="heading">{formatExactBaht(claim.amountSatang)}</Text>
-              <Text variant="caption" color="textSecondary">
-                {t(claim.slip ? 'payment.claim.slipSentAt' : 'payment.claim.sentAt', { time })}
-              </Text>
-              <Text variant="caption" color="textSecondary" selectable>
-                {t('payment.reference', { reference: payment.reference })}
-              </Text>
-            </Column>
-            <Badge tone="warning" label={t('payment.claim.states.pending')} />
-          </Row>
+        <Card>
+          <AdaptiveRow leading={<SlipThumbnail slip={claim.slip} width={52} />}>
+            <Row isWrapping style={styles.details}>
+              <Column style={styles.texts}>
+                <Text variant="heading">{formatExactBaht(claim.amountSatang)}</Text>
+                <Text variant="caption" color="textSecondary">
+                  {t(claim.slip ? 'payment.claim.slipSentAt' : 'payment.claim.sentAt', { time })}
+                </Text>
+                <Text variant="caption" color="textSecondary" selectable>
+                  {t('payment.reference', { reference: payment.reference })}
+                </Text>
+              </Column>
+              <Badge tone="warning" label={t('payment.claim.states.pending')} />
+            </Row>
+          </AdaptiveRow>
         </Card>
         {bookingId !== undefined && (
           <ListRow
@@ -80,7 +82,6 @@ export function ClaimedPayment({ payment, claim, bookingId }: ClaimedPaymentProp
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
   details: { justifyContent: 'space-between', gap: SPACING.xs },
   texts: { flexShrink: 1 },
 });

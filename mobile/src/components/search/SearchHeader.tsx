@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { NotificationBell } from '@/components/notifications/NotificationBell';
-import { TabHeader } from '@/components/ui/Header';
+import { MAX_HEADER_FONT_SCALE, TabHeader } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
@@ -36,7 +36,12 @@ function AreaButton(): ReactElement {
   return (
     <Touchable onPress={() => navigation.navigate('AreaPicker')} style={styles.areaButton}>
       <Icon name="location" size={16} color="accentText" />
-      <Text variant="control" color="accentText" style={styles.areaLabel}>
+      <Text
+        variant="control"
+        color="accentText"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={styles.areaLabel}
+      >
         {hasOrigin ? t(areaKey, { distance }) : t('search.area.title')}
       </Text>
       <Icon name="chevron-down" size={14} color="accentText" />

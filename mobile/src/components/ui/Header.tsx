@@ -19,7 +19,7 @@ interface HeaderProps {
 
 // A header does not scroll, so its title grows less than the content, as in the phone's own apps.
 export const MAX_HEADER_FONT_SCALE = 1.35;
-const MAX_TAB_HEADER_FONT_SCALE = 1.2;
+const MAX_TAB_HEADER_FONT_SCALE = 1.1;
 
 export function BackButton({ variant }: { variant?: 'filled' }): ReactElement {
   const { t } = useTranslation();

@@ -13,8 +13,11 @@ interface TextProps extends NativeTextProps {
 
 const MAX_FONT_SCALE = 2;
 // Text that is already large grows less, as it does in the phone's own apps.
-const MAX_TITLE_FONT_SCALE = 1.35;
-const TITLE_VARIANTS: TextVariant[] = ['display', 'title'];
+const MAX_TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.15,
+  title: 1.3,
+  subtitle: 1.65,
+};
 
 export function Text({
   variant = 'body',
@@ -25,10 +28,9 @@ export function Text({
 }: TextProps): ReactElement {
   const colors = useColors();
   const writingDirection = useDirection();
-  const maxFontScale = TITLE_VARIANTS.includes(variant) ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE;
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color], writingDirection },
