@@ -49,6 +49,23 @@ test('acceptance check 7: a cancellation three days ahead refunds ฿600 to the 
   await expect(page.getByRole('button', { name: 'Refund' })).toContainText('+฿600.00');
 });
 
+test('typing inside the reason of a cancellation keeps the cursor position', async ({
+  server,
+  openApp,
+}) => {
+  const { learner } = await arrangePaidLesson(server);
+  const page = await openApp(learner);
+  await openListedBooking(page, 'Piano with Ploy');
+  await chooseBookingMenuItem(page, 'Cancel this lesson');
+  const field = page.getByRole('dialog').getByRole('textbox');
+  await field.fill('is ill');
+  await field.press('Home');
+
+  await field.pressSequentially('Mia ');
+
+  await expect(field).toHaveValue('Mia is ill');
+});
+
 test('acceptance check 9: an accepted proposal moves the lesson and frees its old time', async ({
   server,
   openApp,

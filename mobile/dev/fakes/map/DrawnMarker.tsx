@@ -19,7 +19,7 @@ export function DrawnMarker({ marker, offset }: DrawnMarkerProps): ReactElement 
     { transform: [{ translateX: offset.x }, { translateY: offset.y }] },
   ];
   return onPress ? (
-    <Touchable aria-label={label} onPress={onPress} style={style}>
+    <Touchable testID="map-marker" aria-label={label} onPress={onPress} style={style}>
       {content}
     </Touchable>
   ) : (

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { Portal } from 'react-native-paper';
 
 import type { IdentifierKind, StaffUserDetail } from '@/api/generated';
 import { IdentifierRows } from '@/components/account/IdentifierRows';
@@ -13,13 +12,11 @@ export function AccountIdentifiers({ user }: { user: StaffUserDetail }): ReactEl
     <>
       <IdentifierRows user={user} onSelect={canReplace ? setSelectedKind : undefined} />
       {selectedKind && (
-        <Portal>
-          <IdentifierReplacementSheet
-            user={user}
-            kind={selectedKind}
-            onClose={() => setSelectedKind(null)}
-          />
-        </Portal>
+        <IdentifierReplacementSheet
+          user={user}
+          kind={selectedKind}
+          onClose={() => setSelectedKind(null)}
+        />
       )}
     </>
   );

@@ -15,7 +15,7 @@ const VARIANT_COLORS = {
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
 // Four labels share the width of a small phone.
-const MAX_LABEL_SCALE = 1.4;
+const MAX_LABEL_SCALE = 1.2;
 
 interface CallButtonProps extends TouchableProps {
   icon: IconName;

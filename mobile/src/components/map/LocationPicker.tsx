@@ -5,9 +5,11 @@ import { View } from 'react-native';
 import { getAdapters } from '@/adapters/registry';
 import type { GeoPoint } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { usePositionRequest } from '@/hooks/useDevicePosition';
+import { useIsWindowNarrow } from '@/hooks/useIsWindowNarrow';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { MapArea } from '@/utils/maps';
 
@@ -36,6 +38,7 @@ export function LocationPicker({
     setIsPositionKnown(true);
     (onLocate ?? onChange)(position);
   });
+  const isNarrow = useIsWindowNarrow();
   const hasMap = getAdapters().map.isAvailable();
 
   return (
@@ -48,15 +51,26 @@ export function LocationPicker({
           </Text>
         </View>
       )}
-      <Button
-        variant="secondary"
-        isCompact
-        icon="navigate"
-        label={t('search.location.useCurrent')}
-        isLoading={isLocating}
-        onPress={requestPosition}
-        style={styles.locateButton}
-      />
+      {isNarrow ? (
+        <IconButton
+          variant="outlined"
+          icon="navigate"
+          label={t('search.location.useCurrent')}
+          disabled={isLocating}
+          onPress={requestPosition}
+          style={styles.locateButton}
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          isCompact
+          icon="navigate"
+          label={t('search.location.useCurrent')}
+          isLoading={isLocating}
+          onPress={requestPosition}
+          style={styles.locateButton}
+        />
+      )}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { LocationPicker } from '@/components/map/LocationPicker';
 import { DistanceSlider } from '@/components/search/DistanceSlider';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
-import { Header } from '@/components/ui/Header';
+import { Header, MAX_HEADER_FONT_SCALE } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
@@ -40,7 +40,11 @@ export function AreaPickerScreen({ navigation }: ScreenProps<'AreaPicker'>): Rea
   return (
     <Screen>
       <Header title={t('search.area.title')} />
-      <Text color="textSecondary" style={styles.explanation}>
+      <Text
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={styles.explanation}
+      >
         {t('search.area.explanation')}
       </Text>
       <LocationPicker
