@@ -22,16 +22,7 @@ export function ReceiptRow({ receipt }: { receipt: ReceiptView }): ReactElement 
   return (
     <Touchable onPress={() => navigation.navigate('Receipt', { receiptId: receipt.id })}>
       <AmountRow
-        leading={
-          <IconCircle
-            icon={
-              paymentMethod === 'transfer'
-                ? 'business-outline'
-                : PAYMENT_METHOD_ICONS[paymentMethod]
-            }
-            tone="neutral"
-          />
-        }
+        leading={<IconCircle icon={PAYMENT_METHOD_ICONS[paymentMethod]} tone="neutral" />}
         title={
           subject && teacher
             ? formatLessonTitle(subject, teacher)
