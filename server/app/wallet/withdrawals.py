@@ -23,7 +23,6 @@ def request_withdrawal(
     if amount_satang < MIN_WITHDRAWAL_SATANG:
         raise WithdrawalBelowMinimumError(f"{amount_satang=} is below {MIN_WITHDRAWAL_SATANG=}")
     lock_user_with_deadlines(transaction, user.id)
-    ensure_withdrawals_not_held(transaction, user.id)
     return insert_withdrawal(transaction, user.id, withdrawal_input)
 
 
@@ -31,6 +30,7 @@ def insert_withdrawal(
     transaction: Transaction, user_id: str, withdrawal_input: WithdrawalInput
 ) -> Withdrawal:
     """Debit the wallet of a user whom the caller has locked."""
+    ensure_withdrawals_not_held(transaction, user_id)
     amount_satang = withdrawal_input.amount_satang
     spendable_satang = get_spendable_satang(transaction, user_id)
     if amount_satang > spendable_satang:
