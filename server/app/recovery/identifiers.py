@@ -12,6 +12,7 @@ from app.auth.identifiers import (
     normalize_identifier,
 )
 from app.auth.sessions import authenticate_token, lock_identity, revoke_user_sessions
+from app.blocks.carry_over import restore_blocks, retain_blocks
 from app.errors import ForbiddenError, NotFoundError
 from app.rate_limits.service import (
     LONGEST_WINDOW,
@@ -133,8 +134,13 @@ def write_identifier(
     """Set or clear one identifier of the locked `user`, with the safeguards of every change."""
     queue_change_notices(transaction, user, kind)
     hold_withdrawals(transaction, user)
+    if old_identifier := getattr(user, kind):
+        retain_blocks(transaction, user, old_identifier)
+
     setattr(user, kind, identifier)
     try:
         transaction.session.flush()
     except IntegrityError as error:
         raise IdentifierInUseError("identifier belongs to another account") from error
+    if identifier is not None:
+        restore_blocks(transaction, user, identifier)

@@ -1,13 +1,12 @@
 import pytest
 
-from app.blocks.carry_over import retain_blocks
-from app.users.service import get_user
 from tests.account.helpers import delete_account
 from tests.auth.helpers import EMAIL, sign_in
 from tests.blocks.helpers import block_user
 from tests.chat.helpers import post_conversation
-from tests.factories import SignedInUser, create_user, update_user
-from tests.helpers import read_error, read_json, run_transaction
+from tests.factories import SignedInUser, create_user
+from tests.helpers import read_error, read_json
+from tests.recovery.helpers import change_identifier
 
 
 def sign_up(client, identifier):
@@ -43,10 +42,29 @@ def test_block_does_not_reach_another_identifier(client, teacher):
 def test_unblocking_an_account_frees_its_earlier_identifier(client, teacher):
     user = create_user(client, email=EMAIL)
     block_user(client, teacher, user)
-    run_transaction(client, retain_blocks, run_transaction(client, get_user, user.id), EMAIL)
-    update_user(client, user, email="mali@example.com")
+    change_identifier(client, user, "mali@example.com")
     client.delete(f"/blocks/{user.id}", headers=teacher.headers)
 
     sign_up(client, EMAIL)
 
     assert list_blocked_ids(client, teacher) == []
+
+
+def test_block_follows_a_replaced_identifier_to_a_new_account(client, teacher):
+    user = create_user(client, email=EMAIL)
+    block_user(client, teacher, user)
+    change_identifier(client, user, "mali@example.com")
+
+    new_user = sign_up(client, EMAIL)
+
+    assert set(list_blocked_ids(client, teacher)) == {user.id, new_user.id}
+
+
+def test_block_follows_the_identifier_to_an_account_that_adds_it(client, teacher, learner):
+    user = create_user(client, email=EMAIL)
+    block_user(client, teacher, user)
+    delete_account(client, user)
+
+    change_identifier(client, learner, EMAIL)
+
+    assert list_blocked_ids(client, teacher) == [learner.id]

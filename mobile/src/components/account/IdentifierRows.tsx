@@ -34,7 +34,6 @@ export function IdentifierRows({ user, onSelect }: IdentifierRowsProps): ReactEl
             icon={icon}
             title={t(identifier ? `auth.signIn.${kind}` : `account.security.${kind}.add`)}
             subtitle={identifier ? isolateText(formatIdentifier(identifier)) : undefined}
-            requiresNetwork
             onPress={onSelect && (() => onSelect(kind))}
           />
         );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SummaryCard } from '@/components/account/SummaryCard';
 import { OperatorLinks } from '@/components/help/OperatorLinks';
+import { RetentionSection } from '@/components/safety/RetentionSection';
 import { Header } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
@@ -55,6 +56,7 @@ export function PrivacyNoticeScreen(): ReactElement {
                   {paragraph}
                 </Text>
               ))}
+            {name === 'retention' && <RetentionSection />}
           </Column>
         ))}
         <Column>{config && <OperatorLinks termsUrl={config.termsUrl} />}</Column>
