@@ -21,6 +21,7 @@ from app.wallet.errors import (
     WithdrawalReferenceUsedError,
     WithdrawalTakenError,
 )
+from app.wallet.holds import ensure_withdrawals_not_held
 from app.wallet.models import Withdrawal, WithdrawalState
 from app.wallet.schemas import WithdrawalApprovalInput, WithdrawalInput
 from app.wallet.withdrawals import insert_withdrawal, post_withdrawal_txn
@@ -34,6 +35,7 @@ def take_withdrawal(
     ensure_approver_allowed(transaction, admin, withdrawal)
     if withdrawal.assignee_id == admin.id:
         return
+    ensure_withdrawals_not_held(transaction, withdrawal.user_id)
     if withdrawal.assignee_id != expected_assignee_id:
         ensure_not_taken_by_colleague(admin, withdrawal)
 

@@ -5,7 +5,13 @@ import pytest
 from tests.factories import renew_session
 from tests.helpers import read_error
 from tests.recovery.helpers import NEW_PHONE, change_identifier, replace_identifier
-from tests.wallet.helpers import credit_wallet, get_wallet, post_withdrawal
+from tests.wallet.helpers import (
+    create_withdrawal,
+    credit_wallet,
+    get_wallet,
+    post_withdrawal,
+    take_withdrawal,
+)
 
 
 @pytest.fixture
@@ -37,3 +43,11 @@ def test_wallet_names_the_end_of_the_hold_after_a_staff_replacement(client, admi
     wallet = get_wallet(client, renew_session(client, payee))
 
     assert wallet["withdrawalsHeldUntil"] == "2027-03-01T02:00:00Z"
+
+
+def test_staff_cannot_take_an_earlier_withdrawal_during_the_hold(client, admin, payee):
+    withdrawal = create_withdrawal(client, payee, 10_000)
+
+    change_identifier(client, payee, NEW_PHONE)
+
+    assert read_error(take_withdrawal(client, admin, withdrawal)) == (409, "withdrawals_held")
