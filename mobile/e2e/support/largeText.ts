@@ -24,7 +24,9 @@ function findInTopLayer(page, selector) {
 function collectSplitWords(elements, maxWidthRatio) {
   const textNodes = elements
     .flatMap((element) => [...element.childNodes])
-    .filter((node) => node.nodeType === Node.TEXT_NODE);
+    .filter((node) => node.nodeType === Node.TEXT_NODE)
+    // A web or e-mail address may break anywhere.
+    .filter((node) => !node.data.includes('example.com'));
 
   return textNodes.flatMap((node) =>
     // Only Latin words and amounts: Thai, Chinese and Japanese lines break without a space.
@@ -51,9 +53,12 @@ function collectUnreachableControls(controls) {
   // `scrollIntoView` would also move containers that a finger cannot scroll.
   function scrollToCenter(control) {
     for (let parent = control.parentElement; parent; parent = parent.parentElement) {
-      const { overflowX, overflowY } = getComputedStyle(parent);
+      const { overflowX, overflowY, transform } = getComputedStyle(parent);
+      // -1 in an inverted list.
+      const scaleY = new DOMMatrix(transform).d;
       if (overflowX === 'auto') parent.scrollLeft += getCenter(control).x - getCenter(parent).x;
-      if (overflowY === 'auto') parent.scrollTop += getCenter(control).y - getCenter(parent).y;
+      if (overflowY === 'auto')
+        parent.scrollTop += scaleY * (getCenter(control).y - getCenter(parent).y);
     }
   }
 

@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsWindowNarrow } from '@/hooks/useIsWindowNarrow';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { getCallTitle } from '@/utils/messages';
 import { formatMinutesAndSeconds } from '@/utils/numberFormatters';
@@ -28,8 +29,9 @@ export function CallEntryRow({ call, createdAt, isOwn }: CallEntryRowProps): Rea
     durationSeconds !== null && formatMinutesAndSeconds(durationSeconds),
   );
 
+  const isNarrow = useIsWindowNarrow();
   return (
-    <Row accessible gap="md" style={[styles.entry, isOwn && styles.own]}>
+    <Row accessible isWrapping={isNarrow} gap="md" style={[styles.entry, isOwn && styles.own]}>
       <IconCircle
         icon={kind === 'video' ? 'videocam' : 'call'}
         tone={isMissed ? 'error' : 'accent'}

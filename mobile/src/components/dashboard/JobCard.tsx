@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { showError } from '@/api/errors';
 import type { ScheduledLesson } from '@/api/generated';
@@ -17,6 +18,7 @@ import { UserText } from '@/components/ui/UserText';
 import { useLessonBriefQuery } from '@/hooks/useAgenda';
 import { useBookingQuery } from '@/hooks/useBookings';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsWindowNarrow } from '@/hooks/useIsWindowNarrow';
 import { useNow } from '@/hooks/useNow';
 import { getLessonLocation } from '@/utils/bookings';
 import { openInMapsApp } from '@/utils/maps';
@@ -42,6 +44,7 @@ function LastNote({ bookingId }: { bookingId: string }): ReactElement | null {
 /** The current or next lesson, with its next step. */
 export function JobCard({ job }: { job: ScheduledLesson }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsWindowNarrow();
   const {
     formatBaht,
     formatDistance,
@@ -82,8 +85,8 @@ export function JobCard({ job }: { job: ScheduledLesson }): ReactElement {
       <TravelLegText leg={job.travel.fromPrevious} direction="fromPrevious" />
       <MediaPermissionNotice isAllowed={job.mediaAllowed} />
       {job.nextStatus ? (
-        <Row gap="sm">
-          <Column isFlexible>
+        <Row gap="sm" isWrapping={isNarrow}>
+          <Column isFlexible style={isNarrow && styles.fullRow}>
             <AdvanceButton booking={job} isCompact />
           </Column>
           <OpenChatButton learner={job.learner} />
@@ -102,3 +105,7 @@ export function JobCard({ job }: { job: ScheduledLesson }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  fullRow: { minWidth: '100%' },
+});

@@ -13,6 +13,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useAvailabilityQuery } from '@/hooks/useAvailability';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useIsWindowNarrow } from '@/hooks/useIsWindowNarrow';
 import { useOwnTeacherProfileQuery } from '@/hooks/useOwnTeacherProfile';
 
 interface SetupStep {
@@ -23,6 +24,7 @@ interface SetupStep {
 
 function SetupStepRow({ name, isDone, onPress }: SetupStep): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsWindowNarrow();
   return (
     <Touchable onPress={onPress} style={styles.step}>
       <Icon name={isDone ? 'checkmark-circle' : 'ellipse-outline'} size={24} color="accentText" />
@@ -34,7 +36,7 @@ function SetupStepRow({ name, isDone, onPress }: SetupStep): ReactElement {
           {isDone ? t('dashboard.setup.done') : t(`dashboard.setup.${name}.hint`)}
         </Text>
       </Column>
-      <Chevron />
+      {!isNarrow && <Chevron />}
     </Touchable>
   );
 }

@@ -15,6 +15,7 @@ import { AmountCard } from '@/components/wallet/AmountCard';
 import { BankIcon } from '@/components/wallet/BankIcon';
 import type { Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsWindowNarrow } from '@/hooks/useIsWindowNarrow';
 import { copyToClipboard } from '@/store/clipboard';
 import { compareAccountName, type NameMatch } from '@/utils/accountNames';
 import { formatAccountNumber } from '@/utils/withdrawals';
@@ -62,8 +63,9 @@ function TransferCard({ withdrawal }: WithdrawalProps): ReactElement {
 
 function LabelledName({ label, name }: { label: string; name: string }): ReactElement {
   const { getDisplayName } = useFormatters();
+  const isNarrow = useIsWindowNarrow();
   return (
-    <Column accessible isFlexible>
+    <Column accessible isFlexible style={isNarrow && styles.fullRow}>
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
@@ -78,7 +80,7 @@ function NameComparison({ withdrawal }: WithdrawalProps): ReactElement {
   const nameMatch = compareAccountName(withdrawal);
   return (
     <Card>
-      <Row gap="md" style={styles.names}>
+      <Row gap="md" isWrapping style={styles.names}>
         <LabelledName label={t('finance.review.accountHolder')} name={accountName} />
         {approvedName === null ? (
           <LabelledName label={t('finance.review.profileName')} name={user.name} />
@@ -127,5 +129,6 @@ export function WithdrawalDetails({ withdrawal }: WithdrawalProps): ReactElement
 }
 
 const styles = StyleSheet.create({
+  fullRow: { minWidth: '100%' },
   names: { alignItems: 'flex-start' },
 });

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { LessonNoteDetail } from '@/api/generated';
 import { MediaGallery } from '@/components/media/MediaGallery';
 import { TranslationBadge } from '@/components/translation/TranslationBadge';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
 import { useTranslatedTexts } from '@/hooks/useTranslatedTexts';
@@ -20,12 +21,9 @@ function NoteParagraph({ icon, title, text }: NoteParagraphProps): ReactElement 
   if (!text) return null;
   return (
     <Column gap="xs">
-      <Row gap="sm">
-        <Icon name={icon} size={16} color="accentText" />
-        <Column isFlexible>
-          <Text variant="control">{title}</Text>
-        </Column>
-      </Row>
+      <AdaptiveRow gap="sm" leading={<Icon name={icon} size={16} color="accentText" />}>
+        <Text variant="control">{title}</Text>
+      </AdaptiveRow>
       <UserText hasLinks text={text} />
     </Column>
   );
