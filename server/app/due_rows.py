@@ -38,11 +38,13 @@ class DueRows(Generic[RowT]):
 
 async def process_due_rows(runtime: Runtime, due_rows: DueRows[RowT]) -> None:
     """A batch that fails is repeated row by row, so that a failing row blocks no other."""
-    batch_size = BATCH_SIZE
+    # How many rows of the batch that failed are yet to be repeated.
+    retry_row_count = 0
     batch_ids: list[str] = []
     failed_ids: list[str] = []
 
     def process_batch(transaction: Transaction) -> None:
+        batch_size = 1 if retry_row_count else BATCH_SIZE
         rows = lock_due_rows(transaction, due_rows, batch_size, failed_ids)
         batch_ids.extend(row.id for row in rows)
         for row in rows:
@@ -54,11 +56,13 @@ async def process_due_rows(runtime: Runtime, due_rows: DueRows[RowT]) -> None:
             await runtime.run_transaction(process_batch)
         except Exception:
             logger.exception("job_failed", operation=due_rows.operation.__name__, row_ids=batch_ids)
-            if batch_size == 1:
+            if retry_row_count:
                 failed_ids.extend(batch_ids)
-                batch_size = BATCH_SIZE
+                retry_row_count = 0
             else:
-                batch_size = 1
+                retry_row_count = len(batch_ids)
+        else:
+            retry_row_count = max(retry_row_count - 1, 0)
         if not batch_ids:
             return
 

@@ -1,3 +1,5 @@
+from collections import Counter
+
 import pytest
 from sqlalchemy import text
 from structlog.testing import capture_logs
@@ -66,3 +68,21 @@ def test_failing_row_is_logged_and_blocks_no_other(client, learners, monkeypatch
 
     assert count_reminders(client, learners) == [1, 0, 1, 1, 1]
     assert logs[-1]["event"] == "job_failed"
+
+
+def test_batches_resume_after_a_transient_failure(client, learners, monkeypatch):
+    row_counts_by_transaction = Counter()
+
+    def fail_first_call(transaction, booking):
+        row_counts_by_transaction[transaction] += 1
+        if row_counts_by_transaction.total() == 1:
+            raise RuntimeError("operation failed")
+        send_lesson_reminder(transaction, booking)
+
+    monkeypatch.setattr("app.bookings.jobs.send_lesson_reminder", fail_first_call)
+
+    with capture_logs():
+        run_reminder_job(client)
+
+    _, *committed_row_counts = row_counts_by_transaction.values()
+    assert committed_row_counts == [1, 1, 2, 1]
