@@ -33,17 +33,19 @@ export function invalidateWallet(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: WALLET_KEYS.all });
 }
 
+/** Returns the times at which an earning or a hold on withdrawals is released. */
+function listReleaseTimes({ pendingEarnings, withdrawalsHeldUntil }: WalletSummary): number[] {
+  const times = [withdrawalsHeldUntil, ...pendingEarnings.map(({ availableAt }) => availableAt)];
+  return times.filter((time) => time !== null).map(getTimestamp);
+}
+
 export function useWalletQuery(): UseQueryResult<WalletSummary> {
   return useScreenQuery({
     ...PERSISTED_QUERY,
     queryKey: WALLET_KEYS.summary,
     queryFn: async ({ signal }) => (await getWallet({ signal })).data,
-    refetchInterval({ state }) {
-      const releaseTimes = state.data?.pendingEarnings.flatMap(({ availableAt }) =>
-        availableAt ? getTimestamp(availableAt) : [],
-      );
-      return calculateDeadlineDelayMs(releaseTimes ?? [], Date.now());
-    },
+    refetchInterval: ({ state }) =>
+      state.data && calculateDeadlineDelayMs(listReleaseTimes(state.data), Date.now()),
   });
 }
 

@@ -4,7 +4,12 @@ import { emitDataChange, openSocket } from '@test/FakeWebSocket';
 import { buildTransaction, buildWallet, buildWithdrawal } from '@test/fixtures/wallet';
 import { buildPage, mockApi } from '@test/mockApi';
 import { describeQueryStates } from '@test/queryStates';
-import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
+import {
+  advanceTime,
+  disconnectNetwork,
+  getLastNavigation,
+  renderScreen,
+} from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
 
 import { WalletScreen } from './WalletScreen';
@@ -160,6 +165,17 @@ it.each([
     expect(screen.getByText(/^[+−]฿/)).toHaveTextContent(amount);
   },
 );
+
+it('offers Withdraw when a hold ends while the screen is open', async () => {
+  const withdrawalsHeldUntil = new Date(Date.now() + 60_000).toISOString();
+  await renderWallet({ wallet: { withdrawalsHeldUntil } });
+  await screen.findByText(/Withdrawals are paused/);
+  mockApi.onGet('/wallet').reply(200, buildWallet());
+
+  await advanceTime(60_000);
+
+  expect(await screen.findByRole('button', { name: 'Withdraw' })).toBeOnTheScreen();
+});
 
 it('replaces Withdraw with the end of a hold', async () => {
   await renderWallet({ wallet: { withdrawalsHeldUntil: '2027-03-01T02:00:00Z' } });
