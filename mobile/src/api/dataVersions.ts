@@ -6,6 +6,13 @@ import { DATA_VERSIONS_KEY } from './queryClient';
 
 type Versions = Partial<Record<Resource, string>>;
 
+const ACCOUNT_CHANGED_AT_KEY = [...DATA_VERSIONS_KEY, 'accountChangedAt'];
+
+/** Returns when the app last received a new version of `account`, or 0 if it never has. */
+export function getAccountChangedAt(queryClient: QueryClient): number {
+  return queryClient.getQueryData<number>(ACCOUNT_CHANGED_AT_KEY) ?? 0;
+}
+
 /** The response in flight may predate the change. A burst of changes shares the next request. */
 async function invalidateAfterFetch(queryClient: QueryClient, query: Query): Promise<void> {
   await Promise.allSettled([query.promise]);
@@ -43,5 +50,8 @@ export function applyVersions(queryClient: QueryClient, versions: Versions): Res
       !hasOptimisticUpdate(queryClient, query),
   });
   queryClient.setQueryData(DATA_VERSIONS_KEY, { ...knownVersions, ...versions });
+  if (changedResources.includes('account')) {
+    queryClient.setQueryData(ACCOUNT_CHANGED_AT_KEY, Date.now());
+  }
   return changedResources;
 }

@@ -2,6 +2,7 @@ import { partialMatchKey, type QueryClient, type QueryKey } from '@tanstack/reac
 
 import { DAY_MS } from '@/utils/dates';
 
+import { getAccountChangedAt } from './dataVersions';
 import { logUnexpectedError } from './errors';
 
 /** One response that must be readable offline. */
@@ -20,6 +21,8 @@ const MAX_AGE_MS = DAY_MS;
 function isCurrent(queryClient: QueryClient, { queryKey, expectedFields }: OfflineEntry): boolean {
   const state = queryClient.getQueryState(queryKey);
   if (state?.data === undefined || Date.now() - state.dataUpdatedAt > MAX_AGE_MS) return false;
+  // No list shows that a message was erased, a chat was unblocked or the language was changed.
+  if (state.isInvalidated && state.dataUpdatedAt <= getAccountChangedAt(queryClient)) return false;
   return expectedFields ? partialMatchKey([state.data], [expectedFields]) : !state.isInvalidated;
 }
 

@@ -1,26 +1,31 @@
-import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
+import type { QueryClient, QueryKey, UseQueryOptions } from '@tanstack/react-query';
 
 import { CHAT_KEYS } from '@/api/chatCache';
 import type {
   BookingDetail,
   BookingListItem,
+  ConversationDetail,
   ConversationSummary,
   LessonNoteDetail,
   Party,
   RegularTeacher,
+  SeriesDetail,
+  StudentDetail,
   UserSummary,
 } from '@/api/generated';
 import type { OfflineEntry } from '@/api/offlineCopy';
 import { FAILED_STATUSES } from '@/utils/bookings';
 import { DAY_MS, getTimestamp } from '@/utils/dates';
 
+import { buildLessonBriefOptions } from './useAgenda';
 import { BOOKING_KEYS, buildBookingOptions } from './useBookings';
 import { buildConversationOptions } from './useConversations';
 import { buildNoteOptions } from './useLessonNotes';
 import { buildMessagesOptions } from './useMessages';
-import { buildInfiniteOptions } from './usePagedQuery';
+import { buildInfiniteOptions, type PagedQueryOptions } from './usePagedQuery';
 import { buildBookingPaymentsOptions } from './useReceipts';
-import { buildSeriesOptions } from './useSeries';
+import { buildSeriesOptions, SERIES_KEYS } from './useSeries';
+import { buildStudentOptions, buildStudentsOptions, STUDENT_KEYS } from './useStudents';
 import { buildTeacherOptions } from './useTeachers';
 
 export const RECENT_THREAD_COUNT = 5;
@@ -36,6 +41,26 @@ function buildEntry<Data>(
     fetchResponse: () => queryClient.query({ ...options, staleTime: 0 }),
     expectedFields,
   };
+}
+
+function buildPagedEntry<Item>(
+  queryClient: QueryClient,
+  options: PagedQueryOptions<Item>,
+  expectedFields?: object,
+): OfflineEntry {
+  return {
+    queryKey: options.queryKey,
+    fetchResponse: () =>
+      queryClient.infiniteQuery({ ...buildInfiniteOptions(options), staleTime: 0 }),
+    expectedFields,
+  };
+}
+
+function listCachedResponses<Data>(queryClient: QueryClient, queryKey: QueryKey): Data[] {
+  return queryClient
+    .getQueriesData<Data>({ queryKey })
+    .map(([, data]) => data)
+    .filter((data) => data !== undefined);
 }
 
 export function isWithinHorizon(booking: BookingListItem): boolean {
@@ -65,16 +90,24 @@ export function listSeriesEntries(
     .map(({ booking }) => buildEntry(queryClient, buildSeriesOptions(booking.id)));
 }
 
-/** A learner's booking shows its receipts, which change together with it. */
-function includePayments(
+/** A booking's screen also shows a learner the receipts, and a teacher the lesson's brief. */
+function buildBookingEntry(
   queryClient: QueryClient,
-  bookingEntry: OfflineEntry,
   bookingId: string,
+  role: Party,
+  listItem: BookingListItem | undefined,
 ): OfflineEntry {
-  const paymentsEntry = buildEntry(queryClient, buildBookingPaymentsOptions(bookingId));
+  const options = buildBookingOptions(bookingId);
+  // The list does not show `paymentDue`, which changes with a claim or with wallet credit.
+  const paymentDue = queryClient.getQueryData<BookingDetail>(options.queryKey)?.paymentDue;
+  const entry = buildEntry(queryClient, options, paymentDue ? undefined : listItem);
+  const roleEntry =
+    role === 'learner'
+      ? buildEntry(queryClient, buildBookingPaymentsOptions(bookingId))
+      : buildEntry(queryClient, buildLessonBriefOptions(bookingId));
   return {
-    ...bookingEntry,
-    fetchResponse: () => Promise.all([bookingEntry.fetchResponse(), paymentsEntry.fetchResponse()]),
+    ...entry,
+    fetchResponse: () => Promise.all([entry.fetchResponse(), roleEntry.fetchResponse()]),
   };
 }
 
@@ -85,17 +118,47 @@ export function listBookingEntries(
   role: Party,
 ): OfflineEntry[] {
   const nextBookings = upcomingBookings.filter(isWithinHorizon);
-  const cachedBookings = queryClient
-    .getQueriesData<BookingDetail>({ queryKey: BOOKING_KEYS.details })
-    .flatMap(([, booking]) => (booking?.viewerRole === role && !isClosed(booking) ? booking : []));
+  const cachedBookings = listCachedResponses<BookingDetail>(
+    queryClient,
+    BOOKING_KEYS.details,
+  ).filter((booking) => booking.viewerRole === role && !isClosed(booking));
   const bookingIds = new Set([...cachedBookings, ...nextBookings].map(({ id }) => id));
   const bookingEntries = [...bookingIds].map((bookingId) => {
     const listItem = upcomingBookings.find(({ id }) => id === bookingId);
-    const entry = buildEntry(queryClient, buildBookingOptions(bookingId), listItem);
-    return role === 'learner' ? includePayments(queryClient, entry, bookingId) : entry;
+    return buildBookingEntry(queryClient, bookingId, role, listItem);
   });
   const teachers = role === 'learner' ? nextBookings.map(({ teacher }) => teacher) : [];
   return [...bookingEntries, ...listTeacherEntries(queryClient, teachers)];
+}
+
+/** The cached series, students and chats that show a lesson differently from its cached booking. */
+export function listEmbeddedLessonEntries(queryClient: QueryClient): OfflineEntry[] {
+  function isOutdated(lesson: Pick<BookingListItem, 'id' | 'status' | 'startAt'>): boolean {
+    const booking = queryClient.getQueryData<BookingDetail>(BOOKING_KEYS.detail(lesson.id));
+    if (!booking) return false;
+    return booking.status !== lesson.status || booking.startAt !== lesson.startAt;
+  }
+
+  // A series is cached once for each lesson from which it was opened.
+  const seriesEntries = listCachedResponses<SeriesDetail>(queryClient, SERIES_KEYS.details)
+    .map(({ lessons }) => lessons.map(({ booking }) => booking))
+    .filter((lessons) => lessons.some(isOutdated))
+    .flat()
+    .filter(({ id }) => queryClient.getQueryData(SERIES_KEYS.detail(id)))
+    .map(({ id }) => buildEntry(queryClient, buildSeriesOptions(id)));
+  const studentEntries = listCachedResponses<StudentDetail>(queryClient, STUDENT_KEYS.details)
+    .filter(({ upcomingLessons }) => upcomingLessons.some(isOutdated))
+    .map(({ id }) => buildEntry(queryClient, buildStudentOptions(id)));
+  const chatEntries = listCachedResponses<ConversationDetail>(queryClient, CHAT_KEYS.details)
+    .filter(({ nextLesson }) => nextLesson && isOutdated(nextLesson))
+    .map(({ id }) => buildEntry(queryClient, buildConversationOptions(id)));
+  return [...seriesEntries, ...studentEntries, ...chatEntries];
+}
+
+/** The list of students, once visited. It gives the time of each one's next lesson. */
+export function listStudentListEntries(queryClient: QueryClient): OfflineEntry[] {
+  const options = buildStudentsOptions('current');
+  return queryClient.getQueryData(options.queryKey) ? [buildPagedEntry(queryClient, options)] : [];
 }
 
 /** The list holds every note. A cached booking shows its own note through a separate query. */
@@ -110,29 +173,19 @@ export function listNoteEntries(
     );
 }
 
-function buildHistoryEntry(
-  queryClient: QueryClient,
-  { id, lastMessage, otherUser }: ConversationSummary,
-): OfflineEntry {
-  // The deletion of an account erases its messages, of which the last may not be one.
-  const isDeleted = otherUser.name === '';
-  return {
-    queryKey: CHAT_KEYS.messages(id),
-    fetchResponse: () => queryClient.infiniteQuery(buildInfiniteOptions(buildMessagesOptions(id))),
-    expectedFields: isDeleted ? undefined : { pages: [{ items: [{ id: lastMessage.id }] }] },
-  };
-}
-
 /** Every chat opens and takes a queued message. Recent and visited ones have their history. */
 export function listChatEntries(
   queryClient: QueryClient,
   conversations: ConversationSummary[],
 ): OfflineEntry[] {
   return conversations.flatMap((conversation, index) => {
-    const { id, otherUser } = conversation;
+    const { id, otherUser, lastMessage } = conversation;
     const detailEntry = buildEntry(queryClient, buildConversationOptions(id), { otherUser });
+    const historyEntry = buildPagedEntry(queryClient, buildMessagesOptions(id), {
+      pages: [{ items: [{ id: lastMessage.id }] }],
+    });
     const isVisited = queryClient.getQueryData(CHAT_KEYS.messages(id)) !== undefined;
     const needsHistory = index < RECENT_THREAD_COUNT || isVisited;
-    return needsHistory ? [detailEntry, buildHistoryEntry(queryClient, conversation)] : detailEntry;
+    return needsHistory ? [detailEntry, historyEntry] : detailEntry;
   });
 }

@@ -83,10 +83,14 @@ export function useDueJobs({
   ];
 }
 
-export function useLessonBriefQuery(bookingId: string): UseQueryResult<LessonBrief> {
-  return useScreenQuery({
+export function buildLessonBriefOptions(bookingId: string): UseQueryOptions<LessonBrief> {
+  return {
     ...PERSISTED_QUERY,
     queryKey: AGENDA_KEYS.brief(bookingId),
     queryFn: async ({ signal }) => (await getLessonBrief({ path: { bookingId }, signal })).data,
-  });
+  };
+}
+
+export function useLessonBriefQuery(bookingId: string): UseQueryResult<LessonBrief> {
+  return useScreenQuery(buildLessonBriefOptions(bookingId));
 }

@@ -10,7 +10,9 @@ import {
   isWithinHorizon,
   listBookingEntries,
   listChatEntries,
+  listEmbeddedLessonEntries,
   listNoteEntries,
+  listStudentListEntries,
   listTeacherEntries,
   RECENT_THREAD_COUNT,
 } from './offlineEntries';
@@ -25,21 +27,27 @@ import { useNow } from './useNow';
 import type { PagedQuery } from './usePagedQuery';
 import { useWalletQuery, useWalletTransactionsQuery } from './useWallet';
 
-/** Updates the entries after each response of `listQuery`, and when the connection returns. */
+/**
+ * Updates the entries after each response of `listQuery`, and when the connection returns. Each of
+ * `entrySources` is called after the entries of the previous one have been updated.
+ */
 export function useOfflineEntries<Item>(
   listQuery: Pick<PagedQuery<Item>, 'data' | 'dataUpdatedAt'>,
-  listEntries: (queryClient: QueryClient, items: Item[]) => OfflineEntry[],
+  ...entrySources: ((queryClient: QueryClient, items: Item[]) => OfflineEntry[])[]
 ): void {
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
   const { data: items, dataUpdatedAt } = listQuery;
-  const updateEntries = useEffectEvent((signal: AbortSignal) => {
-    if (items) void updateOfflineCopy(queryClient, listEntries(queryClient, items), signal);
+  const updateEntries = useEffectEvent(async (signal: AbortSignal) => {
+    if (!items) return;
+    for (const listEntries of entrySources) {
+      await updateOfflineCopy(queryClient, listEntries(queryClient, items), signal);
+    }
   });
 
   useEffect(() => {
     const abortController = new AbortController();
-    if (!isOffline) updateEntries(abortController.signal);
+    if (!isOffline) void updateEntries(abortController.signal);
     return () => abortController.abort();
   }, [dataUpdatedAt, isOffline]);
 }
@@ -53,8 +61,11 @@ function useOfflineBookings(role: Party): void {
     if (canFetchNextPage && bookings?.every(isWithinHorizon)) void fetchNextPage();
   }, [canFetchNextPage, bookings, fetchNextPage]);
 
-  useOfflineEntries(bookingsQuery, (queryClient, items) =>
-    listBookingEntries(queryClient, items, role),
+  useOfflineEntries(
+    bookingsQuery,
+    (queryClient, items) => listBookingEntries(queryClient, items, role),
+    listEmbeddedLessonEntries,
+    listStudentListEntries,
   );
 }
 

@@ -14,8 +14,9 @@ import { calculateRefetchDelayMs } from '@/utils/bookings';
 import { useScreenQuery } from './useScreenQuery';
 
 // Under 'bookings', so that `invalidateBookings` covers them.
-const SERIES_KEYS = {
+export const SERIES_KEYS = {
   regularTeachers: ['bookings', 'regularTeachers'],
+  details: ['bookings', 'series'],
   detail: (bookingId: string): unknown[] => ['bookings', 'series', bookingId],
   continuation: (bookingId: string): unknown[] => ['bookings', 'continuation', bookingId],
 };

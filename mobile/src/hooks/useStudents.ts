@@ -2,6 +2,7 @@ import {
   useMutation,
   type UseMutationResult,
   useQueryClient,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -17,31 +18,40 @@ import {
 } from '@/api/generated';
 import { PERSISTED_QUERY } from '@/api/queryClient';
 
-import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { type PagedQuery, type PagedQueryOptions, usePagedQuery } from './usePagedQuery';
 import { useScreenQuery } from './useScreenQuery';
 
 // Under the key of the bookings, so that `invalidateBookings` includes them.
-const STUDENT_KEYS = {
+export const STUDENT_KEYS = {
   all: ['bookings', 'students'],
   list: (group: StudentGroup): unknown[] => ['bookings', 'students', 'list', group],
+  details: ['bookings', 'students', 'detail'],
   detail: (studentId: string): unknown[] => ['bookings', 'students', 'detail', studentId],
   notes: (studentId: string): unknown[] => ['bookings', 'students', 'notes', studentId],
 };
 
-export function useStudentsQuery(group: StudentGroup): PagedQuery<StudentListItem> {
-  return usePagedQuery({
+export function buildStudentsOptions(group: StudentGroup): PagedQueryOptions<StudentListItem> {
+  return {
     ...PERSISTED_QUERY,
     queryKey: STUDENT_KEYS.list(group),
     fetchPage: (cursor, signal) => listStudents({ query: { group, cursor }, signal }),
-  });
+  };
 }
 
-export function useStudentQuery(studentId: string): UseQueryResult<StudentDetail> {
-  return useScreenQuery({
+export function useStudentsQuery(group: StudentGroup): PagedQuery<StudentListItem> {
+  return usePagedQuery(buildStudentsOptions(group));
+}
+
+export function buildStudentOptions(studentId: string): UseQueryOptions<StudentDetail> {
+  return {
     ...PERSISTED_QUERY,
     queryKey: STUDENT_KEYS.detail(studentId),
     queryFn: async ({ signal }) => (await getStudent({ path: { studentId }, signal })).data,
-  });
+  };
+}
+
+export function useStudentQuery(studentId: string): UseQueryResult<StudentDetail> {
+  return useScreenQuery(buildStudentOptions(studentId));
 }
 
 export function useStudentNotesQuery(
