@@ -10,10 +10,8 @@ from app.bookings.input_schemas import CancellationInput, SeriesCancellationInpu
 from app.bookings.locking import lock_booking
 from app.bookings.models import ActorRole, Booking, BookingStatus, Party
 from app.bookings.notifications import notify_party, supersede_lesson_notifications
-from app.bookings.transitions import (
-    change_status,
-    ensure_transition_allowed,
-)
+from app.bookings.series_notices import retarget_series_notifications
+from app.bookings.transitions import change_status, ensure_transition_allowed
 from app.notifications.kinds import NotificationKind, NotificationTopic
 from app.runtime import Transaction
 from app.users.models import User
@@ -58,8 +56,9 @@ def cancel_lessons(
         cancel_lesson(transaction, lesson, user.id, body.reason)
         if body.block_time and party == Party.TEACHER:
             block_interval(transaction, user.id, lesson.start_at, lesson.end_at)
-    notify_cancellation(transaction, lessons, lessons[0].get_other_user_id(user.id))
     reconcile_request(transaction, lessons[0].request)
+    retarget_series_notifications(transaction, lessons[0].request)
+    notify_cancellation(transaction, lessons, lessons[0].get_other_user_id(user.id))
 
 
 def cancel_lesson(transaction: Transaction, lesson: Booking, user_id: str, reason: str) -> None:

@@ -2,7 +2,7 @@
 
 from sqlmodel import col, select
 
-from app.bookings.models import Booking, BookingRequest, RequestState
+from app.bookings.models import BookingRequest, RequestState
 from app.bookings.notifications import notify_party
 from app.bookings.payment_quotes import split_payable_lessons
 from app.bookings.request_states import mark_request_reminded, schedule_reminder_now
@@ -30,24 +30,25 @@ def send_payment_reminder(transaction: Transaction, request: BookingRequest) -> 
 
 
 def schedule_taken_time_notices(transaction: Transaction, confirmed: BookingRequest) -> None:
-    """Find the overdue single lessons whose time `confirmed` has taken. The reminder says so."""
+    """Find the overdue requests whose every time `confirmed` has taken. The reminder says so."""
     occupied_steps = {
         step
         for lesson in confirmed.lessons
         if lesson.confirmed_at is not None
         for step in list_occupied_steps(lesson.start_at, lesson.duration_min)
     }
-    overdue_lessons = transaction.session.exec(
-        select(Booking)
-        .join(BookingRequest)
-        .filter_by(
-            teacher_id=confirmed.teacher_id, state=RequestState.PAYMENT_OVERDUE, lesson_count=1
-        )
+    overdue_requests = transaction.session.exec(
+        select(BookingRequest)
+        .filter_by(teacher_id=confirmed.teacher_id, state=RequestState.PAYMENT_OVERDUE)
         .where(col(BookingRequest.expires_at) > transaction.now)
-    )
-    for lesson in overdue_lessons:
-        if not occupied_steps.isdisjoint(list_occupied_steps(lesson.start_at, lesson.duration_min)):
-            schedule_reminder_now(transaction, lesson.request)
+    ).all()
+    for request in overdue_requests:
+        has_free_lesson = any(
+            occupied_steps.isdisjoint(list_occupied_steps(lesson.start_at, lesson.duration_min))
+            for lesson in request.pending_lessons
+        )
+        if not has_free_lesson:
+            schedule_reminder_now(transaction, request)
 
 
 def notify_learner(transaction: Transaction, request: BookingRequest, kind: Kind) -> None:

@@ -1,6 +1,7 @@
 """Checks the times of a request that holds no slot: an unanswered or an overdue one."""
 
 from app.bookings.models import Booking, BookingRequest
+from app.bookings.rules import is_payment_overdue
 from app.bookings.slot_obstacles import ensure_no_obstacle, load_obstacles
 from app.bookings.slots import filter_free_starts
 from app.runtime import Transaction
@@ -17,6 +18,15 @@ def split_by_availability(
     return (
         [lesson for lesson in lessons if lesson.start_at in free_starts],
         [lesson for lesson in lessons if lesson.start_at not in free_starts],
+    )
+
+
+def is_time_taken(transaction: Transaction, booking: Booking) -> bool:
+    """Whether the lesson was dropped because its time was taken, or a payment now would drop it."""
+    if not is_payment_overdue(booking):
+        return booking.is_slot_lost
+    return not filter_free_starts(
+        transaction, booking.teacher_id, [booking.start_at], booking.duration_min
     )
 
 

@@ -177,7 +177,7 @@ class BookingDetail(BookingListItem):
         description="Money transferred for the request that went to the wallet. Learner only."
     )
     payment_due: PaymentDue | None = Field(description="Learner only.")
-    is_slot_lost: bool = Field(description="Its time was taken, and the series went on without it.")
+    is_slot_lost: bool = Field(description="Its time was taken before it was confirmed.")
     cancellation_rule: CancellationRule | None
     free_cancellation_until: datetime | None = Field(description="Null once it has passed.")
     message: str = Field(description="What the learner wrote with the request.")

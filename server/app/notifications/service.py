@@ -141,3 +141,26 @@ def supersede_notifications(
     if result.rowcount > 0:
         for user_id in user_ids:
             transaction.publish_event(user_id, NotificationReadEvent())
+
+
+def retarget_notifications(
+    transaction: Transaction,
+    user_ids: Collection[str],
+    old_target_ids: Collection[str],
+    kinds: Collection[NotificationKind],
+    *,
+    target_id: str,
+    start_at: datetime,
+    deadline_at: datetime | None,
+) -> None:
+    """Give the unread notifications a new target and times. Their deliveries stay scheduled."""
+    transaction.session.exec(
+        update(Notification)
+        .where(
+            col(Notification.user_id).in_(user_ids),
+            IS_UNREAD,
+            col(Notification.target_id).in_(old_target_ids),
+            col(Notification.kind).in_(kinds),
+        )
+        .values(target_id=target_id, start_at=start_at, deadline_at=deadline_at)
+    )

@@ -8,6 +8,7 @@ from app.bookings.cancellation import cancel_lesson
 from app.bookings.confirmation import reconcile_request
 from app.bookings.models import Booking, BookingStatus
 from app.bookings.queries import reload_requests
+from app.bookings.series_notices import retarget_series_notifications
 from app.notifications.kinds import NotificationKind, NotificationTopic
 from app.notifications.service import notify_user, supersede_notifications
 from app.runtime import Transaction
@@ -24,6 +25,7 @@ def cancel_covered_lessons(transaction: Transaction, lessons: list[Booking], mes
         lessons_by_learner_id[lesson.learner_id].append(lesson)
     for request in requests:
         reconcile_request(transaction, request)
+        retarget_series_notifications(transaction, request)
     for learner_lessons in lessons_by_learner_id.values():
         notify_learner(transaction, learner_lessons)
 

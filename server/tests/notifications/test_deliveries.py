@@ -6,7 +6,7 @@ from sqlmodel import select
 from app.integrations.protocols import IntegrationError
 from app.notifications.claims import claim_due_deliveries
 from app.notifications.models import Delivery
-from tests.bookings.helpers import cancel_booking, create_booking
+from tests.bookings.helpers import cancel_booking, create_accepted_booking, create_booking
 from tests.chat.helpers import mark_conversation_read, send_message
 from tests.helpers import (
     parse_bangkok_time,
@@ -59,6 +59,29 @@ def test_withdrawn_request_is_not_emailed_as_open(client, emails, learner, teach
     deliver_after(client, seconds=30)
 
     assert [email.subject for email in emails] == ["Lesson cancelled · Mon 1 Mar · 10:00"]
+
+
+def test_series_request_is_emailed_after_its_first_week_is_cancelled(
+    client, emails, learner, teacher
+):
+    cancel_booking(client, learner, create_booking(client, learner, teacher, weekCount=3))
+
+    deliver_after(client, seconds=30)
+
+    assert {email.subject for email in emails} == {
+        "Lesson cancelled · Mon 1 Mar · 10:00",
+        "New request for weekly lessons · Mon 8 Mar · 10:00",
+    }
+
+
+def test_payment_prompt_is_emailed_after_the_teacher_cancels_the_first_week(
+    client, emails, learner, teacher
+):
+    cancel_booking(client, teacher, create_accepted_booking(client, learner, teacher, weekCount=3))
+
+    deliver_after(client, seconds=30)
+
+    assert "Accepted: pay to confirm · Mon 8 Mar · 10:00" in [email.subject for email in emails]
 
 
 def test_delivery_is_dropped_after_its_deadline(client, clock, emails, learner, teacher):

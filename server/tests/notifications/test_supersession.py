@@ -2,6 +2,7 @@ from tests.bookings.helpers import (
     accept_booking,
     advance_booking_to,
     answer_reschedule,
+    cancel_booking,
     create_booking,
     create_paid_booking,
     propose_reschedule,
@@ -25,6 +26,15 @@ def test_answer_leaves_another_request_unread(client, learner, teacher):
     accept_booking(client, teacher, booking)
 
     assert list_unread_kinds(client, teacher) == ["booking_requested"]
+
+
+def test_answer_marks_a_series_request_without_its_first_week_as_read(client, learner, teacher):
+    booking = create_booking(client, learner, teacher, weekCount=3)
+    cancel_booking(client, learner, booking)
+
+    accept_booking(client, teacher, booking["series"]["lessons"][1])
+
+    assert list_unread_kinds(client, teacher) == ["booking_cancelled"]
 
 
 def test_payment_stays_unread_for_both_parties(client, learner, teacher):
