@@ -6,10 +6,9 @@ from collections.abc import Iterable
 from sqlalchemy import bindparam
 from sqlmodel import col, select
 
-from app.bookings.models import BookingRequest, RequestLearner
+from app.bookings.models import RequestLearner
 from app.learner_profiles.models import LearnerProfile
 from app.learner_profiles.schemas import LearnerProfileItem
-from app.learner_profiles.service import ensure_own_profiles
 from app.runtime import Transaction
 
 PROFILES_STATEMENT = (
@@ -18,18 +17,6 @@ PROFILES_STATEMENT = (
     .where(col(RequestLearner.request_id).in_(bindparam("request_ids")))
     .order_by(col(LearnerProfile.id))
 )
-
-
-def add_request_learners(
-    transaction: Transaction, request: BookingRequest, profile_ids: list[str]
-) -> None:
-    if not profile_ids:
-        return
-    ensure_own_profiles(transaction, request.learner_id, profile_ids)
-    transaction.session.add_all(
-        RequestLearner(request_id=request.id, learner_profile_id=profile_id)
-        for profile_id in profile_ids
-    )
 
 
 def load_learner_profiles(

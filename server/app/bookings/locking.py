@@ -10,7 +10,7 @@ from app.bookings.models import Booking, BookingRequest, BookingTab
 from app.bookings.queries import (
     build_party_condition,
     collect_party_ids,
-    get_own_booking,
+    get_own_booking_keys,
     reload_requests,
 )
 from app.runtime import Transaction
@@ -61,9 +61,11 @@ def lock_request_parties(transaction: Transaction, request: BookingRequest) -> N
 
 
 def lock_booking(transaction: Transaction, user: User, booking_id: str) -> Booking:
-    booking = get_own_booking(transaction, user, booking_id)
-    lock_request(transaction, booking)
-    return booking
+    """Lock both parties, and then load the booking with its request and the other lessons."""
+    request_id, learner_id, teacher_id = get_own_booking_keys(transaction, user, booking_id)
+    lock_user_with_deadlines(transaction, learner_id, teacher_id)
+    reload_requests(transaction, [request_id])
+    return transaction.session.get_one(Booking, booking_id)
 
 
 def list_upcoming_party_ids(transaction: Transaction, user_id: str) -> list[str]:

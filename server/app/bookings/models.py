@@ -18,6 +18,7 @@ from app.database import (
 from app.dependencies import IDEMPOTENCY_KEY_MAX_LENGTH
 from app.digests import SHA256_HEX_LENGTH
 from app.languages import Language
+from app.learner_profiles.models import LearnerProfile
 from app.teachers.models import Subject
 
 REQUEST_MESSAGE_MAX_LENGTH = 500
@@ -158,6 +159,9 @@ class BookingRequest(Entity, table=True):
 
     lessons: list["Booking"] = Relationship(
         back_populates="request", sa_relationship_kwargs={"order_by": "Booking.series_position"}
+    )
+    learner_profiles: list[LearnerProfile] = Relationship(
+        sa_relationship_kwargs={"secondary": "request_learners", "order_by": "LearnerProfile.id"}
     )
 
     @property

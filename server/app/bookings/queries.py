@@ -18,6 +18,10 @@ RELOAD_REQUESTS_STATEMENT = (
     .options(joinedload(BookingRequest.lessons))  # type: ignore[arg-type]
     .execution_options(populate_existing=True)
 )
+BOOKING_KEYS_STATEMENT = select(Booking.request_id, Booking.learner_id, Booking.teacher_id).where(
+    Booking.id == bindparam("booking_id"),
+    or_(Booking.learner_id == bindparam("user_id"), Booking.teacher_id == bindparam("user_id")),
+)
 
 
 def get_own_booking(transaction: Transaction, user: User, booking_id: str) -> Booking:
@@ -25,6 +29,17 @@ def get_own_booking(transaction: Transaction, user: User, booking_id: str) -> Bo
     if booking is None or user.id not in (booking.learner_id, booking.teacher_id):
         raise NotFoundError(f"booking_id={booking_id!r} is not a booking of the caller")
     return booking
+
+
+def get_own_booking_keys(
+    transaction: Transaction, user: User, booking_id: str
+) -> tuple[str, str, str]:
+    """Return the request id, learner id and teacher id, without loading the rows."""
+    parameters = {"booking_id": booking_id, "user_id": user.id}
+    keys = transaction.session.exec(BOOKING_KEYS_STATEMENT, params=parameters).first()
+    if keys is None:
+        raise NotFoundError(f"booking_id={booking_id!r} is not a booking of the caller")
+    return keys
 
 
 def ensure_party(booking: Booking, user: User, party: Party) -> None:

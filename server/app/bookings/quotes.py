@@ -3,6 +3,9 @@
 from collections.abc import Collection
 from datetime import datetime, timedelta
 
+from sqlalchemy import bindparam
+from sqlmodel import and_, col, select
+
 from app.blocks.service import ensure_not_blocked
 from app.bookings.errors import SelfBookingError, SubjectUnavailableError
 from app.bookings.input_schemas import QuoteInput
@@ -13,11 +16,23 @@ from app.bookings.pricing import calculate_total_satang
 from app.bookings.schemas import BookingQuote, QuotedLesson
 from app.bookings.slot_obstacles import load_obstacles
 from app.bookings.summaries import build_booking_summaries
+from app.errors import NotFoundError
 from app.ledger.balances import get_spendable_satang
 from app.runtime import Transaction
 from app.teachers.models import TeacherProfile, TeacherSubject
-from app.teachers.service import get_bookable_teacher
+from app.teachers.service import IS_BOOKABLE
 from app.users.models import User
+
+IS_REQUESTED_SUBJECT = and_(
+    TeacherSubject.id == bindparam("subject_id"),
+    TeacherSubject.teacher_id == TeacherProfile.user_id,
+)
+OFFER_STATEMENT = (
+    select(TeacherProfile, TeacherSubject)
+    .join(User, col(User.id) == TeacherProfile.user_id)
+    .outerjoin(TeacherSubject, IS_REQUESTED_SUBJECT)
+    .where(TeacherProfile.user_id == bindparam("teacher_id"), IS_BOOKABLE)
+)
 
 
 def quote_booking(transaction: Transaction, learner: User, body: QuoteInput) -> BookingQuote:
@@ -53,12 +68,15 @@ def quote_booking(transaction: Transaction, learner: User, body: QuoteInput) -> 
 def get_offer(
     transaction: Transaction, learner: User, body: QuoteInput
 ) -> tuple[TeacherProfile, TeacherSubject]:
-    profile = get_bookable_teacher(transaction, body.teacher_id)
+    parameters = {"teacher_id": body.teacher_id, "subject_id": body.subject_id}
+    offer = transaction.session.exec(OFFER_STATEMENT, params=parameters).first()
+    if offer is None:
+        raise NotFoundError(f"teacher_id={body.teacher_id!r} is not an approved, active teacher")
+    profile, subject = offer
     if profile.user_id == learner.id:
         raise SelfBookingError(f"teacher_id={profile.user_id} is the caller")
     ensure_not_blocked(transaction, learner.id, profile.user_id)
-    subject = transaction.session.get(TeacherSubject, body.subject_id)
-    if subject is None or subject.teacher_id != profile.user_id:
+    if subject is None:
         raise SubjectUnavailableError(
             f"subject_id={body.subject_id!r} is not a subject of teacher_id={profile.user_id}"
         )

@@ -25,6 +25,10 @@ class RecentRequest(NamedTuple):
     subject_id: str
     created_at: datetime
 
+    @property
+    def is_unanswered(self) -> bool:
+        return self.state == RequestState.AWAITING_ANSWER
+
 
 OWN_REQUESTS = select(*(getattr(BookingRequest, name) for name in RecentRequest._fields)).where(
     col(BookingRequest.learner_id) == bindparam("learner_id")
@@ -50,7 +54,7 @@ def list_recent_requests(
 
 
 def ensure_below_request_limits(recent_requests: list[RecentRequest], now: datetime) -> None:
-    open_count = sum(request.state == RequestState.AWAITING_ANSWER for request in recent_requests)
+    open_count = sum(request.is_unanswered for request in recent_requests)
     if open_count >= MAX_OPEN_REQUESTS:
         raise OpenRequestLimitError(f"the caller has reached {MAX_OPEN_REQUESTS=}")
     if len(recent_requests) >= MAX_RECENT_REQUESTS:

@@ -7,7 +7,6 @@ from app.bookings import errors
 from app.bookings.actors import Actor
 from app.bookings.escrow import apply_wallet_credit
 from app.bookings.input_schemas import BookingInput
-from app.bookings.learners import add_request_learners
 from app.bookings.locking import lock_user_with_deadlines
 from app.bookings.models import ActorRole, Booking, BookingRequest, BookingStatus
 from app.bookings.notifications import notify_party
@@ -24,6 +23,7 @@ from app.bookings.slot_obstacles import ensure_no_obstacle
 from app.bookings.transitions import record_transition
 from app.errors import IdempotencyKeyReusedError
 from app.geo import calculate_distance_km
+from app.learner_profiles.service import get_own_profiles
 from app.notifications.kinds import NotificationKind
 from app.runtime import Transaction
 from app.teachers.models import TeacherProfile, TeacherSubject
@@ -48,7 +48,7 @@ def create_booking(
     ensure_terms_offered(transaction, profile, body)
     ensure_below_request_limits(recent_requests, transaction.now)
     start_times = list_requested_start_times(transaction, profile, body)
-    if any(recent_request.subject_id == subject.id for recent_request in recent_requests):
+    if any(recent.is_unanswered and recent.subject_id == subject.id for recent in recent_requests):
         ensure_not_duplicate(transaction, learner, body, start_times)
     lessons = build_lessons(transaction, learner, subject, body, start_times)
 
@@ -64,6 +64,7 @@ def create_booking(
         subject=subject.subject,
         price_per_hour_satang=subject.price_per_hour_satang,
         learner_count=body.learner_count,
+        learner_profiles=get_own_profiles(transaction, learner.id, body.learner_profile_ids),
         language=body.language,
         media_allowed=body.media_allowed,
         message=body.message or None,
@@ -79,7 +80,6 @@ def create_booking(
     submit_request(transaction, request)
     # Checked once the wallet credit is applied. A refusal rolls the request back.
     ensure_expected_amounts(request, body)
-    add_request_learners(transaction, request, body.learner_profile_ids)
     return request.first_lesson
 
 

@@ -15,6 +15,7 @@ from app.bookings.participants import Participant, load_participants
 from app.bookings.payment_views import build_payment_due, update_payment_actions
 from app.bookings.pricing import calculate_completion
 from app.bookings.queries import collect_party_ids, get_own_booking
+from app.bookings.request_slots import is_time_taken
 from app.bookings.schemas import (
     BookingDetail,
     BookingListItem,
@@ -37,7 +38,6 @@ class ViewContext:
     now: datetime
     participants: dict[str, Participant]
     proposals_by_booking_id: dict[str, RescheduleRequest]
-    profiles_by_request_id: dict[str, list[LearnerProfileItem]]
 
 
 def get_booking_detail(transaction: Transaction, viewer: User, booking_id: str) -> BookingDetail:
@@ -52,7 +52,8 @@ def build_list_items(
     if not bookings:
         return []
     context = load_view_context(transaction, viewer, bookings)
-    return [build_list_item(context, booking) for booking in bookings]
+    profiles = load_learner_profiles(transaction, (booking.request_id for booking in bookings))
+    return [build_list_item(context, booking, profiles[booking.request_id]) for booking in bookings]
 
 
 def build_booking_detail(transaction: Transaction, viewer: User, booking: Booking) -> BookingDetail:
@@ -62,7 +63,8 @@ def build_booking_detail(transaction: Transaction, viewer: User, booking: Bookin
     is_series = request.lesson_count > 1
     lessons = request.lessons if is_series else []
     context = load_view_context(transaction, viewer, [booking])
-    item = build_list_item(context, booking)
+    profiles = [LearnerProfileItem.model_validate(row) for row in request.learner_profiles]
+    item = build_list_item(context, booking, profiles)
     if any(lesson.id != booking.id for lesson in rules.list_remaining_lessons(lessons, now)):
         item.allowed_actions.append(BookingAction.CANCEL_SERIES)
 
@@ -92,7 +94,7 @@ def build_booking_detail(transaction: Transaction, viewer: User, booking: Bookin
         refunded_satang=booking.refund_satang,
         transfer_credit_satang=request.transfer_credit_satang if is_learner else 0,
         payment_due=payment_due,
-        is_slot_lost=booking.is_slot_lost,
+        is_slot_lost=is_time_taken(transaction, booking),
         cancellation_rule=rules.get_cancellation_rule(booking, party, now) if can_cancel else None,
         free_cancellation_until=get_free_cancellation_deadline(booking, now),
         message=request.message or "",
@@ -122,9 +124,6 @@ def load_view_context(
         now=transaction.now,
         participants=load_participants(transaction, viewer.id, collect_party_ids(bookings)),
         proposals_by_booking_id=load_pending_proposals(transaction, bookings),
-        profiles_by_request_id=load_learner_profiles(
-            transaction, (booking.request_id for booking in bookings)
-        ),
     )
 
 
@@ -140,7 +139,9 @@ def load_pending_proposals(
     return {proposal.booking_id: proposal for proposal in transaction.session.exec(statement)}
 
 
-def build_list_item(context: ViewContext, booking: Booking) -> BookingListItem:
+def build_list_item(
+    context: ViewContext, booking: Booking, learner_profiles: list[LearnerProfileItem]
+) -> BookingListItem:
     now = context.now
     party = booking.get_party(context.viewer_id)
     learner = context.participants[booking.learner_id]
@@ -153,7 +154,7 @@ def build_list_item(context: ViewContext, booking: Booking) -> BookingListItem:
         viewer_role=party,
         allowed_actions=list_allowed_actions(booking, party, other_user, proposer, now),
         learner_count=booking.request.learner_count,
-        learner_profiles=context.profiles_by_request_id[booking.request_id],
+        learner_profiles=learner_profiles,
         media_allowed=booking.request.media_allowed,
         distance_km=booking.request.distance_km,
         series_position=booking.series_position,

@@ -42,10 +42,20 @@ def delete_learner_profile(transaction: Transaction, user_id: str, profile_id: s
     transaction.session.delete(lock_learner_profile(transaction, user_id, profile_id))
 
 
-def ensure_own_profiles(transaction: Transaction, user_id: str, profile_ids: list[str]) -> None:
-    own_ids = {profile.id for profile in list_learner_profiles(transaction, user_id)}
-    if not own_ids.issuperset(profile_ids):
+def get_own_profiles(
+    transaction: Transaction, user_id: str, profile_ids: list[str]
+) -> list[LearnerProfile]:
+    if not profile_ids:
+        return []
+    statement = (
+        select(LearnerProfile)
+        .where(LearnerProfile.user_id == user_id, col(LearnerProfile.id).in_(profile_ids))
+        .order_by(col(LearnerProfile.id))
+    )
+    profiles = list(transaction.session.exec(statement))
+    if {profile.id for profile in profiles} != set(profile_ids):
         raise LearnerProfileUnavailableError(f"{profile_ids=} are not all profiles of the caller")
+    return profiles
 
 
 def validate_birth_year(transaction: Transaction, birth_year: int) -> None:

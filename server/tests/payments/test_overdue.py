@@ -77,6 +77,18 @@ def test_learner_is_told_when_another_learner_confirms_the_time(
     assert list_notification_kinds(client, learner)[-1] == "booking_time_taken"
 
 
+def test_learner_is_told_when_another_learner_confirms_the_whole_series(
+    client, clock, learner, other_learner, teacher
+):
+    create_accepted_booking(client, learner, teacher, weekCount=3)
+    clock.advance_time(timedelta(minutes=15))
+    create_paid_booking(client, other_learner, teacher, weekCount=3)
+
+    run_periodic_jobs(client)
+
+    assert list_notification_kinds(client, learner)[-1] == "booking_time_taken"
+
+
 def test_transfer_that_precedes_the_expiry_job_leaves_no_prompt_to_pay(
     client, clock, learner, admin, payment
 ):
@@ -122,6 +134,19 @@ def test_taken_time_offers_another_booking_in_place_of_regeneration(
     actions = set(get_booking(client, learner, booking)["allowedActions"])
 
     assert actions & {"pay", "regenerate", "book_again"} == {"book_again"}
+
+
+def test_teacher_sees_that_the_time_was_taken(client, clock, other_learner, teacher, booking):
+    clock.advance_time(timedelta(minutes=15))
+    create_paid_booking(client, other_learner, teacher)
+
+    assert get_booking(client, teacher, booking)["isSlotLost"]
+
+
+def test_free_time_is_not_reported_as_taken(client, clock, teacher, booking):
+    clock.advance_time(timedelta(minutes=15))
+
+    assert not get_booking(client, teacher, booking)["isSlotLost"]
 
 
 @pytest.mark.parametrize("party", ["learner", "teacher"])
