@@ -11,6 +11,7 @@ import {
   getBookingStage,
   getOtherParty,
   getRemainingTimeMs,
+  isLessonTimeTaken,
 } from '@/utils/bookings';
 
 import { useFormatters } from './useFormatters';
@@ -44,13 +45,12 @@ const STAGE_STYLES = createEnumTable<BookingStage, { tone: Tone; artwork?: Artwo
 export function useBookingHeadline(booking: BookingDetail): Headline {
   const { t } = useTranslation();
   const { formatBaht, formatTimeSpan, getFirstName } = useFormatters();
-  const { describeDeadline, describeTakenDates } = usePaymentDueTexts();
+  const { describeDeadline, describeSeriesDeadline, describeTakenDates } = usePaymentDueTexts();
   const now = useNow();
   const { viewerRole, paymentDue, refundedSatang, transferCreditSatang } = booking;
   const stage = getBookingStage(booking);
   const isUnpaid = stage === 'awaitingPayment' || stage === 'paymentOverdue';
-  const isTimeTaken =
-    booking.isSlotLost || (isUnpaid && paymentDue?.takenStartTimes.includes(booking.startAt));
+  const isTimeTaken = isLessonTimeTaken(booking);
 
   function describeMoney(): string | null {
     if (refundedSatang > 0) {
@@ -78,7 +78,7 @@ export function useBookingHeadline(booking: BookingDetail): Headline {
     const hints = [
       moneyHint,
       t('payment.due.otherLessons', { amount }),
-      describeDeadline(paymentDue),
+      describeSeriesDeadline(paymentDue),
     ];
     return hints.filter((hint) => hint !== null);
   }
@@ -87,7 +87,7 @@ export function useBookingHeadline(booking: BookingDetail): Headline {
     const time = formatTimeSpan(getRemainingTimeMs(booking, now));
     if (stage === 'requested') return [t(`booking.hints.${viewerRole}.requested`, { time })];
     if (viewerRole === 'teacher') {
-      return isUnpaid ? [t(`booking.hints.teacher.${stage}`, { time })] : [];
+      return isUnpaid && !isTimeTaken ? [t(`booking.hints.teacher.${stage}`, { time })] : [];
     }
     if (isUnpaid && paymentDue && !isTimeTaken) return listPaymentHints(paymentDue);
     return FAILED_STATUSES.includes(booking.status) ? listDroppedLessonHints() : [];

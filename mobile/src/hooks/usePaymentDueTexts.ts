@@ -9,6 +9,8 @@ import { useNow } from './useNow';
 interface PaymentDueTexts {
   /** Whether the time is held, and until when it can be paid. */
   describeDeadline: (paymentDue: PaymentDue) => string;
+  /** The same on a lesson that was dropped, where “this time” would mean the wrong one. */
+  describeSeriesDeadline: (paymentDue: PaymentDue) => string;
   describeTakenDates: (takenStartTimes: string[]) => string;
 }
 
@@ -30,10 +32,16 @@ export function usePaymentDueTexts(): PaymentDueTexts {
     return t('payment.due.byDate', { time: formatDateTime(expiresAt) });
   }
 
+  function describeSeriesDeadline({ isTimeHeld, expiresAt }: PaymentDue): string {
+    return isTimeHeld
+      ? t('payment.due.seriesWithin', { time: formatTimeSpan(getTimestamp(expiresAt) - now) })
+      : t('payment.due.byDate', { time: formatDateTime(expiresAt) });
+  }
+
   function describeTakenDates(takenStartTimes: string[]): string {
     const dates = takenStartTimes.map((startAt) => formatDate(getBangkokDate(startAt), 'short'));
     return t('payment.due.takenDates', { dates: joinDetails(...dates) });
   }
 
-  return { describeDeadline, describeTakenDates };
+  return { describeDeadline, describeSeriesDeadline, describeTakenDates };
 }

@@ -39,6 +39,14 @@ export function getBookingStage(booking: BookingListItem): BookingStage {
   }
 }
 
+/** Whether the lesson can no longer be confirmed, because its time is not free. */
+export function isLessonTimeTaken(booking: BookingDetail): boolean {
+  const takenStartTimes = booking.paymentDue?.takenStartTimes ?? [];
+  return (
+    booking.isSlotLost || (booking.isPaymentOverdue && takenStartTimes.includes(booking.startAt))
+  );
+}
+
 export function getOtherParty(booking: BookingListItem): UserSummary {
   return booking.viewerRole === 'learner' ? booking.teacher : booking.learner;
 }

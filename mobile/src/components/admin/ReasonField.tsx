@@ -9,7 +9,7 @@ interface ReasonFieldProps<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
   /** Who will read the reason. */
-  audience: 'staff' | 'applicant' | 'payee' | 'owner';
+  audience: 'staff' | 'applicant' | 'payee' | 'payer' | 'owner';
 }
 
 export function ReasonField<Values extends FieldValues>({

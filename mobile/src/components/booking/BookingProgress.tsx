@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { BookingDetail } from '@/api/generated';
+import type { BookingDetail, BookingStatus } from '@/api/generated';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -10,23 +10,32 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { FAILED_STATUSES } from '@/utils/bookings';
+import { FAILED_STATUSES, isLessonTimeTaken } from '@/utils/bookings';
 import { getBangkokDate } from '@/utils/dates';
 
 import { BookingTimeline } from './BookingTimeline';
 
+type Progress = Pick<BookingDetail, 'status' | 'timeline' | 'remainingStatuses'>;
+
+/** An overdue lesson counts as accepted while it can be paid, and as expired once it cannot. */
+function getProgress(booking: BookingDetail): Progress {
+  const { status, timeline, remainingStatuses } = booking;
+  if (isLessonTimeTaken(booking)) return { status, timeline, remainingStatuses: [] };
+  return { status: booking.isPaymentOverdue ? 'accepted' : status, timeline, remainingStatuses };
+}
+
 /** One segment for each status that the booking has had or will have. */
-function ProgressBar({ booking }: { booking: BookingDetail }): ReactElement {
+function ProgressBar({ progress }: { progress: Progress }): ReactElement {
   const styles = useStyles();
-  const reachedStatuses = new Set(booking.timeline.map((entry) => entry.status));
-  if (booking.remainingStatuses.length > 0) reachedStatuses.delete('expired');
-  const hasFailed = FAILED_STATUSES.includes(booking.status) && !booking.isPaymentOverdue;
+  const reachedStatuses = new Set(progress.timeline.map((entry) => entry.status));
+  if (progress.remainingStatuses.length > 0) reachedStatuses.delete('expired');
+  const hasFailed = FAILED_STATUSES.includes(progress.status);
   return (
     <Row gap="xs">
       {[...reachedStatuses].map((status) => (
         <View key={status} style={[styles.segment, hasFailed ? styles.failed : styles.reached]} />
       ))}
-      {booking.remainingStatuses.map((status) => (
+      {progress.remainingStatuses.map((status) => (
         <View key={status} style={styles.segment} />
       ))}
     </Row>
@@ -37,10 +46,17 @@ function ProgressBar({ booking }: { booking: BookingDetail }): ReactElement {
 export function BookingProgress({ booking }: { booking: BookingDetail }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [nextStatus] = booking.remainingStatuses;
+  const progress = getProgress(booking);
+  const [nextStatus] = progress.remainingStatuses;
   const isLessonDay = getBangkokDate(useNow()) === getBangkokDate(booking.startAt);
   const [chosenExpansion, setChosenExpansion] = useState<boolean | null>(null);
   const isExpanded = chosenExpansion ?? isLessonDay;
+
+  function describeNextStep(status: BookingStatus): string {
+    if (status === 'accepted') return t(`booking.progress.nextAnswer.${booking.viewerRole}`);
+    if (status === 'paid') return t('booking.progress.nextPayment');
+    return t('booking.progress.next', { step: t(`booking.statuses.${status}`) });
+  }
 
   return (
     <Column style={styles.container}>
@@ -49,17 +65,15 @@ export function BookingProgress({ booking }: { booking: BookingDetail }): ReactE
         onPress={() => setChosenExpansion(!isExpanded)}
         style={styles.summary}
       >
-        <ProgressBar booking={booking} />
+        <ProgressBar progress={progress} />
         <Row gap="sm">
           <Row isFlexible isWrapping style={styles.labels}>
             <Text variant="bodyStrong">
-              {isExpanded
-                ? t('booking.progress.title')
-                : t(`booking.statuses.${booking.isPaymentOverdue ? 'accepted' : booking.status}`)}
+              {isExpanded ? t('booking.progress.title') : t(`booking.statuses.${progress.status}`)}
             </Text>
             {nextStatus && !isExpanded && (
               <Text variant="caption" color="textSecondary">
-                {t('booking.progress.next', { step: t(`booking.statuses.${nextStatus}`) })}
+                {describeNextStep(nextStatus)}
               </Text>
             )}
           </Row>
@@ -68,8 +82,8 @@ export function BookingProgress({ booking }: { booking: BookingDetail }): ReactE
       </Touchable>
       {isExpanded && (
         <BookingTimeline
-          timeline={booking.timeline}
-          remainingStatuses={booking.remainingStatuses}
+          timeline={progress.timeline}
+          remainingStatuses={progress.remainingStatuses}
         />
       )}
     </Column>

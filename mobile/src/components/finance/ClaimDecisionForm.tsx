@@ -51,7 +51,7 @@ export function ClaimDecisionForm({ claim }: { claim: StaffPaymentClaim }): Reac
           confirmLabel={t('finance.claims.reject')}
           successMessage={t('finance.claims.rejected')}
           isDestructive
-          audience="payee"
+          audience="payer"
           mutation={rejectMutation}
           onClose={() => setIsRejecting(false)}
         />

@@ -37,6 +37,14 @@ it('records the amount from the statement and returns to the queue', async () =>
   expect(getLastNavigation()).toBe('back');
 });
 
+it('labels the field of the “Not found” sheet as the reason', async () => {
+  await renderClaim();
+
+  await pressButton('Not found');
+
+  expect(screen.getByLabelText('Reason')).toBeOnTheScreen();
+});
+
 it('needs a reason to mark a payment as not found', async () => {
   await renderClaim();
 

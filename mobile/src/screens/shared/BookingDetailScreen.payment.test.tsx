@@ -37,6 +37,19 @@ it('offers another time when the time was taken', async () => {
   expect(screen.getByRole('button', { name: 'Choose another time' })).toBeOnTheScreen();
 });
 
+it('shows the payment as the next step of an overdue booking', async () => {
+  await renderBookingDetail(buildOverdueBooking({}, { remainingStatuses: ['paid'] }));
+
+  expect(screen.getByText('Next: payment')).toBeOnTheScreen();
+});
+
+it('shows no next step when the time was taken', async () => {
+  await renderBookingDetail(buildOverdueBooking(TAKEN, { remainingStatuses: ['paid'] }));
+
+  expect(screen.getByText('Expired')).toBeOnTheScreen();
+  expect(screen.queryByText('Next: payment')).toBeNull();
+});
+
 it('says where a transfer went that came too late', async () => {
   await renderBookingDetail(buildBooking({ status: 'expired', transferCreditSatang: 60_000 }));
 
@@ -54,6 +67,14 @@ it('offers to pay the rest of a series from its cancelled lesson', async () => {
     screen.getByText('The rest of the series costs ฿600 and is not paid yet'),
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Pay ฿600' })).toBeOnTheScreen();
+});
+
+it('names the deadline of the series on its cancelled lesson', async () => {
+  const paymentDue = buildPaymentDue({ bookingId: 'booking-2' });
+
+  await renderBookingDetail(buildBooking({ status: 'cancelled', paymentDue }));
+
+  expect(screen.getByText(/^Pay within .+ to keep the series$/)).toBeOnTheScreen();
 });
 
 it('leads to the payment that staff are checking, not to a new QR', async () => {
