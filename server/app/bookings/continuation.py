@@ -3,12 +3,14 @@
 from collections.abc import Sequence
 from datetime import datetime
 
+from sqlalchemy.orm import selectinload
 from sqlmodel import col, select
 
 from app.bookings.learners import load_learner_profiles
 from app.bookings.models import Booking, BookingRequest, BookingStatus, RequestState
 from app.bookings.moves import ONE_WEEK
 from app.bookings.notifications import notify_party
+from app.bookings.participants import load_participant
 from app.bookings.quotes import quote_weekly_lessons
 from app.bookings.schemas import Continuation
 from app.notifications.kinds import NotificationKind
@@ -38,55 +40,86 @@ def get_weekly_start(request: BookingRequest) -> datetime:
     )
 
 
+def get_first_start(request: BookingRequest) -> datetime:
+    return min(lesson.start_at for lesson in request.lessons)
+
+
 def get_last_start(request: BookingRequest) -> datetime:
     return max(lesson.start_at for lesson in request.lessons)
 
 
-def is_term_ending(request: BookingRequest) -> bool:
+def count_remaining_lessons(request: BookingRequest, now: datetime) -> int:
+    """A lesson that ended before `now` is not counted, even if the teacher never completed it."""
+    return sum(not lesson.is_final and lesson.end_at > now for lesson in request.lessons)
+
+
+def is_term_ending(request: BookingRequest, now: datetime) -> bool:
     if request.lesson_count == 1 or request.state != RequestState.CONFIRMED:
         return False
     if all(lesson.status == BookingStatus.CANCELLED for lesson in request.lessons):
         return False
-    return sum(not lesson.is_final for lesson in request.lessons) <= MAX_REMAINING_LESSON_COUNT
+    return count_remaining_lessons(request, now) <= MAX_REMAINING_LESSON_COUNT
 
 
 def filter_continuable_requests(
     transaction: Transaction, requests: Sequence[BookingRequest]
 ) -> list[BookingRequest]:
     """Return the series of one learner that are ending and have no next term yet."""
-    ending_requests = [request for request in requests if is_term_ending(request)]
+    ending_requests = [request for request in requests if is_term_ending(request, transaction.now)]
     if not ending_requests:
         return []
-    first_lessons = list_first_lessons_of_later_terms(transaction, ending_requests)
-    all_requests = [*ending_requests, *(lesson.request for lesson in first_lessons)]
-    profiles = load_learner_profiles(transaction, [request.id for request in all_requests])
+    terms = list_concurrent_and_later_terms(transaction, ending_requests)
+    profiles = load_learner_profiles(transaction, [term.id for term in terms])
 
-    def has_next_term(request: BookingRequest) -> bool:
-        return any(
-            lesson.teacher_id == request.teacher_id
-            and lesson.request.subject == request.subject
-            and profiles[lesson.request_id] == profiles[request.id]
-            and lesson.start_at > get_last_start(request)
-            for lesson in first_lessons
-        )
+    def list_related_terms(request: BookingRequest) -> list[BookingRequest]:
+        return [
+            term
+            for term in terms
+            if (term.teacher_id, term.subject) == (request.teacher_id, request.subject)
+            and profiles[term.id] == profiles[request.id]
+            and get_last_start(term) >= get_first_start(request)
+        ]
 
-    return [request for request in ending_requests if not has_next_term(request)]
+    return [
+        request
+        for request in ending_requests
+        if not has_next_term(request, list_related_terms(request))
+    ]
 
 
-def list_first_lessons_of_later_terms(
+def has_next_term(request: BookingRequest, related_terms: list[BookingRequest]) -> bool:
+    """A later term continues `request`, unless it has the time of another concurrent series."""
+    last_start_at = get_last_start(request)
+    later_terms = [term for term in related_terms if get_first_start(term) > last_start_at]
+    other_weekly_starts = [
+        get_weekly_start(term)
+        for term in related_terms
+        if get_first_start(term) <= last_start_at
+        and not is_same_weekly_time(get_weekly_start(term), get_weekly_start(request))
+    ]
+    return any(
+        not any(is_same_weekly_time(get_weekly_start(term), other) for other in other_weekly_starts)
+        for term in later_terms
+    )
+
+
+def list_concurrent_and_later_terms(
     transaction: Transaction, requests: list[BookingRequest]
-) -> Sequence[Booking]:
+) -> Sequence[BookingRequest]:
+    """Return the learner's series with the teachers of `requests`, which are among them."""
+    request_ids = select(Booking.request_id).where(
+        Booking.learner_id == requests[0].learner_id,
+        col(Booking.teacher_id).in_({request.teacher_id for request in requests}),
+        Booking.start_at >= min(get_first_start(request) for request in requests),
+    )
     return transaction.session.exec(
-        select(Booking)
-        .join(BookingRequest)
+        select(BookingRequest)
         .where(
-            Booking.learner_id == requests[0].learner_id,
-            col(Booking.teacher_id).in_({request.teacher_id for request in requests}),
-            Booking.start_at > min(get_last_start(request) for request in requests),
-            Booking.series_position == 1,
+            col(BookingRequest.id).in_(request_ids),
             BookingRequest.lesson_count > 1,
             BookingRequest.state != RequestState.CLOSED,
         )
+        .options(selectinload(BookingRequest.lessons))  # type: ignore[arg-type]
     ).all()
 
 
@@ -110,13 +143,13 @@ def plan_continuation(transaction: Transaction, request: BookingRequest) -> Cont
     )
 
 
-def offer_continuation_once(transaction: Transaction, completed_lesson: Booking) -> None:
-    request = completed_lesson.request
+def offer_continuation_once(transaction: Transaction, lesson: Booking) -> None:
+    request = lesson.request
     if request.continuation_offered_at or not filter_continuable_requests(transaction, [request]):
         return
-    request.continuation_offered_at = transaction.now
-    kind = NotificationKind.CONTINUATION_DUE
-    notify_party(transaction, completed_lesson, request.learner_id, kind)
+    if load_participant(transaction, request.learner_id, request.teacher_id).is_reachable:
+        request.continuation_offered_at = transaction.now
+        notify_party(transaction, lesson, request.learner_id, NotificationKind.CONTINUATION_DUE)
 
 
 def suggest_continuation(transaction: Transaction, booking: Booking) -> None:

@@ -3,6 +3,7 @@
 from datetime import timedelta
 
 from app.bookings.actors import SYSTEM_ACTOR
+from app.bookings.continuation import MAX_REMAINING_LESSON_COUNT, offer_continuation_once
 from app.bookings.models import Booking
 from app.bookings.notifications import notify_parties
 from app.notifications.kinds import NotificationKind
@@ -27,3 +28,6 @@ def send_lesson_reminder(transaction: Transaction, booking: Booking) -> None:
         notify_parties(transaction, booking, NotificationKind.REMINDER_DAY, SYSTEM_ACTOR)
     elif transaction.now < booking.start_at:
         notify_parties(transaction, booking, NotificationKind.REMINDER_HOUR, SYSTEM_ACTOR)
+    # Completing a lesson offers the next term, but the earlier ones may be cancelled or overdue.
+    if booking.request.lesson_count - booking.series_position < MAX_REMAINING_LESSON_COUNT:
+        offer_continuation_once(transaction, booking)

@@ -1,8 +1,8 @@
 """The teachers with whom a learner has a confirmed lesson, or recently had one."""
 
-from collections.abc import Sequence
+from collections.abc import Container, Sequence
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime, time, timedelta
 
 from sqlmodel import col, func, or_, select, text
 
@@ -30,15 +30,32 @@ MAX_RECENT_LESSON_COUNT = 30
 MAX_REQUEST_COUNT = 12
 
 
+# The ids of a teacher, a subject and learner profiles.
+StudyKey = tuple[str, ...]
+# A weekday and a time of day, or None for single lessons.
+WeeklyTime = tuple[int, time] | None
+
+
 @dataclass
 class Course:
-    """The lessons of one teacher, subject and set of learners, which may span several requests."""
+    """The lessons of one `StudyKey` and `WeeklyTime`, which may span several requests."""
 
     # The next lesson, or else the last one.
     booking: BookingListItem
     request_id: str
-    remaining_count: int = 0
     practice_text: str = ""
+    remaining_count: int = 0
+
+
+def get_study_key(booking: BookingListItem) -> StudyKey:
+    profile_ids = (profile.id for profile in booking.learner_profiles)
+    return (booking.teacher.id, booking.subject, *profile_ids)
+
+
+def get_weekly_time(booking: BookingListItem) -> WeeklyTime:
+    if booking.series_length == 1:
+        return None
+    return (booking.start_at.weekday(), booking.start_at.time())
 
 
 def list_regular_teachers(transaction: Transaction, learner: User) -> list[RegularTeacher]:
@@ -48,9 +65,10 @@ def list_regular_teachers(transaction: Transaction, learner: User) -> list[Regul
         for course in list_courses(transaction, learner)
         if course.remaining_count > 0 or is_other_party_reachable(course.booking)
     ]
+    continued_starts = load_continued_starts(transaction, courses)
+    courses = exclude_superseded_courses(courses, continued_starts.keys())
     texts = [AuthoredText(course.practice_text, course.booking.teacher.id) for course in courses]
     translations = load_translations(transaction, learner, texts)
-    continued_starts = load_continued_starts(transaction, courses)
     return [
         RegularTeacher(
             booking=course.booking,
@@ -63,6 +81,20 @@ def list_regular_teachers(transaction: Transaction, learner: User) -> list[Regul
     ]
 
 
+def exclude_superseded_courses(
+    courses: list[Course], continuable_request_ids: Container[str]
+) -> list[Course]:
+    """Keep an ended course only if it can be continued or is the first of its `StudyKey`."""
+    first_courses = {get_study_key(course.booking): course for course in reversed(courses)}
+    return [
+        course
+        for course in courses
+        if course.remaining_count > 0
+        or course.request_id in continuable_request_ids
+        or course is first_courses[get_study_key(course.booking)]
+    ]
+
+
 def list_courses(transaction: Transaction, learner: User) -> list[Course]:
     upcoming_lessons = list_upcoming_lessons(transaction, learner)
     recent_lessons = list_recent_lessons(transaction, learner)
@@ -72,19 +104,22 @@ def list_courses(transaction: Transaction, learner: User) -> list[Course]:
     first_ids = list(first_ids_by_request_id.values())[:MAX_REQUEST_COUNT]
     bookings = load_list_items(transaction, learner, first_ids)
 
-    courses: dict[tuple[str, ...], Course] = {}
+    courses: dict[tuple[StudyKey, WeeklyTime], Course] = {}
     courses_by_request_id = {}
     for request_id, booking in zip(first_ids_by_request_id, bookings, strict=False):
-        profile_ids = (profile.id for profile in booking.learner_profiles)
-        key = (booking.teacher.id, booking.subject, *profile_ids)
+        key = (get_study_key(booking), get_weekly_time(booking))
         courses_by_request_id[request_id] = courses.setdefault(key, Course(booking, request_id))
 
     for _, request_id in upcoming_lessons:
         if course := courses_by_request_id.get(request_id):
             course.remaining_count += 1
-    for _, request_id, practice_text in reversed(recent_lessons):
-        if practice_text and (course := courses_by_request_id.get(request_id)):
-            course.practice_text = practice_text
+    practice_texts = {
+        get_study_key(courses_by_request_id[request_id].booking): practice_text
+        for _, request_id, practice_text in reversed(recent_lessons)
+        if practice_text and request_id in courses_by_request_id
+    }
+    for (study_key, _), course in courses.items():
+        course.practice_text = practice_texts.get(study_key, "")
     return list(courses.values())
 
 

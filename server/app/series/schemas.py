@@ -29,7 +29,7 @@ class SeriesDetail(ApiModel):
 
 
 class RegularTeacher(ApiModel):
-    """A teacher, for one subject and one set of learners."""
+    """A teacher, for one subject, one set of learners and one weekly time."""
 
     booking: BookingListItem = Field(description="The next lesson, or else the last one.")
     remaining_count: int

@@ -4,6 +4,7 @@ from sqlmodel import col, select
 
 from app.bookings.actions import BookingAction
 from app.bookings.continuation import (
+    count_remaining_lessons,
     filter_continuable_requests,
     get_weekly_start,
     is_same_weekly_time,
@@ -38,7 +39,7 @@ def get_series(transaction: Transaction, viewer: User, booking_id: str) -> Serie
         booking=booking,
         weekly_start_at=weekly_start_at,
         lessons=items,
-        remaining_count=sum(not lesson.is_final for lesson in lessons),
+        remaining_count=count_remaining_lessons(request, transaction.now),
         paid_satang=sum(lesson.prepaid_satang + lesson.cash_collected_satang for lesson in lessons),
         refunded_satang=sum(lesson.refund_satang for lesson in lessons),
         due_satang=sum(lesson.due_satang for lesson in lessons),

@@ -10,7 +10,13 @@ from tests.bookings.helpers import (
     move_booking,
     quote_booking,
 )
-from tests.helpers import format_instant, parse_bangkok_time, read_json, run_transaction
+from tests.helpers import (
+    format_instant,
+    parse_bangkok_time,
+    read_json,
+    run_periodic_jobs,
+    run_transaction,
+)
 from tests.learner_profiles.helpers import create_profile
 from tests.notifications.helpers import list_notifications
 from tests.series.helpers import complete_lessons, get_continuation, get_series
@@ -62,6 +68,43 @@ def test_whole_term_sends_one_notification(client, learner, teacher, series):
     complete_lessons(client, teacher, series, 4)
 
     assert list_prompt_kinds(client, learner) == ["continuation_due"]
+
+
+def test_lessons_that_were_never_completed_do_not_delay_the_offer(client, clock, learner, series):
+    clock.set_time(parse_bangkok_time("2027-03-08 11:00"))
+
+    assert is_continuation_offered(client, learner, series)
+
+
+def test_reminder_of_the_second_last_lesson_sends_the_notification(client, clock, learner, series):
+    clock.set_time(parse_bangkok_time("2027-03-14 10:00"))
+
+    run_periodic_jobs(client)
+
+    assert list_prompt_kinds(client, learner) == ["continuation_due"]
+
+
+def test_block_prevents_the_notification(client, clock, learner, teacher, series):
+    block_user(client, teacher, learner)
+    clock.set_time(parse_bangkok_time("2027-03-14 10:00"))
+
+    run_periodic_jobs(client)
+
+    assert list_prompt_kinds(client, learner) == []
+
+
+def test_next_term_on_another_weekday_ends_the_offer(client, learner, teacher, ending_series):
+    create_booking(client, learner, teacher, "2027-04-01 10:00", weekCount=4)
+
+    assert not is_continuation_offered(client, learner, ending_series)
+
+
+def test_next_term_of_a_concurrent_series_keeps_the_offer(client, learner, teacher, ending_series):
+    create_paid_booking(client, learner, teacher, "2027-03-11 10:00", weekCount=3)
+
+    create_booking(client, learner, teacher, "2027-04-01 10:00", weekCount=4)
+
+    assert is_continuation_offered(client, learner, ending_series)
 
 
 def test_request_for_the_next_term_ends_the_offer(client, learner, teacher, ending_series):

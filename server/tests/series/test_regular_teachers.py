@@ -38,6 +38,31 @@ def test_two_terms_count_as_one_teacher(client, learner, teacher, series):
     assert [item["remainingCount"] for item in list_regular_teachers(client, learner)] == [8]
 
 
+def test_each_weekly_time_is_listed(client, learner, teacher, series):
+    create_paid_booking(client, learner, teacher, "2027-03-04 10:00", weekCount=8)
+
+    assert [item["remainingCount"] for item in list_regular_teachers(client, learner)] == [4, 8]
+
+
+def test_single_lesson_does_not_hide_the_offer_of_a_series(client, learner, teacher, series):
+    complete_lessons(client, teacher, series, 2)
+    create_paid_booking(client, learner, teacher, "2027-03-11 10:00")
+
+    starts = [item["continuedStartAt"] for item in list_regular_teachers(client, learner)]
+
+    assert starts == [None, format_instant("2027-03-01 10:00")]
+
+
+def test_series_replaces_a_completed_lesson_and_keeps_its_practice(client, learner, teacher):
+    first_lesson = create_completed_booking(client, learner, teacher)
+    save_note(client, teacher, first_lesson, practiceText="Scales")
+    series = create_paid_booking(client, learner, teacher, "2027-03-11 10:00", weekCount=4)
+
+    [item] = list_regular_teachers(client, learner)
+
+    assert (item["booking"]["id"], item["practiceText"]) == (series["id"], "Scales")
+
+
 def test_each_child_is_listed_with_the_soonest_first(client, learner, teacher, series):
     profile = create_profile(client, learner)
     fields = {"learnerProfileIds": [profile["id"]]}
