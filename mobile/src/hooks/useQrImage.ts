@@ -1,12 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Svg } from 'react-native-svg';
 
 import type { PngImage } from '@/adapters/files';
 import { getAdapters } from '@/adapters/registry';
-import { offerPhoneSettings } from '@/store/phoneSettings';
-import { showSnackbar } from '@/store/snackbar';
+
+import { useSaveImageMutation } from './useSaveImage';
 
 export interface QrImageControls {
   setQrSvg: (svg: Svg | null) => void;
@@ -16,7 +15,6 @@ export interface QrImageControls {
 
 /** Saves or shares, as a PNG, the QR that is passed to `setQrSvg`. */
 export function useQrImage(fileName: string, savedMessage: string): QrImageControls {
-  const { t } = useTranslation();
   const [qrSvg, setQrSvg] = useState<Svg | null>(null);
   const { files } = getAdapters();
 
@@ -26,18 +24,9 @@ export function useQrImage(fileName: string, savedMessage: string): QrImageContr
     return { name: fileName, base64 };
   }
 
-  async function saveImage(): Promise<void> {
-    if (await files.requestSavePermission()) {
-      await files.saveImage(await captureImage());
-      showSnackbar(savedMessage);
-      return;
-    }
-    offerPhoneSettings(t('payment.permissionTitle'), t('payment.permissionMessage'));
-  }
-
   return {
     setQrSvg,
-    saveMutation: useMutation({ mutationFn: saveImage }),
+    saveMutation: useSaveImageMutation(captureImage, savedMessage),
     shareMutation: useMutation({ mutationFn: async () => files.shareImage(await captureImage()) }),
   };
 }

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import type { Svg } from 'react-native-svg';
 
 import type { TeacherDetail } from '@/api/generated';
 import { RatingText } from '@/components/teacher/RatingText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -18,25 +18,27 @@ import { formatSubjects } from '@/utils/teachers';
 interface InvitationCardProps {
   teacher: TeacherDetail;
   url: string;
-  svgRef: (svg: Svg | null) => void;
 }
 
 const QR_SIZE = 240;
-// Scanners need a white margin of four modules, so it is drawn inside the image that is saved.
+// Scanners need a white margin of four modules.
 const QUIET_ZONE_SIZE = 28;
 
-export function InvitationCard({ teacher, url, svgRef }: InvitationCardProps): ReactElement {
+export function InvitationCard({ teacher, url }: InvitationCardProps): ReactElement {
   const { t } = useTranslation();
   const { getDisplayName } = useFormatters();
   const colors = useColors();
   return (
     <Card variant="tinted" style={styles.card}>
       <Avatar user={teacher} size={72} />
-      <Text variant="title" isCentered>
-        {getDisplayName(teacher)}
-      </Text>
+      <Row gap="xs">
+        <Text variant="title" isCentered style={styles.wrappingText}>
+          {getDisplayName(teacher)}
+        </Text>
+        {teacher.isIdChecked && <Icon name="checkmark-circle" color="accentText" />}
+      </Row>
       <Row isWrapping style={styles.details}>
-        <Text color="textSecondary" isCentered style={styles.subjects}>
+        <Text color="textSecondary" isCentered style={styles.wrappingText}>
           {formatSubjects(teacher, t)}
         </Text>
         <RatingText ratingAvg={teacher.ratingAvg} ratingCount={teacher.ratingCount} />
@@ -48,7 +50,6 @@ export function InvitationCard({ teacher, url, svgRef }: InvitationCardProps): R
           quietZone={QUIET_ZONE_SIZE}
           color={colors.qrForeground}
           backgroundColor={colors.qrBackground}
-          getRef={svgRef}
         />
       </View>
       <Text variant="bodyStrong" isCentered>
@@ -66,6 +67,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
   },
   details: { justifyContent: 'center', columnGap: SPACING.sm },
-  subjects: { flexShrink: 1 },
+  wrappingText: { flexShrink: 1 },
   qr: { marginVertical: SPACING.sm, overflow: 'hidden', borderRadius: RADIUS.lg },
 });

@@ -5,9 +5,10 @@ import type { Subject } from '@/api/generated';
 import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Artwork } from '@/components/ui/Artwork';
 import { Card } from '@/components/ui/Card';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
-import { SPACING } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 
 interface SeriesCardProps {
@@ -37,6 +38,10 @@ export function SeriesCard({
       </AdaptiveRow>
     </Card>
   );
+}
+
+export function SeriesCardSkeleton(): ReactElement {
+  return <SkeletonBlock height={108} borderRadius={RADIUS.lg} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { BookingDetail, Continuation } from '@/api/generated';
 import { RequestForm } from '@/components/request/RequestForm';
 import { RequestSkeleton } from '@/components/request/RequestSkeleton';
+import { SeriesCardSkeleton } from '@/components/series/SeriesCard';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
@@ -17,10 +18,17 @@ interface ContinuationFormProps {
   continuation: Continuation;
 }
 
+const SKELETON = (
+  <>
+    <SeriesCardSkeleton />
+    <RequestSkeleton />
+  </>
+);
+
 function ContinuationForm(props: ContinuationFormProps): ReactElement {
   const teacherQuery = useTeacherQuery(props.sourceBooking.teacherId);
   return (
-    <QueryContent query={teacherQuery} skeleton={<RequestSkeleton />}>
+    <QueryContent query={teacherQuery} skeleton={SKELETON}>
       {(teacher) => <RequestForm teacher={teacher} {...props} />}
     </QueryContent>
   );
@@ -34,9 +42,9 @@ export function ContinueLessonsScreen({ route }: ScreenProps<'ContinueLessons'>)
   return (
     <Screen>
       <Header title={t('series.continueTitle')} />
-      <QueryContent query={bookingQuery} skeleton={<RequestSkeleton />}>
+      <QueryContent query={bookingQuery} skeleton={SKELETON}>
         {(booking) => (
-          <QueryContent query={continuationQuery} skeleton={<RequestSkeleton />}>
+          <QueryContent query={continuationQuery} skeleton={SKELETON}>
             {(continuation) => (
               <ContinuationForm sourceBooking={booking} continuation={continuation} />
             )}

@@ -5,7 +5,7 @@ import { RefreshControl } from 'react-native';
 
 import { BookingPaymentRows } from '@/components/payment/BookingPaymentRows';
 import { SeriesActions } from '@/components/series/SeriesActions';
-import { SeriesCard } from '@/components/series/SeriesCard';
+import { SeriesCard, SeriesCardSkeleton } from '@/components/series/SeriesCard';
 import { SeriesLessonRow } from '@/components/series/SeriesLessonRow';
 import { SeriesPaymentRow } from '@/components/series/SeriesPaymentRow';
 import { Button } from '@/components/ui/Button';
@@ -16,7 +16,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
-import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
+import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useSeriesQuery } from '@/hooks/useSeries';
@@ -27,7 +27,7 @@ import { getBangkokDate } from '@/utils/dates';
 function SeriesSkeleton(): ReactElement {
   return (
     <>
-      <SkeletonBlock height={108} borderRadius={RADIUS.lg} />
+      <SeriesCardSkeleton />
       <SkeletonBlock height={MIN_TOUCH_SIZE} />
       <SkeletonRows rowCount={4} />
     </>

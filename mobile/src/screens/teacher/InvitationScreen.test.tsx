@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
+import { getAdapters } from '@/adapters/registry';
 import { buildTeacher } from '@test/fixtures/teachers';
 import { TEACHER } from '@test/fixtures/users';
 import { mockApi } from '@test/mockApi';
@@ -9,6 +10,8 @@ import { renderScreen } from '@test/renderScreen';
 import { pressButton, setSwitch } from '@test/userActions';
 
 import { InvitationScreen } from './InvitationScreen';
+
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'card-png' }));
 
 const PAGE_URL = 'https://jangwa.example.com/t/teacher-1';
 
@@ -33,6 +36,18 @@ it('shares the HTTPS link', async () => {
   await pressButton('Share link');
 
   expect(Share.share.mock.lastCall[0].message).toContain(PAGE_URL);
+});
+
+it('saves the card as a picture', async () => {
+  await renderInvitation();
+
+  await pressButton('Save picture');
+
+  await screen.findByText('Picture saved to your photos');
+  expect(getAdapters().files.saveImage).toHaveBeenCalledWith({
+    name: 'jangwa-profile.png',
+    base64: 'card-png',
+  });
 });
 
 it('says that the link works without the app once the page is on', async () => {

@@ -1,6 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
 
+import type { PngImage } from '@/adapters/files';
 import type { PublicPageSetting, TeacherDetail } from '@/api/generated';
 import { InvitationCard } from '@/components/invitation/InvitationCard';
 import { PublicPageRow } from '@/components/invitation/PublicPageRow';
@@ -19,7 +22,7 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useProfileLink } from '@/hooks/useProfileLink';
 import { usePublicPageQuery } from '@/hooks/usePublicPage';
-import { useQrImage } from '@/hooks/useQrImage';
+import { useSaveImageMutation } from '@/hooks/useSaveImage';
 import { useTeacherQuery } from '@/hooks/useTeachers';
 import { copyToClipboard } from '@/store/clipboard';
 
@@ -46,17 +49,23 @@ function Invitation({ teacher, page }: InvitationProps): ReactElement {
   const { t } = useTranslation();
   const { isolateText } = useFormatters();
   const { url, shareLink } = useProfileLink(teacher);
-  const { setQrSvg, saveMutation } = useQrImage(
-    'jangwa-profile.png',
-    t('teacher.invitation.saved'),
-  );
+  const cardRef = useRef<View>(null);
   const canPublish = page.url !== null;
   const reach = canPublish && page.isEnabled ? 'worksAnywhere' : 'needsApp';
+
+  async function captureCard(): Promise<PngImage> {
+    const base64 = await captureRef(cardRef, { format: 'png', result: 'base64' });
+    return { name: 'jangwa-profile.png', base64 };
+  }
+  const saveMutation = useSaveImageMutation(captureCard, t('teacher.invitation.saved'));
 
   return (
     <>
       <ScrollContent>
-        <InvitationCard teacher={teacher} url={url} svgRef={setQrSvg} />
+        {/* A collapsed view has no native view to capture. */}
+        <View ref={cardRef} collapsable={false}>
+          <InvitationCard teacher={teacher} url={url} />
+        </View>
         <ListRow
           icon="link-outline"
           title={isolateText(abbreviateUrl(url, teacher.id))}
