@@ -63,7 +63,7 @@ class Report(Entity, table=True):
         TABLE_OPTIONS,
     )
 
-    # None when the server itself reported an unfinished booking.
+    # None for an unfinished booking, and for a review that staff hid without a report.
     reporter_id: str | None = Field(foreign_key="users.id", max_length=ID_LENGTH)
     reported_user_id: str = Field(foreign_key="users.id", max_length=ID_LENGTH, index=True)
     target_kind: ReportTargetKind = Field(sa_type=create_enum_type(ReportTargetKind))

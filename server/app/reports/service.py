@@ -14,10 +14,12 @@ from app.reports.errors import (
     ReportPeriodOverError,
     TooManyOpenReportsError,
 )
-from app.reports.models import Report, ReportState
+from app.reports.models import Report, ReportCategory, ReportState, ReportTargetKind
 from app.reports.schemas import ReportInput
 from app.reports.targets import lock_report_target
+from app.reviews.models import Review
 from app.runtime import Transaction
+from app.teachers.models import PortfolioItem
 from app.users.models import User
 from app.users.service import get_user
 
@@ -37,11 +39,46 @@ def create_report(transaction: Transaction, reporter: User, report_input: Report
         **dict(report_input),
         reporter_id=reporter.id,
         reported_user_id=target.reported_user_id,
-        reported_name=get_user(transaction, target.reported_user_id).name,
-        content_text=target.content_text,
-        content_file_key=target.file_key and copy_file_privately(transaction, target.file_key),
         created_at=transaction.now,
     )
+    return insert_with_evidence(transaction, report, target.content_text, target.file_key)
+
+
+def copy_report_to_sample(
+    transaction: Transaction, user_report: Report, sample: PortfolioItem
+) -> Report:
+    """File `user_report` again on `sample`, because its own evidence is the bio and avatar."""
+    report = Report(
+        reporter_id=user_report.reporter_id,
+        reported_user_id=sample.teacher_id,
+        target_kind=ReportTargetKind.WORK_SAMPLE,
+        target_id=sample.id,
+        category=user_report.category,
+        description=user_report.description,
+        created_at=user_report.created_at,
+    )
+    return insert_with_evidence(transaction, report, sample.caption, sample.file_key)
+
+
+def create_staff_review_report(transaction: Transaction, review: Review) -> Report:
+    """File a report without a reporter, to hold the evidence and the reason for the author."""
+    report = Report(
+        reporter_id=None,
+        reported_user_id=review.learner_id,
+        target_kind=ReportTargetKind.REVIEW,
+        target_id=review.id,
+        category=ReportCategory.INAPPROPRIATE_CONTENT,
+        created_at=transaction.now,
+    )
+    return insert_with_evidence(transaction, report, review.text, file_key=None)
+
+
+def insert_with_evidence(
+    transaction: Transaction, report: Report, text: str | None, file_key: str | None
+) -> Report:
+    report.reported_name = get_user(transaction, report.reported_user_id).name
+    report.content_text = text
+    report.content_file_key = file_key and copy_file_privately(transaction, file_key)
     transaction.session.add(report)
     return report
 

@@ -1,6 +1,7 @@
 from tests.chat.helpers import insert_messages, list_messages, open_conversation
 from tests.helpers import read_json
 from tests.media.helpers import upload_photo
+from tests.notifications.helpers import list_notifications
 from tests.teachers.helpers import add_portfolio_item
 
 
@@ -19,6 +20,12 @@ def list_open_reports(client, admin):
 
 def get_report_detail(client, admin, report):
     return read_json(client.get(f"/admin/reports/{report['id']}", headers=admin.headers))
+
+
+def get_notified_decision(client, user):
+    """Open the decision that the user's newest notification refers to."""
+    report_id = list_notifications(client, user)[0]["target"]["id"]
+    return read_json(client.get(f"/reports/{report_id}/decision", headers=user.headers))
 
 
 def resolve_report(client, admin, report, resolution, **fields):

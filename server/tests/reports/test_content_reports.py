@@ -11,6 +11,7 @@ from tests.notifications.helpers import list_notification_kinds
 from tests.reports.helpers import (
     create_message,
     create_report,
+    get_notified_decision,
     get_report_detail,
     list_open_reports,
     post_report,
@@ -132,6 +133,19 @@ def test_staff_can_hide_a_review_that_nobody_reported(client, teacher, admin, re
     hide_review(client, admin, review)
 
     assert list_review_texts(client, teacher, teacher) == []
+
+
+def test_author_is_told_why_an_unreported_review_was_hidden(client, learner, admin, review):
+    hide_review(client, admin, review)
+
+    content = get_notified_decision(client, learner)["removedContent"]
+    assert (content["text"], content["reason"]) == ("A fraud.", "Abusive.")
+
+
+def test_hiding_an_unreported_review_queues_no_report(client, admin, review):
+    hide_review(client, admin, review)
+
+    assert list_open_reports(client, admin) == []
 
 
 def test_hiding_a_review_closes_all_its_reports(client, other_learner, teacher, admin, review):

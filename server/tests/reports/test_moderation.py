@@ -8,13 +8,14 @@ from tests.auth.helpers import EMAIL, receive_code, verify_code
 from tests.bookings.helpers import create_paid_booking, get_booking
 from tests.chat.helpers import list_messages
 from tests.factories import create_teacher, create_user
-from tests.helpers import open_socket, read_error, read_json, receive_event
+from tests.helpers import open_socket, read_error, read_json, receive_event, run_periodic_jobs
 from tests.notifications.helpers import list_notification_kinds
 from tests.reports.helpers import (
     create_avatar,
     create_message,
     create_report,
     create_work_sample,
+    get_notified_decision,
     get_report_detail,
     list_open_reports,
     resolve_report,
@@ -118,6 +119,38 @@ def test_chosen_sample_of_a_reported_user_is_removed(client, admin, teacher, sam
     resolve_report(client, admin, user_report, "remove_work_sample", workSampleId=sample["id"])
 
     assert get_own_profile(client, teacher)["portfolio"] == []
+
+
+def test_log_leads_to_a_copy_of_the_chosen_sample(client, admin, sample, user_report):
+    resolve_report(client, admin, user_report, "remove_work_sample", workSampleId=sample["id"])
+    run_periodic_jobs(client)
+
+    [action] = list_staff_actions(client, admin)
+    detail = get_report_detail(client, admin, {"id": action["targetId"]})
+    assert detail["contentText"] == "Recital"
+    assert client.get(detail["contentMedia"]["url"]).status_code == 200
+
+
+def test_owner_is_told_which_sample_was_chosen(client, admin, teacher, sample, user_report):
+    resolve_report(client, admin, user_report, "remove_work_sample", workSampleId=sample["id"])
+
+    assert get_notified_decision(client, teacher)["removedContent"]["text"] == "Recital"
+
+
+def test_reporter_is_told_once_of_the_chosen_sample(client, admin, learner, sample, user_report):
+    resolve_report(client, admin, user_report, "remove_work_sample", workSampleId=sample["id"])
+
+    assert list_notification_kinds(client, learner) == ["report_resolved"]
+
+
+def test_removal_closes_the_reports_on_the_chosen_sample(
+    client, admin, other_learner, sample, user_report
+):
+    create_report(client, other_learner, "work_sample", sample["id"])
+
+    resolve_report(client, admin, user_report, "remove_work_sample", workSampleId=sample["id"])
+
+    assert list_open_reports(client, admin) == []
 
 
 def test_sample_of_another_teacher_cannot_be_chosen(client, admin, sample, user_report):

@@ -24,6 +24,7 @@ function HideReviewSheet({ reviewId, onClose }: HideReviewSheetProps): ReactElem
       confirmLabel={t('admin.hideReview.confirm')}
       successMessage={t('admin.hideReview.success')}
       isDestructive
+      audience="owner"
       mutation={hideMutation}
       onClose={onClose}
     >

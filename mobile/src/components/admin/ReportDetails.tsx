@@ -31,7 +31,7 @@ export function ReportDetails({ report }: { report: StaffReportDetail }): ReactE
       <Card variant="tinted" style={styles.summary}>
         <Text variant="heading">{t(`safety.categories.${report.category}`)}</Text>
         {report.description !== '' && <UserText selectable text={report.description} />}
-        {!reporter && <Text>{t('admin.report.automatic')}</Text>}
+        {report.category === 'unfinished' && <Text>{t('admin.report.automatic')}</Text>}
         <Text variant="caption" color="textSecondary">
           {formatDateTime(report.createdAt)}
         </Text>
