@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect } from '@playwright/test';
 
+import { payWithdrawal } from './support/admin';
 import { test } from './support/fixtures';
 import { findText, openScreen, openTab, pressButton } from './support/pageActions';
 import {
@@ -124,8 +125,7 @@ test('an account with ฿80 is deleted after its closing payout', async ({ serve
 
   const user = await server.createAdmin();
   const { items } = await server.callApi('GET', '/admin/withdrawals', { user });
-  const body = { bankReference: 'KB001' };
-  await server.callApi('POST', `/admin/withdrawals/${items[0].id}/approve`, { user, body });
+  await payWithdrawal(server, user, items[0].id);
   await requestDeletion(page);
 
   await expect(findText(page, 'Your account has been deleted')).toBeVisible();

@@ -1,3 +1,4 @@
+import { payWithdrawal, searchAsStaff } from '../support/admin';
 import { findText, openScreen, openTab, pressButton } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
 import { createCashDebt } from '../support/wallet';
@@ -45,6 +46,16 @@ export const screenCases: ScreenCase[] = [
     },
   },
   {
+    name: 'withdrawal-held',
+    account: 'admin',
+    async open(page, { server, user }) {
+      const { items } = await server.callApi('GET', '/admin/withdrawals', { user });
+      const body = { identifier: 'new@example.com', reason: 'Lost phone' };
+      await server.callApi('POST', `/admin/users/${items[0].user.id}/identifiers`, { user, body });
+      await openScreen(page, 'WithdrawalReview', { withdrawalId: items[0].id });
+    },
+  },
+  {
     name: 'debt-transfer',
     account: 'admin',
     async open(page, { server }) {
@@ -59,9 +70,17 @@ export const screenCases: ScreenCase[] = [
     account: 'admin',
     async open(page, { server, user }) {
       const withdrawalId = await getOldestWithdrawalId({ server, user });
-      const body = { bankReference: 'KB-20270226-001' };
-      await server.callApi('POST', `/admin/withdrawals/${withdrawalId}/approve`, { user, body });
+      await payWithdrawal(server, user, withdrawalId);
       await openScreen(page, 'WithdrawalReview', { withdrawalId });
+    },
+  },
+  {
+    name: 'withdrawal-found',
+    account: 'admin',
+    async open(page, { server, user }) {
+      await payWithdrawal(server, user, await getOldestWithdrawalId({ server, user }));
+      await searchAsStaff(page, 'KB-20270226-001');
+      await findText(page, /^Withdrawal · /).waitFor();
     },
   },
   {

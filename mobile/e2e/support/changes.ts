@@ -1,3 +1,4 @@
+import { payWithdrawal } from './admin';
 import { createPaidBooking, finishLesson, requestBooking } from './bookings';
 import { createConversation } from './chat';
 import { requestWithdrawal } from './wallet';
@@ -102,8 +103,7 @@ export const CHANGES = [
     teacher: buildRoute('Wallet'),
     async apply({ server, teacher, admin }) {
       const { id } = await requestWithdrawal(server, teacher);
-      const body = { bankReference: 'KB-1001' };
-      await server.callApi('POST', `/admin/withdrawals/${id}/approve`, { user: admin, body });
+      await payWithdrawal(server, admin, id);
     },
   },
   {

@@ -16,6 +16,7 @@ import {
   getStaffWithdrawal,
   type LedgerReport,
   listRequestedWithdrawals,
+  type ReasonInput,
   recordDebtTransfer,
   rejectWithdrawal,
   searchPayments,
@@ -72,6 +73,10 @@ export function useWithdrawalDecisionMutation(
       ? approveWithdrawal({ path, body: decision.approval })
       : rejectWithdrawal({ path, body: { reason: decision.reason } }),
   );
+}
+
+export function useRejectWithdrawalMutation(withdrawalId: string): StaffMutation<ReasonInput> {
+  return useStaffMutation((body) => rejectWithdrawal({ path: { withdrawalId }, body }));
 }
 
 export function useDebtTransferMutation(userId: string): StaffMutation<BankTransferInput> {

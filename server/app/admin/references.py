@@ -1,4 +1,4 @@
-"""Staff look-up of bookings and payments."""
+"""Staff look-up of bookings, payments and withdrawals."""
 
 import re
 
@@ -13,11 +13,13 @@ from app.payments.models import Payment
 from app.payments.references import normalize_reference
 from app.payments.staff import build_admin_payments
 from app.runtime import Transaction
+from app.users.models import User
+from app.wallet.queue import search_withdrawals
 
 RECEIPT_NUMBER_PATTERN = re.compile(r"R-?(\d{1,9})")
 
 
-def search_references(transaction: Transaction, query: str) -> ReferenceMatches:
+def search_references(transaction: Transaction, admin: User, query: str) -> ReferenceMatches:
     session = transaction.session
     reference = normalize_reference(query)
     entity_id = reference.lower()
@@ -36,6 +38,7 @@ def search_references(transaction: Transaction, query: str) -> ReferenceMatches:
     return ReferenceMatches(
         bookings=build_booking_summaries(transaction, bookings),
         payments=build_admin_payments(transaction, payments),
+        withdrawals=search_withdrawals(transaction, admin, reference),
     )
 
 

@@ -50,8 +50,8 @@ def get_queue_sizes(admin: CurrentAdmin, transaction: TransactionDep) -> StaffQu
 def search_references(
     admin: CurrentAdmin, transaction: TransactionDep, query: SearchQuery
 ) -> ReferenceMatches:
-    """`query` is a booking's or payment's id, a QR or bank reference, or a receipt number."""
-    return references.search_references(transaction, query)
+    """`query` is an id, a QR or bank reference, or a receipt number."""
+    return references.search_references(transaction, admin, query)
 
 
 @router.get("/users")

@@ -13,7 +13,7 @@ from app.teachers.models import TeacherStatus
 from app.teachers.schemas import PortfolioItemView
 from app.translation.schemas import TextTranslation
 from app.users.schemas import UserAccount, UserSummary
-from app.wallet.schemas import WalletSummary
+from app.wallet.schemas import StaffWithdrawal, WalletSummary
 
 
 class StaffQueueSizes(ApiModel):
@@ -81,10 +81,11 @@ class StaffBookingDetail(ApiModel):
 class ReferenceMatches(ApiModel):
     bookings: list[BookingSummary]
     payments: list[AdminPayment]
+    withdrawals: list[StaffWithdrawal]
 
 
 class StaffReport(ReportSummary):
-    reporter: UserSummary | None = Field(description="Null for an unfinished booking.")
+    reporter: UserSummary | None = Field(description="Null if no user filed it.")
     reported_user: UserSummary
 
 

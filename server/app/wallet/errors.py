@@ -33,6 +33,11 @@ class WithdrawalTakenError(ApiError):
     code = "withdrawal_taken"
 
 
+class WithdrawalNotTakenError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "withdrawal_not_taken"
+
+
 class WithdrawalReferenceUsedError(ApiError):
     status = HTTPStatus.CONFLICT
     code = "withdrawal_reference_used"

@@ -1,6 +1,6 @@
 """Withdrawals as one admin sees them."""
 
-from sqlmodel import col, select
+from sqlmodel import col, desc, or_, select
 
 from app.database import get_entity
 from app.ledger.balances import calculate_debt_satang
@@ -11,11 +11,13 @@ from app.teachers.models import TeacherProfile
 from app.users.models import User
 from app.users.schemas import UserSummary
 from app.users.service import load_user_summaries
+from app.wallet.holds import get_withdrawal_hold_end
 from app.wallet.models import Withdrawal, WithdrawalState
 from app.wallet.schemas import StaffWithdrawal, WithdrawalSummary
 from app.wallet.staff import needs_other_approver
 
 OLDEST_FIRST = PageOrder(col(Withdrawal.created_at), col(Withdrawal.id), descending=False)
+MAX_MATCH_COUNT = 20
 
 
 def list_requested_withdrawals(
@@ -32,6 +34,21 @@ def get_staff_withdrawal(
 ) -> StaffWithdrawal:
     withdrawal = get_entity(transaction.session, Withdrawal, withdrawal_id)
     return build_staff_withdrawals(transaction, admin, [withdrawal])[0]
+
+
+def search_withdrawals(
+    transaction: Transaction, admin: User, reference: str
+) -> list[StaffWithdrawal]:
+    """Return the newest ones whose id or bank reference is the normalised `reference`."""
+    withdrawals = transaction.session.exec(
+        select(Withdrawal)
+        .where(
+            or_(Withdrawal.id == reference.lower(), Withdrawal.normalized_reference == reference)
+        )
+        .order_by(desc(Withdrawal.created_at))
+        .limit(MAX_MATCH_COUNT)
+    )
+    return build_staff_withdrawals(transaction, admin, list(withdrawals))
 
 
 def build_staff_withdrawals(
@@ -60,6 +77,7 @@ def build_staff_withdrawals(
                 approved_name=approved_name,
                 is_user_suspended=user.suspended_at is not None,
                 user_debt_satang=calculate_debt_satang(balance_satang),
+                held_until=get_withdrawal_hold_end(transaction, user.id),
                 assignee=staff[withdrawal.assignee_id] if withdrawal.assignee_id else None,
                 assigned_at=withdrawal.assigned_at,
                 queued_by=staff[withdrawal.queued_by_id] if withdrawal.queued_by_id else None,

@@ -83,6 +83,7 @@ class StaffWithdrawal(WithdrawalSummary):
     approved_name: str | None = Field(description="The user's name when approved as a teacher.")
     is_user_suspended: bool
     user_debt_satang: int
+    held_until: datetime | None = Field(description="Set while the user's withdrawals are held.")
     assignee: UserSummary | None = Field(description="The admin who has taken it.")
     assigned_at: datetime | None
     queued_by: UserSummary | None = Field(description="Null if the user requested it.")

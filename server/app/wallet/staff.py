@@ -18,6 +18,7 @@ from app.wallet.errors import (
     AccountNotSuspendedError,
     SecondApprovalRequiredError,
     WithdrawalAlreadyDecidedError,
+    WithdrawalNotTakenError,
     WithdrawalReferenceUsedError,
     WithdrawalTakenError,
 )
@@ -51,9 +52,12 @@ def take_withdrawal(
 def approve_withdrawal(
     transaction: Transaction, admin: User, withdrawal_id: str, approval: WithdrawalApprovalInput
 ) -> Withdrawal:
+    """A hold that began after the take does not apply, because the transfer may have been made."""
     withdrawal = lock_requested_withdrawal(transaction, withdrawal_id)
     ensure_not_taken_by_colleague(admin, withdrawal)
     ensure_approver_allowed(transaction, admin, withdrawal)
+    if withdrawal.assignee_id is None:
+        raise WithdrawalNotTakenError(f"{withdrawal_id=} has no assignee")
     # Upper case can be longer: "ß" becomes "SS".
     normalized_reference = normalize_reference(approval.bank_reference)[:BANK_REFERENCE_MAX_LENGTH]
     if not approval.allow_used_reference:
@@ -72,6 +76,7 @@ def approve_withdrawal(
 def reject_withdrawal(
     transaction: Transaction, admin: User, withdrawal_id: str, reason: str
 ) -> Withdrawal:
+    """This needs no take: without an assignee, nobody has seen the account number to pay it."""
     withdrawal = lock_requested_withdrawal(transaction, withdrawal_id)
     ensure_not_taken_by_colleague(admin, withdrawal)
     record_withdrawal_action(

@@ -13,7 +13,7 @@ from app.reports.service import create_report
 from app.reviews.models import Review
 from app.teachers.models import PortfolioItem
 from app.wallet.schemas import WithdrawalApprovalInput, WithdrawalInput
-from app.wallet.staff import approve_withdrawal
+from app.wallet.staff import approve_withdrawal, take_withdrawal
 from app.wallet.withdrawals import request_withdrawal
 from dev.data_files import Record, load_records
 from dev.seed.context import SeedContext
@@ -47,6 +47,7 @@ def seed_withdrawals(context: SeedContext) -> None:
         withdrawal = request_withdrawal(transaction, user, record)
         if record.bank_reference is not None:
             context.set_time(transaction.now + APPROVAL_DELAY)
+            take_withdrawal(transaction, admin, withdrawal.id, expected_assignee_id=None)
             approval = WithdrawalApprovalInput(bank_reference=record.bank_reference)
             approve_withdrawal(transaction, admin, withdrawal.id, approval)
 

@@ -20,7 +20,7 @@ from tests.reports.helpers import create_report, resolve_report
 from tests.reviews.helpers import put_review
 from tests.teachers.helpers import add_portfolio_item
 from tests.translation.helpers import read_translation
-from tests.wallet.helpers import create_withdrawal, credit_wallet
+from tests.wallet.helpers import create_withdrawal, credit_wallet, take_withdrawal
 
 LEARNER_EMAIL = "learner@example.com"
 MESSAGE_TEXT = "The door code is 4821"
@@ -87,7 +87,9 @@ def create_resources(client, users):
         notification=list_notifications(client, learner)[0],
         claim=list_queued_claims(client, users.admin)[0],
         receipt=list_receipts(client, learner)[0],
-        withdrawal=create_withdrawal(client, learner, 10_000),
+        withdrawal=read_json(
+            take_withdrawal(client, users.admin, create_withdrawal(client, learner, 10_000))
+        ),
         report=create_report(client, learner, "user", teacher.id),
         resolved_report=resolved_report,
         portfolio_item=read_json(add_portfolio_item(client, teacher, portfolio_photo)),

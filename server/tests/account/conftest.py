@@ -11,7 +11,7 @@ from tests.notes.helpers import save_note
 from tests.notifications.helpers import register_device_token
 from tests.reports.helpers import create_report
 from tests.reviews.helpers import put_review
-from tests.wallet.helpers import approve_withdrawal, create_withdrawal, credit_wallet
+from tests.wallet.helpers import create_withdrawal, credit_wallet, pay_withdrawal
 
 
 @pytest.fixture
@@ -42,5 +42,5 @@ def learner_with_history(client, teacher, admin):
 
     credit_wallet(client, learner, 10_000)
     withdrawal = create_withdrawal(client, learner, 10_000, accountName="private holder")
-    read_json(approve_withdrawal(client, admin, withdrawal))
+    read_json(pay_withdrawal(client, admin, withdrawal))
     return learner

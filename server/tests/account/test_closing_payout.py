@@ -2,7 +2,8 @@ from app.database import generate_id
 from tests.account.helpers import request_deletion
 from tests.bookings.helpers import create_booking, create_completed_booking
 from tests.helpers import read_error, read_json
-from tests.wallet.helpers import BANK_ACCOUNT, approve_withdrawal, credit_wallet
+from tests.recovery.helpers import NEW_PHONE, change_identifier
+from tests.wallet.helpers import BANK_ACCOUNT, credit_wallet, pay_withdrawal
 
 
 def post_closing_payout(client, user, amount_satang):
@@ -16,7 +17,7 @@ def post_closing_payout(client, user, amount_satang):
 def test_account_with_80_baht_can_be_deleted_after_its_payout(client, learner, admin):
     credit_wallet(client, learner, 8_000)
 
-    approve_withdrawal(client, admin, read_json(post_closing_payout(client, learner, 8_000)))
+    pay_withdrawal(client, admin, read_json(post_closing_payout(client, learner, 8_000)))
 
     assert request_deletion(client, learner).status_code == 204
 
@@ -40,3 +41,10 @@ def test_pending_earning_is_not_paid_out(client, learner, teacher):
     create_completed_booking(client, learner, teacher)
 
     assert read_error(post_closing_payout(client, teacher, 54_000)) == (422, "insufficient_balance")
+
+
+def test_payout_is_held_after_a_change_of_identifier(client, learner):
+    credit_wallet(client, learner, 8_000)
+    change_identifier(client, learner, NEW_PHONE)
+
+    assert read_error(post_closing_payout(client, learner, 8_000)) == (409, "withdrawals_held")

@@ -2,7 +2,7 @@ from tests.admin.helpers import list_staff_actions, suspend_user
 from tests.factories import create_teacher, create_user, insert_teacher
 from tests.helpers import read_json, run_transaction
 from tests.reports.helpers import create_report, resolve_report
-from tests.wallet.helpers import approve_withdrawal, create_withdrawal, credit_wallet
+from tests.wallet.helpers import create_withdrawal, credit_wallet, pay_withdrawal
 
 
 def get_queue_sizes(client, admin):
@@ -19,7 +19,7 @@ def test_queue_sizes_count_only_what_is_undecided(client, learner, teacher, admi
     credit_wallet(client, learner, 30_000)
     create_withdrawal(client, learner, 10_000)
     create_withdrawal(client, learner, 10_000)
-    approve_withdrawal(client, admin, create_withdrawal(client, learner, 10_000))
+    pay_withdrawal(client, admin, create_withdrawal(client, learner, 10_000))
     create_report(client, learner, "user", teacher.id)
     resolve_report(client, admin, create_report(client, teacher, "user", learner.id), "dismiss")
 

@@ -4,6 +4,7 @@ from tests.bookings.helpers import create_accepted_booking
 from tests.helpers import read_json
 from tests.payments.helpers import confirm_transfer, open_payment
 from tests.receipts.helpers import list_receipts
+from tests.wallet.helpers import create_withdrawal, credit_wallet, pay_withdrawal
 
 
 @pytest.fixture
@@ -18,10 +19,15 @@ def payment(client, admin, learner, booking):
     return payment
 
 
+@pytest.fixture
+def withdrawal(client, learner):
+    credit_wallet(client, learner, 10_000)
+    return create_withdrawal(client, learner, 10_000)
+
+
 def search_ids(client, admin, query):
     response = client.get("/admin/references", params={"query": query}, headers=admin.headers)
-    matches = read_json(response)
-    return [item["id"] for item in [*matches["bookings"], *matches["payments"]]]
+    return [item["id"] for items in read_json(response).values() for item in items]
 
 
 def list_payments(client, admin, payer):
@@ -46,6 +52,16 @@ def test_payment_is_found_by_its_receipt_number(client, admin, learner, payment)
     [receipt] = list_receipts(client, learner)
 
     assert search_ids(client, admin, receipt["number"]) == [payment["id"]]
+
+
+def test_withdrawal_is_found_by_its_id(client, admin, withdrawal):
+    assert search_ids(client, admin, withdrawal["id"]) == [withdrawal["id"]]
+
+
+def test_withdrawal_is_found_by_its_bank_reference(client, admin, withdrawal):
+    pay_withdrawal(client, admin, withdrawal, bankReference="SCB 002")
+
+    assert search_ids(client, admin, "scb002") == [withdrawal["id"]]
 
 
 def test_name_matches_no_reference(client, admin, payment):

@@ -338,7 +338,7 @@ class MoneyMachine(RuleBasedStateMachine):
     def decide_withdrawal(self, is_approved):
         withdrawal = self.withdrawals.pop()
         if is_approved:
-            read_json(wallet.approve_withdrawal(self.client, self.admin, withdrawal))
+            read_json(wallet.pay_withdrawal(self.client, self.admin, withdrawal))
             self.bank_balance_satang -= withdrawal["amountSatang"]
         else:
             read_json(wallet.reject_withdrawal(self.client, self.admin, withdrawal))

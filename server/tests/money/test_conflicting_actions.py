@@ -50,6 +50,7 @@ def test_withdrawal_and_booking_cannot_spend_the_same_credit(client, learner, te
 def test_withdrawal_is_either_approved_or_rejected(client, learner, admin):
     wallet.credit_wallet(client, learner, 60_000)
     withdrawal = wallet.create_withdrawal(client, learner, 60_000)
+    wallet.take_withdrawal(client, admin, withdrawal)
 
     status_codes = race_requests(
         partial(wallet.approve_withdrawal, client, admin, withdrawal),

@@ -160,10 +160,11 @@ def test_withdrawal_is_debited_once(client, learner):
 def test_withdrawal_is_approved_once(client, learner, admin):
     wallet.credit_wallet(client, learner, 60_000)
     withdrawal = wallet.create_withdrawal(client, learner, 10_000)
+    wallet.take_withdrawal(client, admin, withdrawal)
 
     repeat_call(wallet.approve_withdrawal, client, admin, withdrawal)
 
-    assert list_staff_action_kinds(client, admin) == ["approve_withdrawal"]
+    assert list_staff_action_kinds(client, admin) == ["approve_withdrawal", "take_withdrawal"]
 
 
 def test_rejected_withdrawal_is_returned_once(client, learner, admin):

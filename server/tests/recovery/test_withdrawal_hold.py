@@ -3,13 +3,16 @@ from datetime import timedelta
 import pytest
 
 from tests.factories import renew_session
-from tests.helpers import read_error
+from tests.helpers import read_error, read_json
 from tests.recovery.helpers import NEW_PHONE, change_identifier, replace_identifier
 from tests.wallet.helpers import (
+    approve_withdrawal,
     create_withdrawal,
     credit_wallet,
+    get_staff_withdrawal,
     get_wallet,
     post_withdrawal,
+    reject_withdrawal,
     take_withdrawal,
 )
 
@@ -18,6 +21,12 @@ from tests.wallet.helpers import (
 def payee(client, user):
     credit_wallet(client, user, 50_000)
     return user
+
+
+@pytest.fixture
+def withdrawal(client, payee):
+    """Requested before the change."""
+    return create_withdrawal(client, payee, 10_000)
 
 
 def test_withdrawal_is_refused_until_72_hours_after_a_change(client, clock, payee):
@@ -45,9 +54,27 @@ def test_wallet_names_the_end_of_the_hold_after_a_staff_replacement(client, admi
     assert wallet["withdrawalsHeldUntil"] == "2027-03-01T02:00:00Z"
 
 
-def test_staff_cannot_take_an_earlier_withdrawal_during_the_hold(client, admin, payee):
-    withdrawal = create_withdrawal(client, payee, 10_000)
-
+def test_staff_cannot_take_a_held_withdrawal(client, admin, payee, withdrawal):
     change_identifier(client, payee, NEW_PHONE)
 
     assert read_error(take_withdrawal(client, admin, withdrawal)) == (409, "withdrawals_held")
+
+
+def test_staff_see_the_end_of_the_hold(client, admin, payee, withdrawal):
+    change_identifier(client, payee, NEW_PHONE)
+
+    assert get_staff_withdrawal(client, admin, withdrawal)["heldUntil"] == "2027-03-01T02:00:00Z"
+
+
+def test_staff_can_reject_a_held_withdrawal(client, admin, payee, withdrawal):
+    change_identifier(client, payee, NEW_PHONE)
+
+    assert read_json(reject_withdrawal(client, admin, withdrawal))["state"] == "rejected"
+
+
+def test_withdrawal_taken_before_the_hold_can_be_approved(client, admin, payee, withdrawal):
+    take_withdrawal(client, admin, withdrawal)
+
+    change_identifier(client, payee, NEW_PHONE)
+
+    assert read_json(approve_withdrawal(client, admin, withdrawal))["state"] == "paid"

@@ -7,7 +7,8 @@ from dev.database import drop_database, prepare_database
 from tests.database import execute_insert_statements, get_test_database_name
 from tests.upgrade.helpers import FIXTURE_DIRECTORY
 
-# What revision 0002 stored when Ploy changed her name, and Anan and Sasi deleted their accounts.
+# What revision 0002 stored when Ploy changed her name, Anan and Sasi deleted their accounts, and
+# Nok queued a payout.
 CHANGES = [
     "UPDATE users SET name = 'Someone Else' WHERE id = 'ploy'",
     "UPDATE users SET name = '', deleted_at = '2027-02-26' WHERE id IN ('anan', 'sasi')",
@@ -15,6 +16,8 @@ CHANGES = [
     "UPDATE teacher_profiles SET decided_at = '2027-02-16' WHERE user_id = 'anan'",
     """INSERT INTO staff_actions (id, actor_id, affected_user_id, kind, target_id, created_at)
     VALUES ('approval', 'nok', 'anan', 'approve_application', 'anan', '2027-02-16')""",
+    """INSERT INTO staff_actions (id, actor_id, affected_user_id, kind, target_id, created_at)
+    VALUES ('payout', 'nok', 'ploy', 'pay_out_balance', 'requested_withdrawal', '2027-02-20')""",
 ]
 
 
@@ -53,3 +56,9 @@ def test_evidence_expires_90_days_after_an_earlier_decision(select_values):
     query = "SELECT evidence_expires_at FROM reports WHERE evidence_expires_at IS NOT NULL"
 
     assert select_values(query) == [datetime.fromisoformat("2027-05-20 03:00")]
+
+
+def test_only_an_earlier_payout_gets_the_admin_who_queued_it(select_values):
+    query = "SELECT CONCAT(id, ', ', queued_by_id) FROM withdrawals WHERE queued_by_id IS NOT NULL"
+
+    assert select_values(query) == ["requested_withdrawal, nok"]

@@ -1,7 +1,7 @@
 from tests.helpers import read_error
 from tests.statements.helpers import get_year_summary, omit_zeros
 from tests.upgrade.helpers import sign_in_as
-from tests.wallet.helpers import approve_withdrawal, post_withdrawal
+from tests.wallet.helpers import pay_withdrawal, post_withdrawal
 
 
 def get_year_totals(client, teacher_id):
@@ -40,6 +40,6 @@ def test_reference_of_an_earlier_withdrawal_needs_a_confirmation(upgraded_client
     admin = sign_in_as(upgraded_client, "nok")
     withdrawal = {"id": "requested_withdrawal"}
 
-    response = approve_withdrawal(upgraded_client, admin, withdrawal, bankReference="KB20270226")
+    response = pay_withdrawal(upgraded_client, admin, withdrawal, bankReference="KB20270226")
 
     assert read_error(response) == (409, "withdrawal_reference_used")

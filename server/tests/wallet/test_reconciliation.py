@@ -15,10 +15,10 @@ from tests.helpers import (
     run_transaction,
 )
 from tests.wallet.helpers import (
-    approve_withdrawal,
     create_withdrawal,
     credit_wallet,
     get_reconciliation,
+    pay_withdrawal,
 )
 
 
@@ -30,7 +30,7 @@ def test_summary_shows_both_sides_of_the_equation(client, learner, teacher, admi
     create_completed_booking(client, learner, teacher)
     create_paid_booking(client, learner, teacher, "2027-03-08 10:00", durationMin=90)
     credit_wallet(client, learner, 35_000)
-    approve_withdrawal(client, admin, create_withdrawal(client, learner, 10_000))
+    pay_withdrawal(client, admin, create_withdrawal(client, learner, 10_000))
     create_withdrawal(client, learner, 20_000)
 
     assert get_report(client, admin) == {

@@ -10,11 +10,11 @@ from tests.bookings.helpers import (
 )
 from tests.helpers import parse_bangkok_time, read_json
 from tests.wallet.helpers import (
-    approve_withdrawal,
     create_withdrawal,
     credit_wallet,
     get_wallet,
     list_wallet_txns,
+    pay_withdrawal,
     reject_withdrawal,
 )
 
@@ -119,7 +119,7 @@ def test_only_own_undecided_withdrawals_are_in_review(client, learner, other_lea
     create_withdrawal(client, other_learner, 80_000)
     create_withdrawal(client, learner, 10_000)
     create_withdrawal(client, learner, 20_000)
-    approve_withdrawal(client, admin, create_withdrawal(client, learner, 40_000))
+    pay_withdrawal(client, admin, create_withdrawal(client, learner, 40_000))
 
     assert get_wallet(client, learner)["withdrawalsInReviewSatang"] == 30_000
 

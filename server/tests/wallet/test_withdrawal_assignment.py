@@ -10,6 +10,7 @@ from tests.wallet.helpers import (
     create_withdrawal,
     credit_wallet,
     get_staff_withdrawal,
+    pay_withdrawal,
     post_payout,
     reject_withdrawal,
     take_withdrawal,
@@ -63,6 +64,12 @@ def test_colleague_cannot_act_on_a_taken_withdrawal(
     assert read_error(send_action(client, colleague, withdrawal)) == (409, "withdrawal_taken")
 
 
+def test_withdrawal_that_nobody_has_taken_cannot_be_approved(client, admin, withdrawal):
+    response = approve_withdrawal(client, admin, withdrawal)
+
+    assert read_error(response) == (409, "withdrawal_not_taken")
+
+
 def test_only_one_of_two_simultaneous_takers_succeeds(client, admin, colleague, withdrawal):
     calls = [partial(take_withdrawal, client, user, withdrawal) for user in (admin, colleague)]
 
@@ -109,9 +116,9 @@ def test_reference_of_another_withdrawal_needs_a_confirmation(
     client, admin, learner, withdrawal, is_confirmed, expected_result
 ):
     earlier_withdrawal = create_withdrawal(client, learner, 10_000)
-    approve_withdrawal(client, admin, earlier_withdrawal, bankReference="KB001")
+    pay_withdrawal(client, admin, earlier_withdrawal, bankReference="KB001")
 
-    response = approve_withdrawal(
+    response = pay_withdrawal(
         client, admin, withdrawal, bankReference="kb 001", allowUsedReference=is_confirmed
     )
 
@@ -132,8 +139,8 @@ def test_suspending_the_colleague_does_not_lift_the_second_approval(
 
 
 def test_colleague_approves_a_queued_payout(client, colleague, payout):
-    assert read_json(approve_withdrawal(client, colleague, payout))["state"] == "paid"
+    assert read_json(pay_withdrawal(client, colleague, payout))["state"] == "paid"
 
 
 def test_only_admin_approves_a_payout_that_they_queued(client, admin, payout):
-    assert read_json(approve_withdrawal(client, admin, payout))["state"] == "paid"
+    assert read_json(pay_withdrawal(client, admin, payout))["state"] == "paid"

@@ -11,13 +11,14 @@ from tests.helpers import open_socket, read_error, read_json, run_transaction
 from tests.notifications.helpers import list_notification_kinds
 from tests.payments.helpers import confirm_transfer, open_payment
 from tests.wallet.helpers import (
-    approve_withdrawal,
     create_withdrawal,
     credit_wallet,
     get_balance_satang,
     get_staff_withdrawal,
+    pay_withdrawal,
     post_payout,
     reject_withdrawal,
+    take_withdrawal,
 )
 
 
@@ -34,7 +35,7 @@ def list_queue(client, admin):
 def test_queue_lists_undecided_withdrawals_oldest_first(client, learner, admin):
     credit_wallet(client, learner, 60_000)
     create_withdrawal(client, learner, 30_000)
-    approve_withdrawal(client, admin, create_withdrawal(client, learner, 20_000))
+    pay_withdrawal(client, admin, create_withdrawal(client, learner, 20_000))
     create_withdrawal(client, learner, 10_000)
 
     assert [item["amountSatang"] for item in list_queue(client, admin)] == [30_000, 10_000]
@@ -53,7 +54,7 @@ def test_queue_shows_the_account_holder_beside_both_names(client, admin):
 
 
 def test_approval_stores_the_bank_reference(client, admin, withdrawal):
-    approve_withdrawal(client, admin, withdrawal, bankReference="KB20270226")
+    pay_withdrawal(client, admin, withdrawal, bankReference="KB20270226")
 
     stored = get_staff_withdrawal(client, admin, withdrawal)
 
@@ -61,14 +62,14 @@ def test_approval_stores_the_bank_reference(client, admin, withdrawal):
 
 
 def test_approval_does_not_debit_again(client, learner, admin, withdrawal):
-    read_json(approve_withdrawal(client, admin, withdrawal))
+    read_json(pay_withdrawal(client, admin, withdrawal))
 
     assert get_balance_satang(client, learner) == 10_000
 
 
 def test_approval_updates_an_open_wallet(client, learner, admin, withdrawal):
     with open_socket(client, learner) as socket:
-        read_json(approve_withdrawal(client, admin, withdrawal))
+        read_json(pay_withdrawal(client, admin, withdrawal))
 
         assert socket.receive_json() == {"type": "wallet.updated"}
 
@@ -83,7 +84,7 @@ def test_rejection_is_recorded_with_its_reason(client, admin, withdrawal):
 
 @pytest.mark.parametrize(
     ("decide_withdrawal", "expected_kind"),
-    [(approve_withdrawal, "withdrawal_paid"), (reject_withdrawal, "withdrawal_rejected")],
+    [(pay_withdrawal, "withdrawal_paid"), (reject_withdrawal, "withdrawal_rejected")],
 )
 def test_decision_notifies_the_owner(
     client, learner, admin, withdrawal, decide_withdrawal, expected_kind
@@ -94,19 +95,19 @@ def test_decision_notifies_the_owner(
 
 
 def test_paid_withdrawal_cannot_be_rejected(client, admin, withdrawal):
-    approve_withdrawal(client, admin, withdrawal)
+    pay_withdrawal(client, admin, withdrawal)
 
     response = reject_withdrawal(client, admin, withdrawal)
 
     assert read_error(response) == (409, "withdrawal_already_decided")
 
 
-@pytest.mark.parametrize("decide_withdrawal", [approve_withdrawal, reject_withdrawal])
-def test_admin_cannot_decide_their_own_withdrawal(client, admin, decide_withdrawal):
+@pytest.mark.parametrize("send_action", [take_withdrawal, reject_withdrawal])
+def test_admin_cannot_decide_their_own_withdrawal(client, admin, send_action):
     credit_wallet(client, admin, 10_000)
     withdrawal = create_withdrawal(client, admin, 10_000)
 
-    assert read_error(decide_withdrawal(client, admin, withdrawal)) == (403, "self_decision")
+    assert read_error(send_action(client, admin, withdrawal)) == (403, "self_decision")
 
 
 def test_payout_queues_a_suspended_balance_below_the_minimum(client, learner, admin):
@@ -151,7 +152,7 @@ def test_decision_takes_no_lock_on_the_admin(client, admin, withdrawal):
 
     def approve_while_admin_is_locked(transaction, executor):
         lock_users(transaction, admin.id)
-        approval = executor.submit(approve_withdrawal, client, admin, withdrawal)
+        approval = executor.submit(pay_withdrawal, client, admin, withdrawal)
         return approval.result(timeout=20)
 
     with ThreadPoolExecutor() as executor:

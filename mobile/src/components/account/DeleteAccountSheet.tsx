@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { ClosingPayoutSheet } from '@/components/wallet/ClosingPayoutSheet';
+import { WithdrawalHoldNotice } from '@/components/wallet/WithdrawalHoldNotice';
 import { useDeleteAccountMutation } from '@/hooks/useAccount';
 import { useWalletQuery } from '@/hooks/useWallet';
 
@@ -24,6 +25,13 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
   const errorCode = isBeingPaidOut ? 'account_has_pending_withdrawal' : serverErrorCode;
   const canPayOut = wallet && wallet.balanceSatang > 0 && wallet.pendingSatang === 0;
 
+  if (errorCode === 'account_has_balance' && wallet?.withdrawalsHeldUntil) {
+    return (
+      <Sheet title={t('account.deletion.refusedTitle')} onClose={onClose}>
+        <WithdrawalHoldNotice heldUntil={wallet.withdrawalsHeldUntil} />
+      </Sheet>
+    );
+  }
   if (errorCode === 'account_has_balance' && canPayOut) {
     return <ClosingPayoutSheet wallet={wallet} onClose={onClose} />;
   }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { StaffUser } from '@/api/generated';
 import { StaffPaymentList } from '@/components/finance/StaffPaymentList';
+import { StaffWithdrawalRow } from '@/components/finance/StaffWithdrawalRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -43,7 +44,7 @@ export function LookupResults({ searchTerm }: { searchTerm: string }): ReactElem
 
   return (
     <QueryContent query={referencesQuery}>
-      {({ bookings, payments }) => (
+      {({ bookings, payments, withdrawals }) => (
         <PagedList
           query={usersQuery}
           header={
@@ -52,11 +53,14 @@ export function LookupResults({ searchTerm }: { searchTerm: string }): ReactElem
                 <StaffBookingRow key={booking.id} booking={booking} />
               ))}
               <StaffPaymentList payments={payments} />
+              {withdrawals.map((withdrawal) => (
+                <StaffWithdrawalRow key={withdrawal.id} withdrawal={withdrawal} />
+              ))}
             </>
           }
           renderItem={renderUser}
           emptyState={
-            bookings.length + payments.length > 0 ? null : (
+            bookings.length + payments.length + withdrawals.length > 0 ? null : (
               <EmptyState
                 artwork="magnifier"
                 title={t('admin.lookup.noMatchTitle')}

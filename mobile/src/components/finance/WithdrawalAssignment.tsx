@@ -11,6 +11,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { requestConfirmation } from '@/store/confirmation';
 
 import { WithdrawalDetails } from './WithdrawalDetails';
+import { WithdrawalRejectionButton } from './WithdrawalRejectionButton';
 
 /** An undecided withdrawal that nobody has taken, or that a colleague has. */
 export function WithdrawalAssignment({
@@ -21,7 +22,8 @@ export function WithdrawalAssignment({
   const { t } = useTranslation();
   const { formatDateTime, getDisplayName } = useFormatters();
   const takeMutation = useTakeWithdrawalMutation(withdrawal.id);
-  const { assignee, assignedAt } = withdrawal;
+  const { assignee, assignedAt, heldUntil, needsOtherApprover } = withdrawal;
+  const canTake = heldUntil === null && !needsOtherApprover;
 
   function confirmTakeover(colleague: UserSummary): void {
     requestConfirmation({
@@ -46,19 +48,33 @@ export function WithdrawalAssignment({
           />
         ) : null}
         <WithdrawalDetails withdrawal={withdrawal} />
-        {!assignee && (
+        {needsOtherApprover && (
+          <Notice
+            tone="neutral"
+            icon="information-circle"
+            message={t('errors.second_approval_required')}
+          />
+        )}
+        {canTake && !assignee && (
           <Notice tone="neutral" icon="information-circle" message={t('finance.take.hint')} />
         )}
       </ScrollContent>
-      <Footer>
-        <Button
-          variant={assignee ? 'secondary' : 'primary'}
-          label={t(assignee ? 'finance.take.over' : 'finance.take.label')}
-          requiresNetwork
-          isLoading={takeMutation.isPending}
-          onPress={() => (assignee ? confirmTakeover(assignee) : takeMutation.mutate({}))}
-        />
-      </Footer>
+      {canTake && (
+        <Footer>
+          <Button
+            variant={assignee ? 'secondary' : 'primary'}
+            label={t(assignee ? 'finance.take.over' : 'finance.take.label')}
+            requiresNetwork
+            isLoading={takeMutation.isPending}
+            onPress={() => (assignee ? confirmTakeover(assignee) : takeMutation.mutate({}))}
+          />
+        </Footer>
+      )}
+      {!canTake && !assignee && (
+        <Footer>
+          <WithdrawalRejectionButton withdrawal={withdrawal} />
+        </Footer>
+      )}
     </>
   );
 }

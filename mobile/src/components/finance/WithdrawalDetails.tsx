@@ -100,8 +100,8 @@ function NameComparison({ withdrawal }: WithdrawalProps): ReactElement {
 
 export function WithdrawalDetails({ withdrawal }: WithdrawalProps): ReactElement {
   const { t } = useTranslation();
-  const { formatExactBaht, getDisplayName } = useFormatters();
-  const { state, userDebtSatang, queuedBy } = withdrawal;
+  const { formatDateTime, formatExactBaht, getDisplayName } = useFormatters();
+  const { state, userDebtSatang, heldUntil, queuedBy } = withdrawal;
   return (
     <Column gap="md">
       {state === 'requested' && userDebtSatang > 0 && (
@@ -109,6 +109,13 @@ export function WithdrawalDetails({ withdrawal }: WithdrawalProps): ReactElement
           tone="error"
           icon="alert-circle"
           message={t('finance.review.debt', { amount: formatExactBaht(userDebtSatang) })}
+        />
+      )}
+      {state === 'requested' && heldUntil !== null && (
+        <Notice
+          tone="warning"
+          icon="time"
+          message={t('finance.review.held', { time: formatDateTime(heldUntil) })}
         />
       )}
       <UserRow user={withdrawal.user} subtitle={t('finance.review.viewUser')} />

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildStaffBooking, buildStaffUser } from '@test/fixtures/admin';
 import { buildAdminPayment } from '@test/fixtures/payments';
 import { ADMIN } from '@test/fixtures/users';
+import { buildStaffWithdrawal } from '@test/fixtures/wallet';
 import { buildPage, listRequests, mockApi, replyWithError } from '@test/mockApi';
 import { advanceTime, getLastNavigation, renderScreen } from '@test/renderScreen';
 import { fillField, pressButton } from '@test/userActions';
@@ -12,7 +13,9 @@ import { AdminLookupScreen } from './AdminLookupScreen';
 const ENTITY_ID = '18f2a9c4d07b3e51a6c8e0f2b4d69713';
 
 async function searchFor(text, matches) {
-  mockApi.onGet('/admin/references').reply(200, { bookings: [], payments: [], ...matches });
+  mockApi
+    .onGet('/admin/references')
+    .reply(200, { bookings: [], payments: [], withdrawals: [], ...matches });
   await renderScreen(AdminLookupScreen, { user: ADMIN });
   await fillField('Name, e-mail, phone or reference', text);
   await advanceTime(500);
@@ -39,6 +42,18 @@ it('finds a booking by its id', async () => {
   await searchFor(ENTITY_ID, { bookings: [buildStaffBooking().summary] });
 
   expect(await screen.findByText('Piano with Ploy')).toBeOnTheScreen();
+});
+
+it('opens a withdrawal found by its bank reference', async () => {
+  mockApi.onGet('/admin/users').reply(200, buildPage([]));
+  await searchFor('KB-001', { withdrawals: [buildStaffWithdrawal({ state: 'paid' })] });
+
+  await pressButton(/Withdrawal/);
+
+  expect(getLastNavigation()).toEqual({
+    name: 'WithdrawalReview',
+    params: { withdrawalId: 'withdrawal-1' },
+  });
 });
 
 it('finds a user by an id that no booking has', async () => {

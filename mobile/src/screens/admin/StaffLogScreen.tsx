@@ -12,6 +12,8 @@ import { useStaffActionsQuery } from '@/hooks/useAdmin';
 import type { ScreenProps } from '@/navigation/types';
 
 const WITHDRAWAL_ACTION_KINDS: StaffActionKind[] = [
+  'take_withdrawal',
+  'take_over_withdrawal',
   'approve_withdrawal',
   'reject_withdrawal',
   'pay_out_balance',

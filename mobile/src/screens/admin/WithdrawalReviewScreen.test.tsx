@@ -146,6 +146,27 @@ it('shows the account number and the decision once the withdrawal is taken', asy
   expect(screen.getByText(/Make the transfer first/)).toBeOnTheScreen();
 });
 
+describe('during a hold', () => {
+  beforeEach(() =>
+    renderReview({ assignee: null, accountNumber: null, heldUntil: '2027-03-01T09:00:00+07:00' }),
+  );
+
+  it('names its end instead of offering to take the withdrawal', async () => {
+    expect(await screen.findByText(/On hold until Mon 1 Mar, 09:00/)).toBeOnTheScreen();
+    expect(screen.queryByText('Take this withdrawal')).not.toBeOnTheScreen();
+  });
+
+  it('rejects the withdrawal with a reason', async () => {
+    mockApi.onPost(`${ROUTE}/reject`).reply(200, {});
+    await pressButton('Reject');
+    await fillField(/^Reason/, 'Stolen phone');
+
+    await pressButton('Reject');
+
+    expect(listRequests('post', `${ROUTE}/reject`)[0].body).toEqual({ reason: 'Stolen phone' });
+  });
+});
+
 describe('taken by a colleague', () => {
   beforeEach(() => renderReview({ assignee: { id: 'admin-2', name: 'Som' }, accountNumber: null }));
 

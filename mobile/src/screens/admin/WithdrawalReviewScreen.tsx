@@ -38,20 +38,21 @@ function ReviewContent({ withdrawal }: WithdrawalProps): ReactElement {
       </ScrollContent>
     );
   }
-  const isOwn = withdrawal.user.id === user.id;
-  if (isOwn || withdrawal.needsOtherApprover) {
+  if (withdrawal.user.id === user.id) {
     return (
       <ScrollContent gap="md">
         <WithdrawalDetails withdrawal={withdrawal} />
         <Notice
           tone="neutral"
           icon="information-circle"
-          message={t(isOwn ? 'finance.review.ownWithdrawal' : 'errors.second_approval_required')}
+          message={t('finance.review.ownWithdrawal')}
         />
       </ScrollContent>
     );
   }
-  if (withdrawal.assignee?.id !== user.id) return <WithdrawalAssignment withdrawal={withdrawal} />;
+  if (withdrawal.assignee?.id !== user.id || withdrawal.needsOtherApprover) {
+    return <WithdrawalAssignment withdrawal={withdrawal} />;
+  }
   return <WithdrawalDecisionForm withdrawal={withdrawal} />;
 }
 

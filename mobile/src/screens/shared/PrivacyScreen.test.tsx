@@ -128,6 +128,15 @@ describe('deletion with a balance', () => {
     expect(await screen.findByText(/withdrawal is still in review/)).toBeOnTheScreen();
   });
 
+  it('names the end of a hold instead of asking for a bank account', async () => {
+    const withdrawalsHeldUntil = '2027-03-01T09:00:00+07:00';
+    mockApi.onGet('/wallet').reply(200, { ...wallet, withdrawalsHeldUntil });
+
+    await confirmDeletion();
+
+    expect(await screen.findByText(/paused until Mon 1 Mar, 09:00/)).toBeOnTheScreen();
+  });
+
   it('waits for a pending earning', async () => {
     mockApi.onGet('/wallet').reply(200, { ...wallet, pendingSatang: 8000 });
 
