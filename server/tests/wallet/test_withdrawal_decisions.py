@@ -11,6 +11,7 @@ from tests.helpers import open_socket, read_error, read_json, run_transaction
 from tests.notifications.helpers import list_notification_kinds
 from tests.payments.helpers import confirm_transfer, open_payment
 from tests.wallet.helpers import (
+    approve_withdrawal,
     create_withdrawal,
     credit_wallet,
     get_balance_satang,
@@ -68,8 +69,10 @@ def test_approval_does_not_debit_again(client, learner, admin, withdrawal):
 
 
 def test_approval_updates_an_open_wallet(client, learner, admin, withdrawal):
+    take_withdrawal(client, admin, withdrawal)
+
     with open_socket(client, learner) as socket:
-        read_json(pay_withdrawal(client, admin, withdrawal))
+        read_json(approve_withdrawal(client, admin, withdrawal))
 
         assert socket.receive_json() == {"type": "wallet.updated"}
 

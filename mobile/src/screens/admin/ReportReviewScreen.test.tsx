@@ -148,7 +148,8 @@ describe('removing a work sample of a reported user', () => {
 
     await pressButton('Resolve report');
 
-    expect(screen.getByText('Choose the work sample to remove')).toBeOnTheScreen();
+    // The picker's label, and the error beside the button.
+    expect(screen.getAllByText('Choose the work sample to remove')).toHaveLength(2);
   });
 
   it('sends the chosen sample', async () => {
