@@ -21,8 +21,10 @@ COUNT_STARS_SQL = """
 
 
 def upgrade() -> None:
-    op.add_column("teacher_profiles", sa.Column("star_counts", sa.JSON(), nullable=False))
+    # MariaDB fills a NOT NULL column with '', which fails its JSON_VALID check.
+    op.add_column("teacher_profiles", sa.Column("star_counts", sa.JSON(), nullable=True))
     op.execute(COUNT_STARS_SQL)
+    op.alter_column("teacher_profiles", "star_counts", existing_type=sa.JSON(), nullable=False)
     op.drop_column("teacher_profiles", "rating_sum")
     op.create_index(
         "ix_booking_requests_teacher_id_created_at",

@@ -15,7 +15,7 @@ INSERT_RECEIPTS_SQL = """
         SELECT payments.id, payer_id, payments.id AS payment_id, NULL AS booking_id,
             SUM(transfers.amount_satang) AS amount_satang, MIN(transfers.created_at) AS paid_at
         FROM payments JOIN received_transfers AS transfers ON payment_id = payments.id
-        GROUP BY payments.id
+        GROUP BY payments.id, payer_id
         UNION ALL
         SELECT id, learner_id, NULL, id, cash_collected_satang, settled_at
         FROM bookings WHERE cash_collected_satang > 0
