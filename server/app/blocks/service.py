@@ -1,4 +1,3 @@
-from sqlalchemy import bindparam
 from sqlmodel import col, delete, select
 
 from app.blocks.errors import UserBlockedError
@@ -11,11 +10,6 @@ from app.users.schemas import UserSummary
 from app.users.service import get_user, load_user_summaries, lock_users
 
 NEWEST_FIRST = PageOrder(col(Block.created_at), col(Block.blocked_id), descending=True)
-
-BLOCKER_IDS_STATEMENT = select(Block.blocker_id).where(
-    col(Block.blocker_id).in_(bindparam("user_ids")),
-    col(Block.blocked_id).in_(bindparam("user_ids")),
-)
 
 
 def block_user(transaction: Transaction, blocker: User, blocked_id: str) -> None:
@@ -54,8 +48,11 @@ def list_blocked_users(
 
 def list_blocker_ids(transaction: Transaction, user_id: str, other_user_id: str) -> list[str]:
     """Return the ids of those of the two users who have blocked the other."""
-    parameters = {"user_ids": [user_id, other_user_id]}
-    return list(transaction.session.exec(BLOCKER_IDS_STATEMENT, params=parameters))
+    user_ids = [user_id, other_user_id]
+    statement = select(Block.blocker_id).where(
+        col(Block.blocker_id).in_(user_ids), col(Block.blocked_id).in_(user_ids)
+    )
+    return list(transaction.session.exec(statement))
 
 
 def ensure_not_blocked(transaction: Transaction, user_id: str, other_user_id: str) -> None:

@@ -1,4 +1,3 @@
-from sqlalchemy import bindparam
 from sqlmodel import col, delete, or_, select
 
 from app.bookings.learners import load_learner_profiles
@@ -23,11 +22,6 @@ from app.users.models import User
 from app.users.service import load_user_summaries, lock_users
 
 NEWEST_FIRST = PageOrder(col(LessonNote.created_at), col(LessonNote.booking_id), descending=True)
-LESSONS_STATEMENT = (
-    select(Booking.id, Booking.request_id, BookingRequest.subject, Booking.start_at)
-    .join(BookingRequest)
-    .where(col(Booking.id).in_(bindparam("booking_ids")))
-)
 
 
 def save_lesson_note(
@@ -122,8 +116,11 @@ def list_note_texts(notes: list[LessonNote]) -> list[AuthoredText]:
 def build_note_details(
     transaction: Transaction, reader: User, notes: list[LessonNote]
 ) -> list[LessonNoteDetail]:
-    booking_ids = [note.booking_id for note in notes]
-    rows = transaction.session.execute(LESSONS_STATEMENT, {"booking_ids": booking_ids})
+    rows = transaction.session.execute(
+        select(Booking.id, Booking.request_id, BookingRequest.subject, Booking.start_at)
+        .join(BookingRequest)
+        .where(col(Booking.id).in_([note.booking_id for note in notes]))
+    )
     bookings = {row.id: row for row in rows}
     profiles = load_learner_profiles(transaction, (row.request_id for row in bookings.values()))
     teachers = load_user_summaries(transaction, [note.teacher_id for note in notes])

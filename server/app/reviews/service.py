@@ -1,6 +1,5 @@
 from decimal import ROUND_HALF_UP, Decimal
 
-from sqlalchemy import bindparam
 from sqlmodel import col, func, select
 
 from app.bookings.locking import lock_request
@@ -25,16 +24,6 @@ from app.users.service import load_user_summaries
 
 RATING_PRECISION = Decimal("0.01")
 NEWEST_FIRST = PageOrder(col(Review.created_at), col(Review.id), descending=True)
-LESSON_COUNTS_STATEMENT = (
-    select(col(Booking.learner_id), func.count())
-    .where(
-        col(Booking.learner_id).in_(bindparam("learner_ids")),
-        Booking.teacher_id == bindparam("teacher_id"),
-        # Equal to the status `completed`, and part of the pair's index.
-        Booking.tab == BookingTab.PAST,
-    )
-    .group_by(col(Booking.learner_id))
-)
 
 
 def get_learner_booking(transaction: Transaction, user: User, booking_id: str) -> Booking:
@@ -134,6 +123,22 @@ def list_teacher_reviews(
     return Page(items=build_teacher_reviews(transaction, reader, reviews), next_cursor=next_cursor)
 
 
+def count_completed_lessons(
+    transaction: Transaction, teacher_id: str, learner_ids: list[str]
+) -> dict[str, int]:
+    statement = (
+        select(col(Booking.learner_id), func.count())
+        .where(
+            col(Booking.learner_id).in_(learner_ids),
+            Booking.teacher_id == teacher_id,
+            # Equal to the status `completed`, and part of the pair's index.
+            Booking.tab == BookingTab.PAST,
+        )
+        .group_by(col(Booking.learner_id))
+    )
+    return dict(transaction.session.exec(statement).all())
+
+
 def build_teacher_reviews(
     transaction: Transaction, reader: User, reviews: list[Review]
 ) -> list[TeacherReview]:
@@ -142,8 +147,7 @@ def build_teacher_reviews(
         return []
     author_ids = [review.learner_id for review in reviews]
     authors = load_user_summaries(transaction, author_ids)
-    params = {"teacher_id": reviews[0].teacher_id, "learner_ids": author_ids}
-    lesson_counts = dict(transaction.session.exec(LESSON_COUNTS_STATEMENT, params=params).all())
+    lesson_counts = count_completed_lessons(transaction, reviews[0].teacher_id, author_ids)
     texts = [AuthoredText(review.text, review.learner_id) for review in reviews]
     translations = load_translations(transaction, reader, texts)
     return [

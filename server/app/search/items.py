@@ -25,6 +25,7 @@ SUBJECTS = select_child_rows(
 IS_FAVOURITE = exists().where(
     col(Favourite.learner_id) == bindparam("caller_id"), col(Favourite.teacher_id) == User.id
 )
+# Built once, because constructing it for each search is a measurable part of the request's CPU.
 TEACHERS_STATEMENT = (
     select(
         col(User.id),

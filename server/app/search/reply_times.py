@@ -3,7 +3,6 @@
 import math
 from datetime import timedelta
 
-from sqlalchemy import bindparam
 from sqlmodel import col, desc, select
 
 from app.bookings.models import ActorRole, Booking, BookingRequest, BookingTransition
@@ -25,17 +24,16 @@ ANSWERED_AT = (
     .limit(1)
     .scalar_subquery()
 )
-RECENT_REQUESTS_STATEMENT = (
-    select(col(BookingRequest.created_at), ANSWERED_AT)
-    .where(BookingRequest.teacher_id == bindparam("teacher_id"))
-    .order_by(desc(BookingRequest.created_at))
-    .limit(RECENT_REQUEST_COUNT)
-)
 
 
 def calculate_reply_time_min(transaction: Transaction, teacher_id: str) -> int | None:
     """Return the median delay of the recent answers, or None below `MIN_ANSWER_COUNT`."""
-    rows = transaction.session.exec(RECENT_REQUESTS_STATEMENT, params={"teacher_id": teacher_id})
+    rows = transaction.session.exec(
+        select(col(BookingRequest.created_at), ANSWERED_AT)
+        .where(BookingRequest.teacher_id == teacher_id)
+        .order_by(desc(BookingRequest.created_at))
+        .limit(RECENT_REQUEST_COUNT)
+    )
     delays: list[timedelta] = sorted(
         answered_at - created_at for created_at, answered_at in rows if answered_at
     )

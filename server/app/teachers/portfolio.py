@@ -1,6 +1,5 @@
 """Adds, edits and deletes a teacher's work samples."""
 
-from sqlalchemy import bindparam
 from sqlmodel import col, select
 
 from app.errors import NotFoundError
@@ -14,13 +13,6 @@ from app.users.service import lock_users
 
 MAX_PORTFOLIO_ITEMS = 30
 
-PORTFOLIO_STATEMENT = (
-    select(PortfolioItem, MediaFile)
-    .join(MediaFile, col(MediaFile.key) == PortfolioItem.file_key)
-    .where(PortfolioItem.teacher_id == bindparam("teacher_id"))
-    .order_by(col(PortfolioItem.id))
-)
-
 
 def build_portfolio_item_view(
     transaction: Transaction, item: PortfolioItem, file: MediaFile
@@ -31,7 +23,12 @@ def build_portfolio_item_view(
 
 def load_portfolio(transaction: Transaction, teacher_id: str) -> list[PortfolioItemView]:
     """Return the teacher's items, oldest first."""
-    rows = transaction.session.exec(PORTFOLIO_STATEMENT, params={"teacher_id": teacher_id})
+    rows = transaction.session.exec(
+        select(PortfolioItem, MediaFile)
+        .join(MediaFile, col(MediaFile.key) == PortfolioItem.file_key)
+        .where(PortfolioItem.teacher_id == teacher_id)
+        .order_by(col(PortfolioItem.id))
+    )
     return [build_portfolio_item_view(transaction, item, file) for item, file in rows]
 
 

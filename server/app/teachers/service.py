@@ -1,4 +1,3 @@
-from sqlalchemy import bindparam
 from sqlmodel import and_, col, select
 
 from app.errors import NotFoundError
@@ -11,15 +10,12 @@ IS_BOOKABLE = and_(TeacherProfile.status == TeacherStatus.APPROVED, IS_ACTIVE)
 IS_ID_CHECKED = and_(
     TeacherProfile.status == TeacherStatus.APPROVED, col(TeacherProfile.renamed_at).is_(None)
 )
-BOOKABLE_TEACHER_STATEMENT = (
-    select(TeacherProfile).filter_by(user_id=bindparam("teacher_id")).join(User).where(IS_BOOKABLE)
-)
 
 
 def get_bookable_teacher(transaction: Transaction, teacher_id: str) -> TeacherProfile:
     """Return the profile of an approved teacher who is neither suspended nor deleted."""
-    parameters = {"teacher_id": teacher_id}
-    profile = transaction.session.exec(BOOKABLE_TEACHER_STATEMENT, params=parameters).first()
+    statement = select(TeacherProfile).filter_by(user_id=teacher_id).join(User).where(IS_BOOKABLE)
+    profile = transaction.session.exec(statement).first()
     if profile is None:
         raise NotFoundError(f"teacher_id={teacher_id!r} is not an approved, active teacher")
     return profile

@@ -4,7 +4,6 @@ import hashlib
 from collections.abc import Collection, Iterable
 from dataclasses import asdict, dataclass
 
-from sqlalchemy import bindparam
 from sqlalchemy.dialects.mysql import insert
 from sqlmodel import col, delete, select
 
@@ -14,11 +13,6 @@ from app.runtime import Transaction
 from app.translation.models import CachedTranslation, TranslationState
 from app.translation.schemas import TextTranslation
 from app.writing_systems import is_probably_readable, is_too_short_to_detect
-
-ENTRIES_STATEMENT = select(CachedTranslation).where(
-    col(CachedTranslation.text_digest).in_(bindparam("text_digests")),
-    CachedTranslation.target_language == bindparam("target_language"),
-)
 
 
 @dataclass(frozen=True)
@@ -44,11 +38,11 @@ def load_entries(
     """Return the existing entries by text digest."""
     if not sources:
         return {}
-    text_digests = [source.digest for source in sources]
     entries = transaction.session.exec(
-        ENTRIES_STATEMENT,
-        params={"text_digests": text_digests, "target_language": target_language},
-        execution_options={"populate_existing": True},
+        select(CachedTranslation)
+        .where(col(CachedTranslation.text_digest).in_([source.digest for source in sources]))
+        .filter_by(target_language=target_language)
+        .execution_options(populate_existing=True)
     )
     return {entry.text_digest: entry for entry in entries}
 

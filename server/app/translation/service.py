@@ -14,12 +14,10 @@ from app.translation.cache import SourceText, build_translation, load_entries, l
 from app.translation.models import CachedTranslation, TranslationState
 from app.translation.schemas import TextTranslation
 from app.users.models import User
-from app.users.service import HAS_LISTED_ID
 from app.writing_systems import has_letters, is_probably_readable, needs_translator
 
 # How long after a request for it the job retries a failed translation.
 RETRY_PERIOD = timedelta(days=1)
-LANGUAGES_STATEMENT = select(col(User.id), col(User.language)).where(HAS_LISTED_ID)
 NO_TRANSLATION = TextTranslation(state=TranslationState.NOT_NEEDED)
 
 
@@ -68,8 +66,9 @@ def list_translatable_sources(
     candidates = [item for item in texts if item.author_id != reader.id and has_letters(item.text)]
     if not candidates:
         return []
-    params = {"user_ids": list({item.author_id for item in candidates})}
-    languages = dict(transaction.session.exec(LANGUAGES_STATEMENT, params=params).all())
+    author_ids = {item.author_id for item in candidates}
+    statement = select(col(User.id), col(User.language)).where(col(User.id).in_(author_ids))
+    languages = dict(transaction.session.exec(statement).all())
     return [
         SourceText(text, author_id, languages[author_id])
         for text, author_id in candidates

@@ -1,6 +1,5 @@
 from collections.abc import Iterable
 
-from sqlalchemy import bindparam
 from sqlmodel import and_, col, select
 
 from app.errors import NotFoundError, UnauthenticatedError
@@ -9,15 +8,6 @@ from app.users.models import User
 from app.users.schemas import UserSummary
 
 IS_ACTIVE = and_(col(User.suspended_at).is_(None), col(User.deleted_at).is_(None))
-HAS_LISTED_ID = col(User.id).in_(bindparam("user_ids"))
-LOCK_STATEMENT = (
-    select(User)
-    .where(HAS_LISTED_ID)
-    .order_by(col(User.id))
-    .with_for_update()
-    .execution_options(populate_existing=True)
-)
-SUMMARIES_STATEMENT = select(User.id, User.name, User.avatar_url).where(HAS_LISTED_ID)
 
 
 def get_user(transaction: Transaction, user_id: str) -> User:
@@ -33,7 +23,13 @@ def lock_users(transaction: Transaction, *user_ids: str) -> dict[str, User]:
     Pass every affected user in the first call: locking in id order prevents deadlocks. Other rows
     that were loaded before the lock are stale and must be refreshed.
     """
-    users = transaction.session.exec(LOCK_STATEMENT, params={"user_ids": user_ids}).all()
+    users = transaction.session.exec(
+        select(User)
+        .where(col(User.id).in_(user_ids))
+        .order_by(col(User.id))
+        .with_for_update()
+        .execution_options(populate_existing=True)
+    ).all()
     transaction.locked_rows.extend(users)
     users_by_id = {user.id: user for user in users}
     transaction.affected_user_ids.update(users_by_id)
@@ -46,7 +42,9 @@ def lock_users(transaction: Transaction, *user_ids: str) -> dict[str, User]:
 def load_user_summaries(
     transaction: Transaction, user_ids: Iterable[str]
 ) -> dict[str, UserSummary]:
-    rows = transaction.session.exec(SUMMARIES_STATEMENT, params={"user_ids": list(set(user_ids))})
+    rows = transaction.session.exec(
+        select(User.id, User.name, User.avatar_url).where(col(User.id).in_(set(user_ids)))
+    )
     return {
         user_id: UserSummary(id=user_id, name=name, avatar_url=avatar_url)
         for user_id, name, avatar_url in rows

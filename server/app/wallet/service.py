@@ -1,6 +1,5 @@
 """What the wallet screen shows."""
 
-from sqlalchemy import bindparam
 from sqlmodel import case, col, desc, select
 
 from app.bookings.locking import apply_user_deadlines
@@ -25,17 +24,6 @@ from app.wallet.schemas import (
 from app.wallet.withdrawals import MIN_WITHDRAWAL_SATANG
 
 NEWEST_FIRST = PageOrder(col(WalletTxn.created_at), col(WalletTxn.id), descending=True)
-
-OTHER_PARTY_ID = case(
-    (col(Booking.learner_id) == bindparam("user_id"), Booking.teacher_id), else_=Booking.learner_id
-)
-TXN_BOOKINGS_STATEMENT = (
-    select(col(Booking.id).label("booking_id"), BookingRequest.subject, Booking.start_at)
-    .add_columns(col(User.id), col(User.name), col(User.avatar_url))
-    .join_from(Booking, BookingRequest)
-    .join(User, col(User.id) == OTHER_PARTY_ID)
-    .where(col(Booking.id).in_(bindparam("booking_ids")))
-)
 
 
 def get_wallet_summary(transaction: Transaction, user_id: str) -> WalletSummary:
@@ -130,7 +118,16 @@ def load_txn_bookings(
     booking_ids = set(txn_booking_ids) - {None}
     if not booking_ids:
         return {}
-    parameters = {"user_id": user_id, "booking_ids": list(booking_ids)}
+    other_party_id = case(
+        (col(Booking.learner_id) == user_id, Booking.teacher_id), else_=Booking.learner_id
+    )
+    statement = (
+        select(col(Booking.id).label("booking_id"), BookingRequest.subject, Booking.start_at)
+        .add_columns(col(User.id), col(User.name), col(User.avatar_url))
+        .join_from(Booking, BookingRequest)
+        .join(User, col(User.id) == other_party_id)
+        .where(col(Booking.id).in_(booking_ids))
+    )
     return {
         row.booking_id: WalletTxnBooking(
             id=row.booking_id,
@@ -138,7 +135,7 @@ def load_txn_bookings(
             start_at=row.start_at,
             other_user=UserSummary.model_validate(row),
         )
-        for row in transaction.session.execute(TXN_BOOKINGS_STATEMENT, parameters)
+        for row in transaction.session.execute(statement)
     }
 
 
