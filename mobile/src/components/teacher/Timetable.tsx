@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { DAY_PERIODS } from '@/constants/teacherProfile';
-import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { getTimestamp } from '@/utils/dates';
@@ -21,8 +21,8 @@ interface TimetableProps {
   onSelect: ((startAt: string) => void) | undefined;
 }
 
-// In points at the default text size. In a narrower window each label is above its row.
-const MIN_SIDE_LABEL_WINDOW_WIDTH = 375;
+// In points at the default text size.
+const SIDE_LABEL_WIDTH = 80;
 // Seven names have to fit on one line.
 const MAX_WEEKDAY_FONT_SCALE = 1.3;
 
@@ -63,7 +63,10 @@ export function Timetable({ cells, ...cellProps }: TimetableProps): ReactElement
   const { formatDate } = useFormatters();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const hasSideLabels = width / fontScale >= MIN_SIDE_LABEL_WINDOW_WIDTH;
+  const sideLabelStyle = { width: SIDE_LABEL_WIDTH * fontScale };
+  // A label is above its row unless the cells beside it stay wide enough to tap.
+  const hasSideLabels =
+    width - 2 * SPACING.gutter - sideLabelStyle.width >= WEEKDAYS.length * MIN_TOUCH_SIZE;
   const PeriodLayout = hasSideLabels ? Row : Column;
 
   function renderCell(weekday: number, dayPeriod: DayPeriod): ReactElement {
@@ -79,7 +82,7 @@ export function Timetable({ cells, ...cellProps }: TimetableProps): ReactElement
   return (
     <Column>
       <Row aria-hidden>
-        {hasSideLabels && <View style={styles.sideLabel} />}
+        {hasSideLabels && <View style={sideLabelStyle} />}
         {WEEKDAYS.map((weekday) => (
           <Text
             key={weekday}
@@ -95,7 +98,11 @@ export function Timetable({ cells, ...cellProps }: TimetableProps): ReactElement
       </Row>
       {DAY_PERIODS.map((dayPeriod) => (
         <PeriodLayout key={dayPeriod}>
-          <Text variant="caption" color="textSecondary" style={hasSideLabels && styles.sideLabel}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            style={hasSideLabels ? sideLabelStyle : styles.topLabel}
+          >
             {t(`request.slots.periods.${dayPeriod}`)}
           </Text>
           <Row isFlexible={hasSideLabels}>
@@ -108,7 +115,7 @@ export function Timetable({ cells, ...cellProps }: TimetableProps): ReactElement
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  sideLabel: { width: '22%' },
+  topLabel: { marginTop: SPACING.xs, marginStart: 2 },
   weekday: { flex: 1 },
   cell: { flex: 1, height: MIN_TOUCH_SIZE, paddingHorizontal: 2, paddingVertical: 3 },
   tile: {
