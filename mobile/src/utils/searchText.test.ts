@@ -39,6 +39,13 @@ it.each(['Ploy S.', 'Pi', 'Me', 'Dede', 'Singha', 'Sebastian', 'ครูพี�
   },
 );
 
+it.each(['Lehrerin Ploy', 'professeur Ploy', 'Ploy near me'])(
+  'reads %j as a name, and otherwise without its stop words',
+  (text) => {
+    expect(interpretSearchText(text, 'en')).toEqual([{ name: text }, { name: 'Ploy' }]);
+  },
+);
+
 it('does not restrict a search for any teacher', () => {
   expect(interpretSearchText('music teacher near me', 'en')).toEqual([{}]);
 });

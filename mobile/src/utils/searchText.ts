@@ -39,13 +39,18 @@ export function interpretSearchText(text: string, language: Language): Interpret
   const subject = terms.find((term) => term.subject)?.subject;
   const ageGroup = terms.find((term) => term.ageGroup)?.ageGroup;
   const name = nameWords.join(' ');
+  const typedWords = text.normalize('NFKC').split(/\s+/);
+  const hasSplitWord = nameWords.some((word) => !typedWords.includes(word));
 
   if (!subject && !ageGroup) {
     // "teacher near me" restricts nothing, but "Me" is the beginning of a name.
     if (!name && text.length >= MIN_PREFIX_LENGTH) return [{}];
+    // "near me" is not part of a name, but the "de" of "Ana de Souza" is.
+    const hasStopWords = name !== '' && terms.length > 0 && !hasSplitWord;
+    const names = hasStopWords ? [{ name: text }, { name }] : [{ name: text }];
     // "gui" is the beginning of guitar, but so is "Theo" of theory.
     const prefixSubject = findSubjectByPrefix(name, [language, 'en', 'th']);
-    return prefixSubject ? [{ name: text }, { subject: prefixSubject }] : [{ name: text }];
+    return prefixSubject ? [...names, { subject: prefixSubject }] : names;
   }
   if (!name) return [{ subject, ageGroup }];
 
@@ -54,7 +59,5 @@ export function interpretSearchText(text: string, language: Language): Interpret
     { subject, ageGroup, unmatchedName: name },
   ];
   // A name can contain a subject: the Thai nickname "Best" starts with the word for bass.
-  const typedWords = text.normalize('NFKC').split(/\s+/);
-  const hasSplitWord = nameWords.some((word) => !typedWords.includes(word));
   return hasSplitWord ? [{ name: text }, ...interpretations] : interpretations;
 }

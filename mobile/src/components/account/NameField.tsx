@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/ui/FormTextField';
 
 const MAX_NAME_LENGTH = 80;
-const LETTER_OR_DIGIT = /[\p{Letter}\p{Number}]/u;
+// The Hangul fillers are letters, but invisible.
+const LETTER_OR_DIGIT = /(?!\u115f|\u1160|\u3164|\uffa0)[\p{Letter}\p{Number}]/u;
 
 export function NameField({ control }: { control: Control<{ name: string }> }): ReactElement {
   const { t } = useTranslation();

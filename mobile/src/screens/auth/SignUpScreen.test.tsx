@@ -38,6 +38,7 @@ it('selects learning by default', () => {
 it.each([
   ['', 'Enter your name'],
   [' 🎹 ', 'Your name needs at least one letter'],
+  ['\u3164', 'Your name needs at least one letter'],
   ['a'.repeat(81), 'Too long. The character limit is 80.'],
 ])('refuses the name %j', async (name, expectedMessage) => {
   await fillField('Your name', name);
