@@ -11,6 +11,9 @@ it('isolates an interpolated value in Arabic', async () => {
 it.each([
   ['common.subjects.harp', 'Music'],
   ['booking.headlines.learner.disputed', 'Update Jangwa to see this status'],
+  ['booking.cancellation.rules.holiday', 'Check the refund before you cancel.'],
+  ['call.ended.transferred', 'Call ended'],
+  ['series.obstacles.holiday', 'not available'],
   ['safety.categories.fraud', 'Other'],
 ])('translates the unknown enum value in %s as "%s"', (key, expectedText) => {
   expect(i18n.t(key)).toBe(expectedText);

@@ -1,4 +1,4 @@
-import type { ErrorResponse, PaymentDetail } from '@/api/generated';
+import type { ErrorResponse, PaymentDetail, PaymentState } from '@/api/generated';
 import type { ArtworkName } from '@/constants/artwork';
 
 /** Each way in which a payment ends, and what the payer can do next. */
@@ -14,9 +14,12 @@ export const PAYMENT_OUTCOMES = {
   paidLate: { artwork: 'purse', action: 'payFromWallet' },
   slotTaken: { artwork: 'calendar', action: 'rebook' },
   bookingExpired: { artwork: 'hourglass', action: 'rebook' },
+  unknownState: { artwork: 'scroll', action: 'exit' },
 } as const satisfies Record<string, { artwork: ArtworkName; action: string }>;
 
 export type PaymentOutcome = keyof typeof PAYMENT_OUTCOMES;
+
+const UNSUCCESSFUL_STATES: PaymentState[] = ['expired', 'failed', 'refunded'];
 
 const OUTCOMES_BY_ERROR_CODE: Partial<Record<ErrorResponse['code'], PaymentOutcome>> = {
   booking_expired: 'bookingExpired',
@@ -41,6 +44,8 @@ export function getPaymentOutcome(payment: PaymentDetail): PaymentOutcome | unde
     if (isCancelled) return 'cancelledAfterPayment';
     return payment.qrPayload === null ? 'paidFromWallet' : 'paid';
   }
+  // A newer server's state must not read as expired, which invites a second transfer.
+  if (!UNSUCCESSFUL_STATES.includes(payment.state)) return 'unknownState';
   if (!payment.canRegenerate) {
     const lesson = payment.bookings.find(({ status }) => status === 'expired');
     if (!lesson) return 'nothingDue';

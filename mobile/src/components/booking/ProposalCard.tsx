@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { translateErrorCode } from '@/api/errors';
 import type { BookingListItem, PendingReschedule } from '@/api/generated';
 import { LessonMoves } from '@/components/series/LessonMoves';
 import { Button } from '@/components/ui/Button';
@@ -79,7 +80,7 @@ export function ProposalCard({ booking, proposal }: ProposalCardProps): ReactEle
           </Text>
         </Row>
       </Column>
-      {obstacle && <ErrorMessage message={t(`errors.${obstacle}`)} />}
+      {obstacle && <ErrorMessage message={translateErrorCode(obstacle, t)} />}
       {proposal.includeFollowing && moves && !obstacle && <LessonMoves moves={moves} />}
       {isAwaitingDates && <InlineQueryState query={previewQuery} skeleton={<SkeletonBlock />} />}
       <OverlapNotice overlaps={previewQuery.data?.overlaps ?? []} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { translateErrorCode } from '@/api/errors';
 import type { ReschedulePreview } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { ErrorMessage, ErrorNotice } from '@/components/ui/Notice';
@@ -35,8 +36,9 @@ export function RescheduleFooter({
 
   function getLabel(): string {
     if (!newStartAt || obstacle) return t('booking.reschedule.chooseTime');
-    if (moves.length === 1)
-      {return t('booking.reschedule.submit', { time: formatDateTime(newStartAt) });}
+    if (moves.length === 1) {
+      return t('booking.reschedule.submit', { time: formatDateTime(newStartAt) });
+    }
     return t('series.move.submit', {
       days: formatWeeklyDay(newStartAt),
       time: formatTime(newStartAt),
@@ -46,7 +48,7 @@ export function RescheduleFooter({
   return (
     <>
       {obstacle ? (
-        <ErrorMessage message={t(`errors.${obstacle}`)} />
+        <ErrorMessage message={translateErrorCode(obstacle, t)} />
       ) : (
         <ErrorNotice error={error} />
       )}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { translateErrorCode } from '@/api/errors';
 import type { BookingQuote } from '@/api/generated';
 import { OverlapNotice } from '@/components/booking/OverlapNotice';
 import { SlotPicker } from '@/components/slots/SlotPicker';
@@ -34,7 +35,7 @@ export function TimeFields({
   const quote = quoteQuery.isPlaceholderData ? undefined : quoteQuery.data;
 
   function getError(): string | undefined {
-    if (quote?.startObstacle) return t(`errors.${quote.startObstacle}`);
+    if (quote?.startObstacle) return translateErrorCode(quote.startObstacle, t);
     if (!isInvalid) return undefined;
     return t(draft.startAt ? 'errors.slot_taken' : 'request.slots.required');
   }
