@@ -36,7 +36,7 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
     register_search_indexing()
     app = FastAPI(
         title="Jangwa",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=lifespan,
         webhooks=frame_schema_router,
         responses={"4XX": {"model": ErrorResponse}},
