@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { test } from './support/fixtures';
 import { prepareMainScreens, returnToSearch } from './support/mainScreens';
 import {
@@ -17,6 +19,14 @@ async function showScreen(page, { name, params }) {
   await waitForStableFrame(page);
 }
 
+/** A failed query or a crash shows Retry, and a paused query shows "No connection". */
+async function expectContent(page, { name, params }) {
+  await waitForRoute(page, params?.screen ?? name);
+  await waitForSkeletons(page);
+  await expect(page.getByRole('button', { name: 'Retry' })).toHaveCount(0);
+  await expect(page.getByText('No connection')).toHaveCount(0);
+}
+
 test('each main screen shows its content after one round of requests', async ({
   server,
   openApp,
@@ -32,7 +42,7 @@ test('each main screen shows its content after one round of requests', async ({
 
     await Promise.all(heldRoutes.splice(0).map((route) => route.fallback()));
 
-    await waitForSkeletons(page);
+    await expectContent(page, screen);
   }
 });
 
@@ -41,13 +51,13 @@ test('each main screen reopens from the cache, with no skeleton', async ({ serve
   const page = await openApp(user);
   for (const screen of screens) {
     await showScreen(page, screen);
-    await waitForSkeletons(page);
+    await expectContent(page, screen);
   }
   await interceptApi(page, holdRequest);
 
   for (const screen of screens) {
     await showScreen(page, screen);
 
-    await waitForSkeletons(page);
+    await expectContent(page, screen);
   }
 });

@@ -24,7 +24,7 @@ from tests.helpers import (
     select_rows,
 )
 from tests.notifications.helpers import list_notification_kinds
-from tests.teachers.helpers import update_profile
+from tests.teachers.helpers import get_own_profile, update_profile
 
 
 @pytest.fixture
@@ -58,7 +58,9 @@ def test_approved_admin_keeps_the_admin_role(client, teaching_admin):
 
 
 def test_approved_admin_can_edit_their_teacher_profile(client, teaching_admin):
-    assert update_profile(client, teaching_admin).status_code == 200
+    update_profile(client, teaching_admin, bio="Jazz pianist.")
+
+    assert get_own_profile(client, teaching_admin)["bio"] == "Jazz pianist."
 
 
 def test_approved_name_is_kept_after_a_name_change(client, admin, applicant):

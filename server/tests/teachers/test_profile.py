@@ -64,15 +64,17 @@ def test_repeated_language_is_saved_once(client, teacher):
 
 
 @pytest.mark.parametrize(
-    "fields",
+    ("field", "value"),
     [
-        {"bio": "🎹" * 2000},
-        {"subjects": [build_piano_subject(5_000)]},
-        {"subjects": [build_piano_subject(2_000_000)]},
+        pytest.param("bio", "🎹" * 2000, id="longest_bio"),
+        pytest.param("subjects", [build_piano_subject(5_000)], id="lowest_price"),
+        pytest.param("subjects", [build_piano_subject(2_000_000)], id="highest_price"),
     ],
 )
-def test_value_at_its_limit_is_accepted(client, teacher, fields):
-    assert update_profile(client, teacher, **fields).status_code == 200
+def test_value_at_its_limit_is_saved(client, teacher, field, value):
+    update_profile(client, teacher, **{field: value})
+
+    assert get_own_profile(client, teacher)[field] == value
 
 
 @pytest.mark.parametrize(
