@@ -11,9 +11,9 @@ from tests.database import create_test_database, delete_all_rows
 from tests.devices import open_device
 from tests.factories import create_teacher, create_user
 from tests.fakes import FakeClock, create_fake_integrations
-from tests.helpers import START_TIME
+from tests.helpers import START_TIME, get_runtime
 from tests.settings import create_test_settings
-from tests.upgrade.helpers import open_upgraded_client
+from tests.upgrade.helpers import load_upgraded_data
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -89,9 +89,11 @@ def module_client(open_client, database_url, tmp_path_factory):
 
 
 @pytest.fixture
-def upgraded_client(worker_id, tmp_path, integrations):
+def upgraded_client(open_client, settings, integrations, worker_id):
     """A client on the rows and files of revision 0002, migrated to head."""
-    with open_upgraded_client(worker_id, tmp_path / "media", integrations) as test_client:
+    test_client = open_client(settings, integrations)
+    load_upgraded_data(get_runtime(test_client), worker_id)
+    with test_client:
         yield test_client
 
 

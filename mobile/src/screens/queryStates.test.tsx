@@ -1,8 +1,6 @@
-import { screen } from '@testing-library/react-native';
-
 import { ADMIN, LEARNER, TEACHER } from '@test/fixtures/users';
-import { mockApi, replyNever, replyWithError } from '@test/mockApi';
-import { disconnectNetwork, renderScreen } from '@test/renderScreen';
+import { describeQueryStates } from '@test/queryStates';
+import { renderScreen } from '@test/renderScreen';
 
 import { AdminBookingScreen } from './admin/AdminBookingScreen';
 import { AdminHomeScreen } from './admin/AdminHomeScreen';
@@ -46,6 +44,7 @@ const PARAMS = {
   receiptId: 'receipt-1',
   reportId: 'report-1',
 };
+
 describe.each([
   ['BookingRequest', BookingRequestScreen, LEARNER],
   ['ContinueLessons', ContinueLessonsScreen, LEARNER],
@@ -80,28 +79,5 @@ describe.each([
   ['ReportReview', ReportReviewScreen, ADMIN],
   ['StaffLog', StaffLogScreen, ADMIN],
 ])('%s', (_name, ScreenComponent, user) => {
-  it('shows a skeleton while loading', async () => {
-    mockApi.onGet().reply(replyNever);
-
-    await renderScreen(ScreenComponent, { user, params: PARAMS });
-
-    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
-  });
-
-  it('offers Retry after a server error', async () => {
-    mockApi.onGet().reply(replyWithError(500, 'internal_error'));
-
-    await renderScreen(ScreenComponent, { user, params: PARAMS });
-
-    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
-  });
-
-  it('says that there is no connection while offline', async () => {
-    mockApi.onGet().reply(replyNever);
-    await renderScreen(ScreenComponent, { user, params: PARAMS });
-
-    disconnectNetwork();
-
-    expect(screen.getByText('No connection')).toBeOnTheScreen();
-  });
+  describeQueryStates({ render: () => renderScreen(ScreenComponent, { user, params: PARAMS }) });
 });

@@ -6,7 +6,7 @@ from urllib.parse import quote, urlencode
 from tests.access.resources import create_resources, create_users
 from tests.access.valid_requests import build_valid_requests
 from tests.auth.helpers import receive_code
-from tests.database import delete_all_rows, dump_insert_statements, execute_insert_statements
+from tests.database import DatabaseSnapshot
 from tests.helpers import get_runtime, wait_for_background_tasks
 from tests.media.samples import build_image
 from tests.payments.helpers import sign_body
@@ -43,12 +43,11 @@ class Scenario:
         self.users = create_users(client)
         self.resources = create_resources(client, self.users)
         self.valid_requests = build_valid_requests(self.users, self.resources, receive_code(client))
-        self.insert_statements = dump_insert_statements(self.runtime.engine)
+        self.snapshot = DatabaseSnapshot(self.runtime.engine)
 
     def restore_rows(self):
         wait_for_background_tasks(self.client)
-        delete_all_rows(self.runtime.engine)
-        execute_insert_statements(self.runtime.engine, self.insert_statements)
+        self.snapshot.restore_changed_tables()
 
     def build_default_headers(self, route, caller, content):
         headers = {}

@@ -1,10 +1,8 @@
 """Revision 0002 builds the listings of the teachers that a database already holds."""
 
-import pytest
-from sqlalchemy import NullPool, create_engine, text
+from sqlalchemy import text
 
-from dev.database import drop_database, prepare_database
-from tests.database import get_test_database_name
+from tests.database import migrate_rows
 
 REVISION_0001_ROWS = [
     """
@@ -28,21 +26,8 @@ REVISION_0001_ROWS = [
 ]
 
 
-@pytest.fixture
-def database_name():
-    name = get_test_database_name("listing_migration")
-    drop_database(name)
-    yield name
-    drop_database(name)
-
-
-def test_upgrade_lists_the_bookable_teachers(database_name):
-    engine = create_engine(prepare_database(database_name, revision="0001"), poolclass=NullPool)
-    with engine.begin() as connection:
-        for statement in REVISION_0001_ROWS:
-            connection.execute(text(statement))
-
-    prepare_database(database_name, revision="0002")
+def test_upgrade_lists_the_bookable_teachers():
+    engine = migrate_rows("listing_migration", REVISION_0001_ROWS, "0001", "0002")
 
     with engine.connect() as connection:
         rows = connection.execute(text("SELECT * FROM teacher_listings ORDER BY language")).all()

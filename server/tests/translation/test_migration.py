@@ -1,11 +1,9 @@
 """The cache takes over the translations that revision 0002 stored on messages."""
 
-import pytest
-from sqlalchemy import NullPool, create_engine, text
+from sqlalchemy import text
 
 from app.translation.cache import calculate_text_digest
-from dev.database import drop_database, prepare_database
-from tests.database import get_test_database_name
+from tests.database import migrate_rows
 
 REVISION_0002_ROWS = [
     """
@@ -27,21 +25,8 @@ REVISION_0002_ROWS = [
 ]
 
 
-@pytest.fixture
-def database_name():
-    name = get_test_database_name("translation_migration")
-    drop_database(name)
-    yield name
-    drop_database(name)
-
-
-def test_upgrade_keeps_each_translation_under_the_digest_of_its_text(database_name):
-    engine = create_engine(prepare_database(database_name, revision="0002"), poolclass=NullPool)
-    with engine.begin() as connection:
-        for statement in REVISION_0002_ROWS:
-            connection.execute(text(statement))
-
-    prepare_database(database_name)
+def test_upgrade_keeps_each_translation_under_the_digest_of_its_text():
+    engine = migrate_rows("translation_migration", REVISION_0002_ROWS)
 
     query = "SELECT text_digest, target_language, translated_text FROM translations ORDER BY 2"
     with engine.connect() as connection:

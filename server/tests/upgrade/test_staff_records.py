@@ -1,15 +1,14 @@
 from datetime import datetime
 
 import pytest
-from sqlalchemy import NullPool, create_engine, text
+from sqlalchemy import text
 
-from dev.database import drop_database, prepare_database
-from tests.database import execute_insert_statements, get_test_database_name
-from tests.upgrade.helpers import FIXTURE_DIRECTORY
+from tests.database import migrate_rows
+from tests.upgrade.helpers import RELEASED_ROWS
 
 # What revision 0002 stored when Ploy changed her name, Anan and Sasi deleted their accounts, and
 # Nok queued a payout.
-CHANGES = [
+CHANGE_STATEMENTS = [
     "UPDATE users SET name = 'Someone Else' WHERE id = 'ploy'",
     "UPDATE users SET name = '', deleted_at = '2027-02-26' WHERE id IN ('anan', 'sasi')",
     "UPDATE teacher_profiles SET status = 'rejected', approved_name = NULL WHERE user_id != 'ploy'",
@@ -23,15 +22,9 @@ CHANGES = [
 
 @pytest.fixture(scope="module")
 def select_values(worker_id):
-    database_name = get_test_database_name(f"staff_upgrade_{worker_id}")
-    drop_database(database_name)
-    engine = create_engine(prepare_database(database_name, revision="0002"), poolclass=NullPool)
-    sql = (FIXTURE_DIRECTORY / "rows.sql").read_text(encoding="utf-8")
-    execute_insert_statements(engine, [*sql.split("\n\n"), *CHANGES])
-    prepare_database(database_name)
+    engine = migrate_rows(f"staff_upgrade_{worker_id}", RELEASED_ROWS + CHANGE_STATEMENTS)
     with engine.connect() as connection:
         yield lambda query: connection.scalars(text(query)).all()
-    drop_database(database_name)
 
 
 def test_earlier_name_change_goes_to_staff(select_values):
