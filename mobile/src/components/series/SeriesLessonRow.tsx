@@ -1,17 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { SeriesLessonItem } from '@/api/generated';
 import { BookingStatusBadge } from '@/components/booking/BookingStatusBadge';
-import { Chevron } from '@/components/ui/Icon';
+import { DatedRow } from '@/components/booking/DatedRow';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
-import { createThemedStyles } from '@/hooks/useTheme';
 import { useLiveTranslation } from '@/store/translations';
 import { getBangkokDate } from '@/utils/dates';
 
@@ -31,8 +30,7 @@ function useLessonCaption(lesson: SeriesLessonItem): string {
 
 export function SeriesLessonRow({ lesson }: { lesson: SeriesLessonItem }): ReactElement {
   const { booking } = lesson;
-  const { formatDate, formatTimeRange } = useFormatters();
-  const styles = useStyles();
+  const { formatTimeRange } = useFormatters();
   const navigation = useNavigation();
   const caption = useLessonCaption(lesson);
   const date = getBangkokDate(booking.startAt);
@@ -42,15 +40,7 @@ export function SeriesLessonRow({ lesson }: { lesson: SeriesLessonItem }): React
   }
 
   return (
-    <Touchable onPress={openLesson} style={styles.row}>
-      <Column style={styles.date}>
-        <Text variant="tab" color="textSecondary">
-          {formatDate(date, 'month')}
-        </Text>
-        <Text variant="heading" style={styles.day}>
-          {formatDate(date, 'day')}
-        </Text>
-      </Column>
+    <DatedRow date={date} onPress={openLesson}>
       <Row isFlexible isWrapping style={styles.content}>
         <Column style={styles.texts}>
           <Text variant="bodyStrong">{formatTimeRange(booking.startAt, booking.durationMin)}</Text>
@@ -62,30 +52,13 @@ export function SeriesLessonRow({ lesson }: { lesson: SeriesLessonItem }): React
         </Column>
         <BookingStatusBadge booking={booking} />
       </Row>
-      <Chevron />
-    </Touchable>
+    </DatedRow>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
-  date: {
-    alignItems: 'center',
-    minWidth: MIN_TOUCH_SIZE,
-    padding: SPACING.xs,
-    borderRadius: RADIUS.md,
-    backgroundColor: colors.surface,
-  },
-  day: { marginTop: -SPACING.xs },
+const styles = StyleSheet.create({
   content: { columnGap: SPACING.sm },
   texts: { flexGrow: 1 },
   // Without a width of its own, a long note does not push the badge to the next line.
   caption: { width: 0, flexGrow: 1 },
-}));
+});
