@@ -97,10 +97,10 @@ def open_socket(client, user):
 def receive_event(socket, event_type):
     """Return the next event of `event_type`, skipping events of other types."""
     while True:
-        received = socket.receive_json()
-        if received["type"] == event_type:
-            return received
-        assert received["type"] != "error", f"expected {event_type=}, received {received}"
+        event = socket.receive_json()
+        if event["type"] == event_type:
+            return event
+        assert event["type"] != "error", f"expected {event_type=}, received {event}"
 
 
 @contextmanager

@@ -19,12 +19,12 @@ def release_connections(client, learner):
         for _ in range(runtime.settings.database_pool_size):
             reservation = runtime.connection_queue.reserve_connection()
             reservations.enter_context(client.portal.wrap_async_context_manager(reservation))
-        waiting = client.portal.start_task_soon(runtime.run_transaction, lambda _: None)
+        queued_future = client.portal.start_task_soon(runtime.run_transaction, lambda _: None)
         client.portal.call(asyncio.sleep, 0)
 
         def release_and_wait():
             reservations.close()
-            waiting.result()
+            queued_future.result()
 
         yield release_and_wait
 

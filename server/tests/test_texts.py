@@ -4,7 +4,7 @@ import pytest
 
 from app.languages import Language
 from app.notifications.kinds import NotificationKind
-from app.notifications.rules import RULES
+from app.notifications.rules import RULES_BY_KIND
 from app.texts import format_baht, format_bangkok_date, load_templates, render_texts
 from tests.helpers import parse_bangkok_time
 
@@ -28,7 +28,7 @@ def test_every_notification_kind_has_a_title_and_a_body():
 
 
 def test_every_notification_kind_has_a_rule():
-    assert set(RULES) == set(NotificationKind)
+    assert set(RULES_BY_KIND) == set(NotificationKind)
 
 
 @pytest.mark.parametrize("language", sorted(set(Language) - {Language.ENGLISH}))

@@ -1,7 +1,7 @@
-import type { LocalFile, MediaPickerAdapter, PickRequest } from '@/adapters/mediaPicker';
+import type { MediaPickerAdapter, PickRequest } from '@/adapters/mediaPicker';
 import { convertPhoto } from '@/adapters/photoConversion';
 import { MIME_TYPE_FILTERS } from '@/constants/media';
-import { getMediaKind } from '@/utils/media';
+import { getMediaKind, type LocalFile } from '@/utils/media';
 
 function readBrowserFile(file: File): LocalFile {
   return {

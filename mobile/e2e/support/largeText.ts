@@ -13,11 +13,11 @@ export function setFontScale(page, fontScale) {
 
 /** Matches in the top sheet or, without one, the top screen. */
 function findInTopLayer(page, selector) {
-  const exposed = ':visible:not([aria-hidden="true"], [aria-hidden="true"] *)';
+  const accessibleSelector = ':visible:not([aria-hidden="true"], [aria-hidden="true"] *)';
   return page
-    .locator(`#root, [role="dialog"]${exposed}`)
+    .locator(`#root, [role="dialog"]${accessibleSelector}`)
     .last()
-    .locator(`:is(${selector})${exposed}`);
+    .locator(`:is(${selector})${accessibleSelector}`);
 }
 
 /** Runs in the page. */

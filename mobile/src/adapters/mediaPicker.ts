@@ -5,20 +5,9 @@ import * as ImagePicker from 'expo-image-picker';
 import type { MediaKind } from '@/api/generated';
 import { MIME_TYPE_FILTERS } from '@/constants/media';
 import { SECOND_MS } from '@/utils/dates';
-import { getMediaKind } from '@/utils/media';
+import { getMediaKind, type LocalFile } from '@/utils/media';
 
 import { convertPhoto, type Photo } from './photoConversion';
-
-/** A file on the phone. A size or duration that the system does not report is null. */
-export interface LocalFile {
-  /** Relative once the file is persisted: see `resolveFileUri`. */
-  uri: string;
-  name: string;
-  mimeType: string;
-  kind: MediaKind;
-  sizeBytes: number | null;
-  durationSeconds: number | null;
-}
 
 export interface PickRequest {
   source: 'camera' | 'library' | 'files';

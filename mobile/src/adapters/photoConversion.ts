@@ -1,8 +1,7 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
 import { BYTES_PER_MEGABYTE, MAX_MEGABYTES, MAX_NON_JPEG_PIXEL_COUNT } from '@/constants/media';
-
-import type { LocalFile } from './mediaPicker';
+import type { LocalFile } from '@/utils/media';
 
 export type Photo = Pick<LocalFile, 'uri' | 'name' | 'mimeType' | 'sizeBytes'>;
 

@@ -1,7 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { isAxiosError } from 'axios';
 
-import type { LocalFile } from '@/adapters/mediaPicker';
 import {
   listNextMessages,
   type OutboxMessage,
@@ -11,6 +10,7 @@ import {
   useUploadProgressStore,
 } from '@/store/outbox';
 import { SECOND_MS } from '@/utils/dates';
+import type { LocalFile } from '@/utils/media';
 
 import { type ErrorCode, getErrorCode, isClientError, logUnexpectedError } from './errors';
 import type { FrameErrorEvent } from './generated';

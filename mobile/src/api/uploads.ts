@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import type { LocalFile } from '@/adapters/mediaPicker';
 import { getAdapters } from '@/adapters/registry';
 import { FORMAT_NAMES, KINDS_BY_PURPOSE, MAX_MEGABYTES } from '@/constants/media';
 import { MINUTE_MS } from '@/utils/dates';
+import type { LocalFile } from '@/utils/media';
 
 import { type ErrorCode, translateErrorCode } from './errors';
 import { type MediaPurpose, type MediaView, uploadMedia as postMedia } from './generated';

@@ -1,10 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import type { LocalFile, PickRequest } from '@/adapters/mediaPicker';
+import type { PickRequest } from '@/adapters/mediaPicker';
 import { getAdapters } from '@/adapters/registry';
 import { i18n } from '@/locales/i18n';
 import { offerPhoneSettings } from '@/store/phoneSettings';
-import { findLimitError } from '@/utils/media';
+import { findLimitError, type LocalFile } from '@/utils/media';
 
 export interface PickResult {
   /** Ready to upload. */

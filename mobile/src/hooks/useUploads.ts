@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import type { LocalFile } from '@/adapters/mediaPicker';
 import { getAdapters } from '@/adapters/registry';
 import { logUnexpectedError } from '@/api/errors';
 import type { MediaPurpose, MediaView } from '@/api/generated';
 import { uploadMedia } from '@/api/uploads';
+import type { LocalFile } from '@/utils/media';
 
 export interface Upload {
   id: string;

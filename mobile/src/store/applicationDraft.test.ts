@@ -4,8 +4,8 @@ import { activateAccountStorage } from './accountStorage';
 import { useApplicationDraftStore } from './applicationDraft';
 
 it('adds the age groups and the notice to a draft of version 1', async () => {
-  const stored = { version: 1, state: { step: 'about', values: { bio: 'Drummer.' } } };
-  await AsyncStorage.setItem('account:user-1:applicationDraft', JSON.stringify(stored));
+  const storedValue = { version: 1, state: { step: 'about', values: { bio: 'Drummer.' } } };
+  await AsyncStorage.setItem('account:user-1:applicationDraft', JSON.stringify(storedValue));
 
   await activateAccountStorage('user-1');
 

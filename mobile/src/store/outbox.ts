@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
-import type { LocalFile } from '@/adapters/mediaPicker';
 import { getAdapters } from '@/adapters/registry';
 import type { ErrorCode } from '@/api/errors';
+import type { LocalFile } from '@/utils/media';
 
 import { createAccountStore } from './accountStorage';
 

@@ -4,8 +4,8 @@ import { activateAccountStorage } from './accountStorage';
 import { useSearchFilters } from './searchFilters';
 
 it('reads the single language that version 1 stored', async () => {
-  const stored = { version: 1, state: { radiusKm: 25, language: 'ja' } };
-  await AsyncStorage.setItem('account:user-1:searchFilters', JSON.stringify(stored));
+  const storedValue = { version: 1, state: { radiusKm: 25, language: 'ja' } };
+  await AsyncStorage.setItem('account:user-1:searchFilters', JSON.stringify(storedValue));
 
   await activateAccountStorage('user-1');
 

@@ -12,6 +12,6 @@ export function trimLookupText(typedText: string): string {
 export function normalizeLookupTerm(typedText: string): string {
   const text = trimLookupText(typedText);
   if (ENTITY_ID.test(text)) return text.toLowerCase();
-  const parsed = parseIdentifier(text, 'phoneOrEmail');
-  return 'identifier' in parsed ? parsed.identifier : text;
+  const parseResult = parseIdentifier(text, 'phoneOrEmail');
+  return 'identifier' in parseResult ? parseResult.identifier : text;
 }

@@ -1,7 +1,17 @@
-import type { LocalFile } from '@/adapters/mediaPicker';
 import type { MediaKind, MediaView, TextTranslation } from '@/api/generated';
 import { BYTES_PER_MEGABYTE, MAX_MEGABYTES, MAX_VIDEO_SECONDS } from '@/constants/media';
 import { i18n } from '@/locales/i18n';
+
+/** A file on the phone. A size or duration that the system does not report is null. */
+export interface LocalFile {
+  /** Relative once the file is persisted: see `resolveFileUri`. */
+  uri: string;
+  name: string;
+  mimeType: string;
+  kind: MediaKind;
+  sizeBytes: number | null;
+  durationSeconds: number | null;
+}
 
 export interface GalleryItem {
   media: MediaView;

@@ -10,17 +10,17 @@ it.each([
   ['Rhythm', 'Chords', 'Chords\n\nRhythm'],
   ['Chords in G', 'Chords', 'Chords in G'],
 ])('merges the local "%s" and the remote "%s"', (local, remote, expectedText) => {
-  const merged = mergeNotes(buildValues('Scales'), buildValues(local), buildValues(remote));
+  const mergedValues = mergeNotes(buildValues('Scales'), buildValues(local), buildValues(remote));
 
-  expect(merged.coveredText).toBe(expectedText);
+  expect(mergedValues.coveredText).toBe(expectedText);
 });
 
 it('applies the added and the removed files of both sides', () => {
-  const merged = mergeNotes(
+  const mergedValues = mergeNotes(
     buildValues('', ['kept', 'removed-locally', 'removed-remotely']),
     buildValues('', ['kept', 'removed-remotely', 'local']),
     buildValues('', ['kept', 'removed-locally', 'remote']),
   );
 
-  expect(merged).toEqual(buildValues('', ['kept', 'remote', 'local']));
+  expect(mergedValues).toEqual(buildValues('', ['kept', 'remote', 'local']));
 });

@@ -19,7 +19,7 @@ export interface PrintedDocument {
 
 const { accentText, divider, text, textSecondary } = COLORS.light;
 
-const STYLES = `
+const DOCUMENT_CSS = `
   @page { size: A4; margin: 17mm; }
   @media screen { body { padding: 24px; } }
   body { max-width: 680px; margin: 0 auto; color: ${text}; font: 14px/1.6 system-ui, sans-serif; }
@@ -59,7 +59,7 @@ export function renderDocumentHtml(document: PrintedDocument, language: Language
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>${escapeHtml(document.title)}</title>
-  <style>${STYLES}</style>
+  <style>${DOCUMENT_CSS}</style>
 </head>
 <body>
   <header>Jangwa</header>

@@ -40,7 +40,7 @@ export interface DraftPreferences {
   address: LessonAddress | null;
 }
 
-export const DURATION_RANGE_MIN = { min: 60, max: 240, step: 30 };
+export const DURATION_MINUTES_RANGE = { min: 60, max: 240, step: 30 };
 export const WEEK_COUNT_OPTIONS = [1, 4, 8, 12];
 export const MAX_REQUEST_MESSAGE_LENGTH = 500;
 
@@ -62,7 +62,7 @@ export function buildDefaultDraft(
     teacherId: teacher.id,
     subjectId: findSubjectId(teacher, subject) ?? teacher.subjects[0]?.id ?? '',
     startAt: startAt ?? null,
-    durationMin: DURATION_RANGE_MIN.min,
+    durationMin: DURATION_MINUTES_RANGE.min,
     includesSelf: true,
     learnerProfileIds: [],
     learnerCount: LEARNER_COUNT_RANGE.min,

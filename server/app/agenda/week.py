@@ -27,7 +27,7 @@ def get_teacher_week(transaction: Transaction, teacher: User, first_day: date) -
         WeekDay(
             date=day,
             working_windows=build_day_windows(list_day_windows(hours, day)),
-            blocked_windows=build_day_windows(merge_windows(hours.blocked[day])),
+            blocked_windows=build_day_windows(merge_windows(hours.blocked_windows[day])),
             lessons=lessons_by_day[day],
         )
         for day in generate_days(first_day, last_day)

@@ -64,9 +64,9 @@ def build_working_hours(
 ) -> WorkingHours:
     hours = WorkingHours()
     for rule in rules:
-        hours.weekly[rule.weekday].append(Window(rule.start_min, rule.end_min))
+        hours.weekly_windows[rule.weekday].append(Window(rule.start_min, rule.end_min))
     for exception in exceptions:
-        windows_by_date = hours.blocked if exception.blocked else hours.added
+        windows_by_date = hours.blocked_windows if exception.blocked else hours.added_windows
         windows_by_date[exception.date].append(exception.window)
     return hours
 
@@ -90,16 +90,16 @@ def block_time(
     transaction: Transaction, teacher_id: str, exceptions: list[DateException]
 ) -> Availability:
     """Add those of `exceptions` that are not blocked already. The caller has locked the teacher."""
-    saved = get_availability(transaction, teacher_id)
-    blocked_windows = build_working_hours([], saved.exceptions).blocked
-    all_exceptions = saved.exceptions + [
+    saved_availability = get_availability(transaction, teacher_id)
+    blocked_windows = build_working_hours([], saved_availability.exceptions).blocked_windows
+    all_exceptions = saved_availability.exceptions + [
         exception
         for exception in exceptions
         if subtract_windows([exception.window], blocked_windows[exception.date])
     ]
     if len(all_exceptions) > MAX_EXCEPTION_COUNT:
         raise DateExceptionLimitError(f"{len(all_exceptions)=} is above {MAX_EXCEPTION_COUNT=}")
-    availability = AvailabilityInput(rules=saved.rules, exceptions=all_exceptions)
+    availability = AvailabilityInput(rules=saved_availability.rules, exceptions=all_exceptions)
     return replace_availability(transaction, teacher_id, availability)
 
 

@@ -26,9 +26,9 @@ WHOLE_DAY = Window(0, MINUTES_PER_DAY)
 class WorkingHours:
     """A teacher's rules by weekday, and exceptions by date."""
 
-    weekly: dict[int, list[Window]] = field(default_factory=lambda: defaultdict(list))
-    added: dict[date, list[Window]] = field(default_factory=lambda: defaultdict(list))
-    blocked: dict[date, list[Window]] = field(default_factory=lambda: defaultdict(list))
+    weekly_windows: dict[int, list[Window]] = field(default_factory=lambda: defaultdict(list))
+    added_windows: dict[date, list[Window]] = field(default_factory=lambda: defaultdict(list))
+    blocked_windows: dict[date, list[Window]] = field(default_factory=lambda: defaultdict(list))
 
 
 def generate_days(first_day: date, last_day: date) -> Iterator[date]:
@@ -48,13 +48,15 @@ def split_by_day(start_at: datetime, end_at: datetime) -> Iterator[tuple[date, W
 
 def merge_windows(windows: Iterable[Window]) -> list[Window]:
     """Return `windows` in order, with the overlapping and adjacent ones joined."""
-    merged: list[Window] = []
+    merged_windows: list[Window] = []
     for window in sorted(windows):
-        if merged and window.start_min <= merged[-1].end_min:
-            merged[-1] = Window(merged[-1].start_min, max(merged[-1].end_min, window.end_min))
+        if merged_windows and window.start_min <= merged_windows[-1].end_min:
+            merged_windows[-1] = Window(
+                merged_windows[-1].start_min, max(merged_windows[-1].end_min, window.end_min)
+            )
         else:
-            merged.append(window)
-    return merged
+            merged_windows.append(window)
+    return merged_windows
 
 
 def subtract_window(windows: Iterable[Window], removed: Window) -> list[Window]:
@@ -72,8 +74,10 @@ def subtract_windows(windows: list[Window], removed_windows: Iterable[Window]) -
 
 
 def list_day_windows(hours: WorkingHours, day: date) -> list[Window]:
-    windows = merge_windows(hours.weekly.get(day.weekday(), []) + hours.added.get(day, []))
-    return subtract_windows(windows, hours.blocked.get(day, []))
+    windows = merge_windows(
+        hours.weekly_windows.get(day.weekday(), []) + hours.added_windows.get(day, [])
+    )
+    return subtract_windows(windows, hours.blocked_windows.get(day, []))
 
 
 def list_windows_starting_on(hours: WorkingHours, day: date) -> list[Window]:

@@ -13,11 +13,11 @@ NEWEST_FIRST = PageOrder(col(Block.created_at), col(Block.blocked_id), descendin
 
 
 def block_user(transaction: Transaction, blocker: User, blocked_id: str) -> None:
-    blocked = get_user(transaction, blocked_id)
-    if blocked.id == blocker.id:
-        raise InvalidInputError(f"user_id={blocked.id} is the caller")
-    lock_users(transaction, blocker.id, blocked.id)
-    insert_block(transaction, blocker.id, blocked.id)
+    blocked_user = get_user(transaction, blocked_id)
+    if blocked_user.id == blocker.id:
+        raise InvalidInputError(f"user_id={blocked_user.id} is the caller")
+    lock_users(transaction, blocker.id, blocked_user.id)
+    insert_block(transaction, blocker.id, blocked_user.id)
 
 
 def insert_block(transaction: Transaction, blocker_id: str, blocked_id: str) -> None:

@@ -23,11 +23,11 @@ from app.users.models import User
 
 MAX_OCCUPIED_DURATION = timedelta(minutes=MAX_DURATION_MIN + BUFFER_MIN)
 
-RULES = select_child_rows(
+WEEKLY_RULES_SUBQUERY = select_child_rows(
     [col(AvailabilityRule.weekday), col(AvailabilityRule.start_min), col(AvailabilityRule.end_min)],
     col(AvailabilityRule.teacher_id) == User.id,
 )
-EXCEPTIONS = select_child_rows(
+EXCEPTIONS_SUBQUERY = select_child_rows(
     [
         col(AvailabilityException.date),
         col(AvailabilityException.blocked),
@@ -37,10 +37,10 @@ EXCEPTIONS = select_child_rows(
     col(AvailabilityException.teacher_id) == User.id,
     col(AvailabilityException.date).between(bindparam("first_day"), bindparam("last_day")),
 )
-PAYMENT_DEADLINE = (
+PAYMENT_DEADLINE_SUBQUERY = (
     select(col(BookingRequest.expires_at)).filter_by(id=Booking.request_id).scalar_subquery()
 )
-LESSONS = select_child_rows(
+LESSONS_SUBQUERY = select_child_rows(
     [col(Booking.start_at), col(Booking.duration_min)],
     col(Booking.teacher_id) == User.id,
     # A correlated subquery uses an index for equalities only; this one skips the past lessons.
@@ -48,21 +48,24 @@ LESSONS = select_child_rows(
     col(Booking.status).in_(SLOT_HOLDING_STATUSES),
     col(Booking.start_at).between(bindparam("min_start_at"), bindparam("max_start_at")),
     # A payment deadline releases the slot before the periodic job changes the status.
-    or_(col(Booking.confirmed_at).is_not(None), bindparam("now") < PAYMENT_DEADLINE),
+    or_(col(Booking.confirmed_at).is_not(None), bindparam("now") < PAYMENT_DEADLINE_SUBQUERY),
     col(Booking.id).not_in(bindparam("ignored_booking_ids")),
 )
 SCHEDULES_STATEMENT = select(
-    col(User.id), RULES.label("rules"), EXCEPTIONS.label("exceptions"), LESSONS.label("lessons")
+    col(User.id),
+    WEEKLY_RULES_SUBQUERY.label("rules"),
+    EXCEPTIONS_SUBQUERY.label("exceptions"),
+    LESSONS_SUBQUERY.label("lessons"),
 ).where(col(User.id).in_(bindparam("teacher_ids")))
 
 
 def build_schedule(row: Row[tuple[object, ...]]) -> Schedule:
     hours = WorkingHours()
     for weekday, start_min, end_min in row.rules:
-        hours.weekly[weekday].append(Window(start_min, end_min))
+        hours.weekly_windows[weekday].append(Window(start_min, end_min))
     for date_text, is_blocked, start_min, end_min in row.exceptions:
         window = WHOLE_DAY if start_min is None else Window(start_min, end_min)
-        windows_by_date = hours.blocked if is_blocked else hours.added
+        windows_by_date = hours.blocked_windows if is_blocked else hours.added_windows
         windows_by_date[date.fromisoformat(date_text)].append(window)
 
     occupied_steps: set[int] = set()

@@ -15,7 +15,7 @@ from app.notifications.kinds import Channel, NotificationTopic
 from app.notifications.models import Delivery, Notification
 from app.notifications.preferences import load_opt_outs
 from app.notifications.rendering import render_notification
-from app.notifications.rules import RULES
+from app.notifications.rules import RULES_BY_KIND
 from app.runtime import Transaction
 from app.users.models import User
 from app.users.service import load_user_summaries
@@ -56,7 +56,7 @@ def claim_due_deliveries(transaction: Transaction) -> list[Attempt] | None:
             notification=notification,
             recipient=recipient,
             other_user_name=other_users[other_user_id].name if other_user_id else None,
-            is_opted_out=(recipient.id, RULES[notification.kind].group) in opt_outs,
+            is_opted_out=(recipient.id, RULES_BY_KIND[notification.kind].group) in opt_outs,
         )
         send = prepare_delivery(transaction, claim)
         if send is None:
@@ -82,7 +82,7 @@ def lock_due_deliveries(transaction: Transaction) -> Sequence[tuple[Delivery, No
 
 def is_obsolete(notification: Notification, now: datetime) -> bool:
     """A superseded notification counts as read."""
-    is_reminder = RULES[notification.kind].topic == NotificationTopic.REMINDER
+    is_reminder = RULES_BY_KIND[notification.kind].topic == NotificationTopic.REMINDER
     valid_until = notification.start_at if is_reminder else notification.deadline_at
     return notification.is_read or (valid_until is not None and valid_until <= now)
 

@@ -8,7 +8,7 @@ from app.notifications.kinds import NotificationGroup
 from app.notifications.links import build_target_url, build_unsubscribe_url
 from app.notifications.models import Notification
 from app.notifications.rendering import format_values, render_notification
-from app.notifications.rules import RULES
+from app.notifications.rules import RULES_BY_KIND
 from app.runtime import Transaction
 from app.templating import render_html
 from app.texts import load_templates, render_texts
@@ -29,7 +29,7 @@ def render_deadline(notification: Notification, language: Language) -> str | Non
     body_template = load_templates(language)[notification.kind]["body"]
     if notification.deadline_at is None or "{deadline_time}" in body_template:
         return None
-    is_payment = RULES[notification.kind].group == NotificationGroup.PAYMENTS
+    is_payment = RULES_BY_KIND[notification.kind].group == NotificationGroup.PAYMENTS
     texts = render_texts(language, "deadline", format_values(notification, language))
     return texts["payment" if is_payment else "answer"]
 
@@ -58,7 +58,7 @@ def compose_email(
     other_user_name: str | None,
 ) -> Email:
     language = recipient.language
-    group = RULES[notification.kind].group
+    group = RULES_BY_KIND[notification.kind].group
     name = escape_links(other_user_name)
     title, body = render_notification(notification, name, language)
     deadline = render_deadline(notification, language)

@@ -12,7 +12,7 @@ from app.notifications.events import NotificationReadEvent
 from app.notifications.kinds import NotificationTargetType
 from app.notifications.models import Notification
 from app.notifications.rendering import render_notification
-from app.notifications.rules import RULES
+from app.notifications.rules import RULES_BY_KIND
 from app.notifications.schemas import NotificationItem, NotificationTarget
 from app.pagination import Page, PageOrder, fetch_page
 from app.runtime import Transaction
@@ -28,7 +28,7 @@ def build_notification_item(
     notification: Notification, other_user: UserSummary | None, language: Language
 ) -> NotificationItem:
     text = render_notification(notification, other_user.name if other_user else None, language)
-    target_type = RULES[notification.kind].target_type
+    target_type = RULES_BY_KIND[notification.kind].target_type
     return NotificationItem(
         id=notification.id,
         kind=notification.kind,
@@ -90,7 +90,7 @@ def mark_all_notifications_read(
 ) -> None:
     conditions: list[ColumnElement[bool]] = []
     if target_type is not None:
-        kinds = [kind for kind, rule in RULES.items() if rule.target_type == target_type]
+        kinds = [kind for kind, rule in RULES_BY_KIND.items() if rule.target_type == target_type]
         conditions.append(col(Notification.kind).in_(kinds))
     if target_id is not None:
         conditions.append(col(Notification.target_id) == target_id)

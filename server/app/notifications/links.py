@@ -3,12 +3,12 @@
 from app.digests import calculate_digest
 from app.notifications.kinds import NotificationGroup
 from app.notifications.models import Notification
-from app.notifications.rules import RULES
+from app.notifications.rules import RULES_BY_KIND
 from app.runtime import Transaction
 
 
 def build_target_url(transaction: Transaction, notification: Notification) -> str | None:
-    path = f"/open/{RULES[notification.kind].target_type}"
+    path = f"/open/{RULES_BY_KIND[notification.kind].target_type}"
     if notification.target_id is not None:
         path += f"/{notification.target_id}"
     return transaction.runtime.settings.build_public_url(path)

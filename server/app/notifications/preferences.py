@@ -6,7 +6,7 @@ from sqlmodel import col, delete, select
 
 from app.notifications.kinds import Channel, NotificationGroup
 from app.notifications.models import NotificationOptOut
-from app.notifications.rules import RULES
+from app.notifications.rules import RULES_BY_KIND
 from app.notifications.schemas import NotificationGroupSetting, NotificationSettings
 from app.runtime import Transaction
 from app.users.models import Role, User
@@ -35,7 +35,7 @@ def list_disabled_groups(transaction: Transaction, user_id: str) -> list[Notific
 
 def get_notification_settings(transaction: Transaction, user: User) -> NotificationSettings:
     channel = get_fallback_channel(transaction, user)
-    carried_groups = {rule.group for rule in RULES.values() if channel in rule.channels}
+    carried_groups = {rule.group for rule in RULES_BY_KIND.values() if channel in rule.channels}
     if user.role != Role.ADMIN:
         carried_groups.discard(NotificationGroup.STAFF_QUEUES)
     disabled_groups = list_disabled_groups(transaction, user.id)

@@ -10,7 +10,7 @@ from app.notifications.device_tokens import list_device_tokens
 from app.notifications.kinds import Channel, NotificationKind
 from app.notifications.models import Delivery, Notification
 from app.notifications.preferences import get_fallback_channel
-from app.notifications.rules import RULES
+from app.notifications.rules import RULES_BY_KIND
 from app.runtime import Transaction
 from app.users.models import User
 
@@ -48,7 +48,7 @@ def schedule_fallback(
 ) -> None:
     """Add the e-mail or SMS that is sent if the notification stays unread."""
     channel = get_fallback_channel(transaction, recipient)
-    if channel is None or channel not in RULES[notification.kind].channels:
+    if channel is None or channel not in RULES_BY_KIND[notification.kind].channels:
         return
     is_message = notification.kind == NotificationKind.MESSAGE
     delay = MESSAGE_FALLBACK_DELAY if is_message else FALLBACK_DELAY

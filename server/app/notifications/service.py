@@ -9,7 +9,7 @@ from app.notifications.events import NewNotificationEvent, NotificationReadEvent
 from app.notifications.inbox import IS_UNREAD, build_notification_item
 from app.notifications.kinds import NotificationKind, NotificationTopic
 from app.notifications.models import Notification
-from app.notifications.rules import INITIAL_KINDS, RULES, SUPERSEDED_TOPICS
+from app.notifications.rules import INITIAL_KINDS, RULES_BY_KIND, SUPERSEDED_TOPICS
 from app.notifications.scheduling import (
     delete_pending_deliveries,
     schedule_fallback,
@@ -43,7 +43,7 @@ def notify_user(
     if recipient.deleted_at is not None:
         return
 
-    topic = RULES[kind].topic
+    topic = RULES_BY_KIND[kind].topic
     if topic and topic in SUPERSEDED_TOPICS and target_id and kind not in INITIAL_KINDS:
         user_ids = [user_id, other_user_id] if other_user_id else [user_id]
         supersede_notifications(transaction, user_ids, [target_id], SUPERSEDED_TOPICS[topic])
@@ -114,7 +114,11 @@ def supersede_new_notifications(
 ) -> None:
     """One transaction can apply a passed deadline, and then the payment that makes it obsolete."""
     for row in get_new_notifications(transaction):
-        if (row.user_id, row.target_id, RULES[row.kind].topic) == (user_id, target_id, topic):
+        if (row.user_id, row.target_id, RULES_BY_KIND[row.kind].topic) == (
+            user_id,
+            target_id,
+            topic,
+        ):
             row.is_read = True
 
 
@@ -125,7 +129,7 @@ def supersede_notifications(
     topics: Collection[NotificationTopic],
 ) -> None:
     """Mark as read what earlier transactions said on `topics`, which also drops its deliveries."""
-    kinds = [kind for kind, rule in RULES.items() if rule.topic in topics]
+    kinds = [kind for kind, rule in RULES_BY_KIND.items() if rule.topic in topics]
     new_ids = [row.id for row in get_new_notifications(transaction) if row.target_id in target_ids]
     result = transaction.session.exec(
         update(Notification)

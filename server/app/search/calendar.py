@@ -45,5 +45,7 @@ def list_moved_booking_ids(
     booking = get_own_booking(transaction, caller, query.booking_id)
     if booking.teacher_id != teacher_id:
         raise NotFoundError(f"booking_id={booking.id} is not a booking of {teacher_id=}")
-    following = list_following_lessons(booking, transaction.now) if query.include_following else []
-    return [lesson.id for lesson in (booking, *following)]
+    following_lessons = (
+        list_following_lessons(booking, transaction.now) if query.include_following else []
+    )
+    return [lesson.id for lesson in (booking, *following_lessons)]

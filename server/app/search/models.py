@@ -20,10 +20,10 @@ from app.users.models import NAME_MAX_LENGTH
 ANY_LANGUAGE = "any"
 AGE_GROUP_BITS = {AgeGroup.CHILDREN: 0b001, AgeGroup.TEENAGERS: 0b010, AgeGroup.ADULTS: 0b100}
 
-LOCATION = ("lat_band", "lng", "lat")
-PRICE = "price_per_hour_satang"
-RATING = "rating_avg"
-AGES = "age_group_mask"
+LOCATION_COLUMNS = ("lat_band", "lng", "lat")
+PRICE_COLUMN = "price_per_hour_satang"
+RATING_COLUMN = "rating_avg"
+AGE_GROUP_COLUMN = "age_group_mask"
 
 
 class TeacherListing(SQLModel, table=True):
@@ -35,10 +35,39 @@ class TeacherListing(SQLModel, table=True):
 
     __tablename__ = "teacher_listings"
     __table_args__ = (
-        Index("ix_teacher_listings_location", "language", *LOCATION, PRICE, RATING, AGES),
-        Index("ix_teacher_listings_subject", "language", "subject", *LOCATION, PRICE, RATING, AGES),
-        Index("ix_teacher_listings_price", "language", PRICE, *LOCATION, RATING, AGES),
-        Index("ix_teacher_listings_rating", "language", RATING, *LOCATION, PRICE, AGES),
+        Index(
+            "ix_teacher_listings_location",
+            "language",
+            *LOCATION_COLUMNS,
+            PRICE_COLUMN,
+            RATING_COLUMN,
+            AGE_GROUP_COLUMN,
+        ),
+        Index(
+            "ix_teacher_listings_subject",
+            "language",
+            "subject",
+            *LOCATION_COLUMNS,
+            PRICE_COLUMN,
+            RATING_COLUMN,
+            AGE_GROUP_COLUMN,
+        ),
+        Index(
+            "ix_teacher_listings_price",
+            "language",
+            PRICE_COLUMN,
+            *LOCATION_COLUMNS,
+            RATING_COLUMN,
+            AGE_GROUP_COLUMN,
+        ),
+        Index(
+            "ix_teacher_listings_rating",
+            "language",
+            RATING_COLUMN,
+            *LOCATION_COLUMNS,
+            PRICE_COLUMN,
+            AGE_GROUP_COLUMN,
+        ),
         TABLE_OPTIONS,
     )
 

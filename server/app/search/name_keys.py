@@ -40,8 +40,10 @@ ATTACHED_TITLE_PATTERN = re.compile("^(คุณครู|ครูพี่|ค
 
 
 def list_name_words(name: str) -> list[str]:
-    decomposed = unicodedata.normalize("NFKD", name).casefold().translate(LETTER_FOLDS)
-    key = "".join(character for character in decomposed if unicodedata.category(character) != "Cf")
+    decomposed_name = unicodedata.normalize("NFKD", name).casefold().translate(LETTER_FOLDS)
+    key = "".join(
+        character for character in decomposed_name if unicodedata.category(character) != "Cf"
+    )
     for pattern, replacement in REPLACEMENTS:
         key = re.sub(pattern, replacement, key)
     # Decomposition can lengthen a name beyond the column.

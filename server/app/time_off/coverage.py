@@ -31,7 +31,9 @@ def find_closed_time(old_hours: WorkingHours, new_hours: WorkingHours, today: da
             list_day_windows(old_hours, day), list_day_windows(new_hours, day)
         )
         # A lesson that an earlier change kept lies outside the working hours already.
-        blocked_windows = subtract_windows(new_hours.blocked[day], old_hours.blocked[day])
+        blocked_windows = subtract_windows(
+            new_hours.blocked_windows[day], old_hours.blocked_windows[day]
+        )
         if removed_windows or blocked_windows:
             closed_time[day] = removed_windows + blocked_windows
     return closed_time

@@ -65,7 +65,7 @@ def get_period_time(transaction: Transaction, period: TimeOffPeriod) -> ClosedTi
     today = get_bangkok_date(transaction.now)
     if period.to_date < today:
         raise TimeOffPassedError(f"to_date={period.to_date} is before today={today}")
-    return build_working_hours([], period.list_exceptions()).blocked
+    return build_working_hours([], period.list_exceptions()).blocked_windows
 
 
 def find_removed_time(

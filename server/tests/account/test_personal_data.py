@@ -11,17 +11,17 @@ from tests.factories import create_user
 from tests.helpers import read_json, record_sql_statements
 
 LEDGER = "Amounts without text, which the accounts must keep."
-DERIVED = "Derived from tables that are covered."
+DERIVED_DATA_REASON = "Derived from tables that are covered."
 BOOKING_HISTORY = "Statuses and times of a booking, without text."
-TECHNICAL = "Ids, counters and times, without anything that the user entered."
+TECHNICAL_DATA_REASON = "Ids, counters and times, without anything that the user entered."
 
 # Each maps a table's name to the reason why it needs no such statement.
 EXEMPT_FROM_BOTH = {
     "booking_transitions": BOOKING_HISTORY,
-    "call_participants": TECHNICAL,
-    "calls": TECHNICAL,
-    "conversation_members": TECHNICAL,
-    "conversations": TECHNICAL,
+    "call_participants": TECHNICAL_DATA_REASON,
+    "calls": TECHNICAL_DATA_REASON,
+    "conversation_members": TECHNICAL_DATA_REASON,
+    "conversations": TECHNICAL_DATA_REASON,
     "daily_earnings": LEDGER,
     "earning_holds": LEDGER,
     "escrow_entries": LEDGER,
@@ -29,18 +29,18 @@ EXEMPT_FROM_BOTH = {
     "received_transfers": LEDGER,
     "reschedule_requests": BOOKING_HISTORY,
     "staff_actions": "The staff's own audit log.",
-    "upload_quotas": TECHNICAL,
+    "upload_quotas": TECHNICAL_DATA_REASON,
     "wallets": LEDGER,
 }
 EXEMPT_FROM_EXPORT = EXEMPT_FROM_BOTH | {
-    "data_versions": TECHNICAL,
-    "deliveries": TECHNICAL,
+    "data_versions": TECHNICAL_DATA_REASON,
+    "deliveries": TECHNICAL_DATA_REASON,
     "device_tokens": "A credential.",
     "retained_blocks": "A keyed hash of another person's identifier.",
-    "teacher_listings": DERIVED,
-    "teacher_working_periods": DERIVED,
-    "translations": DERIVED,
-    "user_name_suffixes": DERIVED,
+    "teacher_listings": DERIVED_DATA_REASON,
+    "teacher_working_periods": DERIVED_DATA_REASON,
+    "translations": DERIVED_DATA_REASON,
+    "user_name_suffixes": DERIVED_DATA_REASON,
 }
 EXEMPT_FROM_DELETION = EXEMPT_FROM_BOTH | {
     "payments": LEDGER,

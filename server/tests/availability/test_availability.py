@@ -52,9 +52,9 @@ def test_overlapping_and_adjacent_rules_are_merged(client, teacher):
         build_rule(MONDAY, "11:00", "13:00"),
     ]
 
-    saved = read_json(put_availability(client, teacher, rules=rules))
+    availability = read_json(put_availability(client, teacher, rules=rules))
 
-    assert saved["rules"] == [build_rule(MONDAY, "10:00", "15:00")]
+    assert availability["rules"] == [build_rule(MONDAY, "10:00", "15:00")]
 
 
 def test_exception_is_dropped_after_its_bangkok_date(client, clock, teacher):

@@ -21,9 +21,9 @@ def test_merging_keeps_exactly_the_same_minutes(window_list):
 
 @given(st.lists(windows))
 def test_merged_windows_are_ordered_and_do_not_touch(window_list):
-    merged = merge_windows(window_list)
+    merged_windows = merge_windows(window_list)
 
-    assert all(first.end_min < second.start_min for first, second in pairwise(merged))
+    assert all(first.end_min < second.start_min for first, second in pairwise(merged_windows))
 
 
 @given(st.lists(windows), windows)

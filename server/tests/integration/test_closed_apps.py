@@ -74,7 +74,7 @@ def api():
         yield api_client
 
 
-def age_rows(client, **duration):
+def backdate_rows(client, **duration):
     """Let time pass for a server on the system clock: backdate all but the lessons' times."""
     interval = text(f"INTERVAL {timedelta(**duration).total_seconds()} SECOND")
     with get_runtime(client).engine.begin() as connection:
@@ -92,7 +92,7 @@ def age_rows(client, **duration):
 def leave_unread(client, user, kind):
     """Wait until the server has notified `user`, and let 30 seconds pass."""
     wait_until(lambda: kind in list_notification_kinds(client, user))
-    age_rows(client, seconds=30)
+    backdate_rows(client, seconds=30)
 
 
 def receive_email(address, subject):
@@ -127,7 +127,7 @@ def test_request_becomes_a_paid_lesson_with_the_learner_two_hours_late(
 
         leave_unread(client, learner, "booking_payment_due")
         receive_email(LEARNER_EMAIL, "Accepted: pay to confirm")
-        age_rows(client, hours=2)
+        backdate_rows(client, hours=2)
         leave_unread(client, learner, "booking_payment_overdue")
         overdue_email = receive_email(LEARNER_EMAIL, "You can still pay")
         payment = read_json(open_payment(api, learner, parse_booking_link(overdue_email)))
@@ -145,7 +145,7 @@ def test_request_becomes_a_paid_lesson_with_the_learner_two_hours_late(
 
 
 def count_emails_after_restart(client, run_server, directory):
-    age_rows(client, seconds=30)
+    backdate_rows(client, seconds=30)
     with run_mailpit(directory), run_server():
         wait_until(lambda: select_rows(client, select(Delivery.due_at)) == [None])
         return len(list_emails(TEACHER_EMAIL))
@@ -166,7 +166,7 @@ def test_kill_during_the_smtp_conversation_loses_no_email(
 ):
     with socket.create_server(("127.0.0.1", SMTP_PORT)) as hanging_server, run_server() as process:
         create_booking(api, learner, teacher, lesson_start)
-        age_rows(client, seconds=30)
+        backdate_rows(client, seconds=30)
         hanging_server.settimeout(WAIT_TIMEOUT_SECONDS)
         connection, _ = hanging_server.accept()
         with connection:

@@ -158,10 +158,12 @@ def assert_statement_matches_the_ledger(snapshot, teacher_id, summary):
         list_txns("withdrawal"), -1
     )
 
-    settled = [row for row in bookings.values() if row.status in ("completed", "cancelled")]
-    assert summary.totals.lesson_count == sum(row.status == "completed" for row in settled)
+    settled_bookings = [
+        row for row in bookings.values() if row.status in ("completed", "cancelled")
+    ]
+    assert summary.totals.lesson_count == sum(row.status == "completed" for row in settled_bookings)
     assert summary.totals.prepaid_satang == sum(
-        row.prepaid_satang - row.refund_satang for row in settled
+        row.prepaid_satang - row.refund_satang for row in settled_bookings
     )
 
 

@@ -23,10 +23,10 @@ def test_booking_has_no_review_at_first(client, learner, booking_id):
 
 
 def test_saved_review_is_returned_with_its_edit_deadline(client, learner, booking_id):
-    saved = read_json(put_review(client, learner, booking_id, stars=4, text=" สอนดีมาก 🎹 "))
+    saved_review = read_json(put_review(client, learner, booking_id, stars=4, text=" สอนดีมาก 🎹 "))
 
     assert read_json(get_review(client, learner, booking_id)) == {
-        "id": saved["id"],
+        "id": saved_review["id"],
         "stars": 4,
         "text": "สอนดีมาก 🎹",
         "subject": "piano",

@@ -29,9 +29,9 @@ window_lists = st.lists(windows, max_size=3)
 exceptions = st.dictionaries(st.sampled_from(SATURDAY_TO_TUESDAY), window_lists, max_size=2)
 working_hours = st.builds(
     WorkingHours,
-    weekly=st.fixed_dictionaries(dict.fromkeys(range(7), window_lists)),
-    added=exceptions,
-    blocked=exceptions,
+    weekly_windows=st.fixed_dictionaries(dict.fromkeys(range(7), window_lists)),
+    added_windows=exceptions,
+    blocked_windows=exceptions,
 )
 starts = st.sampled_from(CANDIDATES)
 durations = st.sampled_from(range(60, 241, 30))
@@ -42,9 +42,11 @@ current_times = st.integers(-60, 1440).map(lambda offset: CANDIDATES[0] + timede
 def is_working(hours, instant):
     local_time = instant.astimezone(BANGKOK_TIMEZONE)
     minute = local_time.hour * 60 + local_time.minute
-    if any(minute in range(*window) for window in hours.blocked.get(local_time.date(), [])):
+    if any(minute in range(*window) for window in hours.blocked_windows.get(local_time.date(), [])):
         return False
-    open_windows = hours.weekly[local_time.weekday()] + hours.added.get(local_time.date(), [])
+    open_windows = hours.weekly_windows[local_time.weekday()] + hours.added_windows.get(
+        local_time.date(), []
+    )
     return any(minute in range(*window) for window in open_windows)
 
 
@@ -99,7 +101,7 @@ def test_exactly_the_free_slots_have_no_obstacle(hours, lessons, duration_min, n
 
 @given(lesson_lists, st.lists(st.tuples(starts, starts), min_size=2, max_size=8), durations)
 def test_no_planned_move_ends_on_another_lesson(other_lessons, start_pairs, duration_min):
-    hours = WorkingHours(weekly={weekday: [WHOLE_DAY] for weekday in range(7)})
+    hours = WorkingHours(weekly_windows={weekday: [WHOLE_DAY] for weekday in range(7)})
     moves = [
         Move(Booking(start_at=old, duration_min=duration_min), new) for old, new in start_pairs
     ]

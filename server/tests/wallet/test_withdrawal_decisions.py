@@ -57,9 +57,12 @@ def test_queue_shows_the_account_holder_beside_both_names(client, admin):
 def test_approval_stores_the_bank_reference(client, admin, withdrawal):
     pay_withdrawal(client, admin, withdrawal, bankReference="KB20270226")
 
-    stored = get_staff_withdrawal(client, admin, withdrawal)
+    stored_withdrawal = get_staff_withdrawal(client, admin, withdrawal)
 
-    assert (stored["state"], stored["bankReference"]) == ("paid", "KB20270226")
+    assert (stored_withdrawal["state"], stored_withdrawal["bankReference"]) == (
+        "paid",
+        "KB20270226",
+    )
 
 
 def test_approval_does_not_debit_again(client, learner, admin, withdrawal):

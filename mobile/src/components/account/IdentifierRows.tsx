@@ -13,7 +13,7 @@ interface IdentifierRowsProps {
   onSelect?: (kind: IdentifierKind) => void;
 }
 
-const ROWS = [
+const IDENTIFIER_ROWS = [
   { kind: 'phone', icon: 'call-outline' },
   { kind: 'email', icon: 'mail-outline' },
 ] as const;
@@ -24,7 +24,7 @@ export function IdentifierRows({ user, onSelect }: IdentifierRowsProps): ReactEl
   const { allowsPhone } = useIdentifierRules();
   return (
     <>
-      {ROWS.map(({ kind, icon }) => {
+      {IDENTIFIER_ROWS.map(({ kind, icon }) => {
         const identifier = user[kind];
         const canAdd = onSelect && (kind === 'email' || allowsPhone);
         if (!identifier && !canAdd) return null;

@@ -3,8 +3,8 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/FormTextField';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
 
-const MAX_NAME_LENGTH = 80;
 // The Hangul fillers are letters, but invisible.
 const LETTER_OR_DIGIT = /(?!\u115f|\u1160|\u3164|\uffa0)[\p{Letter}\p{Number}]/u;
 

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 
-import type { LocalFile } from '@/adapters/mediaPicker';
 import { showError } from '@/api/errors';
 import { DocumentCamera } from '@/components/media/DocumentCamera';
 import { FILE_ARTWORK_SIZE, FileRow, UploadedStatus } from '@/components/media/FileRow';
@@ -15,6 +14,7 @@ import { Column } from '@/components/ui/Stack';
 import { requestCameraAccess } from '@/hooks/useMediaPicker';
 import type { UploadQueue } from '@/hooks/useUploads';
 import { type DraftDocument, removeDraftDocument } from '@/store/applicationDraft';
+import type { LocalFile } from '@/utils/media';
 
 import { DocumentPlaceholder } from './DocumentPlaceholder';
 

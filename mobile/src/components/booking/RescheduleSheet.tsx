@@ -16,11 +16,11 @@ import { getOtherParty, isActionAllowed } from '@/utils/bookings';
 
 import { RescheduleFooter } from './RescheduleFooter';
 
-const SCOPES = ['following', 'lesson'] as const;
+const RESCHEDULE_SCOPES = ['following', 'lesson'] as const;
 
 interface RescheduleSheetProps {
   booking: BookingListItem;
-  initialScope: (typeof SCOPES)[number];
+  initialScope: (typeof RESCHEDULE_SCOPES)[number];
   onClose: () => void;
 }
 
@@ -81,7 +81,7 @@ export function RescheduleSheet({
     >
       {hasFollowing && (
         <Row gap="sm" isWrapping>
-          {SCOPES.map((option) => (
+          {RESCHEDULE_SCOPES.map((option) => (
             <Chip
               key={option}
               role="radio"

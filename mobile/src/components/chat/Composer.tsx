@@ -1,23 +1,23 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LocalFile } from '@/adapters/mediaPicker';
 import { showError } from '@/api/errors';
 import type { ConversationDetail } from '@/api/generated';
 import { MediaSourceSheet } from '@/components/media/MediaSourceSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { MAX_MESSAGE_LENGTH } from '@/constants/limits';
 import { SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { setMessageDraft, useMessageDraft } from '@/store/messageDrafts';
 import { enqueueFiles, enqueueMessage } from '@/store/outbox';
+import type { LocalFile } from '@/utils/media';
 
 import { ComposerInput } from './ComposerInput';
 import { SuggestedReplies } from './SuggestedReplies';
 
-const MAX_MESSAGE_LENGTH = 4000;
 const MAX_FILES_PER_PICK = 10;
 
 export function Composer({ conversation }: { conversation: ConversationDetail }): ReactElement {

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { LocalFile } from '@/adapters/mediaPicker';
 import { getAdapters } from '@/adapters/registry';
 import { UploadProgress } from '@/components/media/UploadProgress';
 import { Artwork } from '@/components/ui/Artwork';
@@ -11,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { RADIUS, SPACING, TINTS } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { type OutboxMessage, removeOutboxMessage, useUploadProgressStore } from '@/store/outbox';
+import type { LocalFile } from '@/utils/media';
 
 interface OutboxAttachmentProps {
   message: OutboxMessage;

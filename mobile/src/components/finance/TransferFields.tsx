@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import type { AdminPayment } from '@/api/generated';
 import { AmountField } from '@/components/ui/AmountField';
 import { Notice } from '@/components/ui/Notice';
+import { MAX_TRANSFER_SATANG } from '@/constants/limits';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { TransferValues } from '@/hooks/useTransferForm';
 
 import { BankReferenceField } from './BankReferenceField';
-
-const MAX_TRANSFER_SATANG = 1_000_000_000;
 
 export function RecordedTransfers({ payment }: { payment: AdminPayment }): ReactElement[] {
   const { t } = useTranslation();

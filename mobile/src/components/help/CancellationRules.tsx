@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-const RULES = [
+const CANCELLATION_RULES = [
   { situation: 'early', refund: 'fullRefund' },
   { situation: 'late', refund: 'halfRefund' },
   { situation: 'byTeacher', refund: 'fullRefund' },
@@ -22,7 +22,7 @@ export function CancellationRules(): ReactElement {
       <Text role="heading" variant="heading">
         {t('account.help.cancellation.title')}
       </Text>
-      {RULES.map(({ situation, refund }) => (
+      {CANCELLATION_RULES.map(({ situation, refund }) => (
         <AdaptiveRow
           key={situation}
           accessible

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { LocalFile } from '@/adapters/mediaPicker';
 import { showError } from '@/api/errors';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
@@ -16,6 +15,7 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useUploads } from '@/hooks/useUploads';
 import { requestConfirmation } from '@/store/confirmation';
+import type { LocalFile } from '@/utils/media';
 
 import { MediaSourceSheet } from './MediaSourceSheet';
 import { UploadList } from './UploadList';

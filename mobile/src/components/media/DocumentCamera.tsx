@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ViewfinderHandle } from '@/adapters/camera';
-import type { LocalFile } from '@/adapters/mediaPicker';
 import { getAdapters } from '@/adapters/registry';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -16,6 +15,7 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useBackButton } from '@/hooks/useBackButton';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { registerOpenModal } from '@/store/modals';
+import type { LocalFile } from '@/utils/media';
 
 import { DarkScreen } from './DarkScreen';
 import { ShutterButton } from './ShutterButton';

@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Portal } from 'react-native-paper';
 
-import type { LocalFile, PickRequest } from '@/adapters/mediaPicker';
+import type { PickRequest } from '@/adapters/mediaPicker';
 import { showError } from '@/api/errors';
 import type { MediaKind, MediaPurpose } from '@/api/generated';
 import type { IconName } from '@/components/ui/Icon';
@@ -16,6 +16,7 @@ import {
   usePickFilesMutation,
 } from '@/hooks/useMediaPicker';
 import { showSnackbar } from '@/store/snackbar';
+import type { LocalFile } from '@/utils/media';
 
 import { VideoCamera } from './VideoCamera';
 

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CameraFacing, RecorderHandle } from '@/adapters/camera';
-import type { LocalFile } from '@/adapters/mediaPicker';
 import { getAdapters } from '@/adapters/registry';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -23,6 +22,7 @@ import { requestConfirmation } from '@/store/confirmation';
 import { registerOpenModal } from '@/store/modals';
 import { showSnackbar } from '@/store/snackbar';
 import { SECOND_MS } from '@/utils/dates';
+import type { LocalFile } from '@/utils/media';
 import { formatMinutesAndSeconds } from '@/utils/numberFormatters';
 
 import { DarkScreen } from './DarkScreen';

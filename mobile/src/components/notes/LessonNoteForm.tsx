@@ -11,21 +11,20 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
+import { MAX_NOTE_ATTACHMENT_COUNT, MAX_NOTE_TEXT_LENGTH } from '@/constants/limits';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSaveLessonNoteMutation } from '@/hooks/useLessonNotes';
 import { useUploads } from '@/hooks/useUploads';
 import { showSnackbar } from '@/store/snackbar';
 import { mergeNotes, type NoteValues } from '@/utils/noteMerge';
 
-import { MAX_ATTACHMENT_COUNT, NoteAttachmentsField } from './NoteAttachmentsField';
+import { NoteAttachmentsField } from './NoteAttachmentsField';
 
 interface LessonNoteFormProps {
   bookingId: string;
   note: LessonNoteDetail | null;
   fetchLatestNote: () => Promise<LessonNoteDetail | null>;
 }
-
-const MAX_TEXT_LENGTH = 2000;
 
 function getNoteValues(note: LessonNoteDetail | null): NoteValues {
   return {
@@ -97,7 +96,7 @@ export function LessonNoteForm({
           rules={{ validate: (_, values) => hasContent(values) || t('notes.editor.empty') }}
           label={t('notes.covered')}
           placeholder={t('notes.editor.coveredPlaceholder')}
-          characterLimit={MAX_TEXT_LENGTH}
+          characterLimit={MAX_NOTE_TEXT_LENGTH}
           multiline
         />
         <FormTextField
@@ -106,7 +105,7 @@ export function LessonNoteForm({
           rules={{ deps: 'coveredText' }}
           label={t('notes.practice')}
           placeholder={t('notes.editor.practicePlaceholder')}
-          characterLimit={MAX_TEXT_LENGTH}
+          characterLimit={MAX_NOTE_TEXT_LENGTH}
           multiline
         />
         <NoteAttachmentsField
@@ -125,7 +124,7 @@ export function LessonNoteForm({
         <Button
           requiresNetwork
           label={note ? t('notes.editor.update') : t('notes.editor.send')}
-          disabled={hasUnfinishedUploads || attachments.length > MAX_ATTACHMENT_COUNT}
+          disabled={hasUnfinishedUploads || attachments.length > MAX_NOTE_ATTACHMENT_COUNT}
           isLoading={saveMutation.isPending}
           onPress={handleSubmit(saveNote)}
         />

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { MAX_NOTE_ATTACHMENT_COUNT } from '@/constants/limits';
 import type { UploadQueue } from '@/hooks/useUploads';
 
 interface NoteAttachmentsFieldProps {
@@ -17,8 +18,6 @@ interface NoteAttachmentsFieldProps {
   onChange: (attachments: MediaView[]) => void;
 }
 
-export const MAX_ATTACHMENT_COUNT = 10;
-
 export function NoteAttachmentsField({
   attachments,
   uploadQueue,
@@ -26,7 +25,8 @@ export function NoteAttachmentsField({
 }: NoteAttachmentsFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const remainingCount = MAX_ATTACHMENT_COUNT - attachments.length - uploadQueue.uploads.length;
+  const remainingCount =
+    MAX_NOTE_ATTACHMENT_COUNT - attachments.length - uploadQueue.uploads.length;
 
   return (
     <Column gap="sm">
@@ -49,7 +49,7 @@ export function NoteAttachmentsField({
         />
       ) : (
         <Text variant="caption" color="textSecondary">
-          {t('notes.editor.attachmentLimit', { limit: MAX_ATTACHMENT_COUNT })}
+          {t('notes.editor.attachmentLimit', { limit: MAX_NOTE_ATTACHMENT_COUNT })}
         </Text>
       )}
       {isPickerOpen && (

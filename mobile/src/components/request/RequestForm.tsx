@@ -59,7 +59,7 @@ export function RequestForm(sources: DraftSources): ReactElement {
     updateDraft(changes);
   }
 
-  function revealField(field: ValidatedField): void {
+  function scrollToField(field: ValidatedField): void {
     setInvalidField(field);
     scrollRef.current?.scrollTo({ y: fieldOffsetsRef.current[field] });
   }
@@ -82,15 +82,15 @@ export function RequestForm(sources: DraftSources): ReactElement {
   function handleError(error: Error, sentQuote: BookingQuote): void {
     const code = getErrorCode(error);
     const field = code && FIELD_BY_ERROR_CODE[code];
-    if (field) revealField(field);
+    if (field) scrollToField(field);
     else setFailedSubmission({ error, quote: sentQuote });
   }
 
   function handleSubmit(sentQuote: BookingQuote): void {
     clearErrors();
     const body = buildBookingInput(draft, sentQuote);
-    if (!body) return revealField(draft.startAt ? 'address' : 'time');
-    if (draft.message.length > MAX_REQUEST_MESSAGE_LENGTH) return revealField('message');
+    if (!body) return scrollToField(draft.startAt ? 'address' : 'time');
+    if (draft.message.length > MAX_REQUEST_MESSAGE_LENGTH) return scrollToField('message');
     createMutation.mutate(body, {
       onSuccess: handleSuccess,
       onError: (error) => handleError(error, sentQuote),

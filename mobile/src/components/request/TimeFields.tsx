@@ -13,7 +13,7 @@ import { Column } from '@/components/ui/Stack';
 import { Stepper } from '@/components/ui/Stepper';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { DURATION_RANGE_MIN } from '@/utils/requestDraft';
+import { DURATION_MINUTES_RANGE } from '@/utils/requestDraft';
 
 import type { RequestFieldProps } from './types';
 
@@ -57,7 +57,7 @@ export function TimeFields({
           title={t('request.duration')}
           trailing={
             <Stepper
-              {...DURATION_RANGE_MIN}
+              {...DURATION_MINUTES_RANGE}
               label={t('request.duration')}
               value={draft.durationMin}
               formatValue={formatDuration}

@@ -15,6 +15,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { MAX_REVIEW_TEXT_LENGTH } from '@/constants/limits';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useBookingReviewQuery, useSaveReviewMutation } from '@/hooks/useReviews';
@@ -26,8 +27,6 @@ interface ReviewSheetProps {
   booking: Pick<BookingListItem, 'id' | 'teacher' | 'allowedActions'>;
   onClose: () => void;
 }
-
-const MAX_TEXT_LENGTH = 1000;
 
 export function ReviewSheet({ booking, onClose }: ReviewSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -104,7 +103,7 @@ export function ReviewSheet({ booking, onClose }: ReviewSheetProps): ReactElemen
               label={t('review.textLabel')}
               placeholder={t('review.textPlaceholder')}
               multiline
-              characterLimit={MAX_TEXT_LENGTH}
+              characterLimit={MAX_REVIEW_TEXT_LENGTH}
               hint={
                 review
                   ? t('review.edit.hint', { time: formatDateTime(review.editableUntil) })

@@ -10,6 +10,7 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
+import { MAX_REPORT_DESCRIPTION_LENGTH } from '@/constants/limits';
 import { useCreateReportMutation } from '@/hooks/useReports';
 import { showSnackbar } from '@/store/snackbar';
 
@@ -24,7 +25,6 @@ interface ReportForm {
   description: string;
 }
 
-const MAX_DESCRIPTION_LENGTH = 2000;
 const BOOKING_CATEGORIES: ReportCategory[] = ['no_show', 'false_completion', 'conduct', 'other'];
 const CONTENT_CATEGORIES: ReportCategory[] = ['conduct', 'inappropriate_content', 'spam', 'other'];
 
@@ -96,7 +96,7 @@ export function ReportSheet({ targetKind, targetId, onClose }: ReportSheetProps)
           rules={{ validate: validateDescription }}
           label={t('safety.report.description')}
           multiline
-          characterLimit={MAX_DESCRIPTION_LENGTH}
+          characterLimit={MAX_REPORT_DESCRIPTION_LENGTH}
         />
       </Column>
     </Sheet>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 
-const RECORDS = [
+const RETAINED_RECORDS = [
   { name: 'reports', icon: 'flag-outline' },
   { name: 'blocks', icon: 'key-outline' },
   { name: 'log', icon: 'reader-outline' },
@@ -16,7 +16,7 @@ export function RetentionSection(): ReactElement {
   return (
     <>
       <SectionHeader title={t('safety.retention.title')} />
-      {RECORDS.map(({ name, icon }) => (
+      {RETAINED_RECORDS.map(({ name, icon }) => (
         <ListRow
           key={name}
           icon={icon}

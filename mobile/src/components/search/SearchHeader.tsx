@@ -11,6 +11,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_TEACHER_QUERY_LENGTH } from '@/constants/limits';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useHasPickedPoint, useSearchOrigin } from '@/store/searchArea';
@@ -23,8 +24,6 @@ interface SearchHeaderProps {
   text: string;
   onChangeText: (text: string) => void;
 }
-
-const MAX_QUERY_LENGTH = 80;
 
 function AreaButton(): ReactElement {
   const { t } = useTranslation();
@@ -78,7 +77,7 @@ export function SearchHeader({ text, onChangeText }: SearchHeaderProps): ReactEl
           <SearchField
             placeholder={t('search.placeholder')}
             value={text}
-            maxLength={MAX_QUERY_LENGTH}
+            maxLength={MAX_TEACHER_QUERY_LENGTH}
             onChangeText={onChangeText}
           />
         </Column>

@@ -9,7 +9,7 @@ import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { type BookingsView, setBookingsView, useBookingsViewStore } from '@/store/bookingsView';
 
-const OPTIONS: { view: BookingsView; icon: IconName }[] = [
+const VIEW_OPTIONS: { view: BookingsView; icon: IconName }[] = [
   { view: 'list', icon: 'list' },
   { view: 'week', icon: 'calendar' },
 ];
@@ -20,7 +20,7 @@ export function BookingsViewToggle(): ReactElement {
   const selectedView = useBookingsViewStore((state) => state.view);
   return (
     <Row role="radiogroup" style={styles.toggle}>
-      {OPTIONS.map(({ view, icon }) => (
+      {VIEW_OPTIONS.map(({ view, icon }) => (
         <Touchable
           key={view}
           role="radio"

@@ -8,12 +8,12 @@ import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SearchField } from '@/components/ui/SearchField';
+import { MAX_STAFF_QUERY_LENGTH } from '@/constants/limits';
 import { SPACING } from '@/constants/theme';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { trimLookupText } from '@/utils/lookup';
 
 // The length of the longest e-mail address.
-const MAX_SEARCH_TEXT_LENGTH = 254;
 
 export function AdminLookupScreen(): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function AdminLookupScreen(): ReactElement {
         <SearchField
           placeholder={t('admin.lookup.search')}
           value={searchText}
-          maxLength={MAX_SEARCH_TEXT_LENGTH}
+          maxLength={MAX_STAFF_QUERY_LENGTH}
           onChangeText={setSearchText}
         />
       </View>

@@ -17,7 +17,7 @@ import { QrPaymentScreen } from './QrPaymentScreen';
 
 const OPEN_ROUTE = '/bookings/booking-1/payments';
 const POLL_ROUTE = '/payments/payment-1';
-const EXPIRED = { state: 'expired', canRegenerate: true };
+const EXPIRED_PAYMENT = { state: 'expired', canRegenerate: true };
 
 function mockPoll(overrides) {
   mockApi.onGet(POLL_ROUTE).reply(200, buildPayment(overrides));
@@ -154,7 +154,7 @@ describe('the outcome', () => {
   it.each([
     ['Payment received', 'View booking', { state: 'succeeded' }],
     ['Paid from your wallet', 'View booking', { state: 'succeeded', qrPayload: null }],
-    ['This QR has expired', 'Regenerate QR', EXPIRED],
+    ['This QR has expired', 'Regenerate QR', EXPIRED_PAYMENT],
     ['The amount has changed', 'Regenerate QR', { state: 'failed', canRegenerate: true }],
     ['Your payment arrived late', 'Pay from wallet', { state: 'refunded', canRegenerate: true }],
     [
@@ -197,7 +197,7 @@ describe('the outcome', () => {
 
   it('reports money that arrives after expiry', async () => {
     await renderPayment();
-    await pollPayment(EXPIRED);
+    await pollPayment(EXPIRED_PAYMENT);
 
     await pollPayment({ state: 'refunded', canRegenerate: true, walletCreditSatang: 60_000 });
 
@@ -232,7 +232,7 @@ describe('a series that lost its first date', () => {
 describe('regeneration', () => {
   it('never follows from a refetch or a reconnection', async () => {
     const { queryClient } = await renderPayment();
-    await pollPayment(EXPIRED);
+    await pollPayment(EXPIRED_PAYMENT);
 
     disconnectNetwork();
     act(() => setOffline(false));
@@ -244,7 +244,7 @@ describe('regeneration', () => {
 
   it('shows a new QR with a new countdown', async () => {
     await renderPayment({ remainingSeconds: 2 });
-    await pollPayment(EXPIRED);
+    await pollPayment(EXPIRED_PAYMENT);
     mockApi.onPost(OPEN_ROUTE).reply(200, buildPayment({ id: 'payment-2', reference: 'JW2' }));
 
     await pressButton('Regenerate QR');
@@ -258,7 +258,7 @@ describe('regeneration', () => {
     ['booking_expired', 'It is too late to pay'],
   ])('leads to a prefilled request after %s', async (code, expectedTitle) => {
     await renderPayment();
-    await pollPayment(EXPIRED);
+    await pollPayment(EXPIRED_PAYMENT);
     mockApi.onPost(OPEN_ROUTE).reply(replyWithError(409, code));
 
     await pressButton('Regenerate QR');

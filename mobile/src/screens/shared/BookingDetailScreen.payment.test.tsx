@@ -7,7 +7,7 @@ import { renderBookingDetail } from '@test/renderBookingDetail';
 import { getLastNavigation } from '@test/renderScreen';
 import { pressButton } from '@test/userActions';
 
-const TAKEN = { lessonCount: 0, takenStartTimes: ['2027-03-01T03:00:00Z'] };
+const SLOT_TAKEN_FIELDS = { lessonCount: 0, takenStartTimes: ['2027-03-01T03:00:00Z'] };
 
 it('says that an overdue booking can still be paid, and until when', async () => {
   await renderBookingDetail(buildOverdueBooking());
@@ -31,7 +31,9 @@ it('pays with wallet credit that the request left off', async () => {
 });
 
 it('offers another time when the time was taken', async () => {
-  await renderBookingDetail(buildOverdueBooking(TAKEN, { allowedActions: ['book_again'] }));
+  await renderBookingDetail(
+    buildOverdueBooking(SLOT_TAKEN_FIELDS, { allowedActions: ['book_again'] }),
+  );
 
   expect(screen.getByRole('heading', { name: 'This time is no longer free' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Choose another time' })).toBeOnTheScreen();

@@ -8,7 +8,7 @@ import { pressButton } from '@test/userActions';
 import { PaymentScreen } from './PaymentScreen';
 
 const CLAIM_ROUTE = '/payments/payment-1/claim';
-const EXPIRED = { state: 'expired', canRegenerate: true };
+const EXPIRED_PAYMENT = { state: 'expired', canRegenerate: true };
 
 function renderPayment(overrides) {
   mockApi.onGet('/payments/payment-1').reply(200, buildPayment(overrides));
@@ -17,7 +17,7 @@ function renderPayment(overrides) {
 
 it.each([
   ['pending', {}],
-  ['expired', EXPIRED],
+  ['expired', EXPIRED_PAYMENT],
 ])('asks staff to check a %s payment without a slip', async (_state, overrides) => {
   await renderPayment(overrides);
   mockApi.onPut(CLAIM_ROUTE).reply(200, buildPayment({ ...overrides, claim: buildClaim() }));
@@ -39,7 +39,7 @@ it('keeps the sheet open and names the cause when the claim is refused', async (
 });
 
 it('offers no new QR during the check', async () => {
-  await renderPayment({ ...EXPIRED, claim: buildClaim() });
+  await renderPayment({ ...EXPIRED_PAYMENT, claim: buildClaim() });
 
   await screen.findByText('We are checking your payment');
 
@@ -58,7 +58,7 @@ it('returns to the QR when the claim is withdrawn', async () => {
 it('shows why staff did not find the transfer', async () => {
   const claim = buildClaim({ state: 'not_found', rejectReason: 'The slip is from January.' });
 
-  await renderPayment({ ...EXPIRED, claim });
+  await renderPayment({ ...EXPIRED_PAYMENT, claim });
 
   expect(await screen.findByText('The slip is from January.')).toBeOnTheScreen();
 });

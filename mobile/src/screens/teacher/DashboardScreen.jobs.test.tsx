@@ -10,7 +10,7 @@ import { pressButton } from '@test/userActions';
 
 const ADVANCE_PATH = '/bookings/booking-1/advance';
 const ARRIVED = { status: 'arrived', nextStatus: 'teaching' };
-const TEACHING = { status: 'teaching', nextStatus: 'completed' };
+const TEACHING_FIELDS = { status: 'teaching', nextStatus: 'completed' };
 
 function renderJobs(...overridesList) {
   mockApi.onPost(ADVANCE_PATH).reply(replyNever);
@@ -103,7 +103,7 @@ describe('the step button', () => {
   });
 
   it('names the start before it finishes a lesson hours early', async () => {
-    await renderJobs({ ...TEACHING, startAt: '2027-02-26T13:00+07:00' });
+    await renderJobs({ ...TEACHING_FIELDS, startAt: '2027-02-26T13:00+07:00' });
 
     await pressButton('Finish the lesson');
 
@@ -111,7 +111,7 @@ describe('the step button', () => {
   });
 
   it('states the earning before it finishes a lesson', async () => {
-    await renderJobs(TEACHING);
+    await renderJobs(TEACHING_FIELDS);
 
     await pressButton('Finish the lesson');
 
@@ -120,7 +120,7 @@ describe('the step button', () => {
   });
 
   it('offers to write a note after a lesson is finished', async () => {
-    await renderJobs(TEACHING);
+    await renderJobs(TEACHING_FIELDS);
     const finishedJob = buildJob({ status: 'completed', allowedActions: ['write_note'] });
     mockApi.onPost(ADVANCE_PATH).reply(200, finishedJob);
     await pressButton('Finish the lesson');
@@ -157,7 +157,7 @@ describe('the other lessons', () => {
   });
 
   it('keeps the step of a lesson that has just run past its end', async () => {
-    await renderJobs({ ...TEACHING, startAt: '2027-02-26T07:45+07:00' }, {});
+    await renderJobs({ ...TEACHING_FIELDS, startAt: '2027-02-26T07:45+07:00' }, {});
 
     expect(screen.getByRole('button', { name: 'Finish the lesson' })).toBeOnTheScreen();
   });
