@@ -32,9 +32,11 @@ const CASE_NAMES_BY_ROUTE = {
   ContinueLessons: ['series/continue'],
   Dashboard: ['dashboard/today'],
   DebtPayment: ['wallet/debt-payment'],
+  Earnings: ['dashboard/earnings'],
   EditProfile: ['account/edit-profile'],
   Favourites: ['teacher/favourites'],
   Help: ['account/help'],
+  Invitation: ['invitation/page-on'],
   LearnerProfiles: ['series/learners'],
   Ledger: ['finance/ledger'],
   LessonNoteEditor: ['notes/editor'],
@@ -44,22 +46,33 @@ const CASE_NAMES_BY_ROUTE = {
   More: ['account/more'],
   NameChangeQueue: ['moderation/name-queue'],
   NameChangeReview: ['moderation/name-review'],
+  NotificationSettings: ['notifications/settings'],
   Notifications: ['notifications/inbox'],
+  Payment: ['payment/not-found'],
+  PaymentClaimQueue: ['payment/staff-queue'],
+  PaymentClaimReview: ['payment/staff-review'],
   PaymentLookup: ['finance/payments'],
   PortfolioEditor: ['media/portfolio'],
   Privacy: ['account/privacy'],
   PrivacyNotice: ['recovery/privacy-notice'],
   QrPayment: ['payment/qr'],
+  Receipt: ['payment/receipt'],
+  Receipts: ['payment/receipts'],
+  ReceivedReview: ['notifications/received-review'],
+  ReportDecision: ['moderation/removal-notice'],
   ReportQueue: ['admin/report-queue'],
   ReportReview: ['admin/report-booking'],
   SavedAddresses: ['addresses/list'],
   Search: ['search/list', 'search/filters'],
-  Series: ['series/screen', 'series/cancel'],
   Security: ['recovery/security'],
+  Series: ['series/screen', 'series/cancel'],
   SignIn: ['account/sign-in'],
   SignUp: ['account/sign-up'],
   StaffLog: ['admin/log'],
   Statements: ['wallet/statements'],
+  Student: ['students/page'],
+  StudentNotes: ['students/notes'],
+  Students: ['students/list'],
   TeacherApplication: ['application/about'],
   TeacherProfile: ['teacher/profile'],
   TeacherProfileEditor: ['profileEditor/form', 'profileEditor/location-picker'],
@@ -71,10 +84,14 @@ const CASE_NAMES_BY_ROUTE = {
   WithdrawalReview: ['finance/withdrawal-review', 'finance/withdrawal-decision'],
 };
 
+// This screen replaces the navigator, so it has no route.
+const UPDATE_SCREEN_NAME = 'UpdateRequired';
+
 test('every screen has an accessibility case', () => {
   const routeNames = readdirSync(SCREEN_DIRECTORY, { recursive: true })
     .filter((filePath) => filePath.endsWith('Screen.tsx'))
-    .map((filePath) => path.basename(filePath, 'Screen.tsx'));
+    .map((filePath) => path.basename(filePath, 'Screen.tsx'))
+    .filter((name) => name !== UPDATE_SCREEN_NAME);
 
   expect(Object.keys(CASE_NAMES_BY_ROUTE).sort()).toEqual(routeNames.sort());
 });

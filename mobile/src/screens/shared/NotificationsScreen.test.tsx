@@ -42,7 +42,7 @@ it.each([
   ['conversation', 'chat-1', { name: 'ChatThread', params: { conversationId: 'chat-1' } }],
   ['wallet', null, { name: 'Wallet' }],
   ['application', null, { name: 'TeacherApplication' }],
-  ['help', null, { name: 'Help' }],
+  ['report', 'report-1', { name: 'ReportDecision', params: { reportId: 'report-1' } }],
 ])('opens the screen of the target type %s', async (type, id, expectedRoute) => {
   await renderInbox(buildNotification({ target: { type, id } }));
 
