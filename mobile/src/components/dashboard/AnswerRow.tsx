@@ -10,7 +10,7 @@ import { useNow } from '@/hooks/useNow';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { getAnswerDeadline, type PendingAnswer } from '@/utils/agenda';
 
-import { AgendaLink } from './AgendaLink';
+import { AGENDA_TEXT_INSET, AgendaLink } from './AgendaLink';
 import { TravelLegs } from './TravelLegs';
 
 interface AnswerRowProps extends PropsWithChildren {
@@ -45,11 +45,13 @@ export function AnswerRow({ answer, details, buttons, children }: AnswerRowProps
         </Column>
         {hasInlineButtons && buttons}
       </Row>
-      <Row gap="xs" isWrapping style={styles.badges}>
-        <Badge tone="warning" label={t('booking.badges.replyWithin', { time })} />
-        {children}
-      </Row>
-      <TravelLegs travel={travel} />
+      <Column gap="xs" style={hasInlineButtons && styles.inset}>
+        <Row gap="xs" isWrapping style={styles.badges}>
+          <Badge tone="warning" label={t('booking.badges.replyWithin', { time })} />
+          {children}
+        </Row>
+        <TravelLegs travel={travel} />
+      </Column>
       {!hasInlineButtons && (
         <Row gap="sm" isWrapping style={styles.buttons}>
           {buttons}
@@ -61,6 +63,7 @@ export function AnswerRow({ answer, details, buttons, children }: AnswerRowProps
 
 const useStyles = createThemedStyles((colors) => ({
   row: { paddingBottom: SPACING.md, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  inset: { marginStart: AGENDA_TEXT_INSET },
   badges: { marginTop: SPACING.xs },
   buttons: { justifyContent: 'flex-end' },
 }));
