@@ -7,15 +7,30 @@ import { findText, openScreen, restartWithoutCache } from './support/pageActions
 
 /** Omits the banners, which a fresh start does not show. */
 function readScreenText(page) {
-  return page.evaluate(() =>
-    [...document.querySelectorAll('#root [dir]')]
+  return page.evaluate(() => {
+    function isInScrollView(element) {
+      if (element.id === 'root') return false;
+      const isScrollView = getComputedStyle(element).overflowY === 'auto';
+      return isScrollView || isInScrollView(element.parentElement);
+    }
+
+    // A list recycles its rows, so the order in the document is not the order on the screen.
+    function listTexts(elements) {
+      return elements
+        .map((element) => ({ text: element.textContent, box: element.getBoundingClientRect() }))
+        .sort(({ box }, other) => Math.round(box.top - other.box.top) || box.left - other.box.left)
+        .map(({ text }) => text);
+    }
+
+    const textElements = [...document.querySelectorAll('#root [dir]')]
       .filter((element) => !element.querySelector('[dir]') && element.checkVisibility())
-      .filter((element) => !element.closest('[aria-hidden="true"], [data-testid$="-banner"]'))
-      .map((element) => ({ text: element.textContent, box: element.getBoundingClientRect() }))
-      // A list recycles its rows, so the order in the document is not the order on the screen.
-      .sort(({ box }, other) => Math.round(box.top - other.box.top) || box.left - other.box.left)
-      .map(({ text }) => text),
-  );
+      .filter((element) => !element.closest('[aria-hidden="true"], [data-testid$="-banner"]'));
+    // A banner shifts the scrolling content relative to a fixed footer, so each is sorted apart.
+    return [
+      ...listTexts(textElements.filter((element) => !isInScrollView(element))),
+      ...listTexts(textElements.filter(isInScrollView)),
+    ];
+  });
 }
 
 async function showRoute(page, [name, params]) {
