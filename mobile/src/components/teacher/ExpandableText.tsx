@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { BadgeAction } from '@/components/translation/TranslationBadge';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
@@ -44,13 +44,10 @@ export function ExpandableText({ text, children }: ExpandableTextProps): ReactEl
       <Row isWrapping style={styles.footer}>
         {children}
         {(isTruncated || isExpanded) && (
-          <Button
-            variant="link"
-            isCompact
+          <BadgeAction
             label={t(isExpanded ? 'teacher.profile.less' : 'teacher.profile.more')}
             aria-expanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
-            style={styles.toggle}
           />
         )}
       </Row>
@@ -68,5 +65,4 @@ const styles = StyleSheet.create({
     columnGap: SPACING.lg,
     rowGap: SPACING.md,
   },
-  toggle: { justifyContent: 'flex-start', marginVertical: -SPACING.sm },
 });

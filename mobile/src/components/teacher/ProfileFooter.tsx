@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { TeacherListItem } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
@@ -25,6 +25,9 @@ interface ProfileFooterProps {
   isBlocked: boolean;
 }
 
+// In points at the default text size. A longer caption wraps, and the buttons stay beside it.
+const MIN_PRICE_WIDTH = 116;
+
 export function ProfileFooter({ teacher, choice, isBlocked }: ProfileFooterProps): ReactElement {
   const { t } = useTranslation();
   const { getFirstName, joinDetails } = useFormatters();
@@ -33,10 +36,11 @@ export function ProfileFooter({ teacher, choice, isBlocked }: ProfileFooterProps
   const { subject, pricePerHourSatang, startAt } = resolveLessonChoice(teacher, choice);
   const slotText = useShortSlotText(startAt);
   const isCompact = useIsWindowShort();
+  const { fontScale } = useWindowDimensions();
   return (
     <Footer>
       <Row gap="sm" isWrapping>
-        <Column style={styles.growing}>
+        <Column style={[styles.price, { flexBasis: MIN_PRICE_WIDTH * fontScale }]}>
           <HourlyPrice amountSatang={pricePerHourSatang} />
           {!isCompact && (
             <Text variant="caption" color="textSecondary">
@@ -69,6 +73,8 @@ export function ProfileFooter({ teacher, choice, isBlocked }: ProfileFooterProps
 }
 
 const styles = StyleSheet.create({
+  // Takes nearly all the free width of a line that it shares with the buttons.
+  price: { flexGrow: 10, flexShrink: 1 },
   growing: { flexGrow: 1, flexShrink: 1 },
   // Keeps the footer on one line of a 360-point phone.
   requestButton: { paddingHorizontal: SPACING.md },

@@ -17,7 +17,8 @@ interface TranslationBadgeProps {
 // Several texts show the first of these states that one of them has.
 const STATE_PRECEDENCE = ['pending', 'unavailable', 'translated'] as const;
 
-function BadgeAction({ label, ...props }: TouchableProps & { label: string }): ReactElement {
+/** A text button in the line of a badge. */
+export function BadgeAction({ label, ...props }: TouchableProps & { label: string }): ReactElement {
   return (
     <Touchable style={styles.action} {...props}>
       <Text variant="captionStrong" color="accentText">
