@@ -30,6 +30,7 @@ def test_new_user_has_an_empty_wallet(client, learner):
         "maxCashDebtSatang": 200_000,
         "isCashBlocked": False,
         "minWithdrawalSatang": 10_000,
+        "withdrawalsHeldUntil": None,
         "lastBankAccount": None,
     }
 
