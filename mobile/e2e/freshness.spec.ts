@@ -68,6 +68,7 @@ for (const role of ['learner', 'teacher']) {
     server,
     openApp,
   }) => {
+    test.slow();
     const users = {
       learner: await server.createUser(),
       teacher: await server.createTeacher({ language: 'en' }),

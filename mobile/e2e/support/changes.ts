@@ -37,11 +37,18 @@ export const CHANGES = [
     },
   },
   {
+    name: 'a transfer is claimed on another phone',
+    learner: getBookingRoute,
+    async apply({ server, learner: user, booking }) {
+      const payment = await server.callApi('POST', `/bookings/${booking.id}/payments`, { user });
+      await server.callApi('PUT', `/payments/${payment.id}/claim`, { user, body: {} });
+    },
+  },
+  {
     name: 'the bank confirms the payment',
     learner: getBookingRoute,
     teacher: buildTabRoute('Bookings'),
-    async apply({ server, learner, booking }) {
-      await server.callApi('POST', `/bookings/${booking.id}/payments`, { user: learner });
+    async apply({ server, learner }) {
       await server.payLatestQr(learner);
     },
   },
@@ -120,6 +127,53 @@ export const CHANGES = [
     async apply({ server, teacher, booking }) {
       const body = { expectedRefundSatang: 60_000 };
       await server.callApi('POST', `/bookings/${booking.id}/cancel`, { user: teacher, body });
+    },
+  },
+  {
+    name: 'the learner books four weeks',
+    teacher: buildRoute('Students'),
+    needsConnection: true,
+    async apply({ server, learner, teacher }) {
+      const terms = { startAt: '2027-03-08T12:00:00+07:00', weekCount: 4 };
+      return { booking: await createPaidBooking(server, { learner, teacher, ...terms }) };
+    },
+  },
+  {
+    name: 'the teacher takes the second week off',
+    learner: ({ booking }) => ['Series', { bookingId: booking.id }],
+    teacher: buildTabRoute('Availability'),
+    needsConnection: true,
+    async apply({ server, teacher: user }) {
+      const { items } = await server.callApi('GET', '/bookings?tab=upcoming', { user });
+      const body = {
+        fromDate: '2027-03-15',
+        toDate: '2027-03-15',
+        cancelBookingIds: [items[1].id],
+      };
+      await server.callApi('POST', '/me/time-off', { user, body });
+    },
+  },
+  {
+    name: 'the teacher finishes the first week',
+    teacher: buildRoute('Statements'),
+    needsConnection: true,
+    async apply({ server, teacher, booking, advanceClock }) {
+      await advanceClock(booking.endAt);
+      await finishLesson(server, booking, teacher);
+    },
+  },
+  {
+    name: 'staff remove a reported message',
+    learner: getThreadRoute,
+    async apply({ server, learner: user, admin, conversation }) {
+      const route = `/conversations/${conversation.id}/messages`;
+      const { items } = await server.callApi('GET', route, { user });
+      const body = { targetKind: 'message', targetId: items[0].id, category: 'spam' };
+      const report = await server.callApi('POST', '/reports', { user, body });
+      await server.callApi('POST', `/admin/reports/${report.id}/resolve`, {
+        user: admin,
+        body: { resolution: 'remove_message', reason: 'An advertisement' },
+      });
     },
   },
   {
