@@ -26,13 +26,13 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     { ...sharedOptions, preset: 'jest-expo/ios', testMatch: ['**/*.test.ts?(x)'] },
-    // Only the tests of code that reads `Platform`. Screens use fake adapters, which do not.
+    // The screens, and other code that reads `Platform`.
     {
       ...sharedOptions,
       preset: 'jest-expo/android',
       testMatch: [
         '**/src/adapters/{calendar,calls,dateTimePicker,files,map,notifications}.test.ts?(x)',
-        '**/src/screens/shared/UpdateRequiredScreen.test.tsx',
+        '**/src/screens/**/*.test.tsx',
         '**/src/utils/maps.test.ts',
       ],
     },
