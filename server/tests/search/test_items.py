@@ -26,6 +26,7 @@ def test_row_has_everything_that_the_card_and_map_show(client, learner):
             "radiusKm": 10,
             "distanceKm": pytest.approx(1.112, abs=0.001),
             "isWithinTravelRadius": True,
+            "isIdChecked": True,
             "isFavourite": False,
             "nextSlotAt": "2027-03-01T03:00:00Z",
         }

@@ -32,6 +32,7 @@ def test_new_user_has_an_empty_wallet(client, learner):
         "minWithdrawalSatang": 10_000,
         "withdrawalsHeldUntil": None,
         "lastBankAccount": None,
+        "withdrawalsHeldUntil": None,
     }
 
 
