@@ -16,7 +16,7 @@ interface ReasonSheetProps extends PropsWithChildren {
   confirmLabel: string;
   successMessage: string;
   isDestructive?: boolean;
-  audience?: 'staff' | 'payer' | 'owner';
+  audience?: 'staff' | 'payee' | 'payer' | 'owner';
   mutation: StaffMutation<ReasonInput>;
   onClose: () => void;
 }
