@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import { Button } from '@/components/ui/Button';
-import { useCallEvents } from '@/hooks/useCalls';
+import { useCallEvents } from '@/hooks/chat/useCalls';
 import { startCall } from '@/store/calls/currentCall';
 
 import { emitSocketEvent, listSentFrames, openSocket } from './FakeWebSocket';

@@ -7,8 +7,8 @@ import { act, renderAsync } from '@testing-library/react-native';
 import { createQueryClient } from '@/api/queryClient';
 import { OverlayHost } from '@/components/app/OverlayHost';
 import { UiProviders } from '@/components/app/UiProviders';
-import { CurrentUserContext } from '@/hooks/useCurrentUser';
-import { useDataSync } from '@/hooks/useDataSync';
+import { CurrentUserContext } from '@/hooks/account/useCurrentUser';
+import { useDataSync } from '@/hooks/data/useDataSync';
 import { setOffline } from '@/store/connectivity';
 import { startSession, useSessionStore } from '@/store/session';
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { useChatSync } from '@/hooks/useChatSync';
+import { useChatSync } from '@/hooks/chat/useChatSync';
 import { ChatThreadScreen } from '@/screens/shared/ChatThreadScreen';
 
 import { emitSocketEvent, openSocket } from './FakeWebSocket';

@@ -17,9 +17,10 @@ from app.config import load_settings
 from app.errors import ApiError, NotFoundError
 from app.integrations.production import create_production_integrations
 from app.languages import Language
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
 from app.search.indexing import register_search_indexing
 from app.teachers.models import TeacherProfile, TeacherStatus
+from app.transaction import Transaction
 from app.users.models import Role, User
 from app.users.service import lock_users
 from app.wallet.reconciliation import reconcile_ledger

@@ -7,7 +7,8 @@ from fastapi import BackgroundTasks, Depends, Header, Path, Request
 from fastapi.requests import HTTPConnection
 
 from app.errors import ServiceUnavailableError
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
+from app.transaction import Transaction
 
 IDEMPOTENCY_KEY_MAX_LENGTH = 64
 

@@ -2,7 +2,7 @@
 
 import hmac
 
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 SHA256_HEX_LENGTH = 64
 

@@ -11,7 +11,8 @@ from sqlalchemy.orm import aliased
 from sqlmodel import col
 
 from app.metrics import JOB_LAG
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
+from app.transaction import Transaction
 from app.users.models import User
 
 logger = structlog.get_logger()

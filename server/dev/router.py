@@ -7,8 +7,8 @@ from app.auth.schemas import SignInResult
 from app.auth.sessions import issue_token
 from app.dependencies import TransactionDep
 from app.errors import NotFoundError
-from app.runtime import Transaction
 from app.schemas import ApiModel
+from app.transaction import Transaction
 from app.users.models import Role, User
 from app.users.schemas import UserAccount
 from dev.fakes import CodeLog, SentCode

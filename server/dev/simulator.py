@@ -9,7 +9,6 @@ from fastapi import FastAPI
 from sqlmodel import col, func, select
 
 from app.bookings import rules
-from app.bookings.answers import accept_booking, decline_booking
 from app.bookings.models import (
     OPEN_STATUSES,
     Booking,
@@ -17,7 +16,8 @@ from app.bookings.models import (
     BookingStatus,
     RescheduleRequest,
 )
-from app.bookings.reschedules import accept_reschedule, decline_reschedule
+from app.bookings.requesting.answers import accept_booking, decline_booking
+from app.bookings.rescheduling.reschedules import accept_reschedule, decline_reschedule
 from app.bookings.service import advance_booking
 from app.chat.frames import SendMessageFrame
 from app.chat.messages import send_message
@@ -28,7 +28,8 @@ from app.errors import ApiError
 from app.jobs import PeriodicJob, start_scheduler
 from app.notes.schemas import LessonNoteInput
 from app.notes.service import save_lesson_note
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
+from app.transaction import Transaction
 from app.users.models import User
 from dev.logins import TEST_LOGINS
 from dev.seed.bookings import SHOWCASE_KEY_PREFIX

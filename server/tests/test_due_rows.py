@@ -5,7 +5,7 @@ from sqlalchemy import text
 from structlog.testing import capture_logs
 
 from app.bookings.jobs import send_lesson_reminders
-from app.bookings.reminders import send_lesson_reminder
+from app.bookings.notices.reminders import send_lesson_reminder
 from tests.bookings.helpers import create_accepted_booking
 from tests.factories import create_teacher, create_user
 from tests.helpers import get_runtime, parse_bangkok_time, run_in_parallel

@@ -7,7 +7,7 @@ import pytest
 import structlog
 
 from app.logs import configure_json_logs
-from app.runtime import Transaction
+from app.transaction import Transaction
 from tests.addresses.helpers import save_address
 from tests.auth.helpers import EMAIL, sign_in
 from tests.factories import create_user, insert_user

@@ -7,7 +7,7 @@ import { SlotCell } from '@/components/slots/SlotCell';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { CALENDAR_DATE_FORMAT, DAYS_PER_WEEK } from '@/utils/dates';
 import { GRID_STEP_MIN, MINUTES_PER_DAY } from '@/utils/timeWindows';
 

@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { startSession } from '@/store/session';
 
 import { navigationRef } from '../navigationRef';

@@ -6,11 +6,11 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { OverlayHost } from '@/components/app/OverlayHost';
 import { SessionEffects } from '@/components/app/SessionEffects';
 import { NAVIGATION_THEMES } from '@/constants/theme';
-import { useSessionRevocation } from '@/hooks/useAuth';
-import { useConnectivityMonitor } from '@/hooks/useConnectivityMonitor';
-import { useDirection } from '@/hooks/useDirection';
-import { useIsUpdateRequired } from '@/hooks/useServerConfig';
-import { useThemeScheme } from '@/hooks/useTheme';
+import { useSessionRevocation } from '@/hooks/account/useAuth';
+import { useConnectivityMonitor } from '@/hooks/data/useConnectivityMonitor';
+import { useIsUpdateRequired } from '@/hooks/data/useServerConfig';
+import { useDirection } from '@/hooks/ui/useDirection';
+import { useThemeScheme } from '@/hooks/ui/useTheme';
 import { UpdateRequiredScreen } from '@/screens/shared/UpdateRequiredScreen';
 import type { Session } from '@/store/session';
 

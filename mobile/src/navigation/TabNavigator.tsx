@@ -2,8 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { renderScreenBoundary } from '@/components/app/ErrorBoundary';
-import { useAppMode } from '@/hooks/useAppMode';
-import { useTeacherOnboarding } from '@/hooks/useTeacherOnboarding';
+import { useAppMode } from '@/hooks/account/useAppMode';
+import { useTeacherOnboarding } from '@/hooks/teaching/useTeacherOnboarding';
 import { AdminHomeScreen } from '@/screens/admin/AdminHomeScreen';
 import { AdminLookupScreen } from '@/screens/admin/AdminLookupScreen';
 import { LedgerScreen } from '@/screens/admin/LedgerScreen';

@@ -1,5 +1,5 @@
 import type { ChatMessage, TextTranslation } from '@/api/generated';
-import type { PagedData } from '@/hooks/usePagedQuery';
+import type { PagedData } from '@/hooks/data/usePagedQuery';
 
 /** The loaded pages of a conversation, newest message first. */
 export type MessageHistory = PagedData<ChatMessage>;

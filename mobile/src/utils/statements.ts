@@ -1,5 +1,5 @@
 import type { StatementAmounts, StatementLine } from '@/api/generated';
-import type { Formatters } from '@/hooks/useFormatters';
+import type { Formatters } from '@/hooks/ui/useFormatters';
 import { i18n } from '@/locales/i18n';
 
 import { SATANG_PER_BAHT } from './amounts';

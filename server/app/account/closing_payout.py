@@ -2,9 +2,9 @@
 
 from app.account.deletion import ensure_lessons_closed, ensure_reports_resolved
 from app.account.errors import BalanceChangedError
-from app.bookings.locking import lock_upcoming_bookings
+from app.bookings.lifecycle.locking import lock_upcoming_bookings
 from app.ledger.balances import get_balance_satang
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 from app.wallet.models import Withdrawal
 from app.wallet.schemas import WithdrawalInput

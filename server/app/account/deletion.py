@@ -19,8 +19,8 @@ from app.availability.models import AvailabilityException, AvailabilityRule
 from app.blocks.carry_over import retain_blocks
 from app.blocks.models import Block, RetainedBlock
 from app.bookings.erasure import erase_booking_data
-from app.bookings.expiry import close_overdue_request
-from app.bookings.locking import lock_upcoming_bookings
+from app.bookings.lifecycle.expiry import close_overdue_request
+from app.bookings.lifecycle.locking import lock_upcoming_bookings
 from app.bookings.models import Booking
 from app.bookings.queries import build_party_condition
 from app.bookings.rules import is_payment_overdue
@@ -37,7 +37,7 @@ from app.payments.claims import erase_claim_data
 from app.public_pages.models import PublicPage
 from app.reports.service import erase_report_data
 from app.reviews.models import Review
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.translation.cache import erase_author_translations
 from app.users.models import User
 from app.wallet.models import Withdrawal, WithdrawalState

@@ -46,8 +46,8 @@ from app.payments.models import Payment, PaymentClaim
 from app.public_pages.service import has_public_page
 from app.reports.models import Report
 from app.reviews.models import Review
-from app.runtime import Transaction
 from app.teachers.portfolio import load_portfolio
+from app.transaction import Transaction
 from app.users.models import User
 from app.wallet.models import Withdrawal
 

@@ -12,7 +12,7 @@ from app.rate_limits.service import (
     lock_request_log,
     record_request,
 )
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 EXPORT_LIMIT = RateLimit(5, LONGEST_WINDOW)
 

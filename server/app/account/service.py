@@ -2,7 +2,7 @@ from app.account.schemas import AccountInput
 from app.admin.name_changes import queue_name_change
 from app.contacts.service import mark_contacts_affected
 from app.media.service import replace_avatar
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.schemas import UserAccount
 from app.users.service import lock_users

@@ -4,7 +4,7 @@ from app.addresses.errors import SavedAddressLimitError
 from app.addresses.models import SavedAddress
 from app.addresses.schemas import SavedAddressInput, SavedAddressItem
 from app.errors import NotFoundError
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.service import lock_users
 
 MAX_SAVED_ADDRESS_COUNT = 20

@@ -6,7 +6,7 @@ from app.admin.schemas import StaffActionItem
 from app.audit.models import StaffAction
 from app.pagination import Page, PageOrder, fetch_page
 from app.reports.models import Report
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.service import load_user_summaries
 
 NEWEST_FIRST = PageOrder(col(StaffAction.created_at), col(StaffAction.id), descending=True)

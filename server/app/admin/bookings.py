@@ -4,17 +4,17 @@ from sqlmodel import desc, select
 
 from app.admin.schemas import BookingSettlement, StaffBookingDetail, StaffReview
 from app.bookings.input_schemas import BookingListQuery
-from app.bookings.lists import list_bookings
-from app.bookings.locking import apply_request_deadline
+from app.bookings.lifecycle.locking import apply_request_deadline
 from app.bookings.models import Booking
+from app.bookings.presentation.lists import list_bookings
+from app.bookings.presentation.summaries import build_booking_summaries, build_timeline
 from app.bookings.schemas import BookingSummary
-from app.bookings.summaries import build_booking_summaries, build_timeline
 from app.database import get_entity
 from app.pagination import Page
 from app.payments.models import Payment
 from app.payments.staff import build_admin_payments
 from app.reviews.models import Review
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.service import get_user
 
 

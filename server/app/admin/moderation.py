@@ -7,7 +7,7 @@ the removal of one part of a profile, closes only its own report.
 from app.admin.suspension import suspend_user
 from app.audit.models import StaffActionKind
 from app.audit.service import record_staff_action
-from app.bookings.locking import list_upcoming_party_ids
+from app.bookings.lifecycle.locking import list_upcoming_party_ids
 from app.database import get_entity
 from app.errors import InvalidInputError
 from app.notifications.kinds import NotificationKind
@@ -30,9 +30,9 @@ from app.reports.service import (
     list_open_reports_on,
 )
 from app.reviews.models import Review
-from app.runtime import Transaction
 from app.teachers.models import PortfolioItem
 from app.teachers.portfolio import lock_own_item
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import lock_users
 

@@ -11,8 +11,8 @@ from app.contacts.service import mark_contacts_affected
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
 from app.pagination import Page, PageOrder, fetch_page
-from app.runtime import Transaction
 from app.teachers.models import TeacherProfile
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import load_user_summaries, lock_users
 

@@ -9,7 +9,8 @@ from app.database import ID_LENGTH, TABLE_OPTIONS
 from app.jobs import PeriodicJob
 from app.notifications.kinds import NotificationKind, NotificationTopic
 from app.notifications.service import notify_user, supersede_notifications
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
+from app.transaction import Transaction
 from app.users.models import Role, User
 from app.users.service import IS_ACTIVE, lock_users
 

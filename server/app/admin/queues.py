@@ -5,8 +5,8 @@ from app.admin.schemas import StaffQueueSizes
 from app.counts import select_badge_count
 from app.payments.models import PaymentClaim, PaymentClaimState
 from app.reports.models import Report, ReportState
-from app.runtime import Transaction
 from app.teachers.models import TeacherProfile, TeacherStatus
+from app.transaction import Transaction
 from app.wallet.models import Withdrawal, WithdrawalState
 
 

@@ -6,13 +6,13 @@ from sqlmodel import col, or_, select
 
 from app.admin.schemas import ReferenceMatches
 from app.bookings.models import Booking
-from app.bookings.summaries import build_booking_summaries
+from app.bookings.presentation.summaries import build_booking_summaries
 from app.ledger.models import ReceivedTransfer
 from app.ledger.receipts import Receipt
 from app.payments.models import Payment
 from app.payments.references import normalize_reference
 from app.payments.staff import build_admin_payments
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 from app.wallet.queue import search_withdrawals
 

@@ -13,7 +13,7 @@ from app.admin.schemas import (
     StaffReview,
 )
 from app.bookings.models import Booking
-from app.bookings.pricing import calculate_settlement
+from app.bookings.money.pricing import calculate_settlement
 from app.chat.models import Message
 from app.database import get_entity
 from app.media.service import load_media_views
@@ -28,8 +28,8 @@ from app.reports.resolution import (
 from app.reports.schemas import ReportSummary
 from app.reports.service import load_content_media
 from app.reports.targets import find_published_bio
-from app.runtime import Transaction
 from app.teachers.portfolio import load_portfolio
+from app.transaction import Transaction
 from app.translation.service import load_translation
 from app.users.models import User
 from app.users.service import load_user_summaries

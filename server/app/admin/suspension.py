@@ -3,9 +3,9 @@
 from app.audit.models import StaffActionKind
 from app.audit.service import ensure_not_self_decision, record_staff_action
 from app.auth.sessions import revoke_user_sessions
-from app.bookings.staff import cancel_bookings_on_suspension
+from app.bookings.lifecycle.staff import cancel_bookings_on_suspension
 from app.contacts.service import mark_contacts_affected
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import get_user, lock_users
 

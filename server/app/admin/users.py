@@ -11,9 +11,9 @@ from app.auth.identifiers import is_email_address
 from app.database import ID_LENGTH
 from app.digits import extract_digits
 from app.pagination import Page
-from app.runtime import Transaction
 from app.search.names import find_users_by_name
 from app.teachers.models import TeacherProfile
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import get_user
 from app.wallet.service import get_staff_wallet_summary

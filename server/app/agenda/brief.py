@@ -4,12 +4,12 @@ from sqlmodel import col
 
 from app.agenda.schemas import LessonBrief
 from app.agenda.travel import build_visit, calculate_travel, load_visits
-from app.bookings.learners import load_learner_profiles
 from app.bookings.models import Booking, Party
 from app.bookings.queries import ensure_party, get_own_booking
+from app.bookings.requesting.learners import load_learner_profiles
 from app.notes.schemas import LessonNoteDetail
-from app.runtime import Transaction
 from app.students.queries import STUDENT_ID, find_last_note
+from app.transaction import Transaction
 from app.users.models import User
 
 

@@ -8,7 +8,7 @@ from sqlmodel import col, or_, select
 
 from app.agenda.schemas import AgendaProposal, AgendaRequest, ScheduledLesson, TeacherAgenda
 from app.agenda.travel import build_visit, calculate_travel, load_visits
-from app.bookings.locking import apply_user_deadlines
+from app.bookings.lifecycle.locking import apply_user_deadlines
 from app.bookings.models import (
     SLOT_HOLDING_STATUSES,
     Booking,
@@ -16,12 +16,12 @@ from app.bookings.models import (
     BookingTab,
     RescheduleRequest,
 )
+from app.bookings.presentation.views import build_list_items, get_earning_satang
 from app.bookings.rules import TRAVEL_LEAD_TIME
-from app.bookings.schedules import load_schedules
-from app.bookings.slot_rules import StartRange, generate_free_slots
-from app.bookings.views import build_list_items, get_earning_satang
+from app.bookings.scheduling.schedules import load_schedules
+from app.bookings.scheduling.slot_rules import StartRange, generate_free_slots
 from app.clock import get_bangkok_date, get_bangkok_midnight
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 
 AGENDA_SECTION_SIZE = 50

@@ -9,10 +9,10 @@ from sqlmodel import and_, col, or_
 
 from app.agenda.schemas import Travel, TravelLeg
 from app.bookings.models import SLOT_HOLDING_STATUSES, Booking, BookingRequest, BookingStatus
-from app.bookings.slot_rules import ONE_MINUTE
+from app.bookings.scheduling.slot_rules import ONE_MINUTE
 from app.clock import get_bangkok_date, get_bangkok_midnight
 from app.geo import GeoPoint, calculate_distance_km
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 # 20 km/h in a straight line, which allows for detours and city traffic.
 TRAVEL_MIN_PER_KM = 3

@@ -10,11 +10,11 @@ from app.agenda.travel import VISITED_STATUSES, build_visit, calculate_travel
 from app.availability.schemas import DAYS_PER_WEEK
 from app.availability.service import load_working_hours
 from app.availability.windows import Window, generate_days, list_day_windows, merge_windows
-from app.bookings.locking import apply_user_deadlines
+from app.bookings.lifecycle.locking import apply_user_deadlines
 from app.bookings.models import Booking, BookingStatus
-from app.bookings.views import build_list_items
+from app.bookings.presentation.views import build_list_items
 from app.clock import get_bangkok_midnight
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 
 

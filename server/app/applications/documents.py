@@ -13,7 +13,7 @@ from app.media.service import (
     replace_files,
     set_file_expiry,
 )
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 ID_RETENTION_PERIOD = timedelta(days=30)
 

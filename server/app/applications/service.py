@@ -6,7 +6,6 @@ from app.applications.documents import load_document_views, replace_documents
 from app.applications.errors import ApplicationAlreadyApprovedError, IdDocumentRequiredError
 from app.applications.models import DocumentKind
 from app.applications.schemas import TeacherApplication, TeacherApplicationInput
-from app.runtime import Transaction
 from app.teachers.models import PortfolioItem, TeacherProfile, TeacherStatus
 from app.teachers.profiles import (
     build_profile_columns,
@@ -14,6 +13,7 @@ from app.teachers.profiles import (
     replace_subjects,
     save_profile_fields,
 )
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.schemas import UserAccount
 from app.users.service import lock_users

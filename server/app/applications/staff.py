@@ -23,8 +23,8 @@ from app.errors import NotFoundError
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
 from app.pagination import Page, PageOrder, fetch_page
-from app.runtime import Transaction
 from app.teachers.models import Subject, TeacherProfile, TeacherStatus, TeacherSubject
+from app.transaction import Transaction
 from app.users.models import Role, User
 from app.users.schemas import UserSummary
 from app.users.service import get_user, lock_users

@@ -1,6 +1,6 @@
 from app.audit.errors import SelfDecisionError
 from app.audit.models import StaffAction, StaffActionKind
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import get_user
 

@@ -10,7 +10,7 @@ from app.auth.errors import ExpiredCodeError
 from app.auth.models import SignInCode
 from app.digests import calculate_digest
 from app.digits import extract_digits
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 CODE_LENGTH = 6
 CODE_LIFETIME_MINUTES = 10

@@ -5,7 +5,8 @@ from sqlmodel import col, delete
 from app.auth.models import AuthSession, SignInCode
 from app.jobs import PeriodicJob
 from app.rate_limits.models import RequestLog
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
+from app.transaction import Transaction
 
 
 def delete_expired_rows(transaction: Transaction) -> None:

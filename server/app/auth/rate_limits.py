@@ -9,7 +9,7 @@ from app.rate_limits.service import (
     lock_request_log,
     record_request,
 )
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 RESEND_INTERVAL = timedelta(seconds=30)
 DESTINATION_LIMITS = [RateLimit(1, RESEND_INTERVAL), RateLimit(5, LONGEST_WINDOW)]

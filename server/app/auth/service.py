@@ -24,9 +24,10 @@ from app.auth.sessions import Identity, issue_token, lock_identity, revoke_sessi
 from app.blocks.carry_over import restore_blocks
 from app.integrations.protocols import Email, IntegrationError, Integrations
 from app.languages import Language
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
 from app.templating import render_html
 from app.texts import render_texts
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.schemas import UserAccount
 from app.users.service import lock_users

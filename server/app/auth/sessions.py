@@ -12,7 +12,7 @@ from app.auth.models import AuthSession
 from app.config import Settings
 from app.errors import UnauthenticatedError
 from app.realtime.bus import get_revocation_topic
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import get_user, lock_users
 

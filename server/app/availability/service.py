@@ -21,7 +21,7 @@ from app.availability.windows import (
     subtract_windows,
 )
 from app.clock import get_bangkok_date
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.service import lock_users
 
 

@@ -5,7 +5,7 @@ from sqlmodel import delete, select
 from app.blocks.models import Block, RetainedBlock
 from app.blocks.service import insert_block
 from app.digests import calculate_digest
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import lock_users
 

@@ -4,7 +4,7 @@ from app.blocks.errors import UserBlockedError
 from app.blocks.models import Block, RetainedBlock
 from app.errors import InvalidInputError
 from app.pagination import Page, PageOrder, fetch_page
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.schemas import UserSummary
 from app.users.service import get_user, load_user_summaries, lock_users

@@ -2,7 +2,7 @@ from sqlmodel import col, update
 
 from app.bookings.models import Booking, BookingRequest
 from app.bookings.queries import build_party_condition
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 
 def erase_booking_data(transaction: Transaction, user_id: str) -> None:

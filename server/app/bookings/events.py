@@ -2,7 +2,7 @@ from typing import Literal
 
 from app.bookings.models import Booking, BookingStatus
 from app.realtime.schemas import ServerEvent
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 
 class BookingStatusEvent(ServerEvent):

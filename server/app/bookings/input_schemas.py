@@ -13,7 +13,7 @@ from app.bookings.models import (
     Party,
     PaymentMethod,
 )
-from app.bookings.slot_rules import LessonDuration, LessonStart
+from app.bookings.scheduling.slot_rules import LessonDuration, LessonStart
 from app.geo import GeoPoint, Latitude, Longitude
 from app.languages import Language
 from app.pagination import CursorQuery

@@ -3,11 +3,11 @@ from datetime import timedelta
 from sqlalchemy.orm import selectinload
 from sqlmodel import col, select
 
-from app.bookings.expiry import apply_deadline
+from app.bookings.lifecycle.expiry import apply_deadline
 from app.bookings.models import Booking, BookingRequest, RescheduleRequest, RescheduleState
-from app.bookings.payment_notices import send_payment_reminder
-from app.bookings.reminders import send_lesson_reminder
-from app.bookings.reschedules import apply_reschedule_deadline
+from app.bookings.notices.payment_notices import send_payment_reminder
+from app.bookings.notices.reminders import send_lesson_reminder
+from app.bookings.rescheduling.reschedules import apply_reschedule_deadline
 from app.due_rows import DueRows, process_due_rows
 from app.jobs import PeriodicJob
 from app.runtime import Runtime

@@ -8,7 +8,7 @@ from sqlmodel import and_, col, or_, select
 
 from app.bookings.models import Booking, BookingRequest, Party
 from app.errors import ForbiddenError, NotFoundError
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 
 # `populate_existing` refreshes the rows that were loaded before a lock.

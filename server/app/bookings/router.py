@@ -5,18 +5,7 @@ from typing import Annotated
 from fastapi import APIRouter, Path, Query
 
 from app.auth.dependencies import CurrentUser
-from app.bookings import (
-    action_items,
-    answers,
-    cancellation,
-    lists,
-    quotes,
-    requests,
-    reschedule_previews,
-    reschedules,
-    service,
-    views,
-)
+from app.bookings import service
 from app.bookings.input_schemas import (
     AdvanceInput,
     BookingInput,
@@ -29,7 +18,11 @@ from app.bookings.input_schemas import (
     RescheduleInput,
     SeriesCancellationInput,
 )
+from app.bookings.lifecycle import cancellation
 from app.bookings.models import RescheduleRequest
+from app.bookings.presentation import action_items, lists, views
+from app.bookings.requesting import answers, quotes, requests
+from app.bookings.rescheduling import reschedule_previews, reschedules
 from app.bookings.schemas import (
     ActionItems,
     BookingDetail,

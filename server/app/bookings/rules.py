@@ -3,6 +3,7 @@
 from datetime import datetime, timedelta
 from enum import StrEnum
 
+from app.bookings.lifecycle.transitions import is_transition_allowed
 from app.bookings.models import (
     OPEN_STATUSES,
     ActorRole,
@@ -12,8 +13,11 @@ from app.bookings.models import (
     PaymentMethod,
 )
 from app.bookings.models import BookingStatus as Status
-from app.bookings.pricing import Settlement, calculate_full_refund, calculate_late_cancellation
-from app.bookings.transitions import is_transition_allowed
+from app.bookings.money.pricing import (
+    Settlement,
+    calculate_full_refund,
+    calculate_late_cancellation,
+)
 from app.clock import get_bangkok_date, get_bangkok_midnight
 
 REPLY_TIMEOUT = timedelta(hours=24)

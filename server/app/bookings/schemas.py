@@ -4,10 +4,10 @@ from datetime import datetime
 
 from pydantic import Field
 
-from app.bookings.actions import BookingAction
+from app.bookings.lifecycle.actions import BookingAction
 from app.bookings.models import ActorRole, BookingStatus, Party, PaymentMethod, RescheduleState
 from app.bookings.rules import CancellationRule, FreeCancellationChange
-from app.bookings.slot_obstacles import SlotObstacle
+from app.bookings.scheduling.slot_obstacles import SlotObstacle
 from app.languages import Language
 from app.learner_profiles.schemas import LearnerProfileItem
 from app.schemas import ApiModel

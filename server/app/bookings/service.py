@@ -2,22 +2,22 @@
 
 from sqlmodel import col, update
 
-from app.bookings.actors import Actor
-from app.bookings.continuation import offer_continuation_once
 from app.bookings.errors import AdvanceTooEarlyError, InvalidTransitionError
-from app.bookings.escrow import settle_booking
-from app.bookings.locking import lock_booking
+from app.bookings.lifecycle.actors import Actor
+from app.bookings.lifecycle.locking import lock_booking
+from app.bookings.lifecycle.transitions import change_status
 from app.bookings.models import ActorRole, Booking, BookingStatus, Party
-from app.bookings.notifications import notify_parties
-from app.bookings.pricing import calculate_completion
-from app.bookings.proposals import lapse_pending_reschedule
+from app.bookings.money.escrow import settle_booking
+from app.bookings.money.pricing import calculate_completion
+from app.bookings.notices.notifications import notify_parties
 from app.bookings.queries import ensure_party
+from app.bookings.requesting.continuation import offer_continuation_once
+from app.bookings.rescheduling.proposals import lapse_pending_reschedule
 from app.bookings.rules import get_advance_unlock_time, get_next_advance_status
-from app.bookings.transitions import change_status
 from app.ledger.receipts import issue_cash_receipt
 from app.notifications.kinds import NotificationKind
-from app.runtime import Transaction
 from app.teachers.models import TeacherProfile
+from app.transaction import Transaction
 from app.users.models import User
 
 NOTIFICATION_BY_ADVANCE_STATUS = {

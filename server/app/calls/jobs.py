@@ -7,7 +7,8 @@ from app.calls.models import Call
 from app.calls.state import lock_call, publish_to_participants
 from app.due_rows import DueRows, process_due_rows
 from app.jobs import PeriodicJob
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
+from app.transaction import Transaction
 
 
 def end_overdue_call(transaction: Transaction, call: Call) -> None:

@@ -1,7 +1,7 @@
 """Starts calls."""
 
 from app.auth.sessions import Identity
-from app.bookings.participants import load_participant
+from app.bookings.presentation.participants import load_participant
 from app.calls.errors import AlreadyInCallError, CallNotAllowedError
 from app.calls.events import CallIncomingEvent, CallRingingEvent
 from app.calls.frames import CallOfferFrame
@@ -12,7 +12,7 @@ from app.calls.views import build_call_detail
 from app.chat.membership import ensure_contactable, get_own_conversation
 from app.chat.messages import enforce_message_rate_limit
 from app.chat.models import CallKind, CallOutcome
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import get_user, lock_users
 

@@ -5,8 +5,9 @@ from app.integrations.protocols import PushSender
 from app.metrics import FAILED_DELIVERIES
 from app.notifications.device_tokens import list_device_tokens
 from app.notifications.kinds import Channel
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
 from app.texts import load_templates
+from app.transaction import Transaction
 from app.users.service import get_user
 
 

@@ -34,7 +34,7 @@ from app.calls.state import (
 )
 from app.chat.models import CallOutcome
 from app.errors import ForbiddenError, InvalidInputError
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 
 MAX_CANDIDATES_PER_PARTICIPANT = 200

@@ -12,7 +12,7 @@ from app.errors import NotFoundError
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
 from app.realtime.schemas import ServerEvent
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.service import lock_users
 
 RING_TIMEOUT = timedelta(seconds=45)

@@ -7,7 +7,7 @@ from datetime import timedelta
 from app.calls.offers import ensure_call_allowed
 from app.calls.schemas import IceServer
 from app.chat.membership import get_own_conversation
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 
 TURN_CREDENTIAL_LIFETIME = timedelta(hours=1)

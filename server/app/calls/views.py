@@ -5,7 +5,7 @@ from sqlmodel import col, select
 
 from app.calls.models import Call, CallParticipant
 from app.calls.schemas import CallDetail, CallMediaState, IceCandidate
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.schemas import UserSummary
 from app.users.service import get_user
 

@@ -2,9 +2,9 @@
 
 from sqlmodel import col, exists, select, tuple_
 
-from app.bookings.lists import find_next_booking
 from app.bookings.models import OPEN_STATUSES, Booking
-from app.bookings.participants import load_participant
+from app.bookings.presentation.lists import find_next_booking
+from app.bookings.presentation.participants import load_participant
 from app.bookings.queries import build_pair_condition
 from app.chat.errors import ConversationNotAllowedError
 from app.chat.history import build_chat_messages
@@ -18,8 +18,8 @@ from app.chat.schemas import (
     ConversationSummary,
 )
 from app.pagination import Page, PageOrder, fetch_page
-from app.runtime import Transaction
 from app.teachers.models import TeacherProfile, TeacherStatus
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import get_user, load_user_summaries, lock_users
 

@@ -9,7 +9,7 @@ from app.chat.schemas import CallEntry, ChatMessage, SequenceCursor
 from app.media.schemas import MediaView
 from app.media.service import load_media_views
 from app.pagination import Page, decode_cursor, encode_cursor
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.translation.schemas import TextTranslation
 from app.translation.service import AuthoredText, load_translations
 from app.users.models import User

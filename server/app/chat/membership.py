@@ -7,7 +7,7 @@ from app.chat.errors import RecipientUnavailableError
 from app.chat.models import Conversation, ConversationMember
 from app.errors import NotFoundError
 from app.realtime.schemas import ServerEvent
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 
 

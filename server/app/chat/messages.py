@@ -20,7 +20,7 @@ from app.media.models import MediaPurpose
 from app.media.service import attach_file, release_files
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.translation.cache import erase_text_translations
 from app.translation.schemas import TextTranslation
 from app.translation.service import NO_TRANSLATION

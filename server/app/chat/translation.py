@@ -4,7 +4,8 @@ from app.chat.events import MessageTranslatedEvent
 from app.chat.membership import publish_to_members
 from app.chat.models import Conversation, Message
 from app.integrations.protocols import Translation
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
+from app.transaction import Transaction
 from app.translation.attempts import call_translator, store_result
 from app.translation.cache import SourceText, build_translation
 from app.translation.models import CachedTranslation

@@ -7,7 +7,7 @@ from app.chat.membership import publish_to_members
 from app.chat.models import MISSED_CALL_OUTCOMES, Conversation, ConversationMember, Message
 from app.counts import MAX_BADGE_COUNT
 from app.notifications.inbox import mark_conversation_notifications_read
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.service import lock_users
 
 

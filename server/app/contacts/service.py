@@ -4,7 +4,7 @@ from app.blocks.models import Block
 from app.bookings.models import Booking
 from app.chat.models import ConversationMember
 from app.favourites.models import Favourite
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 
 def mark_contacts_affected(transaction: Transaction, user_id: str) -> None:

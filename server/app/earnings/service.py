@@ -6,7 +6,7 @@ from sqlmodel import col, select
 from app.clock import get_bangkok_date
 from app.earnings.schemas import EarningsPeriod, EarningsSummary
 from app.ledger.models import DailyEarning, Wallet
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 CHART_DAY_COUNT = 7
 CHART_MONTH_COUNT = 6

@@ -2,8 +2,8 @@ from sqlmodel import col, delete, select
 
 from app.favourites.models import Favourite
 from app.pagination import PageOrder, fetch_page
-from app.runtime import Transaction
 from app.teachers.service import get_bookable_teacher
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import IS_ACTIVE, lock_users
 

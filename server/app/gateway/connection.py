@@ -31,7 +31,8 @@ from app.gateway.transport import close_socket, receive_text, send_payload
 from app.metrics import OPEN_SOCKETS
 from app.realtime.bus import get_revocation_topic, get_user_topic
 from app.realtime.versions import load_versions
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
+from app.transaction import Transaction
 
 logger = structlog.get_logger()
 

@@ -4,7 +4,8 @@ from app.jobs import PeriodicJob
 from app.realtime.bus import get_user_topic
 from app.realtime.events import DataVersionsEvent, Versions
 from app.realtime.versions import load_versions
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
+from app.transaction import Transaction
 
 USER_BATCH_SIZE = 200
 

@@ -5,7 +5,7 @@ from sqlmodel import insert, select, update
 from app.database import EntityT, get_entity
 from app.errors import IdempotencyKeyReusedError
 from app.idempotency.models import RequestKey
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 
 def create_once(

@@ -5,7 +5,7 @@ from app.errors import InvalidInputError, NotFoundError
 from app.learner_profiles.errors import LearnerProfileLimitError, LearnerProfileUnavailableError
 from app.learner_profiles.models import LearnerProfile
 from app.learner_profiles.schemas import LearnerProfileInput, LearnerProfileItem
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.service import lock_users
 
 MAX_LEARNER_PROFILE_COUNT = 10

@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement
 from sqlmodel import and_, col, func, or_, select
 
 from app.ledger.models import EarningHold, Wallet
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 # A teacher who owes more than this cannot accept cash bookings.
 MAX_CASH_DEBT_SATANG = 200_000

@@ -5,7 +5,7 @@ from sqlmodel import Field, SQLModel, select
 
 from app.database import ID_LENGTH, TABLE_OPTIONS, SatangColumn, TimestampColumn, generate_id
 from app.ledger.models import ReceivedTransfer
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 
 class Receipt(SQLModel, table=True):

@@ -10,7 +10,7 @@ from app.ledger.models import WalletTxn, WalletTxnReason, WalletTxnType
 from app.ledger.sales import NO_SALE, Sale
 from app.realtime.bus import get_user_topic
 from app.realtime.schemas import ServerEvent
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 TYPE_BY_REASON = {
     WalletTxnReason.LESSON_PAYMENT: WalletTxnType.SPEND,

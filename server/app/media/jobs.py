@@ -6,7 +6,8 @@ from sqlmodel import col, select
 from app.jobs import PeriodicJob
 from app.media.models import MediaFile
 from app.media.storage import delete_file_directory, delete_stale_staging_directories
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
+from app.transaction import Transaction
 
 BATCH_SIZE = 100
 

@@ -13,7 +13,7 @@ from app.media.models import MediaFile, MediaKind, MediaPurpose, MediaVariant, g
 from app.media.schemas import DownloadQuery, MediaView
 from app.media.storage import link_file_directory
 from app.media.urls import build_file_url, verify_signature
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 
 

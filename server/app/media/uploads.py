@@ -25,7 +25,8 @@ from app.media.processing import detect_kind, process_file
 from app.media.schemas import MediaView
 from app.media.service import build_media_view
 from app.media.storage import create_staging_directory, publish_directory
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
+from app.transaction import Transaction
 from app.users.service import lock_users
 
 MAX_UPLOADS_PER_DAY = 200

@@ -8,7 +8,7 @@ from app.errors import NotFoundError
 from app.media.errors import MediaUrlExpiredError
 from app.media.models import MediaFile, MediaVariant
 from app.media.schemas import DownloadQuery
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 URL_LIFETIME_SECONDS = 60 * 60
 # A signed URL is the same throughout one window, so that a phone can cache the file by URL.

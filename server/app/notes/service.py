@@ -1,9 +1,9 @@
 from sqlmodel import col, delete, or_, select
 
-from app.bookings.learners import load_learner_profiles
 from app.bookings.models import Booking, BookingRequest, Party, RequestLearner
-from app.bookings.participants import load_participant
+from app.bookings.presentation.participants import load_participant
 from app.bookings.queries import ensure_party, get_own_booking
+from app.bookings.requesting.learners import load_learner_profiles
 from app.bookings.rules import accepts_lesson_note
 from app.chat.membership import ensure_contactable
 from app.media.models import MediaPurpose
@@ -15,7 +15,7 @@ from app.notes.schemas import BookingNote, LessonNoteDetail, LessonNoteInput, Le
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
 from app.pagination import Page, PageOrder, fetch_page
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.translation.cache import erase_text_translations
 from app.translation.service import AuthoredText, load_translations
 from app.users.models import User

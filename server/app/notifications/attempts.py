@@ -11,7 +11,8 @@ from sqlmodel import update
 from app.metrics import FAILED_DELIVERIES
 from app.notifications.kinds import Channel
 from app.notifications.models import Delivery
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
+from app.transaction import Transaction
 
 logger = structlog.get_logger()
 

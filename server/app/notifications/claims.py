@@ -16,7 +16,7 @@ from app.notifications.models import Delivery, Notification
 from app.notifications.preferences import load_opt_outs
 from app.notifications.rendering import render_notification
 from app.notifications.rules import RULES_BY_KIND
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import load_user_summaries
 

@@ -9,9 +9,9 @@ from app.notifications.links import build_target_url, build_unsubscribe_url
 from app.notifications.models import Notification
 from app.notifications.rendering import format_values, render_notification
 from app.notifications.rules import RULES_BY_KIND
-from app.runtime import Transaction
 from app.templating import render_html
 from app.texts import load_templates, render_texts
+from app.transaction import Transaction
 from app.users.models import User
 
 SMS_NAME_MAX_LENGTH = 24

@@ -6,7 +6,7 @@ from sqlmodel import col, delete, select
 from app.auth.sessions import Identity, lock_identity
 from app.notifications.models import DeviceToken
 from app.notifications.schemas import DeviceTokenInput
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 
 def register_device_token(

@@ -15,7 +15,7 @@ from app.notifications.rendering import render_notification
 from app.notifications.rules import RULES_BY_KIND
 from app.notifications.schemas import NotificationItem, NotificationTarget
 from app.pagination import Page, PageOrder, fetch_page
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.schemas import UserSummary
 from app.users.service import load_user_summaries, lock_users

@@ -9,7 +9,8 @@ from app.jobs import PeriodicJob
 from app.notifications.attempts import run_attempt
 from app.notifications.claims import claim_due_deliveries
 from app.notifications.models import Delivery, Notification
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
+from app.transaction import Transaction
 
 NOTIFICATION_RETENTION = timedelta(days=180)
 # The SMS limit counts the deliveries of one day.

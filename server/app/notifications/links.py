@@ -4,7 +4,7 @@ from app.digests import calculate_digest
 from app.notifications.kinds import NotificationGroup
 from app.notifications.models import Notification
 from app.notifications.rules import RULES_BY_KIND
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 
 def build_target_url(transaction: Transaction, notification: Notification) -> str | None:

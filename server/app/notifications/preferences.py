@@ -8,7 +8,7 @@ from app.notifications.kinds import Channel, NotificationGroup
 from app.notifications.models import NotificationOptOut
 from app.notifications.rules import RULES_BY_KIND
 from app.notifications.schemas import NotificationGroupSetting, NotificationSettings
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import Role, User
 from app.users.service import lock_users
 

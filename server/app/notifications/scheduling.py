@@ -11,7 +11,7 @@ from app.notifications.kinds import Channel, NotificationKind
 from app.notifications.models import Delivery, Notification
 from app.notifications.preferences import get_fallback_channel
 from app.notifications.rules import RULES_BY_KIND
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 
 # How long a notification must stay unread before it goes by e-mail or SMS.

@@ -15,7 +15,7 @@ from app.notifications.scheduling import (
     schedule_fallback,
     schedule_pushes,
 )
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.schemas import UserSummary
 from app.users.service import get_user

@@ -5,8 +5,8 @@ from sqlmodel import col, select
 from app.audit.models import StaffActionKind
 from app.audit.service import record_staff_action
 from app.bookings.models import PAYABLE_STATES
-from app.bookings.payment_quotes import split_payable_lessons
-from app.bookings.summaries import build_booking_summaries
+from app.bookings.money.payment_quotes import split_payable_lessons
+from app.bookings.presentation.summaries import build_booking_summaries
 from app.database import get_entity
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
@@ -24,7 +24,7 @@ from app.payments.schemas import (
 from app.payments.service import get_due_satang
 from app.payments.staff import build_admin_payments, confirm_payment, ensure_not_payer_or_teacher
 from app.payments.views import build_claim_view, refresh_payment
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import load_user_summaries
 

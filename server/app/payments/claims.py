@@ -13,7 +13,7 @@ from app.notifications.service import supersede_notifications
 from app.payments.errors import PaymentClaimLimitError
 from app.payments.locking import lock_payment
 from app.payments.models import Payment, PaymentClaim, PaymentClaimState, PaymentState
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 MAX_PENDING_CLAIMS = 10
 MAX_CLAIMS_PER_PAYMENT = 5

@@ -1,6 +1,6 @@
 """Staff record a repayment that arrived by an ordinary bank transfer, without a QR."""
 
-from app.bookings.locking import lock_user_with_deadlines
+from app.bookings.lifecycle.locking import lock_user_with_deadlines
 from app.bookings.rules import PAYMENT_TIMEOUT
 from app.ledger.balances import get_debt_satang
 from app.payments.errors import NothingDueError
@@ -8,7 +8,7 @@ from app.payments.models import Payment, PaymentState
 from app.payments.references import generate_reference
 from app.payments.schemas import BankTransferInput
 from app.payments.staff import confirm_payment
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import get_user
 

@@ -9,7 +9,8 @@ from app.jobs import PeriodicJob
 from app.payments.models import Payment, PaymentState
 from app.payments.polling import poll_payments
 from app.payments.providers import find_status_provider
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
+from app.transaction import Transaction
 
 # A saved QR never expires at the bank. A later transfer arrives by webhook or from staff.
 RECENT_PAYMENT_PERIOD = timedelta(hours=24)

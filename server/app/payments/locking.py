@@ -1,6 +1,6 @@
-from app.bookings.locking import lock_request_parties, lock_user_with_deadlines
+from app.bookings.lifecycle.locking import lock_request_parties, lock_user_with_deadlines
 from app.payments.models import Payment
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 
 def lock_payment(transaction: Transaction, payment: Payment) -> None:

@@ -14,7 +14,8 @@ from app.payments.references import normalize_reference
 from app.payments.schemas import PaymentDetail
 from app.payments.transfers import receive_transfer
 from app.payments.views import get_payment_detail
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
+from app.transaction import Transaction
 
 logger = structlog.get_logger()
 

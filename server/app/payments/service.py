@@ -4,12 +4,12 @@ from collections.abc import Sequence
 
 from sqlmodel import col, select
 
-from app.bookings.confirmation import confirm_request_if_paid
 from app.bookings.errors import BookingExpiredError, PaymentMethodUnavailableError
-from app.bookings.escrow import apply_wallet_credit
 from app.bookings.events import publish_booking_event
-from app.bookings.expiry import reopen_request
-from app.bookings.locking import lock_booking, lock_user_with_deadlines
+from app.bookings.lifecycle.confirmation import confirm_request_if_paid
+from app.bookings.lifecycle.expiry import reopen_request
+from app.bookings.lifecycle.locking import lock_booking, lock_user_with_deadlines
+from app.bookings.lifecycle.request_states import reset_deadline
 from app.bookings.models import (
     PAYABLE_STATES,
     Booking,
@@ -18,9 +18,9 @@ from app.bookings.models import (
     Party,
     RequestState,
 )
-from app.bookings.notifications import notify_party
+from app.bookings.money.escrow import apply_wallet_credit
+from app.bookings.notices.notifications import notify_party
 from app.bookings.queries import ensure_party
-from app.bookings.request_states import reset_deadline
 from app.bookings.rules import PAYMENT_TIMEOUT
 from app.ledger.balances import get_debt_satang
 from app.notifications.kinds import NotificationKind
@@ -28,7 +28,7 @@ from app.payments.claims import list_pending_claims
 from app.payments.errors import NothingDueError
 from app.payments.models import Payment, PaymentState
 from app.payments.references import generate_reference
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 
 

@@ -22,7 +22,7 @@ from app.payments.schemas import (
 )
 from app.payments.transfers import receive_transfer
 from app.payments.views import build_payment_summary
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import load_user_summaries
 

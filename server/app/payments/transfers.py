@@ -3,13 +3,13 @@
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import select
 
-from app.bookings.confirmation import confirm_request_if_paid
-from app.bookings.escrow import apply_transfer, apply_wallet_credit
 from app.bookings.events import publish_booking_event
-from app.bookings.expiry import reopen_request
+from app.bookings.lifecycle.confirmation import confirm_request_if_paid
+from app.bookings.lifecycle.expiry import reopen_request
 from app.bookings.models import BookingRequest, RequestState
-from app.bookings.notifications import notify_party
-from app.bookings.payment_quotes import quote_payment
+from app.bookings.money.escrow import apply_transfer, apply_wallet_credit
+from app.bookings.money.payment_quotes import quote_payment
+from app.bookings.notices.notifications import notify_party
 from app.database import get_entity
 from app.integrations.protocols import BankTransfer
 from app.ledger.balances import get_debt_satang
@@ -25,7 +25,7 @@ from app.payments.locking import lock_payment
 from app.payments.models import Payment, PaymentState
 from app.payments.references import normalize_reference
 from app.payments.service import find_pending_payment, update_pending_payment
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 
 def receive_transfer(

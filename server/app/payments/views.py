@@ -3,10 +3,10 @@
 import math
 from datetime import datetime
 
-from app.bookings.locking import apply_request_deadline
+from app.bookings.lifecycle.locking import apply_request_deadline
 from app.bookings.models import PAYABLE_STATES, Booking, BookingRequest
-from app.bookings.payment_quotes import split_payable_lessons
-from app.bookings.summaries import build_booking_summaries
+from app.bookings.money.payment_quotes import split_payable_lessons
+from app.bookings.presentation.summaries import build_booking_summaries
 from app.errors import NotFoundError
 from app.ledger.receipts import find_payment_receipt
 from app.media.service import load_media_views
@@ -22,7 +22,7 @@ from app.payments.schemas import (
     PaymentSummary,
 )
 from app.payments.service import get_due_satang, update_pending_payment
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.translation.service import load_translation
 from app.users.service import get_user
 

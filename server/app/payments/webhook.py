@@ -18,7 +18,7 @@ from app.payments.models import Payment
 from app.payments.references import normalize_reference
 from app.payments.schemas import PaymentWebhookInput
 from app.payments.transfers import receive_transfer
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 TIMESTAMP_TOLERANCE_SECONDS = 300
 

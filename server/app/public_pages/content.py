@@ -9,11 +9,11 @@ from sqlmodel import select
 from app.languages import Language
 from app.public_pages.models import PublicPage
 from app.public_pages.service import build_page_url
-from app.runtime import Transaction
 from app.teachers.models import TeacherProfile
 from app.teachers.profiles import list_subjects
 from app.teachers.service import IS_BOOKABLE
 from app.texts import format_baht, load_templates
+from app.transaction import Transaction
 from app.users.models import User
 
 

@@ -2,7 +2,7 @@ from sqlmodel import delete
 
 from app.public_pages.models import PublicPage
 from app.public_pages.schemas import PublicPageSetting
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.service import lock_users
 
 

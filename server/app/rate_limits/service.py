@@ -6,7 +6,7 @@ from sqlalchemy.dialects.mysql import insert
 
 from app.digests import calculate_digest
 from app.rate_limits.models import RequestLog
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 # A log keeps no older request, so no limit can have a longer window.
 LONGEST_WINDOW = timedelta(hours=1)

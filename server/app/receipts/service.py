@@ -10,7 +10,7 @@ from app.payments.models import Payment, PaymentClaimState, PaymentState
 from app.payments.providers import is_confirmation_automatic
 from app.receipts.schemas import BookingPayments, ReceiptView, UnconfirmedPayment
 from app.receipts.views import build_receipt_views
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 
 NEWEST_FIRST = PageOrder(col(Receipt.created_at), col(Receipt.id), descending=True)

@@ -10,7 +10,7 @@ from app.ledger.receipts import Receipt
 from app.payments.models import Payment, PaymentState
 from app.payments.schemas import PaymentPurpose
 from app.receipts.schemas import ReceiptLesson, ReceiptMethod, ReceiptView
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.schemas import UserSummary
 from app.users.service import load_user_summaries
 

@@ -31,7 +31,8 @@ from app.recovery.errors import (
 from app.recovery.models import IdentifierKind
 from app.recovery.notices import queue_change_notices
 from app.recovery.schemas import IdentifierChangeInput, IdentifierReplacementInput
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
+from app.transaction import Transaction
 from app.users.models import Role, User
 from app.users.schemas import UserAccount
 from app.users.service import get_user, lock_users

@@ -19,9 +19,10 @@ from app.notifications.attempts import (
 from app.notifications.claims import BATCH_SIZE
 from app.notifications.kinds import Channel
 from app.recovery.models import IdentifierChangeNotice, IdentifierKind
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
 from app.templating import render_html
 from app.texts import format_bangkok_date, format_bangkok_time, render_texts
+from app.transaction import Transaction
 from app.users.models import User
 
 

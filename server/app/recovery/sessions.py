@@ -6,7 +6,7 @@ from sqlmodel import select
 
 from app.auth.models import AuthSession
 from app.auth.sessions import Identity, lock_identity, revoke_session
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 
 def list_other_sessions(transaction: Transaction, identity: Identity) -> Sequence[AuthSession]:

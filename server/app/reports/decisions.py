@@ -5,7 +5,7 @@ from datetime import datetime
 from pydantic import Field
 
 from app.bookings.models import Booking
-from app.bookings.pricing import Settlement, calculate_settlement
+from app.bookings.money.pricing import Settlement, calculate_settlement
 from app.bookings.queries import get_own_booking
 from app.database import get_entity
 from app.errors import NotFoundError
@@ -14,9 +14,9 @@ from app.reports.models import Report, ReportResolution, ReportTargetKind
 from app.reports.resolution import BOOKING_RESOLUTIONS
 from app.reports.schemas import ReportSummary
 from app.reports.service import load_content_media
-from app.runtime import Transaction
 from app.schemas import ApiModel
 from app.teachers.models import Subject
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.schemas import UserSummary
 from app.users.service import get_user

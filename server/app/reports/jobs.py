@@ -4,15 +4,16 @@ from datetime import timedelta
 
 from sqlmodel import col, func, select, text
 
-from app.bookings.escrow import hold_earning
 from app.bookings.jobs import BOOKING_PARTY_COLUMNS
 from app.bookings.models import SLOT_HOLDING_STATUSES, Booking
+from app.bookings.money.escrow import hold_earning
 from app.database import PreciseDateTime
 from app.due_rows import DueRows, process_due_rows
 from app.jobs import PeriodicJob
 from app.media.service import release_files
 from app.reports.models import Report, ReportCategory, ReportTargetKind
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
+from app.transaction import Transaction
 
 COMPLETION_TIMEOUT_MIN = 24 * 60
 

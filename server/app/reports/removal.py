@@ -8,9 +8,9 @@ from app.reports.models import Report, ReportResolution, ReportTargetKind
 from app.reports.targets import find_published_bio
 from app.reviews.models import Review
 from app.reviews.service import hide_review
-from app.runtime import Transaction
 from app.teachers.models import PortfolioItem, TeacherProfile
 from app.teachers.portfolio import delete_portfolio_item, load_portfolio
+from app.transaction import Transaction
 from app.users.service import get_user
 
 

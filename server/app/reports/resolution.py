@@ -3,11 +3,11 @@
 from datetime import timedelta
 
 from app.audit.service import ensure_not_self_decision
-from app.bookings.escrow import release_earning
-from app.bookings.locking import lock_request
+from app.bookings.lifecycle.locking import lock_request
+from app.bookings.lifecycle.staff import resolve_booking
 from app.bookings.models import OPEN_STATUSES, Booking
-from app.bookings.pricing import Resolution
-from app.bookings.staff import resolve_booking
+from app.bookings.money.escrow import release_earning
+from app.bookings.money.pricing import Resolution
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
 from app.reports.errors import ReportAlreadyResolvedError, ResolutionNotAllowedError
@@ -21,7 +21,7 @@ from app.reports.models import (
 from app.reports.removal import list_removals
 from app.reports.service import list_open_reports_on
 from app.reviews.models import Review
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import get_user
 

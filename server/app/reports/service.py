@@ -2,8 +2,8 @@
 
 from sqlmodel import col, select, update
 
-from app.bookings.escrow import hold_earning
 from app.bookings.models import Booking
+from app.bookings.money.escrow import hold_earning
 from app.bookings.rules import REPORT_PERIOD, is_report_period_over, is_reportable
 from app.errors import InvalidInputError
 from app.media.schemas import MediaView
@@ -18,8 +18,8 @@ from app.reports.models import Report, ReportCategory, ReportState, ReportTarget
 from app.reports.schemas import ReportInput
 from app.reports.targets import lock_report_target
 from app.reviews.models import Review
-from app.runtime import Transaction
 from app.teachers.models import PortfolioItem
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import get_user
 

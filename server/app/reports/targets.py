@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from sqlmodel import col, select
 
-from app.bookings.locking import lock_booking
+from app.bookings.lifecycle.locking import lock_booking
 from app.bookings.models import Booking
 from app.chat.models import ConversationMember, Message
 from app.database import get_entity
@@ -12,8 +12,8 @@ from app.errors import NotFoundError
 from app.media.service import list_avatar_keys
 from app.reports.models import ReportTargetKind
 from app.reviews.models import Review
-from app.runtime import Transaction
 from app.teachers.models import PortfolioItem, TeacherProfile, TeacherStatus
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import get_user, lock_users
 

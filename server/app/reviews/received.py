@@ -6,8 +6,8 @@ from app.bookings.models import Party
 from app.bookings.queries import ensure_party, get_own_booking
 from app.reviews.schemas import TeacherReview
 from app.reviews.service import build_teacher_reviews, find_review
-from app.runtime import Transaction
 from app.schemas import ApiModel
+from app.transaction import Transaction
 from app.users.models import User
 
 

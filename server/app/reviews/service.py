@@ -2,7 +2,7 @@ from decimal import ROUND_HALF_UP, Decimal
 
 from sqlmodel import col, func, select
 
-from app.bookings.locking import lock_request
+from app.bookings.lifecycle.locking import lock_request
 from app.bookings.models import Booking, BookingStatus, BookingTab, Party
 from app.bookings.queries import ensure_party, get_own_booking
 from app.bookings.rules import is_review_editable
@@ -16,8 +16,8 @@ from app.reviews.errors import (
 )
 from app.reviews.models import Review
 from app.reviews.schemas import ReviewContent, ReviewInput, TeacherReview
-from app.runtime import Transaction
 from app.teachers.models import TeacherProfile
+from app.transaction import Transaction
 from app.translation.service import AuthoredText, load_translations
 from app.users.models import User
 from app.users.service import load_user_summaries

@@ -4,15 +4,15 @@ from collections import defaultdict
 from datetime import date, datetime, timedelta
 
 from app.availability.windows import generate_days
-from app.bookings.moves import list_following_lessons
 from app.bookings.queries import get_own_booking
-from app.bookings.slot_rules import StartRange, apply_notice
-from app.bookings.slots import list_free_slots
+from app.bookings.rescheduling.moves import list_following_lessons
+from app.bookings.scheduling.slot_rules import StartRange, apply_notice
+from app.bookings.scheduling.slots import list_free_slots
 from app.clock import get_bangkok_date, get_bangkok_midnight
 from app.errors import NotFoundError
-from app.runtime import Transaction
 from app.search.schemas import SlotCalendar, SlotCalendarQuery, SlotDay
 from app.teachers.models import TeacherProfile
+from app.transaction import Transaction
 from app.users.models import User
 
 

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 
 from app.availability.windows import Window, generate_days
-from app.bookings.slot_rules import MIN_DURATION_MIN, ONE_MINUTE, StartRange
+from app.bookings.scheduling.slot_rules import MIN_DURATION_MIN, ONE_MINUTE, StartRange
 from app.clock import get_bangkok_date, get_bangkok_midnight
 
 SEARCH_HORIZON = timedelta(days=14)

@@ -1,8 +1,8 @@
 from app.favourites.service import list_favourite_teacher_ids
 from app.pagination import Page
-from app.runtime import Transaction
 from app.search.items import load_teacher_items
 from app.search.schemas import FavouritesQuery, TeacherListItem
+from app.transaction import Transaction
 from app.users.models import User
 
 

@@ -3,15 +3,15 @@
 from sqlalchemy import bindparam, exists, select
 from sqlmodel import col
 
-from app.bookings.slot_rules import BOOKING_HORIZON, StartRange
-from app.bookings.slots import find_next_slots
+from app.bookings.scheduling.slot_rules import BOOKING_HORIZON, StartRange
+from app.bookings.scheduling.slots import find_next_slots
 from app.favourites.models import Favourite
 from app.geo import GeoPoint, calculate_distance_km
-from app.runtime import Transaction
 from app.search.schemas import OfferedSubject, TeacherListItem
 from app.subqueries import select_child_rows
 from app.teachers.models import TeacherProfile, TeacherSubject
 from app.teachers.service import IS_ID_CHECKED
+from app.transaction import Transaction
 from app.users.models import User
 
 SUBJECTS = select_child_rows(

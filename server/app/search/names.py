@@ -8,10 +8,10 @@ from sqlmodel import and_, col, or_, select
 from sqlmodel.sql.expression import SelectOfScalar
 
 from app.pagination import PAGE_SIZE, decode_cursor, encode_cursor
-from app.runtime import Transaction
 from app.schemas import ApiModel, EntityId
 from app.search.models import UserNameSuffix
 from app.search.name_keys import list_query_words
+from app.transaction import Transaction
 from app.users.models import User
 
 # Each word is a join, and MySQL's planning time grows exponentially with their number.

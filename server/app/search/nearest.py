@@ -12,12 +12,12 @@ from sqlalchemy import Integer, text, type_coerce
 from sqlmodel import col, func, select, tuple_
 
 from app.clock import get_bangkok_date
-from app.runtime import Transaction
 from app.schemas import ApiModel
 from app.search.bounds import EARTH_RADIUS_M, METRES_PER_KM, calculate_bounding_box
 from app.search.filters import list_filter_conditions
 from app.search.models import TeacherListing
 from app.search.schemas import MAX_SEARCH_RADIUS_KM, TeacherSearchQuery
+from app.transaction import Transaction
 
 MAX_SEARCH_RADIUS_M = MAX_SEARCH_RADIUS_KM * METRES_PER_KM
 # In a city this fills a page of one subject, and a further ring costs more than the extra rows.

@@ -1,9 +1,8 @@
 """A teacher's profile as learners see it."""
 
 from app.blocks.service import list_blocker_ids
-from app.bookings.quotes import list_payment_methods
+from app.bookings.requesting.quotes import list_payment_methods
 from app.geo import GeoPoint
-from app.runtime import Transaction
 from app.search.items import load_teacher_items
 from app.search.profile_schemas import (
     TeacherDetail,
@@ -15,6 +14,7 @@ from app.search.timetable import load_timetable
 from app.teachers.models import TeacherProfile
 from app.teachers.portfolio import load_portfolio
 from app.teachers.profiles import load_teaching_history
+from app.transaction import Transaction
 from app.translation.service import AuthoredText, load_translations
 from app.users.models import User
 

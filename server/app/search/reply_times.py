@@ -6,7 +6,7 @@ from datetime import timedelta
 from sqlmodel import col, desc, select
 
 from app.bookings.models import ActorRole, Booking, BookingRequest, BookingTransition
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 MIN_ANSWER_COUNT = 5
 RECENT_REQUEST_COUNT = 30

@@ -5,7 +5,7 @@ from pydantic import Field, model_validator
 
 from app.availability.schemas import DAYS_PER_WEEK
 from app.availability.windows import WHOLE_DAY, Window
-from app.bookings.slot_rules import LessonDuration
+from app.bookings.scheduling.slot_rules import LessonDuration
 from app.geo import GeoPoint, Latitude, Longitude
 from app.languages import Language
 from app.pagination import CursorQuery

@@ -3,11 +3,11 @@
 from typing import NamedTuple
 
 from app.pagination import PAGE_SIZE, Page, decode_cursor, encode_cursor
-from app.runtime import Transaction
 from app.search.day_periods import list_start_ranges
 from app.search.items import load_teacher_items
 from app.search.nearest import START_POSITION, SearchMatch, SearchPosition, find_nearest_teachers
 from app.search.schemas import TeacherListItem, TeacherSearchQuery
+from app.transaction import Transaction
 from app.users.models import User
 
 # Some of the teachers who work at the searched time are booked or away.

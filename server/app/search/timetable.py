@@ -2,13 +2,13 @@
 
 from datetime import datetime
 
-from app.bookings.slot_rules import ONE_MINUTE, StartRange, apply_notice
-from app.bookings.slots import list_free_slots
+from app.bookings.scheduling.slot_rules import ONE_MINUTE, StartRange, apply_notice
+from app.bookings.scheduling.slots import list_free_slots
 from app.clock import get_bangkok_date, get_bangkok_midnight
-from app.runtime import Transaction
 from app.search.day_periods import SEARCH_HORIZON, WINDOWS_BY_PERIOD, DayPeriod
 from app.search.profile_schemas import TimetableCell
 from app.teachers.models import TeacherProfile
+from app.transaction import Transaction
 
 LESSON_DURATION_MIN = 60
 

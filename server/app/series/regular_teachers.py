@@ -6,21 +6,21 @@ from datetime import datetime, time, timedelta
 
 from sqlmodel import col, func, or_, select, text
 
-from app.bookings.continuation import (
+from app.bookings.models import Booking, BookingTab
+from app.bookings.presentation.views import build_list_items
+from app.bookings.queries import reload_requests
+from app.bookings.requesting.continuation import (
     MAX_REMAINING_LESSON_COUNT,
     filter_continuable_requests,
     get_weekly_start,
 )
-from app.bookings.models import Booking, BookingTab
-from app.bookings.queries import reload_requests
 from app.bookings.rules import IN_PROGRESS_STATUSES
-from app.bookings.schedules import MAX_OCCUPIED_DURATION
+from app.bookings.scheduling.schedules import MAX_OCCUPIED_DURATION
 from app.bookings.schemas import BookingListItem
-from app.bookings.views import build_list_items
 from app.notes.models import LessonNote
-from app.runtime import Transaction
 from app.series.schemas import RegularTeacher
 from app.series.service import is_other_party_reachable
+from app.transaction import Transaction
 from app.translation.service import AuthoredText, load_translations
 from app.users.models import User
 

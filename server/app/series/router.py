@@ -1,9 +1,9 @@
 from fastapi import APIRouter
 
 from app.auth.dependencies import CurrentUser
-from app.bookings.continuation import plan_continuation
 from app.bookings.models import Party
 from app.bookings.queries import ensure_party, get_own_booking
+from app.bookings.requesting.continuation import plan_continuation
 from app.bookings.schemas import Continuation
 from app.dependencies import BookingIdPath, TransactionDep
 from app.pagination import Page

@@ -2,23 +2,23 @@ from datetime import datetime
 
 from sqlmodel import col, select
 
-from app.bookings.actions import BookingAction
-from app.bookings.continuation import (
+from app.bookings.lifecycle.actions import BookingAction
+from app.bookings.lifecycle.locking import apply_request_deadline
+from app.bookings.models import Booking
+from app.bookings.presentation.views import build_list_items
+from app.bookings.queries import get_own_booking
+from app.bookings.requesting.continuation import (
     count_remaining_lessons,
     filter_continuable_requests,
     get_weekly_start,
     is_same_weekly_time,
     plan_continuation,
 )
-from app.bookings.locking import apply_request_deadline
-from app.bookings.models import Booking
-from app.bookings.queries import get_own_booking
 from app.bookings.rules import list_remaining_lessons
 from app.bookings.schemas import BookingListItem
-from app.bookings.views import build_list_items
 from app.notes.models import LessonNote
-from app.runtime import Transaction
 from app.series.schemas import SeriesDetail, SeriesLessonItem
+from app.transaction import Transaction
 from app.translation.service import AuthoredText, load_translations
 from app.users.models import User
 

@@ -7,7 +7,6 @@ from sqlmodel import and_, case, col, desc, func, select
 from app.clock import get_bangkok_date, get_bangkok_midnight
 from app.ledger.models import WalletTxn, WalletTxnType
 from app.ledger.sales import IS_EARNING, POSTING_MONTH
-from app.runtime import Transaction
 from app.statements.schemas import (
     Statement,
     StatementAmounts,
@@ -15,6 +14,7 @@ from app.statements.schemas import (
     StatementMonth,
     YearSummary,
 )
+from app.transaction import Transaction
 from app.wallet.service import load_txn_bookings
 
 IS_WITHDRAWAL = col(WalletTxn.type) == WalletTxnType.WITHDRAWAL

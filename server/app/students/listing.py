@@ -9,11 +9,11 @@ from app.bookings.models import Booking, BookingRequest, BookingStatus, RequestL
 from app.learner_profiles.models import LearnerProfile
 from app.learner_profiles.schemas import LearnerProfileItem
 from app.pagination import PAGE_SIZE, Page, decode_cursor, encode_cursor
-from app.runtime import Transaction
 from app.schemas import ApiModel, EntityId
 from app.students.queries import ATTENDANCES, IS_BOOKED_OR_TAUGHT, STUDENT_ID
 from app.students.schemas import StudentGroup, StudentListItem, StudentListQuery
 from app.teachers.models import Subject
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import load_user_summaries
 

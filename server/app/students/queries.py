@@ -10,7 +10,7 @@ from app.learner_profiles.models import LearnerProfile
 from app.notes.models import LessonNote
 from app.notes.schemas import LessonNoteDetail
 from app.notes.service import build_note_details
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 
 # A booking for several learner profiles has one row for each.

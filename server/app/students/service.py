@@ -4,11 +4,11 @@ from datetime import datetime, timedelta
 
 from sqlmodel import col, func, select
 
-from app.bookings.continuation import suggest_continuation
-from app.bookings.locking import apply_user_deadlines
+from app.bookings.lifecycle.locking import apply_user_deadlines
 from app.bookings.models import Booking, BookingTab
-from app.bookings.participants import load_participant
-from app.bookings.views import build_list_items
+from app.bookings.presentation.participants import load_participant
+from app.bookings.presentation.views import build_list_items
+from app.bookings.requesting.continuation import suggest_continuation
 from app.chat.membership import ensure_contactable
 from app.errors import NotFoundError
 from app.notes.schemas import LessonNoteDetail
@@ -16,7 +16,6 @@ from app.notes.service import NEWEST_FIRST, build_note_details
 from app.notifications.kinds import NotificationKind
 from app.notifications.models import Notification
 from app.pagination import Page, fetch_page
-from app.runtime import Transaction
 from app.students.errors import SuggestionTooSoonError
 from app.students.listing import build_students, select_students
 from app.students.queries import (
@@ -27,6 +26,7 @@ from app.students.queries import (
     select_notes,
 )
 from app.students.schemas import StudentDetail
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import lock_users
 

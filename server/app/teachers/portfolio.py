@@ -5,10 +5,10 @@ from sqlmodel import col, select
 from app.errors import NotFoundError
 from app.media.models import MediaFile, MediaPurpose
 from app.media.service import attach_file, build_media_view, release_files
-from app.runtime import Transaction
 from app.teachers.errors import PortfolioFullError
 from app.teachers.models import PortfolioItem
 from app.teachers.schemas import PortfolioItemInput, PortfolioItemView
+from app.transaction import Transaction
 from app.users.service import lock_users
 
 MAX_PORTFOLIO_ITEMS = 30

@@ -2,7 +2,6 @@
 
 from sqlmodel import col, select
 
-from app.runtime import Transaction
 from app.teachers.models import TeacherProfile, TeacherSubject
 from app.teachers.portfolio import load_portfolio
 from app.teachers.schemas import (
@@ -12,6 +11,7 @@ from app.teachers.schemas import (
     TeacherProfileInput,
     TeachingHistoryEntry,
 )
+from app.transaction import Transaction
 from app.users.service import lock_users
 
 # A 0.005° grid has cells of about 550 m, too coarse to identify a home.

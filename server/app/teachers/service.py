@@ -1,8 +1,8 @@
 from sqlmodel import and_, col, select
 
 from app.errors import NotFoundError
-from app.runtime import Transaction
 from app.teachers.models import TeacherProfile, TeacherStatus
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import IS_ACTIVE
 

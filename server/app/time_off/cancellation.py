@@ -2,16 +2,16 @@
 
 from collections import defaultdict
 
-from app.bookings.actors import get_party_actor
-from app.bookings.answers import decline_lesson
-from app.bookings.cancellation import cancel_lesson
-from app.bookings.confirmation import reconcile_request
+from app.bookings.lifecycle.actors import get_party_actor
+from app.bookings.lifecycle.cancellation import cancel_lesson
+from app.bookings.lifecycle.confirmation import reconcile_request
 from app.bookings.models import Booking, BookingStatus
+from app.bookings.notices.series_notices import retarget_series_notifications
 from app.bookings.queries import reload_requests
-from app.bookings.series_notices import retarget_series_notifications
+from app.bookings.requesting.answers import decline_lesson
 from app.notifications.kinds import NotificationKind, NotificationTopic
 from app.notifications.service import notify_user, supersede_notifications
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 
 def cancel_covered_lessons(transaction: Transaction, lessons: list[Booking], message: str) -> None:

@@ -13,9 +13,9 @@ from app.availability.windows import (
     subtract_windows,
 )
 from app.bookings.models import OPEN_STATUSES, Booking, BookingStatus
-from app.bookings.slot_rules import BOOKING_HORIZON, MAX_DURATION_MIN, ONE_MINUTE
+from app.bookings.scheduling.slot_rules import BOOKING_HORIZON, MAX_DURATION_MIN, ONE_MINUTE
 from app.clock import get_bangkok_midnight
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 # A lesson that is being taught is finished or cancelled on its own.
 COVERABLE_STATUSES = [status for status in OPEN_STATUSES if status != BookingStatus.TEACHING]

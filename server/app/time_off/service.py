@@ -11,12 +11,11 @@ from app.availability.service import (
     get_availability,
     replace_availability,
 )
-from app.bookings.locking import apply_user_deadlines, lock_user_with_deadlines
+from app.bookings.lifecycle.locking import apply_user_deadlines, lock_user_with_deadlines
 from app.bookings.models import OPEN_STATUSES, Booking
-from app.bookings.views import build_list_items
+from app.bookings.presentation.views import build_list_items
 from app.clock import get_bangkok_date
 from app.errors import NotFoundError
-from app.runtime import Transaction
 from app.time_off.cancellation import cancel_covered_lessons
 from app.time_off.coverage import ClosedTime, find_closed_time, list_covered_lessons
 from app.time_off.errors import TimeOffPassedError, UnreviewedLessonsError
@@ -28,6 +27,7 @@ from app.time_off.schemas import (
     TimeOffPeriod,
     TimeOffResult,
 )
+from app.transaction import Transaction
 from app.users.models import User
 
 

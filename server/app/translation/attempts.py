@@ -7,7 +7,8 @@ import structlog
 from sqlmodel import col, select
 
 from app.integrations.protocols import Translation
-from app.runtime import BACKGROUND_TASK_TIMEOUT_SECONDS, Runtime, Transaction
+from app.runtime import Runtime
+from app.transaction import BACKGROUND_TASK_TIMEOUT_SECONDS, Transaction
 from app.translation.cache import build_translation, erase_author_translations
 from app.translation.events import TranslationUpdatedEvent
 from app.translation.models import CachedTranslation, TranslationState

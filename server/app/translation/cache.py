@@ -9,7 +9,7 @@ from sqlmodel import col, delete, select
 
 from app.database import generate_id
 from app.languages import Language
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.translation.models import CachedTranslation, TranslationState
 from app.translation.schemas import TextTranslation
 from app.writing_systems import is_probably_readable, is_too_short_to_detect

@@ -8,7 +8,8 @@ from sqlmodel import col, select
 
 from app.errors import NotFoundError
 from app.languages import Language
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
+from app.transaction import Transaction
 from app.translation.attempts import call_translator, is_attempt_due, start_attempt, store_result
 from app.translation.cache import SourceText, build_translation, load_entries, lock_entries
 from app.translation.models import CachedTranslation, TranslationState

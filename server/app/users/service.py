@@ -3,7 +3,7 @@ from collections.abc import Iterable
 from sqlmodel import and_, col, select
 
 from app.errors import NotFoundError, UnauthenticatedError
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.schemas import UserSummary
 

@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import get_user
 from app.wallet.errors import WithdrawalsHeldError

@@ -11,7 +11,8 @@ from app.database import TABLE_OPTIONS, TextColumn
 from app.jobs import PeriodicJob
 from app.ledger.models import WalletTxn
 from app.ledger.sales import IS_EARNING, POSTING_MONTH
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
+from app.transaction import Transaction
 from app.wallet.reconciliation import reconcile_ledger
 from app.wallet.schemas import LedgerReport, SalesMonth
 

@@ -6,8 +6,8 @@ from app.database import get_entity
 from app.ledger.balances import calculate_debt_satang
 from app.ledger.models import Wallet
 from app.pagination import Page, PageOrder, fetch_page
-from app.runtime import Transaction
 from app.teachers.models import TeacherProfile
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.schemas import UserSummary
 from app.users.service import load_user_summaries

@@ -5,7 +5,7 @@ from sqlalchemy.orm import Mapped
 from sqlmodel import col, func
 
 from app.ledger.models import EscrowEntry, FeeEntry, ReceivedTransfer, Wallet, WalletTxn
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.wallet.models import Withdrawal, WithdrawalState
 from app.wallet.schemas import LedgerReconciliation, LedgerTotals
 

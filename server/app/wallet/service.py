@@ -2,12 +2,12 @@
 
 from sqlmodel import case, col, desc, select
 
-from app.bookings.locking import apply_user_deadlines
+from app.bookings.lifecycle.locking import apply_user_deadlines
 from app.bookings.models import Booking, BookingRequest
 from app.ledger import balances
 from app.ledger.models import EarningHold, WalletTxn
 from app.pagination import Page, PageOrder, fetch_page
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 from app.users.schemas import UserSummary
 from app.wallet.holds import get_withdrawal_hold_end

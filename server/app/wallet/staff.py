@@ -4,14 +4,14 @@ from sqlmodel import col, exists, select
 
 from app.audit.models import StaffActionKind
 from app.audit.service import record_staff_action
-from app.bookings.locking import lock_user_with_deadlines
+from app.bookings.lifecycle.locking import lock_user_with_deadlines
 from app.database import get_entity
 from app.ledger.events import WalletUpdatedEvent
 from app.ledger.models import BANK_REFERENCE_MAX_LENGTH, WalletTxnReason
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
 from app.payments.references import normalize_reference
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import Role, User
 from app.users.service import get_user, lock_users
 from app.wallet.errors import (

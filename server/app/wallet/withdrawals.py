@@ -2,11 +2,11 @@
 
 from sqlmodel import col, update
 
-from app.bookings.locking import lock_user_with_deadlines
+from app.bookings.lifecycle.locking import lock_user_with_deadlines
 from app.ledger.balances import get_spendable_satang
 from app.ledger.models import WalletTxnReason
 from app.ledger.service import post_wallet_txn
-from app.runtime import Transaction
+from app.transaction import Transaction
 from app.users.models import User
 from app.wallet.errors import InsufficientBalanceError, WithdrawalBelowMinimumError
 from app.wallet.holds import ensure_withdrawals_not_held

@@ -3,14 +3,14 @@
 from datetime import datetime, time, timedelta
 
 from app.availability.windows import GRID_STEP_MIN
-from app.bookings.answers import accept_booking, decline_booking
-from app.bookings.cancellation import cancel_booking
 from app.bookings.input_schemas import BookingInput, CancellationInput, RescheduleInput
-from app.bookings.locking import apply_request_deadline
+from app.bookings.lifecycle.cancellation import cancel_booking
+from app.bookings.lifecycle.locking import apply_request_deadline
 from app.bookings.models import Booking, BookingStatus, PaymentMethod
-from app.bookings.pricing import calculate_total_satang
-from app.bookings.requests import create_booking
-from app.bookings.reschedules import propose_reschedule
+from app.bookings.money.pricing import calculate_total_satang
+from app.bookings.requesting.answers import accept_booking, decline_booking
+from app.bookings.requesting.requests import create_booking
+from app.bookings.rescheduling.reschedules import propose_reschedule
 from app.bookings.rules import ADVANCE_STATUSES, STATUS_SEQUENCES, calculate_refund_satang
 from app.bookings.service import advance_booking
 from app.database import generate_id

@@ -6,8 +6,8 @@ from pathlib import Path
 from app.addresses.schemas import SavedAddressInput
 from app.clock import get_bangkok_date, get_bangkok_midnight
 from app.media.models import MediaFile, MediaPurpose
-from app.runtime import Transaction
 from app.teachers.models import Subject, TeacherProfile, TeacherSubject
+from app.transaction import Transaction
 from app.users.models import User
 from dev.seed.files import import_file
 

@@ -6,7 +6,7 @@ from app.media.models import MediaFile, MediaPurpose
 from app.media.processing import detect_kind, process_file
 from app.media.storage import create_staging_directory, publish_directory
 from app.media.uploads import record_file
-from app.runtime import Transaction
+from app.transaction import Transaction
 
 
 def import_file(

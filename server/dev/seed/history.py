@@ -4,15 +4,15 @@ from dataclasses import dataclass
 from datetime import datetime, time
 from random import Random
 
-from app.bookings.actors import get_party_actor
-from app.bookings.confirmation import confirm_request
-from app.bookings.escrow import apply_transfer
+from app.bookings.lifecycle.actors import get_party_actor
+from app.bookings.lifecycle.confirmation import confirm_request
+from app.bookings.lifecycle.request_states import change_request_state
+from app.bookings.lifecycle.transitions import change_status, record_transition
 from app.bookings.models import Booking, BookingRequest, BookingStatus, PaymentMethod, RequestState
-from app.bookings.pricing import calculate_total_satang
-from app.bookings.request_states import change_request_state
+from app.bookings.money.escrow import apply_transfer
+from app.bookings.money.pricing import calculate_total_satang
 from app.bookings.rules import IN_PROGRESS_STATUSES
 from app.bookings.service import complete_lesson
-from app.bookings.transitions import change_status, record_transition
 from app.database import generate_id
 from app.geo import calculate_distance_km
 from app.ledger.models import ReceivedTransfer

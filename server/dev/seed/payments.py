@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from app.bookings.locking import apply_request_deadline
+from app.bookings.lifecycle.locking import apply_request_deadline
 from app.bookings.models import BookingStatus
 from app.media.models import MediaPurpose
 from app.payments.claims import claim_payment

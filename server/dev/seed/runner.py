@@ -9,8 +9,9 @@ import app.registry  # noqa: F401  (defines every table)
 from app.config import Settings
 from app.notifications.models import Delivery, Notification
 from app.public_pages.service import set_page_enabled
-from app.runtime import Runtime, Transaction
+from app.runtime import Runtime
 from app.search.indexing import register_search_indexing
+from app.transaction import Transaction
 from dev.fakes import CodeLog, create_dev_integrations
 from dev.logins import TEACHER_LOGIN
 from dev.seed.availability import seed_availability

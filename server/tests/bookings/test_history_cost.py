@@ -5,8 +5,8 @@ from sqlalchemy import insert, text
 
 from app.bookings.input_schemas import BookingInput
 from app.bookings.models import Booking, BookingRequest
-from app.bookings.requests import create_booking
-from app.bookings.views import build_booking_detail
+from app.bookings.presentation.views import build_booking_detail
+from app.bookings.requesting.requests import create_booking
 from app.database import generate_id
 from app.users.service import get_user
 from tests.bookings.helpers import build_booking_input, create_paid_booking

@@ -3,7 +3,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from app.bookings.models import Booking
-from app.bookings.pricing import (
+from app.bookings.money.pricing import (
     Resolution,
     calculate_fee_satang,
     calculate_late_cancellation,

@@ -3,10 +3,10 @@ from datetime import timedelta
 import pytest
 from sqlmodel import select
 
-from app.bookings import staff
 from app.bookings.errors import InvalidTransitionError
+from app.bookings.lifecycle import staff
 from app.bookings.models import Booking
-from app.bookings.pricing import Resolution
+from app.bookings.money.pricing import Resolution
 from app.ledger.models import DailyEarning
 from app.teachers.models import TeacherProfile
 from tests.bookings.helpers import (

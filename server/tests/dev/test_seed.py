@@ -5,8 +5,8 @@ from sqlmodel import or_, select
 
 from app.bookings.models import Booking, BookingRequest, BookingStatus, RequestLearner
 from app.bookings.rules import IN_PROGRESS_STATUSES
-from app.bookings.slot_rules import StartRange
-from app.bookings.slots import list_free_slots
+from app.bookings.scheduling.slot_rules import StartRange
+from app.bookings.scheduling.slots import list_free_slots
 from app.learner_profiles.models import LearnerProfile
 from app.media.formats import MediaProperties
 from app.media.models import MediaKind

@@ -5,8 +5,8 @@ import pytest
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import select
 
-from app.bookings.escrow import hold_earning, release_earning
 from app.bookings.models import Booking
+from app.bookings.money.escrow import hold_earning, release_earning
 from app.ledger.balances import get_spendable_satang
 from app.ledger.models import DailyEarning, WalletTxnReason
 from app.ledger.service import post_wallet_txn

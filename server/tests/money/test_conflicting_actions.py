@@ -7,7 +7,7 @@ import pytest
 
 from app.auth.sessions import authenticate_token
 from app.bookings.input_schemas import BookingInput
-from app.bookings.requests import create_booking
+from app.bookings.requesting.requests import create_booking
 from app.errors import UnauthenticatedError
 from tests.admin.helpers import suspend_user
 from tests.bookings import helpers as bookings

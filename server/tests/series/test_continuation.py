@@ -1,7 +1,7 @@
 import pytest
 
-from app.bookings.continuation import suggest_continuation
 from app.bookings.models import Booking
+from app.bookings.requesting.continuation import suggest_continuation
 from tests.blocks.helpers import block_user
 from tests.bookings.helpers import (
     create_booking,

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from app.bookings.slot_obstacles import load_obstacles
+from app.bookings.scheduling.slot_obstacles import load_obstacles
 from tests.availability.helpers import MONDAY, build_blocked_day, build_rule, put_availability
 from tests.factories import ALL_HOURS, create_teacher, insert_booking
 from tests.helpers import START_TIME, parse_bangkok_time, read_error, run_transaction

@@ -7,9 +7,14 @@ from hypothesis import strategies as st
 
 from app.availability.windows import WHOLE_DAY, Window, WorkingHours
 from app.bookings.models import Booking
-from app.bookings.moves import Move, mark_obstacles
-from app.bookings.slot_obstacles import find_obstacle
-from app.bookings.slot_rules import Schedule, StartRange, generate_free_slots, list_occupied_steps
+from app.bookings.rescheduling.moves import Move, mark_obstacles
+from app.bookings.scheduling.slot_obstacles import find_obstacle
+from app.bookings.scheduling.slot_rules import (
+    Schedule,
+    StartRange,
+    generate_free_slots,
+    list_occupied_steps,
+)
 from app.clock import BANGKOK_TIMEZONE
 from tests.helpers import parse_bangkok_time
 

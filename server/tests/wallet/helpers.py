@@ -1,6 +1,6 @@
 from sqlmodel import select
 
-from app.bookings.locking import apply_user_deadlines
+from app.bookings.lifecycle.locking import apply_user_deadlines
 from app.database import generate_id
 from app.ledger import balances
 from app.ledger.models import ReceivedTransfer, WalletTxn, WalletTxnReason

@@ -7,7 +7,7 @@ import type { MapAdapter, MapViewProps } from '@/adapters/map';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Stack';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { isSamePoint } from '@/utils/maps';
 
 import { BangkokDrawing } from './BangkokDrawing';

@@ -9,8 +9,8 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { ClosingPayoutSheet } from '@/components/wallet/ClosingPayoutSheet';
 import { WithdrawalHoldNotice } from '@/components/wallet/WithdrawalHoldNotice';
-import { useDeleteAccountMutation } from '@/hooks/useAccount';
-import { useWalletQuery } from '@/hooks/useWallet';
+import { useDeleteAccountMutation } from '@/hooks/account/useAccount';
+import { useWalletQuery } from '@/hooks/money/useWallet';
 
 import { DeletionRefusal, isDeletionRefusal } from './DeletionRefusal';
 

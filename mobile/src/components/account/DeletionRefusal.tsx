@@ -8,9 +8,9 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useAppMode } from '@/hooks/useAppMode';
-import { useSupportContact } from '@/hooks/useSupportContact';
+import { useAppMode } from '@/hooks/account/useAppMode';
+import { useSupportContact } from '@/hooks/safety/useSupportContact';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { setPrefersLearning } from '@/store/appMode';
 
 type RefusalCode = Extract<ErrorCode, `account_has_${string}`>;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { IdentifierKind, UserAccount } from '@/api/generated';
 import { ListRow } from '@/components/ui/ListRow';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useIdentifierRules } from '@/hooks/useIdentifierRules';
+import { useIdentifierRules } from '@/hooks/account/useIdentifierRules';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { formatIdentifier } from '@/utils/identifiers';
 
 interface IdentifierRowsProps {

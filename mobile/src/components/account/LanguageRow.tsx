@@ -5,7 +5,7 @@ import type { Language } from '@/api/generated';
 import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { NATIVE_LANGUAGE_NAMES } from '@/constants/languages';
-import { useUpdateAccountMutation } from '@/hooks/useAccount';
+import { useUpdateAccountMutation } from '@/hooks/account/useAccount';
 import { useLanguage } from '@/store/language';
 
 import { LanguageSheet } from './LanguageSheet';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ArtworkName } from '@/constants/artwork';
-import { type AppMode, useAppMode } from '@/hooks/useAppMode';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { type AppMode, useAppMode } from '@/hooks/account/useAppMode';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { setPrefersLearning } from '@/store/appMode';
 import { showSnackbar } from '@/store/snackbar';
 

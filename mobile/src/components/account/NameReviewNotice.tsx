@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { useTeacherApplicationQuery } from '@/hooks/useTeacherApplication';
+import { useTeacherApplicationQuery } from '@/hooks/teaching/useTeacherApplication';
 
 /** Tells an approved teacher that staff check a new name, and how that check stands. */
 export function NameReviewNotice(): ReactElement | null {

@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { InlineQueryState } from '@/components/ui/InlineQueryState';
 import { ListRow } from '@/components/ui/ListRow';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { useOtherSessionsQuery, useRevokeOtherSessionsMutation } from '@/hooks/useRecovery';
+import { useOtherSessionsQuery, useRevokeOtherSessionsMutation } from '@/hooks/account/useRecovery';
 import { requestConfirmation } from '@/store/confirmation';
 import { showSnackbar } from '@/store/snackbar';
 

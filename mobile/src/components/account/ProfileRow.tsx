@@ -9,8 +9,8 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 export function ProfileRow(): ReactElement {
   const { t } = useTranslation();

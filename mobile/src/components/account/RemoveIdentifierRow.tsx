@@ -5,9 +5,9 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import type { IdentifierKind } from '@/api/generated';
 import { ListRow } from '@/components/ui/ListRow';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useIdentifierRules } from '@/hooks/useIdentifierRules';
-import { useRemoveIdentifierMutation } from '@/hooks/useRecovery';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useIdentifierRules } from '@/hooks/account/useIdentifierRules';
+import { useRemoveIdentifierMutation } from '@/hooks/account/useRecovery';
 import { requestConfirmation } from '@/store/confirmation';
 import { formatIdentifier } from '@/utils/identifiers';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useSignOutMutation } from '@/hooks/useAuth';
+import { useSignOutMutation } from '@/hooks/account/useAuth';
 import { requestConfirmation } from '@/store/confirmation';
 import { useUnsentMessageCount } from '@/store/outbox';
 

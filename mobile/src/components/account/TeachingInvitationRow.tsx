@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useTeacherApplicationQuery } from '@/hooks/useTeacherApplication';
+import { useTeacherApplicationQuery } from '@/hooks/teaching/useTeacherApplication';
 
 /** Invites a learner to apply, and then shows the application's status. */
 export function TeachingInvitationRow(): ReactElement {

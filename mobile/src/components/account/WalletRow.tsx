@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useWalletQuery } from '@/hooks/useWallet';
+import { useWalletQuery } from '@/hooks/money/useWallet';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 export function WalletRow(): ReactElement {
   const { t } = useTranslation();

@@ -8,8 +8,11 @@ import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useDeleteAddressMutation, useSaveAddressMutation } from '@/hooks/useSavedAddresses';
+import {
+  useDeleteAddressMutation,
+  useSaveAddressMutation,
+} from '@/hooks/learners/useSavedAddresses';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { requestConfirmation } from '@/store/confirmation';
 import { showSnackbar } from '@/store/snackbar';
 import { type AddressFormValues, buildAddress, buildAddressFormValues } from '@/utils/addresses';

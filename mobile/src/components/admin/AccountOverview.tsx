@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { AmountCard } from '@/components/wallet/AmountCard';
 import { WithdrawalHoldNotice } from '@/components/wallet/WithdrawalHoldNotice';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { getBangkokDate } from '@/utils/dates';
 
 import { AccountIdentifiers } from './AccountIdentifiers';

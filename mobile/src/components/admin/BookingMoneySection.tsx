@@ -6,7 +6,7 @@ import { AmountLine } from '@/components/finance/AmountLine';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { AmountRow } from '@/components/wallet/AmountRow';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 export function BookingMoneySection({ booking }: { booking: StaffBookingDetail }): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import type { StaffReview } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { useHideReviewMutation } from '@/hooks/useAdminMutations';
+import { useHideReviewMutation } from '@/hooks/admin/useAdminMutations';
 
 import { ReasonSheet } from './ReasonSheet';
 import { ReviewCard } from './ReviewCard';

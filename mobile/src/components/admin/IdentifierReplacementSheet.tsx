@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
-import { useReplaceIdentifierMutation } from '@/hooks/useAdminMutations';
+import { useReplaceIdentifierMutation } from '@/hooks/admin/useAdminMutations';
 import { showSnackbar } from '@/store/snackbar';
 import { formatIdentifier, parseIdentifier } from '@/utils/identifiers';
 

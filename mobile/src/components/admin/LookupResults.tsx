@@ -8,8 +8,8 @@ import { StaffWithdrawalRow } from '@/components/finance/StaffWithdrawalRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { useReferenceSearchQuery, useUserSearchQuery } from '@/hooks/useAdmin';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useReferenceSearchQuery, useUserSearchQuery } from '@/hooks/admin/useAdmin';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { formatIdentifier } from '@/utils/identifiers';
 import { normalizeLookupTerm } from '@/utils/lookup';
 

@@ -8,8 +8,8 @@ import { DocumentGallery } from '@/components/application/DocumentGallery';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column } from '@/components/ui/Stack';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { type NameDecision, useNameDecisionMutation } from '@/hooks/useNameChanges';
+import { type NameDecision, useNameDecisionMutation } from '@/hooks/admin/useNameChanges';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { requestConfirmation } from '@/store/confirmation';
 import { showSnackbar } from '@/store/snackbar';
 

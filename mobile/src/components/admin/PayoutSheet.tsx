@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { StaffUserDetail } from '@/api/generated';
 import { BalancePayoutSheet } from '@/components/wallet/BalancePayoutSheet';
-import { usePayoutMutation } from '@/hooks/useAdminMutations';
-import { useFormatters } from '@/hooks/useFormatters';
+import { usePayoutMutation } from '@/hooks/admin/useAdminMutations';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface PayoutSheetProps {
   user: StaffUserDetail;

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
-import type { StaffMutation } from '@/hooks/useAdminMutations';
+import type { StaffMutation } from '@/hooks/admin/useAdminMutations';
 import { showSnackbar } from '@/store/snackbar';
 
 import { ReasonField } from './ReasonField';

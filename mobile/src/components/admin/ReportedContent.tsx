@@ -7,7 +7,7 @@ import { ContentCopyCard } from '@/components/safety/ContentCopyCard';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useLiveTranslation } from '@/store/translations';
 
 import { ReviewCard } from './ReviewCard';

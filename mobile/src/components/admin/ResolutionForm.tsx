@@ -13,9 +13,9 @@ import { RadioRow } from '@/components/ui/RadioRow';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stack';
-import { useResolveReportMutation } from '@/hooks/useAdminMutations';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useResolveReportMutation } from '@/hooks/admin/useAdminMutations';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { requestConfirmation } from '@/store/confirmation';
 import { showSnackbar } from '@/store/snackbar';
 

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 export function ReviewCard({ review }: { review: StaffReview }): ReactElement {
   const { t } = useTranslation();

@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
 import { createEnumTable } from '@/constants/enumTable';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 const ACTION_ICONS = createEnumTable<StaffActionKind, IconCircleProps>({
   unknown: { icon: 'ellipsis-horizontal', tone: 'neutral' },

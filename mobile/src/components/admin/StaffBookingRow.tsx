@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { AmountRow } from '@/components/wallet/AmountRow';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 /** Unlike `BookingRow`, it names both parties, because the viewer is neither. */
 export function StaffBookingRow({ booking }: { booking: BookingSummary }): ReactElement {

@@ -7,7 +7,7 @@ import { Artwork } from '@/components/ui/Artwork';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { getBangkokDate } from '@/utils/dates';
 
 export function StaffLessonCard({ booking }: { booking: BookingSummary }): ReactElement {

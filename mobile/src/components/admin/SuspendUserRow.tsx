@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useStaffUserQuery } from '@/hooks/useAdmin';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useStaffUserQuery } from '@/hooks/admin/useAdmin';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { SuspendSheet } from './SuspensionSheets';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { StaffUserDetail } from '@/api/generated';
 import { Text } from '@/components/ui/Text';
-import { useRestoreUserMutation, useSuspendUserMutation } from '@/hooks/useAdminMutations';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useRestoreUserMutation, useSuspendUserMutation } from '@/hooks/admin/useAdminMutations';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { Consequence } from './Consequence';
 import { ReasonSheet } from './ReasonSheet';

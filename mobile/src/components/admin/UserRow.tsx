@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { UserSummary } from '@/api/generated';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface UserRowProps extends Pick<ListRowProps, 'subtitle' | 'trailing'> {
   user: UserSummary;

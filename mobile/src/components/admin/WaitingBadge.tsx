@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
 import { DAY_MS, getTimestamp, type Instant } from '@/utils/dates';
 
 const OVERDUE_THRESHOLD_MS = 2 * DAY_MS;

@@ -8,8 +8,8 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 interface WorkSamplePickerProps {
   samples: PortfolioItemView[];

@@ -3,7 +3,7 @@ import { type PropsWithChildren, type ReactElement, useState } from 'react';
 
 import type { UserAccount } from '@/api/generated';
 import { createPersistOptions, createQueryClient } from '@/api/queryClient';
-import { CurrentUserContext } from '@/hooks/useCurrentUser';
+import { CurrentUserContext } from '@/hooks/account/useCurrentUser';
 
 import { AppErrorBoundary } from './ErrorBoundary';
 

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { NotificationBannerHost } from '@/components/notifications/NotificationBannerHost';
-import { useCallEvents } from '@/hooks/useCalls';
-import { useChatSync } from '@/hooks/useChatSync';
-import { useDataSync } from '@/hooks/useDataSync';
-import { useNotificationEvents } from '@/hooks/useNotificationEvents';
-import { useOfflinePreload } from '@/hooks/useOfflinePreload';
-import { useScreenRefresh } from '@/hooks/useScreenRefresh';
-import { useSessionSync } from '@/hooks/useSessionSync';
-import { useTranslationEvents } from '@/hooks/useTranslatedTexts';
+import { useSessionSync } from '@/hooks/account/useSessionSync';
+import { useCallEvents } from '@/hooks/chat/useCalls';
+import { useChatSync } from '@/hooks/chat/useChatSync';
+import { useDataSync } from '@/hooks/data/useDataSync';
+import { useOfflinePreload } from '@/hooks/data/useOfflinePreload';
+import { useScreenRefresh } from '@/hooks/data/useScreenRefresh';
+import { useNotificationEvents } from '@/hooks/notifications/useNotificationEvents';
+import { useTranslationEvents } from '@/hooks/ui/useTranslatedTexts';
 
 /** What runs for the whole signed-in session, whichever screen is open. */
 export function SessionEffects({ token }: { token: string }): ReactNode {

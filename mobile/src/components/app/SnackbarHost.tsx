@@ -5,7 +5,7 @@ import { Snackbar } from 'react-native-paper';
 
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { hideSnackbar, useSnackbarStore } from '@/store/snackbar';
 
 const DURATION_MS = 5000;

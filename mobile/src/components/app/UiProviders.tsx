@@ -6,7 +6,7 @@ import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { PAPER_THEMES } from '@/constants/theme';
-import { ColorSchemeContext } from '@/hooks/useTheme';
+import { ColorSchemeContext } from '@/hooks/ui/useTheme';
 
 export function UiProviders({ children }: PropsWithChildren): ReactElement {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';

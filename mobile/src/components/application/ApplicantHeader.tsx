@@ -5,7 +5,7 @@ import type { ApplicationReviewDetail } from '@/api/generated';
 import { UserRow } from '@/components/admin/UserRow';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { formatIdentifier } from '@/utils/identifiers';
 
 export function ApplicantHeader({

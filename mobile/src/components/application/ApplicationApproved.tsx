@@ -10,7 +10,7 @@ import { Footer } from '@/components/ui/Footer';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionLabel';
-import { useStartTeachingMutation } from '@/hooks/useTeacherApplication';
+import { useStartTeachingMutation } from '@/hooks/teaching/useTeacherApplication';
 import { useUnsentValues } from '@/store/applicationDraft';
 
 import { UnsentChangesCard } from './UnsentChangesCard';

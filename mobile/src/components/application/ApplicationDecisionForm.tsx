@@ -15,9 +15,9 @@ import { SPACING } from '@/constants/theme';
 import {
   type ApplicationDecision,
   useApplicationDecisionMutation,
-} from '@/hooks/useApplicationReview';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFormatters } from '@/hooks/useFormatters';
+} from '@/hooks/admin/useApplicationReview';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { requestConfirmation } from '@/store/confirmation';
 import { showSnackbar } from '@/store/snackbar';
 

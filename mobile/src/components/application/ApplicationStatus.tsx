@@ -12,8 +12,8 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useColors } from '@/hooks/useTheme';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useColors } from '@/hooks/ui/useTheme';
 import { useHasUnsentChanges } from '@/store/applicationDraft';
 
 import { DocumentGallery } from './DocumentGallery';

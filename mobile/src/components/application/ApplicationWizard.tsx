@@ -6,7 +6,7 @@ import type { DocumentKind, PaymentMethod, TeacherApplication } from '@/api/gene
 import { AboutFields } from '@/components/teacherForm/AboutFields';
 import { OfferFields } from '@/components/teacherForm/OfferFields';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
-import { type UploadQueue, useUploads } from '@/hooks/useUploads';
+import { type UploadQueue, useUploads } from '@/hooks/media/useUploads';
 import {
   addDraftDocument,
   APPLICATION_STEPS,

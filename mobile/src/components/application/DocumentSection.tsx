@@ -11,8 +11,8 @@ import { Artwork } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Column } from '@/components/ui/Stack';
-import { requestCameraAccess } from '@/hooks/useMediaPicker';
-import type { UploadQueue } from '@/hooks/useUploads';
+import { requestCameraAccess } from '@/hooks/media/useMediaPicker';
+import type { UploadQueue } from '@/hooks/media/useUploads';
 import { type DraftDocument, removeDraftDocument } from '@/store/applicationDraft';
 import type { LocalFile } from '@/utils/media';
 

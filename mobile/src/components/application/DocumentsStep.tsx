@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorMessage, Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stack';
-import type { UploadQueue } from '@/hooks/useUploads';
+import type { UploadQueue } from '@/hooks/media/useUploads';
 import { type DraftDocument, updateApplicationDraft } from '@/store/applicationDraft';
 
 import { DocumentSection } from './DocumentSection';

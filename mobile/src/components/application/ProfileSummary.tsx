@@ -12,8 +12,8 @@ import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { listAcceptedPaymentMethods } from '@/utils/teacherForm';
 import { formatAgeGroups, formatLanguages } from '@/utils/teachers';
 

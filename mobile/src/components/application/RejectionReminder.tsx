@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { SPACING } from '@/constants/theme';
-import { useTeacherApplicationQuery } from '@/hooks/useTeacherApplication';
+import { useTeacherApplicationQuery } from '@/hooks/teaching/useTeacherApplication';
 
 /** Keeps the reason for a rejection in view while the applicant corrects their answers. */
 export function RejectionReminder(): ReactElement | null {

@@ -9,9 +9,9 @@ import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionLabel';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useSubmitApplicationMutation } from '@/hooks/useTeacherApplication';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useSubmitApplicationMutation } from '@/hooks/teaching/useTeacherApplication';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import {
   type ApplicationStep,
   type DraftDocument,

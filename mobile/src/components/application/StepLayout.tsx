@@ -7,9 +7,9 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useTeacherApplicationQuery } from '@/hooks/useTeacherApplication';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useTeacherApplicationQuery } from '@/hooks/teaching/useTeacherApplication';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import {
   APPLICATION_STEPS,
   type ApplicationStep,

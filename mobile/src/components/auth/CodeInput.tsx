@@ -5,8 +5,8 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/theme';
-import { useDirection } from '@/hooks/useDirection';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useDirection } from '@/hooks/ui/useDirection';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { CODE_LENGTH, extractCode } from '@/utils/signInCodes';
 
 interface CodeInputProps {

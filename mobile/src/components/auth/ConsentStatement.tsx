@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useServerConfigQuery } from '@/hooks/useServerConfig';
+import { useServerConfigQuery } from '@/hooks/data/useServerConfig';
 
 export function ConsentStatement(): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { isNetworkError } from '@/api/errors';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
-import { useRequestCodeMutation } from '@/hooks/useAuth';
+import { useRequestCodeMutation } from '@/hooks/account/useAuth';
 import type { CodeRequest } from '@/navigation/types';
 import { type IdentifierFieldKind, parseIdentifier } from '@/utils/identifiers';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useRemainingSeconds } from '@/hooks/useRemainingSeconds';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useRemainingSeconds } from '@/hooks/ui/useRemainingSeconds';
 import { formatMinutesAndSeconds } from '@/utils/numberFormatters';
 
 interface RateLimitNoticeProps {

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
-import { useRemainingSeconds } from '@/hooks/useRemainingSeconds';
+import { useRemainingSeconds } from '@/hooks/ui/useRemainingSeconds';
 import { formatMinutesAndSeconds } from '@/utils/numberFormatters';
 
 interface ResendButtonProps {

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/theme';
-import { useDirection } from '@/hooks/useDirection';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useDirection } from '@/hooks/ui/useDirection';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 const BAR_HEIGHTS = [14, 30, 20, 36];
 

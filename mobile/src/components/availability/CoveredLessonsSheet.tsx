@@ -15,8 +15,8 @@ import {
   type HoursChange,
   useCoveredLessonsQuery,
   useSaveHoursMutation,
-} from '@/hooks/useAvailability';
-import { useFormatters } from '@/hooks/useFormatters';
+} from '@/hooks/teaching/useAvailability';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { showSnackbar } from '@/store/snackbar';
 import { MAX_CLOSING_REASON_LENGTH } from '@/utils/bookings';
 

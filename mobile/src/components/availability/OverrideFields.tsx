@@ -7,8 +7,8 @@ import { DateDialog } from '@/components/ui/PickerDialog';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
 import { countDays, type DateOverride, OVERRIDE_KINDS } from '@/utils/dateOverrides';
 import { addDays, getBangkokDate } from '@/utils/dates';
 

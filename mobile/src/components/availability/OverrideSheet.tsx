@@ -14,7 +14,7 @@ import {
   NO_DECISIONS,
   useAvailabilityQuery,
   useSaveHoursMutation,
-} from '@/hooks/useAvailability';
+} from '@/hooks/teaching/useAvailability';
 import { showSnackbar } from '@/store/snackbar';
 import {
   addOverride,

@@ -6,8 +6,8 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useIsWindowNarrow } from '@/hooks/useIsWindowNarrow';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useIsWindowNarrow } from '@/hooks/ui/useIsWindowNarrow';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 interface PickerFieldProps {
   label: string;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { findShortWindow, type TimeWindow } from '@/utils/timeWindows';
 
 /** Renders nothing while a lesson fits in each of one day's `windows`. */

@@ -11,7 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { toggleItem } from '@/utils/arrays';
 import { appendWindow, isValidWindow, type TimeWindow } from '@/utils/timeWindows';
 import { getWeekdayDate, WEEKDAYS } from '@/utils/weeklyHours';

@@ -2,8 +2,8 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SectionHeader } from '@/components/ui/SectionLabel';
-import type { AvailabilityEditor } from '@/hooks/useAvailability';
-import { useFormatters } from '@/hooks/useFormatters';
+import type { AvailabilityEditor } from '@/hooks/teaching/useAvailability';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { showSnackbar } from '@/store/snackbar';
 import { DEFAULT_WINDOW, type TimeWindow } from '@/utils/timeWindows';
 import { getWeekdayDate, listWindows, replaceWindows, WEEKDAYS } from '@/utils/weeklyHours';

@@ -5,7 +5,7 @@ import { getAdapters } from '@/adapters/registry';
 import { showError } from '@/api/errors';
 import type { BookingDetail } from '@/api/generated';
 import { ListRow } from '@/components/ui/ListRow';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { openPhoneSettings } from '@/store/phoneSettings';
 import { showSnackbar } from '@/store/snackbar';
 import { getOtherParty } from '@/utils/bookings';

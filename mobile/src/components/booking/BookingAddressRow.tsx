@@ -11,9 +11,9 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { createThemedStyles } from '@/hooks/useTheme';
-import { useTranslatedTexts } from '@/hooks/useTranslatedTexts';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
+import { useTranslatedTexts } from '@/hooks/ui/useTranslatedTexts';
 import { getLessonLocation } from '@/utils/bookings';
 import { openInMapsApp } from '@/utils/maps';
 

@@ -8,7 +8,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { isActionAllowed } from '@/utils/bookings';
 
 import type { BookingMenuItem } from './BookingMenuSheet';

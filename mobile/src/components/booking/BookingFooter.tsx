@@ -6,8 +6,8 @@ import { ClaimedPaymentButton, PayButton } from '@/components/payment/PayButton'
 import { Button } from '@/components/ui/Button';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Footer } from '@/components/ui/Footer';
-import { useOpenConversation } from '@/hooks/useConversations';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenConversation } from '@/hooks/chat/useConversations';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { getOtherParty, getPrimaryAction } from '@/utils/bookings';
 
 import { AdvanceButton } from './AdvanceButton';

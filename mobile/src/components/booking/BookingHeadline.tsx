@@ -9,11 +9,11 @@ import { Card } from '@/components/ui/Card';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { SPACING, TONES } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useBookingHeadline } from '@/hooks/useBookingHeadline';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
-import { useColors } from '@/hooks/useTheme';
+import { useBookingHeadline } from '@/hooks/bookings/useBookingHeadline';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
+import { useColors } from '@/hooks/ui/useTheme';
 import { getBangkokDate } from '@/utils/dates';
 
 export function BookingHeadline({ booking }: { booking: BookingDetail }): ReactElement {

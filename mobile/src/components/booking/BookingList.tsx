@@ -4,9 +4,9 @@ import { type ReactElement, useState } from 'react';
 import type { BookingListItem, BookingTab, Party } from '@/api/generated';
 import { ReviewSheet } from '@/components/review/ReviewSheet';
 import { PagedList } from '@/components/ui/PagedList';
-import { useBookingsQuery } from '@/hooks/useBookings';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
+import { useBookingsQuery } from '@/hooks/bookings/useBookings';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
 import { isActionAllowed } from '@/utils/bookings';
 import { getBangkokDate } from '@/utils/dates';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { BookingDetail } from '@/api/generated';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { getBookingStage, getOtherParty, isActionAllowed } from '@/utils/bookings';
 
 import { AddToCalendarRow } from './AddToCalendarRow';

@@ -8,8 +8,8 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useNow } from '@/hooks/useNow';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useNow } from '@/hooks/ui/useNow';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { FAILED_STATUSES, isLessonTimeTaken } from '@/utils/bookings';
 import { getBangkokDate } from '@/utils/dates';
 

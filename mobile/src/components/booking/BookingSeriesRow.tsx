@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { BookingSeries } from '@/api/generated';
 import { ListRow } from '@/components/ui/ListRow';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface BookingSeriesRowProps {
   bookingId: string;

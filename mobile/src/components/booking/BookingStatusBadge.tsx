@@ -5,8 +5,8 @@ import type { BookingListItem, BookingStatus, BookingSummary } from '@/api/gener
 import { Badge } from '@/components/ui/Badge';
 import { createEnumTable } from '@/constants/enumTable';
 import type { Tone } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
 import { getRemainingTimeMs, isActionAllowed } from '@/utils/bookings';
 
 const STATUS_TONES = createEnumTable<BookingStatus, Tone>({

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { BookingStatus, TimelineEntry } from '@/api/generated';
 import { Column } from '@/components/ui/Stack';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
 import { FAILED_STATUSES } from '@/utils/bookings';
 
 import { type Step, type StepState, TimelineStep } from './TimelineStep';

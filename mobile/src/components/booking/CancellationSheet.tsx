@@ -12,8 +12,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
-import { useCancelBookingMutation } from '@/hooks/useBookingMutations';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useCancelBookingMutation } from '@/hooks/bookings/useBookingMutations';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { getOtherParty, isActionAllowed, MAX_CLOSING_REASON_LENGTH } from '@/utils/bookings';
 
 import { ClosingReasonField } from './ClosingReasonField';

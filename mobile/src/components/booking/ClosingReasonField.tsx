@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SheetTextField } from '@/components/ui/SheetTextField';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { MAX_CLOSING_REASON_LENGTH } from '@/utils/bookings';
 
 interface ClosingReasonFieldProps {

@@ -8,8 +8,8 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useDeclineBookingMutation } from '@/hooks/useBookingMutations';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useDeclineBookingMutation } from '@/hooks/bookings/useBookingMutations';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { MAX_CLOSING_REASON_LENGTH } from '@/utils/bookings';
 
 import { ClosingReasonField } from './ClosingReasonField';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { BookingDetail } from '@/api/generated';
 import { ListRow } from '@/components/ui/ListRow';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useLearnerTexts } from '@/hooks/useLearnerTexts';
+import { useLearnerTexts } from '@/hooks/learners/useLearnerTexts';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 export function LearnersRow({ booking }: { booking: BookingDetail }): ReactElement {
   const { t } = useTranslation();

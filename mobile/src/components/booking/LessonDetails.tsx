@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { BookingDetail } from '@/api/generated';
 import { BookingPaymentRows } from '@/components/payment/BookingPaymentRows';
 import { PaymentDueSection } from '@/components/payment/PaymentDueSection';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { BookingAddressRow } from './BookingAddressRow';
 import { BookingSeriesRow } from './BookingSeriesRow';

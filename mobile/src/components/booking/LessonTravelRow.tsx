@@ -5,8 +5,8 @@ import { TravelLegs } from '@/components/dashboard/TravelLegs';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
-import { useLessonBriefQuery } from '@/hooks/useAgenda';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useLessonBriefQuery } from '@/hooks/teaching/useAgenda';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 /** For the teacher. Renders nothing for a lesson that has ended, or is the only one of its day. */
 export function LessonTravelRow({ booking }: { booking: BookingDetail }): ReactElement | null {

@@ -11,10 +11,10 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
-import { useOpenConversation } from '@/hooks/useConversations';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useLearnerTexts } from '@/hooks/useLearnerTexts';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useOpenConversation } from '@/hooks/chat/useConversations';
+import { useLearnerTexts } from '@/hooks/learners/useLearnerTexts';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { startCall } from '@/store/calls/currentCall';
 import { getOtherParty, isActionAllowed } from '@/utils/bookings';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { BookingSummary } from '@/api/generated';
 import { Notice } from '@/components/ui/Notice';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 /** Warns of the learner's other lessons at the same time. Renders nothing without one. */
 export function OverlapNotice({ overlaps }: { overlaps: BookingSummary[] }): ReactElement | null {

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { UserText } from '@/components/ui/UserText';
-import { useBookingReviewQuery } from '@/hooks/useReviews';
+import { useBookingReviewQuery } from '@/hooks/feedback/useReviews';
 import { isActionAllowed } from '@/utils/bookings';
 
 interface OwnReviewSectionProps {

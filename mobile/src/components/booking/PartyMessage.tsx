@@ -5,7 +5,7 @@ import { TranslatedText } from '@/components/translation/TranslatedText';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 interface PartyMessageProps {
   label: string;

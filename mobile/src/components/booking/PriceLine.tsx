@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 interface PriceLineProps {
   label: string;

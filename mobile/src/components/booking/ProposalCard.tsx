@@ -15,12 +15,12 @@ import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
 import {
   type RescheduleDecision,
   useDecideRescheduleMutation,
   useProposalPreviewQuery,
-} from '@/hooks/useReschedules';
+} from '@/hooks/bookings/useReschedules';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { getOtherParty, isActionAllowed } from '@/utils/bookings';
 import { listMovingBookingIds } from '@/utils/series';
 

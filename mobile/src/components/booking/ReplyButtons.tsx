@@ -5,7 +5,7 @@ import type { BookingListItem } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { useAcceptBookingMutation } from '@/hooks/useBookingMutations';
+import { useAcceptBookingMutation } from '@/hooks/bookings/useBookingMutations';
 import { isActionAllowed } from '@/utils/bookings';
 
 import { DeclineSheet } from './DeclineSheet';

@@ -6,7 +6,7 @@ import type { ReschedulePreview } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { ErrorMessage, ErrorNotice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { listMovingBookingIds } from '@/utils/series';
 
 import { FreeCancellationNotice } from './FreeCancellationNotice';

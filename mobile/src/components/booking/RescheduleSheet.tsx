@@ -9,8 +9,11 @@ import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useProposeRescheduleMutation, useReschedulePreviewQuery } from '@/hooks/useReschedules';
+import {
+  useProposeRescheduleMutation,
+  useReschedulePreviewQuery,
+} from '@/hooks/bookings/useReschedules';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { showSnackbar } from '@/store/snackbar';
 import { getOtherParty, isActionAllowed } from '@/utils/bookings';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { BookingDetail, BookingSeries } from '@/api/generated';
 import { SeriesCard } from '@/components/series/SeriesCard';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
 import { getRemainingTimeMs } from '@/utils/bookings';
 
 interface SeriesRequestHeadlineProps {

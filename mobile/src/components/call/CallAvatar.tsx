@@ -10,7 +10,7 @@ import Animated, {
 import type { UserSummary } from '@/api/generated';
 import { Avatar } from '@/components/ui/Avatar';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 interface CallAvatarProps {
   user: UserSummary;

@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { type ColorName, RADIUS, SPACING } from '@/constants/theme';
-import { useColors } from '@/hooks/useTheme';
+import { useColors } from '@/hooks/ui/useTheme';
 
 const VARIANT_COLORS = {
   neutral: { background: 'darkControl', foreground: 'onDark' },

@@ -5,10 +5,10 @@ import { Keyboard, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { useBackButton } from '@/hooks/useBackButton';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useIncomingCallNotification } from '@/hooks/useIncomingCallNotification';
-import { useColors } from '@/hooks/useTheme';
+import { useIncomingCallNotification } from '@/hooks/chat/useIncomingCallNotification';
+import { useBackButton } from '@/hooks/ui/useBackButton';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useColors } from '@/hooks/ui/useTheme';
 import type { CallSession } from '@/store/calls/CallSession';
 import { closeCallScreen, useCurrentCallStore } from '@/store/calls/currentCall';
 import { getCloseDelayMs } from '@/utils/calls';

@@ -9,8 +9,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { closeCallScreen } from '@/store/calls/currentCall';
 import { openPhoneSettings } from '@/store/phoneSettings';
 

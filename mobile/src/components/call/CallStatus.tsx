@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useNow } from '@/hooks/useNow';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useNow } from '@/hooks/ui/useNow';
 import type { CallState } from '@/store/calls/callState';
 import { SECOND_MS } from '@/utils/dates';
 import { formatMinutesAndSeconds } from '@/utils/numberFormatters';

@@ -6,9 +6,9 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useIsWindowNarrow } from '@/hooks/useIsWindowNarrow';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useIsWindowNarrow } from '@/hooks/ui/useIsWindowNarrow';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { getCallTitle } from '@/utils/messages';
 import { formatMinutesAndSeconds } from '@/utils/numberFormatters';
 

@@ -5,9 +5,9 @@ import type { ConversationDetail } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { Notice } from '@/components/ui/Notice';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useUnblockUserMutation } from '@/hooks/useBlocks';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useUnblockUserMutation } from '@/hooks/safety/useBlocks';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { UnsentDraft } from './UnsentDraft';
 

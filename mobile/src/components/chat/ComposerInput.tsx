@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '@/constants/theme';
-import { useDirection } from '@/hooks/useDirection';
-import { createThemedStyles, useColors } from '@/hooks/useTheme';
+import { useDirection } from '@/hooks/ui/useDirection';
+import { createThemedStyles, useColors } from '@/hooks/ui/useTheme';
 import { detectTextDirection } from '@/locales/textDirection';
 
 interface ComposerInputProps {

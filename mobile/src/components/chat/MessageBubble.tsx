@@ -6,7 +6,7 @@ import { TranslationBadge } from '@/components/translation/TranslationBadge';
 import { Row } from '@/components/ui/Stack';
 import { UserText } from '@/components/ui/UserText';
 import { SPACING } from '@/constants/theme';
-import { useTranslatedTexts } from '@/hooks/useTranslatedTexts';
+import { useTranslatedTexts } from '@/hooks/ui/useTranslatedTexts';
 
 import { Bubble } from './Bubble';
 import { MessageAttachment } from './MessageAttachment';

@@ -8,9 +8,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
-import { useReadReceipt } from '@/hooks/useMessages';
-import type { PagedQuery } from '@/hooks/usePagedQuery';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useReadReceipt } from '@/hooks/chat/useMessages';
+import type { PagedQuery } from '@/hooks/data/usePagedQuery';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import {
   countUnreadMessages,
   getSeparatorDate,

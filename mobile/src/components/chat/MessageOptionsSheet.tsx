@@ -6,7 +6,7 @@ import { showError } from '@/api/errors';
 import { ReportSheet } from '@/components/safety/ReportSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { copyToClipboard } from '@/store/clipboard';
 import { useLiveTranslations } from '@/store/translations';
 import { isOutboxMessage, type ThreadMessage } from '@/utils/messages';

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
 import type { CalendarDate } from '@/utils/dates';
 import { isOutboxMessage, type ThreadMessage } from '@/utils/messages';
 

@@ -8,7 +8,7 @@ import { UploadProgress } from '@/components/media/UploadProgress';
 import { Artwork } from '@/components/ui/Artwork';
 import { IconButton } from '@/components/ui/IconButton';
 import { RADIUS, SPACING, TINTS } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { type OutboxMessage, removeOutboxMessage, useUploadProgressStore } from '@/store/outbox';
 import type { LocalFile } from '@/utils/media';
 

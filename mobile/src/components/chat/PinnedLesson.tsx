@@ -12,9 +12,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useIsWindowShort } from '@/hooks/useIsWindowShort';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useIsWindowShort } from '@/hooks/ui/useIsWindowShort';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 export function PinnedLesson({ lesson }: { lesson: ConversationLesson }): ReactElement | null {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { ConversationDetail } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/theme';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/ui/useNow';
 import { listSuggestionNames } from '@/utils/messages';
 
 interface SuggestedRepliesProps {

@@ -9,9 +9,9 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useIsWindowShort } from '@/hooks/useIsWindowShort';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useIsWindowShort } from '@/hooks/ui/useIsWindowShort';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { startCall } from '@/store/calls/currentCall';
 import { showSnackbar } from '@/store/snackbar';
 

@@ -6,9 +6,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column } from '@/components/ui/Stack';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useOutboxMessages } from '@/hooks/useMessages';
-import type { PagedQuery } from '@/hooks/usePagedQuery';
+import { useOutboxMessages } from '@/hooks/chat/useMessages';
+import type { PagedQuery } from '@/hooks/data/usePagedQuery';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { listThreadMessages, type ThreadMessage } from '@/utils/messages';
 
 import { MessageList } from './MessageList';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CountBadge } from '@/components/ui/CountBadge';
-import { useUnreadMessageCount } from '@/hooks/useConversations';
+import { useUnreadMessageCount } from '@/hooks/chat/useConversations';
 
 export function UnreadBadge({ count }: { count: number }): ReactElement | null {
   const { t } = useTranslation();

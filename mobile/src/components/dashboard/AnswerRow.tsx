@@ -5,9 +5,9 @@ import { useWindowDimensions } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { getAnswerDeadline, type PendingAnswer } from '@/utils/agenda';
 
 import { AGENDA_TEXT_INSET, AgendaLink } from './AgendaLink';

@@ -9,7 +9,7 @@ import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column } from '@/components/ui/Stack';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import { listPendingAnswers } from '@/utils/agenda';
 
 import { DaySchedule } from './DaySchedule';

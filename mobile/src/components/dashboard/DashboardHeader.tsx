@@ -6,9 +6,9 @@ import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
 import { getBangkokDate } from '@/utils/dates';
 
 export function DashboardHeader(): ReactElement {

@@ -7,8 +7,8 @@ import { Artwork } from '@/components/ui/Artwork';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionLabel';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
 import { groupJobs } from '@/utils/agenda';
 import { getBangkokDate, getTimestamp } from '@/utils/dates';
 

@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useColors } from '@/hooks/useTheme';
-import { useWalletQuery } from '@/hooks/useWallet';
+import { useWalletQuery } from '@/hooks/money/useWallet';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useColors } from '@/hooks/ui/useTheme';
 
 export function DebtWarning(): ReactElement | null {
   const { t } = useTranslation();

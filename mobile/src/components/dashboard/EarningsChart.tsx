@@ -5,8 +5,8 @@ import type { EarningsPeriod } from '@/api/generated';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { SATANG_PER_BAHT } from '@/utils/amounts';
 
 export type ChartUnit = 'days' | 'months';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { EarningsSummary } from '@/api/generated';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 /** For a totals card. `children` stand beside the month's amount. */
 export function EarningsTotals({

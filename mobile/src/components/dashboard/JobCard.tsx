@@ -15,11 +15,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
-import { useLessonBriefQuery } from '@/hooks/useAgenda';
-import { useBookingQuery } from '@/hooks/useBookings';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useIsWindowNarrow } from '@/hooks/useIsWindowNarrow';
-import { useNow } from '@/hooks/useNow';
+import { useBookingQuery } from '@/hooks/bookings/useBookings';
+import { useLessonBriefQuery } from '@/hooks/teaching/useAgenda';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useIsWindowNarrow } from '@/hooks/ui/useIsWindowNarrow';
+import { useNow } from '@/hooks/ui/useNow';
 import { getLessonLocation } from '@/utils/bookings';
 import { openInMapsApp } from '@/utils/maps';
 

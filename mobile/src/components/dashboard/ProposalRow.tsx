@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { AgendaProposal, PendingReschedule } from '@/api/generated';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { AnswerRow } from './AnswerRow';
 

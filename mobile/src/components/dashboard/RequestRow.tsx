@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { AgendaRequest } from '@/api/generated';
 import { ReplyButtons } from '@/components/booking/ReplyButtons';
 import { Badge } from '@/components/ui/Badge';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useWalletQuery } from '@/hooks/useWallet';
+import { useWalletQuery } from '@/hooks/money/useWallet';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { isActionAllowed } from '@/utils/bookings';
 
 import { AnswerRow } from './AnswerRow';

@@ -11,10 +11,10 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
-import { useAvailabilityQuery } from '@/hooks/useAvailability';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useIsWindowNarrow } from '@/hooks/useIsWindowNarrow';
-import { useOwnTeacherProfileQuery } from '@/hooks/useOwnTeacherProfile';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useAvailabilityQuery } from '@/hooks/teaching/useAvailability';
+import { useOwnTeacherProfileQuery } from '@/hooks/teaching/useOwnTeacherProfile';
+import { useIsWindowNarrow } from '@/hooks/ui/useIsWindowNarrow';
 
 interface SetupStep {
   name: 'hours' | 'photo' | 'portfolio';

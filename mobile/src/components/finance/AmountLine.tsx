@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface AmountLineProps {
   label: string;

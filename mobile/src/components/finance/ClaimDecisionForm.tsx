@@ -7,10 +7,10 @@ import { DecisionFooter } from '@/components/admin/DecisionFooter';
 import { ReasonSheet } from '@/components/admin/ReasonSheet';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useConfirmClaimMutation, useRejectClaimMutation } from '@/hooks/usePaymentClaims';
-import { useTransferForm } from '@/hooks/useTransferForm';
+import { useConfirmClaimMutation, useRejectClaimMutation } from '@/hooks/admin/usePaymentClaims';
+import { useTransferForm } from '@/hooks/admin/useTransferForm';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { ClaimDetails } from './ClaimDetails';
 import { TransferFields } from './TransferFields';

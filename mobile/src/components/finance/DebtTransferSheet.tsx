@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
-import { useDebtTransferMutation } from '@/hooks/useFinance';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useTransferForm } from '@/hooks/useTransferForm';
+import { useDebtTransferMutation } from '@/hooks/admin/useFinance';
+import { useTransferForm } from '@/hooks/admin/useTransferForm';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { TransferFields } from './TransferFields';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { LedgerReport } from '@/api/generated';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { AmountRow } from '@/components/wallet/AmountRow';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { AmountLine } from './AmountLine';
 

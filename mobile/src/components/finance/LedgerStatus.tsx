@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { AmountCard } from '@/components/wallet/AmountCard';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 export function LedgerStatus({ ledger }: { ledger: LedgerReport }): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import type { SalesMonth } from '@/api/generated';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { AmountRow } from '@/components/wallet/AmountRow';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 export function MonthlySales({ months }: { months: SalesMonth[] }): ReactElement | null {
   const { t } = useTranslation();

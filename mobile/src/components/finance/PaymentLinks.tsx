@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { AdminPayment } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { getBangkokDate } from '@/utils/dates';
 
 /** Opens the payer's account, or any lesson of the payment. */

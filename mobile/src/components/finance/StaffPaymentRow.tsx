@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { AmountRow } from '@/components/wallet/AmountRow';
 import { createEnumTable } from '@/constants/enumTable';
 import { SPACING, type Tone } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 const STATE_TONES = createEnumTable<PaymentState, Tone>({
   unknown: 'neutral',

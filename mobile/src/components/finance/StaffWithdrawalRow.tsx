@@ -7,7 +7,7 @@ import type { StaffWithdrawal } from '@/api/generated';
 import { ListRow } from '@/components/ui/ListRow';
 import { BankIcon } from '@/components/wallet/BankIcon';
 import { WithdrawalBadge } from '@/components/wallet/WithdrawalStatus';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 export function StaffWithdrawalRow({ withdrawal }: { withdrawal: StaffWithdrawal }): ReactElement {
   const { t } = useTranslation();

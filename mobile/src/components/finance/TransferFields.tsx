@@ -6,8 +6,8 @@ import type { AdminPayment } from '@/api/generated';
 import { AmountField } from '@/components/ui/AmountField';
 import { Notice } from '@/components/ui/Notice';
 import { MAX_TRANSFER_SATANG } from '@/constants/limits';
-import { useFormatters } from '@/hooks/useFormatters';
-import type { TransferValues } from '@/hooks/useTransferForm';
+import type { TransferValues } from '@/hooks/admin/useTransferForm';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { BankReferenceField } from './BankReferenceField';
 

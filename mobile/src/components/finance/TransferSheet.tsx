@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
-import { useTransferMutation } from '@/hooks/useFinance';
-import { useTransferForm } from '@/hooks/useTransferForm';
+import { useTransferMutation } from '@/hooks/admin/useFinance';
+import { useTransferForm } from '@/hooks/admin/useTransferForm';
 
 import { PaymentLinks } from './PaymentLinks';
 import { StaffPaymentRow } from './StaffPaymentRow';

@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useTakeWithdrawalMutation } from '@/hooks/useFinance';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useTakeWithdrawalMutation } from '@/hooks/admin/useFinance';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { requestConfirmation } from '@/store/confirmation';
 
 import { WithdrawalDetails } from './WithdrawalDetails';

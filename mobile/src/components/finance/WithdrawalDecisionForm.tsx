@@ -8,9 +8,9 @@ import type { StaffWithdrawal, WithdrawalApprovalInput } from '@/api/generated';
 import { DecisionFooter } from '@/components/admin/DecisionFooter';
 import { ReasonField } from '@/components/admin/ReasonField';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useWithdrawalDecisionMutation, type WithdrawalDecision } from '@/hooks/useFinance';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useWithdrawalDecisionMutation, type WithdrawalDecision } from '@/hooks/admin/useFinance';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { requestConfirmation } from '@/store/confirmation';
 import { showSnackbar } from '@/store/snackbar';
 

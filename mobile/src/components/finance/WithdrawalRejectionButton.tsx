@@ -5,8 +5,8 @@ import type { StaffWithdrawal } from '@/api/generated';
 import { ReasonSheet } from '@/components/admin/ReasonSheet';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useRejectWithdrawalMutation } from '@/hooks/useFinance';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useRejectWithdrawalMutation } from '@/hooks/admin/useFinance';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 /** Rejects a withdrawal that nobody has taken, and that the viewer is not allowed to take. */
 export function WithdrawalRejectionButton({

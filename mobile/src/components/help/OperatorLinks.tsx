@@ -5,7 +5,7 @@ import { Linking } from 'react-native';
 import { showError } from '@/api/errors';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionLabel';
-import { useSupportContact } from '@/hooks/useSupportContact';
+import { useSupportContact } from '@/hooks/safety/useSupportContact';
 
 /** The support address and the terms, where the operator has configured them. */
 export function OperatorLinks({ termsUrl }: { termsUrl: string | null }): ReactElement | null {

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ArtworkName } from '@/constants/artwork';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 interface ActionCardProps extends PropsWithChildren {
   artwork: ArtworkName;

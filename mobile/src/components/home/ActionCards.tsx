@@ -6,9 +6,9 @@ import type { BookingListItem, UnpaidRequest } from '@/api/generated';
 import { PayButton } from '@/components/payment/PayButton';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Stack';
-import { useActionItemsQuery } from '@/hooks/useActionItems';
-import { useFormatters } from '@/hooks/useFormatters';
-import { usePaymentDueTexts } from '@/hooks/usePaymentDueTexts';
+import { useActionItemsQuery } from '@/hooks/bookings/useActionItems';
+import { usePaymentDueTexts } from '@/hooks/money/usePaymentDueTexts';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { ActionCard } from './ActionCard';
 

@@ -4,9 +4,9 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { SPACING } from '@/constants/theme';
-import { listSeriesEntries } from '@/hooks/offlineEntries';
-import { useOfflineEntries } from '@/hooks/useOfflinePreload';
-import { useRegularTeachersQuery } from '@/hooks/useSeries';
+import { useRegularTeachersQuery } from '@/hooks/bookings/useSeries';
+import { listSeriesEntries } from '@/hooks/data/offlineEntries';
+import { useOfflineEntries } from '@/hooks/data/useOfflinePreload';
 
 import { RegularTeacherCard } from './RegularTeacherCard';
 

@@ -11,8 +11,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useColors } from '@/hooks/useTheme';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useColors } from '@/hooks/ui/useTheme';
 import { formatSubjects } from '@/utils/teachers';
 
 interface InvitationCardProps {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SwitchRow } from '@/components/ui/Switch';
-import { useUpdatePublicPageMutation } from '@/hooks/usePublicPage';
+import { useUpdatePublicPageMutation } from '@/hooks/teaching/usePublicPage';
 import { useIsOffline } from '@/store/connectivity';
 
 export function PublicPageRow({ isEnabled }: { isEnabled: boolean }): ReactElement {

@@ -12,8 +12,8 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { MAX_LEARNER_PROFILE_COUNT } from '@/constants/learnerProfiles';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
 
 interface LearnerProfileListProps {
   profiles: LearnerProfileItem[];

@@ -13,12 +13,12 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { LEARNER_LEVELS, MAX_NICKNAME_LENGTH, MIN_BIRTH_YEAR } from '@/constants/learnerProfiles';
-import { useFormatters } from '@/hooks/useFormatters';
 import {
   useDeleteLearnerProfileMutation,
   useSaveLearnerProfileMutation,
-} from '@/hooks/useLearnerProfiles';
-import { useNow } from '@/hooks/useNow';
+} from '@/hooks/learners/useLearnerProfiles';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
 import { requestConfirmation } from '@/store/confirmation';
 import { getBangkokWallTime } from '@/utils/dates';
 import { parseYear } from '@/utils/teachingHistory';

@@ -10,9 +10,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useBackButton } from '@/hooks/useBackButton';
-import { useRouteChange } from '@/hooks/useRouteChange';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useBackButton } from '@/hooks/ui/useBackButton';
+import { useRouteChange } from '@/hooks/ui/useRouteChange';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { registerOpenModal } from '@/store/modals';
 import type { MapArea } from '@/utils/maps';
 

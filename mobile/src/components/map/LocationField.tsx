@@ -11,8 +11,8 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { usePositionRequest } from '@/hooks/useDevicePosition';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { usePositionRequest } from '@/hooks/search/useDevicePosition';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import type { MapArea } from '@/utils/maps';
 
 import { LocationDialog } from './LocationDialog';

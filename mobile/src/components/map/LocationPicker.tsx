@@ -8,9 +8,9 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { usePositionRequest } from '@/hooks/useDevicePosition';
-import { useIsWindowNarrow } from '@/hooks/useIsWindowNarrow';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { usePositionRequest } from '@/hooks/search/useDevicePosition';
+import { useIsWindowNarrow } from '@/hooks/ui/useIsWindowNarrow';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import type { MapArea } from '@/utils/maps';
 
 import { PinMap } from './PinMap';

@@ -8,7 +8,7 @@ import { Artwork } from '@/components/ui/Artwork';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { createThemedStyles, useThemeScheme } from '@/hooks/useTheme';
+import { createThemedStyles, useThemeScheme } from '@/hooks/ui/useTheme';
 
 interface MapSurfaceProps extends Omit<MapViewProps, 'colorScheme'> {
   /** What the user can do instead, in a build that has no map. */

@@ -5,7 +5,7 @@ import { getAdapters } from '@/adapters/registry';
 import type { GeoPoint } from '@/api/generated';
 import { Icon } from '@/components/ui/Icon';
 import { RADIUS } from '@/constants/theme';
-import { createThemedStyles, useThemeScheme } from '@/hooks/useTheme';
+import { createThemedStyles, useThemeScheme } from '@/hooks/ui/useTheme';
 
 const VISIBLE_RADIUS_KM = 0.6;
 const PIN_SIZE = 20;

@@ -10,10 +10,10 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useAvatarMutation } from '@/hooks/useAvatar';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { createThemedStyles } from '@/hooks/useTheme';
-import { useUploads } from '@/hooks/useUploads';
+import { useAvatarMutation } from '@/hooks/account/useAvatar';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useUploads } from '@/hooks/media/useUploads';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { requestConfirmation } from '@/store/confirmation';
 import type { LocalFile } from '@/utils/media';
 

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
-import { ColorSchemeContext } from '@/hooks/useTheme';
+import { ColorSchemeContext } from '@/hooks/ui/useTheme';
 
 interface DarkScreenProps extends PropsWithChildren {
   title: string;

@@ -12,8 +12,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useBackButton } from '@/hooks/useBackButton';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useBackButton } from '@/hooks/ui/useBackButton';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { registerOpenModal } from '@/store/modals';
 import type { LocalFile } from '@/utils/media';
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { GalleryItem } from '@/utils/media';
 
 import { MediaGrid } from './MediaGrid';

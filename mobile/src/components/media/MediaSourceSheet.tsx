@@ -14,7 +14,7 @@ import {
   type PickResult,
   requestRecordingAccess,
   usePickFilesMutation,
-} from '@/hooks/useMediaPicker';
+} from '@/hooks/media/useMediaPicker';
 import { showSnackbar } from '@/store/snackbar';
 import type { LocalFile } from '@/utils/media';
 

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING, TINTS } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import type { GalleryItem } from '@/utils/media';
 import { formatMinutesAndSeconds } from '@/utils/numberFormatters';
 

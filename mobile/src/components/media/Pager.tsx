@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useDirection } from '@/hooks/useDirection';
+import { useDirection } from '@/hooks/ui/useDirection';
 
 interface PagerProps {
   pages: ReactNode[];

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 interface ShutterButtonProps {
   variant: 'photo' | 'record' | 'stop';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { UploadQueue } from '@/hooks/useUploads';
+import type { UploadQueue } from '@/hooks/media/useUploads';
 
 import { UploadRow } from './UploadRow';
 

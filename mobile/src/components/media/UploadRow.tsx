@@ -8,8 +8,8 @@ import { Artwork } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { ArtworkName } from '@/constants/artwork';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { Upload } from '@/hooks/useUploads';
+import type { Upload } from '@/hooks/media/useUploads';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 import { FILE_ARTWORK_SIZE, FileRow } from './FileRow';
 import { UploadProgress } from './UploadProgress';

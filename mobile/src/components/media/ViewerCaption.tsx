@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { TranslationBadge } from '@/components/translation/TranslationBadge';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useTranslatedTexts } from '@/hooks/useTranslatedTexts';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useTranslatedTexts } from '@/hooks/ui/useTranslatedTexts';
 import type { GalleryItem } from '@/utils/media';
 
 export function ViewerCaption({ item }: { item: GalleryItem }): ReactElement {

@@ -8,8 +8,8 @@ import { resolveApiUrl } from '@/api/client';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useOpenPdfMutation } from '@/hooks/useOpenPdf';
+import { useOpenPdfMutation } from '@/hooks/media/useOpenPdf';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useCurrentCallStore } from '@/store/calls/currentCall';
 import { type GalleryItem, getAspectRatio } from '@/utils/media';
 

@@ -6,7 +6,7 @@ import type { LearnerProfileItem } from '@/api/generated';
 import { LearnerChip } from '@/components/learners/LearnerChip';
 import { Chip } from '@/components/ui/Chip';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface LearnerFilterProps {
   profiles: LearnerProfileItem[];

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { LessonNoteContent } from './LessonNoteContent';
 

@@ -9,7 +9,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
-import { useTranslatedTexts } from '@/hooks/useTranslatedTexts';
+import { useTranslatedTexts } from '@/hooks/ui/useTranslatedTexts';
 
 interface NoteParagraphProps {
   icon: IconName;

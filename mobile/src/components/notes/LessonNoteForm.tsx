@@ -12,9 +12,9 @@ import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { MAX_NOTE_ATTACHMENT_COUNT, MAX_NOTE_TEXT_LENGTH } from '@/constants/limits';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useSaveLessonNoteMutation } from '@/hooks/useLessonNotes';
-import { useUploads } from '@/hooks/useUploads';
+import { useSaveLessonNoteMutation } from '@/hooks/feedback/useLessonNotes';
+import { useUploads } from '@/hooks/media/useUploads';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { showSnackbar } from '@/store/snackbar';
 import { mergeNotes, type NoteValues } from '@/utils/noteMerge';
 

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stack';
-import { useBookingNoteQuery } from '@/hooks/useLessonNotes';
+import { useBookingNoteQuery } from '@/hooks/feedback/useLessonNotes';
 
 import { LessonNoteContent } from './LessonNoteContent';
 

@@ -10,7 +10,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { MAX_NOTE_ATTACHMENT_COUNT } from '@/constants/limits';
-import type { UploadQueue } from '@/hooks/useUploads';
+import type { UploadQueue } from '@/hooks/media/useUploads';
 
 interface NoteAttachmentsFieldProps {
   attachments: MediaView[];

@@ -10,9 +10,9 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useFormatters } from '@/hooks/useFormatters';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 import { NotificationIcon } from './NotificationIcon';
 

@@ -3,8 +3,8 @@ import { AppState } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import type { NotificationItem } from '@/api/generated';
-import { useOpenNotification } from '@/hooks/useOpenNotification';
-import { useSocketEvent } from '@/hooks/useSocketEvent';
+import { useSocketEvent } from '@/hooks/data/useSocketEvent';
+import { useOpenNotification } from '@/hooks/notifications/useOpenNotification';
 
 import { NotificationBanner } from './NotificationBanner';
 

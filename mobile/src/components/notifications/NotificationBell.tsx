@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { useUnreadNotificationCount } from '@/hooks/useNotifications';
+import { useUnreadNotificationCount } from '@/hooks/notifications/useNotifications';
 
 export function NotificationBell(): ReactElement {
   const { t } = useTranslation();

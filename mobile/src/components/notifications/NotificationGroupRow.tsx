@@ -5,7 +5,7 @@ import type { NotificationGroup, NotificationGroupSetting } from '@/api/generate
 import type { IconName } from '@/components/ui/Icon';
 import { SwitchRow } from '@/components/ui/Switch';
 import { createEnumTable } from '@/constants/enumTable';
-import { useUpdateGroupMutation } from '@/hooks/useNotificationSettings';
+import { useUpdateGroupMutation } from '@/hooks/notifications/useNotificationSettings';
 import { useIsOffline } from '@/store/connectivity';
 
 const ICON_BY_GROUP = createEnumTable<NotificationGroup, IconName>({

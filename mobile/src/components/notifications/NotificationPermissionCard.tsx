@@ -11,7 +11,7 @@ import { SPACING } from '@/constants/theme';
 import {
   useNotificationPermission,
   useRequestPermissionMutation,
-} from '@/hooks/useNotificationPermission';
+} from '@/hooks/notifications/useNotificationPermission';
 import { openPhoneSettings } from '@/store/phoneSettings';
 
 /** Renders nothing while notifications are allowed. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { NotificationItem } from '@/api/generated';
 import { UserText } from '@/components/ui/UserText';
-import { useBookingQuery } from '@/hooks/useBookings';
+import { useBookingQuery } from '@/hooks/bookings/useBookings';
 import { useLiveTranslations } from '@/store/translations';
 
 function ClosingReason({ bookingId }: { bookingId: string }): ReactElement | null {

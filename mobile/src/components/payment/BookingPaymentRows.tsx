@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { ReceiptView, UnconfirmedPayment } from '@/api/generated';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useBookingPaymentsQuery } from '@/hooks/useReceipts';
+import { useBookingPaymentsQuery } from '@/hooks/money/useReceipts';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { getBangkokDate } from '@/utils/dates';
 import { sumRefundSatang } from '@/utils/receipts';
 

@@ -11,10 +11,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { KINDS_BY_PURPOSE } from '@/constants/media';
-import { useFormatters } from '@/hooks/useFormatters';
-import { usePickFilesMutation } from '@/hooks/useMediaPicker';
-import { useClaimMutation } from '@/hooks/usePayment';
-import { useUploads } from '@/hooks/useUploads';
+import { usePickFilesMutation } from '@/hooks/media/useMediaPicker';
+import { useUploads } from '@/hooks/media/useUploads';
+import { useClaimMutation } from '@/hooks/money/usePayment';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface ClaimSheetProps {
   payment: PaymentDetail;

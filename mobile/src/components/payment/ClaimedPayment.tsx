@@ -15,10 +15,10 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
-import { useClaimWithdrawalMutation } from '@/hooks/usePayment';
+import { useClaimWithdrawalMutation } from '@/hooks/money/usePayment';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
 
 import { PaymentExitButton } from './PaymentExitButton';
 import { SlipThumbnail } from './SlipThumbnail';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import type { DocumentLine } from '@/utils/printedDocuments';
 
 /** A line of a bill. The value drops below the label when the two do not fit side by side. */

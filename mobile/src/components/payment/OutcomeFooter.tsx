@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Footer } from '@/components/ui/Footer';
 import { ErrorNotice } from '@/components/ui/Notice';
-import { useBookingQuery } from '@/hooks/useBookings';
+import { useBookingQuery } from '@/hooks/bookings/useBookings';
 import type { ScreenProps } from '@/navigation/types';
 import { isAwaitingTransfer, PAYMENT_OUTCOMES, type PaymentOutcome } from '@/utils/payments';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PaymentDue } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { confirmWalletPayment, useWalletChoice } from '@/store/walletChoices';
 
 interface PayButtonProps {

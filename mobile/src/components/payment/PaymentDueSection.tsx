@@ -7,7 +7,7 @@ import { PriceLine } from '@/components/booking/PriceLine';
 import { Column } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/Switch';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { setWalletChoice, useWalletChoice } from '@/store/walletChoices';
 
 interface PaymentDueSectionProps {

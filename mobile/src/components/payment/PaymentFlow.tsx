@@ -7,8 +7,8 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { type PaymentRequest, usePayment } from '@/hooks/usePayment';
-import { useQrImage } from '@/hooks/useQrImage';
+import { useQrImage } from '@/hooks/media/useQrImage';
+import { type PaymentRequest, usePayment } from '@/hooks/money/usePayment';
 import { getPaymentOutcome, getRefusalOutcome, isAwaitingTransfer } from '@/utils/payments';
 
 import { ClaimedPayment } from './ClaimedPayment';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PaymentDetail } from '@/api/generated';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface PaymentHeadingProps {
   payment: PaymentDetail;

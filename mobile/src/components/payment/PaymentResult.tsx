@@ -10,8 +10,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { isAwaitingTransfer, PAYMENT_OUTCOMES, type PaymentOutcome } from '@/utils/payments';
 
 import { PaymentHeading } from './PaymentHeading';

@@ -12,9 +12,9 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import type { QrImageControls } from '@/hooks/useQrImage';
-import { useRemainingSeconds } from '@/hooks/useRemainingSeconds';
+import type { QrImageControls } from '@/hooks/media/useQrImage';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useRemainingSeconds } from '@/hooks/ui/useRemainingSeconds';
 import { SECOND_MS } from '@/utils/dates';
 import { formatMinutesAndSeconds } from '@/utils/numberFormatters';
 

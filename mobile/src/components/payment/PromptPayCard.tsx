@@ -6,7 +6,7 @@ import type { Svg } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { createThemedStyles, useColors } from '@/hooks/useTheme';
+import { createThemedStyles, useColors } from '@/hooks/ui/useTheme';
 
 interface PromptPayCardProps {
   qrPayload: string;

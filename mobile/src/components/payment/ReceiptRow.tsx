@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { AmountRow } from '@/components/wallet/AmountRow';
 import { PAYMENT_METHOD_ICONS } from '@/constants/paymentMethods';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { getBangkokDate } from '@/utils/dates';
 import { sumRefundSatang } from '@/utils/receipts';
 

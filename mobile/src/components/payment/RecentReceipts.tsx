@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stack';
-import { useReceiptsQuery } from '@/hooks/useReceipts';
+import { useReceiptsQuery } from '@/hooks/money/useReceipts';
 
 import { ReceiptRow } from './ReceiptRow';
 

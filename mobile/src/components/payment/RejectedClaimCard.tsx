@@ -6,7 +6,7 @@ import { TranslatedText } from '@/components/translation/TranslatedText';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { isAwaitingTransfer } from '@/utils/payments';
 
 /** Renders nothing unless staff did not find a transfer that is still missing. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
-import { usePaymentDueTexts } from '@/hooks/usePaymentDueTexts';
+import { usePaymentDueTexts } from '@/hooks/money/usePaymentDueTexts';
 
 /** Names the dates of a series that a payment leaves out. Renders nothing without any. */
 export function TakenDatesNotice({ startTimes }: { startTimes: string[] }): ReactElement | null {

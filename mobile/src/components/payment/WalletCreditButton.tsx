@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { useBookingQuery } from '@/hooks/useBookings';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useBookingQuery } from '@/hooks/bookings/useBookings';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { confirmWalletPayment } from '@/store/walletChoices';
 
 interface WalletCreditButtonProps {

@@ -12,7 +12,7 @@ import { MAX_CAPTION_LENGTH } from '@/constants/teacherProfile';
 import {
   useDeletePortfolioItemMutation,
   useUpdateCaptionMutation,
-} from '@/hooks/useOwnTeacherProfile';
+} from '@/hooks/teaching/useOwnTeacherProfile';
 import { requestConfirmation } from '@/store/confirmation';
 
 interface PortfolioItemSheetProps {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldError } from '@/components/ui/FieldError';
 import { ListRow } from '@/components/ui/ListRow';
-import { useIsOutsideTravelRadius } from '@/hooks/useBookingRequest';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useSavedAddressesQuery } from '@/hooks/useSavedAddresses';
+import { useIsOutsideTravelRadius } from '@/hooks/bookings/useBookingRequest';
+import { useSavedAddressesQuery } from '@/hooks/learners/useSavedAddresses';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { isSameAddress, type LessonAddress } from '@/utils/addresses';
 
 import { AddressListSheet } from './AddressListSheet';

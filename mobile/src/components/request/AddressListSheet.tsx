@@ -6,7 +6,7 @@ import { MapThumbnail } from '@/components/map/MapThumbnail';
 import { Button } from '@/components/ui/Button';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { isSameAddress, type LessonAddress } from '@/utils/addresses';
 
 interface AddressListSheetProps {

@@ -8,9 +8,9 @@ import { AddressFields } from '@/components/address/AddressFields';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { useIsOutsideTravelRadius } from '@/hooks/useBookingRequest';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useSaveAddressMutation } from '@/hooks/useSavedAddresses';
+import { useIsOutsideTravelRadius } from '@/hooks/bookings/useBookingRequest';
+import { useSaveAddressMutation } from '@/hooks/learners/useSavedAddresses';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import {
   type AddressFormValues,
   buildAddress,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { TeacherDetail } from '@/api/generated';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 export function BlockedRequest({ teacher }: { teacher: TeacherDetail }): ReactElement {
   const { t } = useTranslation();

@@ -7,8 +7,8 @@ import { SeriesCard } from '@/components/series/SeriesCard';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useLearnerProfilesQuery } from '@/hooks/useLearnerProfiles';
+import { useLearnerProfilesQuery } from '@/hooks/learners/useLearnerProfiles';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { getBangkokDate } from '@/utils/dates';
 
 import type { RequestFieldProps } from './types';

@@ -10,10 +10,10 @@ import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Row } from '@/components/ui/Stack';
 import { Stepper } from '@/components/ui/Stepper';
 import { MAX_LEARNER_PROFILE_COUNT } from '@/constants/learnerProfiles';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useLearnerProfilesQuery } from '@/hooks/useLearnerProfiles';
-import { useNow } from '@/hooks/useNow';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useLearnerProfilesQuery } from '@/hooks/learners/useLearnerProfiles';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
 import {
   countNamedLearners,
   LEARNER_COUNT_RANGE,

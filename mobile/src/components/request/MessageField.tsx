@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { MAX_REQUEST_MESSAGE_LENGTH } from '@/utils/requestDraft';
 
 import type { RequestFieldProps } from './types';

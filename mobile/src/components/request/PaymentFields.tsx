@@ -12,7 +12,7 @@ import { SwitchRow } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 import { PAYMENT_METHOD_ICONS } from '@/constants/paymentMethods';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import type { RequestFieldProps } from './types';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { BookingQuote } from '@/api/generated';
 import { Notice } from '@/components/ui/Notice';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { listLostStartTimes } from '@/utils/requestDraft';
 
 interface QuoteChangeNoticeProps {

@@ -5,7 +5,7 @@ import type { BookingQuote } from '@/api/generated';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface QuoteSummaryProps {
   quote: BookingQuote;

@@ -9,10 +9,10 @@ import { getErrorCode } from '@/api/errors';
 import type { BookingDetail, BookingQuote } from '@/api/generated';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SwitchRow } from '@/components/ui/Switch';
-import { useCreateBookingMutation, useQuoteQuery } from '@/hooks/useBookingRequest';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFormatters } from '@/hooks/useFormatters';
-import { type DraftSources, useRequestDraft } from '@/hooks/useRequestDraft';
+import { useCreateBookingMutation, useQuoteQuery } from '@/hooks/bookings/useBookingRequest';
+import { type DraftSources, useRequestDraft } from '@/hooks/bookings/useRequestDraft';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { showSnackbar } from '@/store/snackbar';
 import {
   buildBookingInput,

@@ -8,7 +8,7 @@ import { Chip } from '@/components/ui/Chip';
 import { FieldError } from '@/components/ui/FieldError';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import type { RequestFieldProps } from './types';
 

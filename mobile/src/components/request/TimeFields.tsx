@@ -12,7 +12,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';
 import { Stepper } from '@/components/ui/Stepper';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { DURATION_MINUTES_RANGE } from '@/utils/requestDraft';
 
 import type { RequestFieldProps } from './types';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TeacherDetail } from '@/api/generated';
 import { FieldError } from '@/components/ui/FieldError';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 export function TravelRadiusError({ teacher }: { teacher: TeacherDetail }): ReactElement {
   const { t } = useTranslation();

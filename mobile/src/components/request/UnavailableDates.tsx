@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { QuotedLesson } from '@/api/generated';
 import { Notice } from '@/components/ui/Notice';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 /** Names the dates that cannot be booked, by cause. Renders nothing when all are free. */
 export function UnavailableDates({ lessons }: { lessons: QuotedLesson[] }): ReactElement | null {

@@ -7,8 +7,8 @@ import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 import { STAR_COUNTS, Stars } from './Stars';
 

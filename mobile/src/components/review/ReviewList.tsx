@@ -9,7 +9,7 @@ import { InlineQueryState } from '@/components/ui/InlineQueryState';
 import { PagedItems } from '@/components/ui/PagedList';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import type { PagedQuery } from '@/hooks/usePagedQuery';
+import type { PagedQuery } from '@/hooks/data/usePagedQuery';
 
 import { ReviewRow } from './ReviewRow';
 

@@ -17,8 +17,8 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { MAX_REVIEW_TEXT_LENGTH } from '@/constants/limits';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useBookingReviewQuery, useSaveReviewMutation } from '@/hooks/useReviews';
+import { useBookingReviewQuery, useSaveReviewMutation } from '@/hooks/feedback/useReviews';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { showSnackbar } from '@/store/snackbar';
 
 import { StarPicker } from './StarPicker';

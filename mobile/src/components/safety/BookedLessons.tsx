@@ -7,8 +7,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
-import { useBookingsQuery } from '@/hooks/useBookings';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useBookingsQuery } from '@/hooks/bookings/useBookings';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 /** The upcoming lessons with a blocked user, which the block does not cancel. */
 export function BookedLessons({ otherUserId }: { otherUserId: string }): ReactElement | null {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { UserSummary } from '@/api/generated';
-import { useBlockedUsersQuery } from '@/hooks/useBlocks';
+import { useBlockedUsersQuery } from '@/hooks/safety/useBlocks';
 
 import { UserSafetySheet } from './UserSafetySheet';
 

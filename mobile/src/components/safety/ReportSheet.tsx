@@ -11,7 +11,7 @@ import { RadioRow } from '@/components/ui/RadioRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import { MAX_REPORT_DESCRIPTION_LENGTH } from '@/constants/limits';
-import { useCreateReportMutation } from '@/hooks/useReports';
+import { useCreateReportMutation } from '@/hooks/safety/useReports';
 import { showSnackbar } from '@/store/snackbar';
 
 interface ReportSheetProps {

@@ -5,8 +5,8 @@ import type { UserSummary } from '@/api/generated';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { useBlockUserMutation, useUnblockUserMutation } from '@/hooks/useBlocks';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useBlockUserMutation, useUnblockUserMutation } from '@/hooks/safety/useBlocks';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { requestConfirmation } from '@/store/confirmation';
 import { showSnackbar } from '@/store/snackbar';
 

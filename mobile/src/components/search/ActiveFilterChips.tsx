@@ -7,8 +7,8 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
-import { useFilterLabels } from '@/hooks/useFilterLabels';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useFilterLabels } from '@/hooks/search/useFilterLabels';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { replaceSearchFilters, useSearchFilters } from '@/store/searchFilters';
 import { type FilterName, listActiveFilters, removeFilter } from '@/utils/searchFilters';
 

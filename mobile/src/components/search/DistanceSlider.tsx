@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Slider } from '@/components/ui/Slider';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { MAX_SEARCH_RADIUS_KM, MIN_SEARCH_RADIUS_KM } from '@/utils/searchFilters';
 
 interface DistanceSliderProps {

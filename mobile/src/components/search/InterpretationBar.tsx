@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { Interpretation } from '@/utils/searchText';
 
 interface InterpretationBarProps {

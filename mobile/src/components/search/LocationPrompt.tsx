@@ -6,7 +6,7 @@ import { HomeSections } from '@/components/home/HomeSections';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { usePositionRequest } from '@/hooks/useDevicePosition';
+import { usePositionRequest } from '@/hooks/search/useDevicePosition';
 import { followDevicePosition } from '@/store/searchArea';
 
 /** Replaces the results while there is neither a position nor a picked area. */

@@ -4,7 +4,7 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 import type { Subject, TeacherListItem } from '@/api/generated';
 import { TeacherRow } from '@/components/teacher/TeacherRow';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 interface MapCardsProps {
   teachers: TeacherListItem[];

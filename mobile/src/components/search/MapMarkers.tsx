@@ -5,7 +5,7 @@ import { CountBadge } from '@/components/ui/CountBadge';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 interface PriceMarkerProps {
   price: string;

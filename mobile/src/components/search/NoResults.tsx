@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { replaceSearchFilters, useSearchFilters } from '@/store/searchFilters';
 import { findWiderRadiusKm, isSearchRestricted, type SearchCriteria } from '@/utils/searchFilters';
 

@@ -6,7 +6,7 @@ import { SectionHeader } from '@/components/ui/SectionLabel';
 import { type SliderThumbProps, SliderTrack } from '@/components/ui/SliderTrack';
 import { Row } from '@/components/ui/Stack';
 import { Stepper } from '@/components/ui/Stepper';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { SATANG_PER_BAHT } from '@/utils/amounts';
 import type { SearchFilters } from '@/utils/searchFilters';
 

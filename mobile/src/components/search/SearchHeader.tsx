@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_TEACHER_QUERY_LENGTH } from '@/constants/limits';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useHasPickedPoint, useSearchOrigin } from '@/store/searchArea';
 import { useSearchFilters } from '@/store/searchFilters';
 import { listActiveFilters } from '@/utils/searchFilters';

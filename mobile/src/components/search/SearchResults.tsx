@@ -13,7 +13,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stack';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
-import { useTeacherSearchQuery } from '@/hooks/useTeachers';
+import { useTeacherSearchQuery } from '@/hooks/search/useTeachers';
 import { isSearchRestricted, type SearchCriteria } from '@/utils/searchFilters';
 
 import { NoResults } from './NoResults';

@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { DAY_PERIODS } from '@/constants/teacherProfile';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { toggleOption } from '@/utils/arrays';
 import { PERIOD_WINDOWS } from '@/utils/dayPeriods';
 import type { SearchFilters } from '@/utils/searchFilters';

@@ -10,9 +10,9 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useCancelLessonsMutation } from '@/hooks/useBookingMutations';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useSeriesQuery } from '@/hooks/useSeries';
+import { useCancelLessonsMutation } from '@/hooks/bookings/useBookingMutations';
+import { useSeriesQuery } from '@/hooks/bookings/useSeries';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { getOtherParty, MAX_CLOSING_REASON_LENGTH } from '@/utils/bookings';
 
 import { LessonChecklist } from './LessonChecklist';

@@ -7,7 +7,7 @@ import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { toggleItem } from '@/utils/arrays';
 
 interface LessonChecklistProps {

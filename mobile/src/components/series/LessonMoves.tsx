@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { LessonMove } from '@/api/generated';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 /** The new dates of the lessons that a proposal moves, and the lessons that stay, with the cause. */
 export function LessonMoves({ moves }: { moves: LessonMove[] }): ReactElement {

@@ -9,7 +9,7 @@ import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface SeriesCardProps {
   weeklyStartAt: string;

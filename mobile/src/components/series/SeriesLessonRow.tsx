@@ -9,8 +9,8 @@ import { DatedRow } from '@/components/booking/DatedRow';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
 import { useLiveTranslation } from '@/store/translations';
 import { getBangkokDate } from '@/utils/dates';
 

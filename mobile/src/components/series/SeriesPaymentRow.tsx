@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { SeriesDetail } from '@/api/generated';
 import { ListRow } from '@/components/ui/ListRow';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 export function SeriesPaymentRow({ series }: { series: SeriesDetail }): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 interface SlotCellProps extends TouchableProps {
   isSelected: boolean;

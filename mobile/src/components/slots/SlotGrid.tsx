@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Text } from '@/components/ui/Text';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { CalendarDate } from '@/utils/dates';
 import { type DayPeriod, getDayPeriod, listDayPeriods } from '@/utils/dayPeriods';
 

@@ -6,7 +6,7 @@ import { DocumentLineRow } from '@/components/payment/DocumentLineRow';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { AmountCard } from '@/components/wallet/AmountCard';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { listTotalLines } from '@/utils/statements';
 
 interface StatementTotalsProps {

@@ -9,9 +9,9 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { AmountCardSkeleton } from '@/components/wallet/AmountCard';
-import { useFormatters } from '@/hooks/useFormatters';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useYearSummaryQuery } from '@/hooks/useStatements';
+import { useYearSummaryQuery } from '@/hooks/money/useStatements';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import type { DocumentLine } from '@/utils/printedDocuments';
 
 import { StatementFooter } from './StatementFooter';

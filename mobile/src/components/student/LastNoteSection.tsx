@@ -7,7 +7,7 @@ import { LessonNoteContent } from '@/components/notes/LessonNoteContent';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionLabel';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { getBangkokDate } from '@/utils/dates';
 
 interface LastNoteSectionProps {

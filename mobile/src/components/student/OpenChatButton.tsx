@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { UserSummary } from '@/api/generated';
 import { IconButton } from '@/components/ui/IconButton';
-import { useOpenConversation } from '@/hooks/useConversations';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useOpenConversation } from '@/hooks/chat/useConversations';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 export function OpenChatButton({ learner }: { learner: UserSummary }): ReactElement {
   const { t } = useTranslation();

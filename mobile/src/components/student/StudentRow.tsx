@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { StudentListItem } from '@/api/generated';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { getAttendee } from '@/utils/students';
 
 export function StudentRow({

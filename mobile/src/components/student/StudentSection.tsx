@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { BookingDetail } from '@/api/generated';
 import { ListRow } from '@/components/ui/ListRow';
-import { useLessonBriefQuery } from '@/hooks/useAgenda';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useLessonBriefQuery } from '@/hooks/teaching/useAgenda';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { LastNoteSection } from './LastNoteSection';
 

@@ -7,9 +7,9 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { getBangkokDate } from '@/utils/dates';
 import { getAttendee } from '@/utils/students';
 

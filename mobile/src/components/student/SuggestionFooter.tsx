@@ -5,9 +5,9 @@ import type { StudentDetail } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { Text } from '@/components/ui/Text';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
-import { useSuggestLessonsMutation } from '@/hooks/useStudents';
+import { useSuggestLessonsMutation } from '@/hooks/teaching/useStudents';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
 import { showSnackbar } from '@/store/snackbar';
 import { getTimestamp } from '@/utils/dates';
 

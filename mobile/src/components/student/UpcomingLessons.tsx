@@ -9,7 +9,7 @@ import { DatedRow } from '@/components/booking/DatedRow';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { getBangkokDate } from '@/utils/dates';
 
 function UpcomingLessonRow({ lesson }: { lesson: BookingListItem }): ReactElement {

@@ -6,7 +6,7 @@ import { TranslationBadge } from '@/components/translation/TranslationBadge';
 import { Badge } from '@/components/ui/Badge';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column, Row } from '@/components/ui/Stack';
-import { useTranslatedTexts } from '@/hooks/useTranslatedTexts';
+import { useTranslatedTexts } from '@/hooks/ui/useTranslatedTexts';
 import { formatAgeGroups } from '@/utils/teachers';
 import { MINUTES_PER_HOUR } from '@/utils/timeWindows';
 

@@ -7,9 +7,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useDirection } from '@/hooks/useDirection';
-import { useToggleFavourite } from '@/hooks/useFavourites';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useToggleFavourite } from '@/hooks/search/useFavourites';
+import { useDirection } from '@/hooks/ui/useDirection';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { useIsOffline } from '@/store/connectivity';
 
 import { TeacherRow } from './TeacherRow';

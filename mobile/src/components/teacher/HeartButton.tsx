@@ -4,8 +4,8 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { TeacherListItem } from '@/api/generated';
 import { IconButton } from '@/components/ui/IconButton';
-import { useToggleFavourite } from '@/hooks/useFavourites';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useToggleFavourite } from '@/hooks/search/useFavourites';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface HeartButtonProps {
   teacher: TeacherListItem;

@@ -5,7 +5,7 @@ import type { TranslatedHistoryEntry } from '@/api/generated';
 import { TranslationBadge } from '@/components/translation/TranslationBadge';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stack';
-import { useTranslatedTexts } from '@/hooks/useTranslatedTexts';
+import { useTranslatedTexts } from '@/hooks/ui/useTranslatedTexts';
 
 import { TeachingHistoryRows } from './TeachingHistoryRows';
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 export function HourlyPrice({ amountSatang }: { amountSatang: number }): ReactElement {
   const { t } = useTranslation();

@@ -8,9 +8,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useProfileLink } from '@/hooks/useProfileLink';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useProfileLink } from '@/hooks/teaching/useProfileLink';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 import { HeartButton } from './HeartButton';
 

@@ -10,10 +10,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { BUTTON_HEIGHT, SPACING } from '@/constants/theme';
-import { useOpenConversation } from '@/hooks/useConversations';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useIsWindowShort } from '@/hooks/useIsWindowShort';
-import { useShortSlotText } from '@/hooks/useNextSlotText';
+import { useOpenConversation } from '@/hooks/chat/useConversations';
+import { useShortSlotText } from '@/hooks/search/useNextSlotText';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useIsWindowShort } from '@/hooks/ui/useIsWindowShort';
 import type { LessonChoice } from '@/navigation/types';
 import { resolveLessonChoice } from '@/utils/teachers';
 

@@ -9,8 +9,8 @@ import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { formatLanguages } from '@/utils/teachers';
 
 import { ProfileSectionsSkeleton } from './ProfileSections';

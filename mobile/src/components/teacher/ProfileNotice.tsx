@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { TeacherListItem } from '@/api/generated';
 import { Notice } from '@/components/ui/Notice';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface ProfileNoticeProps {
   teacher: TeacherListItem;

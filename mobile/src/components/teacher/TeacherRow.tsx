@@ -12,10 +12,10 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNextSlotText } from '@/hooks/useNextSlotText';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useNextSlotText } from '@/hooks/search/useNextSlotText';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import {
   formatAgeGroups,
   formatLanguages,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { TeachingHistoryEntry } from '@/api/generated';
 import { ListRow } from '@/components/ui/ListRow';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 export function TeachingHistoryRows({ entries }: { entries: TeachingHistoryEntry[] }): ReactNode {
   const { describeHistoryEntry } = useFormatters();

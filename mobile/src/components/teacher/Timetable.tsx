@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { DAY_PERIODS } from '@/constants/teacherProfile';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { getTimestamp } from '@/utils/dates';
 import { getWeekdayDate, WEEKDAYS } from '@/utils/weeklyHours';
 

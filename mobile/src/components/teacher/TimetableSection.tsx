@@ -6,7 +6,7 @@ import type { TeacherDetail } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import type { LessonChoice } from '@/navigation/types';
 import { useIsOffline } from '@/store/connectivity';
 import { resolveLessonChoice } from '@/utils/teachers';

@@ -5,7 +5,7 @@ import type { TeacherDetail } from '@/api/generated';
 import { MediaGallery } from '@/components/media/MediaGallery';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/SectionLabel';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 
 const COLLAPSED_SAMPLE_COUNT = 3;
 

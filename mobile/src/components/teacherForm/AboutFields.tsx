@@ -15,7 +15,7 @@ import {
   MAX_YEARS_TEACHING,
 } from '@/constants/teacherProfile';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { toggleItem } from '@/utils/arrays';
 import { parseYearsTeaching, type TeacherFormValues } from '@/utils/teacherForm';
 

@@ -8,8 +8,8 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { MAX_HISTORY_TEXT_LENGTH, MIN_HISTORY_YEAR } from '@/constants/teacherProfile';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
 import { getBangkokWallTime } from '@/utils/dates';
 import { parseYear } from '@/utils/teachingHistory';
 

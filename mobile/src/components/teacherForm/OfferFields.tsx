@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { PAYMENT_METHOD_ICONS } from '@/constants/paymentMethods';
 import { SUBJECT_ARTWORK, SUBJECTS } from '@/constants/subjects';
 import { MAX_TRAVEL_RADIUS_KM } from '@/constants/teacherProfile';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { toggleItem } from '@/utils/arrays';
 import type { TeacherFormValues } from '@/utils/teacherForm';
 

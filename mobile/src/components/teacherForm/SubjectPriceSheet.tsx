@@ -10,7 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Row } from '@/components/ui/Stack';
 import { SUBJECT_ARTWORK, SUBJECTS } from '@/constants/subjects';
 import { MAX_PRICE_PER_HOUR_SATANG, MIN_PRICE_PER_HOUR_SATANG } from '@/constants/teacherProfile';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { formatAmountInput, parseValidAmountSatang } from '@/utils/amounts';
 import { isPriceInRange } from '@/utils/teacherForm';
 

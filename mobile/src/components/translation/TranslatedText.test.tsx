@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { useTeacherQuery } from '@/hooks/useTeachers';
-import { useTranslationEvents } from '@/hooks/useTranslatedTexts';
+import { useTeacherQuery } from '@/hooks/search/useTeachers';
+import { useTranslationEvents } from '@/hooks/ui/useTranslatedTexts';
 import { emitSocketEvent, openSocket } from '@test/FakeWebSocket';
 import { buildTeacher } from '@test/fixtures/teachers';
 import {

@@ -4,7 +4,7 @@ import type { TextTranslation } from '@/api/generated';
 import { Column } from '@/components/ui/Stack';
 import { UserText } from '@/components/ui/UserText';
 import type { ColorName } from '@/constants/theme';
-import { useTranslatedTexts } from '@/hooks/useTranslatedTexts';
+import { useTranslatedTexts } from '@/hooks/ui/useTranslatedTexts';
 
 import { TranslationBadge } from './TranslationBadge';
 

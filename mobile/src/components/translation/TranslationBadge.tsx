@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '@/constants/theme';
-import { type TranslatedTexts, useRetryTranslationsMutation } from '@/hooks/useTranslatedTexts';
+import { type TranslatedTexts, useRetryTranslationsMutation } from '@/hooks/ui/useTranslatedTexts';
 
 interface TranslationBadgeProps {
   texts: TranslatedTexts;

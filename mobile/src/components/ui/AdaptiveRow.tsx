@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import { useIsWindowNarrow } from '@/hooks/useIsWindowNarrow';
+import { useIsWindowNarrow } from '@/hooks/ui/useIsWindowNarrow';
 
 import { Column, Row } from './Stack';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { RADIUS, type Tone, TONES } from '@/constants/theme';
-import { useColors } from '@/hooks/useTheme';
+import { useColors } from '@/hooks/ui/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { BUTTON_HEIGHT, type ColorName, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
-import { useSinglePress } from '@/hooks/useSinglePress';
-import { createThemedStyles, useColors } from '@/hooks/useTheme';
+import { useSinglePress } from '@/hooks/ui/useSinglePress';
+import { createThemedStyles, useColors } from '@/hooks/ui/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

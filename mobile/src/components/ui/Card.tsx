@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 interface CardProps extends ViewProps {
   variant?: 'outlined' | 'tinted' | 'totals';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';

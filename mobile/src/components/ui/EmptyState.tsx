@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { ArtworkName } from '@/constants/artwork';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 import { Artwork } from './Artwork';
 import { Button } from './Button';

@@ -3,7 +3,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 /** Holds a screen's primary action above the safe area and above the keyboard. */
 export function Footer({ children }: PropsWithChildren): ReactElement {

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
-import { useDirection } from '@/hooks/useDirection';
-import { useColors } from '@/hooks/useTheme';
+import { useDirection } from '@/hooks/ui/useDirection';
+import { useColors } from '@/hooks/ui/useTheme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { type ColorName, MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';

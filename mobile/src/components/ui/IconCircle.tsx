@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Avatar } from 'react-native-paper';
 
 import { type Tone, TONES } from '@/constants/theme';
-import { useColors } from '@/hooks/useTheme';
+import { useColors } from '@/hooks/ui/useTheme';
 
 import { Icon, type IconName } from './Icon';
 

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import { useIsWindowNarrow } from '@/hooks/useIsWindowNarrow';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useIsWindowNarrow } from '@/hooks/ui/useIsWindowNarrow';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 import { AdaptiveRow } from './AdaptiveRow';
 import { Chevron, Icon, type IconName } from './Icon';

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { RADIUS, SPACING, type Tone, TONES } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useColors } from '@/hooks/useTheme';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useColors } from '@/hooks/ui/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { useScreenQuery } from '@/hooks/useScreenQuery';
+import { useScreenQuery } from '@/hooks/data/useScreenQuery';
 import { advanceTime, disconnectNetwork, renderScreen } from '@test/renderScreen';
 
 import { Screen } from './Screen';

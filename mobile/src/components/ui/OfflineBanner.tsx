@@ -3,10 +3,10 @@ import { type ReactElement, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
-import { isOnScreen, useRouteKey } from '@/hooks/useScreenQuery';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { isOnScreen, useRouteKey } from '@/hooks/data/useScreenQuery';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 import { Icon } from './Icon';
 import { Row } from './Stack';

@@ -6,8 +6,8 @@ import { type ScrollViewProps, StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { SPACING } from '@/constants/theme';
-import type { PagedQuery } from '@/hooks/usePagedQuery';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import type { PagedQuery } from '@/hooks/data/usePagedQuery';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 
 import { Button } from './Button';
 import { ListCell } from './ListCell';

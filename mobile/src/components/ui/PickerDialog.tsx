@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { PickerOptions } from '@/adapters/dateTimePicker';
 import { getAdapters } from '@/adapters/registry';
 import { showError } from '@/api/errors';
-import { useThemeScheme } from '@/hooks/useTheme';
+import { useThemeScheme } from '@/hooks/ui/useTheme';
 import { useLanguage } from '@/store/language';
 import { CALENDAR_DATE_FORMAT, type CalendarDate } from '@/utils/dates';
 import { MINUTES_PER_HOUR } from '@/utils/timeWindows';

@@ -4,8 +4,8 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { SPACING } from '@/constants/theme';
-import { useBackButton } from '@/hooks/useBackButton';
-import { useRouteChange } from '@/hooks/useRouteChange';
+import { useBackButton } from '@/hooks/ui/useBackButton';
+import { useRouteChange } from '@/hooks/ui/useRouteChange';
 import { confirmDiscard } from '@/store/confirmation';
 import { registerOpenModal } from '@/store/modals';
 

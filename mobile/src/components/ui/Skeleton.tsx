@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { RADIUS, SPACING } from '@/constants/theme';
-import { createThemedStyles, useColors } from '@/hooks/useTheme';
+import { createThemedStyles, useColors } from '@/hooks/ui/useTheme';
 
 import { Column, Row } from './Stack';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { type AccessibilityActionEvent, View, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
-import { createThemedStyles, useColors } from '@/hooks/useTheme';
+import { createThemedStyles, useColors } from '@/hooks/ui/useTheme';
 
 export interface SliderThumbProps {
   label: string;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Switch as PaperSwitch } from 'react-native-paper';
 
-import { useColors } from '@/hooks/useTheme';
+import { useColors } from '@/hooks/ui/useTheme';
 
 import { ListRow, type ListRowProps } from './ListRow';
 

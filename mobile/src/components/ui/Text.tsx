@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, type TextVariant, TYPOGRAPHY } from '@/constants/theme';
-import { useDirection } from '@/hooks/useDirection';
-import { useColors } from '@/hooks/useTheme';
+import { useDirection } from '@/hooks/ui/useDirection';
+import { useColors } from '@/hooks/ui/useTheme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

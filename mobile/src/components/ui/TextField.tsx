@@ -3,9 +3,9 @@ import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { type ColorName, RADIUS, SPACING } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useDirection } from '@/hooks/useDirection';
-import { useColors } from '@/hooks/useTheme';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useDirection } from '@/hooks/ui/useDirection';
+import { useColors } from '@/hooks/ui/useTheme';
 
 import { SectionLabel } from './SectionLabel';
 import { Column, Row } from './Stack';

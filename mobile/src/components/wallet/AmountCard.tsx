@@ -5,7 +5,7 @@ import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface AmountCardProps extends PropsWithChildren {
   label: string;

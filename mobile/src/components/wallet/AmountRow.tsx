@@ -4,8 +4,8 @@ import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { type ColorName, SPACING } from '@/constants/theme';
-import { useIsWindowNarrow } from '@/hooks/useIsWindowNarrow';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { useIsWindowNarrow } from '@/hooks/ui/useIsWindowNarrow';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 
 interface AmountRowProps extends PropsWithChildren {
   title: string;

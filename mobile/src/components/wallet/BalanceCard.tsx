@@ -7,10 +7,10 @@ import type { WalletSummary } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useServerConfigQuery } from '@/hooks/useServerConfig';
-import { useSupportContact } from '@/hooks/useSupportContact';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useServerConfigQuery } from '@/hooks/data/useServerConfig';
+import { useSupportContact } from '@/hooks/safety/useSupportContact';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { AmountCard } from './AmountCard';
 

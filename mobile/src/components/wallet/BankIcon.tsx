@@ -5,7 +5,7 @@ import type { BankCode } from '@/api/generated';
 import { Icon } from '@/components/ui/Icon';
 import { BANK_COLORS } from '@/constants/banks';
 import { RADIUS } from '@/constants/theme';
-import { useColors } from '@/hooks/useTheme';
+import { useColors } from '@/hooks/ui/useTheme';
 
 export function BankIcon({ bankCode }: { bankCode: BankCode | null }): ReactElement {
   const colors = useColors();

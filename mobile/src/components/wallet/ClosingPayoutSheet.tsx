@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { WalletSummary } from '@/api/generated';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useClosingPayoutMutation } from '@/hooks/useWallet';
+import { useClosingPayoutMutation } from '@/hooks/money/useWallet';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { BalancePayoutSheet } from './BalancePayoutSheet';
 

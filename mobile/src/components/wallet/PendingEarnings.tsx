@@ -6,7 +6,7 @@ import type { WalletSummary } from '@/api/generated';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { getTimestamp } from '@/utils/dates';
 
 /** The total that cannot be spent yet. It opens the list of those earnings. */

@@ -7,7 +7,7 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createEnumTable } from '@/constants/enumTable';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { getBangkokDate } from '@/utils/dates';
 
 import { AmountRow } from './AmountRow';

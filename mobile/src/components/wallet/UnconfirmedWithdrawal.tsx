@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface UnconfirmedWithdrawalProps {
   amountSatang: number;

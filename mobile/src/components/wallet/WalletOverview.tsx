@@ -5,7 +5,7 @@ import type { WalletSummary } from '@/api/generated';
 import { RecentReceipts } from '@/components/payment/RecentReceipts';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { BalanceCard } from './BalanceCard';
 import { PendingEarnings } from './PendingEarnings';

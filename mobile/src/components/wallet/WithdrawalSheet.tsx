@@ -5,7 +5,7 @@ import type { WithdrawalSummary } from '@/api/generated';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 import { BankIcon } from './BankIcon';
 import { WithdrawalBadge, WithdrawalHistory } from './WithdrawalStatus';

@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { createEnumTable } from '@/constants/enumTable';
 import type { Tone } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 const STATE_TONES = createEnumTable<WithdrawalState, Tone>({
   unknown: 'neutral',

@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { type BookingsView, setBookingsView, useBookingsViewStore } from '@/store/bookingsView';
 
 const VIEW_OPTIONS: { view: BookingsView; icon: IconName }[] = [

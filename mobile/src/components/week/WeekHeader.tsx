@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { addDays, type CalendarDate, DAYS_PER_WEEK } from '@/utils/dates';
 
 interface WeekHeaderProps {

@@ -10,7 +10,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { buildDayOff } from '@/utils/dateOverrides';
 import { getBangkokDate } from '@/utils/dates';
 import { isDayOff } from '@/utils/weekLayout';

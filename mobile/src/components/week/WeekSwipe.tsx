@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useDirection } from '@/hooks/useDirection';
+import { useDirection } from '@/hooks/ui/useDirection';
 
 interface WeekSwipeProps extends PropsWithChildren {
   onMove: (weekCount: number) => void;

@@ -3,11 +3,11 @@ import { RefreshControl, useWindowDimensions } from 'react-native';
 
 import { type OverrideDraft, OverrideSheet } from '@/components/availability/OverrideSheet';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { useWeekQuery } from '@/hooks/useAgenda';
-import { useAvailabilityQuery } from '@/hooks/useAvailability';
-import { useNow } from '@/hooks/useNow';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useIsScreenReaderEnabled } from '@/hooks/useScreenReader';
+import { useWeekQuery } from '@/hooks/teaching/useAgenda';
+import { useAvailabilityQuery } from '@/hooks/teaching/useAvailability';
+import { useNow } from '@/hooks/ui/useNow';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
+import { useIsScreenReaderEnabled } from '@/hooks/ui/useScreenReader';
 import { findTimeOff } from '@/utils/dateOverrides';
 import {
   addDays,

@@ -20,8 +20,8 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stack';
 import { AmountCardSkeleton } from '@/components/wallet/AmountCard';
-import { useStaffBookingQuery } from '@/hooks/useAdmin';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useStaffBookingQuery } from '@/hooks/admin/useAdmin';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import type { ScreenProps } from '@/navigation/types';
 
 function BookingContent({ booking }: { booking: StaffBookingDetail }): ReactElement {

@@ -14,8 +14,8 @@ import { SectionHeader } from '@/components/ui/SectionLabel';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { RADIUS } from '@/constants/theme';
-import { useQueueSizesQuery } from '@/hooks/useAdmin';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useQueueSizesQuery } from '@/hooks/admin/useAdmin';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 
 function HomeSkeleton(): ReactElement {
   return (

@@ -10,7 +10,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SearchField } from '@/components/ui/SearchField';
 import { MAX_STAFF_QUERY_LENGTH } from '@/constants/limits';
 import { SPACING } from '@/constants/theme';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useDebouncedValue } from '@/hooks/ui/useDebouncedValue';
 import { trimLookupText } from '@/utils/lookup';
 
 // The length of the longest e-mail address.

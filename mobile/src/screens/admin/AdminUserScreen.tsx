@@ -16,9 +16,9 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { AmountCardSkeleton } from '@/components/wallet/AmountCard';
-import { useStaffUserQuery, useUserBookingsQuery } from '@/hooks/useAdmin';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import type { PagedQuery } from '@/hooks/usePagedQuery';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useStaffUserQuery, useUserBookingsQuery } from '@/hooks/admin/useAdmin';
+import type { PagedQuery } from '@/hooks/data/usePagedQuery';
 import type { ScreenProps } from '@/navigation/types';
 
 function AccountSkeleton(): ReactElement {

@@ -9,8 +9,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { useApplicationQueueQuery } from '@/hooks/useApplicationReview';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useApplicationQueueQuery } from '@/hooks/admin/useApplicationReview';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
 
 export function ApplicationQueueScreen({

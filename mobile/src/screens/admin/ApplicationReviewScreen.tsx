@@ -15,8 +15,8 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useApplicationReviewQuery } from '@/hooks/useApplicationReview';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useApplicationReviewQuery } from '@/hooks/admin/useApplicationReview';
 import type { ScreenProps } from '@/navigation/types';
 
 interface ApplicationProps {

@@ -11,8 +11,8 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { AmountCardSkeleton } from '@/components/wallet/AmountCard';
-import { useLedgerCheckMutation, useReconciliationQuery } from '@/hooks/useFinance';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useLedgerCheckMutation, useReconciliationQuery } from '@/hooks/admin/useFinance';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 
 export function LedgerScreen(): ReactElement {
   const { t } = useTranslation();

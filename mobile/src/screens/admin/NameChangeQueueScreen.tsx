@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { useNameChangeQueueQuery } from '@/hooks/useNameChanges';
+import { useNameChangeQueueQuery } from '@/hooks/admin/useNameChanges';
 import type { ScreenProps } from '@/navigation/types';
 
 export function NameChangeQueueScreen({

@@ -8,7 +8,7 @@ import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useApplicationReviewQuery } from '@/hooks/useApplicationReview';
+import { useApplicationReviewQuery } from '@/hooks/admin/useApplicationReview';
 import type { ScreenProps } from '@/navigation/types';
 
 export function NameChangeReviewScreen({ route }: ScreenProps<'NameChangeReview'>): ReactElement {

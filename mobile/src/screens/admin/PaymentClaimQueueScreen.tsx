@@ -6,8 +6,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { useFormatters } from '@/hooks/useFormatters';
-import { usePaymentClaimQueueQuery } from '@/hooks/usePaymentClaims';
+import { usePaymentClaimQueueQuery } from '@/hooks/admin/usePaymentClaims';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PaymentClaimQueueScreen({

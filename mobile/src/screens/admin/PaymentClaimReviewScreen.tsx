@@ -12,8 +12,8 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { AmountCardSkeleton } from '@/components/wallet/AmountCard';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { usePaymentClaimQuery } from '@/hooks/usePaymentClaims';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { usePaymentClaimQuery } from '@/hooks/admin/usePaymentClaims';
 import type { ScreenProps } from '@/navigation/types';
 
 interface ClaimProps {

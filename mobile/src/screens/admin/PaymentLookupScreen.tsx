@@ -13,8 +13,8 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_BANK_REFERENCE_LENGTH } from '@/constants/banks';
 import { SPACING } from '@/constants/theme';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { usePaymentSearchQuery } from '@/hooks/useFinance';
+import { usePaymentSearchQuery } from '@/hooks/admin/useFinance';
+import { useDebouncedValue } from '@/hooks/ui/useDebouncedValue';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PaymentLookupScreen({ route }: ScreenProps<'PaymentLookup'>): ReactElement {

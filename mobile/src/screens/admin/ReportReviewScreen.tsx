@@ -14,9 +14,9 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { AmountCardSkeleton } from '@/components/wallet/AmountCard';
-import { useStaffReportQuery } from '@/hooks/useAdmin';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useStaffReportQuery } from '@/hooks/admin/useAdmin';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
 
 interface ReportProps {

@@ -8,7 +8,7 @@ import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { Touchable } from '@/components/ui/Touchable';
-import { useStaffActionsQuery } from '@/hooks/useAdmin';
+import { useStaffActionsQuery } from '@/hooks/admin/useAdmin';
 import type { ScreenProps } from '@/navigation/types';
 
 const WITHDRAWAL_ACTION_KINDS: StaffActionKind[] = [

@@ -7,8 +7,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { useWithdrawalQueueQuery } from '@/hooks/useFinance';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useWithdrawalQueueQuery } from '@/hooks/admin/useFinance';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
 import { compareAccountName } from '@/utils/accountNames';
 

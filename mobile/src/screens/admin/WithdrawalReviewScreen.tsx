@@ -13,8 +13,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { AmountCardSkeleton } from '@/components/wallet/AmountCard';
 import { WithdrawalBadge, WithdrawalHistory } from '@/components/wallet/WithdrawalStatus';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useStaffWithdrawalQuery } from '@/hooks/useFinance';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useStaffWithdrawalQuery } from '@/hooks/admin/useFinance';
 import type { ScreenProps } from '@/navigation/types';
 
 interface WithdrawalProps {

@@ -14,7 +14,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useIdentifierRules } from '@/hooks/useIdentifierRules';
+import { useIdentifierRules } from '@/hooks/account/useIdentifierRules';
 import type { ScreenProps } from '@/navigation/types';
 import { setLanguage, useLanguage } from '@/store/language';
 import { useSessionStore } from '@/store/session';

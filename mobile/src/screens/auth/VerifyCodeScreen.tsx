@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { CodeForm } from '@/components/auth/CodeForm';
 import { Screen } from '@/components/ui/Screen';
-import { useVerifyCodeMutation } from '@/hooks/useAuth';
+import { useVerifyCodeMutation } from '@/hooks/account/useAuth';
 import type { ScreenProps } from '@/navigation/types';
 
 export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>): ReactElement {

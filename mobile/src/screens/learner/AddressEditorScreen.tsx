@@ -7,7 +7,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { RADIUS } from '@/constants/theme';
-import { useSavedAddressesQuery } from '@/hooks/useSavedAddresses';
+import { useSavedAddressesQuery } from '@/hooks/learners/useSavedAddresses';
 import type { ScreenProps } from '@/navigation/types';
 
 export function AddressEditorScreen({ route }: ScreenProps<'AddressEditor'>): ReactElement {

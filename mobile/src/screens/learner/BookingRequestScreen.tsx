@@ -6,8 +6,8 @@ import { RequestSkeleton } from '@/components/request/RequestSkeleton';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { useBookingQuery } from '@/hooks/useBookings';
-import { useTeacherQuery } from '@/hooks/useTeachers';
+import { useBookingQuery } from '@/hooks/bookings/useBookings';
+import { useTeacherQuery } from '@/hooks/search/useTeachers';
 import type { ScreenProps } from '@/navigation/types';
 
 export function BookingRequestScreen({ route }: ScreenProps<'BookingRequest'>): ReactElement {

@@ -8,9 +8,9 @@ import { SeriesCardSkeleton } from '@/components/series/SeriesCard';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { useBookingQuery } from '@/hooks/useBookings';
-import { useContinuationQuery } from '@/hooks/useSeries';
-import { useTeacherQuery } from '@/hooks/useTeachers';
+import { useBookingQuery } from '@/hooks/bookings/useBookings';
+import { useContinuationQuery } from '@/hooks/bookings/useSeries';
+import { useTeacherQuery } from '@/hooks/search/useTeachers';
 import type { ScreenProps } from '@/navigation/types';
 
 interface ContinuationFormProps {

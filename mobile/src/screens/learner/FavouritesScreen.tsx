@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { useFavouritesQuery } from '@/hooks/useFavourites';
+import { useFavouritesQuery } from '@/hooks/search/useFavourites';
 
 export function FavouritesScreen(): ReactElement {
   const { t } = useTranslation();

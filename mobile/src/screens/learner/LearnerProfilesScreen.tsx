@@ -7,7 +7,7 @@ import { LearnerProfileSheet } from '@/components/learners/LearnerProfileSheet';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { useLearnerProfilesQuery } from '@/hooks/useLearnerProfiles';
+import { useLearnerProfilesQuery } from '@/hooks/learners/useLearnerProfiles';
 
 export function LearnerProfilesScreen(): ReactElement {
   const { t } = useTranslation();

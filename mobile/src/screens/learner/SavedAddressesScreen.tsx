@@ -5,7 +5,7 @@ import { SavedAddressList } from '@/components/address/SavedAddressList';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { useSavedAddressesQuery } from '@/hooks/useSavedAddresses';
+import { useSavedAddressesQuery } from '@/hooks/learners/useSavedAddresses';
 
 export function SavedAddressesScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { useNextSlotText } from '@/hooks/useNextSlotText';
+import { useNextSlotText } from '@/hooks/search/useNextSlotText';
 import { buildTeacher } from '@test/fixtures/teachers';
 import { buildPage, listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
 import { disconnectNetwork, getLastNavigation } from '@test/renderScreen';
@@ -8,8 +8,8 @@ import { getLastSearchQuery, renderSearch, waitForSearch } from '@test/search';
 import { pressButton, pressControl } from '@test/userActions';
 
 // Each render of a row calls this hook, so its call count is the number of row renders.
-jest.mock('@/hooks/useNextSlotText', () => ({
-  useNextSlotText: jest.fn(jest.requireActual('@/hooks/useNextSlotText').useNextSlotText),
+jest.mock('@/hooks/search/useNextSlotText', () => ({
+  useNextSlotText: jest.fn(jest.requireActual('@/hooks/search/useNextSlotText').useNextSlotText),
 }));
 
 async function typeSearchText(text) {

@@ -9,9 +9,9 @@ import { SubjectChips } from '@/components/search/SubjectChips';
 import { TeacherRowsSkeleton } from '@/components/teacher/TeacherRow';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useDevicePositionSync } from '@/hooks/useDevicePosition';
-import { useSearchInput } from '@/hooks/useSearchInput';
-import { useDistanceInvalidation } from '@/hooks/useTeachers';
+import { useDevicePositionSync } from '@/hooks/search/useDevicePosition';
+import { useSearchInput } from '@/hooks/search/useSearchInput';
+import { useDistanceInvalidation } from '@/hooks/search/useTeachers';
 import { useSearchOrigin } from '@/store/searchArea';
 
 export function SearchScreen(): ReactElement {

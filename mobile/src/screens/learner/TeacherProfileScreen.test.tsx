@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView, Share } from 'react-native';
 
-import { useFavouritesQuery } from '@/hooks/useFavourites';
+import { useFavouritesQuery } from '@/hooks/search/useFavourites';
 import { buildReview, buildTeacher } from '@test/fixtures/teachers';
 import { LEARNER, TEACHER } from '@test/fixtures/users';
 import { buildPage, mockApi, replyNever, replyWithError } from '@test/mockApi';

@@ -16,10 +16,10 @@ import { UnavailableProfile } from '@/components/teacher/UnavailableProfile';
 import { InlineQueryState } from '@/components/ui/InlineQueryState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useListedTeacher } from '@/hooks/useListedTeacher';
-import { useTeacherReviewsQuery } from '@/hooks/useReviews';
-import { useTeacherQuery } from '@/hooks/useTeachers';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useTeacherReviewsQuery } from '@/hooks/feedback/useReviews';
+import { useListedTeacher } from '@/hooks/search/useListedTeacher';
+import { useTeacherQuery } from '@/hooks/search/useTeachers';
 import type { ScreenProps } from '@/navigation/types';
 
 // The scroll offset at which the name below the avatar has left the screen.

@@ -9,8 +9,8 @@ import { Header } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { useBlockedUsersQuery, useUnblockUserMutation } from '@/hooks/useBlocks';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useBlockedUsersQuery, useUnblockUserMutation } from '@/hooks/safety/useBlocks';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { showSnackbar } from '@/store/snackbar';
 
 function BlockedUserRow({ user }: { user: UserSummary }): ReactElement {

@@ -18,8 +18,8 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SPACING } from '@/constants/theme';
-import { useBookingQuery } from '@/hooks/useBookings';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useBookingQuery } from '@/hooks/bookings/useBookings';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import type { ScreenProps } from '@/navigation/types';
 
 export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): ReactElement {

@@ -6,7 +6,7 @@ import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { BookingsViewToggle } from '@/components/week/BookingsViewToggle';
 import { WeekView } from '@/components/week/WeekView';
-import { useAppMode } from '@/hooks/useAppMode';
+import { useAppMode } from '@/hooks/account/useAppMode';
 import { useBookingsViewStore } from '@/store/bookingsView';
 
 export function BookingsScreen(): ReactElement {

@@ -8,8 +8,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useIdentifierRules } from '@/hooks/useIdentifierRules';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useIdentifierRules } from '@/hooks/account/useIdentifierRules';
 import type { ScreenProps } from '@/navigation/types';
 import { formatIdentifier } from '@/utils/identifiers';
 

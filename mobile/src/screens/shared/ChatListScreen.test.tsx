@@ -3,7 +3,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { CHAT_KEYS } from '@/api/chatCache';
 import { ChatTabBadge } from '@/components/chat/UnreadBadge';
 import { Avatar } from '@/components/ui/Avatar';
-import { useChatSync } from '@/hooks/useChatSync';
+import { useChatSync } from '@/hooks/chat/useChatSync';
 import { setMessageDraft } from '@/store/messageDrafts';
 import { enqueueMessage } from '@/store/outbox';
 import { emitDataChange, emitSocketEvent, listSentFrames, openSocket } from '@test/FakeWebSocket';

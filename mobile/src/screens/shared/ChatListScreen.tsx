@@ -7,8 +7,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { useAppMode } from '@/hooks/useAppMode';
-import { useChatRows, useConversationsQuery } from '@/hooks/useConversations';
+import { useAppMode } from '@/hooks/account/useAppMode';
+import { useChatRows, useConversationsQuery } from '@/hooks/chat/useConversations';
 
 function NoConversations(): ReactElement {
   const { t } = useTranslation();

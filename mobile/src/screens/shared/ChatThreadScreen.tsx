@@ -12,8 +12,8 @@ import { ThreadSkeleton } from '@/components/chat/ThreadSkeleton';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { useConversationQuery } from '@/hooks/useConversations';
-import { useMessagesQuery } from '@/hooks/useMessages';
+import { useConversationQuery } from '@/hooks/chat/useConversations';
+import { useMessagesQuery } from '@/hooks/chat/useMessages';
 import type { ScreenProps } from '@/navigation/types';
 
 export function ChatThreadScreen({ route }: ScreenProps<'ChatThread'>): ReactElement {

@@ -13,7 +13,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import type { HelpTopic } from '@/constants/helpTopics';
-import { useServerConfigQuery } from '@/hooks/useServerConfig';
+import { useServerConfigQuery } from '@/hooks/data/useServerConfig';
 import type { ScreenProps } from '@/navigation/types';
 
 const TOPIC_ROWS: { topic: HelpTopic; icon: IconName }[] = [

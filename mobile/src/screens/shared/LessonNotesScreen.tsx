@@ -7,8 +7,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { useLearnerProfilesQuery } from '@/hooks/useLearnerProfiles';
-import { useLessonNotesQuery } from '@/hooks/useLessonNotes';
+import { useLessonNotesQuery } from '@/hooks/feedback/useLessonNotes';
+import { useLearnerProfilesQuery } from '@/hooks/learners/useLearnerProfiles';
 
 export function LessonNotesScreen(): ReactElement {
   const { t } = useTranslation();

@@ -12,8 +12,8 @@ import { TabHeader } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useAppMode } from '@/hooks/useAppMode';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useAppMode } from '@/hooks/account/useAppMode';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();

@@ -13,10 +13,10 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
-import { useNotificationSettingsQuery } from '@/hooks/useNotificationSettings';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
+import { useNotificationSettingsQuery } from '@/hooks/notifications/useNotificationSettings';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { openPhoneSettings } from '@/store/phoneSettings';
 
 function PhoneSection(): ReactElement {

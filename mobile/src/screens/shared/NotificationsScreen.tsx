@@ -9,14 +9,14 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { useFormatters } from '@/hooks/useFormatters';
 import {
   useMarkAllNotificationsReadMutation,
   useNotificationsQuery,
   useUnreadNotificationCount,
-} from '@/hooks/useNotifications';
-import { useNow } from '@/hooks/useNow';
-import { useOpenNotification } from '@/hooks/useOpenNotification';
+} from '@/hooks/notifications/useNotifications';
+import { useOpenNotification } from '@/hooks/notifications/useOpenNotification';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
 import { getBangkokDate } from '@/utils/dates';
 
 function MarkAllReadButton(): ReactElement | null {

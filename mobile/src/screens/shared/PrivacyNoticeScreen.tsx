@@ -11,8 +11,8 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { TERMS_VERSION } from '@/constants/terms';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useServerConfigQuery } from '@/hooks/useServerConfig';
+import { useServerConfigQuery } from '@/hooks/data/useServerConfig';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 
 const SECTIONS = [
   { name: 'data', icon: 'folder-outline' },

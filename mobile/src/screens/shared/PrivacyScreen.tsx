@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionLabel';
-import { useExportDataMutation } from '@/hooks/useAccount';
+import { useExportDataMutation } from '@/hooks/account/useAccount';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElement {

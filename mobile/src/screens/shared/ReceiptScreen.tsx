@@ -13,9 +13,9 @@ import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { AmountCard, AmountCardSkeleton } from '@/components/wallet/AmountCard';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useReceiptQuery } from '@/hooks/useReceipts';
-import { useSharePdfMutation } from '@/hooks/useSharePdf';
+import { useSharePdfMutation } from '@/hooks/media/useSharePdf';
+import { useReceiptQuery } from '@/hooks/money/useReceipts';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
 import { buildReceiptDocument } from '@/utils/receipts';
 

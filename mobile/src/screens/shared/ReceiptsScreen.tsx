@@ -6,8 +6,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useReceiptsQuery } from '@/hooks/useReceipts';
+import { useReceiptsQuery } from '@/hooks/money/useReceipts';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { getBangkokDate } from '@/utils/dates';
 
 export function ReceiptsScreen(): ReactElement {

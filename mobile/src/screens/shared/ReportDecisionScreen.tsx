@@ -19,8 +19,8 @@ import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { UserText } from '@/components/ui/UserText';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useReportDecisionQuery } from '@/hooks/useReportDecision';
+import { useReportDecisionQuery } from '@/hooks/safety/useReportDecision';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
 
 interface LessonRowsProps {

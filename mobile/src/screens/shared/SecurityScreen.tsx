@@ -8,8 +8,8 @@ import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionLabel';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useIdentifierRules } from '@/hooks/useIdentifierRules';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useIdentifierRules } from '@/hooks/account/useIdentifierRules';
 import type { ScreenProps } from '@/navigation/types';
 
 export function SecurityScreen({ navigation }: ScreenProps<'Security'>): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CodeForm } from '@/components/auth/CodeForm';
 import { Screen } from '@/components/ui/Screen';
-import { useChangeIdentifierMutation } from '@/hooks/useRecovery';
+import { useChangeIdentifierMutation } from '@/hooks/account/useRecovery';
 import type { ScreenProps } from '@/navigation/types';
 import { showSnackbar } from '@/store/snackbar';
 import { formatIdentifier } from '@/utils/identifiers';

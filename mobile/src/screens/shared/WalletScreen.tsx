@@ -11,8 +11,8 @@ import { AmountCardSkeleton } from '@/components/wallet/AmountCard';
 import { TransactionRow } from '@/components/wallet/TransactionRow';
 import { WalletOverview } from '@/components/wallet/WalletOverview';
 import { WithdrawalSheet } from '@/components/wallet/WithdrawalSheet';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useWalletQuery, useWalletTransactionsQuery } from '@/hooks/useWallet';
+import { useWalletQuery, useWalletTransactionsQuery } from '@/hooks/money/useWallet';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
 import { getBangkokDate } from '@/utils/dates';
 

@@ -6,7 +6,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { AmountCardSkeleton } from '@/components/wallet/AmountCard';
 import { WithdrawForm } from '@/components/wallet/WithdrawForm';
-import { useWalletQuery } from '@/hooks/useWallet';
+import { useWalletQuery } from '@/hooks/money/useWallet';
 
 export function WithdrawScreen(): ReactElement {
   const { t } = useTranslation();

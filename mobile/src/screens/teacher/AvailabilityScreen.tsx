@@ -20,7 +20,7 @@ import {
   type HoursChange,
   useAvailabilityEditor,
   useAvailabilityQuery,
-} from '@/hooks/useAvailability';
+} from '@/hooks/teaching/useAvailability';
 import { WEEKDAYS } from '@/utils/weeklyHours';
 
 function AvailabilitySkeleton(): ReactElement {

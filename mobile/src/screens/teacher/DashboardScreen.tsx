@@ -8,8 +8,8 @@ import { Screen } from '@/components/ui/Screen';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { RADIUS } from '@/constants/theme';
-import { useAgendaQuery, useDueJobs } from '@/hooks/useAgenda';
-import { useEarningsQuery } from '@/hooks/useEarnings';
+import { useEarningsQuery } from '@/hooks/money/useEarnings';
+import { useAgendaQuery, useDueJobs } from '@/hooks/teaching/useAgenda';
 
 function DashboardSkeleton(): ReactElement {
   return (

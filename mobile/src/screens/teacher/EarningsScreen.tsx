@@ -14,8 +14,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useEarningsQuery } from '@/hooks/useEarnings';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useEarningsQuery } from '@/hooks/money/useEarnings';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import type { ScreenProps } from '@/navigation/types';
 
 export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>): ReactElement {

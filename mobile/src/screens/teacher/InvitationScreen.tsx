@@ -18,12 +18,12 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { RADIUS } from '@/constants/theme';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useProfileLink } from '@/hooks/useProfileLink';
-import { usePublicPageQuery } from '@/hooks/usePublicPage';
-import { useSaveImageMutation } from '@/hooks/useSaveImage';
-import { useTeacherQuery } from '@/hooks/useTeachers';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useSaveImageMutation } from '@/hooks/media/useSaveImage';
+import { useTeacherQuery } from '@/hooks/search/useTeachers';
+import { useProfileLink } from '@/hooks/teaching/useProfileLink';
+import { usePublicPageQuery } from '@/hooks/teaching/usePublicPage';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import { copyToClipboard } from '@/store/clipboard';
 
 interface InvitationProps {

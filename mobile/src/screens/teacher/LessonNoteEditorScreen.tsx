@@ -8,9 +8,9 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { RADIUS } from '@/constants/theme';
-import { useBookingQuery } from '@/hooks/useBookings';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useBookingNoteQuery } from '@/hooks/useLessonNotes';
+import { useBookingQuery } from '@/hooks/bookings/useBookings';
+import { useBookingNoteQuery } from '@/hooks/feedback/useLessonNotes';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
 
 function FormSkeleton(): ReactElement {

@@ -18,12 +18,12 @@ import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { MAX_PORTFOLIO_ITEMS } from '@/constants/teacherProfile';
 import { RADIUS } from '@/constants/theme';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useUploads } from '@/hooks/media/useUploads';
 import {
   useAddPortfolioItemMutation,
   useOwnTeacherProfileQuery,
-} from '@/hooks/useOwnTeacherProfile';
-import { useUploads } from '@/hooks/useUploads';
+} from '@/hooks/teaching/useOwnTeacherProfile';
+import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 
 function PortfolioSkeleton(): ReactElement {
   return (

@@ -12,8 +12,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useReceivedReviewQuery } from '@/hooks/useReceivedReview';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useReceivedReviewQuery } from '@/hooks/feedback/useReceivedReview';
 import type { ScreenProps } from '@/navigation/types';
 
 export function ReceivedReviewScreen({

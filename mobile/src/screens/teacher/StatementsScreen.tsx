@@ -8,9 +8,9 @@ import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
-import { useYearSummaryQuery } from '@/hooks/useStatements';
+import { useYearSummaryQuery } from '@/hooks/money/useStatements';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
 import { getBangkokWallTime } from '@/utils/dates';
 
 export function StatementsScreen(): ReactElement {

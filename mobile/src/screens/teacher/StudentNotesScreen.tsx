@@ -8,8 +8,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useStudentNotesQuery } from '@/hooks/useStudents';
+import { useStudentNotesQuery } from '@/hooks/teaching/useStudents';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
 
 export function StudentNotesScreen({ route }: ScreenProps<'StudentNotes'>): ReactElement {

@@ -14,9 +14,9 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useStudentQuery } from '@/hooks/useStudents';
+import { useStudentQuery } from '@/hooks/teaching/useStudents';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import type { ScreenProps } from '@/navigation/types';
 import { getAttendee } from '@/utils/students';
 

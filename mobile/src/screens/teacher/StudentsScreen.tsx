@@ -12,8 +12,8 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
-import { useNow } from '@/hooks/useNow';
-import { useStudentsQuery } from '@/hooks/useStudents';
+import { useStudentsQuery } from '@/hooks/teaching/useStudents';
+import { useNow } from '@/hooks/ui/useNow';
 
 const GROUPS: StudentGroup[] = ['current', 'former'];
 

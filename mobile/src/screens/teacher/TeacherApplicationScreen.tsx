@@ -10,8 +10,8 @@ import { TeacherFormSkeleton } from '@/components/teacherForm/TeacherFormSkeleto
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { useServerConfigQuery } from '@/hooks/useServerConfig';
-import { useTeacherApplicationQuery } from '@/hooks/useTeacherApplication';
+import { useServerConfigQuery } from '@/hooks/data/useServerConfig';
+import { useTeacherApplicationQuery } from '@/hooks/teaching/useTeacherApplication';
 import {
   clearApplicationDraft,
   clearUneditedDraft,

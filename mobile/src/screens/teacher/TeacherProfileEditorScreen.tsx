@@ -6,8 +6,8 @@ import { TeacherProfileForm } from '@/components/teacherForm/TeacherProfileForm'
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { useOwnTeacherProfileQuery } from '@/hooks/useOwnTeacherProfile';
-import { useServerConfigQuery } from '@/hooks/useServerConfig';
+import { useServerConfigQuery } from '@/hooks/data/useServerConfig';
+import { useOwnTeacherProfileQuery } from '@/hooks/teaching/useOwnTeacherProfile';
 import type { ScreenProps } from '@/navigation/types';
 
 export function TeacherProfileEditorScreen({

@@ -1,0 +1,16 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import type { TeacherListItem } from '@/api/generated';
+import type { PagedData } from '@/hooks/data/usePagedQuery';
+
+import { TEACHER_KEYS } from './useTeachers';
+
+/** Returns what a cached search or the list of favourites already holds about a teacher. */
+export function useListedTeacher(teacherId: string): TeacherListItem | undefined {
+  const queryClient = useQueryClient();
+  return [TEACHER_KEYS.searches, TEACHER_KEYS.favourites]
+    .flatMap((queryKey) => queryClient.getQueriesData<PagedData<TeacherListItem>>({ queryKey }))
+    .flatMap(([_queryKey, data]) => data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((teacher) => teacher.id === teacherId);
+}

@@ -1,0 +1,1 @@
+"""Changes of status: who may make them, their locks and their deadlines."""

@@ -1,0 +1,1 @@
+"""Prices, the amount due, and escrow."""

@@ -1,0 +1,1 @@
+"""Notifications and reminders for the parties of a booking."""

@@ -1,0 +1,1 @@
+"""A learner's request, from its quote to the teacher's answer."""

@@ -1,0 +1,1 @@
+"""Proposals to move a lesson, and the moves themselves."""

@@ -1,0 +1,1 @@
+"""Which start times are free for a teacher and a learner."""
