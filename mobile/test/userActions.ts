@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/gestures';
 
@@ -25,12 +26,14 @@ export async function fillField(label, text) {
   await advanceTime(0);
 }
 
+// Testing Library knows the role and the state of the iOS switch only, so these use the label.
 export function setSwitch(label, isOn) {
   fireEvent(screen.getByLabelText(label), 'valueChange', isOn);
 }
 
 export function isSwitchOn(label) {
-  return screen.getByLabelText(label).props.value;
+  const { props } = screen.getByLabelText(label);
+  return Platform.OS === 'android' ? props.on : props.value;
 }
 
 /** Opens the picker of a form's map, moves the pin and confirms it. */
