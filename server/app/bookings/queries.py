@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 
-from sqlalchemy import ColumnElement, bindparam
+from sqlalchemy import ColumnElement
 from sqlalchemy.orm import joinedload
 from sqlmodel import and_, col, or_, select
 
@@ -10,18 +10,6 @@ from app.bookings.models import Booking, BookingRequest, Party
 from app.errors import ForbiddenError, NotFoundError
 from app.transaction import Transaction
 from app.users.models import User
-
-# `populate_existing` refreshes the rows that were loaded before a lock.
-RELOAD_REQUESTS_STATEMENT = (
-    select(BookingRequest)
-    .where(col(BookingRequest.id).in_(bindparam("request_ids")))
-    .options(joinedload(BookingRequest.lessons))  # type: ignore[arg-type]
-    .execution_options(populate_existing=True)
-)
-BOOKING_KEYS_STATEMENT = select(Booking.request_id, Booking.learner_id, Booking.teacher_id).where(
-    Booking.id == bindparam("booking_id"),
-    or_(Booking.learner_id == bindparam("user_id"), Booking.teacher_id == bindparam("user_id")),
-)
 
 
 def get_own_booking(transaction: Transaction, user: User, booking_id: str) -> Booking:
@@ -35,8 +23,10 @@ def get_own_booking_keys(
     transaction: Transaction, user: User, booking_id: str
 ) -> tuple[str, str, str]:
     """Return the request id, learner id and teacher id, without loading the rows."""
-    parameters = {"booking_id": booking_id, "user_id": user.id}
-    keys = transaction.session.exec(BOOKING_KEYS_STATEMENT, params=parameters).first()
+    statement = select(Booking.request_id, Booking.learner_id, Booking.teacher_id).where(
+        Booking.id == booking_id, build_party_condition([user.id])
+    )
+    keys = transaction.session.exec(statement).first()
     if keys is None:
         raise NotFoundError(f"booking_id={booking_id!r} is not a booking of the caller")
     return keys
@@ -49,8 +39,14 @@ def ensure_party(booking: Booking, user: User, party: Party) -> None:
 
 def reload_requests(transaction: Transaction, request_ids: list[str]) -> Sequence[BookingRequest]:
     """Load the requests with their lessons, in one statement."""
-    parameters = {"request_ids": request_ids}
-    requests = transaction.session.exec(RELOAD_REQUESTS_STATEMENT, params=parameters).unique().all()
+    statement = (
+        select(BookingRequest)
+        .where(col(BookingRequest.id).in_(request_ids))
+        .options(joinedload(BookingRequest.lessons))  # type: ignore[arg-type]
+        # This refreshes the rows that were loaded before a lock.
+        .execution_options(populate_existing=True)
+    )
+    requests = transaction.session.exec(statement).unique().all()
     transaction.locked_rows.extend(requests)
     return requests
 

@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import bindparam
 from sqlmodel import col, or_, select
 
 from app.bookings.lifecycle.expiry import apply_deadline
@@ -16,17 +15,6 @@ from app.bookings.queries import (
 from app.transaction import Transaction
 from app.users.models import User
 from app.users.service import lock_users
-
-# Most requests run this and find nothing, and the driver's cost grows with the column count.
-PASSED_DEADLINES_STATEMENT = select(
-    BookingRequest.id, BookingRequest.learner_id, BookingRequest.teacher_id
-).where(
-    col(BookingRequest.expires_at) <= bindparam("now"),
-    or_(
-        col(BookingRequest.learner_id).in_(bindparam("user_ids")),
-        col(BookingRequest.teacher_id).in_(bindparam("user_ids")),
-    ),
-)
 
 
 def lock_user_with_deadlines(transaction: Transaction, user_id: str, *other_user_ids: str) -> None:
@@ -111,5 +99,13 @@ def list_passed_deadlines(
     transaction: Transaction, *user_ids: str
 ) -> Sequence[tuple[str, str, str]]:
     """Return the id, learner id and teacher id of the users' requests whose deadline has passed."""
-    parameters = {"now": transaction.now, "user_ids": user_ids}
-    return transaction.session.exec(PASSED_DEADLINES_STATEMENT, params=parameters).all()
+    statement = select(
+        BookingRequest.id, BookingRequest.learner_id, BookingRequest.teacher_id
+    ).where(
+        col(BookingRequest.expires_at) <= transaction.now,
+        or_(
+            col(BookingRequest.learner_id).in_(user_ids),
+            col(BookingRequest.teacher_id).in_(user_ids),
+        ),
+    )
+    return transaction.session.exec(statement).all()

@@ -3,7 +3,6 @@
 from collections.abc import Collection
 from datetime import datetime, timedelta
 
-from sqlalchemy import bindparam
 from sqlmodel import and_, col, select
 
 from app.blocks.service import ensure_not_blocked
@@ -22,17 +21,6 @@ from app.teachers.models import TeacherProfile, TeacherSubject
 from app.teachers.service import IS_BOOKABLE
 from app.transaction import Transaction
 from app.users.models import User
-
-IS_REQUESTED_SUBJECT = and_(
-    TeacherSubject.id == bindparam("subject_id"),
-    TeacherSubject.teacher_id == TeacherProfile.user_id,
-)
-OFFER_STATEMENT = (
-    select(TeacherProfile, TeacherSubject)
-    .join(User, col(User.id) == TeacherProfile.user_id)
-    .outerjoin(TeacherSubject, IS_REQUESTED_SUBJECT)
-    .where(TeacherProfile.user_id == bindparam("teacher_id"), IS_BOOKABLE)
-)
 
 
 def quote_booking(transaction: Transaction, learner: User, body: QuoteInput) -> BookingQuote:
@@ -68,8 +56,15 @@ def quote_booking(transaction: Transaction, learner: User, body: QuoteInput) -> 
 def get_offer(
     transaction: Transaction, learner: User, body: QuoteInput
 ) -> tuple[TeacherProfile, TeacherSubject]:
-    parameters = {"teacher_id": body.teacher_id, "subject_id": body.subject_id}
-    offer = transaction.session.exec(OFFER_STATEMENT, params=parameters).first()
+    is_requested_subject = and_(
+        TeacherSubject.id == body.subject_id, TeacherSubject.teacher_id == TeacherProfile.user_id
+    )
+    offer = transaction.session.exec(
+        select(TeacherProfile, TeacherSubject)
+        .join(User, col(User.id) == TeacherProfile.user_id)
+        .outerjoin(TeacherSubject, is_requested_subject)
+        .where(TeacherProfile.user_id == body.teacher_id, IS_BOOKABLE)
+    ).first()
     if offer is None:
         raise NotFoundError(f"teacher_id={body.teacher_id!r} is not an approved, active teacher")
     profile, subject = offer

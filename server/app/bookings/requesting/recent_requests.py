@@ -4,7 +4,7 @@ import math
 from datetime import datetime
 from typing import NamedTuple
 
-from sqlalchemy import bindparam, select, union
+from sqlalchemy import select, union
 from sqlmodel import col
 
 from app.bookings.errors import OpenRequestLimitError, RequestRateLimitError
@@ -30,27 +30,18 @@ class RecentRequest(NamedTuple):
         return self.state == RequestState.AWAITING_ANSWER
 
 
-OWN_REQUESTS = select(*(getattr(BookingRequest, name) for name in RecentRequest._fields)).where(
-    col(BookingRequest.learner_id) == bindparam("learner_id")
-)
-# With OR in place of the union, MySQL scans every request of the learner.
-RECENT_REQUESTS_STATEMENT = union(
-    OWN_REQUESTS.where(col(BookingRequest.created_at) > bindparam("created_after")),
-    OWN_REQUESTS.where(col(BookingRequest.idempotency_key) == bindparam("idempotency_key")),
-)
-
-
 def list_recent_requests(
     transaction: Transaction, learner_id: str, idempotency_key: str
 ) -> list[RecentRequest]:
     """Include the request that `idempotency_key` created, whatever its age."""
-    parameters = {
-        "learner_id": learner_id,
-        "created_after": transaction.now - RECENT_PERIOD,
-        "idempotency_key": idempotency_key,
-    }
-    rows = transaction.session.execute(RECENT_REQUESTS_STATEMENT, parameters)
-    return [RecentRequest(*row) for row in rows]
+    columns = [getattr(BookingRequest, name) for name in RecentRequest._fields]
+    own_requests = select(*columns).where(col(BookingRequest.learner_id) == learner_id)
+    # With OR in place of the union, MySQL scans every request of the learner.
+    statement = union(
+        own_requests.where(col(BookingRequest.created_at) > transaction.now - RECENT_PERIOD),
+        own_requests.where(col(BookingRequest.idempotency_key) == idempotency_key),
+    )
+    return [RecentRequest(*row) for row in transaction.session.execute(statement)]
 
 
 def ensure_below_request_limits(recent_requests: list[RecentRequest], now: datetime) -> None:
