@@ -1,5 +1,7 @@
 """Moves blocks with an identifier, so that a new account does not end them."""
 
+from collections.abc import Sequence
+
 from sqlmodel import delete, select
 
 from app.blocks.models import Block, RetainedBlock
@@ -22,14 +24,20 @@ def retain_blocks(transaction: Transaction, user: User, identifier: str) -> None
         )
 
 
-def restore_blocks(transaction: Transaction, user: User, identifier: str) -> None:
-    """Apply to the locked `user` the blocks retained under a normalised identifier they gain."""
+def list_retained_blocker_ids(transaction: Transaction, identifier: str) -> Sequence[str]:
+    """Return the users whom `restore_blocks` locks, so that a caller can lock them in id order."""
     digest = calculate_digest(transaction, DIGEST_PURPOSE, identifier)
     statement = select(RetainedBlock.blocker_id).filter_by(identifier_digest=digest)
-    blocker_ids = transaction.session.exec(statement).all()
+    return transaction.session.exec(statement).all()
+
+
+def restore_blocks(transaction: Transaction, user: User, identifier: str) -> None:
+    """Apply to the locked `user` the blocks retained under a normalised identifier they gain."""
+    blocker_ids = list_retained_blocker_ids(transaction, identifier)
     if not blocker_ids:
         return
     for blocker in lock_users(transaction, *(set(blocker_ids) - {user.id})).values():
         if blocker.deleted_at is None:
             insert_block(transaction, blocker.id, user.id)
+    digest = calculate_digest(transaction, DIGEST_PURPOSE, identifier)
     transaction.session.exec(delete(RetainedBlock).filter_by(identifier_digest=digest))

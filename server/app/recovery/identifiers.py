@@ -12,7 +12,7 @@ from app.auth.identifiers import (
     normalize_identifier,
 )
 from app.auth.sessions import authenticate_token, lock_identity, revoke_user_sessions
-from app.blocks.carry_over import restore_blocks, retain_blocks
+from app.blocks.carry_over import list_retained_blocker_ids, restore_blocks, retain_blocks
 from app.errors import ForbiddenError, NotFoundError
 from app.rate_limits.service import (
     LONGEST_WINDOW,
@@ -65,6 +65,8 @@ def attempt_change(
         ensure_new_identifier_allowed(transaction.runtime, identifier)
         if not consume_code(transaction, identifier, change.code):
             return None
+        blocker_ids = list_retained_blocker_ids(transaction, identifier)
+        lock_users(transaction, identity.user.id, *blocker_ids)
         lock_identity(transaction, identity)
         reserve_change(transaction, identity.user.id)
         write_identifier(transaction, identity.user, get_identifier_kind(identifier), identifier)
@@ -102,13 +104,13 @@ def replace_user_identifier(
     transaction: Transaction, admin: User, user_id: str, replacement: IdentifierReplacementInput
 ) -> None:
     """End every session too, because one may be on the lost phone. A repeat changes nothing."""
-    lock_users(transaction, user_id)
+    identifier = normalize_identifier(replacement.identifier)
+    lock_users(transaction, user_id, *list_retained_blocker_ids(transaction, identifier))
     user = get_user(transaction, user_id)
     if user.deleted_at is not None:
         raise NotFoundError(f"{user_id=} is deleted")
     if user.role == Role.ADMIN:
         raise ForbiddenError(f"{user_id=} is an admin, whose identifiers staff cannot replace")
-    identifier = normalize_identifier(replacement.identifier)
     if identifier in user.identifiers:
         return
 
