@@ -87,7 +87,8 @@ def create_booking(
 
 
 def hash_input(body: BookingInput) -> str:
-    return hashlib.sha256(body.model_dump_json().encode()).hexdigest()
+    """Omit the defaults, so that a new optional field does not change the hash of a retry."""
+    return hashlib.sha256(body.model_dump_json(exclude_defaults=True).encode()).hexdigest()
 
 
 def ensure_same_input(request: BookingRequest, body: BookingInput) -> None:
