@@ -114,8 +114,7 @@ export class CallSession {
   }
 
   handleCandidate(candidate: IceCandidateInput): void {
-    // The call can still connect through the other candidates.
-    this.connection?.addCandidate(candidate).catch(console.warn);
+    this.iceRestarter?.addCandidate(candidate);
   }
 
   handlePing(): void {

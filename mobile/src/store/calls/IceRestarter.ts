@@ -1,3 +1,5 @@
+import type { IceCandidateInput } from '@/api/generated';
+
 import type { CallConnection } from './CallConnection';
 import type { CallSignalling } from './CallSignalling';
 
@@ -40,9 +42,14 @@ export class IceRestarter {
     });
   }
 
+  /** A candidate must follow the description that it belongs to, which may still be queued. */
+  addCandidate(candidate: IceCandidateInput): void {
+    this.queueStep(() => this.connection.addCandidate(candidate));
+  }
+
   /** Steps run in sequence, because a peer connection accepts only its latest description. */
   private queueStep(step: () => Promise<void>): void {
-    // A failure does not end the call: the next restart can still succeed.
+    // A failure does not end the call: another candidate or the next restart can still succeed.
     this.lastStep = this.lastStep.then(step).catch(console.warn);
   }
 }
