@@ -2,7 +2,6 @@ import { act, renderAsync, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/App';
 
-
 import { mockApi, replyNever } from './mockApi';
 import { advanceTime } from './renderScreen';
 import { navigationRef, NavigationRefBinding } from '../dev/navigationRef';

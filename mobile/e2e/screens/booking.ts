@@ -66,14 +66,9 @@ export const screenCases: ScreenCase[] = [
     hasQueryStates: true,
     hasVariants: true,
   },
-  ...[
-    'requested',
-    'accepted',
-    'paid',
-    'declined',
-    'cancelled',
-    'expired',
-  ].map((status) => buildDetailCase('learner', status, matchStatus(status))),
+  ...['requested', 'accepted', 'paid', 'declined', 'cancelled', 'expired'].map((status) =>
+    buildDetailCase('learner', status, matchStatus(status)),
+  ),
   ...['requested', 'accepted', 'travelling', 'completed', 'cancelled'].map((status) =>
     buildDetailCase('teacher', status, matchStatus(status)),
   ),

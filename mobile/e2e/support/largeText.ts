@@ -57,8 +57,9 @@ function collectUnreachableControls(controls) {
       // -1 in an inverted list.
       const scaleY = new DOMMatrix(transform).d;
       if (overflowX === 'auto') parent.scrollLeft += getCenter(control).x - getCenter(parent).x;
-      if (overflowY === 'auto')
+      if (overflowY === 'auto') {
         parent.scrollTop += scaleY * (getCenter(control).y - getCenter(parent).y);
+      }
     }
   }
 

@@ -3,7 +3,11 @@ import { buildTeacher } from '@test/fixtures/teachers';
 
 import { buildBookingInput, buildDefaultDraft, buildQuoteInput } from './requestDraft';
 
-const PREFERENCES = { startAt: '2027-03-01T03:00:00Z', language: 'en', address: buildSavedAddress() };
+const PREFERENCES = {
+  startAt: '2027-03-01T03:00:00Z',
+  language: 'en',
+  address: buildSavedAddress(),
+};
 const DRAFT = buildDefaultDraft(buildTeacher(), PREFERENCES);
 
 it('expects the whole total and the rest when the wallet pays part of it', () => {

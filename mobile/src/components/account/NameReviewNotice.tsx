@@ -20,7 +20,8 @@ export function NameReviewNotice(): ReactElement | null {
       />
     );
   }
-  if (renamedAt)
-    {return <Notice tone="warning" icon="time-outline" message={t('safety.name.pending')} />;}
+  if (renamedAt) {
+    return <Notice tone="warning" icon="time-outline" message={t('safety.name.pending')} />;
+  }
   return <Notice tone="neutral" icon="id-card-outline" message={t('safety.name.hint')} />;
 }

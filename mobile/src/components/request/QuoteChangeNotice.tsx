@@ -23,8 +23,9 @@ export function QuoteChangeNotice({ refusedQuote, quote }: QuoteChangeNoticeProp
     if (lostStartTimes.length > 0) {
       return t('request.quote.datesLost', { dates: formatLessonDates(lostStartTimes), total });
     }
-    if (quote.totalSatang !== refusedQuote.totalSatang)
-      {return t('request.quote.changed', { total });}
+    if (quote.totalSatang !== refusedQuote.totalSatang) {
+      return t('request.quote.changed', { total });
+    }
     return t('request.quote.creditChanged', { amount: formatBaht(quote.dueSatang) });
   }
 

@@ -54,8 +54,9 @@ export function LessonChecklist({
     });
   }
 
-  if (lessons.length === 0)
-    {return <Text color="textSecondary">{t('series.cancellation.none')}</Text>;}
+  if (lessons.length === 0) {
+    return <Text color="textSecondary">{t('series.cancellation.none')}</Text>;
+  }
   return (
     <Column>
       <CheckRow

@@ -13,7 +13,12 @@ import { SlotPicker } from './SlotPicker';
 
 const SLOTS_PATH = '/teachers/teacher-1/slots';
 
-async function renderPicker({ language = 'en', currentStartAt, initialDurationMin = 60, onUnavailable = jest.fn() } = {}) {
+async function renderPicker({
+  language = 'en',
+  currentStartAt,
+  initialDurationMin = 60,
+  onUnavailable = jest.fn(),
+} = {}) {
   const onChange = jest.fn();
 
   function PickerScreen() {

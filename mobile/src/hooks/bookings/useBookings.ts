@@ -74,4 +74,3 @@ export function useBookingsQuery(filters: BookingFilters): PagedQuery<BookingLis
     },
   });
 }
-

@@ -1,4 +1,3 @@
-
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBooking } from '@test/fixtures/bookings';
 import { buildOverdueBooking, buildPaymentDue, buildReceipt } from '@test/fixtures/payments';
 import { mockApi } from '@test/mockApi';
 import { renderBookingDetail } from '@test/renderBookingDetail';
 import { getLastNavigation } from '@test/renderScreen';
-import { pressButton } from '@test/userActions';
+import { pressButton, setSwitch } from '@test/userActions';
 
 const SLOT_TAKEN_FIELDS = { lessonCount: 0, takenStartTimes: ['2027-03-01T03:00:00Z'] };
 
@@ -21,7 +21,7 @@ it('pays with wallet credit that the request left off', async () => {
     buildOverdueBooking({ walletAvailableSatang: 20_000, dueWithWalletSatang: 40_000 }),
   );
 
-  fireEvent(screen.getByRole('switch', { name: 'Use wallet' }), 'valueChange', true);
+  setSwitch('Use wallet', true);
   await pressButton('Pay ฿400');
 
   expect(getLastNavigation()).toEqual({

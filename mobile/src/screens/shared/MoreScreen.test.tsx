@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { useOutboxStore } from '@/store/outbox';
 import { getSessionToken } from '@/store/session';
 import { ADMIN, LEARNER, TEACHER } from '@test/fixtures/users';
+import { buildWallet } from '@test/fixtures/wallet';
 import { listRequests, mockApi, replyNever, replyWithError } from '@test/mockApi';
 import { disconnectNetwork, getLastNavigation, renderScreen } from '@test/renderScreen';
 import { pressButton, pressControl } from '@test/userActions';
@@ -10,7 +11,7 @@ import { pressButton, pressControl } from '@test/userActions';
 import { MoreScreen } from './MoreScreen';
 
 beforeEach(() => {
-  mockApi.onGet('/wallet').reply(200, { balanceSatang: 115_000 });
+  mockApi.onGet('/wallet').reply(200, buildWallet({ balanceSatang: 115_000 }));
   mockApi.onGet('/me/teacher-application').reply(200, { application: null });
 });
 
