@@ -30,7 +30,7 @@ test('staff give an account a new number, which holds withdrawals', async ({ ser
   await staffPage.getByRole('textbox', { name: 'Phone number' }).fill('089 876 5432');
   await staffPage.getByRole('textbox', { name: 'Reason' }).fill('Lost access; checked her ID');
   await pressButton(staffPage, 'Save and sign them out');
-  await expect(findText(staffPage, 'Sign-in details changed')).toBeVisible();
+  await expect(findText(staffPage, 'Sign-in details changed · Hana')).toBeVisible();
 
   await signIn(page, server, '0898765432');
   await openTab(page, 'More');

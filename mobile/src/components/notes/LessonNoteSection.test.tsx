@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildLessonNote } from '@test/fixtures/notes';
+import { NO_TRANSLATION } from '@test/fixtures/translations';
 import { LEARNER, TEACHER } from '@test/fixtures/users';
 import { mockApi } from '@test/mockApi';
 import { advanceTime, getLastNavigation, renderScreen } from '@test/renderScreen';
@@ -30,8 +31,13 @@ it('leads the teacher to the editor', async () => {
   });
 });
 
-it('shows the teacher what they wrote, with no badge', async () => {
-  await renderSection(TEACHER, { note: buildLessonNote(), canEdit: true });
+it('shows no badge on a note that needs no translation', async () => {
+  const note = buildLessonNote({
+    coveredTranslation: NO_TRANSLATION,
+    practiceTranslation: NO_TRANSLATION,
+  });
+
+  await renderSection(TEACHER, { note, canEdit: true });
 
   expect(screen.getByText('สเกลซีเมเจอร์')).toBeOnTheScreen();
   expect(screen.queryByText('Translated')).not.toBeOnTheScreen();

@@ -46,7 +46,9 @@ it('shows the payment as the next step of an overdue booking', async () => {
 });
 
 it('shows no next step when the time was taken', async () => {
-  await renderBookingDetail(buildOverdueBooking(TAKEN, { remainingStatuses: ['paid'] }));
+  await renderBookingDetail(
+    buildOverdueBooking(SLOT_TAKEN_FIELDS, { remainingStatuses: ['paid'] }),
+  );
 
   expect(screen.getByText('Expired')).toBeOnTheScreen();
   expect(screen.queryByText('Next: payment')).toBeNull();
