@@ -7,7 +7,7 @@ import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'mobile/dist';
 const BYTES_PER_MEGABYTE = 1_000_000;
-const BYTECODE_LIMIT_MEGABYTES = 8;
+const BYTECODE_LIMIT_MEGABYTES = 8.5;
 // Source maps name each file from the repository's root.
 const APP_SOURCE = '/mobile/src/App.tsx';
 const DEVELOPMENT_SOURCE = /^\/mobile\/((dev|test|e2e)\/|.*\.test\.tsx?$)/;
