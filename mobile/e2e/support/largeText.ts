@@ -25,8 +25,8 @@ function collectSplitWords(elements, maxWidthRatio) {
   const textNodes = elements
     .flatMap((element) => [...element.childNodes])
     .filter((node) => node.nodeType === Node.TEXT_NODE)
-    // A web or e-mail address may break anywhere.
-    .filter((node) => !node.data.includes('example.com'));
+    // A web or e-mail address may break anywhere, and a word at its soft hyphen.
+    .filter((node) => !/example\.com|\u00ad/.test(node.data));
 
   return textNodes.flatMap((node) =>
     // Only Latin words and amounts: Thai, Chinese and Japanese lines break without a space.

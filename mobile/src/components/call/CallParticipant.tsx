@@ -13,12 +13,20 @@ import type { CallState } from '@/store/calls/callState';
 import { CallAvatar } from './CallAvatar';
 import { CallStatus } from './CallStatus';
 
+// Two badges share the space above the controls with the user's own video.
+const MAX_BADGE_SCALE = 1.2;
+
 function MediaBadge({ icon, label }: { icon: IconName; label: string }): ReactElement {
   const styles = useStyles();
   return (
     <Row gap="sm" style={styles.badge}>
       <Icon name={icon} size={16} color="onDark" />
-      <Text variant="caption" color="onDark" style={styles.badgeLabel}>
+      <Text
+        variant="caption"
+        color="onDark"
+        maxFontSizeMultiplier={MAX_BADGE_SCALE}
+        style={styles.badgeLabel}
+      >
         {label}
       </Text>
     </Row>
