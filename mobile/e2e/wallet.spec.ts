@@ -53,7 +53,8 @@ test('a withdrawal that staff reject returns to the wallet', async ({ server, op
   await pressButton(staffPage.getByRole('dialog'), 'Reject');
 
   await expect(findText(staffPage, 'No withdrawals waiting')).toBeVisible();
-  await expect(findText(page, /^฿1,150\.00$/)).toBeVisible();
+  // The first is the balance; a receipt below has the same amount.
+  await expect(findText(page, /^฿[\d,]+\.00$/).first()).toHaveText('฿1,150.00');
   await page.getByRole('button', { name: /^Withdrawal returned \+/ }).click();
   await expect(page.getByRole('dialog').getByText('The account is closed')).toBeVisible();
 });

@@ -1,13 +1,15 @@
 import os
 from collections import Counter
 
+import pytest
 from hypothesis import Phase, seed, settings
 from hypothesis.stateful import run_state_machine_as_test
 
 from tests.money.state_machine import MoneyMachine
 
-# For a longer search, set this variable and pass --timeout=0 to pytest.
+# For a longer search, set this variable.
 EXAMPLE_COUNT = int(os.environ.get("MONEY_EXAMPLE_COUNT", "5"))
+EXAMPLE_TIMEOUT_SECONDS = 180
 STEP_COUNT = 40
 MAX_SEED_COUNT = 5
 
@@ -34,6 +36,7 @@ REQUIRED_COVERAGE = {
 }
 
 
+@pytest.mark.timeout(EXAMPLE_COUNT * EXAMPLE_TIMEOUT_SECONDS)
 def test_random_actions_keep_the_money_invariants(client, clock):
     coverage = Counter()
     # Shrinking would replay hundreds of runs against the database and exceed the test timeout.
