@@ -17,8 +17,6 @@ from app.users.models import User
 
 logger = structlog.get_logger()
 
-BATCH_SIZE = 100
-
 
 class Row(Protocol):
     id: str
@@ -35,6 +33,8 @@ class DueRows(Generic[RowT]):
     user_id_columns: Sequence[SQLColumnExpression[str]]
     # It leaves the row no longer due, and locks no other user.
     operation: Callable[[Transaction, RowT], None]
+    # The users of every row stay locked until the last operation of the batch ends.
+    batch_size: int = 10
 
 
 async def process_due_rows(runtime: Runtime, due_rows: DueRows[RowT]) -> None:
@@ -45,7 +45,7 @@ async def process_due_rows(runtime: Runtime, due_rows: DueRows[RowT]) -> None:
     failed_ids: list[str] = []
 
     def process_batch(transaction: Transaction) -> None:
-        batch_size = 1 if retry_row_count else BATCH_SIZE
+        batch_size = 1 if retry_row_count else due_rows.batch_size
         rows = lock_due_rows(transaction, due_rows, batch_size, failed_ids)
         batch_ids.extend(row.id for row in rows)
         for row in rows:
