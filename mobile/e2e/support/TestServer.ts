@@ -9,7 +9,7 @@ const SERVER_DIRECTORY = path.resolve(__dirname, '../../../server');
 const PREVIEW_DIRECTORY = path.resolve(__dirname, '../../dev/preview/dist');
 const PYTHON_PATH = process.platform === 'win32' ? '.venv/Scripts/python.exe' : '.venv/bin/python';
 const STARTUP_POLL_INTERVAL_MS = 250;
-const STARTUP_TIMEOUT_MS = 90_000;
+const STARTUP_TIMEOUT_MS = 150_000;
 
 // A Friday. The following Monday, 1 March, is three days ahead.
 const START_TIME = '2027-02-26T09:00:00+07:00';
