@@ -1,5 +1,4 @@
 import NetInfo from '@react-native-community/netinfo';
-import { notifyManager } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { type DeviceAdapters, registerAdapters } from '@/adapters/registry';
@@ -10,8 +9,6 @@ export function configureApp(apiUrl: string, adapters: DeviceAdapters): void {
   registerAdapters(adapters);
   configureApiClient(apiUrl);
   adapters.backgroundTask.defineTask(presentUnreadNotifications);
-  // With the default timer, a second tap could arrive before its button renders as loading.
-  notifyManager.setScheduler(queueMicrotask);
   // By default NetInfo polls a third-party host. The app checks its own server instead.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   void SplashScreen.preventAutoHideAsync();

@@ -31,6 +31,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+// Testing Library gives every press the same position and time, as a double tap has.
+jest.mock('@/store/taps');
 
 globalThis.WebSocket = FakeWebSocket;
 // React keeps this object when the timers are faked. With the preset's real clock, it would pause a

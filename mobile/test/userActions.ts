@@ -1,8 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/gestures';
-
 import { advanceTime } from './renderScreen';
 
 // Enough for a chain of mocked requests and cache notifications, each of which takes one timer.
@@ -11,8 +9,6 @@ const REQUEST_DURATION_MS = 10;
 /** Waits until the control is enabled, presses it, and lets the requests that it starts finish. */
 export async function pressControl(role, name) {
   const control = await screen.findByRole(role, { name, disabled: false });
-  // A confirmation ignores touches just after it opens.
-  if (screen.queryAllByTestId('confirmation').length > 0) await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   await userEvent.press(control);
   await advanceTime(REQUEST_DURATION_MS);
 }

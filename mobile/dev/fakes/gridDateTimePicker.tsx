@@ -32,12 +32,14 @@ function MonthGrid({ options, onChange }: PickerProps): ReactElement {
         </Column>
         <IconButton
           icon="chevron-back"
+          isRepeatable
           label="Previous month"
           disabled={month.isSame(minimumDate, 'month')}
           onPress={() => setMonth(month.subtract(1, 'month'))}
         />
         <IconButton
           icon="chevron-forward"
+          isRepeatable
           label="Next month"
           disabled={month.isSame(maximumDate, 'month')}
           onPress={() => setMonth(month.add(1, 'month'))}

@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
+import { installClickTimes } from './clickTimes';
 import { restartApp } from './pageActions';
 import { TestServer } from './TestServer';
 
@@ -69,6 +70,7 @@ export const test = base.extend({
       pages.push(page);
       recordErrors(page, errors);
       await page.clock.setSystemTime(server.getTime());
+      await page.addInitScript(installClickTimes);
       await Promise.all([user && waitForSocket(page), restartApp(page)]);
       return page;
     });

@@ -117,8 +117,13 @@ function DrawnMapView({
       ))}
       {!isStatic && (
         <Column style={styles.zoomButtons}>
-          <IconButton icon="add" label="Zoom in" onPress={() => zoomMap(ZOOM_STEP)} />
-          <IconButton icon="remove" label="Zoom out" onPress={() => zoomMap(1 / ZOOM_STEP)} />
+          <IconButton icon="add" label="Zoom in" isRepeatable onPress={() => zoomMap(ZOOM_STEP)} />
+          <IconButton
+            icon="remove"
+            label="Zoom out"
+            isRepeatable
+            onPress={() => zoomMap(1 / ZOOM_STEP)}
+          />
         </Column>
       )}
     </View>

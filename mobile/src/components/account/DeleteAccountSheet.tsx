@@ -61,7 +61,6 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
 
   return (
     <Sheet
-      isConfirmation
       title={t('account.deletion.title')}
       subtitle={t('account.deletion.hint')}
       footer={footer}

@@ -35,13 +35,7 @@ export function ConfirmationHost(): ReactElement | null {
   );
 
   return (
-    <InlineSheet
-      key={title}
-      isConfirmation
-      title={title}
-      footer={footer}
-      onClose={dismissConfirmation}
-    >
+    <InlineSheet key={title} title={title} footer={footer} onClose={dismissConfirmation}>
       <Text color="textSecondary">{message}</Text>
     </InlineSheet>
   );

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import type { DocumentKind, PaymentMethod, TeacherApplication } from '@/api/generated';
 import { AboutFields } from '@/components/teacherForm/AboutFields';
 import { OfferFields } from '@/components/teacherForm/OfferFields';
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { type UploadQueue, useUploads } from '@/hooks/media/useUploads';
 import {
   addDraftDocument,
@@ -84,43 +83,35 @@ export function ApplicationWizard({
     showSnackbar(t('application.documents.expired'));
   }
 
-  function renderStep(): ReactElement {
-    switch (step) {
-      case 'about':
-        return (
-          <FormStep key={step} step={step} nextStep="lessons" initialValues={values}>
-            <AboutFields />
-          </FormStep>
-        );
-      case 'lessons':
-        return (
-          <FormStep key={step} step={step} nextStep="documents" initialValues={values}>
-            <OfferFields offeredMethods={offeredMethods} />
-          </FormStep>
-        );
-      case 'documents':
-        return (
-          <DocumentsStep
-            documents={documents}
-            idQueue={idQueue}
-            certificateQueue={certificateQueue}
-          />
-        );
-      case 'review':
-        return (
-          <ReviewStep
-            profile={buildProfileInput(values)}
-            documents={documents}
-            onSubmitted={onSubmitted}
-            onDocumentsExpired={removeExpiredDocuments}
-          />
-        );
-    }
+  switch (step) {
+    case 'about':
+      return (
+        <FormStep key={step} step={step} nextStep="lessons" initialValues={values}>
+          <AboutFields />
+        </FormStep>
+      );
+    case 'lessons':
+      return (
+        <FormStep key={step} step={step} nextStep="documents" initialValues={values}>
+          <OfferFields offeredMethods={offeredMethods} />
+        </FormStep>
+      );
+    case 'documents':
+      return (
+        <DocumentsStep
+          documents={documents}
+          idQueue={idQueue}
+          certificateQueue={certificateQueue}
+        />
+      );
+    case 'review':
+      return (
+        <ReviewStep
+          profile={buildProfileInput(values)}
+          documents={documents}
+          onSubmitted={onSubmitted}
+          onDocumentsExpired={removeExpiredDocuments}
+        />
+      );
   }
-
-  return (
-    <DoubleTapGuard contentKey={step} isFlexible>
-      {renderStep()}
-    </DoubleTapGuard>
-  );
 }

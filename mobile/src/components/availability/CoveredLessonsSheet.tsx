@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { InlineQueryState } from '@/components/ui/InlineQueryState';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -80,7 +79,7 @@ export function CoveredLessonsSheet({
   }
 
   const footer = (
-    <DoubleTapGuard contentKey={lessonIds.join()} gap="sm">
+    <>
       <ErrorNotice error={saveMutation.error} />
       <Button
         requiresNetwork
@@ -93,7 +92,7 @@ export function CoveredLessonsSheet({
         isLoading={saveMutation.isPending || lessonsQuery.isRefetching}
         onPress={handleConfirm}
       />
-    </DoubleTapGuard>
+    </>
   );
 
   return (

@@ -90,12 +90,14 @@ export function DateRangeCalendar({
         </Column>
         <IconButton
           icon="chevron-back"
+          isRepeatable
           label={t('availability.dates.previousMonth')}
           disabled={monthStart <= minDate}
           onPress={() => setMonthStart(getMonthStart(addDays(monthStart, -1)))}
         />
         <IconButton
           icon="chevron-forward"
+          isRepeatable
           label={t('availability.dates.nextMonth')}
           disabled={nextMonthStart > maxDate}
           onPress={() => setMonthStart(nextMonthStart)}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { BookingListItem, BookingStatus } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useAdvanceBookingMutation } from '@/hooks/bookings/useBookingMutations';
 import { useFormatters } from '@/hooks/ui/useFormatters';
@@ -63,7 +63,7 @@ export function AdvanceButton({ booking, isCompact }: AdvanceButtonProps): React
   }
 
   return (
-    <DoubleTapGuard contentKey={targetStatus} gap="sm">
+    <Column gap="sm">
       {booking.nextStatusUnlocksAt !== null && (
         <Text variant="caption" color="textSecondary" isCentered>
           {t('booking.advance.unlocksAt', { time: formatDateTime(booking.nextStatusUnlocksAt) })}
@@ -77,6 +77,6 @@ export function AdvanceButton({ booking, isCompact }: AdvanceButtonProps): React
         isLoading={advanceMutation.isPending || isAwaitingRefetch}
         onPress={() => advanceToStatus(targetStatus)}
       />
-    </DoubleTapGuard>
+    </Column>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { BookingDetail } from '@/api/generated';
 import { ClaimedPaymentButton, PayButton } from '@/components/payment/PayButton';
 import { Button } from '@/components/ui/Button';
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Footer } from '@/components/ui/Footer';
 import { useOpenConversation } from '@/hooks/chat/useConversations';
 import { useFormatters } from '@/hooks/ui/useFormatters';
@@ -40,32 +39,28 @@ export function BookingFooter({ booking, onReview }: BookingFooterProps): ReactE
 
   return (
     <Footer>
-      <DoubleTapGuard contentKey={action} gap="sm">
-        {action === 'reply' && (
-          <ReplyButtons booking={booking} lessonCount={requestedLessonCount} />
-        )}
-        {action === 'advance' && <AdvanceButton booking={booking} />}
-        {(action === 'pay' || action === 'regenerate') && paymentDue && (
-          <PayButton paymentDue={paymentDue} />
-        )}
-        {action === 'review' && (
-          <Button
-            icon="star-outline"
-            label={t('booking.actions.review')}
-            requiresNetwork
-            onPress={onReview}
-          />
-        )}
-        {action === 'book_again' && <BookAgainButton booking={booking} />}
-        {action === 'chat' && (
-          <Button
-            icon="chatbubble-outline"
-            label={t('booking.actions.message', { name: getFirstName(otherParty) })}
-            isLoading={isOpening}
-            onPress={() => openConversation(otherParty.id)}
-          />
-        )}
-      </DoubleTapGuard>
+      {action === 'reply' && <ReplyButtons booking={booking} lessonCount={requestedLessonCount} />}
+      {action === 'advance' && <AdvanceButton booking={booking} />}
+      {(action === 'pay' || action === 'regenerate') && paymentDue && (
+        <PayButton paymentDue={paymentDue} />
+      )}
+      {action === 'review' && (
+        <Button
+          icon="star-outline"
+          label={t('booking.actions.review')}
+          requiresNetwork
+          onPress={onReview}
+        />
+      )}
+      {action === 'book_again' && <BookAgainButton booking={booking} />}
+      {action === 'chat' && (
+        <Button
+          icon="chatbubble-outline"
+          label={t('booking.actions.message', { name: getFirstName(otherParty) })}
+          isLoading={isOpening}
+          onPress={() => openConversation(otherParty.id)}
+        />
+      )}
     </Footer>
   );
 }

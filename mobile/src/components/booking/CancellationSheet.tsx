@@ -87,7 +87,6 @@ export function CancellationSheet({ booking, onClose }: CancellationSheetProps):
 
   return (
     <Sheet
-      isConfirmation
       title={t('booking.cancellation.lesson.title')}
       subtitle={joinDetails(
         formatLessonTitle(booking.subject, otherParty),

@@ -48,7 +48,6 @@ export function DeclineSheet({
 
   return (
     <Sheet
-      isConfirmation
       title={t(`booking.reply.${scope}.declineTitle`)}
       hasUnsavedChanges={reason !== ''}
       footer={footer}

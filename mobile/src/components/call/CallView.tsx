@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Stack';
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -28,8 +27,6 @@ export function CallView({ call, session }: CallViewProps): ReactElement {
   const styles = useStyles();
   const hasConnected = call.connectedAt !== null;
   const remoteVideo = hasConnected && call.remoteMedia.isCameraOn ? call.remoteVideo : null;
-  // End takes the position of Accept, and of the previous call's Call again.
-  const controlsKey = call.phase === 'incoming' ? 'incoming' : call.id;
   const selfViewProps = call.localVideo && {
     stream: call.localVideo,
     label: t('call.selfView'),
@@ -68,12 +65,9 @@ export function CallView({ call, session }: CallViewProps): ReactElement {
           )}
         </Column>
         {call.isCameraDenied && !call.endReason && <CameraDeniedNotice />}
-        <DoubleTapGuard
-          contentKey={controlsKey}
-          style={[styles.controls, remoteVideo && styles.scrim]}
-        >
+        <View style={[styles.controls, remoteVideo && styles.scrim]}>
           <CallControls call={call} session={session} />
-        </DoubleTapGuard>
+        </View>
       </SafeAreaView>
     </>
   );

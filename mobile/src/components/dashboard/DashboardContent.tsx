@@ -5,7 +5,6 @@ import { RefreshControl } from 'react-native';
 
 import type { EarningsSummary, TeacherAgenda } from '@/api/generated';
 import { Artwork } from '@/components/ui/Artwork';
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Column } from '@/components/ui/Stack';
@@ -32,23 +31,21 @@ export function DashboardContent({ agenda, earningsQuery }: DashboardContentProp
 
   return (
     <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
-      <DoubleTapGuard contentKey={answers.map(({ booking }) => booking.id).join()}>
-        <Column gap="md">
-          <DebtWarning />
-          <EarningsCard query={earningsQuery} />
-        </Column>
-        {isAgendaEmpty && <SetupChecklist />}
-        {answers.length > 0 && <PendingAnswers answers={answers} />}
-        <DaySchedule jobs={agenda.jobs} />
-        {answers.length === 0 && (
-          <ListRow
-            leading={<Artwork name="emptyMailbox" size={40} />}
-            title={t('dashboard.requests.emptyTitle')}
-            subtitle={t('dashboard.requests.emptyMessage')}
-          />
-        )}
-        {!isAgendaEmpty && <SetupChecklist />}
-      </DoubleTapGuard>
+      <Column gap="md">
+        <DebtWarning />
+        <EarningsCard query={earningsQuery} />
+      </Column>
+      {isAgendaEmpty && <SetupChecklist />}
+      {answers.length > 0 && <PendingAnswers answers={answers} />}
+      <DaySchedule jobs={agenda.jobs} />
+      {answers.length === 0 && (
+        <ListRow
+          leading={<Artwork name="emptyMailbox" size={40} />}
+          title={t('dashboard.requests.emptyTitle')}
+          subtitle={t('dashboard.requests.emptyMessage')}
+        />
+      )}
+      {!isAgendaEmpty && <SetupChecklist />}
     </ScrollContent>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { ScheduledLesson } from '@/api/generated';
 import { TimeOffButton } from '@/components/availability/TimeOffButton';
 import { Artwork } from '@/components/ui/Artwork';
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { useFormatters } from '@/hooks/ui/useFormatters';
@@ -29,7 +28,7 @@ export function DaySchedule({ jobs }: { jobs: ScheduledLesson[] }): ReactElement
   }
 
   return (
-    <DoubleTapGuard contentKey={currentJob?.id ?? ''}>
+    <>
       <SectionHeader title={getCurrentTitle()} action={<TimeOffButton />} />
       {currentJob ? (
         <JobCard key={currentJob.id} job={currentJob} />
@@ -55,6 +54,6 @@ export function DaySchedule({ jobs }: { jobs: ScheduledLesson[] }): ReactElement
       {overdueJobs.map((job) => (
         <LessonRow key={job.id} lesson={job} now={now} hasDate />
       ))}
-    </DoubleTapGuard>
+    </>
   );
 }

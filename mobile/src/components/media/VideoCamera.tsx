@@ -7,7 +7,6 @@ import type { CameraFacing, RecorderHandle } from '@/adapters/camera';
 import { getAdapters } from '@/adapters/registry';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
@@ -135,32 +134,30 @@ export function VideoCamera({ onCapture, onClose }: VideoCameraProps): ReactElem
         </Column>
         <Column gap="lg" style={styles.controls}>
           {renderHint()}
-          <DoubleTapGuard contentKey={recordMutation.status}>
-            {recording ? (
-              <ButtonRow>
-                <Button
-                  variant="secondary"
-                  label={t('media.camera.retake')}
-                  disabled={saveMutation.isPending}
-                  onPress={() => discardRecording(restartCamera)}
-                />
-                <Button
-                  label={t('media.recorder.useVideo')}
-                  isLoading={saveMutation.isPending}
-                  onPress={() =>
-                    saveMutation.mutate(recording, { onSettled: () => onCapture(recording) })
-                  }
-                />
-              </ButtonRow>
-            ) : (
-              <ShutterButton
-                variant={isRecording ? 'stop' : 'record'}
-                label={isRecording ? t('media.recorder.stop') : t('media.recorder.start')}
-                disabled={status !== 'ready'}
-                onPress={handleShutterPress}
+          {recording ? (
+            <ButtonRow>
+              <Button
+                variant="secondary"
+                label={t('media.camera.retake')}
+                disabled={saveMutation.isPending}
+                onPress={() => discardRecording(restartCamera)}
               />
-            )}
-          </DoubleTapGuard>
+              <Button
+                label={t('media.recorder.useVideo')}
+                isLoading={saveMutation.isPending}
+                onPress={() =>
+                  saveMutation.mutate(recording, { onSettled: () => onCapture(recording) })
+                }
+              />
+            </ButtonRow>
+          ) : (
+            <ShutterButton
+              variant={isRecording ? 'stop' : 'record'}
+              label={isRecording ? t('media.recorder.stop') : t('media.recorder.start')}
+              disabled={status !== 'ready'}
+              onPress={handleShutterPress}
+            />
+          )}
         </Column>
       </DarkScreen>
     </View>

@@ -2,7 +2,6 @@ import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { UserSummary } from '@/api/generated';
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useBlockUserMutation, useUnblockUserMutation } from '@/hooks/safety/useBlocks';
@@ -66,25 +65,23 @@ export function UserSafetySheet({
         requiresNetwork
         onPress={() => setIsReporting(true)}
       />
-      <DoubleTapGuard contentKey={hasBlock ? 'unblock' : 'block'}>
-        {hasBlock ? (
-          <ListRow
-            icon="lock-open-outline"
-            title={t('safety.blockedUsers.unblockLabel', { name })}
-            requiresNetwork
-            hasChevron={false}
-            onPress={handleUnblock}
-          />
-        ) : (
-          <ListRow
-            icon="ban-outline"
-            title={t('safety.user.block', { name })}
-            isDestructive
-            requiresNetwork
-            onPress={handleBlock}
-          />
-        )}
-      </DoubleTapGuard>
+      {hasBlock ? (
+        <ListRow
+          icon="lock-open-outline"
+          title={t('safety.blockedUsers.unblockLabel', { name })}
+          requiresNetwork
+          hasChevron={false}
+          onPress={handleUnblock}
+        />
+      ) : (
+        <ListRow
+          icon="ban-outline"
+          title={t('safety.user.block', { name })}
+          isDestructive
+          requiresNetwork
+          onPress={handleBlock}
+        />
+      )}
       {hasBlock && <BookedLessons otherUserId={user.id} />}
     </Sheet>
   );

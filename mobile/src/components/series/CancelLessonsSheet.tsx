@@ -84,7 +84,6 @@ export function CancelLessonsSheet({
 
   return (
     <Sheet
-      isConfirmation
       title={t('series.cancellation.title')}
       subtitle={formatLessonTitle(booking.subject, otherParty)}
       hasUnsavedChanges={reason !== ''}

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { BUTTON_HEIGHT, type ColorName, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
-import { useSinglePress } from '@/hooks/ui/useSinglePress';
 import { createThemedStyles, useColors } from '@/hooks/ui/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -42,9 +41,10 @@ export function Button({
   const colors = useColors();
   const variantStyles = useVariantStyles();
   const labelColor = LABEL_COLORS[variant];
-  const handlePress = useSinglePress(() => {
+
+  function handlePress(): void {
     if (!isLoading) onPress();
-  });
+  }
 
   return (
     <Touchable

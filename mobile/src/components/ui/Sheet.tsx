@@ -23,8 +23,6 @@ interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Asks before the user dismisses the sheet. */
   hasUnsavedChanges?: boolean;
-  /** Keeps the double tap that opens the sheet from answering it. */
-  isConfirmation?: boolean;
   onClose: () => void;
 }
 
@@ -34,7 +32,6 @@ export function InlineSheet({
   subtitle,
   footer,
   hasUnsavedChanges,
-  isConfirmation,
   onClose,
   children,
 }: SheetProps): ReactElement {
@@ -73,12 +70,7 @@ export function InlineSheet({
   );
 
   return (
-    <SheetFrame
-      label={title}
-      header={header}
-      isConfirmation={isConfirmation}
-      onDismiss={handleDismiss}
-    >
+    <SheetFrame label={title} header={header} onDismiss={handleDismiss}>
       <SheetBody>{children}</SheetBody>
       {footer ? (
         <Column gap="sm" style={styles.footer}>

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -17,13 +17,12 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 
-import { DoubleTapGuard } from './DoubleTapGuard';
+import { Touchable } from './Touchable';
 
 interface SheetFrameProps extends PropsWithChildren {
   label: string;
   /** Dragging it down dismisses the sheet. */
   header: ReactNode;
-  isConfirmation?: boolean;
   onDismiss: () => void;
 }
 
@@ -31,13 +30,7 @@ const TRANSITION_DURATION_MS = 200;
 const DISMISS_DRAG_DISTANCE = 80;
 
 /** The backdrop, motion and keyboard handling of a `Sheet`. Paper has no bottom sheet. */
-export function SheetFrame({
-  label,
-  header,
-  isConfirmation,
-  onDismiss,
-  children,
-}: SheetFrameProps): ReactElement {
+export function SheetFrame({ label, header, onDismiss, children }: SheetFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dragDistance = useSharedValue(0);
@@ -58,45 +51,39 @@ export function SheetFrame({
         exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
-      <DoubleTapGuard
-        isFlexible
-        isActiveOnMount={isConfirmation}
-        testID={isConfirmation ? 'confirmation' : undefined}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.fill}
       >
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          style={styles.fill}
+        <Touchable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onDismiss}
+          style={[styles.dismissArea, { minHeight: insets.top + SPACING.xl }]}
+        />
+        <Animated.View
+          entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
+          exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
+          style={styles.shrinkable}
         >
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onDismiss}
-            style={[styles.dismissArea, { minHeight: insets.top + SPACING.xl }]}
-          />
           <Animated.View
-            entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
-            exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
-            style={styles.shrinkable}
+            role="dialog"
+            aria-modal
+            aria-label={label}
+            onAccessibilityEscape={onDismiss}
+            style={[styles.sheet, styles.shrinkable, { paddingBottom: insets.bottom }, dragStyle]}
           >
-            <Animated.View
-              role="dialog"
-              aria-modal
-              aria-label={label}
-              onAccessibilityEscape={onDismiss}
-              style={[styles.sheet, styles.shrinkable, { paddingBottom: insets.bottom }, dragStyle]}
-            >
-              <GestureDetector gesture={dragGesture}>
-                <View>
-                  <View style={styles.handle} />
-                  {header}
-                </View>
-              </GestureDetector>
-              {children}
-            </Animated.View>
+            <GestureDetector gesture={dragGesture}>
+              <View>
+                <View style={styles.handle} />
+                {header}
+              </View>
+            </GestureDetector>
+            {children}
           </Animated.View>
-        </KeyboardAvoidingView>
-      </DoubleTapGuard>
+        </Animated.View>
+      </KeyboardAvoidingView>
     </View>
   );
 }

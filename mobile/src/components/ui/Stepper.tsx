@@ -47,6 +47,7 @@ export function Stepper({
       <IconButton
         icon="remove"
         variant={buttonVariant}
+        isRepeatable
         label={t('common.actions.decrease', { label })}
         disabled={value <= min}
         onPress={() => changeValue(Math.max(min, value - step))}
@@ -61,6 +62,7 @@ export function Stepper({
       <IconButton
         icon="add"
         variant={buttonVariant}
+        isRepeatable
         label={t('common.actions.increase', { label })}
         disabled={value >= max}
         onPress={() => changeValue(Math.min(max, value + step))}

@@ -40,11 +40,13 @@ export function WeekHeader({ weekStart, week, onMove, onToday }: WeekHeaderProps
         <Button variant="link" isCompact label={t('common.dates.today')} onPress={onToday} />
         <IconButton
           icon="chevron-back"
+          isRepeatable
           label={t('dashboard.week.previous')}
           onPress={() => onMove(-1)}
         />
         <IconButton
           icon="chevron-forward"
+          isRepeatable
           label={t('dashboard.week.next')}
           onPress={() => onMove(1)}
         />

@@ -70,6 +70,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
         {hasPages && (
           <IconButton
             icon="chevron-back"
+            isRepeatable
             variant="outlined"
             label={t('media.viewer.previous')}
             disabled={currentIndex === 0}
@@ -80,6 +81,7 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
         {hasPages && (
           <IconButton
             icon="chevron-forward"
+            isRepeatable
             variant="outlined"
             label={t('media.viewer.next')}
             disabled={currentIndex === items.length - 1}

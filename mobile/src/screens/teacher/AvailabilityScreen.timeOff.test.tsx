@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/gestures';
 import { buildIncomingRequest, buildJob } from '@test/fixtures/bookings';
 import { TEACHER } from '@test/fixtures/users';
 import { listRequests, mockApi, replyWithError } from '@test/mockApi';
-import { advanceTime, renderScreen } from '@test/renderScreen';
+import { renderScreen } from '@test/renderScreen';
 import { fillField, isSwitchOn, pressButton, pressControl, setSwitch } from '@test/userActions';
 
 import { AvailabilityScreen } from './AvailabilityScreen';
@@ -31,7 +30,6 @@ async function reviewToday(lessons = [HANA_LESSON, LEO_LESSON]) {
   await renderEditor();
   await pressButton('Take time off');
   await pressButton('Save');
-  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 }
 
 function acceptChanges() {

@@ -2,13 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { buildApplication } from '@test/fixtures/applications';
 import { listRequests, mockApi } from '@test/mockApi';
-import { advanceTime, getLastNavigation, renderScreen } from '@test/renderScreen';
+import { getLastNavigation, renderScreen } from '@test/renderScreen';
 import { fillField, pressButton } from '@test/userActions';
 
 import { TeacherApplicationScreen } from './TeacherApplicationScreen';
 
 const ROUTE = '/me/teacher-application';
-const DOUBLE_TAP_INTERVAL_MS = 250;
 
 function renderApplication(application) {
   mockApi.onGet('/config').reply(200, { paymentMethods: ['qr', 'cash'] });
@@ -20,11 +19,6 @@ function renderApplication(application) {
 async function reopenApplication(application) {
   await screen.unmountAsync();
   await renderApplication(application);
-}
-
-async function pressContinue() {
-  await pressButton('Continue');
-  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 }
 
 describe('an edit of a sent application', () => {
@@ -54,8 +48,8 @@ describe('an edit of a sent application', () => {
   it('is not marked when no answer changed', async () => {
     await renderApplication(buildApplication());
     await pressButton('Edit application');
-    await pressContinue();
-    await pressContinue();
+    await pressButton('Continue');
+    await pressButton('Continue');
 
     await reopenApplication(buildApplication());
 
@@ -67,9 +61,9 @@ describe('an edit of a sent application', () => {
     await leaveUnsentBio();
 
     await pressButton('Review changes');
-    await pressContinue();
-    await pressContinue();
-    await pressContinue();
+    await pressButton('Continue');
+    await pressButton('Continue');
+    await pressButton('Continue');
     await pressButton('Send application');
 
     expect(listRequests('put', ROUTE)[0].body.bio).toBe('Jazz drummer.');
