@@ -2,15 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { nativeSecureStorage } from './secureStorage';
 
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => keychain.set(key, value),
-    deleteItemAsync: async (key) => keychain.delete(key),
-  };
-});
-
 beforeEach(() => nativeSecureStorage.setItem('session', 'test-token'));
 
 it('reads a stored value', async () => {
