@@ -1,6 +1,9 @@
 // Runs the API, the browser preview and Expo Go's bundler until one of them exits.
 import { concurrently } from 'concurrently';
 
+// Expo passes to a bundle only the variables that have this prefix.
+if (process.env.API_PORT) process.env.EXPO_PUBLIC_DEV_API_PORT = process.env.API_PORT;
+
 const { result } = concurrently(
   [
     { name: 'api', command: 'npm run --silent dev:api' },
