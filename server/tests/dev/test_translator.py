@@ -7,7 +7,8 @@ from dev.seed.bookings import BookingRecord
 from dev.seed.chats import ChatRecord
 from dev.seed.history import ReviewRecord
 from dev.seed.lessons import ADDRESS_NOTES
-from dev.seed.teachers import CaptionRecord, load_teacher_records
+from dev.seed.regulars import RegularRecord
+from dev.seed.teachers import ApplicantRecord, CaptionRecord, load_teacher_records
 from dev.seed.users import UserRecord
 from dev.simulator import GREETING, LESSON_NOTE, REPLIES
 from dev.translator import FixtureTranslator, Phrase
@@ -17,16 +18,24 @@ def list_fixture_texts():
     texts = [GREETING, *REPLIES, LESSON_NOTE.covered_text, LESSON_NOTE.practice_text]
     for chat in load_records("chats.json", ChatRecord):
         texts += [message.text for message in chat.messages if message.text]
+    return texts + list_lesson_texts() + list_profile_texts() + list_address_notes()
+
+
+def list_lesson_texts():
+    notes = [regular.note for regular in load_records("regulars.json", RegularRecord)]
+    texts = []
     for booking in load_records("bookings/*.json", BookingRecord):
-        if booking.note is not None:
-            texts += [booking.note.covered_text, booking.note.practice_text]
-    return texts + list_profile_texts() + list_address_notes()
+        notes += [booking.note, *booking.series_notes]
+        texts += [booking.message, booking.reason, booking.review and booking.review.text]
+    for note in filter(None, notes):
+        texts += [note.covered_text, note.practice_text]
+    return list(filter(None, texts))
 
 
 def list_profile_texts():
     texts = [record.caption for record in load_records("captions.json", CaptionRecord)]
     texts += [review.text for review in load_records("reviews.json", ReviewRecord) if review.text]
-    for teacher in load_teacher_records():
+    for teacher in load_teacher_records() + load_records("applicants.json", ApplicantRecord):
         texts.append(teacher.bio)
         for position in teacher.positions:
             texts += [position.title, position.organization]
