@@ -5,13 +5,7 @@ from collections.abc import AsyncIterator
 import anyio
 
 from app.account.errors import ExportRateLimitError
-from app.rate_limits.service import (
-    LONGEST_WINDOW,
-    RateLimit,
-    calculate_wait_seconds,
-    lock_request_log,
-    record_request,
-)
+from app.rate_limits.service import LONGEST_WINDOW, RateLimit, enforce_rate_limit
 from app.transaction import Transaction
 
 EXPORT_LIMIT = RateLimit(5, LONGEST_WINDOW)
@@ -26,10 +20,4 @@ async def hold_export_lock() -> AsyncIterator[None]:
 
 
 def reserve_export(transaction: Transaction, user_id: str) -> None:
-    log = lock_request_log(transaction, f"export:{user_id}")
-    if wait_seconds := calculate_wait_seconds(transaction, log, [EXPORT_LIMIT]):
-        raise ExportRateLimitError(
-            f"{user_id=} has reached max_count={EXPORT_LIMIT.max_count} exports in an hour",
-            retry_after_seconds=wait_seconds,
-        )
-    record_request(transaction, log)
+    enforce_rate_limit(transaction, f"export:{user_id}", EXPORT_LIMIT, ExportRateLimitError)

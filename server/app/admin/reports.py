@@ -16,7 +16,7 @@ from app.bookings.models import Booking
 from app.bookings.money.pricing import calculate_settlement
 from app.chat.models import Message
 from app.database import get_entity
-from app.media.service import load_media_views
+from app.media.service import find_media_view
 from app.pagination import Page, PageOrder, fetch_page
 from app.reports.models import Report, ReportResolution, ReportState, ReportTargetKind
 from app.reports.resolution import (
@@ -26,7 +26,6 @@ from app.reports.resolution import (
     list_reporter_ids,
 )
 from app.reports.schemas import ReportSummary
-from app.reports.service import load_content_media
 from app.reports.targets import find_published_bio
 from app.teachers.portfolio import load_portfolio
 from app.transaction import Transaction
@@ -63,7 +62,7 @@ def get_report_detail(transaction: Transaction, admin: User, report_id: str) -> 
     return StaffReportDetail(
         **dict(build_staff_reports(transaction, [report])[0]),
         content_text=report.content_text,
-        content_media=load_content_media(transaction, report),
+        content_media=find_media_view(transaction, report.content_file_key),
         profile=find_reported_profile(transaction, report),
         booking=build_booking_detail(transaction, booking) if booking else None,
         message=find_reported_message(transaction, admin, report),
@@ -97,12 +96,9 @@ def find_reported_message(
     if report.target_kind != ReportTargetKind.MESSAGE:
         return None
     message = transaction.session.get_one(Message, report.target_id)
-    attachment = None
-    if message.file_key is not None:
-        attachment = load_media_views(transaction, [message.file_key]).get(message.file_key)
     return ReportedMessage(
         translation=load_translation(transaction, admin, message.text, message.sender_id),
-        attachment=attachment,
+        attachment=find_media_view(transaction, message.file_key),
         created_at=message.created_at,
     )
 

@@ -5,7 +5,7 @@ from sqlmodel import col
 from app.agenda.schemas import LessonBrief
 from app.agenda.travel import build_visit, calculate_travel, load_visits
 from app.bookings.models import Booking, Party
-from app.bookings.queries import ensure_party, get_own_booking
+from app.bookings.queries import get_booking_as_party
 from app.bookings.requesting.learners import load_learner_profiles
 from app.notes.schemas import LessonNoteDetail
 from app.students.queries import STUDENT_ID, find_last_note
@@ -14,8 +14,7 @@ from app.users.models import User
 
 
 def get_lesson_brief(transaction: Transaction, teacher: User, booking_id: str) -> LessonBrief:
-    booking = get_own_booking(transaction, teacher, booking_id)
-    ensure_party(booking, teacher, Party.TEACHER)
+    booking = get_booking_as_party(transaction, teacher, booking_id, Party.TEACHER)
     visit = build_visit(booking)
     return LessonBrief(
         travel=calculate_travel(visit, load_visits(transaction, teacher.id, [visit.day])),

@@ -19,6 +19,14 @@ def get_own_booking(transaction: Transaction, user: User, booking_id: str) -> Bo
     return booking
 
 
+def get_booking_as_party(
+    transaction: Transaction, user: User, booking_id: str, party: Party
+) -> Booking:
+    booking = get_own_booking(transaction, user, booking_id)
+    ensure_party(booking, user, party)
+    return booking
+
+
 def get_own_booking_keys(
     transaction: Transaction, user: User, booking_id: str
 ) -> tuple[str, str, str]:

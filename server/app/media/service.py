@@ -143,6 +143,10 @@ def load_media_views(transaction: Transaction, file_keys: Iterable[str]) -> dict
     return {file.key: build_media_view(transaction, file) for file in files}
 
 
+def find_media_view(transaction: Transaction, file_key: str | None) -> MediaView | None:
+    return load_media_views(transaction, [file_key]).get(file_key) if file_key else None
+
+
 def authorize_download(transaction: Transaction, file_key: str, query: DownloadQuery) -> MediaFile:
     file = transaction.session.exec(select_unexpired_files(transaction, [file_key])).first()
     if file is None:

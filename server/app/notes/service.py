@@ -2,7 +2,7 @@ from sqlmodel import col, delete, or_, select
 
 from app.bookings.models import Booking, BookingRequest, Party, RequestLearner
 from app.bookings.presentation.participants import load_participant
-from app.bookings.queries import ensure_party, get_own_booking
+from app.bookings.queries import get_booking_as_party, get_own_booking
 from app.bookings.requesting.learners import load_learner_profiles
 from app.bookings.rules import accepts_lesson_note
 from app.chat.membership import ensure_contactable
@@ -27,8 +27,7 @@ NEWEST_FIRST = PageOrder(col(LessonNote.created_at), col(LessonNote.booking_id),
 def save_lesson_note(
     transaction: Transaction, teacher: User, booking_id: str, note_input: LessonNoteInput
 ) -> BookingNote:
-    booking = get_own_booking(transaction, teacher, booking_id)
-    ensure_party(booking, teacher, Party.TEACHER)
+    booking = get_booking_as_party(transaction, teacher, booking_id, Party.TEACHER)
     users = lock_users(transaction, booking.learner_id, booking.teacher_id)
     transaction.session.refresh(booking)
     if not accepts_lesson_note(booking):

@@ -9,7 +9,7 @@ from app.bookings.money.payment_quotes import split_payable_lessons
 from app.bookings.presentation.summaries import build_booking_summaries
 from app.errors import NotFoundError
 from app.ledger.receipts import find_payment_receipt
-from app.media.service import load_media_views
+from app.media.service import find_media_view
 from app.payments.claims import find_latest_claim
 from app.payments.locking import lock_payment
 from app.payments.models import Payment, PaymentClaim, PaymentState
@@ -105,12 +105,11 @@ def split_covered_lessons(
 
 
 def build_claim_view(transaction: Transaction, claim: PaymentClaim) -> PaymentClaimView:
-    file_key = claim.slip_file_key
     return PaymentClaimView(
         id=claim.id,
         state=claim.state,
         amount_satang=claim.amount_satang,
-        slip=load_media_views(transaction, [file_key]).get(file_key) if file_key else None,
+        slip=find_media_view(transaction, claim.slip_file_key),
         reject_reason=claim.reject_reason,
         created_at=claim.created_at,
     )

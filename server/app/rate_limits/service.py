@@ -5,6 +5,7 @@ from datetime import timedelta
 from sqlalchemy.dialects.mysql import insert
 
 from app.digests import calculate_digest
+from app.errors import ApiError
 from app.rate_limits.models import RequestLog
 from app.transaction import Transaction
 
@@ -46,3 +47,16 @@ def record_request(transaction: Transaction, log: RequestLog) -> None:
     cutoff = (transaction.now - LONGEST_WINDOW).timestamp()
     recent_timestamps = [timestamp for timestamp in log.timestamps if timestamp > cutoff]
     log.timestamps = [*recent_timestamps, transaction.now.timestamp()]
+
+
+def enforce_rate_limit(
+    transaction: Transaction, key: str, limit: RateLimit, error_type: type[ApiError]
+) -> None:
+    """Count the request under `key`, or raise `error_type` if `limit` is reached."""
+    log = lock_request_log(transaction, key)
+    if wait_seconds := calculate_wait_seconds(transaction, log, [limit]):
+        raise error_type(
+            f"{key=} has reached max_count={limit.max_count} in window={limit.window}",
+            retry_after_seconds=wait_seconds,
+        )
+    record_request(transaction, log)

@@ -1,7 +1,7 @@
 from sqlmodel import col, or_, select
 
 from app.bookings.models import BookingRequest, Party, RequestState
-from app.bookings.queries import ensure_party, get_own_booking
+from app.bookings.queries import get_booking_as_party
 from app.errors import NotFoundError
 from app.ledger.receipts import Receipt
 from app.pagination import Page, PageOrder, fetch_page
@@ -33,8 +33,7 @@ def get_receipt(transaction: Transaction, payer: User, receipt_id: str) -> Recei
 def get_booking_payments(
     transaction: Transaction, learner: User, booking_id: str
 ) -> BookingPayments:
-    booking = get_own_booking(transaction, learner, booking_id)
-    ensure_party(booking, learner, Party.LEARNER)
+    booking = get_booking_as_party(transaction, learner, booking_id, Party.LEARNER)
     payments = transaction.session.exec(
         select(Payment).filter_by(request_id=booking.request_id).order_by(col(Payment.id))
     ).all()

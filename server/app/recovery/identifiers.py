@@ -14,13 +14,7 @@ from app.auth.identifiers import (
 from app.auth.sessions import authenticate_token, lock_identity, revoke_user_sessions
 from app.blocks.carry_over import list_retained_blocker_ids, restore_blocks, retain_blocks
 from app.errors import ForbiddenError, NotFoundError
-from app.rate_limits.service import (
-    LONGEST_WINDOW,
-    RateLimit,
-    calculate_wait_seconds,
-    lock_request_log,
-    record_request,
-)
+from app.rate_limits.service import LONGEST_WINDOW, RateLimit, enforce_rate_limit
 from app.recovery.errors import (
     ExpiredChangeCodeError,
     IdentifierChangeRateLimitError,
@@ -74,13 +68,8 @@ def attempt_change(
 
 
 def reserve_change(transaction: Transaction, user_id: str) -> None:
-    log = lock_request_log(transaction, f"identifier-change:{user_id}")
-    if wait_seconds := calculate_wait_seconds(transaction, log, [CHANGE_LIMIT]):
-        raise IdentifierChangeRateLimitError(
-            f"{user_id=} has reached max_count={CHANGE_LIMIT.max_count} changes in an hour",
-            retry_after_seconds=wait_seconds,
-        )
-    record_request(transaction, log)
+    key = f"identifier-change:{user_id}"
+    enforce_rate_limit(transaction, key, CHANGE_LIMIT, IdentifierChangeRateLimitError)
 
 
 def remove_own_identifier(transaction: Transaction, user: User, kind: IdentifierKind) -> None:

@@ -10,10 +10,10 @@ from app.bookings.queries import get_own_booking
 from app.database import get_entity
 from app.errors import NotFoundError
 from app.media.schemas import MediaView
+from app.media.service import find_media_view
 from app.reports.models import Report, ReportResolution, ReportTargetKind
 from app.reports.resolution import BOOKING_RESOLUTIONS
 from app.reports.schemas import ReportSummary
-from app.reports.service import load_content_media
 from app.schemas import ApiModel
 from app.teachers.models import Subject
 from app.transaction import Transaction
@@ -74,7 +74,7 @@ def find_removed_content(
         return None
     if report.target_kind == ReportTargetKind.USER:
         return RemovedContent(reason=reason, text=None, media=None)
-    media = load_content_media(transaction, report)
+    media = find_media_view(transaction, report.content_file_key)
     return RemovedContent(reason=reason, text=report.content_text, media=media)
 
 

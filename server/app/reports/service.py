@@ -6,8 +6,7 @@ from app.bookings.models import Booking
 from app.bookings.money.escrow import hold_earning
 from app.bookings.rules import REPORT_PERIOD, is_report_period_over, is_reportable
 from app.errors import InvalidInputError
-from app.media.schemas import MediaView
-from app.media.service import copy_file_privately, load_media_views
+from app.media.service import copy_file_privately
 from app.reports.errors import (
     AlreadyReportedError,
     BookingNotReportableError,
@@ -112,11 +111,6 @@ def list_open_reports_on(transaction: Transaction, target_id: str) -> list[Repor
         Report.target_id == target_id, Report.state == ReportState.OPEN
     )
     return list(transaction.session.exec(statement))
-
-
-def load_content_media(transaction: Transaction, report: Report) -> MediaView | None:
-    file_key = report.content_file_key
-    return load_media_views(transaction, [file_key]).get(file_key) if file_key else None
 
 
 def erase_report_data(transaction: Transaction, user_id: str) -> None:

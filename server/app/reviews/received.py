@@ -3,7 +3,7 @@
 from pydantic import Field
 
 from app.bookings.models import Party
-from app.bookings.queries import ensure_party, get_own_booking
+from app.bookings.queries import get_booking_as_party
 from app.reviews.schemas import TeacherReview
 from app.reviews.service import build_teacher_reviews, find_review
 from app.schemas import ApiModel
@@ -18,8 +18,7 @@ class ReceivedReview(ApiModel):
 def find_received_review(
     transaction: Transaction, teacher: User, booking_id: str
 ) -> TeacherReview | None:
-    booking = get_own_booking(transaction, teacher, booking_id)
-    ensure_party(booking, teacher, Party.TEACHER)
+    booking = get_booking_as_party(transaction, teacher, booking_id, Party.TEACHER)
     review = find_review(transaction, booking)
     if review is None or review.hidden_at is not None:
         return None

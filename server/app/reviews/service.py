@@ -4,7 +4,7 @@ from sqlmodel import col, func, select
 
 from app.bookings.lifecycle.locking import lock_request
 from app.bookings.models import Booking, BookingStatus, BookingTab, Party
-from app.bookings.queries import ensure_party, get_own_booking
+from app.bookings.queries import get_booking_as_party
 from app.bookings.rules import is_review_editable
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
@@ -26,25 +26,20 @@ RATING_PRECISION = Decimal("0.01")
 NEWEST_FIRST = PageOrder(col(Review.created_at), col(Review.id), descending=True)
 
 
-def get_learner_booking(transaction: Transaction, user: User, booking_id: str) -> Booking:
-    booking = get_own_booking(transaction, user, booking_id)
-    ensure_party(booking, user, Party.LEARNER)
-    return booking
-
-
 def find_review(transaction: Transaction, booking: Booking) -> Review | None:
     return transaction.session.exec(select(Review).filter_by(booking_id=booking.id)).first()
 
 
 def find_own_review(transaction: Transaction, user: User, booking_id: str) -> Review | None:
-    return find_review(transaction, get_learner_booking(transaction, user, booking_id))
+    booking = get_booking_as_party(transaction, user, booking_id, Party.LEARNER)
+    return find_review(transaction, booking)
 
 
 def save_review(
     transaction: Transaction, user: User, booking_id: str, review_input: ReviewInput
 ) -> Review:
     """Create the booking's review, or edit the one that it has."""
-    booking = get_learner_booking(transaction, user, booking_id)
+    booking = get_booking_as_party(transaction, user, booking_id, Party.LEARNER)
     lock_request(transaction, booking)
     if booking.status != BookingStatus.COMPLETED:
         raise LessonNotCompletedError(f"booking_id={booking.id} has status={booking.status}")

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from app.auth.dependencies import CurrentUser
 from app.bookings.models import Party
-from app.bookings.queries import ensure_party, get_own_booking
+from app.bookings.queries import get_booking_as_party
 from app.bookings.requesting.continuation import plan_continuation
 from app.bookings.schemas import Continuation
 from app.dependencies import BookingIdPath, TransactionDep
@@ -26,8 +26,7 @@ def get_continuation(
     user: CurrentUser, transaction: TransactionDep, booking_id: BookingIdPath
 ) -> Continuation:
     """The start and length of a request for the term after the booking's series."""
-    booking = get_own_booking(transaction, user, booking_id)
-    ensure_party(booking, user, Party.LEARNER)
+    booking = get_booking_as_party(transaction, user, booking_id, Party.LEARNER)
     return plan_continuation(transaction, booking.request)
 
 
