@@ -23,11 +23,10 @@ async function invalidateAfterFetch(queryClient: QueryClient, query: Query): Pro
 }
 
 export function invalidateChangedQueries(queryClient: QueryClient, filters: QueryFilters): void {
-  for (const query of queryClient
+  const fetchingQueries = queryClient
     .getQueryCache()
-    .findAll({ ...filters, fetchStatus: 'fetching' })) {
-    void invalidateAfterFetch(queryClient, query);
-  }
+    .findAll({ ...filters, fetchStatus: 'fetching' });
+  for (const query of fetchingQueries) void invalidateAfterFetch(queryClient, query);
   void queryClient.invalidateQueries(filters, { cancelRefetch: false });
 }
 

@@ -77,6 +77,14 @@ export function createQueryClient(): QueryClient {
   return queryClient;
 }
 
+/** Returns the data of every cached query whose key starts with `queryKey`. */
+export function listCachedResponses<Data>(queryClient: QueryClient, queryKey: QueryKey): Data[] {
+  return queryClient
+    .getQueriesData<Data>({ queryKey })
+    .map(([, data]) => data)
+    .filter((data) => data !== undefined);
+}
+
 /** Browsing many profiles must not push the user's own lessons and chats out of the cache. */
 function getEvictionRank({ queryKey: [root] }: { queryKey: QueryKey }): number {
   return ['teachers', 'reviews'].findIndex((name) => name === root);

@@ -1,7 +1,8 @@
 import { create } from 'zustand';
 
 import { getAdapters } from '@/adapters/registry';
-import type { ErrorResponse, UserAccount } from '@/api/generated';
+import type { ErrorCode } from '@/api/errors';
+import type { UserAccount } from '@/api/generated';
 
 import { activateAccountStorage, eraseAccountStorage } from './accountStorage';
 import { dismissConfirmation } from './confirmation';
@@ -17,7 +18,7 @@ export interface Session {
 interface SessionState {
   session: Session | null;
   /** Why the server ended the last session. Undefined if the user ended it. */
-  revocationCode?: ErrorResponse['code'];
+  revocationCode?: ErrorCode;
 }
 
 const STORAGE_KEY = 'session';
@@ -58,7 +59,7 @@ export async function updateSessionUser(user: UserAccount): Promise<void> {
   if (session?.user.id === user.id) await saveSession({ ...session, user });
 }
 
-export async function endSession(revocationCode?: ErrorResponse['code']): Promise<void> {
+export async function endSession(revocationCode?: ErrorCode): Promise<void> {
   useSessionStore.setState({ session: null, revocationCode });
   // Both can show the account's data and hold one of its actions.
   dismissConfirmation();

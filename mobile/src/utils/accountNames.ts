@@ -6,8 +6,8 @@ export type NameMatch = 'exact' | 'partial' | 'none';
 const NAME_TITLE = /^((mr|mrs|ms|miss)[.\s]|นางสาว|นาง|นาย|น\.ส\.)/;
 
 function splitName(name: string): string[] {
-  const bareName = name.trim().toLowerCase().replace(NAME_TITLE, '');
-  return bareName.split(/[\s.]+/).filter((word) => word !== '');
+  const nameWithoutTitle = name.trim().toLowerCase().replace(NAME_TITLE, '');
+  return nameWithoutTitle.split(/[\s.]+/).filter((word) => word !== '');
 }
 
 function isShortForm(userWords: string[], holderWords: string[]): boolean {

@@ -1,4 +1,5 @@
-import type { ErrorResponse, PaymentDetail, PaymentState } from '@/api/generated';
+import type { ErrorCode } from '@/api/errors';
+import type { PaymentDetail, PaymentState } from '@/api/generated';
 import type { ArtworkName } from '@/constants/artwork';
 
 /** Each way in which a payment ends, and what the payer can do next. */
@@ -21,7 +22,7 @@ export type PaymentOutcome = keyof typeof PAYMENT_OUTCOMES;
 
 const UNSUCCESSFUL_STATES: PaymentState[] = ['expired', 'failed', 'refunded'];
 
-const OUTCOMES_BY_ERROR_CODE: Partial<Record<ErrorResponse['code'], PaymentOutcome>> = {
+const OUTCOMES_BY_ERROR_CODE: Partial<Record<ErrorCode, PaymentOutcome>> = {
   booking_expired: 'bookingExpired',
   nothing_due: 'nothingDue',
   slot_outside_hours: 'slotTaken',
@@ -29,9 +30,7 @@ const OUTCOMES_BY_ERROR_CODE: Partial<Record<ErrorResponse['code'], PaymentOutco
 };
 
 /** Returns undefined unless `errorCode` is the server's refusal to open a payment. */
-export function getRefusalOutcome(
-  errorCode: ErrorResponse['code'] | undefined,
-): PaymentOutcome | undefined {
+export function getRefusalOutcome(errorCode: ErrorCode | undefined): PaymentOutcome | undefined {
   return errorCode && OUTCOMES_BY_ERROR_CODE[errorCode];
 }
 

@@ -42,14 +42,15 @@ export function areOverlapping(first: TimeWindow, second: TimeWindow): boolean {
 
 /** Returns `windows` in order, with the overlapping and adjacent ones joined. */
 export function mergeWindows(windows: TimeWindow[]): TimeWindow[] {
+  const sortedWindows = [...windows].sort((first, second) => first.startMin - second.startMin);
   const mergedWindows: TimeWindow[] = [];
-  for (const { startMin, endMin } of [...windows].sort(
-    (first, second) => first.startMin - second.startMin,
-  )) {
+  for (const { startMin, endMin } of sortedWindows) {
     const previous = mergedWindows.at(-1);
     if (previous && startMin <= previous.endMin) {
       previous.endMin = Math.max(previous.endMin, endMin);
-    } else mergedWindows.push({ startMin, endMin });
+    } else {
+      mergedWindows.push({ startMin, endMin });
+    }
   }
   return mergedWindows;
 }

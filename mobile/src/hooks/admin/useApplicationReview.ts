@@ -15,7 +15,7 @@ import {
   listPendingApplications,
   rejectApplication,
 } from '@/api/generated';
-import { type PagedQuery, usePagedQuery } from '@/hooks/data/usePagedQuery';
+import { addItemIds, type PagedQuery, usePagedQuery } from '@/hooks/data/usePagedQuery';
 import { useScreenQuery } from '@/hooks/data/useScreenQuery';
 
 import { invalidateStaffData } from './useAdmin';
@@ -28,9 +28,8 @@ export function useApplicationQueueQuery(): PagedQuery<ApplicationQueueItem & { 
   return usePagedQuery({
     queryKey: ['admin', 'applicationQueue'],
     async fetchPage(cursor, signal) {
-      const { data: page } = await listPendingApplications({ query: { cursor }, signal });
-      const items = page.items.map((item) => ({ ...item, id: item.applicant.id }));
-      return { data: { ...page, items } };
+      const response = await listPendingApplications({ query: { cursor }, signal });
+      return addItemIds(response, (item) => item.applicant.id);
     },
   });
 }

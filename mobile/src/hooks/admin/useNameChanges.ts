@@ -8,7 +8,7 @@ import {
   type NameRejectionInput,
   rejectNameChange,
 } from '@/api/generated';
-import { type PagedQuery, usePagedQuery } from '@/hooks/data/usePagedQuery';
+import { addItemIds, type PagedQuery, usePagedQuery } from '@/hooks/data/usePagedQuery';
 
 import { invalidateStaffData } from './useAdmin';
 
@@ -19,9 +19,8 @@ export function useNameChangeQueueQuery(): PagedQuery<NameChange & { id: string 
   return usePagedQuery({
     queryKey: ['admin', 'nameChangeQueue'],
     async fetchPage(cursor, signal) {
-      const { data: page } = await listNameChanges({ query: { cursor }, signal });
-      const items = page.items.map((item) => ({ ...item, id: item.teacher.id }));
-      return { data: { ...page, items } };
+      const response = await listNameChanges({ query: { cursor }, signal });
+      return addItemIds(response, (item) => item.teacher.id);
     },
   });
 }

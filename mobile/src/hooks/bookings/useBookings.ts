@@ -15,7 +15,7 @@ import {
   type Party,
 } from '@/api/generated';
 import { PERSISTED_QUERY } from '@/api/queryClient';
-import { type PagedQuery, usePagedQuery } from '@/hooks/data/usePagedQuery';
+import { flattenPages, type PagedQuery, usePagedQuery } from '@/hooks/data/usePagedQuery';
 import { useScreenQuery } from '@/hooks/data/useScreenQuery';
 import { calculateRefetchDelayMs } from '@/utils/bookings';
 
@@ -68,9 +68,7 @@ export function useBookingsQuery(filters: BookingFilters): PagedQuery<BookingLis
     ...PERSISTED_QUERY,
     queryKey: BOOKING_KEYS.list(filters),
     fetchPage: (cursor, signal) => listBookings({ query: { ...filters, cursor }, signal }),
-    refetchInterval({ state }) {
-      const bookings = state.data?.pages.flatMap((page) => page.items);
-      return bookings && calculateRefetchDelayMs(bookings, Date.now());
-    },
+    refetchInterval: ({ state }) =>
+      state.data && calculateRefetchDelayMs(flattenPages(state.data), Date.now()),
   });
 }

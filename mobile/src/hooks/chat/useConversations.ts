@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  type QueryClient,
   useMutation,
   useQueryClient,
   type UseQueryOptions,
@@ -16,7 +15,7 @@ import {
   listConversations,
   openConversation as postConversation,
 } from '@/api/generated';
-import { PERSISTED_QUERY } from '@/api/queryClient';
+import { listCachedResponses, PERSISTED_QUERY } from '@/api/queryClient';
 import { type PagedQuery, usePagedQuery } from '@/hooks/data/usePagedQuery';
 import { useScreenQuery } from '@/hooks/data/useScreenQuery';
 import { useOutboxStore } from '@/store/outbox';
@@ -81,16 +80,6 @@ export function useUnreadMessageCount(): number {
   return unreadCount;
 }
 
-function findCachedConversation(
-  queryClient: QueryClient,
-  userId: string,
-): ConversationDetail | undefined {
-  return queryClient
-    .getQueriesData<ConversationDetail>({ queryKey: CHAT_KEYS.details })
-    .map(([, conversation]) => conversation)
-    .find((conversation) => conversation?.otherUser.id === userId);
-}
-
 /** Opens the chat with a user. A cached conversation opens without a request, also offline. */
 export function useOpenConversation(): ConversationOpener {
   const navigation = useNavigation();
@@ -106,7 +95,8 @@ export function useOpenConversation(): ConversationOpener {
   }
 
   function openConversation(userId: string): void {
-    const conversation = findCachedConversation(queryClient, userId);
+    const conversations = listCachedResponses<ConversationDetail>(queryClient, CHAT_KEYS.details);
+    const conversation = conversations.find(({ otherUser }) => otherUser.id === userId);
     if (conversation) showThread(conversation);
     else openMutation.mutate(userId, { onSuccess: showThread });
   }

@@ -1,4 +1,4 @@
-import type { QueryClient, QueryKey, UseQueryOptions } from '@tanstack/react-query';
+import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
 
 import { CHAT_KEYS } from '@/api/chatCache';
 import type {
@@ -14,6 +14,7 @@ import type {
   UserSummary,
 } from '@/api/generated';
 import type { OfflineEntry } from '@/api/offlineCopy';
+import { listCachedResponses } from '@/api/queryClient';
 import { BOOKING_KEYS, buildBookingOptions } from '@/hooks/bookings/useBookings';
 import { buildSeriesOptions, SERIES_KEYS } from '@/hooks/bookings/useSeries';
 import { buildConversationOptions } from '@/hooks/chat/useConversations';
@@ -58,13 +59,6 @@ function buildPagedEntry<Item>(
       queryClient.infiniteQuery({ ...buildInfiniteOptions(options), staleTime: 0 }),
     expectedFields,
   };
-}
-
-function listCachedResponses<Data>(queryClient: QueryClient, queryKey: QueryKey): Data[] {
-  return queryClient
-    .getQueriesData<Data>({ queryKey })
-    .map(([, data]) => data)
-    .filter((data) => data !== undefined);
 }
 
 export function isWithinHorizon(booking: BookingListItem): boolean {

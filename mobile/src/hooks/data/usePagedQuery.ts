@@ -29,8 +29,16 @@ export type PagedQueryOptions<Item> = Omit<
   fetchPage: (cursor: Cursor, signal: AbortSignal) => Promise<{ data: Page<Item> }>;
 };
 
-function flattenPages<Item>(data: PagedData<Item>): Item[] {
+export function flattenPages<Item>(data: PagedData<Item>): Item[] {
   return data.pages.flatMap((page) => page.items);
+}
+
+/** For a `fetchPage` whose items lack the `id` by which a `PagedList` keys its rows. */
+export function addItemIds<Item>(
+  { data: page }: { data: Page<Item> },
+  getId: (item: Item) => string,
+): { data: Page<Item & { id: string }> } {
+  return { data: { ...page, items: page.items.map((item) => ({ ...item, id: getId(item) })) } };
 }
 
 export function buildInfiniteOptions<Item>({

@@ -16,7 +16,7 @@ import {
 } from '@/api/generated';
 import { PERSISTED_QUERY } from '@/api/queryClient';
 import { invalidateBookings } from '@/hooks/bookings/useBookings';
-import { type PagedQuery, usePagedQuery } from '@/hooks/data/usePagedQuery';
+import { addItemIds, type PagedQuery, usePagedQuery } from '@/hooks/data/usePagedQuery';
 import { useScreenQuery } from '@/hooks/data/useScreenQuery';
 
 const NOTE_KEYS = {
@@ -43,9 +43,8 @@ export function useLessonNotesQuery(
     ...PERSISTED_QUERY,
     queryKey: NOTE_KEYS.list(learnerProfileId),
     async fetchPage(cursor, signal) {
-      const { data: page } = await listLessonNotes({ query: { learnerProfileId, cursor }, signal });
-      const items = page.items.map((note) => ({ ...note, id: note.bookingId }));
-      return { data: { ...page, items } };
+      const response = await listLessonNotes({ query: { learnerProfileId, cursor }, signal });
+      return addItemIds(response, (note) => note.bookingId);
     },
   });
 }

@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import type { TeacherListItem } from '@/api/generated';
-import type { PagedData } from '@/hooks/data/usePagedQuery';
+import { listCachedResponses } from '@/api/queryClient';
+import { flattenPages, type PagedData } from '@/hooks/data/usePagedQuery';
 
 import { TEACHER_KEYS } from './useTeachers';
 
@@ -9,8 +10,7 @@ import { TEACHER_KEYS } from './useTeachers';
 export function useListedTeacher(teacherId: string): TeacherListItem | undefined {
   const queryClient = useQueryClient();
   return [TEACHER_KEYS.searches, TEACHER_KEYS.favourites]
-    .flatMap((queryKey) => queryClient.getQueriesData<PagedData<TeacherListItem>>({ queryKey }))
-    .flatMap(([_queryKey, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items)
+    .flatMap((queryKey) => listCachedResponses<PagedData<TeacherListItem>>(queryClient, queryKey))
+    .flatMap(flattenPages)
     .find((teacher) => teacher.id === teacherId);
 }

@@ -17,7 +17,12 @@ import {
   suggestMoreLessons,
 } from '@/api/generated';
 import { PERSISTED_QUERY } from '@/api/queryClient';
-import { type PagedQuery, type PagedQueryOptions, usePagedQuery } from '@/hooks/data/usePagedQuery';
+import {
+  addItemIds,
+  type PagedQuery,
+  type PagedQueryOptions,
+  usePagedQuery,
+} from '@/hooks/data/usePagedQuery';
 import { useScreenQuery } from '@/hooks/data/useScreenQuery';
 
 // Under the key of the bookings, so that `invalidateBookings` includes them.
@@ -59,13 +64,12 @@ export function useStudentNotesQuery(
   return usePagedQuery({
     queryKey: STUDENT_KEYS.notes(studentId),
     async fetchPage(cursor, signal) {
-      const { data: page } = await listStudentNotes({
+      const response = await listStudentNotes({
         path: { studentId },
         query: { cursor },
         signal,
       });
-      const items = page.items.map((note) => ({ ...note, id: note.bookingId }));
-      return { data: { ...page, items } };
+      return addItemIds(response, (note) => note.bookingId);
     },
   });
 }
