@@ -45,8 +45,9 @@ it('shows the offline banner when the phone loses its network', async () => {
 });
 
 it('hides the offline banner when the server answers again', async () => {
-  mockApi.onGet('/health').networkErrorOnce().onGet('/health').reply(200, {});
   await renderApp();
+  mockApi.resetHandlers();
+  mockApi.onGet('/config').networkErrorOnce().onGet('/config').reply(200, {});
   await reportNetworkState({ isConnected: false });
 
   await advanceTime(12_000);
@@ -55,13 +56,14 @@ it('hides the offline banner when the server answers again', async () => {
 });
 
 it('probes an unreachable server less and less often', async () => {
-  mockApi.onGet('/health').networkError();
   await renderApp();
+  mockApi.reset();
+  mockApi.onAny().networkError();
   await reportNetworkState({ isConnected: false });
 
   await advanceTime(30_000);
 
-  expect(listRequests('get', '/health').length).toBeLessThanOrEqual(4);
+  expect(listRequests('get', '/config').length).toBeLessThanOrEqual(4);
 });
 
 it('pings the socket after a change of network', async () => {

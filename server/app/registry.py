@@ -48,9 +48,15 @@ from app.wallet.router import router as wallet_router
 from app.web.router import router as web_router
 
 ROUTERS = [
-    # FastAPI tries the routes in order, and these receive most of the requests.
+    # FastAPI tries the routes in order, so the busiest come first.
+    system_router,
+    gateway_router,
     search_router,
     account_router,
+    bookings_router,
+    chat_router,
+    notifications_router,
+    # The others are in alphabetical order.
     addresses_router,
     admin_router,
     agenda_router,
@@ -58,16 +64,12 @@ ROUTERS = [
     auth_router,
     availability_router,
     blocks_router,
-    bookings_router,
     calls_router,
-    chat_router,
     earnings_router,
     favourites_router,
-    gateway_router,
     learner_profiles_router,
     media_router,
     notes_router,
-    notifications_router,
     payments_router,
     public_pages_router,
     receipts_router,
@@ -77,10 +79,9 @@ ROUTERS = [
     series_router,
     statements_router,
     students_router,
-    system_router,
     teachers_router,
-    translation_router,
     time_off_router,
+    translation_router,
     wallet_router,
     web_router,
 ]

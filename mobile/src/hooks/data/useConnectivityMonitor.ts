@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 
 import { calculateBackoffDelayMs } from '@/api/backoff';
 import { logUnexpectedError } from '@/api/errors';
-import { checkHealth } from '@/api/generated';
+import { getServerConfig } from '@/api/generated';
 import { socket } from '@/api/socket';
 import { setOffline, useIsOffline } from '@/store/connectivity';
 
@@ -16,9 +16,12 @@ const BASE_PROBE_DELAY_MS = 4000;
 const MAX_PROBE_DELAY_MS = 30_000;
 const PROBE_TIMEOUT_MS = 10_000;
 
-/** The API client records the outcome, as it does for every request. */
+/**
+ * The API client records the outcome, as it does for every request. This route needs no database,
+ * so the probes of all open apps do not queue ahead of their sockets after a restart.
+ */
 async function probeServer(): Promise<void> {
-  await checkHealth({ timeout: PROBE_TIMEOUT_MS }).catch(logUnexpectedError);
+  await getServerConfig({ timeout: PROBE_TIMEOUT_MS }).catch(logUnexpectedError);
 }
 
 /** Returns the function that stops the probes. */
