@@ -17,6 +17,9 @@ from app.users.models import User
 
 logger = structlog.get_logger()
 
+# The users of every row stay locked until the last operation of the batch ends.
+BATCH_SIZE = 50
+
 
 class Row(Protocol):
     id: str
@@ -33,8 +36,6 @@ class DueRows(Generic[RowT]):
     user_id_columns: Sequence[SQLColumnExpression[str]]
     # It leaves the row no longer due, and locks no other user.
     operation: Callable[[Transaction, RowT], None]
-    # The users of every row stay locked until the last operation of the batch ends.
-    batch_size: int = 10
 
 
 async def process_due_rows(runtime: Runtime, due_rows: DueRows[RowT]) -> None:
@@ -45,7 +46,7 @@ async def process_due_rows(runtime: Runtime, due_rows: DueRows[RowT]) -> None:
     failed_ids: list[str] = []
 
     def process_batch(transaction: Transaction) -> None:
-        batch_size = 1 if retry_row_count else due_rows.batch_size
+        batch_size = 1 if retry_row_count else BATCH_SIZE
         rows = lock_due_rows(transaction, due_rows, batch_size, failed_ids)
         batch_ids.extend(row.id for row in rows)
         for row in rows:

@@ -15,7 +15,7 @@ from tests.notifications.helpers import list_notification_kinds
 @pytest.fixture
 def learners(client, clock, monkeypatch):
     """Five learners whose reminders are due, which takes three batches."""
-    monkeypatch.setattr("app.bookings.jobs.REMINDER_BATCH_SIZE", 2)
+    monkeypatch.setattr("app.due_rows.BATCH_SIZE", 2)
     learners = [create_user(client) for _ in range(5)]
     for learner in learners:
         teacher = create_teacher(client)

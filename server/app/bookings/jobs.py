@@ -12,9 +12,6 @@ from app.due_rows import DueRows, process_due_rows
 from app.jobs import PeriodicJob
 from app.runtime import Runtime
 
-# A reminder only adds rows, which a batch inserts together.
-REMINDER_BATCH_SIZE = 100
-
 BOOKING_PARTY_COLUMNS = (col(Booking.learner_id), col(Booking.teacher_id))
 REQUEST_PARTY_COLUMNS = (col(BookingRequest.learner_id), col(BookingRequest.teacher_id))
 
@@ -50,7 +47,6 @@ async def send_lesson_reminders(runtime: Runtime) -> None:
         due_at=col(Booking.remind_at),
         user_id_columns=BOOKING_PARTY_COLUMNS,
         operation=send_lesson_reminder,
-        batch_size=REMINDER_BATCH_SIZE,
     )
     await process_due_rows(runtime, bookings)
 

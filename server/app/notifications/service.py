@@ -1,5 +1,6 @@
 """Creates notifications: an inbox row, a socket event and the deliveries."""
 
+from collections import defaultdict
 from collections.abc import Collection
 from datetime import datetime
 
@@ -19,6 +20,8 @@ from app.transaction import Transaction
 from app.users.models import User
 from app.users.schemas import UserSummary
 from app.users.service import get_user
+
+NotificationsByTarget = defaultdict[str | None, list[Notification]]
 
 
 def notify_user(
@@ -43,12 +46,6 @@ def notify_user(
     if recipient.deleted_at is not None:
         return
 
-    topic = RULES_BY_KIND[kind].topic
-    if topic and topic in SUPERSEDED_TOPICS and target_id and kind not in INITIAL_KINDS:
-        user_ids = [user_id, other_user_id] if other_user_id else [user_id]
-        supersede_notifications(transaction, user_ids, [target_id], SUPERSEDED_TOPICS[topic])
-        supersede_new_notifications(transaction, user_id, target_id, topic)
-
     notification = Notification(
         user_id=user_id,
         other_user_id=other_user_id,
@@ -60,10 +57,11 @@ def notify_user(
         lesson_count=lesson_count,
         created_at=transaction.now,
     )
+    supersede_earlier_notifications(transaction, notification)
     stored_notification = find_message_notification(transaction, notification)
     if stored_notification is None:
         transaction.session.add(notification)
-        get_new_notifications(transaction).append(notification)
+        get_new_notifications(transaction)[target_id].append(notification)
         schedule_fallback(transaction, notification, recipient)
     else:
         notification = stored_notification
@@ -103,22 +101,32 @@ def renew_message_notification(
     notification.title = notification.body = None
 
 
-def get_new_notifications(transaction: Transaction) -> list[Notification]:
-    """Return the mutable list of the notifications that this transaction has added."""
-    notifications: list[Notification] = transaction.session.info.setdefault("notifications", [])
-    return notifications
+def get_new_notifications(transaction: Transaction) -> NotificationsByTarget:
+    """Return the mutable record of the notifications that this transaction has added."""
+    record: NotificationsByTarget = transaction.session.info.setdefault(
+        "notifications", defaultdict(list)
+    )
+    return record
 
 
-def supersede_new_notifications(
-    transaction: Transaction, user_id: str, target_id: str, topic: NotificationTopic
-) -> None:
-    """One transaction can apply a passed deadline, and then the payment that makes it obsolete."""
-    for row in get_new_notifications(transaction):
-        if (row.user_id, row.target_id, RULES_BY_KIND[row.kind].topic) == (
-            user_id,
-            target_id,
-            topic,
-        ):
+def supersede_earlier_notifications(transaction: Transaction, notification: Notification) -> None:
+    user_id, target_id = notification.user_id, notification.target_id
+    topic = RULES_BY_KIND[notification.kind].topic
+    if topic not in SUPERSEDED_TOPICS or target_id is None or notification.kind in INITIAL_KINDS:
+        return
+
+    new_rows = [
+        row
+        for row in get_new_notifications(transaction)[target_id]
+        if RULES_BY_KIND[row.kind].topic == topic
+    ]
+    # The first notification of a transaction supersedes the stored ones of both parties.
+    if not any(user_id in (row.user_id, row.other_user_id) for row in new_rows):
+        user_ids = {user_id, notification.other_user_id or user_id}
+        supersede_notifications(transaction, user_ids, [target_id], SUPERSEDED_TOPICS[topic])
+    # One transaction can apply a passed deadline, and then the payment that makes it obsolete.
+    for row in new_rows:
+        if row.user_id == user_id:
             row.is_read = True
 
 
@@ -130,7 +138,8 @@ def supersede_notifications(
 ) -> None:
     """Mark as read what earlier transactions said on `topics`, which also drops its deliveries."""
     kinds = [kind for kind, rule in RULES_BY_KIND.items() if rule.topic in topics]
-    new_ids = [row.id for row in get_new_notifications(transaction) if row.target_id in target_ids]
+    new_notifications = get_new_notifications(transaction)
+    new_ids = [row.id for target_id in target_ids for row in new_notifications[target_id]]
     result = transaction.session.exec(
         update(Notification)
         .where(
@@ -141,6 +150,8 @@ def supersede_notifications(
             col(Notification.id).not_in(new_ids),
         )
         .values(is_read=True)
+        # Without a flush here, a job inserts the rows of a whole batch together.
+        .execution_options(autoflush=False, synchronize_session=False)
     )
     if result.rowcount > 0:
         for user_id in user_ids:
