@@ -13,10 +13,9 @@ from app.notes.service import build_note_details
 from app.transaction import Transaction
 from app.users.models import User
 
+IS_ATTENDEE = col(RequestLearner.request_id) == Booking.request_id
 # A booking for several learner profiles has one row for each.
-ATTENDANCES = outerjoin(
-    Booking, RequestLearner, col(RequestLearner.request_id) == Booking.request_id
-)
+ATTENDANCES = outerjoin(Booking, RequestLearner, IS_ATTENDEE)
 STUDENT_ID = func.coalesce(col(RequestLearner.learner_profile_id), col(Booking.learner_id))
 IS_BOOKED_OR_TAUGHT = and_(
     col(Booking.confirmed_at).is_not(None),
@@ -41,9 +40,16 @@ def select_lessons(*conditions: ColumnElement[bool]) -> SelectOfScalar[Booking]:
 
 
 def select_notes(*conditions: ColumnElement[bool]) -> SelectOfScalar[LessonNote]:
-    # The second equality lets the notes be read in the order of their index by learner.
+    # With STRAIGHT_JOIN and the second equality, MySQL reads the notes in the order of their index
+    # by learner. Otherwise it sorts all of them.
     is_note = and_(LessonNote.booking_id == Booking.id, LessonNote.learner_id == Booking.learner_id)
-    return select(LessonNote).select_from(ATTENDANCES).join(LessonNote, is_note).where(*conditions)
+    return (
+        select(LessonNote)
+        .prefix_with("STRAIGHT_JOIN")
+        .join(Booking, is_note)
+        .outerjoin(RequestLearner, IS_ATTENDEE)
+        .where(*conditions)
+    )
 
 
 def find_last_note(
