@@ -6,6 +6,7 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, TypeVar
 
+import pydantic_core
 import sqlalchemy
 from sqlalchemy.dialects import mysql
 from sqlmodel import Field, Session, SQLModel, create_engine
@@ -108,7 +109,10 @@ def create_database_engine(database_url: str, pool_size: int) -> sqlalchemy.Engi
         pool_size=pool_size,
         max_overflow=0,
         pool_pre_ping=True,
+        # A session always ends its transaction, so the pool's ROLLBACK would only add a round trip.
+        pool_reset_on_return=None,
         hide_parameters=True,
+        json_deserializer=pydantic_core.from_json,
         connect_args={
             "charset": "utf8mb4",
             "read_timeout": NETWORK_TIMEOUT_SECONDS,

@@ -3,8 +3,8 @@
 from sqlalchemy import bindparam, exists, select
 from sqlmodel import col
 
-from app.bookings.scheduling.slot_rules import BOOKING_HORIZON, StartRange
-from app.bookings.scheduling.slots import find_next_slots
+from app.bookings.scheduling.slot_rules import StartRange
+from app.bookings.scheduling.slots import find_earliest_slots, find_next_slots
 from app.favourites.models import Favourite
 from app.geo import GeoPoint, calculate_distance_km
 from app.search.schemas import OfferedSubject, TeacherListItem
@@ -64,9 +64,11 @@ def load_teacher_items(
         return []
     parameters = {"caller_id": caller.id, "teacher_ids": teacher_ids}
     rows = transaction.session.execute(TEACHERS_STATEMENT, parameters).all()
-    start_ranges = start_ranges or [StartRange(transaction.now, transaction.now + BOOKING_HORIZON)]
     notice_hours_by_teacher = {row.id: row.min_notice_hours for row in rows}
-    next_slots = find_next_slots(transaction, notice_hours_by_teacher, start_ranges)
+    if start_ranges is None:
+        next_slots = find_earliest_slots(transaction, notice_hours_by_teacher)
+    else:
+        next_slots = find_next_slots(transaction, notice_hours_by_teacher, start_ranges)
 
     items = {}
     for row in rows:

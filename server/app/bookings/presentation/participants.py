@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import String, bindparam, select
 from sqlmodel import and_, col, func, or_
 
 from app.blocks.models import Block
@@ -12,6 +12,35 @@ from app.transaction import Transaction
 from app.users.models import User
 from app.users.schemas import UserSummary
 from app.users.service import IS_ACTIVE
+
+VIEWER_ID = bindparam("viewer_id", type_=String)
+IS_BLOCKED = select(Block).filter_by(blocker_id=VIEWER_ID, blocked_id=User.id).exists()
+HAS_BLOCKED_VIEWER = select(Block).filter_by(blocker_id=User.id, blocked_id=VIEWER_ID).exists()
+
+# Each subquery reads one index entry of the pair. With a correlated OR, with EXISTS or with
+# IS NOT NULL, MySQL may instead scan every request of the viewer.
+ACCEPTED_AT = col(BookingRequest.accepted_at)
+ACCEPTANCE = select(ACCEPTED_AT).where(func.isnull(ACCEPTED_AT) == 0).limit(1)
+HAS_ACCEPTED_BOOKING = or_(
+    ACCEPTANCE.filter_by(learner_id=VIEWER_ID, teacher_id=User.id).scalar_subquery().is_not(None),
+    ACCEPTANCE.filter_by(learner_id=User.id, teacher_id=VIEWER_ID).scalar_subquery().is_not(None),
+)
+
+# Built once: constructing it for each response took a fifth of a booking request's CPU time.
+PARTICIPANTS_STATEMENT = (
+    select(
+        col(User.id),
+        col(User.name),
+        col(User.avatar_url),
+        col(TeacherProfile.rating_avg),
+        col(TeacherProfile.rating_count),
+        and_(IS_ACTIVE, ~IS_BLOCKED, ~HAS_BLOCKED_VIEWER).label("is_reachable"),
+        IS_BLOCKED.label("is_blocked_by_viewer"),
+        HAS_ACCEPTED_BOOKING.label("has_accepted_booking"),
+    )
+    .outerjoin(TeacherProfile)
+    .where(col(User.id).in_(bindparam("user_ids")))
+)
 
 
 @dataclass(frozen=True)
@@ -30,35 +59,10 @@ class Participant:
         return self.is_reachable and self.has_accepted_booking
 
 
-def build_acceptance_condition(viewer_id: str) -> ColumnElement[bool]:
-    # Each subquery reads one index entry of the pair. With a correlated OR, with EXISTS or with
-    # IS NOT NULL, MySQL may instead scan every request of the viewer.
-    accepted_at = col(BookingRequest.accepted_at)
-    acceptance = select(accepted_at).where(func.isnull(accepted_at) == 0).limit(1)
-    as_learner = acceptance.filter_by(learner_id=viewer_id, teacher_id=User.id).scalar_subquery()
-    as_teacher = acceptance.filter_by(learner_id=User.id, teacher_id=viewer_id).scalar_subquery()
-    return or_(as_learner.is_not(None), as_teacher.is_not(None))
-
-
 def load_participants(
     transaction: Transaction, viewer_id: str, user_ids: set[str]
 ) -> dict[str, Participant]:
-    is_blocked = select(Block).filter_by(blocker_id=viewer_id, blocked_id=User.id).exists()
-    has_blocked_viewer = select(Block).filter_by(blocker_id=User.id, blocked_id=viewer_id).exists()
-    statement = (
-        select(
-            col(User.id),
-            col(User.name),
-            col(User.avatar_url),
-            col(TeacherProfile.rating_avg),
-            col(TeacherProfile.rating_count),
-            and_(IS_ACTIVE, ~is_blocked, ~has_blocked_viewer).label("is_reachable"),
-            is_blocked.label("is_blocked_by_viewer"),
-            build_acceptance_condition(viewer_id).label("has_accepted_booking"),
-        )
-        .outerjoin(TeacherProfile)
-        .where(col(User.id).in_(user_ids))
-    )
+    parameters = {"viewer_id": viewer_id, "user_ids": list(user_ids)}
     return {
         row.id: Participant(
             summary=UserSummary(id=row.id, name=row.name, avatar_url=row.avatar_url),
@@ -68,7 +72,7 @@ def load_participants(
             is_blocked_by_viewer=row.is_blocked_by_viewer,
             has_accepted_booking=row.has_accepted_booking,
         )
-        for row in transaction.session.execute(statement)
+        for row in transaction.session.execute(PARTICIPANTS_STATEMENT, parameters)
     }
 
 

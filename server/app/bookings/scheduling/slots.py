@@ -1,10 +1,11 @@
 """Free slots of stored schedules. Every answer comes from `generate_free_slots`."""
 
 from collections.abc import Collection
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from app.bookings.scheduling.schedules import load_schedules
 from app.bookings.scheduling.slot_rules import (
+    BOOKING_HORIZON,
     MIN_DURATION_MIN,
     Schedule,
     StartRange,
@@ -12,6 +13,9 @@ from app.bookings.scheduling.slot_rules import (
     generate_free_slots,
 )
 from app.transaction import Transaction
+
+# Nearly every teacher is free within this time, while their lessons can fill the whole horizon.
+NEAR_HORIZON = timedelta(days=8)
 
 
 def list_free_slots(
@@ -62,3 +66,21 @@ def find_next_slots(
         teacher_id: find_first_slot(schedules[teacher_id], start_ranges, notice_hours, now)
         for teacher_id, notice_hours in notice_hours_by_teacher.items()
     }
+
+
+def find_earliest_slots(
+    transaction: Transaction, notice_hours_by_teacher: dict[str, int]
+) -> dict[str, datetime | None]:
+    """Like `find_next_slots`, at any time that can be booked."""
+    now = transaction.now
+    near_range = StartRange(now, now + NEAR_HORIZON)
+    slots = find_next_slots(transaction, notice_hours_by_teacher, [near_range])
+    unavailable_teachers = {
+        teacher_id: notice_hours
+        for teacher_id, notice_hours in notice_hours_by_teacher.items()
+        if slots[teacher_id] is None
+    }
+    if unavailable_teachers:
+        far_range = StartRange(near_range.last, now + BOOKING_HORIZON)
+        slots |= find_next_slots(transaction, unavailable_teachers, [far_range])
+    return slots
