@@ -1,4 +1,4 @@
-import { createPaidBooking } from '../support/bookings';
+import { createAcceptedBooking, createPaidBooking, requestBooking } from '../support/bookings';
 import { findText, openScreen, pressButton, restartApp } from '../support/pageActions';
 import { findRadio, openRequestForm } from '../support/requestForm';
 import type { ScreenCase } from '../support/screenCases';
@@ -76,6 +76,30 @@ export const screenCases: ScreenCase[] = [
     hasVariants: true,
     async open(page, context) {
       await openScreen(page, 'ContinueLessons', { bookingId: (await findPianoLesson(context)).id });
+    },
+  },
+  {
+    name: 'continued',
+    account: 'newLearner',
+    async open(page, { server, user }) {
+      const terms = { learner: user, teacher: await server.createTeacher(), weekCount: 4 };
+      const booking = await createPaidBooking(server, terms);
+      await requestBooking(server, { ...terms, startAt: '2027-03-29T10:00:00+07:00' });
+      await restartApp(page);
+      await openScreen(page, 'ContinueLessons', { bookingId: booking.id });
+    },
+  },
+  {
+    name: 'unpaid',
+    account: 'newLearner',
+    async open(page, { server, user }) {
+      const teacher = await server.createTeacher();
+      const booking = await createAcceptedBooking(server, { learner: user, teacher, weekCount: 4 });
+      await server.setTime('2027-02-26T09:20:00+07:00');
+      const startAt = '2027-03-15T10:00:00+07:00';
+      await createPaidBooking(server, { learner: await server.createUser(), teacher, startAt });
+      await restartApp(page);
+      await openScreen(page, 'Series', { bookingId: booking.id });
     },
   },
   {

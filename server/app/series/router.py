@@ -1,14 +1,10 @@
 from fastapi import APIRouter
 
 from app.auth.dependencies import CurrentUser
-from app.bookings.models import Party
-from app.bookings.queries import get_booking_as_party
-from app.bookings.requesting.continuation import plan_continuation
-from app.bookings.schemas import Continuation
 from app.dependencies import BookingIdPath, TransactionDep
 from app.pagination import Page
 from app.series import regular_teachers, service
-from app.series.schemas import RegularTeacher, SeriesDetail
+from app.series.schemas import ContinuationDetail, RegularTeacher, SeriesDetail
 
 router = APIRouter(tags=["series"])
 
@@ -24,10 +20,9 @@ def get_series(
 @router.get("/bookings/{bookingId}/continuation")
 def get_continuation(
     user: CurrentUser, transaction: TransactionDep, booking_id: BookingIdPath
-) -> Continuation:
+) -> ContinuationDetail:
     """The start and length of a request for the term after the booking's series."""
-    booking = get_booking_as_party(transaction, user, booking_id, Party.LEARNER)
-    return plan_continuation(transaction, booking.request)
+    return service.get_continuation(transaction, user, booking_id)
 
 
 @router.get("/me/teachers")

@@ -2,7 +2,7 @@ from datetime import datetime
 
 from pydantic import Field
 
-from app.bookings.schemas import BookingListItem, Continuation
+from app.bookings.schemas import BookingListItem, Continuation, PaymentDue
 from app.schemas import ApiModel
 from app.translation.schemas import TextTranslation
 
@@ -23,8 +23,15 @@ class SeriesDetail(ApiModel):
     paid_satang: int = Field(description="By QR, wallet credit or cash, before refunds.")
     refunded_satang: int
     due_satang: int
+    payment_due: PaymentDue | None = Field(description="Learner only.")
     continuation: Continuation | None = Field(
         description="The next term, from two lessons before the end. Learner only."
+    )
+
+
+class ContinuationDetail(Continuation):
+    next_term_booking_id: str | None = Field(
+        description="A lesson of the next term, if the learner has already requested one."
     )
 
 

@@ -4,20 +4,22 @@ from sqlmodel import col, select
 
 from app.bookings.lifecycle.actions import BookingAction
 from app.bookings.lifecycle.locking import apply_request_deadline
-from app.bookings.models import Booking
+from app.bookings.models import Booking, Party
+from app.bookings.presentation.payment_views import build_payment_due
 from app.bookings.presentation.views import build_list_items
-from app.bookings.queries import get_own_booking
+from app.bookings.queries import get_booking_as_party, get_own_booking
 from app.bookings.requesting.continuation import (
     count_remaining_lessons,
     filter_continuable_requests,
     get_weekly_start,
     is_same_weekly_time,
+    load_next_terms,
     plan_continuation,
 )
 from app.bookings.rules import list_remaining_lessons
 from app.bookings.schemas import BookingListItem
 from app.notes.models import LessonNote
-from app.series.schemas import SeriesDetail, SeriesLessonItem
+from app.series.schemas import ContinuationDetail, SeriesDetail, SeriesLessonItem
 from app.transaction import Transaction
 from app.translation.service import AuthoredText, load_translations
 from app.users.models import User
@@ -30,8 +32,11 @@ def get_series(transaction: Transaction, viewer: User, booking_id: str) -> Serie
     weekly_start_at = get_weekly_start(request)
     items = build_lesson_items(transaction, viewer, lessons, weekly_start_at)
     booking = next(item.booking for item in items if item.booking.id == booking_id)
+    is_learner = viewer.id == request.learner_id
+    payment_due = build_payment_due(transaction, request) if is_learner else None
+    unpaid_satang = sum(lesson.due_satang for lesson in lessons)
     can_continue = (
-        viewer.id == request.learner_id
+        is_learner
         and is_other_party_reachable(booking)
         and filter_continuable_requests(transaction, [request])
     )
@@ -42,8 +47,20 @@ def get_series(transaction: Transaction, viewer: User, booking_id: str) -> Serie
         remaining_count=count_remaining_lessons(request, transaction.now),
         paid_satang=sum(lesson.prepaid_satang + lesson.cash_collected_satang for lesson in lessons),
         refunded_satang=sum(lesson.refund_satang for lesson in lessons),
-        due_satang=sum(lesson.due_satang for lesson in lessons),
+        due_satang=payment_due.due_without_wallet_satang if payment_due else unpaid_satang,
+        payment_due=payment_due,
         continuation=plan_continuation(transaction, request) if can_continue else None,
+    )
+
+
+def get_continuation(
+    transaction: Transaction, learner: User, booking_id: str
+) -> ContinuationDetail:
+    booking = get_booking_as_party(transaction, learner, booking_id, Party.LEARNER)
+    next_term = load_next_terms(transaction, [booking.request])[booking.request_id]
+    return ContinuationDetail(
+        **vars(plan_continuation(transaction, booking.request)),
+        next_term_booking_id=next_term.first_lesson.id if next_term else None,
     )
 
 

@@ -113,6 +113,21 @@ def test_request_for_the_next_term_ends_the_offer(client, learner, teacher, endi
     assert not is_continuation_offered(client, learner, ending_series)
 
 
+def test_continuation_names_the_requested_next_term(client, learner, teacher, series):
+    next_term = create_booking(client, learner, teacher, NEXT_TERM_START, weekCount=4)
+
+    assert get_continuation(client, learner, series)["nextTermBookingId"] == next_term["id"]
+
+
+def test_term_of_another_child_does_not_continue_a_single_lesson(client, learner, teacher):
+    profile_ids = [create_profile(client, learner)["id"]]
+    lesson = create_paid_booking(client, learner, teacher, learnerProfileIds=profile_ids)
+
+    create_booking(client, learner, teacher, NEXT_TERM_START, weekCount=4)
+
+    assert get_continuation(client, learner, lesson)["nextTermBookingId"] is None
+
+
 def test_declined_next_term_restores_the_offer(client, learner, teacher, ending_series):
     next_term = create_booking(client, learner, teacher, NEXT_TERM_START, weekCount=4)
 

@@ -14,6 +14,12 @@ import { useNow } from '@/hooks/ui/useNow';
 import { useLiveTranslation } from '@/store/translations';
 import { getBangkokDate } from '@/utils/dates';
 
+interface SeriesLessonRowProps {
+  lesson: SeriesLessonItem;
+  /** The series is overdue, and paying for it leaves this lesson out. */
+  isTimeTaken?: boolean;
+}
+
 /** The lesson's note, or else where it was moved from, or else its day. */
 function useLessonCaption(lesson: SeriesLessonItem): string {
   const { t } = useTranslation();
@@ -28,8 +34,9 @@ function useLessonCaption(lesson: SeriesLessonItem): string {
   return t('series.movedFrom', { time: format(lesson.movedFromAt) });
 }
 
-export function SeriesLessonRow({ lesson }: { lesson: SeriesLessonItem }): ReactElement {
+export function SeriesLessonRow({ lesson, isTimeTaken }: SeriesLessonRowProps): ReactElement {
   const { booking } = lesson;
+  const { t } = useTranslation();
   const { formatTimeRange } = useFormatters();
   const navigation = useNavigation();
   const caption = useLessonCaption(lesson);
@@ -46,11 +53,11 @@ export function SeriesLessonRow({ lesson }: { lesson: SeriesLessonItem }): React
           <Text variant="bodyStrong">{formatTimeRange(booking.startAt, booking.durationMin)}</Text>
           <Row>
             <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.caption}>
-              {caption}
+              {isTimeTaken ? t('payment.due.timeTaken') : caption}
             </Text>
           </Row>
         </Column>
-        <BookingStatusBadge booking={booking} />
+        <BookingStatusBadge booking={isTimeTaken ? { status: 'expired' } : booking} />
       </Row>
     </DatedRow>
   );

@@ -1,7 +1,7 @@
 import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
 
 import {
-  type Continuation,
+  type ContinuationDetail,
   getContinuation,
   getSeries,
   listRegularTeachers,
@@ -39,7 +39,7 @@ export function useSeriesQuery(bookingId: string): UseQueryResult<SeriesDetail> 
   });
 }
 
-export function useContinuationQuery(bookingId: string): UseQueryResult<Continuation> {
+export function useContinuationQuery(bookingId: string): UseQueryResult<ContinuationDetail> {
   return useScreenQuery({
     queryKey: SERIES_KEYS.continuation(bookingId),
     queryFn: async ({ signal }) => (await getContinuation({ path: { bookingId }, signal })).data,

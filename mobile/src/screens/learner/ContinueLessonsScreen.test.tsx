@@ -4,8 +4,9 @@ import { MINT } from '@test/fixtures/learnerProfiles';
 import { buildQuote } from '@test/fixtures/request';
 import { buildSeriesLesson } from '@test/fixtures/series';
 import { buildPage, mockApi } from '@test/mockApi';
-import { renderScreen } from '@test/renderScreen';
+import { getLastNavigation, renderScreen } from '@test/renderScreen';
 import { mockRequestApi, sendRequest } from '@test/requestForm';
+import { pressButton } from '@test/userActions';
 
 import { ContinueLessonsScreen } from './ContinueLessonsScreen';
 
@@ -45,4 +46,15 @@ it('points out a week that is taken', async () => {
   await renderContinuation({ unavailableLessons });
 
   expect(screen.getByText('Left out: 1 Mar (time taken)')).toBeOnTheScreen();
+});
+
+it('leads to a next term that is already requested', async () => {
+  const continuation = { ...NEXT_TERM, nextTermBookingId: 'booking-5' };
+  mockApi.onGet('/bookings/booking-1').reply(200, buildSeriesLesson(1).booking);
+  mockApi.onGet('/bookings/booking-1/continuation').reply(200, continuation);
+  await renderScreen(ContinueLessonsScreen, { params: { bookingId: 'booking-1' } });
+
+  await pressButton('View the lessons');
+
+  expect(getLastNavigation()).toEqual({ name: 'Series', params: { bookingId: 'booking-5' } });
 });

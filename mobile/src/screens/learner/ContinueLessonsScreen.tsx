@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,9 +6,11 @@ import type { BookingDetail, Continuation } from '@/api/generated';
 import { RequestForm } from '@/components/request/RequestForm';
 import { RequestSkeleton } from '@/components/request/RequestSkeleton';
 import { SeriesCardSkeleton } from '@/components/series/SeriesCard';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useBookingQuery } from '@/hooks/bookings/useBookings';
 import { useContinuationQuery } from '@/hooks/bookings/useSeries';
 import { useTeacherQuery } from '@/hooks/search/useTeachers';
@@ -34,6 +37,25 @@ function ContinuationForm(props: ContinuationFormProps): ReactElement {
   );
 }
 
+/** A notification can be opened after the learner has requested the next term. */
+function AlreadyContinued({ bookingId }: { bookingId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ScrollContent>
+      <EmptyState
+        artwork="calendar"
+        title={t('series.continued.title')}
+        message={t('series.continued.message')}
+        action={{
+          label: t('series.continued.view'),
+          onPress: () => navigation.dispatch(StackActions.replace('Series', { bookingId })),
+        }}
+      />
+    </ScrollContent>
+  );
+}
+
 /** The request form, filled in for the term that follows a booking's series. */
 export function ContinueLessonsScreen({ route }: ScreenProps<'ContinueLessons'>): ReactElement {
   const { t } = useTranslation();
@@ -45,9 +67,13 @@ export function ContinueLessonsScreen({ route }: ScreenProps<'ContinueLessons'>)
       <QueryContent query={bookingQuery} skeleton={SKELETON}>
         {(booking) => (
           <QueryContent query={continuationQuery} skeleton={SKELETON}>
-            {(continuation) => (
-              <ContinuationForm sourceBooking={booking} continuation={continuation} />
-            )}
+            {(continuation) =>
+              continuation.nextTermBookingId ? (
+                <AlreadyContinued bookingId={continuation.nextTermBookingId} />
+              ) : (
+                <ContinuationForm sourceBooking={booking} continuation={continuation} />
+              )
+            }
           </QueryContent>
         )}
       </QueryContent>

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildPaymentDue } from '@test/fixtures/payments';
 import { buildSlotCalendar } from '@test/fixtures/request';
 import {
   buildReschedulePreview,
@@ -68,6 +69,24 @@ it('opens the next term', async () => {
   expect(getLastNavigation()).toEqual({
     name: 'ContinueLessons',
     params: { bookingId: 'booking-1' },
+  });
+});
+
+describe('an unpaid series', () => {
+  it('opens its QR', async () => {
+    await renderSeries({ paymentDue: buildPaymentDue({ dueWithoutWalletSatang: 180_000 }) });
+
+    await pressButton('Pay ฿1,800');
+
+    expect(getLastNavigation().name).toBe('QrPayment');
+  });
+
+  it('marks a date that was taken', async () => {
+    const takenStartTimes = ['2027-03-08T03:00:00Z'];
+
+    await renderSeries({ paymentDue: buildPaymentDue({ takenStartTimes }) });
+
+    expect(screen.getByRole('button', { name: /no longer free/ })).toHaveTextContent(/^Mar8/);
   });
 });
 

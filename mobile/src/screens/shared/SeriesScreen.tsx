@@ -1,15 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
+import type { SeriesDetail } from '@/api/generated';
 import { BookingPaymentRows } from '@/components/payment/BookingPaymentRows';
 import { SeriesActions } from '@/components/series/SeriesActions';
 import { SeriesCard, SeriesCardSkeleton } from '@/components/series/SeriesCard';
+import { SeriesFooter } from '@/components/series/SeriesFooter';
 import { SeriesLessonRow } from '@/components/series/SeriesLessonRow';
 import { SeriesPaymentRow } from '@/components/series/SeriesPaymentRow';
-import { Button } from '@/components/ui/Button';
-import { Footer } from '@/components/ui/Footer';
 import { Header } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
@@ -18,11 +17,11 @@ import { SectionHeader } from '@/components/ui/SectionLabel';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useSeriesQuery } from '@/hooks/bookings/useSeries';
+import { usePaymentDueTexts } from '@/hooks/money/usePaymentDueTexts';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import type { ScreenProps } from '@/navigation/types';
 import { getOtherParty } from '@/utils/bookings';
-import { getBangkokDate } from '@/utils/dates';
 
 function SeriesSkeleton(): ReactElement {
   return (
@@ -37,10 +36,17 @@ function SeriesSkeleton(): ReactElement {
 export function SeriesScreen({ route }: ScreenProps<'Series'>): ReactElement {
   const { bookingId } = route.params;
   const { t } = useTranslation();
-  const { appendLearnerNames, formatDate, formatLessonTitle } = useFormatters();
-  const navigation = useNavigation();
+  const { appendLearnerNames, formatLessonTitle } = useFormatters();
+  const { describeSeriesDeadline } = usePaymentDueTexts();
   const seriesQuery = useSeriesQuery(bookingId);
   const refreshProps = usePullToRefresh(seriesQuery.refetch);
+
+  function describeProgress({ paymentDue, remainingCount, lessons }: SeriesDetail): string {
+    if (paymentDue?.claimedPaymentId) return t('payment.claim.checkingTitle');
+    if (paymentDue?.lessonCount === 0) return t('payment.due.timeTaken');
+    if (paymentDue) return describeSeriesDeadline(paymentDue);
+    return t('series.remaining', { remaining: remainingCount, total: lessons.length });
+  }
 
   return (
     <Screen>
@@ -56,15 +62,16 @@ export function SeriesScreen({ route }: ScreenProps<'Series'>): ReactElement {
                   formatLessonTitle(series.booking.subject, getOtherParty(series.booking)),
                   series.booking.learnerProfiles,
                 )}
-                hint={t('series.remaining', {
-                  remaining: series.remainingCount,
-                  total: series.lessons.length,
-                })}
+                hint={describeProgress(series)}
               />
               <SeriesActions series={series} />
               <SectionHeader title={t('series.lessons')} />
               {series.lessons.map((lesson) => (
-                <SeriesLessonRow key={lesson.booking.id} lesson={lesson} />
+                <SeriesLessonRow
+                  key={lesson.booking.id}
+                  lesson={lesson}
+                  isTimeTaken={series.paymentDue?.takenStartTimes.includes(lesson.booking.startAt)}
+                />
               ))}
               {series.booking.viewerRole === 'learner' && series.booking.paymentMethod === 'qr' ? (
                 <BookingPaymentRows
@@ -75,18 +82,7 @@ export function SeriesScreen({ route }: ScreenProps<'Series'>): ReactElement {
                 <SeriesPaymentRow series={series} />
               )}
             </ScrollContent>
-            {series.continuation && (
-              <Footer>
-                <Button
-                  icon="repeat"
-                  label={t('series.continueFrom', {
-                    date: formatDate(getBangkokDate(series.continuation.startAt), 'dayMonth'),
-                  })}
-                  requiresNetwork
-                  onPress={() => navigation.navigate('ContinueLessons', { bookingId })}
-                />
-              </Footer>
-            )}
+            <SeriesFooter series={series} />
           </>
         )}
       </QueryContent>

@@ -68,8 +68,16 @@ def filter_continuable_requests(
     ending_requests = [request for request in requests if is_term_ending(request, transaction.now)]
     if not ending_requests:
         return []
-    terms = list_concurrent_and_later_terms(transaction, ending_requests)
-    profiles = load_learner_profiles(transaction, [term.id for term in terms])
+    next_terms = load_next_terms(transaction, ending_requests)
+    return [request for request in ending_requests if next_terms[request.id] is None]
+
+
+def load_next_terms(
+    transaction: Transaction, requests: list[BookingRequest]
+) -> dict[str, BookingRequest | None]:
+    """Return, by request id, the series that continues each of one learner's `requests`."""
+    terms = list_concurrent_and_later_terms(transaction, requests)
+    profiles = load_learner_profiles(transaction, [term.id for term in (*requests, *terms)])
 
     def list_related_terms(request: BookingRequest) -> list[BookingRequest]:
         return [
@@ -80,14 +88,14 @@ def filter_continuable_requests(
             and get_last_start(term) >= get_first_start(request)
         ]
 
-    return [
-        request
-        for request in ending_requests
-        if not has_next_term(request, list_related_terms(request))
-    ]
+    return {
+        request.id: find_next_term(request, list_related_terms(request)) for request in requests
+    }
 
 
-def has_next_term(request: BookingRequest, related_terms: list[BookingRequest]) -> bool:
+def find_next_term(
+    request: BookingRequest, related_terms: list[BookingRequest]
+) -> BookingRequest | None:
     """A later term continues `request`, unless it has the time of another concurrent series."""
     last_start_at = get_last_start(request)
     later_terms = [term for term in related_terms if get_first_start(term) > last_start_at]
@@ -97,16 +105,17 @@ def has_next_term(request: BookingRequest, related_terms: list[BookingRequest]) 
         if get_first_start(term) <= last_start_at
         and not is_same_weekly_time(get_weekly_start(term), get_weekly_start(request))
     ]
-    return any(
-        not any(is_same_weekly_time(get_weekly_start(term), other) for other in other_weekly_starts)
-        for term in later_terms
-    )
+    for term in sorted(later_terms, key=get_first_start):
+        weekly_start_at = get_weekly_start(term)
+        if not any(is_same_weekly_time(weekly_start_at, other) for other in other_weekly_starts):
+            return term
+    return None
 
 
 def list_concurrent_and_later_terms(
     transaction: Transaction, requests: list[BookingRequest]
 ) -> Sequence[BookingRequest]:
-    """Return the learner's series with the teachers of `requests`, which are among them."""
+    """Return the learner's series with the teachers of `requests`, from their first lesson on."""
     request_ids = select(Booking.request_id).where(
         Booking.learner_id == requests[0].learner_id,
         col(Booking.teacher_id).in_({request.teacher_id for request in requests}),
