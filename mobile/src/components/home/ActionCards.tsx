@@ -74,13 +74,15 @@ function UnpaidRequestCard({ booking, paymentDue }: UnpaidRequest): ReactElement
 
 function ProposedTimeCard({ booking }: { booking: BookingListItem }): ReactElement | null {
   const { t } = useTranslation();
-  const { formatDateTime, getFirstName } = useFormatters();
+  const { appendLearnerNames, formatDateTime, formatLessonTitle, getFirstName } = useFormatters();
   const navigation = useNavigation();
+  const lessonTitle = formatLessonTitle(booking.subject, booking.teacher);
   if (!booking.pendingReschedule) return null;
   return (
     <ActionCard
       artwork="calendar"
       title={t('booking.proposal.titles.incoming', { name: getFirstName(booking.teacher) })}
+      detail={appendLearnerNames(lessonTitle, booking.learnerProfiles)}
       hint={formatDateTime(booking.pendingReschedule.newStartAt)}
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
     />

@@ -57,6 +57,24 @@ function LessonSummary({ item }: Pick<RegularTeacherCardProps, 'item'>): ReactEl
   );
 }
 
+/** Never empty, because every card is as high as the one with the longest note. */
+function PracticeLine({ item }: Pick<RegularTeacherCardProps, 'item'>): ReactElement {
+  const { t } = useTranslation();
+  const text = useLiveTranslation(item.practiceTranslation).text ?? item.practiceText;
+  return (
+    <Row gap="sm" style={styles.practice}>
+      <Icon name="musical-notes" size={18} color={text ? 'accentText' : 'textSecondary'} />
+      <Column isFlexible>
+        {text ? (
+          <UserText text={text} numberOfLines={2} />
+        ) : (
+          <Text color="textSecondary">{t('series.home.noPractice')}</Text>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
 function CardAction({ item }: Pick<RegularTeacherCardProps, 'item'>): ReactElement {
   const { booking, continuedStartAt } = item;
   const { t } = useTranslation();
@@ -91,7 +109,6 @@ function CardAction({ item }: Pick<RegularTeacherCardProps, 'item'>): ReactEleme
 export function RegularTeacherCard({ item, width }: RegularTeacherCardProps): ReactElement {
   const { booking } = item;
   const navigation = useNavigation();
-  const practiceText = useLiveTranslation(item.practiceTranslation).text ?? item.practiceText;
   const isInProgress = IN_PROGRESS_STATUSES.includes(booking.status);
   const routeName = booking.seriesLength > 1 && !isInProgress ? 'Series' : 'BookingDetail';
   return (
@@ -101,15 +118,9 @@ export function RegularTeacherCard({ item, width }: RegularTeacherCardProps): Re
         style={styles.summary}
       >
         <LessonSummary item={item} />
-        {isInProgress && <BookingStatusBadge booking={booking} />}
-        {!isInProgress && practiceText !== '' && (
-          <Row gap="sm" style={styles.practice}>
-            <Icon name="musical-notes" size={18} color="accentText" />
-            <Column isFlexible>
-              <UserText text={practiceText} numberOfLines={2} />
-            </Column>
-          </Row>
-        )}
+        <Column style={styles.status}>
+          {isInProgress ? <BookingStatusBadge booking={booking} /> : <PracticeLine item={item} />}
+        </Column>
       </Touchable>
       <CardAction item={item} />
     </Card>
@@ -119,5 +130,6 @@ export function RegularTeacherCard({ item, width }: RegularTeacherCardProps): Re
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, padding: SPACING.md },
   summary: { flexGrow: 1, gap: SPACING.sm },
+  status: { flexGrow: 1, justifyContent: 'center' },
   practice: { alignItems: 'baseline' },
 });

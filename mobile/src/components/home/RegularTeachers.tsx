@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -13,8 +13,8 @@ import { RegularTeacherCard } from './RegularTeacherCard';
 // The part of the next card that stays visible, which shows that the row scrolls.
 const NEXT_CARD_VISIBLE_WIDTH = 40;
 
-/** The learner's current teachers, above `footer`. Renders nothing for a newcomer. */
-export function RegularTeachers({ footer }: { footer: ReactNode }): ReactElement | null {
+/** The learner's current teachers. Renders nothing for a newcomer. */
+export function RegularTeachers(): ReactElement | null {
   const { t } = useTranslation();
   const contentWidth = useWindowDimensions().width - 2 * SPACING.gutter;
   const query = useRegularTeachersQuery();
@@ -38,7 +38,6 @@ export function RegularTeachers({ footer }: { footer: ReactNode }): ReactElement
           <RegularTeacherCard key={item.booking.id} item={item} width={width} />
         ))}
       </ScrollView>
-      {footer}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
 import type { GeoPoint, TeacherListItem } from '@/api/generated';
-import { HomeSections } from '@/components/home/HomeSections';
+import { HomeSections, useHasHomeSections } from '@/components/home/HomeSections';
 import { TeacherRow, TeacherRowsSkeleton } from '@/components/teacher/TeacherRow';
 import { Button } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
@@ -14,7 +14,7 @@ import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stack';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useTeacherSearchQuery } from '@/hooks/search/useTeachers';
-import { isSearchRestricted, type SearchCriteria } from '@/utils/searchFilters';
+import type { SearchCriteria } from '@/utils/searchFilters';
 
 import { NoResults } from './NoResults';
 import { TeacherMap } from './TeacherMap';
@@ -22,12 +22,14 @@ import { TeacherMap } from './TeacherMap';
 interface SearchResultsProps {
   origin: GeoPoint;
   criteria: SearchCriteria;
+  isSearching: boolean;
   onClearInput: () => void;
 }
 
 export function SearchResults({
   origin,
   criteria,
+  isSearching,
   onClearInput,
 }: SearchResultsProps): ReactElement {
   const { t } = useTranslation();
@@ -35,12 +37,28 @@ export function SearchResults({
   const listRef = useRef<FlashListRef<TeacherListItem>>(null);
   const [prefersMap, setPrefersMap] = useState(false);
   const hasTeachers = Boolean(query.data?.length);
-  const isBrowsing = !isSearchRestricted(criteria);
+  const isHome = useHasHomeSections() && !isSearching;
   const searchHash = hashKey([origin, criteria]);
+  const mapButtonProps = {
+    isCompact: true,
+    icon: 'map-outline',
+    label: t('search.showMap'),
+    onPress: () => setPrefersMap(true),
+  } as const;
 
   useEffect(() => {
     listRef.current?.scrollToTop();
   }, [searchHash]);
+
+  const homeHeader = (
+    <>
+      <HomeSections />
+      <SectionHeader
+        title={t('series.home.results')}
+        action={hasTeachers && <Button variant="link" {...mapButtonProps} />}
+      />
+    </>
+  );
 
   return (
     <Column isFlexible>
@@ -56,24 +74,15 @@ export function SearchResults({
           listRef={listRef}
           query={query}
           renderItem={(teacher) => <TeacherRow teacher={teacher} subject={criteria.subject} />}
-          header={
-            isBrowsing ? (
-              <HomeSections resultsHeader={<SectionHeader title={t('series.home.results')} />} />
-            ) : null
-          }
+          header={isHome ? homeHeader : null}
           skeleton={<TeacherRowsSkeleton />}
           emptyState={<NoResults criteria={criteria} onClearInput={onClearInput} />}
           bottomPadding={MIN_TOUCH_SIZE + SPACING.xl}
         />
       )}
-      {!prefersMap && hasTeachers && (
-        <Button
-          isCompact
-          icon="map-outline"
-          label={t('search.showMap')}
-          onPress={() => setPrefersMap(true)}
-          style={styles.mapButton}
-        />
+      {/* On Home, a floating button would cover the buttons of the cards. */}
+      {!prefersMap && hasTeachers && !isHome && (
+        <Button {...mapButtonProps} style={styles.mapButton} />
       )}
       {query.isPlaceholderData && (
         <View style={styles.progress}>

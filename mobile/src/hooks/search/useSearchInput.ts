@@ -6,7 +6,7 @@ import { useLanguage } from '@/store/language';
 import { useSearchOrigin } from '@/store/searchArea';
 import { useSearchFilters } from '@/store/searchFilters';
 import { BANGKOK_CENTER } from '@/utils/maps';
-import type { SearchCriteria } from '@/utils/searchFilters';
+import { isSearchRestricted, type SearchCriteria } from '@/utils/searchFilters';
 import { type Interpretation, interpretSearchText } from '@/utils/searchText';
 
 import { useIsSearchEmpty } from './useTeachers';
@@ -14,6 +14,8 @@ import { useIsSearchEmpty } from './useTeachers';
 interface SearchInput {
   text: string;
   criteria: SearchCriteria;
+  /** Filters that were restored from an earlier launch apply, but do not count as a search. */
+  isSearching: boolean;
   /** What was recognised in `text`. It takes precedence over the chips and the filters. */
   interpretation: Interpretation;
   setText: (text: string) => void;
@@ -29,6 +31,8 @@ export function useSearchInput(): SearchInput {
   // Without an origin there is no search, so any point reads as no result yet.
   const origin = useSearchOrigin() ?? BANGKOK_CENTER;
   const filters = useSearchFilters();
+  const [restoredFilters] = useState(filters);
+  const hasNewFilters = filters !== restoredFilters && isSearchRestricted(filters);
   const [text, setText] = useState('');
   const [literalText, setLiteralText] = useState('');
   const [selectedSubject, setSelectedSubject] = useState<Subject>();
@@ -72,6 +76,7 @@ export function useSearchInput(): SearchInput {
   return {
     text,
     criteria: buildCriteria(interpretation),
+    isSearching: searchText !== '' || selectedSubject !== undefined || hasNewFilters,
     interpretation,
     setText: changeText,
     selectSubject,

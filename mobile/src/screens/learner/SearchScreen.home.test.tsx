@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { replaceSearchFilters } from '@/store/searchFilters';
+import { startSession } from '@/store/session';
 import { buildRegularTeacher, buildSeriesLesson } from '@test/fixtures/series';
 import { buildTranslation } from '@test/fixtures/translations';
+import { LEARNER } from '@test/fixtures/users';
 import { buildPage, listRequests, mockApi } from '@test/mockApi';
 import { getLastNavigation } from '@test/renderScreen';
 import { renderSearch, waitForSearch } from '@test/search';
@@ -28,6 +31,12 @@ it('shows the next lesson and what to practise', async () => {
   );
 });
 
+it('says that there is nothing to practise yet', async () => {
+  await renderHome(buildRegularTeacher());
+
+  expect(screen.getByText('No practice notes yet')).toBeOnTheScreen();
+});
+
 it('loads each series for the offline copy', async () => {
   await renderHome(buildRegularTeacher());
 
@@ -41,6 +50,26 @@ it('gives way to a search', async () => {
   await waitForSearch();
 
   expect(screen.queryByText('Your teachers')).not.toBeOnTheScreen();
+});
+
+it('gives way to a new filter', async () => {
+  await renderHome(buildRegularTeacher());
+  await pressButton('Filters');
+  await pressControl('radio', 'Rated 4 or higher');
+
+  await pressButton('Show teachers');
+
+  expect(screen.queryByText('Your teachers')).not.toBeOnTheScreen();
+});
+
+it('is shown with the filters of an earlier launch', async () => {
+  await startSession({ token: 'test-token', user: LEARNER });
+  replaceSearchFilters({ radiusKm: 10, minRating: 4 });
+
+  await renderHome(buildRegularTeacher());
+
+  expect(screen.getByRole('button', { name: 'Filters, 1 active' })).toBeOnTheScreen();
+  expect(screen.getByText('Your teachers')).toBeOnTheScreen();
 });
 
 it.each([

@@ -30,7 +30,12 @@ export function SearchScreen(): ReactElement {
       />
       <ActiveFilterChips overriddenFilter={input.interpretation.ageGroup && 'ageGroup'} />
       {origin && (
-        <SearchResults origin={origin} criteria={input.criteria} onClearInput={input.clearInput} />
+        <SearchResults
+          origin={origin}
+          criteria={input.criteria}
+          isSearching={input.isSearching}
+          onClearInput={input.clearInput}
+        />
       )}
       {!origin && !isLocating && <LocationPrompt />}
       {!origin && isLocating && (
