@@ -51,6 +51,14 @@ it('sends an unnamed pin without saving it', async () => {
   expect(listRequests('post', '/me/addresses')).toEqual([]);
 });
 
+it('offers to save a first address as Home', async () => {
+  await renderWithAddresses([]);
+
+  await pressButton(/Lesson address/);
+
+  expect(screen.getByLabelText('Save as (optional)')).toHaveDisplayValue('Home');
+});
+
 it('saves a pin under its name', async () => {
   mockApi.onPost('/me/addresses').reply(201, SCHOOL);
   await renderWithAddresses([]);

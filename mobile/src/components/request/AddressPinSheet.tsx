@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useIsOutsideTravelRadius } from '@/hooks/bookings/useBookingRequest';
-import { useSaveAddressMutation } from '@/hooks/learners/useSavedAddresses';
+import { useSaveAddressMutation, useSavedAddressesQuery } from '@/hooks/learners/useSavedAddresses';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import {
   type AddressFormValues,
@@ -36,8 +36,13 @@ export function AddressPinSheet({
   const { t } = useTranslation();
   const { getFirstName } = useFormatters();
   const saveMutation = useSaveAddressMutation();
-  const { control, handleSubmit } = useForm({
-    defaultValues: buildAddressFormValues(initialAddress),
+  // A first address gets a name, which saves it for the next request.
+  const isFirstAddress = useSavedAddressesQuery().data?.length === 0 && !initialAddress;
+  const { control, handleSubmit } = useForm<AddressFormValues>({
+    defaultValues: {
+      ...buildAddressFormValues(initialAddress),
+      ...(isFirstAddress && { name: t('addresses.defaultName') }),
+    },
   });
   const { isDirty } = useFormState({ control });
   const point = useWatch({ control, name: 'point' });

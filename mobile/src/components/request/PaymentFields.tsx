@@ -30,6 +30,7 @@ export function PaymentFields({
   const { formatBaht, getFirstName } = useFormatters();
   const name = getFirstName(teacher);
   const spendableSatang = quote?.walletSpendableSatang ?? 0;
+  const isPrepaid = draft.paymentMethod !== 'cash' || draft.applyWalletCredit;
   return (
     <>
       <SectionHeader title={t('request.payment.title')} />
@@ -65,7 +66,7 @@ export function PaymentFields({
         <Icon name="shield-checkmark-outline" color="accentText" />
         <Column isFlexible>
           <Text variant="caption" color="textSecondary">
-            {t('request.cancellationRule')}
+            {t(isPrepaid ? 'request.cancellationRule' : 'request.cashCancellationRule')}
           </Text>
         </Column>
       </Row>

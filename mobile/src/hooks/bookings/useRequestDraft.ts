@@ -4,7 +4,7 @@ import type { BookingDetail, Continuation, Subject, TeacherDetail } from '@/api/
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useSavedAddressesQuery } from '@/hooks/learners/useSavedAddresses';
 import { buildDefaultDraft, copyBookingTerms, type RequestDraft } from '@/utils/requestDraft';
-import { findWeeklySlot } from '@/utils/slots';
+import { findWeeklySlot, omitSlot } from '@/utils/slots';
 
 import { useSlotsQuery } from './useSlots';
 
@@ -48,7 +48,10 @@ export function useRequestDraft(sources: DraftSources): DraftState {
   const { data: days, isFetchedAfterMount } = useSlotsQuery(draft);
   const needsStart = !draft.startAt && edits.startAt === undefined;
   if (sourceBooking && needsStart && days && isFetchedAfterMount) {
-    updateDraft({ startAt: findWeeklySlot(days, sourceBooking.startAt) ?? null });
+    // The time of a cancelled or declined lesson is free again, but did not suit.
+    const suitableDays =
+      sourceBooking.status === 'expired' ? days : omitSlot(days, sourceBooking.startAt);
+    updateDraft({ startAt: findWeeklySlot(suitableDays, sourceBooking.startAt) ?? null });
   }
 
   const hasUnsavedChanges = Object.keys(edits).some((field) => !BROWSING_FIELDS.includes(field));

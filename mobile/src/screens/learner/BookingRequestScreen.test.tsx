@@ -86,6 +86,14 @@ describe('fields', () => {
     expect(screen.queryByText('PromptPay')).not.toBeOnTheScreen();
   });
 
+  it('says that cancelling a cash lesson costs nothing', async () => {
+    await renderRequestForm();
+
+    await pressControl('radio', /Cash/);
+
+    expect(screen.getByText(/so cancelling costs nothing/)).toBeOnTheScreen();
+  });
+
   it('hides the wallet switch without a spendable balance', async () => {
     await renderRequestForm();
 
@@ -209,6 +217,19 @@ describe('book again', () => {
     await renderRequestForm({ sourceBookingId: 'booking-1' });
 
     expect(await sendRequest()).toMatchObject({ ...terms, startAt: '2027-03-08T06:00:00Z' });
+  });
+
+  it.each([
+    ['cancelled', '2027-03-08T03:00:00Z'],
+    ['expired', '2027-03-01T03:00:00Z'],
+  ])('preselects for a %s lesson on 1 March %s', async (status, expectedStartAt) => {
+    const calendar = buildSlotCalendar({ '2027-03-01': ['10:00'], '2027-03-08': ['10:00'] });
+    mockApi.onGet('/teachers/teacher-1/slots').reply(200, calendar);
+    mockApi.onGet('/bookings/booking-1').reply(200, buildBooking({ status }));
+
+    await renderRequestForm({ sourceBookingId: 'booking-1' });
+
+    expect(await sendRequest()).toMatchObject({ startAt: expectedStartAt });
   });
 
   it('preselects nothing when that weekday and time is never free', async () => {
