@@ -7,7 +7,7 @@ import type {
   UserSummary,
 } from '@/api/generated';
 
-import { getTimestamp, SECOND_MS } from './dates';
+import { getTimestamp, MINUTE_MS, SECOND_MS } from './dates';
 import { calculateDeadlineDelayMs } from './deadlines';
 
 /** What a status means to the parties: `accepted` and `expired` each have two meanings. */
@@ -25,6 +25,9 @@ const RANKED_ACTIONS = ['pay', 'regenerate', 'review', 'book_again', 'chat'] as 
 
 // No event reports that a stranger has taken the time of an overdue booking.
 const OVERDUE_POLL_INTERVAL_MS = 30 * SECOND_MS;
+
+// This long after the start, the learner of a teacher who has not arrived can cancel at no cost.
+const ARRIVAL_TIMEOUT_MS = 30 * MINUTE_MS;
 
 export function getBookingStage(booking: BookingListItem): BookingStage {
   switch (booking.status) {
@@ -47,6 +50,16 @@ export function isLessonTimeTaken(booking: BookingDetail): boolean {
   );
 }
 
+/** Whether the learner is looking at a request that the teacher answered with another time. */
+export function hasCounterProposal(booking: BookingListItem): boolean {
+  const { viewerRole, status, pendingReschedule } = booking;
+  return (
+    viewerRole === 'learner' &&
+    status === 'requested' &&
+    pendingReschedule?.proposedBy === 'teacher'
+  );
+}
+
 export function getOtherParty(booking: BookingListItem): UserSummary {
   return booking.viewerRole === 'learner' ? booking.teacher : booking.learner;
 }
@@ -60,6 +73,13 @@ export function getPrimaryAction(booking: BookingListItem): PrimaryAction | unde
   // Before the step is allowed, its button says when it unlocks.
   if (booking.viewerRole === 'teacher' && booking.nextStatus) return 'advance';
   return RANKED_ACTIONS.find((action) => isActionAllowed(booking, action));
+}
+
+/** Also true for a lesson that was cancelled afterwards. */
+export function hasTeachingStarted(booking: BookingDetail): boolean {
+  return [booking, ...booking.timeline].some(
+    ({ status }) => status === 'teaching' || status === 'completed',
+  );
 }
 
 /** A learner's cancellation counts as the teacher's when the teacher did not arrive. */
@@ -83,12 +103,13 @@ export function getRemainingTimeMs(booking: BookingListItem, now: number): numbe
 }
 
 function listDeadlines(booking: BookingListItem | BookingDetail, now: number): number[] {
+  const startMs = getTimestamp(booking.startAt);
   const deadlines = [
     booking.expiresAt,
     booking.nextStatusUnlocksAt,
     booking.isPaymentOverdue ? now + OVERDUE_POLL_INTERVAL_MS : null,
     'freeCancellationUntil' in booking ? booking.freeCancellationUntil : null,
-    getTimestamp(booking.startAt) > now ? booking.startAt : null,
+    ...[startMs, startMs + ARRIVAL_TIMEOUT_MS].filter((timestamp) => timestamp > now),
   ];
   return deadlines.filter((deadline) => deadline !== null).map(getTimestamp);
 }

@@ -25,11 +25,13 @@ export function BookingChangeButtons({
 }: BookingChangeButtonsProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  if (booking.viewerRole !== 'learner') return null;
+  if (booking.viewerRole !== 'learner' || !isActionAllowed(booking, 'cancel')) return null;
+  // Until a series is confirmed, its lessons are one request.
+  const isSeriesRequest = booking.expiresAt !== null && isActionAllowed(booking, 'cancel_series');
   return (
     <Column gap="sm" style={styles.section}>
-      {isActionAllowed(booking, 'propose_reschedule') && (
-        <ButtonRow>
+      <ButtonRow>
+        {isActionAllowed(booking, 'propose_reschedule') && (
           <Button
             variant="secondary"
             isCompact
@@ -38,16 +40,16 @@ export function BookingChangeButtons({
             onPress={() => onSelect('reschedule')}
             style={styles.button}
           />
-          <Button
-            variant="secondary"
-            isCompact
-            requiresNetwork
-            label={t('booking.actions.cancel')}
-            onPress={() => onSelect('cancelLesson')}
-            style={styles.button}
-          />
-        </ButtonRow>
-      )}
+        )}
+        <Button
+          variant="secondary"
+          isCompact
+          requiresNetwork
+          label={t('booking.actions.cancel')}
+          onPress={() => onSelect(isSeriesRequest ? 'cancelSeries' : 'cancelLesson')}
+          style={styles.button}
+        />
+      </ButtonRow>
       {booking.freeCancellationUntil !== null && (
         <Text variant="caption" color="textSecondary" isCentered>
           {t('booking.detail.freeCancellationUntil', {

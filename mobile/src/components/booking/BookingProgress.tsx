@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useNow } from '@/hooks/ui/useNow';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
-import { FAILED_STATUSES, isLessonTimeTaken } from '@/utils/bookings';
+import { FAILED_STATUSES, hasCounterProposal, isLessonTimeTaken } from '@/utils/bookings';
 import { getBangkokDate } from '@/utils/dates';
 
 import { BookingTimeline } from './BookingTimeline';
@@ -42,7 +42,7 @@ function ProgressBar({ progress }: { progress: Progress }): ReactElement {
   );
 }
 
-/** The timeline, which is open on the lesson's day and otherwise folded to a progress bar. */
+/** The timeline, which is folded to a progress bar unless today's lesson has steps left. */
 export function BookingProgress({ booking }: { booking: BookingDetail }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -50,10 +50,20 @@ export function BookingProgress({ booking }: { booking: BookingDetail }): ReactE
   const [nextStatus] = progress.remainingStatuses;
   const isLessonDay = getBangkokDate(useNow()) === getBangkokDate(booking.startAt);
   const [chosenExpansion, setChosenExpansion] = useState<boolean | null>(null);
-  const isExpanded = chosenExpansion ?? isLessonDay;
+  const isExpanded = chosenExpansion ?? (isLessonDay && nextStatus !== undefined);
+
+  function describeCurrentStep(): string {
+    const lastEntry = progress.timeline.at(-1);
+    return lastEntry?.status === 'cancelled'
+      ? t(`booking.timeline.cancelledBy.${lastEntry.actorRole}`)
+      : t(`booking.statuses.${progress.status}`);
+  }
 
   function describeNextStep(status: BookingStatus): string {
-    if (status === 'accepted') return t(`booking.progress.nextAnswer.${booking.viewerRole}`);
+    if (status === 'accepted') {
+      const isOwnAnswer = booking.viewerRole === 'teacher' || hasCounterProposal(booking);
+      return t(`booking.progress.nextAnswer.${isOwnAnswer ? 'own' : 'other'}`);
+    }
     if (status === 'paid') return t('booking.progress.nextPayment');
     return t('booking.progress.next', { step: t(`booking.statuses.${status}`) });
   }
@@ -69,7 +79,7 @@ export function BookingProgress({ booking }: { booking: BookingDetail }): ReactE
         <Row gap="sm">
           <Row isFlexible isWrapping style={styles.labels}>
             <Text variant="bodyStrong">
-              {isExpanded ? t('booking.progress.title') : t(`booking.statuses.${progress.status}`)}
+              {isExpanded ? t('booking.progress.title') : describeCurrentStep()}
             </Text>
             {nextStatus && !isExpanded && (
               <Text variant="caption" color="textSecondary">

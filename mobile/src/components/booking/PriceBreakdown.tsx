@@ -2,8 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BookingDetail } from '@/api/generated';
+import { ListRow } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { PAYMENT_METHOD_ICONS } from '@/constants/paymentMethods';
 import { SPACING } from '@/constants/theme';
+import { useRateText } from '@/hooks/money/useRateText';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { FAILED_STATUSES } from '@/utils/bookings';
@@ -14,67 +18,60 @@ interface PriceProps {
   booking: BookingDetail;
 }
 
-function useRateText({ durationMin, pricePerHourSatang, learnerCount }: BookingDetail): string {
-  const { t } = useTranslation();
-  const { formatBaht, formatDuration, joinDetails } = useFormatters();
-  return joinDetails(
-    t('booking.price.rate', {
-      duration: formatDuration(durationMin),
-      price: formatBaht(pricePerHourSatang),
-    }),
-    learnerCount > 1 && t('booking.price.extraLearners', { count: learnerCount - 1 }),
-  );
-}
-
+/** A requested series that one QR will pay for shows the amounts of all its lessons. */
 function LearnerPrice({ booking }: PriceProps): ReactElement {
+  const { status, paymentMethod } = booking;
   const { t } = useTranslation();
-  const { paymentMethod, totalSatang, walletAppliedSatang, dueSatang } = booking;
-  const state = dueSatang > 0 ? 'due' : 'paid';
-  return (
-    <>
-      <PriceLine label={useRateText(booking)} amountSatang={totalSatang} />
-      <PriceLine
-        label={t('booking.price.learner.walletCredit')}
-        amountSatang={-walletAppliedSatang}
+  const { formatBaht } = useFormatters();
+  const styles = useStyles();
+  const series = status === 'requested' && paymentMethod === 'qr' ? booking.series : null;
+  const rateText = useRateText(booking, series?.unconfirmedCount);
+  const totalSatang = series?.unconfirmedTotalSatang ?? booking.totalSatang;
+  const { dueSatang } = series ?? booking;
+  const creditSatang = series ? totalSatang - dueSatang : booking.walletAppliedSatang;
+  const paymentText = t(`booking.price.learner.${dueSatang > 0 ? 'due' : 'paid'}.${paymentMethod}`);
+  const hasFailed = FAILED_STATUSES.includes(status);
+
+  if (!hasFailed && creditSatang === 0) {
+    return (
+      <ListRow
+        icon={PAYMENT_METHOD_ICONS[paymentMethod]}
+        title={paymentText}
+        subtitle={rateText}
+        trailing={<Text variant="heading">{formatBaht(totalSatang)}</Text>}
       />
-      {FAILED_STATUSES.includes(booking.status) ? (
+    );
+  }
+  return (
+    <Column style={styles.lines}>
+      <PriceLine label={rateText} amountSatang={totalSatang} />
+      <PriceLine label={t('booking.price.learner.walletCredit')} amountSatang={-creditSatang} />
+      {hasFailed ? (
         <PriceLine
           isTotal
           label={t('booking.price.learner.refund')}
           amountSatang={booking.refundedSatang}
         />
       ) : (
-        <PriceLine
-          isTotal
-          label={t(`booking.price.learner.${state}.${paymentMethod}`)}
-          amountSatang={dueSatang || totalSatang - walletAppliedSatang}
-        />
+        <PriceLine isTotal label={paymentText} amountSatang={totalSatang - creditSatang} />
       )}
-    </>
+    </Column>
   );
 }
 
 /** Until a series is confirmed, the amounts are those of all its lessons, as the answer is. */
 function TeacherPrice({ booking }: PriceProps): ReactElement {
   const { t } = useTranslation();
-  const { formatBaht, joinDetails } = useFormatters();
-  const rateText = useRateText(booking);
+  const { joinDetails } = useFormatters();
+  const styles = useStyles();
   const series = booking.expiresAt === null ? null : booking.series;
+  const rateText = useRateText(booking, series?.unconfirmedCount);
   const totalSatang = series?.unconfirmedTotalSatang ?? booking.totalSatang;
   const earningSatang = series?.unconfirmedEarningSatang ?? booking.earningSatang ?? 0;
-  const seriesText =
-    series &&
-    t('request.quote.lessons', {
-      count: series.unconfirmedCount,
-      amount: formatBaht(booking.totalSatang),
-    });
   const methodText = t(`common.paymentMethods.${booking.paymentMethod}`);
   return (
-    <>
-      <PriceLine
-        label={joinDetails(seriesText ?? rateText, methodText)}
-        amountSatang={totalSatang}
-      />
+    <Column style={styles.lines}>
+      <PriceLine label={joinDetails(rateText, methodText)} amountSatang={totalSatang} />
       {FAILED_STATUSES.includes(booking.status) && !booking.isPaymentOverdue ? (
         <PriceLine
           label={t('booking.price.teacher.refund')}
@@ -96,18 +93,13 @@ function TeacherPrice({ booking }: PriceProps): ReactElement {
           <PriceLine label={t('booking.price.teacher.cashDue')} amountSatang={booking.dueSatang} />
         </>
       )}
-    </>
+    </Column>
   );
 }
 
 export function PriceBreakdown({ booking }: PriceProps): ReactElement {
-  const styles = useStyles();
   const Price = booking.viewerRole === 'teacher' ? TeacherPrice : LearnerPrice;
-  return (
-    <Column style={styles.lines}>
-      <Price booking={booking} />
-    </Column>
-  );
+  return <Price booking={booking} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -7,6 +7,7 @@ import { PriceLine } from '@/components/booking/PriceLine';
 import { Column } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/Switch';
 import { SPACING } from '@/constants/theme';
+import { useRateText } from '@/hooks/money/useRateText';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { setWalletChoice, useWalletChoice } from '@/store/walletChoices';
 
@@ -18,20 +19,12 @@ interface PaymentDueSectionProps {
 /** The wallet switch, and how it leads to the amount of the QR. */
 export function PaymentDueSection({ booking, paymentDue }: PaymentDueSectionProps): ReactElement {
   const { t } = useTranslation();
-  const { formatBaht, formatDuration, joinDetails } = useFormatters();
+  const { formatBaht } = useFormatters();
   const { applyWalletCredit, creditSatang, dueSatang } = useWalletChoice(paymentDue);
   const { lessonCount, transferredSatang, walletAvailableSatang } = paymentDue;
   const walletSatang = paymentDue.walletAppliedSatang + creditSatang;
   const isClaimed = paymentDue.claimedPaymentId !== null;
-  const extraLearnerCount = booking.learnerCount - 1;
-  const label = joinDetails(
-    t('booking.price.rate', {
-      duration: formatDuration(booking.durationMin * lessonCount),
-      price: formatBaht(booking.pricePerHourSatang),
-    }),
-    extraLearnerCount > 0 && t('booking.price.extraLearners', { count: extraLearnerCount }),
-    lessonCount > 1 && t('booking.weeklyLessonCount', { count: lessonCount }),
-  );
+  const rateText = useRateText(booking, lessonCount);
 
   return (
     <>
@@ -47,8 +40,8 @@ export function PaymentDueSection({ booking, paymentDue }: PaymentDueSectionProp
         />
       )}
       <Column style={styles.lines}>
-        <PriceLine label={label} amountSatang={paymentDue.totalSatang} />
-        <PriceLine label={t('wallet.title')} amountSatang={-walletSatang} />
+        <PriceLine label={rateText} amountSatang={paymentDue.totalSatang} />
+        <PriceLine label={t('booking.price.learner.walletCredit')} amountSatang={-walletSatang} />
         <PriceLine label={t('payment.due.transferred')} amountSatang={-transferredSatang} />
         <PriceLine
           label={t(isClaimed ? 'payment.claim.states.pending' : 'booking.price.learner.due.qr')}

@@ -14,6 +14,7 @@ import {
   getBookingStage,
   getOtherParty,
   getRemainingTimeMs,
+  hasCounterProposal,
   isLessonTimeTaken,
 } from '@/utils/bookings';
 
@@ -47,6 +48,7 @@ export function useBookingHeadline(booking: BookingDetail): Headline {
   const { describeDeadline, describeSeriesDeadline, describeTakenDates } = usePaymentDueTexts();
   const now = useNow();
   const { viewerRole, paymentDue, refundedSatang, transferCreditSatang } = booking;
+  const name = getFirstName(getOtherParty(booking));
   const stage = getBookingStage(booking);
   const isUnpaid = stage === 'awaitingPayment' || stage === 'paymentOverdue';
   const isTimeTaken = isLessonTimeTaken(booking);
@@ -84,7 +86,7 @@ export function useBookingHeadline(booking: BookingDetail): Headline {
 
   function listHints(): string[] {
     const time = formatTimeSpan(getRemainingTimeMs(booking, now));
-    if (stage === 'requested') return [t(`booking.hints.${viewerRole}.requested`, { time })];
+    if (stage === 'requested') return [t(`booking.hints.${viewerRole}.requested`, { name, time })];
     if (viewerRole === 'teacher') {
       return isUnpaid && !isTimeTaken ? [t(`booking.hints.teacher.${stage}`, { time })] : [];
     }
@@ -109,7 +111,19 @@ export function useBookingHeadline(booking: BookingDetail): Headline {
       artwork: 'calendar',
     };
   }
-  const name = getFirstName(getOtherParty(booking));
+  if (hasCounterProposal(booking)) {
+    const title = t('booking.headlines.learner.counterProposal', { name });
+    return { title, hints: [], tone: 'warning', artwork: 'calendar' };
+  }
+  // A question, because a teacher who did arrive may have forgotten to say so.
+  if (booking.cancellationRule === 'teacher_absent') {
+    return {
+      title: t('booking.headlines.learner.teacherAbsent', { name }),
+      hints: [t('booking.hints.learner.teacherAbsent')],
+      tone: 'warning',
+      artwork: 'hourglass',
+    };
+  }
   return {
     title: t(`booking.headlines.${viewerRole}.${stage}`, { name }),
     hints: listHints(),

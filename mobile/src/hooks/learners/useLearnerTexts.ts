@@ -20,7 +20,8 @@ export function useLearnerTexts(booking: BookingDetail): LearnerTexts {
   const languageText = t(`common.languages.${booking.language}`);
   if (profiles.length === 0) return { title: countText, details: [languageText] };
 
-  const levelTexts = profiles.map(({ level }) => t(`learners.levels.${level}`));
+  const levels = profiles.map(({ level }) => t(`learners.levels.${level}`));
+  const levelTexts = new Set(levels).size === 1 ? levels.slice(0, 1) : levels;
   const countTexts = learnerCount > profiles.length ? [countText] : [];
   return {
     title: formatLearners(profiles, now),

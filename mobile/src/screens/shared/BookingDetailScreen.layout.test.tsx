@@ -20,6 +20,24 @@ describe('the timeline', () => {
 
     expect(screen.getAllByRole('listitem')).toHaveLength(7);
   });
+
+  it('says who cancelled while it is folded', async () => {
+    const timeline = [
+      { status: 'cancelled', actorRole: 'teacher', createdAt: '2027-02-26T02:00:00Z' },
+    ];
+
+    await renderBookingDetail(buildBooking({ status: 'cancelled', timeline }));
+
+    expect(screen.getByRole('button', { name: /Cancelled by the teacher/ })).toBeCollapsed();
+  });
+});
+
+it('names a level that the learners share once', async () => {
+  const learnerProfiles = [MINT, { ...MINT, id: 'profile-2', name: 'Tae' }];
+
+  await renderBookingDetail(buildBooking({ learnerProfiles, learnerCount: 2 }));
+
+  expect(screen.getByText('Beginner · English · No photos or video')).toBeOnTheScreen();
 });
 
 describe('a request, for the teacher', () => {

@@ -81,6 +81,40 @@ describe('for the learner', () => {
     });
   });
 
+  it('shows the amount of a whole series while it is requested', async () => {
+    const amounts = { unconfirmedCount: 4, unconfirmedTotalSatang: 240_000, dueSatang: 150_000 };
+
+    await renderBookingDetail(buildBooking({ status: 'requested', series: buildSeries(amounts) }));
+
+    expect(screen.getByText('4 lessons × ฿600')).toBeOnTheScreen();
+    expect(screen.getByText('−฿900')).toBeOnTheScreen();
+    expect(screen.getByText('฿1,500')).toBeOnTheScreen();
+  });
+
+  it('asks for an answer when the teacher answers a request with another time', async () => {
+    const pendingReschedule = {
+      id: 'reschedule-1',
+      proposedBy: 'teacher',
+      newStartAt: '2027-03-01T06:00:00Z',
+    };
+
+    await renderBookingDetail(buildBooking({ status: 'requested', pendingReschedule }));
+
+    expect(screen.getByRole('heading', { name: 'Ploy needs your answer' })).toBeOnTheScreen();
+  });
+
+  it('offers a free cancellation once the teacher is 30 minutes late', async () => {
+    const startAt = '2027-02-26T01:30:20Z';
+    const booking = buildBooking({ startAt, allowedActions: ['cancel'], cancellationRule: 'late' });
+    await renderBookingDetail(booking);
+    mockBooking({ ...booking, cancellationRule: 'teacher_absent' });
+
+    await advanceTime(20_000);
+
+    expect(await screen.findByText('If not, you can cancel at no cost')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Cancel booking' })).toBeEnabled();
+  });
+
   it('opens its series', async () => {
     await renderBookingDetail(buildBooking({ series: buildSeries() }));
 

@@ -21,6 +21,7 @@ import { SPACING } from '@/constants/theme';
 import { useBookingQuery } from '@/hooks/bookings/useBookings';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import type { ScreenProps } from '@/navigation/types';
+import { hasTeachingStarted } from '@/utils/bookings';
 
 export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): ReactElement {
   const { t } = useTranslation();
@@ -59,10 +60,10 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
           <Fragment key={booking.id}>
             <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
               <BookingOverview booking={booking} />
+              {hasTeachingStarted(booking) && <LessonNoteSection bookingId={booking.id} />}
               {booking.viewerRole === 'learner' && <BookingProgress booking={booking} />}
               <LessonDetails booking={booking} />
               {booking.viewerRole === 'teacher' && <BookingProgress booking={booking} />}
-              <LessonNoteSection bookingId={booking.id} />
               {booking.viewerRole === 'teacher' && <StudentSection booking={booking} />}
               {booking.viewerRole === 'learner' && booking.status === 'completed' && (
                 <OwnReviewSection booking={booking} onEdit={() => setSheetName('review')} />
