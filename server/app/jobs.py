@@ -15,13 +15,15 @@ class PeriodicJob:
 
     function: Callable[[Runtime], Awaitable[None]]
     interval: timedelta
+    # It serves this process's own sockets, so it also runs without `run_periodic_jobs`.
+    is_local: bool = False
 
 
 def start_scheduler(runtime: Runtime, jobs: Iterable[PeriodicJob]) -> AsyncIOScheduler:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job in jobs:
-        scheduler.add_job(
-            job.function, "interval", args=[runtime], seconds=job.interval.total_seconds()
-        )
-    scheduler.start(paused=not runtime.settings.run_periodic_jobs)
+        if job.is_local or runtime.settings.run_periodic_jobs:
+            seconds = job.interval.total_seconds()
+            scheduler.add_job(job.function, "interval", args=[runtime], seconds=seconds)
+    scheduler.start()
     return scheduler

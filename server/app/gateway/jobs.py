@@ -25,4 +25,4 @@ async def send_data_versions(runtime: Runtime) -> None:
             runtime.event_bus.publish_locally(get_user_topic(user_id), payload)
 
 
-GATEWAY_JOBS = [PeriodicJob(send_data_versions, timedelta(seconds=30))]
+GATEWAY_JOBS = [PeriodicJob(send_data_versions, timedelta(seconds=30), is_local=True)]

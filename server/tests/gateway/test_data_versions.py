@@ -4,7 +4,9 @@ import pytest
 from sqlmodel import SQLModel
 
 from app.gateway.jobs import send_data_versions
+from app.jobs import start_scheduler
 from app.realtime.resources import RESOURCE_BY_TABLE
+from app.registry import PERIODIC_JOBS
 from app.users.service import lock_users
 from tests.account.helpers import delete_account, update_account
 from tests.admin.helpers import suspend_user
@@ -134,3 +136,12 @@ def test_periodic_job_repeats_the_versions(client, learner, teacher, teacher_pho
     client.portal.call(send_data_versions, get_runtime(client))
 
     assert teacher_phone.take_event("data.versions")["versions"] == versions
+
+
+def test_instance_without_periodic_jobs_still_sends_versions(client):
+    scheduler = client.portal.call(start_scheduler, get_runtime(client), PERIODIC_JOBS)
+
+    functions = [job.func for job in scheduler.get_jobs()]
+    scheduler.shutdown()
+
+    assert functions == [send_data_versions]
