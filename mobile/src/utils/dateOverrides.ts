@@ -1,6 +1,6 @@
 import type { Availability, DateExceptionOutput, PreviewTimeOffData } from '@/api/generated';
 
-import { addDays, type CalendarDate, getWeekday, parseCalendarDate } from './dates';
+import { addDays, type CalendarDate, getBangkokDate, getWeekday, parseCalendarDate } from './dates';
 import {
   areOverlapping,
   DEFAULT_WINDOW,
@@ -10,6 +10,7 @@ import {
   subtractWindows,
   type TimeWindow,
 } from './timeWindows';
+import { getMinuteOfDay } from './weekLayout';
 import { listWindows } from './weeklyHours';
 
 export type OverrideKind = 'dayOff' | 'blockedHours' | 'extraHours';
@@ -134,6 +135,12 @@ export function isOverrideBlocked(availability: Availability, override: DateOver
   if (kind !== 'extraHours' || !isValidWindow(window)) return false;
   const blockedWindows = listExceptionWindows(availability, { date, blocked: true });
   return subtractWindows([window], blockedWindows).length === 0;
+}
+
+/** Only hours can have passed, because the earliest date that can be chosen is today. */
+export function hasOverridePassed({ kind, firstDate, window }: DateOverride, now: number): boolean {
+  const isToday = firstDate === getBangkokDate(now);
+  return kind !== 'dayOff' && isToday && window.endMin <= getMinuteOfDay(now);
 }
 
 export function coversExtraHours(availability: Availability, override: DateOverride): boolean {

@@ -65,5 +65,9 @@ def list_covered_lessons(
         .order_by(col(Booking.start_at), col(Booking.id))
     )
     return [
-        booking for booking in bookings if is_covered(booking.start_at, booking.end_at, closed_time)
+        booking
+        for booking in bookings
+        # One that has ended was probably taught, and only awaits its last steps.
+        if booking.end_at > transaction.now
+        and is_covered(booking.start_at, booking.end_at, closed_time)
     ]

@@ -64,6 +64,14 @@ def test_lesson_being_taught_is_not_covered(client, learner, teacher):
     assert list_covered_lessons(client, teacher) == []
 
 
+def test_lesson_that_has_ended_is_not_covered(client, clock, learner, teacher):
+    create_cash_lesson(client, learner, teacher, "2027-03-01 10:00")
+
+    clock.set_time(parse_bangkok_time("2027-03-01 11:00"))
+
+    assert list_covered_lessons(client, teacher) == []
+
+
 def test_sick_day_refunds_in_full(client, clock, learner, teacher):
     booking = create_paid_booking(client, learner, teacher)
     clock.set_time(parse_bangkok_time("2027-03-01 09:00"))

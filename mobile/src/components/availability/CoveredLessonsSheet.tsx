@@ -98,7 +98,7 @@ export function CoveredLessonsSheet({
   return (
     <Sheet
       title={title}
-      subtitle={lessonsQuery.data && t('availability.covered.subtitle', { total: lessons.length })}
+      subtitle={lessonsQuery.data && t('availability.covered.subtitle')}
       footer={footer}
       hasUnsavedChanges={message !== '' || keptIds.length > 0}
       onClose={onClose}

@@ -15,12 +15,14 @@ import {
   useAvailabilityQuery,
   useSaveHoursMutation,
 } from '@/hooks/teaching/useAvailability';
+import { useNow } from '@/hooks/ui/useNow';
 import { showSnackbar } from '@/store/snackbar';
 import {
   addOverride,
   coversExtraHours,
   type DateOverride,
   getTimeOffPeriod,
+  hasOverridePassed,
   isOverrideBlocked,
   listDateWindows,
   removeOverride,
@@ -48,6 +50,8 @@ export function OverrideSheet({
   const savedAvailability = useAvailabilityQuery().data ?? UNKNOWN_HOURS;
   const saveMutation = useSaveHoursMutation();
   const [override, setOverride] = useState(initialOverride);
+  const now = useNow();
+  const isTimeOff = override.kind !== 'extraHours';
 
   if (saveMutation.isError && hasUnreviewedLessons(saveMutation.error)) {
     const { change } = saveMutation.variables;
@@ -67,7 +71,7 @@ export function OverrideSheet({
   }
 
   function handleSave(): void {
-    const isNewTimeOff = !isSaved && override.kind !== 'extraHours';
+    const isNewTimeOff = !isSaved && isTimeOff;
     const change = isNewTimeOff ? { timeOff: getTimeOffPeriod(override) } : { edit: applyOverride };
     saveChange(change, () => showSnackbar(t('availability.saved')));
   }
@@ -89,6 +93,7 @@ export function OverrideSheet({
   const availability = applyOverride(savedAvailability);
   const isValid = override.kind === 'dayOff' || isValidWindow(override.window);
   const hasNoEffect = isOverrideBlocked(availability, override);
+  const hasPassed = isValid && hasOverridePassed(override, now);
   const footer = (
     <>
       <ErrorNotice error={saveMutation.error} />
@@ -105,7 +110,7 @@ export function OverrideSheet({
         <Button
           requiresNetwork
           label={t('common.actions.save')}
-          disabled={hasNoEffect || !isValid}
+          disabled={hasNoEffect || hasPassed || !isValid}
           isLoading={saveMutation.isPending}
           onPress={handleSave}
         />
@@ -115,18 +120,15 @@ export function OverrideSheet({
 
   return (
     <Sheet
-      title={t(
-        override.kind === 'extraHours'
-          ? 'availability.dates.kinds.extraHours'
-          : 'availability.timeOff.title',
-      )}
-      subtitle={t('availability.lessonsFirst')}
+      title={t(isTimeOff ? 'availability.timeOff.title' : 'availability.dates.kinds.extraHours')}
+      subtitle={t(isTimeOff ? 'availability.lessonsFirst' : 'availability.dates.extraHoursHint')}
       footer={footer}
       hasUnsavedChanges={override !== initialOverride}
       onClose={onClose}
     >
       <Column gap="sm">
         <OverrideFields override={override} onChange={setOverride} />
+        {hasPassed && <ErrorMessage message={t('availability.dates.passed')} />}
         {hasNoEffect && <ErrorMessage message={t('availability.dates.extraHoursBlocked')} />}
         {isValid && coversExtraHours(availability, override) && (
           <Notice

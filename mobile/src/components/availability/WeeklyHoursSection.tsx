@@ -26,13 +26,18 @@ export function WeeklyHoursSection({ availability, saveEdit }: AvailabilityEdito
     saveWindows([weekday], clearedWindowsRef.current.get(weekday) ?? [DEFAULT_WINDOW]);
   }
 
-  function clearWeekday(weekday: number): void {
+  function offerUndo(weekday: number): void {
     const name = formatDate(getWeekdayDate(weekday), 'longWeekday');
-    clearedWindowsRef.current.set(weekday, listWindows(availability, weekday));
-    saveWindows([weekday], []);
     showSnackbar(t('availability.weekly.switchedOff', { weekday: name }), {
       label: t('common.actions.undo'),
       onPress: () => restoreWeekday(weekday),
+    });
+  }
+
+  function clearWeekday(weekday: number): void {
+    clearedWindowsRef.current.set(weekday, listWindows(availability, weekday));
+    saveEdit((current) => replaceWindows(current, [weekday], []), {
+      onSuccess: () => offerUndo(weekday),
     });
   }
 

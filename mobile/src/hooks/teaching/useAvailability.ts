@@ -43,7 +43,7 @@ interface DecidedChange {
 export interface AvailabilityEditor {
   /** Includes the edits that are still being saved. */
   availability: Availability;
-  saveEdit: (edit: AvailabilityEdit) => void;
+  saveEdit: (edit: AvailabilityEdit, callbacks?: { onSuccess: () => void }) => void;
 }
 
 /** With these, the server refuses a change that covers any lesson. */

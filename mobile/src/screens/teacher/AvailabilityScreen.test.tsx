@@ -192,6 +192,17 @@ describe('specific dates', () => {
     ]);
   });
 
+  it('refuses hours that have passed', async () => {
+    jest.setSystemTime(new Date('2027-02-26T19:00+07:00'));
+    await renderEditor();
+    await pressButton('Add a specific date');
+
+    await pressControl('radio', 'Extra hours');
+
+    expect(screen.getByText(/already passed/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
   it('refuses extra hours on a day off', async () => {
     storedAvailability.exceptions = [{ date: '2027-02-26', blocked: true }];
     await renderEditor();

@@ -120,4 +120,5 @@ it('lists the lessons of a weekday before it is switched off', async () => {
   await pressButton('Close');
 
   expect(isSwitchOn('Monday')).toBe(true);
+  expect(screen.queryByText('Monday is switched off')).not.toBeOnTheScreen();
 });
