@@ -21,7 +21,7 @@ export function ChartUnitPicker({ selectedUnit, onSelect }: ChartUnitPickerProps
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row role="radiogroup">
+    <Row role="radiogroup" isWrapping>
       {CHART_UNITS.map((unit) => (
         <Touchable
           key={unit}

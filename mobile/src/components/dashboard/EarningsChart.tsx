@@ -11,13 +11,13 @@ import { SATANG_PER_BAHT } from '@/utils/amounts';
 
 export type ChartUnit = 'days' | 'months';
 
-interface EarningsChartProps {
+export interface EarningsChartProps {
   unit: ChartUnit;
   /** Oldest first; the last one is the current day or month. */
   periods: EarningsPeriod[];
 }
 
-const DATE_FORMATS = {
+export const DATE_FORMATS = {
   days: { axis: 'weekday', spoken: 'long' },
   months: { axis: 'month', spoken: 'monthYear' },
 } as const;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PaymentDetail } from '@/api/generated';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { DisplayAmount } from '@/components/wallet/DisplayAmount';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 
 interface PaymentHeadingProps {
@@ -14,7 +15,7 @@ interface PaymentHeadingProps {
 /** What a payment is for, above its amount. */
 export function PaymentHeading({ payment, amountSatang }: PaymentHeadingProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime, formatExactBaht, formatLessonTitle, joinDetails } = useFormatters();
+  const { formatDateTime, formatLessonTitle, joinDetails } = useFormatters();
 
   function describePurpose(): string {
     const [firstLesson] = payment.bookings;
@@ -36,11 +37,7 @@ export function PaymentHeading({ payment, amountSatang }: PaymentHeadingProps): 
       <Text variant="caption" color="textSecondary" isCentered>
         {describePurpose()}
       </Text>
-      {amountSatang > 0 && (
-        <Text variant="display" isCentered numberOfLines={1} adjustsFontSizeToFit>
-          {formatExactBaht(amountSatang)}
-        </Text>
-      )}
+      {amountSatang > 0 && <DisplayAmount amountSatang={amountSatang} isCentered />}
     </Column>
   );
 }

@@ -5,7 +5,8 @@ import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/theme';
-import { useFormatters } from '@/hooks/ui/useFormatters';
+
+import { DisplayAmount } from './DisplayAmount';
 
 interface AmountCardProps extends PropsWithChildren {
   label: string;
@@ -13,14 +14,11 @@ interface AmountCardProps extends PropsWithChildren {
 }
 
 export function AmountCard({ label, amountSatang, children }: AmountCardProps): ReactElement {
-  const { formatExactBaht } = useFormatters();
   return (
     <Card variant="totals">
       <Column accessible>
         <Text color="onDarkSecondary">{label}</Text>
-        <Text variant="display" color="onDark" numberOfLines={1} adjustsFontSizeToFit>
-          {formatExactBaht(amountSatang)}
-        </Text>
+        <DisplayAmount amountSatang={amountSatang} color="onDark" />
       </Column>
       {children}
     </Card>

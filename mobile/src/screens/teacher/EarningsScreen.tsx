@@ -5,6 +5,7 @@ import { RefreshControl, StyleSheet } from 'react-native';
 import { WalletRow } from '@/components/account/WalletRow';
 import { ChartUnitPicker } from '@/components/dashboard/ChartUnitPicker';
 import { type ChartUnit, EarningsChart } from '@/components/dashboard/EarningsChart';
+import { EarningsTable } from '@/components/dashboard/EarningsTable';
 import { EarningsTotals } from '@/components/dashboard/EarningsTotals';
 import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
@@ -15,6 +16,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useEarningsQuery } from '@/hooks/money/useEarnings';
+import { useIsWindowNarrow } from '@/hooks/ui/useIsWindowNarrow';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -23,6 +25,7 @@ export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>): ReactEl
   const earningsQuery = useEarningsQuery();
   const refreshProps = usePullToRefresh(earningsQuery.refetch);
   const [unit, setUnit] = useState<ChartUnit>('days');
+  const PeriodsLayout = useIsWindowNarrow() ? EarningsTable : EarningsChart;
 
   return (
     <Screen>
@@ -35,7 +38,7 @@ export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>): ReactEl
           <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
             <Card variant="totals" style={styles.card}>
               <EarningsTotals earnings={earnings} />
-              <EarningsChart unit={unit} periods={earnings[unit]} />
+              <PeriodsLayout unit={unit} periods={earnings[unit]} />
               <ChartUnitPicker selectedUnit={unit} onSelect={setUnit} />
             </Card>
             <WalletRow />
