@@ -29,7 +29,7 @@ export const screenCases: ScreenCase[] = [
     async open(page, context) {
       await openStudent(page, context);
       await findText(page, '15:00–16:00').first().click();
-      await findText(page, /^All lessons and notes/).scrollIntoViewIfNeeded();
+      await findText(page, /^Notes and next lessons/).scrollIntoViewIfNeeded();
     },
   },
 ];

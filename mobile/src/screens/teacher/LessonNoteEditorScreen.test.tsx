@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters/registry';
+import { buildJob } from '@test/fixtures/bookings';
 import { buildLocalFile, buildPdf, buildPhoto } from '@test/fixtures/media';
 import { buildLessonNote } from '@test/fixtures/notes';
 import { TEACHER } from '@test/fixtures/users';
@@ -31,6 +32,16 @@ async function attachPhoto() {
 beforeEach(() => {
   mockApi.onGet(NOTE_PATH).reply(200, { note: null, canEdit: true });
   mockApi.onPut(NOTE_PATH).reply(200, { note: buildLessonNote(), canEdit: true });
+});
+
+it('names the child, not the parent who booked', async () => {
+  mockApi
+    .onGet('/bookings/booking-1')
+    .reply(200, buildJob({ learnerProfiles: [{ name: 'Mint' }] }));
+
+  await renderEditor();
+
+  expect(screen.getByText('Lesson note for Mint')).toBeOnTheScreen();
 });
 
 it('sends the text and the uploaded file', async () => {

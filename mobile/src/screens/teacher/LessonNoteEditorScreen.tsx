@@ -28,12 +28,12 @@ function FormSkeleton(): ReactElement {
 export function LessonNoteEditorScreen({ route }: ScreenProps<'LessonNoteEditor'>): ReactElement {
   const { bookingId } = route.params;
   const { t } = useTranslation();
-  const { getFirstName } = useFormatters();
+  const { formatLearnerNames, getFirstName } = useFormatters();
   const noteQuery = useBookingNoteQuery(bookingId);
-  const learner = useBookingQuery(bookingId).data?.learner;
-  const title = learner
-    ? t('notes.editor.title', { name: getFirstName(learner) })
-    : t('notes.noteTitle');
+  const booking = useBookingQuery(bookingId).data;
+  const name =
+    booking && (formatLearnerNames(booking.learnerProfiles) || getFirstName(booking.learner));
+  const title = name ? t('notes.editor.title', { name }) : t('notes.noteTitle');
 
   async function fetchLatestNote(): Promise<LessonNoteDetail | null> {
     const { data } = await noteQuery.refetch({ throwOnError: true });
