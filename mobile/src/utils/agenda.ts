@@ -18,7 +18,7 @@ interface JobGroups {
 
 const IN_PROGRESS_STATUSES: BookingStatus[] = ['travelling', 'arrived', 'teaching'];
 // A lesson that runs a little late keeps its step button.
-const MAX_OVERRUN_MS = 30 * MINUTE_MS;
+export const MAX_OVERRUN_MS = 30 * MINUTE_MS;
 
 function isInProgress(job: ScheduledLesson): boolean {
   return IN_PROGRESS_STATUSES.includes(job.status);
@@ -37,6 +37,11 @@ export function groupJobs(jobs: ScheduledLesson[], now: number): JobGroups {
     laterJobs: dueJobs.filter((job) => job !== currentJob),
     overdueJobs: jobs.filter((job) => isOverdue(job, now)),
   };
+}
+
+export function countAnsweredLessons(answer: PendingAnswer): number {
+  if ('lessonCount' in answer) return answer.lessonCount;
+  return answer.booking.pendingReschedule?.lessonCount ?? 1;
 }
 
 export function getAnswerDeadline(answer: PendingAnswer): number {

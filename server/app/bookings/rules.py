@@ -26,6 +26,8 @@ REGENERATION_PERIOD = timedelta(hours=24)
 FREE_CANCELLATION_NOTICE = timedelta(hours=24)
 ARRIVAL_TIMEOUT = timedelta(minutes=30)
 TRAVEL_LEAD_TIME = timedelta(hours=3)
+# A step taken later than this after the end records what has already happened.
+MAX_OVERRUN = timedelta(minutes=30)
 REVIEW_EDIT_PERIOD = timedelta(days=7)
 REPORT_PERIOD = timedelta(days=30)
 

@@ -13,7 +13,7 @@ from app.bookings.notices.notifications import notify_parties
 from app.bookings.queries import ensure_party
 from app.bookings.requesting.continuation import offer_continuation_once
 from app.bookings.rescheduling.proposals import lapse_pending_reschedule
-from app.bookings.rules import get_advance_unlock_time, get_next_advance_status
+from app.bookings.rules import MAX_OVERRUN, get_advance_unlock_time, get_next_advance_status
 from app.ledger.receipts import issue_cash_receipt
 from app.notifications.kinds import NotificationKind
 from app.teachers.models import TeacherProfile
@@ -50,7 +50,9 @@ def advance_booking(
         offer_continuation_once(transaction, booking)
     else:
         change_status(transaction, booking, target_status, actor)
-    notify_parties(transaction, booking, NOTIFICATION_BY_ADVANCE_STATUS[target_status], actor)
+    is_retroactive = transaction.now > booking.end_at + MAX_OVERRUN
+    if target_status == BookingStatus.COMPLETED or not is_retroactive:
+        notify_parties(transaction, booking, NOTIFICATION_BY_ADVANCE_STATUS[target_status], actor)
     return booking
 
 

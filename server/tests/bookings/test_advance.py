@@ -18,7 +18,7 @@ from tests.helpers import (
     receive_event,
     run_periodic_jobs,
 )
-from tests.notifications.helpers import register_device_token
+from tests.notifications.helpers import list_notification_kinds, register_device_token
 
 
 @pytest.mark.parametrize(
@@ -75,6 +75,16 @@ def test_lesson_does_not_complete_by_itself(client, clock, learner, teacher):
     run_periodic_jobs(client)
 
     assert get_booking(client, learner, booking)["status"] == "teaching"
+
+
+def test_steps_recorded_the_next_day_announce_only_the_completion(client, clock, learner, teacher):
+    booking = create_paid_booking(client, learner, teacher)
+    earlier_kinds = set(list_notification_kinds(client, learner))
+    clock.set_time(parse_bangkok_time("2027-03-02 09:00"))
+
+    advance_booking_to(client, teacher, booking, "completed")
+
+    assert set(list_notification_kinds(client, learner)) - earlier_kinds == {"booking_completed"}
 
 
 def test_learner_receives_a_step_over_the_socket(client, learner, teacher):

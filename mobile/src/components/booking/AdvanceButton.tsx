@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BookingListItem, BookingStatus } from '@/api/generated';
+import type { BookingListItem } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useAdvanceBookingMutation } from '@/hooks/bookings/useBookingMutations';
+import { type AdvanceSteps, useAdvanceBookingMutation } from '@/hooks/bookings/useBookingMutations';
 import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useNow } from '@/hooks/ui/useNow';
 import { requestConfirmation } from '@/store/confirmation';
+import { MAX_OVERRUN_MS } from '@/utils/agenda';
 import { isActionAllowed } from '@/utils/bookings';
 import { getTimestamp, MINUTE_MS } from '@/utils/dates';
 
@@ -20,14 +22,22 @@ const ADVANCE_STATUSES = ['travelling', 'arrived', 'teaching', 'completed'] as c
 // A lesson may begin a little early. Any earlier, the tap was probably meant for another one.
 const MAX_EARLY_START_MS = 30 * MINUTE_MS;
 
-/** The teacher's next step. Renders nothing unless the booking is confirmed. */
+/**
+ * The teacher's next step or, once the lesson is over, all its remaining ones. Renders nothing
+ * unless the booking is confirmed.
+ */
 export function AdvanceButton({ booking, isCompact }: AdvanceButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatBaht, formatDateTime, formatTime } = useFormatters();
   const advanceMutation = useAdvanceBookingMutation(booking.id);
-  const targetStatus = ADVANCE_STATUSES.find((status) => status === booking.nextStatus);
+  const isOverdue = useNow() > getTimestamp(booking.endAt) + MAX_OVERRUN_MS;
+  const nextStatus = ADVANCE_STATUSES.find((status) => status === booking.nextStatus);
+  if (!nextStatus) return null;
+
+  const targetStatus = isOverdue ? 'completed' : nextStatus;
+  const laterStatuses = ADVANCE_STATUSES.slice(ADVANCE_STATUSES.indexOf(nextStatus) + 1);
+  const steps: AdvanceSteps = isOverdue ? [nextStatus, ...laterStatuses] : [nextStatus];
   const isAwaitingRefetch = advanceMutation.data?.data.status === targetStatus;
-  if (!targetStatus) return null;
 
   function confirmEarlyStart(): void {
     requestConfirmation({
@@ -35,7 +45,7 @@ export function AdvanceButton({ booking, isCompact }: AdvanceButtonProps): React
       message: t('booking.advance.earlyStartMessage'),
       confirmLabel: t('booking.advance.earlyStartConfirm'),
       cancelLabel: t('booking.actions.notNow'),
-      onConfirm: () => advanceMutation.mutate('teaching'),
+      onConfirm: () => advanceMutation.mutate(steps),
     });
   }
 
@@ -51,15 +61,15 @@ export function AdvanceButton({ booking, isCompact }: AdvanceButtonProps): React
           : t('booking.completion.prepaidMessage', { earning }),
       confirmLabel: t('booking.completion.confirm'),
       cancelLabel: t('booking.actions.notNow'),
-      onConfirm: () => advanceMutation.mutate('completed'),
+      onConfirm: () => advanceMutation.mutate(steps),
     });
   }
 
-  function advanceToStatus(status: BookingStatus): void {
+  function handlePress(): void {
     const isEarly = Date.now() < getTimestamp(booking.startAt) - MAX_EARLY_START_MS;
-    if (status === 'completed') confirmCompletion(isEarly);
-    else if (status === 'teaching' && isEarly) confirmEarlyStart();
-    else advanceMutation.mutate(status);
+    if (targetStatus === 'completed') confirmCompletion(isEarly);
+    else if (targetStatus === 'teaching' && isEarly) confirmEarlyStart();
+    else advanceMutation.mutate(steps);
   }
 
   return (
@@ -75,7 +85,7 @@ export function AdvanceButton({ booking, isCompact }: AdvanceButtonProps): React
         requiresNetwork
         disabled={!isActionAllowed(booking, 'advance')}
         isLoading={advanceMutation.isPending || isAwaitingRefetch}
-        onPress={() => advanceToStatus(targetStatus)}
+        onPress={handlePress}
       />
     </Column>
   );

@@ -30,6 +30,8 @@ type BookingMutation<Variables = void> = UseMutationResult<
   Variables
 >;
 
+export type AdvanceSteps = [BookingStatus, ...BookingStatus[]];
+
 interface BookingMutationOptions<Variables> extends Pick<
   UseMutationOptions<{ data: BookingDetail }, Error, Variables>,
   'mutationFn' | 'meta'
@@ -73,11 +75,19 @@ export function useDeclineBookingMutation(bookingId: string): BookingMutation<De
   });
 }
 
-export function useAdvanceBookingMutation(bookingId: string): BookingMutation<BookingStatus> {
+async function advanceThroughStatuses(
+  bookingId: string,
+  [targetStatus, nextStatus, ...laterStatuses]: AdvanceSteps,
+): Promise<{ data: BookingDetail }> {
+  const response = await advanceBooking({ path: { bookingId }, body: { targetStatus } });
+  return nextStatus ? advanceThroughStatuses(bookingId, [nextStatus, ...laterStatuses]) : response;
+}
+
+export function useAdvanceBookingMutation(bookingId: string): BookingMutation<AdvanceSteps> {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return useBookingMutation({
-    mutationFn: (targetStatus) => advanceBooking({ path: { bookingId }, body: { targetStatus } }),
+    mutationFn: (steps) => advanceThroughStatuses(bookingId, steps),
     onSuccess(booking) {
       void notificationAsync(NotificationFeedbackType.Success);
       if (booking.status === 'completed' && isActionAllowed(booking, 'write_note')) {
