@@ -2,7 +2,10 @@ import { createAcceptedBooking, finishLesson, requestBooking } from '../support/
 import { findText, openScreen, openTab, pressButton, restartApp } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
 
-/** Returns a request that follows a lesson 16 km away. Today's early lesson is overdue. */
+/**
+ * Returns a weekly request whose second date follows a lesson 16 km away, and whose third is taken.
+ * Today's early lesson is overdue.
+ */
 async function arrangeTightTravel({ server, user: teacher }) {
   const rules = [0, 4].map((weekday) => ({ weekday, startMin: 420, endMin: 840 }));
   await server.callApi('PUT', '/me/availability', {
@@ -13,8 +16,12 @@ async function arrangeTightTravel({ server, user: teacher }) {
   await server.setTime('2027-02-26T06:00:00+07:00');
   await createAcceptedBooking(server, { ...options, startAt: '2027-02-26T07:00:00+07:00' });
   await server.setTime('2027-02-26T09:00:00+07:00');
-  await createAcceptedBooking(server, { ...options, lat: 13.817 });
-  return requestBooking(server, { ...options, lat: 13.673, startAt: '2027-03-01T11:30:00+07:00' });
+  const series = { lat: 13.673, startAt: '2027-03-01T11:30:00+07:00', weekCount: 4 };
+  const request = await requestBooking(server, { ...options, ...series });
+  for (const startAt of ['2027-03-08T10:00:00+07:00', '2027-03-15T11:30:00+07:00']) {
+    await createAcceptedBooking(server, { ...options, lat: 13.817, startAt });
+  }
+  return request;
 }
 
 export const screenCases: ScreenCase[] = [

@@ -1,139 +1,103 @@
 """What awaits the teacher's answer, and the lessons that are due."""
 
-from collections import defaultdict
-from collections.abc import Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 
-from sqlmodel import col, or_, select
+from sqlalchemy import ColumnElement
+from sqlmodel import col, not_, or_, select
+from sqlmodel.sql.expression import SelectOfScalar
 
+from app.agenda.answers import AGENDA_SECTION_SIZE, list_open_proposals, list_open_requests
 from app.agenda.schemas import AgendaProposal, AgendaRequest, ScheduledLesson, TeacherAgenda
-from app.agenda.travel import build_visit, calculate_travel, load_visits
+from app.agenda.travel import build_visit, calculate_series_travel, calculate_travel, load_visits
 from app.bookings.lifecycle.locking import apply_user_deadlines
-from app.bookings.models import (
-    SLOT_HOLDING_STATUSES,
-    Booking,
-    BookingStatus,
-    BookingTab,
-    RescheduleRequest,
-)
+from app.bookings.models import SLOT_HOLDING_STATUSES, Booking, BookingTab
 from app.bookings.presentation.views import build_list_items, get_earning_satang
 from app.bookings.rules import TRAVEL_LEAD_TIME
-from app.bookings.scheduling.schedules import load_schedules
-from app.bookings.scheduling.slot_rules import StartRange, generate_free_slots
 from app.clock import get_bangkok_date, get_bangkok_midnight
 from app.transaction import Transaction
 from app.users.models import User
-
-AGENDA_SECTION_SIZE = 50
 
 
 def get_teacher_agenda(transaction: Transaction, teacher: User) -> TeacherAgenda:
     apply_user_deadlines(transaction, teacher.id)
     requests = list_open_requests(transaction, teacher)
-    proposals = list_incoming_proposals(transaction, teacher)
+    proposals = list_open_proposals(transaction, teacher)
     jobs = list_due_jobs(transaction, teacher)
+    next_lesson = find_next_lesson(transaction, teacher)
 
+    lessons = [*jobs, next_lesson] if next_lesson else jobs
     bookings = [
-        *(lessons[0] for lessons in requests),
-        *(booking for booking, _ in proposals),
-        *jobs,
+        *(request.lessons[0] for request in requests),
+        *(proposal.booking for proposal in proposals),
+        *lessons,
     ]
     items = {item.id: item for item in build_list_items(transaction, teacher, bookings)}
-    start_times = [booking.start_at for booking in bookings]
-    start_times += [proposal.new_start_at for _, proposal in proposals]
-    visits = load_visits(transaction, teacher.id, map(get_bangkok_date, start_times))
-    free_ids = find_free_lesson_ids(
-        transaction, teacher, [lesson for lessons in requests for lesson in lessons]
-    )
+    visits = [
+        *(visit for request in requests for visit in request.visits),
+        *(visit for proposal in proposals for visit in proposal.visits),
+        *map(build_visit, lessons),
+    ]
+    booked_visits = load_visits(transaction, teacher.id, (visit.day for visit in visits))
+
+    def build_scheduled_lesson(lesson: Booking) -> ScheduledLesson:
+        travel = calculate_travel(build_visit(lesson), booked_visits)
+        return ScheduledLesson(**vars(items[lesson.id]), travel=travel)
 
     return TeacherAgenda(
         requests=[
             AgendaRequest(
-                booking=items[lessons[0].id],
-                lesson_count=len(lessons),
-                free_lesson_count=sum(lesson.id in free_ids for lesson in lessons),
-                earning_satang=sum(map(get_earning_satang, lessons)),
-                travel=calculate_travel(build_visit(lessons[0]), visits),
+                booking=items[request.lessons[0].id],
+                lesson_count=len(request.lessons),
+                free_lesson_count=len(request.visits),
+                taken_start_times=[lesson.start_at for lesson in request.taken_lessons],
+                overlaps_other_request=request.overlaps_other_request,
+                earning_satang=sum(map(get_earning_satang, request.lessons)),
+                travel=calculate_series_travel(request.visits, booked_visits),
             )
-            for lessons in requests
+            for request in requests
         ],
         proposals=[
             AgendaProposal(
-                booking=items[booking.id],
-                expires_at=proposal.expires_at,
-                travel=calculate_travel(build_visit(booking, proposal.new_start_at), visits),
+                booking=items[proposal.booking.id],
+                expires_at=proposal.reschedule.expires_at,
+                travel=calculate_series_travel(proposal.visits, booked_visits),
             )
-            for booking, proposal in proposals
+            for proposal in proposals
         ],
-        jobs=[
-            ScheduledLesson(
-                **vars(items[job.id]), travel=calculate_travel(build_visit(job), visits)
-            )
-            for job in jobs
-        ],
+        jobs=[build_scheduled_lesson(job) for job in jobs],
+        next_lesson=build_scheduled_lesson(next_lesson) if next_lesson else None,
     )
 
 
-def list_open_requests(transaction: Transaction, teacher: User) -> list[list[Booking]]:
-    """Return the unanswered lessons of each request."""
-    lessons = transaction.session.exec(
-        select(Booking)
-        .where(Booking.teacher_id == teacher.id, Booking.status == BookingStatus.REQUESTED)
-        .order_by(col(Booking.start_at))
+def select_booked_lessons(teacher: User) -> SelectOfScalar[Booking]:
+    return select(Booking).where(
+        Booking.teacher_id == teacher.id,
+        Booking.tab == BookingTab.UPCOMING,
+        col(Booking.status).in_(SLOT_HOLDING_STATUSES),
     )
-    lessons_by_request_id = defaultdict(list)
-    for lesson in sorted(lessons, key=lambda row: (row.request.expires_at, row.request_id)):
-        lessons_by_request_id[lesson.request_id].append(lesson)
-    return list(lessons_by_request_id.values())[:AGENDA_SECTION_SIZE]
 
 
-def list_incoming_proposals(
-    transaction: Transaction, teacher: User
-) -> Sequence[tuple[Booking, RescheduleRequest]]:
-    return transaction.session.exec(
-        select(Booking, RescheduleRequest)
-        .where(
-            Booking.teacher_id == teacher.id,
-            Booking.tab == BookingTab.UPCOMING,
-            Booking.pending_reschedule_id == RescheduleRequest.id,
-            RescheduleRequest.booking_id == Booking.id,
-            RescheduleRequest.proposed_by != teacher.id,
-            RescheduleRequest.expires_at > transaction.now,
-        )
-        .order_by(col(RescheduleRequest.expires_at), col(Booking.id))
-        .limit(AGENDA_SECTION_SIZE)
-    ).all()
+def build_due_condition(now: datetime) -> ColumnElement[bool]:
+    """Include a lesson just after midnight once the teacher can start travelling to it."""
+    tomorrow_start = get_bangkok_midnight(get_bangkok_date(now) + timedelta(days=1))
+    start_at = col(Booking.start_at)
+    return or_(start_at < tomorrow_start, start_at <= now + TRAVEL_LEAD_TIME)
 
 
 def list_due_jobs(transaction: Transaction, teacher: User) -> list[Booking]:
-    """Include a lesson just after midnight once the teacher can start travelling to it."""
-    tomorrow_start = get_bangkok_midnight(get_bangkok_date(transaction.now) + timedelta(days=1))
-    start_at = col(Booking.start_at)
     latest_jobs = transaction.session.exec(
-        select(Booking)
-        .where(
-            Booking.teacher_id == teacher.id,
-            Booking.tab == BookingTab.UPCOMING,
-            col(Booking.status).in_(SLOT_HOLDING_STATUSES),
-            or_(start_at < tomorrow_start, start_at <= transaction.now + TRAVEL_LEAD_TIME),
-        )
-        .order_by(start_at.desc())
+        select_booked_lessons(teacher)
+        .where(build_due_condition(transaction.now))
+        .order_by(col(Booking.start_at).desc())
         .limit(AGENDA_SECTION_SIZE)
     ).all()
     return list(reversed(latest_jobs))
 
 
-def find_free_lesson_ids(
-    transaction: Transaction, teacher: User, lessons: list[Booking]
-) -> set[str]:
-    if not lessons:
-        return set()
-    start_times = [lesson.start_at for lesson in lessons]
-    start_range = StartRange(min(start_times), max(start_times))
-    schedule = load_schedules(transaction, [teacher.id], start_range)[teacher.id]
-
-    def is_free(lesson: Booking) -> bool:
-        own_start = StartRange(lesson.start_at, lesson.start_at)
-        return any(generate_free_slots(schedule, own_start, lesson.duration_min, transaction.now))
-
-    return {lesson.id for lesson in lessons if is_free(lesson)}
+def find_next_lesson(transaction: Transaction, teacher: User) -> Booking | None:
+    return transaction.session.exec(
+        select_booked_lessons(teacher)
+        .where(not_(build_due_condition(transaction.now)))
+        .order_by(col(Booking.start_at))
+        .limit(1)
+    ).first()

@@ -21,6 +21,12 @@ class Travel(ApiModel):
     to_next: TravelLeg | None
 
 
+class SeriesTravel(Travel):
+    """The legs of the first date that has a tight one, or else of the first date."""
+
+    tight_date_count: int
+
+
 class ScheduledLesson(BookingListItem):
     travel: Travel
 
@@ -29,20 +35,23 @@ class AgendaRequest(ApiModel):
     booking: BookingListItem = Field(description="The first lesson of the request.")
     lesson_count: int
     free_lesson_count: int = Field(description="The lessons that an acceptance would book now.")
+    taken_start_times: list[datetime.datetime] = Field(description="Of the other lessons.")
+    overlaps_other_request: bool = Field(description="Accepting it takes a date of another one.")
     earning_satang: int = Field(description="The sum over the lessons of the request.")
-    travel: Travel
+    travel: SeriesTravel = Field(description="On the free dates.")
 
 
 class AgendaProposal(ApiModel):
     booking: BookingListItem = Field(description="Its pendingReschedule awaits the teacher.")
     expires_at: datetime.datetime
-    travel: Travel = Field(description="At the proposed time.")
+    travel: SeriesTravel = Field(description="At the proposed times.")
 
 
 class TeacherAgenda(ApiModel):
     requests: list[AgendaRequest] = Field(description="Nearest deadline first.")
     proposals: list[AgendaProposal] = Field(description="Nearest deadline first.")
     jobs: list[ScheduledLesson] = Field(description="Unfinished lessons, up to today's.")
+    next_lesson: ScheduledLesson | None = Field(description="The first one after the jobs.")
 
 
 class WeekQuery(ApiModel):

@@ -3,11 +3,12 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
+from functools import cached_property
 
 from sqlalchemy import select
 from sqlmodel import and_, col, or_
 
-from app.agenda.schemas import Travel, TravelLeg
+from app.agenda.schemas import SeriesTravel, Travel, TravelLeg
 from app.bookings.models import SLOT_HOLDING_STATUSES, Booking, BookingRequest, BookingStatus
 from app.bookings.scheduling.slot_rules import ONE_MINUTE
 from app.clock import get_bangkok_date, get_bangkok_midnight
@@ -30,7 +31,7 @@ class Visit:
     def end_at(self) -> datetime:
         return self.start_at + self.duration_min * ONE_MINUTE
 
-    @property
+    @cached_property
     def day(self) -> date:
         return get_bangkok_date(self.start_at)
 
@@ -69,6 +70,20 @@ def load_visits(transaction: Transaction, teacher_id: str, days: Iterable[date])
         Visit(row.id, row.start_at, row.duration_min, GeoPoint(lat=row.lat, lng=row.lng))
         for row in transaction.session.execute(statement)
     ]
+
+
+def calculate_series_travel(visits: list[Visit], booked_visits: list[Visit]) -> SeriesTravel:
+    """`visits` are the dates of one request or proposal, in order."""
+    if not visits:
+        return SeriesTravel(from_previous=None, to_next=None, tight_date_count=0)
+    travels = [calculate_travel(visit, booked_visits) for visit in visits]
+    tight_travels = [travel for travel in travels if has_tight_leg(travel)]
+    first_travel = (tight_travels or travels)[0]
+    return SeriesTravel(**vars(first_travel), tight_date_count=len(tight_travels))
+
+
+def has_tight_leg(travel: Travel) -> bool:
+    return any(leg and leg.is_tight for leg in (travel.from_previous, travel.to_next))
 
 
 def calculate_travel(visit: Visit, booked_visits: list[Visit]) -> Travel:

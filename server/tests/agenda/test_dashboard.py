@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import pytest
+
 from tests.agenda.helpers import create_cash_lesson, get_agenda
 from tests.blocks.helpers import block_user
 from tests.bookings.helpers import create_booking, list_start_dates, propose_reschedule
@@ -52,6 +54,22 @@ def test_taken_and_blocked_dates_of_a_request_are_not_free(client, learner, othe
     [request] = get_agenda(client, teacher)["requests"]
 
     assert request["freeLessonCount"] == 2
+    assert request["takenStartTimes"] == [
+        format_instant("2027-03-08 10:00"),
+        format_instant("2027-03-15 10:00"),
+    ]
+
+
+@pytest.mark.parametrize(("other_start", "expected_overlap"), [("11:00", True), ("11:30", False)])
+def test_requests_overlap_within_the_buffer_of_any_date(
+    client, learner, other_learner, teacher, other_start, expected_overlap
+):
+    create_booking(client, learner, teacher, "2027-03-01 10:00", weekCount=4)
+    create_booking(client, other_learner, teacher, f"2027-03-15 {other_start}")
+
+    requests = get_agenda(client, teacher)["requests"]
+
+    assert [request["overlapsOtherRequest"] for request in requests] == [expected_overlap] * 2
 
 
 def test_proposal_of_the_learner_is_listed_with_its_deadline(client, learner, teacher):
@@ -87,6 +105,15 @@ def test_jobs_are_overdue_or_today(client, clock, learner, teacher):
     clock.set_time(parse_bangkok_time("2027-03-08 00:00"))
 
     assert list_start_dates(get_agenda(client, teacher)["jobs"]) == ["2027-03-01", "2027-03-08"]
+
+
+def test_next_lesson_is_the_first_after_today(client, clock, learner, teacher):
+    create_cash_lesson(client, learner, teacher, weekCount=3)
+
+    clock.set_time(parse_bangkok_time("2027-03-01 08:00"))
+
+    next_lesson = get_agenda(client, teacher)["nextLesson"]
+    assert next_lesson["startAt"] == format_instant("2027-03-08 10:00")
 
 
 def test_job_carries_the_next_step_and_the_cash_to_collect(client, clock, learner, teacher):

@@ -75,3 +75,33 @@ def test_proposal_gives_the_travel_at_its_new_time(client, learner, other_learne
     [proposal] = get_agenda(client, teacher)["proposals"]
 
     assert proposal["travel"]["toNext"]["distanceKm"] == 24
+
+
+def test_series_request_gives_its_first_tight_date(client, learner, other_learner, teacher):
+    create_cash_lesson(client, learner, teacher, "2027-03-15 10:00", lat=NORTH_LAT, weekCount=2)
+    create_booking(client, other_learner, teacher, "2027-03-01 11:30", lat=SOUTH_LAT, weekCount=8)
+
+    travel = get_agenda(client, teacher)["requests"][0]["travel"]
+
+    assert travel["fromPrevious"]["neighbourStartAt"] == format_instant("2027-03-15 10:00")
+    assert travel["tightDateCount"] == 2
+
+
+def test_taken_date_of_a_series_has_no_travel(client, learner, other_learner, teacher):
+    create_booking(client, other_learner, teacher, "2027-03-01 11:30", lat=SOUTH_LAT, weekCount=4)
+    for start in ["10:00", "11:30"]:
+        create_cash_lesson(client, learner, teacher, f"2027-03-15 {start}", lat=NORTH_LAT)
+
+    [request] = get_agenda(client, teacher)["requests"]
+
+    assert request["travel"] == {**NO_TRAVEL, "tightDateCount": 0}
+
+
+def test_weekly_proposal_gives_a_later_tight_date(client, learner, other_learner, teacher):
+    booking = create_cash_lesson(client, learner, teacher, lat=NORTH_LAT, weekCount=4)
+    create_cash_lesson(client, other_learner, teacher, "2027-03-16 11:30", lat=SOUTH_LAT)
+    propose_reschedule(client, learner, booking, "2027-03-02 10:00", includeFollowing=True)
+
+    [proposal] = get_agenda(client, teacher)["proposals"]
+
+    assert proposal["travel"]["toNext"]["neighbourStartAt"] == format_instant("2027-03-16 11:30")

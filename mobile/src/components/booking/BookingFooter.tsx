@@ -11,7 +11,7 @@ import { getOtherParty, getPrimaryAction } from '@/utils/bookings';
 
 import { AdvanceButton } from './AdvanceButton';
 import { BookAgainButton } from './BookAgainButton';
-import { ReplyButtons } from './ReplyButtons';
+import { RequestReply } from './RequestReply';
 
 interface BookingFooterProps {
   booking: BookingDetail;
@@ -34,12 +34,10 @@ export function BookingFooter({ booking, onReview }: BookingFooterProps): ReactE
   if (!action) return null;
 
   const otherParty = getOtherParty(booking);
-  const lessons = booking.series?.lessons ?? [booking];
-  const requestedLessonCount = lessons.filter(({ status }) => status === 'requested').length;
 
   return (
     <Footer>
-      {action === 'reply' && <ReplyButtons booking={booking} lessonCount={requestedLessonCount} />}
+      {action === 'reply' && <RequestReply booking={booking} />}
       {action === 'advance' && <AdvanceButton booking={booking} />}
       {(action === 'pay' || action === 'regenerate') && paymentDue && (
         <PayButton paymentDue={paymentDue} />

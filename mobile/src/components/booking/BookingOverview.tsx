@@ -16,6 +16,7 @@ import { BookingHeadline } from './BookingHeadline';
 import { MediaPermissionNotice } from './MediaPermissionNotice';
 import { PartyMessage } from './PartyMessage';
 import { ProposalCard } from './ProposalCard';
+import { RequestNotices } from './RequestNotices';
 import { SeriesRequestHeadline } from './SeriesRequestHeadline';
 
 /** The booking's status, and whatever needs the viewer's attention first. */
@@ -30,6 +31,7 @@ export function BookingOverview({ booking }: { booking: BookingDetail }): ReactE
       ) : (
         <BookingHeadline booking={booking} />
       )}
+      {isActionAllowed(booking, 'decline') && <RequestNotices booking={booking} />}
       {wasTeacherAbsent(booking) && (
         <Notice
           tone="warning"

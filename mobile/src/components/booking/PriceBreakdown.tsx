@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { PAYMENT_METHOD_ICONS } from '@/constants/paymentMethods';
 import { SPACING } from '@/constants/theme';
 import { useRateText } from '@/hooks/money/useRateText';
+import { useAgendaRequest } from '@/hooks/teaching/useAgenda';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
 import { FAILED_STATUSES } from '@/utils/bookings';
@@ -59,24 +60,41 @@ function LearnerPrice({ booking }: PriceProps): ReactElement {
   );
 }
 
-/** Until a series is confirmed, the amounts are those of all its lessons, as the answer is. */
+/** After a late cancellation, the fee comes out of what was prepaid and not refunded. */
+function CancellationDeductions({ booking }: PriceProps): ReactElement {
+  const { t } = useTranslation();
+  const { paymentMethod, totalSatang, walletAppliedSatang, refundedSatang, earningSatang } =
+    booking;
+  const prepaidSatang = paymentMethod === 'qr' ? totalSatang : walletAppliedSatang;
+  const feeSatang = earningSatang ? Math.max(0, prepaidSatang - refundedSatang - earningSatang) : 0;
+  return (
+    <>
+      <PriceLine label={t('booking.price.teacher.refund')} amountSatang={-refundedSatang} />
+      <PriceLine label={t('booking.price.teacher.fee')} amountSatang={-feeSatang} />
+    </>
+  );
+}
+
+/** Until a series is confirmed, the amounts are those of all its free dates, as the answer is. */
 function TeacherPrice({ booking }: PriceProps): ReactElement {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
   const styles = useStyles();
   const series = booking.expiresAt === null ? null : booking.series;
-  const rateText = useRateText(booking, series?.unconfirmedCount);
-  const totalSatang = series?.unconfirmedTotalSatang ?? booking.totalSatang;
-  const earningSatang = series?.unconfirmedEarningSatang ?? booking.earningSatang ?? 0;
+  const request = useAgendaRequest(booking);
+  const takenCount = request?.freeLessonCount ? request.takenStartTimes.length : 0;
+  const lessonEarningSatang = booking.earningSatang ?? 0;
+  const totalSatang =
+    (series?.unconfirmedTotalSatang ?? booking.totalSatang) - takenCount * booking.totalSatang;
+  const earningSatang =
+    (series?.unconfirmedEarningSatang ?? lessonEarningSatang) - takenCount * lessonEarningSatang;
+  const rateText = useRateText(booking, series ? series.unconfirmedCount - takenCount : 1);
   const methodText = t(`common.paymentMethods.${booking.paymentMethod}`);
   return (
     <Column style={styles.lines}>
       <PriceLine label={joinDetails(rateText, methodText)} amountSatang={totalSatang} />
       {FAILED_STATUSES.includes(booking.status) && !booking.isPaymentOverdue ? (
-        <PriceLine
-          label={t('booking.price.teacher.refund')}
-          amountSatang={booking.refundedSatang}
-        />
+        <CancellationDeductions booking={booking} />
       ) : (
         <PriceLine
           label={t('booking.price.teacher.fee')}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { translateErrorCode } from '@/api/errors';
 import type { BookingListItem, PendingReschedule } from '@/api/generated';
+import { AnswerTravel } from '@/components/dashboard/TravelLegs';
 import { LessonMoves } from '@/components/series/LessonMoves';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -20,6 +21,7 @@ import {
   useDecideRescheduleMutation,
   useProposalPreviewQuery,
 } from '@/hooks/bookings/useReschedules';
+import { useAgendaProposal } from '@/hooks/teaching/useAgenda';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { getOtherParty, isActionAllowed } from '@/utils/bookings';
 import { listMovingBookingIds } from '@/utils/series';
@@ -39,6 +41,7 @@ export function ProposalCard({ booking, proposal }: ProposalCardProps): ReactEle
   const { formatDateTime, formatWeeklyTime, getFirstName } = useFormatters();
   const previewQuery = useProposalPreviewQuery(proposal.id);
   const moves = previewQuery.data?.moves;
+  const agendaProposal = useAgendaProposal(booking);
   const decideMutation = useDecideRescheduleMutation(
     proposal,
     moves && listMovingBookingIds(moves),
@@ -79,6 +82,7 @@ export function ProposalCard({ booking, proposal }: ProposalCardProps): ReactEle
             {newTime}
           </Text>
         </Row>
+        {agendaProposal && <AnswerTravel answer={agendaProposal} />}
       </Column>
       {obstacle && <ErrorMessage message={translateErrorCode(obstacle, t)} />}
       {proposal.includeFollowing && moves && !obstacle && <LessonMoves moves={moves} />}

@@ -14,8 +14,10 @@ interface ReplyButtonsProps {
   booking: BookingListItem;
   /** One reply answers every requested lesson of a series. */
   lessonCount: number;
+  /** Those that an acceptance would book. */
+  freeLessonCount: number;
   /** False where the caller knows that an acceptance would be refused. */
-  canAccept?: boolean;
+  canAccept: boolean;
   /** Fits beside a row's text. */
   isCompact?: boolean;
 }
@@ -23,7 +25,8 @@ interface ReplyButtonsProps {
 export function ReplyButtons({
   booking,
   lessonCount,
-  canAccept = true,
+  freeLessonCount,
+  canAccept,
   isCompact,
 }: ReplyButtonsProps): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +37,10 @@ export function ReplyButtons({
   const isDeclining = declineStep === 'done';
   const scope = lessonCount > 1 ? 'series' : 'lesson';
 
-  const acceptLabel = t(`booking.reply.${scope}.accept`, { total: lessonCount });
+  const acceptLabel =
+    freeLessonCount < lessonCount
+      ? t('booking.reply.acceptFree', { free: freeLessonCount, total: lessonCount })
+      : t(`booking.reply.${scope}.accept`, { total: lessonCount });
   const acceptButton = canAccept && isActionAllowed(booking, 'accept') && (
     <Button
       label={isCompact ? t('booking.reply.lesson.accept') : acceptLabel}

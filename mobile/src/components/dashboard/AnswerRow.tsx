@@ -4,33 +4,43 @@ import { useWindowDimensions } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useNow } from '@/hooks/ui/useNow';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
-import { getAnswerDeadline, type PendingAnswer } from '@/utils/agenda';
+import { countAnsweredLessons, getAnswerDeadline, type PendingAnswer } from '@/utils/agenda';
 
 import { AGENDA_TEXT_INSET, AgendaLink } from './AgendaLink';
-import { TravelLegs } from './TravelLegs';
+import { AnswerTravel } from './TravelLegs';
 
 interface AnswerRowProps extends PropsWithChildren {
   answer: PendingAnswer;
   details: (string | false)[];
+  /** Follow the lesson count, on one line. */
+  terms?: (string | false)[];
   buttons: ReactNode;
 }
 
 // On a narrower screen, or with larger text, the buttons move to the bottom of the row.
 const MIN_INLINE_WIDTH = 360;
 
-/** The layout of a request or a proposal. `children` are its badges. */
-export function AnswerRow({ answer, details, buttons, children }: AnswerRowProps): ReactElement {
+/** The layout of a request or a proposal. `children` are its warnings. */
+export function AnswerRow({
+  answer,
+  details,
+  terms = [],
+  buttons,
+  children,
+}: AnswerRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatTeachingTitle, formatTimeSpan } = useFormatters();
+  const { formatTeachingTitle, formatTimeSpan, joinDetails } = useFormatters();
   const { width, fontScale } = useWindowDimensions();
   const styles = useStyles();
   const now = useNow();
   const time = formatTimeSpan(getAnswerDeadline(answer) - now);
   const { booking, travel } = answer;
+  const count = countAnsweredLessons(answer);
   const hasInlineButtons = width >= MIN_INLINE_WIDTH * fontScale;
 
   return (
@@ -46,11 +56,14 @@ export function AnswerRow({ answer, details, buttons, children }: AnswerRowProps
         {hasInlineButtons && buttons}
       </Row>
       <Column gap="xs" style={hasInlineButtons && styles.inset}>
-        <Row gap="xs" isWrapping style={styles.badges}>
+        <Row isWrapping style={styles.terms}>
           <Badge tone="warning" label={t('booking.badges.replyWithin', { time })} />
-          {children}
+          <Text variant="caption" color="textSecondary">
+            {joinDetails(count > 1 && t('booking.weeklyLessonCount', { count }), ...terms)}
+          </Text>
         </Row>
-        <TravelLegs travel={travel} />
+        {children}
+        {travel.tightDateCount > 0 && <AnswerTravel answer={answer} />}
       </Column>
       {!hasInlineButtons && (
         <Row gap="sm" isWrapping style={styles.buttons}>
@@ -64,6 +77,6 @@ export function AnswerRow({ answer, details, buttons, children }: AnswerRowProps
 const useStyles = createThemedStyles((colors) => ({
   row: { paddingBottom: SPACING.md, borderBottomWidth: 1, borderBottomColor: colors.divider },
   inset: { marginStart: AGENDA_TEXT_INSET },
-  badges: { marginTop: SPACING.xs },
-  buttons: { justifyContent: 'flex-end' },
+  terms: { columnGap: SPACING.sm },
+  buttons: { justifyContent: 'flex-end', marginTop: SPACING.xs },
 }));

@@ -27,7 +27,7 @@ export function DashboardContent({ agenda, earningsQuery }: DashboardContentProp
   const queryClient = useQueryClient();
   const refreshProps = usePullToRefresh(() => queryClient.refetchQueries({ type: 'active' }));
   const answers = listPendingAnswers(agenda);
-  const isAgendaEmpty = agenda.jobs.length === 0 && answers.length === 0;
+  const isAgendaEmpty = agenda.jobs.length === 0 && answers.length === 0 && !agenda.nextLesson;
 
   return (
     <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
@@ -37,8 +37,8 @@ export function DashboardContent({ agenda, earningsQuery }: DashboardContentProp
       </Column>
       {isAgendaEmpty && <SetupChecklist />}
       {answers.length > 0 && <PendingAnswers answers={answers} />}
-      <DaySchedule jobs={agenda.jobs} />
-      {answers.length === 0 && (
+      <DaySchedule jobs={agenda.jobs} nextLesson={agenda.nextLesson} />
+      {isAgendaEmpty && (
         <ListRow
           leading={<Artwork name="emptyMailbox" size={40} />}
           title={t('dashboard.requests.emptyTitle')}

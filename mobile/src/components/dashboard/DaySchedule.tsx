@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ScheduledLesson } from '@/api/generated';
+import type { TeacherAgenda } from '@/api/generated';
 import { TimeOffButton } from '@/components/availability/TimeOffButton';
 import { Artwork } from '@/components/ui/Artwork';
 import { ListRow } from '@/components/ui/ListRow';
@@ -14,11 +14,18 @@ import { getBangkokDate, getTimestamp } from '@/utils/dates';
 import { JobCard } from './JobCard';
 import { LessonRow } from './LessonRow';
 
-export function DaySchedule({ jobs }: { jobs: ScheduledLesson[] }): ReactElement {
+export function DaySchedule({
+  jobs,
+  nextLesson,
+}: Pick<TeacherAgenda, 'jobs' | 'nextLesson'>): ReactElement {
   const { t } = useTranslation();
-  const { formatTimeSpan } = useFormatters();
+  const { formatDayHeading, formatTimeSpan } = useFormatters();
   const now = useNow();
   const { currentJob, laterJobs, overdueJobs } = groupJobs(jobs, now);
+  const today = getBangkokDate(now);
+  // In an offline copy, the day of the next lesson may have come.
+  const showsNextLesson =
+    nextLesson && laterJobs.length === 0 && getBangkokDate(nextLesson.startAt) > today;
 
   function getCurrentTitle(): string {
     if (!currentJob) return t('common.dates.today');
@@ -36,7 +43,6 @@ export function DaySchedule({ jobs }: { jobs: ScheduledLesson[] }): ReactElement
         <ListRow
           leading={<Artwork name="calendar" size={40} />}
           title={t('dashboard.jobs.emptyTitle')}
-          subtitle={t('dashboard.jobs.emptyMessage')}
         />
       )}
 
@@ -46,7 +52,7 @@ export function DaySchedule({ jobs }: { jobs: ScheduledLesson[] }): ReactElement
           key={job.id}
           lesson={job}
           now={now}
-          hasDate={getBangkokDate(job.startAt) !== getBangkokDate(now)}
+          hasDate={getBangkokDate(job.startAt) !== today}
         />
       ))}
 
@@ -54,6 +60,13 @@ export function DaySchedule({ jobs }: { jobs: ScheduledLesson[] }): ReactElement
       {overdueJobs.map((job) => (
         <LessonRow key={job.id} lesson={job} now={now} hasDate />
       ))}
+
+      {showsNextLesson && (
+        <>
+          <SectionHeader title={formatDayHeading(getBangkokDate(nextLesson.startAt), now)} />
+          <LessonRow lesson={nextLesson} now={now} />
+        </>
+      )}
     </>
   );
 }

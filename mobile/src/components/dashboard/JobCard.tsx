@@ -59,6 +59,7 @@ export function JobCard({ job }: { job: ScheduledLesson }): ReactElement {
 
   const title = joinDetails(formatTimestamp(job.startAt, now), formatTeachingTitle(job, now));
   const hasCashDue = job.paymentMethod === 'cash' && job.dueSatang > 0;
+  const hasArrived = job.status === 'arrived' || job.status === 'teaching';
   const terms = joinDetails(
     !job.travel.fromPrevious && formatDistance(job.distanceKm),
     formatDuration(job.durationMin),
@@ -82,7 +83,7 @@ export function JobCard({ job }: { job: ScheduledLesson }): ReactElement {
       {job.pendingReschedule && (
         <Badge tone="warning" label={t('booking.badges.newTimeProposed')} />
       )}
-      <TravelLegText leg={job.travel.fromPrevious} direction="fromPrevious" />
+      {!hasArrived && <TravelLegText leg={job.travel.fromPrevious} direction="fromPrevious" />}
       <MediaPermissionNotice isAllowed={job.mediaAllowed} />
       {job.nextStatus ? (
         <Row gap="sm" isWrapping={isNarrow}>

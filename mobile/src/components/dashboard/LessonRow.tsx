@@ -38,7 +38,7 @@ function MediaPermissionBadge({ isAllowed }: { isAllowed: boolean }): ReactEleme
 /** A lesson in a day's list. */
 export function LessonRow({ lesson, now, hasDate }: LessonRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatBaht, formatDate, formatTeachingTitle, formatTime } = useFormatters();
+  const { formatBaht, formatDayHeading, formatTeachingTitle, formatTime } = useFormatters();
   const { fontScale } = useWindowDimensions();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -56,7 +56,7 @@ export function LessonRow({ lesson, now, hasDate }: LessonRowProps): ReactElemen
         <Text variant="bodyStrong">{formatTeachingTitle(lesson, now)}</Text>
         {hasDate && (
           <Text variant="captionStrong" color="warning">
-            {formatDate(getBangkokDate(lesson.startAt), 'long')}
+            {formatDayHeading(getBangkokDate(lesson.startAt), now)}
           </Text>
         )}
         {!hasDate && <TravelLegText leg={lesson.travel.fromPrevious} direction="fromPrevious" />}

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AgendaProposal, PendingReschedule } from '@/api/generated';
-import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 
@@ -38,15 +37,6 @@ export function ProposalRow({ proposal, reschedule }: ProposalRowProps): ReactEl
           onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
         />
       }
-    >
-      <Badge tone="accent" icon="swap-horizontal" label={t('booking.badges.newTimeProposed')} />
-      {reschedule.lessonCount > 1 && (
-        <Badge
-          tone="accent"
-          icon="repeat"
-          label={t('booking.weeklyLessonCount', { count: reschedule.lessonCount })}
-        />
-      )}
-    </AnswerRow>
+    />
   );
 }

@@ -22,18 +22,16 @@ interface SetupStep {
   onPress: () => void;
 }
 
-function SetupStepRow({ name, isDone, onPress }: SetupStep): ReactElement {
+function SetupStepRow({ name, onPress }: SetupStep): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsWindowNarrow();
   return (
     <Touchable onPress={onPress} style={styles.step}>
-      <Icon name={isDone ? 'checkmark-circle' : 'ellipse-outline'} size={24} color="accentText" />
+      <Icon name="ellipse-outline" size={24} color="accentText" />
       <Column isFlexible>
-        <Text variant="bodyStrong" color={isDone ? 'textSecondary' : 'text'}>
-          {t(`dashboard.setup.${name}.title`)}
-        </Text>
+        <Text variant="bodyStrong">{t(`dashboard.setup.${name}.title`)}</Text>
         <Text variant="caption" color="textSecondary">
-          {isDone ? t('dashboard.setup.done') : t(`dashboard.setup.${name}.hint`)}
+          {t(`dashboard.setup.${name}.hint`)}
         </Text>
       </Column>
       {!isNarrow && <Chevron />}
@@ -41,7 +39,7 @@ function SetupStepRow({ name, isDone, onPress }: SetupStep): ReactElement {
   );
 }
 
-/** Renders nothing once every step is done. */
+/** Lists the steps that are left, and renders nothing without any. */
 export function SetupChecklist(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -68,8 +66,9 @@ export function SetupChecklist(): ReactElement | null {
       onPress: () => navigation.navigate('PortfolioEditor'),
     },
   ];
-  const doneCount = steps.filter((step) => step.isDone).length;
-  if (doneCount === steps.length) return null;
+  const openSteps = steps.filter((step) => !step.isDone);
+  const doneCount = steps.length - openSteps.length;
+  if (openSteps.length === 0) return null;
 
   return (
     <Card variant="tinted" style={styles.card}>
@@ -81,7 +80,7 @@ export function SetupChecklist(): ReactElement | null {
           {t('dashboard.setup.progress', { done: doneCount, total: steps.length })}
         </Text>
       </AdaptiveRow>
-      {steps.map((step) => (
+      {openSteps.map((step) => (
         <SetupStepRow key={step.name} {...step} />
       ))}
     </Card>

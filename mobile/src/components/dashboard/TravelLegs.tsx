@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Travel, TravelLeg } from '@/api/generated';
-import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/ui/useFormatters';
+import { countAnsweredLessons, type PendingAnswer } from '@/utils/agenda';
 
 interface TravelLegTextProps {
   leg: TravelLeg | null;
@@ -32,27 +30,41 @@ export function TravelLegText({ leg, direction }: TravelLegTextProps): ReactElem
   }
   const gap = t('common.units.minutes', { value: leg.gapMin });
   return (
-    <Row gap="xs" style={styles.warningRow}>
-      <Icon name="warning" size={14} color="warning" />
-      <Text variant="captionStrong" color="warning" style={styles.warning}>
-        {joinDetails(text, t('dashboard.travel.tight', { gap }))}
-      </Text>
-    </Row>
+    <Text variant="captionStrong" color="warning">
+      {joinDetails(text, t('dashboard.travel.tight', { gap }))}
+    </Text>
   );
 }
 
 /** The distance from the day's previous lesson and to its next one. */
 export function TravelLegs({ travel }: { travel: Travel }): ReactElement {
   return (
-    <Row isWrapping style={styles.legs}>
+    <>
       <TravelLegText leg={travel.fromPrevious} direction="fromPrevious" />
       <TravelLegText leg={travel.toNext} direction="toNext" />
-    </Row>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  legs: { columnGap: SPACING.md },
-  warningRow: { width: '100%' },
-  warning: { flex: 1 },
-});
+/** The travel of a request or proposal and, if it has several dates, on which it is tight. */
+export function AnswerTravel({ answer }: { answer: PendingAnswer }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatLessonDates } = useFormatters();
+  const { fromPrevious, toNext, tightDateCount } = answer.travel;
+  const leg = fromPrevious ?? toNext;
+  if (!leg) return null;
+
+  const date = formatLessonDates([leg.neighbourStartAt]);
+  return (
+    <Column>
+      <TravelLegs travel={answer.travel} />
+      {tightDateCount > 0 && countAnsweredLessons(answer) > 1 && (
+        <Text variant="caption" color="warning">
+          {tightDateCount === 1
+            ? t('dashboard.travel.oneDate', { date })
+            : t('dashboard.travel.severalDates', { date, total: tightDateCount })}
+        </Text>
+      )}
+    </Column>
+  );
+}

@@ -6,6 +6,10 @@ import {
 } from '@tanstack/react-query';
 
 import {
+  type AgendaProposal,
+  type AgendaRequest,
+  type BookingDetail,
+  type BookingListItem,
   getLessonBrief,
   getTeacherAgenda,
   getTeacherWeek,
@@ -17,7 +21,7 @@ import {
 import { PERSISTED_QUERY } from '@/api/queryClient';
 import { useScreenQuery } from '@/hooks/data/useScreenQuery';
 import { useNow } from '@/hooks/ui/useNow';
-import { calculateRefetchDelayMs } from '@/utils/bookings';
+import { calculateRefetchDelayMs, isActionAllowed } from '@/utils/bookings';
 import {
   addDays,
   type CalendarDate,
@@ -33,11 +37,12 @@ const AGENDA_KEYS = {
   brief: (bookingId: string): unknown[] => ['bookings', 'brief', bookingId],
 };
 
-export function useAgendaQuery(): UseQueryResult<TeacherAgenda> {
+export function useAgendaQuery({ enabled = true } = {}): UseQueryResult<TeacherAgenda> {
   return useScreenQuery({
     ...PERSISTED_QUERY,
     queryKey: AGENDA_KEYS.agenda,
     queryFn: async ({ signal }) => (await getTeacherAgenda({ signal })).data,
+    enabled,
     refetchInterval({ state }) {
       if (!state.data) return false;
       const { requests, proposals, jobs } = state.data;
@@ -45,6 +50,23 @@ export function useAgendaQuery(): UseQueryResult<TeacherAgenda> {
       return calculateRefetchDelayMs([...bookings, ...jobs], Date.now());
     },
   });
+}
+
+/** Returns the request that `booking` is a lesson of, while it awaits the viewer's answer. */
+export function useAgendaRequest(booking: BookingDetail): AgendaRequest | undefined {
+  const isOpen = isActionAllowed(booking, 'decline');
+  const agenda = useAgendaQuery({ enabled: isOpen }).data;
+  if (!isOpen) return undefined;
+  const lessonIds = (booking.series?.lessons ?? [booking]).map(({ id }) => id);
+  return agenda?.requests.find((request) => lessonIds.includes(request.booking.id));
+}
+
+/** Returns the proposal to move `booking`, while it awaits the viewer's answer as its teacher. */
+export function useAgendaProposal(booking: BookingListItem): AgendaProposal | undefined {
+  const agenda = useAgendaQuery({ enabled: booking.viewerRole === 'teacher' }).data;
+  return agenda?.proposals.find(
+    (proposal) => proposal.booking.pendingReschedule?.id === booking.pendingReschedule?.id,
+  );
 }
 
 export function buildWeekOptions(fromDate: CalendarDate): UseQueryOptions<TeacherWeek> {

@@ -148,6 +148,15 @@ describe('the other lessons', () => {
     expect(getLastNavigation().params).toEqual({ bookingId: 'booking-2' });
   });
 
+  it('shows the next lesson on a day without one', async () => {
+    const nextLesson = buildScheduledLesson({ startAt: '2027-02-27T10:00+07:00' });
+
+    await renderDashboard({ nextLesson });
+
+    expect(screen.getByRole('heading', { name: 'Tomorrow' })).toBeOnTheScreen();
+    expect(screen.getByText('Piano for Hana')).toBeOnTheScreen();
+  });
+
   it('lists an overdue lesson apart, with its date and no step', async () => {
     await renderJobs({ startAt: '2027-02-24T15:00+07:00' });
 

@@ -58,10 +58,31 @@ it('shows a series as one request with its total earning', async () => {
 });
 
 it('counts only the dates of a series that are still free', async () => {
-  await renderDashboard({ requests: [buildAgendaRequest({ lessonCount: 4, freeLessonCount: 3 })] });
+  const takenStartTimes = ['2027-03-08T10:00+07:00'];
+  const request = buildAgendaRequest({ lessonCount: 4, freeLessonCount: 3, takenStartTimes });
 
-  expect(screen.getByText('Dates still free: 3 of 4')).toBeOnTheScreen();
+  await renderDashboard({ requests: [request] });
+
+  expect(screen.getByText('You are not free on 8 Mar')).toBeOnTheScreen();
   expect(screen.getByText(/You earn ฿1,620/)).toBeOnTheScreen();
+});
+
+it('warns of a request for the time of another', async () => {
+  await renderDashboard({ requests: [buildAgendaRequest({ overlapsOtherRequest: true })] });
+
+  expect(screen.getByText('Clashes with another request')).toBeOnTheScreen();
+});
+
+it.each([
+  [1, 'On 15 Mar only'],
+  [2, 'On 2 of the dates, from 15 Mar'],
+])('describes tight travel on %d of a series as "%s"', async (tightDateCount, expectedText) => {
+  const toNext = { neighbourStartAt: '2027-03-15T11:30+07:00', distanceKm: 18, gapMin: 30 };
+  const travel = { toNext: { ...toNext, isTight: true }, tightDateCount };
+
+  await renderDashboard({ requests: [buildAgendaRequest({ lessonCount: 4, travel })] });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it.each([
@@ -75,22 +96,16 @@ it.each([
 });
 
 it.each([
-  [{ learnerCount: 3 }, '3 learners'],
-  [{ paymentMethod: 'cash' }, 'Cash'],
+  [{ learnerCount: 3 }, '3 learners · 2 km'],
+  [{ paymentMethod: 'cash' }, 'Cash · 2 km'],
 ])('marks a request with %j as "%s"', async (overrides, expectedText) => {
-  const request = buildAgendaRequest({ booking: buildIncomingRequest(overrides) });
+  const request = buildAgendaRequest({
+    booking: buildIncomingRequest({ distanceKm: 2, ...overrides }),
+  });
 
   await renderDashboard({ requests: [request] });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
-});
-
-it('gives the distance to the lesson after a request', async () => {
-  const toNext = { neighbourStartAt: '2027-03-01T13:00+07:00', distanceKm: 18, isTight: false };
-
-  await renderDashboard({ requests: [buildAgendaRequest({ travel: { toNext } })] });
-
-  expect(screen.getByText('18 km to your 13:00 lesson')).toBeOnTheScreen();
 });
 
 it('removes a request that is declined after confirmation', async () => {
