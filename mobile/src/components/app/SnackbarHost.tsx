@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type GestureResponderEvent, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { hideSnackbar, useSnackbarStore } from '@/store/snackbar';
+import { recordTap } from '@/store/taps';
 
 const DURATION_MS = 5000;
 // Clears the tab bar or a screen's footer.
@@ -17,6 +18,12 @@ export function SnackbarHost(): ReactElement | null {
   const { message } = useSnackbarStore();
   useAnnouncement(message?.text);
   if (!message) return null;
+
+  // Paper draws this button itself, so it is not a `Touchable`.
+  function handleActionPress(event: GestureResponderEvent): void {
+    if (recordTap(event) !== 'repeat') message?.action?.onPress();
+  }
+
   return (
     <KeyboardStickyView pointerEvents="box-none" style={StyleSheet.absoluteFill}>
       <Snackbar
@@ -24,7 +31,7 @@ export function SnackbarHost(): ReactElement | null {
         visible
         elevation={0}
         duration={DURATION_MS}
-        action={message.action}
+        action={message.action && { label: message.action.label, onPress: handleActionPress }}
         onDismiss={hideSnackbar}
         wrapperStyle={styles.wrapper}
         style={styles.snackbar}
