@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ConversationDetail } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { SPACING } from '@/constants/theme';
 import { useNow } from '@/hooks/ui/useNow';
 import { listSuggestionNames } from '@/utils/messages';
@@ -19,13 +20,7 @@ export function SuggestedReplies({ conversation, onSelect }: SuggestedRepliesPro
   const texts = listSuggestionNames(conversation, now).map((name) => t(`chat.suggestions.${name}`));
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    >
+    <ChipRow contentContainerStyle={styles.content}>
       {texts.map((text) => (
         <Button
           key={text}
@@ -36,11 +31,10 @@ export function SuggestedReplies({ conversation, onSelect }: SuggestedRepliesPro
           onPress={() => onSelect(text)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm },
+  content: { paddingVertical: SPACING.sm },
 });

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { LearnerProfileItem } from '@/api/generated';
 import { LearnerChip } from '@/components/learners/LearnerChip';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 
@@ -19,12 +20,7 @@ export function LearnerFilter({ profiles, profileId, onChange }: LearnerFilterPr
   const { t } = useTranslation();
   const { getDisplayName } = useFormatters();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    >
+    <ChipRow style={styles.row}>
       <Chip
         role="radio"
         label={t('learners.everyone')}
@@ -41,11 +37,10 @@ export function LearnerFilter({ profiles, profileId, onChange }: LearnerFilterPr
           onPress={() => onChange(profile.id)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, flexShrink: 0, marginBottom: SPACING.xs },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
+  row: { marginBottom: SPACING.xs },
 });

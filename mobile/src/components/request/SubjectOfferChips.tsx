@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Artwork } from '@/components/ui/Artwork';
 import { Avatar } from '@/components/ui/Avatar';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { FieldError } from '@/components/ui/FieldError';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
@@ -24,12 +25,7 @@ export function SubjectOfferChips({ teacher, draft, onChange }: RequestFieldProp
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.list}
-        contentContainerStyle={styles.content}
-      >
+      <ChipRow style={styles.row} contentContainerStyle={styles.content}>
         <View accessible role="img" aria-label={getDisplayName(teacher)}>
           <Avatar user={teacher} size={MIN_TOUCH_SIZE} />
         </View>
@@ -46,7 +42,7 @@ export function SubjectOfferChips({ teacher, draft, onChange }: RequestFieldProp
             onPress={() => onChange({ subjectId: id })}
           />
         ))}
-      </ScrollView>
+      </ChipRow>
       {!offers.some(({ id }) => id === draft.subjectId) && (
         <FieldError message={t('errors.subject_unavailable')} />
       )}
@@ -55,6 +51,6 @@ export function SubjectOfferChips({ teacher, draft, onChange }: RequestFieldProp
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, marginHorizontal: -SPACING.gutter },
-  content: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
+  row: { marginHorizontal: -SPACING.gutter },
+  content: { alignItems: 'center' },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
+import { ChipRow } from '@/components/ui/ChipRow';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -28,13 +28,7 @@ export function ActiveFilterChips({
   if (names.length === 0) return null;
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
+    <ChipRow style={styles.row}>
       {names.map((name) => (
         <Touchable
           key={name}
@@ -50,13 +44,12 @@ export function ActiveFilterChips({
           </Row>
         </Touchable>
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  scrollView: { flexGrow: 0, flexShrink: 0, marginTop: -SPACING.sm },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
+  row: { marginTop: -SPACING.sm },
   touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: SPACING.xs },
   pill: {
     paddingStart: SPACING.md,

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Subject } from '@/api/generated';
 import { Artwork } from '@/components/ui/Artwork';
 import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { SUBJECT_ARTWORK, SUBJECTS } from '@/constants/subjects';
 import { SPACING } from '@/constants/theme';
 
@@ -16,13 +17,7 @@ interface SubjectChipsProps {
 export function SubjectChips({ value, onChange }: SubjectChipsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
+    <ChipRow contentContainerStyle={styles.content}>
       {SUBJECTS.map((subject) => (
         <Chip
           key={subject}
@@ -33,12 +28,11 @@ export function SubjectChips({ value, onChange }: SubjectChipsProps): ReactEleme
           style={styles.chip}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },
+  content: { paddingVertical: SPACING.md },
   chip: { paddingStart: SPACING.md },
 });
