@@ -14,7 +14,7 @@ from app.users.service import load_user_summaries
 from app.wallet.holds import get_withdrawal_hold_end
 from app.wallet.models import Withdrawal, WithdrawalState
 from app.wallet.schemas import StaffWithdrawal, WithdrawalSummary
-from app.wallet.staff import needs_other_approver
+from app.wallet.staff import load_colleague_ids, needs_other_approver
 
 OLDEST_FIRST = PageOrder(col(Withdrawal.created_at), col(Withdrawal.id), descending=False)
 MAX_MATCH_COUNT = 20
@@ -63,6 +63,7 @@ def build_staff_withdrawals(
     owners = {user.id: (user, name, balance_satang) for user, name, balance_satang in rows}
     staff_ids = [user_id for row in withdrawals for user_id in (row.assignee_id, row.queued_by_id)]
     staff = load_user_summaries(transaction, filter(None, staff_ids))
+    colleague_ids = load_colleague_ids(transaction, admin)
 
     items = []
     for withdrawal in withdrawals:
@@ -81,7 +82,7 @@ def build_staff_withdrawals(
                 assignee=staff[withdrawal.assignee_id] if withdrawal.assignee_id else None,
                 assigned_at=withdrawal.assigned_at,
                 queued_by=staff[withdrawal.queued_by_id] if withdrawal.queued_by_id else None,
-                needs_other_approver=needs_other_approver(transaction, admin, withdrawal),
+                needs_other_approver=needs_other_approver(admin, colleague_ids, withdrawal),
             )
         )
     return items

@@ -1,6 +1,6 @@
 """What staff do with withdrawals."""
 
-from sqlmodel import col, exists, select
+from sqlmodel import select
 
 from app.audit.models import StaffActionKind
 from app.audit.service import record_staff_action
@@ -124,20 +124,20 @@ def ensure_not_taken_by_colleague(admin: User, withdrawal: Withdrawal) -> None:
         raise WithdrawalTakenError(f"withdrawal_id={withdrawal.id} has {assignee_id=}")
 
 
-def needs_other_approver(transaction: Transaction, admin: User, withdrawal: Withdrawal) -> bool:
-    """A suspended colleague counts, because `admin` could have suspended them for this."""
-    if withdrawal.queued_by_id != admin.id:
-        return False
-    has_colleague = exists().where(
-        col(User.role) == Role.ADMIN,
-        col(User.deleted_at).is_(None),
-        col(User.id).not_in([admin.id, withdrawal.user_id]),
+def load_colleague_ids(transaction: Transaction, admin: User) -> set[str]:
+    """A suspended colleague counts, because `admin` could have suspended them to approve alone."""
+    admin_ids = transaction.session.exec(
+        select(User.id).filter_by(role=Role.ADMIN, deleted_at=None)
     )
-    return transaction.session.exec(select(has_colleague)).one()
+    return set(admin_ids) - {admin.id}
+
+
+def needs_other_approver(admin: User, colleague_ids: set[str], withdrawal: Withdrawal) -> bool:
+    return withdrawal.queued_by_id == admin.id and bool(colleague_ids - {withdrawal.user_id})
 
 
 def ensure_approver_allowed(transaction: Transaction, admin: User, withdrawal: Withdrawal) -> None:
-    if needs_other_approver(transaction, admin, withdrawal):
+    if needs_other_approver(admin, load_colleague_ids(transaction, admin), withdrawal):
         raise SecondApprovalRequiredError(f"the caller queued withdrawal_id={withdrawal.id}")
 
 

@@ -4,7 +4,14 @@ import pytest
 
 from tests.admin.helpers import list_staff_action_kinds, suspend_user
 from tests.factories import create_user
-from tests.helpers import open_socket, read_error, read_json, receive_event, run_in_parallel
+from tests.helpers import (
+    open_socket,
+    read_error,
+    read_json,
+    receive_event,
+    record_sql_statements,
+    run_in_parallel,
+)
 from tests.wallet.helpers import (
     approve_withdrawal,
     create_withdrawal,
@@ -144,3 +151,16 @@ def test_colleague_approves_a_queued_payout(client, colleague, payout):
 
 def test_only_admin_approves_a_payout_that_they_queued(client, admin, payout):
     assert read_json(pay_withdrawal(client, admin, payout))["state"] == "paid"
+
+
+def test_statement_count_does_not_grow_with_the_queued_payouts(client, admin, teacher, payout):
+    with record_sql_statements(client) as statements_for_one:
+        read_json(client.get("/admin/withdrawals", headers=admin.headers))
+    credit_wallet(client, teacher, 8_000)
+    suspend_user(client, admin, teacher)
+    read_json(post_payout(client, admin, teacher, 8_000))
+
+    with record_sql_statements(client) as statements_for_two:
+        read_json(client.get("/admin/withdrawals", headers=admin.headers))
+
+    assert len(statements_for_two) == len(statements_for_one)
