@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { i18n } from '@/locales/i18n';
 import { startSession } from '@/store/session';
+import { buildApplication } from '@test/fixtures/applications';
 import { buildBooking } from '@test/fixtures/bookings';
 import { LEARNER } from '@test/fixtures/users';
 import { buildTransaction, buildWallet, buildWithdrawal } from '@test/fixtures/wallet';
@@ -12,6 +13,7 @@ import { renderScreen } from '@test/renderScreen';
 
 import { BookingsScreen } from './shared/BookingsScreen';
 import { WalletScreen } from './shared/WalletScreen';
+import { TeacherApplicationScreen } from './teacher/TeacherApplicationScreen';
 
 it('opens a booking with an unknown status', async () => {
   await renderBookingDetail(buildBooking({ status: 'disputed' }));
@@ -43,6 +45,15 @@ it('lists a transaction with an unknown reason, bank and withdrawal state', asyn
   await renderScreen(WalletScreen);
 
   expect(await screen.findByText('Balance change')).toBeOnTheScreen();
+});
+
+it('does not show an unknown application status as in review', async () => {
+  const application = buildApplication({ status: 'on_hold' });
+  mockApi.onGet('/me/teacher-application').reply(200, { application });
+
+  await renderScreen(TeacherApplicationScreen);
+
+  expect(await screen.findByText('Update Jangwa to see this status')).toBeOnTheScreen();
 });
 
 it("shows the learner's tabs to an unknown role", async () => {

@@ -13,11 +13,16 @@ NEWEST_FIRST = PageOrder(col(StaffAction.created_at), col(StaffAction.id), desce
 
 
 def list_staff_actions(
-    transaction: Transaction, affected_user_id: str | None, cursor: str | None
+    transaction: Transaction,
+    affected_user_id: str | None,
+    target_id: str | None,
+    cursor: str | None,
 ) -> Page[StaffActionItem]:
     statement = select(StaffAction)
     if affected_user_id is not None:
         statement = statement.where(StaffAction.affected_user_id == affected_user_id)
+    if target_id is not None:
+        statement = statement.where(StaffAction.target_id == target_id)
     actions, next_cursor = fetch_page(transaction.session, statement, NEWEST_FIRST, cursor)
 
     actor_ids = [action.actor_id for action in actions]

@@ -1,4 +1,7 @@
-from sqlalchemy import select
+from datetime import datetime
+
+from sqlalchemy import ColumnElement, Label, func, select
+from sqlalchemy.orm import Mapped
 from sqlmodel import col
 
 from app.admin.schemas import StaffQueueSizes
@@ -10,21 +13,38 @@ from app.transaction import Transaction
 from app.wallet.models import Withdrawal, WithdrawalState
 
 
-def get_queue_sizes(transaction: Transaction) -> StaffQueueSizes:
-    counts = transaction.session.execute(
-        select(
-            select_badge_count(col(TeacherProfile.status) == TeacherStatus.PENDING),
-            select_badge_count(col(Withdrawal.state) == WithdrawalState.REQUESTED),
-            select_badge_count(col(Report.state) == ReportState.OPEN),
-            select_badge_count(col(PaymentClaim.state) == PaymentClaimState.PENDING),
-            select_badge_count(col(TeacherProfile.renamed_at).is_not(None)),
-        )
-    ).one()
-    application_count, withdrawal_count, report_count, claim_count, name_change_count = counts
-    return StaffQueueSizes(
-        application_count=application_count,
-        withdrawal_count=withdrawal_count,
-        report_count=report_count,
-        payment_claim_count=claim_count,
-        name_change_count=name_change_count,
+def select_queue_size(
+    name: str, queued_at: Mapped[datetime | None], is_waiting: ColumnElement[bool]
+) -> tuple[Label[int], Label[datetime | None]]:
+    oldest_time = select(func.min(queued_at)).where(is_waiting)
+    return (
+        select_badge_count(is_waiting).label(f"{name}_count"),
+        oldest_time.label(f"oldest_{name}_at"),
     )
+
+
+def get_queue_sizes(transaction: Transaction) -> StaffQueueSizes:
+    statement = select(
+        *select_queue_size(
+            "application",
+            col(TeacherProfile.submitted_at),
+            col(TeacherProfile.status) == TeacherStatus.PENDING,
+        ),
+        *select_queue_size(
+            "withdrawal",
+            col(Withdrawal.created_at),
+            col(Withdrawal.state) == WithdrawalState.REQUESTED,
+        ),
+        *select_queue_size("report", col(Report.created_at), col(Report.state) == ReportState.OPEN),
+        *select_queue_size(
+            "payment_claim",
+            col(PaymentClaim.created_at),
+            col(PaymentClaim.state) == PaymentClaimState.PENDING,
+        ),
+        *select_queue_size(
+            "name_change",
+            col(TeacherProfile.renamed_at),
+            col(TeacherProfile.renamed_at).is_not(None),
+        ),
+    )
+    return StaffQueueSizes.model_validate(transaction.session.execute(statement).one())

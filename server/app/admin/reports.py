@@ -2,7 +2,7 @@
 
 from sqlmodel import col, select
 
-from app.admin.bookings import build_booking_detail
+from app.admin.bookings import build_booking_detail, build_staff_review
 from app.admin.schemas import (
     BookingSettlement,
     ReportedMessage,
@@ -10,7 +10,6 @@ from app.admin.schemas import (
     ResolutionOption,
     StaffReport,
     StaffReportDetail,
-    StaffReview,
 )
 from app.bookings.models import Booking
 from app.bookings.money.pricing import calculate_settlement
@@ -29,7 +28,7 @@ from app.reports.schemas import ReportSummary
 from app.reports.targets import find_published_bio
 from app.teachers.portfolio import load_portfolio
 from app.transaction import Transaction
-from app.translation.service import load_translation
+from app.translation.service import AuthoredText, load_translations
 from app.users.models import User
 from app.users.service import load_user_summaries
 
@@ -45,11 +44,15 @@ def list_open_reports(transaction: Transaction, cursor: str | None) -> Page[Staf
 def build_staff_reports(transaction: Transaction, reports: list[Report]) -> list[StaffReport]:
     reported_user_ids = [report.reported_user_id for report in reports]
     users = load_user_summaries(transaction, [*list_reporter_ids(reports), *reported_user_ids])
+    target_ids = [report.target_id for report in reports]
+    lessons = select(Booking.id, Booking.start_at).where(col(Booking.id).in_(target_ids))
+    lesson_start_times = dict(transaction.session.exec(lessons).all())
     return [
         StaffReport(
             **dict(ReportSummary.model_validate(report)),
             reporter=users[report.reporter_id] if report.reporter_id else None,
             reported_user=users[report.reported_user_id].replace_name(report.reported_name),
+            lesson_start_at=lesson_start_times.get(report.target_id),
         )
         for report in reports
     ]
@@ -59,14 +62,19 @@ def get_report_detail(transaction: Transaction, admin: User, report_id: str) -> 
     report = get_entity(transaction.session, Report, report_id)
     booking = find_reported_booking(transaction, report)
     review = find_reported_review(transaction, report)
+    description = AuthoredText(report.description, report.reporter_id or "")
+    content = AuthoredText(report.content_text or "", report.reported_user_id)
+    translations = load_translations(transaction, admin, [description, content])
     return StaffReportDetail(
         **dict(build_staff_reports(transaction, [report])[0]),
+        description_translation=translations[description],
         content_text=report.content_text,
+        content_translation=translations[content],
         content_media=find_media_view(transaction, report.content_file_key),
         profile=find_reported_profile(transaction, report),
-        booking=build_booking_detail(transaction, booking) if booking else None,
-        message=find_reported_message(transaction, admin, report),
-        review=StaffReview.model_validate(review) if review else None,
+        booking=build_booking_detail(transaction, admin, booking) if booking else None,
+        message=find_reported_message(transaction, report),
+        review=build_staff_review(transaction, admin, review) if review else None,
         resolution_options=[
             build_resolution_option(resolution, booking)
             for resolution in list_allowed_resolutions(transaction, report)
@@ -89,15 +97,12 @@ def find_reported_profile(transaction: Transaction, report: Report) -> ReportedP
     )
 
 
-def find_reported_message(
-    transaction: Transaction, admin: User, report: Report
-) -> ReportedMessage | None:
+def find_reported_message(transaction: Transaction, report: Report) -> ReportedMessage | None:
     """Staff see only the message that a participant reported, never the rest of the chat."""
     if report.target_kind != ReportTargetKind.MESSAGE:
         return None
     message = transaction.session.get_one(Message, report.target_id)
     return ReportedMessage(
-        translation=load_translation(transaction, admin, message.text, message.sender_id),
         attachment=find_media_view(transaction, message.file_key),
         created_at=message.created_at,
     )

@@ -104,7 +104,7 @@ def get_staff_booking(
     transaction: TransactionDep,
     booking_id: BookingIdPath,
 ) -> StaffBookingDetail:
-    return bookings.get_booking_detail(transaction, booking_id)
+    return bookings.get_booking_detail(transaction, admin, booking_id)
 
 
 @router.get("/reports")
@@ -174,7 +174,8 @@ def list_staff_actions(
     admin: CurrentAdmin,
     transaction: TransactionDep,
     user_id: Annotated[str | None, Query(alias="userId", max_length=ID_LENGTH)] = None,
+    target_id: Annotated[str | None, Query(alias="targetId", max_length=ID_LENGTH)] = None,
     cursor: CursorQuery = None,
 ) -> Page[StaffActionItem]:
-    """With `userId`, list only the actions that affected that user."""
-    return actions.list_staff_actions(transaction, user_id, cursor)
+    """With `userId`, list only the actions that affected that user. `targetId` narrows those."""
+    return actions.list_staff_actions(transaction, user_id, target_id, cursor)

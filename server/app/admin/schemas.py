@@ -17,13 +17,18 @@ from app.wallet.schemas import StaffWithdrawal, WalletSummary
 
 
 class StaffQueueSizes(ApiModel):
-    """Each count stops at 100, which the app shows as "99+"."""
+    """Each count stops at 100, which the app shows as "99+". An empty queue has no time."""
 
     application_count: int
     withdrawal_count: int
     report_count: int
     payment_claim_count: int
     name_change_count: int
+    oldest_application_at: datetime | None
+    oldest_withdrawal_at: datetime | None
+    oldest_report_at: datetime | None
+    oldest_payment_claim_at: datetime | None
+    oldest_name_change_at: datetime | None
 
 
 class StaffActionItem(ApiModel):
@@ -55,6 +60,7 @@ class StaffReview(ApiModel):
     booking_id: str
     stars: int
     text: str
+    translation: TextTranslation
     created_at: datetime
     hidden_at: datetime | None
 
@@ -72,6 +78,7 @@ class StaffBookingDetail(ApiModel):
     wallet_applied_satang: int
     qr_paid_satang: int
     has_open_report: bool
+    open_report_id: str | None = Field(description="The oldest one.")
     settlement: BookingSettlement | None = Field(description="Null until the booking is settled.")
     payments: list[AdminPayment] = Field(description="Of the whole request, newest first.")
     timeline: list[TimelineEntry]
@@ -87,10 +94,10 @@ class ReferenceMatches(ApiModel):
 class StaffReport(ReportSummary):
     reporter: UserSummary | None = Field(description="Null if no user filed it.")
     reported_user: UserSummary
+    lesson_start_at: datetime | None = Field(description="Set if the target is a booking.")
 
 
 class ReportedMessage(ApiModel):
-    translation: TextTranslation
     attachment: MediaView | None
     created_at: datetime
 
@@ -110,7 +117,9 @@ class ResolutionOption(ApiModel):
 
 
 class StaffReportDetail(StaffReport):
+    description_translation: TextTranslation
     content_text: str | None = Field(description="The message, review, caption or bio as reported.")
+    content_translation: TextTranslation
     content_media: MediaView | None = Field(
         description="The attachment, sample or avatar as reported."
     )

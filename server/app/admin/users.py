@@ -57,5 +57,5 @@ def get_user_detail(transaction: Transaction, user_id: str) -> StaffUserDetail:
         teacher_status=profile.status if profile else None,
         approved_name=profile.approved_name if profile else None,
         wallet=get_staff_wallet_summary(transaction, user.id),
-        recent_actions=list_staff_actions(transaction, user.id, cursor=None).items,
+        recent_actions=list_staff_actions(transaction, user.id, target_id=None, cursor=None).items,
     )

@@ -25,7 +25,7 @@ def list_pending_applications(
 def get_application_review(
     admin: CurrentAdmin, transaction: TransactionDep, teacher_id: TeacherIdPath
 ) -> ApplicationReviewDetail:
-    return staff.get_review_detail(transaction, teacher_id)
+    return staff.get_review_detail(transaction, admin, teacher_id)
 
 
 @router.post("/applications/{teacherId}/approve")

@@ -7,6 +7,7 @@ from app.media.schemas import FileKey, MediaView
 from app.schemas import ApiModel, Instant
 from app.teachers.models import Subject, TeacherStatus
 from app.teachers.schemas import TeacherProfileFields, TeacherProfileInput
+from app.translation.schemas import TextTranslation
 from app.users.models import NAME_MAX_LENGTH
 from app.users.schemas import UserAccount, UserSummary
 
@@ -49,6 +50,9 @@ class TeacherApplication(TeacherProfileFields):
     approved_name: str | None
     renamed_at: Instant | None = Field(description="Set while a changed name waits for staff.")
     name_reject_reason: str | None = Field(description="Why staff restored `approvedName`.")
+    reason_translation: TextTranslation = Field(
+        description="Of `rejectReason` or `nameRejectReason`, in the applicant's language."
+    )
 
 
 class OwnApplicationResponse(ApiModel):
@@ -57,6 +61,7 @@ class OwnApplicationResponse(ApiModel):
 
 class ApplicationReviewDetail(TeacherApplication):
     last_reject_reason: str | None = Field(description="Kept after a resubmission.")
+    bio_translation: TextTranslation
     is_suspended: bool
     revision: str = Field(description="Changes with the answers, documents and applicant's name.")
 

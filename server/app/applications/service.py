@@ -14,6 +14,7 @@ from app.teachers.profiles import (
     save_profile_fields,
 )
 from app.transaction import Transaction
+from app.translation.staff_reasons import load_reason_translation
 from app.users.models import User
 from app.users.schemas import UserAccount
 from app.users.service import lock_users
@@ -34,6 +35,9 @@ def load_application(
         approved_name=profile.approved_name,
         renamed_at=profile.renamed_at,
         name_reject_reason=profile.name_reject_reason,
+        reason_translation=load_reason_translation(
+            transaction, applicant, profile.reject_reason or profile.name_reject_reason
+        ),
     )
 
 

@@ -25,6 +25,7 @@ from app.notifications.service import notify_user
 from app.pagination import Page, PageOrder, fetch_page
 from app.teachers.models import Subject, TeacherProfile, TeacherStatus, TeacherSubject
 from app.transaction import Transaction
+from app.translation.service import load_translation
 from app.users.models import Role, User
 from app.users.schemas import UserSummary
 from app.users.service import get_user, lock_users
@@ -79,7 +80,9 @@ def get_applicant(transaction: Transaction, teacher_id: str) -> tuple[User, Teac
     return applicant, profile
 
 
-def get_review_detail(transaction: Transaction, teacher_id: str) -> ApplicationReviewDetail:
+def get_review_detail(
+    transaction: Transaction, admin: User, teacher_id: str
+) -> ApplicationReviewDetail:
     applicant, profile = get_applicant(transaction, teacher_id)
     last_reject_reason = transaction.session.exec(
         select(StaffAction.reason)
@@ -94,6 +97,7 @@ def get_review_detail(transaction: Transaction, teacher_id: str) -> ApplicationR
     return ApplicationReviewDetail(
         **dict(application),
         last_reject_reason=last_reject_reason,
+        bio_translation=load_translation(transaction, admin, profile.bio, applicant.id),
         is_suspended=applicant.suspended_at is not None,
         revision=calculate_revision(application),
     )
@@ -150,7 +154,7 @@ def approve_application(
     if applicant.role != Role.ADMIN:
         applicant.role = Role.TEACHER
     notify_user(transaction, applicant.id, NotificationKind.APPLICATION_APPROVED)
-    return get_review_detail(transaction, applicant.id)
+    return get_review_detail(transaction, admin, applicant.id)
 
 
 def reject_application(
@@ -165,4 +169,4 @@ def reject_application(
     profile.status = TeacherStatus.REJECTED
     profile.reject_reason = reason
     notify_user(transaction, applicant.id, NotificationKind.APPLICATION_REJECTED)
-    return get_review_detail(transaction, applicant.id)
+    return get_review_detail(transaction, admin, applicant.id)

@@ -22,8 +22,7 @@ from app.notifications.kinds import NotificationKind
 from app.notifications.service import notify_user
 from app.transaction import Transaction
 from app.translation.cache import erase_text_translations
-from app.translation.schemas import TextTranslation
-from app.translation.service import NO_TRANSLATION
+from app.translation.schemas import NO_TRANSLATION, TextTranslation
 from app.users.models import User
 from app.users.service import lock_users
 

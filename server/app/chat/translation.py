@@ -9,8 +9,8 @@ from app.transaction import Transaction
 from app.translation.attempts import call_translator, store_result
 from app.translation.cache import SourceText, build_translation
 from app.translation.models import CachedTranslation
-from app.translation.schemas import TextTranslation
-from app.translation.service import NO_TRANSLATION, build_missing_translation, subscribe_reader
+from app.translation.schemas import NO_TRANSLATION, TextTranslation
+from app.translation.service import build_missing_translation, subscribe_reader
 from app.users.models import User
 from app.writing_systems import needs_translator
 

@@ -17,6 +17,8 @@ from app.reports.schemas import ReportSummary
 from app.schemas import ApiModel
 from app.teachers.models import Subject
 from app.transaction import Transaction
+from app.translation.schemas import TextTranslation
+from app.translation.staff_reasons import load_reason_translation
 from app.users.models import User
 from app.users.schemas import UserSummary
 from app.users.service import get_user
@@ -32,6 +34,7 @@ class DecidedLesson(ApiModel):
 
 class RemovedContent(ApiModel):
     reason: str
+    reason_translation: TextTranslation
     text: str | None = Field(description="Null for a part of a profile, or once the copy is gone.")
     media: MediaView | None
 
@@ -72,10 +75,13 @@ def find_removed_content(
     reason = report.removal_reason
     if reason is None or user.id != report.reported_user_id:
         return None
-    if report.target_kind == ReportTargetKind.USER:
-        return RemovedContent(reason=reason, text=None, media=None)
-    media = find_media_view(transaction, report.content_file_key)
-    return RemovedContent(reason=reason, text=report.content_text, media=media)
+    is_on_user = report.target_kind == ReportTargetKind.USER
+    return RemovedContent(
+        reason=reason,
+        reason_translation=load_reason_translation(transaction, user, reason),
+        text=None if is_on_user else report.content_text,
+        media=None if is_on_user else find_media_view(transaction, report.content_file_key),
+    )
 
 
 def build_decided_lesson(

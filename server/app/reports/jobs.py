@@ -14,6 +14,7 @@ from app.media.service import release_files
 from app.reports.models import Report, ReportCategory, ReportTargetKind
 from app.runtime import Runtime
 from app.transaction import Transaction
+from app.translation.cache import erase_text_translations
 
 COMPLETION_TIMEOUT_MIN = 24 * 60
 
@@ -65,6 +66,8 @@ async def erase_expired_evidence(runtime: Runtime) -> None:
 def erase_evidence(transaction: Transaction, report: Report) -> None:
     if report.content_file_key is not None:
         release_files(transaction, [report.content_file_key])
+    if report.content_text is not None:
+        erase_text_translations(transaction, [report.content_text])
     report.reported_name = None
     report.content_text = None
     report.content_file_key = None

@@ -14,3 +14,6 @@ class TextTranslation(ApiModel):
     state: TranslationState
     text: str | None = Field(default=None, description="Null unless `state` is `translated`.")
     source_language: Language | None = None
+
+
+NO_TRANSLATION = TextTranslation(state=TranslationState.NOT_NEEDED)

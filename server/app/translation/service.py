@@ -13,13 +13,12 @@ from app.transaction import Transaction
 from app.translation.attempts import call_translator, is_attempt_due, start_attempt, store_result
 from app.translation.cache import SourceText, build_translation, load_entries, lock_entries
 from app.translation.models import CachedTranslation, TranslationState
-from app.translation.schemas import TextTranslation
+from app.translation.schemas import NO_TRANSLATION, TextTranslation
 from app.users.models import User
 from app.writing_systems import has_letters, is_probably_readable, needs_translator
 
 # How long after a request for it the job retries a failed translation.
 RETRY_PERIOD = timedelta(days=1)
-NO_TRANSLATION = TextTranslation(state=TranslationState.NOT_NEEDED)
 
 
 class AuthoredText(NamedTuple):

@@ -8,6 +8,7 @@ from app.digits import extract_digits
 from app.ledger.models import BANK_REFERENCE_MAX_LENGTH, WalletTxnReason, WalletTxnType
 from app.schemas import ApiModel, EntityId
 from app.teachers.models import Subject
+from app.translation.schemas import NO_TRANSLATION, TextTranslation
 from app.users.models import NAME_MAX_LENGTH
 from app.users.schemas import UserSummary
 from app.wallet.models import (
@@ -72,6 +73,7 @@ class WithdrawalSummary(ApiModel):
     state: WithdrawalState
     bank_reference: str | None
     reject_reason: str | None
+    reason_translation: TextTranslation = NO_TRANSLATION
     created_at: datetime
     decided_at: datetime | None
 

@@ -8,8 +8,10 @@ from app.ledger import balances
 from app.ledger.models import EarningHold, WalletTxn
 from app.pagination import Page, PageOrder, fetch_page
 from app.transaction import Transaction
+from app.translation.staff_reasons import load_reason_translations
 from app.users.models import User
 from app.users.schemas import UserSummary
+from app.users.service import get_user
 from app.wallet.holds import get_withdrawal_hold_end
 from app.wallet.models import Withdrawal, WithdrawalState
 from app.wallet.reconciliation import select_withdrawal_sum
@@ -99,7 +101,7 @@ def list_wallet_txns(
     statement = select(WalletTxn).where(WalletTxn.user_id == user_id)
     txns, next_cursor = fetch_page(transaction.session, statement, NEWEST_FIRST, cursor)
     bookings = load_txn_bookings(transaction, user_id, [txn.booking_id for txn in txns])
-    withdrawals = load_txn_withdrawals(transaction, txns)
+    withdrawals = load_txn_withdrawals(transaction, user_id, txns)
 
     items = []
     for txn in txns:
@@ -140,13 +142,18 @@ def load_txn_bookings(
 
 
 def load_txn_withdrawals(
-    transaction: Transaction, txns: list[WalletTxn]
+    transaction: Transaction, user_id: str, txns: list[WalletTxn]
 ) -> dict[str, WithdrawalSummary]:
     withdrawal_ids = {txn.withdrawal_id for txn in txns if txn.withdrawal_id is not None}
     if not withdrawal_ids:
         return {}
     statement = select(Withdrawal).where(col(Withdrawal.id).in_(withdrawal_ids))
-    return {
-        withdrawal.id: WithdrawalSummary.model_validate(withdrawal)
+    summaries = [
+        WithdrawalSummary.model_validate(withdrawal)
         for withdrawal in transaction.session.exec(statement)
-    }
+    ]
+    reasons = [summary.reject_reason for summary in summaries]
+    translations = load_reason_translations(transaction, get_user(transaction, user_id), reasons)
+    for summary in summaries:
+        summary.reason_translation = translations[summary.reject_reason]
+    return {summary.id: summary for summary in summaries}

@@ -8,6 +8,7 @@ from dev.seed.chats import ChatRecord
 from dev.seed.history import ReviewRecord
 from dev.seed.lessons import ADDRESS_NOTES
 from dev.seed.regulars import RegularRecord
+from dev.seed.staff_queues import ReportRecord
 from dev.seed.teachers import ApplicantRecord, CaptionRecord, load_teacher_records
 from dev.seed.users import UserRecord
 from dev.simulator import GREETING, LESSON_NOTE, REPLIES
@@ -18,6 +19,7 @@ def list_fixture_texts():
     texts = [GREETING, *REPLIES, LESSON_NOTE.covered_text, LESSON_NOTE.practice_text]
     for chat in load_records("chats.json", ChatRecord):
         texts += [message.text for message in chat.messages if message.text]
+    texts += [report.description for report in load_records("reports.json", ReportRecord)]
     return texts + list_lesson_texts() + list_profile_texts() + list_address_notes()
 
 

@@ -11,7 +11,7 @@ from tests.bookings.helpers import (
     create_completed_booking,
     create_paid_booking,
 )
-from tests.helpers import parse_bangkok_time, read_error
+from tests.helpers import parse_bangkok_time, read_error, read_json
 from tests.money.helpers import Amounts, get_amounts
 from tests.notifications.helpers import list_notification_kinds
 from tests.reports.helpers import (
@@ -204,3 +204,13 @@ def test_booking_that_was_never_confirmed_cannot_be_reported(client, clock, lear
     response = post_report(client, learner, "booking", booking["id"])
 
     assert read_error(response) == (409, "booking_not_reportable")
+
+
+def test_queue_gives_the_time_of_a_reported_lesson(client, admin, no_show_report):
+    assert list_open_reports(client, admin)[0]["lessonStartAt"] == "2027-03-01T03:00:00Z"
+
+
+def test_booking_refers_staff_to_its_open_report(client, admin, paid_booking, no_show_report):
+    response = client.get(f"/admin/bookings/{paid_booking['id']}", headers=admin.headers)
+
+    assert read_json(response)["openReportId"] == no_show_report["id"]

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StaffReasonNotice } from '@/components/safety/StaffReasonNotice';
 import { Notice } from '@/components/ui/Notice';
 import { useTeacherApplicationQuery } from '@/hooks/teaching/useTeacherApplication';
 
@@ -13,10 +14,11 @@ export function NameReviewNotice(): ReactElement | null {
   const { renamedAt, nameRejectReason: reason } = application;
   if (reason) {
     return (
-      <Notice
-        tone="warning"
+      <StaffReasonNotice
         icon="arrow-undo-outline"
-        message={t('safety.name.rejected', { reason })}
+        messageKey="safety.name.rejected"
+        reason={reason}
+        translation={application.reasonTranslation}
       />
     );
   }

@@ -72,9 +72,10 @@ function ApplicationRow({ user }: AccountProps): ReactElement | null {
 function WalletCard({ wallet }: { wallet: WalletSummary }): ReactElement {
   const { t } = useTranslation();
   const { formatExactBaht } = useFormatters();
-  const { spendableSatang, pendingSatang, withdrawalsInReviewSatang } = wallet;
+  const { balanceSatang, spendableSatang, pendingSatang, withdrawalsInReviewSatang } = wallet;
   const lines = [
-    t('wallet.availableNow', { amount: formatExactBaht(spendableSatang) }),
+    spendableSatang < balanceSatang &&
+      t('wallet.availableNow', { amount: formatExactBaht(spendableSatang) }),
     pendingSatang > 0 && t('wallet.pending.title', { amount: formatExactBaht(pendingSatang) }),
     withdrawalsInReviewSatang > 0 &&
       t('wallet.inReview', { amount: formatExactBaht(withdrawalsInReviewSatang) }),
@@ -82,10 +83,12 @@ function WalletCard({ wallet }: { wallet: WalletSummary }): ReactElement {
 
   return (
     <View style={styles.wallet}>
-      <AmountCard label={t('admin.user.balance')} amountSatang={wallet.balanceSatang}>
-        <Text variant="caption" color="onDarkSecondary">
-          {lines.join('\n')}
-        </Text>
+      <AmountCard label={t('admin.user.balance')} amountSatang={balanceSatang}>
+        {lines.length > 0 && (
+          <Text variant="caption" color="onDarkSecondary">
+            {lines.join('\n')}
+          </Text>
+        )}
       </AmountCard>
       <WithdrawalHoldNotice heldUntil={wallet.withdrawalsHeldUntil} />
     </View>

@@ -18,6 +18,7 @@ interface ReasonSheetProps extends PropsWithChildren {
   isDestructive?: boolean;
   audience?: 'staff' | 'payee' | 'payer' | 'owner';
   mutation: StaffMutation<ReasonInput>;
+  onSuccess?: () => void;
   onClose: () => void;
 }
 
@@ -29,6 +30,7 @@ export function ReasonSheet({
   isDestructive,
   audience = 'staff',
   mutation,
+  onSuccess,
   onClose,
   children,
 }: ReasonSheetProps): ReactElement {
@@ -37,6 +39,7 @@ export function ReasonSheet({
   function handleSuccess(): void {
     showSnackbar(successMessage);
     onClose();
+    onSuccess?.();
   }
 
   const footer = (

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { StaffReportDetail, UserSummary } from '@/api/generated';
+import { TranslatedText } from '@/components/translation/TranslatedText';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { UserText } from '@/components/ui/UserText';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 
@@ -30,7 +30,13 @@ export function ReportDetails({ report }: { report: StaffReportDetail }): ReactE
     <>
       <Card variant="tinted" style={styles.summary}>
         <Text variant="heading">{t(`safety.categories.${report.category}`)}</Text>
-        {report.description !== '' && <UserText selectable text={report.description} />}
+        {report.description !== '' && (
+          <TranslatedText
+            selectable
+            text={report.description}
+            translation={report.descriptionTranslation}
+          />
+        )}
         {report.category === 'unfinished' && <Text>{t('admin.report.automatic')}</Text>}
         <Text variant="caption" color="textSecondary">
           {formatDateTime(report.createdAt)}
@@ -46,6 +52,9 @@ export function ReportDetails({ report }: { report: StaffReportDetail }): ReactE
         user={reportedUser}
         subtitle={joinDetails(t('admin.report.reportedUser'), getBookingRoleLabel(reportedUser))}
       />
+      {!reporter && booking && (
+        <UserRow user={booking.summary.learner} subtitle={t('admin.roles.learner')} />
+      )}
       {report.profile ? (
         <ReportedProfileSection report={report} profile={report.profile} />
       ) : (

@@ -13,7 +13,7 @@ interface ReportedProfileSectionProps {
 }
 
 export function ReportedProfileSection({
-  report: { contentText, contentMedia },
+  report: { contentText, contentTranslation, contentMedia },
   profile: { bio, workSamples },
 }: ReportedProfileSectionProps): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function ReportedProfileSection({
   return (
     <>
       {hasCopy && <SectionHeader title={t('admin.report.reportedProfile')} />}
-      <ContentCopyCard text={contentText} media={contentMedia} />
+      <ContentCopyCard text={contentText} translation={contentTranslation} media={contentMedia} />
       {bio !== null && bio !== contentText && (
         <>
           <SectionHeader title={t('admin.report.currentBio')} />

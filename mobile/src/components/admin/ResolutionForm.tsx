@@ -33,7 +33,7 @@ interface ResolutionFormValues {
 export function ResolutionForm({ report }: { report: StaffReportDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatBaht } = useFormatters();
+  const { formatBaht, getDisplayName } = useFormatters();
   const resolveMutation = useResolveReportMutation(report.id);
   const { control, handleSubmit, formState } = useForm<ResolutionFormValues>({
     defaultValues: { reason: '' },
@@ -88,9 +88,13 @@ export function ResolutionForm({ report }: { report: StaffReportDetail }): React
     const option = findOption(resolution);
     if (!option) throw new Error(`resolution=${resolution} is not an option of the report`);
     requestConfirmation({
-      title: t(`admin.report.resolutions.${resolution}`),
+      title:
+        resolution === 'suspend_user'
+          ? t('admin.suspend.title', { name: getDisplayName(report.reportedUser) })
+          : t(`admin.report.resolutions.${resolution}`),
       message: describeOption(option),
       confirmLabel: t('admin.report.confirm'),
+      isDestructive: report.booking === null && resolution !== 'dismiss',
       // The error is a snackbar, because this form unmounts if a colleague has decided first.
       onConfirm: () =>
         resolveMutation.mutate(decision, { onSuccess: handleResolved, onError: showError }),

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { StaffReview } from '@/api/generated';
 import { Stars } from '@/components/review/Stars';
+import { TranslatedText } from '@/components/translation/TranslatedText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { UserText } from '@/components/ui/UserText';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 
 export function ReviewCard({ review }: { review: StaffReview }): ReactElement {
@@ -24,7 +24,9 @@ export function ReviewCard({ review }: { review: StaffReview }): ReactElement {
           <Badge tone="warning" icon="eye-off" label={t('admin.hideReview.hidden')} />
         )}
       </Row>
-      {review.text !== '' && <UserText selectable text={review.text} />}
+      {review.text !== '' && (
+        <TranslatedText selectable text={review.text} translation={review.translation} />
+      )}
     </Card>
   );
 }

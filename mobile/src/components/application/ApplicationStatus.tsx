@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { TeacherApplication } from '@/api/generated';
+import { TranslatedText } from '@/components/translation/TranslatedText';
 import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Artwork } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Footer } from '@/components/ui/Footer';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
-import { UserText } from '@/components/ui/UserText';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useColors } from '@/hooks/ui/useTheme';
@@ -21,7 +22,7 @@ import { AboutSummary, LessonsSummary } from './ProfileSummary';
 import { UnsentChangesCard } from './UnsentChangesCard';
 
 interface ApplicationStatusProps {
-  /** Pending or rejected. */
+  /** Not approved. */
   application: TeacherApplication;
   onEdit: () => void;
 }
@@ -31,10 +32,21 @@ export function ApplicationStatus({ application, onEdit }: ApplicationStatusProp
   const { formatDateTime } = useFormatters();
   const colors = useColors();
   const hasUnsentChanges = useHasUnsentChanges(application);
-  const isRejected = application.status === 'rejected';
-  const status = isRejected ? 'rejected' : 'pending';
+  const { status, rejectReason, reasonTranslation } = application;
+  const isRejected = status === 'rejected';
   const time = formatDateTime(application.decidedAt ?? application.submittedAt);
 
+  if (status !== 'pending' && status !== 'rejected') {
+    return (
+      <ScrollContent>
+        <EmptyState
+          artwork="scroll"
+          title={t('booking.statuses.unknown')}
+          message={t('booking.headlines.unknown')}
+        />
+      </ScrollContent>
+    );
+  }
   return (
     <>
       <ScrollContent>
@@ -53,7 +65,10 @@ export function ApplicationStatus({ application, onEdit }: ApplicationStatusProp
               {t(`application.status.${status}.time`, { time })}
             </Text>
           </AdaptiveRow>
-          <UserText text={application.rejectReason ?? t('application.status.pending.message')} />
+          <TranslatedText
+            text={rejectReason ?? t('application.status.pending.message')}
+            translation={reasonTranslation}
+          />
         </Card>
         <AboutSummary profile={application} />
         <LessonsSummary profile={application} />

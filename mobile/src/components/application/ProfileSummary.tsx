@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TeacherProfileInput } from '@/api/generated';
+import type { TeacherProfileInput, TextTranslation } from '@/api/generated';
 import { MapThumbnail } from '@/components/map/MapThumbnail';
 import { TeachingHistoryRows } from '@/components/teacher/TeachingHistoryRows';
+import { TranslatedText } from '@/components/translation/TranslatedText';
 import { Artwork } from '@/components/ui/Artwork';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { UserText } from '@/components/ui/UserText';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/ui/useFormatters';
@@ -23,7 +23,11 @@ interface SummaryProps {
   action?: ReactNode;
 }
 
-export function AboutSummary({ profile, action }: SummaryProps): ReactElement {
+interface AboutSummaryProps extends SummaryProps {
+  bioTranslation?: TextTranslation;
+}
+
+export function AboutSummary({ profile, action, bioTranslation }: AboutSummaryProps): ReactElement {
   const { t } = useTranslation();
   const languages = formatLanguages(profile, t);
 
@@ -31,7 +35,7 @@ export function AboutSummary({ profile, action }: SummaryProps): ReactElement {
     <>
       <SectionHeader title={t('application.summary.about')} action={action} />
       <Column gap="sm">
-        <UserText text={profile.bio} />
+        <TranslatedText text={profile.bio} translation={bioTranslation} />
         <ListRow
           icon="ribbon-outline"
           title={t('application.summary.years', { count: profile.yearsTeaching })}

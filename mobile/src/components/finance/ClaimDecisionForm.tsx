@@ -53,6 +53,7 @@ export function ClaimDecisionForm({ claim }: { claim: StaffPaymentClaim }): Reac
           isDestructive
           audience="payer"
           mutation={rejectMutation}
+          onSuccess={returnToQueue}
           onClose={() => setIsRejecting(false)}
         />
       )}

@@ -37,7 +37,7 @@ export function ClaimDetails({ claim }: { claim: StaffPaymentClaim }): ReactElem
         <SlipThumbnail slip={claim.slip} width={116} />
         <Column style={styles.facts}>
           <Text variant="caption" color="textSecondary">
-            {t('finance.claims.lookFor')}
+            {t(claim.state === 'pending' ? 'finance.claims.lookFor' : 'finance.review.amount')}
           </Text>
           <Text variant="title">{formatExactBaht(claim.amountSatang)}</Text>
           <Row isWrapping>

@@ -1,18 +1,20 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import type { MediaView } from '@/api/generated';
+import type { MediaView, TextTranslation } from '@/api/generated';
 import { MediaGallery } from '@/components/media/MediaGallery';
+import { TranslatedText } from '@/components/translation/TranslatedText';
 import { Card } from '@/components/ui/Card';
-import { UserText } from '@/components/ui/UserText';
 
 interface ContentCopyCardProps extends PropsWithChildren {
   text: string | null;
+  translation?: TextTranslation;
   media: MediaView | null;
 }
 
 /** A report's copy of some content. Renders nothing once there is nothing to show. */
 export function ContentCopyCard({
   text,
+  translation,
   media,
   children,
 }: ContentCopyCardProps): ReactElement | null {
@@ -20,7 +22,7 @@ export function ContentCopyCard({
   return (
     <Card>
       {media && <MediaGallery items={[{ media, isConfidential: true }]} />}
-      {text ? <UserText selectable text={text} /> : null}
+      {text ? <TranslatedText selectable text={text} translation={translation} /> : null}
       {children}
     </Card>
   );

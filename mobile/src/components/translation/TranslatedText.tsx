@@ -10,15 +10,23 @@ import { TranslationBadge } from './TranslationBadge';
 
 interface TranslatedTextProps {
   text: string;
-  translation: TextTranslation;
+  /** Omitted where the reader wrote the text. */
+  translation?: TextTranslation;
   color?: ColorName;
   selectable?: boolean;
 }
 
+const NO_TRANSLATION: TextTranslation = {
+  id: null,
+  state: 'not_needed',
+  text: null,
+  sourceLanguage: null,
+};
+
 /** What another user wrote: the original until its translation arrives, above the badge. */
 export function TranslatedText({
   text,
-  translation,
+  translation = NO_TRANSLATION,
   ...textProps
 }: TranslatedTextProps): ReactElement {
   const texts = useTranslatedTexts([translation]);

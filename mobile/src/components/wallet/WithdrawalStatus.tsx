@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { WithdrawalState, WithdrawalSummary } from '@/api/generated';
+import { StaffReasonNotice } from '@/components/safety/StaffReasonNotice';
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { createEnumTable } from '@/constants/enumTable';
-import type { Tone } from '@/constants/theme';
+import { SPACING, type Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 
 const STATE_TONES = createEnumTable<WithdrawalState, Tone>({
@@ -34,8 +36,19 @@ export function WithdrawalHistory({ withdrawal }: { withdrawal: WithdrawalSummar
         <ListRow title={t('wallet.withdrawal.bankReference')} subtitle={bankReference} />
       )}
       {rejectReason && (
-        <ListRow title={t('wallet.withdrawal.rejectReason')} subtitle={rejectReason} />
+        <View style={styles.reason}>
+          <StaffReasonNotice
+            icon="arrow-undo-outline"
+            messageKey="safety.staffReason"
+            reason={rejectReason}
+            translation={withdrawal.reasonTranslation}
+          />
+        </View>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  reason: { marginTop: SPACING.md },
+});

@@ -94,9 +94,13 @@ export function useStaffReportQuery(reportId: string): UseQueryResult<StaffRepor
   });
 }
 
-export function useStaffActionsQuery(userId?: string): PagedQuery<StaffActionItem> {
+export function useStaffActionsQuery(
+  userId?: string,
+  targetId?: string,
+): PagedQuery<StaffActionItem> {
   return usePagedQuery({
-    queryKey: ['admin', 'actions', userId],
-    fetchPage: (cursor, signal) => listStaffActions({ query: { userId, cursor }, signal }),
+    queryKey: ['admin', 'actions', userId, targetId],
+    fetchPage: (cursor, signal) =>
+      listStaffActions({ query: { userId, targetId, cursor }, signal }),
   });
 }

@@ -25,6 +25,14 @@ it('opens the account of a party', async () => {
   expect(getLastNavigation()).toEqual({ name: 'AdminUser', params: { userId: 'learner-1' } });
 });
 
+it('opens the report that awaits a decision', async () => {
+  await renderBooking({ openReportId: 'report-1' });
+
+  await pressButton(/A report on this lesson/);
+
+  expect(getLastNavigation()).toEqual({ name: 'ReportReview', params: { reportId: 'report-1' } });
+});
+
 it('lists only the non-zero amounts of a settlement', async () => {
   await renderBooking({ settlement: FULL_EARNING });
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
@@ -12,8 +13,8 @@ import { BookingStatusBadge } from '@/components/booking/BookingStatusBadge';
 import { BookingTimeline } from '@/components/booking/BookingTimeline';
 import { StaffPaymentList } from '@/components/finance/StaffPaymentList';
 import { Header } from '@/components/ui/Header';
+import { IconCircle } from '@/components/ui/IconCircle';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -26,13 +27,18 @@ import type { ScreenProps } from '@/navigation/types';
 
 function BookingContent({ booking }: { booking: StaffBookingDetail }): ReactElement {
   const { t } = useTranslation();
-  const { summary } = booking;
+  const navigation = useNavigation();
+  const { summary, openReportId } = booking;
   return (
     <>
       <Column gap="sm">
         <StaffLessonCard booking={summary} />
-        {booking.hasOpenReport && (
-          <Notice tone="warning" icon="flag" message={t('admin.booking.openReport')} />
+        {openReportId && (
+          <ListRow
+            leading={<IconCircle icon="flag" tone="warning" />}
+            title={t('admin.booking.openReport')}
+            onPress={() => navigation.navigate('ReportReview', { reportId: openReportId })}
+          />
         )}
         <UserRow user={summary.teacher} subtitle={t('admin.roles.teacher')} />
       </Column>

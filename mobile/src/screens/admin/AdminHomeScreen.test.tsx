@@ -11,6 +11,7 @@ function mockQueueSizes(overrides) {
   mockApi.onGet('/admin/queues').reply(200, {
     applicationCount: 3,
     withdrawalCount: 100,
+    oldestWithdrawalAt: '2027-02-25T21:00:00Z',
     reportCount: 0,
     paymentClaimCount: 2,
     ...overrides,
@@ -43,6 +44,14 @@ it.each([
   expect(await screen.findByRole('button', { name })).toHaveTextContent(expectedText, {
     exact: false,
   });
+});
+
+it('says how long the oldest item has waited', async () => {
+  await renderScreen(AdminHomeScreen, { user: ADMIN });
+
+  expect(await screen.findByRole('button', { name: 'Withdrawals' })).toHaveTextContent(
+    /Waiting 5 h/,
+  );
 });
 
 it('updates the counts while it stays open', async () => {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
-import { QueueCard } from '@/components/admin/QueueCard';
+import { QueueSummaryRow } from '@/components/admin/QueueSummaryRow';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { TabHeader } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
@@ -11,23 +11,8 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionHeader } from '@/components/ui/SectionLabel';
-import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
-import { Column } from '@/components/ui/Stack';
-import { RADIUS } from '@/constants/theme';
 import { useQueueSizesQuery } from '@/hooks/admin/useAdmin';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
-
-function HomeSkeleton(): ReactElement {
-  return (
-    <Column gap="md">
-      <SkeletonBlock width="45%" />
-      <SkeletonBlock height={90} borderRadius={RADIUS.lg} />
-      <SkeletonBlock height={90} borderRadius={RADIUS.lg} />
-      <SkeletonBlock height={90} borderRadius={RADIUS.lg} />
-      <SkeletonRows rowCount={2} />
-    </Column>
-  );
-}
 
 export function AdminHomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -38,19 +23,35 @@ export function AdminHomeScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title={t('common.tabs.AdminHome')} action={<NotificationBell />} />
-      <QueryContent query={sizesQuery} skeleton={<HomeSkeleton />}>
+      <QueryContent query={sizesQuery}>
         {(sizes) => (
           <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
             <SectionHeader title={t('admin.home.queues')} />
-            <Column gap="md">
-              <QueueCard name="payments" count={sizes.paymentClaimCount} />
-              <QueueCard name="applications" count={sizes.applicationCount} />
-              <QueueCard name="withdrawals" count={sizes.withdrawalCount} />
-              <QueueCard name="reports" count={sizes.reportCount} />
-              {sizes.nameChangeCount > 0 && (
-                <QueueCard name="names" count={sizes.nameChangeCount} />
-              )}
-            </Column>
+            <QueueSummaryRow
+              name="payments"
+              count={sizes.paymentClaimCount}
+              oldestAt={sizes.oldestPaymentClaimAt}
+            />
+            <QueueSummaryRow
+              name="applications"
+              count={sizes.applicationCount}
+              oldestAt={sizes.oldestApplicationAt}
+            />
+            <QueueSummaryRow
+              name="withdrawals"
+              count={sizes.withdrawalCount}
+              oldestAt={sizes.oldestWithdrawalAt}
+            />
+            <QueueSummaryRow
+              name="reports"
+              count={sizes.reportCount}
+              oldestAt={sizes.oldestReportAt}
+            />
+            <QueueSummaryRow
+              name="names"
+              count={sizes.nameChangeCount}
+              oldestAt={sizes.oldestNameChangeAt}
+            />
             <SectionHeader title={t('admin.home.tools')} />
             <ListRow
               icon="qr-code-outline"

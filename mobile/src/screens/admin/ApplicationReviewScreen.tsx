@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ApplicationReviewDetail } from '@/api/generated';
+import type { ApplicationReviewDetail, TeacherStatus } from '@/api/generated';
 import { WaitingBadge } from '@/components/admin/WaitingBadge';
 import { ApplicantHeader } from '@/components/application/ApplicantHeader';
 import { ApplicationDecisionForm } from '@/components/application/ApplicationDecisionForm';
@@ -15,6 +15,8 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { createEnumTable } from '@/constants/enumTable';
+import type { Tone } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useApplicationReviewQuery } from '@/hooks/admin/useApplicationReview';
 import type { ScreenProps } from '@/navigation/types';
@@ -23,15 +25,19 @@ interface ApplicationProps {
   application: ApplicationReviewDetail;
 }
 
+const STATUS_TONES = createEnumTable<Exclude<TeacherStatus, 'pending'>, Tone>({
+  unknown: 'neutral',
+  approved: 'success',
+  rejected: 'error',
+  withdrawn: 'neutral',
+});
+
 function StatusBadge({ application: { status, submittedAt } }: ApplicationProps): ReactElement {
   const { t } = useTranslation();
   if (status === 'pending') return <WaitingBadge since={submittedAt} />;
 
   return (
-    <Badge
-      tone={status === 'approved' ? 'success' : 'error'}
-      label={t(`admin.user.applicationStatuses.${status}`)}
-    />
+    <Badge tone={STATUS_TONES[status]} label={t(`admin.user.applicationStatuses.${status}`)} />
   );
 }
 
@@ -43,7 +49,7 @@ function ReviewContent({ application }: ApplicationProps): ReactElement {
       <ApplicantHeader application={application} />
       <DocumentGallery documents={application.documents} />
       <LessonsSummary profile={application} />
-      <AboutSummary profile={application} />
+      <AboutSummary profile={application} bioTranslation={application.bioTranslation} />
     </>
   );
 

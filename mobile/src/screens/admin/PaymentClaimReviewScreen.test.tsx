@@ -37,14 +37,6 @@ it('records the amount from the statement and returns to the queue', async () =>
   expect(getLastNavigation()).toBe('back');
 });
 
-it('labels the field of the “Not found” sheet as the reason', async () => {
-  await renderClaim();
-
-  await pressButton('Not found');
-
-  expect(screen.getByLabelText('Reason')).toBeOnTheScreen();
-});
-
 it('needs a reason to mark a payment as not found', async () => {
   await renderClaim();
 
@@ -52,6 +44,18 @@ it('needs a reason to mark a payment as not found', async () => {
   await pressButton('Mark as not found');
 
   expect(await screen.findByText('Say why, so that they can put it right')).toBeOnTheScreen();
+});
+
+it('returns to the queue after marking a payment as not found', async () => {
+  await renderClaim();
+  mockApi.onPost(`${ROUTE}/reject`).reply(204);
+  await pressButton('Not found');
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'Not in the statement');
+
+  await pressButton('Mark as not found');
+
+  expect(await screen.findByText('Marked as not found')).toBeOnTheScreen();
+  expect(getLastNavigation()).toBe('back');
 });
 
 it.each([

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StaffPaymentClaim } from '@/api/generated';
+import { DecisionLog } from '@/components/admin/DecisionLog';
 import { WaitingBadge } from '@/components/admin/WaitingBadge';
 import { ClaimDecisionForm } from '@/components/finance/ClaimDecisionForm';
 import { ClaimDetails } from '@/components/finance/ClaimDetails';
@@ -40,8 +41,10 @@ function ReviewContent({ claim }: ClaimProps): ReactElement {
   return (
     <ScrollContent gap="md">
       <ClaimDetails claim={claim} />
-      {isPending && (
+      {isPending ? (
         <Notice tone="neutral" icon="information-circle" message={t('finance.claims.own')} />
+      ) : (
+        <DecisionLog userId={claim.payment.payer.id} targetId={claim.payment.id} />
       )}
     </ScrollContent>
   );

@@ -12,7 +12,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 export function ReportQueueScreen({ navigation }: ScreenProps<'ReportQueue'>): ReactElement {
   const { t } = useTranslation();
-  const { joinDetails } = useFormatters();
+  const { formatDateTime, joinDetails } = useFormatters();
   const queueQuery = useReportQueueQuery();
   return (
     <Screen>
@@ -23,7 +23,9 @@ export function ReportQueueScreen({ navigation }: ScreenProps<'ReportQueue'>): R
           <QueueRow
             user={report.reportedUser}
             details={joinDetails(
-              t(`admin.report.targets.${report.targetKind}`),
+              report.lessonStartAt
+                ? formatDateTime(report.lessonStartAt)
+                : t(`admin.report.targets.${report.targetKind}`),
               t(`safety.categories.${report.category}`),
             )}
             waitingSince={report.createdAt}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  buildStaffAction,
   buildStaffBooking,
   buildStaffReport,
   buildStaffUser,
@@ -8,8 +9,9 @@ import {
   STAFF_REVIEW,
 } from '@test/fixtures/admin';
 import { buildPhoto } from '@test/fixtures/media';
+import { buildTranslation } from '@test/fixtures/translations';
 import { ADMIN } from '@test/fixtures/users';
-import { listRequests, mockApi, replyWithError } from '@test/mockApi';
+import { buildPage, listRequests, mockApi, replyWithError } from '@test/mockApi';
 import { getLastNavigation, renderScreen } from '@test/renderScreen';
 import { fillField, pressButton, pressControl } from '@test/userActions';
 
@@ -96,16 +98,42 @@ it('leaves the viewer’s own report to a colleague', async () => {
 });
 
 it('shows a reported message with its translation', async () => {
-  const message = {
-    translation: { state: 'translated', text: 'Pay me directly' },
-    attachment: null,
-    createdAt: '2027-02-25T03:00:00Z',
-  };
+  await renderReport({
+    targetKind: 'message',
+    booking: null,
+    contentText: 'โอนตรงมาเลย',
+    contentTranslation: buildTranslation('Pay me directly'),
+    message: { attachment: null, createdAt: '2027-02-25T03:00:00Z' },
+  });
 
-  await renderReport({ targetKind: 'message', booking: null, contentText: 'โอนตรงมาเลย', message });
+  expect(screen.getByText('Pay me directly')).toBeOnTheScreen();
+  expect(screen.getByText('Show original')).toBeOnTheScreen();
+});
 
-  expect(screen.getByText('โอนตรงมาเลย')).toBeOnTheScreen();
-  expect(screen.getByText('Translation: Pay me directly')).toBeOnTheScreen();
+it('says who resolved a report, and why', async () => {
+  const action = buildStaffAction({ kind: 'resolve_report', reason: 'Both confirmed it' });
+  mockApi.onGet('/admin/actions').reply(200, buildPage([action]));
+
+  await renderReport({ state: 'resolved', resolution: 'completion', resolvedAt: action.createdAt });
+
+  expect(await screen.findByText('Both confirmed it')).toBeOnTheScreen();
+  expect(screen.getByText(/By Nok/)).toBeOnTheScreen();
+});
+
+it('names the person before suspending them', async () => {
+  const resolutionOptions = [{ resolution: 'suspend_user', settlement: null }];
+  await renderReport({
+    targetKind: 'review',
+    booking: null,
+    review: STAFF_REVIEW,
+    resolutionOptions,
+  });
+  await pressControl('radio', /Suspend the account/);
+  await fillField('Reason', 'Advertising');
+
+  await pressButton('Resolve report');
+
+  expect(await screen.findByText('Suspend Ploy S.?')).toBeOnTheScreen();
 });
 
 it('shows what an edited review said when it was reported', async () => {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StaffReportDetail } from '@/api/generated';
+import { DecisionLog } from '@/components/admin/DecisionLog';
 import { ReportDetails } from '@/components/admin/ReportDetails';
 import { ResolutionForm } from '@/components/admin/ResolutionForm';
 import { WaitingBadge } from '@/components/admin/WaitingBadge';
@@ -12,7 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { SectionHeader } from '@/components/ui/SectionLabel';
+import { Column } from '@/components/ui/Stack';
 import { AmountCardSkeleton } from '@/components/wallet/AmountCard';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useStaffReportQuery } from '@/hooks/admin/useAdmin';
@@ -38,14 +39,21 @@ function ReviewContent({ report }: ReportProps): ReactElement {
 
   if (report.state === 'open' && !isParty) return <ResolutionForm report={report} />;
   return (
-    <ScrollContent>
-      <ReportDetails report={report} />
-      <SectionHeader title={t('admin.report.decision')} />
+    <ScrollContent gap="md">
+      <Column>
+        <ReportDetails report={report} />
+      </Column>
       {resolution && resolvedAt ? (
-        <ListRow
-          icon="checkmark-circle-outline"
-          title={t(`admin.report.resolutions.${resolution}`)}
-          subtitle={formatDateTime(resolvedAt)}
+        <DecisionLog
+          userId={report.reportedUser.id}
+          targetId={report.id}
+          emptyState={
+            <ListRow
+              icon="checkmark-circle-outline"
+              title={t(`safety.decision.titles.${resolution}`)}
+              subtitle={formatDateTime(resolvedAt)}
+            />
+          }
         />
       ) : (
         <Notice tone="neutral" icon="information-circle" message={t('errors.self_decision')} />

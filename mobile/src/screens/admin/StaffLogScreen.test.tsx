@@ -37,6 +37,7 @@ it.each([
   ['resolve_report', { name: 'ReportReview', params: { reportId: 'target-1' } }],
   ['pay_out_balance', { name: 'WithdrawalReview', params: { withdrawalId: 'target-1' } }],
   ['take_over_withdrawal', { name: 'WithdrawalReview', params: { withdrawalId: 'target-1' } }],
+  ['confirm_payment', { name: 'PaymentLookup', params: { payerId: 'teacher-1' } }],
   ['hide_review', { name: 'AdminUser', params: { userId: 'teacher-1' } }],
 ])('opens the record behind a %s action', async (kind, expectedNavigation) => {
   await renderLog([buildStaffAction({ kind, targetId: 'target-1' })]);

@@ -28,6 +28,8 @@ export function StaffLogScreen({ navigation, route }: ScreenProps<'StaffLog'>): 
       navigation.navigate('ReportReview', { reportId: targetId });
     } else if (WITHDRAWAL_ACTION_KINDS.includes(kind)) {
       navigation.navigate('WithdrawalReview', { withdrawalId: targetId });
+    } else if (kind === 'confirm_payment' || kind === 'reject_payment_claim') {
+      navigation.navigate('PaymentLookup', { payerId: affectedUser.id });
     } else {
       navigation.navigate('AdminUser', { userId: affectedUser.id });
     }

@@ -2,19 +2,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StaffWithdrawal } from '@/api/generated';
+import { DecisionLog } from '@/components/admin/DecisionLog';
 import { WaitingBadge } from '@/components/admin/WaitingBadge';
 import { WithdrawalAssignment } from '@/components/finance/WithdrawalAssignment';
 import { WithdrawalDecisionForm } from '@/components/finance/WithdrawalDecisionForm';
 import { WithdrawalDetails } from '@/components/finance/WithdrawalDetails';
 import { Header } from '@/components/ui/Header';
+import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { AmountCardSkeleton } from '@/components/wallet/AmountCard';
-import { WithdrawalBadge, WithdrawalHistory } from '@/components/wallet/WithdrawalStatus';
+import { WithdrawalBadge } from '@/components/wallet/WithdrawalStatus';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useStaffWithdrawalQuery } from '@/hooks/admin/useFinance';
+import { useFormatters } from '@/hooks/ui/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
 
 interface WithdrawalProps {
@@ -28,13 +31,19 @@ function StatusBadge({ withdrawal: { state, createdAt } }: WithdrawalProps): Rea
 
 function ReviewContent({ withdrawal }: WithdrawalProps): ReactElement {
   const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
   const user = useCurrentUser();
+  const { createdAt, bankReference } = withdrawal;
 
   if (withdrawal.state !== 'requested') {
     return (
       <ScrollContent>
         <WithdrawalDetails withdrawal={withdrawal} />
-        <WithdrawalHistory withdrawal={withdrawal} />
+        <ListRow title={t('wallet.withdrawal.requestedAt')} value={formatDateTime(createdAt)} />
+        {bankReference && (
+          <ListRow title={t('wallet.withdrawal.bankReference')} subtitle={bankReference} />
+        )}
+        <DecisionLog userId={withdrawal.user.id} targetId={withdrawal.id} />
       </ScrollContent>
     );
   }

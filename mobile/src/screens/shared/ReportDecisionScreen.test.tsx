@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildTranslation } from '@test/fixtures/translations';
 import { TEACHER } from '@test/fixtures/users';
 import { mockApi } from '@test/mockApi';
 import { describeQueryStates } from '@test/queryStates';
@@ -48,9 +49,14 @@ it('repeats what the reporter wrote', async () => {
 it('tells the owner of removed content what it was and why', async () => {
   await renderDecision({
     resolution: 'remove_message',
-    removedContent: { reason: 'No advertising', text: 'Buy followers', media: null },
+    removedContent: {
+      reason: 'ห้ามโฆษณา',
+      reasonTranslation: buildTranslation('No advertising'),
+      text: 'Buy followers',
+      media: null,
+    },
   });
 
-  expect(await screen.findByText('From our team: No advertising')).toBeOnTheScreen();
+  expect(await screen.findByText('No advertising')).toBeOnTheScreen();
   expect(screen.getByText('Buy followers')).toBeOnTheScreen();
 });

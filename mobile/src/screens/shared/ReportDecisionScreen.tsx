@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DecidedLesson, ReportDecision, ReportSummary, UserSummary } from '@/api/generated';
 import { ContentCopyCard } from '@/components/safety/ContentCopyCard';
+import { TranslatedText } from '@/components/translation/TranslatedText';
 import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Artwork } from '@/components/ui/Artwork';
 import { Avatar } from '@/components/ui/Avatar';
@@ -49,11 +50,14 @@ function OutcomeCard({ resolution, resolvedAt, removedContent }: ReportDecision)
           {formatDateTime(resolvedAt)}
         </Text>
       </AdaptiveRow>
-      <Text>
-        {removedContent
-          ? t('safety.staffReason', { reason: removedContent.reason })
-          : t(`safety.decision.messages.${resolution}`)}
-      </Text>
+      {removedContent ? (
+        <TranslatedText
+          text={removedContent.reason}
+          translation={removedContent.reasonTranslation}
+        />
+      ) : (
+        <Text>{t(`safety.decision.messages.${resolution}`)}</Text>
+      )}
     </Card>
   );
 }

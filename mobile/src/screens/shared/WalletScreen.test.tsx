@@ -92,7 +92,7 @@ it('shows why a withdrawal was rejected', async () => {
 
   await pressButton(/Kasikornbank ••7890/);
 
-  expect(screen.getByText('The account is closed')).toBeOnTheScreen();
+  expect(screen.getByText('From our team: The account is closed')).toBeOnTheScreen();
 });
 
 it.each([
