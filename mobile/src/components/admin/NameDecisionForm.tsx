@@ -14,6 +14,7 @@ import { requestConfirmation } from '@/store/confirmation';
 import { showSnackbar } from '@/store/snackbar';
 
 import { DecisionFooter } from './DecisionFooter';
+import { NameComparison } from './NameComparison';
 import { ReasonField } from './ReasonField';
 import { UserRow } from './UserRow';
 
@@ -56,12 +57,16 @@ export function NameDecisionForm({
   return (
     <>
       <ScrollContent gap="lg">
-        <Notice tone="neutral" icon="id-card-outline" message={t('admin.name.guidance')} />
+        <UserRow user={applicant} subtitle={t('finance.review.viewUser')} />
+        <NameComparison
+          names={[
+            { label: t('finance.review.approvedName'), name: approvedName ?? '' },
+            { label: t('admin.name.newName'), name: expectedName },
+          ]}
+        >
+          <Notice tone="neutral" icon="information-circle" message={t('admin.name.guidance')} />
+        </NameComparison>
         <Column>
-          <UserRow
-            user={applicant}
-            subtitle={t('admin.user.approvedName', { name: approvedName })}
-          />
           <DocumentGallery documents={application.documents} />
         </Column>
         <ReasonField control={control} name="reason" audience="payee" />

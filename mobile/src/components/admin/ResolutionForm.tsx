@@ -60,10 +60,10 @@ export function ResolutionForm({ report }: { report: StaffReportDetail }): React
   const isReasonInternal = report.booking !== null || selection.field.value === 'dismiss';
   const { disableGuard } = useDiscardGuard(formState.dirtyFields.reason === true);
 
-  function describeOption({ resolution, settlement }: ResolutionOption): string {
+  function describeOption({ resolution, settlement }: ResolutionOption): string | undefined {
     if (resolution === 'dismiss') return t('admin.report.dismissal');
     if (resolution === 'suspend_user') return t('admin.report.suspension');
-    if (!settlement) return t('admin.report.removal');
+    if (!settlement) return undefined;
 
     const fee = formatBaht(settlement.feeSatang);
     const summary = t('admin.settlement.summary', {
@@ -92,7 +92,7 @@ export function ResolutionForm({ report }: { report: StaffReportDetail }): React
         resolution === 'suspend_user'
           ? t('admin.suspend.title', { name: getDisplayName(report.reportedUser) })
           : t(`admin.report.resolutions.${resolution}`),
-      message: describeOption(option),
+      message: describeOption(option) ?? t('admin.report.removal'),
       confirmLabel: t('admin.report.confirm'),
       isDestructive: report.booking === null && resolution !== 'dismiss',
       // The error is a snackbar, because this form unmounts if a colleague has decided first.

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AdminPayment } from '@/api/generated';
@@ -23,18 +23,26 @@ export function TransferSheet({ payment, onClose }: TransferSheetProps): ReactEl
   const { t } = useTranslation();
   const transferMutation = useTransferMutation(payment.id);
   const { control, isDirty, submitTransfer } = useTransferForm(payment, transferMutation);
-  const hasTransfers = payment.transfers.length > 0;
+  // A second transfer is rare, and an open form would invite recording the first one again.
+  const [isFormOpen, setIsFormOpen] = useState(payment.transfers.length === 0);
 
-  const footer = (
+  const footer = isFormOpen ? (
     <>
       <ErrorNotice error={transferMutation.error} />
       <Button
-        label={t(hasTransfers ? 'finance.transfer.submitAnother' : 'finance.transfer.submit')}
+        label={t('finance.transfer.submit')}
         requiresNetwork
         isLoading={transferMutation.isPending}
         onPress={() => submitTransfer(onClose)}
       />
     </>
+  ) : (
+    <Button
+      variant="secondary"
+      label={t('finance.transfer.submitAnother')}
+      requiresNetwork
+      onPress={() => setIsFormOpen(true)}
+    />
   );
 
   return (
@@ -48,7 +56,7 @@ export function TransferSheet({ payment, onClose }: TransferSheetProps): ReactEl
         <StaffPaymentRow payment={payment} />
         <PaymentLinks payment={payment} />
         <RecordedTransfers payment={payment} />
-        <TransferFields control={control} />
+        {isFormOpen && <TransferFields control={control} />}
       </Column>
     </Sheet>
   );

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Text } from '@/components/ui/Text';
 import { useTakeWithdrawalMutation } from '@/hooks/admin/useFinance';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { requestConfirmation } from '@/store/confirmation';
@@ -56,7 +57,9 @@ export function WithdrawalAssignment({
           />
         )}
         {canTake && !assignee && (
-          <Notice tone="neutral" icon="information-circle" message={t('finance.take.hint')} />
+          <Text variant="caption" color="textSecondary">
+            {t('finance.take.hint')}
+          </Text>
         )}
       </ScrollContent>
       {canTake && (

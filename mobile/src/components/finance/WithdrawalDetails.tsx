@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { StaffWithdrawal } from '@/api/generated';
+import { NameComparison } from '@/components/admin/NameComparison';
 import { UserRow } from '@/components/admin/UserRow';
 import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
-import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -15,7 +14,6 @@ import { AmountCard } from '@/components/wallet/AmountCard';
 import { BankIcon } from '@/components/wallet/BankIcon';
 import type { Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/ui/useFormatters';
-import { useIsWindowNarrow } from '@/hooks/ui/useIsWindowNarrow';
 import { copyToClipboard } from '@/store/clipboard';
 import { compareAccountName, type NameMatch } from '@/utils/accountNames';
 import { formatAccountNumber } from '@/utils/withdrawals';
@@ -61,40 +59,25 @@ function TransferCard({ withdrawal }: WithdrawalProps): ReactElement {
   );
 }
 
-function LabelledName({ label, name }: { label: string; name: string }): ReactElement {
-  const { getDisplayName } = useFormatters();
-  const isNarrow = useIsWindowNarrow();
-  return (
-    <Column accessible isFlexible style={isNarrow && styles.fullRow}>
-      <Text variant="caption" color="textSecondary">
-        {label}
-      </Text>
-      <Text variant="bodyStrong">{getDisplayName({ name })}</Text>
-    </Column>
-  );
-}
-
-function NameComparison({ withdrawal }: WithdrawalProps): ReactElement {
+function AccountNameCheck({ withdrawal }: WithdrawalProps): ReactElement {
   const { t } = useTranslation();
   const { accountName, approvedName, user, state } = withdrawal;
   const nameMatch = compareAccountName(withdrawal);
+  const names = [
+    { label: t('finance.review.accountHolder'), name: accountName },
+    approvedName === null
+      ? { label: t('finance.review.profileName'), name: user.name }
+      : { label: t('finance.review.approvedName'), name: approvedName },
+  ];
   return (
-    <Card>
-      <Row gap="md" isWrapping style={styles.names}>
-        <LabelledName label={t('finance.review.accountHolder')} name={accountName} />
-        {approvedName === null ? (
-          <LabelledName label={t('finance.review.profileName')} name={user.name} />
-        ) : (
-          <LabelledName label={t('finance.review.approvedName')} name={approvedName} />
-        )}
-      </Row>
+    <NameComparison names={names}>
       {state === 'requested' && (
         <Notice
           {...MATCH_NOTICES[nameMatch]}
           message={t(`finance.review.nameMatch.${nameMatch}`)}
         />
       )}
-    </Card>
+    </NameComparison>
   );
 }
 
@@ -130,12 +113,7 @@ export function WithdrawalDetails({ withdrawal }: WithdrawalProps): ReactElement
         />
       )}
       <TransferCard withdrawal={withdrawal} />
-      <NameComparison withdrawal={withdrawal} />
+      <AccountNameCheck withdrawal={withdrawal} />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  fullRow: { minWidth: '100%' },
-  names: { alignItems: 'flex-start' },
-});

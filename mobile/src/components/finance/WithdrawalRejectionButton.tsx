@@ -23,7 +23,7 @@ export function WithdrawalRejectionButton({
   return (
     <>
       <Button
-        variant="secondary"
+        variant="danger"
         label={t('finance.reject.label')}
         requiresNetwork
         onPress={() => setIsSheetOpen(true)}

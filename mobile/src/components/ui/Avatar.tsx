@@ -7,6 +7,7 @@ import type { UserSummary } from '@/api/generated';
 import { RADIUS, TINTS } from '@/constants/theme';
 import { extractFirstName } from '@/utils/textFormatters';
 
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface AvatarProps {
@@ -23,6 +24,22 @@ const THAI_LEADING_VOWEL = /^[เแโใไ]/;
 function getInitial(name: string): string {
   const [initial = ''] = extractFirstName(name).replace(THAI_LEADING_VOWEL, '');
   return initial.toUpperCase();
+}
+
+/** A deleted account has no name. */
+function Initial({ name, size }: { name: string; size: number }): ReactElement {
+  const fontSize = size * INITIAL_SIZE_RATIO;
+  if (name === '') return <Icon name="person" size={fontSize} color="onAccent" />;
+  return (
+    <Text
+      variant="heading"
+      color="onAccent"
+      allowFontScaling={false}
+      style={{ fontSize, lineHeight: size }}
+    >
+      {getInitial(name)}
+    </Text>
+  );
 }
 
 /** A photo or an initial. Paper's photo has no `recyclingKey`, which a recycled list row needs. */
@@ -43,14 +60,7 @@ export function Avatar({ user, size, shape = 'circle' }: AvatarProps): ReactElem
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Text
-          variant="heading"
-          color="onAccent"
-          allowFontScaling={false}
-          style={{ fontSize: size * INITIAL_SIZE_RATIO, lineHeight: size }}
-        >
-          {getInitial(user.name)}
-        </Text>
+        <Initial name={user.name} size={size} />
       )}
     </View>
   );

@@ -65,6 +65,7 @@ export function TextField({
         activeOutlineColor={colors.accent}
         style={[styles.input, multiline && styles.multilineInput]}
         contentStyle={[{ textAlign }, multiline && styles.multilineContent]}
+        underlineStyle={!isFocused && styles.underline}
         outlineStyle={styles.outline}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
@@ -92,6 +93,8 @@ const styles = StyleSheet.create({
   input: { backgroundColor: 'transparent', paddingHorizontal: 0, fontSize: 17 },
   multilineInput: { marginTop: SPACING.sm, fontSize: 15, lineHeight: 23 },
   multilineContent: { minHeight: 112, paddingTop: SPACING.md, paddingBottom: SPACING.md },
+  // Paper halves it, which leaves an empty field almost invisible.
+  underline: { transform: [{ scaleY: 1 }] },
   outline: { borderRadius: RADIUS.lg },
   notes: { alignItems: 'flex-start', marginTop: SPACING.xs },
 });

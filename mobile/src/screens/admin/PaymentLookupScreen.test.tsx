@@ -36,7 +36,7 @@ it('says so when no payment has the typed reference', async () => {
   expect(listRequests('get', ROUTE).at(-1).query).toEqual({ reference: 'KB-404' });
 });
 
-it('lists the transfers that are already recorded', async () => {
+it('shows a recorded transfer instead of the form', async () => {
   const transfer = {
     bankReference: 'KB-001',
     amountSatang: 60_000,
@@ -49,6 +49,7 @@ it('lists the transfers that are already recorded', async () => {
   expect(
     screen.getByText('Received ฿600.00 on Fri 26 Feb, 09:05, reference KB-001'),
   ).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Bank reference')).not.toBeOnTheScreen();
 });
 
 it('sends the reference and the amount of a transfer', async () => {
