@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
+import { TERMS_VERSION } from '@/constants/terms';
 import { requestConfirmation } from '@/store/confirmation';
 import { endSession, startSession } from '@/store/session';
 import { showSnackbar } from '@/store/snackbar';
@@ -11,6 +12,7 @@ import { LEARNER } from '@test/fixtures/users';
 import { listRequests, mockApi, replyWithError } from '@test/mockApi';
 import { listOpenRoutes, renderApp } from '@test/renderApp';
 import { advanceTime } from '@test/renderScreen';
+import { pressButton } from '@test/userActions';
 
 import { navigationRef } from '../dev/navigationRef';
 
@@ -135,4 +137,39 @@ it("shows the next account none of the previous account's data", async () => {
   await act(() => startSession({ token: 'other-token', user: { ...LEARNER, id: 'learner-2' } }));
 
   expect(await screen.findByRole('tab', { name: /Chat/ })).not.toHaveTextContent(/73/);
+});
+
+describe('consent', () => {
+  async function renderWithConsent(acceptedTermsVersion) {
+    await startSession({ token: 'test-token', user: { ...LEARNER, acceptedTermsVersion } });
+    await renderApp();
+  }
+
+  it.each([null, '2026-01-01'])('is recorded before the tabs open, after %j', async (version) => {
+    mockApi.onPatch('/me').reply(200, LEARNER);
+    await renderWithConsent(version);
+
+    await pressButton('Accept and continue');
+
+    expect(await screen.findByRole('tab', { name: /Chat/ })).toBeOnTheScreen();
+    expect(listRequests('patch', '/me')).toMatchObject([
+      { body: { acceptedTermsVersion: TERMS_VERSION } },
+    ]);
+  });
+
+  it('is not asked while offline', async () => {
+    await renderWithConsent(null);
+
+    await reportNetworkState({ isConnected: false });
+
+    expect(await screen.findByRole('tab', { name: /Chat/ })).toBeOnTheScreen();
+  });
+
+  it('is not needed to export the data or delete the account', async () => {
+    await renderWithConsent(null);
+
+    await pressButton('Export or delete my data');
+
+    expect(listOpenRoutes()).toMatchObject([{ name: 'Tabs' }, { name: 'Privacy' }]);
+  });
 });

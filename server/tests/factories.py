@@ -1,6 +1,7 @@
 """Writes users, teachers and bookings directly, without sign-up, review or a request."""
 
 from dataclasses import dataclass, replace
+from datetime import date
 
 from app.auth.sessions import issue_token
 from app.availability.models import AvailabilityRule
@@ -40,12 +41,13 @@ class SignedInTeacher(SignedInUser):
 
 
 def insert_user(transaction, *, name="Hana", role="learner", language="en", **columns):
+    defaults = {"email": f"{generate_id()}@example.com", "accepted_terms_version": date.max}
     user = User(
         name=name,
         role=Role(role),
         language=Language(language),
         created_at=transaction.now,
-        **({"email": f"{generate_id()}@example.com"} | columns),
+        **(defaults | columns),
     )
     transaction.session.add(user)
     transaction.session.flush()

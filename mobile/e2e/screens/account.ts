@@ -76,6 +76,15 @@ export const screenCases: ScreenCase[] = [
       await page.getByLabel('Your name').fill('Mali');
     },
   },
+  {
+    name: 'consent',
+    account: 'learner',
+    hasVariants: true,
+    async open(page, { server, user }) {
+      await server.callApi('PATCH', '/me', { user, body: { acceptedTermsVersion: '2026-01-01' } });
+      await findText(page, 'Accept and continue').waitFor();
+    },
+  },
   { name: 'more', account: 'learner', hasVariants: true, open: (page) => openTab(page, 'More') },
   { name: 'more-teacher', account: 'teacher', open: (page) => openTab(page, 'More') },
   { name: 'more-staff', account: 'admin', open: (page) => openTab(page, 'More') },

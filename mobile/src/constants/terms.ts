@@ -1,2 +1,2 @@
-/** Recorded with each sign-up. Set it to the day's date when the terms or the notice change. */
+/** The date of the terms and the privacy notice. A later date asks every user to accept again. */
 export const TERMS_VERSION = '2027-01-09';

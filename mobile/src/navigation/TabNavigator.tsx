@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 
 import { renderScreenBoundary } from '@/components/app/ErrorBoundary';
 import { useAppMode } from '@/hooks/account/useAppMode';
+import { useIsConsentRequired } from '@/hooks/account/useIsConsentRequired';
 import { useTeacherOnboarding } from '@/hooks/teaching/useTeacherOnboarding';
 import { AdminHomeScreen } from '@/screens/admin/AdminHomeScreen';
 import { AdminLookupScreen } from '@/screens/admin/AdminLookupScreen';
 import { LedgerScreen } from '@/screens/admin/LedgerScreen';
+import { ConsentScreen } from '@/screens/auth/ConsentScreen';
 import { FavouritesScreen } from '@/screens/learner/FavouritesScreen';
 import { SearchScreen } from '@/screens/learner/SearchScreen';
 import { BookingsScreen } from '@/screens/shared/BookingsScreen';
@@ -23,8 +25,12 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   const mode = useAppMode();
+  const isConsentRequired = useIsConsentRequired();
   usePendingLink();
   useTeacherOnboarding();
+
+  // Only the tabs are replaced, so that links, notifications and calls still open their screens.
+  if (isConsentRequired) return <ConsentScreen />;
   return (
     <Tab.Navigator
       screenLayout={renderScreenBoundary}

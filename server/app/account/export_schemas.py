@@ -1,6 +1,6 @@
 """The data export. Its fields are an allow-list, so a new column is never exported by accident."""
 
-from datetime import date, datetime
+from datetime import datetime
 
 from pydantic import Field
 
@@ -28,7 +28,6 @@ class ExportedRecord(ApiModel):
 
 
 class ExportedAccount(UserAccount, ExportedRecord):
-    accepted_terms_version: date | None
     terms_accepted_at: datetime | None
 
 

@@ -1,3 +1,4 @@
+from datetime import date
 from typing import Self
 
 from app.languages import Language
@@ -24,3 +25,4 @@ class UserAccount(UserSummary):
     language: Language
     phone: str | None
     email: str | None
+    accepted_terms_version: date | None

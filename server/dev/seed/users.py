@@ -1,6 +1,6 @@
 """Accounts, with their avatars, saved addresses and favourites."""
 
-from datetime import timedelta
+from datetime import date, timedelta
 
 from app.addresses.schemas import SavedAddressInput
 from app.addresses.service import create_saved_address
@@ -47,6 +47,8 @@ def create_user(context: SeedContext, record: UserRecord) -> User:
         role=record.role,
         email=record.identifier,
         language=record.language,
+        # Later than any version, so that the app asks for no consent.
+        accepted_terms_version=date.max,
         created_at=transaction.now,
     )
     transaction.session.add(user)

@@ -21,6 +21,7 @@ def test_first_sign_in_creates_an_unnamed_learner(client):
         "language": "th",
         "phone": "+66812345678",
         "email": None,
+        "acceptedTermsVersion": None,
     }
 
 
