@@ -9,7 +9,8 @@ test('a user adds a phone number and signs out a lost device', async ({ server, 
   const page = await openApp();
   await signIn(page, server, 'mali@example.com');
   await openTab(page, 'More');
-  await pressButton(page, 'Sign-in and devices');
+  await pressButton(page, 'Privacy and account');
+  await page.getByRole('button', { name: 'Sign-in and devices' }).click();
 
   await enterCode(page, await requestPhoneAddition(page, server, '081-234-5678'));
   await expect(findText(page, 'You have two ways to sign in')).toBeVisible();

@@ -1,8 +1,8 @@
 /** The articles of each topic, as keys under `account.help.articles`. */
 export const HELP_ARTICLES = {
-  prices: ['total', 'requests', 'reschedule'],
+  prices: ['total', 'requests', 'reschedule', 'weekly'],
   payments: ['promptPay', 'cash', 'wallet'],
-  teaching: ['earnings', 'cashFees'],
+  teaching: ['earnings', 'cashFees', 'cancelledEarning'],
   safety: ['approval', 'reports', 'blocks'],
   signIn: ['recovery'],
   privacy: ['contactDetails', 'address', 'documents', 'data'],

@@ -19,10 +19,10 @@ import type { ScreenProps } from '@/navigation/types';
 const TOPIC_ROWS: { topic: HelpTopic; icon: IconName }[] = [
   { topic: 'prices', icon: 'pricetag-outline' },
   { topic: 'payments', icon: 'wallet-outline' },
+  { topic: 'teaching', icon: 'musical-notes-outline' },
   { topic: 'safety', icon: 'shield-checkmark-outline' },
   { topic: 'signIn', icon: 'key-outline' },
   { topic: 'privacy', icon: 'lock-closed-outline' },
-  { topic: 'teaching', icon: 'musical-notes-outline' },
 ];
 
 export function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactElement {

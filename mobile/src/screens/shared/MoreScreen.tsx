@@ -12,6 +12,7 @@ import { TabHeader } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SectionHeader } from '@/components/ui/SectionLabel';
 import { useAppMode } from '@/hooks/account/useAppMode';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 
@@ -60,28 +61,20 @@ export function MoreScreen(): ReactElement {
               onPress={() => navigation.navigate('TeacherProfileEditor')}
             />
             <ListRow
-              icon="images-outline"
-              title={t('application.portfolio.title')}
-              onPress={() => navigation.navigate('PortfolioEditor')}
-            />
-            <ListRow
               icon="qr-code-outline"
               title={t('teacher.invitation.title')}
               onPress={() => navigation.navigate('Invitation')}
             />
           </>
         )}
+        {role === 'learner' && <TeachingInvitationRow />}
+        <SectionHeader title={t('account.settingsTitle')} />
         <ListRow
           icon="notifications-outline"
           title={t('notifications.title')}
           onPress={() => navigation.navigate('NotificationSettings')}
         />
         <LanguageRow />
-        <ListRow
-          icon="key-outline"
-          title={t('account.security.title')}
-          onPress={() => navigation.navigate('Security')}
-        />
         <ListRow
           icon="shield-checkmark-outline"
           title={t('account.privacy.title')}
@@ -92,7 +85,6 @@ export function MoreScreen(): ReactElement {
           title={t('account.help.link')}
           onPress={() => navigation.navigate('Help')}
         />
-        {role === 'learner' && <TeachingInvitationRow />}
         <SignOutRow />
       </ScrollContent>
     </Screen>

@@ -50,7 +50,7 @@ it('names the phone number of an account that gets SMS', async () => {
     user: { ...LEARNER, email: null, phone: '+66812345678' },
   });
 
-  expect(await screen.findByText(/by SMS to .?\+66812345678/)).toBeOnTheScreen();
+  expect(await screen.findByText(/by SMS to .?\+66 81 234 5678/)).toBeOnTheScreen();
 });
 
 it('says when neither e-mail nor SMS can reach the account', async () => {

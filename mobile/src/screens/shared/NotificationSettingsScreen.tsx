@@ -18,6 +18,7 @@ import { useNotificationPermission } from '@/hooks/notifications/useNotification
 import { useNotificationSettingsQuery } from '@/hooks/notifications/useNotificationSettings';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { openPhoneSettings } from '@/store/phoneSettings';
+import { formatIdentifier } from '@/utils/identifiers';
 
 function PhoneSection(): ReactElement {
   const { t } = useTranslation();
@@ -49,7 +50,7 @@ function GroupsSection({ channel, groups }: NotificationSettings): ReactElement 
       <SectionHeader title={t(`notifications.settings.${variant}.title`)} />
       <Text variant="caption" color="textSecondary" style={styles.hint}>
         {t(`notifications.settings.${variant}.hint`, {
-          address: isolateText(email ?? phone ?? ''),
+          address: isolateText(formatIdentifier(email ?? phone ?? '')),
         })}
       </Text>
       {groups.map((setting) => (
@@ -64,7 +65,7 @@ export function NotificationSettingsScreen(): ReactElement {
   const settingsQuery = useNotificationSettingsQuery();
   return (
     <Screen>
-      <Header title={t('notifications.title')} />
+      <Header title={t('notifications.settings.title')} />
       <QueryContent query={settingsQuery}>
         {(settings) => (
           <ScrollContent>

@@ -5,7 +5,6 @@ import { ActivityIndicator } from 'react-native-paper';
 import { DeleteAccountSheet } from '@/components/account/DeleteAccountSheet';
 import { FeatureCard } from '@/components/account/FeatureCard';
 import { HelpTopicSheet } from '@/components/help/HelpTopicSheet';
-import { RetentionSection } from '@/components/safety/RetentionSection';
 import { Header } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -34,6 +33,12 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
           onPress={() => setOpenSheet('help')}
         />
         <SectionHeader title={t('account.help.topics.safety')} />
+        <ListRow
+          icon="key-outline"
+          title={t('account.security.title')}
+          subtitle={t('account.security.hint')}
+          onPress={() => navigation.navigate('Security')}
+        />
         <ListRow
           icon="ban-outline"
           title={t('safety.blockedUsers.title')}
@@ -66,7 +71,6 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
           requiresNetwork
           onPress={() => setOpenSheet('deletion')}
         />
-        <RetentionSection />
       </ScrollContent>
       {openSheet === 'help' && (
         <HelpTopicSheet topic="privacy" onClose={() => setOpenSheet(null)} />
