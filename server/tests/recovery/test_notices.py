@@ -33,7 +33,7 @@ def test_old_email_is_told_the_time_of_a_staff_replacement(client, integrations,
 
     [email] = integrations.email_sender.messages
     assert email.address == EMAIL
-    assert "on Fri 26 Feb at 09:00, Thailand time" in email.html
+    assert "on Fri 26 Feb at 09:00, Bangkok time" in email.html
 
 
 def test_addition_is_announced_in_the_language_of_the_account(client, integrations):

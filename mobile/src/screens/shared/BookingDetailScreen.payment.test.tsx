@@ -68,7 +68,7 @@ it('offers to pay the rest of a series from its cancelled lesson', async () => {
   );
 
   expect(
-    screen.getByText('The rest of the series costs ฿600 and is not paid yet'),
+    screen.getByText('The other weekly lessons cost ฿600 and are not paid yet'),
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Pay ฿600' })).toBeOnTheScreen();
 });
@@ -78,7 +78,7 @@ it('names the deadline of the series on its cancelled lesson', async () => {
 
   await renderBookingDetail(buildBooking({ status: 'cancelled', paymentDue }));
 
-  expect(screen.getByText(/^Pay within .+ to keep the series$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Pay within .+ to keep the other lessons$/)).toBeOnTheScreen();
 });
 
 it('leads to the payment that staff are checking, not to a new QR', async () => {
