@@ -12,7 +12,7 @@ import {
 import { buildVideo } from '@test/fixtures/media';
 import { LEARNER } from '@test/fixtures/users';
 
-import { getMessagePreview, listSuggestionNames, listThreadMessages } from './messages';
+import { getMessagePreview, listLessonDaySuggestions, listThreadMessages } from './messages';
 
 const PHRASES_PATH = path.resolve(__dirname, '../../../server/dev/data/phrases/everyday.json');
 
@@ -40,31 +40,32 @@ describe('the suggested replies of a teacher with a lesson on 1 March', () => {
     nextLesson: buildConversationLesson({ startAt: '2027-03-01T10:00:00+07:00' }),
   });
 
-  it('omit "I have arrived" on the day before', () => {
+  it('are absent on the day before', () => {
     const now = Date.parse('2027-02-28T23:59:00+07:00');
 
-    expect(listSuggestionNames(conversation, now)).not.toContain('arrived');
+    expect(listLessonDaySuggestions(conversation, now)).toEqual([]);
   });
 
   it('include "I have arrived" on the day of the lesson', () => {
     const now = Date.parse('2027-03-01T00:00:00+07:00');
 
-    expect(listSuggestionNames(conversation, now)).toContain('arrived');
+    expect(listLessonDaySuggestions(conversation, now)).toContain('arrived');
   });
 });
 
-it.each(['arrived', 'teaching'])(
-  'suggests no reply about travel once the status is %s',
-  (status) => {
-    const nextLesson = buildConversationLesson({ status });
-    const conversation = buildConversation({ isTeacher: true, nextLesson });
+it.each([
+  [{ status: 'requested' }, []],
+  [{ status: 'accepted', isAwaitingPayment: true }, []],
+  [{ status: 'arrived' }, ['arrived', 'whereAreYou']],
+  [{ status: 'teaching' }, []],
+])('suggests no reply about travel for a lesson with %j', (overrides, expectedNames) => {
+  const nextLesson = buildConversationLesson(overrides);
+  const conversation = buildConversation({ isTeacher: true, nextLesson });
 
-    expect(listSuggestionNames(conversation, Date.parse(nextLesson.startAt))).toEqual([
-      'arrived',
-      'thankYou',
-    ]);
-  },
-);
+  const names = listLessonDaySuggestions(conversation, Date.parse(nextLesson.startAt));
+
+  expect(names).toEqual(expectedNames);
+});
 
 it.each(Object.keys(TRANSLATIONS))(
   'words the suggested replies in %s as the development translator knows them',

@@ -71,16 +71,17 @@ export function getMessagePreview(message: ThreadMessage, userId: string, t: TFu
   return isOwn ? t('chat.list.ownMessage', { text }) : text;
 }
 
-export function listSuggestionNames(
+/** The replies for the day of a lesson, until it starts. */
+export function listLessonDaySuggestions(
   { nextLesson, isTeacher }: ConversationDetail,
   now: number,
 ): SuggestionName[] {
-  if (!nextLesson || nextLesson.status === 'requested') return ['hello', 'thankYou'];
-  if (getBangkokDate(nextLesson.startAt) !== getBangkokDate(now)) {
-    return ['hello', 'thankYou', 'seeYouSoon'];
-  }
-  if (!isTeacher) return ['seeYouSoon', 'whereAreYou', 'late', 'thankYou'];
-  const hasArrived = nextLesson.status === 'arrived' || nextLesson.status === 'teaching';
-  if (hasArrived) return ['arrived', 'thankYou'];
-  return ['onMyWay', 'arrived', 'late', 'seeYouSoon', 'thankYou'];
+  if (!nextLesson || nextLesson.isAwaitingPayment) return [];
+  const { status, startAt } = nextLesson;
+  if (getBangkokDate(startAt) !== getBangkokDate(now)) return [];
+  if (status === 'requested' || status === 'teaching') return [];
+  if (status === 'arrived') return isTeacher ? ['arrived', 'whereAreYou'] : ['whereAreYou'];
+  return isTeacher
+    ? ['onMyWay', 'arrived', 'late', 'seeYouSoon', 'thankYou']
+    : ['seeYouSoon', 'whereAreYou', 'late', 'thankYou'];
 }

@@ -14,8 +14,9 @@ def update_account(transaction: Transaction, user: User, changes: AccountInput) 
         user.name = changes.name
         queue_name_change(transaction, user)
         mark_contacts_affected(transaction, user.id)
-    if changes.language is not None:
+    if changes.language is not None and changes.language != user.language:
         user.language = changes.language
+        mark_contacts_affected(transaction, user.id)
     if changes.accepted_terms_version not in (None, user.accepted_terms_version):
         user.accepted_terms_version = changes.accepted_terms_version
         user.terms_accepted_at = transaction.now

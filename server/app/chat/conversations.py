@@ -2,7 +2,7 @@
 
 from sqlmodel import col, exists, select, tuple_
 
-from app.bookings.models import OPEN_STATUSES, Booking
+from app.bookings.models import OPEN_STATUSES, Booking, RequestState
 from app.bookings.presentation.lists import find_next_booking
 from app.bookings.presentation.participants import load_participant
 from app.bookings.queries import build_pair_condition
@@ -88,6 +88,7 @@ def build_conversation_lesson(booking: Booking) -> ConversationLesson:
         start_at=booking.start_at,
         duration_min=booking.duration_min,
         status=booking.status,
+        is_awaiting_payment=booking.request.state == RequestState.AWAITING_PAYMENT,
     )
 
 

@@ -73,6 +73,7 @@ class ConversationLesson(ApiModel):
     start_at: datetime
     duration_min: int
     status: BookingStatus
+    is_awaiting_payment: bool
 
 
 class ConversationDetail(ApiModel):

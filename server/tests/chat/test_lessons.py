@@ -28,7 +28,16 @@ def test_next_lesson_is_the_earliest_between_the_two(
         "startAt": "2027-03-01T06:00:00Z",
         "durationMin": 60,
         "status": "paid",
+        "isAwaitingPayment": False,
     }
+
+
+def test_accepted_qr_lesson_is_awaiting_payment(client, learner, teacher, conversation_id):
+    create_accepted_booking(client, learner, teacher)
+
+    lesson = get_conversation(client, learner, conversation_id)["nextLesson"]
+
+    assert lesson["isAwaitingPayment"] is True
 
 
 def test_request_does_not_enable_calls(client, learner, teacher, conversation_id):

@@ -94,6 +94,13 @@ def test_new_name_reaches_the_other_party_of_a_booking(client, learner, teacher,
     assert "account" in take_changed_resources(teacher_phone)
 
 
+@pytest.mark.usefixtures("conversation_id")
+def test_new_language_reaches_a_chat_partner(client, learner, teacher_phone):
+    update_account(client, learner, language="ja")
+
+    assert "account" in take_changed_resources(teacher_phone)
+
+
 def test_read_changes_no_version(client, learner, teacher):
     booking = create_booking(client, learner, teacher)
     versions = get_versions_at_connection(client, learner)

@@ -2,7 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters/registry';
 import { listSentFrames } from '@test/FakeWebSocket';
-import { buildAcknowledgement, buildRefusal } from '@test/fixtures/chat';
+import { buildAcknowledgement, buildMessage, buildRefusal } from '@test/fixtures/chat';
 import { buildLocalFile } from '@test/fixtures/media';
 import { mockApi, replyNever, replyWithError } from '@test/mockApi';
 import { advanceTime, disconnectNetwork } from '@test/renderScreen';
@@ -107,9 +107,18 @@ it('names the limit of a text that is too long to send', async () => {
 it('sends a suggested reply with one tap', async () => {
   await renderThread();
 
-  await pressButton('Send “Thank you!”');
+  await pressButton('Send “Hello!”');
 
-  expect(getLastFrame().text).toBe('Thank you!');
+  expect(getLastFrame().text).toBe('Hello!');
+});
+
+it('suggests no greeting once the thread has a message', async () => {
+  mockThread([buildMessage(1)]);
+
+  await renderThread();
+
+  await screen.findByText('Text 1');
+  expect(screen.queryByText('Hello!')).not.toBeOnTheScreen();
 });
 
 it('resends a refused message on Retry', async () => {

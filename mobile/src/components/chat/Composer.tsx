@@ -18,9 +18,14 @@ import type { LocalFile } from '@/utils/media';
 import { ComposerInput } from './ComposerInput';
 import { SuggestedReplies } from './SuggestedReplies';
 
+interface ComposerProps {
+  conversation: ConversationDetail;
+  isThreadEmpty: boolean;
+}
+
 const MAX_FILES_PER_PICK = 10;
 
-export function Composer({ conversation }: { conversation: ConversationDetail }): ReactElement {
+export function Composer({ conversation, isThreadEmpty }: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const draft = useMessageDraft(conversation.id);
@@ -45,7 +50,11 @@ export function Composer({ conversation }: { conversation: ConversationDetail })
   return (
     <>
       {!hasReplied && draft === '' && (
-        <SuggestedReplies conversation={conversation} onSelect={sendText} />
+        <SuggestedReplies
+          conversation={conversation}
+          isThreadEmpty={isThreadEmpty}
+          onSelect={sendText}
+        />
       )}
       <Column gap="xs" style={styles.composer}>
         {isTooLong && (

@@ -6,6 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { ConversationLesson } from '@/api/generated';
 import { BookingStatusBadge } from '@/components/booking/BookingStatusBadge';
 import { Artwork } from '@/components/ui/Artwork';
+import { Badge } from '@/components/ui/Badge';
 import { Chevron } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -38,7 +39,11 @@ export function PinnedLesson({ lesson }: { lesson: ConversationLesson }): ReactE
         <Text variant="caption" color="textSecondary" style={styles.date}>
           {formatDateTime(lesson.startAt)}
         </Text>
-        <BookingStatusBadge booking={lesson} />
+        {lesson.isAwaitingPayment ? (
+          <Badge tone="warning" label={t('booking.badges.unpaid')} />
+        ) : (
+          <BookingStatusBadge booking={lesson} />
+        )}
       </Row>
       {!isCompact && <Chevron />}
     </Touchable>

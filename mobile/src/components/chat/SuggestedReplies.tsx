@@ -7,17 +7,25 @@ import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { SPACING } from '@/constants/theme';
 import { useNow } from '@/hooks/ui/useNow';
-import { listSuggestionNames } from '@/utils/messages';
+import { listLessonDaySuggestions } from '@/utils/messages';
 
 interface SuggestedRepliesProps {
   conversation: ConversationDetail;
+  isThreadEmpty: boolean;
   onSelect: (text: string) => void;
 }
 
-export function SuggestedReplies({ conversation, onSelect }: SuggestedRepliesProps): ReactElement {
+export function SuggestedReplies({
+  conversation,
+  isThreadEmpty,
+  onSelect,
+}: SuggestedRepliesProps): ReactElement | null {
   const { t } = useTranslation();
   const now = useNow();
-  const texts = listSuggestionNames(conversation, now).map((name) => t(`chat.suggestions.${name}`));
+  const names = listLessonDaySuggestions(conversation, now);
+  if (isThreadEmpty) names.unshift('hello');
+  if (names.length === 0) return null;
+  const texts = names.map((name) => t(`chat.suggestions.${name}`));
 
   return (
     <ChipRow contentContainerStyle={styles.content}>

@@ -107,6 +107,15 @@ describe('header', () => {
     });
   });
 
+  it('says that the pinned lesson is not paid yet', async () => {
+    const nextLesson = buildConversationLesson({ status: 'accepted', isAwaitingPayment: true });
+    mockThread([], { nextLesson });
+
+    await renderThread();
+
+    expect(screen.getByText('Not paid yet')).toBeOnTheScreen();
+  });
+
   it('opens the pinned lesson', async () => {
     mockThread([], { nextLesson: buildConversationLesson() });
     await renderThread();

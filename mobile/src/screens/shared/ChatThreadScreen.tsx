@@ -39,7 +39,10 @@ export function ChatThreadScreen({ route }: ScreenProps<'ChatThread'>): ReactEle
             {conversation.nextLesson && <PinnedLesson lesson={conversation.nextLesson} />}
             <ThreadMessages conversation={conversation} query={messagesQuery} />
             {conversation.canSend ? (
-              <Composer conversation={conversation} />
+              <Composer
+                conversation={conversation}
+                isThreadEmpty={messagesQuery.data?.length === 0}
+              />
             ) : (
               <ClosedThreadNotice conversation={conversation} />
             )}
