@@ -106,9 +106,7 @@ export const screenCases: ScreenCase[] = [
     async open(page, { server, user }) {
       const { otherUser } = await openLatestThread(page, { server, user });
       await page.getByRole('textbox', { name: 'Message' }).fill('Are we still on for Monday?');
-      await page.waitForLoadState('networkidle');
       await server.callApi('PUT', `/blocks/${otherUser.id}`, { user });
-      await pressButton(page, 'Send');
       await expect(findText(page, 'Unblock')).toBeVisible();
     },
   },

@@ -19,6 +19,8 @@ export const screenCases: ScreenCase[] = [
         ...body,
         minimumAppVersion: '9.0.0',
       }));
+      // The stored configuration is requested again only once it is stale.
+      await page.clock.setSystemTime('2027-02-26T10:00:00+07:00');
       await page.reload();
       await findText(page, 'Time to update Jangwa').waitFor();
     },
