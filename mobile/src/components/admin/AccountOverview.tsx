@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { StaffUserDetail, WalletSummary } from '@/api/generated';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionLabel';
-import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { AmountCard } from '@/components/wallet/AmountCard';
 import { WithdrawalHoldNotice } from '@/components/wallet/WithdrawalHoldNotice';
@@ -29,21 +29,18 @@ function AccountHeading({ user }: AccountProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, getDisplayName, joinDetails } = useFormatters();
   return (
-    <Row gap="md" style={styles.heading}>
-      <Avatar user={user} size={64} />
-      <Column isFlexible>
-        <Text variant="subtitle">{getDisplayName(user)}</Text>
-        <Text variant="caption" color="textSecondary">
-          {joinDetails(
-            t(`admin.roles.${user.role}`),
-            t(`common.languages.${user.language}`),
-            t('admin.user.joined', {
-              date: formatDate(getBangkokDate(user.createdAt), 'monthYear'),
-            }),
-          )}
-        </Text>
-      </Column>
-    </Row>
+    <AdaptiveRow leading={<Avatar user={user} size={64} />} style={styles.heading}>
+      <Text variant="subtitle">{getDisplayName(user)}</Text>
+      <Text variant="caption" color="textSecondary">
+        {joinDetails(
+          t(`admin.roles.${user.role}`),
+          t(`common.languages.${user.language}`),
+          t('admin.user.joined', {
+            date: formatDate(getBangkokDate(user.createdAt), 'monthYear'),
+          }),
+        )}
+      </Text>
+    </AdaptiveRow>
   );
 }
 

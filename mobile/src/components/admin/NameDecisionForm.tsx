@@ -56,7 +56,7 @@ export function NameDecisionForm({
 
   return (
     <>
-      <ScrollContent gap="lg">
+      <ScrollContent gap="md">
         <UserRow user={applicant} subtitle={t('finance.review.viewUser')} />
         <NameComparison
           names={[

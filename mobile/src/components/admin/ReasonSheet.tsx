@@ -18,7 +18,6 @@ interface ReasonSheetProps extends PropsWithChildren {
   isDestructive?: boolean;
   audience?: 'staff' | 'payee' | 'payer' | 'owner';
   mutation: StaffMutation<ReasonInput>;
-  onSuccess?: () => void;
   onClose: () => void;
 }
 
@@ -30,7 +29,6 @@ export function ReasonSheet({
   isDestructive,
   audience = 'staff',
   mutation,
-  onSuccess,
   onClose,
   children,
 }: ReasonSheetProps): ReactElement {
@@ -39,7 +37,6 @@ export function ReasonSheet({
   function handleSuccess(): void {
     showSnackbar(successMessage);
     onClose();
-    onSuccess?.();
   }
 
   const footer = (

@@ -53,7 +53,6 @@ export function ClaimDecisionForm({ claim }: { claim: StaffPaymentClaim }): Reac
           isDestructive
           audience="payer"
           mutation={rejectMutation}
-          onSuccess={returnToQueue}
           onClose={() => setIsRejecting(false)}
         />
       )}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { BUTTON_HEIGHT, type ColorName, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
+import { BUTTON_HEIGHT, type ColorName, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { createThemedStyles, useColors } from '@/hooks/ui/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -79,7 +79,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.pill,
+    // A larger radius would cut into a label of several lines.
+    borderRadius: BUTTON_HEIGHT / 2,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg },
   label: { flexShrink: 1, fontWeight: '700' },

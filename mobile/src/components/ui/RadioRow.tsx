@@ -22,7 +22,7 @@ export function RadioRow({
   const indicator = isSelected ? (
     <Icon name="checkmark-circle" size={24} color="accentText" />
   ) : (
-    <Icon name="ellipse-outline" size={24} color="outline" />
+    <Icon name="ellipse-outline" size={24} color="textSecondary" />
   );
   return (
     <Touchable
