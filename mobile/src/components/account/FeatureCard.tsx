@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
-import { Artwork } from '@/components/ui/Artwork';
-import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ArtworkName } from '@/constants/artwork';
 import { SPACING } from '@/constants/theme';
+
+import { SummaryCard } from './SummaryCard';
 
 interface FeatureCardProps {
   title: string;
@@ -19,14 +17,7 @@ interface FeatureCardProps {
 export function FeatureCard({ title, subtitle, artwork, onPress }: FeatureCardProps): ReactElement {
   return (
     <Touchable onPress={onPress} style={styles.button}>
-      <Card variant="tinted">
-        <AdaptiveRow illustration={<Artwork name={artwork} size={48} />}>
-          <Text variant="bodyStrong">{title}</Text>
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        </AdaptiveRow>
-      </Card>
+      <SummaryCard title={title} message={subtitle} artwork={artwork} />
     </Touchable>
   );
 }

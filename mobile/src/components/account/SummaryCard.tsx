@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Artwork } from '@/components/ui/Artwork';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { ArtworkName } from '@/constants/artwork';
 
@@ -16,15 +16,12 @@ interface SummaryCardProps {
 export function SummaryCard({ title, message, artwork }: SummaryCardProps): ReactElement {
   return (
     <Card variant="tinted">
-      <Row gap="md">
-        <Column isFlexible>
-          <Text variant="bodyStrong">{title}</Text>
-          <Text variant="caption" color="textSecondary">
-            {message}
-          </Text>
-        </Column>
-        <Artwork name={artwork} size={48} />
-      </Row>
+      <AdaptiveRow illustration={<Artwork name={artwork} size={48} />}>
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="caption" color="textSecondary">
+          {message}
+        </Text>
+      </AdaptiveRow>
     </Card>
   );
 }

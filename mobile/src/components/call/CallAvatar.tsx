@@ -23,7 +23,9 @@ const PULSE_DURATION_MS = 900;
 
 export function CallAvatar({ user, isPulsing }: CallAvatarProps): ReactElement {
   const styles = useStyles();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  // Large text takes the avatar's space, so that the self view covers none of it.
+  const size = Math.round((height * WINDOW_HEIGHT_RATIO) / fontScale);
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -39,7 +41,7 @@ export function CallAvatar({ user, isPulsing }: CallAvatarProps): ReactElement {
         <View style={[styles.ring, styles.outerRing]} />
         <View style={[styles.ring, styles.innerRing]} />
       </Animated.View>
-      <Avatar user={user} size={Math.round(height * WINDOW_HEIGHT_RATIO)} />
+      <Avatar user={user} size={size} />
     </View>
   );
 }
