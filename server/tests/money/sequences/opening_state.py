@@ -1,4 +1,4 @@
-"""The state machine's first rows, with which most rules apply at once and few runs suffice."""
+"""A sequence's first rows, with which most actions apply at once and few sequences suffice."""
 
 from tests.bookings import helpers as bookings
 from tests.helpers import read_json
