@@ -4,16 +4,26 @@ import hashlib
 import json
 import os
 import shutil
+from contextlib import contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
+
+from sqlalchemy import NullPool, create_engine, func, select
 
 from dev.database import SERVER_DIRECTORY
 from dev.seed.runner import seed_database
 from dev.settings import DATA_DIRECTORY
-from tests.database import delete_all_rows, dump_insert_statements, execute_insert_statements
+from tests.database import (
+    delete_all_rows,
+    dump_insert_statements,
+    execute_insert_statements,
+    get_test_database_name,
+)
 from tests.helpers import START_TIME
 
 SOURCE_DIRECTORY_NAMES = ["app", "dev", "migrations"]
+LOCK_NAME = get_test_database_name("seed_snapshot")
+NO_TIMEOUT = -1
 
 
 def calculate_source_hash():
@@ -35,14 +45,17 @@ def delete_outdated_snapshots():
 
 
 def publish_snapshot(staging_directory):
-    try:
-        staging_directory.rename(SNAPSHOT_DIRECTORY)
-    except OSError:
-        # A server on another port may have published the same snapshot first.
-        if not SNAPSHOT_DIRECTORY.exists():
-            raise
-    else:
-        delete_outdated_snapshots()
+    staging_directory.rename(SNAPSHOT_DIRECTORY)
+    delete_outdated_snapshots()
+
+
+@contextmanager
+def lock_snapshot(database_url):
+    """Make the servers of the other workers wait for the seed, instead of building it too."""
+    # MySQL releases the lock when the connection closes.
+    with create_engine(database_url, poolclass=NullPool).connect() as connection:
+        connection.execute(select(func.get_lock(LOCK_NAME, NO_TIMEOUT)))
+        yield
 
 
 async def create_snapshot(runtime):
@@ -66,8 +79,9 @@ def link_missing_file(source_path, target_path):
 
 async def restore_seed(runtime):
     """Fill the runtime's empty database."""
-    if not SNAPSHOT_DIRECTORY.exists():
-        await create_snapshot(runtime)
+    with lock_snapshot(runtime.engine.url):
+        if not SNAPSHOT_DIRECTORY.exists():
+            await create_snapshot(runtime)
     statements = json.loads((SNAPSHOT_DIRECTORY / "statements.json").read_text())
     execute_insert_statements(runtime.engine, statements)
     shutil.copytree(
