@@ -6,14 +6,15 @@ import { findText, openScreen, openTab, pressButton } from './support/pageAction
 import { findRadio } from './support/requestForm';
 
 const WEEKDAYS = [0, 1, 2, 3, 4];
+const MONDAY_AND_TUESDAY = [0, 1];
 const START_TIMES = ['10:00', '11:30', '14:00', '15:30', '17:00'];
 
-/** 25 students, each with three paid weekly lessons from the week of 1 March. */
-async function createFullTimeTeacher(server) {
-  const rules = WEEKDAYS.map((weekday) => ({ weekday, startMin: 600, endMin: 1080 }));
+/** Five students a day, each with three paid weekly lessons from the week of 1 March. */
+async function createFullyBookedTeacher(server, weekdays) {
+  const rules = weekdays.map((weekday) => ({ weekday, startMin: 600, endMin: 1080 }));
   const teacher = await server.createTeacher({ rules });
   const learners = [];
-  for (const weekday of WEEKDAYS) {
+  for (const weekday of weekdays) {
     for (const time of START_TIMES) {
       const learner = await server.createUser({ name: `Student${learners.length + 1}` });
       const startAt = `2027-03-0${weekday + 1}T${time}:00+07:00`;
@@ -43,7 +44,7 @@ test('a holiday over 50 lessons takes 7 taps, and reaches a learner', async ({
   server,
   openApp,
 }) => {
-  const { teacher, learners } = await createFullTimeTeacher(server);
+  const { teacher, learners } = await createFullyBookedTeacher(server, WEEKDAYS);
   const page = await openApp(teacher);
 
   const tapCount = await countTaps(page, async () => {
@@ -64,7 +65,7 @@ test('a holiday over 50 lessons takes 7 taps, and reaches a learner', async ({
 });
 
 test('a sick day takes 4 taps, and its times stay off sale', async ({ server, openApp }) => {
-  const { teacher, learners } = await createFullTimeTeacher(server);
+  const { teacher, learners } = await createFullyBookedTeacher(server, MONDAY_AND_TUESDAY);
   await server.setTime('2027-03-01T07:30:00+07:00');
   const page = await openApp(teacher);
 
