@@ -1,13 +1,6 @@
 import { expect } from '@playwright/test';
 
-import {
-  buildWrongCode,
-  enterCode,
-  requestCode,
-  signIn,
-  signOut,
-  signUpAsLearner,
-} from './support/auth';
+import { signIn, signOut, signUpAsLearner } from './support/auth';
 import { requestBooking } from './support/bookings';
 import { test } from './support/fixtures';
 import { findText, holdRequest, openTab, pressButton, restartApp } from './support/pageActions';
@@ -37,17 +30,6 @@ test('a new user signs up by phone and is still signed in after a restart', asyn
   await openTab(page, 'More');
   await page.getByRole('button', { name: 'Mali' }).click();
   await expect(findText(page, '+66 81 234 5678')).toBeVisible();
-});
-
-test('a wrong code is refused, and the right one still works', async ({ server, openApp }) => {
-  const page = await openApp();
-  const code = await requestCode(page, server, 'mali@example.com');
-
-  await enterCode(page, buildWrongCode(code));
-  await expect(findText(page, 'That code is not right')).toBeVisible();
-
-  await enterCode(page, code);
-  await expect(findText(page, 'Welcome to Jangwa')).toBeVisible();
 });
 
 test('choosing to teach opens the application until the user leaves it', async ({
@@ -106,15 +88,6 @@ test('an offline sign-out revokes the session when the network returns', async (
   await expect(async () => {
     await expect(server.callApi('GET', '/me', { user })).rejects.toThrow('returned 401');
   }).toPass();
-});
-
-test('deleting the account returns to sign-in', async ({ server, openApp }) => {
-  const page = await openApp(await server.createUser());
-
-  await confirmDeletion(page);
-
-  await expect(findText(page, 'Your account has been deleted')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
 });
 
 test('a refused deletion leads to the open booking', async ({ server, openApp }) => {

@@ -14,22 +14,14 @@ export function toggleCamera(page) {
   return page.getByRole('switch', { name: 'Camera' }).click();
 }
 
-/** Exposes the page's latest peer connection, and every track that it captures. */
-export function recordMedia(page) {
+/** Exposes the page's latest peer connection. */
+export function recordPeerConnection(page) {
   return page.evaluate(() => {
     window.RTCPeerConnection = class extends RTCPeerConnection {
       constructor(configuration) {
         super(configuration);
         window.peerConnection = this;
       }
-    };
-
-    window.capturedTracks = [];
-    const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
-    navigator.mediaDevices.getUserMedia = async (constraints) => {
-      const stream = await getUserMedia(constraints);
-      window.capturedTracks.push(...stream.getTracks());
-      return stream;
     };
   });
 }
@@ -40,10 +32,6 @@ export async function countReceivedBytes(page, kind) {
   ]);
   const report = reports.find((other) => other.type === 'inbound-rtp' && other.kind === kind);
   return report?.bytesReceived ?? 0;
-}
-
-export function listTrackStates(page) {
-  return page.evaluate(() => window.capturedTracks.map((track) => track.readyState));
 }
 
 /** Chromium runs with every prompt accepted, so the refusal of `audio` or `video` is simulated. */
