@@ -10,6 +10,14 @@ const CHROMIUM_COMMANDS = [
   'chromium-browser',
   'google-chrome',
 ];
+// A page is open for a few seconds, so optimising its code and collecting its garbage do not pay.
+const V8_FLAGS = [
+  '--no-opt',
+  '--no-maglev',
+  '--min-semi-space-size=64',
+  '--max-semi-space-size=128',
+  '--initial-old-space-size=256',
+];
 
 function findChromium() {
   const executablePath = process.env.PATH.split(path.delimiter)
@@ -37,7 +45,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   // CI runs other checks on the same cores. A test that needs the retry is reported as flaky.
   retries: process.env.CI ? 1 : 0,
-  workers: 2,
+  workers: 4,
   timeout: 180_000,
   expect: { timeout: STEP_TIMEOUT_MS, toPass: { timeout: STEP_TIMEOUT_MS, intervals: [150] } },
   reporter: 'list',
@@ -54,8 +62,7 @@ export default defineConfig({
     {
       name: 'e2e',
       testMatch: '*.spec.ts',
-      // A page is open for a few seconds, so V8's optimising compilers cost more than they save.
-      use: { launchOptions: buildLaunchOptions('--js-flags=--no-opt --no-maglev') },
+      use: { launchOptions: buildLaunchOptions(`--js-flags=${V8_FLAGS.join(' ')}`) },
     },
     { name: 'screenshots', testMatch: 'screenshots.ts' },
     { name: 'benchmark', testMatch: 'benchmark.ts', workers: 1 },
