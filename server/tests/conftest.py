@@ -1,3 +1,4 @@
+import gc
 from contextlib import ExitStack
 
 import pytest
@@ -17,6 +18,11 @@ from tests.upgrade.helpers import load_upgraded_data
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
+
+
+def pytest_collection_finish():
+    # Otherwise every full garbage collection traverses all the imported modules and test items.
+    gc.freeze()
 
 
 class SharedEngineRuntime(Runtime):
