@@ -1,3 +1,4 @@
+from collections import namedtuple
 from datetime import timedelta
 
 import pytest
@@ -16,15 +17,22 @@ from tests.database import delete_all_rows
 from tests.helpers import get_runtime, parse_bangkok_time, run_transaction, select_rows
 from tests.wallet.helpers import get_reconciliation
 
-SEED_TIMES = [
-    pytest.param("2027-03-01 00:05", id="monday_after_midnight"),
-    pytest.param("2028-12-31 23:59:59", id="sunday_before_new_year"),
+# The weekday decides which of the weekly lessons are still ahead.
+SeedCase = namedtuple("SeedCase", ["time", "escrow_satang", "week_booking_count"])
+SEED_CASES = [
+    pytest.param(SeedCase("2027-03-01 00:05", 4_020_000, 16), id="monday_after_midnight"),
+    pytest.param(SeedCase("2028-12-31 23:59:59", 3_345_000, 17), id="sunday_before_new_year"),
 ]
 
 
-@pytest.fixture(scope="module", params=SEED_TIMES)
-def seeded_client(request, module_client):
-    seed_time = parse_bangkok_time(request.param)
+@pytest.fixture(scope="module", params=SEED_CASES)
+def seed_case(request):
+    return request.param
+
+
+@pytest.fixture(scope="module")
+def seeded_client(seed_case, module_client):
+    seed_time = parse_bangkok_time(seed_case.time)
     runtime = get_runtime(module_client)
     delete_all_rows(runtime.engine)
     properties = MediaProperties(MediaKind.PHOTO, width=1, height=1)
@@ -41,11 +49,21 @@ def list_booking_statuses(client, email):
     return select_rows(client, select(Booking.status).where(is_party, User.email == email))
 
 
-def test_seed_keeps_the_ledger_equation(seeded_client):
+def test_seed_keeps_the_ledger_equation(seeded_client, seed_case):
     reconciliation = get_reconciliation(seeded_client)
 
-    assert reconciliation.escrow_satang > 0
+    assert reconciliation.escrow_satang == seed_case.escrow_satang
     assert reconciliation.is_balanced
+
+
+@pytest.mark.parametrize(
+    ("email", "missing_statuses"),
+    [("learner@example.com", {"arrived", "teaching"}), ("teacher@example.com", {"arrived"})],
+)
+def test_login_has_a_booking_in_every_other_status(seeded_client, email, missing_statuses):
+    statuses = list_booking_statuses(seeded_client, email)
+
+    assert set(statuses) == set(BookingStatus) - missing_statuses
 
 
 def test_learner_login_has_one_lesson_in_progress(seeded_client):
@@ -67,7 +85,7 @@ def test_learner_login_has_a_term_for_each_child(seeded_client):
     assert dict(select_rows(seeded_client, statement)) == {"Mint": 4, "Tae": 12}
 
 
-def test_teacher_login_has_a_full_week(seeded_client):
+def test_teacher_login_has_a_full_week(seeded_client, seed_case):
     now = get_runtime(seeded_client).integrations.clock.get_time()
     statement = select(Booking.id).where(
         Booking.teacher_id == User.id,
@@ -75,7 +93,7 @@ def test_teacher_login_has_a_full_week(seeded_client):
         Booking.start_at.between(now, now + timedelta(weeks=1)),
     )
 
-    assert len(select_rows(seeded_client, statement)) >= 14
+    assert len(select_rows(seeded_client, statement)) == seed_case.week_booking_count
 
 
 def test_every_seeded_request_is_for_a_free_slot(seeded_client):
