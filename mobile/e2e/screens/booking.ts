@@ -1,5 +1,5 @@
-import { chooseBookingMenuItem } from '../support/bookings';
-import { findText, openScreen, openTab, pressButton } from '../support/pageActions';
+import { chooseBookingMenuItem, createPaidBooking, requestBooking } from '../support/bookings';
+import { findText, openScreen, openTab, pressButton, restartApp } from '../support/pageActions';
 import type { ScreenCase } from '../support/screenCases';
 
 function matchStatus(status) {
@@ -85,6 +85,28 @@ export const screenCases: ScreenCase[] = [
     'series-request',
     (booking) => booking.status === 'requested' && isSeriesLesson(booking),
   ),
+  {
+    name: 'learner-teacher-absent',
+    account: 'newLearner',
+    async open(page, { server, user }) {
+      await createPaidBooking(server, { learner: user, teacher: await server.createTeacher() });
+      await server.setTime('2027-03-01T10:30:00+07:00');
+      await restartApp(page);
+      await openFirstMatch(page, { server, user }, matchStatus('paid'));
+    },
+  },
+  {
+    name: 'learner-counter-proposal',
+    account: 'newLearner',
+    async open(page, { server, user }) {
+      const teacher = await server.createTeacher();
+      const { id } = await requestBooking(server, { learner: user, teacher });
+      const body = { newStartAt: '2027-03-01T12:00:00+07:00' };
+      await server.callApi('POST', `/bookings/${id}/reschedules`, { user: teacher, body });
+      await restartApp(page);
+      await openScreen(page, 'BookingDetail', { bookingId: id });
+    },
+  },
   buildDetailCase('learner', 'completed', matchAction('review')),
   buildDetailCase('learner', 'reviewed', matchAction('edit_review')),
   {

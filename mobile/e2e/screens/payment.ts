@@ -22,6 +22,7 @@ async function openExpiredQr(page, context) {
 async function openOverdueHome(page, { server, user }) {
   await createAcceptedBooking(server, { learner: user, teacher: await server.createTeacher() });
   await server.setTime(TIME_AFTER_EXPIRY);
+  await server.callApi('POST', '/testing/jobs');
   await restartApp(page);
   await findText(page, /Still free, not held/).waitFor();
 }

@@ -22,6 +22,9 @@ interface BookingSheetProps {
 
 /** The one sheet that is open over a booking's detail. */
 export function BookingSheet({ name, booking, onOpen, onClose }: BookingSheetProps): ReactElement {
+  // Until a series is confirmed, its lessons are one request.
+  const requestedSeries = booking.expiresAt === null ? null : booking.series;
+  const cancelledIds = requestedSeries?.lessons.map(({ id }) => id) ?? [booking.id];
   switch (name) {
     case 'menu':
       return <BookingMenuSheet booking={booking} onSelect={onOpen} onClose={onClose} />;
@@ -37,7 +40,7 @@ export function BookingSheet({ name, booking, onOpen, onClose }: BookingSheetPro
       return <CancellationSheet booking={booking} onClose={onClose} />;
     case 'cancelSeries':
       return (
-        <CancelLessonsSheet booking={booking} initialBookingIds={[booking.id]} onClose={onClose} />
+        <CancelLessonsSheet booking={booking} initialBookingIds={cancelledIds} onClose={onClose} />
       );
   }
 }

@@ -23,6 +23,7 @@ export function ClosingReasonField({
   return (
     <SheetTextField
       label={t('booking.reason.label')}
+      placeholder={t('booking.reason.placeholder')}
       hint={t('booking.reason.hint', { name: getFirstName(reader) })}
       error={value.length > limit ? t('common.tooLong', { limit }) : undefined}
       characterLimit={limit}

@@ -74,9 +74,7 @@ export function ProposalCard({ booking, proposal }: ProposalCardProps): ReactEle
           isWrapping
           style={styles.times}
         >
-          <Text color="textSecondary" style={styles.oldTime}>
-            {oldTime}
-          </Text>
+          <Text color="textSecondary">{oldTime}</Text>
           <Icon name="arrow-forward" size={16} color="textSecondary" />
           <Text variant="bodyStrong" color="accentText">
             {newTime}
@@ -111,5 +109,4 @@ export function ProposalCard({ booking, proposal }: ProposalCardProps): ReactEle
 
 const styles = StyleSheet.create({
   times: { columnGap: SPACING.sm },
-  oldTime: { textDecorationLine: 'line-through' },
 });

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { BookingStatus, RegularTeacher } from '@/api/generated';
+import type { RegularTeacher } from '@/api/generated';
 import { BookAgainButton } from '@/components/booking/BookAgainButton';
-import { BookingStatusBadge } from '@/components/booking/BookingStatusBadge';
 import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -27,7 +27,7 @@ interface RegularTeacherCardProps {
   width: number;
 }
 
-const IN_PROGRESS_STATUSES: BookingStatus[] = ['travelling', 'arrived', 'teaching'];
+const IN_PROGRESS_STATUSES = ['travelling', 'arrived', 'teaching'] as const;
 
 function LessonSummary({ item }: Pick<RegularTeacherCardProps, 'item'>): ReactElement {
   const { booking, remainingCount } = item;
@@ -108,9 +108,11 @@ function CardAction({ item }: Pick<RegularTeacherCardProps, 'item'>): ReactEleme
 
 export function RegularTeacherCard({ item, width }: RegularTeacherCardProps): ReactElement {
   const { booking } = item;
+  const { t } = useTranslation();
+  const name = useFormatters().getFirstName(booking.teacher);
   const navigation = useNavigation();
-  const isInProgress = IN_PROGRESS_STATUSES.includes(booking.status);
-  const routeName = booking.seriesLength > 1 && !isInProgress ? 'Series' : 'BookingDetail';
+  const liveStatus = IN_PROGRESS_STATUSES.find((status) => status === booking.status);
+  const routeName = booking.seriesLength > 1 && !liveStatus ? 'Series' : 'BookingDetail';
   return (
     <Card style={[styles.card, { width }]}>
       <Touchable
@@ -119,7 +121,15 @@ export function RegularTeacherCard({ item, width }: RegularTeacherCardProps): Re
       >
         <LessonSummary item={item} />
         <Column style={styles.status}>
-          {isInProgress ? <BookingStatusBadge booking={booking} /> : <PracticeLine item={item} />}
+          {liveStatus ? (
+            <Notice
+              tone="accent"
+              icon="radio-outline"
+              message={t(`booking.headlines.learner.${liveStatus}`, { name })}
+            />
+          ) : (
+            <PracticeLine item={item} />
+          )}
         </Column>
       </Touchable>
       <CardAction item={item} />

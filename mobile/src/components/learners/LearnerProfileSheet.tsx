@@ -41,6 +41,8 @@ interface LevelChipsProps {
   onChange: (level: LearnerLevel) => void;
 }
 
+const EXAMPLE_AGE = 8;
+
 function LevelChips({ value, onChange }: LevelChipsProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -134,12 +136,13 @@ export function LearnerProfileSheet({
       footer={footer}
       onClose={onClose}
     >
-      <Column gap="sm">
+      <Column gap="lg">
         <ErrorNotice error={saveMutation.error ?? deleteMutation.error} />
         <FormTextField
           control={control}
           name="name"
           label={t('learners.nickname')}
+          placeholder={t('learners.nicknamePlaceholder')}
           autoCapitalize="words"
           autoCorrect={false}
           characterLimit={MAX_NICKNAME_LENGTH}
@@ -149,6 +152,9 @@ export function LearnerProfileSheet({
           control={control}
           name="birthYear"
           label={t('learners.birthYear')}
+          placeholder={t('learners.birthYearPlaceholder', {
+            year: formatYear(currentYear - EXAMPLE_AGE),
+          })}
           inputMode="numeric"
           rules={{ validate: validateBirthYear }}
         />

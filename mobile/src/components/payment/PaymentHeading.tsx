@@ -26,10 +26,9 @@ export function PaymentHeading({ payment, amountSatang }: PaymentHeadingProps): 
     }
     const count = payment.bookings.length;
     const time = formatDateTime(firstLesson.startAt);
-    return joinDetails(
-      formatLessonTitle(firstLesson.subject, firstLesson.teacher),
-      count === 1 ? time : t('payment.series', { count, time }),
-    );
+    const title = formatLessonTitle(firstLesson.subject, firstLesson.teacher);
+    if (count === 1) return joinDetails(title, time);
+    return `${title}\n${t('payment.series', { count, time })}`;
   }
 
   return (

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { LearnerChip } from '@/components/learners/LearnerChip';
 import { LearnerProfileSheet } from '@/components/learners/LearnerProfileSheet';
@@ -10,6 +11,7 @@ import { SectionHeader } from '@/components/ui/SectionLabel';
 import { Row } from '@/components/ui/Stack';
 import { Stepper } from '@/components/ui/Stepper';
 import { MAX_LEARNER_PROFILE_COUNT } from '@/constants/learnerProfiles';
+import { SPACING } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useLearnerProfilesQuery } from '@/hooks/learners/useLearnerProfiles';
 import { useFormatters } from '@/hooks/ui/useFormatters';
@@ -51,7 +53,7 @@ function LearnerChips({ draft, onChange }: RequestFieldProps): ReactElement {
   } as const;
 
   return (
-    <Row gap="sm" isWrapping>
+    <Row gap="sm" isWrapping style={styles.chips}>
       <LearnerChip
         person={user}
         label={t('request.self')}
@@ -108,3 +110,7 @@ export function LearnerFields(props: RequestFieldProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { marginBottom: SPACING.sm },
+});

@@ -30,5 +30,5 @@ export function MessageField({ teacher, draft, onChange }: RequestFieldProps): R
 }
 
 const styles = StyleSheet.create({
-  field: { marginTop: SPACING.xl },
+  field: { marginTop: SPACING.xl, marginBottom: SPACING.sm },
 });

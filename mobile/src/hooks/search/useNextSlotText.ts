@@ -27,7 +27,8 @@ export function useShortSlotText(startAt: string | undefined): string | null {
   const date = getBangkokDate(startAt);
   const day =
     date === today ? t('common.dates.today') : formatDate(date, getDayFormat(date, today));
-  return `${day} ${formatTime(startAt)}`;
+  // A no-break space keeps the time with its day.
+  return `${day}\u00a0${formatTime(startAt)}`;
 }
 
 /** Returns "Free today 16:00" or "Free Sun 10:00", or null for a cached slot that has passed. */

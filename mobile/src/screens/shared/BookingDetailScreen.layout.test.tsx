@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildBooking, buildIncomingRequest, buildJob, buildSeries } from '@test/fixtures/bookings';
 import { MINT } from '@test/fixtures/learnerProfiles';
+import { buildSeriesDetail } from '@test/fixtures/series';
 import { buildTranslation } from '@test/fixtures/translations';
 import { listRequests, mockApi } from '@test/mockApi';
 import { renderBookingDetail } from '@test/renderBookingDetail';
@@ -82,6 +83,18 @@ describe('a request, for the teacher', () => {
       reason: 'On tour',
     });
   });
+});
+
+it('offers to cancel every lesson of a requested series', async () => {
+  const request = { status: 'requested', expiresAt: '2027-02-27T02:00:00Z', series: buildSeries() };
+  mockApi.onGet('/bookings/booking-1/series').reply(200, buildSeriesDetail());
+  await renderBookingDetail(
+    buildBooking({ ...request, allowedActions: ['cancel', 'cancel_series'] }),
+  );
+
+  await pressButton('Cancel booking');
+
+  expect(await screen.findByRole('button', { name: 'Cancel 2 lessons' })).toBeEnabled();
 });
 
 it('shows the reason of a cancellation', async () => {
