@@ -40,8 +40,11 @@ export function CoveredLessonsSheet({
   const [keptIds, setKeptIds] = useState<string[]>([]);
   const [reviewedIds, setReviewedIds] = useState<string[] | null>(null);
   const [message, setMessage] = useState('');
+  // Grows only after a refusal: a row that arrived just before a tap would be cancelled unseen.
+  const [listedIds, setListedIds] = useState<string[] | null>(null);
+  if (lessonsQuery.data && !listedIds) setListedIds(lessonsQuery.data.map(({ id }) => id));
 
-  const lessons = lessonsQuery.data ?? [];
+  const lessons = lessonsQuery.data?.filter(({ id }) => listedIds?.includes(id)) ?? [];
   const lessonIds = lessons.map(({ id }) => id);
   const tickedLessons = lessons.filter(({ id }) => !keptIds.includes(id));
   const count = tickedLessons.length;
@@ -66,7 +69,7 @@ export function CoveredLessonsSheet({
   function handleError(error: Error): void {
     if (!hasUnreviewedLessons(error)) return;
     setReviewedIds(lessonIds);
-    void lessonsQuery.refetch();
+    void lessonsQuery.refetch().then(() => setListedIds(null));
   }
 
   function handleConfirm(): void {
@@ -132,6 +135,8 @@ export function CoveredLessonsSheet({
               {refundSatang > 0
                 ? t('availability.covered.refund', { amount: formatBaht(refundSatang) })
                 : t('availability.covered.noRefund')}
+              {tickedLessons.some(({ seriesLength }) => seriesLength > 1) &&
+                ` ${t('availability.covered.otherWeeksStay')}`}
             </Text>
           </>
         )}

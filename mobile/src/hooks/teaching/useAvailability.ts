@@ -93,12 +93,10 @@ async function cacheAvailability(
   void queryClient.invalidateQueries({ queryKey: TEACHER_KEYS.all });
 }
 
-/** Changes only on `refetch`: a row that arrived just before a tap would be cancelled unseen. */
 export function useCoveredLessonsQuery(change: HoursChange): UseQueryResult<BookingListItem[]> {
   return useQuery({
-    queryKey: ['coveredLessons', useId()],
+    queryKey: ['bookings', 'covered', useId()],
     queryFn: () => fetchCoveredLessons(change),
-    staleTime: 'static',
     gcTime: 0,
   });
 }

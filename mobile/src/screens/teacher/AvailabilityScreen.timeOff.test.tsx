@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { emitDataChange, openSocket } from '@test/FakeWebSocket';
 import { buildIncomingRequest, buildJob } from '@test/fixtures/bookings';
 import { TEACHER } from '@test/fixtures/users';
 import { listRequests, mockApi, replyWithError } from '@test/mockApi';
@@ -100,6 +101,26 @@ it('shows a lesson booked meanwhile first, and keeps the message', async () => {
   expect(screen.getByText(/^Your bookings just changed/)).toBeOnTheScreen();
   expect(screen.getAllByRole('checkbox')[0]).toHaveTextContent(/Hana.*New/);
   expect(screen.getByDisplayValue('I have a fever')).toBeOnTheScreen();
+});
+
+it('drops a lesson that its learner cancels meanwhile', async () => {
+  await reviewToday();
+  await openSocket();
+  mockCoveredLessons([HANA_LESSON]);
+
+  await emitDataChange('bookings');
+
+  expect(await screen.findByText('Take time off and cancel 1 lesson')).toBeOnTheScreen();
+});
+
+it('does not tick a lesson that is booked meanwhile', async () => {
+  await reviewToday([HANA_LESSON]);
+  await openSocket();
+  mockCoveredLessons([LEO_LESSON]);
+
+  await emitDataChange('bookings');
+
+  expect(await screen.findByText('Save without cancelling')).toBeOnTheScreen();
 });
 
 it('refuses a message over the limit', async () => {
