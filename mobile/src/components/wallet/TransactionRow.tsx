@@ -43,6 +43,8 @@ export function TransactionRow({ transaction, onPress }: TransactionRowProps): R
   const { reason, cashSatang, booking, withdrawal, createdAt } = transaction;
   const amountSatang = transaction.amountSatang - cashSatang;
   const isCredit = amountSatang > 0;
+  const postingDate = getBangkokDate(createdAt);
+  const lessonDate = booking && getBangkokDate(booking.startAt);
   const details = joinDetails(
     booking && formatLessonTitle(booking.subject, booking.otherUser),
     cashSatang > 0 && t('wallet.inCash', { amount: formatBaht(cashSatang) }),
@@ -52,7 +54,7 @@ export function TransactionRow({ transaction, onPress }: TransactionRowProps): R
         digits: withdrawal.accountLastDigits,
       }),
     withdrawal && !isCredit && t(`wallet.withdrawal.states.${withdrawal.state}`),
-    formatDate(getBangkokDate(createdAt), 'dayMonth'),
+    formatDate(postingDate, 'dayMonth'),
   );
 
   function getTitle(): string {
@@ -73,6 +75,11 @@ export function TransactionRow({ transaction, onPress }: TransactionRowProps): R
       <Text variant="caption" color="textSecondary">
         {details}
       </Text>
+      {lessonDate && lessonDate !== postingDate && (
+        <Text variant="caption" color="textSecondary">
+          {t('wallet.lessonDate', { date: formatDate(lessonDate, 'dayMonth') })}
+        </Text>
+      )}
     </AmountRow>
   );
 

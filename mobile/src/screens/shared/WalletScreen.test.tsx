@@ -70,6 +70,7 @@ it('says what a transaction was for', async () => {
   await renderWallet({ transactions: [buildTransaction()] });
 
   expect(await screen.findByText('Piano with Ploy · 20 Feb')).toBeOnTheScreen();
+  expect(screen.getByText('For the lesson on 1 Mar')).toBeOnTheScreen();
   expect(screen.getByText('+฿600.00')).toBeOnTheScreen();
 });
 
