@@ -33,6 +33,10 @@ export function isDayOff({ blockedWindows }: WeekDay): boolean {
   return blockedWindows.some(({ startMin, endMin }) => endMin - startMin === MINUTES_PER_DAY);
 }
 
+export function isDayEmpty({ workingWindows, blockedWindows, lessons }: WeekDay): boolean {
+  return workingWindows.length + blockedWindows.length + lessons.length === 0;
+}
+
 /** Returns the whole hours that contain everything on `days`. */
 export function getVisibleWindow(days: WeekDay[]): TimeWindow {
   const windows = days.flatMap((day) => [

@@ -17,7 +17,9 @@ import {
   getWeekStart,
 } from '@/utils/dates';
 import type { TimeWindow } from '@/utils/timeWindows';
+import { isDayEmpty } from '@/utils/weekLayout';
 
+import { EmptyWeek } from './EmptyWeek';
 import { WeekGrid, WeekGridSkeleton } from './WeekGrid';
 import { WeekHeader } from './WeekHeader';
 import { WeekList } from './WeekList';
@@ -57,15 +59,19 @@ export function WeekView(): ReactElement {
       />
       <WeekSwipe onMove={moveByWeeks}>
         <QueryContent query={weekQuery} skeleton={isList ? undefined : <WeekGridSkeleton />}>
-          {({ days }) => (
-            <WeekLayout
-              days={days}
-              now={now}
-              refreshControl={<RefreshControl {...refreshProps} />}
-              onBlock={(initialOverride) => setDraft({ initialOverride })}
-              onEditTimeOff={editTimeOff}
-            />
-          )}
+          {({ days }) =>
+            days.every(isDayEmpty) ? (
+              <EmptyWeek />
+            ) : (
+              <WeekLayout
+                days={days}
+                now={now}
+                refreshControl={<RefreshControl {...refreshProps} />}
+                onBlock={(initialOverride) => setDraft({ initialOverride })}
+                onEditTimeOff={editTimeOff}
+              />
+            )
+          }
         </QueryContent>
       </WeekSwipe>
       {draft && <OverrideSheet {...draft} onClose={() => setDraft(null)} />}

@@ -43,6 +43,17 @@ it('opens a lesson', async () => {
   });
 });
 
+it('leads from a week without hours to the editor', async () => {
+  const days = buildWeek().days.map((day) => ({ ...day, workingWindows: [] }));
+  mockApi.onGet('/me/week').reply(200, { days });
+  await renderScreen(BookingsScreen, { user: TEACHER });
+  await pressControl('radio', 'Week');
+
+  await pressButton('Set your hours');
+
+  expect(getLastNavigation().params).toEqual({ screen: 'Availability' });
+});
+
 it('marks the present moment once', async () => {
   await renderWeek();
 
