@@ -55,14 +55,14 @@ function CoveredLessonRow({
     <Touchable role="checkbox" aria-checked={!isKept} onPress={onToggle}>
       <ListRow
         leading={
-          <>
+          <Row gap="md">
             <Icon
               name={isKept ? 'square-outline' : 'checkbox'}
               size={24}
               color={isKept ? 'textSecondary' : 'accentText'}
             />
             <Avatar user={attendee} size={36} />
-          </>
+          </Row>
         }
         title={joinDetails(getDisplayName(attendee), t(`common.subjects.${lesson.subject}`))}
         subtitle={formatDateTime(lesson.startAt)}

@@ -28,8 +28,9 @@ interface DateRangeCalendarProps {
   onChange: (range: DateRange) => void;
 }
 
-// Seven columns have no room for larger names.
+// Seven columns have no room for larger text.
 const MAX_WEEKDAY_FONT_SCALE = 1.2;
+const MAX_DAY_FONT_SCALE = 1.5;
 
 /** One tap picks a day, and a second the last day. The platform's pickers select no range. */
 export function DateRangeCalendar({
@@ -72,7 +73,11 @@ export function DateRangeCalendar({
         ]}
       >
         <View collapsable={false} style={[styles.day, isEndpoint && styles.endpoint]}>
-          <Text variant="bodyStrong" color={isEndpoint ? 'background' : 'text'}>
+          <Text
+            variant="bodyStrong"
+            color={isEndpoint ? 'background' : 'text'}
+            maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+          >
             {parseCalendarDate(date).date()}
           </Text>
         </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { NotificationBell } from '@/components/notifications/NotificationBell';
+import { MAX_HEADER_FONT_SCALE } from '@/components/ui/Header';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
@@ -19,7 +20,7 @@ export function DashboardHeader(): ReactElement {
   return (
     <Row gap="md" style={styles.header}>
       <Column isFlexible>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {formatDate(today, 'long')}
         </Text>
         <Text role="heading" variant="title" numberOfLines={2}>

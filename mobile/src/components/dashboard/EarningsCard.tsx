@@ -13,6 +13,7 @@ import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useIsWindowNarrow } from '@/hooks/ui/useIsWindowNarrow';
 
 import { CompactEarningsChart } from './EarningsChart';
 import { EarningsTotals } from './EarningsTotals';
@@ -24,6 +25,7 @@ export function EarningsSkeleton(): ReactElement {
 export function EarningsCard({ query }: { query: UseQueryResult<EarningsSummary> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsWindowNarrow();
   const { data: earnings, isError, refetch } = query;
 
   if (!earnings && isError) {
@@ -43,10 +45,12 @@ export function EarningsCard({ query }: { query: UseQueryResult<EarningsSummary>
     >
       <Card variant="totals" style={styles.card}>
         <EarningsTotals earnings={earnings}>
-          <Row gap="xs" style={styles.chart}>
-            <CompactEarningsChart periods={earnings.days} />
-            <Icon name="chevron-forward" size={16} color="onDarkSecondary" />
-          </Row>
+          {!isNarrow && (
+            <Row gap="xs" style={styles.chart}>
+              <CompactEarningsChart periods={earnings.days} />
+              <Icon name="chevron-forward" size={16} color="onDarkSecondary" />
+            </Row>
+          )}
         </EarningsTotals>
       </Card>
     </Touchable>

@@ -4,6 +4,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { MAX_HEADER_FONT_SCALE } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
@@ -37,6 +38,7 @@ export function DarkScreen({ title, action, onClose, children }: DarkScreenProps
             aria-live="polite"
             variant="bodyStrong"
             isCentered
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             style={styles.title}
           >
             {title}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useIsWindowNarrow } from '@/hooks/ui/useIsWindowNarrow';
 import type { GalleryItem } from '@/utils/media';
 
 import { MediaGrid } from './MediaGrid';
@@ -14,7 +15,7 @@ interface MediaGalleryProps<Item> {
   items: Item[];
   /** Limits the thumbnails. The viewer still pages through all of `items`. */
   visibleCount?: number;
-  /** With captions there are two wide columns instead of three square ones. */
+  /** With captions the thumbnails are wide, and fewer to a row. */
   renderCaption?: (item: Item) => ReactElement;
 }
 
@@ -26,9 +27,10 @@ export function MediaGallery<Item extends GalleryItem>({
 }: MediaGalleryProps<Item>): ReactElement {
   const { getItemLabel } = useFormatters();
   const navigation = useNavigation();
+  const captionedColumnCount = useIsWindowNarrow() ? 1 : 2;
 
   return (
-    <MediaGrid columnCount={renderCaption ? 2 : 3}>
+    <MediaGrid columnCount={renderCaption ? captionedColumnCount : 3}>
       {items.slice(0, visibleCount).map((item, index) => (
         <Fragment key={item.media.fileKey}>
           <Touchable

@@ -2,7 +2,7 @@ import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 // By column count. Three cells of exactly a third can overflow the row and wrap.
-const CELL_WIDTHS = { 2: '50%', 3: '33.3%' } as const;
+const CELL_WIDTHS = { 1: '100%', 2: '50%', 3: '33.3%' } as const;
 
 interface MediaGridProps extends PropsWithChildren {
   columnCount: keyof typeof CELL_WIDTHS;

@@ -8,7 +8,7 @@ import type { LessonNoteDetail, MediaView } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { ErrorNotice, Notice } from '@/components/ui/Notice';
+import { ErrorNotice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { MAX_NOTE_ATTACHMENT_COUNT, MAX_NOTE_TEXT_LENGTH } from '@/constants/limits';
@@ -89,7 +89,7 @@ export function LessonNoteForm({
   return (
     <>
       <ScrollContent gap="lg">
-        <Notice tone="accent" icon="language" message={t('notes.editor.translationHint')} />
+        <Text color="textSecondary">{t('notes.editor.translationHint')}</Text>
         <FormTextField
           control={control}
           name="coveredText"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { PaymentMethod } from '@/api/generated';
 import { LocationField } from '@/components/map/LocationField';
@@ -14,6 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { PAYMENT_METHOD_ICONS } from '@/constants/paymentMethods';
 import { SUBJECT_ARTWORK, SUBJECTS } from '@/constants/subjects';
 import { MAX_TRAVEL_RADIUS_KM } from '@/constants/teacherProfile';
+import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { toggleItem } from '@/utils/arrays';
 import type { TeacherFormValues } from '@/utils/teacherForm';
@@ -68,7 +70,7 @@ function AreaFields(): ReactElement {
   return (
     <>
       <SectionHeader title={t('application.area.title')} />
-      <Column gap="sm">
+      <Column gap="sm" style={styles.location}>
         <LocationField
           value={locationField.value}
           getArea={(center) => (center ? { center, radiusKm: radiusField.value } : undefined)}
@@ -77,8 +79,8 @@ function AreaFields(): ReactElement {
         <Text variant="caption" color="textSecondary">
           {t('application.area.privacy')}
         </Text>
+        <FieldError message={fieldState.error?.message} />
       </Column>
-      <FieldError message={fieldState.error?.message} />
       <Slider
         label={t('application.area.radius')}
         value={radiusField.value}
@@ -132,3 +134,7 @@ export function OfferFields({ offeredMethods }: OfferFieldsProps): ReactElement 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  location: { marginBottom: SPACING.md },
+});

@@ -36,10 +36,10 @@ export function AmountRow({
           <Text variant="bodyStrong" color={amountColor}>
             {amount}
           </Text>
+          {trailing}
         </Row>
         {children}
       </AdaptiveRow>
-      {trailing}
     </Row>
   );
 }

@@ -19,7 +19,7 @@ export function SpendableCard({ amountSatang, onWithdrawAll }: SpendableCardProp
   return (
     <Card variant="tinted">
       <Row gap="sm" isWrapping style={styles.row}>
-        <Column accessible>
+        <Column accessible style={styles.amount}>
           <Text variant="caption" color="textSecondary">
             {t('wallet.withdraw.available')}
           </Text>
@@ -33,4 +33,5 @@ export function SpendableCard({ amountSatang, onWithdrawAll }: SpendableCardProp
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'space-between' },
+  amount: { maxWidth: '100%' },
 });

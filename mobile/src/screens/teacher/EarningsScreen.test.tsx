@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { EARNINGS } from '@test/fixtures/agenda';
 import { TEACHER } from '@test/fixtures/users';
@@ -9,7 +10,8 @@ import { pressButton, pressControl } from '@test/userActions';
 
 import { EarningsScreen } from './EarningsScreen';
 
-function renderEarnings() {
+function renderEarnings({ fontScale = 1 } = {}) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), width: 390, fontScale } });
   mockApi.onGet('/me/earnings').reply(200, EARNINGS);
   return renderScreen(EarningsScreen, { user: TEACHER });
 }
@@ -22,6 +24,12 @@ it('switches the chart to months', async () => {
   await pressControl('radio', 'By month');
 
   expect(screen.getByLabelText('February 2027 · ฿12,825')).toBeOnTheScreen();
+});
+
+it('lists whole amounts instead of bars at a large text size', async () => {
+  await renderEarnings({ fontScale: 2 });
+
+  expect(await screen.findByText('฿675')).toBeOnTheScreen();
 });
 
 it.each(['Wallet', 'Statements'])('opens %s', async (name) => {

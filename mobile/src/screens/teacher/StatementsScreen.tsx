@@ -27,17 +27,19 @@ export function StatementsScreen(): ReactElement {
   return (
     <Screen>
       <Header title={t('wallet.statement.title')} />
-      <Row role="radiogroup" gap="sm" isWrapping style={styles.years}>
-        {years.map((year) => (
-          <Chip
-            key={year}
-            role="radio"
-            label={formatYear(year)}
-            isSelected={year === selectedYear}
-            onPress={() => setSelectedYear(year)}
-          />
-        ))}
-      </Row>
+      {years.length > 1 && (
+        <Row role="radiogroup" gap="sm" isWrapping style={styles.years}>
+          {years.map((year) => (
+            <Chip
+              key={year}
+              role="radio"
+              label={formatYear(year)}
+              isSelected={year === selectedYear}
+              onPress={() => setSelectedYear(year)}
+            />
+          ))}
+        </Row>
+      )}
       <YearStatement key={selectedYear} year={selectedYear} />
     </Screen>
   );
