@@ -92,7 +92,7 @@ export function CoveredLessonsSheet({
             : t('availability.covered.confirmKeep')
         }
         disabled={!lessonsQuery.data || isMessageTooLong}
-        isLoading={saveMutation.isPending || lessonsQuery.isRefetching}
+        isLoading={saveMutation.isPending || (saveMutation.isError && lessonsQuery.isRefetching)}
         onPress={handleConfirm}
       />
     </>
