@@ -45,11 +45,12 @@ export async function waitForSave(page, action) {
 
 /** Waits until the images have loaded and two consecutive frames are identical. */
 export async function waitForStableFrame(page) {
-  await page.waitForFunction(
-    () =>
-      document.fonts.status === 'loaded' &&
-      [...document.images].every((image) => image.complete || image.loading === 'lazy'),
-  );
+  await page.waitForFunction(() => {
+    const images = [...document.images];
+    // A lazy image outside the viewport would never complete.
+    for (const image of images) image.loading = 'eager';
+    return document.fonts.status === 'loaded' && images.every((image) => image.complete);
+  });
   let previousFrame = Buffer.alloc(0);
   await expect(async () => {
     const frame = await page.screenshot({
