@@ -73,6 +73,7 @@ const CASE_NAMES_BY_ROUTE = {
   Student: ['students/page'],
   StudentNotes: ['students/notes'],
   Students: ['students/list'],
+  Tabs: ['account/consent'],
   TeacherApplication: ['application/about'],
   TeacherProfile: ['teacher/profile'],
   TeacherProfileEditor: ['profileEditor/form', 'profileEditor/location-picker'],
@@ -86,6 +87,7 @@ const CASE_NAMES_BY_ROUTE = {
 
 // These leave an overlay open, or change the account or the clock, so no case can follow them.
 const ISOLATED_CASE_NAMES = [
+  'account/consent',
   'account/sign-up',
   'availability/weekday-sheet',
   'call/calling',
@@ -96,6 +98,8 @@ const ISOLATED_CASE_NAMES = [
 
 // This screen replaces the navigator, so it has no route.
 const UPDATE_SCREEN_NAME = 'UpdateRequired';
+// This screen replaces the tabs, within their route.
+const CONSENT_SCREEN_NAME = 'Consent';
 
 /** Starting the app takes longer than a check, so the cases of one account share a phone. */
 function groupCasesByPhone() {
@@ -115,7 +119,8 @@ test('every screen has an accessibility case', () => {
   const routeNames = readdirSync(SCREEN_DIRECTORY, { recursive: true })
     .filter((filePath) => filePath.endsWith('Screen.tsx'))
     .map((filePath) => path.basename(filePath, 'Screen.tsx'))
-    .filter((name) => name !== UPDATE_SCREEN_NAME);
+    .filter((name) => name !== UPDATE_SCREEN_NAME)
+    .map((name) => (name === CONSENT_SCREEN_NAME ? 'Tabs' : name));
 
   expect(Object.keys(CASE_NAMES_BY_ROUTE).sort()).toEqual(routeNames.sort());
 });
