@@ -25,7 +25,7 @@ export function BookingChangeButtons({
 }: BookingChangeButtonsProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  if (booking.viewerRole !== 'learner' || !isActionAllowed(booking, 'cancel')) return null;
+  if (!isActionAllowed(booking, 'cancel')) return null;
   // Until a series is confirmed, its lessons are one request.
   const isSeriesRequest = booking.expiresAt !== null && isActionAllowed(booking, 'cancel_series');
   return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BookingTab } from '@/api/generated';
+import { MAX_HEADER_FONT_SCALE } from '@/components/ui/Header';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -33,6 +34,7 @@ export function BookingTabs({ selectedTab, onSelect }: BookingTabsProps): ReactE
             color={tab === selectedTab ? 'text' : 'textSecondary'}
             isCentered
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             adjustsFontSizeToFit
           >
             {t(`booking.list.tabs.${tab}`)}
@@ -46,7 +48,8 @@ export function BookingTabs({ selectedTab, onSelect }: BookingTabsProps): ReactE
 const useStyles = createThemedStyles((colors) => ({
   tabs: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.xs,

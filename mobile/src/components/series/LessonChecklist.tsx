@@ -29,7 +29,7 @@ function CheckRow({ isChecked, onPress, ...rowProps }: CheckRowProps): ReactElem
   );
   return (
     <Touchable role="checkbox" aria-checked={isChecked} onPress={onPress}>
-      <ListRow {...rowProps} leading={indicator} />
+      <ListRow {...rowProps} indicator={indicator} />
     </Touchable>
   );
 }

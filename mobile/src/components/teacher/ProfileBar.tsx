@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TeacherDetail } from '@/api/generated';
 import { UserSafetySheet } from '@/components/safety/UserSafetySheet';
-import { BackButton } from '@/components/ui/Header';
+import { BackButton, MAX_HEADER_FONT_SCALE } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -60,7 +60,7 @@ export function ProfileBar({ teacher, hasTitle, hasActions }: ProfileBarProps): 
       <BackButton variant="filled" />
       <Column isFlexible>
         {teacher && hasTitle && (
-          <Text variant="heading" numberOfLines={1}>
+          <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {getDisplayName(teacher)}
           </Text>
         )}

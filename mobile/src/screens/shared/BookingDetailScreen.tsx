@@ -60,15 +60,24 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
           <Fragment key={booking.id}>
             <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
               <BookingOverview booking={booking} />
-              {hasTeachingStarted(booking) && <LessonNoteSection bookingId={booking.id} />}
-              {booking.viewerRole === 'learner' && <BookingProgress booking={booking} />}
-              <LessonDetails booking={booking} />
-              {booking.viewerRole === 'teacher' && <BookingProgress booking={booking} />}
-              {booking.viewerRole === 'teacher' && <StudentSection booking={booking} />}
-              {booking.viewerRole === 'learner' && booking.status === 'completed' && (
-                <OwnReviewSection booking={booking} onEdit={() => setSheetName('review')} />
+              {booking.viewerRole === 'learner' ? (
+                <>
+                  {hasTeachingStarted(booking) && <LessonNoteSection bookingId={booking.id} />}
+                  <BookingProgress booking={booking} />
+                  <LessonDetails booking={booking} />
+                  {booking.status === 'completed' && (
+                    <OwnReviewSection booking={booking} onEdit={() => setSheetName('review')} />
+                  )}
+                  <BookingChangeButtons booking={booking} onSelect={openSheet} />
+                </>
+              ) : (
+                <>
+                  <LessonDetails booking={booking} />
+                  <BookingProgress booking={booking} />
+                  {hasTeachingStarted(booking) && <LessonNoteSection bookingId={booking.id} />}
+                  <StudentSection booking={booking} />
+                </>
               )}
-              <BookingChangeButtons booking={booking} onSelect={openSheet} />
             </ScrollContent>
             <BookingFooter booking={booking} onReview={() => setSheetName('review')} />
             {sheetName && (
