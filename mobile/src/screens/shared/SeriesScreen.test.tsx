@@ -81,6 +81,12 @@ describe('an unpaid series', () => {
     expect(getLastNavigation().name).toBe('QrPayment');
   });
 
+  it('states its deadline', async () => {
+    await renderSeries({ paymentDue: buildPaymentDue() });
+
+    expect(screen.getByText(/^Pay within .+ to keep this time$/)).toBeOnTheScreen();
+  });
+
   it('marks a date that was taken', async () => {
     const takenStartTimes = ['2027-03-08T03:00:00Z'];
 

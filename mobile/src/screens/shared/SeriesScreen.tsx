@@ -37,14 +37,14 @@ export function SeriesScreen({ route }: ScreenProps<'Series'>): ReactElement {
   const { bookingId } = route.params;
   const { t } = useTranslation();
   const { appendLearnerNames, formatLessonTitle } = useFormatters();
-  const { describeSeriesDeadline } = usePaymentDueTexts();
+  const { describeDeadline } = usePaymentDueTexts();
   const seriesQuery = useSeriesQuery(bookingId);
   const refreshProps = usePullToRefresh(seriesQuery.refetch);
 
   function describeProgress({ paymentDue, remainingCount, lessons }: SeriesDetail): string {
     if (paymentDue?.claimedPaymentId) return t('payment.claim.checkingTitle');
     if (paymentDue?.lessonCount === 0) return t('payment.due.timeTaken');
-    if (paymentDue) return describeSeriesDeadline(paymentDue);
+    if (paymentDue) return describeDeadline(paymentDue);
     return t('series.remaining', { remaining: remainingCount, total: lessons.length });
   }
 
