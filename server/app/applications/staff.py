@@ -104,8 +104,10 @@ def get_review_detail(
 
 
 def calculate_revision(application: TeacherApplication) -> str:
-    """Hash what staff see, except the documents' signed URLs, which change with time."""
-    content = application.model_dump_json(exclude={"documents": {"__all__": {"media"}}})
+    """Hash what staff decide on, without the signed URLs and the applicant's consent."""
+    content = application.model_dump_json(
+        exclude={"documents": {"__all__": {"media"}}, "applicant": {"accepted_terms_version"}}
+    )
     return hashlib.sha256(content.encode()).hexdigest()
 
 

@@ -28,6 +28,16 @@ def test_revision_stays_valid_after_the_document_urls_expire(
     assert read_json(response)["status"] == "approved"
 
 
+def test_revision_stays_valid_after_the_applicant_accepts_new_terms(
+    client, admin, applicant, revision
+):
+    read_json(update_account(client, applicant, acceptedTermsVersion="2027-02-01"))
+
+    response = approve_application(client, admin, applicant, expectedRevision=revision)
+
+    assert read_json(response)["status"] == "approved"
+
+
 def test_answers_edited_during_the_review_are_not_approved(
     client, admin, applicant, application, revision
 ):
