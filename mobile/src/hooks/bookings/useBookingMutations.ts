@@ -77,10 +77,14 @@ export function useDeclineBookingMutation(bookingId: string): BookingMutation<De
 
 async function advanceThroughStatuses(
   bookingId: string,
-  [targetStatus, nextStatus, ...laterStatuses]: AdvanceSteps,
+  [firstStatus, ...laterStatuses]: AdvanceSteps,
 ): Promise<{ data: BookingDetail }> {
-  const response = await advanceBooking({ path: { bookingId }, body: { targetStatus } });
-  return nextStatus ? advanceThroughStatuses(bookingId, [nextStatus, ...laterStatuses]) : response;
+  const path = { bookingId };
+  let response = await advanceBooking({ path, body: { targetStatus: firstStatus } });
+  for (const targetStatus of laterStatuses) {
+    response = await advanceBooking({ path, body: { targetStatus } });
+  }
+  return response;
 }
 
 export function useAdvanceBookingMutation(bookingId: string): BookingMutation<AdvanceSteps> {
