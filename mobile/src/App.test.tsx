@@ -172,4 +172,24 @@ describe('consent', () => {
 
     expect(listOpenRoutes()).toMatchObject([{ name: 'Tabs' }, { name: 'Privacy' }]);
   });
+
+  it('is not needed to open the upcoming bookings', async () => {
+    await renderWithConsent(null);
+
+    await pressButton('See my bookings');
+
+    expect(listOpenRoutes()).toMatchObject([{ name: 'Tabs' }, { name: 'UpcomingBookings' }]);
+  });
+
+  it('is not needed to follow a refused deletion to the bookings', async () => {
+    mockApi.onDelete('/me').reply(replyWithError(409, 'account_has_open_lesson'));
+    await renderWithConsent(null);
+    await pressButton('Export or delete my data');
+    await pressButton('Delete my account');
+    await pressButton('Delete for good');
+
+    await pressButton('See my bookings');
+
+    expect(listOpenRoutes().at(-1)).toMatchObject({ name: 'UpcomingBookings' });
+  });
 });

@@ -117,6 +117,11 @@ export const screenCases: ScreenCase[] = [
     },
   },
   {
+    name: 'upcoming-bookings',
+    account: 'teacher',
+    open: (page) => openScreen(page, 'UpcomingBookings'),
+  },
+  {
     name: 'help',
     account: 'signedOut',
     hasVariants: true,

@@ -46,6 +46,7 @@ import { ReceiptsScreen } from '@/screens/shared/ReceiptsScreen';
 import { ReportDecisionScreen } from '@/screens/shared/ReportDecisionScreen';
 import { SecurityScreen } from '@/screens/shared/SecurityScreen';
 import { SeriesScreen } from '@/screens/shared/SeriesScreen';
+import { UpcomingBookingsScreen } from '@/screens/shared/UpcomingBookingsScreen';
 import { VerifyIdentifierScreen } from '@/screens/shared/VerifyIdentifierScreen';
 import { WalletScreen } from '@/screens/shared/WalletScreen';
 import { WithdrawScreen } from '@/screens/shared/WithdrawScreen';
@@ -107,6 +108,7 @@ export function RootNavigator({ user }: { user: UserAccount | undefined }): Reac
           <Stack.Screen name="ChangeIdentifier" component={ChangeIdentifierScreen} />
           <Stack.Screen name="VerifyIdentifier" component={VerifyIdentifierScreen} />
           <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+          <Stack.Screen name="UpcomingBookings" component={UpcomingBookingsScreen} />
           <Stack.Screen name="AreaPicker" component={AreaPickerScreen} />
           <Stack.Screen name="TeacherProfile" component={TeacherProfileScreen} />
           <Stack.Screen name="BookingRequest" component={BookingRequestScreen} />

@@ -54,6 +54,7 @@ export type StackParamList = {
   ChangeIdentifier: { kind: IdentifierKind };
   VerifyIdentifier: CodeRequest;
   BlockedUsers: undefined;
+  UpcomingBookings: undefined;
 
   AreaPicker: undefined;
   TeacherProfile: LessonChoice & { teacherId: string };

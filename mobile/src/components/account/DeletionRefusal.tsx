@@ -8,10 +8,8 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useAppMode } from '@/hooks/account/useAppMode';
 import { useSupportContact } from '@/hooks/safety/useSupportContact';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
-import { setPrefersLearning } from '@/store/appMode';
 
 type RefusalCode = Extract<ErrorCode, `account_has_${string}`>;
 
@@ -31,17 +29,10 @@ export function isDeletionRefusal(code: ErrorCode | undefined): code is RefusalC
 export function DeletionRefusal({ code }: { code: RefusalCode }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const mode = useAppMode();
   const supportContact = useSupportContact();
   const actions = ACTIONS_BY_REFUSAL[code];
   const reason = translateErrorCode(code, t);
   useAnnouncement(reason);
-
-  function openBookings(): void {
-    // The staff's tabs do not include Bookings.
-    if (mode === 'staff') setPrefersLearning(true);
-    navigation.navigate('Tabs', { screen: 'Bookings' }, { pop: true });
-  }
 
   return (
     <Column gap="lg">
@@ -64,7 +55,10 @@ export function DeletionRefusal({ code }: { code: RefusalCode }): ReactElement {
           />
         )}
         {actions.includes('bookings') && (
-          <Button label={t('account.deletion.openBookings')} onPress={openBookings} />
+          <Button
+            label={t('account.deletion.openBookings')}
+            onPress={() => navigation.navigate('UpcomingBookings')}
+          />
         )}
       </ButtonRow>
     </Column>

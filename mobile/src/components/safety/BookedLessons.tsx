@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionLabel';
 import { SUBJECT_ARTWORK } from '@/constants/subjects';
-import { useBookingsQuery } from '@/hooks/bookings/useBookings';
+import { useUpcomingBookingsQuery } from '@/hooks/bookings/useBookings';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 
 /** The upcoming lessons with a blocked user, which the block does not cancel. */
@@ -15,11 +15,7 @@ export function BookedLessons({ otherUserId }: { otherUserId: string }): ReactEl
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
-  // A teacher can also book lessons as a learner.
-  const learningQuery = useBookingsQuery({ role: 'learner', tab: 'upcoming', otherUserId });
-  const teachingQuery = useBookingsQuery({ role: 'teacher', tab: 'upcoming', otherUserId });
-  const bookings = [learningQuery, teachingQuery].flatMap((query) => query.data ?? []);
-  const error = learningQuery.error ?? teachingQuery.error;
+  const { data: bookings = [], error } = useUpcomingBookingsQuery(otherUserId);
 
   if (bookings.length === 0) return <ErrorNotice error={error} />;
   return (

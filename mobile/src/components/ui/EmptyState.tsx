@@ -12,7 +12,7 @@ import { Text } from './Text';
 interface EmptyStateProps {
   artwork: ArtworkName;
   title: string;
-  message: string;
+  message?: string;
   action?: { label: string; onPress: () => void; isLoading?: boolean; requiresNetwork?: boolean };
 }
 
@@ -26,9 +26,11 @@ export function EmptyState({ artwork, title, message, action }: EmptyStateProps)
       <Text role="heading" variant="heading" isCentered>
         {title}
       </Text>
-      <Text color="textSecondary" isCentered style={styles.message}>
-        {message}
-      </Text>
+      {message ? (
+        <Text color="textSecondary" isCentered style={styles.message}>
+          {message}
+        </Text>
+      ) : null}
       {action && <Button {...action} isCompact style={styles.action} />}
     </View>
   );

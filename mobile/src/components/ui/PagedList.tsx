@@ -6,7 +6,7 @@ import { type ScrollViewProps, StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { SPACING } from '@/constants/theme';
-import type { PagedQuery } from '@/hooks/data/usePagedQuery';
+import type { ListQuery } from '@/hooks/data/usePagedQuery';
 import { usePullToRefresh } from '@/hooks/ui/usePullToRefresh';
 
 import { Button } from './Button';
@@ -15,17 +15,6 @@ import { ErrorNotice } from './Notice';
 import { QueryContent } from './QueryContent';
 import { SectionHeader } from './SectionLabel';
 import { Column } from './Stack';
-
-type ListQuery<Item> = Pick<
-  PagedQuery<Item>,
-  | 'data'
-  | 'error'
-  | 'refetch'
-  | 'hasNextPage'
-  | 'fetchNextPage'
-  | 'isFetchingNextPage'
-  | 'isFetchNextPageError'
->;
 
 interface PagedItemsProps<Item> {
   query: ListQuery<Item>;

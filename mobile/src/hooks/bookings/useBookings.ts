@@ -15,9 +15,15 @@ import {
   type Party,
 } from '@/api/generated';
 import { PERSISTED_QUERY } from '@/api/queryClient';
-import { flattenPages, type PagedQuery, usePagedQuery } from '@/hooks/data/usePagedQuery';
+import {
+  flattenPages,
+  type ListQuery,
+  type PagedQuery,
+  usePagedQuery,
+} from '@/hooks/data/usePagedQuery';
 import { useScreenQuery } from '@/hooks/data/useScreenQuery';
 import { calculateRefetchDelayMs } from '@/utils/bookings';
+import { getTimestamp } from '@/utils/dates';
 
 interface BookingFilters {
   role?: Party;
@@ -71,4 +77,20 @@ export function useBookingsQuery(filters: BookingFilters): PagedQuery<BookingLis
     refetchInterval: ({ state }) =>
       state.data && calculateRefetchDelayMs(flattenPages(state.data), Date.now()),
   });
+}
+
+/** Merges the lists of both roles, earliest first: a teacher can also book lessons as a learner. */
+export function useUpcomingBookingsQuery(otherUserId?: string): ListQuery<BookingListItem> {
+  const learningQuery = useBookingsQuery({ role: 'learner', tab: 'upcoming', otherUserId });
+  const teachingQuery = useBookingsQuery({ role: 'teacher', tab: 'upcoming', otherUserId });
+  const bookings = teachingQuery.data && learningQuery.data?.concat(teachingQuery.data);
+  const nextPageQuery = learningQuery.hasNextPage ? learningQuery : teachingQuery;
+  return {
+    ...nextPageQuery,
+    data: bookings?.sort(
+      (first, second) => getTimestamp(first.startAt) - getTimestamp(second.startAt),
+    ),
+    error: learningQuery.error ?? teachingQuery.error,
+    refetch: () => Promise.all([learningQuery.refetch(), teachingQuery.refetch()]),
+  };
 }

@@ -22,6 +22,12 @@ export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
 type InfiniteOptions<Item> = UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, Cursor>;
 
+/** The part of a `PagedQuery` that a `PagedList` reads. */
+export type ListQuery<Item> = Pick<
+  PagedQuery<Item>,
+  'data' | 'error' | 'hasNextPage' | 'fetchNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError'
+> & { refetch: () => Promise<unknown> };
+
 export type PagedQueryOptions<Item> = Omit<
   InfiniteOptions<Item>,
   'queryFn' | 'initialPageParam' | 'getNextPageParam' | 'select'

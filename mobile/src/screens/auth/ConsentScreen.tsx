@@ -19,7 +19,7 @@ import { TERMS_VERSION } from '@/constants/terms';
 import { SPACING } from '@/constants/theme';
 import { useUpdateAccountMutation } from '@/hooks/account/useAccount';
 
-/** Asks an existing account to accept the current terms. Export and deletion need no consent. */
+/** Asks an existing account to accept the current terms. Leaving needs no consent. */
 export function ConsentScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -39,6 +39,11 @@ export function ConsentScreen(): ReactElement {
           </Card>
         </Column>
         <SectionHeader title={t('auth.consent.alternatives')} />
+        <ListRow
+          icon="calendar-outline"
+          title={t('account.deletion.openBookings')}
+          onPress={() => navigation.navigate('UpcomingBookings')}
+        />
         <ListRow
           icon="shield-checkmark-outline"
           title={t('auth.consent.leave')}
