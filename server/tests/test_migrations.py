@@ -1,8 +1,10 @@
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
+from alembic.script import ScriptDirectory
 from sqlalchemy import text
 from sqlmodel import SQLModel
 
+from dev.database import SERVER_DIRECTORY
 from tests.helpers import get_runtime
 
 
@@ -21,3 +23,11 @@ def test_every_table_has_the_binary_utf8mb4_collation(client):
 
     with get_runtime(client).engine.connect() as connection:
         assert connection.scalars(statement).all() == ["utf8mb4_bin"]
+
+
+def test_revisions_are_numbered_in_order():
+    scripts = ScriptDirectory(SERVER_DIRECTORY / "migrations").walk_revisions()
+
+    revisions = [script.revision for script in scripts]
+
+    assert revisions == [f"{number:04}" for number in range(len(revisions), 0, -1)]

@@ -27,8 +27,8 @@ def open_booking_payment(
     body: BookingPaymentInput | None = None,
 ) -> PaymentDetail:
     """Create, return or regenerate the payment of the booking, or of its whole series."""
-    use_wallet = body.apply_wallet_credit if body else None
-    payment = service.open_booking_payment(transaction, user, booking_id, use_wallet)
+    apply_wallet_credit = body.apply_wallet_credit if body else None
+    payment = service.open_booking_payment(transaction, user, booking_id, apply_wallet_credit)
     return views.build_payment_detail(transaction, payment)
 
 

@@ -18,7 +18,7 @@ from app.bookings.models import (
     Party,
     RequestState,
 )
-from app.bookings.money.escrow import apply_wallet_credit
+from app.bookings.money.escrow import prepay_from_wallet
 from app.bookings.notices.notifications import notify_party
 from app.bookings.queries import ensure_party
 from app.bookings.rules import PAYMENT_TIMEOUT
@@ -33,11 +33,14 @@ from app.users.models import User
 
 
 def open_booking_payment(
-    transaction: Transaction, learner: User, booking_id: str, use_wallet: bool | None = None
+    transaction: Transaction,
+    learner: User,
+    booking_id: str,
+    apply_wallet_credit: bool | None = None,
 ) -> Payment:
     """Return the payment of the booking's whole request, creating or regenerating it if needed.
 
-    `use_wallet` replaces the learner's earlier choice, unless it is None.
+    `apply_wallet_credit` replaces the learner's earlier choice, unless it is None.
     """
     booking = lock_booking(transaction, learner, booking_id)
     ensure_party(booking, learner, Party.LEARNER)
@@ -48,9 +51,9 @@ def open_booking_payment(
     was_overdue = request.state == RequestState.PAYMENT_OVERDUE
     if was_overdue:
         reopen_request(transaction, request)
-    if use_wallet is not None:
-        request.apply_wallet_credit = use_wallet
-    apply_wallet_credit(transaction, request)
+    if apply_wallet_credit is not None:
+        request.apply_wallet_credit = apply_wallet_credit
+    prepay_from_wallet(transaction, request)
     payment = get_or_create_request_payment(transaction, request)
     confirm_request_if_paid(transaction, request)
     update_pending_payment(transaction, payment)

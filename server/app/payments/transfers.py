@@ -7,7 +7,7 @@ from app.bookings.events import publish_booking_event
 from app.bookings.lifecycle.confirmation import confirm_request_if_paid
 from app.bookings.lifecycle.expiry import reopen_request
 from app.bookings.models import BookingRequest, RequestState
-from app.bookings.money.escrow import apply_transfer, apply_wallet_credit
+from app.bookings.money.escrow import apply_transfer, prepay_from_wallet
 from app.bookings.money.payment_quotes import quote_payment
 from app.bookings.notices.notifications import notify_party
 from app.database import get_entity
@@ -99,7 +99,7 @@ def pay_held_request(
     transaction: Transaction, payment: Payment, transfer: ReceivedTransfer, request: BookingRequest
 ) -> None:
     surplus_satang = apply_transfer(transaction, request, transfer.amount_satang)
-    apply_wallet_credit(transaction, request)
+    prepay_from_wallet(transaction, request)
     if request.due_satang > 0:
         notify_amount_due(transaction, request, request.due_satang)
         return

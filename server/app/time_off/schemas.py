@@ -23,7 +23,7 @@ class LessonDecisions(ApiModel):
     cancel_booking_ids: list[EntityId] = Field(
         default=[],
         max_length=MAX_BOOKING_ID_COUNT,
-        description="Cancelled or declined with a full refund. One that has ended is skipped.",
+        description="Cancelled or declined with a full refund, unless the status is final.",
     )
     keep_booking_ids: list[EntityId] | None = Field(
         default=None,

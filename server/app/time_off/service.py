@@ -106,7 +106,7 @@ def apply_decisions(
     lessons = list_covered_lessons(transaction, teacher.id, closed_time)
     cancel_ids = set(decisions.cancel_booking_ids)
     kept_lessons = [lesson for lesson in lessons if lesson.id not in cancel_ids]
-    ensure_ended(transaction, cancel_ids - {lesson.id for lesson in lessons})
+    ensure_final(transaction, cancel_ids - {lesson.id for lesson in lessons})
     if decisions.keep_booking_ids is not None:
         ensure_reviewed(kept_lessons, decisions.keep_booking_ids)
 
@@ -115,7 +115,7 @@ def apply_decisions(
     return kept_lessons
 
 
-def ensure_ended(transaction: Transaction, booking_ids: set[str]) -> None:
+def ensure_final(transaction: Transaction, booking_ids: set[str]) -> None:
     """A retry names lessons that are cancelled already. An open one has moved or started."""
     open_ids = transaction.session.exec(
         select(Booking.id).where(

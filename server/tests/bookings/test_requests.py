@@ -79,6 +79,14 @@ def test_idempotency_key_with_another_body_is_refused(client, learner, teacher):
     assert read_error(response) == (409, "idempotency_key_reused")
 
 
+def test_retry_that_adds_a_default_value_is_the_same_request(client, learner, teacher):
+    booking = create_booking(client, learner, teacher, idempotency_key="key")
+
+    retried_booking = create_booking(client, learner, teacher, idempotency_key="key", message="")
+
+    assert retried_booking["id"] == booking["id"]
+
+
 def test_idempotency_key_belongs_to_one_learner(client, learner, other_learner, teacher):
     create_booking(client, learner, teacher, idempotency_key="key")
 

@@ -22,7 +22,7 @@ from app.transaction import Transaction
 EARNING_HOLD_PERIOD = timedelta(hours=24)
 
 
-def apply_wallet_credit(transaction: Transaction, request: BookingRequest) -> None:
+def prepay_from_wallet(transaction: Transaction, request: BookingRequest) -> None:
     """Spend the learner's credit on the pending lessons, earliest first.
 
     Money that was transferred for the request is spent even if the learner chose no credit.

@@ -61,6 +61,7 @@ def calculate_late_cancellation(booking: Booking) -> Settlement:
 
 
 def calculate_completion(booking: Booking) -> Settlement:
+    """A QR lesson is prepaid in full before it can be completed, so it collects no cash."""
     fee_satang = calculate_fee_satang(booking.total_satang)
     return Settlement(
         earning_satang=booking.total_satang - fee_satang,

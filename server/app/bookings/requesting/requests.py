@@ -10,7 +10,7 @@ from app.bookings.lifecycle.locking import lock_user_with_deadlines
 from app.bookings.lifecycle.request_states import reset_deadline
 from app.bookings.lifecycle.transitions import record_transition
 from app.bookings.models import ActorRole, Booking, BookingRequest, BookingStatus
-from app.bookings.money.escrow import apply_wallet_credit
+from app.bookings.money.escrow import prepay_from_wallet
 from app.bookings.notices.notifications import notify_party
 from app.bookings.requesting.quotes import (
     calculate_lesson_total_satang,
@@ -174,7 +174,7 @@ def submit_request(transaction: Transaction, request: BookingRequest) -> None:
     actor = Actor(ActorRole.LEARNER, request.learner_id)
     for lesson in request.lessons:
         record_transition(transaction, lesson, actor, transaction.now)
-    apply_wallet_credit(transaction, request)
+    prepay_from_wallet(transaction, request)
 
     is_series = request.lesson_count > 1
     kind = NotificationKind.SERIES_REQUESTED if is_series else NotificationKind.BOOKING_REQUESTED
