@@ -9,13 +9,8 @@ from fastapi import FastAPI
 from sqlmodel import col, func, select
 
 from app.bookings import rules
-from app.bookings.models import (
-    OPEN_STATUSES,
-    Booking,
-    BookingRequest,
-    BookingStatus,
-    RescheduleRequest,
-)
+from app.bookings.enums import OPEN_STATUSES, BookingStatus
+from app.bookings.models import Booking, BookingRequest, RescheduleRequest
 from app.bookings.requesting.answers import accept_booking, decline_booking
 from app.bookings.rescheduling.reschedules import accept_reschedule, decline_reschedule
 from app.bookings.service import advance_booking

@@ -5,8 +5,9 @@ from datetime import date
 
 from app.auth.sessions import issue_token
 from app.availability.models import AvailabilityRule
+from app.bookings.enums import BookingStatus, PaymentMethod, RequestState
 from app.bookings.lifecycle.transitions import update_tab
-from app.bookings.models import Booking, BookingRequest, BookingStatus, PaymentMethod, RequestState
+from app.bookings.models import Booking, BookingRequest
 from app.database import generate_id
 from app.languages import Language
 from app.teachers.models import Subject, TeacherProfile, TeacherStatus, TeacherSubject

@@ -7,7 +7,7 @@ from pydantic import Field
 from app.addresses.schemas import SavedAddressItem
 from app.applications.schemas import TeacherApplication
 from app.availability.schemas import Availability
-from app.bookings.models import BookingStatus, PaymentMethod
+from app.bookings.enums import BookingStatus, PaymentMethod
 from app.chat.models import CallKind
 from app.languages import Language
 from app.learner_profiles.schemas import LearnerProfileItem

@@ -6,7 +6,8 @@ from dataclasses import dataclass
 from sqlmodel import col, select
 
 from app.agenda.travel import Visit, build_visit
-from app.bookings.models import Booking, BookingStatus, BookingTab, RescheduleRequest
+from app.bookings.enums import BookingStatus, BookingTab
+from app.bookings.models import Booking, RescheduleRequest
 from app.bookings.queries import reload_requests
 from app.bookings.rescheduling.moves import list_moves
 from app.bookings.scheduling.schedules import load_schedules

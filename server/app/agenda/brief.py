@@ -4,7 +4,8 @@ from sqlmodel import col
 
 from app.agenda.schemas import LessonBrief
 from app.agenda.travel import build_visit, calculate_travel, load_visits
-from app.bookings.models import Booking, Party
+from app.bookings.enums import Party
+from app.bookings.models import Booking
 from app.bookings.queries import get_booking_as_party
 from app.bookings.requesting.learners import load_learner_profiles
 from app.notes.schemas import LessonNoteDetail

@@ -9,8 +9,9 @@ from sqlmodel.sql.expression import SelectOfScalar
 from app.agenda.answers import AGENDA_SECTION_SIZE, list_open_proposals, list_open_requests
 from app.agenda.schemas import AgendaProposal, AgendaRequest, ScheduledLesson, TeacherAgenda
 from app.agenda.travel import build_visit, calculate_series_travel, calculate_travel, load_visits
+from app.bookings.enums import SLOT_HOLDING_STATUSES, BookingTab
 from app.bookings.lifecycle.locking import apply_user_deadlines
-from app.bookings.models import SLOT_HOLDING_STATUSES, Booking, BookingTab
+from app.bookings.models import Booking
 from app.bookings.presentation.views import build_list_items, get_earning_satang
 from app.bookings.rules import TRAVEL_LEAD_TIME
 from app.clock import get_bangkok_date, get_bangkok_midnight

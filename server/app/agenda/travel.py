@@ -9,7 +9,8 @@ from sqlalchemy import select
 from sqlmodel import and_, col, or_
 
 from app.agenda.schemas import SeriesTravel, Travel, TravelLeg
-from app.bookings.models import SLOT_HOLDING_STATUSES, Booking, BookingRequest, BookingStatus
+from app.bookings.enums import SLOT_HOLDING_STATUSES, BookingStatus
+from app.bookings.models import Booking, BookingRequest
 from app.bookings.scheduling.slot_rules import ONE_MINUTE
 from app.clock import get_bangkok_date, get_bangkok_midnight
 from app.geo import GeoPoint, calculate_distance_km

@@ -10,8 +10,9 @@ from app.agenda.travel import VISITED_STATUSES, build_visit, calculate_travel
 from app.availability.schemas import DAYS_PER_WEEK
 from app.availability.service import load_working_hours
 from app.availability.windows import Window, generate_days, list_day_windows, merge_windows
+from app.bookings.enums import BookingStatus
 from app.bookings.lifecycle.locking import apply_user_deadlines
-from app.bookings.models import Booking, BookingStatus
+from app.bookings.models import Booking
 from app.bookings.presentation.views import build_list_items
 from app.clock import get_bangkok_midnight
 from app.transaction import Transaction

@@ -1,6 +1,7 @@
 from typing import Literal
 
-from app.bookings.models import Booking, BookingStatus
+from app.bookings.enums import BookingStatus
+from app.bookings.models import Booking
 from app.realtime.schemas import ServerEvent
 from app.transaction import Transaction
 

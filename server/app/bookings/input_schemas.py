@@ -5,14 +5,8 @@ from typing import Self
 from pydantic import Field, model_validator
 
 from app.addresses.models import ADDRESS_MAX_LENGTH, ADDRESS_NAME_MAX_LENGTH
-from app.bookings.models import (
-    CLOSING_REASON_MAX_LENGTH,
-    REQUEST_MESSAGE_MAX_LENGTH,
-    BookingStatus,
-    BookingTab,
-    Party,
-    PaymentMethod,
-)
+from app.bookings.enums import BookingStatus, BookingTab, Party, PaymentMethod
+from app.bookings.models import CLOSING_REASON_MAX_LENGTH, REQUEST_MESSAGE_MAX_LENGTH
 from app.bookings.scheduling.slot_rules import LessonDuration, LessonStart
 from app.geo import GeoPoint, Latitude, Longitude
 from app.languages import Language

@@ -3,8 +3,9 @@ from datetime import timedelta
 from sqlalchemy.orm import selectinload
 from sqlmodel import col, select
 
+from app.bookings.enums import RescheduleState
 from app.bookings.lifecycle.expiry import apply_deadline
-from app.bookings.models import Booking, BookingRequest, RescheduleRequest, RescheduleState
+from app.bookings.models import Booking, BookingRequest, RescheduleRequest
 from app.bookings.notices.payment_notices import send_payment_reminder
 from app.bookings.notices.reminders import send_lesson_reminder
 from app.bookings.rescheduling.reschedules import apply_reschedule_deadline

@@ -6,7 +6,8 @@ from sqlalchemy import ColumnElement
 from sqlalchemy.orm import joinedload
 from sqlmodel import and_, col, or_, select
 
-from app.bookings.models import Booking, BookingRequest, Party
+from app.bookings.enums import Party
+from app.bookings.models import Booking, BookingRequest
 from app.errors import ForbiddenError, NotFoundError
 from app.transaction import Transaction
 from app.users.models import User

@@ -3,16 +3,10 @@
 from datetime import datetime, timedelta
 from enum import StrEnum
 
+from app.bookings.enums import OPEN_STATUSES, ActorRole, Party, PaymentMethod
+from app.bookings.enums import BookingStatus as Status
 from app.bookings.lifecycle.transitions import is_transition_allowed
-from app.bookings.models import (
-    OPEN_STATUSES,
-    ActorRole,
-    Booking,
-    BookingRequest,
-    Party,
-    PaymentMethod,
-)
-from app.bookings.models import BookingStatus as Status
+from app.bookings.models import Booking, BookingRequest
 from app.bookings.money.pricing import (
     Settlement,
     calculate_full_refund,

@@ -4,8 +4,8 @@ from datetime import datetime
 
 from pydantic import Field
 
+from app.bookings.enums import ActorRole, BookingStatus, Party, PaymentMethod, RescheduleState
 from app.bookings.lifecycle.actions import BookingAction
-from app.bookings.models import ActorRole, BookingStatus, Party, PaymentMethod, RescheduleState
 from app.bookings.rules import CancellationRule, FreeCancellationChange
 from app.bookings.scheduling.slot_obstacles import SlotObstacle
 from app.languages import Language

@@ -2,11 +2,12 @@
 
 from sqlmodel import col, update
 
+from app.bookings.enums import ActorRole, BookingStatus, Party
 from app.bookings.errors import AdvanceTooEarlyError, InvalidTransitionError
 from app.bookings.lifecycle.actors import Actor
 from app.bookings.lifecycle.locking import lock_booking
 from app.bookings.lifecycle.transitions import change_status
-from app.bookings.models import ActorRole, Booking, BookingStatus, Party
+from app.bookings.models import Booking
 from app.bookings.money.escrow import settle_booking
 from app.bookings.money.pricing import calculate_completion
 from app.bookings.notices.notifications import notify_parties

@@ -2,7 +2,8 @@
 
 from sqlmodel import col, exists, select, tuple_
 
-from app.bookings.models import OPEN_STATUSES, Booking, RequestState
+from app.bookings.enums import OPEN_STATUSES, RequestState
+from app.bookings.models import Booking
 from app.bookings.presentation.lists import find_next_booking
 from app.bookings.presentation.participants import load_participant
 from app.bookings.queries import build_pair_condition

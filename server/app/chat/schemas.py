@@ -3,7 +3,7 @@ from typing import Annotated
 
 from pydantic import Field
 
-from app.bookings.models import BookingStatus
+from app.bookings.enums import BookingStatus
 from app.chat.models import CLIENT_ID_MAX_LENGTH, CallKind, CallOutcome
 from app.counts import MAX_BADGE_COUNT
 from app.languages import Language

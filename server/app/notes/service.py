@@ -1,6 +1,7 @@
 from sqlmodel import col, delete, or_, select
 
-from app.bookings.models import Booking, BookingRequest, Party, RequestLearner
+from app.bookings.enums import Party
+from app.bookings.models import Booking, BookingRequest, RequestLearner
 from app.bookings.presentation.participants import load_participant
 from app.bookings.queries import get_booking_as_party, get_own_booking
 from app.bookings.requesting.learners import load_learner_profiles

@@ -4,7 +4,7 @@ from sqlmodel import col, select
 
 from app.audit.models import StaffActionKind
 from app.audit.service import record_staff_action
-from app.bookings.models import PAYABLE_STATES
+from app.bookings.enums import PAYABLE_STATES
 from app.bookings.money.payment_quotes import split_payable_lessons
 from app.bookings.presentation.summaries import build_booking_summaries
 from app.database import get_entity

@@ -4,20 +4,14 @@ from collections.abc import Sequence
 
 from sqlmodel import col, select
 
+from app.bookings.enums import PAYABLE_STATES, BookingStatus, Party, RequestState
 from app.bookings.errors import BookingExpiredError, PaymentMethodUnavailableError
 from app.bookings.events import publish_booking_event
 from app.bookings.lifecycle.confirmation import confirm_request_if_paid
 from app.bookings.lifecycle.expiry import reopen_request
 from app.bookings.lifecycle.locking import lock_booking, lock_user_with_deadlines
 from app.bookings.lifecycle.request_states import reset_deadline
-from app.bookings.models import (
-    PAYABLE_STATES,
-    Booking,
-    BookingRequest,
-    BookingStatus,
-    Party,
-    RequestState,
-)
+from app.bookings.models import Booking, BookingRequest
 from app.bookings.money.escrow import prepay_from_wallet
 from app.bookings.notices.notifications import notify_party
 from app.bookings.queries import ensure_party

@@ -3,10 +3,11 @@
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import select
 
+from app.bookings.enums import RequestState
 from app.bookings.events import publish_booking_event
 from app.bookings.lifecycle.confirmation import confirm_request_if_paid
 from app.bookings.lifecycle.expiry import reopen_request
-from app.bookings.models import BookingRequest, RequestState
+from app.bookings.models import BookingRequest
 from app.bookings.money.escrow import apply_transfer, prepay_from_wallet
 from app.bookings.money.payment_quotes import quote_payment
 from app.bookings.notices.notifications import notify_party

@@ -3,8 +3,9 @@
 import math
 from datetime import datetime
 
+from app.bookings.enums import PAYABLE_STATES
 from app.bookings.lifecycle.locking import apply_request_deadline
-from app.bookings.models import PAYABLE_STATES, Booking, BookingRequest
+from app.bookings.models import Booking, BookingRequest
 from app.bookings.money.payment_quotes import split_payable_lessons
 from app.bookings.presentation.summaries import build_booking_summaries
 from app.errors import NotFoundError

@@ -3,7 +3,7 @@ from enum import StrEnum
 
 from pydantic import Field
 
-from app.bookings.models import BookingStatus
+from app.bookings.enums import BookingStatus
 from app.payments.models import PaymentClaimState
 from app.payments.schemas import PaymentPurpose
 from app.schemas import ApiModel

@@ -1,6 +1,7 @@
 from sqlmodel import col, or_, select
 
-from app.bookings.models import BookingRequest, Party, RequestState
+from app.bookings.enums import Party, RequestState
+from app.bookings.models import BookingRequest
 from app.bookings.queries import get_booking_as_party
 from app.errors import NotFoundError
 from app.ledger.receipts import Receipt

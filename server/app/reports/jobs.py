@@ -4,8 +4,9 @@ from datetime import timedelta
 
 from sqlmodel import col, func, select, text
 
+from app.bookings.enums import SLOT_HOLDING_STATUSES
 from app.bookings.jobs import BOOKING_PARTY_COLUMNS
-from app.bookings.models import SLOT_HOLDING_STATUSES, Booking
+from app.bookings.models import Booking
 from app.bookings.money.escrow import hold_earning
 from app.database import PreciseDateTime
 from app.due_rows import DueRows, process_due_rows

@@ -3,9 +3,10 @@
 from datetime import timedelta
 
 from app.audit.service import ensure_not_self_decision
+from app.bookings.enums import OPEN_STATUSES
 from app.bookings.lifecycle.locking import lock_request
 from app.bookings.lifecycle.staff import resolve_booking
-from app.bookings.models import OPEN_STATUSES, Booking
+from app.bookings.models import Booking
 from app.bookings.money.escrow import release_earning
 from app.bookings.money.pricing import Resolution
 from app.notifications.kinds import NotificationKind

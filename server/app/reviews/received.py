@@ -2,7 +2,7 @@
 
 from pydantic import Field
 
-from app.bookings.models import Party
+from app.bookings.enums import Party
 from app.bookings.queries import get_booking_as_party
 from app.reviews.schemas import TeacherReview
 from app.reviews.service import build_teacher_reviews, find_review

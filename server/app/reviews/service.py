@@ -2,8 +2,9 @@ from decimal import ROUND_HALF_UP, Decimal
 
 from sqlmodel import col, func, select
 
+from app.bookings.enums import BookingStatus, BookingTab, Party
 from app.bookings.lifecycle.locking import lock_request
-from app.bookings.models import Booking, BookingStatus, BookingTab, Party
+from app.bookings.models import Booking
 from app.bookings.queries import get_booking_as_party
 from app.bookings.rules import is_review_editable
 from app.notifications.kinds import NotificationKind

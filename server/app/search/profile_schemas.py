@@ -2,7 +2,7 @@ from datetime import datetime
 
 from pydantic import Field
 
-from app.bookings.models import PaymentMethod
+from app.bookings.enums import PaymentMethod
 from app.schemas import ApiModel
 from app.search.day_periods import DayPeriod
 from app.search.schemas import TeacherListItem

@@ -5,7 +5,8 @@ from datetime import timedelta
 
 from sqlmodel import col, desc, select
 
-from app.bookings.models import ActorRole, Booking, BookingRequest, BookingTransition
+from app.bookings.enums import ActorRole
+from app.bookings.models import Booking, BookingRequest, BookingTransition
 from app.transaction import Transaction
 
 MIN_ANSWER_COUNT = 5

@@ -6,7 +6,8 @@ from datetime import datetime, time, timedelta
 
 from sqlmodel import col, func, or_, select, text
 
-from app.bookings.models import Booking, BookingTab
+from app.bookings.enums import BookingTab
+from app.bookings.models import Booking
 from app.bookings.presentation.views import build_list_items
 from app.bookings.queries import reload_requests
 from app.bookings.requesting.continuation import (

@@ -2,9 +2,10 @@ from datetime import datetime
 
 from sqlmodel import col, select
 
+from app.bookings.enums import Party
 from app.bookings.lifecycle.actions import BookingAction
 from app.bookings.lifecycle.locking import apply_request_deadline
-from app.bookings.models import Booking, Party
+from app.bookings.models import Booking
 from app.bookings.presentation.payment_views import build_payment_due
 from app.bookings.presentation.views import build_list_items
 from app.bookings.queries import get_booking_as_party, get_own_booking

@@ -5,7 +5,8 @@ from datetime import datetime, timedelta
 from sqlalchemy import ColumnElement, Row, Select, case, select, tuple_
 from sqlmodel import col, func
 
-from app.bookings.models import Booking, BookingRequest, BookingStatus, RequestLearner
+from app.bookings.enums import BookingStatus
+from app.bookings.models import Booking, BookingRequest, RequestLearner
 from app.learner_profiles.models import LearnerProfile
 from app.learner_profiles.schemas import LearnerProfileItem
 from app.pagination import PAGE_SIZE, Page, decode_cursor, encode_cursor

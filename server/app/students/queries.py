@@ -5,7 +5,8 @@ from sqlalchemy.orm import outerjoin
 from sqlmodel import and_, col, func, select
 from sqlmodel.sql.expression import SelectOfScalar
 
-from app.bookings.models import SLOT_HOLDING_STATUSES, Booking, BookingStatus, RequestLearner
+from app.bookings.enums import SLOT_HOLDING_STATUSES, BookingStatus
+from app.bookings.models import Booking, RequestLearner
 from app.learner_profiles.models import LearnerProfile
 from app.notes.models import LessonNote
 from app.notes.schemas import LessonNoteDetail

@@ -4,8 +4,9 @@ from datetime import datetime, timedelta
 
 from sqlmodel import col, func, select
 
+from app.bookings.enums import BookingTab
 from app.bookings.lifecycle.locking import apply_user_deadlines
-from app.bookings.models import Booking, BookingTab
+from app.bookings.models import Booking
 from app.bookings.presentation.participants import load_participant
 from app.bookings.presentation.views import build_list_items
 from app.bookings.requesting.continuation import suggest_continuation

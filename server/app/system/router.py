@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 from sqlmodel import select
 
-from app.bookings.models import PaymentMethod
+from app.bookings.enums import PaymentMethod
 from app.dependencies import RuntimeDep, TransactionDep
 from app.system.schemas import Health, ServerConfig
 

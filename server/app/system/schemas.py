@@ -2,7 +2,7 @@ from typing import Literal
 
 from pydantic import Field, HttpUrl
 
-from app.bookings.models import PaymentMethod
+from app.bookings.enums import PaymentMethod
 from app.schemas import ApiModel
 
 

@@ -2,10 +2,11 @@
 
 from collections import defaultdict
 
+from app.bookings.enums import BookingStatus
 from app.bookings.lifecycle.actors import get_party_actor
 from app.bookings.lifecycle.cancellation import cancel_lesson
 from app.bookings.lifecycle.confirmation import reconcile_request
-from app.bookings.models import Booking, BookingStatus
+from app.bookings.models import Booking
 from app.bookings.notices.series_notices import retarget_series_notifications
 from app.bookings.queries import reload_requests
 from app.bookings.requesting.answers import decline_lesson

@@ -12,7 +12,8 @@ from app.availability.windows import (
     split_by_day,
     subtract_windows,
 )
-from app.bookings.models import OPEN_STATUSES, Booking, BookingStatus
+from app.bookings.enums import OPEN_STATUSES, BookingStatus
+from app.bookings.models import Booking
 from app.bookings.scheduling.slot_rules import BOOKING_HORIZON, MAX_DURATION_MIN, ONE_MINUTE
 from app.clock import get_bangkok_midnight
 from app.transaction import Transaction

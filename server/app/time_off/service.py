@@ -11,8 +11,9 @@ from app.availability.service import (
     get_availability,
     replace_availability,
 )
+from app.bookings.enums import OPEN_STATUSES
 from app.bookings.lifecycle.locking import apply_user_deadlines, lock_user_with_deadlines
-from app.bookings.models import OPEN_STATUSES, Booking
+from app.bookings.models import Booking
 from app.bookings.presentation.views import build_list_items
 from app.clock import get_bangkok_date
 from app.errors import NotFoundError

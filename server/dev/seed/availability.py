@@ -7,7 +7,8 @@ from sqlmodel import col, select
 
 from app.availability.schemas import DAYS_PER_WEEK, AvailabilityInput, DateException, WeeklyRule
 from app.availability.service import replace_availability
-from app.bookings.models import Booking, BookingTab, RescheduleRequest
+from app.bookings.enums import BookingTab
+from app.bookings.models import Booking, RescheduleRequest
 from app.clock import get_bangkok_date, get_bangkok_midnight
 from dev.data_files import Record, load_records
 from dev.logins import TEACHER_LOGIN

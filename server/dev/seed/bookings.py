@@ -3,10 +3,11 @@
 from datetime import datetime, time, timedelta
 
 from app.availability.windows import GRID_STEP_MIN
+from app.bookings.enums import BookingStatus, PaymentMethod
 from app.bookings.input_schemas import BookingInput, CancellationInput, RescheduleInput
 from app.bookings.lifecycle.cancellation import cancel_booking
 from app.bookings.lifecycle.locking import apply_request_deadline
-from app.bookings.models import Booking, BookingStatus, PaymentMethod
+from app.bookings.models import Booking
 from app.bookings.money.pricing import calculate_total_satang
 from app.bookings.requesting.answers import accept_booking, decline_booking
 from app.bookings.requesting.requests import create_booking

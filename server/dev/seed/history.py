@@ -4,11 +4,12 @@ from dataclasses import dataclass
 from datetime import datetime, time
 from random import Random
 
+from app.bookings.enums import BookingStatus, PaymentMethod, RequestState
 from app.bookings.lifecycle.actors import get_party_actor
 from app.bookings.lifecycle.confirmation import confirm_request
 from app.bookings.lifecycle.request_states import change_request_state
 from app.bookings.lifecycle.transitions import change_status, record_transition
-from app.bookings.models import Booking, BookingRequest, BookingStatus, PaymentMethod, RequestState
+from app.bookings.models import Booking, BookingRequest
 from app.bookings.money.escrow import apply_transfer
 from app.bookings.money.pricing import calculate_total_satang
 from app.bookings.rules import IN_PROGRESS_STATUSES

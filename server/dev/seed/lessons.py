@@ -4,7 +4,8 @@ from datetime import datetime, timedelta
 from random import Random
 
 from app.addresses.schemas import SavedAddressInput
-from app.bookings.models import Booking, BookingStatus
+from app.bookings.enums import BookingStatus
+from app.bookings.models import Booking
 from app.languages import Language
 from app.teachers.models import TeacherProfile
 from app.users.models import User

@@ -2,8 +2,8 @@
 
 from datetime import timedelta
 
+from app.bookings.enums import BookingStatus
 from app.bookings.lifecycle.locking import apply_request_deadline
-from app.bookings.models import BookingStatus
 from app.media.models import MediaPurpose
 from app.payments.claims import claim_payment
 from app.payments.service import open_booking_payment

@@ -6,7 +6,8 @@ from sqlmodel import col, select
 
 from app.agenda.travel import VISITED_STATUSES
 from app.availability.schemas import DAYS_PER_WEEK
-from app.bookings.models import Booking, BookingStatus, PaymentMethod
+from app.bookings.enums import BookingStatus, PaymentMethod
+from app.bookings.models import Booking
 from app.bookings.scheduling.slot_rules import list_occupied_steps
 from app.teachers.models import Subject
 from dev.data_files import Record, load_records

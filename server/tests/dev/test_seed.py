@@ -4,7 +4,8 @@ from datetime import timedelta
 import pytest
 from sqlmodel import or_, select
 
-from app.bookings.models import Booking, BookingRequest, BookingStatus, RequestLearner
+from app.bookings.enums import BookingStatus
+from app.bookings.models import Booking, BookingRequest, RequestLearner
 from app.bookings.rules import IN_PROGRESS_STATUSES
 from app.bookings.scheduling.slot_rules import StartRange
 from app.bookings.scheduling.slots import list_free_slots

@@ -4,7 +4,8 @@ from datetime import datetime
 from enum import StrEnum
 
 from app.bookings import rules
-from app.bookings.models import OPEN_STATUSES, Booking, BookingStatus, Party
+from app.bookings.enums import OPEN_STATUSES, BookingStatus, Party
+from app.bookings.models import Booking
 from app.bookings.presentation.participants import Participant
 
 

@@ -2,7 +2,8 @@
 
 from dataclasses import dataclass
 
-from app.bookings.models import ActorRole, Booking
+from app.bookings.enums import ActorRole
+from app.bookings.models import Booking
 
 
 @dataclass(frozen=True)

@@ -2,13 +2,14 @@
 
 from app.availability.service import block_interval
 from app.bookings import rules
+from app.bookings.enums import ActorRole, BookingStatus, Party
 from app.bookings.errors import InvalidTransitionError, RefundChangedError
 from app.bookings.input_schemas import CancellationInput, SeriesCancellationInput
 from app.bookings.lifecycle.actors import get_party_actor
 from app.bookings.lifecycle.confirmation import reconcile_request
 from app.bookings.lifecycle.locking import lock_booking
 from app.bookings.lifecycle.transitions import change_status, ensure_transition_allowed
-from app.bookings.models import ActorRole, Booking, BookingStatus, Party
+from app.bookings.models import Booking
 from app.bookings.money.escrow import settle_booking
 from app.bookings.notices.notifications import notify_party, supersede_lesson_notifications
 from app.bookings.notices.series_notices import retarget_series_notifications

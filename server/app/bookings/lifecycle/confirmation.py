@@ -1,16 +1,10 @@
 """Confirms a request, and keeps it consistent when lessons leave it before that."""
 
+from app.bookings.enums import PENDING_STATUS_BY_STATE, BookingStatus, PaymentMethod, RequestState
 from app.bookings.lifecycle.actors import SYSTEM_ACTOR
 from app.bookings.lifecycle.request_states import change_request_state, reset_deadline
 from app.bookings.lifecycle.transitions import change_status
-from app.bookings.models import (
-    PENDING_STATUS_BY_STATE,
-    Booking,
-    BookingRequest,
-    BookingStatus,
-    PaymentMethod,
-    RequestState,
-)
+from app.bookings.models import Booking, BookingRequest
 from app.bookings.notices.notifications import notify_parties
 from app.bookings.notices.payment_notices import schedule_taken_time_notices
 from app.bookings.notices.reminders import schedule_next_reminder

@@ -1,11 +1,12 @@
 """What happens to a request whose `expires_at` has passed, and how an overdue one reopens."""
 
 from app.blocks.service import ensure_not_blocked
+from app.bookings.enums import ActorRole, BookingStatus, RequestState
 from app.bookings.events import publish_booking_event
 from app.bookings.lifecycle.actors import SYSTEM_ACTOR, Actor
 from app.bookings.lifecycle.request_states import change_request_state
 from app.bookings.lifecycle.transitions import change_status
-from app.bookings.models import ActorRole, BookingRequest, BookingStatus, RequestState
+from app.bookings.models import BookingRequest
 from app.bookings.money.escrow import return_prepayment, settle_booking
 from app.bookings.money.pricing import calculate_full_refund
 from app.bookings.notices.notifications import notify_parties

@@ -4,8 +4,9 @@ from collections.abc import Sequence
 
 from sqlmodel import col, or_, select
 
+from app.bookings.enums import BookingTab
 from app.bookings.lifecycle.expiry import apply_deadline
-from app.bookings.models import Booking, BookingRequest, BookingTab
+from app.bookings.models import Booking, BookingRequest
 from app.bookings.queries import (
     build_party_condition,
     collect_party_ids,

@@ -2,9 +2,9 @@
 
 from datetime import datetime, timedelta
 
+from app.bookings.enums import RequestState as State
 from app.bookings.lifecycle.transitions import update_tab
 from app.bookings.models import BookingRequest
-from app.bookings.models import RequestState as State
 from app.bookings.rules import PAYMENT_TIMEOUT, get_last_payment_time, get_reply_deadline
 from app.transaction import Transaction
 

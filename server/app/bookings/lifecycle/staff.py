@@ -1,12 +1,13 @@
 """Changes that staff make to bookings. The caller records the staff action."""
 
+from app.bookings.enums import ActorRole, BookingStatus, Party
 from app.bookings.errors import InvalidTransitionError
 from app.bookings.lifecycle.actors import Actor
 from app.bookings.lifecycle.confirmation import reconcile_request
 from app.bookings.lifecycle.expiry import close_overdue_request
 from app.bookings.lifecycle.locking import lock_request, lock_upcoming_bookings
 from app.bookings.lifecycle.transitions import change_status
-from app.bookings.models import ActorRole, Booking, BookingStatus, Party
+from app.bookings.models import Booking
 from app.bookings.money.escrow import settle_booking
 from app.bookings.money.pricing import (
     Resolution,

@@ -2,11 +2,12 @@
 
 from datetime import datetime
 
+from app.bookings.enums import ActorRole, BookingTab, RescheduleState
+from app.bookings.enums import BookingStatus as Status
 from app.bookings.errors import BookingExpiredError, InvalidTransitionError
 from app.bookings.events import publish_booking_event
 from app.bookings.lifecycle.actors import Actor
-from app.bookings.models import ActorRole, Booking, BookingTab, BookingTransition, RescheduleState
-from app.bookings.models import BookingStatus as Status
+from app.bookings.models import Booking, BookingTransition
 from app.bookings.rescheduling.proposals import close_pending_reschedule
 from app.transaction import Transaction
 

@@ -7,8 +7,9 @@ from datetime import datetime, timedelta
 
 from sqlmodel import col, delete, update
 
+from app.bookings.enums import BookingStatus
 from app.bookings.events import publish_booking_event
-from app.bookings.models import Booking, BookingRequest, BookingStatus
+from app.bookings.models import Booking, BookingRequest
 from app.bookings.money.pricing import Settlement
 from app.clock import get_bangkok_date
 from app.ledger.balances import get_spendable_satang

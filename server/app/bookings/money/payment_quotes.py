@@ -3,7 +3,8 @@
 from dataclasses import dataclass
 
 from app.blocks.service import list_blocker_ids
-from app.bookings.models import Booking, BookingRequest, RequestState
+from app.bookings.enums import RequestState
+from app.bookings.models import Booking, BookingRequest
 from app.bookings.scheduling.request_slots import split_by_availability
 from app.ledger.balances import get_spendable_satang
 from app.transaction import Transaction

@@ -2,8 +2,9 @@
 
 from sqlmodel import col, select
 
+from app.bookings.enums import RequestState
 from app.bookings.lifecycle.request_states import mark_request_reminded, schedule_reminder_now
-from app.bookings.models import BookingRequest, RequestState
+from app.bookings.models import BookingRequest
 from app.bookings.money.payment_quotes import split_payable_lessons
 from app.bookings.notices.notifications import notify_party
 from app.bookings.scheduling.slot_rules import list_occupied_steps

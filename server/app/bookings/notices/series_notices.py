@@ -1,6 +1,7 @@
 """Keeps the notifications about a whole series valid when the lesson that they open is dropped."""
 
-from app.bookings.models import BookingRequest, BookingStatus, RequestState
+from app.bookings.enums import BookingStatus, RequestState
+from app.bookings.models import BookingRequest
 from app.bookings.money.payment_quotes import split_payable_lessons
 from app.notifications.kinds import NotificationKind
 from app.notifications.service import retarget_notifications

@@ -4,14 +4,9 @@ from collections.abc import Sequence
 
 from sqlmodel import col, select
 
+from app.bookings.enums import PAYABLE_STATES, BookingTab
 from app.bookings.lifecycle.locking import apply_user_deadlines
-from app.bookings.models import (
-    PAYABLE_STATES,
-    Booking,
-    BookingRequest,
-    BookingTab,
-    RescheduleRequest,
-)
+from app.bookings.models import Booking, BookingRequest, RescheduleRequest
 from app.bookings.presentation.payment_views import build_payment_due
 from app.bookings.presentation.views import build_list_items
 from app.bookings.schemas import ActionItems, UnpaidRequest

@@ -5,16 +5,10 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement
 from sqlmodel import col, func, or_, select, text
 
+from app.bookings.enums import SLOT_HOLDING_STATUSES, BookingStatus, BookingTab, Party
 from app.bookings.input_schemas import BookingListQuery
 from app.bookings.lifecycle.locking import apply_user_deadlines
-from app.bookings.models import (
-    SLOT_HOLDING_STATUSES,
-    Booking,
-    BookingRequest,
-    BookingStatus,
-    BookingTab,
-    Party,
-)
+from app.bookings.models import Booking, BookingRequest
 from app.bookings.presentation.views import build_list_items
 from app.bookings.rules import IN_PROGRESS_STATUSES
 from app.bookings.scheduling.schedules import MAX_OCCUPIED_DURATION

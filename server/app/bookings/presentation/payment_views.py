@@ -1,7 +1,8 @@
 """The amount due of a request, as its learner sees it."""
 
+from app.bookings.enums import PAYABLE_STATES, RequestState
 from app.bookings.lifecycle.actions import BookingAction
-from app.bookings.models import PAYABLE_STATES, BookingRequest, RequestState
+from app.bookings.models import BookingRequest
 from app.bookings.money.payment_quotes import quote_payment
 from app.bookings.schemas import PaymentDue
 from app.transaction import Transaction

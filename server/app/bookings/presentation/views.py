@@ -7,9 +7,10 @@ from datetime import datetime
 from sqlmodel import col, select
 
 from app.bookings import rules
+from app.bookings.enums import OPEN_STATUSES, Party
 from app.bookings.lifecycle.actions import BookingAction, list_allowed_actions
 from app.bookings.lifecycle.locking import apply_request_deadline
-from app.bookings.models import OPEN_STATUSES, Booking, Party, RescheduleRequest
+from app.bookings.models import Booking, RescheduleRequest
 from app.bookings.money.pricing import calculate_completion
 from app.bookings.presentation.participants import Participant, load_participants
 from app.bookings.presentation.payment_views import build_payment_due, update_payment_actions

@@ -1,21 +1,14 @@
 """The teacher's answer to a request, which covers all of its lessons."""
 
 from app.blocks.service import ensure_not_blocked
+from app.bookings.enums import ActorRole, BookingStatus, Party, PaymentMethod, RequestState
 from app.bookings.errors import CashDebtLimitError
 from app.bookings.lifecycle.actors import Actor
 from app.bookings.lifecycle.confirmation import confirm_request, reconcile_request
 from app.bookings.lifecycle.locking import lock_booking
 from app.bookings.lifecycle.request_states import change_request_state
 from app.bookings.lifecycle.transitions import change_status, ensure_transition_allowed
-from app.bookings.models import (
-    ActorRole,
-    Booking,
-    BookingRequest,
-    BookingStatus,
-    Party,
-    PaymentMethod,
-    RequestState,
-)
+from app.bookings.models import Booking, BookingRequest
 from app.bookings.money.escrow import settle_booking
 from app.bookings.money.pricing import calculate_full_refund
 from app.bookings.notices.notifications import notify_parties, notify_party

@@ -6,7 +6,8 @@ from datetime import datetime
 from sqlalchemy.orm import selectinload
 from sqlmodel import col, select
 
-from app.bookings.models import Booking, BookingRequest, BookingStatus, RequestState
+from app.bookings.enums import BookingStatus, RequestState
+from app.bookings.models import Booking, BookingRequest
 from app.bookings.notices.notifications import notify_party
 from app.bookings.presentation.participants import load_participant
 from app.bookings.requesting.learners import load_learner_profiles

@@ -6,10 +6,10 @@ from datetime import datetime, timedelta
 from sqlmodel import and_, col, select
 
 from app.blocks.service import ensure_not_blocked
+from app.bookings.enums import PaymentMethod
 from app.bookings.errors import SelfBookingError, SubjectUnavailableError
 from app.bookings.input_schemas import QuoteInput
 from app.bookings.lifecycle.locking import apply_user_deadlines
-from app.bookings.models import PaymentMethod
 from app.bookings.money.pricing import calculate_total_satang
 from app.bookings.presentation.summaries import build_booking_summaries
 from app.bookings.scheduling.overlaps import find_duplicate_request, list_overlapping_lessons

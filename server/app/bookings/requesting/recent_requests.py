@@ -7,8 +7,9 @@ from typing import NamedTuple
 from sqlalchemy import select, union
 from sqlmodel import col
 
+from app.bookings.enums import RequestState
 from app.bookings.errors import OpenRequestLimitError, RequestRateLimitError
-from app.bookings.models import BookingRequest, RequestState
+from app.bookings.models import BookingRequest
 from app.bookings.rules import REPLY_TIMEOUT
 from app.transaction import Transaction
 

@@ -4,12 +4,13 @@ import hashlib
 from datetime import datetime
 
 from app.bookings import errors
+from app.bookings.enums import ActorRole, BookingStatus
 from app.bookings.input_schemas import BookingInput
 from app.bookings.lifecycle.actors import Actor
 from app.bookings.lifecycle.locking import lock_user_with_deadlines
 from app.bookings.lifecycle.request_states import reset_deadline
 from app.bookings.lifecycle.transitions import record_transition
-from app.bookings.models import ActorRole, Booking, BookingRequest, BookingStatus
+from app.bookings.models import Booking, BookingRequest
 from app.bookings.money.escrow import prepay_from_wallet
 from app.bookings.notices.notifications import notify_party
 from app.bookings.requesting.quotes import (

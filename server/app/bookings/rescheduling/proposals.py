@@ -1,6 +1,7 @@
 """Closes the pending reschedule proposal of a booking."""
 
-from app.bookings.models import Booking, RescheduleRequest, RescheduleState
+from app.bookings.enums import RescheduleState
+from app.bookings.models import Booking, RescheduleRequest
 from app.bookings.notices.notifications import notify_party
 from app.notifications.kinds import NotificationKind, NotificationTopic
 from app.notifications.service import supersede_notifications

@@ -4,12 +4,13 @@ from datetime import datetime
 
 from app.blocks.service import ensure_not_blocked
 from app.bookings import errors
+from app.bookings.enums import BookingStatus, RescheduleState
 from app.bookings.events import publish_booking_event
 from app.bookings.input_schemas import RescheduleInput
 from app.bookings.lifecycle.actors import get_party_actor
 from app.bookings.lifecycle.confirmation import reconcile_request
 from app.bookings.lifecycle.locking import lock_booking
-from app.bookings.models import Booking, BookingStatus, RescheduleRequest, RescheduleState
+from app.bookings.models import Booking, RescheduleRequest
 from app.bookings.notices.notifications import (
     notify_parties,
     notify_party,

@@ -4,8 +4,9 @@ from datetime import datetime, timedelta
 
 from sqlmodel import col, or_, select
 
+from app.bookings.enums import BookingStatus, BookingTab
 from app.bookings.input_schemas import QuoteInput
-from app.bookings.models import Booking, BookingStatus, BookingTab
+from app.bookings.models import Booking
 from app.bookings.scheduling.slot_rules import MAX_DURATION_MIN
 from app.transaction import Transaction
 

@@ -8,7 +8,8 @@ from sqlmodel import col, or_
 
 from app.availability.models import AvailabilityException, AvailabilityRule
 from app.availability.windows import WHOLE_DAY, Window, WorkingHours
-from app.bookings.models import SLOT_HOLDING_STATUSES, Booking, BookingRequest, BookingTab
+from app.bookings.enums import SLOT_HOLDING_STATUSES, BookingTab
+from app.bookings.models import Booking, BookingRequest
 from app.bookings.scheduling.slot_rules import (
     BUFFER_MIN,
     MAX_DURATION_MIN,
