@@ -77,6 +77,7 @@ const CASE_NAMES_BY_ROUTE = {
   TeacherApplication: ['application/about'],
   TeacherProfile: ['teacher/profile'],
   TeacherProfileEditor: ['profileEditor/form', 'profileEditor/location-picker'],
+  UpcomingBookings: ['account/upcoming-bookings'],
   VerifyCode: ['account/code'],
   VerifyIdentifier: ['recovery/code'],
   Wallet: ['wallet/teacher'],

@@ -1,11 +1,11 @@
 import type {
   AgendaProposal,
   AgendaRequest,
-  BookingStatus,
   ScheduledLesson,
   TeacherAgenda,
 } from '@/api/generated';
 
+import { isInProgress } from './bookings';
 import { getTimestamp, MINUTE_MS } from './dates';
 
 export type PendingAnswer = AgendaRequest | AgendaProposal;
@@ -16,22 +16,17 @@ interface JobGroups {
   overdueJobs: ScheduledLesson[];
 }
 
-const IN_PROGRESS_STATUSES: BookingStatus[] = ['travelling', 'arrived', 'teaching'];
 // A lesson that runs a little late keeps its step button.
 export const MAX_OVERRUN_MS = 30 * MINUTE_MS;
 
-function isInProgress(job: ScheduledLesson): boolean {
-  return IN_PROGRESS_STATUSES.includes(job.status);
-}
-
 function isOverdue(job: ScheduledLesson, now: number): boolean {
-  return now > getTimestamp(job.endAt) + (isInProgress(job) ? MAX_OVERRUN_MS : 0);
+  return now > getTimestamp(job.endAt) + (isInProgress(job.status) ? MAX_OVERRUN_MS : 0);
 }
 
 /** `jobs` are ordered by start. The current one is in progress, or else the next. */
 export function groupJobs(jobs: ScheduledLesson[], now: number): JobGroups {
   const dueJobs = jobs.filter((job) => !isOverdue(job, now));
-  const currentJob = dueJobs.find(isInProgress) ?? dueJobs[0];
+  const currentJob = dueJobs.find((job) => isInProgress(job.status)) ?? dueJobs[0];
   return {
     currentJob,
     laterJobs: dueJobs.filter((job) => job !== currentJob),

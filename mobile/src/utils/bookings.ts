@@ -119,3 +119,14 @@ export function calculateRefetchDelayMs(bookings: BookingListItem[], now: number
   const deadlines = bookings.flatMap((booking) => listDeadlines(booking, now));
   return calculateDeadlineDelayMs(deadlines, now);
 }
+
+export function isInProgress(
+  status: BookingStatus,
+): status is 'travelling' | 'arrived' | 'teaching' {
+  return status === 'travelling' || status === 'arrived' || status === 'teaching';
+}
+
+/** Returns the booking's series while it awaits its answer or its payment. */
+export function getUnconfirmedSeries(booking: BookingDetail): BookingDetail['series'] {
+  return booking.expiresAt === null ? null : booking.series;
+}

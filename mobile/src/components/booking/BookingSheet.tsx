@@ -5,7 +5,7 @@ import { ReviewSheet } from '@/components/review/ReviewSheet';
 import { PartySafetySheet } from '@/components/safety/PartySafetySheet';
 import { ReportSheet } from '@/components/safety/ReportSheet';
 import { CancelLessonsSheet } from '@/components/series/CancelLessonsSheet';
-import { getOtherParty } from '@/utils/bookings';
+import { getUnconfirmedSeries, getOtherParty } from '@/utils/bookings';
 
 import { type BookingMenuItem, BookingMenuSheet } from './BookingMenuSheet';
 import { CancellationSheet } from './CancellationSheet';
@@ -23,7 +23,7 @@ interface BookingSheetProps {
 /** The one sheet that is open over a booking's detail. */
 export function BookingSheet({ name, booking, onOpen, onClose }: BookingSheetProps): ReactElement {
   // Until a series is confirmed, its lessons are one request.
-  const requestedSeries = booking.expiresAt === null ? null : booking.series;
+  const requestedSeries = getUnconfirmedSeries(booking);
   const cancelledIds = requestedSeries?.lessons.map(({ id }) => id) ?? [booking.id];
   switch (name) {
     case 'menu':

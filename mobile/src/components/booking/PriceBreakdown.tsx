@@ -11,7 +11,7 @@ import { useRateText } from '@/hooks/money/useRateText';
 import { useAgendaRequest } from '@/hooks/teaching/useAgenda';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { createThemedStyles } from '@/hooks/ui/useTheme';
-import { FAILED_STATUSES } from '@/utils/bookings';
+import { getUnconfirmedSeries, FAILED_STATUSES } from '@/utils/bookings';
 
 import { PriceLine } from './PriceLine';
 
@@ -80,7 +80,7 @@ function TeacherPrice({ booking }: PriceProps): ReactElement {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
   const styles = useStyles();
-  const series = booking.expiresAt === null ? null : booking.series;
+  const series = getUnconfirmedSeries(booking);
   const request = useAgendaRequest(booking);
   const takenCount = request?.freeLessonCount ? request.takenStartTimes.length : 0;
   const lessonEarningSatang = booking.earningSatang ?? 0;

@@ -19,15 +19,13 @@ import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useNow } from '@/hooks/ui/useNow';
 import { useLiveTranslation } from '@/store/translations';
-import { isActionAllowed } from '@/utils/bookings';
+import { isActionAllowed, isInProgress } from '@/utils/bookings';
 import { getBangkokDate } from '@/utils/dates';
 
 interface RegularTeacherCardProps {
   item: RegularTeacher;
   width: number;
 }
-
-const IN_PROGRESS_STATUSES = ['travelling', 'arrived', 'teaching'] as const;
 
 function LessonSummary({ item }: Pick<RegularTeacherCardProps, 'item'>): ReactElement {
   const { booking, remainingCount } = item;
@@ -111,7 +109,7 @@ export function RegularTeacherCard({ item, width }: RegularTeacherCardProps): Re
   const { t } = useTranslation();
   const name = useFormatters().getFirstName(booking.teacher);
   const navigation = useNavigation();
-  const liveStatus = IN_PROGRESS_STATUSES.find((status) => status === booking.status);
+  const liveStatus = isInProgress(booking.status) ? booking.status : null;
   const routeName = booking.seriesLength > 1 && !liveStatus ? 'Series' : 'BookingDetail';
   return (
     <Card style={[styles.card, { width }]}>
