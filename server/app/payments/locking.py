@@ -1,4 +1,4 @@
-from app.bookings.lifecycle.locking import lock_request_parties, lock_user_with_deadlines
+from app.bookings.lifecycle.locking import lock_request, lock_user_with_deadlines
 from app.payments.models import Payment
 from app.transaction import Transaction
 
@@ -8,5 +8,5 @@ def lock_payment(transaction: Transaction, payment: Payment) -> None:
     if payment.request is None:
         lock_user_with_deadlines(transaction, payment.payer_id)
     else:
-        lock_request_parties(transaction, payment.request)
+        lock_request(transaction, payment.request)
     transaction.session.refresh(payment)

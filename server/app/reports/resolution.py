@@ -74,7 +74,7 @@ def resolve_booking_report(
     booking = transaction.session.get_one(Booking, report.target_id)
     party_ids = [booking.learner_id, booking.teacher_id]
     ensure_not_party(admin, party_ids)
-    lock_request(transaction, booking)
+    lock_request(transaction, booking.request)
     ensure_resolvable(transaction, report, resolution)
 
     if resolution == ReportResolution.DISMISS:

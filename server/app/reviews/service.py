@@ -41,7 +41,7 @@ def save_review(
 ) -> Review:
     """Create the booking's review, or edit the one that it has."""
     booking = get_booking_as_party(transaction, user, booking_id, Party.LEARNER)
-    lock_request(transaction, booking)
+    lock_request(transaction, booking.request)
     if booking.status != BookingStatus.COMPLETED:
         raise LessonNotCompletedError(f"booking_id={booking.id} has status={booking.status}")
 

@@ -47,6 +47,7 @@ export function useRequestDraft(sources: DraftSources): DraftState {
 
   const { data: days, isFetchedAfterMount } = useSlotsQuery(draft);
   const needsStart = !draft.startAt && edits.startAt === undefined;
+  // Set during the render, so that no frame shows the free times without the suggested one.
   if (sourceBooking && needsStart && days && isFetchedAfterMount) {
     // The time of a cancelled or declined lesson is free again, but did not suit.
     const suitableDays =

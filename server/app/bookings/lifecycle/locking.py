@@ -36,14 +36,7 @@ def lock_user_with_deadlines(transaction: Transaction, user_id: str, *other_user
                 apply_deadline(transaction, request)
 
 
-def lock_request(transaction: Transaction, booking: Booking) -> BookingRequest:
-    """Lock both parties, and refresh and return the booking's request with all of its lessons."""
-    request = booking.request
-    lock_request_parties(transaction, request)
-    return request
-
-
-def lock_request_parties(transaction: Transaction, request: BookingRequest) -> None:
+def lock_request(transaction: Transaction, request: BookingRequest) -> None:
     """Lock both parties, and refresh the request and all of its lessons."""
     lock_user_with_deadlines(transaction, request.learner_id, request.teacher_id)
     reload_requests(transaction, [request.id])
@@ -89,7 +82,7 @@ def apply_user_deadlines(transaction: Transaction, user_id: str) -> None:
 def apply_request_deadline(transaction: Transaction, request: BookingRequest) -> None:
     """Prepare a read of one request or its lessons. It locks only if the deadline has passed."""
     if is_past_deadline(transaction, request):
-        lock_request_parties(transaction, request)
+        lock_request(transaction, request)
 
 
 def is_past_deadline(transaction: Transaction, request: BookingRequest) -> bool:

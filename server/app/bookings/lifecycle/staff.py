@@ -32,7 +32,7 @@ def resolve_booking(
     transaction: Transaction, admin: User, booking: Booking, resolution: Resolution
 ) -> None:
     """Give the booking this outcome, unless it has it already. The caller notifies the parties."""
-    lock_request(transaction, booking)
+    lock_request(transaction, booking.request)
     if booking.confirmed_at is None:
         raise InvalidTransitionError(f"booking_id={booking.id} was never confirmed")
 

@@ -156,7 +156,11 @@ def get_earning_release_time(booking: Booking) -> datetime | None:
 
 
 def get_source_key(booking: Booking) -> str:
-    """`prepaid_satang` distinguishes the parts that are paid between two transitions."""
+    """Identify a posting, so that the ledger's unique keys refuse a repetition of it.
+
+    Several parts can be paid between two transitions. Each raises `prepaid_satang` before it is
+    posted, and so gets a key of its own.
+    """
     return f"booking:{booking.id}:{booking.transition_count}:{booking.prepaid_satang}"
 
 
