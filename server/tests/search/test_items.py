@@ -65,7 +65,7 @@ def test_next_slot_is_sought_120_days_ahead(client, learner, teacher, date, expe
     assert item["nextSlotAt"] == expected_next_slot_at
 
 
-def test_next_slot_after_the_first_week_avoids_a_booked_lesson(client, learner, teacher):
+def test_next_slot_in_a_later_month_avoids_a_booked_lesson(client, learner, teacher):
     window = build_extra_window("2027-04-05", "10:00", "13:00")
     put_availability(client, teacher, exceptions=[window])
     insert_booking(client, learner, teacher, start="2027-04-05 10:00")

@@ -14,8 +14,9 @@ from app.bookings.scheduling.slot_rules import (
 )
 from app.transaction import Transaction
 
-# Nearly every teacher is free within this time, while their lessons can fill the whole horizon.
-NEAR_HORIZON = timedelta(days=8)
+# Nearly every teacher, even one on holiday, is free within this time. Their later lessons, which
+# can fill a whole term, then need no loading.
+NEAR_HORIZON = timedelta(weeks=3)
 
 
 def list_free_slots(
