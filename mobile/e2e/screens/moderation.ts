@@ -90,7 +90,7 @@ export const screenCases: ScreenCase[] = [
     name: 'retention',
     account: 'newLearner',
     async open(page) {
-      await openScreen(page, 'Privacy');
+      await openScreen(page, 'PrivacyNotice');
       await findText(page, /Each stays in the team’s log/).scrollIntoViewIfNeeded();
     },
   },
