@@ -64,7 +64,12 @@ export default defineConfig({
       testMatch: '*.spec.ts',
       use: { launchOptions: buildLaunchOptions(`--js-flags=${V8_FLAGS.join(' ')}`) },
     },
-    { name: 'screenshots', testMatch: 'screenshots.ts' },
+    {
+      name: 'screenshots',
+      testMatch: 'screenshots.ts',
+      // A partial repaint can alter a curve's antialiasing in every other frame.
+      use: { launchOptions: buildLaunchOptions('--disable-partial-raster') },
+    },
     { name: 'benchmark', testMatch: 'benchmark.ts', workers: 1 },
   ],
 });
