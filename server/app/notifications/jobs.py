@@ -3,19 +3,18 @@
 import asyncio
 from datetime import timedelta
 
-from sqlmodel import col, delete
+from sqlmodel import col
 
 from app.jobs import PeriodicJob
 from app.notifications.attempts import run_attempt
 from app.notifications.claims import claim_due_deliveries
 from app.notifications.models import Delivery, Notification
+from app.pruning import prune_rows
 from app.runtime import Runtime
-from app.transaction import Transaction
 
 NOTIFICATION_RETENTION = timedelta(days=180)
 # The SMS limit counts the deliveries of one day.
 SENT_DELIVERY_RETENTION = timedelta(days=2)
-PRUNE_BATCH_SIZE = 1000
 
 
 async def send_due_deliveries(runtime: Runtime) -> None:
@@ -24,23 +23,16 @@ async def send_due_deliveries(runtime: Runtime) -> None:
 
 
 async def prune_notifications(runtime: Runtime) -> None:
-    while await runtime.run_transaction(delete_old_rows) > 0:
-        pass
-
-
-def delete_old_rows(transaction: Transaction) -> int:
-    """Delete one batch from each table, and return the row count."""
-    statements = [
-        delete(Delivery).where(
-            col(Delivery.due_at).is_(None),
-            col(Delivery.attempted_at) < transaction.now - SENT_DELIVERY_RETENTION,
-        ),
-        delete(Notification).where(
-            col(Notification.created_at) < transaction.now - NOTIFICATION_RETENTION
-        ),
-    ]
-    batches = [query.with_dialect_options(mysql_limit=PRUNE_BATCH_SIZE) for query in statements]
-    return sum(transaction.session.exec(batch).rowcount for batch in batches)
+    now = runtime.integrations.clock.get_time()
+    await prune_rows(
+        runtime,
+        Delivery,
+        col(Delivery.due_at).is_(None),
+        col(Delivery.attempted_at) < now - SENT_DELIVERY_RETENTION,
+    )
+    await prune_rows(
+        runtime, Notification, col(Notification.created_at) < now - NOTIFICATION_RETENTION
+    )
 
 
 NOTIFICATION_JOBS = [
