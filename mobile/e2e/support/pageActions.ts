@@ -11,8 +11,10 @@ export function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
 }
 
+/** A button ignores a press while it shows its spinner. */
 export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
+  const button = page.getByRole('button', { name, exact: true });
+  return button.and(page.locator(':not([aria-busy="true"])')).click();
 }
 
 /** Screens below the top one stay in the document, so text is matched only where it is visible. */
